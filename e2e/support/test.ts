@@ -1,0 +1,26 @@
+import { test as base, expect } from '@playwright/test';
+
+/**
+ * Playwright's `test`, failing also on any uncaught error or console error, in any tab.
+ * A test that provokes an error on purpose names it: `test.use({ expectedError: /disk is full/ })`.
+ */
+export const test = base.extend<{ expectedError: RegExp | undefined; failOnErrors: void }>({
+  expectedError: [undefined, { option: true }],
+  failOnErrors: [
+    async ({ context, expectedError }, runTest) => {
+      const errors: string[] = [];
+      context.on('weberror', (event) => errors.push(event.error().stack ?? event.error().message));
+      context.on('console', (message) => {
+        if (message.type() === 'error') errors.push(message.text());
+      });
+      await runTest();
+      expect(
+        errors.filter((error) => !expectedError?.test(error)),
+        'errors in the page',
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

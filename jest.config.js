@@ -1,0 +1,45 @@
+/** Packages that are published only as ES modules, which Jest has to compile. */
+const esModules = ['qr', 'uuid'];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+};
+const seedProperties = '<rootDir>/test/support/seed-properties.ts';
+
+/** @param {'android' | 'ios'} platform */
+function phoneProject(platform) {
+  const phonePackages = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@shopify'];
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}', '<rootDir>/src/device/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: [seedProperties, '<rootDir>/test/fakes/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${phonePackages.join('|')}|(${esModules.join('|')})/)`,
+      // These two are part of the compiler.
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+const nodeProject = {
+  ...shared,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: [
+    '<rootDir>/src/{domain,data,documents,exchange,i18n}/**/*.test.ts',
+    '<rootDir>/test/{phone-build,scripts}/**/*.test.ts',
+  ],
+  setupFilesAfterEnv: [seedProperties],
+  transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${esModules.join('|')})/)`],
+};
+
+module.exports = {
+  projects: [nodeProject, phoneProject('android'), phoneProject('ios')],
+  // The first screen test in a fresh clone compiles React Native as it runs.
+  testTimeout: 120_000,
+};

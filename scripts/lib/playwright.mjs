@@ -1,0 +1,10 @@
+import { buildWebIfChanged } from './build.mjs';
+import { run } from './run.mjs';
+
+/** @param {'e2e' | 'screenshots'} project */
+export async function runInBrowser(project) {
+  const { ensureChromium } = await import('./chromium.mjs');
+  ensureChromium();
+  buildWebIfChanged();
+  run(`playwright test --project ${project}`);
+}

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+const host = '127.0.0.1';
+
+/**
+ * Serves the built app on loopback. A path without an extension is a screen, and gets index.html.
+ *
+ * @param {string} folder
+ * @param {number} port 0 takes any free port.
+ */
+export async function serve(folder, port) {
+  // `dev` looks for each file as it is asked for, so a rebuild needs no restart.
+  const server = createServer(sirv(folder, { single: true, etag: true, dev: true }));
+  await once(server.listen(port, host), 'listening').catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(
+      `Port ${port} is in use. If Paperless Billing is already running, open http://${host}:${port}. ` +
+        'Otherwise stop the other program, or choose a port with --port. ' +
+        'The browser keeps separate data for each port.',
+    );
+  });
+  const address = /** @type {import('node:net').AddressInfo} */ (server.address());
+  return {
+    url: `http://${host}:${address.port}`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
