@@ -1,0 +1,78 @@
+import { buyerOf, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
+import { chargesGst, sellerOf, type Company } from './company';
+import { dayInIndia } from './dates';
+import { ONE_UNIT } from './money';
+import type { Kind } from './numbering';
+import { itemOf, type Item } from './product';
+import { computeTotals, grossOf } from './totals';
+
+export function blankDraft(id: string, company: Company, kind: Kind = 'bill'): Draft {
+  return {
+    id,
+    kind,
+    date: null,
+    customerName: '',
+    customerPhone: '',
+    customerGstin: '',
+    customerAddress: '',
+    placeOfSupply: null,
+    gstInclusive: company.gstInclusiveDefault,
+    discount: { type: 'none' },
+    notes: '',
+    lines: [],
+  };
+}
+
+export function lineFor(item: Item, productId: string | null): DraftLine {
+  return { ...itemOf(item), productId, qtyMilli: ONE_UNIT, discountBp: 0, worthPaise: null };
+}
+
+export function draftLineOf(line: DraftLine): DraftLine {
+  const { productId, qtyMilli, discountBp, worthPaise } = line;
+  return { ...itemOf(line), productId, qtyMilli, discountBp, worthPaise };
+}
+
+/** The bill back in the editor, to be revised. */
+export function draftOf(bill: Bill): Draft {
+  const { id, kind, date, gstInclusive, discount, notes } = bill;
+  const placeOfSupply = bill.interState ? bill.placeOfSupply : null;
+  return { id, kind, date, ...buyerOf(bill), placeOfSupply, gstInclusive, discount, notes, lines: bill.lines.map(draftLineOf) };
+}
+
+export function duplicateOf(bill: Bill, id: string): Draft {
+  return { ...draftOf(bill), id, date: null };
+}
+
+/** The draft with its figures and its seller: what a preview shows, and what saving stores. */
+export function priceDraft(draft: Draft, company: Company, now: number): Bill {
+  const taxed = chargesGst(company);
+  const placeOfSupply = company.gstin ? (draft.placeOfSupply ?? company.stateCode) : null;
+  const interState = placeOfSupply !== null && placeOfSupply !== company.stateCode;
+  const rounded = company.roundToRupee;
+  const lines = draft.lines.map((line) => ({
+    ...draftLineOf(line),
+    gstBp: taxed ? line.gstBp : null,
+    inclusive: line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive),
+  }));
+  const { lines: taxParts, ...totals } = computeTotals({
+    interState,
+    rounded,
+    discount: draft.discount,
+    lines: lines.map((line) => ({ ...line, gstBp: line.gstBp ?? 0 })),
+  });
+  return {
+    ...draft,
+    ...totals,
+    companyId: company.id,
+    status: 'draft',
+    number: null,
+    date: draft.date ?? dayInIndia(now),
+    issuedAt: now,
+    seller: sellerOf(company),
+    placeOfSupply,
+    interState,
+    rounded,
+    revision: 0,
+    lines: lines.map((line, index): BillLine => ({ ...line, gross: grossOf(line), ...taxParts[index]! })),
+  };
+}

@@ -1,0 +1,17 @@
+export const MAX_LINES = 500;
+/** 10 lakh, in thousandths. */
+export const MAX_QTY_MILLI = 1_000_000_000;
+/** ₹100 crore, in paise. */
+export const MAX_PAISE = 100_000_000_000;
+
+export const MAX_LENGTH = {
+  businessName: 80,
+  customerName: 80,
+  itemName: 100,
+  unit: 12,
+  address: 300,
+  footer: 300,
+  notes: 1000,
+  /** Rule 46(b). */
+  billNumber: 16,
+} as const;

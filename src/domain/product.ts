@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { amountField, gstRateField, hsnField, lineField, nameField } from './fields';
+import { formatForTyping } from './format';
+import { MAX_LENGTH } from './limits';
+
+export const DEFAULT_UNIT = 'pcs';
+
+/** What is sold: a product has these, and a bill's line copies them. */
+export interface Item {
+  name: string;
+  ratePaise: number;
+  unit: string;
+  /** Null until chosen, which is not 0%. */
+  gstBp: number | null;
+  hsn: string;
+  /** True for "MRP, includes GST", false for "GST extra", null to follow the bill. */
+  fixedInclusive: boolean | null;
+}
+
+export interface Product extends Item {
+  id: string;
+  companyId: string;
+  archived: boolean;
+}
+
+export const itemForm = z.object({
+  name: nameField(MAX_LENGTH.itemName),
+  ratePaise: amountField,
+  unit: lineField(MAX_LENGTH.unit).transform((unit) => unit || DEFAULT_UNIT),
+  gstBp: gstRateField,
+  hsn: hsnField,
+  fixedInclusive: z.boolean().nullable(),
+});
+
+export type ItemForm = z.input<typeof itemForm>;
+
+export const BLANK_ITEM_FORM: ItemForm = {
+  name: '',
+  ratePaise: '',
+  unit: DEFAULT_UNIT,
+  gstBp: null,
+  hsn: '',
+  fixedInclusive: null,
+};
+
+export function itemOf({ name, ratePaise, unit, gstBp, hsn, fixedInclusive }: Item): Item {
+  return { name, ratePaise, unit, gstBp, hsn, fixedInclusive };
+}
+
+export function itemFormOf(item: Item): ItemForm {
+  return { ...itemOf(item), ratePaise: formatForTyping(item.ratePaise) };
+}

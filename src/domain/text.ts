@@ -1,0 +1,23 @@
+const DEVANAGARI_ZERO = 0x0966;
+
+export function latinDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+/** One line of a name: no control characters and single spaces. */
+export function tidyLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+export function tidyLines(text: string): string {
+  return text.split('\n').map(tidyLine).filter(Boolean).join('\n');
+}
+
+/**
+ * What searches compare, because SQLite folds case for ASCII only. It also drops what keyboards
+ * disagree on: accents, the nukta, joiners and the script of digits.
+ */
+export function searchKey(text: string): string {
+  const bare = text.normalize('NFKD').replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d/g, '');
+  return tidyLine(latinDigits(bare).toLowerCase());
+}

@@ -1,0 +1,24 @@
+import { clockInIndia, partsOf, type Day } from '@/domain/dates';
+import { t, type Translate } from '.';
+
+export function monthName(month: number, translate: Translate = t): string {
+  return translate('calendar.months').split(' ')[month - 1] ?? '';
+}
+
+/** 6 Jan */
+export function formatDayShort(day: Day, translate: Translate = t): string {
+  const { month, date } = partsOf(day);
+  return `${date} ${monthName(month, translate)}`;
+}
+
+/** 6 Jan 2027 */
+export function formatDay(day: Day, translate: Translate = t): string {
+  return `${formatDayShort(day, translate)} ${partsOf(day).year}`;
+}
+
+/** 11:42 am, in India. */
+export function formatTime(instant: number, translate: Translate = t): string {
+  const { hour, minute } = clockInIndia(instant);
+  const time = `${hour % 12 || 12}:${String(minute).padStart(2, '0')}`;
+  return translate(hour < 12 ? 'calendar.am' : 'calendar.pm', { time });
+}

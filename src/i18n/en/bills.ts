@@ -1,0 +1,3 @@
+export const bills = {};
+export const editor = {};
+export const preview = {};

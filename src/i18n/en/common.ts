@@ -1,0 +1,58 @@
+export const common = {
+  appName: 'Paperless Billing',
+  save: 'Save',
+  done: 'Done',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  remove: 'Remove',
+  delete: 'Delete',
+  more: 'More',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  optional: 'optional',
+  clearSearch: 'Clear search',
+  nothingMatches: 'Nothing matches “{{query}}”.',
+  cashCustomer: 'Cash customer',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayBefore: 'Day before',
+  dayAfter: 'Day after',
+  chooseState: 'Choose the state',
+  searchStates: 'Search states',
+  discardTitle: 'Leave without saving?',
+  discardBody: 'What you typed here will be lost.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  gstinMistyped: 'This GSTIN looks mistyped',
+  gstinMistypedBody: 'The last character of {{gstin}} does not fit the rest.',
+  correctIt: 'Correct it',
+  keepIt: 'Keep it',
+  otherTab: 'Paperless Billing is open in another tab. Close that one and this one will open.',
+  notHere: 'There is nothing at this address.',
+  goToBills: 'Go to Bills',
+};
+
+export const tabs = { bills: 'Bills', products: 'Products', settings: 'Settings' };
+
+export const calendar = {
+  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  am: '{{time}} am',
+  pm: '{{time}} pm',
+};
+
+export const item = {
+  name: 'Name',
+  price: 'Price',
+  unit: 'Unit',
+  gstRate: 'GST rate',
+  hsn: 'HSN/SAC code',
+  priceMode: 'GST on this price',
+  followsBill: 'As the bill says',
+  mrp: 'MRP, includes GST',
+  gstExtra: 'GST extra',
+  gst: 'GST {{rate}}',
+  gstIncluded: 'incl. GST {{rate}}',
+  gstNotChosen: 'GST not chosen',
+};

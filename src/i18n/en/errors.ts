@@ -1,0 +1,53 @@
+import type { ErrorCode } from '@/domain/errors';
+
+export const errors: Record<ErrorCode, string> = {
+  required: 'Fill this in.',
+  tooLong: 'Use at most {{max}} characters.',
+  amountInvalid: 'Type an amount, like 15 or 12.50.',
+  amountTooLarge: 'An amount can be at most ₹100 crore.',
+  quantityInvalid: 'Type a quantity above 0, like 2 or 0.25.',
+  quantityTooLarge: 'A quantity can be at most 10 lakh.',
+  percentInvalid: 'Type a percent from 0 to 100.',
+  dateInvalid: 'Type the date as day-month-year, like 06-01-2027.',
+  phoneInvalid: 'A phone number has 10 digits.',
+  gstinInvalid: 'A GSTIN has 15 characters, like 27AAAAA0000A1Z2.',
+  gstinStateUnknown: 'No state has the code {{code}}. Check the first two digits.',
+  hsnInvalid: 'An HSN/SAC code has 4, 6 or 8 digits.',
+  upiIdInvalid: 'A UPI ID looks like name@bank.',
+  gstRateRequired: 'Choose the GST rate.',
+  stateRequired: 'Choose the state.',
+
+  addressRequired: 'A GST bill must show your address.',
+  gstModeRequired: 'Choose whether your prices include GST.',
+  prefixInvalid: 'Use up to 6 English letters or digits.',
+  prefixReserved: 'CN and ES are kept for credit notes and estimates.',
+  prefixShared: '{{name}} has the same GSTIN and uses this prefix. Choose another.',
+  nextNumberInvalid: 'Type a whole number, 1 or more.',
+  nextNumberUsed: '{{number}} is already used. Start from {{next}} or higher.',
+  numberTooLong: 'A bill number can have at most 16 characters. Shorten the prefix or the number.',
+  companyHasBills: 'This business has bills, so it can only be archived.',
+  lastCompany: 'This is your only business. Add another one first.',
+
+  noLines: 'Add at least one item.',
+  tooManyLines: 'A bill can have at most 500 items. Start another bill.',
+  billTooLarge: 'A bill can be at most ₹100 crore.',
+  discountTooLarge: 'The discount is more than the bill.',
+  buyerDetailsRequired:
+    'GST rules need the customer’s name, address and state when they have a GSTIN or the bill is ₹50,000 or more.',
+  dateInFuture: 'The date cannot be after today.',
+  dateTooEarly: 'The date cannot be before {{date}}, to keep bills in order.',
+  notLatestBill: 'Only the latest bill can be edited. Cancel this one and duplicate it.',
+  billCancelled: 'This bill is cancelled.',
+  gstinOtherState: 'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
+
+  pdfFailed: 'Could not create PDF, free some space',
+  shareFailed: 'Could not open sharing. Try again.',
+  imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',
+  imageUnreadable: 'That picture cannot be read. Choose another one.',
+  databaseUnavailable: 'Your bills could not be opened. Nothing has been deleted.',
+  databaseNewer: 'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
+  storageFull: 'The phone is full, so this was not saved. Please free some space and try again.',
+
+  notFound: 'This is no longer here.',
+  unexpected: 'Something went wrong, and nothing was changed. Try again. ({{detail}})',
+};
