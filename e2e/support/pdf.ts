@@ -5,7 +5,7 @@ import { extractText, getDocumentProxy, renderPageAsImage } from 'unpdf';
 /** pdf.js takes over the bytes that it is given, so it gets a copy. */
 const copyOf = (pdf: Uint8Array) => new Uint8Array(pdf);
 
-/** The text of each page. */
+/** The text of each page. Joined or reordered Hindi letters, such as कि, do not read back. */
 export async function pdfPageTexts(pdf: Uint8Array): Promise<string[]> {
   const { text } = await extractText(copyOf(pdf));
   return text;

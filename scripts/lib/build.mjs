@@ -43,5 +43,9 @@ export function buildWebIfChanged() {
 }
 
 export function buildPhone() {
-  run('expo export --platform android --platform ios --output-dir dist/phone');
+  const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
+  if (!hasHermes) console.warn('Hermes has no compiler for this machine. The bundles stay JavaScript.');
+  run(
+    `expo export --platform android --platform ios --output-dir dist/phone ${hasHermes ? '' : '--no-bytecode'}`,
+  );
 }

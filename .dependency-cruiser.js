@@ -1,0 +1,76 @@
+/** For each folder of src, the others that it may import. */
+const mayImport = {
+  app: ['screens', 'state', 'ui', 'i18n'],
+  screens: ['state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
+  state: ['exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
+  ui: ['i18n', 'domain'],
+  exchange: ['data', 'domain'],
+  documents: ['i18n', 'domain'],
+  data: ['domain'],
+  device: ['data', 'domain'],
+  i18n: ['domain'],
+  domain: [],
+};
+
+/** Expo's packages that only draw or navigate. Any other is taken to be a device API. */
+const drawingOnly = ['expo-font', 'expo-image', 'expo-router', 'expo-status-bar'];
+
+/** @param {string[]} names */
+const packages = (...names) => `(^|/)node_modules/(${names.join('|')})/`;
+
+/** @type {import('dependency-cruiser').IForbiddenRuleType[]} */
+const rules = [
+  ...Object.entries(mayImport).map(([folder, others]) => ({
+    name: `${folder}-imports`,
+    from: { path: `^src/${folder}/` },
+    to: { path: '^src/', pathNot: `^src/(${[folder, ...others].join('|')})/` },
+  })),
+  {
+    name: 'only-known-folders',
+    from: {},
+    to: { pathNot: [`^src/(${Object.keys(mayImport).join('|')})/`, '^assets/', 'node_modules/'] },
+  },
+  {
+    name: 'device-imports-only-types-of-data',
+    from: { path: '^src/device/' },
+    to: { path: '^src/data/', dependencyTypesNot: ['type-only'] },
+  },
+  {
+    name: 'no-sibling-screens',
+    from: { path: '^src/screens/([^/]+)/' },
+    to: { path: '^src/screens/[^/]+/', pathNot: '^src/screens/$1/' },
+  },
+  {
+    name: 'device-apis-only-in-device',
+    from: { pathNot: '^src/device/' },
+    to: { path: packages('expo-[^/]+'), pathNot: packages(...drawingOnly) },
+  },
+  {
+    name: 'sql-only-in-data',
+    from: { pathNot: '^src/data/' },
+    to: { path: packages('drizzle-orm') },
+  },
+  {
+    name: 'no-react-in-logic',
+    from: { path: '^src/(domain|data|documents|exchange)/' },
+    to: { path: packages('react', 'react-[^/]+', 'expo[^/]*') },
+  },
+  { name: 'no-development-packages', from: {}, to: { dependencyTypes: ['npm-dev'], pathNot: '/@types/' } },
+  { name: 'no-cycles', from: {}, to: { circular: true } },
+];
+
+/** @type {import('dependency-cruiser').IConfiguration} */
+module.exports = {
+  forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
+  options: {
+    exclude: '^src/.*\\.test\\.tsx?$',
+    doNotFollow: { path: 'node_modules' },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['react-native', 'import', 'require', 'default'],
+      mainFields: ['main', 'types'],
+    },
+  },
+};

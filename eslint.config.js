@@ -1,0 +1,104 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** Node and browsers have all of these, so no test would notice that a phone does not. */
+const notInHermes = 'Hermes, which runs the app on a phone, does not have this.';
+const missingGlobals = ['Buffer', 'crypto', 'Iterator', 'WebAssembly', 'Worker'];
+const browserGlobals = ['document', 'history', 'localStorage', 'location', 'navigator', 'window'];
+const missingProperties = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+const iteratorHelper =
+  'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|find|some|every|take|drop|toArray)$/]' +
+  ' > MemberExpression > CallExpression.object[callee.object.name!="Object"]' +
+  '[callee.property.name=/^(keys|values|entries|matchAll)$/]';
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'android', 'ios', '.expo', '.cache', 'test-results', 'playwright-report']),
+  expo,
+  {
+    rules: {
+      // The type checker does these, and much sooner.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-warning-comments': ['error', { terms: ['todo', 'fixme'] }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['*.js', 'plugins/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['src/**'],
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...missingGlobals.map((name) => ({ name, message: notInHermes })),
+        ...browserGlobals.map((name) => ({ name, message: 'Only a .web file may use the browser.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingProperties.map((property) => ({ ...property, message: notInHermes })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${notInHermes}` },
+        { selector: iteratorHelper, message: `Spread the iterator into an array first. ${notInHermes}` },
+      ],
+    },
+  },
+  {
+    // .dependency-cruiser.js does the same for whole packages.
+    files: ['src/**'],
+    ignores: ['src/device/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Linking', 'PermissionsAndroid', 'Share', 'Vibration'],
+          message: 'Device APIs belong in src/device.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Alert'],
+          message: 'Alert does nothing in a browser. Use a dialog.',
+        },
+      ],
+    },
+  },
+  {
+    files: tests,
+    rules: {
+      // A jest.mock factory cannot use import.
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.name=/^(test|it|describe)$/][property.name=/^(only|skip|todo|fixme)$/]',
+          message: 'Every test runs.',
+        },
+      ],
+    },
+  },
+]);
