@@ -1,0 +1,48 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+import { Linking } from 'react-native';
+
+import { AppError } from '@/domain/errors';
+
+import type { CameraAccess, CameraPreviewProps } from './types';
+import { usePermission, type Permission } from './use-permission';
+
+export type { CameraHandle } from './types';
+
+const permission: Permission = {
+  request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  check: async () => (await Camera.getCameraPermissionsAsync()).granted,
+};
+
+const openSettings = () => void Linking.openSettings().catch(console.warn);
+
+export function useCameraAccess(): CameraAccess {
+  return { ...usePermission(permission), openSettings };
+}
+
+/** Only one preview can run at a time: unmount it when its screen loses focus. */
+export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewProps) {
+  const camera = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      try {
+        const photo = await camera.current?.takePictureAsync({ shutterSound: false, quality: 0.9 });
+        if (!photo) throw new Error('The camera has closed');
+        return photo.uri;
+      } catch (cause) {
+        throw new AppError('imageUnreadable', { cause });
+      }
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={style}
+      facing="back"
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError?.(new Error(message))}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+
+import type { Driver, SqlValue } from '@/data/driver';
+import { AppError } from '@/domain/errors';
+
+const DATABASE_NAME = 'paperless-billing.db';
+export const CACHED_STATEMENTS = 64;
+
+/** Opens the shop's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
+export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE'): Promise<Driver> {
+  let database: SQLiteDatabase | undefined;
+  try {
+    database = await openDatabaseAsync(DATABASE_NAME);
+    await database.execAsync(
+      `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;`,
+    );
+    return driverOver(database);
+  } catch (cause) {
+    // expo-sqlite would hand this same connection to the next attempt.
+    await Promise.allSettled([database?.closeAsync()]);
+    throw new AppError('databaseUnavailable', { cause });
+  }
+}
+
+function driverOver(database: SQLiteDatabase): Driver {
+  // Least recently used first. A statement has one cursor, so it leaves the map while it runs.
+  const idle = new Map<string, SQLiteStatement>();
+
+  async function take(sql: string) {
+    const statement = idle.get(sql);
+    idle.delete(sql);
+    return statement ?? database.prepareAsync(sql);
+  }
+
+  async function putBack(sql: string, statement: SQLiteStatement) {
+    if (idle.has(sql)) return statement.finalizeAsync();
+    idle.set(sql, statement);
+    const [oldest] = idle;
+    if (oldest && idle.size > CACHED_STATEMENTS) {
+      idle.delete(oldest[0]);
+      await oldest[1].finalizeAsync();
+    }
+  }
+
+  return {
+    async query(sql, params) {
+      const statement = await take(sql);
+      let rows: SqlValue[][];
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
+        rows = await result.getAllAsync();
+        await result.resetAsync();
+      } catch (error) {
+        // A failed run gives no way to reset, so the statement is prepared afresh next time.
+        // Finalizing frees it and then reports the same failure again, in the browser less clearly.
+        await Promise.allSettled([statement.finalizeAsync()]);
+        throw error;
+      }
+      await putBack(sql, statement);
+      return rows;
+    },
+    execute: (script) => database.execAsync(script),
+    async close() {
+      const statements = [...idle.values()];
+      idle.clear();
+      for (const statement of statements) await statement.finalizeAsync();
+      await database.closeAsync();
+    },
+  };
+}

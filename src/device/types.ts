@@ -1,0 +1,41 @@
+// What the phone's files and their browser twins have in common.
+import type { Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface OpenDriverOptions {
+  /** Called when another browser tab holds the database. Opening goes on once that tab closes. */
+  onWaiting(): void;
+}
+
+export interface PdfDocument {
+  html: string;
+  /** Any text, without an extension. */
+  fileName: string;
+  /** The heading of the share sheet. */
+  title: string;
+}
+
+export interface WhatsAppMessage {
+  text: string;
+  /** An Indian mobile number, or null to let the owner choose the chat. */
+  phone: string | null;
+}
+
+export interface CameraAccess {
+  state: 'asking' | 'granted' | 'denied';
+  ask(): void;
+  /** Null in the browser, which cannot open its own settings. */
+  openSettings: (() => void) | null;
+}
+
+export interface CameraHandle {
+  /** Resolves to a `file://` or data URI. Call it only after `onReady`. */
+  takePhoto(): Promise<string>;
+}
+
+export interface CameraPreviewProps {
+  ref?: Ref<CameraHandle>;
+  style?: StyleProp<ViewStyle>;
+  onReady?(): void;
+  onError?(error: unknown): void;
+}

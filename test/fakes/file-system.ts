@@ -1,0 +1,75 @@
+// The native half of expo-file-system. The library's own JavaScript, with its URI handling, runs on top.
+import { randomUUID } from 'node:crypto';
+import { dirname } from 'node:path/posix';
+
+import { codedError, phone, type FakeFile } from './phone';
+
+export const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+
+function needSpace() {
+  if (phone.diskFull) throw codedError('ERR_UNEXPECTED', 'ENOSPC (No space left on device)');
+}
+
+/** Stores a file under a random name, as the native modules do with their results. */
+export function writeToCache(extension: string, file: FakeFile) {
+  needSpace();
+  const path = `/cache/${randomUUID()}.${extension}`;
+  phone.files.set(path, file);
+  return `file://${path}`;
+}
+
+class FileSystemPath {
+  constructor(public uri: string) {}
+  validatePath() {}
+}
+
+class FileSystemFile extends FileSystemPath {
+  async move(destination: FileSystemFile, { overwrite = false } = {}) {
+    const [from, to] = [pathOf(this.uri), pathOf(destination.uri)];
+    const file = phone.files.get(from);
+    if (!file) throw new Error(`${from} does not exist`);
+    if (!phone.folders.has(dirname(to))) throw new Error('Destination does not exist');
+    if (phone.files.has(to) && !overwrite) throw new Error('Destination already exists');
+    if (to.split('/').some((name) => Buffer.byteLength(name) > 255)) throw new Error('File name too long');
+    phone.files.delete(from);
+    phone.files.set(to, file);
+    this.uri = destination.uri;
+  }
+}
+
+class FileSystemDirectory extends FileSystemPath {
+  get exists() {
+    return phone.folders.has(pathOf(this.uri));
+  }
+
+  create({ intermediates = false, idempotent = false } = {}) {
+    needSpace();
+    let path = pathOf(this.uri);
+    if (this.exists && !idempotent) throw new Error(`${path} already exists`);
+    if (!intermediates && !phone.folders.has(dirname(path))) throw new Error(`${path} has no parent`);
+    for (; path !== '/'; path = dirname(path)) phone.folders.add(path);
+  }
+
+  listAsRecords() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return [...phone.folders, ...phone.files.keys()]
+      .filter((path) => dirname(path) === pathOf(this.uri))
+      .map((path) => ({ isDirectory: phone.folders.has(path), uri: encodeURI(`file://${path}`) }));
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    for (const entries of [phone.folders, phone.files]) {
+      for (const path of entries.keys()) {
+        if (`${path}/`.startsWith(`${pathOf(this.uri)}/`)) entries.delete(path);
+      }
+    }
+  }
+}
+
+export const nativeFileSystem = {
+  FileSystemFile,
+  FileSystemDirectory,
+  cacheDirectory: 'file:///cache/',
+  documentDirectory: 'file:///documents/',
+};

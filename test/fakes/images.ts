@@ -1,0 +1,73 @@
+import { crc32, deflateSync } from 'node:zlib';
+import { Platform } from 'react-native';
+
+import { pathOf, writeToCache } from './file-system';
+import { codedError, phone, type FakeImage } from './phone';
+
+function pickResult(image: FakeImage | null) {
+  if (!image) return { canceled: true, assets: null };
+  const asset = { uri: writeToCache('jpg', { image }), width: 0, height: 0, ...image };
+  return { canceled: false, assets: [asset] };
+}
+
+export const expoImagePicker = {
+  launchImageLibraryAsync: async () => pickResult(phone.galleryImage),
+  async getPendingResultAsync() {
+    const image = phone.pendingImage;
+    phone.pendingImage = null;
+    return image && Platform.OS === 'android' ? pickResult(image) : null;
+  },
+};
+
+/** A real PNG, all black, so that a test can read its size. */
+function png(width: number, height: number) {
+  const uint32 = (value: number) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
+  const chunk = (type: string, ...parts: Buffer[]) => {
+    const body = Buffer.concat([Buffer.from(type), ...parts]);
+    return [uint32(body.length - 4), body, uint32(crc32(body))];
+  };
+  return Buffer.concat([
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    ...chunk('IHDR', uint32(width), uint32(height), Buffer.from([8, 0, 0, 0, 0])),
+    ...chunk('IDAT', deflateSync(Buffer.alloc((width + 1) * height))),
+    ...chunk('IEND'),
+  ]);
+}
+
+function imageRef(width: number, height: number) {
+  let released = false;
+  return {
+    width,
+    height,
+    release: () => void (released = true),
+    async saveAsync({ format = 'jpeg', base64 = false } = {}) {
+      if (released) throw new Error('Cannot use shared object that was already released');
+      const bytes = format === 'png' ? png(width, height) : Buffer.from('ffd8ff', 'hex');
+      const uri = writeToCache(format, { image: { width, height } });
+      return { uri, width, height, base64: base64 ? bytes.toString('base64') : null };
+    },
+  };
+}
+
+function manipulate(uri: string) {
+  const source = phone.files.get(pathOf(uri))?.image;
+  let size = source;
+  const context = {
+    resize(target: { width: number; height: number }) {
+      size = target;
+      return context;
+    },
+    async renderAsync() {
+      if (!source?.width) throw codedError('ERR_IMAGE_LOADING_FAILED', `Could not load the image: ${uri}`);
+      if (!size?.width || !size.height) throw new Error('width and height must be > 0');
+      return imageRef(size.width, size.height);
+    },
+    release() {},
+  };
+  return context;
+}
+
+export const expoImageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};

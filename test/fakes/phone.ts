@@ -1,0 +1,75 @@
+/** A picture in the gallery or from the camera. One without a size in pixels is a file that is no image. */
+export interface FakeImage {
+  width?: number;
+  height?: number;
+  fileSize?: number;
+}
+
+export interface FakeFile {
+  html?: string;
+  printOptions?: object;
+  image?: FakeImage;
+}
+
+const freshPhone = () => ({
+  // What a test sets up.
+  whatsAppInstalled: true,
+  /** Writes to files and to the database fail. */
+  diskFull: false,
+  /** `locked` fails at opening; `corrupt` opens and fails at the first statement. */
+  databaseFault: null as 'locked' | 'corrupt' | null,
+  /** What the owner picks from the gallery. Null is a cancel. */
+  galleryImage: { width: 600, height: 600, fileSize: 40_000 } as FakeImage | null,
+  /** What the owner had picked when Android closed the app. */
+  pendingImage: null as FakeImage | null,
+  cameraPermission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
+  /** The owner's answer to the permission prompt. */
+  allowsCamera: true,
+  cameraBroken: false,
+  printHangs: false,
+  sharingBroken: false,
+  /** The share sheet stays open until `closeShareSheet()`. */
+  holdsShareSheet: false,
+
+  // What a test reads afterwards.
+  sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],
+  sharedTexts: [] as string[],
+  openedLinks: [] as string[],
+  settingsOpened: 0,
+  cameraPrompts: 0,
+  shutterSounds: 0,
+  haptics: [] as string[],
+  /** Prepared statements that have not been finalized. */
+  openStatements: 0,
+  /** By decoded path. */
+  files: new Map<string, FakeFile>(),
+
+  // What the fakes keep.
+  folders: new Set(['/cache', '/documents']),
+  printing: false,
+  openSheets: [] as (() => void)[],
+  appStateListeners: new Set<(state: string) => void>(),
+});
+
+/** The phone under the app. Every test starts with a new one. */
+export const phone = {
+  ...freshPhone(),
+  closeShareSheet() {
+    phone.openSheets.splice(0).forEach((close) => close());
+  },
+  /** The owner leaves the app and comes back. Wrap it in `act`. */
+  returnToApp() {
+    for (const state of ['background', 'active']) {
+      [...phone.appStateListeners].forEach((listener) => listener(state));
+    }
+  },
+};
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}
+
+/** An error as Expo's native modules throw it. */
+export function codedError(code: string, message: string) {
+  return Object.assign(new Error(message), { code });
+}

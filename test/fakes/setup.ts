@@ -1,0 +1,70 @@
+// Stands in for the native modules, and for nothing of the app's own. Tests steer them through `phone`.
+import { AppState, Linking, Share } from 'react-native';
+
+import { phone, resetPhone } from './phone';
+import { linking, share } from './sharing';
+import { eraseDatabases } from './sqlite';
+
+jest.mock(
+  '../../node_modules/expo-sqlite/build/ExpoSQLite',
+  () => jest.requireActual('./sqlite').nativeSqlite,
+);
+// It would look for a development server.
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock(
+  '../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => jest.requireActual('./file-system').nativeFileSystem,
+);
+jest.mock('expo-print', () => jest.requireActual('./sharing').expoPrint);
+jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
+jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./images').expoImageManipulator);
+jest.mock('expo-camera', () => jest.requireActual('./camera').expoCamera);
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
+jest.mock('expo-haptics', () => {
+  const { phone: current } = jest.requireActual('./phone');
+  return {
+    ...jest.requireActual('expo-haptics'),
+    selectionAsync: async () => current.haptics.push('selection'),
+    performAndroidHapticsAsync: async (type: string) => current.haptics.push(type),
+  };
+});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// Nothing is laid out here, so a list is told that it fills a small phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measured = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measured(640),
+    measureFirstChildLayout: measured(640),
+    measureItemLayout: measured(64),
+  };
+});
+
+Object.assign(Linking, linking);
+Object.assign(Share, { share });
+Object.assign(AppState, {
+  currentState: 'active',
+  addEventListener(event: string, listener: (state: string) => void) {
+    if (event === 'change') phone.appStateListeners.add(listener);
+    return { remove: () => phone.appStateListeners.delete(listener) };
+  },
+});
+
+beforeEach(() => {
+  eraseDatabases();
+  resetPhone();
+});
+afterAll(eraseDatabases);

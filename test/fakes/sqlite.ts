@@ -1,0 +1,130 @@
+// The native half of expo-sqlite, on real SQLite in a temporary folder. The library's own JavaScript runs on top.
+import Database from 'better-sqlite3';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { Platform } from 'react-native';
+
+import { codedError, phone } from './phone';
+
+let folder: string | undefined;
+const connections = new Map<string, NativeDatabase>();
+
+/** Uninstalls the app, as far as its databases go. */
+export function eraseDatabases() {
+  connections.forEach((connection) => connection.sqlite.close());
+  connections.clear();
+  if (folder) rmSync(folder, { recursive: true });
+  folder = undefined;
+}
+
+const sqliteError = (message: string) => codedError('ERR_INTERNAL_SQLITE_ERROR', message);
+
+function native<T>(call: () => T): T {
+  if (phone.databaseFault === 'corrupt') throw sqliteError('file is not a database');
+  try {
+    return call();
+  } catch (error) {
+    throw sqliteError((error as Error).message);
+  }
+}
+
+class NativeDatabase {
+  sqlite!: Database.Database;
+  private users = 1;
+
+  constructor(private path: string) {
+    if (phone.databaseFault === 'locked') throw codedError('ERR_OPEN_DATABASE', 'Could not open database');
+    // Opening a path twice shares one connection.
+    const open = connections.get(path);
+    if (open) {
+      open.users++;
+      return open;
+    }
+    folder ??= mkdtempSync(join(tmpdir(), 'phone-'));
+    this.sqlite = new Database(join(folder, basename(path)));
+    // better-sqlite3 turns these on by itself; a phone promises neither.
+    this.sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = NORMAL');
+    connections.set(path, this);
+  }
+
+  async initAsync() {}
+
+  async execAsync(script: string) {
+    native(() => this.sqlite.exec(script));
+  }
+
+  async prepareAsync(statement: NativeStatement, sql: string) {
+    statement.prepared = native(() => this.sqlite.prepare(sql));
+    phone.openStatements++;
+  }
+
+  async closeAsync() {
+    if (--this.users > 0) return;
+    connections.delete(this.path);
+    this.sqlite.close();
+  }
+}
+
+// Android binds a whole number as an integer, and iOS binds every number as a double.
+const bind = (value: unknown) =>
+  Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value as number) : value;
+
+class NativeStatement {
+  prepared?: Database.Statement;
+  private rows: unknown[] = [];
+  private failure: unknown;
+
+  private get statement() {
+    if (!this.prepared) throw codedError('ERR_ACCESS_CLOSED_RESOURCE', 'Access to closed resource');
+    return this.prepared;
+  }
+
+  async runAsync(_database: NativeDatabase, params: Record<number, unknown>) {
+    const { statement } = this;
+    const values = Object.values(params).map(bind);
+    this.failure = undefined;
+    try {
+      this.rows = native(() => {
+        if (phone.diskFull && /^\s*(insert|update|delete)\b/i.test(statement.source)) {
+          throw new Error('database or disk is full');
+        }
+        if (statement.reader) return statement.raw().all(values);
+        statement.run(values);
+        return [];
+      });
+    } catch (error) {
+      throw (this.failure = error);
+    }
+    return { firstRowValues: this.rows.shift() ?? [] };
+  }
+
+  async getColumnNamesAsync() {
+    return this.statement.columns().map((column) => column.name);
+  }
+
+  async getAllAsync() {
+    return this.rows.splice(0);
+  }
+
+  // Resetting and finalizing do their work and then report the last run's failure again.
+  async resetAsync() {
+    const { failure } = this;
+    this.rows = [];
+    this.failure = undefined;
+    if (failure) throw failure;
+  }
+
+  async finalizeAsync() {
+    if (this.statement) phone.openStatements--;
+    this.prepared = undefined;
+    if (this.failure) throw sqliteError('Error finalizing statement');
+  }
+}
+
+export const nativeSqlite = {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: '/documents/SQLite',
+  ensureDatabasePathExistsAsync: async () => {},
+};
