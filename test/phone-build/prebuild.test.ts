@@ -71,6 +71,11 @@ describe('Android', () => {
     expect(application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
   });
 
+  test('the app stays light in dark mode', () => {
+    const strings = readFileSync(path.join(copy, 'android/app/src/main/res/values/strings.xml'), 'utf8');
+    expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
+  });
+
   test('the app may ask whether either WhatsApp is installed', async () => {
     const { queries } = await appManifest('main');
     const packages = queries.flatMap((query) => query.package ?? []).map(nameOf);
