@@ -35,7 +35,8 @@ async function loadFrame(html: string): Promise<Window> {
   next.style.cssText = 'position:fixed;width:0;height:0;border:0';
   next.srcdoc = html;
   await new Promise((resolve) => {
-    next.onload = resolve;
+    // Within the load event Chromium would put printing off until the title has been restored.
+    next.onload = () => setTimeout(resolve);
     document.body.append(next);
   });
   if (!next.contentWindow) throw new Error('The print frame has no window');
