@@ -1,0 +1,93 @@
+import { titleOf, type Bill } from '@/domain/bill';
+import type { Payee, Seller } from '@/domain/company';
+import { formatMoney, formatPhone } from '@/domain/format';
+import type { StateCode } from '@/domain/states';
+import { searchKey } from '@/domain/text';
+import { t as appLanguage, type Translate } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { amountInWords } from './amount-in-words';
+import { itemTable, lineViews } from './line-view';
+import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
+import type { BillView, Party, Payment, Row } from './view-types';
+
+export type { BillView };
+
+/** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
+export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): BillView {
+  const { seller, status } = bill;
+  const number = bill.number ?? t('document.draft');
+  return {
+    language: t('document.language'),
+    fileName: `${number} ${seller.name}`,
+    title: t(`document.title.${titleOf(bill)}`),
+    copyLabel: isIssuedBill(bill) && showsGst(bill) ? t('document.original') : null,
+    number,
+    date: formatDay(bill.date, t),
+    stamp: status === 'final' ? null : t(`document.stamp.${status}`),
+    declaration: seller.scheme === 'composition' ? t('document.composition') : null,
+    seller: sellerView(seller, t),
+    buyer: buyerView(bill, t),
+    facts: facts(bill, t),
+    lines: lineViews(bill, t),
+    summary: narrowSummary(bill, t),
+    wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
+    total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
+    amountInWords: amountInWords(bill.grandTotal),
+    notes: bill.notes || null,
+    footer: seller.footer || null,
+    payment: isIssuedBill(bill) ? payment(payee, t) : null,
+    signatory: seller.gstin
+      ? { signedFor: t('document.signedFor', { name: seller.name }), caption: t('document.signatory') }
+      : null,
+    labels: {
+      buyer: t('document.billedTo'),
+      amountInWords: t('document.amountInWords'),
+      notes: t('document.notes'),
+    },
+  };
+}
+
+const isIssuedBill = (bill: Bill) => bill.kind === 'bill' && bill.status === 'final';
+
+const stateWithCode = (code: StateCode, t: Translate) => `${t(`states.${code}`)} (${code})`;
+const gstinLine = (gstin: string, t: Translate) => gstin && t('document.gstin', { gstin });
+
+function contactLines(address: string, phone: string, t: Translate): string[] {
+  return [...address.split('\n'), phone && t('document.phone', { phone: formatPhone(phone) })].filter(
+    Boolean,
+  );
+}
+
+function sellerView({ name, address, phone, gstin, stateCode }: Seller, t: Translate): Party {
+  const lacksState = gstin && stateCode && !searchKey(address).includes(searchKey(t(`states.${stateCode}`)));
+  const fullAddress = lacksState
+    ? `${address.replace(/[,.]$/, '')}, ${stateWithCode(stateCode, t)}`
+    : address;
+  return { name, details: contactLines(fullAddress, phone, t), gstin: gstinLine(gstin, t) || null };
+}
+
+function buyerView(bill: Bill, t: Translate): BillView['buyer'] {
+  const contact = contactLines(bill.customerAddress, bill.customerPhone, t);
+  return {
+    name: bill.customerName || t('common.cashCustomer'),
+    details: [...contact, gstinLine(bill.customerGstin, t)].filter(Boolean),
+  };
+}
+
+/** Only a seller with a GSTIN has a place of supply. */
+function facts({ placeOfSupply }: Bill, t: Translate): Row[] {
+  if (!placeOfSupply) return [];
+  return [
+    { label: t('document.placeOfSupply'), value: stateWithCode(placeOfSupply, t) },
+    { label: t('document.reverseCharge'), value: t('document.no') },
+  ];
+}
+
+function payment({ qrImage, upiId }: Payee, t: Translate): Payment | null {
+  if (!qrImage && !upiId) return null;
+  return {
+    caption: qrImage ? t('document.scanToPay') : null,
+    qrImage,
+    upiLine: upiId ? t('document.upiId', { id: upiId }) : null,
+  };
+}

@@ -1,0 +1,76 @@
+import type { Bill, BillLine } from '@/domain/bill';
+import { formatAmount, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { taxOf } from '@/domain/gst';
+import { DEFAULT_UNIT } from '@/domain/product';
+import type { Translate } from '@/i18n';
+import { includedTax, showsGst } from './summary-view';
+import type { Cell, LineView, Table } from './view-types';
+
+const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
+const quantityWithUnit = (line: BillLine) => `${formatQuantity(line.qtyMilli)} ${line.unit}`;
+
+function percentOff(line: BillLine, t: Translate): string | false {
+  return line.discountBp > 0 && t('document.percentOff', { percent: formatPercent(line.discountBp) });
+}
+
+function quantityAndRate(line: BillLine, t: Translate): string {
+  const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line);
+  const rate = formatMoneyShort(line.ratePaise);
+  // No "×" where the amount was fixed first, since the product would miss it.
+  if (line.worthPaise !== null)
+    return t('document.worthAt', { amount: formatMoneyShort(line.gross), quantity, rate });
+  return `${quantity} × ${rate}`;
+}
+
+export function lineViews(bill: Bill, t: Translate): LineView[] {
+  const taxed = showsGst(bill);
+  const gst = ({ gstBp, inclusive }: BillLine) =>
+    taxed &&
+    gstBp !== null &&
+    t(inclusive && gstBp > 0 ? 'document.gstIncluded' : 'document.gst', { rate: formatPercent(gstBp) });
+  return bill.lines.map((line) => ({
+    name: line.name,
+    quantityAndRate: quantityAndRate(line, t),
+    detail: dotted(line.hsn && t('document.hsn', { code: line.hsn }), gst(line), percentOff(line, t)) || null,
+    gross: formatAmount(line.gross),
+  }));
+}
+
+/**
+ * With GST, a row runs from its rate to what is paid for it, and its discount includes its share of
+ * the bill's. Without, its amount is quantity × rate and the discounts come off below.
+ */
+export function itemTable(bill: Bill, t: Translate): Table {
+  const taxed = showsGst(bill);
+  const figure = (paise: number): Cell => ({ text: formatAmount(paise) });
+  const worth = (line: BillLine) =>
+    line.worthPaise !== null && t('document.worth', { amount: formatMoneyShort(line.gross) });
+
+  const column = (
+    name: 'position' | 'item' | 'hsn' | 'quantity' | 'rate' | 'discount' | 'taxable' | 'gst' | 'amount',
+    cell: (line: BillLine, index: number) => Cell,
+    kind: Table['columns'][number]['kind'] = 'figure',
+  ) => ({ heading: t(`document.column.${name}`), kind, cell });
+
+  const columns = [
+    column('position', (_, index) => ({ text: String(index + 1) }), 'label'),
+    column('item', (line) => ({ text: line.name, note: dotted(worth(line), percentOff(line, t)) }), 'name'),
+    bill.lines.some((line) => line.hsn) && column('hsn', (line) => ({ text: line.hsn })),
+    column('quantity', (line) => ({ text: quantityWithUnit(line) })),
+    column('rate', (line) => ({
+      ...figure(line.ratePaise),
+      note: line.inclusive && line.gstBp ? t('document.rateIncludesGst') : '',
+    })),
+    taxed &&
+      bill.discountTotal > 0 &&
+      column('discount', (line) => figure(line.gross - includedTax(line) - line.taxable)),
+    taxed && column('taxable', (line) => figure(line.taxable)),
+    taxed && column('gst', ({ gstBp }) => ({ text: gstBp === null ? '' : formatPercent(gstBp) })),
+    column('amount', (line) => figure(taxed ? line.taxable + taxOf(line) : line.gross)),
+  ].filter((shown) => shown !== false);
+
+  return {
+    columns: columns.map(({ heading, kind }) => ({ heading, kind })),
+    rows: bill.lines.map((line, index) => columns.map(({ cell }) => cell(line, index))),
+  };
+}

@@ -1,0 +1,71 @@
+export interface Row {
+  label: string;
+  value: string;
+}
+
+export interface Party {
+  name: string;
+  details: string[];
+  /** With its label. */
+  gstin: string | null;
+}
+
+/** A line for a narrow layout. The lines' `gross` figures add up to the subtotal. */
+export interface LineView {
+  name: string;
+  /** 2 × ₹15 */
+  quantityAndRate: string;
+  /** The HSN, the GST rate and the line's own discount. */
+  detail: string | null;
+  gross: string;
+}
+
+export interface Cell {
+  text: string;
+  /** Small print under the text. */
+  note?: string;
+}
+
+export interface Table {
+  /** A `name` takes the spare width and wraps; a `figure` never wraps. */
+  columns: { heading: string; kind: 'label' | 'name' | 'figure' }[];
+  rows: Cell[][];
+}
+
+export interface Payment {
+  /** Null without a QR. */
+  caption: string | null;
+  qrImage: string | null;
+  upiLine: string | null;
+}
+
+/** A bill as ready-to-print text. Whatever draws it decides and computes nothing. */
+export interface BillView {
+  language: string;
+  /** Without an extension. */
+  fileName: string;
+  title: string;
+  copyLabel: string | null;
+  /** The word "Draft" on a draft. */
+  number: string;
+  date: string;
+  stamp: string | null;
+  /** The composition scheme's heading. */
+  declaration: string | null;
+  seller: Party;
+  /** Its `details` end with its GSTIN. */
+  buyer: Omit<Party, 'gstin'>;
+  facts: Row[];
+  lines: LineView[];
+  /** The rows between `lines` and `total`, with each tax head by rate. */
+  summary: Row[];
+  /** For a page: these stand in place of `lines` and `summary`. */
+  wide: { items: Table; taxes: Table | null; summary: Row[] };
+  total: Row;
+  amountInWords: string;
+  notes: string | null;
+  footer: string | null;
+  payment: Payment | null;
+  signatory: { signedFor: string; caption: string } | null;
+  labels: { buyer: string; amountInWords: string; notes: string };
+}
