@@ -111,3 +111,9 @@ export function sellerOf({ name, address, phone, gstin, stateCode, scheme, foote
 }
 
 export const chargesGst = (seller: Pick<Seller, 'scheme'>): boolean => seller.scheme === 'regular';
+
+/** Android may kill the app while the gallery is open, so the form is stored until the picker returns. */
+export interface InterruptedForm {
+  companyId: string | null;
+  values: CompanyForm;
+}

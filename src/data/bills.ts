@@ -1,0 +1,54 @@
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import type { Bill } from '@/domain/bill';
+import { editLock } from '@/domain/bill-rules';
+import type { Db } from './database';
+import { billLines, bills, revisions, sellers } from './schema';
+import { found, param, prepared } from './statements';
+
+export type SavedBill = Bill & typeof bills.$inferSelect;
+
+const { companyId: _company, version: _version, ...sellerColumns } = getTableColumns(sellers);
+const { billId: _bill, position: _position, ...lineColumns } = getTableColumns(billLines);
+
+const headerById = prepared((db) =>
+  db
+    .select({ ...getTableColumns(bills), seller: sellerColumns })
+    .from(bills)
+    .innerJoin(sellers, and(eq(sellers.companyId, bills.companyId), eq(sellers.version, bills.sellerVersion)))
+    .where(eq(bills.id, param('id'))),
+);
+
+const linesById = prepared((db) =>
+  db.select(lineColumns).from(billLines).where(eq(billLines.billId, param('id'))).orderBy(billLines.position),
+);
+
+export async function findBill(db: Db, id: string): Promise<SavedBill | undefined> {
+  const header = await headerById(db).get({ id });
+  return header && { ...header, lines: await linesById(db).all({ id }) };
+}
+
+export async function getBill(db: Db, id: string): Promise<SavedBill> {
+  return found(await findBill(db, id));
+}
+
+const latest = prepared((db) =>
+  db
+    .select({ id: bills.id, number: bills.number, date: bills.date, grandTotal: bills.grandTotal })
+    .from(bills)
+    .where(and(eq(bills.companyId, param('companyId')), eq(bills.kind, 'bill')))
+    .orderBy(desc(bills.entry))
+    .limit(1),
+);
+
+export async function latestBill(db: Db, companyId: string) {
+  return (await latest(db).get({ companyId })) ?? null;
+}
+
+export async function getEditLock(db: Db, bill: Bill) {
+  return editLock(bill, { isLatest: (await latestBill(db, bill.companyId))?.id === bill.id });
+}
+
+/** Newest first. */
+export function listRevisions(db: Db, billId: string) {
+  return db.select().from(revisions).where(eq(revisions.billId, billId)).orderBy(desc(revisions.revision));
+}

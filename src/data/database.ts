@@ -1,0 +1,59 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { AppError } from '@/domain/errors';
+import type { Driver, SqlValue } from './driver';
+import { migrate } from './migrate';
+import { transaction } from './transaction';
+
+export type Db = SqliteRemoteDatabase & { driver: Driver };
+
+declare const inTransaction: unique symbol;
+/** Only `write` hands one out, so a function that takes it cannot run outside a transaction. */
+export type Tx = Db & { [inTransaction]: true };
+
+/** The time and new ids are passed in, so that tests choose them. */
+export interface Moment {
+  now: number;
+  newId(): string;
+}
+
+/** One queue runs every read and write. Nesting them deadlocks, so pass `db` or `tx` down. */
+export interface Database {
+  /** Work whose `signal` aborts while it waits, such as an outdated search, is dropped. */
+  read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal): Promise<T>;
+  write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(driver: Driver): Promise<Database> {
+  await migrate(driver);
+  const db = drizzleOver(driver);
+  let tail: Promise<unknown> = Promise.resolve();
+
+  function enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const result = tail.then(work).catch((error: unknown) => Promise.reject(explain(error)));
+    tail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (work, signal) => enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))),
+    write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))),
+    close: () => enqueue(() => driver.close()),
+  };
+}
+
+function drizzleOver(driver: Driver): Db {
+  const db = drizzle(async (sql, params: SqlValue[], method) => {
+    const rows = await driver.query(sql, params);
+    // For `get`, drizzle takes the row itself, and `undefined` when there is none.
+    return { rows: method === 'get' ? rows[0]! : rows };
+  });
+  return Object.assign(db, { driver });
+}
+
+function explain(error: unknown): unknown {
+  // Drizzle's wrapper quotes the statement and the owner's data; the cause says what happened.
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return String(cause).includes('database or disk is full') ? new AppError('storageFull', { cause }) : cause;
+}

@@ -1,0 +1,35 @@
+import { and, desc, eq, notExists } from 'drizzle-orm';
+import type { Draft } from '@/domain/bill';
+import type { Db, Tx } from './database';
+import { bills, drafts } from './schema';
+import { param, prepared } from './statements';
+
+export type StoredDraft = typeof drafts.$inferSelect;
+
+export async function keepDraft(tx: Tx, companyId: string, draft: Draft, { parked, now }: { parked: boolean; now: number }): Promise<void> {
+  const set = { draft, parked, updatedAt: now };
+  await tx
+    .insert(drafts)
+    .values({ id: draft.id, companyId, ...set })
+    .onConflictDoUpdate({ target: drafts.id, set });
+}
+
+export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> {
+  return db.select().from(drafts).where(eq(drafts.id, id)).get();
+}
+
+/** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
+export function listDrafts(db: Db, companyId: string): Promise<StoredDraft[]> {
+  const itsBill = db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id));
+  return db
+    .select()
+    .from(drafts)
+    .where(and(eq(drafts.companyId, companyId), notExists(itsBill)))
+    .orderBy(desc(drafts.updatedAt));
+}
+
+const remove = prepared((db) => db.delete(drafts).where(eq(drafts.id, param('id'))));
+
+export async function deleteDraft(tx: Tx, id: string): Promise<void> {
+  await remove(tx).run({ id });
+}

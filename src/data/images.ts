@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+import { isWholePng } from '@/domain/images';
+import type { Db, Moment, Tx } from './database';
+import { images } from './schema';
+
+/** Null when there is no picture, or when it is missing or unreadable. */
+export async function readImage(db: Db, id: string | null): Promise<string | null> {
+  const image = id ? await db.select().from(images).where(eq(images.id, id)).get() : undefined;
+  return image && isWholePng(image.dataUri) ? image.dataUri : null;
+}
+
+/** Gives the id under which the picture is kept, which stays `currentId` if it has not changed. */
+export async function storeImage(
+  tx: Tx,
+  { companyId, currentId, dataUri }: { companyId: string; currentId: string | null; dataUri: string | null },
+  moment: Moment,
+): Promise<string | null> {
+  if (dataUri === null) return null;
+  if (dataUri === (await readImage(tx, currentId))) return currentId;
+  const id = moment.newId();
+  await tx.insert(images).values({ id, companyId, dataUri });
+  return id;
+}
+
+export async function deleteImage(tx: Tx, id: string): Promise<void> {
+  await tx.delete(images).where(eq(images.id, id));
+}

@@ -1,0 +1,24 @@
+import { AppError } from '@/domain/errors';
+import type { Driver } from './driver';
+import shipped from './migrations.json';
+import { transaction } from './transaction';
+
+/** Brings the database up to date, wholly or not at all. Its `user_version` counts the migrations it has had. */
+export async function migrate(driver: Driver, migrations: readonly string[][] = shipped): Promise<void> {
+  const version = Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
+  if (version > migrations.length) throw new AppError('databaseNewer');
+  if (version === migrations.length) return;
+
+  // With the keys on, rebuilding a table deletes its children. SQLite ignores this inside a transaction.
+  await driver.execute('PRAGMA foreign_keys = OFF');
+  try {
+    await transaction(driver, async () => {
+      await driver.execute(migrations.slice(version).flat().join('\n'));
+      const orphans = await driver.query('PRAGMA foreign_key_check', []);
+      if (orphans.length > 0) throw new Error(`A migration left orphans in ${orphans[0]?.[0]}`);
+      await driver.execute(`PRAGMA user_version = ${migrations.length}`);
+    });
+  } finally {
+    await driver.execute('PRAGMA foreign_keys = ON');
+  }
+}

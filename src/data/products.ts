@@ -1,0 +1,98 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { DraftLine } from '@/domain/bill';
+import type { Day } from '@/domain/dates';
+import { ONE_UNIT } from '@/domain/money';
+import { itemOf, type Item, type Product } from '@/domain/product';
+import { searchKey } from '@/domain/text';
+import type { Db, Tx } from './database';
+import { products } from './schema';
+import { found, matching, PAGE_SIZE, pageOf, param, prepared, type Page } from './statements';
+
+const { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, archived } = products;
+const productColumns = { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, archived };
+
+export async function getProduct(db: Db, productId: string): Promise<Product> {
+  return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
+}
+
+export async function saveProduct(tx: Tx, product: Item & Pick<Product, 'id' | 'companyId'>, now: number): Promise<void> {
+  const set = { ...itemOf(product), search: searchKey(product.name), updatedAt: now };
+  const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
+  await tx
+    .insert(products)
+    .values({ id: product.id, companyId: product.companyId, ...set, ...unsold, archived: false, createdAt: now })
+    .onConflictDoUpdate({ target: id, set });
+}
+
+export async function changeProduct(
+  tx: Tx,
+  productId: string,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn'>>,
+  now: number,
+): Promise<void> {
+  await tx.update(products).set({ ...changes, updatedAt: now }).where(eq(id, productId));
+}
+
+export interface ProductFilter {
+  companyId: string;
+  query: string;
+  archived: boolean;
+}
+
+export type ProductCursor = { search: string; id: string };
+
+export async function listProducts(db: Db, filter: ProductFilter, after: ProductCursor | null): Promise<Page<Product, ProductCursor>> {
+  const rows = await db
+    .select({ ...productColumns, search: products.search })
+    .from(products)
+    .where(
+      and(
+        eq(companyId, filter.companyId),
+        eq(archived, filter.archived),
+        after ? sql`(${products.search}, ${id}) > (${after.search}, ${after.id})` : undefined,
+        matching(products.search, filter.query),
+      ),
+    )
+    .orderBy(products.search, id)
+    .limit(PAGE_SIZE);
+  return pageOf(rows, (last) => ({ search: last.search, id: last.id }));
+}
+
+export async function hasArchivedProducts(db: Db, ofCompany: string): Promise<boolean> {
+  const rows = await db.select({ id }).from(products).where(and(eq(companyId, ofCompany), eq(archived, true))).limit(1);
+  return rows.length > 0;
+}
+
+/** By sales before today and then by age, so that tiles keep their places through the day. */
+export async function listTiles(db: Db, ofCompany: string, today: Day, offset: number | null): Promise<Page<Product, number>> {
+  const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
+  const rows = await db
+    .select(productColumns)
+    .from(products)
+    .where(and(eq(companyId, ofCompany), eq(archived, false)))
+    .orderBy(desc(soldBeforeToday), products.createdAt, id)
+    .limit(PAGE_SIZE)
+    .offset(offset ?? 0);
+  return pageOf(rows, () => (offset ?? 0) + PAGE_SIZE);
+}
+
+const addSales = prepared((db) =>
+  db
+    .update(products)
+    .set({
+      sold: sql`${products.sold} + sale.value`,
+      soldOnLastDay: sql`iif(${products.lastSoldOn} = ${param('today')}, ${products.soldOnLastDay}, 0) + sale.value`,
+      lastSoldOn: sql`${param('today')}`,
+    })
+    .from(sql`json_each(${param('sales')}) as sale`)
+    .where(sql`${id} = sale.key`),
+);
+
+/** Feeds the order of the tiles only. Reports read the bills. */
+export async function countSales(tx: Tx, lines: readonly DraftLine[], today: Day): Promise<void> {
+  const sales: Record<string, number> = {};
+  for (const { productId, qtyMilli } of lines) {
+    if (productId) sales[productId] = (sales[productId] ?? 0) + Math.ceil(qtyMilli / ONE_UNIT);
+  }
+  await addSales(tx).run({ today, sales: JSON.stringify(sales) });
+}

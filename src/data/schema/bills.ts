@@ -1,0 +1,111 @@
+import { sql } from 'drizzle-orm';
+import { check, foreignKey, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import type { Bill, Draft } from '@/domain/bill';
+import { KINDS } from '@/domain/numbering';
+import type { Discount } from '@/domain/totals';
+import { flag, itemColumns, oneOf, state, whole, words } from './columns';
+import { ownedByCompany, sellers } from './shop';
+
+const STATUSES = ['final', 'cancelled'] as const;
+
+/** Everything that has a number: bills, credit notes and estimates. No row is ever deleted. */
+export const bills = sqliteTable(
+  'bills',
+  {
+    /** The order of saving, which a wrong clock cannot disturb. */
+    entry: integer().primaryKey(),
+    id: text().notNull().unique(),
+    companyId: words(),
+    sellerVersion: whole(),
+    kind: text({ enum: KINDS }).notNull(),
+    status: text({ enum: STATUSES }).notNull(),
+    series: words(),
+    seq: whole(),
+    number: words(),
+    date: words(),
+    issuedAt: whole(),
+    revision: whole(),
+    customerName: words(),
+    customerPhone: words(),
+    customerGstin: words(),
+    customerAddress: words(),
+    placeOfSupply: state(),
+    interState: flag(),
+    gstInclusive: flag(),
+    rounded: flag(),
+    discount: text({ mode: 'json' }).$type<Discount>().notNull(),
+    notes: words(),
+    subtotal: whole(),
+    discountTotal: whole(),
+    taxableTotal: whole(),
+    cgst: whole(),
+    sgst: whole(),
+    igst: whole(),
+    roundOff: whole(),
+    grandTotal: whole(),
+    search: words(),
+  },
+  (table) => [
+    foreignKey({ columns: [table.companyId, table.sellerVersion], foreignColumns: [sellers.companyId, sellers.version] }),
+    uniqueIndex('bills_by_number').on(table.companyId, table.number),
+    // Holds the search text too, so that a search reads this index and no bill.
+    index('bills_by_date').on(table.companyId, table.date, table.entry, table.search),
+    index('bills_by_kind').on(table.companyId, table.kind),
+    check('bill_kind', sql`${oneOf(table.kind, KINDS)} and ${oneOf(table.status, STATUSES)}`),
+    check('bill_halves_equal', sql`${table.cgst} = ${table.sgst}`),
+    check(
+      'bill_adds_up',
+      sql`${table.grandTotal} = ${table.taxableTotal} + ${table.cgst} + ${table.sgst} + ${table.igst} + ${table.roundOff}`,
+    ),
+  ],
+);
+
+export const partOfBill = () =>
+  text()
+    .notNull()
+    .references(() => bills.id);
+
+export const billLines = sqliteTable(
+  'bill_lines',
+  {
+    billId: partOfBill(),
+    position: whole(),
+    /** No foreign key: a line is a copy, and outlives whatever happens to its product. */
+    productId: text(),
+    ...itemColumns(),
+    qtyMilli: whole(),
+    discountBp: whole(),
+    worthPaise: integer(),
+    inclusive: flag(),
+    gross: whole(),
+    taxable: whole(),
+    cgst: whole(),
+    sgst: whole(),
+    igst: whole(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.billId, table.position] }),
+    check('line_valid', sql`${table.qtyMilli} > 0 and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`),
+  ],
+);
+
+/** Earlier versions of edited bills, which Rule 56(8) requires to be kept. */
+export const revisions = sqliteTable(
+  'revisions',
+  {
+    billId: partOfBill(),
+    revision: whole(),
+    replacedAt: whole(),
+    bill: text({ mode: 'json' }).$type<Bill>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.billId, table.revision] })],
+);
+
+export const drafts = sqliteTable('drafts', {
+  id: text().primaryKey(),
+  companyId: ownedByCompany(),
+  /** False for the bill being typed, which is kept here in case the app is killed. */
+  parked: flag(),
+  draft: text({ mode: 'json' }).$type<Draft>().notNull(),
+  updatedAt: whole(),
+});

@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { InterruptedForm } from '@/domain/company';
+import { GST_RATES, SCHEMES } from '@/domain/gst';
+import { flag, itemColumns, oneOf, sellerColumns, whole, words } from './columns';
+
+export const companies = sqliteTable(
+  'companies',
+  {
+    id: text().primaryKey(),
+    ...sellerColumns(),
+    sellerVersion: whole(),
+    billPrefix: words(),
+    restartEachApril: flag(),
+    gstInclusiveDefault: flag(),
+    roundToRupee: flag(),
+    upiId: words(),
+    /** No foreign key: a lost picture earns a warning, and must not stop a restore. */
+    qrImageId: text(),
+    archived: flag(),
+    createdAt: whole(),
+  },
+  (table) => [
+    check('company_named', sql`length(${table.name}) > 0`),
+    check('company_scheme', sql`${oneOf(table.scheme, SCHEMES)} and (${table.gstin} = '') = (${table.scheme} = 'unregistered')`),
+  ],
+);
+
+export const ownedByCompany = () =>
+  text()
+    .notNull()
+    .references(() => companies.id, { onDelete: 'cascade' });
+
+/** A company's printed details, once for each time they changed. Bills point here, and no row is ever updated. */
+export const sellers = sqliteTable(
+  'sellers',
+  { companyId: ownedByCompany(), version: whole(), ...sellerColumns() },
+  (table) => [primaryKey({ columns: [table.companyId, table.version] })],
+);
+
+/** Pictures live in the database, so that they restore with it and no stored path goes stale. */
+export const images = sqliteTable('images', {
+  id: text().primaryKey(),
+  companyId: ownedByCompany(),
+  dataUri: words(),
+});
+
+/** It has no foreign key, because a number once handed out is remembered whatever a restore removes. */
+export const series = sqliteTable(
+  'series',
+  { companyId: words(), name: words(), next: whole(), highestUsed: whole() },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.name] }),
+    check('series_moves_on', sql`${table.next} > ${table.highestUsed} and ${table.highestUsed} >= 0`),
+  ],
+);
+
+export const products = sqliteTable(
+  'products',
+  {
+    id: text().primaryKey(),
+    companyId: ownedByCompany(),
+    ...itemColumns(),
+    search: words(),
+    archived: flag(),
+    /** With the next two, gives the sales before today without reading any bill. */
+    sold: whole(),
+    lastSoldOn: words(),
+    soldOnLastDay: whole(),
+    createdAt: whole(),
+    updatedAt: whole(),
+  },
+  (table) => [
+    index('products_by_name').on(table.companyId, table.archived, table.search, table.id),
+    check('product_valid', sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${oneOf(table.gstBp, GST_RATES)}`),
+  ],
+);
+
+export const settings = sqliteTable(
+  'settings',
+  {
+    id: integer().primaryKey(),
+    activeCompanyId: text().references(() => companies.id, { onDelete: 'set null' }),
+    interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
+  },
+  (table) => [check('settings_one_row', sql`${table.id} = 1`)],
+);

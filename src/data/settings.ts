@@ -1,0 +1,17 @@
+import type { Db, Tx } from './database';
+import { settings } from './schema';
+
+export type Settings = Omit<typeof settings.$inferSelect, 'id'>;
+
+const DEFAULTS: Settings = { activeCompanyId: null, interruptedForm: null };
+
+export async function getSettings(db: Db): Promise<Settings> {
+  return (await db.select().from(settings).get()) ?? DEFAULTS;
+}
+
+export async function changeSettings(tx: Tx, changes: Partial<Settings>): Promise<void> {
+  await tx
+    .insert(settings)
+    .values({ id: 1, ...DEFAULTS, ...changes })
+    .onConflictDoUpdate({ target: settings.id, set: changes });
+}

@@ -1,0 +1,69 @@
+import { and, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { AppError } from '@/domain/errors';
+import { searchKey } from '@/domain/text';
+import type { Db, Tx } from './database';
+import type { SqlValue } from './driver';
+
+/** SQLite's limit on the parameters of one statement. */
+const MAX_PARAMETERS = 32_766;
+
+/** Builds a query once for each database. Building costs drizzle more than running costs SQLite. */
+export function prepared<Query>(build: (db: Db) => { prepare(): Query }): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return (db) => {
+    if (!built.has(db)) built.set(db, build(db).prepare());
+    return built.get(db)!;
+  };
+}
+
+export const param = sql.placeholder;
+
+/** Inserts many rows in few statements, without drizzle's cost for each value. A missing value is null. */
+export async function insertRows<Table extends SQLiteTable>(
+  tx: Tx,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const columns = Object.entries(getTableColumns(table));
+  const into = `insert into "${getTableName(table)}" (${columns.map(([, { name }]) => `"${name}"`).join()}) values `;
+  const slots = `(${columns.map(() => '?').join()})`;
+  const batchSize = Math.floor(MAX_PARAMETERS / columns.length);
+
+  for (let start = 0; start < rows.length; start += batchSize) {
+    const batch: readonly Record<string, unknown>[] = rows.slice(start, start + batchSize);
+    const values: SqlValue[] = [];
+    for (const row of batch) {
+      for (const [key, column] of columns) {
+        const value = row[key] ?? null;
+        values.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+      }
+    }
+    await tx.driver.query(into + batch.map(() => slots).join(), values);
+  }
+}
+
+const MAX_SEARCH_WORDS = 8;
+
+/** Every typed word, anywhere in a `searchKey` column. `instr` has no wildcards, so `%` and `_` are text. */
+export function matching(column: AnySQLiteColumn, query: string): SQL | undefined {
+  const typedWords = searchKey(query).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+  return and(...typedWords.map((word) => sql`instr(${column}, ${word}) > 0`));
+}
+
+export const PAGE_SIZE = 40;
+
+/** A list's page. `next` is where the following one starts, or null after the last. */
+export interface Page<Row, Cursor> {
+  rows: Row[];
+  next: Cursor | null;
+}
+
+export function pageOf<Row, Cursor>(rows: Row[], cursorOf: (last: Row) => Cursor): Page<Row, Cursor> {
+  return { rows, next: rows.length === PAGE_SIZE ? cursorOf(rows[PAGE_SIZE - 1]!) : null };
+}
+
+export function found<T>(row: T | undefined): T {
+  if (row === undefined) throw new AppError('notFound');
+  return row;
+}
