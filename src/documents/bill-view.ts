@@ -6,7 +6,7 @@ import { searchKey } from '@/domain/text';
 import { t as appLanguage, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { amountInWords } from './amount-in-words';
-import { itemTable, lineViews } from './line-view';
+import { briefLines, itemTable, lineViews } from './line-view';
 import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
 import type { BillView, Party, Payment, Row } from './view-types';
 
@@ -16,6 +16,7 @@ export type { BillView };
 export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): BillView {
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
+  const lines = lineViews(bill, t);
   return {
     language: t('document.language'),
     fileName: `${number} ${seller.name}`,
@@ -28,8 +29,9 @@ export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): 
     seller: sellerView(seller, t),
     buyer: buyerView(bill, t),
     facts: facts(bill, t),
-    lines: lineViews(bill, t),
+    lines,
     summary: narrowSummary(bill, t),
+    brief: briefLines(lines, bill, t),
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
     amountInWords: amountInWords(bill.grandTotal),

@@ -1,10 +1,14 @@
 import type { Bill, BillLine } from '@/domain/bill';
 import { formatAmount, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
 import { taxOf } from '@/domain/gst';
+import { sumOf } from '@/domain/money';
 import { DEFAULT_UNIT } from '@/domain/product';
 import type { Translate } from '@/i18n';
 import { includedTax, showsGst } from './summary-view';
-import type { Cell, LineView, Table } from './view-types';
+import type { BillView, Cell, LineView, Table } from './view-types';
+
+/** A message travels in a link, and is read on a small screen. */
+const BRIEF_LINES = 30;
 
 const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 const quantityWithUnit = (line: BillLine) => `${formatQuantity(line.qtyMilli)} ${line.unit}`;
@@ -34,6 +38,16 @@ export function lineViews(bill: Bill, t: Translate): LineView[] {
     detail: dotted(line.hsn && t('document.hsn', { code: line.hsn }), gst(line), percentOff(line, t)) || null,
     gross: formatAmount(line.gross),
   }));
+}
+
+export function briefLines(lines: LineView[], bill: Bill, t: Translate): BillView['brief'] {
+  const rest = bill.lines.slice(BRIEF_LINES);
+  if (rest.length <= 1) return { lines, rest: null };
+  const value = formatAmount(sumOf(rest, (line) => line.gross));
+  return {
+    lines: lines.slice(0, BRIEF_LINES),
+    rest: { label: t('document.moreItems', { items: rest.length }), value },
+  };
 }
 
 /**

@@ -59,6 +59,8 @@ export interface BillView {
   lines: LineView[];
   /** The rows between `lines` and `total`, with each tax head by rate. */
   summary: Row[];
+  /** For a message: the first lines of a long bill, and one row for the rest. */
+  brief: { lines: LineView[]; rest: Row | null };
   /** For a page: these stand in place of `lines` and `summary`. */
   wide: { items: Table; taxes: Table | null; summary: Row[] };
   total: Row;

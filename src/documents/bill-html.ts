@@ -1,0 +1,103 @@
+import { html } from './html';
+import { pageStyle } from './page-style';
+import { tableHtml } from './table-html';
+import type { BillView, Payment, Row } from './view-types';
+
+/** iOS runs a printed page's scripts, and nothing in a bill may reach the network. */
+const POLICY = html`<meta
+  http-equiv="Content-Security-Policy"
+  content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+/>`;
+
+/** The bill as an A4 page that needs no other file. */
+export function billHtml(view: BillView): string {
+  return html`<!doctype html>
+    <html lang="${view.language}">
+      <head>
+        <meta charset="utf-8" />
+        ${POLICY}
+        <title>${view.fileName}</title>
+        ${pageStyle([view.number, view.stamp].filter(Boolean).join(' · '))}
+      </head>
+      <body>
+        ${view.declaration && html`<p class="declaration">${view.declaration}</p>`}
+        ${view.stamp && html`<p class="stamp">${view.stamp}</p>`} ${heading(view)} ${parties(view)}
+        ${tableHtml(view.wide.items)}
+        <section class="closing">
+          ${figures(view)} ${signing(view)}
+          ${view.footer && html`<footer class="quiet prose">${view.footer}</footer>`}
+        </section>
+      </body>
+    </html>`.source;
+}
+
+const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
+const labelled = ({ label, value }: Row) => [html`<h3>${label}</h3>`, html`<p class="prose">${value}</p>`];
+
+function heading({ seller, title, copyLabel, number, date }: BillView) {
+  return html`<header class="split">
+    <div>
+      <h1>${seller.name}</h1>
+      ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+    </div>
+    <div class="end">
+      <h2>${title}</h2>
+      ${copyLabel && html`<h3>${copyLabel}</h3>`}
+      <p class="lead">${number}</p>
+      ${quiet(date)}
+    </div>
+  </header>`;
+}
+
+function parties({ buyer, facts, labels }: BillView) {
+  return html`<section class="split parties">
+    <div>
+      <h3>${labels.buyer}</h3>
+      <p class="lead">${buyer.name}</p>
+      ${buyer.details.map(quiet)}
+    </div>
+    <div class="end">${facts.map(labelled)}</div>
+  </section>`;
+}
+
+function figures({ wide, total, amountInWords, notes, labels }: BillView) {
+  const step = ({ label, value }: Row) =>
+    html`<tr>
+      <td class="label quiet">${label}</td>
+      <td class="figure">${value}</td>
+    </tr>`;
+  return html`<div class="split">
+    <div>
+      ${wide.taxes && tableHtml(wide.taxes)}
+      ${labelled({ label: labels.amountInWords, value: amountInWords })}
+      ${notes && labelled({ label: labels.notes, value: notes })}
+    </div>
+    <div class="totals">
+      <table>
+        ${wide.summary.map(step)}
+      </table>
+      <p class="total"><span>${total.label}</span> <span>${total.value}</span></p>
+    </div>
+  </div>`;
+}
+
+function payTo({ qrImage, caption, upiLine }: Payment) {
+  return [
+    qrImage && html`<img src="${qrImage}" alt="" />`,
+    html`<div>${caption && html`<p class="lead">${caption}</p>`} ${upiLine && html`<p>${upiLine}</p>`}</div>`,
+  ];
+}
+
+function signing({ payment, signatory }: BillView) {
+  if (!payment && !signatory) return null;
+  return html`<div class="split signing">
+    <div class="payment">${payment && payTo(payment)}</div>
+    ${
+      signatory &&
+      html`<div class="end">
+        <p>${signatory.signedFor}</p>
+        <p class="signature quiet">${signatory.caption}</p>
+      </div>`
+    }
+  </div>`;
+}
