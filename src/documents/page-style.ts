@@ -144,11 +144,11 @@ export const pageStyle = (runningFoot: string): Markup =>
       text-align: right;
     }
     .name {
-      width: 100%;
+      width: 38%;
       overflow-wrap: anywhere;
     }
     td.name {
-      font-weight: 500;
+      font-weight: 700;
     }
     .grid th {
       background: var(--tint);
@@ -165,6 +165,9 @@ export const pageStyle = (runningFoot: string): Markup =>
     .dense th,
     .dense td {
       padding: 5pt 3pt;
+    }
+    .dense .name {
+      width: 100%;
     }
     .dense .figure {
       white-space: normal;

@@ -106,7 +106,10 @@ export function taxTable(bill: Bill, t: Translate): Table | null {
       { text: formatAmount(rate.taxable) },
       ...heads.map(({ part, share }) => ({
         text: formatAmount(rate[part]),
-        note: formatPercent(rate.gstBp * share),
+        note:
+          share < 1 && rate.gstBp > 0
+            ? t('document.atRate', { rate: formatPercent(rate.gstBp * share) })
+            : '',
       })),
     ]),
   };

@@ -3,7 +3,7 @@ import { html, type Markup } from './html';
 import type { Cell, Table } from './view-types';
 
 /** iOS prints a table's headings only once, so there they are written again after this many rows. */
-const ROWS_IN_GROUP = 12;
+const ROWS_IN_GROUP = 10;
 /** With more characters than this across its figures, a table needs smaller type to leave room for names. */
 const ROOMY_CHARACTERS = 52;
 

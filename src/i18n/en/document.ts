@@ -1,5 +1,5 @@
 export const document = {
-  /** Which language the amount in words is spelled in, and the page is marked as. */
+  /** The page's language tag. */
   language: 'en',
   title: {
     bill: 'Bill',
@@ -49,6 +49,7 @@ export const document = {
   gstInPrices: 'GST included in prices',
   taxableValue: 'Taxable value',
   head: { CGST: 'CGST', SGST: 'SGST', UTGST: 'UTGST', IGST: 'IGST' },
+  atRate: 'at {{rate}}',
   taxOn: '{{tax}} on {{taxable}}',
   roundOff: 'Round-off',
   total: 'Total',
