@@ -1,7 +1,8 @@
 /** For each folder of src, the others that it may import. */
 const mayImport = {
   app: ['screens', 'state', 'ui', 'i18n'],
-  screens: ['state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
+  screens: ['widgets', 'state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
+  widgets: ['state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
   state: ['exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
   ui: ['i18n', 'domain'],
   exchange: ['data', 'domain'],

@@ -9,7 +9,7 @@ const seedProperties = '<rootDir>/test/support/seed-properties.ts';
 
 /** @param {'android' | 'ios'} platform */
 function phoneProject(platform) {
-  const phonePackages = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@shopify'];
+  const phonePackages = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
   return {
     ...shared,
     displayName: platform,

@@ -9,7 +9,8 @@ const MIGRATIONS = 'src/data/migrations.json';
 const SNAPSHOT = 'src/data/schema/snapshot.json';
 
 const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
-const writeJson = (path: string, value: unknown) => writeFileSync(path, `${JSON.stringify(value, null, 2)}\n`);
+const writeJson = (path: string, value: unknown) =>
+  writeFileSync(path, `${JSON.stringify(value, null, 2)}\n`);
 
 async function main(): Promise<void> {
   const squash = process.argv.includes('--squash');

@@ -16,7 +16,11 @@ export interface BillFilter {
 }
 
 /** Newest first. Paged by key, so a page deep in the list costs what the first does. */
-export async function listBills(db: Db, filter: BillFilter, after: BillCursor | null): Promise<Page<BillRow, BillCursor>> {
+export async function listBills(
+  db: Db,
+  filter: BillFilter,
+  after: BillCursor | null,
+): Promise<Page<BillRow, BillCursor>> {
   const rows = await db
     .select(rowColumns)
     .from(bills)
@@ -33,7 +37,11 @@ export async function listBills(db: Db, filter: BillFilter, after: BillCursor | 
 }
 
 /** A day's sales, paid or not. */
-export async function salesOn(db: Db, companyId: string, day: Day): Promise<{ count: number; total: number }> {
+export async function salesOn(
+  db: Db,
+  companyId: string,
+  day: Day,
+): Promise<{ count: number; total: number }> {
   const row = await db
     .select({ count: sql<number>`count(*)`, total: sql<number>`coalesce(sum(${grandTotal}), 0)` })
     .from(bills)

@@ -19,7 +19,11 @@ const headerById = prepared((db) =>
 );
 
 const linesById = prepared((db) =>
-  db.select(lineColumns).from(billLines).where(eq(billLines.billId, param('id'))).orderBy(billLines.position),
+  db
+    .select(lineColumns)
+    .from(billLines)
+    .where(eq(billLines.billId, param('id')))
+    .orderBy(billLines.position),
 );
 
 export async function findBill(db: Db, id: string): Promise<SavedBill | undefined> {

@@ -10,7 +10,12 @@ import { readSeries, setNextNumber } from './series';
 import { changeSettings, getSettings, type Settings } from './settings';
 import { found, param, prepared } from './statements';
 
-const byId = prepared((db) => db.select().from(companies).where(eq(companies.id, param('id'))));
+const byId = prepared((db) =>
+  db
+    .select()
+    .from(companies)
+    .where(eq(companies.id, param('id'))),
+);
 
 export async function getCompany(db: Db, id: string) {
   return found(await byId(db).get({ id }));
@@ -24,12 +29,20 @@ export interface Shop {
 
 export async function getShop(db: Db): Promise<Shop> {
   const settings = await getSettings(db);
-  return { settings, company: settings.activeCompanyId ? await getCompany(db, settings.activeCompanyId) : null };
+  return {
+    settings,
+    company: settings.activeCompanyId ? await getCompany(db, settings.activeCompanyId) : null,
+  };
 }
 
 export async function listCompanies(db: Db): Promise<(Company & { qrLost: boolean })[]> {
   const rows = await db.select().from(companies).orderBy(companies.createdAt, companies.id);
-  return Promise.all(rows.map(async (row) => ({ ...row, qrLost: row.qrImageId !== null && !(await readImage(db, row.qrImageId)) })));
+  return Promise.all(
+    rows.map(async (row) => ({
+      ...row,
+      qrLost: row.qrImageId !== null && !(await readImage(db, row.qrImageId)),
+    })),
+  );
 }
 
 export async function getPayee(db: Db, companyId: string): Promise<Payee> {
@@ -42,12 +55,18 @@ export async function getCompanyForEditing(db: Db, id: string, now: number) {
   const { next } = await readSeries(db, id, seriesOf(company, 'bill', dayInIndia(now)));
   const qrImage = await readImage(db, company.qrImageId);
   const input: CompanyInput = { ...company, nextNumber: next, qrImage };
-  return { input, archived: company.archived, qrLost: company.qrImageId !== null && !qrImage, hasBills: await hasBills(db, id) };
+  return {
+    input,
+    archived: company.archived,
+    qrLost: company.qrImageId !== null && !qrImage,
+    hasBills: await hasBills(db, id),
+  };
 }
 
 /** Creates the company, which then becomes the active one, or updates it. */
 export async function saveCompany(tx: Tx, id: string, input: CompanyInput, moment: Moment): Promise<void> {
-  const { nextNumber, qrImage, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee, upiId } = input;
+  const { nextNumber, qrImage, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee, upiId } =
+    input;
   const billSeries = seriesOf(input, 'bill', dayInIndia(moment.now));
   await checkPrefixFree(tx, id, input, billSeries);
   await setNextNumber(tx, id, billSeries, nextNumber);
@@ -56,7 +75,15 @@ export async function saveCompany(tx: Tx, id: string, input: CompanyInput, momen
   const seller = sellerOf(input);
   const sellerChanged = !before || JSON.stringify(sellerOf(before)) !== JSON.stringify(seller);
   const sellerVersion = (before?.sellerVersion ?? 0) + (sellerChanged ? 1 : 0);
-  const set = { ...seller, sellerVersion, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee, upiId };
+  const set = {
+    ...seller,
+    sellerVersion,
+    billPrefix,
+    restartEachApril,
+    gstInclusiveDefault,
+    roundToRupee,
+    upiId,
+  };
   await tx
     .insert(companies)
     .values({ id, ...set, archived: false, createdAt: moment.now })
@@ -73,9 +100,15 @@ export async function saveCompany(tx: Tx, id: string, input: CompanyInput, momen
 /** Under one GSTIN no number may repeat, so a prefix that another company has or has billed with is taken. */
 async function checkPrefixFree(db: Db, id: string, input: CompanyInput, billSeries: string): Promise<void> {
   if (!input.gstin) return;
-  const others = await db.select().from(companies).where(and(eq(companies.gstin, input.gstin), ne(companies.id, id)));
+  const others = await db
+    .select()
+    .from(companies)
+    .where(and(eq(companies.gstin, input.gstin), ne(companies.id, id)));
   for (const other of others) {
-    if (other.billPrefix === input.billPrefix || (await readSeries(db, other.id, billSeries)).highestUsed > 0) {
+    if (
+      other.billPrefix === input.billPrefix ||
+      (await readSeries(db, other.id, billSeries)).highestUsed > 0
+    ) {
       throw new AppError('prefixShared', { field: 'billPrefix', params: { name: other.name } });
     }
   }
@@ -113,5 +146,7 @@ async function stepAside(tx: Tx, id: string): Promise<void> {
 }
 
 async function hasBills(db: Db, id: string): Promise<boolean> {
-  return (await db.select({ entry: bills.entry }).from(bills).where(eq(bills.companyId, id)).limit(1)).length > 0;
+  return (
+    (await db.select({ entry: bills.entry }).from(bills).where(eq(bills.companyId, id)).limit(1)).length > 0
+  );
 }

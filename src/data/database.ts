@@ -37,7 +37,8 @@ export async function openDatabase(driver: Driver): Promise<Database> {
   }
 
   return {
-    read: (work, signal) => enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))),
+    read: (work, signal) =>
+      enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))),
     write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))),
     close: () => enqueue(() => driver.close()),
   };

@@ -6,7 +6,12 @@ import { param, prepared } from './statements';
 
 export type StoredDraft = typeof drafts.$inferSelect;
 
-export async function keepDraft(tx: Tx, companyId: string, draft: Draft, { parked, now }: { parked: boolean; now: number }): Promise<void> {
+export async function keepDraft(
+  tx: Tx,
+  companyId: string,
+  draft: Draft,
+  { parked, now }: { parked: boolean; now: number },
+): Promise<void> {
   const set = { draft, parked, updatedAt: now };
   await tx
     .insert(drafts)

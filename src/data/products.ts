@@ -15,12 +15,23 @@ export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
 
-export async function saveProduct(tx: Tx, product: Item & Pick<Product, 'id' | 'companyId'>, now: number): Promise<void> {
+export async function saveProduct(
+  tx: Tx,
+  product: Item & Pick<Product, 'id' | 'companyId'>,
+  now: number,
+): Promise<void> {
   const set = { ...itemOf(product), search: searchKey(product.name), updatedAt: now };
   const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
   await tx
     .insert(products)
-    .values({ id: product.id, companyId: product.companyId, ...set, ...unsold, archived: false, createdAt: now })
+    .values({
+      id: product.id,
+      companyId: product.companyId,
+      ...set,
+      ...unsold,
+      archived: false,
+      createdAt: now,
+    })
     .onConflictDoUpdate({ target: id, set });
 }
 
@@ -30,7 +41,10 @@ export async function changeProduct(
   changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn'>>,
   now: number,
 ): Promise<void> {
-  await tx.update(products).set({ ...changes, updatedAt: now }).where(eq(id, productId));
+  await tx
+    .update(products)
+    .set({ ...changes, updatedAt: now })
+    .where(eq(id, productId));
 }
 
 export interface ProductFilter {
@@ -41,7 +55,11 @@ export interface ProductFilter {
 
 export type ProductCursor = { search: string; id: string };
 
-export async function listProducts(db: Db, filter: ProductFilter, after: ProductCursor | null): Promise<Page<Product, ProductCursor>> {
+export async function listProducts(
+  db: Db,
+  filter: ProductFilter,
+  after: ProductCursor | null,
+): Promise<Page<Product, ProductCursor>> {
   const rows = await db
     .select({ ...productColumns, search: products.search })
     .from(products)
@@ -59,12 +77,21 @@ export async function listProducts(db: Db, filter: ProductFilter, after: Product
 }
 
 export async function hasArchivedProducts(db: Db, ofCompany: string): Promise<boolean> {
-  const rows = await db.select({ id }).from(products).where(and(eq(companyId, ofCompany), eq(archived, true))).limit(1);
+  const rows = await db
+    .select({ id })
+    .from(products)
+    .where(and(eq(companyId, ofCompany), eq(archived, true)))
+    .limit(1);
   return rows.length > 0;
 }
 
 /** By sales before today and then by age, so that tiles keep their places through the day. */
-export async function listTiles(db: Db, ofCompany: string, today: Day, offset: number | null): Promise<Page<Product, number>> {
+export async function listTiles(
+  db: Db,
+  ofCompany: string,
+  today: Day,
+  offset: number | null,
+): Promise<Page<Product, number>> {
   const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
   const rows = await db
     .select(productColumns)

@@ -30,7 +30,9 @@ export async function saveBill(tx: Tx, companyId: string, draft: Draft, now: num
 
   const numbering = await takeNumber(tx, companyId, seriesOf(company, bill.kind, bill.date));
   const search = searchTextOf(numbering.number, bill);
-  await insertRows(tx, bills, [{ ...bill, ...numbering, status: 'final', sellerVersion: company.sellerVersion, search }]);
+  await insertRows(tx, bills, [
+    { ...bill, ...numbering, status: 'final', sellerVersion: company.sellerVersion, search },
+  ]);
   await insertLines(tx, bill);
   await countSales(tx, bill.lines, today);
   await deleteDraft(tx, draft.id);
@@ -46,12 +48,22 @@ export async function reviseBill(tx: Tx, draft: Draft, now: number): Promise<voi
   checkComplete(priced);
 
   const { status, number, date, issuedAt } = before;
-  await replaceBill(tx, before, { ...before, ...priced, status, number, date, issuedAt, sellerVersion: company.sellerVersion }, now);
+  await replaceBill(
+    tx,
+    before,
+    { ...before, ...priced, status, number, date, issuedAt, sellerVersion: company.sellerVersion },
+    now,
+  );
   await deleteDraft(tx, draft.id);
 }
 
 /** Puts right HSN codes, or a GSTIN within its state. No amount moves, so any bill may have this. */
-export async function correctBill(tx: Tx, id: string, { customerGstin, codes }: Correction, now: number): Promise<void> {
+export async function correctBill(
+  tx: Tx,
+  id: string,
+  { customerGstin, codes }: Correction,
+  now: number,
+): Promise<void> {
   const before = await getBill(tx, id);
   if (before.status === 'cancelled') throw new AppError('billCancelled');
   if (stateOfGstin(customerGstin) !== stateOfGstin(before.customerGstin)) {
@@ -68,7 +80,9 @@ export async function cancelBill(tx: Tx, id: string): Promise<void> {
 }
 
 async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: number): Promise<void> {
-  await tx.insert(revisions).values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
+  await tx
+    .insert(revisions)
+    .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
   const { id, entry: _entry, seller: _seller, lines: _lines, ...header } = after;
   await tx
     .update(bills)
@@ -79,5 +93,9 @@ async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: num
 }
 
 function insertLines(tx: Tx, bill: Bill): Promise<void> {
-  return insertRows(tx, billLines, bill.lines.map((line, position) => ({ ...line, billId: bill.id, position })));
+  return insertRows(
+    tx,
+    billLines,
+    bill.lines.map((line, position) => ({ ...line, billId: bill.id, position })),
+  );
 }

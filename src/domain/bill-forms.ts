@@ -1,9 +1,23 @@
 import { z } from 'zod';
 import type { DraftLine } from './bill';
-import { gstinField, hsnField, lineField, linesField, percentField, phoneField, quantityField, stateField } from './fields';
+import { AppError, attempt } from './errors';
+import {
+  dayField,
+  gstinField,
+  hsnField,
+  lineField,
+  linesField,
+  percentField,
+  phoneField,
+  quantityField,
+  refuse,
+  stateField,
+} from './fields';
 import { formatForTyping, formatQuantity } from './format';
 import { MAX_LENGTH } from './limits';
 import { itemForm, itemFormOf } from './product';
+import type { Discount } from './totals';
+import { parseAmount, parsePercent } from './typed-numbers';
 
 export const buyerForm = z.object({
   customerName: lineField(MAX_LENGTH.customerName),
@@ -12,6 +26,40 @@ export const buyerForm = z.object({
   customerAddress: linesField(MAX_LENGTH.address),
   placeOfSupply: stateField,
 });
+
+export const namedBuyerForm = buyerForm.superRefine((buyer, context) => {
+  if (!buyer.customerName) refuse(context, 'customerName', 'required');
+  if (!buyer.customerAddress) refuse(context, 'customerAddress', 'required');
+});
+
+export const detailsForm = z.object({
+  gstInclusive: z.boolean(),
+  placeOfSupply: stateField,
+  notes: linesField(MAX_LENGTH.notes),
+  date: dayField,
+});
+
+export const discountForm = z
+  .object({ type: z.enum(['percent', 'amount']), value: z.string() })
+  .transform(({ type, value }, context): Discount => {
+    const figure = attempt(() =>
+      value.trim() === '' ? 0 : type === 'percent' ? parsePercent(value) : parseAmount(value),
+    );
+    if (figure instanceof AppError) {
+      refuse(context, 'value', figure.code);
+      return z.NEVER;
+    }
+    if (figure === 0) return { type: 'none' };
+    return type === 'percent' ? { type, basisPoints: figure } : { type, paise: figure };
+  });
+
+export function discountFormOf(discount: Discount): z.input<typeof discountForm> {
+  if (discount.type === 'none') return { type: 'percent', value: '' };
+  return {
+    type: discount.type,
+    value: formatForTyping(discount.type === 'percent' ? discount.basisPoints : discount.paise),
+  };
+}
 
 export const lineForm = itemForm.extend({ qtyMilli: quantityField, discountBp: percentField });
 
@@ -26,6 +74,9 @@ export function lineFormOf(line: DraftLine): LineForm {
 }
 
 /** What may be put right on any bill, since no amount moves. There is one code for each line. */
-export const correctionForm = z.object({ customerGstin: gstinField, codes: z.array(z.object({ hsn: hsnField })) });
+export const correctionForm = z.object({
+  customerGstin: gstinField,
+  codes: z.array(z.object({ hsn: hsnField })),
+});
 
 export type Correction = z.output<typeof correctionForm>;

@@ -18,7 +18,12 @@ export function lacksBuyerDetails(bill: Bill): boolean {
 
 /** The owner is asked for these, but may save without them and correct the bill later. */
 export function lacksHsn(bill: Bill): boolean {
-  return bill.kind === 'bill' && bill.seller.gstin !== '' && bill.customerGstin !== '' && bill.lines.some((line) => !line.hsn);
+  return (
+    bill.kind === 'bill' &&
+    bill.seller.gstin !== '' &&
+    bill.customerGstin !== '' &&
+    bill.lines.some((line) => !line.hsn)
+  );
 }
 
 export function firstLineWithoutRate(bill: Bill): number {
@@ -39,12 +44,14 @@ export function checkBillDate(day: Day, today: Day, previousBill: Day | undefine
   if (day === today) return;
   if (day > today) throw new AppError('dateInFuture', { field: 'date' });
   const earliest = previousBill ?? GST_BEGAN;
-  if (day < earliest) throw new AppError('dateTooEarly', { field: 'date', params: { date: formatDayFirst(earliest) } });
+  if (day < earliest)
+    throw new AppError('dateTooEarly', { field: 'date', params: { date: formatDayFirst(earliest) } });
 }
 
 /** Why the bill cannot be edited, or null when it can. */
 export function editLock(bill: Bill, facts: { isLatest: boolean }): AppError | null {
   if (bill.status === 'cancelled') return new AppError('billCancelled');
-  if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest) return new AppError('notLatestBill');
+  if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest)
+    return new AppError('notLatestBill');
   return null;
 }

@@ -61,13 +61,16 @@ export interface Bill extends Omit<Draft, 'date' | 'lines'>, Totals {
   lines: BillLine[];
 }
 
-export type Title = 'bill' | 'billOfSupply' | 'invoiceCumBillOfSupply' | 'taxInvoice' | 'creditNote' | 'estimate';
+export type Title =
+  'bill' | 'billOfSupply' | 'invoiceCumBillOfSupply' | 'taxInvoice' | 'creditNote' | 'estimate';
 
 export function titleOf(bill: Bill): Title {
   if (bill.kind !== 'bill') return bill.kind;
   if (bill.seller.scheme === 'unregistered') return 'bill';
   if (bill.lines.every((line) => !line.gstBp)) return 'billOfSupply';
-  return !bill.customerGstin && bill.lines.some((line) => !line.gstBp) ? 'invoiceCumBillOfSupply' : 'taxInvoice';
+  return !bill.customerGstin && bill.lines.some((line) => !line.gstBp)
+    ? 'invoiceCumBillOfSupply'
+    : 'taxInvoice';
 }
 
 export function buyerOf({ customerName, customerPhone, customerGstin, customerAddress }: Buyer): Buyer {

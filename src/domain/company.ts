@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { gstinField, linesField, nameField, parsedBy, phoneField, refuse, requiredField, stateField, upiIdField } from './fields';
+import {
+  gstinField,
+  linesField,
+  nameField,
+  parsedBy,
+  phoneField,
+  refuse,
+  requiredField,
+  stateField,
+  upiIdField,
+} from './fields';
 import type { Scheme } from './gst';
 import { stateOfGstin } from './gstin';
 import { MAX_LENGTH } from './limits';
@@ -63,7 +73,8 @@ export const companyForm = z
   .superRefine((form, context) => {
     if (!form.gstin) return;
     if (!form.address) refuse(context, 'address', 'addressRequired');
-    if (!form.composition && form.gstInclusiveDefault === null) refuse(context, 'gstInclusiveDefault', 'gstModeRequired');
+    if (!form.composition && form.gstInclusiveDefault === null)
+      refuse(context, 'gstInclusiveDefault', 'gstModeRequired');
   })
   .transform(({ composition, ...form }) => ({
     ...form,

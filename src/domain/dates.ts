@@ -53,7 +53,9 @@ export function formatDayFirst(day: Day): string {
 /** Day first, as India writes it: `6/1/27`, `06-01-2027` or `06012027`. `2027-01-06` is read too. */
 export function parseDay(text: string): Day {
   const typed = latinDigits(text).trim();
-  const parts = /^\d{8}$/.test(typed) ? [typed.slice(0, 2), typed.slice(2, 4), typed.slice(4)] : typed.split(/[-/.\s]+/);
+  const parts = /^\d{8}$/.test(typed)
+    ? [typed.slice(0, 2), typed.slice(2, 4), typed.slice(4)]
+    : typed.split(/[-/.\s]+/);
   if (parts[0]?.length === 4) parts.reverse();
   const match = /^(\d\d?) (\d\d?) (?:20)?(\d\d)$/.exec(parts.join(' '));
   if (!match) throw new AppError('dateInvalid');

@@ -36,11 +36,25 @@ export function draftLineOf(line: DraftLine): DraftLine {
 export function draftOf(bill: Bill): Draft {
   const { id, kind, date, gstInclusive, discount, notes } = bill;
   const placeOfSupply = bill.interState ? bill.placeOfSupply : null;
-  return { id, kind, date, ...buyerOf(bill), placeOfSupply, gstInclusive, discount, notes, lines: bill.lines.map(draftLineOf) };
+  return {
+    id,
+    kind,
+    date,
+    ...buyerOf(bill),
+    placeOfSupply,
+    gstInclusive,
+    discount,
+    notes,
+    lines: bill.lines.map(draftLineOf),
+  };
 }
 
 export function duplicateOf(bill: Bill, id: string): Draft {
   return { ...draftOf(bill), id, date: null };
+}
+
+export function isInclusive(line: DraftLine, draft: Pick<Draft, 'gstInclusive'>): boolean {
+  return line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive);
 }
 
 /** The draft with its figures and its seller: what a preview shows, and what saving stores. */
@@ -52,7 +66,7 @@ export function priceDraft(draft: Draft, company: Company, now: number): Bill {
   const lines = draft.lines.map((line) => ({
     ...draftLineOf(line),
     gstBp: taxed ? line.gstBp : null,
-    inclusive: line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive),
+    inclusive: isInclusive(line, draft),
   }));
   const { lines: taxParts, ...totals } = computeTotals({
     interState,
@@ -75,4 +89,25 @@ export function priceDraft(draft: Draft, company: Company, now: number): Bill {
     revision: 0,
     lines: lines.map((line, index): BillLine => ({ ...line, gross: grossOf(line), ...taxParts[index]! })),
   };
+}
+
+/** Nothing has been entered that would be missed. */
+export function isBlank(draft: Draft): boolean {
+  return draft.lines.length === 0 && !draft.notes && !Object.values(buyerOf(draft)).some(Boolean);
+}
+
+export function sameDraft(one: Draft, other: Draft): boolean {
+  const essence = (draft: Draft) => {
+    const { date, placeOfSupply, gstInclusive, discount, notes, lines } = draft;
+    return JSON.stringify([
+      buyerOf(draft),
+      date,
+      placeOfSupply,
+      gstInclusive,
+      discount,
+      notes,
+      lines.map(draftLineOf),
+    ]);
+  };
+  return essence(one) === essence(other);
 }

@@ -15,7 +15,11 @@ export function parsePrefix(text: string): string {
 }
 
 /** A series is named by the text before its digits: `TC-`, `TC-27-`, `TC-CN-`, or nothing. */
-export function seriesOf(company: { billPrefix: string; restartEachApril: boolean }, kind: Kind, day: Day): string {
+export function seriesOf(
+  company: { billPrefix: string; restartEachApril: boolean },
+  kind: Kind,
+  day: Day,
+): string {
   const year = company.restartEachApril ? String(financialYearOf(day)).slice(2) : '';
   return [company.billPrefix, kind === 'bill' ? year : KIND_MARKS[kind]]
     .filter(Boolean)

@@ -5,9 +5,7 @@ import { HUNDRED_PERCENT, ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { checkPercent, checkQuantity } from './typed-numbers';
 
 export type Discount =
-  | { type: 'none' }
-  | { type: 'percent'; basisPoints: number }
-  | { type: 'amount'; paise: number };
+  { type: 'none' } | { type: 'percent'; basisPoints: number } | { type: 'amount'; paise: number };
 
 export interface PricedLine {
   qtyMilli: number;
@@ -85,7 +83,8 @@ export function netOf(line: Omit<PricedLine, 'gstBp' | 'inclusive'>): number {
 
 function discountOn(netTotal: number, discount: Discount): number {
   if (discount.type === 'none') return 0;
-  if (discount.type === 'percent') return scale(netTotal, checkPercent(discount.basisPoints), HUNDRED_PERCENT);
+  if (discount.type === 'percent')
+    return scale(netTotal, checkPercent(discount.basisPoints), HUNDRED_PERCENT);
   if (checkAmount(discount.paise) > netTotal) throw new AppError('discountTooLarge');
   return discount.paise;
 }

@@ -29,7 +29,8 @@ export function parseAmount(text: string): number {
 
 export function checkQuantity(qtyMilli: number | null): number {
   if (qtyMilli !== null && qtyMilli > MAX_QTY_MILLI) throw new AppError('quantityTooLarge');
-  if (qtyMilli === null || !Number.isInteger(qtyMilli) || qtyMilli <= 0) throw new AppError('quantityInvalid');
+  if (qtyMilli === null || !Number.isInteger(qtyMilli) || qtyMilli <= 0)
+    throw new AppError('quantityInvalid');
   return qtyMilli;
 }
 
@@ -38,7 +39,12 @@ export function parseQuantity(text: string): number {
 }
 
 export function checkPercent(basisPoints: number | null): number {
-  if (basisPoints === null || !Number.isInteger(basisPoints) || basisPoints < 0 || basisPoints > HUNDRED_PERCENT) {
+  if (
+    basisPoints === null ||
+    !Number.isInteger(basisPoints) ||
+    basisPoints < 0 ||
+    basisPoints > HUNDRED_PERCENT
+  ) {
     throw new AppError('percentInvalid');
   }
   return basisPoints;

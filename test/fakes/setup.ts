@@ -42,16 +42,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// Nothing is laid out here, so a list is told that it fills a small phone.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measured = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measured(640),
-    measureFirstChildLayout: measured(640),
-    measureItemLayout: measured(64),
-  };
-});
 
 Object.assign(Linking, linking);
 Object.assign(Share, { share });

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, foreignKey, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  check,
+  foreignKey,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import type { Bill, Draft } from '@/domain/bill';
 import { KINDS } from '@/domain/numbering';
 import type { Discount } from '@/domain/totals';
@@ -46,7 +55,10 @@ export const bills = sqliteTable(
     search: words(),
   },
   (table) => [
-    foreignKey({ columns: [table.companyId, table.sellerVersion], foreignColumns: [sellers.companyId, sellers.version] }),
+    foreignKey({
+      columns: [table.companyId, table.sellerVersion],
+      foreignColumns: [sellers.companyId, sellers.version],
+    }),
     uniqueIndex('bills_by_number').on(table.companyId, table.number),
     // Holds the search text too, so that a search reads this index and no bill.
     index('bills_by_date').on(table.companyId, table.date, table.entry, table.search),
@@ -85,7 +97,10 @@ export const billLines = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.billId, table.position] }),
-    check('line_valid', sql`${table.qtyMilli} > 0 and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`),
+    check(
+      'line_valid',
+      sql`${table.qtyMilli} > 0 and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`,
+    ),
   ],
 );
 

@@ -22,7 +22,10 @@ export const companies = sqliteTable(
   },
   (table) => [
     check('company_named', sql`length(${table.name}) > 0`),
-    check('company_scheme', sql`${oneOf(table.scheme, SCHEMES)} and (${table.gstin} = '') = (${table.scheme} = 'unregistered')`),
+    check(
+      'company_scheme',
+      sql`${oneOf(table.scheme, SCHEMES)} and (${table.gstin} = '') = (${table.scheme} = 'unregistered')`,
+    ),
   ],
 );
 
@@ -72,7 +75,10 @@ export const products = sqliteTable(
   },
   (table) => [
     index('products_by_name').on(table.companyId, table.archived, table.search, table.id),
-    check('product_valid', sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${oneOf(table.gstBp, GST_RATES)}`),
+    check(
+      'product_valid',
+      sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${oneOf(table.gstBp, GST_RATES)}`,
+    ),
   ],
 );
 

@@ -55,4 +55,6 @@ export const item = {
   gst: 'GST {{rate}}',
   gstIncluded: 'incl. GST {{rate}}',
   gstNotChosen: 'GST not chosen',
+  per: 'per {{unit}}',
+  hsnOf: 'HSN/SAC code of {{name}}',
 };

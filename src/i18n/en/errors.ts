@@ -38,14 +38,16 @@ export const errors: Record<ErrorCode, string> = {
   dateTooEarly: 'The date cannot be before {{date}}, to keep bills in order.',
   notLatestBill: 'Only the latest bill can be edited. Cancel this one and duplicate it.',
   billCancelled: 'This bill is cancelled.',
-  gstinOtherState: 'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
+  gstinOtherState:
+    'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
 
   pdfFailed: 'Could not create PDF, free some space',
   shareFailed: 'Could not open sharing. Try again.',
   imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',
   imageUnreadable: 'That picture cannot be read. Choose another one.',
   databaseUnavailable: 'Your bills could not be opened. Nothing has been deleted.',
-  databaseNewer: 'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
+  databaseNewer:
+    'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
   storageFull: 'The phone is full, so this was not saved. Please free some space and try again.',
 
   notFound: 'This is no longer here.',

@@ -1,0 +1,56 @@
+import { App, GST_SHOP } from './support/app';
+import { test } from './support/test';
+
+test('a first day', async ({ page }) => {
+  const app = new App(page);
+  const shot = async (name: string) => {
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: `screenshots/${name}.png` });
+  };
+  await page.goto('/');
+  await app.sees('Create your business');
+  await shot('01-first-run');
+  await app.tap('Create your business');
+  await app.fillBusiness({ ...GST_SHOP, upiId: 'teacorner@examplebank' });
+  await app.field('Business name').focus();
+  await shot('02-company');
+  await app.tap('Save');
+  await shot('03-bills-empty');
+  await app.addProducts(
+    ...Object.entries({
+      'Masala Tea': '15',
+      Samosa: '20',
+      'Bun Maska': '35',
+      Coffee: '25',
+      'Vada Pav': '20',
+      'Water 1 L': '20',
+      'Butter Biscuit family pack': '45',
+    }).map(([name, price]) => ({ name, price, gst: '5%' })),
+  );
+  await app.openTab('Products');
+  await shot('04-products');
+  await app.tap(/^Samosa/);
+  await shot('05-product');
+  await app.tap('Back');
+  await app.openTab('Bills');
+  await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea', 'Add Samosa', 'Add Bun Maska');
+  await shot('06-editor');
+  await app.tap('New item');
+  await shot('07-new-item');
+  await app.tap('Close', 'Add item');
+  await shot('08-search');
+  await app.tap('Done', 'GST, notes');
+  await shot('09-details');
+  await app.tap('Close', 'Customer');
+  await shot('10-customer');
+  await app.tap('Close', 'Save');
+  await shot('11-preview');
+  await app.tap('More');
+  await shot('12-more');
+  await app.tap('Close', 'Next bill', 'Add Coffee', 'Back');
+  await shot('13-leave');
+  await app.tap('Save draft');
+  await shot('14-bills');
+  await app.openTab('Settings');
+  await shot('15-settings');
+});

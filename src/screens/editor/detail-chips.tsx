@@ -1,0 +1,110 @@
+import { StyleSheet } from 'react-native';
+import type { Draft } from '@/domain/bill';
+import { chargesGst } from '@/domain/company';
+import { formatMoneyShort, formatPercent, formatPhone } from '@/domain/format';
+import type { Discount } from '@/domain/totals';
+import { t } from '@/i18n';
+import { formatDayShort } from '@/i18n/dates';
+import { useCompany } from '@/state/shop';
+import { Row } from '@/ui/layout';
+import { present } from '@/ui/present';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useAction } from '@/ui/use-action';
+import { askForBuyer } from './customer-sheet';
+import { DetailsSheet, type Details } from './details-sheet';
+import { DiscountSheet } from './discount-sheet';
+import type { DraftActions } from './use-draft';
+
+interface Props {
+  draft: Draft;
+  actions: DraftActions;
+  /** An edited bill keeps its date. */
+  revising: boolean;
+}
+
+/** What the simplest bill does not need, each one tap away. */
+export function DetailChips({ draft, actions, revising }: Props) {
+  const company = useCompany();
+  const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
+    actions.change((await question()) ?? {}),
+  );
+  const customer = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
+  const detailsLabel = t(chargesGst(company) ? 'editor.gstAndNotes' : 'editor.notesAndDate');
+  const backdated = !revising && draft.date !== null && formatDayShort(draft.date);
+
+  return (
+    <Row wrap style={styles.chips}>
+      <Chip
+        grow
+        label={t('editor.customer')}
+        blank={t('common.cashCustomer')}
+        value={customer}
+        onPress={() => open(() => askForBuyer(draft))}
+      />
+      <Chip
+        label={t('editor.discount')}
+        value={discountWords(draft.discount)}
+        onPress={() =>
+          open(() =>
+            present<Pick<Draft, 'discount'>>((onDone) => <DiscountSheet draft={draft} onDone={onDone} />),
+          )
+        }
+      />
+      <Chip
+        label={detailsLabel}
+        value={backdated || (draft.notes || draft.placeOfSupply ? detailsLabel : '')}
+        onPress={() =>
+          open(() =>
+            present<Details>((onDone) => (
+              <DetailsSheet title={detailsLabel} draft={draft} revising={revising} onDone={onDone} />
+            )),
+          )
+        }
+      />
+    </Row>
+  );
+}
+
+function discountWords(discount: Discount): string {
+  if (discount.type === 'none') return '';
+  return t('editor.off', {
+    percent:
+      discount.type === 'percent' ? formatPercent(discount.basisPoints) : formatMoneyShort(discount.paise),
+  });
+}
+
+function Chip({
+  label,
+  blank = label,
+  value,
+  grow,
+  onPress,
+}: {
+  label: string;
+  blank?: string;
+  value: string;
+  grow?: boolean;
+  onPress(): void;
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={value || blank}
+      onPress={onPress}
+      style={[styles.chip, grow && styles.grow, value !== '' && styles.set]}
+    >
+      <Text variant="smallLabel" color={value ? 'primary' : 'ink'} numberOfLines={1}>
+        {value || blank}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: space.m, paddingBottom: space.s },
+  chip: { paddingHorizontal: 10, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+  grow: { flexGrow: 1, flexBasis: 110 },
+  set: { borderColor: colors.primary, backgroundColor: colors.tint },
+});

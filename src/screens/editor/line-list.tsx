@@ -1,0 +1,109 @@
+import { memo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Draft, DraftLine } from '@/domain/bill';
+import { isInclusive } from '@/domain/draft';
+import { AppError, attempt } from '@/domain/errors';
+import { formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { netOf } from '@/domain/totals';
+import { t } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Message } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { dotted, gstWords } from '@/widgets/item-words';
+import type { LineActions } from './use-line-actions';
+
+export function LineList({ draft, taxed, actions }: { draft: Draft; taxed: boolean; actions: LineActions }) {
+  const scroll = useRef<ScrollView>(null);
+  const height = useRef(0);
+
+  function showNewLine(_width: number, newHeight: number) {
+    if (newHeight > height.current) scroll.current?.scrollToEnd({ animated: false });
+    height.current = newHeight;
+  }
+
+  return (
+    <ScrollView ref={scroll} onContentSizeChange={showNewLine} style={styles.list}>
+      {draft.lines.length === 0 && <Message text={t('editor.empty')} />}
+      {draft.lines.map((line, index) => (
+        <LineRow
+          key={index}
+          {...line}
+          index={index}
+          gst={taxed && gstWords(line.gstBp, isInclusive(line, draft))}
+          actions={actions}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface RowProps extends DraftLine {
+  index: number;
+  gst: string | false;
+  actions: LineActions;
+}
+
+// It takes the line as plain values, so that a tap redraws only the row that it changed.
+const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps) {
+  const { name } = line;
+  const quantity = formatQuantity(line.qtyMilli);
+  const net = attempt(() => netOf(line));
+  const discount = line.discountBp > 0 && t('editor.off', { percent: formatPercent(line.discountBp) });
+  return (
+    <Row wrap style={styles.row}>
+      <Touchable
+        accessibilityHint={t('editor.editItem')}
+        onPress={() => actions.edit(index)}
+        style={styles.item}
+      >
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small">{dotted(formatMoneyShort(line.ratePaise), discount, gst)}</Text>
+      </Touchable>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="minus"
+          color="primary"
+          label={t('editor.less', { name })}
+          onPress={() => actions.step(index, -1)}
+        />
+        <Touchable
+          aria-label={t('editor.quantityOf', { name, quantity })}
+          onPress={() => actions.edit(index, 'qtyMilli')}
+          style={styles.quantity}
+        >
+          <Text variant="strong">{quantity}</Text>
+        </Touchable>
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t('editor.more', { name })}
+          onPress={() => actions.step(index, 1)}
+        />
+      </View>
+      <Text variant="strong" align="right" style={styles.amount}>
+        {net instanceof AppError ? '' : formatMoney(net)}
+      </Text>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1, borderTopWidth: 1, borderTopColor: colors.rule },
+  row: {
+    gap: space.xs,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  item: { flexGrow: 1, flexBasis: 96 },
+  stepper: { ...layout.row, borderRadius: radius.control, backgroundColor: colors.ground },
+  quantity: { alignItems: 'center' },
+  amount: { minWidth: 62 },
+});

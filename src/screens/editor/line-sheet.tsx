@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import type { DraftLine } from '@/domain/bill';
+import { lineForm, lineFormOf } from '@/domain/bill-forms';
+import { chargesGst } from '@/domain/company';
+import { AppError } from '@/domain/errors';
+import { BLANK_ITEM_FORM } from '@/domain/product';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { Button } from '@/ui/button';
+import { ChoiceField, Switch } from '@/ui/choice';
+import { TextField } from '@/ui/field';
+import { Fold } from '@/ui/fold';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
+import { layout, Row } from '@/ui/layout';
+import type { Answers } from '@/ui/present';
+import { priceModeOptions, RATE_OPTIONS } from '@/widgets/item-options';
+
+export type LineAnswer = 'done' | 'remove';
+
+interface Props extends Answers<LineAnswer> {
+  /** The line to change, or the name that a new one starts with. */
+  line: DraftLine | string;
+  focus?: 'qtyMilli';
+  /** If it fails, the sheet stays open with all that was typed. */
+  onSubmit(line: Omit<DraftLine, 'productId'>, keepAsProduct: boolean): unknown;
+}
+
+export function LineSheet({ line, focus, onSubmit, onDone }: Props) {
+  const company = useCompany();
+  const taxed = chargesGst(company);
+  const isNew = typeof line === 'string';
+  const form = useSchemaForm(
+    lineForm,
+    isNew ? { ...BLANK_ITEM_FORM, name: line, qtyMilli: '1', discountBp: '' } : lineFormOf(line),
+  );
+  const [keep, setKeep] = useState(false);
+  const { control, formState } = form;
+
+  const submit = useSubmit(form, async (values) => {
+    if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
+    await onSubmit({ ...values, worthPaise: null }, keep);
+    onDone('done');
+  });
+
+  return (
+    <FormSheet
+      title={isNew ? t('editor.newItem') : t('editor.editItem')}
+      dirty={formState.isDirty}
+      onClose={() => onDone(null)}
+      onSubmit={submit}
+      submitLabel={isNew ? t('editor.addToBill') : undefined}
+      secondary={
+        !isNew && <Button kind="danger" label={t('common.remove')} onPress={() => onDone('remove')} />
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('item.name')}
+        autoFocus={line === ''}
+        onSubmitEditing={() => form.setFocus('ratePaise')}
+      />
+      <Row gap="m" style={layout.top}>
+        <TextField
+          control={control}
+          name="ratePaise"
+          label={t('item.price')}
+          placeholder="₹"
+          keypad="number"
+          autoFocus={isNew && line !== ''}
+          onSubmitEditing={submit}
+          style={layout.fill}
+        />
+        <TextField
+          control={control}
+          name="qtyMilli"
+          label={t('editor.quantity')}
+          keypad="number"
+          autoFocus={focus === 'qtyMilli'}
+          onSubmitEditing={submit}
+          style={layout.fill}
+        />
+      </Row>
+      {taxed && (
+        <ChoiceField control={control} name="gstBp" label={t('item.gstRate')} options={RATE_OPTIONS} />
+      )}
+      {isNew && <Switch label={t('editor.saveToProducts')} value={keep} onChange={setKeep} />}
+      <Fold
+        label={t(company.gstin ? 'editor.moreOfLineGst' : 'editor.moreOfLine')}
+        forceOpen={
+          !isNew || Boolean(formState.errors.discountBp ?? formState.errors.unit ?? formState.errors.hsn)
+        }
+      >
+        <Row gap="m" style={layout.top}>
+          <TextField
+            control={control}
+            name="discountBp"
+            label={t('editor.lineDiscount')}
+            keypad="number"
+            onSubmitEditing={submit}
+            style={layout.fill}
+          />
+          <TextField
+            control={control}
+            name="unit"
+            label={t('item.unit')}
+            keypad="plain"
+            style={layout.fill}
+          />
+        </Row>
+        {company.gstin !== '' && (
+          <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
+        )}
+        {taxed && (
+          <ChoiceField
+            control={control}
+            name="fixedInclusive"
+            label={t('item.priceMode')}
+            options={priceModeOptions()}
+          />
+        )}
+      </Fold>
+    </FormSheet>
+  );
+}

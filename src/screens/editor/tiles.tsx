@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { listTiles } from '@/data/products';
+import { formatMoneyShort } from '@/domain/format';
+import type { Product } from '@/domain/product';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { usePagedRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { layout, Row } from '@/ui/layout';
+import { PagedList } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { QuantityBadge, type Quantities } from './quantity-badge';
+
+const NARROWEST_TILE = 104;
+
+interface Props {
+  quantities: Quantities;
+  /** The width that the grid has. */
+  width: number;
+  onAdd(product: Product): void;
+}
+
+export function Tiles({ quantities, width, onAdd }: Props) {
+  const { id } = useCompany();
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const tiles = usePagedRead<Product, number>(['tiles', id, today], (db, offset) =>
+    listTiles(db, id, today, offset),
+  );
+  const columns = Math.max(2, Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s)));
+  return (
+    <PagedList
+      key={columns}
+      paged={tiles}
+      empty={null}
+      numColumns={columns}
+      extraData={quantities}
+      contentContainerStyle={styles.grid}
+      style={styles.list}
+      renderItem={({ item }) => (
+        <Tile product={item} qtyMilli={quantities.get(item.id)} columns={columns} onAdd={onAdd} />
+      )}
+    />
+  );
+}
+
+const Tile = memo(function Tile({
+  product,
+  qtyMilli,
+  columns,
+  onAdd,
+}: {
+  product: Product;
+  qtyMilli?: number;
+  columns: number;
+  onAdd: Props['onAdd'];
+}) {
+  const price = formatMoneyShort(product.ratePaise);
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <Touchable
+        aria-label={t('editor.addNamed', { name: product.name })}
+        accessibilityHint={price}
+        onPress={() => onAdd(product)}
+        style={[styles.tile, qtyMilli !== undefined && styles.onBill]}
+      >
+        <Text variant="smallLabel" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Row gap="xs" style={styles.foot}>
+          <Text variant="small" style={layout.shrink}>
+            {price}
+          </Text>
+          <QuantityBadge qtyMilli={qtyMilli} />
+        </Row>
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+  grid: { paddingHorizontal: space.s, paddingBottom: space.xs },
+  cell: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.s + 1,
+    paddingVertical: space.xs + 2,
+    borderWidth: 1,
+    borderColor: colors.softOutline,
+    borderRadius: radius.control,
+    backgroundColor: colors.white,
+  },
+  // A shadow thickens the border without moving anything.
+  onBill: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  foot: { justifyContent: 'space-between', minHeight: 24 },
+});

@@ -1,0 +1,89 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { deleteDraft, keepDraft } from '@/data/drafts';
+import type { Draft } from '@/domain/bill';
+import { draftOf, isBlank, sameDraft } from '@/domain/draft';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useWrite, type Write } from '@/state/use-write';
+import { ask } from '@/ui/dialog';
+import { confirmDiscard } from '@/ui/form';
+import { showError } from '@/ui/notice';
+import { useLeaveGuard } from '@/widgets/use-leave-guard';
+import type { EditorStart } from './editor-start';
+import type { DraftActions } from './use-draft';
+
+export interface Keeping {
+  /** The write that ends this draft. Once it has succeeded, the editor may be left without a question. */
+  finish(work: Parameters<Write>[0]): Promise<void>;
+  park(): Promise<void>;
+}
+
+/** Sees that the bill being typed is never lost: not to a killed app, and not to Back. */
+export function useKeeping(
+  { parked, revising }: EditorStart,
+  draft: Draft,
+  { current }: DraftActions,
+): Keeping {
+  const company = useCompany();
+  const write = useWrite();
+  const finished = useRef(false);
+  const waiting = useRef(false);
+  const saved = revising ? draftOf(revising) : parked;
+  const isUnsaved = (candidate: Draft) => (saved ? !sameDraft(candidate, saved) : !isBlank(candidate));
+
+  // One waiting write serves any number of taps, because it takes the draft when its turn comes.
+  const autosave = useEffectEvent(() => {
+    if (waiting.current) return;
+    waiting.current = true;
+    write(
+      async (tx, { now }) => {
+        waiting.current = false;
+        if (finished.current) return;
+        const latest = current();
+        if (parked || isUnsaved(latest))
+          await keepDraft(tx, company.id, latest, { parked: parked !== null, now });
+        else await deleteDraft(tx, latest.id);
+      },
+      { quiet: true },
+    ).catch((error: unknown) => {
+      waiting.current = false;
+      showError(error);
+    });
+  });
+  useEffect(() => autosave(), [draft]);
+
+  async function finish(work: Parameters<Write>[0]) {
+    finished.current = true;
+    try {
+      await write(work, { quiet: true });
+    } catch (error) {
+      finished.current = false;
+      throw error;
+    }
+    release();
+  }
+
+  const parkAs = (kept: Draft) =>
+    finish((tx, { now }) => keepDraft(tx, company.id, kept, { parked: true, now }));
+  const discard = () => (parked ? parkAs(parked) : finish((tx) => deleteDraft(tx, current().id)));
+
+  const release = useLeaveGuard(isUnsaved(draft), async (): Promise<boolean> => {
+    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark();
+    if (answer === 'park') await parkAs(current());
+    if (answer === 'discard') await discard();
+    return finished.current;
+  });
+
+  return { finish, park: () => parkAs(current()) };
+}
+
+function askToPark() {
+  return ask({
+    title: t('editor.leaveTitle'),
+    choices: [
+      { answer: 'park', label: t('editor.saveDraft') },
+      { answer: 'stay', label: t('common.keepEditing') },
+      { answer: 'discard', label: t('common.discard'), kind: 'danger' },
+    ],
+  });
+}

@@ -1,0 +1,104 @@
+import { useMemo } from 'react';
+import { changeProduct, saveProduct } from '@/data/products';
+import { tapFeedback } from '@/device/haptics';
+import { chargesGst } from '@/domain/company';
+import { lineFor } from '@/domain/draft';
+import { ONE_UNIT } from '@/domain/money';
+import type { Product } from '@/domain/product';
+import { checkQuantity } from '@/domain/typed-numbers';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useWrite } from '@/state/use-write';
+import { notify, showError } from '@/ui/notice';
+import { present } from '@/ui/present';
+import { LineSheet, type LineAnswer } from './line-sheet';
+import { askForRate } from './rate-question';
+import type { DraftActions } from './use-draft';
+
+export type LineActions = ReturnType<typeof useLineActions>;
+
+/** Unlike `useAction`, it takes every tap, however fast they come. */
+function showingErrors<Args extends unknown[]>(action: (...args: Args) => Promise<void>) {
+  return (...args: Args) => void action(...args).catch(showError);
+}
+
+export function useLineActions(draft: DraftActions) {
+  const company = useCompany();
+  const write = useWrite();
+
+  return useMemo(() => {
+    function remove(index: number) {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      draft.removeLine(index);
+      // A product comes back with one tap on its tile. A typed line does not.
+      if (!line.productId)
+        notify(t('editor.removed', { name: line.name }), {
+          label: t('common.undo'),
+          onPress: () => draft.addLine(line, index),
+        });
+    }
+
+    async function step(index: number, units: 1 | -1) {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      tapFeedback();
+      const qtyMilli = line.qtyMilli + units * ONE_UNIT;
+      if (qtyMilli > 0) draft.changeLine(index, { qtyMilli: checkQuantity(qtyMilli) });
+      else remove(index);
+    }
+
+    async function addProduct(product: Product) {
+      const index = draft.current().lines.findIndex((line) => line.productId === product.id);
+      if (index >= 0) return step(index, 1);
+      let { gstBp } = product;
+      if (gstBp === null && chargesGst(company)) {
+        gstBp = await askForRate(product.name);
+        if (gstBp === null) return;
+        await write((tx, { now }) => changeProduct(tx, product.id, { gstBp }, now));
+      }
+      tapFeedback();
+      draft.addLine(lineFor({ ...product, gstBp }, product.id));
+    }
+
+    async function addNew(name = '') {
+      await present<LineAnswer>((onDone) => (
+        <LineSheet
+          line={name}
+          onDone={onDone}
+          onSubmit={async (line, keep) => {
+            const productId = !keep
+              ? null
+              : await write(async (tx, { now, newId }) => {
+                  const id = newId();
+                  await saveProduct(tx, { ...line, id, companyId: company.id }, now);
+                  return id;
+                });
+            draft.addLine({ ...line, productId });
+          }}
+        />
+      ));
+    }
+
+    async function edit(index: number, focus?: 'qtyMilli') {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      const answer = await present<LineAnswer>((onDone) => (
+        <LineSheet
+          line={line}
+          focus={focus}
+          onDone={onDone}
+          onSubmit={(changed) => draft.changeLine(index, changed)}
+        />
+      ));
+      if (answer === 'remove') remove(index);
+    }
+
+    return {
+      step: showingErrors(step),
+      addProduct: showingErrors(addProduct),
+      addNew: showingErrors(addNew),
+      edit: showingErrors(edit),
+    };
+  }, [draft, company, write]);
+}

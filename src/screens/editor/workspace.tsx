@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Draft } from '@/domain/bill';
+import { t } from '@/i18n';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { SearchButton } from '@/ui/search-box';
+import { colors, size, space } from '@/ui/theme';
+import { LineList } from './line-list';
+import { ProductSearch } from './product-search';
+import { quantitiesOf } from './quantity-badge';
+import { Tiles } from './tiles';
+import type { LineActions } from './use-line-actions';
+
+const BILL_PANE_WIDTH = 420;
+
+interface Props {
+  draft: Draft;
+  taxed: boolean;
+  actions: LineActions;
+  /** What stands above the lines. */
+  children: ReactNode;
+}
+
+/** The bill's lines and the products to add: one above the other on a phone, side by side in a wide window. */
+export function Workspace({ draft, taxed, actions, children }: Props) {
+  const { width } = useWindowDimensions();
+  const [searching, setSearching] = useState(false);
+  const wide = width >= size.twoPanes;
+  const quantities = quantitiesOf(draft.lines);
+
+  return (
+    <View style={[layout.fill, wide && styles.panes]}>
+      {(wide || !searching) && (
+        <View style={wide ? styles.billPane : layout.fill}>
+          {children}
+          <LineList draft={draft} taxed={taxed} actions={actions} />
+        </View>
+      )}
+      <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>
+        {searching ? (
+          <ProductSearch quantities={quantities} actions={actions} onClose={() => setSearching(false)} />
+        ) : (
+          <>
+            <Row style={styles.bar}>
+              <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
+              <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
+            </Row>
+            <Tiles
+              quantities={quantities}
+              width={wide ? width - BILL_PANE_WIDTH : width}
+              onAdd={actions.addProduct}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row-reverse' },
+  billPane: { width: BILL_PANE_WIDTH },
+  shelf: { backgroundColor: colors.ground },
+  lowShelf: { maxHeight: '48%' },
+  bar: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.xs },
+});

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import { billView } from '@/documents/bill-view';
+import type { Bill } from '@/domain/bill';
+import type { Payee } from '@/domain/company';
+import { AppError } from '@/domain/errors';
+import { t } from '@/i18n';
+import { useRead } from '@/state/use-read';
+import { Button, IconButton } from '@/ui/button';
+import { layout, Stack } from '@/ui/layout';
+import { Screen, ScrollScreen } from '@/ui/screen';
+import { Pending } from '@/ui/status';
+import { useAction } from '@/ui/use-action';
+import { openEditor } from '@/widgets/navigation';
+import { BillPaper } from './bill-paper';
+import { DraftPreview } from './draft-preview';
+import { readPreview } from './read-preview';
+import { shareToWhatsApp } from './sharing';
+import { useBillMenu } from './use-bill-menu';
+
+export function PreviewScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const preview = useRead(['preview', id], (db) => readPreview(db, id));
+  if (!preview.data) {
+    return (
+      <Screen title={null}>
+        <Pending {...preview} />
+      </Screen>
+    );
+  }
+  const { bill, payee, lock } = preview.data;
+  if (bill instanceof AppError || bill.status === 'draft')
+    return <DraftPreview id={id} bill={bill} payee={payee} />;
+  return <BillPreview bill={bill} payee={payee} lock={lock} />;
+}
+
+function BillPreview({ bill, payee, lock }: { bill: Bill; payee: Payee; lock: AppError | null }) {
+  const view = billView(bill, payee);
+  const showMenu = useBillMenu(bill, view, lock);
+  const share = useAction(() => shareToWhatsApp(view, bill.customerPhone));
+  return (
+    <ScrollScreen
+      grey
+      title={view.number}
+      actions={
+        <>
+          <Button kind="plain" label={t('preview.next')} onPress={() => openEditor(undefined, 'replace')} />
+          <IconButton icon="more" label={t('common.more')} onPress={showMenu} />
+        </>
+      }
+      footer={<Button label={t('preview.whatsApp')} onPress={share} />}
+    >
+      <Stack style={layout.inset}>
+        <BillPaper view={view} />
+      </Stack>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { keepDraft } from '@/data/drafts';
+import { cancelBill, correctBill } from '@/data/save-bill';
+import type { BillView } from '@/documents/bill-view';
+import type { Bill } from '@/domain/bill';
+import type { Correction } from '@/domain/bill-forms';
+import { duplicateOf } from '@/domain/draft';
+import type { AppError } from '@/domain/errors';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/errors';
+import { useWrite } from '@/state/use-write';
+import { confirm } from '@/ui/dialog';
+import { showMenu } from '@/ui/menu';
+import { present } from '@/ui/present';
+import { useAction } from '@/ui/use-action';
+import { CodesSheet } from '@/widgets/codes-sheet';
+import { acceptsFiledMonth } from '@/widgets/filed-month';
+import { openEditor } from '@/widgets/navigation';
+import { RevisionsSheet } from './revisions-sheet';
+import { shareAsPdf, shareAsText } from './sharing';
+
+/** What is under More on a saved bill. */
+export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
+  const write = useWrite();
+  const live = bill.status === 'final';
+
+  async function edit() {
+    if (await acceptsFiledMonth(bill)) openEditor(bill.id, 'replace');
+  }
+
+  async function duplicate() {
+    const id = await write(async (tx, { now, newId }) => {
+      const copy = duplicateOf(bill, newId());
+      await keepDraft(tx, bill.companyId, copy, { parked: false, now });
+      return copy.id;
+    });
+    openEditor(id, 'replace');
+  }
+
+  async function correct() {
+    if (!(await acceptsFiledMonth(bill))) return;
+    await present<Correction>((onDone) => (
+      <CodesSheet
+        title={t('preview.correct')}
+        explanation={t('preview.correctWhy')}
+        submitLabel={t('common.save')}
+        bill={bill}
+        onSubmit={(correction) => write((tx, { now }) => correctBill(tx, bill.id, correction, now))}
+        onDone={onDone}
+      />
+    ));
+  }
+
+  async function cancel() {
+    const question = {
+      title: t('preview.cancelTitle', { number: bill.number }),
+      body: t('preview.cancelBody'),
+    };
+    if (!(await acceptsFiledMonth(bill))) return;
+    if (await confirm({ ...question, yes: t('preview.cancel'), no: t('preview.keep'), danger: true })) {
+      await write((tx) => cancelBill(tx, bill.id));
+    }
+  }
+
+  return useAction(() =>
+    showMenu(view.number, [
+      { label: t('preview.textOnly'), run: () => shareAsText(view, bill.customerPhone) },
+      { label: t('preview.pdf'), run: () => shareAsPdf(view) },
+      { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
+      { label: t('preview.duplicate'), run: duplicate },
+      live && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
+      bill.revision > 0 && {
+        label: t('preview.revisions'),
+        run: () => present((onDone) => <RevisionsSheet billId={bill.id} onClose={() => onDone(null)} />),
+      },
+      live && { label: t('preview.cancel'), danger: true, run: cancel },
+    ]),
+  );
+}

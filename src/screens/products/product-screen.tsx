@@ -1,0 +1,114 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { changeProduct, getProduct, saveProduct } from '@/data/products';
+import { newId } from '@/device/ids';
+import { chargesGst } from '@/domain/company';
+import { BLANK_ITEM_FORM, itemForm, itemFormOf, type Product } from '@/domain/product';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useReadOnce } from '@/state/use-read';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/button';
+import { ChoiceField } from '@/ui/choice';
+import { TextField } from '@/ui/field';
+import { useSchemaForm, useSubmit } from '@/ui/form';
+import { layout, Row } from '@/ui/layout';
+import { notify, showError } from '@/ui/notice';
+import { FormScreen, goBack, Screen } from '@/ui/screen';
+import { Pending } from '@/ui/status';
+import { useAction } from '@/ui/use-action';
+import { priceModeOptions, RATE_OPTIONS } from '@/widgets/item-options';
+import { useFormGuard } from '@/widgets/use-form-guard';
+
+export function ProductScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const existing = useReadOnce(async (db) => (id ? getProduct(db, id) : null));
+  if (existing.data !== undefined) return <ProductEditor existing={existing.data} />;
+  return (
+    <Screen title={t('products.edit')}>
+      <Pending {...existing} />
+    </Screen>
+  );
+}
+
+function ProductEditor({ existing }: { existing: Product | null }) {
+  const company = useCompany();
+  const [id] = useState(() => existing?.id ?? newId());
+  const form = useSchemaForm(itemForm, existing ? itemFormOf(existing) : BLANK_ITEM_FORM);
+  const release = useFormGuard(form.formState.isDirty);
+  const write = useWrite();
+  const { control } = form;
+
+  function leave() {
+    release();
+    goBack();
+  }
+
+  const save = useSubmit(form, async (item) => {
+    await write((tx, { now }) =>
+      saveProduct(tx, { ...item, id, companyId: existing?.companyId ?? company.id }, now),
+    );
+    leave();
+  });
+
+  const setArchived = (archived: boolean) => write((tx, { now }) => changeProduct(tx, id, { archived }, now));
+  const toggleArchived = useAction(async ({ name, archived }: Product) => {
+    await setArchived(!archived);
+    if (!archived)
+      notify(t('products.wasArchived', { name }), {
+        label: t('common.undo'),
+        onPress: () => void setArchived(false).catch(showError),
+      });
+    leave();
+  });
+
+  return (
+    <FormScreen
+      title={t(existing ? 'products.edit' : 'products.new')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('item.name')}
+        autoFocus={!existing}
+        onSubmitEditing={() => form.setFocus('ratePaise')}
+      />
+      <Row gap="m" style={layout.top}>
+        <TextField
+          control={control}
+          name="ratePaise"
+          label={t('item.price')}
+          placeholder="₹"
+          keypad="number"
+          style={layout.fill}
+        />
+        <TextField control={control} name="unit" label={t('item.unit')} keypad="plain" style={layout.fill} />
+      </Row>
+      <ChoiceField
+        control={control}
+        name="gstBp"
+        label={t('item.gstRate')}
+        options={RATE_OPTIONS}
+        optional={!chargesGst(company)}
+      />
+      <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
+      {chargesGst(company) && (
+        <ChoiceField
+          control={control}
+          name="fixedInclusive"
+          label={t('item.priceMode')}
+          options={priceModeOptions()}
+          optional
+        />
+      )}
+      {existing && (
+        <Button
+          kind={existing.archived ? 'tinted' : 'danger'}
+          label={t(existing.archived ? 'products.restore' : 'products.archive')}
+          onPress={() => toggleArchived(existing)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Stack } from 'expo-router';
+import { View } from 'react-native';
+import { t } from '@/i18n';
+import { DatabaseProvider, useStartup } from '@/state/database';
+import { ShopContext, useShopQuery } from '@/state/shop';
+import { layout } from '@/ui/layout';
+import { UiProvider } from '@/ui/provider';
+import { Message, Pending } from '@/ui/status';
+
+export function RootLayout() {
+  const startup = useStartup();
+  if (startup.stage === 'open') {
+    return (
+      <DatabaseProvider database={startup.database}>
+        <OpenShop />
+      </DatabaseProvider>
+    );
+  }
+  if (startup.stage === 'failed') return <NotYet error={startup.error} refetch={startup.retry} />;
+  return <NotYet text={startup.stage === 'waitingForOtherTab' ? t('common.otherTab') : undefined} />;
+}
+
+function NotYet({
+  text,
+  error,
+  refetch = () => undefined,
+}: {
+  text?: string;
+  error?: unknown;
+  refetch?(): unknown;
+}) {
+  return (
+    <View role="main" style={[layout.fill, layout.centred]}>
+      {text ? <Message text={text} /> : <Pending error={error} refetch={refetch} />}
+    </View>
+  );
+}
+
+function OpenShop() {
+  const shop = useShopQuery();
+  if (!shop.data) return <NotYet {...shop} />;
+  const started = shop.data.company !== null;
+  return (
+    <ShopContext value={shop.data}>
+      <UiProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={started}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="editor" />
+            <Stack.Screen name="bill" />
+            <Stack.Screen name="product" />
+            <Stack.Screen name="company" />
+          </Stack.Protected>
+          <Stack.Protected guard={!started}>
+            <Stack.Screen name="welcome" />
+            <Stack.Screen name="first-business" />
+          </Stack.Protected>
+        </Stack>
+      </UiProvider>
+    </ShopContext>
+  );
+}

@@ -1,0 +1,31 @@
+import { t } from '@/i18n';
+import { layout, Row, Stack } from '@/ui/layout';
+import { SectionHeading } from '@/ui/list';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { CompanyList } from '@/widgets/company-list';
+
+export function SettingsScreen() {
+  return (
+    <ScrollScreen tab title={t('tabs.settings')}>
+      <SectionHeading>{t('settings.companies')}</SectionHeading>
+      <CompanyList withArchived />
+
+      <SectionHeading>{t('settings.about')}</SectionHeading>
+      <Stack gap="s" style={layout.padded}>
+        <Fixed label={t('settings.currency')} value="₹" />
+        <Fixed label={t('settings.decimalPlaces')} value="2" />
+        <Text variant="small">{t('settings.privacy')}</Text>
+      </Stack>
+    </ScrollScreen>
+  );
+}
+
+function Fixed({ label, value }: { label: string; value: string }) {
+  return (
+    <Row>
+      <Text style={layout.fill}>{label}</Text>
+      <Text variant="label">{value}</Text>
+    </Row>
+  );
+}

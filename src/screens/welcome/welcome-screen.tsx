@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { t } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { layout, Row, Stack } from '@/ui/layout';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { useResumeCompanyForm } from '@/widgets/use-resume-company-form';
+
+const PROMISES = ['welcome.gst', 'welcome.share', 'welcome.private'] as const;
+
+export function WelcomeScreen() {
+  useResumeCompanyForm('/first-business');
+  return (
+    <ScrollScreen
+      tab
+      title={t('common.appName')}
+      footer={<Button label={t('welcome.create')} onPress={() => router.navigate('/first-business')} />}
+    >
+      <Stack gap="l" style={styles.card}>
+        <Icon name="bill" color="primary" size={56} />
+        <Text variant="total" color="primary">
+          {t('welcome.headline')}
+        </Text>
+        {PROMISES.map((promise) => (
+          <Row key={promise} style={layout.top}>
+            <Icon name="check" color="primary" />
+            <Text style={layout.fill}>{t(promise)}</Text>
+          </Row>
+        ))}
+      </Stack>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    margin: space.l,
+    marginTop: space.s,
+    padding: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+});

@@ -1,0 +1,53 @@
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId, useMemo } from 'react';
+import type { Db } from '@/data/database';
+import type { Page } from '@/data/statements';
+import { useDatabase } from './database';
+
+// A screen that is out of view reads again when it comes back, so it never slows the one in front.
+
+/** Reads again after every write. `key` must hold everything that `read` depends on. */
+export function useRead<T>(key: QueryKey, read: (db: Db) => Promise<T>) {
+  const database = useDatabase();
+  const { data, error, refetch } = useQuery({
+    queryKey: key,
+    queryFn: ({ signal }) => database.read(read, signal),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return { data, error, refetch };
+}
+
+/** For what a form starts from, which must not change under the owner's fingers. */
+export function useReadOnce<T>(read: (db: Db) => Promise<T>) {
+  const database = useDatabase();
+  const { data, error, refetch } = useQuery({
+    queryKey: [useId()],
+    queryFn: () => database.read(read),
+    staleTime: 'static',
+  });
+  return { data, error, refetch };
+}
+
+export function usePagedRead<Row, Cursor>(
+  key: QueryKey,
+  read: (db: Db, after: Cursor | null) => Promise<Page<Row, Cursor>>,
+) {
+  const database = useDatabase();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam, signal }) => database.read((db) => read(db, pageParam as Cursor | null), signal),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
+  return {
+    rows,
+    error,
+    refetch,
+    readMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+  };
+}

@@ -1,0 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { Moment, Tx } from '@/data/database';
+import { newId } from '@/device/ids';
+import { useDatabase } from './database';
+
+export type Write = <T>(
+  work: (tx: Tx, moment: Moment) => Promise<T>,
+  /** A quiet write changes nothing that the screen in view shows, so only the others read again. */
+  options?: { quiet: boolean },
+) => Promise<T>;
+
+/** Runs one transaction, and resolves once the screen in view has read its result. */
+export function useWrite(): Write {
+  const database = useDatabase();
+  const client = useQueryClient();
+  return useCallback(
+    async (work, options) => {
+      const result = await database.write((tx) => work(tx, { now: Date.now(), newId }));
+      await client.invalidateQueries({ refetchType: options?.quiet ? 'none' : 'active' });
+      return result;
+    },
+    [database, client],
+  );
+}

@@ -1,0 +1,141 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { t } from '@/i18n';
+import { describeProblem } from '@/i18n/errors';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+import { colors, font, radius, size, space, type } from './theme';
+
+/** Binds a control to a form's field that holds a `Value`. */
+export interface Bound<Values extends FieldValues, Value> {
+  control: Control<Values, unknown, unknown>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+export interface Labelled {
+  label: string;
+  optional?: boolean;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A control with its label above it, and its error or its hint below. */
+export function Field({
+  label,
+  optional,
+  hint,
+  problem,
+  style,
+  children,
+}: Labelled & { problem?: string; children: ReactNode }) {
+  return (
+    <Stack gap="xs" style={style}>
+      <Row wrap gap="xs">
+        <Text variant="smallLabel">{label}</Text>
+        {optional && <Text variant="small">({t('common.optional')})</Text>}
+      </Row>
+      {children}
+      {problem ? (
+        <Text role="alert" variant="smallLabel" color="error">
+          {describeProblem(problem)}
+        </Text>
+      ) : hint ? (
+        <Text variant="small">{hint}</Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const KEYPADS = {
+  words: { autoCapitalize: 'words' },
+  lines: { autoCapitalize: 'sentences', multiline: true },
+  number: { inputMode: 'decimal', selectTextOnFocus: true },
+  digits: { inputMode: 'numeric' },
+  phone: { inputMode: 'tel' },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  address: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  plain: { autoCapitalize: 'none', autoCorrect: false },
+} as const satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps<Values extends FieldValues>
+  extends
+    Bound<Values, string>,
+    Labelled,
+    Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'onSubmitEditing' | 'onChangeText'> {
+  keypad?: keyof typeof KEYPADS;
+  /** A button beside the box. */
+  right?: ReactNode;
+}
+
+export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const {
+    control,
+    name,
+    label,
+    optional,
+    hint,
+    style,
+    keypad = 'words',
+    right,
+    onChangeText,
+    ...input
+  } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} optional={optional} hint={hint} problem={error?.message} style={style}>
+      <Row>
+        <TextInput
+          {...KEYPADS[keypad]}
+          {...input}
+          ref={ref}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoComplete="off"
+          placeholderTextColor={colors.outline}
+          value={value}
+          onChangeText={(text) => {
+            onChange(text);
+            onChangeText?.(text);
+          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur();
+          }}
+          style={[
+            styles.input,
+            keypad === 'lines' && styles.lines,
+            focused && styles.focused,
+            error && styles.invalid,
+          ]}
+        />
+        {right}
+      </Row>
+    </Field>
+  );
+}
+
+export const fieldBox = {
+  minHeight: size.touch,
+  paddingHorizontal: space.m,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: radius.control,
+} as const;
+
+const styles = StyleSheet.create({
+  input: { ...font, ...fieldBox, flex: 1, minWidth: 0, fontSize: type.body.fontSize, color: colors.ink },
+  lines: { minHeight: 68, paddingVertical: space.m, textAlignVertical: 'top' },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+});

@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import { Icon } from './icon';
+import { layout, Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Hides what the simplest bill does not need. Pass `forceOpen` while a field inside has an error. */
+export function Fold({
+  label,
+  forceOpen = false,
+  children,
+}: {
+  label: string;
+  forceOpen?: boolean;
+  children: ReactNode;
+}) {
+  const [open, setOpen] = useState(false);
+  if (forceOpen && !open) setOpen(true);
+  return (
+    <>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Row gap="xs">
+          <Text variant="label" color="primary" style={layout.shrink}>
+            {label}
+          </Text>
+          <Icon name={open ? 'up' : 'down'} color="primary" size={20} />
+        </Row>
+      </Touchable>
+      {open && children}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { AppError } from '@/domain/errors';
+import { looksMistyped } from '@/domain/gstin';
+import { t } from '@/i18n';
+import { Button } from './button';
+import { ask, confirm } from './dialog';
+import { layout, Row } from './layout';
+import { Sheet, type SheetProps } from './sheet';
+import { useAction } from './use-action';
+
+export type Form<Typed extends FieldValues, Value> = UseFormReturn<Typed, unknown, Value>;
+
+/** A form that holds what is `Typed` and submits the `Value` that the schema makes of it. */
+export function useSchemaForm<Typed extends FieldValues, Value>(
+  schema: ZodType<Value, Typed>,
+  initial: NoInfer<Typed>,
+): Form<Typed, Value> {
+  return useForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
+}
+
+/** A refusal that names a field, from whatever depth, is shown beside that field. */
+export function useSubmit<Typed extends FieldValues, Value>(
+  form: Form<Typed, Value>,
+  submit: (value: Value) => unknown,
+): () => Promise<void> {
+  return useAction(async () => {
+    try {
+      await form.handleSubmit(async (value) => void (await submit(value)))();
+    } catch (error) {
+      if (!(error instanceof AppError && error.field && error.field in form.getValues())) throw error;
+      form.setError(error.field as FieldPath<Typed>, { message: error.message }, { shouldFocus: true });
+    }
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  const [title, body] = [t('common.discardTitle'), t('common.discardBody')];
+  return confirm({ title, body, yes: t('common.discard'), no: t('common.keepEditing'), danger: true });
+}
+
+/** False if the owner wants to correct it. One that was kept `before` is not questioned again. */
+export async function keepsGstin(gstin: string, before: string): Promise<boolean> {
+  if (!gstin || gstin === before || !looksMistyped(gstin)) return true;
+  const answer = await ask({
+    title: t('common.gstinMistyped'),
+    body: t('common.gstinMistypedBody', { gstin }),
+    choices: [
+      { answer: 'correct', label: t('common.correctIt') },
+      { answer: 'keep', label: t('common.keepIt') },
+    ],
+  });
+  return answer === 'keep';
+}
+
+interface FormSheetProps extends Omit<SheetProps, 'footer'> {
+  /** Whether closing would lose something typed. */
+  dirty: boolean;
+  onSubmit(): void;
+  submitLabel?: string;
+  /** Beside the main button. */
+  secondary?: ReactNode;
+}
+
+export function FormSheet({
+  dirty,
+  onClose,
+  onSubmit,
+  submitLabel = t('common.done'),
+  secondary,
+  ...sheet
+}: FormSheetProps) {
+  async function close() {
+    if (!dirty || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Sheet
+      {...sheet}
+      onClose={close}
+      footer={
+        <Row wrap style={layout.stretch}>
+          {secondary}
+          <Button label={submitLabel} onPress={onSubmit} style={layout.grow} />
+        </Row>
+      }
+    />
+  );
+}

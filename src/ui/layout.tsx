@@ -1,0 +1,37 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, size, space } from './theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Stack({ gap, style, ...props }: Props) {
+  return <View {...props} style={[gap && { gap: space[gap] }, style]} />;
+}
+
+/** With `wrap`, large text moves its children onto more lines. */
+export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
+  return <View {...props} style={[layout.row, { gap: space[gap] }, wrap && layout.wrap, style]} />;
+}
+
+export function Rule() {
+  return <View style={layout.rule} />;
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  top: { alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  between: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  gutter: { paddingHorizontal: space.l },
+  padded: { padding: space.l },
+  inset: { padding: space.s + 2 },
+  stretch: { alignItems: 'stretch' },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  rule: { height: 1, backgroundColor: colors.rule },
+});

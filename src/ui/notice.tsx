@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { describeError } from '@/i18n/errors';
+import { layout, Row } from './layout';
+import { createStore } from './store';
+import { Text } from './text';
+import { colors, radius, size, space } from './theme';
+import { Touchable } from './touchable';
+
+interface Notice {
+  text: string;
+  failure?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+const shown = createStore<Notice | null>(null);
+
+/** A passing message that blocks no tap. */
+export function notify(text: string, action?: Notice['action']): void {
+  shown.set({ text, action });
+}
+
+export function showError(error: unknown): void {
+  shown.set({ text: describeError(error), failure: true });
+}
+
+export function NoticeHost() {
+  const notice = shown.useValue();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.text);
+    const timer = setTimeout(() => shown.set(null), notice.failure ? 8000 : notice.action ? 5000 : 3000);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const { text, failure, action } = notice;
+  // At the top, where neither the keyboard nor the thumb is.
+  return (
+    <View role={failure ? 'alert' : 'status'} style={[styles.frame, { top: top + space.xs }]}>
+      <Row style={[styles.notice, failure && styles.failure]}>
+        <Text color="white" style={[layout.fill, styles.text]}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              shown.set(null);
+              action.onPress();
+            }}
+          >
+            <Text variant="strong" color="tint">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    width: '100%',
+    maxWidth: size.column,
+    minHeight: size.touch,
+    paddingHorizontal: space.l,
+    borderRadius: radius.control,
+    backgroundColor: colors.ink,
+    pointerEvents: 'box-none',
+  },
+  failure: { backgroundColor: colors.error },
+  text: { paddingVertical: space.s, pointerEvents: 'none' },
+  action: { alignItems: 'flex-end' },
+});

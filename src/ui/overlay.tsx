@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onKey } from './keys';
+import { layout } from './layout';
+import { createStore } from './store';
+import { colors, space } from './theme';
+
+/** The open overlays, topmost last. */
+const open = createStore<string[]>([]);
+
+/** Keeps what is covered or out of view from screen readers, and in a browser from the Tab key. */
+export function Hideable({ hidden, children }: { hidden: boolean; children: ReactNode }) {
+  return (
+    <View aria-hidden={hidden} {...{ inert: hidden }} collapsable={false} style={layout.fill}>
+      {children}
+    </View>
+  );
+}
+
+export function UnderOverlays({ children }: { children: ReactNode }) {
+  return <Hideable hidden={open.useValue().length > 0}>{children}</Hideable>;
+}
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  placement: 'flex-end' | 'center';
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A panel over everything else. It is open for as long as it is mounted. */
+export function Overlay(props: Props) {
+  return (
+    <Portal>
+      <Panel {...props} />
+    </Portal>
+  );
+}
+
+function Panel({ title, onDismiss, placement, style, children }: Props) {
+  const id = useId();
+  const top = open.useValue().at(-1);
+  const covered = open.get().includes(id) && top !== id;
+  const insets = useSafeAreaInsets();
+  const panel = useRef<View>(null);
+  const focusedWithin = useRef(false);
+  const dismiss = useEffectEvent(onDismiss);
+
+  useLayoutEffect(() => {
+    open.set([...open.get(), id]);
+    return () => open.set(open.get().filter((other) => other !== id));
+  }, [id]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => {
+      back.remove();
+      Keyboard.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (covered) focusedWithin.current = false;
+    else if (Platform.OS === 'web' && !focusedWithin.current) panel.current?.focus();
+  }, [covered]);
+
+  return (
+    <Hideable hidden={covered}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { justifyContent: placement, marginTop: insets.top + space.s }]}
+      >
+        <View
+          ref={panel}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={-1}
+          onFocus={() => (focusedWithin.current = true)}
+          {...onKey('Escape', onDismiss)}
+          style={[styles.panel, style]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Hideable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, backgroundColor: colors.white, outlineWidth: 0, outlineStyle: 'solid' },
+});

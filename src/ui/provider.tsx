@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { NoticeHost } from './notice';
+import { UnderOverlays } from './overlay';
+import { PresentHost } from './present';
+
+/** Gives sheets, dialogs and notices their place above the screens. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardProvider>
+      <StatusBar barStyle="dark-content" />
+      <Portal.Host>
+        <UnderOverlays>{children}</UnderOverlays>
+        <PresentHost />
+      </Portal.Host>
+      <NoticeHost />
+    </KeyboardProvider>
+  );
+}

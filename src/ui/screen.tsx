@@ -1,0 +1,122 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
+import { IconButton } from './button';
+import { layout, Row, Stack } from './layout';
+import { Hideable } from './overlay';
+import { Text } from './text';
+import { colors, size, space } from './theme';
+
+/** A page opened from its address in a browser has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title: ReactNode;
+  /** A tab has no way back, and the tab bar below it. */
+  tab?: boolean;
+  /** Lets the content take a wide window's whole width. */
+  wide?: boolean;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: tab ? 0 : bottom };
+  return (
+    <Hideable hidden={!useIsFocused()}>
+      <View role="main" style={[styles.screen, safe]}>
+        <Row gap="xs" style={[styles.header, !wide && layout.column, tab && styles.tabHeader]}>
+          {!tab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />}
+          <View style={styles.title}>
+            {typeof title === 'string' ? (
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </View>
+          {actions}
+        </Row>
+        {children}
+      </View>
+    </Hideable>
+  );
+}
+
+function Footer({ wide, children }: { wide?: boolean; children: ReactNode }) {
+  return (
+    <View style={styles.footer}>
+      <Stack gap="s" style={[styles.footerContent, !wide && layout.column]}>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+/** For content that scrolls by itself, such as a list. */
+export function Screen({ footer, children, ...frame }: Props) {
+  return (
+    <Frame {...frame}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={layout.fill}>
+        <View style={[layout.fill, !frame.wide && layout.column]}>{children}</View>
+        {footer && <Footer wide={frame.wide}>{footer}</Footer>}
+      </KeyboardAvoidingView>
+    </Frame>
+  );
+}
+
+export function ScrollScreen({ children, grey, ...screen }: Props & { grey?: boolean }) {
+  return (
+    <Screen {...screen}>
+      <ScrollView tabIndex={0} style={grey && styles.grey} contentContainerStyle={styles.page}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** Keeps both the field being typed in and the footer above the keyboard. */
+export function FormScreen({ footer, children, ...frame }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Frame {...frame}>
+      <KeyboardAwareScrollView
+        bottomOffset={2 * size.mainAction}
+        keyboardShouldPersistTaps="handled"
+        style={layout.fill}
+      >
+        <Stack gap="l" style={[layout.column, styles.form]}>
+          {children}
+        </Stack>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <Footer>{footer}</Footer>
+      </KeyboardStickyView>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  header: { minHeight: size.mainAction, paddingHorizontal: space.xs },
+  tabHeader: { paddingLeft: space.l },
+  title: { flex: 1, alignItems: 'flex-start' },
+  grey: { backgroundColor: colors.ground },
+  page: { paddingBottom: space.l },
+  form: { padding: space.l, paddingTop: space.s, paddingBottom: space.xl },
+  footer: { backgroundColor: colors.white, borderTopWidth: 1, borderTopColor: colors.rule },
+  footerContent: { paddingHorizontal: space.l, paddingVertical: space.s },
+});

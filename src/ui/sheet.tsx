@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
+import { IconButton } from './button';
+import { layout, Row, Stack } from './layout';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { colors, radius, size, space } from './theme';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** For rows that run from edge to edge. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      title={title}
+      onDismiss={onClose}
+      placement="flex-end"
+      style={[styles.sheet, { paddingBottom: bottom }]}
+    >
+      <Row style={styles.header}>
+        <Text role="heading" variant="title" style={layout.fill}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+        {flush ? (
+          <View style={styles.rows}>{children}</View>
+        ) : (
+          <Stack gap="m" style={styles.content}>
+            {children}
+          </Stack>
+        )}
+      </ScrollView>
+      {footer && (
+        <Stack gap="s" style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
+  scroll: { flexGrow: 0 },
+  content: { paddingHorizontal: space.l, paddingBottom: space.l },
+  rows: { paddingBottom: space.s },
+  footer: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+});

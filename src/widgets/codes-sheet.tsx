@@ -1,0 +1,61 @@
+import type { Draft } from '@/domain/bill';
+import { correctionForm, type Correction } from '@/domain/bill-forms';
+import { t } from '@/i18n';
+import { TextField } from '@/ui/field';
+import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
+import type { Answers } from '@/ui/present';
+import { Banner } from '@/ui/status';
+
+interface Props extends Answers<Correction> {
+  title: string;
+  explanation: string;
+  submitLabel: string;
+  bill: Pick<Draft, 'customerGstin' | 'lines'>;
+  /** Asks only for the codes that are missing, and leaves the GSTIN out. */
+  missingOnly?: boolean;
+  /** If it fails, the sheet stays open with all that was typed. */
+  onSubmit?(correction: Correction): Promise<unknown>;
+}
+
+/** The HSN/SAC codes of a bill's lines, and its buyer's GSTIN. */
+export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly, onSubmit, onDone }: Props) {
+  const form = useSchemaForm(correctionForm, {
+    customerGstin: bill.customerGstin,
+    codes: bill.lines.map(({ hsn }) => ({ hsn })),
+  });
+  const { control } = form;
+
+  const submit = useSubmit(form, async (correction) => {
+    if (!(await keepsGstin(correction.customerGstin, bill.customerGstin)))
+      return form.setFocus('customerGstin');
+    await onSubmit?.(correction);
+    onDone(correction);
+  });
+
+  return (
+    <FormSheet
+      title={title}
+      submitLabel={submitLabel}
+      dirty={form.formState.isDirty}
+      onClose={() => onDone(null)}
+      onSubmit={submit}
+    >
+      <Banner tone="neutral" text={explanation} />
+      {!missingOnly && bill.customerGstin !== '' && (
+        <TextField control={control} name="customerGstin" label={t('editor.customerGstin')} keypad="code" />
+      )}
+      {bill.lines.map(
+        ({ name, hsn }, index) =>
+          !(missingOnly && hsn) && (
+            <TextField
+              key={index}
+              control={control}
+              name={`codes.${index}.hsn`}
+              label={t('item.hsnOf', { name })}
+              keypad="digits"
+            />
+          ),
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+type How = 'navigate' | 'push' | 'replace';
+
+/** The preview of a bill or a draft. */
+export function openBill(id: string, how: How = 'navigate'): void {
+  router[how]({ pathname: '/bill', params: { id } });
+}
+
+/** The editor on a draft or a saved bill; without an id, on the bill being typed. */
+export function openEditor(id?: string, how: How = 'navigate'): void {
+  router[how]({ pathname: '/editor', params: id ? { id } : {} });
+}
