@@ -1,5 +1,5 @@
 import type { Bill, BillLine } from '@/domain/bill';
-import { formatAmount, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { dotted, formatAmount, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
 import { taxOf } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
 import { DEFAULT_UNIT } from '@/domain/product';
@@ -10,7 +10,6 @@ import type { BillView, Cell, LineView, Table } from './view-types';
 /** A message travels in a link, and is read on a small screen. */
 const BRIEF_LINES = 30;
 
-const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 const quantityWithUnit = (line: BillLine) => `${formatQuantity(line.qtyMilli)} ${line.unit}`;
 
 function percentOff(line: BillLine, t: Translate): string | false {
@@ -27,9 +26,11 @@ function quantityAndRate(line: BillLine, t: Translate): string {
 }
 
 export function lineViews(bill: Bill, t: Translate): LineView[] {
-  const taxed = showsGst(bill);
+  // Where all lines are taxed alike, the rows below them say how.
+  const varied =
+    showsGst(bill) && new Set(bill.lines.map(({ gstBp, inclusive }) => `${gstBp} ${inclusive}`)).size > 1;
   const gst = ({ gstBp, inclusive }: BillLine) =>
-    taxed &&
+    varied &&
     gstBp !== null &&
     t(inclusive && gstBp > 0 ? 'document.gstIncluded' : 'document.gst', { rate: formatPercent(gstBp) });
   return bill.lines.map((line) => ({

@@ -66,9 +66,7 @@ function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Row[] {
     ...(showsGst(bill) ? [row(t('document.taxableValue'), bill.taxableTotal), ...taxRows] : []),
     ...(bill.roundOff ? [{ label: t('document.roundOff'), value: formatSigned(bill.roundOff) }] : []),
   ];
-  // A subtotal would only repeat the row below it.
-  const repeats = steps.length === 0 || (showsGst(bill) && !included && !bill.discountTotal);
-  return repeats ? steps : [row(t('document.subtotal'), bill.subtotal), ...steps];
+  return steps.length === 0 ? [] : [row(t('document.subtotal'), bill.subtotal), ...steps];
 }
 
 export function narrowSummary(bill: Bill, t: Translate): Row[] {

@@ -57,3 +57,8 @@ export function formatForTyping(hundredths: number): string {
 export function formatPhone(phone: string): string {
   return phone.replace(/^(\d{5})(\d{5})$/, '$1 $2');
 }
+
+/** TC-0042 · 6 Jan, leaving out what is blank. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BillRow } from '@/data/bill-list';
 import { addDays, type Day } from '@/domain/dates';
-import { formatMoneyShort } from '@/domain/format';
+import { dotted, formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 import { formatDay, formatDayShort, formatTime } from '@/i18n/dates';
 import { useToday } from '@/state/use-today';
 import { ListRow, PagedList, SectionHeading, type Paged } from '@/ui/list';
 import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
-import { dotted } from './item-words';
 import { openBill } from './navigation';
 
 interface Props {

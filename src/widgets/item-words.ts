@@ -1,9 +1,7 @@
 import { chargesGst, type Company } from '@/domain/company';
-import { formatPercent } from '@/domain/format';
-import type { Item } from '@/domain/product';
+import { dotted, formatPercent } from '@/domain/format';
+import { DEFAULT_UNIT, type Item } from '@/domain/product';
 import { t } from '@/i18n';
-
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 export function gstWords(gstBp: number | null, inclusive: boolean): string {
   if (gstBp === null) return t('item.gstNotChosen');
@@ -13,7 +11,7 @@ export function gstWords(gstBp: number | null, inclusive: boolean): string {
 export function productDetail(item: Item, company: Company): string {
   const inclusive = item.fixedInclusive ?? company.gstInclusiveDefault;
   return dotted(
-    t('item.per', { unit: item.unit }),
+    item.unit !== DEFAULT_UNIT && t('item.per', { unit: item.unit }),
     (chargesGst(company) || item.gstBp !== null) && gstWords(item.gstBp, inclusive),
   );
 }

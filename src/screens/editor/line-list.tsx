@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Draft, DraftLine } from '@/domain/bill';
 import { isInclusive } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
-import { formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
 import { netOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/button';
@@ -12,7 +12,7 @@ import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { dotted, gstWords } from '@/widgets/item-words';
+import { gstWords } from '@/widgets/item-words';
 import type { LineActions } from './use-line-actions';
 
 export function LineList({ draft, taxed, actions }: { draft: Draft; taxed: boolean; actions: LineActions }) {

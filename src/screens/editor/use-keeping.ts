@@ -60,14 +60,14 @@ export function useKeeping(
       finished.current = false;
       throw error;
     }
-    release();
   }
 
   const parkAs = (kept: Draft) =>
     finish((tx, { now }) => keepDraft(tx, company.id, kept, { parked: true, now }));
   const discard = () => (parked ? parkAs(parked) : finish((tx) => deleteDraft(tx, current().id)));
 
-  const release = useLeaveGuard(isUnsaved(draft), async (): Promise<boolean> => {
+  useLeaveGuard(isUnsaved(draft), async () => {
+    if (finished.current) return true;
     const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark();
     if (answer === 'park') await parkAs(current());
     if (answer === 'discard') await discard();

@@ -1,0 +1,79 @@
+import { aLine } from '@test/support/bills';
+import { noonOn, TestShop } from '@test/support/shop';
+import { listBills } from './bill-list';
+import { changeProduct, listProducts, listTiles } from './products';
+
+async function allRows(readPage) {
+  const rows = [];
+  let after = null;
+  do {
+    const page = await readPage(after);
+    rows.push(...page.rows);
+    after = page.next;
+  } while (after !== null);
+  return rows;
+}
+
+test('bills come newest first, each once, across pages', async () => {
+  const shop = await TestShop.open();
+  for (let count = 0; count < 95; count++) {
+    shop.now += 3_600_000;
+    await shop.bill();
+  }
+  const rows = await allRows((after) =>
+    shop.read((db) => listBills(db, { companyId: shop.companyId }, after)),
+  );
+  expect(rows.map((row) => Number(row.number.slice(3)))).toEqual(
+    Array.from({ length: 95 }, (_, i) => 95 - i),
+  );
+});
+
+test.each([
+  ['office second', ['Second floor OFFICE']],
+  ['tc-0002', ['ज़ाकिर स्टोर']],
+  ['०००२', ['ज़ाकिर स्टोर']],
+  ['जाकिर', ['ज़ाकिर स्टोर']],
+  ['cafe', ['CAFÉ Ωμέγα']],
+  ['ΩΜΈΓΑ', ['CAFÉ Ωμέγα']],
+  ['%', ["<b>&'%_"]],
+  ['_', ["<b>&'%_"]],
+  ["' or 1=1 --", []],
+])('searching bills for %s', async (query, names) => {
+  const shop = await TestShop.open();
+  for (const customerName of ['Second floor OFFICE', 'ज़ाकिर स्टोर', 'CAFÉ Ωμέγα', "<b>&'%_"])
+    await shop.bill({ customerName });
+  const { rows } = await shop.read((db) => listBills(db, { companyId: shop.companyId, query }, null));
+  expect(rows.map((row) => row.customerName)).toEqual(names);
+});
+
+test('products are listed by name across pages, without the archived', async () => {
+  const shop = await TestShop.open();
+  const names = Array.from({ length: 90 }, (_, i) => (i % 2 ? 'apple' : 'Banana'));
+  for (const name of names) await shop.addProduct({ name });
+  const gone = await shop.addProduct({ name: 'Apricot' });
+  await shop.write((tx) => changeProduct(tx, gone, { archived: true }, shop.now));
+  const list = (archived) =>
+    allRows((after) =>
+      shop.read((db) => listProducts(db, { companyId: shop.companyId, query: '', archived }, after)),
+    );
+  expect((await list(false)).map((row) => row.name)).toEqual([
+    ...Array(45).fill('apple'),
+    ...Array(45).fill('Banana'),
+  ]);
+  expect(await list(true)).toMatchObject([{ id: gone }]);
+});
+
+test('tiles keep their places through the day, and follow sales the next', async () => {
+  const shop = await TestShop.open();
+  const [tea, samosa, bun] = [await shop.addProduct(), await shop.addProduct(), await shop.addProduct()];
+  const tiles = async (day) =>
+    (await shop.read((db) => listTiles(db, shop.companyId, day, null))).rows.map((row) => row.id);
+  await shop.bill({
+    lines: [aLine({ productId: bun, qtyMilli: 2000 }), aLine({ productId: samosa, qtyMilli: 1000 })],
+  });
+  expect(await tiles('2027-01-06')).toEqual([tea, samosa, bun]);
+  shop.now = noonOn('2027-01-07');
+  await shop.bill({ lines: [aLine({ productId: samosa, qtyMilli: 9000 })] });
+  expect(await tiles('2027-01-07')).toEqual([bun, samosa, tea]);
+  expect(await tiles('2027-01-08')).toEqual([samosa, bun, tea]);
+});
