@@ -5,7 +5,22 @@ import { bills } from './schema';
 import { matching, PAGE_SIZE, pageOf, type Page } from './statements';
 
 const { entry, id, kind, status, number, date, issuedAt, customerName, grandTotal } = bills;
-const rowColumns = { entry, id, kind, status, number, date, issuedAt, customerName, grandTotal };
+const { paidCash, paidUpi, waived, settled, credited, payLater, owed } = bills;
+const standing = { paidCash, paidUpi, waived, settled, credited, payLater, owed };
+/** A customer who was attached later is not printed on the bill, but the list names them. */
+const shownName = sql<string>`coalesce(nullif(${customerName}, ''), (select name from customers where customers.id = ${bills.customerId}), '')`;
+const rowColumns = {
+  entry,
+  id,
+  kind,
+  status,
+  number,
+  date,
+  issuedAt,
+  customerName: shownName,
+  grandTotal,
+  ...standing,
+};
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns>;
 export type BillCursor = { date: Day; entry: number };

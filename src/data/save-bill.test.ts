@@ -38,7 +38,7 @@ describe('numbers', () => {
     const draft = await shop.draft();
     await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: true, now: shop.now }));
     const failing = shop.write(async (tx) => {
-      await saveBill(tx, shop.companyId, draft, shop.now);
+      await saveBill(tx, shop.companyId, draft, shop);
       throw new Error('power cut');
     });
     await expect(failing).rejects.toThrow('power cut');
@@ -103,7 +103,7 @@ describe('a saved bill', () => {
         const named = { customerName: 'Example Traders', customerAddress: 'Pune' };
         const lines = draftOf(any).lines.map((line) => ({ ...line, gstBp: line.gstBp ?? 0 }));
         const draft = { ...draftOf(any), ...named, kind: 'bill', lines, id: shop.newId(), date: null };
-        const { status, number, ...priced } = priceDraft(draft, company, shop.now);
+        const { status, number, customerId, ...priced } = priceDraft(draft, company, shop.now);
         expect(await shop.bill(draft)).toMatchObject(priced);
       }),
       { numRuns: 50 },
@@ -137,11 +137,7 @@ describe('a saved bill', () => {
     const first = await shop.bill();
     shop.now = noonOn('2027-01-08');
     await shop.write((tx) =>
-      reviseBill(
-        tx,
-        { ...draftOf(first), customerName: 'Office', lines: [aLine({ qtyMilli: 4000 })] },
-        shop.now,
-      ),
+      reviseBill(tx, { ...draftOf(first), customerName: 'Office', lines: [aLine({ qtyMilli: 4000 })] }, shop),
     );
     expect(await shop.get(first.id)).toMatchObject({
       number: 'TC-0001',
@@ -161,11 +157,11 @@ describe('a saved bill', () => {
   test('cannot be edited once there is a later one, or when cancelled', async () => {
     const shop = await TestShop.open();
     const [first, second] = [await shop.bill(), await shop.bill()];
-    await shop.write((tx) => cancelBill(tx, second.id));
-    await expect(shop.write((tx) => reviseBill(tx, draftOf(first), shop.now))).rejects.toEqual(
+    await shop.write((tx) => cancelBill(tx, second.id, shop));
+    await expect(shop.write((tx) => reviseBill(tx, draftOf(first), shop))).rejects.toEqual(
       refusedAs('notLatestBill'),
     );
-    await expect(shop.write((tx) => reviseBill(tx, draftOf(second), shop.now))).rejects.toEqual(
+    await expect(shop.write((tx) => reviseBill(tx, draftOf(second), shop))).rejects.toEqual(
       refusedAs('billCancelled'),
     );
   });
@@ -173,7 +169,7 @@ describe('a saved bill', () => {
   test('keeps its number when cancelled, and leaves the totals', async () => {
     const shop = await TestShop.open();
     const [first, second] = [await shop.bill(), await shop.bill()];
-    await shop.write((tx) => cancelBill(tx, second.id));
+    await shop.write((tx) => cancelBill(tx, second.id, shop));
     expect(await numbersOf(shop)).toEqual(['TC-0002', 'TC-0001']);
     expect(await shop.read((db) => salesOn(db, shop.companyId, '2027-01-06'))).toEqual({
       count: 1,

@@ -2,16 +2,21 @@ import { eq } from 'drizzle-orm';
 import type { Bill, Draft } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
 import { checkBillDate, checkComplete } from '@/domain/bill-rules';
+import type { Company } from '@/domain/company';
 import { dayInIndia } from '@/domain/dates';
 import { priceDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import { stateOfGstin } from '@/domain/gstin';
 import { seriesOf } from '@/domain/numbering';
+import { standingOf, type GiveBack } from '@/domain/payments';
 import { searchKey } from '@/domain/text';
+import { giveBackExcess, movePayments } from './bill-payments';
 import { findBill, getBill, getEditLock, latestBill, type SavedBill } from './bills';
 import { getCompany } from './companies';
-import type { Tx } from './database';
+import { rememberCustomer } from './customers';
+import type { Moment, Tx } from './database';
 import { deleteDraft } from './drafts';
+import { actOf, changeStanding, getStanding, owedOn, rebalance } from './ledger';
 import { countSales } from './products';
 import { billLines, bills, revisions } from './schema';
 import { takeNumber } from './series';
@@ -19,41 +24,73 @@ import { insertRows } from './statements';
 
 const searchTextOf = (number: string, bill: Bill) => searchKey(`${number} ${bill.customerName}`);
 
-/** Numbers the draft and stores it as Final. Saving the same draft again changes nothing. */
-export async function saveBill(tx: Tx, companyId: string, draft: Draft, now: number): Promise<void> {
+/**
+ * Numbers the draft and stores it as Final. Saving the same draft again changes nothing. If it takes the
+ * place of a bill, that one is cancelled, its payment follows, and any excess goes as `giveBack` says.
+ */
+export async function saveBill(
+  tx: Tx,
+  companyId: string,
+  draft: Draft,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
   if (await findBill(tx, draft.id)) return;
   const company = await getCompany(tx, companyId);
-  const today = dayInIndia(now);
+  const today = dayInIndia(moment.now);
   if (draft.date) checkBillDate(draft.date, today, (await latestBill(tx, companyId))?.date);
-  const bill = priceDraft(draft, company, now);
+  const bill = priceDraft(draft, company, moment.now);
   checkComplete(bill);
 
-  const numbering = await takeNumber(tx, companyId, seriesOf(company, bill.kind, bill.date));
-  const search = searchTextOf(numbering.number, bill);
-  await insertRows(tx, bills, [
-    { ...bill, ...numbering, status: 'final', sellerVersion: company.sellerVersion, search },
-  ]);
-  await insertLines(tx, bill);
-  await countSales(tx, bill.lines, today);
+  const customerId = await rememberCustomer(tx, companyId, draft, moment);
+  await issue(tx, { ...bill, customerId, sellerVersion: company.sellerVersion }, company);
   await deleteDraft(tx, draft.id);
+  if (bill.kind !== 'bill') return;
+  await countSales(tx, bill.lines, today);
+
+  const replaced = bill.parentId ? await getStanding(tx, bill.parentId) : null;
+  if (replaced?.kind === 'bill' && replaced.status === 'final') {
+    const act = actOf(companyId, moment);
+    await movePayments(tx, replaced, bill.id, act);
+    await giveBackExcess(tx, bill.id, giveBack, act);
+    await cancelBill(tx, replaced.id, moment, 'advance');
+  }
 }
 
-/** Edits the latest bill. It keeps its number and date, and the earlier version is kept. */
-export async function reviseBill(tx: Tx, draft: Draft, now: number): Promise<void> {
+/** Gives it the next number of its series, and stores it. */
+export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
+  const numbering = await takeNumber(tx, company.id, seriesOf(company, bill.kind, bill.date));
+  const search = searchTextOf(numbering.number, bill);
+  await insertRows(tx, bills, [{ ...bill, ...numbering, status: 'final', search }]);
+  await insertLines(tx, bill);
+}
+
+/** Edits the latest bill. It keeps its number, its date and its payment, and the earlier version is kept. */
+export async function reviseBill(
+  tx: Tx,
+  draft: Draft,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
   const before = await getBill(tx, draft.id);
   const lock = await getEditLock(tx, before);
   if (lock) throw lock;
   const company = await getCompany(tx, before.companyId);
-  const priced = priceDraft(draft, company, now);
+  const priced = priceDraft(draft, company, moment.now);
   checkComplete(priced);
+  const customerId = await rememberCustomer(tx, company.id, draft, moment);
+  if (before.payLater && !customerId) throw new AppError('dueNeedsCustomer');
 
   const { status, number, date, issuedAt } = before;
+  const after = { ...before, ...priced, ...standingOf(before), status, number, date, issuedAt, customerId };
   await replaceBill(
     tx,
     before,
-    { ...before, ...priced, status, number, date, issuedAt, sellerVersion: company.sellerVersion },
-    now,
+    { ...after, owed: owedOn(after), sellerVersion: company.sellerVersion },
+    moment.now,
   );
+  await giveBackExcess(tx, before.id, giveBack, actOf(company.id, moment));
+  if (before.customerId !== customerId) await rebalance(tx, before.customerId);
   await deleteDraft(tx, draft.id);
 }
 
@@ -73,9 +110,17 @@ export async function correctBill(
   await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
 }
 
-/** The bill keeps its number and its place in the list, and counts in no total. */
-export async function cancelBill(tx: Tx, id: string): Promise<void> {
-  await tx.update(bills).set({ status: 'cancelled' }).where(eq(bills.id, id));
+/** The bill keeps its number and its place in the list, and counts in no total. Its money goes as `giveBack` says. */
+export async function cancelBill(
+  tx: Tx,
+  id: string,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
+  const bill = await getStanding(tx, id);
+  if (bill.credited > 0) throw new AppError('billHasCreditNote');
+  await changeStanding(tx, bill, { status: 'cancelled' });
+  await giveBackExcess(tx, id, giveBack, actOf(bill.companyId, moment));
   await deleteDraft(tx, id);
 }
 

@@ -3,7 +3,13 @@ import { settings } from './schema';
 
 export type Settings = Omit<typeof settings.$inferSelect, 'id'>;
 
-const DEFAULTS: Settings = { activeCompanyId: null, interruptedForm: null };
+const DEFAULTS: Settings = {
+  activeCompanyId: null,
+  counterMode: false,
+  counterModeOffered: false,
+  exactTotalsOffered: false,
+  interruptedForm: null,
+};
 
 export async function getSettings(db: Db): Promise<Settings> {
   return (await db.select().from(settings).get()) ?? DEFAULTS;

@@ -51,6 +51,8 @@ export function checkBillDate(day: Day, today: Day, previousBill: Day | undefine
 /** Why the bill cannot be edited, or null when it can. */
 export function editLock(bill: Bill, facts: { isLatest: boolean }): AppError | null {
   if (bill.status === 'cancelled') return new AppError('billCancelled');
+  if (bill.credited > 0) return new AppError('billHasCreditNote');
+  if (bill.settled > 0) return new AppError('billHasReceipt');
   if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest)
     return new AppError('notLatestBill');
   return null;

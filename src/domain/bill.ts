@@ -2,6 +2,7 @@ import type { Seller } from './company';
 import type { Day } from './dates';
 import type { TaxParts } from './gst';
 import type { Kind } from './numbering';
+import type { Standing } from './payments';
 import type { Item } from './product';
 import type { StateCode } from './states';
 import type { Discount, Totals } from './totals';
@@ -28,6 +29,10 @@ export interface Draft extends Buyer {
   /** Becomes the bill's id, so that saving one draft twice makes one bill. */
   id: string;
   kind: Kind;
+  /** A credit note's bill, or the estimate or the mistaken bill that this one takes the place of. */
+  parentId: string | null;
+  /** Whose page it is on. Null on a draft leaves that to the name. */
+  customerId: string | null;
   /** Null for the day on which it is saved. */
   date: Day | null;
   /** Null for the seller's own state. */
@@ -45,7 +50,7 @@ export interface BillLine extends DraftLine, TaxParts {
 }
 
 /** One model for bills, credit notes and estimates. Its figures are stored and never recomputed. */
-export interface Bill extends Omit<Draft, 'date' | 'lines'>, Totals {
+export interface Bill extends Omit<Draft, 'date' | 'lines'>, Totals, Standing {
   companyId: string;
   status: 'draft' | 'final' | 'cancelled';
   /** Null on a draft. */

@@ -4,6 +4,12 @@ import { latinDigits } from './text';
 /** A calendar date in India, as `YYYY-MM-DD`. Such dates sort as text. */
 export type Day = string;
 
+/** Both ends are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
 const DAY_MS = 86_400_000;
 /** India has one zone and no summer time, so the phone's own zone is never consulted. */
 const INDIA_OFFSET_MS = 5.5 * 3_600_000;

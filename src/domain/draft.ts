@@ -3,6 +3,7 @@ import { chargesGst, sellerOf, type Company } from './company';
 import { dayInIndia } from './dates';
 import { ONE_UNIT } from './money';
 import type { Kind } from './numbering';
+import { unpaid } from './payments';
 import { itemOf, type Item } from './product';
 import { computeTotals, grossOf } from './totals';
 
@@ -10,6 +11,8 @@ export function blankDraft(id: string, company: Company, kind: Kind = 'bill'): D
   return {
     id,
     kind,
+    parentId: null,
+    customerId: null,
     date: null,
     customerName: '',
     customerPhone: '',
@@ -34,11 +37,13 @@ export function draftLineOf(line: DraftLine): DraftLine {
 
 /** The bill back in the editor, to be revised. */
 export function draftOf(bill: Bill): Draft {
-  const { id, kind, date, gstInclusive, discount, notes } = bill;
+  const { id, kind, parentId, customerId, date, gstInclusive, discount, notes } = bill;
   const placeOfSupply = bill.interState ? bill.placeOfSupply : null;
   return {
     id,
     kind,
+    parentId,
+    customerId,
     date,
     ...buyerOf(bill),
     placeOfSupply,
@@ -50,7 +55,7 @@ export function draftOf(bill: Bill): Draft {
 }
 
 export function duplicateOf(bill: Bill, id: string): Draft {
-  return { ...draftOf(bill), id, date: null };
+  return { ...draftOf(bill), id, date: null, parentId: null };
 }
 
 export function isInclusive(line: DraftLine, draft: Pick<Draft, 'gstInclusive'>): boolean {
@@ -77,6 +82,7 @@ export function priceDraft(draft: Draft, company: Company, now: number): Bill {
   return {
     ...draft,
     ...totals,
+    ...unpaid(draft.kind === 'bill' ? totals.grandTotal : 0),
     companyId: company.id,
     status: 'draft',
     number: null,

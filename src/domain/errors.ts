@@ -39,6 +39,14 @@ type BillError =
   | 'billCancelled'
   | 'gstinOtherState';
 
+type PaymentError =
+  | 'paymentNotPositive'
+  | 'paymentTooLarge'
+  | 'dueNeedsCustomer'
+  | 'refundUndecided'
+  | 'billHasReceipt'
+  | 'billHasCreditNote';
+
 type DeviceError =
   | 'pdfFailed'
   | 'shareFailed'
@@ -48,7 +56,8 @@ type DeviceError =
   | 'databaseNewer'
   | 'storageFull';
 
-export type ErrorCode = FieldError | CompanyError | BillError | DeviceError | 'notFound' | 'unexpected';
+export type ErrorCode =
+  FieldError | CompanyError | BillError | PaymentError | DeviceError | 'notFound' | 'unexpected';
 
 export type ErrorParams = Record<string, string | number>;
 

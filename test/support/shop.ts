@@ -63,7 +63,7 @@ export class TestShop implements Moment {
 
   async bill(changes: Partial<Draft> = {}) {
     const draft = await this.draft(changes);
-    await this.write((tx) => saveBill(tx, this.companyId, draft, this.now));
+    await this.write((tx) => saveBill(tx, this.companyId, draft, this));
     return this.get(draft.id);
   }
 

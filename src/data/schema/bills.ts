@@ -8,12 +8,13 @@ import {
   sqliteTable,
   text,
   uniqueIndex,
+  type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 import type { Bill, Draft } from '@/domain/bill';
 import { KINDS } from '@/domain/numbering';
 import type { Discount } from '@/domain/totals';
 import { flag, itemColumns, oneOf, state, whole, words } from './columns';
-import { ownedByCompany, sellers } from './shop';
+import { customers, ownedByCompany, sellers } from './shop';
 
 const STATUSES = ['final', 'cancelled'] as const;
 
@@ -34,6 +35,8 @@ export const bills = sqliteTable(
     date: words(),
     issuedAt: whole(),
     revision: whole(),
+    parentId: text().references((): AnySQLiteColumn => bills.id),
+    customerId: text().references(() => customers.id),
     customerName: words(),
     customerPhone: words(),
     customerGstin: words(),
@@ -52,6 +55,13 @@ export const bills = sqliteTable(
     igst: whole(),
     roundOff: whole(),
     grandTotal: whole(),
+    paidCash: whole(),
+    paidUpi: whole(),
+    waived: whole(),
+    settled: whole(),
+    credited: whole(),
+    payLater: flag(),
+    owed: whole(),
     search: words(),
   },
   (table) => [
@@ -63,6 +73,16 @@ export const bills = sqliteTable(
     // Holds the search text too, so that a search reads this index and no bill.
     index('bills_by_date').on(table.companyId, table.date, table.entry, table.search),
     index('bills_by_kind').on(table.companyId, table.kind),
+    index('bills_by_parent')
+      .on(table.parentId)
+      .where(sql`${table.parentId} is not null`),
+    index('bills_by_customer')
+      .on(table.customerId, table.date)
+      .where(sql`${table.customerId} is not null`),
+    index('bills_owed')
+      .on(table.customerId, table.date)
+      .where(sql`${table.customerId} is not null and ${table.owed} > 0`),
+    check('due_has_customer', sql`not ${table.payLater} or ${table.customerId} is not null`),
     check('bill_kind', sql`${oneOf(table.kind, KINDS)} and ${oneOf(table.status, STATUSES)}`),
     check('bill_halves_equal', sql`${table.cgst} = ${table.sgst}`),
     check(

@@ -1,2 +1,3 @@
 export * from './bills';
 export * from './shop';
+export * from './money';

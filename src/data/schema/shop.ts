@@ -82,11 +82,42 @@ export const products = sqliteTable(
   ],
 );
 
+export const customers = sqliteTable(
+  'customers',
+  {
+    id: text().primaryKey(),
+    companyId: ownedByCompany(),
+    name: words(),
+    phone: words(),
+    gstin: words(),
+    address: words(),
+    opening: whole(),
+    /** Their money that is set against no bill, less the opening balance. Above zero it is an advance. */
+    account: whole(),
+    /** Their dues less their account. */
+    balance: whole(),
+    dueSince: text(),
+    nameKey: words(),
+    search: words(),
+    createdAt: whole(),
+  },
+  (table) => [
+    index('customers_by_name').on(table.companyId, table.search, table.id),
+    index('customers_by_key').on(table.companyId, table.nameKey),
+    index('customers_by_balance').on(table.companyId, table.balance, table.id),
+    check('customer_named', sql`length(${table.name}) > 0`),
+  ],
+);
+
 export const settings = sqliteTable(
   'settings',
   {
     id: integer().primaryKey(),
     activeCompanyId: text().references(() => companies.id, { onDelete: 'set null' }),
+    counterMode: flag(),
+    /** Each offer is made once. */
+    counterModeOffered: flag(),
+    exactTotalsOffered: flag(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
   },
   (table) => [check('settings_one_row', sql`${table.id} = 1`)],

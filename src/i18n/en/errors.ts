@@ -41,6 +41,13 @@ export const errors: Record<ErrorCode, string> = {
   gstinOtherState:
     'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
 
+  paymentNotPositive: 'A payment must be more than ₹0.',
+  paymentTooLarge: 'This can be at most {{most}}.',
+  dueNeedsCustomer: 'A due needs a customer. Add their name first.',
+  refundUndecided: 'Say where the money already paid should go.',
+  billHasReceipt: 'A later payment is set against this bill. Cancel it and duplicate it instead.',
+  billHasCreditNote: 'This bill has a credit note. Cancel the note first.',
+
   pdfFailed: 'Could not create PDF, free some space',
   shareFailed: 'Could not open sharing. Try again.',
   imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',

@@ -48,8 +48,8 @@ function Editor({ start }: { start: EditorStart }) {
   const save = useAction(async () => {
     const ready = await complete();
     if (!ready) return;
-    await keeping.finish((tx, { now }) =>
-      revising ? reviseBill(tx, ready, now) : saveBill(tx, company.id, ready, now),
+    await keeping.finish((tx, moment) =>
+      revising ? reviseBill(tx, ready, moment) : saveBill(tx, company.id, ready, moment),
     );
     openBill(ready.id, 'replace');
   });

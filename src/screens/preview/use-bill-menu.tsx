@@ -57,7 +57,7 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
     };
     if (!(await acceptsFiledMonth(bill))) return;
     if (await confirm({ ...question, yes: t('preview.cancel'), no: t('preview.keep'), danger: true })) {
-      await write((tx) => cancelBill(tx, bill.id));
+      await write((tx, moment) => cancelBill(tx, bill.id, moment));
     }
   }
 

@@ -1,0 +1,128 @@
+import { eq } from 'drizzle-orm';
+import { AppError } from '@/domain/errors';
+import { checkPayment, checkWithin, METHODS, type GiveBack, type Tender } from '@/domain/payments';
+import type { Moment, Tx } from './database';
+import {
+  actOf,
+  changeStanding,
+  getStanding,
+  holdingsOf,
+  isPosted,
+  post,
+  rebalance,
+  release,
+  type Act,
+  type BillStanding,
+  type Entry,
+} from './ledger';
+import { bills } from './schema';
+
+async function getLiveBill(tx: Tx, billId: string): Promise<BillStanding> {
+  const bill = await getStanding(tx, billId);
+  if (bill.status === 'cancelled') throw new AppError('billCancelled');
+  return bill;
+}
+
+/** Takes money on a bill, where it stays. What is left becomes a due. A repeated `receiptId` changes nothing. */
+export async function payBill(
+  tx: Tx,
+  billId: string,
+  tender: Tender,
+  { receiptId, now }: Omit<Act, 'companyId'>,
+): Promise<void> {
+  if (await isPosted(tx, receiptId)) return;
+  const bill = await getLiveBill(tx, billId);
+  const entries: Entry[] = [];
+  let rest = bill.owed;
+  for (const means of METHODS) {
+    const amount = tender[means];
+    if (amount === undefined) continue;
+    checkWithin(checkPayment(amount), rest, means);
+    entries.push({ billId, reason: 'payment', means, amount });
+    rest -= amount;
+  }
+  if (rest > 0) {
+    if (!bill.customerId) throw new AppError('dueNeedsCustomer');
+    await changeStanding(tx, bill, { payLater: true });
+  }
+  await post(tx, { companyId: bill.companyId, receiptId, now }, entries);
+  await rebalance(tx, bill.customerId);
+}
+
+/** Reverses all that was taken on the bill and leaves it unmarked. Receipts set against it return to the customer. */
+export async function unmarkBill(tx: Tx, billId: string, moment: Moment): Promise<void> {
+  const bill = await getLiveBill(tx, billId);
+  await release(tx, bill, bill.settled);
+  const reversals = (await holdingsOf(tx, billId)).map((held): Entry => ({
+    ...held,
+    billId,
+    reason: 'reversal',
+    amount: -held.amount,
+  }));
+  await post(tx, actOf(bill.companyId, moment), reversals);
+  await changeStanding(tx, await getStanding(tx, billId), { payLater: false });
+  await rebalance(tx, bill.customerId);
+}
+
+/** Puts the bill, with its credit notes, on a customer's page. What is printed on it does not change. */
+export async function attachCustomer(tx: Tx, billId: string, customerId: string): Promise<void> {
+  const bill = await getLiveBill(tx, billId);
+  await release(tx, bill, bill.settled);
+  await tx.update(bills).set({ customerId }).where(eq(bills.id, billId));
+  await tx.update(bills).set({ customerId }).where(eq(bills.parentId, billId));
+  await rebalance(tx, bill.customerId);
+  await rebalance(tx, customerId);
+}
+
+/** The money on a bill that is being replaced goes to the new one, and no day's takings change. */
+export async function movePayments(tx: Tx, from: BillStanding, toId: string, act: Act): Promise<void> {
+  const moves = (await holdingsOf(tx, from.id)).flatMap((held): Entry[] => [
+    { ...held, reason: 'move', billId: from.id, amount: -held.amount },
+    { ...held, reason: 'move', billId: toId },
+  ]);
+  await post(tx, act, moves);
+  const to = await getStanding(tx, toId);
+  if (from.payLater && !to.customerId) throw new AppError('dueNeedsCustomer');
+  // Later receipts are the customer's own, so they follow only to the same customer.
+  const settled = to.customerId === from.customerId ? from.settled : 0;
+  await changeStanding(tx, to, { payLater: from.payLater, settled });
+  await changeStanding(tx, await getStanding(tx, from.id), { settled: from.settled - settled });
+}
+
+/** Once a bill has been lowered, credited or cancelled, sends back whatever it holds beyond what it now comes to. */
+export async function giveBackExcess(tx: Tx, billId: string, how: GiveBack | null, act: Act): Promise<void> {
+  const bill = await getStanding(tx, billId);
+  const { customerId } = bill;
+  let excess = Math.max(0, -bill.owed);
+  function take(available: number): number {
+    const paise = Math.min(excess, Math.max(0, available));
+    excess -= paise;
+    return paise;
+  }
+
+  const entries: Entry[] = [{ billId, reason: 'reversal', means: 'waiver', amount: -take(bill.waived) }];
+  if (excess > 0) {
+    if (!how) throw new AppError('refundUndecided');
+    if (how === 'advance' && !customerId) throw new AppError('dueNeedsCustomer');
+    const fromReceipts = take(bill.settled);
+    await release(tx, bill, fromReceipts);
+    if (how === 'advance') {
+      for (const [means, amount] of [
+        ['cash', take(bill.paidCash)],
+        ['upi', take(bill.paidUpi)],
+      ] as const) {
+        entries.push(
+          { billId, reason: 'move', means, amount: -amount },
+          { customerId, reason: 'move', means, amount },
+        );
+      }
+    } else {
+      entries.push(
+        { customerId, reason: 'refund', means: how, amount: -fromReceipts },
+        { billId, reason: 'refund', means: how, amount: -excess },
+      );
+    }
+  }
+  await post(tx, act, entries);
+  await rebalance(tx, customerId);
+}

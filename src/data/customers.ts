@@ -1,0 +1,189 @@
+import { and, desc, eq, or, sql } from 'drizzle-orm';
+import type { Draft } from '@/domain/bill';
+import {
+  isSamePerson,
+  MAX_SLIPS,
+  mayBeTypo,
+  nameKey,
+  type Customer,
+  type CustomerDetails,
+} from '@/domain/customer';
+import { searchKey } from '@/domain/text';
+import type { Db, Moment, Tx } from './database';
+import { addToAccount, addToReceivables, rebalance } from './ledger';
+import { bills, customers, drafts, payments, receivables } from './schema';
+import { found, matching, PAGE_SIZE, pageOf, type Page } from './statements';
+
+const { id, companyId, name, phone, gstin, address, opening, balance, dueSince } = customers;
+const customerColumns = { id, companyId, name, phone, gstin, address, opening, balance, dueSince };
+
+function findCustomer(db: Db, customerId: string): Promise<Customer | undefined> {
+  return db.select(customerColumns).from(customers).where(eq(id, customerId)).get();
+}
+
+export async function getCustomer(db: Db, customerId: string): Promise<Customer> {
+  return found(await findCustomer(db, customerId));
+}
+
+/** Creates or updates the customer. No saved bill changes. */
+export async function saveCustomer(
+  tx: Tx,
+  customer: CustomerDetails & Pick<Customer, 'id' | 'companyId'>,
+  now: number,
+): Promise<void> {
+  const openingBefore = (await findCustomer(tx, customer.id))?.opening ?? 0;
+  const set = {
+    name: customer.name,
+    phone: customer.phone,
+    gstin: customer.gstin,
+    address: customer.address,
+    opening: customer.opening,
+    nameKey: nameKey(customer.name),
+    search: searchKey(`${customer.name} ${customer.phone}`),
+  };
+  await tx
+    .insert(customers)
+    .values({
+      id: customer.id,
+      companyId: customer.companyId,
+      ...set,
+      account: 0,
+      balance: 0,
+      createdAt: now,
+    })
+    .onConflictDoUpdate({ target: id, set });
+  if (customer.opening === openingBefore) return;
+  await addToAccount(tx, customer.id, openingBefore - customer.opening);
+  await rebalance(tx, customer.id);
+}
+
+/** What is known stays, and blanks are filled in. */
+function completed(known: Customer, more: Pick<Customer, 'phone' | 'gstin' | 'address'>): Customer {
+  return {
+    ...known,
+    phone: known.phone || more.phone,
+    gstin: known.gstin || more.gstin,
+    address: known.address || more.address,
+  };
+}
+
+export async function findSamePerson(
+  db: Db,
+  company: string,
+  person: Pick<Customer, 'name' | 'phone'>,
+): Promise<Customer | undefined> {
+  const namesakes = await db
+    .select(customerColumns)
+    .from(customers)
+    .where(and(eq(companyId, company), eq(customers.nameKey, nameKey(person.name))));
+  return (
+    namesakes.find((known) => known.phone === person.phone) ??
+    namesakes.find((known) => isSamePerson(known, person))
+  );
+}
+
+/** The id of the draft's customer, who is remembered now if new. Null when the draft names nobody. */
+export async function rememberCustomer(
+  tx: Tx,
+  company: string,
+  draft: Draft,
+  moment: Moment,
+): Promise<string | null> {
+  if (!draft.customerName) return draft.customerId;
+  const typed = {
+    name: draft.customerName,
+    phone: draft.customerPhone,
+    gstin: draft.customerGstin,
+    address: draft.customerAddress,
+  };
+  const known = draft.customerId
+    ? await findCustomer(tx, draft.customerId)
+    : await findSamePerson(tx, company, typed);
+  const customer = known
+    ? completed(known, typed)
+    : { ...typed, id: moment.newId(), companyId: company, opening: 0 };
+  if (JSON.stringify(customer) !== JSON.stringify(known)) await saveCustomer(tx, customer, moment.now);
+  return customer.id;
+}
+
+const MAX_LOOKALIKES = 3;
+
+/** Those who may be the person typed: by the same phone, or by a name that is the same or a slip away. */
+export async function findLookalikes(
+  db: Db,
+  company: string,
+  person: Pick<Customer, 'name' | 'phone'>,
+): Promise<Customer[]> {
+  const key = nameKey(person.name);
+  const nearLength = sql`abs(length(${customers.nameKey}) - ${key.length}) <= ${MAX_SLIPS}`;
+  const candidates = await db
+    .select({ id, phone, key: customers.nameKey })
+    .from(customers)
+    .where(and(eq(companyId, company), or(nearLength, person.phone ? eq(phone, person.phone) : undefined)));
+  const likeness = (other: (typeof candidates)[number]) =>
+    Number(other.key === key) + Number(person.phone !== '' && other.phone === person.phone);
+  const alike = candidates
+    .filter((other) => likeness(other) > 0 || mayBeTypo(key, other.key))
+    .sort((a, b) => likeness(b) - likeness(a));
+  return Promise.all(alike.slice(0, MAX_LOOKALIKES).map((other) => getCustomer(db, other.id)));
+}
+
+/** Everything of `fromId`'s becomes `intoId`'s. No saved bill's print changes. */
+export async function mergeCustomers(tx: Tx, fromId: string, intoId: string, now: number): Promise<void> {
+  if (fromId === intoId) return;
+  const from = found(await tx.select().from(customers).where(eq(id, fromId)).get());
+  const into = await getCustomer(tx, intoId);
+  await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
+  await tx.update(payments).set({ customerId: intoId }).where(eq(payments.customerId, fromId));
+  await tx
+    .update(drafts)
+    .set({ draft: sql`json_set(${drafts.draft}, '$.customerId', ${intoId})` })
+    .where(sql`${drafts.draft} ->> 'customerId' = ${fromId}`);
+  await tx.delete(customers).where(eq(id, fromId));
+  await addToReceivables(tx, from.companyId, -Math.max(from.balance, 0));
+
+  await tx
+    .update(customers)
+    .set({
+      opening: into.opening + from.opening,
+      createdAt: sql`min(${customers.createdAt}, ${from.createdAt})`,
+    })
+    .where(eq(id, intoId));
+  await addToAccount(tx, intoId, from.account);
+  await saveCustomer(tx, completed(await getCustomer(tx, intoId), from), now);
+  await rebalance(tx, intoId);
+}
+
+export type CustomerCursor = Pick<Customer, 'id' | 'balance'> & { search: string };
+
+/** By name, or with `owing` only those who owe, the largest due first. */
+export async function listCustomers(
+  db: Db,
+  filter: { companyId: string; query: string; owing?: boolean },
+  after: CustomerCursor | null,
+): Promise<Page<Customer, CustomerCursor>> {
+  const { search } = customers;
+  const past =
+    after &&
+    (filter.owing
+      ? sql`(${balance}, ${id}) < (${after.balance}, ${after.id})`
+      : sql`(${search}, ${id}) > (${after.search}, ${after.id})`);
+  const rows = await db
+    .select({ ...customerColumns, search })
+    .from(customers)
+    .where(
+      and(
+        eq(companyId, filter.companyId),
+        filter.owing ? sql`${balance} > 0` : undefined,
+        past ?? undefined,
+        matching(search, filter.query),
+      ),
+    )
+    .orderBy(...(filter.owing ? [desc(balance), desc(id)] : [search, id]))
+    .limit(PAGE_SIZE);
+  return pageOf(rows, (last) => ({ id: last.id, balance: last.balance, search: last.search }));
+}
+
+export async function totalToCollect(db: Db, company: string): Promise<number> {
+  return (await db.select().from(receivables).where(eq(receivables.companyId, company)).get())?.total ?? 0;
+}

@@ -1,0 +1,203 @@
+// The only code that writes payments or moves a balance. The operations in payments.ts are built on it.
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
+import { dayInIndia, type Day } from '@/domain/dates';
+import { sumOf } from '@/domain/money';
+import { standingOf, type Standing } from '@/domain/payments';
+import type { Db, Moment, Tx } from './database';
+import { bills, customers, payments, receivables } from './schema';
+import { found, insertRows, param, prepared } from './statements';
+
+type PaymentRow = typeof payments.$inferSelect;
+export type Entry = Pick<PaymentRow, 'reason' | 'means' | 'amount'> &
+  Partial<Pick<PaymentRow, 'billId' | 'customerId' | 'date'>>;
+
+/** One act of the owner's, whose entries share a receipt. */
+export interface Act {
+  companyId: string;
+  receiptId: string;
+  now: number;
+}
+
+export const actOf = (company: string, { now, newId }: Moment): Act => ({
+  companyId: company,
+  receiptId: newId(),
+  now,
+});
+
+const COLUMN_OF = { cash: 'paidCash', upi: 'paidUpi', waiver: 'waived' } as const;
+
+const {
+  id,
+  companyId,
+  customerId,
+  kind,
+  status,
+  grandTotal,
+  paidCash,
+  paidUpi,
+  waived,
+  settled,
+  credited,
+  payLater,
+  owed,
+} = bills;
+const standingColumns = {
+  id,
+  companyId,
+  customerId,
+  kind,
+  status,
+  grandTotal,
+  paidCash,
+  paidUpi,
+  waived,
+  settled,
+  credited,
+  payLater,
+  owed,
+};
+
+export type BillStanding = Pick<typeof bills.$inferSelect, keyof typeof standingColumns>;
+
+const standingById = prepared((db) =>
+  db
+    .select(standingColumns)
+    .from(bills)
+    .where(eq(id, param('id'))),
+);
+
+export async function getStanding(db: Db, billId: string): Promise<BillStanding> {
+  return found(await standingById(db).get({ id: billId }));
+}
+
+/** What is owed follows from the rest. */
+export function owedOn(bill: Omit<BillStanding, 'owed'>): number {
+  const payable = bill.kind === 'bill' && bill.status === 'final' ? bill.grandTotal - bill.credited : 0;
+  return payable - bill.paidCash - bill.paidUpi - bill.waived - bill.settled;
+}
+
+export async function changeStanding(
+  tx: Tx,
+  bill: BillStanding,
+  changes: Partial<Omit<Standing, 'owed'> & Pick<BillStanding, 'status'>>,
+): Promise<void> {
+  const after = { ...bill, ...changes };
+  await tx
+    .update(bills)
+    .set({ ...standingOf({ ...after, owed: owedOn(after) }), status: after.status })
+    .where(eq(id, bill.id));
+}
+
+export async function addToAccount(tx: Tx, customer: string, paise: number): Promise<void> {
+  await tx
+    .update(customers)
+    .set({ account: sql`${customers.account} + ${paise}` })
+    .where(eq(customers.id, customer));
+}
+
+/** Takes receipts off the bill and returns them to the customer's account. */
+export async function release(tx: Tx, bill: BillStanding, paise: number): Promise<void> {
+  if (paise === 0 || !bill.customerId) return;
+  await changeStanding(tx, bill, { settled: bill.settled - paise });
+  await addToAccount(tx, bill.customerId, paise);
+}
+
+/** Records the entries on their bills and accounts. Call `rebalance` for the customer afterwards. */
+export async function post(tx: Tx, { now, ...act }: Act, entries: Entry[]): Promise<void> {
+  const rows = entries
+    .filter(({ amount }) => amount !== 0)
+    .map((entry) => ({ date: dayInIndia(now), ...entry, ...act, recordedAt: now }));
+  await insertRows(tx, payments, rows);
+  for (const { billId, customerId: account, means, amount } of rows) {
+    if (account) await addToAccount(tx, account, amount);
+    if (!billId) continue;
+    const bill = await getStanding(tx, billId);
+    await changeStanding(tx, bill, { [COLUMN_OF[means]]: bill[COLUMN_OF[means]] + amount });
+  }
+}
+
+export async function isPosted(db: Db, receiptId: string): Promise<boolean> {
+  return (
+    (
+      await db
+        .select({ entry: payments.entry })
+        .from(payments)
+        .where(eq(payments.receiptId, receiptId))
+        .limit(1)
+    ).length > 0
+  );
+}
+
+/** What the bill holds, by the day on which it came in. */
+export function holdingsOf(
+  db: Db,
+  billId: string,
+): Promise<{ date: Day; means: PaymentRow['means']; amount: number }[]> {
+  return db
+    .select({ date: payments.date, means: payments.means, amount: sql<number>`sum(${payments.amount})` })
+    .from(payments)
+    .where(eq(payments.billId, billId))
+    .groupBy(payments.date, payments.means);
+}
+
+/** Oldest first. */
+export function duesOf(db: Db, customer: string) {
+  return db
+    .select({ ...standingColumns, number: bills.number, date: bills.date })
+    .from(bills)
+    .where(and(eq(customerId, customer), sql`${owed} > 0`, eq(payLater, true)))
+    .orderBy(asc(bills.date), asc(bills.entry));
+}
+
+/**
+ * Sets the money on a customer's account against their oldest dues, and brings their balance up to date.
+ * An opening balance is a shortfall on the account, so it is met first.
+ */
+export async function rebalance(tx: Tx, customer: string | null): Promise<void> {
+  if (!customer) return;
+  const before = found(await tx.select().from(customers).where(eq(customers.id, customer)).get());
+  let account = before.account < 0 ? await takeBackFromNewest(tx, customer, before.account) : before.account;
+
+  const stillDue = [];
+  for (const bill of await duesOf(tx, customer)) {
+    const paise = Math.min(Math.max(account, 0), bill.owed);
+    if (paise > 0) await changeStanding(tx, bill, { settled: bill.settled + paise });
+    account -= paise;
+    if (paise < bill.owed) stillDue.push({ date: bill.date, owed: bill.owed - paise });
+  }
+
+  const balance = sumOf(stillDue, (bill) => bill.owed) - account;
+  const [dueSince = null] = [stillDue[0]?.date, account < 0 ? dayInIndia(before.createdAt) : undefined]
+    .filter(Boolean)
+    .sort();
+  await tx.update(customers).set({ account, balance, dueSince }).where(eq(customers.id, customer));
+  await addToReceivables(tx, before.companyId, Math.max(balance, 0) - Math.max(before.balance, 0));
+}
+
+/** After a receipt is reversed, the bills that it settled fall due again. Gives what the account then holds. */
+async function takeBackFromNewest(tx: Tx, customer: string, shortfall: number): Promise<number> {
+  let account = shortfall;
+  const settledBills = await tx
+    .select(standingColumns)
+    .from(bills)
+    .where(and(eq(customerId, customer), sql`${settled} > 0`))
+    .orderBy(desc(bills.date), desc(bills.entry));
+  for (const bill of settledBills) {
+    if (account === 0) break;
+    const paise = Math.min(-account, bill.settled);
+    await changeStanding(tx, bill, { settled: bill.settled - paise });
+    account += paise;
+  }
+  return account;
+}
+
+export async function addToReceivables(tx: Tx, company: string, paise: number): Promise<void> {
+  if (paise === 0) return;
+  await tx
+    .insert(receivables)
+    .values({ companyId: company, total: paise })
+    .onConflictDoUpdate({
+      target: receivables.companyId,
+      set: { total: sql`${receivables.total} + ${paise}` },
+    });
+}

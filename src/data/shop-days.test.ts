@@ -1,0 +1,37 @@
+import { liveShopDays } from '@test/support/shop-days';
+import { getCustomer, totalToCollect } from './customers';
+import { takingsIn } from './takings';
+
+test.each([1, 2, 3, 4, 5, 6])('random shop days agree with a simple model (seed %i)', async (seed) => {
+  const { shop, model, untried } = await liveShopDays(seed, 300, async (shop, model, step) => {
+    let toCollect = 0;
+    for (const id of model.accounts.keys()) {
+      const { balance, dueSince } = await shop.read((db) => getCustomer(db, id));
+      expect({ step, balance, owes: dueSince !== null }).toEqual({
+        step,
+        balance: model.balanceOf(id),
+        owes: model.balanceOf(id) > 0,
+      });
+      toCollect += Math.max(0, balance);
+    }
+    expect(await shop.read((db) => totalToCollect(db, shop.companyId))).toBe(toCollect);
+    expect({
+      step,
+      overpaid: await shop.read((db) =>
+        db.driver.query('select id from bills where owed < 0 or settled < 0 or waived < 0', []),
+      ),
+    }).toEqual({ step, overpaid: [] });
+  });
+
+  expect(untried).toEqual([]);
+  for (const day of new Set([...model.takings.keys()].map((key) => key.slice(0, 10)))) {
+    const expected = {
+      cash: model.takings.get(`${day} cash`) ?? 0,
+      upi: model.takings.get(`${day} upi`) ?? 0,
+    };
+    expect({
+      day,
+      ...(await shop.read((db) => takingsIn(db, shop.companyId, { from: day, to: day }))),
+    }).toEqual({ day, ...expected });
+  }
+});

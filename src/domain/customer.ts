@@ -1,0 +1,85 @@
+import { distance } from 'fastest-levenshtein';
+import { z } from 'zod';
+import type { Buyer } from './bill';
+import type { Day } from './dates';
+import { gstinField, linesField, nameField, optionalField, phoneField } from './fields';
+import { formatForTyping } from './format';
+import { MAX_LENGTH } from './limits';
+import { searchKey } from './text';
+import { parseAmount } from './typed-numbers';
+
+export interface CustomerDetails {
+  name: string;
+  phone: string;
+  gstin: string;
+  address: string;
+  /** What they owed before their first bill here. Negative for an advance. */
+  opening: number;
+}
+
+export interface Customer extends CustomerDetails {
+  id: string;
+  companyId: string;
+  /** What they owe. Negative for an advance. */
+  balance: number;
+  dueSince: Day | null;
+}
+
+export const customerForm = z
+  .object({
+    name: nameField(MAX_LENGTH.customerName),
+    phone: phoneField,
+    gstin: gstinField,
+    address: linesField(MAX_LENGTH.address),
+    opening: optionalField(parseAmount, 0),
+    openingIsAdvance: z.boolean(),
+  })
+  .transform(({ opening, openingIsAdvance, ...rest }): CustomerDetails => ({
+    ...rest,
+    opening: openingIsAdvance ? 0 - opening : opening,
+  }));
+
+export function customerFormOf({
+  name,
+  phone,
+  gstin,
+  address,
+  opening,
+}: CustomerDetails): z.input<typeof customerForm> {
+  return {
+    name,
+    phone,
+    gstin,
+    address,
+    opening: opening ? formatForTyping(opening) : '',
+    openingIsAdvance: opening < 0,
+  };
+}
+
+export function buyerFrom({ name, phone, gstin, address }: CustomerDetails): Buyer {
+  return { customerName: name, customerPhone: phone, customerGstin: gstin, customerAddress: address };
+}
+
+/** A name without the case, spaces and punctuation that differ each time it is typed. */
+export function nameKey(name: string): string {
+  return searchKey(name).replace(/[\s.,'’-]/g, '') || name;
+}
+
+type Named = Pick<CustomerDetails, 'name' | 'phone'>;
+
+/** The same name, and no phone number that says otherwise. */
+export function isSamePerson(one: Named, other: Named): boolean {
+  return (
+    nameKey(one.name) === nameKey(other.name) && (!one.phone || !other.phone || one.phone === other.phone)
+  );
+}
+
+export const MAX_SLIPS = 2;
+
+/** Whether one name key may be the other, mistyped. Room 101 is not Room 102, so digits must agree. */
+export function mayBeTypo(one: string, other: string): boolean {
+  if (one.replace(/\D/g, '') !== other.replace(/\D/g, '')) return false;
+  const shorter = Math.min(one.length, other.length);
+  const swapped = one.length === other.length && [...one].sort().join() === [...other].sort().join();
+  return distance(one, other) <= (shorter < 3 ? 0 : shorter > 6 || swapped ? MAX_SLIPS : 1);
+}

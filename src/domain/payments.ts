@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { AppError } from './errors';
+import { optionalField, requiredField } from './fields';
+import { formatMoneyShort } from './format';
+import { parseAmount } from './typed-numbers';
+
+export const METHODS = ['cash', 'upi'] as const;
+export type Method = (typeof METHODS)[number];
+
+/** Where money goes when a bill has had more than it now comes to. */
+export type GiveBack = Method | 'advance';
+
+/** What is taken on a bill at one go. Whatever it leaves becomes a due, so nothing at all is Pay later. */
+export type Tender = Partial<Record<Method, number>>;
+
+/** How a bill stands. Each figure is net of refunds and reversals. */
+export interface Standing {
+  paidCash: number;
+  paidUpi: number;
+  waived: number;
+  /** The customer's later receipts, or their advance, set against it. */
+  settled: number;
+  /** Its live credit notes. */
+  credited: number;
+  /** Whether what is owed is a due. If not, it is merely unmarked: the app never assumes a payment. */
+  payLater: boolean;
+  /** The total less all of the above. Nothing is owed on a cancelled bill, a credit note or an estimate. */
+  owed: number;
+}
+
+export function unpaid(owed: number): Standing {
+  return { paidCash: 0, paidUpi: 0, waived: 0, settled: 0, credited: 0, payLater: false, owed };
+}
+
+export function standingOf({
+  paidCash,
+  paidUpi,
+  waived,
+  settled,
+  credited,
+  payLater,
+  owed,
+}: Standing): Standing {
+  return { paidCash, paidUpi, waived, settled, credited, payLater, owed };
+}
+
+export const paidOn = (bill: Standing): number => bill.paidCash + bill.paidUpi + bill.settled;
+export const dueOn = (bill: Standing): number => (bill.payLater ? bill.owed : 0);
+export const isMarked = (bill: Standing): boolean => bill.payLater || paidOn(bill) > 0;
+
+/** The money that must go back if the bill comes to only `payable`. A waiver was never money, so it just lapses. */
+export function excessOver(bill: Standing, payable: number): number {
+  return Math.max(0, paidOn(bill) - payable);
+}
+
+export function checkPayment(paise: number): number {
+  if (!Number.isSafeInteger(paise) || paise <= 0)
+    throw new AppError('paymentNotPositive', { field: 'amount' });
+  return paise;
+}
+
+export function checkWithin(paise: number, most: number, field: string): void {
+  if (paise > most)
+    throw new AppError('paymentTooLarge', { field, params: { most: formatMoneyShort(Math.max(0, most)) } });
+}
+
+const parsePayment = (text: string) => checkPayment(/^\s*[-−]/.test(text) ? 0 : parseAmount(text));
+
+export const receiptForm = z.object({ amount: requiredField(parsePayment) });
+
+export const tenderForm = z
+  .object({
+    cash: optionalField<number | undefined>(parsePayment, undefined),
+    upi: optionalField<number | undefined>(parsePayment, undefined),
+  })
+  .refine(({ cash, upi }) => cash !== undefined || upi !== undefined, {
+    path: ['cash'],
+    message: 'paymentNotPositive',
+  });
