@@ -1,6 +1,4 @@
-import { createCanvas } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
-import encodeQR from 'qr';
 import { billHtml } from '@/documents/bill-html';
 import { billView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
@@ -8,27 +6,11 @@ import { GST_RATES } from '@/domain/gst';
 import { MAX_LENGTH } from '@/domain/limits';
 import { aBill, aLine, AWKWARD_NAMES, COMPOSITION, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
 import { pdfPageQrs, pdfPageTexts } from './support/pdf';
+import { qrPicture, UPI_LINK } from './support/qr-picture';
 import { expect, test } from './support/test';
 
-const UPI_LINK = 'upi://pay?pa=teacorner@examplebank&pn=Tea%20Corner';
 /** A4 less its margins, in CSS pixels. */
 const PRINTED_WIDTH = 697;
-
-/** The code in the middle of a white picture, as a payment app saves it. */
-function qrPicture(width: number, height: number): string {
-  const canvas = createCanvas(width, height);
-  const context = canvas.getContext('2d');
-  const modules = encodeQR(UPI_LINK, 'raw');
-  const size = Math.floor((width * 0.9) / modules.length);
-  const [left, top] = [width, height].map((side) => Math.round((side - size * modules.length) / 2));
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.fillStyle = 'black';
-  modules.forEach((row, y) =>
-    row.forEach((dark, x) => dark && context.fillRect(left + x * size, top + y * size, size, size)),
-  );
-  return canvas.toDataURL('image/png');
-}
 
 const PAYEE = { ...NO_PAYEE, upiId: 'teacorner@examplebank', qrImage: qrPicture(800, 800) };
 const htmlOf = (bill: Bill, payee = PAYEE) => billHtml(billView(bill, payee));

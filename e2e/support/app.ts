@@ -91,4 +91,39 @@ export class App {
     await this.tap('New bill', ...products.map((name) => `Add ${name}`), 'Save');
     await expect(this.button('Share to WhatsApp')).toBeVisible();
   }
+
+  /** On a preview: prints the page that "Share as PDF" hands to the print dialog. */
+  async pdf(): Promise<Buffer> {
+    const frame = this.page.locator('iframe');
+    await frame.evaluateAll((earlier) => earlier.forEach((element) => element.remove()));
+    await this.tap('More', 'Share as PDF');
+    const html = await frame.getAttribute('srcdoc');
+    const printer = await this.page.context().newPage();
+    await printer.setContent(html!);
+    const pdf = await printer.pdf({ preferCSSPageSize: true });
+    await printer.close();
+    return pdf;
+  }
+
+  /** The link that the taps open. It is answered here, so nothing leaves the machine. */
+  async whatsAppLink(...taps: string[]): Promise<URL> {
+    const context = this.page.context();
+    await context.route('https://wa.me/**', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+    );
+    const opened = context.waitForEvent('page');
+    await this.tap(...taps);
+    const tab = await opened;
+    await tab.waitForURL('https://wa.me/**');
+    const link = new URL(tab.url());
+    await tab.close();
+    return link;
+  }
+
+  /** A row of the preview's sums, such as "CGST 2.5%" and "0.75". */
+  async seesFigures(figures: Record<string, string>) {
+    for (const [label, value] of Object.entries(figures)) {
+      await expect(this.text(label).locator('..')).toHaveText(label + value);
+    }
+  }
 }

@@ -58,7 +58,7 @@ export async function saveBill(
 }
 
 /** Gives it the next number of its series, and stores it. */
-export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
+async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
   const numbering = await takeNumber(tx, company.id, seriesOf(company, bill.kind, bill.date));
   const search = searchTextOf(numbering.number, bill);
   await insertRows(tx, bills, [{ ...bill, ...numbering, status: 'final', search }]);

@@ -1,8 +1,5 @@
-import { z } from 'zod';
 import { AppError } from './errors';
-import { optionalField, requiredField } from './fields';
 import { formatMoneyShort } from './format';
-import { parseAmount } from './typed-numbers';
 
 export const METHODS = ['cash', 'upi'] as const;
 export type Method = (typeof METHODS)[number];
@@ -44,15 +41,6 @@ export function standingOf({
   return { paidCash, paidUpi, waived, settled, credited, payLater, owed };
 }
 
-export const paidOn = (bill: Standing): number => bill.paidCash + bill.paidUpi + bill.settled;
-export const dueOn = (bill: Standing): number => (bill.payLater ? bill.owed : 0);
-export const isMarked = (bill: Standing): boolean => bill.payLater || paidOn(bill) > 0;
-
-/** The money that must go back if the bill comes to only `payable`. A waiver was never money, so it just lapses. */
-export function excessOver(bill: Standing, payable: number): number {
-  return Math.max(0, paidOn(bill) - payable);
-}
-
 export function checkPayment(paise: number): number {
   if (!Number.isSafeInteger(paise) || paise <= 0)
     throw new AppError('paymentNotPositive', { field: 'amount' });
@@ -63,17 +51,3 @@ export function checkWithin(paise: number, most: number, field: string): void {
   if (paise > most)
     throw new AppError('paymentTooLarge', { field, params: { most: formatMoneyShort(Math.max(0, most)) } });
 }
-
-const parsePayment = (text: string) => checkPayment(/^\s*[-−]/.test(text) ? 0 : parseAmount(text));
-
-export const receiptForm = z.object({ amount: requiredField(parsePayment) });
-
-export const tenderForm = z
-  .object({
-    cash: optionalField<number | undefined>(parsePayment, undefined),
-    upi: optionalField<number | undefined>(parsePayment, undefined),
-  })
-  .refine(({ cash, upi }) => cash !== undefined || upi !== undefined, {
-    path: ['cash'],
-    message: 'paymentNotPositive',
-  });

@@ -10,7 +10,7 @@ import { present, type Answers } from '@/ui/present';
 import { StateField } from '@/ui/state-field';
 import { Banner } from '@/ui/status';
 
-type BuyerAnswer = Buyer & Pick<Draft, 'placeOfSupply'>;
+type BuyerAnswer = Buyer & Pick<Draft, 'placeOfSupply' | 'customerId'>;
 
 /** With `byLaw`, the name and the address must be given. */
 export function askForBuyer(draft: Draft, { byLaw = false } = {}): Promise<BuyerAnswer | null> {
@@ -37,6 +37,8 @@ function CustomerSheet({ draft, byLaw, onDone }: { draft: Draft; byLaw: boolean 
     if (!(await keepsGstin(buyer.customerGstin, draft.customerGstin))) return form.setFocus('customerGstin');
     onDone({
       ...buyer,
+      // Another name is another customer, whom saving finds by that name.
+      customerId: buyer.customerName === draft.customerName ? draft.customerId : null,
       placeOfSupply: buyer.placeOfSupply === company.stateCode ? null : buyer.placeOfSupply,
     });
   });
