@@ -89,11 +89,7 @@ test('check 8: QR', async ({ page }) => {
   await app.start();
   await app.openTab('Settings');
   await app.tap('Edit Tea Corner');
-  const chooser = page.waitForEvent('filechooser');
-  await app.tap('From gallery');
-  const buffer = Buffer.from(qrPicture(1200, 1200).split(',')[1], 'base64');
-  await (await chooser).setFiles({ name: 'qr.png', mimeType: 'image/png', buffer });
-  await expect(app.button('Remove')).toBeVisible();
+  await app.pickQr(qrPicture(1200, 1200));
   await app.tap('Save');
   await app.addProducts(TEA);
   await app.bill('Masala Tea');

@@ -1,4 +1,7 @@
+import { writeFile } from 'node:fs/promises';
 import { App, GST_SHOP } from './support/app';
+import { pdfPagePngs } from './support/pdf';
+import { qrPicture } from './support/qr-picture';
 import { test } from './support/test';
 
 test('a first day', async ({ page }) => {
@@ -14,6 +17,7 @@ test('a first day', async ({ page }) => {
   await app.fillBusiness({ ...GST_SHOP, upiId: 'teacorner@examplebank' });
   await app.field('Business name').focus();
   await shot('02-company');
+  await app.pickQr(qrPicture(600, 600));
   await app.tap('Save');
   await shot('03-bills-empty');
   await app.addProducts(
@@ -45,6 +49,7 @@ test('a first day', async ({ page }) => {
   await shot('10-customer');
   await app.tap('Close', 'Save');
   await shot('11-preview');
+  await writeFile('screenshots/pdf.png', (await pdfPagePngs(await app.pdf()))[0]);
   await app.tap('More');
   await shot('12-more');
   await app.tap('Close', 'Next bill', 'Add Coffee', 'Back');
@@ -53,4 +58,19 @@ test('a first day', async ({ page }) => {
   await shot('14-bills');
   await app.openTab('Settings');
   await shot('15-settings');
+  await app.openTab('Bills');
+  await app.tap('Tea Corner');
+  await shot('16-switcher');
+  await app.tap('Close', /Draft/);
+  await shot('17-draft');
+  await app.tap('Edit');
+  await app.addNewItem({ name: 'अदरक वाली स्पेशल मसाला चाय, बड़ा कुल्हड़', price: '1,12,480', gst: '18%' });
+  await shot('18-long-names');
+  await app.tap(/^Coffee/);
+  await shot('19-line');
+  await app.tap('Close', 'Discount');
+  await shot('20-discount');
+  await app.tap('Close');
+  await page.setViewportSize({ width: 1200, height: 720 });
+  await shot('wide');
 });

@@ -57,6 +57,15 @@ export class App {
     if (gstin) await this.choose(inclusive ? 'Prices include GST' : 'GST is extra');
   }
 
+  /** On the company form. */
+  async pickQr(dataUri: string) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('From gallery');
+    const buffer = Buffer.from(dataUri.split(',')[1], 'base64');
+    await (await chooser).setFiles({ name: 'qr.png', mimeType: 'image/png', buffer });
+    await expect(this.button('Remove')).toBeVisible();
+  }
+
   /** From a fresh install to the Bills tab. */
   async start(business: Business = GST_SHOP) {
     await this.page.goto('/');

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { withContentPolicy } from './content-policy.mjs';
 import { webFolder } from './folders.mjs';
 import { run } from './run.mjs';
 
@@ -12,6 +13,7 @@ const settings = [
   'metro.config.js',
   'package.json',
   'package-lock.json',
+  'scripts/lib/content-policy.mjs',
   'tsconfig.json',
 ];
 const builtFrom = path.join(webFolder, '.built-from');
@@ -35,6 +37,8 @@ export function buildWeb() {
   // Taken first, so that a file edited during the build counts as changed.
   const hash = hashOfSources();
   run(`expo export --platform web --output-dir "${webFolder}"`);
+  const page = path.join(webFolder, 'index.html');
+  writeFileSync(page, withContentPolicy(readFileSync(page, 'utf8')));
   writeFileSync(builtFrom, hash);
 }
 

@@ -19,7 +19,7 @@ export const editor = {
   saveDraft: 'Save draft',
   draftSaved: 'Draft saved',
   leaveTitle: 'Keep this bill as a draft?',
-  empty: 'Tap a product below, or New item.',
+  empty: 'Tap a product, or New item.',
   addItem: 'Add item',
   addNamed: 'Add {{name}}',
   newItem: 'New item',
