@@ -11,10 +11,12 @@ const config: ExpoConfig = {
   slug: 'paperless-billing',
   scheme: 'paperless-billing',
   version,
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B5D3B' },
     // Android would otherwise copy the shop's database to Google Drive.
     allowBackup: false,
     blockedPermissions: [
@@ -38,6 +40,7 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         android: {
+          buildArchs: ['armeabi-v7a', 'arm64-v8a'],
           // Android 11 and later hide every app that is not named here.
           manifestQueries: {
             // expo-camera looks for the Play Store before it reads a QR from a picture.

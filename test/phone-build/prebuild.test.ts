@@ -66,6 +66,11 @@ describe('Android', () => {
     expect(application[0].$['android:allowBackup']).toBe('false');
   });
 
+  test('it is built for the two ARM processors only', () => {
+    const properties = readFileSync(path.join(copy, 'android/gradle.properties'), 'utf8');
+    expect(properties).toMatch(/^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m);
+  });
+
   test('the app is upright', async () => {
     const { application } = await appManifest('main');
     expect(application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
