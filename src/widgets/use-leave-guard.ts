@@ -1,7 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
+import { useBrowserBack } from '@/device/leave-guard';
 import { showError } from '@/ui/notice';
+import { goBack } from '@/ui/screen';
 
 /**
  * While `unsaved`, leaving the screen waits for `mayLeave`. Call the returned function once the work is
@@ -11,6 +13,7 @@ export function useLeaveGuard(unsaved: boolean, mayLeave: () => Promise<boolean>
   const navigation = useNavigation();
   const released = useRef(false);
 
+  useBrowserBack(unsaved, goBack);
   usePreventRemove(unsaved, ({ data: { action } }) => {
     if (released.current) return navigation.dispatch(action);
     mayLeave().then((leave) => leave && navigation.dispatch(action), showError);

@@ -1,11 +1,14 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
+import { listenForBrowserBack } from '@/device/leave-guard';
 import { t } from '@/i18n';
 import { DatabaseProvider, useStartup } from '@/state/database';
 import { ShopContext, useShopQuery } from '@/state/shop';
 import { layout } from '@/ui/layout';
 import { UiProvider } from '@/ui/provider';
 import { Message, Pending } from '@/ui/status';
+
+listenForBrowserBack();
 
 export function RootLayout() {
   const startup = useStartup();
