@@ -1,12 +1,11 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Day } from '@/domain/dates';
 import type { Db } from './database';
+import { standingColumns } from './ledger';
 import { bills } from './schema';
 import { matching, PAGE_SIZE, pageOf, type Page } from './statements';
 
 const { entry, id, kind, status, number, date, issuedAt, customerName, grandTotal } = bills;
-const { paidCash, paidUpi, waived, settled, credited, payLater, owed } = bills;
-const standing = { paidCash, paidUpi, waived, settled, credited, payLater, owed };
 /** A customer who was attached later is not printed on the bill, but the list names them. */
 const shownName = sql<string>`coalesce(nullif(${customerName}, ''), (select name from customers where customers.id = ${bills.customerId}), '')`;
 const rowColumns = {
@@ -19,7 +18,7 @@ const rowColumns = {
   issuedAt,
   customerName: shownName,
   grandTotal,
-  ...standing,
+  ...standingColumns,
 };
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns>;

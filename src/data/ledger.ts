@@ -1,4 +1,4 @@
-// The only code that writes payments or moves a balance. The operations in payments.ts are built on it.
+// The only code that writes payments or moves a balance. bill-payments.ts and receipts.ts build on it.
 import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import { dayInIndia, type Day } from '@/domain/dates';
 import { sumOf } from '@/domain/money';
@@ -26,42 +26,17 @@ export const actOf = (company: string, { now, newId }: Moment): Act => ({
 
 const COLUMN_OF = { cash: 'paidCash', upi: 'paidUpi', waiver: 'waived' } as const;
 
-const {
-  id,
-  companyId,
-  customerId,
-  kind,
-  status,
-  grandTotal,
-  paidCash,
-  paidUpi,
-  waived,
-  settled,
-  credited,
-  payLater,
-  owed,
-} = bills;
-const standingColumns = {
-  id,
-  companyId,
-  customerId,
-  kind,
-  status,
-  grandTotal,
-  paidCash,
-  paidUpi,
-  waived,
-  settled,
-  credited,
-  payLater,
-  owed,
-};
+const { paidCash, paidUpi, waived, settled, credited, payLater, owed } = bills;
+export const standingColumns = { paidCash, paidUpi, waived, settled, credited, payLater, owed };
 
-export type BillStanding = Pick<typeof bills.$inferSelect, keyof typeof standingColumns>;
+const { id, companyId, customerId, kind, status, grandTotal } = bills;
+const ledgerColumns = { id, companyId, customerId, kind, status, grandTotal, ...standingColumns };
+
+export type BillStanding = Pick<typeof bills.$inferSelect, keyof typeof ledgerColumns>;
 
 const standingById = prepared((db) =>
   db
-    .select(standingColumns)
+    .select(ledgerColumns)
     .from(bills)
     .where(eq(id, param('id'))),
 );
@@ -143,7 +118,7 @@ export function holdingsOf(
 /** Oldest first. */
 export function duesOf(db: Db, customer: string) {
   return db
-    .select({ ...standingColumns, number: bills.number, date: bills.date })
+    .select({ ...ledgerColumns, number: bills.number, date: bills.date })
     .from(bills)
     .where(and(eq(customerId, customer), sql`${owed} > 0`, eq(payLater, true)))
     .orderBy(asc(bills.date), asc(bills.entry));
@@ -178,7 +153,7 @@ export async function rebalance(tx: Tx, customer: string | null): Promise<void> 
 async function takeBackFromNewest(tx: Tx, customer: string, shortfall: number): Promise<number> {
   let account = shortfall;
   const settledBills = await tx
-    .select(standingColumns)
+    .select(ledgerColumns)
     .from(bills)
     .where(and(eq(customerId, customer), sql`${settled} > 0`))
     .orderBy(desc(bills.date), desc(bills.entry));
