@@ -2,7 +2,8 @@ import { Platform } from 'react-native';
 
 import { phone } from '@test/fakes/phone';
 
-import { KEEP_SHARED_MS, PRINT_TIMEOUT_MS, sharePdf } from './pdf';
+import { PRINT_TIMEOUT_MS, sharePdf } from './pdf';
+import { KEEP_SHARED_MS } from './shared-files';
 
 const bill = (fileName: string) => ({ html: `<p>${fileName}</p>`, fileName, title: 'Share bill' });
 const sharedNames = () => phone.sharedFiles.map((file) => file.name);

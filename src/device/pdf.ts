@@ -1,10 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
 import { AppError } from '@/domain/errors';
 
 import { safeFileName } from './file-name';
+import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
 import type { PdfDocument } from './types';
 
 const A4 = {
@@ -16,8 +16,6 @@ const A4 = {
   margins: { top: 36, right: 36, bottom: 36, left: 36 },
 };
 export const PRINT_TIMEOUT_MS = 30_000;
-// The receiving app may read the file long after the share sheet has closed.
-export const KEEP_SHARED_MS = 24 * 60 * 60 * 1000;
 
 let lastPrint: Promise<unknown> = Promise.resolve();
 const sharesByHtml = new Map<string, Promise<void>>();
@@ -36,34 +34,18 @@ async function printAndShare(document: PdfDocument) {
   // Two prints at once hang.
   const print = lastPrint.then(() => writePdf(document));
   lastPrint = Promise.allSettled([print]);
-  const uri = await print;
-  try {
-    await shareAsync(uri, { mimeType: 'application/pdf', dialogTitle: document.title });
-  } catch (cause) {
-    if (!isSheetAlreadyOpen(cause)) throw new AppError('shareFailed', { cause });
-  }
+  await openShareSheet(await print, 'application/pdf', document.title);
 }
 
 async function writePdf({ html, fileName }: PdfDocument): Promise<string> {
   try {
-    const shared = new Directory(Paths.cache, 'shared');
-    pruneOldShares(shared);
+    pruneOldShares();
     const printed = await withTimeout(printToFileAsync({ html, ...A4 }));
-    // A folder for each share, so that an edited bill never replaces a file that is being sent.
-    const folder = new Directory(shared, String(Date.now()));
-    folder.create({ intermediates: true, idempotent: true });
-    const named = new File(folder, `${safeFileName(fileName)}.pdf`);
+    const named = new File(newShareFolder(), `${safeFileName(fileName)}.pdf`);
     await new File(printed.uri).move(named, { overwrite: true });
     return named.uri;
   } catch (cause) {
     throw new AppError('pdfFailed', { cause });
-  }
-}
-
-function pruneOldShares(shared: Directory) {
-  if (!shared.exists) return;
-  for (const folder of shared.list()) {
-    if (Date.now() - Number(folder.name) > KEEP_SHARED_MS) folder.delete();
   }
 }
 
@@ -72,8 +54,4 @@ function withTimeout<T>(print: Promise<T>): Promise<T> {
     const timer = setTimeout(() => reject(new Error('Printing timed out')), PRINT_TIMEOUT_MS);
     print.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
-}
-
-function isSheetAlreadyOpen(error: unknown) {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_SHARING_IN_PROGRESS';
 }

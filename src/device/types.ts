@@ -39,3 +39,17 @@ export interface CameraPreviewProps {
   onReady?(): void;
   onError?(error: unknown): void;
 }
+
+export interface FileToSave {
+  /** Any text, without an extension. */
+  fileName: string;
+  extension: string;
+  mimeType: string;
+  /** The heading of the share sheet. */
+  title: string;
+}
+
+export interface SavedFile {
+  /** Opens the share sheet, or in a browser downloads the file. Neither can tell whether the owner kept it. */
+  handOver(): Promise<void>;
+}

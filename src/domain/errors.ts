@@ -50,6 +50,8 @@ type PaymentError =
 type DeviceError =
   | 'pdfFailed'
   | 'shareFailed'
+  | 'fileNotWritten'
+  | 'fileNotRead'
   | 'imageTooLarge'
   | 'imageUnreadable'
   | 'databaseUnavailable'

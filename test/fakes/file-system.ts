@@ -23,7 +23,58 @@ class FileSystemPath {
   validatePath() {}
 }
 
+class FileHandle {
+  offset = 0;
+
+  constructor(
+    private file: FakeFile,
+    private mode: string,
+  ) {
+    phone.openFiles++;
+  }
+
+  readBytes(length: number) {
+    if (!this.mode.includes('r')) throw new Error('File opened write-only');
+    const bytes = Uint8Array.from(this.file.bytes.subarray(this.offset, this.offset + length));
+    this.offset += bytes.length;
+    return bytes;
+  }
+
+  writeBytes(bytes: Uint8Array) {
+    if (this.mode === 'r') throw new Error('File opened read-only');
+    needSpace();
+    this.file.bytes = Buffer.concat([this.file.bytes.subarray(0, this.offset), bytes]);
+    this.offset += bytes.length;
+  }
+
+  close() {
+    phone.openFiles--;
+  }
+}
+
 class FileSystemFile extends FileSystemPath {
+  get size() {
+    return phone.files.get(pathOf(this.uri))?.bytes?.length ?? 0;
+  }
+
+  create({ overwrite = false } = {}) {
+    needSpace();
+    const path = pathOf(this.uri);
+    if (!phone.folders.has(dirname(path))) throw new Error(`${path} has no parent`);
+    if (phone.files.has(path) && !overwrite) throw new Error(`${path} already exists`);
+    phone.files.set(path, { bytes: Buffer.alloc(0) });
+  }
+
+  open(mode = 'rw') {
+    const file = phone.files.get(pathOf(this.uri));
+    if (!file) throw new Error(`${this.uri} does not exist`);
+    return new FileHandle(file, mode);
+  }
+
+  delete() {
+    if (!phone.files.delete(pathOf(this.uri))) throw new Error(`${this.uri} does not exist`);
+  }
+
   async move(destination: FileSystemFile, { overwrite = false } = {}) {
     const [from, to] = [pathOf(this.uri), pathOf(destination.uri)];
     const file = phone.files.get(from);
@@ -72,4 +123,16 @@ export const nativeFileSystem = {
   FileSystemDirectory,
   cacheDirectory: 'file:///cache/',
   documentDirectory: 'file:///documents/',
+};
+
+export const expoDocumentPicker = {
+  async getDocumentAsync() {
+    if (!phone.document) return { canceled: true, assets: null };
+    needSpace();
+    const { name, bytes } = phone.document;
+    const path = `/cache/DocumentPicker/${randomUUID()}`;
+    phone.folders.add(dirname(path));
+    phone.files.set(path, { bytes: Buffer.from(bytes) });
+    return { canceled: false, assets: [{ name, uri: `file://${path}` }] };
+  },
 };

@@ -6,6 +6,7 @@ export interface FakeImage {
 }
 
 export interface FakeFile {
+  bytes?: Buffer;
   html?: string;
   printOptions?: object;
   image?: FakeImage;
@@ -22,6 +23,8 @@ const freshPhone = () => ({
   galleryImage: { width: 600, height: 600, fileSize: 40_000 } as FakeImage | null,
   /** What the owner had picked when Android closed the app. */
   pendingImage: null as FakeImage | null,
+  /** What the owner picks in the document picker. Null is a cancel. */
+  document: null as { name: string; bytes: Uint8Array } | null,
   cameraPermission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
   /** The owner's answer to the permission prompt. */
   allowsCamera: true,
@@ -41,6 +44,10 @@ const freshPhone = () => ({
   haptics: [] as string[],
   /** Prepared statements that have not been finalized. */
   openStatements: 0,
+  /** File handles that have not been closed. */
+  openFiles: 0,
+  /** The tags that keep the screen on. */
+  keptAwake: new Set<string>(),
   /** By decoded path. */
   files: new Map<string, FakeFile>(),
 

@@ -18,6 +18,14 @@ jest.mock(
   '../../node_modules/expo-file-system/src/ExpoFileSystem',
   () => jest.requireActual('./file-system').nativeFileSystem,
 );
+jest.mock('expo-document-picker', () => jest.requireActual('./file-system').expoDocumentPicker);
+jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => {
+  const { phone: current } = jest.requireActual('./phone');
+  return {
+    activate: async (tag: string) => current.keptAwake.add(tag),
+    deactivate: async (tag: string) => current.keptAwake.delete(tag),
+  };
+});
 jest.mock('expo-print', () => jest.requireActual('./sharing').expoPrint);
 jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
 jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);

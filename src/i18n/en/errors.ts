@@ -50,6 +50,9 @@ export const errors: Record<ErrorCode, string> = {
 
   pdfFailed: 'Could not create PDF, free some space',
   shareFailed: 'Could not open sharing. Try again.',
+  fileNotWritten: 'The file could not be made. Please free some space and try again.',
+  fileNotRead:
+    'That file could not be opened. Save it on this phone, check that there is space, and try again.',
   imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',
   imageUnreadable: 'That picture cannot be read. Choose another one.',
   databaseUnavailable: 'Your bills could not be opened. Nothing has been deleted.',

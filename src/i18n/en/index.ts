@@ -1,4 +1,5 @@
 import { STATES } from '@/domain/states';
+import { progress } from './backup';
 import { bills, editor, preview } from './bills';
 import { calendar, common, item, tabs } from './common';
 import { camera, company, products, settings, welcome } from './shop';
@@ -19,6 +20,7 @@ export const en = {
   item,
   preview,
   products,
+  progress,
   settings,
   states,
   tabs,

@@ -1,0 +1,54 @@
+import { AppError } from '@/domain/errors';
+import type { ReadableFile, WriteChunk } from '@/domain/long-work';
+
+import { safeFileName } from './file-name';
+import type { FileToSave, SavedFile } from './types';
+
+// Long enough for the owner to answer a browser that asks where to save.
+const KEEP_DOWNLOAD_MS = 10 * 60 * 1000;
+
+export async function saveFile(
+  { fileName, extension, mimeType }: FileToSave,
+  produce: (write: WriteChunk) => Promise<void> | void,
+): Promise<SavedFile> {
+  // The browser keeps blobs outside the page's memory, and on disk when they grow large.
+  const parts: Blob[] = [];
+  await produce((bytes) => parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
+  return {
+    async handOver() {
+      const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+      const download = `${safeFileName(fileName)}.${extension}`;
+      Object.assign(document.createElement('a'), { href, download }).click();
+      setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
+    },
+  };
+}
+
+/** Call it from the tap, with no slow work before it: a browser opens its picker only then. */
+export function pickFile(): Promise<ReadableFile | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  // Safari sends no events to an input that is outside the page.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      const file = input.files?.[0];
+      input.remove();
+      resolve(file ? readable(file) : null);
+    };
+    input.click();
+  });
+}
+
+function readable(file: File): ReadableFile {
+  return {
+    name: file.name,
+    size: file.size,
+    async read(start, length) {
+      try {
+        return new Uint8Array(await file.slice(start, start + length).arrayBuffer());
+      } catch (cause) {
+        throw new AppError('fileNotRead', { cause });
+      }
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { Directory, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { AppError } from '@/domain/errors';
+
+// The receiving app may read the file long after the share sheet has closed.
+export const KEEP_SHARED_MS = 24 * 60 * 60 * 1000;
+
+const sharedFolders = () => new Directory(Paths.cache, 'shared');
+
+export function pruneOldShares(): void {
+  const shared = sharedFolders();
+  if (!shared.exists) return;
+  for (const folder of shared.list()) {
+    if (Date.now() - Number(folder.name) > KEEP_SHARED_MS) folder.delete();
+  }
+}
+
+/** A folder for each share, so that a newer file never replaces one that is being sent. */
+export function newShareFolder(): Directory {
+  const folder = new Directory(sharedFolders(), String(Date.now()));
+  folder.create({ intermediates: true, idempotent: true });
+  return folder;
+}
+
+export async function openShareSheet(uri: string, mimeType: string, dialogTitle: string): Promise<void> {
+  try {
+    await shareAsync(uri, { mimeType, dialogTitle });
+  } catch (cause) {
+    if (!isSheetAlreadyOpen(cause)) throw new AppError('shareFailed', { cause });
+  }
+}
+
+function isSheetAlreadyOpen(error: unknown) {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_SHARING_IN_PROGRESS';
+}

@@ -1,0 +1,23 @@
+// What passes between long work, such as a backup, and the screen and files around it.
+
+/** A file that is read in pieces, so that its size does not decide the memory used. */
+export interface ReadableFile {
+  name: string;
+  size: number;
+  /** Gives fewer bytes where the file ends sooner. */
+  read(start: number, length: number): Promise<Uint8Array>;
+}
+
+/** Appends to a file. The bytes have been copied by the time it returns. */
+export type WriteChunk = (bytes: Uint8Array) => void;
+
+export interface Task {
+  signal: AbortSignal;
+  /** Call it between pieces of work, with the share done, from 0 to 1. It lets the screen draw, and throws after Cancel. */
+  progress(done: number): Promise<void>;
+}
+
+/** The stretch of a task that lies between two shares of the whole. */
+export function partOf(task: Task, from: number, to: number): Task {
+  return { signal: task.signal, progress: (done) => task.progress(from + (to - from) * done) };
+}

@@ -1,0 +1,4 @@
+export const progress = {
+  done: '{{percent}}% done. Keep the app open.',
+  stopping: 'Stopping…',
+};
