@@ -22,25 +22,58 @@ export interface Database {
   /** Work whose `signal` aborts while it waits, such as an outdated search, is dropped. */
   read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal): Promise<T>;
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  /**
+   * For long reads, such as an export. `work` gets a copy of the data as it stands, and holds the queue
+   * only while that is made. Snapshots run one at a time, so one must not start another.
+   */
+  snapshot<T>(work: (copy: Db) => Promise<T>): Promise<T>;
+  /** Lends an empty database file, which is deleted afterwards. It takes its turn with the snapshots. */
+  withScratch<T>(work: (scratch: Driver) => Promise<T>): Promise<T>;
+  /** Holds the queue without a transaction, for copying whole files. */
+  exclusive<T>(work: (db: Db) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
 export async function openDatabase(driver: Driver): Promise<Database> {
   await migrate(driver);
   const db = drizzleOver(driver);
-  let tail: Promise<unknown> = Promise.resolve();
+  const [enqueue, enqueueScratch] = [newQueue(), newQueue()];
 
-  function enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const result = tail.then(work).catch((error: unknown) => Promise.reject(explain(error)));
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const withScratch: Database['withScratch'] = (work) =>
+    enqueueScratch(async () => {
+      // One is left behind if the app is killed.
+      await driver.deleteSide('scratch');
+      const scratch = await driver.openSide('scratch');
+      try {
+        await scratch.execute('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+        return await work(scratch);
+      } finally {
+        // Failing to tidy up is no failure of the work, and the next use tries again.
+        await Promise.allSettled([scratch.close().then(() => driver.deleteSide('scratch'))]);
+      }
+    });
 
   return {
     read: (work, signal) =>
       enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))),
     write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))),
+    snapshot: (work) =>
+      withScratch(async (scratch) => {
+        await enqueue(() => driver.copyTo(scratch));
+        return work(drizzleOver(scratch));
+      }),
+    withScratch,
+    exclusive: (work) => enqueue(() => work(db)),
     close: () => enqueue(() => driver.close()),
+  };
+}
+
+function newQueue() {
+  let tail: Promise<unknown> = Promise.resolve();
+  return <T>(work: () => Promise<T>): Promise<T> => {
+    const result = tail.then(work).catch((error: unknown) => Promise.reject(explain(error)));
+    tail = result.catch(() => undefined);
+    return result;
   };
 }
 

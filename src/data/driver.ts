@@ -1,10 +1,23 @@
 export type SqlValue = string | number | null;
 
+/**
+ * The database files beside the shop's own. `scratch` is temporary. The data that an import replaced is
+ * in one of the other two, which take turns. With the shop's file and one journal that makes five at
+ * most, and a browser has room for six.
+ */
+export type SideFile = 'scratch' | 'kept-a' | 'kept-b';
+
 /** One SQLite connection. The app puts expo-sqlite under it; tests and benchmarks put better-sqlite3. */
 export interface Driver {
   /** Runs one statement and returns its rows as arrays of column values: none for a plain write. */
   query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]>;
   /** Runs several statements that take no parameters. */
   execute(script: string): Promise<void>;
+  /** Opens a side file, which is made empty if it is not there. */
+  openSide(name: SideFile): Promise<Driver>;
+  /** Deletes a side file that is not open, if it is there. */
+  deleteSide(name: SideFile): Promise<void>;
+  /** Makes `target` a copy of this database, in one transaction. Neither may be in use meanwhile. */
+  copyTo(target: Driver): Promise<void>;
   close(): Promise<void>;
 }

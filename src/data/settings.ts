@@ -9,6 +9,8 @@ const DEFAULTS: Settings = {
   counterModeOffered: false,
   exactTotalsOffered: false,
   interruptedForm: null,
+  lastBackupAt: null,
+  lastImport: null,
 };
 
 export async function getSettings(db: Db): Promise<Settings> {

@@ -1,16 +1,25 @@
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
-import type { Driver, SqlValue } from '@/data/driver';
+import type { Driver, SideFile, SqlValue } from '@/data/driver';
 import { AppError } from '@/domain/errors';
 
 const DATABASE_NAME = 'paperless-billing.db';
+const sideName = (name: SideFile) => `paperless-billing-${name}.db`;
 export const CACHED_STATEMENTS = 64;
 
+const connections = new WeakMap<Driver, SQLiteDatabase>();
+
 /** Opens the shop's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
-export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE'): Promise<Driver> {
+export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name = DATABASE_NAME): Promise<Driver> {
   let database: SQLiteDatabase | undefined;
   try {
-    database = await openDatabaseAsync(DATABASE_NAME);
+    database = await openDatabaseAsync(name);
     await database.execAsync(
       `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;`,
     );
@@ -42,7 +51,7 @@ function driverOver(database: SQLiteDatabase): Driver {
     }
   }
 
-  return {
+  const driver: Driver = {
     async query(sql, params) {
       const statement = await take(sql);
       let rows: SqlValue[][];
@@ -60,6 +69,13 @@ function driverOver(database: SQLiteDatabase): Driver {
       return rows;
     },
     execute: (script) => database.execAsync(script),
+    openSide: (name) => openSqliteDriver('DELETE', sideName(name)),
+    deleteSide: (name) =>
+      deleteDatabaseAsync(sideName(name)).catch((error: unknown) => {
+        if (!String(error).includes('not found')) throw error;
+      }),
+    copyTo: (target) =>
+      backupDatabaseAsync({ sourceDatabase: database, destDatabase: connections.get(target)! }),
     async close() {
       const statements = [...idle.values()];
       idle.clear();
@@ -67,4 +83,6 @@ function driverOver(database: SQLiteDatabase): Driver {
       await database.closeAsync();
     },
   };
+  connections.set(driver, database);
+  return driver;
 }

@@ -1,10 +1,11 @@
 // The native half of expo-sqlite, on real SQLite in a temporary folder. The library's own JavaScript runs on top.
 import Database from 'better-sqlite3';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { Platform } from 'react-native';
 
+import { copyDatabase } from '../support/node-driver';
 import { codedError, phone } from './phone';
 
 let folder: string | undefined;
@@ -126,5 +127,16 @@ export const nativeSqlite = {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: '/documents/SQLite',
+  async backupDatabaseAsync(target: NativeDatabase, _name: string, source: NativeDatabase) {
+    if (phone.diskFull) throw sqliteError('database or disk is full');
+    native(() => copyDatabase(source.sqlite, target.sqlite));
+  },
+  async deleteDatabaseAsync(path: string) {
+    if (connections.has(path))
+      throw sqliteError(`Unable to delete database '${path}' that is currently open`);
+    const file = join(folder, basename(path));
+    if (!existsSync(file)) throw sqliteError(`Database '${path}' not found`);
+    rmSync(file);
+  },
   ensureDatabasePathExistsAsync: async () => {},
 };

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { InterruptedForm } from '@/domain/company';
 import { GST_RATES, SCHEMES } from '@/domain/gst';
+import type { SideFile } from '../driver';
 import { flag, itemColumns, oneOf, sellerColumns, whole, words } from './columns';
 
 export const companies = sqliteTable(
@@ -109,6 +110,17 @@ export const customers = sqliteTable(
   ],
 );
 
+/** What Undo needs. It is about this phone's files, so no backup carries it. */
+export interface LastImport {
+  at: number;
+  /** Holds the data that was replaced. */
+  keptIn: SideFile;
+  /** False on a phone that had no business yet. */
+  replacedData: boolean;
+  /** Bills with a higher `entry` were made afterwards. */
+  lastEntry: number;
+}
+
 export const settings = sqliteTable(
   'settings',
   {
@@ -119,6 +131,8 @@ export const settings = sqliteTable(
     counterModeOffered: flag(),
     exactTotalsOffered: flag(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
+    lastBackupAt: integer(),
+    lastImport: text({ mode: 'json' }).$type<LastImport>(),
   },
   (table) => [check('settings_one_row', sql`${table.id} = 1`)],
 );
