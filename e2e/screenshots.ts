@@ -4,12 +4,51 @@ import { pdfPagePngs } from './support/pdf';
 import { qrPicture } from './support/qr-picture';
 import { test } from './support/test';
 
+const shooter = (page) => async (name: string) => {
+  await page.waitForTimeout(300);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+};
+
+test('getting paid', async ({ page }) => {
+  const app = new App(page);
+  const shot = shooter(page);
+  await app.start({ ...GST_SHOP, inclusive: true, upiId: 'teacorner@examplebank' });
+  await app.addProducts(
+    { name: 'Masala Tea', price: '15', gst: '5%' },
+    { name: 'Lunch for ten', price: '1260', gst: '5%' },
+  );
+  await app.tap('New bill', 'Add Lunch for ten', 'Customer');
+  await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
+  await app.tap('Done', 'Save', 'Part payment and change', 'Part or split payment');
+  await app.type({ 'Paid in cash': '500' });
+  await shot('paid-1-part');
+  await app.tap('Record payment');
+  await shot('paid-2-due');
+  await app.tap('Back');
+  await app.openTab('Settings');
+  await app.toggle('Counter mode');
+  await app.openTab('Bills');
+  await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea');
+  await shot('paid-3-counter');
+  await app.tap('Change calculator');
+  await app.choose('₹100');
+  await shot('paid-4-change');
+  await app.tap('Paid in cash');
+  await app.sees('TC-0002');
+  await app.tap('Back');
+  await shot('paid-5-bills');
+  await app.tap(/^To collect/);
+  await shot('paid-6-to-collect');
+  await app.tap(/^Second floor office\s*since/);
+  await shot('paid-7-customer');
+  await app.tap('Statement');
+  await shot('paid-8-statement');
+  await writeFile('screenshots/pdf-statement.png', (await pdfPagePngs(await app.pdf(['Share as PDF'])))[0]);
+});
+
 test('a first day', async ({ page }) => {
   const app = new App(page);
-  const shot = async (name: string) => {
-    await page.waitForTimeout(300);
-    await page.screenshot({ path: `screenshots/${name}.png` });
-  };
+  const shot = shooter(page);
   await page.goto('/');
   await app.sees('Create your business');
   await shot('01-first-run');

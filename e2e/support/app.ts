@@ -101,11 +101,11 @@ export class App {
     await expect(this.button('Share to WhatsApp')).toBeVisible();
   }
 
-  /** On a preview: prints the page that "Share as PDF" hands to the print dialog. */
-  async pdf(): Promise<Buffer> {
+  /** Prints the page that the taps hand to the print dialog. */
+  async pdf(taps = ['More', 'Share as PDF']): Promise<Buffer> {
     const frame = this.page.locator('iframe');
     await frame.evaluateAll((earlier) => earlier.forEach((element) => element.remove()));
-    await this.tap('More', 'Share as PDF');
+    await this.tap(...taps);
     const html = await frame.getAttribute('srcdoc');
     const printer = await this.page.context().newPage();
     await printer.setContent(html!);

@@ -1,6 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { AppError } from '@/domain/errors';
-import { checkPayment, checkWithin, METHODS, type GiveBack, type Tender } from '@/domain/payments';
+import {
+  checkPayment,
+  checkWithin,
+  METHODS,
+  tenderFor,
+  type GiveBack,
+  type Mark,
+  type Tender,
+} from '@/domain/payments';
 import type { Moment, Tx } from './database';
 import {
   actOf,
@@ -47,6 +55,12 @@ export async function payBill(
   }
   await post(tx, { companyId: bill.companyId, receiptId, now }, entries);
   await rebalance(tx, bill.customerId);
+}
+
+/** Marks all that is owed on the bill. A second time changes nothing. */
+export async function markBill(tx: Tx, billId: string, mark: Mark, { now, newId }: Moment): Promise<void> {
+  const { owed } = await getStanding(tx, billId);
+  await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now });
 }
 
 /** Reverses all that was taken on the bill and leaves it unmarked. Receipts set against it return to the customer. */
@@ -102,7 +116,8 @@ export async function giveBackExcess(tx: Tx, billId: string, how: GiveBack | nul
 
   const entries: Entry[] = [{ billId, reason: 'reversal', means: 'waiver', amount: -take(bill.waived) }];
   if (excess > 0) {
-    if (!how) throw new AppError('refundUndecided');
+    if (!how)
+      throw new AppError('refundUndecided', { params: { paise: excess, customerId: customerId ?? '' } });
     if (how === 'advance' && !customerId) throw new AppError('dueNeedsCustomer');
     const fromReceipts = take(bill.settled);
     await release(tx, bill, fromReceipts);

@@ -1,8 +1,12 @@
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Bill } from '@/domain/bill';
 import { editLock } from '@/domain/bill-rules';
+import type { Company } from '@/domain/company';
+import type { Day } from '@/domain/dates';
+import { formatNumber, seriesOf } from '@/domain/numbering';
 import type { Db } from './database';
 import { billLines, bills, revisions, sellers } from './schema';
+import { readSeries } from './series';
 import { found, param, prepared } from './statements';
 
 export type SavedBill = Bill & typeof bills.$inferSelect;
@@ -46,6 +50,12 @@ const latest = prepared((db) =>
 
 export async function latestBill(db: Db, companyId: string) {
   return (await latest(db).get({ companyId })) ?? null;
+}
+
+/** The number that the next bill of that day will get. */
+export async function nextBillNumber(db: Db, company: Company, day: Day): Promise<string> {
+  const name = seriesOf(company, 'bill', day);
+  return formatNumber(name, (await readSeries(db, company.id, name)).next);
 }
 
 export async function getEditLock(db: Db, bill: Bill) {

@@ -150,3 +150,7 @@ async function hasBills(db: Db, id: string): Promise<boolean> {
     (await db.select({ entry: bills.entry }).from(bills).where(eq(bills.companyId, id)).limit(1)).length > 0
   );
 }
+
+export async function stopRounding(tx: Tx, id: string): Promise<void> {
+  await tx.update(companies).set({ roundToRupee: false }).where(eq(companies.id, id));
+}

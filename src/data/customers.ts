@@ -184,6 +184,26 @@ export async function listCustomers(
   return pageOf(rows, (last) => ({ id: last.id, balance: last.balance, search: last.search }));
 }
 
+const MAX_SUGGESTIONS = 4;
+const RECENT_BILLS = 200;
+
+/** Those whose name or phone holds what was typed. Before anything is typed, those billed last. */
+export async function suggestCustomers(db: Db, company: string, query: string): Promise<Customer[]> {
+  if (query.trim()) {
+    const { rows } = await listCustomers(db, { companyId: company, query }, null);
+    const startsSo = ({ name: whole }: Customer) => Number(searchKey(whole).startsWith(searchKey(query)));
+    return rows.sort((a, b) => startsSo(b) - startsSo(a)).slice(0, MAX_SUGGESTIONS);
+  }
+  const recent = await db
+    .select({ id: bills.customerId })
+    .from(bills)
+    .where(eq(bills.companyId, company))
+    .orderBy(desc(bills.date), desc(bills.entry))
+    .limit(RECENT_BILLS);
+  const ids = new Set(recent.flatMap((bill) => bill.id ?? []));
+  return Promise.all([...ids].slice(0, MAX_SUGGESTIONS).map((customerId) => getCustomer(db, customerId)));
+}
+
 export async function totalToCollect(db: Db, company: string): Promise<number> {
   return (await db.select().from(receivables).where(eq(receivables.companyId, company)).get())?.total ?? 0;
 }

@@ -1,4 +1,5 @@
 import { liveShopDays } from '@test/support/shop-days';
+import { readAccount } from './accounts';
 import { getCustomer, totalToCollect } from './customers';
 import { takingsIn } from './takings';
 
@@ -24,6 +25,11 @@ test.each([1, 2, 3, 4, 5, 6])('random shop days agree with a simple model (seed 
   });
 
   expect(untried).toEqual([]);
+  for (const id of model.accounts.keys()) {
+    const customer = await shop.read((db) => getCustomer(db, id));
+    const account = await shop.read((db) => readAccount(db, customer));
+    expect(account.at(-1)?.balance ?? customer.opening).toBe(model.balanceOf(id));
+  }
   for (const day of new Set([...model.takings.keys()].map((key) => key.slice(0, 10)))) {
     const expected = {
       cash: model.takings.get(`${day} cash`) ?? 0,

@@ -1,37 +1,24 @@
+import { dotted } from '@/domain/format';
 import { html } from './html';
-import { pageStyle } from './page-style';
+import { pageHtml } from './page';
 import { tableHtml } from './table-html';
 import type { BillView, Payment, Row } from './view-types';
 
-/** iOS runs a printed page's scripts, and nothing in a bill may reach the network. */
-const POLICY = html`<meta
-  http-equiv="Content-Security-Policy"
-  content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
-/>`;
-
-/** The bill as an A4 page that needs no other file. */
+/** The bill as an A4 page. */
 export function billHtml(view: BillView): string {
-  return html`<!doctype html>
-    <html lang="${view.language}">
-      <head>
-        <meta charset="utf-8" />
-        ${POLICY}
-        <title>${view.fileName}</title>
-        ${pageStyle([view.number, view.stamp].filter(Boolean).join(' · '))}
-      </head>
-      <body>
-        ${view.declaration && html`<p class="declaration">${view.declaration}</p>`}
-        ${view.stamp && html`<p class="stamp">${view.stamp}</p>`} ${heading(view)} ${parties(view)}
-        ${tableHtml(view.wide.items)}
-        <section class="closing">
-          ${figures(view)} ${signing(view)}
-          ${view.footer && html`<footer class="quiet prose">${view.footer}</footer>`}
-        </section>
-      </body>
-    </html>`.source;
+  return pageHtml(
+    { ...view, runningFoot: dotted(view.number, view.stamp) },
+    html`${view.declaration && html`<p class="declaration">${view.declaration}</p>`}
+      ${view.stamp && html`<p class="stamp">${view.stamp}</p>`} ${heading(view)} ${parties(view)}
+      ${tableHtml(view.wide.items)}
+      <section class="closing">
+        ${figures(view)} ${signing(view)}
+        ${view.footer && html`<footer class="quiet prose">${view.footer}</footer>`}
+      </section>`,
+  );
 }
 
-const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
+export const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
 const labelled = ({ label, value }: Row) => [html`<h3>${label}</h3>`, html`<p class="prose">${value}</p>`];
 
 function heading({ seller, title, copyLabel, number, date }: BillView) {
@@ -61,23 +48,27 @@ function parties({ buyer, facts, labels }: BillView) {
 }
 
 function figures({ wide, total, amountInWords, notes, labels }: BillView) {
-  const step = ({ label, value }: Row) =>
-    html`<tr>
-      <td class="label quiet">${label}</td>
-      <td class="figure">${value}</td>
-    </tr>`;
   return html`<div class="split">
     <div>
       ${wide.taxes && tableHtml(wide.taxes)}
       ${labelled({ label: labels.amountInWords, value: amountInWords })}
       ${notes && labelled({ label: labels.notes, value: notes })}
     </div>
-    <div class="totals">
-      <table>
-        ${wide.summary.map(step)}
-      </table>
-      <p class="total"><span>${total.label}</span> <span>${total.value}</span></p>
-    </div>
+    ${totalsHtml(wide.summary, total)}
+  </div>`;
+}
+
+export function totalsHtml(steps: Row[], total: Row) {
+  const step = ({ label, value }: Row) =>
+    html`<tr>
+      <td class="label quiet">${label}</td>
+      <td class="figure">${value}</td>
+    </tr>`;
+  return html`<div class="totals">
+    <table>
+      ${steps.map(step)}
+    </table>
+    <p class="total"><span>${total.label}</span> <span>${total.value}</span></p>
   </div>`;
 }
 

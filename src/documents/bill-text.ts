@@ -1,20 +1,16 @@
-import type { BillView, LineView, Row } from './view-types';
+import { message, rowText } from './message';
+import type { BillView, LineView } from './view-types';
 
-const rowText = ({ label, value }: Row) => `${label}: ${value}`;
 const lineText = ({ name, quantityAndRate, gross }: LineView) => `${name}, ${quantityAndRate} = ${gross}`;
 
 /** The bill as a WhatsApp message. Its bold marks go only round the app's own words, never round a name. */
 export function billText(view: BillView): string {
   const { lines, rest } = view.brief;
-  const paragraphs = [
+  return message(
     [view.seller.name, `${view.title} ${view.number}`, view.date, view.stamp && `*${view.stamp}*`],
     [...lines.map(lineText), rest && rowText(rest)],
     [...view.summary.map(rowText), `*${rowText(view.total)}*`],
     [view.payment?.upiLine],
     [view.notes, view.footer],
-  ];
-  return paragraphs
-    .map((paragraph) => paragraph.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
+  );
 }

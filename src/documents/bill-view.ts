@@ -27,7 +27,11 @@ export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): 
     stamp: status === 'final' ? null : t(`document.stamp.${status}`),
     declaration: seller.scheme === 'composition' ? t('document.composition') : null,
     seller: sellerView(seller, t),
-    buyer: buyerView(bill, t),
+    buyer: buyerView(
+      bill.customerName || t('common.cashCustomer'),
+      { address: bill.customerAddress, phone: bill.customerPhone, gstin: bill.customerGstin },
+      t,
+    ),
     facts: facts(bill, t),
     lines,
     summary: narrowSummary(bill, t),
@@ -60,7 +64,7 @@ function contactLines(address: string, phone: string, t: Translate): string[] {
   );
 }
 
-function sellerView({ name, address, phone, gstin, stateCode }: Seller, t: Translate): Party {
+export function sellerView({ name, address, phone, gstin, stateCode }: Seller, t: Translate): Party {
   const lacksState = gstin && stateCode && !searchKey(address).includes(searchKey(t(`states.${stateCode}`)));
   const fullAddress = lacksState
     ? `${address.replace(/[,.]$/, '')}, ${stateWithCode(stateCode, t)}`
@@ -68,12 +72,12 @@ function sellerView({ name, address, phone, gstin, stateCode }: Seller, t: Trans
   return { name, details: contactLines(fullAddress, phone, t), gstin: gstinLine(gstin, t) || null };
 }
 
-function buyerView(bill: Bill, t: Translate): BillView['buyer'] {
-  const contact = contactLines(bill.customerAddress, bill.customerPhone, t);
-  return {
-    name: bill.customerName || t('common.cashCustomer'),
-    details: [...contact, gstinLine(bill.customerGstin, t)].filter(Boolean),
-  };
+export function buyerView(
+  name: string,
+  { address, phone, gstin }: Pick<Seller, 'address' | 'phone' | 'gstin'>,
+  t: Translate,
+): BillView['buyer'] {
+  return { name, details: [...contactLines(address, phone, t), gstinLine(gstin, t)].filter(Boolean) };
 }
 
 /** Only a seller with a GSTIN has a place of supply. */

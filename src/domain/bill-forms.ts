@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { DraftLine } from './bill';
+import { measuredOn, type Taxing } from './draft';
 import { AppError, attempt } from './errors';
 import {
   dayField,
@@ -7,14 +8,16 @@ import {
   hsnField,
   lineField,
   linesField,
+  nameField,
   percentField,
   phoneField,
-  quantityField,
   refuse,
   stateField,
 } from './fields';
-import { formatForTyping, formatQuantity } from './format';
+import { formatForTyping } from './format';
 import { MAX_LENGTH } from './limits';
+import { formatMeasure, parseMeasure } from './measure';
+import { RUPEE } from './money';
 import { itemForm, itemFormOf } from './product';
 import type { Discount } from './totals';
 import { parseAmount, parsePercent } from './typed-numbers';
@@ -26,6 +29,8 @@ export const buyerForm = z.object({
   customerAddress: linesField(MAX_LENGTH.address),
   placeOfSupply: stateField,
 });
+
+export const debtorForm = buyerForm.extend({ customerName: nameField(MAX_LENGTH.customerName) });
 
 export const namedBuyerForm = buyerForm.superRefine((buyer, context) => {
   if (!buyer.customerName) refuse(context, 'customerName', 'required');
@@ -61,14 +66,30 @@ export function discountFormOf(discount: Discount): z.input<typeof discountForm>
   };
 }
 
-export const lineForm = itemForm.extend({ qtyMilli: quantityField, discountBp: percentField });
+/** A line may be only an amount, so its name can be blank. */
+export function lineForm(bill: Taxing) {
+  return itemForm
+    .extend({
+      name: lineField(MAX_LENGTH.itemName),
+      measure: z.string(),
+      discountBp: percentField,
+    })
+    .superRefine(({ measure, ...line }, context) => {
+      // A price or a unit that was refused has its own message.
+      if (typeof line.unit !== 'string') return;
+      const item = { ...line, ratePaise: typeof line.ratePaise === 'number' ? line.ratePaise : RUPEE };
+      const refusal = attempt(() => parseMeasure(measure, measuredOn(item, bill)));
+      if (refusal instanceof AppError) refuse(context, 'measure', refusal.code, refusal.params);
+    })
+    .transform(({ measure, ...line }) => ({ ...line, ...parseMeasure(measure, measuredOn(line, bill)) }));
+}
 
-export type LineForm = z.input<typeof lineForm>;
+export type LineForm = z.input<ReturnType<typeof lineForm>>;
 
 export function lineFormOf(line: DraftLine): LineForm {
   return {
     ...itemFormOf(line),
-    qtyMilli: formatQuantity(line.qtyMilli),
+    measure: formatMeasure(line),
     discountBp: line.discountBp ? formatForTyping(line.discountBp) : '',
   };
 }

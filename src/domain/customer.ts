@@ -1,6 +1,11 @@
 import { distance } from 'fastest-levenshtein';
+import { z } from 'zod';
 import type { Day } from './dates';
+import { gstinField, linesField, nameField, optionalField, phoneField } from './fields';
+import { formatForTyping } from './format';
+import { MAX_LENGTH } from './limits';
 import { searchKey } from './text';
+import { parseAmount } from './typed-numbers';
 
 export interface CustomerDetails {
   name: string;
@@ -17,6 +22,39 @@ export interface Customer extends CustomerDetails {
   /** What they owe. Negative for an advance. */
   balance: number;
   dueSince: Day | null;
+}
+
+export const customerForm = z
+  .object({
+    name: nameField(MAX_LENGTH.customerName),
+    phone: phoneField,
+    gstin: gstinField,
+    address: linesField(MAX_LENGTH.address),
+    opening: optionalField(parseAmount, 0),
+    openingIsAdvance: z.boolean(),
+  })
+  .transform(({ opening, openingIsAdvance, ...rest }): CustomerDetails => ({
+    ...rest,
+    opening: openingIsAdvance ? 0 - opening : opening,
+  }));
+
+export const BLANK_CUSTOMER: CustomerDetails = { name: '', phone: '', gstin: '', address: '', opening: 0 };
+
+export function customerFormOf({
+  name,
+  phone,
+  gstin,
+  address,
+  opening,
+}: CustomerDetails): z.input<typeof customerForm> {
+  return {
+    name,
+    phone,
+    gstin,
+    address,
+    opening: opening ? formatForTyping(opening) : '',
+    openingIsAdvance: opening < 0,
+  };
 }
 
 /** A name without the case, spaces and punctuation that differ each time it is typed. */

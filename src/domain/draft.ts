@@ -1,6 +1,7 @@
 import { buyerOf, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
 import { chargesGst, sellerOf, type Company } from './company';
 import { dayInIndia } from './dates';
+import type { Measured } from './measure';
 import { ONE_UNIT } from './money';
 import type { Kind } from './numbering';
 import { unpaid } from './payments';
@@ -60,6 +61,14 @@ export function duplicateOf(bill: Bill, id: string): Draft {
 
 export function isInclusive(line: DraftLine, draft: Pick<Draft, 'gstInclusive'>): boolean {
   return line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive);
+}
+
+/** How a bill taxes its lines. */
+export type Taxing = Pick<Draft, 'gstInclusive'> & { taxed: boolean };
+
+export function measuredOn(item: Item, { taxed, gstInclusive }: Taxing): Measured {
+  const extra = taxed && !(item.fixedInclusive ?? gstInclusive);
+  return { unit: item.unit, ratePaise: item.ratePaise, extraGstBp: extra ? (item.gstBp ?? 0) : 0 };
 }
 
 /** The draft with its figures and its seller: what a preview shows, and what saving stores. */

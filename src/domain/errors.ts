@@ -5,6 +5,9 @@ type FieldError =
   | 'amountTooLarge'
   | 'quantityInvalid'
   | 'quantityTooLarge'
+  | 'unitMismatch'
+  | 'worthNeedsPrice'
+  | 'periodBackwards'
   | 'percentInvalid'
   | 'dateInvalid'
   | 'phoneInvalid'
@@ -42,6 +45,8 @@ type BillError =
 type PaymentError =
   | 'paymentNotPositive'
   | 'paymentTooLarge'
+  | 'cashShort'
+  | 'customerKnown'
   | 'dueNeedsCustomer'
   | 'refundUndecided'
   | 'billHasReceipt'

@@ -5,7 +5,7 @@ import { GST_RATES } from './gst';
 import { parseGstin } from './gstin';
 import { STATE_CODES } from './states';
 import { latinDigits, tidyLine, tidyLines } from './text';
-import { parseAmount, parsePercent, parseQuantity } from './typed-numbers';
+import { parseAmount, parsePercent } from './typed-numbers';
 
 // Each field's rules, declared once for every form. A field takes typed text and gives its stored value.
 
@@ -58,7 +58,6 @@ export const lineField = (max: number) => parsedBy((text) => within(max, tidyLin
 export const linesField = (max: number) => parsedBy((text) => within(max, tidyLines(text)));
 
 export const amountField = requiredField(parseAmount);
-export const quantityField = requiredField(parseQuantity);
 export const dayField = requiredField(parseDay);
 export const percentField = optionalField(parsePercent, 0);
 export const phoneField = optionalField(parsePhone, '');

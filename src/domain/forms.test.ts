@@ -86,13 +86,15 @@ describe('the item and line forms', () => {
   });
 
   test('show all their errors at once', () => {
-    const typed = { ...BLANK_ITEM_FORM, gstBp: 700, hsn: '1', qtyMilli: '0', discountBp: '101' };
-    expect(fieldErrors(lineForm, typed)).toEqual({
+    expect(fieldErrors(itemForm, { ...BLANK_ITEM_FORM, ratePaise: '1', gstBp: 700 })).toEqual({
       name: 'required',
-      ratePaise: 'required',
       gstBp: 'gstRateRequired',
+    });
+    const typed = { ...BLANK_ITEM_FORM, hsn: '1', measure: '0', discountBp: '101' };
+    expect(fieldErrors(lineForm({ taxed: true, gstInclusive: false }), typed)).toEqual({
+      ratePaise: 'required',
       hsn: 'hsnInvalid',
-      qtyMilli: 'quantityInvalid',
+      measure: 'quantityInvalid',
       discountBp: 'percentInvalid',
     });
   });
@@ -105,7 +107,10 @@ describe('the item and line forms', () => {
       hsn: '0902',
       fixedInclusive: true,
     });
-    expect({ ...lineForm.parse(lineFormOf(line)), productId: null, worthPaise: null }).toEqual(line);
+    expect({
+      ...lineForm({ taxed: true, gstInclusive: false }).parse(lineFormOf(line)),
+      productId: null,
+    }).toEqual(line);
   });
 });
 

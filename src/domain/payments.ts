@@ -41,6 +41,16 @@ export function standingOf({
   return { paidCash, paidUpi, waived, settled, credited, payLater, owed };
 }
 
+export const paidOn = (bill: Standing): number => bill.paidCash + bill.paidUpi + bill.settled;
+export const isMarked = (bill: Standing): boolean => bill.payLater || paidOn(bill) > 0;
+
+/** How the owner marks all that is owed on a bill, with one tap. */
+export type Mark = Method | 'later';
+
+export function tenderFor(mark: Mark, owed: number): Tender {
+  return mark === 'later' || owed === 0 ? {} : { [mark]: owed };
+}
+
 export function checkPayment(paise: number): number {
   if (!Number.isSafeInteger(paise) || paise <= 0)
     throw new AppError('paymentNotPositive', { field: 'amount' });

@@ -1,4 +1,4 @@
-import { clockInIndia, partsOf, type Day } from '@/domain/dates';
+import { clockInIndia, partsOf, type Day, type Period } from '@/domain/dates';
 import { t, type Translate } from '.';
 
 export function monthName(month: number, translate: Translate = t): string {
@@ -14,6 +14,11 @@ export function formatDayShort(day: Day, translate: Translate = t): string {
 /** 6 Jan 2027 */
 export function formatDay(day: Day, translate: Translate = t): string {
   return `${formatDayShort(day, translate)} ${partsOf(day).year}`;
+}
+
+/** 6 Jan 2027, or 1 Jan 2027 – 31 Jan 2027 */
+export function formatPeriod({ from, to }: Period, translate: Translate = t): string {
+  return [...new Set([from, to])].map((day) => formatDay(day, translate)).join(' – ');
 }
 
 /** 11:42 am, in India. */

@@ -28,13 +28,13 @@ export function useSchemaForm<Typed extends FieldValues, Value>(
 }
 
 /** A refusal that names a field, from whatever depth, is shown beside that field. */
-export function useSubmit<Typed extends FieldValues, Value>(
+export function useSubmit<Typed extends FieldValues, Value, How = unknown>(
   form: Form<Typed, Value>,
-  submit: (value: Value) => unknown,
-): () => Promise<void> {
-  return useAction(async () => {
+  submit: (value: Value, how?: How) => unknown,
+): (how?: How) => Promise<void> {
+  return useAction(async (how?: How) => {
     try {
-      await form.handleSubmit(async (value) => void (await submit(value)))();
+      await form.handleSubmit(async (value) => void (await submit(value, how)))();
     } catch (error) {
       if (!(error instanceof AppError && error.field && error.field in form.getValues())) throw error;
       form.setError(error.field as FieldPath<Typed>, { message: error.message }, { shouldFocus: true });

@@ -7,6 +7,7 @@ const PATHS = {
   back: 'M20 12H4m7-7-7 7 7 7',
   bill: 'M6 3h12v18l-3-2-3 2-3-2-3 2zM9.5 8h5m-5 4h5',
   box: 'm12 3 8 4.5v9L12 21l-8-4.5v-9zM4 7.5l8 4.5 8-4.5M12 12v9',
+  calculator: 'M6 3h12v18H6zM9 7h6M9.5 12h.01m5 0h.01M9.5 16.5h.01m5 0h.01',
   camera: 'M3 8h4l2-3h6l2 3h4v11H3zM8.5 13a3.5 3.5 0 1 0 7 0 3.5 3.5 0 1 0-7 0',
   check: 'm5 12.5 5 5 9-10',
   close: 'm6 6 12 12M18 6 6 18',

@@ -18,10 +18,10 @@ const TONES = {
 export type Tone = keyof typeof TONES;
 
 /** A status, in words as well as in colour. */
-export function Badge({ label, tone }: { label: string; tone: Tone }) {
+export function Badge({ label, tone, large }: { label: string; tone: Tone; large?: boolean }) {
   return (
-    <View style={[styles.badge, { backgroundColor: TONES[tone].ground }]}>
-      <Text variant="smallLabel" color={TONES[tone].ink}>
+    <View style={[styles.badge, large && styles.large, { backgroundColor: TONES[tone].ground }]}>
+      <Text variant={large ? 'strong' : 'smallLabel'} color={TONES[tone].ink}>
         {label}
       </Text>
     </View>
@@ -72,6 +72,7 @@ export function Pending({ error, refetch }: { error: unknown; refetch(): unknown
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: space.s, borderRadius: radius.control },
+  large: { paddingHorizontal: space.m, paddingVertical: space.xs + 2 },
   banner: { padding: space.m, borderRadius: radius.control },
   message: { padding: space.xl },
   emblem: { padding: space.l, borderRadius: radius.round, backgroundColor: colors.tint },

@@ -10,6 +10,7 @@ import { ListRow, PagedList, SectionHeading, type Paged } from '@/ui/list';
 import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { openBill } from './navigation';
+import { StandingBadge } from './standing';
 
 interface Props {
   paged: Paged<BillRow>;
@@ -58,7 +59,11 @@ const BillListRow = memo(function BillListRow(bill: BillRow) {
           >
             {formatMoneyShort(bill.grandTotal)}
           </Text>
-          {cancelled && <Badge tone="bad" label={t('document.stamp.cancelled')} />}
+          {cancelled ? (
+            <Badge tone="bad" label={t('document.stamp.cancelled')} />
+          ) : (
+            <StandingBadge bill={bill} />
+          )}
         </>
       }
     />

@@ -11,3 +11,7 @@ export function openBill(id: string, how: How = 'navigate'): void {
 export function openEditor(id?: string, how: How = 'navigate'): void {
   router[how]({ pathname: '/editor', params: id ? { id } : {} });
 }
+
+export function openCustomer(id: string, how: How = 'navigate'): void {
+  router[how]({ pathname: '/customer', params: { id } });
+}

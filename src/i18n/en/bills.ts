@@ -16,6 +16,7 @@ export const bills = {
 
 export const editor = {
   editNumber: 'Edit {{number}}',
+  replaceNumber: 'Replace {{number}}',
   saveDraft: 'Save draft',
   draftSaved: 'Draft saved',
   leaveTitle: 'Keep this bill as a draft?',
@@ -27,6 +28,9 @@ export const editor = {
   addToBill: 'Add to bill',
   saveToProducts: 'Save to Products',
   removed: '{{name}} removed',
+  unnamed: 'Item',
+  worth: '₹ worth',
+  comesTo: '{{quantity}} comes to {{amount}}',
   quantity: 'Quantity',
   quantityOf: 'Quantity of {{name}}: {{quantity}}',
   less: 'One less {{name}}',
@@ -72,7 +76,9 @@ export const preview = {
   replaced: 'Replaced on {{day}}, {{time}}',
   cancel: 'Cancel bill',
   cancelTitle: 'Cancel {{number}}?',
-  cancelBody: 'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone.',
+  cancelBody:
+    'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone. To put a mistake right, duplicate it too: any payment then moves to the new bill.',
+  cancelAndDuplicate: 'Cancel and duplicate',
   keep: 'Keep bill',
   deleteDraft: 'Delete draft',
   deleteTitle: 'Delete this draft?',

@@ -7,6 +7,9 @@ export const errors: Record<ErrorCode, string> = {
   amountTooLarge: 'An amount can be at most ₹100 crore.',
   quantityInvalid: 'Type a quantity above 0, like 2 or 0.25.',
   quantityTooLarge: 'A quantity can be at most 10 lakh.',
+  unitMismatch: 'This is sold by the {{unit}}. Type the quantity in that, or change the unit.',
+  worthNeedsPrice: 'Give the price first, so that the quantity can be worked out.',
+  periodBackwards: 'The last day cannot be before the first.',
   percentInvalid: 'Type a percent from 0 to 100.',
   dateInvalid: 'Type the date as day-month-year, like 06-01-2027.',
   phoneInvalid: 'A phone number has 10 digits.',
@@ -43,6 +46,8 @@ export const errors: Record<ErrorCode, string> = {
 
   paymentNotPositive: 'A payment must be more than ₹0.',
   paymentTooLarge: 'This can be at most {{most}}.',
+  cashShort: 'That is less than the bill. Record it as a part payment instead.',
+  customerKnown: '{{name}} is already a customer. For someone else, add to the name or give their phone.',
   dueNeedsCustomer: 'A due needs a customer. Add their name first.',
   refundUndecided: 'Say where the money already paid should go.',
   billHasReceipt: 'A later payment is set against this bill. Cancel it and duplicate it instead.',

@@ -5,19 +5,25 @@ import { calendar, common, item, tabs } from './common';
 import { camera, company, products, settings, welcome } from './shop';
 import { document } from './document';
 import { errors } from './errors';
+import { account, counter, customers, pay, periods } from './money';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
 export const en = {
+  account,
   bills,
   calendar,
   camera,
   common,
   company,
+  counter,
+  customers,
   document,
   editor,
   errors,
   item,
+  pay,
+  periods,
   preview,
   products,
   progress,

@@ -13,6 +13,7 @@ import { Message } from '@/ui/status';
 import { space } from '@/ui/theme';
 import { BillList } from '@/widgets/bill-list';
 import { CompanySwitcher } from './company-switcher';
+import { CounterOffer } from './counter-offer';
 import { DraftRows, useDrafts } from './draft-rows';
 import { SummaryCards } from './summary-cards';
 
@@ -46,6 +47,7 @@ function Bills({ companyId }: { companyId: string }) {
         <>
           <Stack gap="s" style={styles.top}>
             <SummaryCards />
+            <CounterOffer />
             <SearchBox label={t('bills.search')} value={query} onChangeText={setQuery} />
           </Stack>
           <DraftRows drafts={drafts} />

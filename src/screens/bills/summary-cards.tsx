@@ -1,30 +1,51 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { salesOn } from '@/data/bill-list';
+import { totalToCollect } from '@/data/customers';
 import { formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
+import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+const shown = (paise: number | undefined) => (paise === undefined ? ' ' : formatMoneyShort(paise));
 
 export function SummaryCards() {
   const { id } = useCompany();
   const today = useToday();
   const sales = useRead(['sales', id, today], (db) => salesOn(db, id, today)).data;
+  const toCollect = useRead(['toCollect', id], (db) => totalToCollect(db, id)).data;
   return (
-    <View style={styles.card}>
-      <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>
-      <Text variant="title">{sales ? formatMoneyShort(sales.total) : ' '}</Text>
-    </View>
+    <Row wrap style={layout.stretch}>
+      <View style={styles.card}>
+        <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>
+        <Text variant="title">{shown(sales?.total)}</Text>
+      </View>
+      <Touchable
+        onPress={() => router.navigate({ pathname: '/customers', params: { show: 'owing' } })}
+        style={[styles.card, styles.owed]}
+      >
+        <Text variant="small">{t('customers.toCollect')}</Text>
+        <Text variant="title" color="warning">
+          {shown(toCollect)}
+        </Text>
+      </Touchable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
+    minWidth: '47%',
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: radius.control,
     backgroundColor: colors.tint,
   },
+  owed: { backgroundColor: colors.warningTint },
 });

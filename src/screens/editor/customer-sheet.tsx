@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { buyerOf, type Buyer, type Draft } from '@/domain/bill';
-import { buyerForm, namedBuyerForm } from '@/domain/bill-forms';
+import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/bill-forms';
+import type { Customer } from '@/domain/customer';
 import { stateOfGstin } from '@/domain/gstin';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -9,20 +11,26 @@ import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
 import { present, type Answers } from '@/ui/present';
 import { StateField } from '@/ui/state-field';
 import { Banner } from '@/ui/status';
+import { CustomerSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
 
 type BuyerAnswer = Buyer & Pick<Draft, 'placeOfSupply' | 'customerId'>;
 
-/** With `byLaw`, the name and the address must be given. */
-export function askForBuyer(draft: Draft, { byLaw = false } = {}): Promise<BuyerAnswer | null> {
-  return present<BuyerAnswer>((onDone) => <CustomerSheet draft={draft} byLaw={byLaw} onDone={onDone} />);
+/** A due needs the customer's name, and the law may need their address too. */
+const FORMS = { optional: buyerForm, forDue: debtorForm, byLaw: namedBuyerForm };
+type Need = keyof typeof FORMS;
+
+export function askForBuyer(draft: Draft, need: Need = 'optional'): Promise<BuyerAnswer | null> {
+  return present<BuyerAnswer>((onDone) => <CustomerSheet draft={draft} need={need} onDone={onDone} />);
 }
 
-function CustomerSheet({ draft, byLaw, onDone }: { draft: Draft; byLaw: boolean } & Answers<BuyerAnswer>) {
+function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<BuyerAnswer>) {
   const company = useCompany();
-  const form = useSchemaForm(byLaw ? namedBuyerForm : buyerForm, {
-    ...buyerOf(draft),
-    placeOfSupply: draft.placeOfSupply,
-  });
+  const whoIs = useWhoIs();
+  const byLaw = need === 'byLaw';
+  const form = useSchemaForm(FORMS[need], { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply });
+  /** The known customer whose details are in the form, for as long as the name stays theirs. */
+  const [known, setKnown] = useState({ id: draft.customerId, name: draft.customerName });
+  const [query, setQuery] = useState('');
   const { control } = form;
   const gstin = useWatch({ control, name: 'customerGstin' }).trim();
   const registered = company.gstin !== '' && gstin !== '';
@@ -33,19 +41,39 @@ function CustomerSheet({ draft, byLaw, onDone }: { draft: Draft; byLaw: boolean 
     if (state !== stateOfGstin(gstin)) form.setValue('placeOfSupply', state);
   }
 
+  function finish(buyer: Omit<BuyerAnswer, 'customerId'>, customerId: string | null) {
+    const placeOfSupply = buyer.placeOfSupply === company.stateCode ? null : buyer.placeOfSupply;
+    onDone({ ...buyer, customerId, placeOfSupply });
+  }
+
+  /** What was typed here is newer than what is remembered. */
+  function take(customer: Customer, typed: Partial<Omit<BuyerAnswer, 'customerId'>> = {}) {
+    const customerGstin = typed.customerGstin || customer.gstin;
+    const buyer = {
+      customerName: customer.name,
+      customerPhone: typed.customerPhone || customer.phone,
+      customerGstin,
+      customerAddress: typed.customerAddress || customer.address,
+      placeOfSupply: typed.placeOfSupply ?? stateOfGstin(customerGstin) ?? draft.placeOfSupply,
+    };
+    if (!byLaw || buyer.customerAddress) return finish(buyer, customer.id);
+    setKnown(customer);
+    form.reset(buyer, { keepDefaultValues: true });
+    form.setFocus('customerAddress');
+  }
+
   const submit = useSubmit(form, async (buyer) => {
+    const { customerName: name, customerPhone: phone } = buyer;
     if (!(await keepsGstin(buyer.customerGstin, draft.customerGstin))) return form.setFocus('customerGstin');
-    onDone({
-      ...buyer,
-      // Another name is another customer, whom saving finds by that name.
-      customerId: buyer.customerName === draft.customerName ? draft.customerId : null,
-      placeOfSupply: buyer.placeOfSupply === company.stateCode ? null : buyer.placeOfSupply,
-    });
+    if (known.id && name === known.name) return finish(buyer, known.id);
+    const person = name || phone ? await whoIs({ name, phone }) : 'new';
+    if (person === 'new') finish(buyer, null);
+    else if (person) take(person, buyer);
   });
 
   return (
     <FormSheet
-      title={t('editor.customer')}
+      title={t(need === 'forDue' ? 'customers.whoPays' : 'editor.customer')}
       dirty={form.formState.isDirty}
       onClose={() => onDone(null)}
       onSubmit={submit}
@@ -55,16 +83,19 @@ function CustomerSheet({ draft, byLaw, onDone }: { draft: Draft; byLaw: boolean 
         control={control}
         name="customerName"
         label={t('editor.customerName')}
-        optional={!byLaw && !registered}
+        optional={need === 'optional' && !registered}
         autoFocus
+        onChangeText={setQuery}
         onSubmitEditing={submit}
       />
+      <CustomerSuggestions query={query} except={known.id} onPick={take} />
       <TextField
         control={control}
         name="customerPhone"
         label={t('editor.customerPhone')}
         keypad="phone"
         optional
+        onChangeText={(typed) => !form.getValues('customerName') && setQuery(typed)}
         onSubmitEditing={submit}
       />
       <TextField

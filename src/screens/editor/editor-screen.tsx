@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/save-bill';
 import { chargesGst } from '@/domain/company';
 import { isBlank, priceDraft } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
 import { t } from '@/i18n';
-import { useCompany } from '@/state/shop';
+import { useCompany, useShop } from '@/state/shop';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -13,11 +14,15 @@ import { notify } from '@/ui/notice';
 import { goBack, Screen } from '@/ui/screen';
 import { Pending } from '@/ui/status';
 import { useAction } from '@/ui/use-action';
+import { withGiveBack } from '@/widgets/give-back';
 import { openBill } from '@/widgets/navigation';
+import { CounterBar, LastBill } from './counter-bar';
 import { DetailChips } from './detail-chips';
 import { readStart, type EditorStart } from './editor-start';
+import { EmptyBill } from './empty-bill';
 import { Total } from './total';
 import { useCompletion } from './use-completion';
+import { useCounter } from './use-counter';
 import { useDraft } from './use-draft';
 import { useKeeping } from './use-keeping';
 import { useLineActions } from './use-line-actions';
@@ -27,7 +32,7 @@ export function EditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const company = useCompany();
   const start = useReadOnce((db) => readStart(db, company, id));
-  if (start.data) return <Editor start={start.data} />;
+  if (start.data) return <Editor first={start.data} />;
   return (
     <Screen title={t('bills.new')}>
       <Pending {...start} />
@@ -35,45 +40,82 @@ export function EditorScreen() {
   );
 }
 
-function Editor({ start }: { start: EditorStart }) {
-  const { revising } = start;
+function titleOf({ revising, replacing }: EditorStart): string {
+  if (revising) return t('editor.editNumber', { number: revising.number });
+  return replacing ? t('editor.replaceNumber', { number: replacing.number }) : t('bills.new');
+}
+
+function Editor({ first }: { first: EditorStart }) {
   const company = useCompany();
-  const [draft, actions] = useDraft(start.draft);
+  const [start, setStart] = useState(first);
+  const { revising, replacing } = start;
+  const [draft, actions] = useDraft(first.draft);
   const lineActions = useLineActions(actions);
   const keeping = useKeeping(start, draft, actions);
   const complete = useCompletion(actions, revising !== null);
   // Only the figures are shown, and the time does not move them.
   const bill = attempt(() => priceDraft(draft, company, 0));
 
+  function open(next: EditorStart) {
+    setStart(next);
+    actions.replace(next.draft);
+  }
+
+  const counter = useCounter({ start, draft: actions, complete, open });
+  // A bill that is being put right has its payment already.
+  const atCounter = useShop().settings.counterMode && !revising && !replacing;
+
   const save = useAction(async () => {
     const ready = await complete();
     if (!ready) return;
-    await keeping.finish((tx, moment) =>
-      revising ? reviseBill(tx, ready, moment) : saveBill(tx, company.id, ready, moment),
+    const saved = await withGiveBack((how) =>
+      keeping.finish((tx, moment) =>
+        revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, company.id, ready, moment, how),
+      ),
     );
-    openBill(ready.id, 'replace');
+    if (saved) openBill(ready.id, 'replace');
   });
 
   const park = useAction(async () => {
     if (isBlank(actions.current())) throw new AppError('noLines');
+    if (atCounter) return counter.park();
     await keeping.park();
     notify(t('editor.draftSaved'));
     goBack();
   });
 
+  function openLastBill(id: string) {
+    keeping.setAside();
+    openBill(id, 'replace');
+  }
+
   return (
     <Screen
       wide
-      title={revising ? t('editor.editNumber', { number: revising.number }) : t('bills.new')}
-      actions={!revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />}
+      title={titleOf(start)}
+      actions={
+        <>
+          {atCounter && <LastBill saving={counter.saving} onOpen={openLastBill} />}
+          {!revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />}
+        </>
+      }
       footer={
-        <Row wrap>
-          <Total bill={bill} />
-          <Button label={t('common.save')} onPress={save} style={styles.save} />
-        </Row>
+        atCounter ? (
+          <CounterBar bill={bill} counter={counter} />
+        ) : (
+          <Row wrap>
+            <Total bill={bill} />
+            <Button label={t('common.save')} onPress={save} style={styles.save} />
+          </Row>
+        )
       }
     >
-      <Workspace draft={draft} taxed={chargesGst(company)} actions={lineActions}>
+      <Workspace
+        draft={draft}
+        taxed={chargesGst(company)}
+        actions={lineActions}
+        empty={<EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id} />}
+      >
         <DetailChips draft={draft} actions={actions} revising={revising !== null} />
       </Workspace>
     </Screen>

@@ -1,6 +1,6 @@
 import { findBill, getEditLock } from '@/data/bills';
 import type { Db } from '@/data/database';
-import { findDraft, listDrafts } from '@/data/drafts';
+import { findDraft, listDrafts, type StoredDraft } from '@/data/drafts';
 import { found } from '@/data/statements';
 import { newId } from '@/device/ids';
 import type { Bill, Draft } from '@/domain/bill';
@@ -13,23 +13,30 @@ export interface EditorStart {
   parked: Draft | null;
   /** The saved bill that is being edited. */
   revising: Bill | null;
+  /** The saved bill that saving this one cancels. */
+  replacing: Bill | null;
 }
 
-export function freshStart(company: Company): EditorStart {
-  return { draft: blankDraft(newId(), company), parked: null, revising: null };
+const plain = (draft: Draft): EditorStart => ({ draft, parked: null, revising: null, replacing: null });
+
+export const freshStart = (company: Company): EditorStart => plain(blankDraft(newId(), company));
+
+export async function startFrom(db: Db, { draft, parked }: StoredDraft): Promise<EditorStart> {
+  const parent = draft.parentId ? await findBill(db, draft.parentId) : undefined;
+  const replacing = parent?.kind === 'bill' && parent.status === 'final' ? parent : null;
+  return { ...plain(draft), parked: parked ? draft : null, replacing };
 }
 
 /** Without an id it is the bill that was being typed when the app last closed, or else a new one. */
 export async function readStart(db: Db, company: Company, id: string | undefined): Promise<EditorStart> {
   if (!id) {
     const unfinished = (await listDrafts(db, company.id)).find(({ parked }) => !parked);
-    return unfinished ? { draft: unfinished.draft, parked: null, revising: null } : freshStart(company);
+    return unfinished ? startFrom(db, unfinished) : freshStart(company);
   }
   const stored = await findDraft(db, id);
   const bill = await findBill(db, id);
-  if (!bill)
-    return { draft: found(stored).draft, parked: stored?.parked ? stored.draft : null, revising: null };
+  if (!bill) return startFrom(db, found(stored));
   const lock = await getEditLock(db, bill);
   if (lock) throw lock;
-  return { draft: stored?.draft ?? draftOf(bill), parked: null, revising: bill };
+  return { ...plain(stored?.draft ?? draftOf(bill)), revising: bill };
 }

@@ -1,32 +1,42 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Draft, DraftLine } from '@/domain/bill';
 import { isInclusive } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
-import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { dotted, formatMoney, formatMoneyShort, formatPercent } from '@/domain/format';
+import { formatMeasure } from '@/domain/measure';
+import { DEFAULT_UNIT } from '@/domain/product';
 import { netOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
-import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { gstWords } from '@/widgets/item-words';
 import type { LineActions } from './use-line-actions';
 
-export function LineList({ draft, taxed, actions }: { draft: Draft; taxed: boolean; actions: LineActions }) {
+export interface LineListProps {
+  draft: Draft;
+  taxed: boolean;
+  actions: LineActions;
+  /** Shown until there is a line. */
+  empty: ReactNode;
+}
+
+export function LineList({ draft, taxed, actions, empty }: LineListProps) {
   const scroll = useRef<ScrollView>(null);
   const height = useRef(0);
 
   function showNewLine(_width: number, newHeight: number) {
-    if (newHeight > height.current) scroll.current?.scrollToEnd({ animated: false });
+    if (newHeight > height.current && draft.lines.length > 0)
+      scroll.current?.scrollToEnd({ animated: false });
     height.current = newHeight;
   }
 
   return (
     <ScrollView ref={scroll} onContentSizeChange={showNewLine} style={styles.list}>
-      {draft.lines.length === 0 && <Message text={t('editor.empty')} />}
+      {draft.lines.length === 0 && empty}
       {draft.lines.map((line, index) => (
         <LineRow
           key={index}
@@ -49,7 +59,8 @@ interface RowProps extends DraftLine {
 // It takes the line as plain values, so that a tap redraws only the row that it changed.
 const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps) {
   const { name } = line;
-  const quantity = formatQuantity(line.qtyMilli);
+  const quantity = formatMeasure(line);
+  const rate = formatMoneyShort(line.ratePaise) + (line.unit === DEFAULT_UNIT ? '' : `/${line.unit}`);
   const net = attempt(() => netOf(line));
   const discount = line.discountBp > 0 && t('editor.off', { percent: formatPercent(line.discountBp) });
   return (
@@ -62,7 +73,7 @@ const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small">{dotted(formatMoneyShort(line.ratePaise), discount, gst)}</Text>
+        <Text variant="small">{dotted(rate, discount, gst)}</Text>
       </Touchable>
       <View style={styles.stepper}>
         <IconButton
@@ -73,7 +84,7 @@ const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps
         />
         <Touchable
           aria-label={t('editor.quantityOf', { name, quantity })}
-          onPress={() => actions.edit(index, 'qtyMilli')}
+          onPress={() => actions.edit(index, 'measure')}
           style={styles.quantity}
         >
           <Text variant="strong">{quantity}</Text>

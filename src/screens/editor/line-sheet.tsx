@@ -1,9 +1,12 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { DraftLine } from '@/domain/bill';
 import { lineForm, lineFormOf } from '@/domain/bill-forms';
-import { chargesGst } from '@/domain/company';
-import { AppError } from '@/domain/errors';
+import type { Taxing } from '@/domain/draft';
+import { AppError, attempt } from '@/domain/errors';
+import { formatMoney, formatQuantity } from '@/domain/format';
 import { BLANK_ITEM_FORM } from '@/domain/product';
+import { grossOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { Button } from '@/ui/button';
@@ -13,32 +16,39 @@ import { Fold } from '@/ui/fold';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
 import { layout, Row } from '@/ui/layout';
 import type { Answers } from '@/ui/present';
+import { Text } from '@/ui/text';
 import { priceModeOptions, RATE_OPTIONS } from '@/widgets/item-options';
+import { MeasureKeys } from './measure-keys';
 
 export type LineAnswer = 'done' | 'remove';
 
 interface Props extends Answers<LineAnswer> {
   /** The line to change, or the name that a new one starts with. */
   line: DraftLine | string;
-  focus?: 'qtyMilli';
+  taxing: Taxing;
+  focus?: 'measure';
   /** If it fails, the sheet stays open with all that was typed. */
   onSubmit(line: Omit<DraftLine, 'productId'>, keepAsProduct: boolean): unknown;
 }
 
-export function LineSheet({ line, focus, onSubmit, onDone }: Props) {
+export function LineSheet({ line, taxing, focus, onSubmit, onDone }: Props) {
   const company = useCompany();
-  const taxed = chargesGst(company);
+  const { taxed } = taxing;
   const isNew = typeof line === 'string';
+  const [schema] = useState(() => lineForm(taxing));
   const form = useSchemaForm(
-    lineForm,
-    isNew ? { ...BLANK_ITEM_FORM, name: line, qtyMilli: '1', discountBp: '' } : lineFormOf(line),
+    schema,
+    isNew ? { ...BLANK_ITEM_FORM, name: line, measure: '1', discountBp: '' } : lineFormOf(line),
   );
   const [keep, setKeep] = useState(false);
   const { control, formState } = form;
+  const typed = useWatch({ control });
+  const understood = schema.safeParse(typed).data;
 
   const submit = useSubmit(form, async (values) => {
+    if (keep && !values.name) throw new AppError('required', { field: 'name' });
     if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
-    await onSubmit({ ...values, worthPaise: null }, keep);
+    await onSubmit({ ...values, name: values.name || t('editor.unnamed') }, keep);
     onDone('done');
   });
 
@@ -57,6 +67,7 @@ export function LineSheet({ line, focus, onSubmit, onDone }: Props) {
         control={control}
         name="name"
         label={t('item.name')}
+        optional={!keep}
         autoFocus={line === ''}
         onSubmitEditing={() => form.setFocus('ratePaise')}
       />
@@ -73,14 +84,20 @@ export function LineSheet({ line, focus, onSubmit, onDone }: Props) {
         />
         <TextField
           control={control}
-          name="qtyMilli"
+          name="measure"
           label={t('editor.quantity')}
           keypad="number"
-          autoFocus={focus === 'qtyMilli'}
+          autoFocus={focus === 'measure'}
           onSubmitEditing={submit}
           style={layout.fill}
         />
       </Row>
+      <MeasureKeys
+        unit={typed.unit ?? ''}
+        typed={typed.measure ?? ''}
+        onType={(text) => form.setValue('measure', text, { shouldDirty: true, shouldValidate: true })}
+      />
+      {understood && !/^\d+$/.test(typed.measure ?? '') && <Understood line={understood} />}
       {taxed && (
         <ChoiceField control={control} name="gstBp" label={t('item.gstRate')} options={RATE_OPTIONS} />
       )}
@@ -121,5 +138,17 @@ export function LineSheet({ line, focus, onSubmit, onDone }: Props) {
         )}
       </Fold>
     </FormSheet>
+  );
+}
+
+/** Reads "250 g" back, so that a slip is seen before it is billed. */
+function Understood({ line }: { line: Omit<DraftLine, 'productId'> }) {
+  const gross = attempt(() => grossOf(line));
+  if (gross instanceof AppError) return null;
+  const quantity = `${formatQuantity(line.qtyMilli)} ${line.unit}`;
+  return (
+    <Text aria-live="polite" variant="label" color="primary">
+      {t('editor.comesTo', { quantity, amount: formatMoney(gross) })}
+    </Text>
   );
 }

@@ -42,7 +42,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
 
   async function askForBuyerDetails() {
     if (!lacksBuyerDetails(priced())) return true;
-    const buyer = await askForBuyer(draft.current(), { byLaw: true });
+    const buyer = await askForBuyer(draft.current(), 'byLaw');
     if (buyer) draft.change(buyer);
     return buyer !== null;
   }

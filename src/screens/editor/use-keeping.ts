@@ -16,6 +16,8 @@ export interface Keeping {
   /** The write that ends this draft. Once it has succeeded, the editor may be left without a question. */
   finish(work: Parameters<Write>[0]): Promise<void>;
   park(): Promise<void>;
+  /** Lets the editor be left without a question. The draft comes back with the next new bill. */
+  setAside(): void;
 }
 
 /** Sees that the bill being typed is never lost: not to a killed app, and not to Back. */
@@ -27,26 +29,29 @@ export function useKeeping(
   const company = useCompany();
   const write = useWrite();
   const finished = useRef(false);
-  const waiting = useRef(false);
+  /** The draft for which a write is waiting. */
+  const waiting = useRef<string | null>(null);
   const saved = revising ? draftOf(revising) : parked;
   const isUnsaved = (candidate: Draft) => (saved ? !sameDraft(candidate, saved) : !isBlank(candidate));
 
   // One waiting write serves any number of taps, because it takes the draft when its turn comes.
   const autosave = useEffectEvent(() => {
-    if (waiting.current) return;
-    waiting.current = true;
+    if (waiting.current === draft.id) return;
+    waiting.current = draft.id;
     write(
       async (tx, { now }) => {
-        waiting.current = false;
+        waiting.current = null;
         if (finished.current) return;
         const latest = current();
+        // The editor has moved on to another bill, which has a write of its own coming.
+        if (latest.id !== draft.id) return;
         if (parked || isUnsaved(latest))
           await keepDraft(tx, company.id, latest, { parked: parked !== null, now });
         else await deleteDraft(tx, latest.id);
       },
       { quiet: true },
     ).catch((error: unknown) => {
-      waiting.current = false;
+      waiting.current = null;
       showError(error);
     });
   });
@@ -66,15 +71,20 @@ export function useKeeping(
     finish((tx, { now }) => keepDraft(tx, company.id, kept, { parked: true, now }));
   const discard = () => (parked ? parkAs(parked) : finish((tx) => deleteDraft(tx, current().id)));
 
-  useLeaveGuard(isUnsaved(draft), async () => {
-    if (finished.current) return true;
+  const release = useLeaveGuard(isUnsaved(draft), async () => {
+    // It is being saved, and the save decides where to go next.
+    if (finished.current) return false;
     const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark();
     if (answer === 'park') await parkAs(current());
     if (answer === 'discard') await discard();
     return finished.current;
   });
 
-  return { finish, park: () => parkAs(current()) };
+  return {
+    finish: (work) => finish(work).then(release),
+    park: () => parkAs(current()).then(release),
+    setAside: release,
+  };
 }
 
 function askToPark() {

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { changeProduct, saveProduct } from '@/data/products';
 import { tapFeedback } from '@/device/haptics';
 import { chargesGst } from '@/domain/company';
-import { lineFor } from '@/domain/draft';
-import { ONE_UNIT } from '@/domain/money';
+import { lineFor, measuredOn } from '@/domain/draft';
+import { worthOf } from '@/domain/measure';
+import { ONE_UNIT, RUPEE } from '@/domain/money';
 import type { Product } from '@/domain/product';
 import { checkQuantity } from '@/domain/typed-numbers';
 import { t } from '@/i18n';
@@ -17,6 +18,8 @@ import type { DraftActions } from './use-draft';
 
 export type LineActions = ReturnType<typeof useLineActions>;
 
+const WORTH_STEP = 10 * RUPEE;
+
 /** Unlike `useAction`, it takes every tap, however fast they come. */
 function showingErrors<Args extends unknown[]>(action: (...args: Args) => Promise<void>) {
   return (...args: Args) => void action(...args).catch(showError);
@@ -27,6 +30,8 @@ export function useLineActions(draft: DraftActions) {
   const write = useWrite();
 
   return useMemo(() => {
+    const taxing = () => ({ taxed: chargesGst(company), gstInclusive: draft.current().gstInclusive });
+
     function remove(index: number) {
       const line = draft.current().lines[index];
       if (!line) return;
@@ -43,13 +48,21 @@ export function useLineActions(draft: DraftActions) {
       const line = draft.current().lines[index];
       if (!line) return;
       tapFeedback();
-      const qtyMilli = line.qtyMilli + units * ONE_UNIT;
-      if (qtyMilli > 0) draft.changeLine(index, { qtyMilli: checkQuantity(qtyMilli) });
-      else remove(index);
+      const next =
+        line.worthPaise === null ? line.qtyMilli + units * ONE_UNIT : line.worthPaise + units * WORTH_STEP;
+      if (next <= 0) return remove(index);
+      draft.changeLine(
+        index,
+        line.worthPaise === null
+          ? { qtyMilli: checkQuantity(next) }
+          : worthOf(next, measuredOn(line, taxing())),
+      );
     }
 
     async function addProduct(product: Product) {
-      const index = draft.current().lines.findIndex((line) => line.productId === product.id);
+      const index = draft
+        .current()
+        .lines.findIndex((line) => line.productId === product.id && line.worthPaise === null);
       if (index >= 0) return step(index, 1);
       let { gstBp } = product;
       if (gstBp === null && chargesGst(company)) {
@@ -65,6 +78,7 @@ export function useLineActions(draft: DraftActions) {
       await present<LineAnswer>((onDone) => (
         <LineSheet
           line={name}
+          taxing={taxing()}
           onDone={onDone}
           onSubmit={async (line, keep) => {
             const productId = !keep
@@ -80,12 +94,13 @@ export function useLineActions(draft: DraftActions) {
       ));
     }
 
-    async function edit(index: number, focus?: 'qtyMilli') {
+    async function edit(index: number, focus?: 'measure') {
       const line = draft.current().lines[index];
       if (!line) return;
       const answer = await present<LineAnswer>((onDone) => (
         <LineSheet
           line={line}
+          taxing={taxing()}
           focus={focus}
           onDone={onDone}
           onSubmit={(changed) => draft.changeLine(index, changed)}

@@ -1,29 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Draft } from '@/domain/bill';
 import { t } from '@/i18n';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { SearchButton } from '@/ui/search-box';
 import { colors, size, space } from '@/ui/theme';
-import { LineList } from './line-list';
+import { LineList, type LineListProps } from './line-list';
 import { ProductSearch } from './product-search';
 import { quantitiesOf } from './quantity-badge';
 import { Tiles } from './tiles';
-import type { LineActions } from './use-line-actions';
 
 const BILL_PANE_WIDTH = 420;
 
-interface Props {
-  draft: Draft;
-  taxed: boolean;
-  actions: LineActions;
+interface Props extends LineListProps {
   /** What stands above the lines. */
   children: ReactNode;
 }
 
 /** The bill's lines and the products to add: one above the other on a phone, side by side in a wide window. */
-export function Workspace({ draft, taxed, actions, children }: Props) {
+export function Workspace({ children, ...list }: Props) {
+  const { draft, actions } = list;
   const { width } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
   const wide = width >= size.twoPanes;
@@ -34,7 +30,7 @@ export function Workspace({ draft, taxed, actions, children }: Props) {
       {(wide || !searching) && (
         <View style={wide ? styles.billPane : layout.fill}>
           {children}
-          <LineList draft={draft} taxed={taxed} actions={actions} />
+          <LineList {...list} />
         </View>
       )}
       <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>

@@ -13,6 +13,7 @@ import { useAction } from '@/ui/use-action';
 import { openEditor } from '@/widgets/navigation';
 import { BillPaper } from './bill-paper';
 import { DraftPreview } from './draft-preview';
+import { PaymentBar } from './payment-bar';
 import { readPreview } from './read-preview';
 import { shareToWhatsApp } from './sharing';
 import { useBillMenu } from './use-bill-menu';
@@ -47,7 +48,12 @@ function BillPreview({ bill, payee, lock }: { bill: Bill; payee: Payee; lock: Ap
           <IconButton icon="more" label={t('common.more')} onPress={showMenu} />
         </>
       }
-      footer={<Button label={t('preview.whatsApp')} onPress={share} />}
+      footer={
+        <>
+          <PaymentBar bill={bill} />
+          <Button label={t('preview.whatsApp')} onPress={share} />
+        </>
+      }
     >
       <Stack style={layout.inset}>
         <BillPaper view={view} />

@@ -8,12 +8,13 @@ import type { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { useWrite } from '@/state/use-write';
-import { confirm } from '@/ui/dialog';
+import { ask } from '@/ui/dialog';
 import { showMenu } from '@/ui/menu';
 import { present } from '@/ui/present';
 import { useAction } from '@/ui/use-action';
 import { CodesSheet } from '@/widgets/codes-sheet';
 import { acceptsFiledMonth } from '@/widgets/filed-month';
+import { withGiveBack } from '@/widgets/give-back';
 import { openEditor } from '@/widgets/navigation';
 import { RevisionsSheet } from './revisions-sheet';
 import { shareAsPdf, shareAsText } from './sharing';
@@ -27,9 +28,10 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
     if (await acceptsFiledMonth(bill)) openEditor(bill.id, 'replace');
   }
 
-  async function duplicate() {
+  /** With a `parentId`, saving the copy cancels this bill and takes over its payment. */
+  async function duplicate(parentId: string | null = null) {
     const id = await write(async (tx, { now, newId }) => {
-      const copy = duplicateOf(bill, newId());
+      const copy = { ...duplicateOf(bill, newId()), parentId };
       await keepDraft(tx, bill.companyId, copy, { parked: false, now });
       return copy.id;
     });
@@ -51,14 +53,19 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
   }
 
   async function cancel() {
-    const question = {
+    if (!(await acceptsFiledMonth(bill))) return;
+    const answer = await ask({
       title: t('preview.cancelTitle', { number: bill.number }),
       body: t('preview.cancelBody'),
-    };
-    if (!(await acceptsFiledMonth(bill))) return;
-    if (await confirm({ ...question, yes: t('preview.cancel'), no: t('preview.keep'), danger: true })) {
-      await write((tx, moment) => cancelBill(tx, bill.id, moment));
-    }
+      choices: [
+        { answer: 'cancel', label: t('preview.cancel'), kind: 'danger' },
+        { answer: 'replace', label: t('preview.cancelAndDuplicate') },
+        { answer: 'keep', label: t('preview.keep') },
+      ],
+    });
+    if (answer === 'replace') await duplicate(bill.id);
+    if (answer === 'cancel')
+      await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
   }
 
   return useAction(() =>
@@ -66,7 +73,7 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
       { label: t('preview.textOnly'), run: () => shareAsText(view, bill.customerPhone) },
       { label: t('preview.pdf'), run: () => shareAsPdf(view) },
       { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
-      { label: t('preview.duplicate'), run: duplicate },
+      { label: t('preview.duplicate'), run: () => duplicate() },
       live && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
       bill.revision > 0 && {
         label: t('preview.revisions'),

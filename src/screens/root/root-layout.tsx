@@ -53,6 +53,8 @@ function OpenShop() {
             <Stack.Screen name="bill" />
             <Stack.Screen name="product" />
             <Stack.Screen name="company" />
+            <Stack.Screen name="customers" />
+            <Stack.Screen name="customer" />
           </Stack.Protected>
           <Stack.Protected guard={!started}>
             <Stack.Screen name="welcome" />

@@ -4,10 +4,13 @@ import { SectionHeading } from '@/ui/list';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { CompanyList } from '@/widgets/company-list';
+import { ShopRows } from './shop-rows';
 
 export function SettingsScreen() {
   return (
     <ScrollScreen tab title={t('tabs.settings')}>
+      <ShopRows />
+
       <SectionHeading>{t('settings.companies')}</SectionHeading>
       <CompanyList withArchived />
 

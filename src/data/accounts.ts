@@ -1,0 +1,88 @@
+import { and, asc, eq, ne, sql } from 'drizzle-orm';
+import { withBalances, type AccountEntry, type AccountRow } from '@/domain/account';
+import type { Customer } from '@/domain/customer';
+import type { Db } from './database';
+import { reversalOf } from './receipts';
+import { bills, payments } from './schema';
+
+const { id, number, date, kind, grandTotal, owed, payLater } = bills;
+const liveFor = (customerId: string) => and(eq(bills.customerId, customerId), eq(bills.status, 'final'));
+
+/** Oldest first. It ends on the customer's balance. */
+export async function readAccount(db: Db, customer: Pick<Customer, 'id' | 'opening'>): Promise<AccountRow[]> {
+  const entries = [...(await charges(db, customer.id)), ...(await money(db, customer.id))];
+  return withBalances(
+    customer.opening,
+    entries.filter(({ amount }) => amount !== 0),
+  );
+}
+
+/** The unmarked part of a bill is no due, so it is not charged. */
+function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
+  return db
+    .select({
+      id,
+      date,
+      at: bills.issuedAt,
+      what: sql<AccountEntry['what']>`${kind}`,
+      means: sql<null>`null`,
+      billId: id,
+      number,
+      receiptId: sql<null>`null`,
+      amount: sql<number>`iif(${kind} = 'bill', ${grandTotal} - iif(${payLater}, 0, ${owed}), -${grandTotal})`,
+    })
+    .from(bills)
+    .where(and(liveFor(customerId), ne(kind, 'estimate')))
+    .orderBy(date, bills.entry);
+}
+
+async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
+  const columns = { row: payments, number };
+  const rows = [
+    ...(await db
+      .select(columns)
+      .from(payments)
+      .leftJoin(bills, eq(id, payments.billId))
+      .where(eq(payments.customerId, customerId))),
+    ...(await db
+      .select(columns)
+      .from(bills)
+      .innerJoin(payments, eq(id, payments.billId))
+      .where(eq(bills.customerId, customerId))),
+  ].sort((a, b) => a.row.entry - b.row.entry);
+  const posted = new Set(rows.map(({ row }) => row.receiptId));
+
+  const entries = new Map<string, AccountEntry>();
+  for (const { row, number: billNumber } of rows) {
+    const { billId, reason, means, receiptId } = row;
+    const tapOnBill =
+      billId !== null && means !== 'waiver' && (reason === 'payment' || reason === 'reversal');
+    // A wrong tap on a bill and its undoing cancel out here, as do the two sides of a move.
+    const key = `${tapOnBill ? billId : receiptId} ${row.date} ${means}`;
+    const reversible = reason === 'waiver' || (!billId && reason !== 'reversal' && reason !== 'move');
+    const entry = entries.get(key) ?? {
+      id: key,
+      date: row.date,
+      at: row.recordedAt,
+      what: reason,
+      means,
+      billId: reason === 'waiver' ? null : billId,
+      number: reason === 'waiver' ? null : billNumber,
+      receiptId: reversible && !posted.has(reversalOf(receiptId)) ? receiptId : null,
+      amount: 0,
+    };
+    entries.set(key, { ...entry, amount: entry.amount - row.amount });
+  }
+  return [...entries.values()];
+}
+
+export type UnmarkedBill = Awaited<ReturnType<typeof listUnmarked>>[number];
+
+/** Their bills that are neither paid nor Pay later, oldest first. */
+export function listUnmarked(db: Db, customerId: string) {
+  return db
+    .select({ id, number, date, owed })
+    .from(bills)
+    .where(and(liveFor(customerId), sql`${owed} > 0`, eq(payLater, false)))
+    .orderBy(asc(date), asc(bills.entry));
+}

@@ -1,0 +1,145 @@
+// What a customer is sent about their account: a statement, as a page or a message, and a reminder.
+import type { AccountEntry, Statement } from '@/domain/account';
+import type { Company } from '@/domain/company';
+import type { Customer } from '@/domain/customer';
+import type { Day } from '@/domain/dates';
+import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
+import { t as appLanguage, type Translate } from '@/i18n';
+import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
+import { quiet, totalsHtml } from './bill-html';
+import { buyerView, sellerView } from './bill-view';
+import { html } from './html';
+import { message, rowText } from './message';
+import { pageHtml } from './page';
+import { tableHtml } from './table-html';
+import type { Table } from './view-types';
+
+/** A message travels in a link, and is read on a small screen. */
+const BRIEF_ENTRIES = 40;
+
+/** "Bill TC-0042", or "Payment, UPI". */
+export function entryWords(
+  { what, means, number }: Pick<AccountEntry, 'what' | 'means' | 'number'>,
+  t: Translate = appLanguage,
+): string {
+  if (!means) return `${t(`account.what.${what}`)} ${number}`;
+  return [t(`account.what.${what}`), means !== 'waiver' && t(`pay.${means}`), number]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export type StatementView = ReturnType<typeof statementView>;
+
+export function statementView(
+  statement: Statement,
+  customer: Customer,
+  company: Company,
+  t: Translate = appLanguage,
+) {
+  const { rows, closing } = statement;
+  const title = t('account.statement');
+  const figure = (paise: number) => ({ text: paise > 0 ? formatAmount(paise) : '' });
+  const day = (date: Day) => ({ text: formatDay(date, t).replaceAll(' ', '\u00a0') });
+  const table: Table = {
+    columns: [
+      { heading: t('account.date'), kind: 'label' },
+      { heading: t('account.entry'), kind: 'name' },
+      ...(['charged', 'paid', 'balance'] as const).map((name) => ({
+        heading: t(`account.${name}`),
+        kind: 'figure' as const,
+      })),
+    ],
+    rows: [
+      [
+        day(statement.period.from),
+        { text: t('account.broughtForward') },
+        figure(0),
+        figure(0),
+        { text: formatAmount(statement.broughtForward) },
+      ],
+      ...rows.map((row) => [
+        day(row.date),
+        { text: entryWords(row, t) },
+        figure(row.amount),
+        figure(-row.amount),
+        { text: formatAmount(row.balance) },
+      ]),
+    ],
+  };
+  const left = rows.length - BRIEF_ENTRIES;
+  return {
+    language: t('document.language'),
+    title,
+    fileName: `${title} ${customer.name} ${formatDay(statement.period.to, t)}`,
+    period: formatPeriod(statement.period, t),
+    seller: sellerView(company, t),
+    customer: buyerView(customer.name, customer, t),
+    table,
+    brief: [
+      ...(left > 0 ? [t('account.earlier', { entries: left })] : []),
+      ...rows
+        .slice(-BRIEF_ENTRIES)
+        .map(
+          (row) => `${formatDayShort(row.date, t)}, ${entryWords(row, t)}: ${formatMoneyShort(row.amount)}`,
+        ),
+    ],
+    summary: (['broughtForward', 'charged', 'paid'] as const).map((name) => ({
+      label: t(`account.${name}`),
+      value: formatMoney(statement[name]),
+    })),
+    closing: {
+      label: t(closing < 0 ? 'account.advance' : 'account.due'),
+      value: formatMoney(Math.abs(closing)),
+    },
+    upiLine: closing > 0 && upiLine(company, t),
+  };
+}
+
+const upiLine = ({ upiId }: Company, t: Translate) => upiId && t('document.upiId', { id: upiId });
+
+export function statementText(view: StatementView): string {
+  return message(
+    [view.seller.name, `${view.title}: ${view.customer.name}`, view.period],
+    view.brief,
+    [...view.summary.map(rowText), `*${rowText(view.closing)}*`],
+    [view.upiLine],
+  );
+}
+
+export function reminderText(customer: Customer, company: Company, t: Translate = appLanguage): string {
+  const { name, balance, dueSince } = customer;
+  const words = {
+    name,
+    shop: company.name,
+    amount: formatMoneyShort(balance),
+    day: dueSince && formatDay(dueSince, t),
+  };
+  return message([t('account.reminder', words)], [upiLine(company, t), t('account.thanks')]);
+}
+
+export function statementHtml({ seller, customer, ...view }: StatementView): string {
+  return pageHtml(
+    { ...view, runningFoot: `${view.title} · ${customer.name}` },
+    html`<header class="split">
+        <div>
+          <h1>${seller.name}</h1>
+          ${seller.details.map(quiet)} ${seller.gstin && quiet(seller.gstin)}
+        </div>
+        <div class="end">
+          <h2>${view.title}</h2>
+          ${quiet(view.period)}
+        </div>
+      </header>
+      <section class="split parties">
+        <div>
+          <p class="lead">${customer.name}</p>
+          ${customer.details.map(quiet)}
+        </div>
+      </section>
+      ${tableHtml(view.table)}
+      <section class="closing split">
+        <p>${view.upiLine}</p>
+        ${totalsHtml(view.summary, view.closing)}
+      </section>`,
+  );
+}

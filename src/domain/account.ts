@@ -1,0 +1,46 @@
+// A customer's account: what was charged and paid, in order, with the balance after each.
+import type { Day, Period } from './dates';
+import { sumOf } from './money';
+import type { Method } from './payments';
+
+export interface AccountEntry {
+  id: string;
+  date: Day;
+  at: number;
+  what: 'bill' | 'creditNote' | 'payment' | 'refund' | 'waiver' | 'reversal' | 'move';
+  means: Method | 'waiver' | null;
+  /** The bill or note that it is, or that it was taken on. */
+  billId: string | null;
+  number: string | null;
+  /** Set while it can be reversed. */
+  receiptId: string | null;
+  /** Positive when the customer comes to owe more. */
+  amount: number;
+}
+
+export type AccountRow = AccountEntry & { balance: number };
+
+/** Entries of one moment keep their order, so pass bills before their payments. */
+export function withBalances(opening: number, entries: AccountEntry[]): AccountRow[] {
+  let balance = opening;
+  return [...entries]
+    .sort((a, b) => (a.date === b.date ? a.at - b.at : a.date < b.date ? -1 : 1))
+    .map((entry) => ({ ...entry, balance: (balance += entry.amount) }));
+}
+
+export interface Statement {
+  period: Period;
+  broughtForward: number;
+  rows: AccountRow[];
+  charged: number;
+  paid: number;
+  closing: number;
+}
+
+export function statementOf(opening: number, account: AccountRow[], period: Period): Statement {
+  const broughtForward = account.filter(({ date }) => date < period.from).at(-1)?.balance ?? opening;
+  const rows = account.filter(({ date }) => date >= period.from && date <= period.to);
+  const charged = sumOf(rows, ({ amount }) => Math.max(amount, 0));
+  const paid = sumOf(rows, ({ amount }) => Math.max(-amount, 0));
+  return { period, broughtForward, rows, charged, paid, closing: broughtForward + charged - paid };
+}

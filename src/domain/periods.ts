@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { addDays, dayFrom, financialYearOf, partsOf, type Day, type Period } from './dates';
+import { dayField, refuse } from './fields';
+
+/** `count` whole months from that one. A month out of range rolls over. */
+export function monthsFrom(year: number, month: number, count = 1): Period {
+  return { from: dayFrom(year, month, 1), to: dayFrom(year, month + count, 0) };
+}
+
+function aroundMonth(today: Day, months: number, back: number): Period {
+  const { year, month } = partsOf(today);
+  return monthsFrom(year, month - ((month - 1) % months) - back * months, months);
+}
+
+const oneDay = (day: Day): Period => ({ from: day, to: day });
+
+/** Weeks start on Monday, and years in April. */
+export const NAMED_PERIODS = {
+  today: oneDay,
+  yesterday: (today) => oneDay(addDays(today, -1)),
+  thisWeek(today) {
+    const monday = addDays(today, -((new Date(today).getUTCDay() + 6) % 7));
+    return { from: monday, to: addDays(monday, 6) };
+  },
+  thisMonth: (today) => aroundMonth(today, 1, 0),
+  lastMonth: (today) => aroundMonth(today, 1, 1),
+  thisQuarter: (today) => aroundMonth(today, 3, 0),
+  lastQuarter: (today) => aroundMonth(today, 3, 1),
+  thisYear: (today) => monthsFrom(financialYearOf(today), 4, 12),
+  lastYear: (today) => monthsFrom(financialYearOf(today) - 1, 4, 12),
+} satisfies Record<string, (today: Day) => Period>;
+
+export type PeriodName = keyof typeof NAMED_PERIODS;
+
+export const periodForm = z.object({ from: dayField, to: dayField }).superRefine(({ from, to }, context) => {
+  if (typeof from === 'string' && typeof to === 'string' && to < from)
+    refuse(context, 'to', 'periodBackwards');
+});

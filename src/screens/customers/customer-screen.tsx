@@ -1,0 +1,130 @@
+import { useLocalSearchParams } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+import { entryWords } from '@/documents/customer-statement';
+import type { AccountRow } from '@/domain/account';
+import { dotted, formatMoneyShort, formatPhone } from '@/domain/format';
+import { sumOf } from '@/domain/money';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useRead } from '@/state/use-read';
+import { Button, IconButton } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
+import { ListRow } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Banner, Message, Pending } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { balanceWords } from '@/widgets/standing';
+import { readCustomerPage, type CustomerPage } from './read-page';
+import { useCustomerActions, type CustomerActions } from './use-customer-actions';
+
+export function CustomerScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const page = useRead(['customer', id], (db) => readCustomerPage(db, id));
+  if (page.data) return <Page page={page.data} />;
+  return (
+    <Screen title={null}>
+      <Pending {...page} />
+    </Screen>
+  );
+}
+
+function Page({ page }: { page: CustomerPage }) {
+  const { customer, account } = page;
+  const actions = useCustomerActions(page);
+  return (
+    <Screen
+      title={customer.name}
+      actions={<IconButton icon="more" label={t('common.more')} onPress={actions.showMore} />}
+      footer={<Button label={t('customers.receive')} onPress={actions.receive} />}
+    >
+      <FlatList
+        data={[...account].reverse()}
+        initialNumToRender={12}
+        ListHeaderComponent={<Summary page={page} actions={actions} />}
+        ListEmptyComponent={customer.opening === 0 ? <Message text={t('customers.noEntries')} /> : null}
+        ListFooterComponent={
+          customer.opening === 0 ? null : (
+            <ListRow
+              title={t('customers.opening')}
+              right={<Text variant="strong">{balanceWords(customer.opening)}</Text>}
+              onPress={actions.edit}
+            />
+          )
+        }
+        renderItem={({ item }) => <EntryRow entry={item} onPress={() => actions.openEntry(item)} />}
+      />
+    </Screen>
+  );
+}
+
+function Summary({
+  page: { customer, unmarked },
+  actions,
+}: {
+  page: CustomerPage;
+  actions: CustomerActions;
+}) {
+  const { balance, dueSince, phone } = customer;
+  const heading =
+    balance > 0 ? 'customers.owes' : balance < 0 ? 'customers.hasAdvance' : 'customers.nothingDue';
+  const unmarkedTotal = formatMoneyShort(sumOf(unmarked, (bill) => bill.owed));
+  return (
+    <Stack gap="s" style={layout.gutter}>
+      <Stack style={[styles.balance, balance > 0 && styles.owed]}>
+        <Text variant="small">
+          {dotted(t(heading), dueSince && t('customers.since', { day: formatDay(dueSince) }))}
+        </Text>
+        <Row wrap style={layout.between}>
+          <Text variant="total" color={balance > 0 ? 'warning' : 'primary'}>
+            {formatMoneyShort(Math.abs(balance))}
+          </Text>
+          {phone ? <Text variant="small">{formatPhone(phone)}</Text> : null}
+        </Row>
+      </Stack>
+      {unmarked.length > 0 && (
+        <Banner
+          tone="neutral"
+          text={t('customers.unmarked', { count: unmarked.length, amount: unmarkedTotal })}
+        >
+          <Button kind="outlined" label={t('customers.markThem')} onPress={actions.markBills} />
+        </Banner>
+      )}
+      <Row wrap style={layout.stretch}>
+        <Button
+          kind="tinted"
+          label={t('customers.statement')}
+          onPress={actions.statement}
+          style={layout.grow}
+        />
+        {balance > 0 && (
+          <Button kind="tinted" label={t('customers.remind')} onPress={actions.remind} style={layout.grow} />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+function EntryRow({ entry, onPress }: { entry: AccountRow; onPress(): void }) {
+  return (
+    <ListRow
+      title={entryWords(entry)}
+      detail={formatDay(entry.date)}
+      disabled={!entry.billId && !entry.receiptId}
+      onPress={onPress}
+      right={
+        <>
+          <Text variant="strong" color={entry.amount < 0 ? 'primary' : 'ink'}>
+            {formatMoneyShort(entry.amount)}
+          </Text>
+          <Text variant="small">{balanceWords(entry.balance) || t('customers.nothingDue')}</Text>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { padding: space.m, borderRadius: radius.control, backgroundColor: colors.tint },
+  owed: { backgroundColor: colors.warningTint },
+});

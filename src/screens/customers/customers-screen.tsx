@@ -1,0 +1,78 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { listCustomers, totalToCollect, type CustomerCursor } from '@/data/customers';
+import type { Customer } from '@/domain/customer';
+import { dotted, formatMoneyShort, formatPhone } from '@/domain/format';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useCompany } from '@/state/shop';
+import { usePagedRead, useRead } from '@/state/use-read';
+import { FloatingButton } from '@/ui/button';
+import { Choices } from '@/ui/choice';
+import { Stack } from '@/ui/layout';
+import { ListRow, PagedList } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { SearchBox } from '@/ui/search-box';
+import { Badge, Message } from '@/ui/status';
+import { space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
+import { openCustomer } from '@/widgets/navigation';
+import { balanceWords } from '@/widgets/standing';
+import { editCustomer } from './details-sheet';
+
+export function CustomersScreen() {
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const { id: companyId } = useCompany();
+  const [owing, setOwing] = useState(show === 'owing');
+  const [query, setQuery] = useState('');
+  const filter = { companyId, query, owing };
+  const customers = usePagedRead<Customer, CustomerCursor>(['customers', filter], (db, after) =>
+    listCustomers(db, filter, after),
+  );
+  const total = useRead(['toCollect', companyId], (db) => totalToCollect(db, companyId)).data ?? 0;
+  const add = useAction(async () => {
+    const id = await editCustomer(null);
+    if (id) openCustomer(id);
+  });
+  const lists = [
+    { value: true, label: dotted(t('customers.toCollect'), total > 0 && formatMoneyShort(total)) },
+    { value: false, label: t('customers.everyone') },
+  ];
+
+  return (
+    <Screen title={t('customers.title')}>
+      <Stack gap="s" style={styles.filters}>
+        <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
+        <SearchBox label={t('customers.search')} value={query} onChangeText={setQuery} />
+      </Stack>
+      <PagedList
+        paged={customers}
+        empty={
+          <Message
+            text={
+              query
+                ? t('common.nothingMatches', { query })
+                : t(owing ? 'customers.nobodyOwes' : 'customers.empty')
+            }
+          />
+        }
+        renderItem={({ item }) => <CustomerRow customer={item} />}
+      />
+      <FloatingButton label={t('customers.add')} onPress={add} />
+    </Screen>
+  );
+}
+
+function CustomerRow({ customer: { id, name, phone, balance, dueSince } }: { customer: Customer }) {
+  return (
+    <ListRow
+      title={name}
+      detail={dueSince ? t('customers.since', { day: formatDay(dueSince) }) : formatPhone(phone)}
+      right={balance !== 0 && <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />}
+      onPress={() => openCustomer(id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.l, paddingBottom: space.s } });

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { saveCustomer } from '@/data/customers';
+import { newId } from '@/device/ids';
+import { BLANK_CUSTOMER, customerForm, customerFormOf, type Customer } from '@/domain/customer';
+import { AppError } from '@/domain/errors';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useWrite } from '@/state/use-write';
+import { SwitchField } from '@/ui/choice';
+import { TextField } from '@/ui/field';
+import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
+import { present, type Answers } from '@/ui/present';
+import { useWhoIs } from '@/widgets/customer-suggestions';
+
+/** Adds a customer when given none. Gives their id. */
+export function editCustomer(customer: Customer | null): Promise<string | null> {
+  return present<string>((onDone) => <DetailsSheet customer={customer} onDone={onDone} />);
+}
+
+function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answers<string>) {
+  const company = useCompany();
+  const write = useWrite();
+  const whoIs = useWhoIs();
+  const [id] = useState(() => customer?.id ?? newId());
+  const form = useSchemaForm(customerForm, customerFormOf(customer ?? BLANK_CUSTOMER));
+  const { control } = form;
+  const hasOpening = useWatch({ control, name: 'opening' }).trim() !== '';
+
+  const submit = useSubmit(form, async (details) => {
+    if (!(await keepsGstin(details.gstin, customer?.gstin ?? ''))) return form.setFocus('gstin');
+    const person = customer ? 'new' : await whoIs(details);
+    if (person === null) return;
+    if (person !== 'new')
+      throw new AppError('customerKnown', { field: 'name', params: { name: person.name } });
+    await write((tx, { now }) => saveCustomer(tx, { ...details, id, companyId: company.id }, now));
+    onDone(id);
+  });
+
+  return (
+    <FormSheet
+      title={t(customer ? 'customers.edit' : 'customers.add')}
+      dirty={form.formState.isDirty}
+      onClose={() => onDone(null)}
+      onSubmit={submit}
+      submitLabel={t('common.save')}
+    >
+      <TextField control={control} name="name" label={t('editor.customerName')} autoFocus={!customer} />
+      <TextField control={control} name="phone" label={t('editor.customerPhone')} keypad="phone" optional />
+      <TextField
+        control={control}
+        name="opening"
+        label={t('customers.opening')}
+        hint={t('customers.openingHint')}
+        keypad="number"
+        placeholder="₹"
+        optional
+      />
+      {hasOpening && (
+        <SwitchField control={control} name="openingIsAdvance" label={t('customers.openingIsAdvance')} />
+      )}
+      <TextField control={control} name="gstin" label={t('editor.customerGstin')} keypad="code" optional />
+      <TextField
+        control={control}
+        name="address"
+        label={t('editor.customerAddress')}
+        keypad="lines"
+        optional
+      />
+    </FormSheet>
+  );
+}

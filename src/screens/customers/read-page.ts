@@ -1,0 +1,10 @@
+import { listUnmarked, readAccount } from '@/data/accounts';
+import { getCustomer } from '@/data/customers';
+import type { Db } from '@/data/database';
+
+export type CustomerPage = Awaited<ReturnType<typeof readCustomerPage>>;
+
+export async function readCustomerPage(db: Db, id: string) {
+  const customer = await getCustomer(db, id);
+  return { customer, account: await readAccount(db, customer), unmarked: await listUnmarked(db, id) };
+}

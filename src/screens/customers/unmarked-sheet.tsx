@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import type { UnmarkedBill } from '@/data/accounts';
+import { markBill } from '@/data/bill-payments';
+import { dotted, formatMoneyShort } from '@/domain/format';
+import { sumOf } from '@/domain/money';
+import type { Mark } from '@/domain/payments';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/button';
+import { Choices } from '@/ui/choice';
+import { FormSheet } from '@/ui/form';
+import { Stack } from '@/ui/layout';
+import type { Answers } from '@/ui/present';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+
+/** A month of a daily tab. The rest are offered the next time. */
+const AT_ONE_GO = 40;
+
+/** Whatever is given no mark stays unmarked. */
+export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } & Answers<true>) {
+  const write = useWrite();
+  const bills = all.slice(0, AT_ONE_GO);
+  const [marks, setMarks] = useState<Record<string, Mark>>({});
+  const ways = (['later', 'cash', 'upi'] as const).map((value) => ({ value, label: t(`pay.${value}`) }));
+
+  const finish = useAction(async (otherwise?: Mark) => {
+    await write(async (tx, moment) => {
+      for (const { id } of bills) {
+        const mark = marks[id] ?? otherwise;
+        if (mark) await markBill(tx, id, mark, moment);
+      }
+    });
+    onDone(true);
+  });
+
+  const anyMarked = Object.keys(marks).length > 0;
+  return (
+    <FormSheet
+      title={t('customers.unmarkedTitle')}
+      dirty={anyMarked}
+      onClose={() => onDone(null)}
+      onSubmit={() => finish()}
+      submitLabel={t(anyMarked ? 'common.done' : 'customers.skip')}
+      secondary={
+        <Button
+          kind="outlined"
+          label={t(anyMarked ? 'customers.restLater' : 'customers.allLater')}
+          onPress={() => finish('later')}
+        />
+      }
+    >
+      <Text color="secondary">
+        {t('customers.unmarked', {
+          count: bills.length,
+          amount: formatMoneyShort(sumOf(bills, (bill) => bill.owed)),
+        })}
+      </Text>
+      {bills.map(({ id, number, date, owed }) => (
+        <Stack key={id} gap="xs">
+          <Text variant="label">{dotted(number, formatDay(date), formatMoneyShort(owed))}</Text>
+          <Choices
+            label={number}
+            options={ways}
+            value={marks[id]}
+            onChange={(mark) => setMarks({ ...marks, [id]: mark })}
+          />
+        </Stack>
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { latestBill } from '@/data/bills';
+import type { Bill } from '@/domain/bill';
+import { AppError } from '@/domain/errors';
+import { formatMoneyShort } from '@/domain/format';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useRead } from '@/state/use-read';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { Total } from './total';
+import type { Counter } from './use-counter';
+
+export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError; counter: Counter }) {
+  return (
+    <Row wrap>
+      <Touchable
+        aria-label={t('pay.change')}
+        accessibilityHint={bill instanceof AppError ? undefined : formatMoneyShort(bill.grandTotal)}
+        onPress={() => sell('change')}
+        style={styles.total}
+      >
+        <Total bill={bill} icon="calculator" />
+      </Touchable>
+      <Row wrap style={styles.ways}>
+        <Button kind="outlined" label={t('pay.later')} onPress={() => sell('later')} style={styles.way} />
+        <Button label={t('pay.upi')} onPress={() => sell('upi')} style={styles.way} />
+        <Button label={t('pay.cash')} onPress={() => sell('cash')} style={styles.way} />
+      </Row>
+    </Row>
+  );
+}
+
+/** It names a bill only once that is safely written. */
+export function LastBill({ saving, onOpen }: { saving: boolean; onOpen(id: string): void }) {
+  const { id } = useCompany();
+  const last = useRead(['latestBill', id], (db) => latestBill(db, id)).data;
+  if (saving) return <Text variant="small">{t('counter.saving')}</Text>;
+  if (!last) return null;
+  return (
+    <Touchable onPress={() => onOpen(last.id)} style={[layout.end, layout.shrink]}>
+      <Text variant="small">{t('counter.lastBill')}</Text>
+      <Text variant="smallLabel" color="primary">
+        {last.number}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, flexShrink: 1 },
+  // The buttons keep their places while the total grows, so that a thumb can learn them.
+  ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },
+  way: { flexGrow: 1, paddingHorizontal: space.s },
+});

@@ -1,0 +1,46 @@
+import { listDrafts } from '@/data/drafts';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useRead } from '@/state/use-read';
+import { ListRow, SectionHeading } from '@/ui/list';
+import { Message } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { draftWords } from '@/widgets/draft-words';
+import { startFrom, type EditorStart } from './editor-start';
+
+interface Props {
+  /** The draft that is open. */
+  except: string;
+  /** Null when opening another draft would lose something typed. */
+  onPickUp: ((start: EditorStart) => void) | null;
+}
+
+/** Until a bill has a line, its place offers the drafts that were parked. */
+export function EmptyBill({ except, onPickUp }: Props) {
+  const company = useCompany();
+  // Read ahead, so that a tile tapped right after a draft lands on that draft.
+  const { data = [] } = useRead(['parked', company.id], async (db) => {
+    const parked = (await listDrafts(db, company.id)).filter((stored) => stored.parked);
+    return Promise.all(parked.map(async (stored) => ({ stored, start: await startFrom(db, stored) })));
+  });
+  const drafts = data.filter(({ stored }) => stored.id !== except);
+
+  if (!onPickUp || drafts.length === 0) return <Message text={t('editor.empty')} />;
+  return (
+    <>
+      <SectionHeading>{t('counter.parked')}</SectionHeading>
+      {drafts.map(({ stored, start }) => {
+        const { customer, items, total } = draftWords(stored, company);
+        return (
+          <ListRow
+            key={stored.id}
+            title={customer}
+            detail={items}
+            right={<Text variant="strong">{total}</Text>}
+            onPress={() => onPickUp(start)}
+          />
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { smallUnitOf } from '@/domain/measure';
+import { t } from '@/i18n';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+
+interface Props {
+  unit: string;
+  typed: string;
+  onType(text: string): void;
+}
+
+/** What the number keypad lacks for loose goods. Each key keeps the figure and changes what it means. */
+export function MeasureKeys({ unit, typed, onType }: Props) {
+  const small = smallUnitOf(unit);
+  if (!small) return null;
+  const figure = /[\d.,]+/.exec(typed)?.[0] ?? '';
+  const keys = [
+    ['¼', '¼'],
+    ['½', '½'],
+    ...[...new Set([small, unit])].map((name) => [name, `${figure} ${name}`] as const),
+    [t('editor.worth'), `₹${figure}`],
+  ] as const;
+  return (
+    <Row wrap style={layout.stretch}>
+      {keys.map(([label, text]) => (
+        <Button key={label} kind="tinted" label={label} onPress={() => onType(text)} style={styles.key} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ key: { flexGrow: 1, paddingHorizontal: space.s } });

@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+import { markBill } from '@/data/bill-payments';
+import { keepDraft } from '@/data/drafts';
+import { saveBill } from '@/data/save-bill';
+import type { Draft } from '@/domain/bill';
+import { isBlank, priceDraft } from '@/domain/draft';
+import type { Mark } from '@/domain/payments';
+import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
+import { useWrite, type Write } from '@/state/use-write';
+import { notify, showError } from '@/ui/notice';
+import { useAction } from '@/ui/use-action';
+import { askForChange } from '@/widgets/change-sheet';
+import { useExactTotalsOffer } from '@/widgets/use-exact-totals-offer';
+import { askForBuyer } from './customer-sheet';
+import { freshStart, type EditorStart } from './editor-start';
+import { showUpiQr } from './upi-sheet';
+import type { DraftActions } from './use-draft';
+
+/** A second tap this soon after a sale is the same tap, and needs no telling off. */
+const DOUBLE_TAP_MS = 1000;
+
+interface Editor {
+  start: EditorStart;
+  draft: DraftActions;
+  complete(): Promise<Draft | null>;
+  open(next: EditorStart): void;
+}
+
+export type Counter = ReturnType<typeof useCounter>;
+
+/** Counter mode: one tap saves the bill, marks it and starts the next. */
+export function useCounter({ start, draft, complete, open }: Editor) {
+  const company = useCompany();
+  const write = useWrite();
+  const offerExactTotals = useExactTotalsOffer();
+  const [writes, setWrites] = useState(0);
+  const lastSale = useRef(0);
+  /** Bills that were begun while one before them failed to save. They come back once it has. */
+  const waiting = useRef<EditorStart[]>([]);
+
+  /** The editor empties before the write, so that a tap made during it belongs to the next bill. */
+  async function handOver(finished: Draft, work: Parameters<Write>[0]) {
+    open(waiting.current.pop() ?? freshStart(company));
+    setWrites((count) => count + 1);
+    try {
+      await write(work);
+    } catch (error) {
+      const begun = draft.current();
+      if (!isBlank(begun)) waiting.current.push({ ...freshStart(company), draft: begun });
+      open({ ...start, draft: finished });
+      throw error;
+    } finally {
+      setWrites((count) => count - 1);
+    }
+  }
+
+  /** The customer may turn out to have a GSTIN, so they are asked for before the rest. */
+  async function hasDebtor() {
+    const { customerName, lines } = draft.current();
+    if (customerName || lines.length === 0) return true;
+    const buyer = await askForBuyer(draft.current(), 'forDue');
+    if (buyer) draft.change(buyer);
+    return buyer !== null;
+  }
+
+  const sell = useAction(async (how: Mark | 'change') => {
+    if (isBlank(draft.current()) && Date.now() - lastSale.current < DOUBLE_TAP_MS) return;
+    if (how === 'later' && !(await hasDebtor())) return;
+    const ready = await complete();
+    if (!ready) return;
+    const bill = priceDraft(ready, company, Date.now());
+    if (how === 'change' && !(await askForChange(bill.grandTotal))) return;
+    if (how === 'upi' && !(await showUpiQr(bill))) return;
+
+    lastSale.current = Date.now();
+    // Not awaited: the next bill may be finished before this one is written.
+    handOver(ready, async (tx, moment) => {
+      await saveBill(tx, company.id, ready, moment);
+      await markBill(tx, ready.id, how === 'change' ? 'cash' : how, moment);
+    })
+      .then(() => (how === 'later' ? offerExactTotals(bill) : undefined))
+      .catch(showError);
+  });
+
+  async function park() {
+    const kept = draft.current();
+    await handOver(kept, (tx, { now }) => keepDraft(tx, company.id, kept, { parked: true, now }));
+    notify(t('editor.draftSaved'));
+  }
+
+  return { sell, park, saving: writes > 0 };
+}

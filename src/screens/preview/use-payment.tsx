@@ -1,0 +1,72 @@
+import { attachCustomer, markBill, payBill, unmarkBill } from '@/data/bill-payments';
+import type { Bill } from '@/domain/bill';
+import { formatMoneyShort } from '@/domain/format';
+import { isMarked, METHODS, type Mark, type Tender } from '@/domain/payments';
+import { t } from '@/i18n';
+import { useWrite } from '@/state/use-write';
+import { showMenu } from '@/ui/menu';
+import { present } from '@/ui/present';
+import { useAction } from '@/ui/use-action';
+import { askForChange } from '@/widgets/change-sheet';
+import { openCustomer } from '@/widgets/navigation';
+import { useExactTotalsOffer } from '@/widgets/use-exact-totals-offer';
+import { pickCustomer } from './pick-customer';
+import { TenderSheet } from './tender-sheet';
+
+/** All that can be done about the money on one saved bill. */
+export function usePayment(bill: Bill) {
+  const write = useWrite();
+  const offerExactTotals = useExactTotalsOffer();
+  const { id, owed, customerId } = bill;
+
+  async function attach(title: string): Promise<boolean> {
+    const picked = await pickCustomer(title, bill);
+    if (picked) await write((tx) => attachCustomer(tx, id, picked));
+    return picked !== null;
+  }
+
+  const hasDebtor = async () => customerId !== null || attach(t('customers.whoPays'));
+
+  async function mark(way: Mark) {
+    if (way === 'later' && !(await hasDebtor())) return;
+    await write((tx, moment) => markBill(tx, id, way, moment));
+    if (way === 'later') await offerExactTotals(bill);
+  }
+
+  async function takePart(tender: Tender, receiptId: string): Promise<boolean> {
+    if ((tender.cash ?? 0) + (tender.upi ?? 0) < owed && !(await hasDebtor())) return false;
+    await write((tx, { now }) => payBill(tx, id, tender, { receiptId, now }));
+    return true;
+  }
+
+  const menu = () =>
+    showMenu(t('pay.payment'), [
+      ...METHODS.map(
+        (means) =>
+          owed > 0 &&
+          bill.payLater && {
+            label: t('pay.restBy', { amount: formatMoneyShort(owed), means: t(`pay.${means}`) }),
+            run: () => mark(means),
+          },
+      ),
+      owed > 0 && {
+        label: t('pay.part'),
+        run: () => present((onDone) => <TenderSheet owed={owed} onSubmit={takePart} onDone={onDone} />),
+      },
+      owed > 0 && { label: t('pay.change'), run: async () => (await askForChange(owed)) && mark('cash') },
+      customerId !== null && { label: t('customers.open'), run: () => openCustomer(customerId) },
+      {
+        label: t(customerId ? 'customers.move' : 'customers.attach'),
+        detail: t('customers.attachWhy'),
+        run: () => attach(t('editor.customer')),
+      },
+      isMarked(bill) && {
+        label: t('pay.undo'),
+        detail: t('pay.undoWhy'),
+        danger: true,
+        run: () => write((tx, moment) => unmarkBill(tx, id, moment)),
+      },
+    ]);
+
+  return { mark: useAction(mark), showMore: useAction(menu) };
+}

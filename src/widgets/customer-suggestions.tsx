@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { findLookalikes, findSamePerson, suggestCustomers } from '@/data/customers';
+import type { Customer } from '@/domain/customer';
+import { dotted, formatPhone } from '@/domain/format';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useCompany } from '@/state/shop';
+import { useRead } from '@/state/use-read';
+import { ask } from '@/ui/dialog';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { balanceWords } from './standing';
+
+interface Props {
+  /** Part of a name or of a phone number. */
+  query: string;
+  /** One who should not be offered. */
+  except?: string | null;
+  onPick(customer: Customer): void;
+}
+
+export function CustomerSuggestions({ query, except, onPick }: Props) {
+  const { id } = useCompany();
+  const { data = [] } = useRead(['suggestions', id, query], (db) => suggestCustomers(db, id, query));
+  const offered = data.filter((customer) => customer.id !== except);
+  if (offered.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      {offered.map((customer) => {
+        const detail = dotted(formatPhone(customer.phone), balanceWords(customer.balance));
+        return (
+          <Touchable
+            key={customer.id}
+            aria-label={t('customers.use', { name: customer.name })}
+            accessibilityHint={detail}
+            onPress={() => onPick(customer)}
+            style={styles.chip}
+          >
+            <Text variant="smallLabel" color="primary" numberOfLines={2}>
+              {customer.name}
+            </Text>
+            {detail ? <Text variant="small">{detail}</Text> : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Who a typed name is: someone known, or `new`. A near miss is put to the owner, and null if they back out. */
+export function useWhoIs() {
+  const database = useDatabase();
+  const { id } = useCompany();
+  return async (person: Pick<Customer, 'name' | 'phone'>): Promise<Customer | 'new' | null> => {
+    const same = await database.read((db) => findSamePerson(db, id, person));
+    if (same) return same;
+    const alike = await database.read((db) => findLookalikes(db, id, person));
+    if (alike.length === 0) return 'new';
+    const answer = await ask({
+      title: t('customers.sameTitle'),
+      body: t('customers.sameBody', { name: person.name || formatPhone(person.phone) }),
+      choices: [
+        ...alike.map((known) => ({ answer: known.id, label: dotted(known.name, formatPhone(known.phone)) })),
+        { answer: 'new', label: t('customers.someoneNew'), kind: 'outlined' },
+      ],
+    });
+    return answer === 'new' ? answer : (alike.find((known) => known.id === answer) ?? null);
+  };
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  chip: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+});

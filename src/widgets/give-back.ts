@@ -1,0 +1,29 @@
+import { AppError } from '@/domain/errors';
+import { formatMoneyShort } from '@/domain/format';
+import type { GiveBack } from '@/domain/payments';
+import { t } from '@/i18n';
+import { ask } from '@/ui/dialog';
+
+/**
+ * Runs a write that may leave a bill overpaid. If it does, the write has rolled back and named the excess:
+ * the owner says where that goes, and it runs again. False if they back out.
+ */
+export async function withGiveBack(write: (how: GiveBack | null) => Promise<unknown>): Promise<boolean> {
+  try {
+    await write(null);
+    return true;
+  } catch (error) {
+    if (!(error instanceof AppError && error.code === 'refundUndecided')) throw error;
+    const how = await ask<GiveBack>({
+      title: t('pay.giveBackTitle', { amount: formatMoneyShort(Number(error.params.paise)) }),
+      body: t('pay.giveBackBody'),
+      choices: [
+        { answer: 'cash', label: t('pay.backInCash'), kind: 'tinted' },
+        { answer: 'upi', label: t('pay.backByUpi') },
+        ...(error.params.customerId ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const] : []),
+      ],
+    });
+    if (how) await write(how);
+    return how !== null;
+  }
+}
