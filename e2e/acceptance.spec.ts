@@ -1,4 +1,5 @@
 import { App } from './support/app';
+import { chooseBackup, clearAppData, exportBackup } from './support/backups';
 import { pdfPageQrs, pdfPageTexts } from './support/pdf';
 import { qrPicture, UPI_LINK } from './support/qr-picture';
 import { expect, test } from './support/test';
@@ -151,4 +152,35 @@ test('check 11: edit lock', async () => {
   await app.sees(/Only the latest bill can be edited/);
   await expect(app.button('Cancel bill')).toBeEnabled();
   await expect(app.button('Duplicate')).toBeEnabled();
+});
+
+test('check 12: backup', async () => {
+  await app.start();
+  await app.addProducts(TEA);
+  await app.bill('Masala Tea');
+  await app.tap('Back');
+  await app.openTab('Settings');
+  await app.tap('Edit Tea Corner');
+  await app.pickQr(qrPicture(600, 600));
+  await app.tap('Save', 'Add company');
+  await app.fillBusiness({ name: 'Pantry', prefix: 'P' });
+  await app.tap('Save');
+  await app.addProducts({ name: 'Samosa', price: '20' });
+  const zip = await exportBackup(app);
+
+  await clearAppData(app);
+  await app.sees('Create your business');
+  await chooseBackup(app, zip);
+  await app.tap('Replace all data');
+  await app.sees('Backup restored');
+  await app.openTab('Products');
+  await app.sees('Samosa');
+  await app.openTab('Settings');
+  await app.choose(/^Tea Corner/);
+  await app.openTab('Products');
+  await app.sees('Masala Tea');
+  await app.openTab('Bills');
+  await app.tap(/TC-0001/);
+  await app.sees('₹16.00', 'Scan to pay');
+  expect(await pdfPageQrs(await app.pdf())).toEqual([UPI_LINK]);
 });

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { App, GST_SHOP } from './support/app';
+import { chooseBackup, clearAppData, exportBackup } from './support/backups';
 import { pdfPagePngs } from './support/pdf';
 import { qrPicture } from './support/qr-picture';
 import { test } from './support/test';
@@ -112,4 +113,54 @@ test('a first day', async ({ page }) => {
   await app.tap('Close');
   await page.setViewportSize({ width: 1200, height: 720 });
   await shot('wide');
+});
+
+test('a backup', async ({ page }) => {
+  const app = new App(page);
+  const shot = async (name: string) => {
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: `screenshots/backup-${name}.png` });
+  };
+  const billTea = async () => {
+    await app.openTab('Bills');
+    await app.bill('Masala Tea');
+    await app.tap('Back');
+    await app.openTab('Settings');
+  };
+  await app.start();
+  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await billTea();
+  const zip = await exportBackup(app);
+  await billTea();
+  await chooseBackup(app, zip.subarray(0, 900));
+  await shot('1-damaged');
+  await app.tap('Close');
+  await chooseBackup(app, zip);
+  await app.sees('Replace all data');
+  await shot('2-confirm');
+  await app.tap('Replace all data');
+  await app.sees('Backup restored');
+  await shot('3-restored');
+  await billTea();
+  await app.tap('Undo import');
+  await shot('4-undo');
+  await clearAppData(app);
+  await app.sees('Import backup');
+  await shot('5-first-run');
+  await chooseBackup(app, zip);
+  await app.sees('Replace all data');
+  await shot('6-new-phone');
+  await app.tap('Close');
+  // A slow disk, so that the sheet stays for its picture.
+  await page.evaluate(() => {
+    const read = Blob.prototype.arrayBuffer;
+    Blob.prototype.arrayBuffer = async function () {
+      await new Promise((resolve) => setTimeout(resolve, 200));
+      return read.call(this);
+    };
+  });
+  await chooseBackup(app, zip);
+  await app.sees(/^[3-9]\d% done/);
+  await shot('7-progress');
+  await app.tap('Cancel');
 });

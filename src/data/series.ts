@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { UsedNumber } from '@/domain/backup';
 import { AppError } from '@/domain/errors';
 import { formatNumber } from '@/domain/numbering';
 import type { Db, Tx } from './database';
@@ -42,4 +43,18 @@ export async function setNextNumber(tx: Tx, companyId: string, name: string, nex
     .insert(series)
     .values({ companyId, name, next, highestUsed })
     .onConflictDoUpdate({ target: [series.companyId, series.name], set: { next } });
+}
+
+/** Raises a series past a number that was handed out elsewhere. It never lowers one. */
+export async function markUsed(tx: Tx, { companyId, name, highestUsed }: UsedNumber): Promise<void> {
+  await tx
+    .insert(series)
+    .values({ companyId, name, highestUsed, next: highestUsed + 1 })
+    .onConflictDoUpdate({
+      target: [series.companyId, series.name],
+      set: {
+        highestUsed: sql`max(${series.highestUsed}, ${highestUsed})`,
+        next: sql`max(${series.next}, ${highestUsed + 1})`,
+      },
+    });
 }

@@ -16,6 +16,7 @@ type FieldError =
   | 'hsnInvalid'
   | 'upiIdInvalid'
   | 'gstRateRequired'
+  | 'lastNumberInvalid'
   | 'stateRequired';
 
 type CompanyError =
@@ -52,6 +53,21 @@ type PaymentError =
   | 'billHasReceipt'
   | 'billHasCreditNote';
 
+/** Why a file is not imported. */
+export const BACKUP_REFUSALS = [
+  'backupForeign',
+  'backupDamaged',
+  'backupNewer',
+  'backupTooLarge',
+  'backupLocked',
+  'backupSeveral',
+  'backupOrphan',
+  'backupTotals',
+  'backupInvalid',
+] as const;
+
+export type BackupRefusal = (typeof BACKUP_REFUSALS)[number];
+
 type DeviceError =
   | 'pdfFailed'
   | 'shareFailed'
@@ -61,7 +77,8 @@ type DeviceError =
   | 'imageUnreadable'
   | 'databaseUnavailable'
   | 'databaseNewer'
-  | 'storageFull';
+  | 'storageFull'
+  | BackupRefusal;
 
 export type ErrorCode =
   FieldError | CompanyError | BillError | PaymentError | DeviceError | 'notFound' | 'unexpected';

@@ -23,3 +23,9 @@ export function useWrite(): Write {
     [database, client],
   );
 }
+
+/** For a change that is not a `write`, such as a restore. */
+export function useRefresh(): () => Promise<void> {
+  const client = useQueryClient();
+  return () => client.invalidateQueries();
+}

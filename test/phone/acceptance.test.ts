@@ -2,6 +2,7 @@ import { phone } from '@test/fakes/phone';
 import {
   addNewItem,
   button,
+  clearAppData,
   launch,
   launchShop,
   misses,
@@ -155,6 +156,36 @@ test('check 11: edit lock', async () => {
   expect(await button('Edit')).toBeDisabled();
   expect(await button('Cancel bill')).toBeEnabled();
   expect(await button('Duplicate')).toBeEnabled();
+});
+
+test('check 12: backup', async () => {
+  const shop = await launchShop(1);
+  await shop.addCompany({ name: 'Pantry', billPrefix: 'P' });
+  await press('tab', 'Settings');
+  await tap('Edit Tea Corner', 'From gallery');
+  await button('Remove');
+  await tap('Save', 'Export all data');
+  await sees(/^Last backup: /);
+  const [{ name, bytes, mimeType }] = phone.sharedFiles;
+  expect([name, mimeType]).toEqual([
+    expect.stringMatching(/^Paperless Billing backup .*\.zip$/),
+    'application/zip',
+  ]);
+
+  await clearAppData();
+  await button('Create your business');
+  phone.document = { name, bytes };
+  await tap('Import backup');
+  await sees(/^Did you make bills after TC-0001, on /);
+  await tap('Replace all data');
+  await sees('Backup restored', 'Pantry');
+  await press('tab', 'Settings');
+  await press('radio', /^Tea Corner/);
+  await press('tab', 'Products');
+  await sees('Masala Tea');
+  await press('tab', 'Bills');
+  await tap(/TC-0001/);
+  await sees('Scan to pay');
 });
 
 describe('when the phone fails', () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { openDriver } from '@/device/database';
+import { eraseDatabases } from '@test/fakes/sqlite';
 import { TestShop } from '@test/support/shop';
 
 // The app as its owner uses it: by the names of its controls.
@@ -44,6 +45,12 @@ export async function launch() {
 /** As after Android has killed the app: only the database is left. */
 export async function relaunch() {
   screen.unmount();
+  await launch();
+}
+
+export async function clearAppData() {
+  screen.unmount();
+  eraseDatabases();
   await launch();
 }
 

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@/domain/errors';
+import { backupErrors } from './backup';
 
 export const errors: Record<ErrorCode, string> = {
   required: 'Fill this in.',
@@ -64,6 +65,8 @@ export const errors: Record<ErrorCode, string> = {
   databaseNewer:
     'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
   storageFull: 'The phone is full, so this was not saved. Please free some space and try again.',
+
+  ...backupErrors,
 
   notFound: 'This is no longer here.',
   unexpected: 'Something went wrong, and nothing was changed. Try again. ({{detail}})',

@@ -1,5 +1,5 @@
 import { STATES } from '@/domain/states';
-import { progress } from './backup';
+import { backup, progress } from './backup';
 import { bills, editor, preview } from './bills';
 import { calendar, common, item, tabs } from './common';
 import { camera, company, products, settings, welcome } from './shop';
@@ -11,6 +11,7 @@ const states: Record<keyof typeof STATES, string> = STATES;
 
 export const en = {
   account,
+  backup,
   bills,
   calendar,
   camera,

@@ -3,6 +3,7 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { SectionHeading } from '@/ui/list';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { BackupRows } from '@/widgets/backup-rows';
 import { CompanyList } from '@/widgets/company-list';
 import { ShopRows } from './shop-rows';
 
@@ -13,6 +14,8 @@ export function SettingsScreen() {
 
       <SectionHeading>{t('settings.companies')}</SectionHeading>
       <CompanyList withArchived />
+
+      <BackupRows />
 
       <SectionHeading>{t('settings.about')}</SectionHeading>
       <Stack gap="s" style={layout.padded}>

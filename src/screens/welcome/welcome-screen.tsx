@@ -7,17 +7,24 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
+import { useImportBackup } from '@/widgets/backup-actions';
 import { useResumeCompanyForm } from '@/widgets/use-resume-company-form';
 
 const PROMISES = ['welcome.gst', 'welcome.share', 'welcome.private'] as const;
 
 export function WelcomeScreen() {
   useResumeCompanyForm('/first-business');
+  const importBackup = useImportBackup();
   return (
     <ScrollScreen
       tab
       title={t('common.appName')}
-      footer={<Button label={t('welcome.create')} onPress={() => router.navigate('/first-business')} />}
+      footer={
+        <Stack gap="s">
+          <Button label={t('welcome.create')} onPress={() => router.navigate('/first-business')} />
+          <Button kind="tinted" label={t('backup.import')} onPress={importBackup} />
+        </Stack>
+      }
     >
       <Stack gap="l" style={styles.card}>
         <Icon name="bill" color="primary" size={56} />

@@ -1,0 +1,101 @@
+// What the owner is shown, and asked, before one set of data replaces another.
+import { and, desc, eq, gt, inArray, lt } from 'drizzle-orm';
+import type { Holdings, Losses, OpenSeries } from '@/domain/backup';
+import type { Day } from '@/domain/dates';
+import type { Task } from '@/domain/long-work';
+import { KINDS, seriesOf, formatNumber } from '@/domain/numbering';
+import type { Database, Db } from './database';
+import { bills, companies, customers, products, series } from './schema';
+import { readSeries } from './series';
+
+const NUMBERS_SHOWN = 3;
+const IDS_AT_ONCE = 500;
+
+export async function holdingsIn(db: Db): Promise<Holdings> {
+  const names = await db.select({ name: companies.name }).from(companies).orderBy(companies.createdAt);
+  const isBill = eq(bills.kind, 'bill');
+  const [latest = null] = await db
+    .select({ number: bills.number, date: bills.date })
+    .from(bills)
+    .where(isBill)
+    .orderBy(desc(bills.entry))
+    .limit(1);
+  return {
+    companies: names.map(({ name }) => name),
+    bills: await db.$count(bills, isBill),
+    products: await db.$count(products, eq(products.archived, false)),
+    customers: await db.$count(customers),
+    latest,
+  };
+}
+
+export async function lastEntryIn(db: Db): Promise<number> {
+  const last = await db.select({ entry: bills.entry }).from(bills).orderBy(desc(bills.entry)).limit(1).get();
+  return last?.entry ?? 0;
+}
+
+export async function billsAfter(db: Db, entry: number): Promise<Losses> {
+  const after = gt(bills.entry, entry);
+  const newest = await db
+    .select({ number: bills.number })
+    .from(bills)
+    .where(after)
+    .orderBy(desc(bills.entry))
+    .limit(NUMBERS_SHOWN);
+  return { count: await db.$count(bills, after), newest: newest.map(({ number }) => number) };
+}
+
+/** The phone's bills that `other` does not have. */
+export async function billsMissingFrom(other: Database, phone: Database, task: Task): Promise<Losses> {
+  const losses: Losses = { count: 0, newest: [] };
+  const end = (await phone.read(lastEntryIn)) + 1;
+  for (let before = end; ;) {
+    const page = await phone.read((db) =>
+      db
+        .select({ entry: bills.entry, id: bills.id, number: bills.number })
+        .from(bills)
+        .where(lt(bills.entry, before))
+        .orderBy(desc(bills.entry))
+        .limit(IDS_AT_ONCE),
+    );
+    if (page.length === 0) return losses;
+    const ids = page.map(({ id }) => id);
+    const shared = await other.read((db) =>
+      db.select({ id: bills.id }).from(bills).where(inArray(bills.id, ids)),
+    );
+    const present = new Set(shared.map(({ id }) => id));
+    for (const { id, number } of page) {
+      if (!present.has(id) && ++losses.count <= NUMBERS_SHOWN) losses.newest.push(number);
+    }
+    before = page.at(-1)!.entry;
+    await task.progress(1 - before / end);
+  }
+}
+
+/** Every company has a series from the start, and a series outlives its company. */
+export async function companiesEverHere(db: Db): Promise<string[]> {
+  return (await db.selectDistinct({ id: series.companyId }).from(series)).map(({ id }) => id);
+}
+
+/** The series from which companies other than the `known` would number their next bills. */
+export async function openSeriesIn(db: Db, known: string[], today: Day): Promise<OpenSeries[]> {
+  const open: OpenSeries[] = [];
+  for (const company of await db.select().from(companies).orderBy(companies.createdAt)) {
+    if (company.archived || known.includes(company.id)) continue;
+    for (const kind of KINDS) {
+      const { companyId, name, highestUsed } = await readSeries(
+        db,
+        company.id,
+        seriesOf(company, kind, today),
+      );
+      if (kind !== 'bill' && highestUsed === 0) continue;
+      const last = await db
+        .select({ date: bills.date })
+        .from(bills)
+        .where(and(eq(bills.companyId, companyId), eq(bills.number, formatNumber(name, highestUsed))))
+        .get();
+      open.push({ companyId, companyName: company.name, kind, name, highestUsed, date: last?.date ?? null });
+    }
+  }
+  return open;
+}

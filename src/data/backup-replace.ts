@@ -1,0 +1,108 @@
+// Replacing all data, and undoing that. Each ends in one copy of a whole database, which is one transaction.
+import type { UsedNumber } from '@/domain/backup';
+import { AppError } from '@/domain/errors';
+import type { Task } from '@/domain/long-work';
+import { lastEntryIn } from './backup-compare';
+import { openDatabase, type Database, type Db, type Tx } from './database';
+import type { Driver } from './driver';
+import { companies, series, settings } from './schema';
+import { markUsed } from './series';
+import { changeSettings, getSettings } from './settings';
+
+/** Settings that are about one phone at one moment. A backup neither carries nor restores them. */
+const PHONE_SETTINGS = { lastImport: null, interruptedForm: null, lastBackupAt: null };
+
+/** For a snapshot that is about to be backed up. */
+export async function forgetPhoneSettings(copy: Db): Promise<void> {
+  await copy.update(settings).set(PHONE_SETTINGS);
+}
+
+/** Puts the checked `incoming` data in place of the phone's, which is kept for Undo. */
+export function replaceAllData(
+  phone: Database,
+  incoming: Database,
+  { used, madeAt, now }: { used: UsedNumber[]; madeAt: number; now: number },
+  task: Task,
+): Promise<void> {
+  return phone.exclusive(async (db) => {
+    const { lastImport, activeCompanyId } = await getSettings(db);
+    // The earlier import can still be undone until this one has succeeded.
+    const [keptIn, earlier] =
+      lastImport?.keptIn === 'kept-a' ? (['kept-b', 'kept-a'] as const) : (['kept-a', 'kept-b'] as const);
+    await incoming.write(async (tx) => {
+      await carryNumbers(db, tx);
+      for (const number of used) await markUsed(tx, number);
+      await changeSettings(tx, {
+        ...PHONE_SETTINGS,
+        lastBackupAt: madeAt,
+        lastImport: {
+          at: now,
+          keptIn,
+          replacedData: activeCompanyId !== null,
+          lastEntry: await lastEntryIn(tx),
+        },
+      });
+    });
+
+    try {
+      await task.progress(0.1);
+      await db.driver.deleteSide(keptIn);
+      await closing(await db.driver.openSide(keptIn), (kept) => db.driver.copyTo(kept));
+      await task.progress(0.5);
+      await incoming.exclusive(({ driver }) => driver.copyTo(db.driver));
+    } catch (error) {
+      await Promise.allSettled([db.driver.deleteSide(keptIn)]);
+      throw error;
+    }
+    await Promise.allSettled([db.driver.deleteSide(earlier), shrinkLog(db)]);
+  });
+}
+
+/** Brings back the data that the last import replaced. */
+export function undoImport(phone: Database, task: Task): Promise<void> {
+  return phone.exclusive(async (db) => {
+    const { lastImport } = await getSettings(db);
+    if (!lastImport) throw new AppError('notFound');
+    await closing(await db.driver.openSide(lastImport.keptIn), async (driver) => {
+      // A file that has gone would open as an empty one, and must not replace anything.
+      if ((await driver.query('PRAGMA user_version', []))[0]?.[0] === 0) throw new AppError('notFound');
+      // This migrates it, if the app was updated since.
+      const kept = await openDatabase(driver);
+      await kept.write(async (tx) => {
+        await carryNumbers(db, tx);
+        await changeSettings(tx, { lastImport: null, interruptedForm: null });
+      });
+      await task.progress(0.3);
+      await driver.copyTo(db.driver);
+    });
+    await Promise.allSettled([db.driver.deleteSide(lastImport.keptIn), shrinkLog(db)]);
+  });
+}
+
+/** Makes every number that was used in `from` count as used in `into`. */
+export async function carryNumbers(from: Db, into: Tx): Promise<void> {
+  const [ours, theirs] = [await from.select().from(companies), await into.select().from(companies)];
+  const theirSeries = await into.select().from(series);
+  for (const used of await from.select().from(series)) {
+    await markUsed(into, used);
+    // An owner with a new phone may set the business up again, and bill with it, before finding the backup.
+    const again = ours.find(({ id }) => id === used.companyId && !theirs.some((other) => other.id === id));
+    for (const { id, name, gstin } of again ? theirs : []) {
+      const isSame =
+        gstin && again!.gstin ? gstin === again!.gstin : name.toLowerCase() === again!.name.toLowerCase();
+      const hasSeries = theirSeries.some((other) => other.companyId === id && other.name === used.name);
+      if (isSame && hasSeries) await markUsed(into, { ...used, companyId: id });
+    }
+  }
+}
+
+/** The copy went through the write-ahead log, which would otherwise stay as large as the data. */
+const shrinkLog = (db: Db) => db.driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+
+async function closing(driver: Driver, work: (driver: Driver) => Promise<void>) {
+  try {
+    await work(driver);
+  } finally {
+    await Promise.allSettled([driver.close()]);
+  }
+}

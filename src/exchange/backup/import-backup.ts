@@ -1,0 +1,53 @@
+import { checkConsistent } from '@/data/backup-checks';
+import { billsMissingFrom, companiesEverHere, holdingsIn, openSeriesIn } from '@/data/backup-compare';
+import { carryNumbers, replaceAllData } from '@/data/backup-replace';
+import { loadTables } from '@/data/backup-tables';
+import { openDatabase, type Database } from '@/data/database';
+import type { Holdings, Losses, OpenSeries, UsedNumber } from '@/domain/backup';
+import { dayInIndia } from '@/domain/dates';
+import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
+import { openBackup } from './read-backup';
+
+/** A backup that has passed every check, and has changed nothing yet. */
+export interface CheckedBackup {
+  madeAt: number;
+  inFile: Holdings;
+  onPhone: Holdings;
+  /** The phone's bills that the file lacks. */
+  losses: Losses;
+  /** To ask the owner about, since their companies are new to this phone. */
+  openSeries: OpenSeries[];
+  /** Wholly or not at all. `used` are the owner's answers. */
+  replace(used: UsedNumber[], task: Task): Promise<void>;
+}
+
+export type CheckBackup = (file: ReadableFile, task: Task) => Promise<CheckedBackup>;
+
+/** `check` unpacks a file into a database of its own, once. That database lasts until `work` ends. */
+export function importing<T>(
+  phone: Database,
+  clock: () => number,
+  work: (check: CheckBackup) => Promise<T>,
+): Promise<T> {
+  return phone.withScratch((scratch) =>
+    work(async (file, task) => {
+      const { contents, readRows } = await openBackup(file);
+      await loadTables(scratch, contents, (add) => readRows(add, partOf(task, 0, 0.8)));
+      const incoming = await openDatabase(scratch);
+      await incoming.read((db) => checkConsistent(db, partOf(task, 0.8, 0.95)));
+
+      const known = await phone.read(companiesEverHere);
+      await phone.read((db) => incoming.write((tx) => carryNumbers(db, tx)));
+      const madeAt = Date.parse(contents.createdAt);
+      return {
+        madeAt,
+        inFile: await incoming.read(holdingsIn),
+        onPhone: await phone.read(holdingsIn),
+        losses: await billsMissingFrom(incoming, phone, partOf(task, 0.95, 1)),
+        openSeries: await incoming.read((db) => openSeriesIn(db, known, dayInIndia(clock()))),
+        replace: (used, replacing) =>
+          replaceAllData(phone, incoming, { used, madeAt, now: clock() }, replacing),
+      };
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { billsAfter } from '@/data/backup-compare';
+import { undoImport } from '@/data/backup-replace';
+import { changeSettings, getSettings } from '@/data/settings';
+import { found } from '@/data/statements';
+import { pickFile, saveFile } from '@/device/files';
+import type { UsedNumber } from '@/domain/backup';
+import { dayInIndia } from '@/domain/dates';
+import { AppError, BACKUP_REFUSALS } from '@/domain/errors';
+import type { Task } from '@/domain/long-work';
+import { importing } from '@/exchange/backup/import-backup';
+import { writeBackup } from '@/exchange/backup/write-backup';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/errors';
+import { useDatabase } from '@/state/database';
+import { useRefresh, useWrite } from '@/state/use-write';
+import { ask, confirm } from '@/ui/dialog';
+import { notify } from '@/ui/notice';
+import { present } from '@/ui/present';
+import { useAction } from '@/ui/use-action';
+import { BackupSheet } from './backup-sheet';
+import { formatInstant, listLosses } from './backup-words';
+import { withProgress } from './progress';
+
+export function useExportBackup() {
+  const database = useDatabase();
+  const write = useWrite();
+  return useAction(async () => {
+    const now = Date.now();
+    const zip = {
+      fileName: t('backup.fileName', { day: dayInIndia(now) }),
+      extension: 'zip',
+      mimeType: 'application/zip',
+      title: t('backup.keepIt'),
+    };
+    const file = await withProgress(t('backup.exporting'), (task) =>
+      saveFile(zip, (append) => writeBackup(database, append, now, task)),
+    );
+    if (!file) return;
+    await file.handOver();
+    await write((tx) => changeSettings(tx, { lastBackupAt: now }));
+  });
+}
+
+export function useImportBackup() {
+  const database = useDatabase();
+  const replaceData = useReplaceData();
+  const undo = useUndoImport();
+  return useAction(async () => {
+    const file = await pickFile();
+    if (!file) return;
+    const restored = await importing(database, Date.now, async (check) => {
+      const backup = await withProgress(t('backup.checking'), (task) => check(file, task));
+      const used =
+        backup && (await present<UsedNumber[]>((onDone) => <BackupSheet backup={backup} onDone={onDone} />));
+      return used && replaceData(t('backup.replacing'), (task) => backup.replace(used, task));
+    }).catch(explainRefusal);
+    if (restored) notify(t('backup.restored'), { label: t('common.undo'), onPress: undo });
+  });
+}
+
+export function useUndoImport() {
+  const database = useDatabase();
+  const replaceData = useReplaceData();
+  return useAction(async () => {
+    const { at, lastEntry } = found((await database.read(getSettings)).lastImport ?? undefined);
+    const losses = await database.read((db) => billsAfter(db, lastEntry));
+    const removes =
+      losses.count > 0 ? t('backup.undoRemoves', { bills: listLosses(losses) }) : t('backup.undoRemovesNone');
+    const sure = await confirm({
+      title: t('backup.undoTitle'),
+      body: `${t('backup.undoBody', { when: formatInstant(at) })}\n\n${removes}`,
+      yes: t('backup.undo'),
+      no: t('backup.keepData'),
+      danger: true,
+    });
+    if (sure && (await replaceData(t('backup.undoing'), (task) => undoImport(database, task)))) {
+      notify(t('backup.undone'));
+    }
+  });
+}
+
+/** Gives null if it was cancelled in time. */
+function useReplaceData() {
+  const refresh = useRefresh();
+  return (title: string, replace: (task: Task) => Promise<void>) =>
+    withProgress(title, async (task) => {
+      await replace(task);
+      // A screen above the tabs may show a bill that is no longer there.
+      if (router.canDismiss()) router.dismissAll();
+      await refresh();
+      return true;
+    });
+}
+
+/** In a dialog, because a passing message is gone before the cause has been read. */
+async function explainRefusal(error: unknown): Promise<void> {
+  const code = BACKUP_REFUSALS.find((refusal) => error instanceof AppError && error.code === refusal);
+  if (!code) throw error;
+  await ask({
+    title: describeError(error),
+    body: t('backup.unchanged', { cause: t(`backup.causes.${code}`, (error as AppError).params) }),
+    choices: [{ answer: 'close', label: t('common.close') }],
+  });
+}

@@ -1,0 +1,86 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { openDatabase, type Database } from '@/data/database';
+import type { UsedNumber } from '@/domain/backup';
+import type { ReadableFile, Task } from '@/domain/long-work';
+import { chunkName, MANIFEST, writeManifest, type Contents } from '@/exchange/backup/format';
+import { importing } from '@/exchange/backup/import-backup';
+import { writeBackup } from '@/exchange/backup/write-backup';
+import { crc32 } from '@/exchange/zip-writer';
+import { openNodeDriver } from './node-driver';
+import { noonOn } from './shop';
+
+export const unwatched: Task = { signal: new AbortController().signal, progress: async () => undefined };
+export const NOW = noonOn('2027-01-06');
+
+export const newPhone = () => openDatabase(openNodeDriver());
+
+export function fileOf(bytes: Uint8Array): ReadableFile {
+  const read = async (start: number, length: number) => bytes.subarray(start, start + length);
+  return { name: 'backup.zip', size: bytes.length, read };
+}
+
+export async function exported(database: Database, task = unwatched): Promise<Buffer> {
+  const parts: Buffer[] = [];
+  await writeBackup(database, (bytes) => parts.push(Buffer.from(bytes)), NOW, task);
+  return Buffer.concat(parts);
+}
+
+/** What the owner would be shown. */
+export function checked(database: Database, zip: Uint8Array) {
+  return importing(
+    database,
+    () => NOW,
+    (check) => check(fileOf(zip), unwatched),
+  );
+}
+
+export function restore(database: Database, zip: Uint8Array, used: UsedNumber[] = [], task = unwatched) {
+  return importing(
+    database,
+    () => NOW,
+    async (check) => (await check(fileOf(zip), task)).replace(used, task),
+  );
+}
+
+/** Every row of every table that SQLite has, each value as SQL would write it, so that 1 is not '1'. */
+export function dump(database: Database, leaveOut: string[] = []): Promise<Record<string, unknown[]>> {
+  return database.read(async ({ driver }) => {
+    const tables: Record<string, unknown[]> = {};
+    for (const [name] of await driver.query(`select name from sqlite_master where type = 'table'`, [])) {
+      if (leaveOut.includes(String(name))) continue;
+      const columns = (await driver.query('select name from pragma_table_info(?)', [name!])).flat();
+      const values = columns
+        .filter((column) => !leaveOut.includes(String(column)))
+        .map((column) => `typeof("${column}") || ' ' || hex("${column}")`);
+      tables[String(name)] = await driver.query(`select ${values.join()} from "${name}" order by rowid`, []);
+    }
+    return tables;
+  });
+}
+
+export function rezipped(
+  zip: Uint8Array,
+  change: (files: Record<string, Uint8Array>) => unknown,
+): Uint8Array {
+  const files = unzipSync(zip);
+  change(files);
+  return zipSync(files);
+}
+
+type Rows = Record<string, unknown>[];
+
+/** A backup with correct checksums over changed rows, as a faulty program would write it. */
+export function rewritten(zip: Uint8Array, table: string, change: (rows: Rows) => Rows): Uint8Array {
+  return rezipped(zip, (files) => {
+    const contents = JSON.parse(strFromU8(files[MANIFEST]!)) as Contents;
+    const listed = contents.tables.find(({ name }) => name === table)!;
+    const rows = listed.chunks
+      .flatMap((_, at) => JSON.parse(strFromU8(files[chunkName(table, at)]!)) as unknown[][])
+      .map((row) => Object.fromEntries(listed.columns.map((column, at) => [column, row[at]])));
+    const changed = change(rows).map((row) => listed.columns.map((column) => row[column]));
+    const bytes = (files[chunkName(table, 0)] = strToU8(JSON.stringify(changed)));
+    Object.assign(listed, { rows: changed.length, chunks: [crc32(bytes)] });
+    const { schema, createdAt, tables, images } = contents;
+    files[MANIFEST] = strToU8(writeManifest({ schema, createdAt, tables, images }));
+  });
+}
