@@ -1,4 +1,5 @@
 // Stands in for the native modules, and for nothing of the app's own. Tests steer them through `phone`.
+import { format } from 'node:util';
 import { AppState, Linking, Share } from 'react-native';
 
 import { phone, resetPhone } from './phone';
@@ -66,3 +67,11 @@ beforeEach(() => {
   resetPhone();
 });
 afterAll(eraseDatabases);
+
+// Collected and not thrown, because React and the app would catch what is thrown at the call.
+const loggedErrors: string[] = [];
+console.error = (...parts) => void loggedErrors.push(new Error(format(...parts)).stack!);
+afterEach(() => {
+  if (loggedErrors.length > 0)
+    throw new Error(`console.error was called:\n${loggedErrors.splice(0).join('\n\n')}`);
+});
