@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 /** While active, the browser asks before the tab is closed or reloaded. */
 export function useWarnBeforeUnload(active: boolean): void {
@@ -10,11 +10,13 @@ export function useWarnBeforeUnload(active: boolean): void {
   }, [active]);
 }
 
-let guard: { onBack(): void; undoing: boolean } | null = null;
+/** The topmost last: a sheet's comes after its screen's. */
+let guards: { onBack(): void; undoing: boolean }[] = [];
 
 /** A window's listeners run in the order they were added, so call this before the router starts. */
 export function listenForBrowserBack(): void {
   window.addEventListener('popstate', (event) => {
+    const guard = guards.at(-1);
     if (!guard) return;
     event.stopImmediatePropagation();
     guard.undoing = !guard.undoing;
@@ -28,11 +30,13 @@ export function listenForBrowserBack(): void {
  * before the router hears of it, and `onBack` is called in its place.
  */
 export function useBrowserBack(active: boolean, onBack: () => void): void {
+  const back = useEffectEvent(onBack);
   useEffect(() => {
     if (!active) return;
-    guard = { onBack, undoing: false };
+    const guard = { onBack: () => back(), undoing: false };
+    guards.push(guard);
     return () => {
-      guard = null;
+      guards = guards.filter((other) => other !== guard);
     };
-  }, [active, onBack]);
+  }, [active]);
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -15,6 +15,7 @@ import { Button } from './button';
 import { ask, confirm } from './dialog';
 import { layout, Row } from './layout';
 import { Sheet, type SheetProps } from './sheet';
+import { createStore } from './store';
 import { useAction } from './use-action';
 
 export type Form<Typed extends FieldValues, Value> = UseFormReturn<Typed, unknown, Value>;
@@ -70,6 +71,9 @@ interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   secondary?: ReactNode;
 }
 
+/** For each sheet that holds typed text, topmost last, what asks and then closes it. */
+export const unsavedSheets = createStore<(() => void)[]>([]);
+
 export function FormSheet({
   dirty,
   onClose,
@@ -78,9 +82,16 @@ export function FormSheet({
   secondary,
   ...sheet
 }: FormSheetProps) {
-  async function close() {
+  const close = useAction(async () => {
     if (!dirty || (await confirmDiscard())) onClose();
-  }
+  });
+  const closeNow = useEffectEvent(close);
+  useEffect(() => {
+    if (!dirty) return;
+    const entry = () => void closeNow();
+    unsavedSheets.set([...unsavedSheets.get(), entry]);
+    return () => unsavedSheets.set(unsavedSheets.get().filter((other) => other !== entry));
+  }, [dirty]);
   return (
     <Sheet
       {...sheet}

@@ -29,8 +29,13 @@ export function Hideable({ hidden, children }: { hidden: boolean; children: Reac
   );
 }
 
+/** Whether a sheet or a dialog is over the screens. */
+export function useCovered(): boolean {
+  return open.useValue().length > 0;
+}
+
 export function UnderOverlays({ children }: { children: ReactNode }) {
-  return <Hideable hidden={open.useValue().length > 0}>{children}</Hideable>;
+  return <Hideable hidden={useCovered()}>{children}</Hideable>;
 }
 
 interface Props {
@@ -86,6 +91,8 @@ function Panel({ title, onDismiss, placement, style, children }: Props) {
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the phone's own buttons, so the room that a sheet leaves for them can go under it.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { justifyContent: placement, marginTop: insets.top + space.s }]}
       >
         <View

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { Fragment, useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore } from './store';
 
 /** What a sheet or a dialog calls to close: with its result, or with null when dismissed. */
@@ -12,6 +13,8 @@ let nextKey = 0;
 
 /** Shows a sheet or a dialog and waits for its result, so that a flow with questions reads top to bottom. */
 export function present<T = never>(render: (onDone: Answers<T>['onDone']) => ReactNode): Promise<T | null> {
+  // The keyboard would go on typing into the field underneath.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = nextKey++;
     function onDone(result: T | null) {

@@ -1,5 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -9,8 +10,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { IconButton } from './button';
+import { DoubleTapShield } from './double-tap-shield';
 import { layout, Row, Stack } from './layout';
-import { Hideable } from './overlay';
+import { Hideable, useCovered } from './overlay';
 import { Text } from './text';
 import { colors, size, space } from './theme';
 
@@ -22,7 +24,7 @@ export function goBack(): void {
 
 interface Props {
   title: ReactNode;
-  /** A tab has no way back, and the tab bar below it. */
+  /** Has no way back, like a tab. */
   tab?: boolean;
   /** Lets the content take a wide window's whole width. */
   wide?: boolean;
@@ -33,7 +35,9 @@ interface Props {
 
 function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: tab ? 0 : bottom };
+  // The tab bar keeps clear of the phone's own buttons by itself.
+  const paddingBottom = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom };
   return (
     <Hideable hidden={!useIsFocused()}>
       <View role="main" style={[styles.screen, safe]}>
@@ -57,11 +61,14 @@ function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
 }
 
 function Footer({ wide, children }: { wide?: boolean; children: ReactNode }) {
+  const covered = useCovered();
+  const inView = useIsFocused() && !covered;
   return (
     <View style={styles.footer}>
       <Stack gap="s" style={[styles.footerContent, !wide && layout.column]}>
         {children}
       </Stack>
+      {inView && <DoubleTapShield />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { ShopContext, useShopQuery } from '@/state/shop';
 import { layout } from '@/ui/layout';
 import { UiProvider } from '@/ui/provider';
 import { Message, Pending } from '@/ui/status';
+import { SheetGuard } from '@/widgets/sheet-guard';
 
 listenForBrowserBack();
 
@@ -46,6 +47,7 @@ function OpenShop() {
   return (
     <ShopContext value={shop.data}>
       <UiProvider>
+        <SheetGuard />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={started}>
             <Stack.Screen name="(tabs)" />
