@@ -1,5 +1,12 @@
-import { and, eq, ne } from 'drizzle-orm';
-import { sellerOf, type Company, type CompanyInput, type Payee } from '@/domain/company';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import {
+  sellerOf,
+  type Artwork,
+  type Company,
+  type CompanyInput,
+  type Payee,
+  type Seller,
+} from '@/domain/company';
 import { dayInIndia } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import { seriesOf } from '@/domain/numbering';
@@ -46,15 +53,19 @@ export async function listCompanies(db: Db): Promise<(Company & { qrLost: boolea
 }
 
 export async function getPayee(db: Db, companyId: string): Promise<Payee> {
-  const { name, upiId, qrImageId } = await getCompany(db, companyId);
-  return { name, upiId, qrImage: await readImage(db, qrImageId) };
+  const { name, upiId, merchantCode, amountInQr, qrImageId } = await getCompany(db, companyId);
+  return { name, upiId, merchantCode, amountInQr, qrImage: await readImage(db, qrImageId) };
+}
+
+export async function getArtwork(db: Db, { logoImageId, signatureImageId }: Seller): Promise<Artwork> {
+  return { logo: await readImage(db, logoImageId), signature: await readImage(db, signatureImageId) };
 }
 
 export async function getCompanyForEditing(db: Db, id: string, now: number) {
   const company = await getCompany(db, id);
   const { next } = await readSeries(db, id, seriesOf(company, 'bill', dayInIndia(now)));
   const qrImage = await readImage(db, company.qrImageId);
-  const input: CompanyInput = { ...company, nextNumber: next, qrImage };
+  const input: CompanyInput = { ...company, ...(await getArtwork(db, company)), nextNumber: next, qrImage };
   return {
     input,
     archived: company.archived,
@@ -65,14 +76,25 @@ export async function getCompanyForEditing(db: Db, id: string, now: number) {
 
 /** Creates the company, which then becomes the active one, or updates it. */
 export async function saveCompany(tx: Tx, id: string, input: CompanyInput, moment: Moment): Promise<void> {
-  const { nextNumber, qrImage, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee, upiId } =
-    input;
+  const { nextNumber, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee } = input;
+  const { upiId, merchantCode, amountInQr } = input;
   const billSeries = seriesOf(input, 'bill', dayInIndia(moment.now));
   await checkPrefixFree(tx, id, input, billSeries);
   await setNextNumber(tx, id, billSeries, nextNumber);
 
   const before = await byId(tx).get({ id });
-  const seller = sellerOf(input);
+  const keep = (dataUri: string | null, currentId: string | null = null) =>
+    storeImage(tx, { companyId: id, currentId, dataUri }, moment);
+  // A picture needs its company's row, which a new company gets only below.
+  if (!before) await tx.run(sql`pragma defer_foreign_keys = on`);
+  const qrImageId = await keep(input.qrImage, before?.qrImageId);
+  if (before?.qrImageId && before.qrImageId !== qrImageId) await deleteImage(tx, before.qrImageId);
+  // An earlier logo or signature stays, for the bills that carry it.
+  const seller = sellerOf({
+    ...input,
+    logoImageId: await keep(input.logo, before?.logoImageId),
+    signatureImageId: await keep(input.signature, before?.signatureImageId),
+  });
   const sellerChanged = !before || JSON.stringify(sellerOf(before)) !== JSON.stringify(seller);
   const sellerVersion = (before?.sellerVersion ?? 0) + (sellerChanged ? 1 : 0);
   const set = {
@@ -83,17 +105,15 @@ export async function saveCompany(tx: Tx, id: string, input: CompanyInput, momen
     gstInclusiveDefault,
     roundToRupee,
     upiId,
+    merchantCode,
+    amountInQr,
+    qrImageId,
   };
   await tx
     .insert(companies)
     .values({ id, ...set, archived: false, createdAt: moment.now })
     .onConflictDoUpdate({ target: companies.id, set });
   if (sellerChanged) await tx.insert(sellers).values({ companyId: id, version: sellerVersion, ...seller });
-
-  const currentId = before?.qrImageId ?? null;
-  const qrImageId = await storeImage(tx, { companyId: id, currentId, dataUri: qrImage }, moment);
-  await tx.update(companies).set({ qrImageId }).where(eq(companies.id, id));
-  if (currentId && currentId !== qrImageId) await deleteImage(tx, currentId);
   if (!before) await changeSettings(tx, { activeCompanyId: id });
 }
 

@@ -8,6 +8,7 @@ const DEFAULTS: Settings = {
   counterMode: false,
   counterModeOffered: false,
   exactTotalsOffered: false,
+  paper: 'a4',
   interruptedForm: null,
   lastBackupAt: null,
   lastImport: null,

@@ -1,31 +1,60 @@
 import { dotted } from '@/domain/format';
+import { isRoll, type Copy, type Paper } from '@/domain/paper';
+import {
+  balanceHtml,
+  footerHtml,
+  logoHtml,
+  noticesHtml,
+  payToHtml,
+  quiet,
+  signatoryHtml,
+  totalsHtml,
+} from './bill-parts';
 import { html } from './html';
 import { pageHtml } from './page';
+import { rollHtml } from './roll-html';
 import { tableHtml } from './table-html';
-import type { BillView, Payment, Row } from './view-types';
+import type { BillView, Row } from './view-types';
 
-/** The bill as an A4 page. */
-export function billHtml(view: BillView): string {
+export interface PrintChoice {
+  paper: Paper;
+  /** Each starts a page of its own. A bill that has no copy labels is printed once. */
+  copies: readonly Copy[];
+}
+
+export function billHtml(
+  view: BillView,
+  { paper = 'a4', copies = ['original'] }: Partial<PrintChoice> = {},
+): string {
+  const { copyLabels } = view;
+  const labels = copyLabels ? copies.map((copy) => copyLabels[copy]) : [null];
+  const draw = isRoll(paper) ? rollHtml : sheetHtml;
+  // Pages are counted through the whole document, so "1 / 3" would make a whole copy look like a part.
+  const runningFoot = labels.length === 1 ? dotted(view.number, view.stamp) : null;
   return pageHtml(
-    { ...view, runningFoot: dotted(view.number, view.stamp) },
-    html`${view.declaration && html`<p class="declaration">${view.declaration}</p>`}
-      ${view.stamp && html`<p class="stamp">${view.stamp}</p>`} ${heading(view)} ${parties(view)}
-      ${tableHtml(view.wide.items)}
-      <section class="closing">
-        ${figures(view)} ${signing(view)}
-        ${view.footer && html`<footer class="quiet prose">${view.footer}</footer>`}
-      </section>`,
+    { ...view, paper, runningFoot },
+    html`${labels.map((label) => html`<article>${draw(view, label)}</article>`)}`,
   );
 }
 
-export const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
+/** The totals and the QR are never split. Notes can be too long to share their page, so they run on below. */
+function sheetHtml(view: BillView, copyLabel: string | null) {
+  const { notes, labels } = view;
+  return html`${noticesHtml(view)} ${heading(view, copyLabel)} ${parties(view)} ${tableHtml(view.wide.items)}
+    <section class="closing">${figures(view)} ${signing(view)} ${!notes && footerHtml(view)}</section>
+    ${notes && html`<section class="notes">${labelled({ label: labels.notes, value: notes })} ${footerHtml(view)}</section>`}`;
+}
+
 const labelled = ({ label, value }: Row) => [html`<h3>${label}</h3>`, html`<p class="prose">${value}</p>`];
 
-function heading({ seller, title, copyLabel, number, date }: BillView) {
+function heading({ logo, seller, title, number, date }: BillView, copyLabel: string | null) {
   return html`<header class="split">
-    <div>
-      <h1>${seller.name}</h1>
-      ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+    <div class="letterhead">
+      ${logoHtml(logo)}
+      <div>
+        <h1>${seller.name}</h1>
+        ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+      </div>
     </div>
     <div class="end">
       <h2>${title}</h2>
@@ -47,48 +76,20 @@ function parties({ buyer, facts, labels }: BillView) {
   </section>`;
 }
 
-function figures({ wide, total, amountInWords, notes, labels }: BillView) {
+function figures({ wide, total, balance, amountInWords, labels }: BillView) {
   return html`<div class="split">
     <div>
       ${wide.taxes && tableHtml(wide.taxes)}
       ${labelled({ label: labels.amountInWords, value: amountInWords })}
-      ${notes && labelled({ label: labels.notes, value: notes })}
     </div>
-    ${totalsHtml(wide.summary, total)}
+    ${totalsHtml(wide.summary, total, balance && balanceHtml(balance))}
   </div>`;
-}
-
-export function totalsHtml(steps: Row[], total: Row) {
-  const step = ({ label, value }: Row) =>
-    html`<tr>
-      <td class="label quiet">${label}</td>
-      <td class="figure">${value}</td>
-    </tr>`;
-  return html`<div class="totals">
-    <table>
-      ${steps.map(step)}
-    </table>
-    <p class="total"><span>${total.label}</span> <span>${total.value}</span></p>
-  </div>`;
-}
-
-function payTo({ qrImage, caption, upiLine }: Payment) {
-  return [
-    qrImage && html`<img src="${qrImage}" alt="" />`,
-    html`<div>${caption && html`<p class="lead">${caption}</p>`} ${upiLine && html`<p>${upiLine}</p>`}</div>`,
-  ];
 }
 
 function signing({ payment, signatory }: BillView) {
   if (!payment && !signatory) return null;
   return html`<div class="split signing">
-    <div class="payment">${payment && payTo(payment)}</div>
-    ${
-      signatory &&
-      html`<div class="end">
-        <p>${signatory.signedFor}</p>
-        <p class="signature quiet">${signatory.caption}</p>
-      </div>`
-    }
+    <div class="payment">${payment && payToHtml(payment)}</div>
+    ${signatory && signatoryHtml(signatory)}
   </div>`;
 }

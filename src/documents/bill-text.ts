@@ -10,6 +10,7 @@ export function billText(view: BillView): string {
     [view.seller.name, `${view.title} ${view.number}`, view.date, view.stamp && `*${view.stamp}*`],
     [...lines.map(lineText), rest && rowText(rest)],
     [...view.summary.map(rowText), `*${rowText(view.total)}*`],
+    view.balance ? [...view.balance.steps.map(rowText), `*${rowText(view.balance.due)}*`] : [],
     [view.payment?.upiLine],
     [view.notes, view.footer],
   );

@@ -1,5 +1,5 @@
 import { titleOf, type Bill } from '@/domain/bill';
-import type { Payee, Seller } from '@/domain/company';
+import { NO_ARTWORK, type Artwork, type Payee, type Seller } from '@/domain/company';
 import { formatMoney, formatPhone } from '@/domain/format';
 import type { StateCode } from '@/domain/states';
 import { searchKey } from '@/domain/text';
@@ -7,13 +7,19 @@ import { t as appLanguage, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { amountInWords } from './amount-in-words';
 import { briefLines, itemTable, lineViews } from './line-view';
+import { balanceView, paymentView } from './payment-view';
 import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
-import type { BillView, Party, Payment, Row } from './view-types';
+import type { BillView, Party, Row } from './view-types';
 
 export type { BillView };
 
 /** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
-export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): BillView {
+export function billView(
+  bill: Bill,
+  payee: Payee,
+  { logo, signature }: Artwork = NO_ARTWORK,
+  t: Translate = appLanguage,
+): BillView {
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
   const lines = lineViews(bill, t);
@@ -21,11 +27,12 @@ export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): 
     language: t('document.language'),
     fileName: `${number} ${seller.name}`,
     title: t(`document.title.${titleOf(bill)}`),
-    copyLabel: isIssuedBill(bill) && showsGst(bill) ? t('document.original') : null,
+    copyLabels: isIssuedBill(bill) && showsGst(bill) ? copyLabels(t) : null,
     number,
     date: formatDay(bill.date, t),
     stamp: status === 'final' ? null : t(`document.stamp.${status}`),
     declaration: seller.scheme === 'composition' ? t('document.composition') : null,
+    logo,
     seller: sellerView(seller, t),
     buyer: buyerView(
       bill.customerName || t('common.cashCustomer'),
@@ -38,13 +45,19 @@ export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): 
     brief: briefLines(lines, bill, t),
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
+    balance: isIssuedBill(bill) ? balanceView(bill, t) : null,
     amountInWords: amountInWords(bill.grandTotal),
     notes: bill.notes || null,
     footer: seller.footer || null,
-    payment: isIssuedBill(bill) ? payment(payee, t) : null,
-    signatory: seller.gstin
-      ? { signedFor: t('document.signedFor', { name: seller.name }), caption: t('document.signatory') }
-      : null,
+    payment: isIssuedBill(bill) && bill.owed > 0 ? paymentView(payee, bill.owed, number, t) : null,
+    signatory:
+      seller.gstin || signature
+        ? {
+            signedFor: t('document.signedFor', { name: seller.name }),
+            signature,
+            caption: t('document.signatory'),
+          }
+        : null,
     labels: {
       buyer: t('document.billedTo'),
       amountInWords: t('document.amountInWords'),
@@ -54,6 +67,12 @@ export function billView(bill: Bill, payee: Payee, t: Translate = appLanguage): 
 }
 
 const isIssuedBill = (bill: Bill) => bill.kind === 'bill' && bill.status === 'final';
+
+const copyLabels = (t: Translate) => ({
+  original: t('document.copy.original'),
+  duplicate: t('document.copy.duplicate'),
+  triplicate: t('document.copy.triplicate'),
+});
 
 const stateWithCode = (code: StateCode, t: Translate) => `${t(`states.${code}`)} (${code})`;
 const gstinLine = (gstin: string, t: Translate) => gstin && t('document.gstin', { gstin });
@@ -66,8 +85,9 @@ function contactLines(address: string, phone: string, t: Translate): string[] {
 
 export function sellerView({ name, address, phone, gstin, stateCode }: Seller, t: Translate): Party {
   const lacksState = gstin && stateCode && !searchKey(address).includes(searchKey(t(`states.${stateCode}`)));
+  // The state and its code move to the next line together.
   const fullAddress = lacksState
-    ? `${address.replace(/[,.]$/, '')}, ${stateWithCode(stateCode, t)}`
+    ? `${address.replace(/[,.]$/, '')}, ${stateWithCode(stateCode, t).replace(' (', '\u00a0(')}`
     : address;
   return { name, details: contactLines(fullAddress, phone, t), gstin: gstinLine(gstin, t) || null };
 }
@@ -87,13 +107,4 @@ function facts({ placeOfSupply }: Bill, t: Translate): Row[] {
     { label: t('document.placeOfSupply'), value: stateWithCode(placeOfSupply, t) },
     { label: t('document.reverseCharge'), value: t('document.no') },
   ];
-}
-
-function payment({ qrImage, upiId }: Payee, t: Translate): Payment | null {
-  if (!qrImage && !upiId) return null;
-  return {
-    caption: qrImage ? t('document.scanToPay') : null,
-    qrImage,
-    upiLine: upiId ? t('document.upiId', { id: upiId }) : null,
-  };
 }

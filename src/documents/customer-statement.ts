@@ -6,7 +6,7 @@ import type { Day } from '@/domain/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
 import { t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
-import { quiet, totalsHtml } from './bill-html';
+import { quiet, totalsHtml } from './bill-parts';
 import { buyerView, sellerView } from './bill-view';
 import { html } from './html';
 import { message, rowText } from './message';

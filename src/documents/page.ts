@@ -1,5 +1,7 @@
+import { isRoll, type Paper } from '@/domain/paper';
 import { html, type Markup } from './html';
 import { pageStyle } from './page-style';
+import { rollStyle } from './roll-style';
 
 /** iOS runs a printed page's scripts, and nothing in a document may reach the network. */
 const POLICY = html`<meta
@@ -10,18 +12,20 @@ const POLICY = html`<meta
 interface Page {
   language: string;
   fileName: string;
-  runningFoot: string;
+  /** Stands beside the page number. Null leaves both off. */
+  runningFoot: string | null;
+  paper?: Paper;
 }
 
 /** A document that needs no other file. */
-export function pageHtml({ language, fileName, runningFoot }: Page, body: Markup): string {
+export function pageHtml({ language, fileName, runningFoot, paper = 'a4' }: Page, body: Markup): string {
   return html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         ${POLICY}
         <title>${fileName}</title>
-        ${pageStyle(runningFoot)}
+        ${pageStyle(paper, runningFoot)} ${isRoll(paper) && rollStyle(paper)}
       </head>
       <body>
         ${body}

@@ -2,8 +2,9 @@ import type { Bill, BillLine } from '@/domain/bill';
 import { chargesGst } from '@/domain/company';
 import { formatAmount, formatPercent, formatSigned } from '@/domain/format';
 import { taxOf, type TaxParts } from '@/domain/gst';
-import { HUNDRED_PERCENT, scale, sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money';
 import { stateTaxName } from '@/domain/states';
+import { afterDiscount } from '@/domain/totals';
 import type { Translate } from '@/i18n';
 import type { Row, Table } from './view-types';
 
@@ -39,10 +40,7 @@ function discountRows({ discount, discountTotal, lines }: Bill, t: Translate): R
   const onItems =
     discount.type === 'none'
       ? discountTotal
-      : sumOf(
-          lines,
-          ({ gross, discountBp }) => gross - scale(gross, HUNDRED_PERCENT - discountBp, HUNDRED_PERCENT),
-        );
+      : sumOf(lines, ({ gross, discountBp }) => gross - afterDiscount(gross, discountBp));
   const onBill = discountTotal - onItems;
   const label =
     discount.type === 'percent'

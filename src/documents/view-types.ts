@@ -1,3 +1,5 @@
+import type { Copy } from '@/domain/paper';
+
 export interface Row {
   label: string;
   value: string;
@@ -32,11 +34,20 @@ export interface Table {
   rows: Cell[][];
 }
 
+/** The owner's own picture, or a code drawn as an SVG path on a square grid. */
+export type Qr = { image: string } | { side: number; path: string };
+
 export interface Payment {
   /** Null without a QR. */
   caption: string | null;
-  qrImage: string | null;
+  qr: Qr | null;
   upiLine: string | null;
+}
+
+/** The total less the `steps` is what is `due`. */
+export interface Balance {
+  steps: Row[];
+  due: Row;
 }
 
 /** A bill as ready-to-print text. Whatever draws it decides and computes nothing. */
@@ -45,13 +56,15 @@ export interface BillView {
   /** Without an extension. */
   fileName: string;
   title: string;
-  copyLabel: string | null;
+  /** What each copy is headed. Null where the law asks for no copies. */
+  copyLabels: Record<Copy, string> | null;
   /** The word "Draft" on a draft. */
   number: string;
   date: string;
   stamp: string | null;
   /** The composition scheme's heading. */
   declaration: string | null;
+  logo: string | null;
   seller: Party;
   /** Its `details` end with its GSTIN. */
   buyer: Omit<Party, 'gstin'>;
@@ -64,10 +77,11 @@ export interface BillView {
   /** For a page: these stand in place of `lines` and `summary`. */
   wide: { items: Table; taxes: Table | null; summary: Row[] };
   total: Row;
+  balance: Balance | null;
   amountInWords: string;
   notes: string | null;
   footer: string | null;
   payment: Payment | null;
-  signatory: { signedFor: string; caption: string } | null;
+  signatory: { signedFor: string; signature: string | null; caption: string } | null;
   labels: { buyer: string; amountInWords: string; notes: string };
 }

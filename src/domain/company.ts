@@ -16,6 +16,7 @@ import { MAX_LENGTH } from './limits';
 import { parsePrefix } from './numbering';
 import type { StateCode } from './states';
 import { parseNextNumber } from './typed-numbers';
+import { sameUpiId, type UpiAccount } from './upi';
 
 /** What a bill says about who sold. Each bill keeps it as it was on the day. */
 export interface Seller {
@@ -26,15 +27,25 @@ export interface Seller {
   stateCode: StateCode | null;
   scheme: Scheme;
   footer: string;
+  logoImageId: string | null;
+  signatureImageId: string | null;
 }
 
+/** A seller's pictures, as PNG data URIs. */
+export interface Artwork {
+  logo: string | null;
+  signature: string | null;
+}
+
+export const NO_ARTWORK: Artwork = { logo: null, signature: null };
+
 /** What the owner sets. */
-export interface CompanySettings extends Seller {
+export interface CompanySettings extends Seller, UpiAccount {
   billPrefix: string;
   restartEachApril: boolean;
   gstInclusiveDefault: boolean;
   roundToRupee: boolean;
-  upiId: string;
+  amountInQr: boolean;
 }
 
 export interface Company extends CompanySettings {
@@ -45,12 +56,20 @@ export interface Company extends CompanySettings {
 }
 
 /** Where money is sent. It stays live on saved bills, so that it reaches the current account. */
-export interface Payee {
+export interface Payee extends UpiAccount {
   name: string;
-  upiId: string;
+  amountInQr: boolean;
   /** A PNG data URI. Null when there is none, or when it cannot be read. */
   qrImage: string | null;
 }
+
+export const NO_PAYEE: Payee = { name: '', upiId: '', merchantCode: '', amountInQr: false, qrImage: null };
+
+const upiAccount = z.object({ upiId: z.string(), merchantCode: z.string() }).nullable();
+const picture = z.string().nullable();
+
+/** The form's fields that hold a picture. */
+export type PictureField = 'qrImage' | keyof Artwork;
 
 export const companyForm = z
   .object({
@@ -68,7 +87,13 @@ export const companyForm = z
     roundToRupee: z.boolean(),
     footer: linesField(MAX_LENGTH.footer),
     upiId: upiIdField,
-    qrImage: z.string().nullable(),
+    /** What the owner's QR says. */
+    scanned: upiAccount,
+    /** The account that the ₹1 trial reached. */
+    tried: upiAccount,
+    qrImage: picture,
+    logo: picture,
+    signature: picture,
   })
   .superRefine((form, context) => {
     if (!form.gstin) return;
@@ -76,8 +101,9 @@ export const companyForm = z
     if (!form.composition && form.gstInclusiveDefault === null)
       refuse(context, 'gstInclusiveDefault', 'gstModeRequired');
   })
-  .transform(({ composition, ...form }) => ({
+  .transform(({ composition, scanned, tried, ...form }) => ({
     ...form,
+    ...upiSettings({ upiId: form.upiId, scanned, tried }),
     scheme: schemeOf(form.gstin, composition),
     stateCode: stateOfGstin(form.gstin) ?? form.stateCode,
     gstInclusiveDefault: form.gstInclusiveDefault ?? false,
@@ -100,16 +126,39 @@ export const BLANK_COMPANY_FORM: CompanyForm = {
   roundToRupee: true,
   footer: '',
   upiId: '',
+  scanned: null,
+  tried: null,
   qrImage: null,
+  ...NO_ARTWORK,
 };
 
-export function companyFormOf({ scheme, nextNumber, ...company }: CompanyInput): CompanyForm {
+export function companyFormOf({
+  scheme,
+  nextNumber,
+  merchantCode,
+  amountInQr,
+  ...company
+}: CompanyInput): CompanyForm {
+  const account = { upiId: company.upiId, merchantCode };
   return {
     ...company,
+    scanned: account,
+    tried: amountInQr ? account : null,
     composition: scheme === 'composition',
     gstInclusiveDefault: scheme === 'regular' ? company.gstInclusiveDefault : null,
     nextNumber: String(nextNumber),
   };
+}
+
+/** The merchant code and the ₹1 trial each belong to one account, so neither outlives a change of UPI ID. */
+export function upiSettings({
+  upiId,
+  scanned,
+  tried,
+}: { upiId: string } & Record<'scanned' | 'tried', UpiAccount | null>) {
+  const merchantCode = scanned && sameUpiId(scanned.upiId, upiId) ? scanned.merchantCode : '';
+  const amountInQr = tried !== null && sameUpiId(tried.upiId, upiId) && tried.merchantCode === merchantCode;
+  return { merchantCode, amountInQr };
 }
 
 function schemeOf(gstin: string, composition: boolean): Scheme {
@@ -117,8 +166,9 @@ function schemeOf(gstin: string, composition: boolean): Scheme {
   return composition ? 'composition' : 'regular';
 }
 
-export function sellerOf({ name, address, phone, gstin, stateCode, scheme, footer }: Seller): Seller {
-  return { name, address, phone, gstin, stateCode, scheme, footer };
+export function sellerOf(seller: Seller): Seller {
+  const { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId } = seller;
+  return { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId };
 }
 
 export const chargesGst = (seller: Pick<Seller, 'scheme'>): boolean => seller.scheme === 'regular';
@@ -127,4 +177,5 @@ export const chargesGst = (seller: Pick<Seller, 'scheme'>): boolean => seller.sc
 export interface InterruptedForm {
   companyId: string | null;
   values: CompanyForm;
+  picking: PictureField;
 }

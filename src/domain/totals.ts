@@ -78,7 +78,11 @@ export function grossOf(line: Pick<PricedLine, 'qtyMilli' | 'ratePaise' | 'worth
 
 /** The gross less the line's own discount. */
 export function netOf(line: Omit<PricedLine, 'gstBp' | 'inclusive'>): number {
-  return scale(grossOf(line), HUNDRED_PERCENT - checkPercent(line.discountBp), HUNDRED_PERCENT);
+  return afterDiscount(grossOf(line), line.discountBp);
+}
+
+export function afterDiscount(gross: number, discountBp: number): number {
+  return scale(gross, HUNDRED_PERCENT - checkPercent(discountBp), HUNDRED_PERCENT);
 }
 
 function discountOn(netTotal: number, discount: Discount): number {

@@ -1,11 +1,12 @@
-import { Image } from 'expo-image';
 import { getPayee } from '@/data/companies';
+import { paymentView } from '@/documents/payment-view';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { layout, Stack } from '@/ui/layout';
 import { Pending } from '@/ui/status';
 import { Text } from '@/ui/text';
+import { PayTo } from './qr-code';
 
 interface Props {
   paise: number;
@@ -15,24 +16,15 @@ interface Props {
 }
 
 /** The active company's QR, for a customer to scan off the screen. */
-export function PaymentQr({ size }: Props) {
+export function PaymentQr({ paise, note, size }: Props) {
   const { id } = useCompany();
   const payee = useRead(['payee', id], (db) => getPayee(db, id));
   if (!payee.data) return <Pending {...payee} />;
-  const { qrImage, upiId } = payee.data;
+  const payment = paymentView(payee.data, paise, note);
   return (
     <Stack gap="s" style={layout.centred}>
-      {qrImage ? (
-        <Image
-          source={qrImage}
-          accessibilityLabel={t('document.scanToPay')}
-          contentFit="contain"
-          style={{ width: size, height: size }}
-        />
-      ) : (
-        <Text color="secondary">{t('counter.noQr')}</Text>
-      )}
-      {upiId ? <Text variant="label">{t('document.upiId', { id: upiId })}</Text> : null}
+      {!payment?.qr && <Text color="secondary">{t('counter.noQr')}</Text>}
+      {payment && <PayTo payment={payment} size={size} />}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Bill, Draft, DraftLine } from '@/domain/bill';
-import type { Company, Payee } from '@/domain/company';
+import type { Company } from '@/domain/company';
 import { blankDraft, lineFor, priceDraft } from '@/domain/draft';
 import { GST_RATES } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
@@ -17,7 +17,7 @@ export const AWKWARD_NAMES = [
 
 export const UNREGISTERED: Partial<Company> = { gstin: '', stateCode: null, scheme: 'unregistered' };
 export const COMPOSITION: Partial<Company> = { scheme: 'composition' };
-export const NO_PAYEE: Payee = { name: 'Tea Corner', upiId: '', qrImage: null };
+export { NO_PAYEE } from '@/domain/company';
 
 /** A regular seller in Maharashtra, whose prices are before GST. */
 export function aCompany(changes: Partial<Company> = {}): Company {
@@ -37,6 +37,10 @@ export function aCompany(changes: Partial<Company> = {}): Company {
     gstInclusiveDefault: false,
     roundToRupee: true,
     upiId: '',
+    merchantCode: '',
+    amountInQr: false,
+    logoImageId: null,
+    signatureImageId: null,
     ...changes,
   };
 }

@@ -5,7 +5,7 @@ import type { Driver } from '@/data/driver';
 import { saveProduct } from '@/data/products';
 import { saveBill } from '@/data/save-bill';
 import type { Draft } from '@/domain/bill';
-import type { CompanyInput } from '@/domain/company';
+import { NO_ARTWORK, type CompanyInput } from '@/domain/company';
 import { blankDraft } from '@/domain/draft';
 import type { Item } from '@/domain/product';
 import { aCompany, aLine } from './bills';
@@ -39,7 +39,7 @@ export class TestShop implements Moment {
   async addCompany(changes: Partial<CompanyInput> = {}): Promise<string> {
     const id = this.newId();
     await this.write((tx) =>
-      saveCompany(tx, id, { ...aCompany(), nextNumber: 1, qrImage: null, ...changes }, this),
+      saveCompany(tx, id, { ...aCompany(), ...NO_ARTWORK, nextNumber: 1, qrImage: null, ...changes }, this),
     );
     return id;
   }

@@ -17,6 +17,9 @@ export const sellerColumns = () => ({
   stateCode: state(),
   scheme: text({ enum: SCHEMES }).notNull(),
   footer: words(),
+  /** No foreign keys: a lost picture is left off the bill, and must not stop a restore. */
+  logoImageId: text(),
+  signatureImageId: text(),
 });
 
 export const itemColumns = () => ({

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { InterruptedForm } from '@/domain/company';
 import { GST_RATES, SCHEMES } from '@/domain/gst';
+import { PAPERS } from '@/domain/paper';
 import type { SideFile } from '../driver';
 import { flag, itemColumns, oneOf, sellerColumns, whole, words } from './columns';
 
@@ -16,6 +17,8 @@ export const companies = sqliteTable(
     gstInclusiveDefault: flag(),
     roundToRupee: flag(),
     upiId: words(),
+    merchantCode: words(),
+    amountInQr: flag(),
     /** No foreign key: a lost picture earns a warning, and must not stop a restore. */
     qrImageId: text(),
     archived: flag(),
@@ -130,6 +133,7 @@ export const settings = sqliteTable(
     /** Each offer is made once. */
     counterModeOffered: flag(),
     exactTotalsOffered: flag(),
+    paper: text({ enum: PAPERS }).notNull(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
     lastBackupAt: integer(),
     lastImport: text({ mode: 'json' }).$type<LastImport>(),

@@ -26,7 +26,7 @@ export function useGallery({ form, companyId, onPicked }: Options): () => Promis
   useEffect(() => void resume().catch(showError), []);
 
   return async () => {
-    await store({ companyId, values: form.getValues() });
+    await store({ companyId, values: form.getValues(), picking: 'qrImage' });
     const image = await pickImage().finally(() => store(null));
     if (image) await onPicked(image);
   };

@@ -1,16 +1,31 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BillView } from '@/documents/bill-view';
-import { layout, Row, Rule, Stack } from '@/ui/layout';
+import type { Row as Figure } from '@/documents/view-types';
+import { t } from '@/i18n';
+import { layout, Row, Rule } from '@/ui/layout';
 import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
+import { PayTo } from '@/widgets/qr-code';
 
-/** The bill, laid out for the phone's width. */
-export function BillPaper({ view }: { view: BillView }) {
+const QR_SIZE = 200;
+
+/** The bill, laid out for the phone's width. `ref` is the paper without its frame, for sharing as an image. */
+export function BillPaper({ view, ref }: { view: BillView; ref?: Ref<View> }) {
   return (
-    <Stack gap="s" style={styles.paper}>
+    <View style={styles.frame}>
+      <View ref={ref} collapsable={false} style={styles.paper}>
+        <Contents view={view} />
+      </View>
+    </View>
+  );
+}
+
+function Contents({ view }: { view: BillView }) {
+  return (
+    <>
       {view.declaration && <Text variant="small">{view.declaration}</Text>}
       <Letterhead view={view} />
       <Rule />
@@ -31,22 +46,10 @@ export function BillPaper({ view }: { view: BillView }) {
         </Row>
       ))}
       <Rule />
-      <View>
-        {view.summary.map(({ label, value }) => (
-          <Row key={label}>
-            <Text variant="small" style={layout.fill}>
-              {label}
-            </Text>
-            <Text variant="small">{value}</Text>
-          </Row>
-        ))}
-        <Row wrap style={layout.between}>
-          <Text variant="title">{view.total.label}</Text>
-          <Text variant="title">{view.total.value}</Text>
-        </Row>
-      </View>
+      <Figures steps={view.summary} sum={view.total} variant="title" />
+      {view.balance && <Figures steps={view.balance.steps} sum={view.balance.due} variant="strong" />}
       {view.notes && <Text>{view.notes}</Text>}
-      {view.payment && <Payment key={view.payment.qrImage} {...view.payment} />}
+      {view.payment && <PayTo payment={view.payment} size={QR_SIZE} />}
       {view.facts.length > 0 && (
         <View>
           <SmallLines
@@ -54,19 +57,21 @@ export function BillPaper({ view }: { view: BillView }) {
           />
         </View>
       )}
+      {view.signatory && <Signatory {...view.signatory} />}
       {view.footer && (
         <Text variant="small" align="center">
           {view.footer}
         </Text>
       )}
-    </Stack>
+    </>
   );
 }
 
-function Letterhead({ view: { seller, title, number, date, stamp } }: { view: BillView }) {
+function Letterhead({ view: { logo, seller, title, number, date, stamp } }: { view: BillView }) {
   return (
     <Row wrap style={layout.top}>
       <View style={styles.seller}>
+        {logo && <Picture source={logo} label={t('document.logo')} side="left" />}
         <Text variant="strong" color="primary">
           {seller.name}
         </Text>
@@ -91,41 +96,54 @@ function SmallLines({ lines }: { lines: string[] }) {
   ));
 }
 
-function Payment({ caption, qrImage, upiLine }: NonNullable<BillView['payment']>) {
-  const [unreadable, setUnreadable] = useState(false);
+function Figures({ steps, sum, variant }: { steps: Figure[]; sum: Figure; variant: 'title' | 'strong' }) {
   return (
-    <Stack gap="xs" style={layout.centred}>
-      {caption && qrImage && !unreadable && (
-        <>
-          <Text variant="label">{caption}</Text>
-          <Image
-            source={qrImage}
-            accessibilityLabel={caption}
-            contentFit="contain"
-            cachePolicy="none"
-            onError={() => setUnreadable(true)}
-            style={styles.qr}
-          />
-        </>
-      )}
-      {upiLine && (
-        <Text variant="small" align="center" selectable>
-          {upiLine}
-        </Text>
-      )}
-    </Stack>
+    <View>
+      {steps.map(({ label, value }) => (
+        <Row key={label}>
+          <Text variant="small" style={layout.fill}>
+            {label}
+          </Text>
+          <Text variant="small">{value}</Text>
+        </Row>
+      ))}
+      <Row wrap style={layout.between}>
+        <Text variant={variant}>{sum.label}</Text>
+        <Text variant={variant}>{sum.value}</Text>
+      </Row>
+    </View>
+  );
+}
+
+function Signatory({ signedFor, signature, caption }: NonNullable<BillView['signatory']>) {
+  return (
+    <View style={layout.end}>
+      <Text variant="small" align="right">
+        {signedFor}
+      </Text>
+      {signature && <Picture source={signature} label={t('document.signature')} side="right" />}
+      <Text variant="small">{caption}</Text>
+    </View>
+  );
+}
+
+function Picture({ source, label, side }: { source: string; label: string; side: 'left' | 'right' }) {
+  return (
+    <Image
+      source={source}
+      accessibilityLabel={label}
+      contentFit="contain"
+      contentPosition={side}
+      cachePolicy="none"
+      style={styles.picture}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  paper: {
-    padding: space.m,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    borderRadius: radius.control,
-    backgroundColor: colors.white,
-  },
+  frame: { borderWidth: 1, borderColor: colors.rule, borderRadius: radius.control, overflow: 'hidden' },
+  paper: { gap: space.s, padding: space.m, backgroundColor: colors.white },
   seller: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   reference: { alignItems: 'flex-end', maxWidth: '40%' },
-  qr: { width: 200, height: 200 },
+  picture: { width: 140, height: 48, marginVertical: space.xs },
 });

@@ -1,5 +1,6 @@
 import { listRevisions } from '@/data/bills';
 import { billView } from '@/documents/bill-view';
+import { NO_PAYEE } from '@/domain/company';
 import { dayInIndia } from '@/domain/dates';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/dates';
@@ -20,7 +21,7 @@ export function RevisionsSheet({ billId, onClose }: { billId: string; onClose():
           <Text variant="smallLabel">
             {t('preview.replaced', { day: formatDay(dayInIndia(replacedAt)), time: formatTime(replacedAt) })}
           </Text>
-          <BillPaper view={billView(bill, { name: '', upiId: '', qrImage: null })} />
+          <BillPaper view={billView(bill, NO_PAYEE)} />
         </Stack>
       ))}
     </Sheet>
