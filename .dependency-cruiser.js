@@ -44,7 +44,7 @@ const rules = [
   {
     name: 'device-apis-only-in-device',
     from: { pathNot: '^src/device/' },
-    to: { path: packages('expo-[^/]+'), pathNot: packages(...drawingOnly) },
+    to: { path: packages('expo-[^/]+', 'react-native-view-shot'), pathNot: packages(...drawingOnly) },
   },
   {
     name: 'sql-only-in-data',

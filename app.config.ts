@@ -4,7 +4,7 @@ import { version } from './package.json';
 
 const appId = 'app.paperlessbilling';
 const cameraPermission = 'Paperless Billing uses the camera to photograph your payment QR.';
-const photosPermission = 'Paperless Billing uses the photo you choose as your payment QR.';
+const photosPermission = 'Paperless Billing uses the photo you choose as your payment QR, logo or signature.';
 
 const config: ExpoConfig = {
   name: 'Paperless Billing',

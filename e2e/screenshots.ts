@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { App, GST_SHOP } from './support/app';
 import { chooseBackup, clearAppData, exportBackup } from './support/backups';
 import { pdfPagePngs } from './support/pdf';
-import { qrPicture } from './support/qr-picture';
+import { logoPicture, qrPicture, signaturePicture } from './support/qr-picture';
 import { test } from './support/test';
 
 const shooter = (page) => async (name: string) => {
@@ -45,6 +45,51 @@ test('getting paid', async ({ page }) => {
   await app.tap('Statement');
   await shot('paid-8-statement');
   await writeFile('screenshots/pdf-statement.png', (await pdfPagePngs(await app.pdf(['Share as PDF'])))[0]);
+});
+
+test('on the bill', async ({ page }) => {
+  const app = new App(page);
+  const shot = shooter(page);
+  await page.goto('/');
+  await app.tap('Create your business');
+  await app.fillBusiness(GST_SHOP);
+  await app.pickPicture('From gallery', logoPicture());
+  await app.sees('No QR code found');
+  await shot('bill-1-no-qr');
+  await app.tap('Do not use it');
+  await app.pickQr(qrPicture(600, 600));
+  await app.toggle('Put the amount in the QR');
+  await shot('bill-2-trial');
+  await app.tap('₹1 arrived', 'Logo, numbering and more');
+  await shot('bill-3-amount');
+  await app.pickPicture('Add logo', logoPicture());
+  await app.button('Remove logo').waitFor();
+  await app.pickPicture('Add signature', signaturePicture());
+  await app.button('Remove signature').waitFor();
+  await app.field('Footer note').fill('Thank you. Visit again.');
+  await page.getByRole('switch', { name: 'Round to the rupee' }).hover();
+  await page.mouse.wheel(0, -120);
+  await shot('bill-4-more');
+  await app.tap('Save');
+  await app.addProducts(
+    { name: 'Masala Tea', price: '15', gst: '5%', hsn: '996331' },
+    { name: 'Lunch for ten, with sweets', price: '1260', gst: '5%', hsn: '996331' },
+    { name: 'पानी की बोतल', price: '20', gst: '18%', hsn: '2201' },
+  );
+  await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea', /^Add Lunch/, /^Add पानी/, 'Customer');
+  await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
+  await app.tap('Done', 'Save', 'Part payment and change', 'Part or split payment');
+  await app.type({ 'Paid in cash': '500' });
+  await app.tap('Record payment');
+  await shot('bill-5-preview');
+  await writeFile('screenshots/bill-image.png', (await app.sharedImage()).png);
+  for (const paper of ['A4', 'A5', '80 mm', '58 mm']) {
+    await app.tap('More', 'Print');
+    await app.choose(paper);
+    if (paper === 'A4') await shot('bill-6-print');
+    const [png] = await pdfPagePngs(await app.pdf(['Print']));
+    await writeFile(`screenshots/print-${paper.replace(' ', '')}.png`, png);
+  }
 });
 
 test('a first day', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './test';
@@ -57,13 +58,26 @@ export class App {
     if (gstin) await this.choose(inclusive ? 'Prices include GST' : 'GST is extra');
   }
 
+  /** Answers the file picker that the button opens. */
+  async pickPicture(button: string, dataUri: string) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    const buffer = Buffer.from(dataUri.split(',')[1], 'base64');
+    await (await chooser).setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
+  }
+
   /** On the company form. */
   async pickQr(dataUri: string) {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.tap('From gallery');
-    const buffer = Buffer.from(dataUri.split(',')[1], 'base64');
-    await (await chooser).setFiles({ name: 'qr.png', mimeType: 'image/png', buffer });
+    await this.pickPicture('From gallery', dataUri);
     await expect(this.button('Remove')).toBeVisible();
+  }
+
+  /** The picture that "Share as image" downloads. */
+  async sharedImage(): Promise<{ name: string; png: Buffer }> {
+    const started = this.page.waitForEvent('download');
+    await this.tap('More', 'Share as image');
+    const download = await started;
+    return { name: download.suggestedFilename(), png: await readFile(await download.path()) };
   }
 
   /** From a fresh install to the Bills tab. */

@@ -15,13 +15,15 @@ export async function saveFile(
   const parts: Blob[] = [];
   await produce((bytes) => parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
   return {
-    async handOver() {
-      const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
-      const download = `${safeFileName(fileName)}.${extension}`;
-      Object.assign(document.createElement('a'), { href, download }).click();
-      setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
-    },
+    handOver: async () =>
+      download(new Blob(parts, { type: mimeType }), `${safeFileName(fileName)}.${extension}`),
   };
+}
+
+export function download(contents: Blob, name: string): void {
+  const href = URL.createObjectURL(contents);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
 }
 
 /** Call it from the tap, with no slow work before it: a browser opens its picker only then. */

@@ -1,44 +1,50 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/errors';
 
 const MAX_BYTES = 5 * 1024 * 1024;
-const MAX_SIDE = 800;
+/** A logo or a signature is printed small, and every PDF carries it. */
+const MAX_SIDE = { qr: 800, artwork: 400 };
+
+type Purpose = keyof typeof MAX_SIDE;
 
 /** A gallery image as a PNG data URI, or null when cancelled. The browser has no crop step. */
-export async function pickImage(): Promise<string | null> {
+export async function pickImage(purpose: Purpose = 'qr'): Promise<string | null> {
+  // iOS crops only to a square, which would cut the ends off a signature.
+  const allowsEditing = purpose === 'qr' || Platform.OS !== 'ios';
   // The crop is saved at this quality, and at 1 a photo within the limit can grow past it.
-  const options = { mediaTypes: 'images', allowsEditing: true, quality: 0.9 } as const;
-  return imageFromPick(await launchImageLibraryAsync(options).catch(unreadable));
+  const options = { mediaTypes: 'images', allowsEditing, quality: 0.9 } as const;
+  return imageFromPick(await launchImageLibraryAsync(options).catch(unreadable), purpose);
 }
 
 /** The image that was picked while Android had closed the app to free memory. Given only once. */
-export async function pendingPickedImage(): Promise<string | null> {
+export async function pendingPickedImage(purpose: Purpose = 'qr'): Promise<string | null> {
   const result = await getPendingResultAsync().catch(unreadable);
   if (result && 'code' in result) unreadable(result);
-  return result && imageFromPick(result);
+  return result && imageFromPick(result, purpose);
 }
 
 /** A camera shot as a PNG data URI. */
-export function imageFromPhoto(uri: string): Promise<string> {
-  return shrinkToPng(uri).catch(unreadable);
+export function imageFromPhoto(uri: string, purpose: Purpose = 'qr'): Promise<string> {
+  return shrinkToPng(uri, MAX_SIDE[purpose]).catch(unreadable);
 }
 
-async function imageFromPick(result: ImagePickerResult) {
+async function imageFromPick(result: ImagePickerResult, purpose: Purpose) {
   const asset = result.assets?.[0];
   if (!asset) return null;
   if ((asset.fileSize ?? 0) > MAX_BYTES) throw new AppError('imageTooLarge');
-  return imageFromPhoto(asset.uri);
+  return imageFromPhoto(asset.uri, purpose);
 }
 
-async function shrinkToPng(uri: string) {
+async function shrinkToPng(uri: string, maxSide: number) {
   const context = ImageManipulator.manipulate(uri);
   // Measured after decoding, because the picker's own size can be 0 or ignore the photo's rotation.
   let image = await context.renderAsync();
   try {
     const { width, height } = image;
-    const scale = MAX_SIDE / Math.max(width, height);
+    const scale = maxSide / Math.max(width, height);
     if (scale < 1) {
       const scaled = (side: number) => Math.max(1, Math.round(side * scale));
       const original = image;

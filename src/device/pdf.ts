@@ -1,20 +1,25 @@
 import { File } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 
 import { AppError } from '@/domain/errors';
+import { PAGE_SIZES, type Paper } from '@/domain/paper';
 
 import { safeFileName } from './file-name';
-import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
+import { hasCode, newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
 import type { PdfDocument } from './types';
 
-const A4 = {
-  width: 595,
-  height: 842,
-  // Android would otherwise apply the phone's font size.
-  textZoom: 100,
-  // Only iOS reads these; Android reads the page's own `@page` margins.
-  margins: { top: 36, right: 36, bottom: 36, left: 36 },
-};
+function pageOptions(paper: Paper) {
+  const { width, height, margin } = PAGE_SIZES[paper];
+  return {
+    width,
+    height,
+    // Android would otherwise apply the phone's font size.
+    textZoom: 100,
+    // Only iOS reads these; Android reads the page's own `@page` margins.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+  };
+}
+
 export const PRINT_TIMEOUT_MS = 30_000;
 
 let lastPrint: Promise<unknown> = Promise.resolve();
@@ -30,6 +35,17 @@ export function sharePdf(document: PdfDocument): Promise<void> {
   return share;
 }
 
+/** Opens the system's print dialog. Android lays the page out again for the paper that is chosen there. */
+export async function printPage({ html }: PdfDocument, paper: Paper): Promise<void> {
+  await lastPrint;
+  try {
+    await printAsync({ html, ...pageOptions(paper) });
+  } catch (cause) {
+    // This is how iOS says that the owner closed the dialog.
+    if (!hasCode(cause, 'ERR_PRINT_INCOMPLETE')) throw new AppError('printFailed', { cause });
+  }
+}
+
 async function printAndShare(document: PdfDocument) {
   // Two prints at once hang.
   const print = lastPrint.then(() => writePdf(document));
@@ -40,7 +56,7 @@ async function printAndShare(document: PdfDocument) {
 async function writePdf({ html, fileName }: PdfDocument): Promise<string> {
   try {
     pruneOldShares();
-    const printed = await withTimeout(printToFileAsync({ html, ...A4 }));
+    const printed = await withTimeout(printToFileAsync({ html, ...pageOptions('a4') }));
     const named = new File(newShareFolder(), `${safeFileName(fileName)}.pdf`);
     await new File(printed.uri).move(named, { overwrite: true });
     return named.uri;

@@ -11,6 +11,9 @@ export function sharePdf(pdf: PdfDocument): Promise<void> {
   return (printing ??= print(pdf).finally(() => (printing = undefined)));
 }
 
+/** The page names its own paper, which a browser's dialog starts from. */
+export const printPage = sharePdf;
+
 async function print({ html, fileName }: PdfDocument) {
   const appTitle = document.title;
   try {

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 
 import { safeFileName } from './file-name';
+import { download } from './files.web';
 import type { WhatsAppMessage } from './types';
 import { webLink } from './whatsapp-links';
 
@@ -16,24 +17,24 @@ export async function hasWhatsApp(): Promise<boolean> {
 
 /** Call it from the tap, with no slow work before it: popup blockers allow only a few seconds. */
 export async function openWhatsApp(message: WhatsAppMessage): Promise<boolean> {
-  clickLink({ href: webLink(message), target: '_blank', rel: 'noopener noreferrer' });
+  const link = { href: webLink(message), target: '_blank', rel: 'noopener noreferrer' };
+  Object.assign(document.createElement('a'), link).click();
   return true;
 }
 
 export async function shareText(text: string): Promise<void> {
-  if (!navigator.share) {
-    const href = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
-    clickLink({ href, download: `${safeFileName(text.split('\n', 1).join())}.txt` });
-    return;
-  }
+  if ('share' in navigator) return webShare({ text });
+  download(
+    new Blob([text], { type: 'text/plain;charset=utf-8' }),
+    `${safeFileName(text.split('\n', 1).join())}.txt`,
+  );
+}
+
+export async function webShare(data: ShareData): Promise<void> {
   try {
-    await navigator.share({ text });
+    await navigator.share(data);
   } catch (cause) {
     if (cause instanceof DOMException && NOT_FAILURES.includes(cause.name)) return;
     throw new AppError('shareFailed', { cause });
   }
-}
-
-function clickLink(link: Partial<HTMLAnchorElement>) {
-  Object.assign(document.createElement('a'), link).click();
 }

@@ -27,10 +27,11 @@ export async function openShareSheet(uri: string, mimeType: string, dialogTitle:
   try {
     await shareAsync(uri, { mimeType, dialogTitle });
   } catch (cause) {
-    if (!isSheetAlreadyOpen(cause)) throw new AppError('shareFailed', { cause });
+    if (!hasCode(cause, 'ERR_SHARING_IN_PROGRESS')) throw new AppError('shareFailed', { cause });
   }
 }
 
-function isSheetAlreadyOpen(error: unknown) {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_SHARING_IN_PROGRESS';
+/** Whether a native module failed in that way. */
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
 }

@@ -7,12 +7,15 @@ export interface OpenDriverOptions {
   onWaiting(): void;
 }
 
-export interface PdfDocument {
-  html: string;
+export interface SharedName {
   /** Any text, without an extension. */
   fileName: string;
   /** The heading of the share sheet. */
   title: string;
+}
+
+export interface PdfDocument extends SharedName {
+  html: string;
 }
 
 export interface WhatsAppMessage {
@@ -40,13 +43,9 @@ export interface CameraPreviewProps {
   onError?(error: unknown): void;
 }
 
-export interface FileToSave {
-  /** Any text, without an extension. */
-  fileName: string;
+export interface FileToSave extends SharedName {
   extension: string;
   mimeType: string;
-  /** The heading of the share sheet. */
-  title: string;
 }
 
 export interface SavedFile {

@@ -70,6 +70,8 @@ export type BackupRefusal = (typeof BACKUP_REFUSALS)[number];
 
 type DeviceError =
   | 'pdfFailed'
+  | 'printFailed'
+  | 'imageFailed'
   | 'shareFailed'
   | 'fileNotWritten'
   | 'fileNotRead'

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { writeToCache } from './file-system';
 import { codedError, phone } from './phone';
@@ -42,4 +42,12 @@ class CameraView extends Component<{
   }
 }
 
-export const expoCamera = { Camera, CameraView };
+async function scanFromURLAsync() {
+  if (Platform.OS === 'android' && !phone.playStoreInstalled) {
+    throw codedError('ERR_ML_KIT_UNAVAILABLE', 'MLKit is not available on this device');
+  }
+  const data = phone.qrInPictures;
+  return data === null ? [] : [Platform.OS === 'android' ? { data, raw: data } : { data }];
+}
+
+export const expoCamera = { Camera, CameraView, scanFromURLAsync };

@@ -65,6 +65,11 @@ class FileSystemFile extends FileSystemPath {
     phone.files.set(path, { bytes: Buffer.alloc(0) });
   }
 
+  write(content: string, { encoding = 'utf8' }: { encoding?: 'utf8' | 'base64' } = {}) {
+    this.create({ overwrite: true });
+    phone.files.set(pathOf(this.uri), { bytes: Buffer.from(content, encoding) });
+  }
+
   open(mode = 'rw') {
     const file = phone.files.get(pathOf(this.uri));
     if (!file) throw new Error(`${this.uri} does not exist`);

@@ -71,3 +71,15 @@ export const expoImageManipulator = {
   ImageManipulator: { manipulate },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 };
+
+export const viewShot = {
+  async captureRef(
+    { current }: { current: { props: { collapsable?: boolean } } | null },
+    { result = 'tmpfile' },
+  ) {
+    // Android leaves a view that may be collapsed out of its tree.
+    if (current?.props.collapsable !== false) throw new Error('No view found with that tag');
+    const bytes = png(1080, 1600);
+    return result === 'base64' ? bytes.toString('base64') : writeToCache('png', { bytes });
+  },
+};

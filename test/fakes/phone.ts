@@ -29,6 +29,11 @@ const freshPhone = () => ({
   /** The owner's answer to the permission prompt. */
   allowsCamera: true,
   cameraBroken: false,
+  /** What the QR in any picture says. Null is a picture without one. */
+  qrInPictures: 'upi://pay?pa=teacorner@examplebank&pn=Tea%20Corner' as string | null,
+  playStoreInstalled: true,
+  /** How the print dialog ends. */
+  printDialog: 'printed' as 'printed' | 'closed' | 'broken',
   printHangs: false,
   sharingBroken: false,
   /** The share sheet stays open until `closeShareSheet()`. */
@@ -36,6 +41,7 @@ const freshPhone = () => ({
 
   // What a test reads afterwards.
   sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],
+  printed: [] as { html: string; width: number; height: number }[],
   sharedTexts: [] as string[],
   openedLinks: [] as string[],
   settingsOpened: 0,

@@ -31,6 +31,7 @@ jest.mock('expo-print', () => jest.requireActual('./sharing').expoPrint);
 jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
 jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./images').expoImageManipulator);
+jest.mock('react-native-view-shot', () => jest.requireActual('./images').viewShot);
 jest.mock('expo-camera', () => jest.requireActual('./camera').expoCamera);
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
 jest.mock('expo-haptics', () => {

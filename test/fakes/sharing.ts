@@ -8,6 +8,12 @@ import { codedError, phone } from './phone';
 const forever = () => new Promise<never>(() => {});
 
 export const expoPrint = {
+  async printAsync(job: (typeof phone.printed)[number]) {
+    if (phone.printDialog === 'broken') throw codedError('ERR_UNEXPECTED_PRINT', 'Could not print');
+    if (phone.printDialog === 'printed') phone.printed.push(job);
+    // Android does not tell.
+    else if (Platform.OS === 'ios') throw codedError('ERR_PRINT_INCOMPLETE', 'Printing did not complete');
+  },
   async printToFileAsync({ html, ...printOptions }: { html: string }) {
     if (phone.printing || phone.printHangs) return forever();
     phone.printing = true;

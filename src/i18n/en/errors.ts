@@ -55,6 +55,8 @@ export const errors: Record<ErrorCode, string> = {
   billHasCreditNote: 'This bill has a credit note. Cancel the note first.',
 
   pdfFailed: 'Could not create PDF, free some space',
+  printFailed: 'Could not open printing. Try again, or share the bill as a PDF.',
+  imageFailed: 'Could not create the image. Free some space, or share the bill as a PDF.',
   shareFailed: 'Could not open sharing. Try again.',
   fileNotWritten: 'The file could not be made. Please free some space and try again.',
   fileNotRead:

@@ -3,7 +3,7 @@ import { backup, progress } from './backup';
 import { bills, editor, preview } from './bills';
 import { calendar, common, item, tabs } from './common';
 import { camera, company, products, settings, welcome } from './shop';
-import { document } from './document';
+import { document, printing } from './document';
 import { errors } from './errors';
 import { account, counter, customers, pay, periods } from './money';
 
@@ -26,6 +26,7 @@ export const en = {
   pay,
   periods,
   preview,
+  printing,
   products,
   progress,
   settings,

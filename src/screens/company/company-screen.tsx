@@ -17,6 +17,7 @@ import { GstFields } from './gst-fields';
 import { MoreFields } from './more-fields';
 import { PaymentFields } from './payment-fields';
 import { RemoveCompany } from './remove-company';
+import { usePictures } from './use-pictures';
 
 type Existing = Awaited<ReturnType<typeof getCompanyForEditing>> & { id: string };
 
@@ -39,6 +40,7 @@ function CompanyEditor({ existing }: { existing: Existing | null }) {
   const form = useSchemaForm(companyForm, existing ? companyFormOf(existing.input) : BLANK_COMPANY_FORM);
   const release = useFormGuard(form.formState.isDirty);
   const write = useWrite();
+  const pictures = usePictures(form, existing?.id ?? null);
   const { control } = form;
 
   const save = useSubmit(form, async (input) => {
@@ -72,8 +74,8 @@ function CompanyEditor({ existing }: { existing: Existing | null }) {
       />
       <GstFields form={form} />
       <TextField control={control} name="phone" label={t('company.phone')} keypad="phone" optional />
-      <PaymentFields form={form} companyId={existing?.id ?? null} qrLost={existing?.qrLost ?? false} />
-      <MoreFields form={form} />
+      <PaymentFields form={form} pictures={pictures} qrLost={existing?.qrLost ?? false} />
+      <MoreFields form={form} pictures={pictures} />
       {existing && <RemoveCompany {...existing} name={existing.input.name} onRemoving={release} />}
     </FormScreen>
   );

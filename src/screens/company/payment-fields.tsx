@@ -1,69 +1,46 @@
-import { Image } from 'expo-image';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { imageFromPhoto } from '@/device/images';
 import { t } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Field, TextField } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
-import { present } from '@/ui/present';
 import { Banner } from '@/ui/status';
-import { useAction } from '@/ui/use-action';
-import { CameraSheet } from '@/widgets/camera-sheet';
+import { AmountSwitch } from './amount-switch';
+import { PictureRow } from './picture-row';
 import type { CompanyFields } from './types';
-import { useGallery } from './use-gallery';
+import type { Pictures } from './use-pictures';
 
 export function PaymentFields({
   form,
-  companyId,
+  pictures,
   qrLost,
-}: CompanyFields & { companyId: string | null; qrLost: boolean }) {
+}: CompanyFields & { pictures: Pictures; qrLost: boolean }) {
   const { control } = form;
   const qrImage = useWatch({ control, name: 'qrImage' });
-  const setQr = (image: string | null) => form.setValue('qrImage', image, { shouldDirty: true });
-  const choose = useAction(useGallery({ form, companyId, onPicked: setQr }));
-  const photograph = useAction(async () => {
-    const image = await present<string>((onDone) => (
-      <CameraSheet
-        title={t('company.qr')}
-        hint={t('company.qrCameraHint')}
-        onPhoto={async (uri) => onDone(await imageFromPhoto(uri))}
-        onClose={() => onDone(null)}
-      />
-    ));
-    if (image) setQr(image);
-  });
-
   return (
     <>
       <Field label={t('company.qr')} hint={t('company.qrHint')} optional>
         {qrLost && !qrImage && <Banner tone="warning" text={t('company.qrLost')} />}
         {qrImage ? (
-          <Row gap="l" wrap>
-            <Image
-              source={qrImage}
-              alt={t('company.qr')}
-              accessibilityLabel={t('company.qr')}
-              contentFit="contain"
-              cachePolicy="none"
-              style={styles.qr}
-            />
-            <Button kind="danger" label={t('common.remove')} onPress={() => setQr(null)} />
-          </Row>
+          <PictureRow
+            source={qrImage}
+            label={t('company.qr')}
+            height={160}
+            onRemove={() => pictures.remove('qrImage')}
+          />
         ) : (
           <Row wrap>
             <Button
               kind="tinted"
               icon="picture"
               label={t('company.fromGallery')}
-              onPress={choose}
+              onPress={() => pictures.choose('qrImage')}
               style={layout.grow}
             />
             <Button
               kind="tinted"
               icon="camera"
               label={t('company.fromCamera')}
-              onPress={photograph}
+              onPress={pictures.photographQr}
               style={layout.grow}
             />
           </Row>
@@ -77,8 +54,7 @@ export function PaymentFields({
         keypad="address"
         optional
       />
+      <AmountSwitch form={form} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ qr: { width: 160, height: 160 } });

@@ -1,7 +1,7 @@
 import { deleteDraft } from '@/data/drafts';
 import { billView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
-import type { Payee } from '@/domain/company';
+import type { Artwork, Payee } from '@/domain/company';
 import { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -15,8 +15,15 @@ import { useAction } from '@/ui/use-action';
 import { openEditor } from '@/widgets/navigation';
 import { BillPaper } from './bill-paper';
 
-/** `bill` is the reason instead, when the draft cannot be totalled yet. */
-export function DraftPreview({ id, bill, payee }: { id: string; bill: Bill | AppError; payee: Payee }) {
+interface Props {
+  id: string;
+  /** The reason instead, when the draft cannot be totalled yet. */
+  bill: Bill | AppError;
+  payee: Payee;
+  artwork: Artwork;
+}
+
+export function DraftPreview({ id, bill, payee, artwork }: Props) {
   const write = useWrite();
   const remove = useAction(async () => {
     const question = {
@@ -44,7 +51,7 @@ export function DraftPreview({ id, bill, payee }: { id: string; bill: Bill | App
         {bill instanceof AppError ? (
           <Message text={describeError(bill)} />
         ) : (
-          <BillPaper view={billView(bill, payee)} />
+          <BillPaper view={billView(bill, payee, artwork)} />
         )}
       </Stack>
     </ScrollScreen>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { billView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
-import type { Payee } from '@/domain/company';
+import type { Artwork, Payee } from '@/domain/company';
 import { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
 import { useRead } from '@/state/use-read';
@@ -15,7 +15,7 @@ import { BillPaper } from './bill-paper';
 import { DraftPreview } from './draft-preview';
 import { PaymentBar } from './payment-bar';
 import { readPreview } from './read-preview';
-import { shareToWhatsApp } from './sharing';
+import { shareToWhatsApp, useSharing } from './sharing';
 import { useBillMenu } from './use-bill-menu';
 
 export function PreviewScreen() {
@@ -28,15 +28,26 @@ export function PreviewScreen() {
       </Screen>
     );
   }
-  const { bill, payee, lock } = preview.data;
+  const { bill, payee, artwork, lock } = preview.data;
   if (bill instanceof AppError || bill.status === 'draft')
-    return <DraftPreview id={id} bill={bill} payee={payee} />;
-  return <BillPreview bill={bill} payee={payee} lock={lock} />;
+    return <DraftPreview id={id} bill={bill} payee={payee} artwork={artwork} />;
+  return <BillPreview bill={bill} payee={payee} artwork={artwork} lock={lock} />;
 }
 
-function BillPreview({ bill, payee, lock }: { bill: Bill; payee: Payee; lock: AppError | null }) {
-  const view = billView(bill, payee);
-  const showMenu = useBillMenu(bill, view, lock);
+function BillPreview({
+  bill,
+  payee,
+  artwork,
+  lock,
+}: {
+  bill: Bill;
+  payee: Payee;
+  artwork: Artwork;
+  lock: AppError | null;
+}) {
+  const view = billView(bill, payee, artwork);
+  const { paperRef, ways } = useSharing(view, bill.customerPhone);
+  const showMenu = useBillMenu(bill, view, lock, ways);
   const share = useAction(() => shareToWhatsApp(view, bill.customerPhone));
   return (
     <ScrollScreen
@@ -56,7 +67,7 @@ function BillPreview({ bill, payee, lock }: { bill: Bill; payee: Payee; lock: Ap
       }
     >
       <Stack style={layout.inset}>
-        <BillPaper view={view} />
+        <BillPaper ref={paperRef} view={view} />
       </Stack>
     </ScrollScreen>
   );

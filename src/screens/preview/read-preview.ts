@@ -1,5 +1,5 @@
 import { findBill, getEditLock } from '@/data/bills';
-import { getCompany, getPayee } from '@/data/companies';
+import { getArtwork, getCompany, getPayee } from '@/data/companies';
 import type { Db } from '@/data/database';
 import { findDraft } from '@/data/drafts';
 import { found } from '@/data/statements';
@@ -9,12 +9,19 @@ import { attempt } from '@/domain/errors';
 /** A saved bill with what can be done to it, or else a draft as it would be saved now. */
 export async function readPreview(db: Db, id: string) {
   const bill = await findBill(db, id);
-  if (bill) return { bill, payee: await getPayee(db, bill.companyId), lock: await getEditLock(db, bill) };
+  if (bill)
+    return {
+      bill,
+      payee: await getPayee(db, bill.companyId),
+      artwork: await getArtwork(db, bill.seller),
+      lock: await getEditLock(db, bill),
+    };
   const { draft, companyId } = found(await findDraft(db, id));
   const company = await getCompany(db, companyId);
   return {
     bill: attempt(() => priceDraft(draft, company, Date.now())),
     payee: await getPayee(db, companyId),
+    artwork: await getArtwork(db, company),
     lock: null,
   };
 }

@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { useWrite } from '@/state/use-write';
 import { ask } from '@/ui/dialog';
-import { showMenu } from '@/ui/menu';
+import { showMenu, type MenuItem } from '@/ui/menu';
 import { present } from '@/ui/present';
 import { useAction } from '@/ui/use-action';
 import { CodesSheet } from '@/widgets/codes-sheet';
@@ -17,10 +17,9 @@ import { acceptsFiledMonth } from '@/widgets/filed-month';
 import { withGiveBack } from '@/widgets/give-back';
 import { openEditor } from '@/widgets/navigation';
 import { RevisionsSheet } from './revisions-sheet';
-import { shareAsPdf, shareAsText } from './sharing';
 
 /** What is under More on a saved bill. */
-export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
+export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, sharing: MenuItem[]) {
   const write = useWrite();
   const live = bill.status === 'final';
 
@@ -70,8 +69,7 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null) {
 
   return useAction(() =>
     showMenu(view.number, [
-      { label: t('preview.textOnly'), run: () => shareAsText(view, bill.customerPhone) },
-      { label: t('preview.pdf'), run: () => shareAsPdf(view) },
+      ...sharing,
       { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
       { label: t('preview.duplicate'), run: () => duplicate() },
       live && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },

@@ -1,0 +1,19 @@
+import decodeQR from 'qr/decode.js';
+
+/** expo-camera's reader would load its code from another site. */
+export async function readQr(dataUri: string): Promise<string | null> {
+  try {
+    const image = Object.assign(new Image(), { src: dataUri });
+    await image.decode();
+    const { width, height } = image;
+    const context = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
+    if (!context) return null;
+    // A clear background is white on the bill, but would be read as black.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.drawImage(image, 0, 0);
+    return decodeQR(context.getImageData(0, 0, width, height), { effort: Infinity, timeLimit: 2000 });
+  } catch {
+    return null;
+  }
+}
