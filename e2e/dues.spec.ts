@@ -90,8 +90,7 @@ test('unmarked bills are offered before a statement or a reminder', async ({ pag
   );
   await app.choose('Last month');
   await app.seesFigures({ 'Balance due': '₹500.00' });
-  await app.choose('Other');
-  await app.tap('Choose the dates');
+  await app.tap('Other period', 'Choose the dates');
   await app.type({ 'First day': '2/1/27', 'Last day': '1/1/27' });
   await app.tap('Done');
   await app.sees('The last day cannot be before the first.');

@@ -32,11 +32,30 @@ const linesById = prepared((db) =>
 
 export async function findBill(db: Db, id: string): Promise<SavedBill | undefined> {
   const header = await headerById(db).get({ id });
-  return header && { ...header, lines: await linesById(db).all({ id }) };
+  if (!header) return undefined;
+  const original = header.kind === 'creditNote' ? await headerById(db).get({ id: header.parentId }) : null;
+  const against = original ? { number: original.number, date: original.date } : null;
+  return { ...header, against, lines: await linesById(db).all({ id }) };
 }
 
 export async function getBill(db: Db, id: string): Promise<SavedBill> {
   return found(await findBill(db, id));
+}
+
+/** What stands and was made from it, oldest first: a bill's credit notes, an estimate's bill, a cancelled bill's replacement. */
+export function listSequels(db: Db, id: string) {
+  return db
+    .select({ id: bills.id, kind: bills.kind, number: bills.number, grandTotal: bills.grandTotal })
+    .from(bills)
+    .where(and(eq(bills.parentId, id), eq(bills.status, 'final')))
+    .orderBy(bills.entry);
+}
+
+export type Sequel = Awaited<ReturnType<typeof listSequels>>[number];
+
+export async function listLiveNotes(db: Db, billId: string): Promise<SavedBill[]> {
+  const notes = (await listSequels(db, billId)).filter(({ kind }) => kind === 'creditNote');
+  return Promise.all(notes.map(({ id }) => getBill(db, id)));
 }
 
 const latest = prepared((db) =>
@@ -59,7 +78,8 @@ export async function nextBillNumber(db: Db, company: Company, day: Day): Promis
 }
 
 export async function getEditLock(db: Db, bill: Bill) {
-  return editLock(bill, { isLatest: (await latestBill(db, bill.companyId))?.id === bill.id });
+  const isLatest = (await latestBill(db, bill.companyId))?.id === bill.id;
+  return editLock(bill, { isLatest, hasSequel: (await listSequels(db, bill.id)).length > 0 });
 }
 
 /** Newest first. */

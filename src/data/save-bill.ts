@@ -4,14 +4,22 @@ import type { Correction } from '@/domain/bill-forms';
 import { checkBillDate, checkComplete } from '@/domain/bill-rules';
 import type { Company } from '@/domain/company';
 import { dayInIndia } from '@/domain/dates';
-import { priceDraft } from '@/domain/draft';
+import { billFromEstimate, priceDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import { stateOfGstin } from '@/domain/gstin';
 import { seriesOf } from '@/domain/numbering';
 import { standingOf, type GiveBack } from '@/domain/payments';
 import { searchKey } from '@/domain/text';
 import { giveBackExcess, movePayments } from './bill-payments';
-import { findBill, getBill, getEditLock, latestBill, type SavedBill } from './bills';
+import {
+  findBill,
+  getBill,
+  getEditLock,
+  latestBill,
+  listLiveNotes,
+  listSequels,
+  type SavedBill,
+} from './bills';
 import { getCompany } from './companies';
 import { rememberCustomer } from './customers';
 import type { Moment, Tx } from './database';
@@ -57,8 +65,18 @@ export async function saveBill(
   }
 }
 
+/** Makes the estimate's bill, once, and gives that bill's id. */
+export async function billEstimate(tx: Tx, estimateId: string, moment: Moment): Promise<string> {
+  const [made] = await listSequels(tx, estimateId);
+  if (made) return made.id;
+  const estimate = await getBill(tx, estimateId);
+  const draft = billFromEstimate(estimate, moment.newId());
+  await saveBill(tx, estimate.companyId, draft, moment);
+  return draft.id;
+}
+
 /** Gives it the next number of its series, and stores it. */
-async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
+export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
   const numbering = await takeNumber(tx, company.id, seriesOf(company, bill.kind, bill.date));
   const search = searchTextOf(numbering.number, bill);
   await insertRows(tx, bills, [{ ...bill, ...numbering, status: 'final', search }]);
@@ -108,6 +126,14 @@ export async function correctBill(
   }
   const lines = before.lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
   await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
+  // Its notes are filed under the same GSTIN and codes.
+  for (const note of await listLiveNotes(tx, id)) {
+    const returned = note.lines.map((line) => ({
+      ...line,
+      hsn: lines[line.returnOf ?? -1]?.hsn ?? line.hsn,
+    }));
+    await replaceBill(tx, note, { ...note, customerGstin, lines: returned }, now);
+  }
 }
 
 /** The bill keeps its number and its place in the list, and counts in no total. Its money goes as `giveBack` says. */
@@ -118,7 +144,7 @@ export async function cancelBill(
   giveBack: GiveBack | null = null,
 ): Promise<void> {
   const bill = await getStanding(tx, id);
-  if (bill.credited > 0) throw new AppError('billHasCreditNote');
+  if ((await listLiveNotes(tx, id)).length > 0) throw new AppError('billHasCreditNote');
   await changeStanding(tx, bill, { status: 'cancelled' });
   await giveBackExcess(tx, id, giveBack, actOf(bill.companyId, moment));
   await deleteDraft(tx, id);
@@ -128,7 +154,7 @@ async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: num
   await tx
     .insert(revisions)
     .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
-  const { id, entry: _entry, seller: _seller, lines: _lines, ...header } = after;
+  const { id, entry: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
   await tx
     .update(bills)
     .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after) })

@@ -1,8 +1,9 @@
-import { and, between, eq, sql } from 'drizzle-orm';
-import type { Period } from '@/domain/dates';
+import { and, between, desc, eq, ne, sql } from 'drizzle-orm';
+import type { Day, Period } from '@/domain/dates';
 import type { Method } from '@/domain/payments';
 import type { Db } from './database';
-import { payments } from './schema';
+import { bills, customers, payments } from './schema';
+import { PAGE_SIZE, pageOf, type Page } from './statements';
 
 /** The money that came in during the period, less what went back. */
 export async function takingsIn(
@@ -18,4 +19,51 @@ export async function takingsIn(
     .where(and(eq(payments.companyId, companyId), between(payments.date, from, to)))
     .get();
   return row!;
+}
+
+export interface Taking extends Pick<
+  typeof payments.$inferSelect,
+  'entry' | 'date' | 'reason' | 'amount' | 'billId' | 'customerId'
+> {
+  id: string;
+  number: string | null;
+  customerName: string | null;
+}
+
+export type TakingCursor = { date: Day; entry: number };
+
+/** What `takingsIn` adds up, newest first. */
+export async function listTakings(
+  db: Db,
+  { companyId, period, means }: { companyId: string; period: Period; means: Method },
+  after: TakingCursor | null,
+): Promise<Page<Taking, TakingCursor>> {
+  const { entry, date, reason, amount, billId, customerId } = payments;
+  const rows = await db
+    .select({
+      id: sql<string>`'' || ${entry}`,
+      entry,
+      date,
+      reason,
+      amount,
+      billId,
+      customerId,
+      number: bills.number,
+      customerName: customers.name,
+    })
+    .from(payments)
+    .leftJoin(bills, eq(bills.id, billId))
+    .leftJoin(customers, eq(customers.id, sql`coalesce(${customerId}, ${bills.customerId})`))
+    .where(
+      and(
+        eq(payments.companyId, companyId),
+        between(date, period.from, period.to),
+        eq(payments.means, means),
+        ne(reason, 'move'),
+        after ? sql`(${date}, ${entry}) < (${after.date}, ${after.entry})` : undefined,
+      ),
+    )
+    .orderBy(desc(date), desc(entry))
+    .limit(PAGE_SIZE);
+  return pageOf(rows, (last) => ({ date: last.date, entry: last.entry }));
 }

@@ -47,7 +47,7 @@ function sheetHtml(view: BillView, copyLabel: string | null) {
 
 const labelled = ({ label, value }: Row) => [html`<h3>${label}</h3>`, html`<p class="prose">${value}</p>`];
 
-function heading({ logo, seller, title, number, date }: BillView, copyLabel: string | null) {
+function heading({ logo, seller, title, number, date, against }: BillView, copyLabel: string | null) {
   return html`<header class="split">
     <div class="letterhead">
       ${logoHtml(logo)}
@@ -60,7 +60,7 @@ function heading({ logo, seller, title, number, date }: BillView, copyLabel: str
       <h2>${title}</h2>
       ${copyLabel && html`<h3>${copyLabel}</h3>`}
       <p class="lead">${number}</p>
-      ${quiet(date)}
+      ${quiet(date)} ${against && html`<p class="strong">${against}</p>`}
     </div>
   </header>`;
 }

@@ -7,7 +7,13 @@ const lineText = ({ name, quantityAndRate, gross }: LineView) => `${name}, ${qua
 export function billText(view: BillView): string {
   const { lines, rest } = view.brief;
   return message(
-    [view.seller.name, `${view.title} ${view.number}`, view.date, view.stamp && `*${view.stamp}*`],
+    [
+      view.seller.name,
+      `${view.title} ${view.number}`,
+      view.date,
+      view.against,
+      view.stamp && `*${view.stamp}*`,
+    ],
     [...lines.map(lineText), rest && rowText(rest)],
     [...view.summary.map(rowText), `*${rowText(view.total)}*`],
     view.balance ? [...view.balance.steps.map(rowText), `*${rowText(view.balance.due)}*`] : [],

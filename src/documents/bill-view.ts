@@ -30,6 +30,9 @@ export function billView(
     copyLabels: isIssuedBill(bill) && showsGst(bill) ? copyLabels(t) : null,
     number,
     date: formatDay(bill.date, t),
+    against:
+      bill.against &&
+      t('document.against', { number: bill.against.number, date: formatDay(bill.against.date, t) }),
     stamp: status === 'final' ? null : t(`document.stamp.${status}`),
     declaration: seller.scheme === 'composition' ? t('document.composition') : null,
     logo,
@@ -59,7 +62,7 @@ export function billView(
           }
         : null,
     labels: {
-      buyer: t('document.billedTo'),
+      buyer: t(bill.kind === 'bill' ? 'document.billedTo' : 'document.issuedTo'),
       amountInWords: t('document.amountInWords'),
       notes: t('document.notes'),
     },
@@ -101,8 +104,8 @@ export function buyerView(
 }
 
 /** Only a seller with a GSTIN has a place of supply. */
-function facts({ placeOfSupply }: Bill, t: Translate): Row[] {
-  if (!placeOfSupply) return [];
+function facts({ placeOfSupply, kind }: Bill, t: Translate): Row[] {
+  if (!placeOfSupply || kind === 'estimate') return [];
   return [
     { label: t('document.placeOfSupply'), value: stateWithCode(placeOfSupply, t) },
     { label: t('document.reverseCharge'), value: t('document.no') },

@@ -1,6 +1,6 @@
 import type { Bill, BillLine } from '@/domain/bill';
 import { dotted, formatAmount, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
-import { taxOf } from '@/domain/gst';
+import { totalOf } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
 import { DEFAULT_UNIT } from '@/domain/product';
 import type { Translate } from '@/i18n';
@@ -17,6 +17,7 @@ function percentOff(line: BillLine, t: Translate): string | false {
 }
 
 function quantityAndRate(line: BillLine, t: Translate): string {
+  if (line.qtyMilli === 0) return t('document.priceLowered');
   const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line);
   const rate = formatMoneyShort(line.ratePaise);
   // No "×" where the amount was fixed first, since the product would miss it.
@@ -59,7 +60,9 @@ export function itemTable(bill: Bill, t: Translate): Table {
   const taxed = showsGst(bill);
   const figure = (paise: number): Cell => ({ text: formatAmount(paise) });
   const worth = (line: BillLine) =>
-    line.worthPaise !== null && t('document.worth', { amount: formatMoneyShort(line.gross) });
+    line.qtyMilli === 0
+      ? t('document.priceLowered')
+      : line.worthPaise !== null && t('document.worth', { amount: formatMoneyShort(line.gross) });
 
   const column = (
     name: 'position' | 'item' | 'hsn' | 'quantity' | 'rate' | 'discount' | 'taxable' | 'gst' | 'amount',
@@ -71,9 +74,9 @@ export function itemTable(bill: Bill, t: Translate): Table {
     column('position', (_, index) => ({ text: String(index + 1) }), 'label'),
     column('item', (line) => ({ text: line.name, note: dotted(worth(line), percentOff(line, t)) }), 'name'),
     bill.lines.some((line) => line.hsn) && column('hsn', (line) => ({ text: line.hsn })),
-    column('quantity', (line) => ({ text: quantityWithUnit(line) })),
+    column('quantity', (line) => ({ text: line.qtyMilli > 0 ? quantityWithUnit(line) : '' })),
     column('rate', (line) => ({
-      ...figure(line.ratePaise),
+      ...figure(line.qtyMilli > 0 ? line.ratePaise : line.gross),
       note: line.inclusive && line.gstBp ? t('document.rateIncludesGst') : '',
     })),
     taxed &&
@@ -81,7 +84,7 @@ export function itemTable(bill: Bill, t: Translate): Table {
       column('discount', (line) => figure(line.gross - includedTax(line) - line.taxable)),
     taxed && column('taxable', (line) => figure(line.taxable)),
     taxed && column('gst', ({ gstBp }) => ({ text: gstBp === null ? '' : formatPercent(gstBp) })),
-    column('amount', (line) => figure(taxed ? line.taxable + taxOf(line) : line.gross)),
+    column('amount', (line) => figure(taxed ? totalOf(line) : line.gross)),
   ].filter((shown) => shown !== false);
 
   return {

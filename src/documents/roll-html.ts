@@ -32,6 +32,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     </header>
     <section>
       <p class="ends strong"><span>${view.number}</span> <span>${view.date}</span></p>
+      ${view.against && html`<p>${view.against}</p>`}
       <p>${buyer.name}</p>
       ${buyer.details.map(quiet)}
     </section>

@@ -1,7 +1,7 @@
 import type { Bill, BillLine } from '@/domain/bill';
 import { chargesGst } from '@/domain/company';
 import { formatAmount, formatPercent, formatSigned } from '@/domain/format';
-import { taxOf, type TaxParts } from '@/domain/gst';
+import { taxByRate, taxOf } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
 import { stateTaxName } from '@/domain/states';
 import { afterDiscount } from '@/domain/totals';
@@ -25,18 +25,11 @@ function taxHeads(bill: Bill, t: Translate) {
   ] as const;
 }
 
-/** The stored figures added up for each rate, lowest first. */
-function byRate(bill: Bill): (TaxParts & { gstBp: number })[] {
-  const rates = [...new Set(bill.lines.map((line) => line.gstBp ?? 0))].sort((a, b) => a - b);
-  return rates.map((gstBp) => {
-    const lines = bill.lines.filter((line) => (line.gstBp ?? 0) === gstBp);
-    const sum = (part: keyof TaxParts) => sumOf(lines, (line) => line[part]);
-    return { gstBp, taxable: sum('taxable'), cgst: sum('cgst'), sgst: sum('sgst'), igst: sum('igst') };
-  });
-}
+const byRate = (bill: Bill) => taxByRate(bill.lines).map((rate) => ({ ...rate, gstBp: rate.gstBp ?? 0 }));
 
 /** The lines' own discounts stand apart, so that "Discount 10%" is 10% of what is above it. */
-function discountRows({ discount, discountTotal, lines }: Bill, t: Translate): Row[] {
+function discountRows({ kind, discount, discountTotal, lines }: Bill, t: Translate): Row[] {
+  if (kind === 'creditNote') return discountTotal ? [row(t('document.discount'), -discountTotal)] : [];
   const onItems =
     discount.type === 'none'
       ? discountTotal

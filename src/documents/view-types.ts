@@ -61,6 +61,8 @@ export interface BillView {
   /** The word "Draft" on a draft. */
   number: string;
   date: string;
+  /** The bill that a credit note names. */
+  against: string | null;
   stamp: string | null;
   /** The composition scheme's heading. */
   declaration: string | null;

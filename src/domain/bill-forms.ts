@@ -38,6 +38,7 @@ export const namedBuyerForm = buyerForm.superRefine((buyer, context) => {
 });
 
 export const detailsForm = z.object({
+  isEstimate: z.boolean(),
   gstInclusive: z.boolean(),
   placeOfSupply: stateField,
   notes: linesField(MAX_LENGTH.notes),

@@ -49,9 +49,10 @@ export function checkBillDate(day: Day, today: Day, previousBill: Day | undefine
 }
 
 /** Why the bill cannot be edited, or null when it can. */
-export function editLock(bill: Bill, facts: { isLatest: boolean }): AppError | null {
+export function editLock(bill: Bill, facts: { isLatest: boolean; hasSequel: boolean }): AppError | null {
   if (bill.status === 'cancelled') return new AppError('billCancelled');
-  if (bill.credited > 0) return new AppError('billHasCreditNote');
+  if (bill.kind === 'creditNote') return new AppError('noteIsFinal');
+  if (facts.hasSequel) return new AppError(bill.kind === 'estimate' ? 'estimateBilled' : 'billHasCreditNote');
   if (bill.settled > 0) return new AppError('billHasReceipt');
   if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest)
     return new AppError('notLatestBill');

@@ -94,5 +94,5 @@ test.each([
   ['draft', false, undefined],
   ['cancelled', true, 'billCancelled'],
 ])('the lock on a %s bill (latest: %p)', (status, isLatest, code) => {
-  expect(editLock({ ...aBill(), status }, { isLatest })?.code).toBe(code);
+  expect(editLock({ ...aBill(), status }, { isLatest, hasSequel: false })?.code).toBe(code);
 });

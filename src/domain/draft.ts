@@ -59,6 +59,10 @@ export function duplicateOf(bill: Bill, id: string): Draft {
   return { ...draftOf(bill), id, date: null, parentId: null };
 }
 
+export function billFromEstimate(estimate: Bill, id: string): Draft {
+  return { ...duplicateOf(estimate, id), kind: 'bill', parentId: estimate.id };
+}
+
 export function isInclusive(line: DraftLine, draft: Pick<Draft, 'gstInclusive'>): boolean {
   return line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive);
 }
@@ -101,8 +105,14 @@ export function priceDraft(draft: Draft, company: Company, now: number): Bill {
     placeOfSupply,
     interState,
     rounded,
+    against: null,
     revision: 0,
-    lines: lines.map((line, index): BillLine => ({ ...line, gross: grossOf(line), ...taxParts[index]! })),
+    lines: lines.map((line, index): BillLine => ({
+      ...line,
+      gross: grossOf(line),
+      returnOf: null,
+      ...taxParts[index]!,
+    })),
   };
 }
 
@@ -113,8 +123,9 @@ export function isBlank(draft: Draft): boolean {
 
 export function sameDraft(one: Draft, other: Draft): boolean {
   const essence = (draft: Draft) => {
-    const { date, placeOfSupply, gstInclusive, discount, notes, lines } = draft;
+    const { kind, date, placeOfSupply, gstInclusive, discount, notes, lines } = draft;
     return JSON.stringify([
+      kind,
       buyerOf(draft),
       date,
       placeOfSupply,

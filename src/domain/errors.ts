@@ -40,6 +40,12 @@ type BillError =
   | 'dateInFuture'
   | 'dateTooEarly'
   | 'notLatestBill'
+  | 'notLatestNote'
+  | 'noteIsFinal'
+  | 'estimateBilled'
+  | 'nothingReturned'
+  | 'returnTooLarge'
+  | 'nothingToFile'
   | 'billCancelled'
   | 'gstinOtherState';
 

@@ -70,5 +70,5 @@ export const gstRateField = z.literal(GST_RATES, problem('gstRateRequired')).nul
 
 /** Reports a broken rule that spans fields beside the field that mends it. */
 export function refuse(context: z.RefinementCtx, field: string, ...reason: Parameters<typeof problem>): void {
-  context.addIssue({ code: 'custom', path: [field], message: problem(...reason) });
+  context.addIssue({ code: 'custom', path: field.split('.'), message: problem(...reason) });
 }

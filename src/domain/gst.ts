@@ -1,4 +1,6 @@
 import { monthOf, type Day } from './dates';
+import { groupsOf } from './groups';
+import { sumOf } from './money';
 
 export const SCHEMES = ['unregistered', 'composition', 'regular'] as const;
 /** Only the regular scheme charges GST. */
@@ -19,7 +21,22 @@ export function taxOf(parts: Omit<TaxParts, 'taxable'>): number {
   return parts.cgst + parts.sgst + parts.igst;
 }
 
+/** With its tax. */
+export const totalOf = (parts: TaxParts): number => parts.taxable + taxOf(parts);
+
 /** A GST bill of an earlier month may be in a return that has been filed. */
 export function mayBeFiled(scheme: Scheme, day: Day, today: Day): boolean {
   return scheme !== 'unregistered' && monthOf(day) < monthOf(today);
+}
+
+export function addTax(rows: readonly TaxParts[]): TaxParts {
+  const sum = (part: keyof TaxParts) => sumOf(rows, (row) => row[part]);
+  return { taxable: sum('taxable'), cgst: sum('cgst'), sgst: sum('sgst'), igst: sum('igst') };
+}
+
+/** Lowest rate first. Lines with no GST at all come before 0%. */
+export function taxByRate<Row extends TaxParts & { gstBp: number | null }>(rows: readonly Row[]) {
+  return groupsOf(rows, (row) => row.gstBp)
+    .map((group) => ({ gstBp: group[0].gstBp as Row['gstBp'], ...addTax(group) }))
+    .sort((a, b) => (a.gstBp ?? -1) - (b.gstBp ?? -1));
 }

@@ -4,6 +4,7 @@ import { formatForTyping, formatQuantity } from './format';
 import { HUNDRED_PERCENT, ONE_UNIT, scale } from './money';
 import { searchKey } from './text';
 import { checkQuantity, parseAmount, parseQuantity } from './typed-numbers';
+import { measureOf, unitKey } from './units';
 
 export interface Measure {
   qtyMilli: number;
@@ -16,24 +17,6 @@ export interface Measured {
   unit: string;
   ratePaise: number;
   extraGstBp: number;
-}
-
-/** `size` is in the family's small unit. */
-const UNITS = [
-  { small: 'g', size: 1, spelling: /^(g|gms?|gr|grams?|ग्राम|ग्रा)$/ },
-  { small: 'g', size: 1000, spelling: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम|किग्रा)$/ },
-  { small: 'ml', size: 1, spelling: /^(mls?|mlt|मिली)$/ },
-  { small: 'ml', size: 1000, spelling: /^(l|lt|ltrs?|lit(re|er)s?|लीटर|ली)$/ },
-  { small: 'cm', size: 1, spelling: /^(cms?|सेमी)$/ },
-  { small: 'cm', size: 100, spelling: /^(m|mtrs?|met(re|er)s?|मीटर)$/ },
-];
-
-const bare = (unit: string) => searchKey(unit).replace(/\.$/, '');
-const unitNamed = (unit: string) => UNITS.find(({ spelling }) => spelling.test(bare(unit)));
-
-/** `g` for what is sold by the kg. Null for what is counted. */
-export function smallUnitOf(unit: string): string | null {
-  return unitNamed(unit)?.small ?? null;
 }
 
 const LONGEST = 40;
@@ -67,8 +50,8 @@ function parseFigure(text: string): number {
 }
 
 function converted(qtyMilli: number, typedUnit: string, itemUnit: string): number {
-  if (!typedUnit || bare(typedUnit) === bare(itemUnit)) return qtyMilli;
-  const [from, to] = [unitNamed(typedUnit), unitNamed(itemUnit)];
+  if (!typedUnit || unitKey(typedUnit) === unitKey(itemUnit)) return qtyMilli;
+  const [from, to] = [measureOf(typedUnit), measureOf(itemUnit)];
   if (!from || !to || from.small !== to.small)
     throw new AppError('unitMismatch', { params: { unit: itemUnit } });
   return (qtyMilli * from.size) / to.size;

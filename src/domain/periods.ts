@@ -36,3 +36,19 @@ export const periodForm = z.object({ from: dayField, to: dayField }).superRefine
   if (typeof from === 'string' && typeof to === 'string' && to < from)
     refuse(context, 'to', 'periodBackwards');
 });
+
+export const samePeriod = (one: Period, other: Period): boolean =>
+  one.from === other.from && one.to === other.to;
+
+export function wholeMonths({ from, to }: Period): Period {
+  return { from: NAMED_PERIODS.thisMonth(from).from, to: NAMED_PERIODS.thisMonth(to).to };
+}
+
+/** The periods of the GST returns that cover it: a whole quarter, or else each month that it touches. */
+export function returnPeriods({ from, to }: Period): Period[] {
+  if (samePeriod(NAMED_PERIODS.thisQuarter(from), { from, to })) return [{ from, to }];
+  const months: Period[] = [];
+  for (let day = from; day <= to; day = addDays(months.at(-1)!.to, 1))
+    months.push(NAMED_PERIODS.thisMonth(day));
+  return months;
+}

@@ -1,5 +1,5 @@
 import { AppError } from './errors';
-import { taxOf, type TaxParts } from './gst';
+import { totalOf, type TaxParts } from './gst';
 import { MAX_LINES, MAX_PAISE } from './limits';
 import { HUNDRED_PERCENT, ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { checkPercent, checkQuantity } from './typed-numbers';
@@ -56,7 +56,7 @@ export function computeTotals(bill: PricedBill): Totals & { lines: TaxParts[] } 
     return splitTax(net - share, line, bill.interState);
   });
 
-  const exact = sumOf(lines, (line) => line.taxable + taxOf(line));
+  const exact = sumOf(lines, totalOf);
   const grandTotal = checkSize(bill.rounded === false ? exact : roundToRupee(exact));
   return {
     lines,

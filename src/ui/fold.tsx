@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { layout, Row } from './layout';
 import { Text } from './text';
@@ -8,17 +9,19 @@ import { Touchable } from './touchable';
 export function Fold({
   label,
   forceOpen = false,
+  style,
   children,
 }: {
   label: string;
   forceOpen?: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }) {
   const [open, setOpen] = useState(false);
   if (forceOpen && !open) setOpen(true);
   return (
     <>
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={style}>
         <Row gap="xs">
           <Text variant="label" color="primary" style={layout.shrink}>
             {label}

@@ -13,6 +13,7 @@ const PATHS = {
   close: 'm6 6 12 12M18 6 6 18',
   down: 'm6 9 6 6 6-6',
   edit: 'm4 20 1-4L16 5l3 3L8 19zM14 7l3 3',
+  filter: 'M4 7h16M7 12h10M10 17h4',
   left: 'm15 6-6 6 6 6',
   minus: 'M6 12h12',
   more: 'M11.5 5h1v1h-1zm0 6.5h1v1h-1zm0 6.5h1v1h-1z',

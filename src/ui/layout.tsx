@@ -21,6 +21,7 @@ export function Rule() {
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   top: { alignItems: 'flex-start' },

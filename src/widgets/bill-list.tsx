@@ -14,7 +14,7 @@ import { StandingBadge } from './standing';
 
 interface Props {
   paged: Paged<BillRow>;
-  header: ReactElement;
+  header: ReactElement | null;
   empty: ReactElement | null;
 }
 
@@ -57,10 +57,12 @@ const BillListRow = memo(function BillListRow(bill: BillRow) {
             color={cancelled ? 'secondary' : 'ink'}
             style={cancelled && styles.struck}
           >
-            {formatMoneyShort(bill.grandTotal)}
+            {formatMoneyShort(bill.kind === 'creditNote' ? 0 - bill.grandTotal : bill.grandTotal)}
           </Text>
           {cancelled ? (
             <Badge tone="bad" label={t('document.stamp.cancelled')} />
+          ) : bill.kind !== 'bill' ? (
+            <Badge tone="neutral" label={t(`document.title.${bill.kind}`)} />
           ) : (
             <StandingBadge bill={bill} />
           )}

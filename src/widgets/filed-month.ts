@@ -3,16 +3,28 @@ import { dayInIndia, partsOf } from '@/domain/dates';
 import { mayBeFiled } from '@/domain/gst';
 import { t } from '@/i18n';
 import { monthName } from '@/i18n/dates';
-import { confirm } from '@/ui/dialog';
+import { ask } from '@/ui/dialog';
+import { openReturn } from './navigation';
 
-/** Says so before a change to a month whose GST return may have been filed. False if the owner backs out. */
-export async function acceptsFiledMonth({ seller, date }: Pick<Bill, 'seller' | 'date'>): Promise<boolean> {
-  if (!mayBeFiled(seller.scheme, date, dayInIndia(Date.now()))) return true;
-  const { year, month } = partsOf(date);
-  return confirm({
+/**
+ * Says so before a change to a month whose GST return may have been filed. False if the owner backs out,
+ * or takes the credit note that is offered where one would do.
+ */
+export async function acceptsFiledMonth(bill: Bill, { noteWouldDo = false } = {}): Promise<boolean> {
+  if (bill.kind === 'estimate' || !mayBeFiled(bill.seller.scheme, bill.date, dayInIndia(Date.now())))
+    return true;
+  const { year, month } = partsOf(bill.date);
+  const answer = await ask({
     title: t('bills.filedTitle', { month: `${monthName(month)} ${year}` }),
     body: t('bills.filedBody'),
-    yes: t('bills.goOn'),
-    no: t('common.back'),
+    choices: [
+      ...(noteWouldDo && bill.kind === 'bill'
+        ? [{ answer: 'note', label: t('returns.instead') } as const]
+        : []),
+      { answer: 'yes', label: t('bills.goOn') },
+      { answer: 'no', label: t('common.back') },
+    ],
   });
+  if (answer === 'note') openReturn(bill.id);
+  return answer === 'yes';
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-type How = 'navigate' | 'push' | 'replace';
+type How = 'navigate' | 'push' | 'replace' | 'dismissTo';
 
 /** The preview of a bill or a draft. */
 export function openBill(id: string, how: How = 'navigate'): void {
@@ -14,4 +14,8 @@ export function openEditor(id?: string, how: How = 'navigate'): void {
 
 export function openCustomer(id: string, how: How = 'navigate'): void {
   router[how]({ pathname: '/customer', params: { id } });
+}
+
+export function openReturn(billId: string): void {
+  router.navigate({ pathname: '/return', params: { id: billId } });
 }

@@ -1,19 +1,21 @@
 import { formatDayFirst, type Period } from '@/domain/dates';
-import { NAMED_PERIODS, periodForm, type PeriodName } from '@/domain/periods';
+import { NAMED_PERIODS, periodForm, samePeriod, type PeriodName } from '@/domain/periods';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
 import { useToday } from '@/state/use-today';
 import { Choices } from '@/ui/choice';
 import { DayField } from '@/ui/day-field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
-import { Stack } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { layout, Row, Stack } from '@/ui/layout';
 import { showMenu } from '@/ui/menu';
 import { present, type Answers } from '@/ui/present';
 import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
 import { useAction } from '@/ui/use-action';
 
 interface Props {
-  /** The periods that are one tap away. The rest are under "Other". */
+  /** The periods that are one tap away. The rest open from the dates. */
   first: PeriodName[];
   value: Period;
   onChange(period: Period): void;
@@ -22,7 +24,7 @@ interface Props {
 export function PeriodPicker({ first, value, onChange }: Props) {
   const today = useToday();
   const periodOf = (name: PeriodName) => NAMED_PERIODS[name](today);
-  const chosen = first.find((name) => periodOf(name).from === value.from && periodOf(name).to === value.to);
+  const chosen = first.find((name) => samePeriod(periodOf(name), value));
 
   async function typeDates() {
     const typed = await present<Period>((onDone) => <DatesSheet period={value} onDone={onDone} />);
@@ -40,14 +42,21 @@ export function PeriodPicker({ first, value, onChange }: Props) {
   );
 
   return (
-    <Stack gap="xs">
-      <Choices<PeriodName | 'other'>
+    <Stack>
+      <Choices
         label={t('periods.title')}
-        options={[...first, 'other' as const].map((name) => ({ value: name, label: t(`periods.${name}`) }))}
-        value={chosen ?? 'other'}
-        onChange={(name) => (name === 'other' ? showOthers() : onChange(periodOf(name)))}
+        options={first.map((name) => ({ value: name, label: t(`periods.${name}`) }))}
+        value={chosen}
+        onChange={(name) => onChange(periodOf(name))}
       />
-      <Text variant="small">{formatPeriod(value)}</Text>
+      <Touchable aria-label={t('periods.other')} accessibilityHint={formatPeriod(value)} onPress={showOthers}>
+        <Row gap="xs">
+          <Text variant="label" color="primary" style={layout.shrink}>
+            {formatPeriod(value)}
+          </Text>
+          <Icon name="down" color="primary" size={20} />
+        </Row>
+      </Touchable>
     </Stack>
   );
 }

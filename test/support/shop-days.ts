@@ -1,22 +1,30 @@
 // Random days in a shop, done twice: through the app, and in a model simple enough to check by eye.
 import { attachCustomer, payBill, unmarkBill } from '@/data/bill-payments';
+import { cancelCreditNote, getReturnable } from '@/data/credit-notes';
 import { mergeCustomers, saveCustomer } from '@/data/customers';
 import { receivePayment, refundAdvance, reverseReceipt, waive } from '@/data/receipts';
 import { cancelBill, reviseBill, saveBill } from '@/data/save-bill';
+import { NO_CREDIT, remainderOf } from '@/domain/credit-note';
 import { dayInIndia } from '@/domain/dates';
 import { draftOf, duplicateOf } from '@/domain/draft';
 import { aLine } from './bills';
 import { seeded } from './random';
 import { TestShop } from './shop';
 
+const REGISTERED_BUYER = {
+  customerName: 'Traders',
+  customerGstin: '29ABCDE1234F1ZW',
+  customerAddress: 'Mysuru',
+};
+
 const sum = (figures) => figures.reduce((total, figure) => total + figure, 0);
 
 /**
- * Knows nothing of how receipts are set against bills. A customer owes their opening balance, plus what is
- * left of their Pay later bills, less all that they have paid on account.
+ * A customer owes their opening balance, plus what is left of their Pay later bills, less all that they have
+ * paid on account. Of the app it learns only each bill's and each credit note's total.
  */
 class Model {
-  /** id → { total, customer, later, held: [{ day, means, amount }], live } */
+  /** id → { total, customer, later, held: [{ day, means, amount }], live, settled, waived } */
   bills = new Map();
   /** id → what they owe apart from bills */
   accounts = new Map();
@@ -33,11 +41,33 @@ class Model {
     this.accounts.set(customer, this.accounts.get(customer) + amount);
   }
   held = (bill) => sum(bill.held.map(({ amount }) => amount));
+  tabOf = (customer) =>
+    [...this.bills.values()].filter((bill) => bill.live && bill.later && bill.customer === customer);
   balanceOf(customer) {
-    const tab = [...this.bills.values()].filter(
-      (bill) => bill.live && bill.later && bill.customer === customer,
+    return (
+      this.accounts.get(customer) + sum(this.tabOf(customer).map((bill) => bill.total - this.held(bill)))
     );
-    return this.accounts.get(customer) + sum(tab.map((bill) => bill.total - this.held(bill)));
+  }
+
+  // No balance needs what follows. It decides only how much is handed back when a bill shrinks.
+  owedOn = (bill) => bill.total - this.held(bill) - bill.settled - bill.waived;
+  /** Spreads `paise` over the bills in turn, as far as `room` lets each take. */
+  spread(bills, field, paise, room) {
+    let rest = Math.abs(paise);
+    for (const bill of bills) {
+      const part = Math.min(rest, room(bill));
+      bill[field] += Math.sign(paise) * part;
+      rest -= part;
+    }
+  }
+  /** Receipts meet the oldest dues, and come off the newest when they are reversed. */
+  settle() {
+    for (const [customer, owes] of this.accounts) {
+      const tab = this.tabOf(customer);
+      const spare = -owes - sum(tab.map((bill) => bill.settled + bill.waived));
+      if (spare > 0) this.spread(tab, 'settled', spare, this.owedOn);
+      else this.spread(tab.reverse(), 'settled', spare, (bill) => bill.settled);
+    }
   }
 }
 
@@ -46,6 +76,8 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
   const shop = await TestShop.open();
   const model = new Model();
   const receipts = [];
+  const notes = [];
+  const notesOn = (billId) => notes.filter((note) => note.parentId === billId);
   const done = {};
   const today = () => dayInIndia(shop.now);
   const anyCustomer = () => random.pick([...model.accounts.keys()]);
@@ -68,15 +100,14 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     return [bill, bill && model.bills.get(bill.id)];
   }
 
-  /**
-   * The owner is told how much goes back, and hands that over or keeps it as an advance. The model takes
-   * from the app only how much of the bill had been met by receipts and waivers.
-   */
-  function giveBack(bill, { settled, waived }, how) {
+  /** The excess is handed over or kept as an advance. A waiver was never money, so it just lapses. */
+  function giveBack(bill, how) {
+    const { settled, waived } = bill;
     const excess = Math.max(0, model.held(bill) + settled + waived - bill.total);
     const lapsed = Math.min(excess, waived);
     const fromReceipts = Math.min(excess - lapsed, settled);
     const fromBill = excess - lapsed - fromReceipts;
+    Object.assign(bill, { settled: settled - fromReceipts, waived: waived - lapsed });
     if (bill.customer) model.charge(bill.customer, lapsed + (how === 'advance' ? -fromBill : fromReceipts));
     if (how !== 'advance') {
       model.take(today(), how, -fromReceipts);
@@ -107,8 +138,17 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
         customerId: customer,
         lines: anyLines(),
         placeOfSupply: random.pick([null, null, '29']),
+        ...(customer && random.chance(25) && REGISTERED_BUYER),
       });
-      model.bills.set(bill.id, { total: bill.grandTotal, customer, later: false, held: [], live: true });
+      model.bills.set(bill.id, {
+        total: bill.grandTotal,
+        customer,
+        later: false,
+        held: [],
+        live: true,
+        settled: 0,
+        waived: 0,
+      });
       if (random.chance(80)) await actions.pay();
     },
     async pay() {
@@ -126,30 +166,30 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       if (!saved) return false;
       await shop.write((tx) => unmarkBill(tx, saved.id, shop));
       for (const { day, means, amount } of bill.held) model.take(day, means, -amount);
-      if (saved.waived) model.charge(bill.customer, saved.waived);
-      Object.assign(bill, { held: [], later: false });
+      if (bill.waived) model.charge(bill.customer, bill.waived);
+      Object.assign(bill, { held: [], later: false, settled: 0, waived: 0 });
     },
     async edit() {
       const latest = [...model.bills.keys()].at(-1);
       const [saved, bill] = await anyBill(
-        ({ id, settled, credited }) => id === latest && !settled && !credited,
+        ({ id, settled }) => id === latest && !settled && !notesOn(id).length,
       );
       if (!saved) return false;
       const how = anyWayBack(bill);
       await shop.write((tx) => reviseBill(tx, { ...draftOf(saved), lines: anyLines() }, shop, how));
       bill.total = (await shop.get(saved.id)).grandTotal;
-      giveBack(bill, saved, how);
+      giveBack(bill, how);
     },
     async cancel() {
-      const [saved, bill] = await anyBill(({ credited }) => !credited);
+      const [saved, bill] = await anyBill(({ id }) => !notesOn(id).length);
       if (!saved) return false;
       const how = anyWayBack(bill);
       await shop.write((tx) => cancelBill(tx, saved.id, shop, how));
       Object.assign(bill, { total: 0, live: false });
-      giveBack(bill, saved, how);
+      giveBack(bill, how);
     },
     async cancelAndDuplicate() {
-      const [saved, bill] = await anyBill(({ credited }) => !credited);
+      const [saved, bill] = await anyBill(({ id }) => !notesOn(id).length);
       if (!saved) return false;
       const [how, copy] = [
         anyWayBack(bill),
@@ -158,12 +198,36 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       await shop.write((tx) => saveBill(tx, shop.companyId, copy, shop, how));
       model.bills.set(saved.id, { live: false });
       model.bills.set(copy.id, Object.assign(bill, { total: (await shop.get(copy.id)).grandTotal }));
-      giveBack(bill, saved, how);
+      giveBack(bill, how);
+    },
+    async takeBack() {
+      const [saved, bill] = await anyBill();
+      if (!saved) return false;
+      const { soFar } = await shop.read((db) => getReturnable(db, saved.id));
+      const credits = saved.lines.map((line, position) => {
+        const left = remainderOf(line, soFar[position]);
+        const [qtyMilli, paise] = [random.between(0, left.qtyMilli), random.between(0, left.paise)];
+        return { ...NO_CREDIT, ...random.pick([{}, { qtyMilli }, { qtyMilli: left.qtyMilli }, { paise }]) };
+      });
+      if (credits.every(({ qtyMilli, paise }) => !qtyMilli && !paise)) return false;
+      const how = anyWayBack(bill);
+      notes.push(await shop.creditNote(saved.id, credits, how));
+      bill.total -= notes.at(-1).grandTotal;
+      giveBack(bill, how);
+    },
+    async cancelNote() {
+      const note = notes.pop();
+      if (!note) return false;
+      await shop.write((tx) => cancelCreditNote(tx, note.id));
+      model.bills.get(note.parentId).total += note.grandTotal;
+    },
+    async estimate() {
+      await shop.bill({ kind: 'estimate', customerId: anyCustomer(), lines: anyLines() });
     },
     async attach() {
       const [saved, bill] = await anyBill(({ waived }) => !waived);
       if (!saved) return false;
-      bill.customer = anyCustomer();
+      Object.assign(bill, { customer: anyCustomer(), settled: 0 });
       await shop.write((tx) => attachCustomer(tx, saved.id, bill.customer));
     },
     async receive() {
@@ -188,6 +252,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       const given = receipt(customer, random.between(1, Math.min(900, model.balanceOf(customer))));
       await shop.write((tx) => waive(tx, given));
       model.charge(customer, -given.amount);
+      model.spread(model.tabOf(customer), 'waived', given.amount, model.owedOn);
     },
     async reverse() {
       if (receipts.length === 0) return false;
@@ -211,11 +276,12 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
   };
 
   for (let count = 0; count < 3; count++) await actions.addCustomer();
-  const often = ['sell', 'sell', 'sell', 'sell', 'receive', 'edit', ...Object.keys(actions)];
+  const often = ['sell', 'sell', 'sell', 'sell', 'receive', 'edit', 'takeBack', ...Object.keys(actions)];
   for (let step = 0; step < steps; step++) {
     shop.now += random.between(1, 180) * 60_000;
     const name = random.pick(often);
     if ((await actions[name]()) !== false) done[name] = (done[name] ?? 0) + 1;
+    model.settle();
     await afterEachStep(shop, model, `seed ${seed}, step ${step}: ${name}`);
   }
   return { shop, model, untried: Object.keys(actions).filter((name) => !done[name]) };

@@ -1,12 +1,15 @@
 import { getBill } from '@/data/bills';
 import { getCompany, getCompanyForEditing, saveCompany } from '@/data/companies';
+import { saveCreditNote } from '@/data/credit-notes';
 import { openDatabase, type Database, type Db, type Moment, type Tx } from '@/data/database';
 import type { Driver } from '@/data/driver';
 import { saveProduct } from '@/data/products';
 import { saveBill } from '@/data/save-bill';
 import type { Draft } from '@/domain/bill';
 import { NO_ARTWORK, type CompanyInput } from '@/domain/company';
+import { NO_CREDIT, type Credit } from '@/domain/credit-note';
 import { blankDraft } from '@/domain/draft';
+import type { GiveBack } from '@/domain/payments';
 import type { Item } from '@/domain/product';
 import { aCompany, aLine } from './bills';
 import { openNodeDriver } from './node-driver';
@@ -65,6 +68,17 @@ export class TestShop implements Moment {
     const draft = await this.draft(changes);
     await this.write((tx) => saveBill(tx, this.companyId, draft, this));
     return this.get(draft.id);
+  }
+
+  /** `credits` has an entry for each of the bill's lines. */
+  async creditNote(billId: string, credits: Partial<Credit>[], giveBack: GiveBack | null = null) {
+    const given = {
+      id: this.newId(),
+      credits: credits.map((credit) => ({ ...NO_CREDIT, ...credit })),
+      notes: '',
+    };
+    await this.write((tx) => saveCreditNote(tx, billId, given, this, giveBack));
+    return this.get(given.id);
   }
 
   get(id: string) {

@@ -108,6 +108,7 @@ export const billLines = sqliteTable(
     qtyMilli: whole(),
     discountBp: whole(),
     worthPaise: integer(),
+    returnOf: integer(),
     inclusive: flag(),
     gross: whole(),
     taxable: whole(),
@@ -119,7 +120,7 @@ export const billLines = sqliteTable(
     primaryKey({ columns: [table.billId, table.position] }),
     check(
       'line_valid',
-      sql`${table.qtyMilli} > 0 and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`,
+      sql`(${table.qtyMilli} > 0 or ${table.qtyMilli} = 0 and ${table.returnOf} is not null) and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`,
     ),
   ],
 );

@@ -76,8 +76,8 @@ export const preview = {
   replaced: 'Replaced on {{day}}, {{time}}',
   cancel: 'Cancel bill',
   cancelTitle: 'Cancel {{number}}?',
-  cancelBody:
-    'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone. To put a mistake right, duplicate it too: any payment then moves to the new bill.',
+  cancelBody: 'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone.',
+  replaceWhy: 'To put a mistake right, duplicate it too: any payment then moves to the new bill.',
   cancelAndDuplicate: 'Cancel and duplicate',
   keep: 'Keep bill',
   deleteDraft: 'Delete draft',

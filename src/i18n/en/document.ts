@@ -18,6 +18,9 @@ export const document = {
   },
   composition: 'Composition taxable person, not eligible to collect tax on supplies',
 
+  against: 'Against bill {{number}} of {{date}}',
+  priceLowered: 'price lowered',
+  issuedTo: 'To',
   billedTo: 'Billed to',
   phone: 'Phone {{phone}}',
   gstin: 'GSTIN {{gstin}}',

@@ -41,6 +41,12 @@ export const errors: Record<ErrorCode, string> = {
   dateInFuture: 'The date cannot be after today.',
   dateTooEarly: 'The date cannot be before {{date}}, to keep bills in order.',
   notLatestBill: 'Only the latest bill can be edited. Cancel this one and duplicate it.',
+  notLatestNote: 'The bill has a later credit note. Cancel that one first.',
+  noteIsFinal: 'A credit note cannot be edited. Cancel it and make another.',
+  estimateBilled: 'This estimate has become a bill.',
+  nothingReturned: 'Say what is being returned.',
+  returnTooLarge: 'At most {{most}} is left to return.',
+  nothingToFile: 'There are no bills in {{period}} to export.',
   billCancelled: 'This bill is cancelled.',
   gstinOtherState:
     'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',

@@ -6,6 +6,7 @@ import { camera, company, products, settings, welcome } from './shop';
 import { document, printing } from './document';
 import { errors } from './errors';
 import { account, counter, customers, pay, periods } from './money';
+import { estimates, filters, reports, returns } from './reports';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
@@ -22,12 +23,16 @@ export const en = {
   document,
   editor,
   errors,
+  estimates,
+  filters,
   item,
   pay,
   periods,
   preview,
   printing,
   products,
+  reports,
+  returns,
   progress,
   settings,
   states,

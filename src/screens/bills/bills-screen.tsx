@@ -5,16 +5,19 @@ import { listBills, type BillCursor, type BillRow } from '@/data/bill-list';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { usePagedRead } from '@/state/use-read';
-import { FloatingButton } from '@/ui/button';
-import { Stack } from '@/ui/layout';
+import { Button, FloatingButton, IconButton } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SearchBox } from '@/ui/search-box';
 import { Message } from '@/ui/status';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
 import { BillList } from '@/widgets/bill-list';
 import { CompanySwitcher } from './company-switcher';
 import { CounterOffer } from './counter-offer';
 import { DraftRows, useDrafts } from './draft-rows';
+import { askForFilter, narrowingWords, type Narrowing } from './filter-sheet';
 import { SummaryCards } from './summary-cards';
 
 export function BillsScreen() {
@@ -29,16 +32,21 @@ export function BillsScreen() {
 
 function Bills({ companyId }: { companyId: string }) {
   const [query, setQuery] = useState('');
-  const filter = { companyId, query };
+  const [narrowed, setNarrowed] = useState<Narrowing>({});
+  const filter = { companyId, query, ...narrowed };
+  const narrowing = narrowingWords(narrowed);
+  const narrow = useAction(async () => setNarrowed((await askForFilter(narrowed)) ?? narrowed));
   const bills = usePagedRead<BillRow, BillCursor>(['bills', filter], (db, after) =>
     listBills(db, filter, after),
   );
-  const drafts = useDrafts(companyId, query);
-  const empty = query ? (
-    <Message text={t('common.nothingMatches', { query })} />
-  ) : (
-    <Message icon="bill" text={t('bills.empty')} />
-  );
+  const allDrafts = useDrafts(companyId, query);
+  const drafts = narrowing ? [] : allDrafts;
+  const empty =
+    query || narrowing ? (
+      <Message text={query ? t('common.nothingMatches', { query }) : t('filters.none')} />
+    ) : (
+      <Message icon="bill" text={t('bills.empty')} />
+    );
   return (
     <BillList
       paged={bills}
@@ -48,7 +56,20 @@ function Bills({ companyId }: { companyId: string }) {
           <Stack gap="s" style={styles.top}>
             <SummaryCards />
             <CounterOffer />
-            <SearchBox label={t('bills.search')} value={query} onChangeText={setQuery} />
+            <SearchBox
+              label={t('bills.search')}
+              value={query}
+              onChangeText={setQuery}
+              right={<IconButton icon="filter" label={t('filters.title')} onPress={narrow} />}
+            />
+            {narrowing !== '' && (
+              <Row>
+                <Text variant="smallLabel" color="primary" style={layout.fill}>
+                  {narrowing}
+                </Text>
+                <Button kind="tinted" label={t('filters.clear')} onPress={() => setNarrowed({})} />
+              </Row>
+            )}
           </Stack>
           <DraftRows drafts={drafts} />
         </>

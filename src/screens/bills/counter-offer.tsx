@@ -1,4 +1,4 @@
-import { salesOn } from '@/data/bill-list';
+import { salesOn } from '@/data/reports';
 import { changeSettings } from '@/data/settings';
 import { addDays } from '@/domain/dates';
 import { t } from '@/i18n';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { salesOn } from '@/data/bill-list';
+import { StyleSheet } from 'react-native';
+import { salesOn } from '@/data/reports';
 import { totalToCollect } from '@/data/customers';
 import { formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
@@ -21,10 +21,10 @@ export function SummaryCards() {
   const toCollect = useRead(['toCollect', id], (db) => totalToCollect(db, id)).data;
   return (
     <Row wrap style={layout.stretch}>
-      <View style={styles.card}>
+      <Touchable onPress={() => router.navigate('/reports')} style={styles.card}>
         <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>
         <Text variant="title">{shown(sales?.total)}</Text>
-      </View>
+      </Touchable>
       <Touchable
         onPress={() => router.navigate({ pathname: '/customers', params: { show: 'owing' } })}
         style={[styles.card, styles.owed]}
@@ -41,7 +41,7 @@ export function SummaryCards() {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '48.5%',
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: radius.control,

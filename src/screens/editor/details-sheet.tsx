@@ -16,7 +16,7 @@ import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
 import type { Answers } from '@/ui/present';
 import { pickState, StateField } from '@/ui/state-field';
 
-export type Details = Pick<Draft, 'gstInclusive' | 'placeOfSupply' | 'notes' | 'date'>;
+export type Details = Pick<Draft, 'kind' | 'gstInclusive' | 'placeOfSupply' | 'notes' | 'date'>;
 
 export function DetailsSheet({
   title,
@@ -29,6 +29,7 @@ export function DetailsSheet({
   const previous = useRead(['latestBill', company.id], (db) => latestBill(db, company.id)).data;
   const { gstInclusive, placeOfSupply, notes } = draft;
   const form = useSchemaForm(detailsForm, {
+    isEstimate: draft.kind === 'estimate',
     gstInclusive,
     placeOfSupply,
     notes,
@@ -38,10 +39,15 @@ export function DetailsSheet({
   const place = useWatch({ control, name: 'placeOfSupply' });
   const elsewhere = place !== null && place !== company.stateCode;
 
-  const submit = useSubmit(form, (details) => {
+  const submit = useSubmit(form, ({ isEstimate, ...details }) => {
     if (!revising) checkBillDate(details.date, today, previous?.date);
     const date = revising ? draft.date : details.date === today ? null : details.date;
-    onDone({ ...details, date, placeOfSupply: elsewhere ? place : null });
+    onDone({
+      ...details,
+      kind: isEstimate ? 'estimate' : 'bill',
+      date,
+      placeOfSupply: elsewhere ? place : null,
+    });
   });
 
   return (
@@ -63,6 +69,14 @@ export function DetailsSheet({
       )}
       <TextField control={control} name="notes" label={t('editor.notes')} keypad="lines" optional />
       {!revising && <DayField control={control} name="date" label={t('editor.date')} />}
+      {!revising && draft.parentId === null && (
+        <SwitchField
+          control={control}
+          name="isEstimate"
+          label={t('estimates.switch')}
+          hint={t('estimates.hint')}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { reviseBill, saveBill } from '@/data/save-bill';
 import { chargesGst } from '@/domain/company';
 import { isBlank, priceDraft } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
+import type { Kind } from '@/domain/numbering';
 import { t } from '@/i18n';
 import { useCompany, useShop } from '@/state/shop';
 import { useReadOnce } from '@/state/use-read';
@@ -40,8 +41,9 @@ export function EditorScreen() {
   );
 }
 
-function titleOf({ revising, replacing }: EditorStart): string {
+function titleOf({ revising, replacing }: EditorStart, kind: Kind): string {
   if (revising) return t('editor.editNumber', { number: revising.number });
+  if (kind === 'estimate') return t('estimates.new');
   return replacing ? t('editor.replaceNumber', { number: replacing.number }) : t('bills.new');
 }
 
@@ -63,7 +65,7 @@ function Editor({ first }: { first: EditorStart }) {
 
   const counter = useCounter({ start, draft: actions, complete, open });
   // A bill that is being put right has its payment already.
-  const atCounter = useShop().settings.counterMode && !revising && !replacing;
+  const atCounter = useShop().settings.counterMode && draft.kind === 'bill' && !revising && !replacing;
 
   const save = useAction(async () => {
     const ready = await complete();
@@ -92,7 +94,7 @@ function Editor({ first }: { first: EditorStart }) {
   return (
     <Screen
       wide
-      title={titleOf(start)}
+      title={titleOf(start, draft.kind)}
       actions={
         <>
           {atCounter && <LastBill saving={counter.saving} onOpen={openLastBill} />}
@@ -114,7 +116,17 @@ function Editor({ first }: { first: EditorStart }) {
         draft={draft}
         taxed={chargesGst(company)}
         actions={lineActions}
-        empty={<EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id} />}
+        empty={
+          <EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id}>
+            {draft.kind === 'bill' && !revising && !draft.parentId && (
+              <Button
+                kind="plain"
+                label={t('estimates.instead')}
+                onPress={() => actions.change({ kind: 'estimate' })}
+              />
+            )}
+          </EmptyBill>
+        }
       >
         <DetailChips draft={draft} actions={actions} revising={revising !== null} />
       </Workspace>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { listDrafts } from '@/data/drafts';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -13,10 +14,11 @@ interface Props {
   except: string;
   /** Null when opening another draft would lose something typed. */
   onPickUp: ((start: EditorStart) => void) | null;
+  children: ReactNode;
 }
 
 /** Until a bill has a line, its place offers the drafts that were parked. */
-export function EmptyBill({ except, onPickUp }: Props) {
+export function EmptyBill({ except, onPickUp, children }: Props) {
   const company = useCompany();
   // Read ahead, so that a tile tapped right after a draft lands on that draft.
   const { data = [] } = useRead(['parked', company.id], async (db) => {
@@ -25,7 +27,7 @@ export function EmptyBill({ except, onPickUp }: Props) {
   });
   const drafts = data.filter(({ stored }) => stored.id !== except);
 
-  if (!onPickUp || drafts.length === 0) return <Message text={t('editor.empty')} />;
+  if (!onPickUp || drafts.length === 0) return <Message text={t('editor.empty')}>{children}</Message>;
   return (
     <>
       <SectionHeading>{t('counter.parked')}</SectionHeading>
@@ -41,6 +43,7 @@ export function EmptyBill({ except, onPickUp }: Props) {
           />
         );
       })}
+      {children}
     </>
   );
 }

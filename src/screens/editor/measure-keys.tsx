@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { smallUnitOf } from '@/domain/measure';
+import { measureOf } from '@/domain/units';
 import { t } from '@/i18n';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
@@ -13,7 +13,7 @@ interface Props {
 
 /** What the number keypad lacks for loose goods. Each key keeps the figure and changes what it means. */
 export function MeasureKeys({ unit, typed, onType }: Props) {
-  const small = smallUnitOf(unit);
+  const small = measureOf(unit)?.small;
   if (!small) return null;
   const figure = /[\d.,]+/.exec(typed)?.[0] ?? '';
   const keys = [

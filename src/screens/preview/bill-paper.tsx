@@ -28,6 +28,7 @@ function Contents({ view }: { view: BillView }) {
     <>
       {view.declaration && <Text variant="small">{view.declaration}</Text>}
       <Letterhead view={view} />
+      {view.against && <Text variant="smallLabel">{view.against}</Text>}
       <Rule />
       <View>
         <Text variant="label">{view.buyer.name}</Text>

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import type { Sequel } from '@/data/bills';
 import { billView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
 import type { Artwork, Payee } from '@/domain/company';
@@ -13,8 +14,10 @@ import { useAction } from '@/ui/use-action';
 import { openEditor } from '@/widgets/navigation';
 import { BillPaper } from './bill-paper';
 import { DraftPreview } from './draft-preview';
+import { MakeBill } from './make-bill';
 import { PaymentBar } from './payment-bar';
 import { readPreview } from './read-preview';
+import { Related } from './related';
 import { shareToWhatsApp, useSharing } from './sharing';
 import { useBillMenu } from './use-bill-menu';
 
@@ -28,23 +31,21 @@ export function PreviewScreen() {
       </Screen>
     );
   }
-  const { bill, payee, artwork, lock } = preview.data;
+  const { bill, ...around } = preview.data;
   if (bill instanceof AppError || bill.status === 'draft')
-    return <DraftPreview id={id} bill={bill} payee={payee} artwork={artwork} />;
-  return <BillPreview bill={bill} payee={payee} artwork={artwork} lock={lock} />;
+    return <DraftPreview id={id} bill={bill} {...around} />;
+  return <BillPreview bill={bill} {...around} />;
 }
 
-function BillPreview({
-  bill,
-  payee,
-  artwork,
-  lock,
-}: {
+interface Props {
   bill: Bill;
   payee: Payee;
   artwork: Artwork;
   lock: AppError | null;
-}) {
+  sequels: Sequel[];
+}
+
+function BillPreview({ bill, payee, artwork, lock, sequels }: Props) {
   const view = billView(bill, payee, artwork);
   const { paperRef, ways } = useSharing(view, bill.customerPhone);
   const showMenu = useBillMenu(bill, view, lock, ways);
@@ -62,11 +63,13 @@ function BillPreview({
       footer={
         <>
           <PaymentBar bill={bill} />
+          {bill.kind === 'estimate' && !lock && <MakeBill estimate={bill} />}
           <Button label={t('preview.whatsApp')} onPress={share} />
         </>
       }
     >
-      <Stack style={layout.inset}>
+      <Stack gap="s" style={layout.inset}>
+        <Related bill={bill} sequels={sequels} />
         <BillPaper ref={paperRef} view={view} />
       </Stack>
     </ScrollScreen>

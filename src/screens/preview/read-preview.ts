@@ -1,4 +1,4 @@
-import { findBill, getEditLock } from '@/data/bills';
+import { findBill, getEditLock, listSequels } from '@/data/bills';
 import { getArtwork, getCompany, getPayee } from '@/data/companies';
 import type { Db } from '@/data/database';
 import { findDraft } from '@/data/drafts';
@@ -15,6 +15,7 @@ export async function readPreview(db: Db, id: string) {
       payee: await getPayee(db, bill.companyId),
       artwork: await getArtwork(db, bill.seller),
       lock: await getEditLock(db, bill),
+      sequels: await listSequels(db, id),
     };
   const { draft, companyId } = found(await findDraft(db, id));
   const company = await getCompany(db, companyId);
@@ -23,5 +24,6 @@ export async function readPreview(db: Db, id: string) {
     payee: await getPayee(db, companyId),
     artwork: await getArtwork(db, company),
     lock: null,
+    sequels: [],
   };
 }

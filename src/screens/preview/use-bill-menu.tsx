@@ -1,8 +1,8 @@
+import { cancelCreditNote } from '@/data/credit-notes';
 import { keepDraft } from '@/data/drafts';
-import { cancelBill, correctBill } from '@/data/save-bill';
+import { cancelBill } from '@/data/save-bill';
 import type { BillView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
-import type { Correction } from '@/domain/bill-forms';
 import { duplicateOf } from '@/domain/draft';
 import type { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
@@ -12,19 +12,21 @@ import { ask } from '@/ui/dialog';
 import { showMenu, type MenuItem } from '@/ui/menu';
 import { present } from '@/ui/present';
 import { useAction } from '@/ui/use-action';
-import { CodesSheet } from '@/widgets/codes-sheet';
 import { acceptsFiledMonth } from '@/widgets/filed-month';
 import { withGiveBack } from '@/widgets/give-back';
-import { openEditor } from '@/widgets/navigation';
+import { openEditor, openReturn } from '@/widgets/navigation';
+import { useCorrection } from '@/widgets/use-correction';
 import { RevisionsSheet } from './revisions-sheet';
 
 /** What is under More on a saved bill. */
 export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, sharing: MenuItem[]) {
   const write = useWrite();
+  const correctCodes = useCorrection();
   const live = bill.status === 'final';
+  const [isBill, isNote] = [bill.kind === 'bill', bill.kind === 'creditNote'];
 
   async function edit() {
-    if (await acceptsFiledMonth(bill)) openEditor(bill.id, 'replace');
+    if (await acceptsFiledMonth(bill, { noteWouldDo: true })) openEditor(bill.id, 'replace');
   }
 
   /** With a `parentId`, saving the copy cancels this bill and takes over its payment. */
@@ -38,46 +40,56 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, s
   }
 
   async function correct() {
-    if (!(await acceptsFiledMonth(bill))) return;
-    await present<Correction>((onDone) => (
-      <CodesSheet
-        title={t('preview.correct')}
-        explanation={t('preview.correctWhy')}
-        submitLabel={t('common.save')}
-        bill={bill}
-        onSubmit={(correction) => write((tx, { now }) => correctBill(tx, bill.id, correction, now))}
-        onDone={onDone}
-      />
-    ));
+    if (await acceptsFiledMonth(bill)) await correctCodes(bill);
   }
 
+  const cancelLabel = t(
+    ({ bill: 'preview.cancel', creditNote: 'returns.cancelNote', estimate: 'estimates.cancel' } as const)[
+      bill.kind
+    ],
+  );
+
   async function cancel() {
-    if (!(await acceptsFiledMonth(bill))) return;
+    if (!(await acceptsFiledMonth(bill, { noteWouldDo: true }))) return;
     const answer = await ask({
       title: t('preview.cancelTitle', { number: bill.number }),
-      body: t('preview.cancelBody'),
+      body: isNote
+        ? t('returns.cancelNoteBody')
+        : [t('preview.cancelBody'), isBill && t('preview.replaceWhy')].filter(Boolean).join(' '),
       choices: [
-        { answer: 'cancel', label: t('preview.cancel'), kind: 'danger' },
-        { answer: 'replace', label: t('preview.cancelAndDuplicate') },
-        { answer: 'keep', label: t('preview.keep') },
+        { answer: 'cancel', label: cancelLabel, kind: 'danger' },
+        ...(isBill ? [{ answer: 'replace', label: t('preview.cancelAndDuplicate') } as const] : []),
+        { answer: 'keep', label: t(isBill ? 'preview.keep' : 'common.keepIt') },
       ],
     });
     if (answer === 'replace') await duplicate(bill.id);
-    if (answer === 'cancel')
-      await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
+    if (answer !== 'cancel') return;
+    if (isNote) await write((tx) => cancelCreditNote(tx, bill.id));
+    else await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
   }
 
   return useAction(() =>
     showMenu(view.number, [
       ...sharing,
-      { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
-      { label: t('preview.duplicate'), run: () => duplicate() },
-      live && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
+      live &&
+        isBill && {
+          label: t('returns.items'),
+          refusal: bill.grandTotal > 0 && bill.credited === bill.grandTotal ? t('returns.allReturned') : null,
+          run: () => openReturn(bill.id),
+        },
+      !isNote && { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
+      !isNote && { label: t('preview.duplicate'), run: () => duplicate() },
+      live && isBill && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
       bill.revision > 0 && {
         label: t('preview.revisions'),
         run: () => present((onDone) => <RevisionsSheet billId={bill.id} onClose={() => onDone(null)} />),
       },
-      live && { label: t('preview.cancel'), danger: true, run: cancel },
+      live && {
+        label: cancelLabel,
+        refusal: lock?.code === 'billHasCreditNote' ? describeError(lock) : null,
+        danger: true,
+        run: cancel,
+      },
     ]),
   );
 }

@@ -57,6 +57,9 @@ function OpenShop() {
             <Stack.Screen name="company" />
             <Stack.Screen name="customers" />
             <Stack.Screen name="customer" />
+            <Stack.Screen name="reports" />
+            <Stack.Screen name="behind" />
+            <Stack.Screen name="return" />
           </Stack.Protected>
           <Stack.Protected guard={!started}>
             <Stack.Screen name="welcome" />

@@ -26,6 +26,7 @@ export function ShopRows() {
         style={layout.padded}
       />
       <Rule />
+      <ActionRow title={t('reports.title')} right={onward} onPress={() => router.navigate('/reports')} />
       <ActionRow title={t('customers.title')} right={onward} onPress={() => router.navigate('/customers')} />
     </>
   );

@@ -1,0 +1,1 @@
+export { BehindScreen as default } from '@/screens/reports/behind-screen';

@@ -1,0 +1,45 @@
+import { creditedSoFar, priceReturn, type Return } from '@/domain/credit-note';
+import { AppError } from '@/domain/errors';
+import type { GiveBack } from '@/domain/payments';
+import { giveBackExcess } from './bill-payments';
+import { findBill, getBill, listLiveNotes } from './bills';
+import { getCompany } from './companies';
+import type { Db, Moment, Tx } from './database';
+import { actOf, changeStanding, getStanding, rebalance } from './ledger';
+import { issue } from './save-bill';
+
+/** A bill, and what its notes have taken of each line. */
+export async function getReturnable(db: Db, billId: string) {
+  const bill = await getBill(db, billId);
+  return { bill, soFar: creditedSoFar(bill, await listLiveNotes(db, billId)) };
+}
+
+/** The credit clears the bill's due first, and the rest goes as `giveBack` says. A second time changes nothing. */
+export async function saveCreditNote(
+  tx: Tx,
+  billId: string,
+  given: Return,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
+  if (await findBill(tx, given.id)) return;
+  const {
+    bill: { entry: _entry, ...bill },
+    soFar,
+  } = await getReturnable(tx, billId);
+  const note = priceReturn(bill, soFar, given, moment.now);
+  await issue(tx, { ...note, sellerVersion: bill.sellerVersion }, await getCompany(tx, bill.companyId));
+  await changeStanding(tx, bill, { credited: bill.credited + note.grandTotal });
+  await giveBackExcess(tx, billId, giveBack, actOf(bill.companyId, moment));
+}
+
+/** Each note builds on those before it, so only the latest can go. Money that was refunded is owed again. */
+export async function cancelCreditNote(tx: Tx, noteId: string): Promise<void> {
+  const note = await getBill(tx, noteId);
+  if (note.status === 'cancelled' || !note.parentId) return;
+  if ((await listLiveNotes(tx, note.parentId)).at(-1)?.id !== noteId) throw new AppError('notLatestNote');
+  await changeStanding(tx, note, { status: 'cancelled' });
+  const bill = await getStanding(tx, note.parentId);
+  await changeStanding(tx, bill, { credited: bill.credited - note.grandTotal });
+  await rebalance(tx, bill.customerId);
+}

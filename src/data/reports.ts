@@ -1,0 +1,124 @@
+// Sums of the figures stored on bills, less those on credit notes.
+import { and, between, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Day, Period } from '@/domain/dates';
+import { sumOf } from '@/domain/money';
+import type { DaySales } from '@/domain/report';
+import type { Db } from './database';
+import { billLines, bills, customers } from './schema';
+import { takingsIn } from './takings';
+
+const TOP = 10;
+
+/** Drafts are elsewhere. Estimates and whatever is cancelled count in no total. */
+export const counted = sql`${bills.status} = 'final' and ${bills.kind} <> 'estimate'`;
+
+/** A line that was used once is known by its name. */
+export const productKey = sql<string>`coalesce(${billLines.productId}, ${billLines.name})`;
+
+export const netSum = (figure: SQLWrapper) =>
+  sql<number>`sum(iif(${bills.kind} = 'bill', ${figure}, -(${figure})))`;
+
+export const netTaxColumns = {
+  taxable: netSum(billLines.taxable),
+  cgst: netSum(billLines.cgst),
+  sgst: netSum(billLines.sgst),
+  igst: netSum(billLines.igst),
+};
+
+const countedIn = (companyId: string, { from, to }: Period) =>
+  and(eq(bills.companyId, companyId), between(bills.date, from, to), counted);
+
+function salesByDay(db: Db, companyId: string, period: Period): Promise<DaySales[]> {
+  const sumWhere = (figure: SQLWrapper, condition: SQL) => sql<number>`sum(iif(${condition}, ${figure}, 0))`;
+  const [isBill, isNote] = [sql`${bills.kind} = 'bill'`, sql`${bills.kind} <> 'bill'`];
+  return db
+    .select({
+      date: bills.date,
+      bills: sumWhere(sql`1`, isBill),
+      billed: sumWhere(bills.grandTotal, isBill),
+      notes: sumWhere(sql`1`, isNote),
+      returned: sumWhere(bills.grandTotal, isNote),
+      due: sumWhere(bills.owed, sql`${bills.payLater}`),
+      unmarked: sumWhere(bills.owed, sql`not ${bills.payLater}`),
+    })
+    .from(bills)
+    .where(countedIn(companyId, period))
+    .groupBy(bills.date)
+    .orderBy(bills.date);
+}
+
+/** A day's sales, paid or not, net of returns. */
+export async function salesOn(
+  db: Db,
+  companyId: string,
+  day: Day,
+): Promise<{ count: number; total: number }> {
+  const [sales] = await salesByDay(db, companyId, { from: day, to: day });
+  return { count: sales?.bills ?? 0, total: sales ? sales.billed - sales.returned : 0 };
+}
+
+function bestSellers(db: Db, companyId: string, period: Period) {
+  const { taxable, cgst, sgst, igst, qtyMilli, name, unit } = billLines;
+  const amount = netSum(sql`${taxable} + ${cgst} + ${sgst} + ${igst}`).as('amount');
+  return db
+    .select({ key: productKey, name, unit, qtyMilli: netSum(qtyMilli), amount })
+    .from(bills)
+    .innerJoin(billLines, eq(billLines.billId, bills.id))
+    .where(countedIn(companyId, period))
+    .groupBy(productKey, unit)
+    .having(sql`amount > 0`)
+    .orderBy(desc(amount), name)
+    .limit(TOP);
+}
+
+function topCustomers(db: Db, companyId: string, period: Period) {
+  const amount = netSum(bills.grandTotal).as('amount');
+  const top = db
+    .select({ customerId: bills.customerId, amount })
+    .from(bills)
+    // The plus keeps SQLite on the index by date; the one by customer holds every year.
+    .where(and(countedIn(companyId, period), isNotNull(sql`+${bills.customerId}`)))
+    .groupBy(sql`+${bills.customerId}`)
+    .having(sql`amount > 0`)
+    .orderBy(desc(amount))
+    .limit(TOP)
+    .as('top');
+  return db
+    .select({ id: customers.id, name: customers.name, amount: top.amount })
+    .from(top)
+    .innerJoin(customers, eq(customers.id, top.customerId))
+    .orderBy(desc(top.amount), customers.name);
+}
+
+function taxByCode(db: Db, companyId: string, period: Period) {
+  const { hsn, gstBp } = billLines;
+  return db
+    .select({ hsn, gstBp, ...netTaxColumns })
+    .from(bills)
+    .innerJoin(billLines, eq(billLines.billId, bills.id))
+    .where(countedIn(companyId, period))
+    .groupBy(hsn, gstBp)
+    .orderBy(hsn, gstBp);
+}
+
+export type Report = Awaited<ReturnType<typeof readReport>>;
+
+export async function readReport(db: Db, companyId: string, period: Period) {
+  const days = await salesByDay(db, companyId, period);
+  const total = (figure: Exclude<keyof DaySales, 'date'>) => sumOf(days, (day) => day[figure]);
+  return {
+    period,
+    days,
+    bills: total('bills'),
+    notes: total('notes'),
+    billed: total('billed'),
+    returned: total('returned'),
+    net: total('billed') - total('returned'),
+    due: total('due'),
+    unmarked: total('unmarked'),
+    ...(await takingsIn(db, companyId, period)),
+    products: await bestSellers(db, companyId, period),
+    customers: await topCustomers(db, companyId, period),
+    taxes: await taxByCode(db, companyId, period),
+  };
+}

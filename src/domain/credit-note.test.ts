@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { aBill, aLine, anyBill } from '@test/support/bills';
+import { noonOn } from '@test/support/shop';
+import { creditedSoFar, NO_CREDIT, priceReturn, remainderOf, returnForm } from './credit-note';
+import { totalOf } from './gst';
+import { sumOf } from './money';
+import { fieldErrors } from '@test/support/refusal';
+
+/** Makes one note after another, each from what is left. */
+function returnInParts(bill, steps, now = noonOn('2027-01-07')) {
+  const notes = [];
+  for (const step of steps) {
+    const soFar = creditedSoFar(bill, notes);
+    const credits = bill.lines.map((line, index) => ({
+      ...NO_CREDIT,
+      ...step(remainderOf(line, soFar[index]), index),
+    }));
+    if (credits.every(({ qtyMilli, paise }) => !qtyMilli && !paise)) continue;
+    const credited = sumOf(notes, (note) => note.grandTotal);
+    notes.push(priceReturn({ ...bill, credited }, soFar, { id: 'note', credits, notes: '' }, now));
+  }
+  return notes;
+}
+
+const one = () => ({ qtyMilli: 1000 });
+const threeAtTen = aBill({
+  gstInclusive: true,
+  lines: [aLine({ qtyMilli: 3000, ratePaise: 1000, gstBp: 1800 })],
+});
+
+test('each of three ₹10 items refunds ₹10', () => {
+  const notes = returnInParts(threeAtTen, [one, one, one]);
+  expect(notes.map(({ grandTotal, roundOff, cgst }) => [grandTotal, roundOff, cgst])).toEqual([
+    [1000, 0, 76],
+    [1000, 0, 77],
+    [1000, 0, 76],
+  ]);
+  expect(notes[0].against).toEqual({ number: 'TC-0001', date: '2027-01-06' });
+});
+
+test('an amount off a line takes its share of the tax, and no quantity', () => {
+  const bill = aBill({ lines: [aLine({ ratePaise: 100_000, gstBp: 1800 })] });
+  const [note] = returnInParts(bill, [() => ({ paise: 11_800 })]);
+  expect(note).toMatchObject({
+    taxableTotal: 10_000,
+    cgst: 900,
+    grandTotal: 11_800,
+    lines: [{ qtyMilli: 0 }],
+  });
+});
+
+test('a bill that is returned in any parts nets to exactly zero, and every note adds up', () => {
+  const part = fc.record({
+    byAmount: fc.boolean(),
+    percents: fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 8, maxLength: 8 }),
+  });
+  fc.assert(
+    fc.property(anyBill, fc.array(part, { maxLength: 4 }), (bill, parts) => {
+      const steps = parts.map(({ byAmount, percents }) => (left, index) => {
+        const figure = byAmount ? 'paise' : 'qtyMilli';
+        return { [figure]: Math.floor((Math.max(0, left[figure]) * percents[index]) / 100) };
+      });
+      const notes = returnInParts(bill, [...steps, ({ qtyMilli }) => ({ qtyMilli })]);
+      for (const figure of ['taxableTotal', 'cgst', 'sgst', 'igst', 'roundOff', 'grandTotal']) {
+        expect(sumOf(notes, (note) => note[figure]) - bill[figure]).toBe(0);
+      }
+      for (const note of notes) {
+        expect(note.grandTotal).toBeGreaterThanOrEqual(0);
+        expect(note.grandTotal).toBe(sumOf(note.lines, totalOf) + note.roundOff);
+        expect(note.subtotal - note.discountTotal).toBe(
+          sumOf(note.lines, (line) => (line.inclusive ? totalOf(line) : line.taxable)),
+        );
+      }
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('no more than remains can be returned', () => {
+  expect(() => returnInParts(threeAtTen, [one, () => ({ qtyMilli: 2001 })])).toThrow(
+    'returnTooLarge {"most":"2"}',
+  );
+  expect(() => returnInParts(threeAtTen, [one, () => ({ paise: 2001 })])).toThrow(
+    'returnTooLarge {"most":"₹20"}',
+  );
+  const typed = (text) => ({ byAmount: false, lines: [{ typed: text }], notes: '' });
+  expect(fieldErrors(returnForm(threeAtTen, [NO_CREDIT]), typed('4'))).toEqual({
+    'lines.0.typed': 'returnTooLarge',
+  });
+  expect(fieldErrors(returnForm(threeAtTen, [NO_CREDIT]), typed('-1'))).toEqual({
+    'lines.0.typed': 'quantityInvalid',
+  });
+});
+
+test('after 30 November following the sale’s financial year it is a plain refund', () => {
+  const on = (day) => returnInParts(threeAtTen, [one], noonOn(day))[0];
+  expect(on('2027-11-30')).toMatchObject({ cgst: 76, grandTotal: 1000 });
+  expect(on('2027-12-01')).toMatchObject({ cgst: 0, sgst: 0, grandTotal: 1000, lines: [{ gstBp: null }] });
+});

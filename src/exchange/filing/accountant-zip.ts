@@ -1,0 +1,74 @@
+import type { Db } from '@/data/database';
+import { readGstReturn, readRegister, type listFilings } from '@/data/filings';
+import { monthOf, type Period } from '@/domain/dates';
+import type { Filing } from '@/domain/gst-return';
+import type { Task, WriteChunk } from '@/domain/long-work';
+import { csvForExcel, csvRupees, type CsvCell } from '../csv';
+import { zipWriter } from '../zip-writer';
+import { csvDate, gstr1CsvFiles } from './gstr1-csv';
+import { gstr1Json, returnMonth } from './gstr1-json';
+import { registerCsv, TAX_HEADINGS, taxCells, turnoverOf } from './register';
+
+export const gstr1FileName = (filing: Filing) => `GSTR1_${filing.gstin}_${returnMonth(filing)}`;
+
+/** 2026-12, or 2026-10 to 2026-12 */
+export const monthsName = ({ from, to }: Period) => [...new Set([monthOf(from), monthOf(to)])].join(' to ');
+
+const SUMMARY_HEADINGS = [
+  'From',
+  'To',
+  'Bills',
+  'Credit notes',
+  ...TAX_HEADINGS.map((heading, index) => (index === 0 ? 'Turnover (taxable value)' : heading)),
+  'Round-off',
+  'Total',
+  'Taxable value left out of the HSN summary',
+];
+
+interface Contents {
+  companyId: string;
+  filings: Awaited<ReturnType<typeof listFilings>>;
+  now: number;
+}
+
+/** A register and a GSTR-1 for each return period, and one sheet of turnover. It holds one period at a time. */
+export async function writeAccountantZip(
+  db: Db,
+  { companyId, filings, now }: Contents,
+  write: WriteChunk,
+  task: Task,
+) {
+  const zip = zipWriter(write, now);
+  const summary: CsvCell[][] = [SUMMARY_HEADINGS];
+
+  for (const [index, { period, gstins }] of filings.entries()) {
+    const progress = (done: number) => task.progress((index + done) / filings.length);
+    const folder = filings.length > 1 ? `${monthsName(period)}/` : '';
+    const register = await readRegister(db, companyId, period);
+    await progress(0.3);
+    zip.add(`${folder}sales-register.csv`, registerCsv(register));
+    await progress(0.7);
+
+    let withoutHsn = 0;
+    for (const gstin of gstins) {
+      const gst = await readGstReturn(db, { gstin, period });
+      withoutHsn += gst.withoutHsn.taxable;
+      zip.add(`${folder}${gstr1FileName(gst)}.json`, gstr1Json(gst));
+      for (const [name, text] of gstr1CsvFiles(gst)) zip.add(`${folder}${gstr1FileName(gst)}/${name}`, text);
+    }
+    const turnover = turnoverOf(register);
+    summary.push([
+      csvDate(period.from),
+      csvDate(period.to),
+      turnover.bills,
+      turnover.notes,
+      ...taxCells(turnover),
+      csvRupees(turnover.roundOff),
+      csvRupees(turnover.total),
+      gstins.length > 0 ? csvRupees(withoutHsn) : null,
+    ]);
+    await progress(1);
+  }
+  zip.add('turnover.csv', csvForExcel(summary));
+  zip.end();
+}

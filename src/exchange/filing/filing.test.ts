@@ -1,0 +1,294 @@
+import { unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import { listBills } from '@/data/bill-list';
+import { listFilings, listProblems, readGstReturn } from '@/data/filings';
+import { readReport } from '@/data/reports';
+import { cancelBill } from '@/data/save-bill';
+import { taxOf } from '@/domain/gst';
+import { sumOf } from '@/domain/money';
+import { monthsFrom } from '@/domain/periods';
+import { aLine, COMPOSITION, UNREGISTERED } from '@test/support/bills';
+import { noonOn, TestShop } from '@test/support/shop';
+import { liveShopDays } from '@test/support/shop-days';
+import { writeAccountantZip } from './accountant-zip';
+import { gstr1Json } from './gstr1-json';
+
+const GSTIN = '27AAAAA0000A1Z2';
+const [DECEMBER, JANUARY] = [monthsFrom(2026, 12), monthsFrom(2027, 1)];
+const line = (qty, rupees, percent, hsn, more = {}) =>
+  aLine({
+    name: `Item ${hsn}`,
+    qtyMilli: qty * 1000,
+    ratePaise: rupees * 100,
+    gstBp: percent * 100,
+    hsn,
+    ...more,
+  });
+const NAMED = { customerName: 'Buyer', customerAddress: 'Market Road' };
+const REGISTERED = { ...NAMED, customerGstin: '27ABCDE1234F1Z0' };
+const IN_KARNATAKA = { ...NAMED, placeOfSupply: '29' };
+
+const json = async (shop, period) =>
+  JSON.parse(gstr1Json(await shop.read((db) => readGstReturn(db, { gstin: GSTIN, period }))));
+
+async function accountantFiles(shop, period) {
+  const chunks = [];
+  const filings = await shop.read((db) => listFilings(db, shop.companyId, period));
+  const contents = { companyId: shop.companyId, filings, now: shop.now };
+  await shop.read((db) => writeAccountantZip(db, contents, (bytes) => chunks.push(bytes), { progress() {} }));
+  const files = Object.entries(unzipSync(Buffer.concat(chunks)));
+  return Object.fromEntries(files.map(([name, bytes]) => [name, Buffer.from(bytes).toString()]));
+}
+
+const records = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+
+async function workedMonth() {
+  const shop = await TestShop.open();
+  shop.now = noonOn('2026-12-10');
+  const cash = await shop.bill({ lines: [line(2, 15, 5, '9963')] });
+  const registered = await shop.bill({
+    ...REGISTERED,
+    lines: [line(1, 1000, 18, '8517'), line(2, 100, 5, '0902'), line(1, 50, 0, '0401')],
+  });
+  const cancelled = await shop.bill();
+  await shop.write((tx) => cancelBill(tx, cancelled.id, shop));
+  await shop.bill({ ...IN_KARNATAKA, lines: [line(1, 90_000, 18, '8517')] });
+  await shop.bill({ placeOfSupply: '29', lines: [line(1, 500, 18, '8517')] });
+  await shop.bill({ kind: 'estimate' });
+  await shop.creditNote(registered.id, [{}, { qtyMilli: 1000 }, {}]);
+  await shop.creditNote(cash.id, [{ qtyMilli: 1000 }]);
+  shop.now = Date.parse('2027-01-01T00:15:00+05:30');
+  await shop.bill();
+  return shop;
+}
+
+const tax = (rt, txval, half, iamt = 0) => ({ rt, txval, iamt, camt: half, samt: half, csamt: 0 });
+const items = (...rates) => rates.map((itm_det, index) => ({ num: index + 1, itm_det }));
+const codes = (...rows) =>
+  rows.map(([hsn_sc, uqc, qty, figures], index) => ({
+    num: index + 1,
+    hsn_sc,
+    desc: `Item ${hsn_sc}`,
+    uqc,
+    qty,
+    ...figures,
+  }));
+
+test('the worked month comes out exactly', async () => {
+  const regular = { pos: '27', rchrg: 'N', inv_typ: 'R' };
+  const series = (from, to, totnum, cancel) => [
+    { num: 1, from, to, totnum, cancel, net_issue: totnum - cancel },
+  ];
+  expect(await json(await workedMonth(), DECEMBER)).toEqual({
+    gstin: GSTIN,
+    fp: '122026',
+    b2b: [
+      {
+        ctin: '27ABCDE1234F1Z0',
+        inv: [
+          {
+            inum: 'TC-0002',
+            idt: '10-12-2026',
+            val: 1440,
+            ...regular,
+            itms: items(tax(5, 200, 5), tax(18, 1000, 90)),
+          },
+        ],
+      },
+    ],
+    b2cl: [
+      {
+        pos: '29',
+        inv: [{ inum: 'TC-0004', idt: '10-12-2026', val: 106_200, itms: items(tax(18, 90_000, 0, 16_200)) }],
+      },
+    ],
+    b2cs: [
+      { sply_ty: 'INTRA', typ: 'OE', pos: '27', ...tax(5, 15, 0.37) },
+      { sply_ty: 'INTER', typ: 'OE', pos: '29', ...tax(18, 500, 0, 90) },
+    ],
+    nil: { inv: [{ sply_ty: 'INTRAB2B', nil_amt: 50, expt_amt: 0, ngsup_amt: 0 }] },
+    cdnr: [
+      {
+        ctin: '27ABCDE1234F1Z0',
+        nt: [
+          {
+            ntty: 'C',
+            nt_num: 'TC-CN-0001',
+            nt_dt: '10-12-2026',
+            val: 105,
+            ...regular,
+            itms: items(tax(5, 100, 2.5)),
+          },
+        ],
+      },
+    ],
+    hsn: {
+      hsn_b2b: codes(
+        ['0401', 'PCS', 1, tax(0, 50, 0)],
+        ['0902', 'PCS', 1, tax(5, 100, 2.5)],
+        ['8517', 'PCS', 1, tax(18, 1000, 90)],
+      ),
+      hsn_b2c: codes(['8517', 'PCS', 2, tax(18, 90_500, 0, 16_290)], ['9963', 'NA', 0, tax(5, 15, 0.37)]),
+    },
+    doc_issue: {
+      doc_det: [
+        { doc_num: 1, docs: series('TC-0001', 'TC-0005', 5, 1) },
+        { doc_num: 5, docs: series('TC-CN-0001', 'TC-CN-0002', 2, 0) },
+      ],
+    },
+  });
+});
+
+test('the accountant’s zip has the offline tool’s files, in its columns', async () => {
+  const files = await accountantFiles(await workedMonth(), { from: '2026-12-10', to: '2026-12-10' });
+  const folder = `GSTR1_${GSTIN}_122026`;
+  const tool = (name) => files[`${folder}/${name}.csv`].trim().split('\r\n');
+  expect(JSON.parse(files[`${folder}.json`]).fp).toBe('122026');
+  expect(tool('b2b')).toEqual([
+    'GSTIN/UIN of Recipient,Receiver Name,Invoice Number,Invoice date,Invoice Value,Place Of Supply,Reverse Charge,Applicable % of Tax Rate,Invoice Type,E-Commerce GSTIN,Rate,Taxable Value,Cess Amount',
+    '27ABCDE1234F1Z0,Buyer,TC-0002,10-Dec-26,1440.00,27-Maharashtra,N,,Regular B2B,,5,200.00,0.00',
+    '27ABCDE1234F1Z0,Buyer,TC-0002,10-Dec-26,1440.00,27-Maharashtra,N,,Regular B2B,,18,1000.00,0.00',
+  ]);
+  expect(tool('b2cl')).toEqual([
+    'Invoice Number,Invoice date,Invoice Value,Place Of Supply,Applicable % of Tax Rate,Rate,Taxable Value,Cess Amount,E-Commerce GSTIN',
+    'TC-0004,10-Dec-26,106200.00,29-Karnataka,,18,90000.00,0.00,',
+  ]);
+  expect(tool('b2cs').slice(0, 2)).toEqual([
+    'Type,Place Of Supply,Applicable % of Tax Rate,Rate,Taxable Value,Cess Amount,E-Commerce GSTIN',
+    'OE,27-Maharashtra,,5,15.00,0.00,',
+  ]);
+  expect(tool('cdnr')).toEqual([
+    'GSTIN/UIN of Recipient,Receiver Name,Note Number,Note Date,Note Type,Place Of Supply,Reverse Charge,Note Supply Type,Note Value,Applicable % of Tax Rate,Rate,Taxable Value,Cess Amount',
+    '27ABCDE1234F1Z0,Buyer,TC-CN-0001,10-Dec-26,C,27-Maharashtra,N,Regular B2B,105.00,,5,100.00,0.00',
+  ]);
+  expect(tool('exemp')[1]).toBe('Intra-State supplies to registered persons,50.00,0.00,0.00');
+  expect(tool('hsn(b2c)')[1]).toBe(
+    '8517,Item 8517,PCS-PIECES,2,106790.00,18,90500.00,16290.00,0.00,0.00,0.00',
+  );
+  expect(tool('docs')[1]).toBe('Invoices for outward supply,TC-0001,TC-0005,5,1');
+});
+
+test('a bill of exactly ₹1,00,000 is summed, and one a rupee above is listed, with its credit note', async () => {
+  const shop = await TestShop.open();
+  const sell = (rupees) =>
+    shop.bill({ ...IN_KARNATAKA, gstInclusive: true, lines: [line(1, rupees, 18, '8517')] });
+  for (const bill of [await sell(100_000), await sell(100_001)])
+    await shop.creditNote(bill.id, [{ paise: 11_800 }]);
+  const filed = await json(shop, JANUARY);
+  expect(filed.b2cl).toMatchObject([{ inv: [{ inum: 'TC-0002', val: 100_001 }] }]);
+  expect(filed.cdnur).toMatchObject([{ typ: 'B2CL', nt_num: 'TC-CN-0002', val: 118, pos: '29' }]);
+  expect(filed.b2cs).toMatchObject([{ sply_ty: 'INTER', txval: 84_645.76 }]);
+});
+
+test('a bill wholly at 0% and its note are only nil supplies', async () => {
+  const shop = await TestShop.open();
+  const bill = await shop.bill({ ...REGISTERED, lines: [line(4, 50, 0, '0401', { unit: 'Litre' })] });
+  await shop.creditNote(bill.id, [{ qtyMilli: 1000 }]);
+  const filed = await json(shop, JANUARY);
+  expect(Object.keys(filed)).toEqual(['gstin', 'fp', 'nil', 'hsn', 'doc_issue']);
+  expect(filed).toMatchObject({
+    nil: { inv: [{ nil_amt: 150 }] },
+    hsn: { hsn_b2b: [{ uqc: 'LTR', qty: 3 }] },
+  });
+});
+
+test('a return takes every company of its GSTIN, and nothing from before registration', async () => {
+  const shop = await TestShop.open(UNREGISTERED);
+  await shop.bill();
+  await shop.changeCompany({ gstin: GSTIN, stateCode: '27', scheme: 'regular' });
+  await shop.bill();
+  shop.companyId = await shop.addCompany({ billPrefix: 'B' });
+  await shop.bill();
+  const filed = await json(shop, monthsFrom(2027, 1, 3));
+  expect(filed).toMatchObject({ fp: '032027', b2cs: [{ txval: 30 }] });
+  expect(filed.doc_issue.doc_det[0].docs.map(({ from }) => from)).toEqual(['B-0001', 'TC-0002']);
+});
+
+test('what the portal would reject is found', async () => {
+  const shop = await TestShop.open();
+  await shop.bill({ lines: [line(1, 10, 5, '')] });
+  await shop.bill({ ...REGISTERED, lines: [line(1, 10, 5, '0902')] });
+  await shop.bill({ ...REGISTERED, lines: [line(1, 10, 5, '0902'), line(1, 10, 0, '')] });
+  await shop.bill({ ...NAMED, customerGstin: '22AAAAA0000A1Z5', lines: [line(1, 10, 5, '0902')] });
+  expect(await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]))).toMatchObject([
+    { number: 'TC-0003', lacksHsn: true, mistyped: false },
+    { number: 'TC-0004', lacksHsn: false, mistyped: true },
+  ]);
+});
+
+test.each([COMPOSITION, UNREGISTERED])(
+  'a $scheme seller gets the register and the turnover alone',
+  async (seller) => {
+    const shop = await TestShop.open(seller);
+    const names = ['शर्मा किराना', '=1+1', '+91 Traders', '-x', '@home', 'A, "B"'];
+    for (const customerName of names) await shop.bill({ customerName });
+    const files = await accountantFiles(shop, JANUARY);
+    expect(Object.keys(files)).toEqual(['sales-register.csv', 'turnover.csv']);
+    expect(files['sales-register.csv']).toMatch(/^\uFEFFDate,/);
+    expect(records(files['sales-register.csv']).map((row) => row.Customer)).toEqual([
+      'शर्मा किराना',
+      "'=1+1",
+      "'+91 Traders",
+      "'-x",
+      "'@home",
+      'A, "B"',
+    ]);
+    expect(records(files['turnover.csv'])).toMatchObject([
+      { Bills: '6', 'Turnover (taxable value)': '90.00' },
+    ]);
+  },
+);
+
+test.each([1, 2, 3])(
+  'over random shop days the report, the register and GSTR-1 agree to the paisa (seed %i)',
+  async (seed) => {
+    const { shop } = await liveShopDays(seed, 450);
+    const paise = (rupees) => Math.round(Number(rupees) * 100);
+    const add = (rows, ...fields) => sumOf(rows, (row) => sumOf(fields, (field) => paise(row[field])));
+
+    for (const period of [JANUARY, monthsFrom(2027, 2)]) {
+      const report = await shop.read((db) => readReport(db, shop.companyId, period));
+      const expected = {
+        taxable: sumOf(report.taxes, (row) => row.taxable),
+        tax: sumOf(report.taxes, taxOf),
+      };
+      const files = await accountantFiles(shop, period);
+      const [turnover] = records(files['turnover.csv']);
+
+      const register = records(files['sales-register.csv']);
+      expect({
+        taxable: add(register, 'Taxable value'),
+        tax: add(register, 'IGST', 'CGST', 'SGST/UTGST'),
+      }).toEqual(expected);
+      expect([add(register, 'Total'), paise(turnover.Total)]).toEqual([report.net, report.net]);
+      expect(expected.taxable + expected.tax + add(register, 'Round-off')).toBe(report.net);
+
+      const filed = await json(shop, period);
+      const ratesOf = (groups = [], key) =>
+        groups.flatMap((group) => group[key]).flatMap(({ itms }) => itms.map((item) => item.itm_det));
+      const [sold, credited] = [[...ratesOf(filed.b2b, 'inv'), ...filed.b2cs], ratesOf(filed.cdnr, 'nt')];
+      const net = (...fields) => add(sold, ...fields) - add(credited, ...fields);
+      expect({
+        taxable: net('txval') + add(filed.nil.inv, 'nil_amt'),
+        tax: net('iamt', 'camt', 'samt'),
+      }).toEqual(expected);
+
+      const coded = [...(filed.hsn.hsn_b2b ?? []), ...filed.hsn.hsn_b2c];
+      const uncoded = report.taxes.filter(({ hsn }) => !hsn);
+      expect({
+        taxable: add(coded, 'txval') + paise(turnover['Taxable value left out of the HSN summary']),
+        tax: add(coded, 'iamt', 'camt', 'samt') + sumOf(uncoded, taxOf),
+      }).toEqual(expected);
+
+      const behind = [];
+      for (let page = { next: null, rows: null }; !page.rows || page.next; behind.push(...page.rows)) {
+        const { next } = page;
+        page = await shop.read((db) =>
+          listBills(db, { companyId: shop.companyId, period, status: 'sales' }, next),
+        );
+      }
+      expect(sumOf(behind, (row) => (row.kind === 'bill' ? 1 : -1) * row.grandTotal)).toBe(report.net);
+      if (period === JANUARY) expect(report.notes).toBeGreaterThan(5);
+    }
+  },
+);

@@ -1,0 +1,136 @@
+// The files that GSTN's offline tool imports. Its headings and spellings are its own, in any language.
+import type { Day } from '@/domain/dates';
+import { totalOf } from '@/domain/gst';
+import type { GstReturn, UnitCode } from '@/domain/gst-return';
+import { STATES, type StateCode } from '@/domain/states';
+import { csvRupees as rupees, csvText, type CsvCell } from '../csv';
+import { describe, percent, quantity } from './gstr1-json';
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const UNITS: Record<UnitCode, string> = {
+  PCS: 'PCS-PIECES',
+  NOS: 'NOS-NUMBERS',
+  KGS: 'KGS-KILOGRAMS',
+  GMS: 'GMS-GRAMMES',
+  LTR: 'LTR-LITRES',
+  MLT: 'MLT-MILILITRE',
+  MTR: 'MTR-METERS',
+  BOX: 'BOX-BOX',
+  PAC: 'PAC-PACKS',
+  DOZ: 'DOZ-DOZENS',
+  BTL: 'BTL-BOTTLES',
+  BAG: 'BAG-BAGS',
+  SET: 'SET-SETS',
+  PRS: 'PRS-PAIRS',
+  SQF: 'SQF-SQUARE FEET',
+  OTH: 'OTH-OTHERS',
+  NA: 'NA',
+};
+
+/** 06-Jan-27 */
+export const csvDate = (day: Day) =>
+  `${day.slice(8)}-${MONTHS[Number(day.slice(5, 7)) - 1]}-${day.slice(2, 4)}`;
+export const csvPlace = (code: StateCode | null) => code && `${code}-${STATES[code]}`;
+
+type Fields = Record<string, CsvCell>;
+type Document = GstReturn['b2b'][number];
+
+const rateAndValue = ({ gstBp, taxable }: { gstBp: number; taxable: number }) => ({
+  Rate: percent(gstBp),
+  'Taxable Value': rupees(taxable),
+  'Cess Amount': rupees(0),
+});
+const NO_SPECIAL_RATE = { 'Applicable % of Tax Rate': null };
+const NO_MARKETPLACE = { 'E-Commerce GSTIN': null };
+const buyer = (document: Document) => ({
+  'GSTIN/UIN of Recipient': document.customerGstin,
+  'Receiver Name': document.customerName,
+});
+const invoice = (bill: Document) => ({
+  'Invoice Number': bill.number,
+  'Invoice date': csvDate(bill.date),
+  'Invoice Value': rupees(bill.grandTotal),
+  'Place Of Supply': csvPlace(bill.placeOfSupply),
+});
+const note = (credit: Document) => ({
+  'Note Number': credit.number,
+  'Note Date': csvDate(credit.date),
+  'Note Type': 'C',
+  'Place Of Supply': csvPlace(credit.placeOfSupply),
+});
+
+/** A row for each rate of each document. */
+const byRate = (documents: Document[], before: (document: Document) => Fields, after: Fields = {}) =>
+  documents.flatMap((document) =>
+    document.rates.map((rate) => ({ ...before(document), ...rateAndValue(rate), ...after })),
+  );
+
+const hsnRow = (row: GstReturn['hsnB2b'][number]) => ({
+  HSN: row.hsn,
+  Description: describe(row.name),
+  UQC: UNITS[row.unitCode],
+  'Total Quantity': quantity(row.qtyMilli),
+  'Total Value': rupees(totalOf(row)),
+  Rate: percent(row.gstBp),
+  'Taxable Value': rupees(row.taxable),
+  'Integrated Tax Amount': rupees(row.igst),
+  'Central Tax Amount': rupees(row.cgst),
+  'State/UT Tax Amount': rupees(row.sgst),
+  'Cess Amount': rupees(0),
+});
+
+/** By file name. A section with no rows has no file. */
+export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
+  const files: Record<string, Fields[]> = {
+    b2b: byRate(gst.b2b, (bill) => ({
+      ...buyer(bill),
+      ...invoice(bill),
+      'Reverse Charge': 'N',
+      ...NO_SPECIAL_RATE,
+      'Invoice Type': 'Regular B2B',
+      ...NO_MARKETPLACE,
+    })),
+    b2cl: byRate(gst.b2cl, (bill) => ({ ...invoice(bill), ...NO_SPECIAL_RATE }), NO_MARKETPLACE),
+    b2cs: gst.b2cs.map((row) => ({
+      Type: 'OE',
+      'Place Of Supply': csvPlace(row.placeOfSupply),
+      ...NO_SPECIAL_RATE,
+      ...rateAndValue(row),
+      ...NO_MARKETPLACE,
+    })),
+    cdnr: byRate(gst.cdnr, (credit) => ({
+      ...buyer(credit),
+      ...note(credit),
+      'Reverse Charge': 'N',
+      'Note Supply Type': 'Regular B2B',
+      'Note Value': rupees(credit.grandTotal),
+      ...NO_SPECIAL_RATE,
+    })),
+    cdnur: byRate(gst.cdnur, (credit) => ({
+      'UR Type': 'B2CL',
+      ...note(credit),
+      'Note Value': rupees(credit.grandTotal),
+      ...NO_SPECIAL_RATE,
+    })),
+    exemp: gst.nil.map(({ interState, registered, amount }) => ({
+      Description: `${interState ? 'Inter' : 'Intra'}-State supplies to ${registered ? '' : 'un'}registered persons`,
+      'Nil Rated Supplies': rupees(amount),
+      'Exempted(other than nil rated/non GST supply)': rupees(0),
+      'Non-GST Supplies': rupees(0),
+    })),
+    'hsn(b2b)': gst.hsnB2b.map(hsnRow),
+    'hsn(b2c)': gst.hsnB2c.map(hsnRow),
+    docs: gst.series.map(({ kind, first, last, count, cancelled }) => ({
+      'Nature of Document': kind === 'bill' ? 'Invoices for outward supply' : 'Credit Note',
+      'Sr. No. From': first,
+      'Sr. No. To': last,
+      'Total Number': count,
+      Cancelled: cancelled,
+    })),
+  };
+  return Object.entries(files).flatMap(([name, rows]): [string, string][] =>
+    rows[0]
+      ? [[`${name}.csv`, csvText([Object.keys(rows[0]), ...rows.map((row) => Object.values(row))])]]
+      : [],
+  );
+}

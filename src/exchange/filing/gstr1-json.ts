@@ -1,0 +1,122 @@
+import { formatDayFirst } from '@/domain/dates';
+import { groupsOf } from '@/domain/groups';
+import type { TaxParts } from '@/domain/gst';
+import type { GstReturn } from '@/domain/gst-return';
+import { ONE_UNIT, RUPEE } from '@/domain/money';
+
+type Document = GstReturn['b2b'][number];
+
+const LONGEST_DESCRIPTION = 30;
+const DOCUMENT_NUMBERS = { bill: 1, creditNote: 5 };
+
+export const describe = (name: string) => [...name].slice(0, LONGEST_DESCRIPTION).join('');
+export const quantity = (qtyMilli: number) => qtyMilli / ONE_UNIT;
+export const percent = (basisPoints: number) => basisPoints / 100;
+const rupees = (paise: number) => paise / RUPEE;
+
+const amounts = ({ gstBp, taxable, igst, cgst, sgst }: TaxParts & { gstBp: number }) => ({
+  rt: percent(gstBp),
+  txval: rupees(taxable),
+  iamt: rupees(igst),
+  camt: rupees(cgst),
+  samt: rupees(sgst),
+  csamt: 0,
+});
+
+const figures = ({ grandTotal, rates }: Document) => ({
+  val: rupees(grandTotal),
+  itms: rates.map((rate, index) => ({ num: index + 1, itm_det: amounts(rate) })),
+});
+const invoice = (bill: Document) => ({ inum: bill.number, idt: formatDayFirst(bill.date), ...figures(bill) });
+const note = (credit: Document) => ({
+  ntty: 'C',
+  nt_num: credit.number,
+  nt_dt: formatDayFirst(credit.date),
+  pos: credit.placeOfSupply,
+  ...figures(credit),
+});
+const REGULAR = { rchrg: 'N', inv_typ: 'R' };
+
+const byBuyer = (documents: Document[]) => groupsOf(documents, (document) => document.customerGstin);
+const unlessEmpty = <Row>(rows: Row[]) => (rows.length > 0 ? rows : undefined);
+
+const hsnRows = (rows: GstReturn['hsnB2b']) =>
+  unlessEmpty(
+    rows.map((row, index) => ({
+      num: index + 1,
+      hsn_sc: row.hsn,
+      desc: describe(row.name),
+      uqc: row.unitCode,
+      qty: quantity(row.qtyMilli),
+      ...amounts(row),
+    })),
+  );
+
+/** MMYYYY, of the period's last month. */
+export const returnMonth = ({ period: { to } }: Pick<GstReturn, 'period'>) => to.slice(5, 7) + to.slice(0, 4);
+
+/** The file that the GST portal takes. Empty sections are left out. */
+export function gstr1Json(gst: GstReturn): string {
+  const [hsn_b2b, hsn_b2c] = [hsnRows(gst.hsnB2b), hsnRows(gst.hsnB2c)];
+  const nil = unlessEmpty(
+    gst.nil.map(({ interState, registered, amount }) => ({
+      // INTR is inter-state, and INTRA is within the state.
+      sply_ty: `${interState ? 'INTR' : 'INTRA'}${registered ? 'B2B' : 'B2C'}`,
+      nil_amt: rupees(amount),
+      expt_amt: 0,
+      ngsup_amt: 0,
+    })),
+  );
+  const issued = unlessEmpty(
+    Object.entries(DOCUMENT_NUMBERS)
+      .map(([kind, doc_num]) => ({
+        doc_num,
+        docs: gst.series
+          .filter((series) => series.kind === kind)
+          .map(({ first, last, count, cancelled }, index) => ({
+            num: index + 1,
+            from: first,
+            to: last,
+            totnum: count,
+            cancel: cancelled,
+            net_issue: count - cancelled,
+          })),
+      }))
+      .filter(({ docs }) => docs.length > 0),
+  );
+
+  return JSON.stringify({
+    gstin: gst.gstin,
+    fp: returnMonth(gst),
+    b2b: unlessEmpty(
+      byBuyer(gst.b2b).map((bills) => ({
+        ctin: bills[0].customerGstin,
+        inv: bills.map((bill) => ({ ...invoice(bill), pos: bill.placeOfSupply, ...REGULAR })),
+      })),
+    ),
+    b2cl: unlessEmpty(
+      groupsOf(gst.b2cl, (bill) => bill.placeOfSupply).map((bills) => ({
+        pos: bills[0].placeOfSupply,
+        inv: bills.map(invoice),
+      })),
+    ),
+    b2cs: unlessEmpty(
+      gst.b2cs.map((row) => ({
+        sply_ty: row.interState ? 'INTER' : 'INTRA',
+        typ: 'OE',
+        pos: row.placeOfSupply,
+        ...amounts(row),
+      })),
+    ),
+    nil: nil && { inv: nil },
+    cdnr: unlessEmpty(
+      byBuyer(gst.cdnr).map((notes) => ({
+        ctin: notes[0].customerGstin,
+        nt: notes.map((credit) => ({ ...note(credit), ...REGULAR })),
+      })),
+    ),
+    cdnur: unlessEmpty(gst.cdnur.map((credit) => ({ typ: 'B2CL', ...note(credit) }))),
+    hsn: (hsn_b2b ?? hsn_b2c) && { hsn_b2b, hsn_b2c },
+    doc_issue: issued && { doc_det: issued },
+  });
+}

@@ -1,0 +1,58 @@
+import { getBill } from '@/data/bills';
+import { listProblems } from '@/data/filings';
+import { dotted } from '@/domain/format';
+import type { Filing } from '@/domain/gst-return';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useRead } from '@/state/use-read';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/layout';
+import { ListRow } from '@/ui/list';
+import type { Answers } from '@/ui/present';
+import { Sheet } from '@/ui/sheet';
+import { Pending } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { useCorrection } from '@/widgets/use-correction';
+
+/** The next ones appear as these are mended. */
+const AT_ONE_GO = 50;
+
+export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answers<true>) {
+  const database = useDatabase();
+  const correct = useCorrection();
+  const problems = useRead(['problems', filings], (db) => listProblems(db, filings));
+  const mend = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
+  const mended = problems.data?.length === 0;
+
+  return (
+    <Sheet
+      flush
+      title={t('reports.problemsTitle')}
+      onClose={() => onDone(null)}
+      footer={
+        <Button
+          kind={mended ? 'main' : 'outlined'}
+          label={t(mended ? 'reports.export' : 'reports.exportAnyway')}
+          onPress={() => onDone(true)}
+        />
+      }
+    >
+      <Text color="secondary" style={layout.gutter}>
+        {t(mended ? 'reports.allMended' : 'reports.problemsBody')}
+      </Text>
+      {problems.data
+        ?.slice(0, AT_ONE_GO)
+        .map((bill) => (
+          <ListRow
+            key={bill.id}
+            title={dotted(bill.number, bill.customerName)}
+            detail={dotted(bill.lacksHsn && t('reports.lacksHsn'), bill.mistyped && t('reports.mistyped'))}
+            right={<Icon name="edit" color="primary" />}
+            onPress={() => mend(bill.billId)}
+          />
+        )) ?? <Pending {...problems} />}
+    </Sheet>
+  );
+}

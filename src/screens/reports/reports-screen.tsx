@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { readReport, type Report } from '@/data/reports';
+import { shareText } from '@/device/share';
+import { summaryText } from '@/documents/report-text';
+import { chargesGst } from '@/domain/company';
+import type { Period } from '@/domain/dates';
+import { NAMED_PERIODS, samePeriod, wholeMonths } from '@/domain/periods';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { useCompany } from '@/state/shop';
+import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { Button } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
+import { ScrollScreen } from '@/ui/screen';
+import { Message, Pending } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { PeriodPicker } from '@/widgets/period-picker';
+import { SalesChart } from './sales-chart';
+import { Figures, Rankings, Taxes } from './sections';
+import { useExports } from './use-exports';
+
+export function ReportsScreen() {
+  const company = useCompany();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => NAMED_PERIODS.today(today));
+  const report = useRead(['report', company.id, period], (db) => readReport(db, company.id, period));
+  // The figures of the period before must not stand under this one's name.
+  const shown = report.data && samePeriod(report.data.period, period) ? report.data : null;
+  const share = useAction(() => shown && shareText(summaryText(shown, company.name)));
+
+  return (
+    <ScrollScreen
+      title={t('reports.title')}
+      actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
+      footer={<Exports period={period} />}
+    >
+      <Stack style={layout.gutter}>
+        <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
+      </Stack>
+      {shown ? <Sections report={shown} /> : <Pending {...report} />}
+    </ScrollScreen>
+  );
+}
+
+function Sections({ report }: { report: Report }) {
+  if (report.days.length === 0 && report.cash === 0 && report.upi === 0)
+    return <Message text={t('reports.empty')} />;
+  return (
+    <>
+      <Figures report={report} />
+      <SalesChart report={report} />
+      <Rankings report={report} />
+      <Taxes report={report} />
+    </>
+  );
+}
+
+function Exports({ period }: { period: Period }) {
+  const company = useCompany();
+  const { exportGstr1, sendToAccountant } = useExports(period);
+  const covered = wholeMonths(period);
+  return (
+    <>
+      {!samePeriod(covered, period) && (
+        <Text variant="small">{t('reports.covers', { period: formatPeriod(covered) })}</Text>
+      )}
+      <Row wrap style={layout.stretch}>
+        {chargesGst(company) && (
+          <Button kind="outlined" label={t('reports.gstr1')} onPress={exportGstr1} style={layout.half} />
+        )}
+        <Button label={t('reports.accountant')} onPress={sendToAccountant} style={layout.half} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { StyleSheet } from 'react-native';
+import type { Report } from '@/data/reports';
+import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { taxByRate, taxOf, type TaxParts } from '@/domain/gst';
+import { METHODS } from '@/domain/payments';
+import { t } from '@/i18n';
+import { Fold } from '@/ui/fold';
+import { layout, Row, Stack } from '@/ui/layout';
+import { ListRow, SectionHeading } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { openBehind, type Behind } from './behind';
+
+type Props = { report: Report };
+
+export function Figures({ report }: Props) {
+  const { period, bills, returned } = report;
+  return (
+    <Stack gap="s" style={styles.figures}>
+      <Touchable
+        onPress={() => openBehind({ title: t('reports.sales'), period })}
+        style={[styles.card, styles.sales]}
+      >
+        <Text variant="small">{dotted(t('reports.sales'), t('reports.bills', { count: bills }))}</Text>
+        <Text variant="total">{formatMoneyShort(report.net)}</Text>
+        {returned > 0 && (
+          <Text variant="small">{t('reports.afterReturns', { amount: formatMoneyShort(returned) })}</Text>
+        )}
+      </Touchable>
+      <Row wrap style={layout.stretch}>
+        {METHODS.map((means) => (
+          <Card key={means} paise={report[means]} behind={{ title: t(`pay.${means}`), period, means }} />
+        ))}
+        <Card paise={report.due} behind={{ title: t('reports.credit'), period, status: 'due' }} />
+        <Card paise={report.unmarked} behind={{ title: t('reports.unmarked'), period, status: 'unmarked' }} />
+      </Row>
+      <Text variant="small">{t('reports.moneyInHint')}</Text>
+    </Stack>
+  );
+}
+
+function Card({ paise, behind }: { paise: number; behind: Behind }) {
+  return (
+    <Touchable onPress={() => openBehind(behind)} style={[styles.card, styles.part]}>
+      <Text variant="small">{behind.title}</Text>
+      <Text variant="title">{formatMoneyShort(paise)}</Text>
+    </Touchable>
+  );
+}
+
+export function FigureRow({ detail, value, ...behind }: Behind & { detail?: string; value: string }) {
+  return (
+    <ListRow
+      title={behind.title}
+      detail={detail}
+      right={<Text variant="strong">{value}</Text>}
+      onPress={() => openBehind(behind)}
+    />
+  );
+}
+
+export function Rankings({ report: { period, products, customers } }: Props) {
+  return (
+    <>
+      {products.length > 0 && <SectionHeading>{t('reports.products')}</SectionHeading>}
+      {products.map(({ key, name, unit, qtyMilli, amount }) => (
+        <FigureRow
+          key={`${key} ${unit}`}
+          title={name}
+          detail={qtyMilli > 0 ? `${formatQuantity(qtyMilli)} ${unit}` : undefined}
+          value={formatMoneyShort(amount)}
+          period={period}
+          line={{ product: key }}
+        />
+      ))}
+      {customers.length > 0 && <SectionHeading>{t('reports.customers')}</SectionHeading>}
+      {customers.map(({ id, name, amount }) => (
+        <FigureRow key={id} title={name} value={formatMoneyShort(amount)} period={period} customerId={id} />
+      ))}
+    </>
+  );
+}
+
+const rateWords = (gstBp: number | null) =>
+  gstBp === null ? t('reports.noGst') : t('item.gst', { rate: formatPercent(gstBp) });
+
+function taxFigures({ taxable, ...tax }: TaxParts) {
+  const heads = dotted(
+    tax.cgst !== 0 && t('reports.halves', { amount: formatMoney(tax.cgst) }),
+    tax.igst !== 0 && `${t('document.head.IGST')} ${formatMoney(tax.igst)}`,
+  );
+  const detail = [t('reports.onTaxable', { amount: formatMoney(taxable) }), heads].filter(Boolean).join('\n');
+  return { detail, value: formatMoney(taxOf(tax)) };
+}
+
+export function Taxes({ report: { period, taxes } }: Props) {
+  if (taxes.every(({ gstBp }) => gstBp === null)) return null;
+  return (
+    <>
+      <SectionHeading>{t('reports.byRate')}</SectionHeading>
+      {taxByRate(taxes).map(({ gstBp, ...parts }) => (
+        <FigureRow
+          key={String(gstBp)}
+          title={rateWords(gstBp)}
+          {...taxFigures(parts)}
+          period={period}
+          line={{ gstBp }}
+        />
+      ))}
+      <Fold label={t('reports.byCode')} style={layout.gutter}>
+        {taxes.map(({ hsn, gstBp, ...parts }) => (
+          <FigureRow
+            key={`${hsn} ${gstBp}`}
+            title={dotted(hsn || t('reports.noCode'), rateWords(gstBp))}
+            {...taxFigures(parts)}
+            period={period}
+            line={{ hsn, gstBp }}
+          />
+        ))}
+      </Fold>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { paddingHorizontal: space.l },
+  card: { paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.control },
+  sales: { backgroundColor: colors.tint },
+  part: { flexGrow: 1, minWidth: '48.5%', backgroundColor: colors.ground },
+});

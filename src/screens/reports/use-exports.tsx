@@ -1,0 +1,86 @@
+import { strToU8 } from 'fflate';
+import { listFilings, listProblems, readGstReturn } from '@/data/filings';
+import { saveFile } from '@/device/files';
+import type { Period } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
+import { formatMoney } from '@/domain/format';
+import type { Filing } from '@/domain/gst-return';
+import { wholeMonths } from '@/domain/periods';
+import { gstr1FileName, monthsName, writeAccountantZip } from '@/exchange/filing/accountant-zip';
+import { gstr1Json } from '@/exchange/filing/gstr1-json';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { useDatabase } from '@/state/database';
+import { useCompany } from '@/state/shop';
+import { showMenu } from '@/ui/menu';
+import { notify } from '@/ui/notice';
+import { present } from '@/ui/present';
+import { useAction } from '@/ui/use-action';
+import { withProgress } from '@/widgets/progress';
+import { ProblemsSheet } from './problems-sheet';
+
+export function useExports(period: Period) {
+  const company = useCompany();
+  const database = useDatabase();
+  const months = wholeMonths(period);
+  const nothingToFile = () => new AppError('nothingToFile', { params: { period: formatPeriod(months) } });
+
+  async function readFilings() {
+    const periods = await database.read((db) => listFilings(db, company.id, period));
+    return {
+      periods,
+      filings: periods.flatMap((part) =>
+        part.gstins.map((gstin): Filing => ({ gstin, period: part.period })),
+      ),
+    };
+  }
+
+  /** Whatever the portal would reject is put to the owner first. False if they back out. */
+  async function mayExport(filings: Filing[]): Promise<boolean> {
+    if ((await database.read((db) => listProblems(db, filings))).length === 0) return true;
+    return (await present<true>((onDone) => <ProblemsSheet filings={filings} onDone={onDone} />)) === true;
+  }
+
+  async function exportOne(filing: Filing) {
+    if (!(await mayExport([filing]))) return;
+    const gst = await database.read((db) => readGstReturn(db, filing));
+    const file = {
+      fileName: gstr1FileName(gst),
+      extension: 'json',
+      mimeType: 'application/json',
+      title: t('reports.gstr1'),
+    };
+    await (await saveFile(file, (write) => write(strToU8(gstr1Json(gst))))).handOver();
+    if (gst.withoutHsn.taxable !== 0)
+      notify(t('reports.withoutHsn', { amount: formatMoney(gst.withoutHsn.taxable) }));
+  }
+
+  const exportGstr1 = useAction(async () => {
+    const { filings } = await readFilings();
+    if (!filings[0]) throw nothingToFile();
+    if (filings.length === 1) return exportOne(filings[0]);
+    await showMenu(
+      t('reports.whichReturn'),
+      filings.map((filing) => ({
+        label: formatPeriod(filing.period),
+        detail: filing.gstin,
+        run: () => exportOne(filing),
+      })),
+    );
+  });
+
+  const sendToAccountant = useAction(async () => {
+    const { periods, filings } = await readFilings();
+    if (periods.length === 0) throw nothingToFile();
+    if (!(await mayExport(filings))) return;
+    const fileName = t('reports.accountantFile', { name: company.name, period: monthsName(months) });
+    const file = { fileName, extension: 'zip', mimeType: 'application/zip', title: t('reports.accountant') };
+    const contents = { companyId: company.id, filings: periods, now: Date.now() };
+    const saved = await withProgress(t('reports.preparing'), (task) =>
+      saveFile(file, (write) => database.snapshot((db) => writeAccountantZip(db, contents, write, task))),
+    );
+    await saved?.handOver();
+  });
+
+  return { exportGstr1, sendToAccountant };
+}

@@ -1,0 +1,119 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getReturnable, saveCreditNote } from '@/data/credit-notes';
+import { newId } from '@/device/ids';
+import type { Bill } from '@/domain/bill';
+import {
+  isTooLateForTax,
+  NO_CREDIT,
+  priceReturn,
+  remainderOf,
+  returnForm,
+  type Credit,
+} from '@/domain/credit-note';
+import { AppError, attempt } from '@/domain/errors';
+import { formatForTyping, formatMoneyShort, formatQuantity } from '@/domain/format';
+import { t } from '@/i18n';
+import { useReadOnce } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/button';
+import { Choices } from '@/ui/choice';
+import { TextField } from '@/ui/field';
+import { useSchemaForm, useSubmit } from '@/ui/form';
+import { layout, Row, Stack } from '@/ui/layout';
+import { FormScreen, Screen } from '@/ui/screen';
+import { Banner, Pending } from '@/ui/status';
+import { Text } from '@/ui/text';
+import { withGiveBack } from '@/widgets/give-back';
+import { openBill } from '@/widgets/navigation';
+import { useFormGuard } from '@/widgets/use-form-guard';
+import { ReturnLine } from './return-line';
+
+export function ReturnScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const sale = useReadOnce((db) => getReturnable(db, id));
+  if (sale.data) return <ReturnForm {...sale.data} />;
+  return (
+    <Screen title={t('returns.items')}>
+      <Pending {...sale} />
+    </Screen>
+  );
+}
+
+function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
+  const write = useWrite();
+  const today = useToday();
+  const [{ id, schema, openedAt }] = useState(() => ({
+    id: newId(),
+    schema: returnForm(bill, soFar),
+    openedAt: Date.now(),
+  }));
+  const blank = bill.lines.map(() => ({ typed: '' }));
+  const form = useSchemaForm(schema, { byAmount: false, lines: blank, notes: '' });
+  const { control } = form;
+  const release = useFormGuard(form.formState.isDirty);
+  const typed = useWatch({ control });
+  const byAmount = typed.byAmount === true;
+  const given = schema.safeParse(typed).data;
+  const note = given && attempt(() => priceReturn(bill, soFar, { ...given, id }, openedAt));
+  const left = bill.lines.map((line, position) => remainderOf(line, soFar[position] ?? NO_CREDIT));
+
+  const fill = (lines: { typed: string }[], amounts: boolean) =>
+    form.reset({ ...form.getValues(), lines, byAmount: amounts }, { keepDefaultValues: true });
+  const everything = left.map(({ qtyMilli, paise }) => ({
+    typed: byAmount ? formatForTyping(paise) : formatQuantity(qtyMilli),
+  }));
+
+  const submit = useSubmit(form, async (values) => {
+    const saved = await withGiveBack((how) =>
+      write((tx, moment) => saveCreditNote(tx, bill.id, { ...values, id }, moment, how), { quiet: true }),
+    );
+    if (!saved) return;
+    release();
+    openBill(id, 'dismissTo');
+  });
+
+  return (
+    <FormScreen
+      title={t('returns.title', { number: bill.number })}
+      footer={
+        <Row wrap>
+          <Stack aria-live="polite" style={layout.grow}>
+            <Text variant="small">{t('returns.credit')}</Text>
+            <Text variant="total">
+              {formatMoneyShort(!note || note instanceof AppError ? 0 : note.grandTotal)}
+            </Text>
+          </Stack>
+          <Button label={t('returns.save')} onPress={submit} style={layout.grow} />
+        </Row>
+      }
+    >
+      {bill.seller.scheme === 'regular' && isTooLateForTax(bill.date, today) && (
+        <Banner tone="warning" text={t('returns.late')} />
+      )}
+      <Choices
+        label={t('returns.what')}
+        options={[
+          { value: false, label: t('returns.byQuantity') },
+          { value: true, label: t('returns.byAmount') },
+        ]}
+        value={byAmount}
+        onChange={(amounts) => amounts !== byAmount && fill(blank, amounts)}
+      />
+      {bill.lines.map((line, position) => (
+        <ReturnLine
+          key={position}
+          control={control}
+          position={position}
+          line={line}
+          left={left[position] ?? NO_CREDIT}
+          byAmount={byAmount}
+        />
+      ))}
+      <Button kind="tinted" label={t('returns.everything')} onPress={() => fill(everything, byAmount)} />
+      <TextField control={control} name="notes" label={t('returns.reason')} keypad="lines" optional />
+    </FormScreen>
+  );
+}
