@@ -46,7 +46,7 @@ test('a company with bills is archived, never the last, and one without is delet
   await app.bill('Masala Tea');
   await app.tap('Back');
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Archive company', 'Archive company');
+  await app.tap('Edit Tea Corner', 'Archive company');
   await app.sees(/This is your only business/);
   await app.tap('Back', 'Add company');
   await app.fillBusiness({ name: 'Pantry' });

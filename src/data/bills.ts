@@ -4,6 +4,7 @@ import { editLock } from '@/domain/bill-rules';
 import type { Company } from '@/domain/company';
 import type { Day } from '@/domain/dates';
 import { formatNumber, seriesOf } from '@/domain/numbering';
+import { getCompany } from './companies';
 import type { Db } from './database';
 import { billLines, bills, revisions, sellers } from './schema';
 import { readSeries } from './series';
@@ -79,7 +80,11 @@ export async function nextBillNumber(db: Db, company: Company, day: Day): Promis
 
 export async function getEditLock(db: Db, bill: Bill) {
   const isLatest = (await latestBill(db, bill.companyId))?.id === bill.id;
-  return editLock(bill, { isLatest, hasSequel: (await listSequels(db, bill.id)).length > 0 });
+  return editLock(bill, {
+    isLatest,
+    hasSequel: (await listSequels(db, bill.id)).length > 0,
+    sellerNow: await getCompany(db, bill.companyId),
+  });
 }
 
 /** Newest first. */

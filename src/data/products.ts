@@ -1,6 +1,8 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { spellingsOf } from '@/domain/barcode';
 import type { DraftLine } from '@/domain/bill';
 import type { Day } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
 import { ONE_UNIT } from '@/domain/money';
 import { itemOf, type Item, type Product } from '@/domain/product';
 import { searchKey } from '@/domain/text';
@@ -8,19 +10,42 @@ import type { Db, Tx } from './database';
 import { products } from './schema';
 import { found, matching, PAGE_SIZE, pageOf, param, prepared, type Page } from './statements';
 
-const { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, archived } = products;
-const productColumns = { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, archived };
+const { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
+const productColumns = {
+  id,
+  companyId,
+  name,
+  ratePaise,
+  unit,
+  gstBp,
+  hsn,
+  fixedInclusive,
+  barcode,
+  archived,
+};
 
 export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
 
+/** An archived product keeps its barcode, and is found by it too. */
+export function findByBarcode(db: Db, ofCompany: string, code: string): Promise<Product | undefined> {
+  return db
+    .select(productColumns)
+    .from(products)
+    .where(and(eq(companyId, ofCompany), sql`${barcode} <> ''`, inArray(barcode, spellingsOf(code))))
+    .get();
+}
+
 export async function saveProduct(
   tx: Tx,
-  product: Item & Pick<Product, 'id' | 'companyId'>,
+  { barcode: code = '', ...product }: Item & Pick<Product, 'id' | 'companyId'> & { barcode?: string },
   now: number,
 ): Promise<void> {
-  const set = { ...itemOf(product), search: searchKey(product.name), updatedAt: now };
+  const holder = code ? await findByBarcode(tx, product.companyId, code) : undefined;
+  if (holder && holder.id !== product.id)
+    throw new AppError('barcodeTaken', { field: 'barcode', params: { name: holder.name } });
+  const set = { ...itemOf(product), barcode: code, search: searchKey(product.name), updatedAt: now };
   const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
   await tx
     .insert(products)
@@ -60,6 +85,9 @@ export async function listProducts(
   filter: ProductFilter,
   after: ProductCursor | null,
 ): Promise<Page<Product, ProductCursor>> {
+  const scanned =
+    filter.query && !after ? await findByBarcode(db, filter.companyId, filter.query.trim()) : undefined;
+  if (scanned?.archived === filter.archived) return { rows: [scanned], next: null };
   const rows = await db
     .select({ ...productColumns, search: products.search })
     .from(products)

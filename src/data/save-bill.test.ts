@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { billHtml } from '@/documents/bill-html';
 import { billView } from '@/documents/bill-view';
 import { draftOf, priceDraft } from '@/domain/draft';
-import { aLine, anyBill, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
+import { COMPOSITION, UNREGISTERED, aLine, anyBill, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
 import { noonOn, TestShop } from '@test/support/shop';
 import { listBills } from './bill-list';
 import { salesOn } from './reports';
@@ -197,4 +197,22 @@ describe('a saved bill', () => {
       lines: [{ ...bill.lines[0], hsn: '0902' }],
     });
   });
+});
+
+test.each([UNREGISTERED, COMPOSITION, { gstin: '29ABCDE1234F1ZW', stateCode: '29' }])(
+  'once the seller’s GST details have changed, a bill cannot be edited into another kind (%o)',
+  async (change) => {
+    const shop = await TestShop.open();
+    const bill = await shop.bill();
+    await shop.changeCompany(change);
+    await expect(shop.write((tx) => reviseBill(tx, draftOf(bill), shop))).rejects.toThrow('sellerChanged');
+  },
+);
+
+test.each(['TC-0001', 'tc0001', 'tc-1', 'TC 1', '0001'])('a search for %s finds TC-0001', async (query) => {
+  const shop = await TestShop.open();
+  await shop.bill();
+  await shop.bill();
+  const { rows } = await shop.read((db) => listBills(db, { companyId: shop.companyId, query }, null));
+  expect(rows.map(({ number }) => number)).toEqual(['TC-0001']);
 });

@@ -30,7 +30,11 @@ import { billLines, bills, revisions } from './schema';
 import { takeNumber } from './series';
 import { insertRows } from './statements';
 
-const searchTextOf = (number: string, bill: Bill) => searchKey(`${number} ${bill.customerName}`);
+/** People type TC-0001 as tc0001 and tc-1 too. */
+function searchTextOf(number: string, bill: Bill): string {
+  const spellings = new Set([number, number.replaceAll('-', ''), number.replace(/-0+(?=\d+$)/, '-')]);
+  return searchKey([...spellings, bill.customerName].join(' '));
+}
 
 /**
  * Numbers the draft and stores it as Final. Saving the same draft again changes nothing. If it takes the

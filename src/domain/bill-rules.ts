@@ -1,5 +1,5 @@
 import type { Bill } from './bill';
-import { chargesGst } from './company';
+import { chargesGst, type Seller } from './company';
 import { formatDayFirst, type Day } from './dates';
 import { AppError } from './errors';
 
@@ -49,12 +49,18 @@ export function checkBillDate(day: Day, today: Day, previousBill: Day | undefine
 }
 
 /** Why the bill cannot be edited, or null when it can. */
-export function editLock(bill: Bill, facts: { isLatest: boolean; hasSequel: boolean }): AppError | null {
+export function editLock(
+  bill: Bill,
+  facts: { isLatest: boolean; hasSequel: boolean; sellerNow: Seller },
+): AppError | null {
   if (bill.status === 'cancelled') return new AppError('billCancelled');
   if (bill.kind === 'creditNote') return new AppError('noteIsFinal');
   if (facts.hasSequel) return new AppError(bill.kind === 'estimate' ? 'estimateBilled' : 'billHasCreditNote');
   if (bill.settled > 0) return new AppError('billHasReceipt');
   if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest)
     return new AppError('notLatestBill');
+  // Editing prices the bill afresh, which must not move it to another return or change its tax.
+  if (facts.sellerNow.gstin !== bill.seller.gstin || facts.sellerNow.scheme !== bill.seller.scheme)
+    return new AppError('sellerChanged');
   return null;
 }

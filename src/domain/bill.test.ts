@@ -94,5 +94,7 @@ test.each([
   ['draft', false, undefined],
   ['cancelled', true, 'billCancelled'],
 ])('the lock on a %s bill (latest: %p)', (status, isLatest, code) => {
-  expect(editLock({ ...aBill(), status }, { isLatest, hasSequel: false })?.code).toBe(code);
+  expect(
+    editLock({ ...aBill(), status }, { isLatest, hasSequel: false, sellerNow: aBill().seller })?.code,
+  ).toBe(code);
 });

@@ -22,6 +22,7 @@ test.each([
   ['formatForTyping', 125_000, '1250'],
   ['formatForTyping', 1250, '12.50'],
   ['formatPhone', '9876543210', '98765 43210'],
+  ['formatPhone', '2026123456', '02026123456'],
 ])('%s(%p) is %p', (name, value, text) => {
   expect(format[name](value)).toBe(text);
 });

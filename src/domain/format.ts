@@ -53,9 +53,9 @@ export function formatForTyping(hundredths: number): string {
   return split(hundredths, 2).join('.').replace(/\.00$/, '');
 }
 
-/** 98765 43210 */
+/** 98765 43210. No mobile starts below 6, so that is a landline, which is dialled with a zero. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^(\d{5})(\d{5})$/, '$1 $2');
+  return /^[1-5]/.test(phone) ? `0${phone}` : phone.replace(/^(\d{5})(\d{5})$/, '$1 $2');
 }
 
 /** TC-0042 · 6 Jan, leaving out what is blank. */

@@ -20,6 +20,8 @@ export interface Item {
 export interface Product extends Item {
   id: string;
   companyId: string;
+  /** Blank when it has none. */
+  barcode: string;
   archived: boolean;
 }
 

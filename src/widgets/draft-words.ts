@@ -6,11 +6,16 @@ import { formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 
 const NAMES_SHOWN = 3;
+const LONGEST_NAME = 24;
 
 /** Enough to tell one draft from another. An unfinished one may have no total yet. */
 export function draftWords({ draft, updatedAt }: StoredDraft, company: Company) {
   const bill = attempt(() => priceDraft(draft, company, updatedAt));
-  const names = draft.lines.slice(0, NAMES_SHOWN).map((line) => line.name);
+  const names = draft.lines
+    .slice(0, NAMES_SHOWN)
+    .map(({ name }) =>
+      [...name].length > LONGEST_NAME ? `${[...name].slice(0, LONGEST_NAME).join('')}…` : name,
+    );
   return {
     customer: draft.customerName || t('common.cashCustomer'),
     items: names.join(', ') + (draft.lines.length > NAMES_SHOWN ? '…' : ''),

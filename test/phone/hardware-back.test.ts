@@ -33,6 +33,14 @@ if (Platform.OS === 'android') {
     await sees('Ramesh', '₹16');
   });
 
+  test('Back closes the item search, and stays on the bill', async () => {
+    await launchShop();
+    await tap('New bill', 'Add item', 'Add Masala Tea');
+    await pressBack();
+    await button('Add item');
+    await misses('Keep this bill as a draft?');
+  });
+
   test('Back asks before it leaves a bill that is being typed', async () => {
     await launchShop();
     await tap('New bill', 'Add Masala Tea');

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { InterruptedForm } from '@/domain/company';
 import { GST_RATES, SCHEMES } from '@/domain/gst';
 import { PAPERS } from '@/domain/paper';
@@ -68,6 +68,7 @@ export const products = sqliteTable(
     id: text().primaryKey(),
     companyId: ownedByCompany(),
     ...itemColumns(),
+    barcode: words(),
     search: words(),
     archived: flag(),
     /** With the next two, gives the sales before today without reading any bill. */
@@ -79,6 +80,9 @@ export const products = sqliteTable(
   },
   (table) => [
     index('products_by_name').on(table.companyId, table.archived, table.search, table.id),
+    uniqueIndex('products_by_barcode')
+      .on(table.companyId, table.barcode)
+      .where(sql`${table.barcode} <> ''`),
     check(
       'product_valid',
       sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${oneOf(table.gstBp, GST_RATES)}`,

@@ -1,4 +1,5 @@
 import { archiveCompany, deleteCompany, listCompanies } from '@/data/companies';
+import { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
 import { useRead } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
@@ -18,10 +19,13 @@ interface Props {
 /** A company with bills can only be archived. */
 export function RemoveCompany({ id, name, archived, hasBills, onRemoving }: Props) {
   const write = useWrite();
-  const isOnly = useRead(['companies'], listCompanies).data?.length === 1;
+  const all = useRead(['companies'], listCompanies).data;
+  const isOnly = all?.length === 1;
   const words = hasBills ? 'archive' : 'delete';
 
   const remove = useAction(async () => {
+    if (hasBills && all?.every((other) => other.archived || other.id === id))
+      throw new AppError('lastCompany');
     const title = t(`company.${words}Title`, { name });
     const question = {
       title,

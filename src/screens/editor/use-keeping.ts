@@ -45,8 +45,12 @@ export function useKeeping(
         const latest = current();
         // The editor has moved on to another bill, which has a write of its own coming.
         if (latest.id !== draft.id) return;
+        // Emptying a parked draft does not lose it: that takes Delete draft.
         if (parked || isUnsaved(latest))
-          await keepDraft(tx, company.id, latest, { parked: parked !== null, now });
+          await keepDraft(tx, company.id, parked && isBlank(latest) ? parked : latest, {
+            parked: parked !== null,
+            now,
+          });
         else await deleteDraft(tx, latest.id);
       },
       { quiet: true },

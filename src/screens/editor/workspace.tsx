@@ -5,6 +5,7 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { SearchButton } from '@/ui/search-box';
 import { colors, size, space } from '@/ui/theme';
+import { useBackCloses } from '@/widgets/use-back-closes';
 import { LineList, type LineListProps } from './line-list';
 import { ProductSearch } from './product-search';
 import { quantitiesOf } from './quantity-badge';
@@ -22,6 +23,7 @@ export function Workspace({ children, ...list }: Props) {
   const { draft, actions } = list;
   const { width } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
+  useBackCloses(searching, () => setSearching(false));
   const wide = width >= size.twoPanes;
   const quantities = quantitiesOf(draft.lines);
 
