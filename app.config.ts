@@ -3,7 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const appId = 'app.paperlessbilling';
-const cameraPermission = 'Paperless Billing uses the camera to photograph your payment QR.';
+const green = '#0B5D3B';
+const emblem = './assets/adaptive-icon.png';
+const cameraPermission =
+  'Paperless Billing uses the camera to read product labels and to photograph your payment QR.';
 const photosPermission = 'Paperless Billing uses the photo you choose as your payment QR, logo or signature.';
 
 const config: ExpoConfig = {
@@ -16,7 +19,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B5D3B' },
+    adaptiveIcon: { foregroundImage: emblem, backgroundColor: green },
     // Android would otherwise copy the shop's database to Google Drive.
     allowBackup: false,
     blockedPermissions: [
@@ -34,6 +37,9 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'en-IN' },
   plugins: [
     ['expo-router', { root: 'src/app' }],
+    ['expo-splash-screen', { image: emblem, imageWidth: 240, backgroundColor: green }],
+    // Apple Vision, without ML Kit's pods. See react-native.config.js.
+    ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     [

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { cameraSwitches } from './e2e/support/camera';
 import { findChromium } from './scripts/lib/chromium.mjs';
 
 export default defineConfig({
@@ -19,7 +20,7 @@ export default defineConfig({
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: cameraSwitches },
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },

@@ -1,7 +1,9 @@
 import { App } from './support/app';
 import { chooseBackup, clearAppData, exportBackup } from './support/backups';
+import { BISCUIT } from './support/label-picture';
 import { pdfPageQrs, pdfPageTexts } from './support/pdf';
 import { qrPicture, UPI_LINK } from './support/qr-picture';
+import { openNewProduct, scan } from './support/scan';
 import { expect, test } from './support/test';
 
 const TEA = { name: 'Masala Tea', price: '15', gst: '5%' };
@@ -28,6 +30,17 @@ test('check 2: add a product', async () => {
   await app.type({ 'Search products': 'masala' });
   await expect(app.text('Samosa')).toBeHidden();
   await app.sees('Masala Tea', '₹15', 'GST 5%');
+});
+
+test('check 3: camera entry', async ({ context }) => {
+  await openNewProduct(app);
+  await scan(app, BISCUIT);
+  await app.tap('Butter Biscuit');
+  await expect(app.field('Name')).toHaveValue('Butter Biscuit');
+  await context.clearPermissions();
+  await app.tap('Scan label');
+  await app.sees(/Allow it in the browser’s site settings/);
+  await expect(app.button('Take photo')).toBeHidden();
 });
 
 test('check 4: simple bill', async () => {

@@ -1,8 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { App, GST_SHOP } from './support/app';
 import { chooseBackup, clearAppData, exportBackup } from './support/backups';
+import { BISCUIT } from './support/label-picture';
 import { pdfPagePngs } from './support/pdf';
 import { logoPicture, qrPicture, signaturePicture } from './support/qr-picture';
+import { openNewProduct, scan, showToCamera } from './support/scan';
 import { test } from './support/test';
 
 const shooter = (page) => async (name: string) => {
@@ -90,6 +92,29 @@ test('on the bill', async ({ page }) => {
     const [png] = await pdfPagePngs(await app.pdf(['Print']));
     await writeFile(`screenshots/print-${paper.replace(' ', '')}.png`, png);
   }
+});
+
+test('scanning a label', async ({ page }) => {
+  const app = new App(page);
+  const shot = shooter(page);
+  await openNewProduct(app);
+  await scan(app, { lines: [['', 200]] });
+  await shot('label-1-no-text');
+  await app.tap('Close');
+  await showToCamera(app, { ...BISCUIT, tilt: -6 });
+  await app.tap('Scan label');
+  await app.sees('Take photo');
+  await shot('label-2-camera');
+  await app.tap('Take photo');
+  await shot('label-3-reading');
+  await app.sees('Take again');
+  await shot('label-4-chips');
+  await app.tap('Butter Biscuit');
+  await shot('label-5-price');
+  await page.context().clearPermissions();
+  await app.tap('Scan label');
+  await app.sees(/^The camera is turned off/);
+  await shot('label-6-denied');
 });
 
 test('a first day', async ({ page }) => {

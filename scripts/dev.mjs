@@ -1,4 +1,16 @@
+import { cpSync } from 'node:fs';
+
 import { main } from './lib/main.mjs';
+import { copyOcrFiles } from './lib/ocr-files.mjs';
 import { run } from './lib/run.mjs';
 
-await main(() => run(['expo start', ...process.argv.slice(2)].join(' '), { EXPO_UNSTABLE_HEADLESS: '1' }));
+const served = '.cache/public';
+
+await main(() => {
+  cpSync('public', served, { recursive: true });
+  copyOcrFiles(served);
+  run(['expo start', ...process.argv.slice(2)].join(' '), {
+    EXPO_UNSTABLE_HEADLESS: '1',
+    EXPO_PUBLIC_FOLDER: served,
+  });
+});

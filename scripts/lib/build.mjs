@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { withContentPolicy } from './content-policy.mjs';
 import { webFolder } from './folders.mjs';
+import { copyOcrFiles } from './ocr-files.mjs';
 import { run } from './run.mjs';
 
 const sourceFolders = ['src', 'public', 'assets'];
@@ -14,6 +15,7 @@ const settings = [
   'package.json',
   'package-lock.json',
   'scripts/lib/content-policy.mjs',
+  'scripts/lib/ocr-files.mjs',
   'tsconfig.json',
 ];
 const builtFrom = path.join(webFolder, '.built-from');
@@ -39,6 +41,7 @@ export function buildWeb() {
   run(`expo export --platform web --output-dir "${webFolder}"`);
   const page = path.join(webFolder, 'index.html');
   writeFileSync(page, withContentPolicy(readFileSync(page, 'utf8')));
+  copyOcrFiles(webFolder);
   writeFileSync(builtFrom, hash);
 }
 

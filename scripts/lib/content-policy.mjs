@@ -1,7 +1,7 @@
 /** Lets the page load and contact nothing but its own origin. */
 const POLICY = [
   "default-src 'self'",
-  // SQLite is WebAssembly.
+  // SQLite and the text recogniser are WebAssembly.
   "script-src 'self' 'wasm-unsafe-eval'",
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",

@@ -1,4 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
 
@@ -18,6 +19,12 @@ const openSettings = () => void Linking.openSettings().catch(console.warn);
 
 export function useCameraAccess(): CameraAccess {
   return { ...usePermission(permission), openSettings };
+}
+
+/** A photo takes megabytes, and a shop may scan hundreds of labels. */
+export function discardPhoto(uri: string): void {
+  const photo = new File(uri);
+  if (photo.exists) photo.delete();
 }
 
 /** Only one preview can run at a time: unmount it when its screen loses focus. */

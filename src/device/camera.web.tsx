@@ -32,6 +32,9 @@ export function useCameraAccess(): CameraAccess {
   return { ...usePermission(permission), openSettings: null };
 }
 
+/** A photo here is a data URI, and is stored nowhere. */
+export function discardPhoto(): void {}
+
 export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);
   const fail = useEffectEvent((error: unknown) => onError?.(error));

@@ -86,6 +86,7 @@ type DeviceError =
   | 'fileNotRead'
   | 'imageTooLarge'
   | 'imageUnreadable'
+  | 'readerNotLoaded'
   | 'databaseUnavailable'
   | 'databaseNewer'
   | 'storageFull'

@@ -1,28 +1,41 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CameraPreview, useCameraAccess, type CameraHandle } from '@/device/camera';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CameraPreview, discardPhoto, useCameraAccess, type CameraHandle } from '@/device/camera';
 import { t } from '@/i18n';
 import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Message, Pending } from '@/ui/status';
+import { Banner, Message, Pending } from '@/ui/status';
 import { Text } from '@/ui/text';
-import { colors, radius } from '@/ui/theme';
+import { colors, radius, size } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 
 interface Props {
   title: string;
   hint: string;
+  /** What was wrong with the last photo. It takes the hint's place. */
+  problem?: string;
+  /** The photo is deleted once this has finished. */
   onPhoto(uri: string): Promise<void>;
   onClose(): void;
 }
 
 /** A live preview with a shutter button. It asks for the camera, and explains a refusal. */
-export function CameraSheet({ title, hint, onPhoto, onClose }: Props) {
+export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
   const access = useCameraAccess();
   const camera = useRef<CameraHandle>(null);
   const [stage, setStage] = useState<'starting' | 'ready' | 'broken'>('starting');
   const { height } = useWindowDimensions();
-  const shoot = useAction(async () => camera.current && onPhoto(await camera.current.takePhoto()));
+  const [working, setWorking] = useState(false);
+  const shoot = useAction(async () => {
+    const uri = await camera.current?.takePhoto();
+    if (!uri) return;
+    setWorking(true);
+    await onPhoto(uri).finally(() => {
+      setWorking(false);
+      discardPhoto(uri);
+    });
+  });
   const live = access.state === 'granted' && stage !== 'broken';
 
   return (
@@ -30,7 +43,9 @@ export function CameraSheet({ title, hint, onPhoto, onClose }: Props) {
       title={title}
       onClose={onClose}
       footer={
-        live && stage === 'ready' && <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />
+        live &&
+        stage === 'ready' &&
+        (working ? <Working /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
       }
     >
       {access.state === 'asking' && <Pending error={null} refetch={access.ask} />}
@@ -57,16 +72,32 @@ export function CameraSheet({ title, hint, onPhoto, onClose }: Props) {
               onError={() => setStage('broken')}
             />
           </View>
-          <Text variant="small" align="center">
-            {hint}
-          </Text>
+          {problem ? (
+            <View role="alert">
+              <Banner tone="warning" text={problem} />
+            </View>
+          ) : (
+            <Text variant="small" align="center">
+              {hint}
+            </Text>
+          )}
         </>
       )}
     </Sheet>
   );
 }
 
+function Working() {
+  return (
+    <Row role="status" style={[layout.centred, styles.working]}>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Text variant="label">{t('camera.working')}</Text>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   viewfinder: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.ink },
   preview: { flex: 1 },
+  working: { minHeight: size.mainAction },
 });

@@ -53,6 +53,10 @@ class FileHandle {
 }
 
 class FileSystemFile extends FileSystemPath {
+  get exists() {
+    return phone.files.has(pathOf(this.uri));
+  }
+
   get size() {
     return phone.files.get(pathOf(this.uri))?.bytes?.length ?? 0;
   }

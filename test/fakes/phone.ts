@@ -12,6 +12,16 @@ export interface FakeFile {
   image?: FakeImage;
 }
 
+/** A line of a label. Without a place, it goes under the one before. */
+export interface PrintedLine {
+  text: string;
+  size: number;
+  left?: number;
+  top?: number;
+  /** What ML Kit leaves out for this line. */
+  lacks?: ('frame' | 'cornerPoints')[];
+}
+
 const freshPhone = () => ({
   // What a test sets up.
   whatsAppInstalled: true,
@@ -34,6 +44,10 @@ const freshPhone = () => ({
   playStoreInstalled: true,
   /** How the print dialog ends. */
   printDialog: 'printed' as 'printed' | 'closed' | 'broken',
+  /** What is in front of the camera, and how many degrees it is turned. */
+  label: [] as PrintedLine[],
+  labelTilt: 0,
+  recogniserBroken: false,
   printHangs: false,
   sharingBroken: false,
   /** The share sheet stays open until `closeShareSheet()`. */

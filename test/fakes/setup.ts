@@ -1,7 +1,8 @@
 // Stands in for the native modules, and for nothing of the app's own. Tests steer them through `phone`.
 import { format } from 'node:util';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, Linking, NativeModules, Share } from 'react-native';
 
+import { mlKit } from './ocr';
 import { phone, resetPhone } from './phone';
 import { linking, share } from './sharing';
 import { eraseDatabases } from './sqlite';
@@ -33,6 +34,9 @@ jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePic
 jest.mock('expo-image-manipulator', () => jest.requireActual('./images').expoImageManipulator);
 jest.mock('react-native-view-shot', () => jest.requireActual('./images').viewShot);
 jest.mock('expo-camera', () => jest.requireActual('./camera').expoCamera);
+jest.mock('../../node_modules/expo-mlkit-ocr/build/ExpoMlkitOcrModule', () =>
+  jest.requireActual('./ocr').vision(),
+);
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
 jest.mock('expo-haptics', () => {
   const { phone: current } = jest.requireActual('./phone');
@@ -53,6 +57,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+Object.assign(NativeModules, { TextRecognition: mlKit });
 Object.assign(Linking, linking);
 Object.assign(Share, { share });
 Object.assign(AppState, {

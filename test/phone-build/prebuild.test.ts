@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
-const root = path.resolve(__dirname, '../..');
+import { linkedPackages, root } from './autolinking';
+
+const linked = { android: linkedPackages('android'), ios: linkedPackages('ios') };
 let copy: string;
 
 // Generating the native projects needs no SDK. It rewrites package.json, so it runs on a copy.
@@ -37,16 +39,26 @@ const appManifest = (variant: string) =>
   readManifest(path.join(copy, 'android/app/src', variant, 'AndroidManifest.xml'));
 
 /** Gradle merges each library's manifest into the app's, permissions included. */
-function libraryManifests() {
-  const { dependencies } = JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8'));
-  const files = Object.keys(dependencies).map((name) =>
-    path.join(root, 'node_modules', name, 'android/src/main/AndroidManifest.xml'),
-  );
+function libraryManifests(variant: string) {
+  const files = linked.android
+    .flatMap(({ folders }) => folders)
+    .flatMap((folder) =>
+      ['main', variant].map((set) => path.join(folder, 'src', set, 'AndroidManifest.xml')),
+    );
   return files.filter(existsSync).map(readManifest);
 }
 
+const generated = (file: string) => readFileSync(path.join(copy, file), 'utf8');
+
+const recognisersOn = (platform: 'android' | 'ios') =>
+  linked[platform].map(({ name }) => name).filter((name) => /ocr|text-recognition|ml-?kit/.test(name));
+
 async function permissionsOf(variant: 'debug' | 'release') {
-  const manifests = await Promise.all([appManifest('main'), appManifest(variant), ...libraryManifests()]);
+  const manifests = await Promise.all([
+    appManifest('main'),
+    appManifest(variant),
+    ...libraryManifests(variant),
+  ]);
   const permissions = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
   const removed = permissions.filter(isRemoved).map(nameOf);
   return [...new Set(permissions.map(nameOf))].filter((name) => !removed.includes(name)).sort();
@@ -67,8 +79,20 @@ describe('Android', () => {
   });
 
   test('it is built for the two ARM processors only', () => {
-    const properties = readFileSync(path.join(copy, 'android/gradle.properties'), 'utf8');
+    const properties = generated('android/gradle.properties');
     expect(properties).toMatch(/^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m);
+  });
+
+  test('it links one recogniser, ML Kit', () => {
+    expect(recognisersOn('android')).toEqual(['@react-native-ml-kit/text-recognition']);
+  });
+
+  test('it starts on the green splash', async () => {
+    const { application } = await appManifest('main');
+    expect(application[0].activity[0].$['android:theme']).toBe('@style/Theme.App.SplashScreen');
+    expect(generated('android/app/src/main/res/values/colors.xml')).toMatch(
+      /"splashscreen_background">#0B5D3B</,
+    );
   });
 
   test('the app is upright', async () => {
@@ -77,7 +101,7 @@ describe('Android', () => {
   });
 
   test('the app stays light in dark mode', () => {
-    const strings = readFileSync(path.join(copy, 'android/app/src/main/res/values/strings.xml'), 'utf8');
+    const strings = generated('android/app/src/main/res/values/strings.xml');
     expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
   });
 
@@ -96,13 +120,45 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  const infoPlist = () => readFileSync(path.join(copy, 'ios/PaperlessBilling/Info.plist'), 'utf8');
+  const infoPlist = () => generated('ios/PaperlessBilling/Info.plist');
 
-  test('it asks for the camera and photos, and nothing else', () => {
+  test('it asks for the camera, photos and the local network, and nothing else', () => {
     expect(infoPlist().match(/NS\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  test('only a development build asks for the local network', () => {
+    // The build step removes the request only while it has the development client's own wording.
+    expect(infoPlist()).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>Expo Dev Launcher/);
+    expect(generated('ios/PaperlessBilling.xcodeproj/project.pbxproj')).toContain(
+      'Delete :NSLocalNetworkUsageDescription',
+    );
+  });
+
+  test('it links one recogniser, the wrapper of Apple Vision', () => {
+    expect(recognisersOn('ios')).toEqual(['expo-mlkit-ocr']);
+  });
+
+  test('it links no ML Kit', () => {
+    const podspecs = linked.ios
+      .flatMap(({ folders }) => folders)
+      .flatMap((folder) => readdirSync(folder).map((name) => path.join(folder, name)))
+      .filter((file) => file.endsWith('.podspec'))
+      .map((file) => readFileSync(file, 'utf8'));
+    // Each request for it, with the line before.
+    expect(podspecs.flatMap((podspec) => podspec.match(/.*\n.*\.dependency.*MLKit/gi) ?? [])).toEqual([
+      expect.stringContaining("if ENV['EXPO_MLKIT_OCR_DISABLE_MLKIT'] != '1'"),
+    ]);
+    expect(generated('ios/Podfile')).toMatch(
+      /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$[^]*use_expo_modules!/m,
+    );
+  });
+
+  test('it starts on the splash', () => {
+    expect(generated('ios/PaperlessBilling/SplashScreen.storyboard')).toContain('image="SplashScreenLogo"');
   });
 
   test('the app may ask whether WhatsApp is installed', () => {

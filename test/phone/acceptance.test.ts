@@ -1,3 +1,4 @@
+import { screen } from 'expo-router/testing-library';
 import { phone } from '@test/fakes/phone';
 import {
   addNewItem,
@@ -38,6 +39,21 @@ test('check 2: add a product', async () => {
   await misses('Masala Tea');
   await type({ 'Search products': 'masala' });
   await sees('Masala Tea');
+});
+
+test('check 3: camera entry', async () => {
+  phone.label = [
+    { text: '200g', size: 30 },
+    { text: 'Butter Biscuit', size: 80 },
+  ];
+  await launchShop();
+  await press('tab', 'Products');
+  await tap('Add product', 'Scan label', 'Take photo', 'Butter Biscuit');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Butter Biscuit');
+  phone.cameraPermission = 'denied';
+  await tap('Scan label', 'Open settings');
+  expect(phone.settingsOpened).toBe(1);
+  await misses('Take photo');
 });
 
 test('check 4: simple bill', async () => {

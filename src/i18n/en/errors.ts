@@ -72,6 +72,8 @@ export const errors: Record<ErrorCode, string> = {
     'That file could not be opened. Save it on this phone, check that there is space, and try again.',
   imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',
   imageUnreadable: 'That picture cannot be read. Choose another one.',
+  readerNotLoaded:
+    'The text reader could not be loaded. Check the connection and try again, or type the name.',
   databaseUnavailable: 'Your bills could not be opened. Nothing has been deleted.',
   databaseNewer:
     'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',

@@ -1,8 +1,9 @@
 import { STATES } from '@/domain/states';
 import { backup, progress } from './backup';
 import { bills, editor, preview } from './bills';
+import { camera } from './camera';
 import { calendar, common, item, tabs } from './common';
-import { camera, company, products, settings, welcome } from './shop';
+import { company, products, settings, welcome } from './shop';
 import { document, printing } from './document';
 import { errors } from './errors';
 import { account, counter, customers, pay, periods } from './money';

@@ -83,16 +83,6 @@ export const company = {
   deleteBody: 'Its products and drafts are deleted too. This cannot be undone.',
 };
 
-export const camera = {
-  shutter: 'Take photo',
-  denied:
-    'The camera is turned off for this app. Allow it in the phone’s settings. Photos stay on this phone.',
-  deniedInBrowser:
-    'The camera is turned off for this page. Allow it in the browser’s site settings, beside the address. Photos stay on this device.',
-  openSettings: 'Open settings',
-  broken: 'The camera could not start. Close other apps that use it.',
-};
-
 export const products = {
   add: 'Add product',
   new: 'New product',

@@ -12,13 +12,13 @@ import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice';
 import { TextField } from '@/ui/field';
 import { useSchemaForm, useSubmit } from '@/ui/form';
-import { layout, Row } from '@/ui/layout';
 import { notify, showError } from '@/ui/notice';
 import { FormScreen, goBack, Screen } from '@/ui/screen';
 import { Pending } from '@/ui/status';
 import { useAction } from '@/ui/use-action';
 import { priceModeOptions, RATE_OPTIONS } from '@/widgets/item-options';
 import { useFormGuard } from '@/widgets/use-form-guard';
+import { NameAndPrice } from './name-and-price';
 
 export function ProductScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -67,24 +67,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
       title={t(existing ? 'products.edit' : 'products.new')}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('item.name')}
-        autoFocus={!existing}
-        onSubmitEditing={() => form.setFocus('ratePaise')}
-      />
-      <Row gap="m" style={layout.top}>
-        <TextField
-          control={control}
-          name="ratePaise"
-          label={t('item.price')}
-          placeholder="₹"
-          keypad="number"
-          style={layout.fill}
-        />
-        <TextField control={control} name="unit" label={t('item.unit')} keypad="plain" style={layout.fill} />
-      </Row>
+      <NameAndPrice form={form} autoFocus={!existing} />
       <ChoiceField
         control={control}
         name="gstBp"

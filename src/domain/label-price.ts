@@ -1,0 +1,159 @@
+import { AppError } from './errors';
+import { latinDigits, tidyLine } from './text';
+import { parseAmount } from './typed-numbers';
+
+const anyOf = (...patterns: string[]) => `(?:${patterns.join('|')})`;
+const pattern = (source: string) => new RegExp(source, 'u');
+const WORD_START = String.raw`(?<![\p{L}\p{M}])`;
+const WORD_END = String.raw`(?![\p{L}\p{M}])`;
+
+const MRP = pattern(
+  WORD_START +
+    anyOf(
+      String.raw`m[.,]? ?r[.,]? ?p`,
+      String.raw`max(?:imum|\.)? ?retail ?price`,
+      'अधिकतम खुदरा मूल्य',
+      String.raw`एम\.? ?आर\.? ?पी`,
+    ),
+);
+const TAX_NOTE = new RegExp(
+  anyOf(String.raw`\binc[a-z]*\.? ?(?:of ?)?(?:all ?)?(?:tax(?:es)?|gst)`, 'सभी करों सहित'),
+  'gu',
+);
+const RUPEES = anyOf('₹', '₨', 'rs', 'inr', 'रुपये', 'रु', 'रू');
+/** What recognisers make of the rupee sign. A letter could start a batch number, and a digit the price. */
+const MISREAD_SIGN = anyOf(
+  '[¥%?<£€&]',
+  'रे',
+  'र',
+  'हैं?',
+  '[zxtf](?= )',
+  String.raw`(?:[zxtf]|[237] )(?=[\d,]+(?:\.\d\d|/-))`,
+);
+const GAP = String.raw`[ .,:;=*()\[\]\-–]*`;
+const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
+
+const AMOUNT = pattern(
+  `^${GAP}(?:in )?(?<sign>${RUPEES}|${MISREAD_SIGN})?${GAP}(?<number>${NUMBER})(?<stroke> ?/ ?[-=–])?(?<rest>.*)$`,
+);
+const NO_WORDS = pattern(`^${GAP}(?:only)?${GAP}$`);
+const NO_AMOUNT_YET = pattern(`^${GAP}(?:in )?${anyOf(RUPEES, MISREAD_SIGN)}?${GAP}$`);
+const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीमत')}${GAP})?(?=${RUPEES})`);
+/** Words that are still waiting for their figure. */
+const UNIT_PRICE = /\b(?:usp|unit|per)\b\D*$/;
+const BARGAIN = /\b(?:off|save|free|worth|cashback|discount|extra|usp|unit|per)\b|छूट|बचत/;
+
+const MEASURE = anyOf(
+  ...[
+    '[mk]?g(?:ms?|s|rams?)?',
+    'kilo[a-z]*',
+    'm?l',
+    'ltrs?',
+    'lit(?:re|er)s?',
+    '[cm]?m',
+    'mtrs?',
+    'met(?:re|er)s?',
+  ],
+  ...['ग्राम', 'किलो[ऀ-ॿ]*', 'किग्रा', 'मिली', 'लीटर'],
+);
+const COUNT = anyOf('n', 'u', 'pcs?', 'pieces?', 'nos?', 'units?', 'tab[a-z]*', 'months?', 'days?', 'years?');
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const WHOLE_PACK = anyOf(
+  'pack[a-z]*',
+  'pkt',
+  'pcs?',
+  'pieces?',
+  'strip',
+  'bottle',
+  'box',
+  'pair',
+  String.raw`\d+ ?tab[a-z]*`,
+);
+/** What follows a number that is a weight, a count, a share, a date or a code. */
+const NOT_MONEY = pattern(
+  anyOf(
+    `^[ .-]?${anyOf(MEASURE, COUNT, MONTH, 'off', 'x')}${WORD_END}`,
+    String.raw`^ ?%`,
+    String.raw`^(?!only)\p{L}`,
+    String.raw`^[-:']\w`,
+    String.raw`^ ?[-.,] ?\d|^\.o`,
+  ),
+);
+const PER_UNIT = pattern(
+  `^[ (]*${anyOf('/', 'per(?![a-z]{3})', 'प्रति')}(?! ?${WHOLE_PACK}| ?$)|^${MEASURE}${WORD_END}`,
+);
+/** After whole rupees, more digits mean that a gap has split the number. */
+const MORE_DIGITS = pattern(String.raw`^ \d[\d.]*(?:$|/-| (?!${MEASURE}${WORD_END}))`);
+/** A year, a barcode or a batch, unless a rupee sign says otherwise. */
+const CODE = /^(?:(?:19|20)\d\d|\d{6,})$/;
+/** Below this it is a price for each gram or millilitre. */
+const LEAST_PAISE = 100;
+
+interface Amount {
+  signed: boolean;
+  number: string;
+  /** Written as only money is: with `/-`, or with round paise. */
+  moneyLike: boolean;
+  /** Nothing follows it. */
+  alone: boolean;
+}
+
+function amountAt(text: string): Amount | null {
+  const { sign, number, stroke, rest = '' } = AMOUNT.exec(text)?.groups ?? {};
+  if (!number || number.startsWith('0') || PER_UNIT.test(rest)) return null;
+  if (!stroke && (NOT_MONEY.test(rest) || (!sign && CODE.test(number)))) return null;
+  if (!stroke && !number.includes('.') && MORE_DIGITS.test(rest)) return null;
+  const moneyLike = Boolean(stroke) || /[.,][05]0$/.test(number);
+  return { signed: Boolean(sign), number, moneyLike, alone: NO_WORDS.test(rest) };
+}
+
+function paiseOf(number: string): number[] {
+  // Paise have two digits, and a comma before them is a misread point.
+  if (/\.(?!\d\d$)/.test(number)) return [];
+  try {
+    return [parseAmount(number.replace(/,(\d\d)$/, '.$1'))].filter((paise) => paise >= LEAST_PAISE);
+  } catch (error) {
+    if (error instanceof AppError) return [];
+    throw error;
+  }
+}
+
+/** Where no sign was read, it may have become the first digit: "345.00" for "₹45.00". */
+function readingsOf({ signed, number }: Amount): number[] {
+  const asRead = paiseOf(number);
+  return !signed && asRead.length > 0 && /^[237][1-9]/.test(number)
+    ? [...asRead, ...paiseOf(number.slice(1))]
+    : asRead;
+}
+
+function amountsAfterMrp(row: string, nextRow = ''): Amount[] {
+  const [before = '', ...afters] = row.split(MRP);
+  if (UNIT_PRICE.test(before)) return [];
+  return afters.flatMap((text) => {
+    if (!NO_AMOUNT_YET.test(text))
+      return amountAt(PER_UNIT.test(nextRow) ? `${text} ${nextRow}` : text) ?? [];
+    // On a row of its own, a bare number could as well be a batch or a date.
+    const below = amountAt(nextRow);
+    return below?.alone && (below.signed || below.moneyLike) ? below : [];
+  });
+}
+
+function plainPrice(row: string, index: number, rows: string[]): Amount[] {
+  const neighbours = [rows[index - 1], rows[index + 1]].join(' ');
+  if (!PLAIN_PRICE.test(row) || BARGAIN.test(neighbours)) return [];
+  const amount = amountAt(row.replace(PLAIN_PRICE, ''));
+  return amount?.alone ? [amount] : [];
+}
+
+/**
+ * The prices, in paise, that a label's rows may show as its MRP. Usually one or none; more where the label has
+ * an old and a new price, or a digit is in doubt. Without the words "MRP", a row that is only a price counts.
+ */
+export function readPrices(labelRows: string[]): number[] {
+  const rows = labelRows
+    .map((row) => tidyLine(latinDigits(row).toLowerCase().replace(TAX_NOTE, ' ')))
+    .filter((row) => !NO_WORDS.test(row));
+  const named = rows.flatMap((row, index) => amountsAfterMrp(row, rows[index + 1]));
+  const amounts = named.length > 0 ? named : rows.flatMap(plainPrice);
+  return [...new Set(amounts.flatMap(readingsOf))];
+}
