@@ -1,11 +1,11 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Day, Period } from '@/domain/dates';
 import type { Kind } from '@/domain/numbering';
 import type { Db } from './database';
 import { standingColumns } from './ledger';
 import { counted, productKey } from './reports';
 import { billLines, bills } from './schema';
-import { matching, PAGE_SIZE, pageOf, type Page } from './statements';
+import { holdingAll, PAGE_SIZE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
 
 const { entry, id, kind, status, number, date, issuedAt, customerName, grandTotal } = bills;
 /** A customer who was attached later is not printed on the bill, but the list names them. */
@@ -57,14 +57,36 @@ export interface BillFilter {
   line?: LineFilter;
 }
 
-function hasLine({ product, hsn, gstBp }: LineFilter) {
-  return sql`exists (select 1 from ${billLines} where ${and(
-    eq(billLines.billId, id),
-    product === undefined ? undefined : eq(productKey, product),
-    hsn === undefined ? undefined : eq(billLines.hsn, hsn),
-    gstBp === undefined ? undefined : sql`${billLines.gstBp} is ${gstBp}`,
-  )})`;
-}
+const given = (values: object) =>
+  Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
+
+const page = preparedByShape((db, shape: { given: string[]; words: number; status?: BillStatus }) => {
+  const when = (name: string, condition: SQL) => (shape.given.includes(name) ? condition : undefined);
+  const onLine = and(
+    when('product', eq(productKey, param('product'))),
+    when('hsn', eq(billLines.hsn, param('hsn'))),
+    when('gstBp', sql`${billLines.gstBp} is ${param('gstBp')}`),
+  );
+  return db
+    .select(rowColumns)
+    .from(bills)
+    .where(
+      and(
+        eq(bills.companyId, param('companyId')),
+        when('entry', sql`(${date}, ${entry}) < (${param('date')}, ${param('entry')})`),
+        holdingAll(
+          bills.search,
+          Array.from({ length: shape.words }, (_, index) => param(String(index))),
+        ),
+        when('from', between(date, param('from'), param('to'))),
+        shape.status && STATUS_CONDITIONS[shape.status],
+        when('customerId', eq(bills.customerId, param('customerId'))),
+        onLine && sql`exists (select 1 from ${billLines} where ${eq(billLines.billId, id)} and ${onLine})`,
+      ),
+    )
+    .orderBy(desc(date), desc(entry))
+    .limit(PAGE_SIZE);
+});
 
 /** Newest first. Paged by key, so a page deep in the list costs what the first does. */
 export async function listBills(
@@ -72,21 +94,17 @@ export async function listBills(
   filter: BillFilter,
   after: BillCursor | null,
 ): Promise<Page<BillRow, BillCursor>> {
-  const rows = await db
-    .select(rowColumns)
-    .from(bills)
-    .where(
-      and(
-        eq(bills.companyId, filter.companyId),
-        after ? sql`(${date}, ${entry}) < (${after.date}, ${after.entry})` : undefined,
-        matching(bills.search, filter.query ?? ''),
-        filter.period && between(date, filter.period.from, filter.period.to),
-        filter.status && STATUS_CONDITIONS[filter.status],
-        filter.customerId ? eq(bills.customerId, filter.customerId) : undefined,
-        filter.line && hasLine(filter.line),
-      ),
-    )
-    .orderBy(desc(date), desc(entry))
-    .limit(PAGE_SIZE);
+  const words = searchWords(filter.query ?? '');
+  const values = {
+    companyId: filter.companyId,
+    customerId: filter.customerId,
+    ...filter.period,
+    ...filter.line,
+    ...after,
+  };
+  const rows = await page(db, { given: given(values), words: words.length, status: filter.status }).all({
+    ...values,
+    ...words,
+  });
   return pageOf(rows, (last) => ({ date: last.date, entry: last.entry }));
 }

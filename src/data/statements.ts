@@ -1,4 +1,4 @@
-import { and, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, getTableName, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/errors';
 import { searchKey } from '@/domain/text';
@@ -14,6 +14,20 @@ export function prepared<Query>(build: (db: Db) => { prepare(): Query }): (db: D
   return (db) => {
     if (!built.has(db)) built.set(db, build(db).prepare());
     return built.get(db)!;
+  };
+}
+
+/** The same for a query that has a few shapes, each of which is built once. */
+export function preparedByShape<Shape, Query>(build: (db: Db, shape: Shape) => { prepare(): Query }) {
+  const shapes = new Map<string, (db: Db) => Query>();
+  return (db: Db, shape: Shape): Query => {
+    const key = JSON.stringify(shape);
+    if (!shapes.has(key))
+      shapes.set(
+        key,
+        prepared((each) => build(each, shape)),
+      );
+    return shapes.get(key)!(db);
   };
 }
 
@@ -45,11 +59,18 @@ export async function insertRows<Table extends SQLiteTable>(
 
 const MAX_SEARCH_WORDS = 8;
 
-/** Every typed word, anywhere in a `searchKey` column. `instr` has no wildcards, so `%` and `_` are text. */
-export function matching(column: AnySQLiteColumn, query: string): SQL | undefined {
-  const typedWords = searchKey(query).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
-  return and(...typedWords.map((word) => sql`instr(${column}, ${word}) > 0`));
+export const searchWords = (query: string): string[] =>
+  searchKey(query).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+
+/** Every word, anywhere in a `searchKey` column. `instr` has no wildcards, so `%` and `_` are text. */
+export function holdingAll(
+  column: AnySQLiteColumn,
+  words: readonly (string | Placeholder)[],
+): SQL | undefined {
+  return and(...words.map((word) => sql`instr(${column}, ${word}) > 0`));
 }
+
+export const matching = (column: AnySQLiteColumn, query: string) => holdingAll(column, searchWords(query));
 
 export const PAGE_SIZE = 40;
 
