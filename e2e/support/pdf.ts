@@ -11,6 +11,13 @@ export async function pdfPageTexts(pdf: Uint8Array): Promise<string[]> {
   return text;
 }
 
+/** Each page's width, in whole millimetres. */
+export async function pdfPageWidths(pdf: Uint8Array): Promise<number[]> {
+  const document = await getDocumentProxy(copyOf(pdf));
+  const pages = Array.from({ length: document.numPages }, (_, index) => document.getPage(index + 1));
+  return (await Promise.all(pages)).map((page) => Math.round((page.view[2] / 72) * 25.4));
+}
+
 /** Each page as a PNG. At scale 1, a point is a pixel. */
 export async function pdfPagePngs(pdf: Uint8Array, scale = 2): Promise<Buffer[]> {
   const { numPages } = await getDocumentProxy(copyOf(pdf));

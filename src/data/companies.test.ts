@@ -1,6 +1,15 @@
 import { UNREGISTERED } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
-import { archiveCompany, deleteCompany, getPayee, getShop, listCompanies, switchCompany } from './companies';
+import {
+  archiveCompany,
+  deleteCompany,
+  getArtwork,
+  getPayee,
+  getShop,
+  listCompanies,
+  switchCompany,
+} from './companies';
+import { images } from './schema';
 
 const PIXEL =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
@@ -75,4 +84,20 @@ test.each([
   expect(await qr()).toEqual([null, true]);
   await shop.changeCompany({ qrImage: PIXEL });
   expect(await qr()).toEqual([PIXEL, false]);
+});
+
+test('a bill keeps the logo and signature of its day, and each picture is stored once', async () => {
+  const other = PIXEL.replace('AAAA', 'AAAB');
+  const shop = await TestShop.open({ logo: PIXEL, signature: other });
+  const first = await shop.bill();
+  await shop.changeCompany({ phone: '9876543210' });
+  await shop.changeCompany({ logo: other, signature: null });
+  const second = await shop.bill();
+  expect(
+    await shop.read((db) => Promise.all([first, second].map(({ seller }) => getArtwork(db, seller)))),
+  ).toEqual([
+    { logo: PIXEL, signature: other },
+    { logo: other, signature: null },
+  ]);
+  expect(await shop.read((db) => db.$count(images))).toBe(3);
 });

@@ -9,7 +9,7 @@ import {
   totalsHtml,
 } from './bill-parts';
 import { html } from './html';
-import { rowText } from './message';
+import { smallPrint } from './message';
 import type { BillView, LineView } from './view-types';
 
 const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
@@ -40,9 +40,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     <section>${totalsHtml(view.summary, view.total, balance && balanceHtml(balance))}</section>
     ${
       facts.length > 0 &&
-      html`<section>
-        ${[view.amountInWords, ...facts.map(rowText)].map((fact) => html`<small>${fact}</small>`)}
-      </section>`
+      html`<section>${smallPrint(view).map((fact) => html`<small>${fact}</small>`)}</section>`
     }
     ${notes && html`<section class="prose">${notes}</section>`}
     ${payment && html`<section class="payment">${payToHtml(payment)}</section>`}

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BillView } from '@/documents/bill-view';
+import { smallPrint } from '@/documents/message';
 import type { Row as Figure } from '@/documents/view-types';
 import { t } from '@/i18n';
 import { layout, Row, Rule } from '@/ui/layout';
@@ -39,7 +40,7 @@ function Contents({ view }: { view: BillView }) {
         <Row key={index} style={layout.top}>
           <View style={layout.fill}>
             <Text>
-              {name} <Text variant="small">{quantityAndRate}</Text>
+              {name} <Text variant="small">{quantityAndRate.replace(' × ', '\u00a0×\u00a0')}</Text>
             </Text>
             {detail && <Text variant="small">{detail}</Text>}
           </View>
@@ -53,9 +54,7 @@ function Contents({ view }: { view: BillView }) {
       {view.payment && <PayTo payment={view.payment} size={QR_SIZE} />}
       {view.facts.length > 0 && (
         <View>
-          <SmallLines
-            lines={[view.amountInWords, ...view.facts.map(({ label, value }) => `${label}: ${value}`)]}
-          />
+          <SmallLines lines={smallPrint(view)} />
         </View>
       )}
       {view.signatory && <Signatory {...view.signatory} />}

@@ -16,7 +16,7 @@ import { offerOtherApp, textToWhatsApp } from '@/widgets/whatsapp';
 import { PrintSheet } from './print-sheet';
 
 /** WhatsApp shrinks a picture to fit its longer side, so a taller bill could not be read. */
-const MOST_LINES_IN_IMAGE = 40;
+const MOST_LINES_IN_IMAGE = 20;
 
 const nameOf = (view: BillView) => ({ fileName: view.fileName, title: `${view.title} ${view.number}` });
 const shareAsPdf = (view: BillView) => sharePdf({ ...nameOf(view), html: billHtml(view) });
