@@ -41,7 +41,13 @@ const SMALLER = html`<style>
   }
   .dense th,
   .dense td {
-    padding: 3.5pt 1.5pt;
+    padding: 3.5pt 2pt;
+  }
+  .split {
+    gap: 14pt;
+  }
+  .total {
+    font-size: 12.5pt;
   }
 </style>`;
 

@@ -5,9 +5,9 @@ import { phone } from '@test/fakes/phone';
 import { button, launch, launchShop, misses, press, relaunch, sees, tap, type, until } from './app';
 
 /** The gallery never answers the app that opened it. */
-async function killInGallery(picked: typeof phone.pendingImage) {
+async function killInGallery(picked: typeof phone.pendingImage, opener = 'From gallery') {
   jest.spyOn(expoImagePicker, 'launchImageLibraryAsync').mockReturnValueOnce(new Promise(() => {}));
-  await tap('From gallery');
+  await tap(opener);
   phone.pendingImage = picked;
   await relaunch();
 }
@@ -18,10 +18,10 @@ const holds = (label: string, text: string) =>
 test('the first business comes back as typed, and on Android with the QR that was picked', async () => {
   await launch();
   await tap('Create your business');
-  await type({ 'Business name': 'चाय Corner', 'UPI ID': 'tea@examplebank' });
+  await type({ 'Business name': 'चाय Corner', 'UPI ID': 'teacorner@examplebank' });
   await killInGallery(phone.galleryImage);
   await holds('Business name', 'चाय Corner');
-  await holds('UPI ID', 'tea@examplebank');
+  await holds('UPI ID', 'teacorner@examplebank');
   await button(Platform.OS === 'android' ? 'Remove' : 'From gallery');
 
   await tap('Save');
@@ -29,6 +29,14 @@ test('the first business comes back as typed, and on Android with the QR that wa
   await relaunch();
   await sees('No bills yet. Tap + to create one.');
   await misses('Business name');
+});
+
+test('a signature that was being picked comes back as the signature, in view', async () => {
+  await launch();
+  await tap('Create your business', 'Logo, numbering and more');
+  await killInGallery(phone.galleryImage, 'Add signature');
+  await button(Platform.OS === 'android' ? 'Remove signature' : 'Add signature');
+  await button('From gallery');
 });
 
 test('changes to a saved business come back, and still count as unsaved', async () => {

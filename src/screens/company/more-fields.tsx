@@ -17,7 +17,10 @@ export function MoreFields({ form, pictures }: Props) {
   const { errors } = useFormState({ control });
   const gstin = useWatch({ control, name: 'gstin' }).trim();
   return (
-    <Fold label={t('company.more')} forceOpen={Boolean(errors.nextNumber ?? errors.footer)}>
+    <Fold
+      label={t('company.more')}
+      forceOpen={pictures.pickingArtwork || Boolean(errors.nextNumber ?? errors.footer)}
+    >
       <ArtworkField form={form} pictures={pictures} name="logo" />
       <ArtworkField form={form} pictures={pictures} name="signature" />
       <TextField control={control} name="nextNumber" label={t('company.nextNumber')} keypad="digits" />

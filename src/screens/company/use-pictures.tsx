@@ -57,5 +57,7 @@ export function usePictures(form: CompanyFields['form'], companyId: string | nul
 
   const remove = (field: PictureField) => form.setValue(field, null, { shouldDirty: true });
 
-  return { choose, photographQr, remove };
+  const pickingArtwork = interruptedForm !== null && purposeOf(interruptedForm.picking) === 'artwork';
+
+  return { choose, photographQr, remove, pickingArtwork };
 }
