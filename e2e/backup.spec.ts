@@ -28,7 +28,7 @@ test('imports one after another, an export and an Undo after a reload never repe
     await billTea(number);
     await app.openTab('Settings');
     await chooseBackup(app, zip);
-    await app.sees(new RegExp(`will be removed: ${number}\\.`));
+    await app.sees(new RegExp(`will be removed.*\\s${number}$`));
     await app.tap('Replace all data');
     await app.sees('Backup restored');
   }
@@ -36,7 +36,7 @@ test('imports one after another, an export and an Undo after a reload never repe
   await exportBackup(app);
   await page.reload();
   await app.tap('Undo import');
-  await app.sees(/These newer bills will be removed: TC-0005\./);
+  await app.sees(/These newer bills will be removed.*\sTC-0005$/);
   await page.getByRole('dialog').getByRole('button', { name: 'Undo import' }).click();
   await app.sees('Import undone');
   await billTea('TC-0006');

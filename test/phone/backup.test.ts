@@ -16,7 +16,7 @@ test('an import says what it replaces, and Undo brings that back', async () => {
   await shop.bill();
   phone.document = { name, bytes };
   await tap('Import backup');
-  await sees(/will be removed: TC-0002\./);
+  await sees(/will be removed.*\sTC-0002$/);
   await tap('Replace all data', 'Undo');
   await sees(/You have made no bills since/);
   await tap('Undo import');
