@@ -5,7 +5,7 @@ import path from 'node:path';
 const require = createRequire(import.meta.url);
 
 /**
- * Puts the browser's text recogniser where src/device/ocr.web.ts looks for it.
+ * Puts the browser's text and barcode recognisers where the app looks for them.
  * @param {string} folder The folder that is served.
  */
 export function copyOcrFiles(folder) {
@@ -19,6 +19,7 @@ export function copyOcrFiles(folder) {
     ...['lstm', 'simd-lstm', 'relaxedsimd-lstm'].map((kind) => inCore(`tesseract-core-${kind}.wasm.js`)),
     require.resolve('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
     require.resolve('@tesseract.js-data/hin/4.0.0_best_int/hin.traineddata.gz'),
+    require.resolve('zxing-wasm/reader/zxing_reader.wasm'),
   ];
   for (const file of files) cpSync(file, path.join(folder, 'ocr', path.basename(file)));
 }

@@ -1,4 +1,4 @@
-import { Camera, CameraView } from 'expo-camera';
+import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
@@ -15,6 +15,11 @@ const permission: Permission = {
   check: async () => (await Camera.getCameraPermissionsAsync()).granted,
 };
 
+/** Not QR codes: a counter has a payment QR in view. */
+const ON_GOODS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'],
+};
+
 const openSettings = () => void Linking.openSettings().catch(console.warn);
 
 export function useCameraAccess(): CameraAccess {
@@ -28,7 +33,7 @@ export function discardPhoto(uri: string): void {
 }
 
 /** Only one preview can run at a time: unmount it when its screen loses focus. */
-export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewProps) {
+export function CameraPreview({ ref, style, onReady, onBarcode, onError }: CameraPreviewProps) {
   const camera = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -48,6 +53,8 @@ export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewPro
       ref={camera}
       style={style}
       facing="back"
+      barcodeScannerSettings={onBarcode && ON_GOODS}
+      onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}
       onMountError={({ message }) => onError?.(new Error(message))}
     />

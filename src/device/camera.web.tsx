@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppError } from '@/domain/errors';
 
+import { watchForBarcodes } from './barcode-reader.web';
 import type { CameraAccess, CameraPreviewProps } from './types';
 import { usePermission, type Permission } from './use-permission';
 
@@ -35,7 +36,7 @@ export function useCameraAccess(): CameraAccess {
 /** A photo here is a data URI, and is stored nowhere. */
 export function discardPhoto(): void {}
 
-export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewProps) {
+export function CameraPreview({ ref, style, onReady, onBarcode, onError }: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);
   const fail = useEffectEvent((error: unknown) => onError?.(error));
 
@@ -49,6 +50,15 @@ export function CameraPreview({ ref, style, onReady, onError }: CameraPreviewPro
     );
     return () => void Promise.allSettled([opening.then(closeCamera)]);
   }, []);
+
+  const scanning = onBarcode !== undefined;
+  const report = useEffectEvent((code: string) => onBarcode?.(code));
+  useEffect(() => {
+    if (!scanning || !video.current) return;
+    const watching = new AbortController();
+    watchForBarcodes(video.current, (code) => report(code), watching.signal).catch((error) => fail(error));
+    return () => watching.abort();
+  }, [scanning]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

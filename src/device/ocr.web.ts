@@ -5,8 +5,8 @@ import { AppError } from '@/domain/errors';
 import { cornersOf, mapCorners, turn, type FoundLine, type Point } from '@/domain/label-text';
 
 import { tiltOfText } from './ocr-tilt';
+import { RECOGNITION_FILES as FILES } from './recognition-files.web';
 
-const FILES = `${process.env.EXPO_BASE_URL ?? ''}/ocr`;
 const SPARSE_TEXT = '11';
 /** Otsu's suits blur and light print on a dark ground. Sauvola's suits a shadow. */
 const THRESHOLDS = { otsu: '0', sauvola: '2' };

@@ -40,6 +40,8 @@ export interface CameraPreviewProps {
   ref?: Ref<CameraHandle>;
   style?: StyleProp<ViewStyle>;
   onReady?(): void;
+  /** Called again and again for as long as a barcode is in view. */
+  onBarcode?(code: string): void;
   onError?(error: unknown): void;
 }
 

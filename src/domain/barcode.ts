@@ -12,3 +12,19 @@ export function spellingsOf(code: string): string[] {
   if (/^\d{12}$/.test(code)) return [code, `0${code}`];
   return /^0\d{12}$/.test(code) ? [code, code.slice(1)] : [code];
 }
+
+/** A scanner that types gives long runs of digits. A person searching by name does not. */
+export const looksScanned = (typed: string): boolean => /^\d{8,}$/.test(typed.trim());
+
+/** A camera reports a code on every frame, and can lose it for a few. */
+const GONE_AFTER_MS = 1500;
+
+/** Tells a new sighting from the same one: a code counts again only after it has been out of view. */
+export function newSightings(): (code: string, now: number) => boolean {
+  const lastSeen = new Map<string, number>();
+  return (code, now) => {
+    const before = lastSeen.get(code) ?? -Infinity;
+    lastSeen.set(code, now);
+    return now - before > GONE_AFTER_MS;
+  };
+}

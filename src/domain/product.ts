@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { amountField, gstRateField, hsnField, lineField, nameField } from './fields';
+import { parseBarcode } from './barcode';
+import { amountField, gstRateField, hsnField, lineField, nameField, optionalField } from './fields';
 import { formatForTyping } from './format';
 import { MAX_LENGTH } from './limits';
 
@@ -35,6 +36,11 @@ export const itemForm = z.object({
 });
 
 export type ItemForm = z.input<typeof itemForm>;
+
+export const productForm = itemForm.extend({ barcode: optionalField(parseBarcode, '') });
+
+export type ProductForm = z.input<typeof productForm>;
+export type ProductInput = z.output<typeof productForm>;
 
 export const BLANK_ITEM_FORM: ItemForm = {
   name: '',

@@ -5,6 +5,7 @@ import { colors, type Color } from './theme';
 /** Strokes on a grid of 24. Drawn, so that no glyph ends up in a control's name. */
 const PATHS = {
   back: 'M20 12H4m7-7-7 7 7 7',
+  barcode: 'M3 8V5h3m12 0h3v3m0 8v3h-3M6 19H3v-3M7 9v6m3.5-6v6M14 9v6m3-6v6',
   bill: 'M6 3h12v18l-3-2-3 2-3-2-3 2zM9.5 8h5m-5 4h5',
   box: 'm12 3 8 4.5v9L12 21l-8-4.5v-9zM4 7.5l8 4.5 8-4.5M12 12v9',
   calculator: 'M6 3h12v18H6zM9 7h6M9.5 12h.01m5 0h.01M9.5 16.5h.01m5 0h.01',

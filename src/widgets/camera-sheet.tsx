@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CameraPreview, discardPhoto, useCameraAccess, type CameraHandle } from '@/device/camera';
 import { t } from '@/i18n';
@@ -16,12 +16,15 @@ interface Props {
   /** What was wrong with the last photo. It takes the hint's place. */
   problem?: string;
   /** The photo is deleted once this has finished. */
-  onPhoto(uri: string): Promise<void>;
+  onPhoto?(uri: string): Promise<void>;
+  /** In place of `onPhoto`, for a camera that needs no shutter. */
+  onBarcode?(code: string): void;
   onClose(): void;
+  children?: ReactNode;
 }
 
-/** A live preview with a shutter button. It asks for the camera, and explains a refusal. */
-export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
+/** A live preview that takes photos or reads barcodes. It asks for the camera, and explains a refusal. */
+export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose, children }: Props) {
   const access = useCameraAccess();
   const camera = useRef<CameraHandle>(null);
   const [stage, setStage] = useState<'starting' | 'ready' | 'broken'>('starting');
@@ -29,7 +32,7 @@ export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
   const [working, setWorking] = useState(false);
   const shoot = useAction(async () => {
     const uri = await camera.current?.takePhoto();
-    if (!uri) return;
+    if (!uri || !onPhoto) return;
     setWorking(true);
     await onPhoto(uri).finally(() => {
       setWorking(false);
@@ -43,9 +46,13 @@ export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
       title={title}
       onClose={onClose}
       footer={
-        live &&
-        stage === 'ready' &&
-        (working ? <Working /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
+        onBarcode ? (
+          <Button label={t('common.done')} onPress={onClose} />
+        ) : (
+          live &&
+          stage === 'ready' &&
+          (working ? <Working /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
+        )
       }
     >
       {access.state === 'asking' && <Pending error={null} refetch={access.ask} />}
@@ -64,11 +71,12 @@ export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
       )}
       {live && (
         <>
-          <View style={[styles.viewfinder, { height: height * 0.6 }]}>
+          <View style={[styles.viewfinder, { height: height * (onBarcode ? 0.35 : 0.6) }]}>
             <CameraPreview
               ref={camera}
               style={styles.preview}
               onReady={() => setStage('ready')}
+              onBarcode={onBarcode}
               onError={() => setStage('broken')}
             />
           </View>
@@ -81,6 +89,7 @@ export function CameraSheet({ title, hint, problem, onPhoto, onClose }: Props) {
               {hint}
             </Text>
           )}
+          {children}
         </>
       )}
     </Sheet>

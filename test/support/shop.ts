@@ -10,7 +10,7 @@ import { NO_ARTWORK, type CompanyInput } from '@/domain/company';
 import { NO_CREDIT, type Credit } from '@/domain/credit-note';
 import { blankDraft } from '@/domain/draft';
 import type { GiveBack } from '@/domain/payments';
-import type { Item } from '@/domain/product';
+import type { ProductInput } from '@/domain/product';
 import { aCompany, aLine } from './bills';
 import { openNodeDriver } from './node-driver';
 
@@ -52,7 +52,7 @@ export class TestShop implements Moment {
     await this.write((tx) => saveCompany(tx, id, { ...input, ...changes }, this));
   }
 
-  async addProduct(changes: Partial<Item> = {}, id = this.newId()): Promise<string> {
+  async addProduct(changes: Partial<ProductInput> = {}, id = this.newId()): Promise<string> {
     await this.write((tx) =>
       saveProduct(tx, { ...aLine(), ...changes, id, companyId: this.companyId }, this.now),
     );

@@ -17,3 +17,10 @@ export const camera = {
   pricesFound: 'Which does the label say? An MRP includes GST.',
   usePrice: 'Use MRP {{price}}',
 };
+
+export const barcode = {
+  label: 'Barcode',
+  scan: 'Scan barcode',
+  hint: 'Hold the barcode in front of the camera.',
+  unknown: 'No product has the barcode {{code}}.',
+};

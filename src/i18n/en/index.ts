@@ -1,7 +1,7 @@
 import { STATES } from '@/domain/states';
 import { backup, progress } from './backup';
 import { bills, editor, preview } from './bills';
-import { camera } from './camera';
+import { barcode, camera } from './camera';
 import { calendar, common, item, tabs } from './common';
 import { company, products, settings, welcome } from './shop';
 import { document, printing } from './document';
@@ -14,6 +14,7 @@ const states: Record<keyof typeof STATES, string> = STATES;
 export const en = {
   account,
   backup,
+  barcode,
   bills,
   calendar,
   camera,

@@ -26,12 +26,14 @@ interface Props extends Answers<LineAnswer> {
   /** The line to change, or the name that a new one starts with. */
   line: DraftLine | string;
   taxing: Taxing;
+  /** A new line that is to be a product too. */
+  asProduct?: boolean;
   focus?: 'measure';
   /** If it fails, the sheet stays open with all that was typed. */
   onSubmit(line: Omit<DraftLine, 'productId'>, keepAsProduct: boolean): unknown;
 }
 
-export function LineSheet({ line, taxing, focus, onSubmit, onDone }: Props) {
+export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, onDone }: Props) {
   const company = useCompany();
   const { taxed } = taxing;
   const isNew = typeof line === 'string';
@@ -40,7 +42,7 @@ export function LineSheet({ line, taxing, focus, onSubmit, onDone }: Props) {
     schema,
     isNew ? { ...BLANK_ITEM_FORM, name: line, measure: '1', discountBp: '' } : lineFormOf(line),
   );
-  const [keep, setKeep] = useState(false);
+  const [keep, setKeep] = useState(asProduct);
   const { control, formState } = form;
   const typed = useWatch({ control });
   const understood = schema.safeParse(typed).data;

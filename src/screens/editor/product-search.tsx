@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { listProducts, type ProductCursor } from '@/data/products';
+import { findByBarcode, listProducts, type ProductCursor } from '@/data/products';
+import { looksScanned } from '@/domain/barcode';
 import { formatMoneyShort } from '@/domain/format';
 import type { Product } from '@/domain/product';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
 import { usePagedRead } from '@/state/use-read';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
+import { showError } from '@/ui/notice';
 import { SearchBox } from '@/ui/search-box';
 import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
@@ -26,11 +29,20 @@ interface Props {
 /** It stays open while items are added. */
 export function ProductSearch({ quantities, actions, onClose }: Props) {
   const company = useCompany();
+  const database = useDatabase();
   const [query, setQuery] = useState('');
   const filter = { companyId: company.id, query, archived: false };
   const products = usePagedRead<Product, ProductCursor>(['products', filter], (db, after) =>
     listProducts(db, filter, after),
   );
+
+  /** A scanner that works as a keyboard types the code and then Enter. The box empties at once, for the next. */
+  async function takeScan(typed: string) {
+    const known = () => database.read((db) => findByBarcode(db, company.id, typed));
+    if (!looksScanned(typed) && !(await known())) return;
+    setQuery('');
+    actions.addScanned(typed);
+  }
 
   return (
     <>
@@ -41,6 +53,8 @@ export function ProductSearch({ quantities, actions, onClose }: Props) {
           label={t('editor.addItem')}
           value={query}
           onChangeText={setQuery}
+          blurOnSubmit={false}
+          onSubmitEditing={({ nativeEvent }) => takeScan(nativeEvent.text.trim()).catch(showError)}
           style={layout.fill}
         />
         <Button kind="outlined" label={t('common.done')} onPress={onClose} />

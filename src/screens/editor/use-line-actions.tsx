@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { changeProduct, saveProduct } from '@/data/products';
+import { changeProduct, findByBarcode, saveProduct } from '@/data/products';
 import { tapFeedback } from '@/device/haptics';
 import { chargesGst } from '@/domain/company';
 import { lineFor, measuredOn } from '@/domain/draft';
@@ -8,12 +8,15 @@ import { ONE_UNIT, RUPEE } from '@/domain/money';
 import type { Product } from '@/domain/product';
 import { checkQuantity } from '@/domain/typed-numbers';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
 import { useWrite } from '@/state/use-write';
+import { confirm } from '@/ui/dialog';
 import { notify, showError } from '@/ui/notice';
 import { present } from '@/ui/present';
 import { LineSheet, type LineAnswer } from './line-sheet';
 import { askForRate } from './rate-question';
+import { ScanSheet } from './scan-sheet';
 import type { DraftActions } from './use-draft';
 
 export type LineActions = ReturnType<typeof useLineActions>;
@@ -21,12 +24,13 @@ export type LineActions = ReturnType<typeof useLineActions>;
 const WORTH_STEP = 10 * RUPEE;
 
 /** Unlike `useAction`, it takes every tap, however fast they come. */
-function showingErrors<Args extends unknown[]>(action: (...args: Args) => Promise<void>) {
+function showingErrors<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   return (...args: Args) => void action(...args).catch(showError);
 }
 
 export function useLineActions(draft: DraftActions) {
   const company = useCompany();
+  const database = useDatabase();
   const write = useWrite();
 
   return useMemo(() => {
@@ -59,10 +63,11 @@ export function useLineActions(draft: DraftActions) {
       );
     }
 
+    const indexOf = (product: Product) =>
+      draft.current().lines.findIndex((line) => line.productId === product.id && line.worthPaise === null);
+
     async function addProduct(product: Product) {
-      const index = draft
-        .current()
-        .lines.findIndex((line) => line.productId === product.id && line.worthPaise === null);
+      const index = indexOf(product);
       if (index >= 0) return step(index, 1);
       let { gstBp } = product;
       if (gstBp === null && chargesGst(company)) {
@@ -74,10 +79,11 @@ export function useLineActions(draft: DraftActions) {
       draft.addLine(lineFor({ ...product, gstBp }, product.id));
     }
 
-    async function addNew(name = '') {
-      await present<LineAnswer>((onDone) => (
+    async function addNew(name = '', barcode?: string) {
+      const answer = await present<LineAnswer>((onDone) => (
         <LineSheet
           line={name}
+          asProduct={barcode !== undefined}
           taxing={taxing()}
           onDone={onDone}
           onSubmit={async (line, keep) => {
@@ -85,13 +91,37 @@ export function useLineActions(draft: DraftActions) {
               ? null
               : await write(async (tx, { now, newId }) => {
                   const id = newId();
-                  await saveProduct(tx, { ...line, id, companyId: company.id }, now);
+                  await saveProduct(tx, { ...line, barcode, id, companyId: company.id }, now);
                   return id;
                 });
             draft.addLine({ ...line, productId });
           }}
         />
       ));
+      return answer && (draft.current().lines.at(-1) ?? null);
+    }
+
+    async function addByBarcode(code: string) {
+      const product = await database.read((db) => findByBarcode(db, company.id, code));
+      if (!product) return 'unknown';
+      await addProduct(product);
+      return draft.current().lines[indexOf(product)] ?? null;
+    }
+
+    const scan = () =>
+      present((onDone) => (
+        <ScanSheet addKnown={addByBarcode} addNew={(code) => addNew('', code)} onClose={() => onDone(null)} />
+      ));
+
+    /** What a scanner that works as a keyboard has typed. */
+    async function addScanned(code: string) {
+      if ((await addByBarcode(code)) !== 'unknown') return;
+      const question = {
+        title: t('barcode.unknown', { code }),
+        yes: t('products.new'),
+        no: t('common.close'),
+      };
+      if (await confirm(question)) await addNew('', code);
     }
 
     async function edit(index: number, focus?: 'measure') {
@@ -114,6 +144,8 @@ export function useLineActions(draft: DraftActions) {
       addProduct: showingErrors(addProduct),
       addNew: showingErrors(addNew),
       edit: showingErrors(edit),
+      scan: showingErrors(scan),
+      addScanned: showingErrors(addScanned),
     };
-  }, [draft, company, write]);
+  }, [draft, company, database, write]);
 }

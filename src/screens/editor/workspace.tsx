@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '@/i18n';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { SearchButton } from '@/ui/search-box';
 import { colors, size, space } from '@/ui/theme';
@@ -40,8 +40,9 @@ export function Workspace({ children, ...list }: Props) {
           <ProductSearch quantities={quantities} actions={actions} onClose={() => setSearching(false)} />
         ) : (
           <>
-            <Row style={styles.bar}>
+            <Row gap="xs" style={styles.bar}>
               <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
+              <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
               <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
             </Row>
             <Tiles

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { formatForTyping, formatMoneyShort } from '@/domain/format';
-import type { Item, ItemForm } from '@/domain/product';
+import type { ProductForm, ProductInput } from '@/domain/product';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { TextField } from '@/ui/field';
@@ -15,7 +15,13 @@ import { LabelScanner, type Scan } from './label-scanner';
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** The fields that a label can fill. Its price is only offered, since a misread digit would reach every bill. */
-export function NameAndPrice({ form, autoFocus }: { form: Form<ItemForm, Item>; autoFocus: boolean }) {
+export function NameAndPrice({
+  form,
+  autoFocus,
+}: {
+  form: Form<ProductForm, ProductInput>;
+  autoFocus: boolean;
+}) {
   const { control } = form;
   const [offered, setOffered] = useState<number[]>([]);
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { changeProduct, getProduct, saveProduct } from '@/data/products';
 import { newId } from '@/device/ids';
 import { chargesGst } from '@/domain/company';
-import { BLANK_ITEM_FORM, itemForm, itemFormOf, type Product } from '@/domain/product';
+import { BLANK_ITEM_FORM, itemFormOf, productForm, type Product } from '@/domain/product';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useReadOnce } from '@/state/use-read';
@@ -18,6 +18,7 @@ import { Pending } from '@/ui/status';
 import { useAction } from '@/ui/use-action';
 import { priceModeOptions, RATE_OPTIONS } from '@/widgets/item-options';
 import { useFormGuard } from '@/widgets/use-form-guard';
+import { BarcodeField } from './barcode-field';
 import { NameAndPrice } from './name-and-price';
 
 export function ProductScreen() {
@@ -34,7 +35,10 @@ export function ProductScreen() {
 function ProductEditor({ existing }: { existing: Product | null }) {
   const company = useCompany();
   const [id] = useState(() => existing?.id ?? newId());
-  const form = useSchemaForm(itemForm, existing ? itemFormOf(existing) : BLANK_ITEM_FORM);
+  const form = useSchemaForm(productForm, {
+    ...(existing ? itemFormOf(existing) : BLANK_ITEM_FORM),
+    barcode: existing?.barcode ?? '',
+  });
   const release = useFormGuard(form.formState.isDirty);
   const write = useWrite();
   const { control } = form;
@@ -85,6 +89,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
           optional
         />
       )}
+      <BarcodeField form={form} />
       {existing && (
         <Button
           kind={existing.archived ? 'tinted' : 'danger'}

@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+import { App } from './support/app';
+import { expectAccessible } from './support/axe';
+import { putBeforeCamera } from './support/camera';
+import { expect, test } from './support/test';
+
+const [SOAP, SALT] = ['8901234567890', '8909876543210'];
+prepareZXingModule({
+  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm')) },
+});
+
+/** A slightly tilted packet, or with no code an empty counter. */
+async function frameOf(code?: string) {
+  const canvas = createCanvas(800, 600);
+  const context = canvas.getContext('2d');
+  context.fillStyle = '#cbb';
+  context.fillRect(0, 0, 800, 600);
+  if (code) {
+    const { image } = await writeBarcode(code, { format: 'EAN13', scale: 4 });
+    context.rotate(0.08);
+    context.drawImage(await loadImage(Buffer.from(await image.arrayBuffer())), 200, 150);
+  }
+  return canvas.encode('jpeg', 70);
+}
+
+/** The fake camera plays 30 frames a second, over and over. */
+async function film(page, ...scenes: [code: string | undefined, seconds: number][]) {
+  const frames = [];
+  for (const [code, seconds] of scenes) frames.push(...Array(seconds * 30).fill(await frameOf(code)));
+  putBeforeCamera(Buffer.concat(frames));
+  await page.context().grantPermissions(['camera']);
+}
+
+async function openKirana(page, barcode = SOAP) {
+  const app = new App(page);
+  await app.start({ name: 'Kirana' });
+  await app.openTab('Products');
+  await app.tap('Add product');
+  await app.type({ Name: 'Soap', Price: '40', Barcode: barcode });
+  await app.tap('Save');
+  return app;
+}
+
+test('a barcode that stays in view is added once, and again after it has left', async ({ page }) => {
+  const app = await openKirana(page);
+  await app.openTab('Bills');
+  await film(page, [SOAP, 1]);
+  await app.tap('New bill', 'Scan barcode');
+  await app.sees('1 × ₹40');
+  await expectAccessible(page);
+  await page.waitForTimeout(3000);
+  await app.tap('Done');
+  await expect(app.button('Quantity of Soap: 1')).toBeVisible();
+
+  await film(page, [SOAP, 2], [undefined, 2]);
+  await app.tap('Scan barcode');
+  await app.sees('3 × ₹40');
+});
+
+test('an unknown code offers a new product, and a code belongs to one product', async ({ page }) => {
+  const app = await openKirana(page);
+  await app.openTab('Bills');
+  await film(page, [SALT, 1]);
+  await app.tap('New bill', 'Scan barcode');
+  await app.sees(`No product has the barcode ${SALT}.`);
+  await app.tap('New product');
+  await app.type({ Name: 'Salt', Price: '25' });
+  await app.tap('Add to bill');
+  await app.sees('1 × ₹25');
+  await app.tap('Done', 'Save');
+  await app.sees('₹25.00');
+
+  await page.goto('/product');
+  await app.type({ Name: 'Sugar', Price: '45' });
+  await app.tap('Scan barcode');
+  await expect(app.field('Barcode')).toHaveValue(SALT);
+  await app.tap('Save');
+  await app.sees('Salt has this barcode already.');
+});
+
+test('a scanner that works as a keyboard works in the search field', async ({ page }) => {
+  const app = await openKirana(page, '036000291452');
+  await app.openTab('Bills');
+  await app.tap('New bill', 'Add item');
+  await expect(app.field('Add item')).toBeFocused();
+  await page.keyboard.type(`036000291452\n0036000291452\n${SALT}\n`);
+  await app.sees(`No product has the barcode ${SALT}.`);
+  await app.tap('Close', 'Done');
+  await expect(app.button('Quantity of Soap: 2')).toBeVisible();
+});

@@ -1,0 +1,2 @@
+/** Where the build puts the text and barcode recognisers. */
+export const RECOGNITION_FILES = `${process.env.EXPO_BASE_URL ?? ''}/ocr`;
