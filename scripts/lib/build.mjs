@@ -20,6 +20,8 @@ const settings = [
 ];
 const builtFrom = path.join(webFolder, '.built-from');
 
+const checkCatalogues = () => run('tsx scripts/check-catalogues.ts');
+
 /** @param {string} folder */
 const filesUnder = (folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
@@ -38,6 +40,7 @@ function hashOfSources() {
 export function buildWeb() {
   // Taken first, so that a file edited during the build counts as changed.
   const hash = hashOfSources();
+  checkCatalogues();
   run(`expo export --platform web --output-dir "${webFolder}"`);
   const page = path.join(webFolder, 'index.html');
   writeFileSync(page, withContentPolicy(readFileSync(page, 'utf8')));
@@ -52,6 +55,7 @@ export function buildWebIfChanged() {
 export function buildPhone() {
   const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
   if (!hasHermes) console.warn('Hermes has no compiler for this machine. The bundles stay JavaScript.');
+  checkCatalogues();
   run(
     `expo export --platform android --platform ios --output-dir dist/phone ${hasHermes ? '' : '--no-bytecode'}`,
   );

@@ -53,8 +53,8 @@ export async function listCompanies(db: Db): Promise<(Company & { qrLost: boolea
 }
 
 export async function getPayee(db: Db, companyId: string): Promise<Payee> {
-  const { name, upiId, merchantCode, amountInQr, qrImageId } = await getCompany(db, companyId);
-  return { name, upiId, merchantCode, amountInQr, qrImage: await readImage(db, qrImageId) };
+  const { name, upiId, merchantCode, amountInQr, billLanguage, qrImageId } = await getCompany(db, companyId);
+  return { name, upiId, merchantCode, amountInQr, billLanguage, qrImage: await readImage(db, qrImageId) };
 }
 
 export async function getArtwork(db: Db, { logoImageId, signatureImageId }: Seller): Promise<Artwork> {
@@ -77,7 +77,7 @@ export async function getCompanyForEditing(db: Db, id: string, now: number) {
 /** Creates the company, which then becomes the active one, or updates it. */
 export async function saveCompany(tx: Tx, id: string, input: CompanyInput, moment: Moment): Promise<void> {
   const { nextNumber, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee } = input;
-  const { upiId, merchantCode, amountInQr } = input;
+  const { upiId, merchantCode, amountInQr, billLanguage } = input;
   const billSeries = seriesOf(input, 'bill', dayInIndia(moment.now));
   await checkPrefixFree(tx, id, input, billSeries);
   await setNextNumber(tx, id, billSeries, nextNumber);
@@ -107,6 +107,7 @@ export async function saveCompany(tx: Tx, id: string, input: CompanyInput, momen
     upiId,
     merchantCode,
     amountInQr,
+    billLanguage,
     qrImageId,
   };
   await tx

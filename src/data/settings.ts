@@ -5,6 +5,7 @@ export type Settings = Omit<typeof settings.$inferSelect, 'id'>;
 
 const DEFAULTS: Settings = {
   activeCompanyId: null,
+  language: null,
   counterMode: false,
   counterModeOffered: false,
   exactTotalsOffered: false,

@@ -1,5 +1,5 @@
 import { aBill, aLine, AWKWARD_NAMES, COMPOSITION, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
-import { amountInWords } from './amount-in-words';
+import { t } from '@/i18n';
 import { billText } from './bill-text';
 import { billView } from './bill-view';
 
@@ -127,7 +127,7 @@ test.each([
   [99_000_000_029, 'Ninety Nine Crore Rupees And Twenty Nine Paise Only'],
   [100_000_000_000, 'One Hundred Crore Rupees Only'],
 ])('%p paise in words', (paise, words) => {
-  expect(amountInWords(paise)).toBe(words);
+  expect(t.amountInWords(paise)).toBe(words);
 });
 
 describe('the message', () => {

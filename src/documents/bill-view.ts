@@ -3,9 +3,8 @@ import { NO_ARTWORK, type Artwork, type Payee, type Seller } from '@/domain/comp
 import { formatMoney, formatPhone } from '@/domain/format';
 import type { StateCode } from '@/domain/states';
 import { searchKey } from '@/domain/text';
-import { t as appLanguage, type Translate } from '@/i18n';
+import { billWords, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
-import { amountInWords } from './amount-in-words';
 import { briefLines, itemTable, lineViews } from './line-view';
 import { balanceView, paymentView } from './payment-view';
 import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
@@ -14,17 +13,13 @@ import type { BillView, Party, Row } from './view-types';
 export type { BillView };
 
 /** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
-export function billView(
-  bill: Bill,
-  payee: Payee,
-  { logo, signature }: Artwork = NO_ARTWORK,
-  t: Translate = appLanguage,
-): BillView {
+export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork = NO_ARTWORK): BillView {
+  const t = billWords(payee);
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
   const lines = lineViews(bill, t);
   return {
-    language: t('document.language'),
+    language: t.tag(),
     fileName: `${number} ${seller.name}`,
     title: t(`document.title.${titleOf(bill)}`),
     copyLabels: isIssuedBill(bill) && showsGst(bill) ? copyLabels(t) : null,
@@ -49,7 +44,7 @@ export function billView(
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
     balance: isIssuedBill(bill) ? balanceView(bill, t) : null,
-    amountInWords: amountInWords(bill.grandTotal),
+    amountInWords: t.amountInWords(bill.grandTotal),
     notes: bill.notes || null,
     footer: seller.footer || null,
     payment: isIssuedBill(bill) && bill.owed > 0 ? paymentView(payee, bill.owed, number, t) : null,

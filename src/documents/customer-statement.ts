@@ -4,7 +4,7 @@ import type { Company } from '@/domain/company';
 import type { Customer } from '@/domain/customer';
 import type { Day } from '@/domain/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
-import { t as appLanguage, type Translate } from '@/i18n';
+import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
 import { quiet, totalsHtml } from './bill-parts';
 import { buyerView, sellerView } from './bill-view';
@@ -30,12 +30,8 @@ export function entryWords(
 
 export type StatementView = ReturnType<typeof statementView>;
 
-export function statementView(
-  statement: Statement,
-  customer: Customer,
-  company: Company,
-  t: Translate = appLanguage,
-) {
+export function statementView(statement: Statement, customer: Customer, company: Company) {
+  const t = billWords(company);
   const { rows, closing } = statement;
   const title = t('account.statement');
   const figure = (paise: number) => ({ text: paise > 0 ? formatAmount(paise) : '' });
@@ -68,7 +64,7 @@ export function statementView(
   };
   const left = rows.length - BRIEF_ENTRIES;
   return {
-    language: t('document.language'),
+    language: t.tag(),
     title,
     fileName: `${title} ${customer.name} ${formatDay(statement.period.to, t)}`,
     period: formatPeriod(statement.period, t),
@@ -106,7 +102,8 @@ export function statementText(view: StatementView): string {
   );
 }
 
-export function reminderText(customer: Customer, company: Company, t: Translate = appLanguage): string {
+export function reminderText(customer: Customer, company: Company): string {
+  const t = billWords(company);
   const { name, balance, dueSince } = customer;
   const words = {
     name,

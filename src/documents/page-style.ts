@@ -92,10 +92,14 @@ const BASE = html`<style>
   h2 {
     font-size: 15pt;
   }
+  /* Spacing breaks the line that joins Devanagari letters. */
+  :lang(en) {
+    --spaced: 0.06em;
+  }
   h3 {
     font-size: 7.75pt;
     font-weight: 500;
-    letter-spacing: 0.06em;
+    letter-spacing: var(--spaced);
     text-transform: uppercase;
     color: var(--secondary);
   }
@@ -164,7 +168,7 @@ const BASE = html`<style>
     color: var(--error);
     font-size: 14pt;
     font-weight: 700;
-    letter-spacing: 0.06em;
+    letter-spacing: var(--spaced);
   }
   .parties {
     margin-bottom: 14pt;

@@ -46,6 +46,8 @@ export interface CompanySettings extends Seller, UpiAccount {
   gstInclusiveDefault: boolean;
   roundToRupee: boolean;
   amountInQr: boolean;
+  /** A language tag, or null for the app's language. */
+  billLanguage: string | null;
 }
 
 export interface Company extends CompanySettings {
@@ -55,15 +57,22 @@ export interface Company extends CompanySettings {
   sellerVersion: number;
 }
 
-/** Where money is sent. It stays live on saved bills, so that it reaches the current account. */
-export interface Payee extends UpiAccount {
+/** What stays live on saved bills: where money is sent, so that it reaches the current account, and the language. */
+export interface Payee extends UpiAccount, Pick<CompanySettings, 'billLanguage'> {
   name: string;
   amountInQr: boolean;
   /** A PNG data URI. Null when there is none, or when it cannot be read. */
   qrImage: string | null;
 }
 
-export const NO_PAYEE: Payee = { name: '', upiId: '', merchantCode: '', amountInQr: false, qrImage: null };
+export const NO_PAYEE: Payee = {
+  name: '',
+  upiId: '',
+  merchantCode: '',
+  amountInQr: false,
+  qrImage: null,
+  billLanguage: null,
+};
 
 const upiAccount = z.object({ upiId: z.string(), merchantCode: z.string() }).nullable();
 const picture = z.string().nullable();
@@ -85,6 +94,7 @@ export const companyForm = z
     nextNumber: requiredField(parseNextNumber),
     restartEachApril: z.boolean(),
     roundToRupee: z.boolean(),
+    billLanguage: z.string().nullable(),
     footer: linesField(MAX_LENGTH.footer),
     upiId: upiIdField,
     /** What the owner's QR says. */
@@ -124,6 +134,7 @@ export const BLANK_COMPANY_FORM: CompanyForm = {
   nextNumber: '1',
   restartEachApril: false,
   roundToRupee: true,
+  billLanguage: null,
   footer: '',
   upiId: '',
   scanned: null,

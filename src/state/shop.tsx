@@ -3,12 +3,19 @@ import { createContext, use, useState } from 'react';
 import { getShop, type Shop } from '@/data/companies';
 import type { Company } from '@/domain/company';
 import { useDatabase } from './database';
+import { applyLanguage } from './language';
 
 export const ShopContext = createContext<Shop | null>(null);
 
 export function useShopQuery() {
   const database = useDatabase();
-  const { data, error, refetch } = useQuery({ queryKey: ['shop'], queryFn: () => database.read(getShop) });
+  const { data, error, refetch } = useQuery({
+    queryKey: ['shop'],
+    queryFn: async () => {
+      const shop = await database.read(getShop);
+      return { ...shop, language: applyLanguage(shop.settings.language) };
+    },
+  });
   return { data, error, refetch };
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { STATE_CODES, type StateCode } from '@/domain/states';
+import { STATE_CODES, STATES, type StateCode } from '@/domain/states';
 import { searchKey } from '@/domain/text';
 import { t } from '@/i18n';
 import { Field, fieldBox, type Bound, type Labelled } from './field';
@@ -27,7 +27,7 @@ export function pickState(): Promise<StateCode | null> {
 function StateList({ onPick }: { onPick(code: StateCode): void }) {
   const [query, setQuery] = useState('');
   const codes = STATE_CODES.filter((code) =>
-    searchKey(`${nameOf(code)} ${code}`).includes(searchKey(query)),
+    searchKey(`${nameOf(code)} ${STATES[code]} ${code}`).includes(searchKey(query)),
   ).sort((a, b) => (nameOf(a) < nameOf(b) ? -1 : 1));
   return (
     <>

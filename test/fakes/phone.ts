@@ -25,6 +25,7 @@ export interface PrintedLine {
 const freshPhone = () => ({
   // What a test sets up.
   whatsAppInstalled: true,
+  languages: ['en'],
   /** Writes to files and to the database fail. */
   diskFull: false,
   /** `locked` fails at opening; `corrupt` opens and fails at the first statement. */

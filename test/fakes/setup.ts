@@ -47,6 +47,11 @@ jest.mock('expo-haptics', () => {
   };
 });
 
+jest.mock('expo-localization', () => {
+  const { phone: current } = jest.requireActual('./phone');
+  return { getLocales: () => current.languages.map((languageCode) => ({ languageCode })) };
+});
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -36,6 +36,7 @@ export function aCompany(changes: Partial<Company> = {}): Company {
     restartEachApril: false,
     gstInclusiveDefault: false,
     roundToRupee: true,
+    billLanguage: null,
     upiId: '',
     merchantCode: '',
     amountInQr: false,

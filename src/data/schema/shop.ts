@@ -16,6 +16,7 @@ export const companies = sqliteTable(
     restartEachApril: flag(),
     gstInclusiveDefault: flag(),
     roundToRupee: flag(),
+    billLanguage: text(),
     upiId: words(),
     merchantCode: words(),
     amountInQr: flag(),
@@ -133,6 +134,8 @@ export const settings = sqliteTable(
   {
     id: integer().primaryKey(),
     activeCompanyId: text().references(() => companies.id, { onDelete: 'set null' }),
+    /** Null follows the phone. */
+    language: text(),
     counterMode: flag(),
     /** Each offer is made once. */
     counterModeOffered: flag(),

@@ -1,6 +1,4 @@
 export const document = {
-  /** The page's language tag. */
-  language: 'en',
   title: {
     bill: 'Bill',
     billOfSupply: 'Bill of Supply',

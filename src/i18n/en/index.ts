@@ -1,3 +1,4 @@
+import { toCurrency } from 'to-words/en-IN';
 import { STATES } from '@/domain/states';
 import { backup, progress } from './backup';
 import { bills, editor, preview } from './bills';
@@ -11,7 +12,7 @@ import { estimates, filters, reports, returns } from './reports';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
-export const en = {
+export const words = {
   account,
   backup,
   barcode,
@@ -40,4 +41,11 @@ export const en = {
   states,
   tabs,
   welcome,
+};
+
+export const en = {
+  name: 'English',
+  words,
+  // The largest bill is exactly one arab, which India's accounts call a hundred crore.
+  spell: (rupees: string) => toCurrency(rupees).replace('One Arab', 'One Hundred Crore'),
 };

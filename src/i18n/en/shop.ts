@@ -58,6 +58,8 @@ export const company = {
     leftOff: 'The amount stays out of the QR. Check your UPI ID.',
   },
   more: 'Logo, numbering and more',
+  billLanguage: 'Language of bills',
+  asTheApp: 'As the app',
   logo: { label: 'Logo', hint: 'Printed beside your name.', add: 'Add logo', remove: 'Remove logo' },
   signature: {
     label: 'Signature',
@@ -97,6 +99,7 @@ export const products = {
 };
 
 export const settings = {
+  language: 'Language',
   companies: 'Companies',
   about: 'About',
   currency: 'Currency',

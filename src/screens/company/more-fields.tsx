@@ -1,8 +1,8 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import type { Artwork } from '@/domain/company';
-import { t } from '@/i18n';
+import { LANGUAGE_OPTIONS, t } from '@/i18n';
 import { Button } from '@/ui/button';
-import { SwitchField } from '@/ui/choice';
+import { ChoiceField, SwitchField } from '@/ui/choice';
 import { Field, TextField } from '@/ui/field';
 import { Fold } from '@/ui/fold';
 import { StateField } from '@/ui/state-field';
@@ -23,6 +23,12 @@ export function MoreFields({ form, pictures }: Props) {
     >
       <ArtworkField form={form} pictures={pictures} name="logo" />
       <ArtworkField form={form} pictures={pictures} name="signature" />
+      <ChoiceField
+        control={control}
+        name="billLanguage"
+        label={t('company.billLanguage')}
+        options={[{ value: null, label: t('company.asTheApp') }, ...LANGUAGE_OPTIONS]}
+      />
       <TextField control={control} name="nextNumber" label={t('company.nextNumber')} keypad="digits" />
       <SwitchField
         control={control}

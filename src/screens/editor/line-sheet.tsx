@@ -7,7 +7,7 @@ import { AppError, attempt } from '@/domain/errors';
 import { formatMoney, formatQuantity } from '@/domain/format';
 import { BLANK_ITEM_FORM } from '@/domain/product';
 import { grossOf } from '@/domain/totals';
-import { t } from '@/i18n';
+import { billWords, t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { Button } from '@/ui/button';
 import { ChoiceField, Switch } from '@/ui/choice';
@@ -50,7 +50,7 @@ export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, on
   const submit = useSubmit(form, async (values) => {
     if (keep && !values.name) throw new AppError('required', { field: 'name' });
     if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
-    await onSubmit({ ...values, name: values.name || t('editor.unnamed') }, keep);
+    await onSubmit({ ...values, name: values.name || billWords(company)('editor.unnamed') }, keep);
     onDone('done');
   });
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { listenForBrowserBack } from '@/device/leave-guard';
 import { t } from '@/i18n';
 import { DatabaseProvider, useStartup } from '@/state/database';
+import { applyLanguage } from '@/state/language';
 import { ShopContext, useShopQuery } from '@/state/shop';
 import { layout } from '@/ui/layout';
 import { UiProvider } from '@/ui/provider';
@@ -10,6 +11,8 @@ import { Message, Pending } from '@/ui/status';
 import { SheetGuard } from '@/widgets/sheet-guard';
 
 listenForBrowserBack();
+// Until the owner's own choice has been read.
+applyLanguage(null);
 
 export function RootLayout() {
   const startup = useStartup();
@@ -48,7 +51,7 @@ function OpenShop() {
     <ShopContext value={shop.data}>
       <UiProvider>
         <SheetGuard />
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack key={shop.data.language} screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={started}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="editor" />

@@ -5,6 +5,7 @@ import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { BackupRows } from '@/widgets/backup-rows';
 import { CompanyList } from '@/widgets/company-list';
+import { LanguageChoice } from '@/widgets/language-choice';
 import { ShopRows } from './shop-rows';
 
 export function SettingsScreen() {
@@ -16,6 +17,11 @@ export function SettingsScreen() {
       <CompanyList withArchived />
 
       <BackupRows />
+
+      <SectionHeading>{t('settings.language')}</SectionHeading>
+      <Stack style={layout.padded}>
+        <LanguageChoice />
+      </Stack>
 
       <SectionHeading>{t('settings.about')}</SectionHeading>
       <Stack gap="s" style={layout.padded}>

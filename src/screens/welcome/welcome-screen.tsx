@@ -8,6 +8,7 @@ import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { useImportBackup } from '@/widgets/backup-actions';
+import { LanguageChoice } from '@/widgets/language-choice';
 import { useResumeCompanyForm } from '@/widgets/use-resume-company-form';
 
 const PROMISES = ['welcome.gst', 'welcome.share', 'welcome.private'] as const;
@@ -26,6 +27,9 @@ export function WelcomeScreen() {
         </Stack>
       }
     >
+      <Stack style={layout.gutter}>
+        <LanguageChoice />
+      </Stack>
       <Stack gap="l" style={styles.card}>
         <Icon name="bill" color="primary" size={56} />
         <Text variant="total" color="primary">
