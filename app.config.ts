@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     infoPlist: { LSApplicationQueriesSchemes: ['whatsapp'] },
   },
   web: { output: 'single', lang: 'en-IN' },
+  // Set by the browser's build alone.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     ['expo-router', { root: 'src/app' }],
     ['expo-splash-screen', { image: emblem, imageWidth: 240, backgroundColor: green }],

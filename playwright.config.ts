@@ -16,6 +16,8 @@ export default defineConfig({
     baseURL: process.env.APP_URL,
     viewport: { width: 360, height: 640 },
     hasTouch: true,
+    // It would copy the whole app for every test. e2e/installed.spec.ts lets it run.
+    serviceWorkers: 'block',
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 15_000,

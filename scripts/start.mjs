@@ -5,8 +5,7 @@ import { chosenPort } from './lib/port.mjs';
 
 await main(async () => {
   const port = chosenPort(process.argv.slice(2), process.env);
-  buildWebIfChanged();
-  const { serve } = await import('./lib/serve.mjs');
-  const { url } = await serve(webFolder, port);
-  console.log(`\nPaperless Billing is at ${url}\nPress Ctrl+C to stop.`);
+  await buildWebIfChanged();
+  const { serveAndSay } = await import('./lib/serve.mjs');
+  await serveAndSay(webFolder, port);
 });

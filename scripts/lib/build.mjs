@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import path from 'node:path';
 
 import { withContentPolicy } from './content-policy.mjs';
-import { webFolder } from './folders.mjs';
+import { basePath, webFolder } from './folders.mjs';
+import { keepOffline, withManifest } from './installable.mjs';
 import { copyOcrFiles } from './ocr-files.mjs';
 import { run } from './run.mjs';
 
@@ -15,6 +16,7 @@ const settings = [
   'package.json',
   'package-lock.json',
   'scripts/lib/content-policy.mjs',
+  'scripts/lib/installable.mjs',
   'scripts/lib/ocr-files.mjs',
   'tsconfig.json',
 ];
@@ -30,26 +32,27 @@ const filesUnder = (folder) =>
 
 function hashOfSources() {
   const sources = sourceFolders.filter(existsSync).flatMap(filesUnder);
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(basePath);
   for (const file of [...settings, ...sources.filter((file) => !/\.test\.tsx?$/.test(file)).sort()]) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
 }
 
-export function buildWeb() {
+export async function buildWeb() {
   // Taken first, so that a file edited during the build counts as changed.
   const hash = hashOfSources();
   checkCatalogues();
-  run(`expo export --platform web --output-dir "${webFolder}"`);
+  run(`expo export --platform web --output-dir "${webFolder}"`, { WEB_BASE_URL: basePath });
   const page = path.join(webFolder, 'index.html');
-  writeFileSync(page, withContentPolicy(readFileSync(page, 'utf8')));
+  writeFileSync(page, withContentPolicy(withManifest(readFileSync(page, 'utf8'), basePath)));
   copyOcrFiles(webFolder);
+  await keepOffline(webFolder);
   writeFileSync(builtFrom, hash);
 }
 
-export function buildWebIfChanged() {
-  if (!existsSync(builtFrom) || readFileSync(builtFrom, 'utf8') !== hashOfSources()) buildWeb();
+export async function buildWebIfChanged() {
+  if (!existsSync(builtFrom) || readFileSync(builtFrom, 'utf8') !== hashOfSources()) await buildWeb();
 }
 
 export function buildPhone() {

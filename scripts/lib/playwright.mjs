@@ -5,6 +5,6 @@ import { run } from './run.mjs';
 export async function runInBrowser(project) {
   const { ensureChromium } = await import('./chromium.mjs');
   ensureChromium();
-  buildWebIfChanged();
+  await buildWebIfChanged();
   run(`playwright test --project ${project}`);
 }

@@ -31,3 +31,12 @@ export async function serve(folder, port) {
     },
   };
 }
+
+/**
+ * @param {string} folder
+ * @param {number} port
+ */
+export async function serveAndSay(folder, port) {
+  const { url } = await serve(folder, port);
+  console.log(`\nPaperless Billing is at ${url}\nPress Ctrl+C to stop.`);
+}

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { listenForBrowserBack } from '@/device/leave-guard';
+import { keepAppOffline } from '@/device/offline';
 import { t } from '@/i18n';
 import { DatabaseProvider, useStartup } from '@/state/database';
 import { applyLanguage } from '@/state/language';
@@ -44,6 +46,7 @@ function NotYet({
 }
 
 function OpenShop() {
+  useEffect(() => void keepAppOffline().catch(console.warn), []);
   const shop = useShopQuery();
   if (!shop.data) return <NotYet {...shop} />;
   const started = shop.data.company !== null;
