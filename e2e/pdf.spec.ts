@@ -100,6 +100,28 @@ test('a seller without a GSTIN prints no word of GST, and a tall screenshot’s 
   expect(await pdfPageQrs(pdf)).toEqual([UPI_LINK]);
 });
 
+test('a short bill stays on one page, under a long letterhead and with a tall QR', async ({ page }) => {
+  const address = 'Shop 4, Ground Floor\nMarket Yard\nPune 411037';
+  const buyer = {
+    customerName: 'Example Traders',
+    customerAddress: address,
+    customerPhone: '9876543210',
+    customerGstin: '27ABCDE1234F1Z0',
+  };
+  const lines = [500, 1800, 1800, 0].map((gstBp) => aLine({ gstBp, hsn: '8517', discountBp: 500 }));
+  const seller = {
+    name: 'Shree Ganesh Mobile Sales, Service and Accessories',
+    phone: '9876543210',
+    footer: 'Thank you.',
+  };
+  const { pages, pdf } = await print(
+    page,
+    htmlOf(aBill({ ...buyer, lines }, seller), { ...PAYEE, qrImage: qrPicture(380, 800) }),
+  );
+  expect(pages).toHaveLength(1);
+  expect(await pdfPageQrs(pdf)).toEqual([UPI_LINK]);
+});
+
 test('a cancelled bill of supply says both at its head, and asks for no money', async ({ page }) => {
   const { pdf, text } = await print(page, htmlOf({ ...aBill({}, COMPOSITION), status: 'cancelled' }));
   expect(text).toContain('Composition taxable person, not eligible to collect tax on supplies');
@@ -127,7 +149,7 @@ test('a 60-line bill has whole rows, headings on each page, and its totals and Q
 test('the totals stay with the QR wherever the last row falls on its page', async ({ page }) => {
   for (let count = 8; count <= 24; count += 2) {
     const { pages } = await print(page, htmlOf(longBill(count)));
-    expect(pages.at(-1)).toMatch(/Taxable value.*Total ₹.*Scan to pay.*Authorised signatory/);
+    expect(pages.at(-1)).toMatch(/Scan to pay.*Taxable value.*Total ₹.*Authorised signatory/);
   }
 });
 
@@ -204,7 +226,7 @@ for (const paper of ['a4', 'a5'] as const) {
   test(`on ${paper}, the longest notes and every GST rate leave the QR with the totals`, async ({ page }) => {
     const { pdf, pages, text } = await print(page, htmlOn(paper, largestBill()));
     const withTotals = pages.findIndex((words) => words.includes('Subtotal'));
-    expect(pages[withTotals]).toMatch(/Total ₹.*Scan to pay.*Authorised signatory/);
+    expect(pages[withTotals]).toMatch(/Scan to pay.*Total ₹.*Authorised signatory/);
     expect((await pdfPageQrs(pdf))[withTotals]).toBe(UPI_LINK);
     expect(text.split('Authorised signatory')[1].match(/W/g)).toHaveLength(
       MAX_LENGTH.notes + MAX_LENGTH.footer,

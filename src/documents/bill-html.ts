@@ -41,7 +41,7 @@ export function billHtml(
 function sheetHtml(view: BillView, copyLabel: string | null) {
   const { notes, labels } = view;
   return html`${noticesHtml(view)} ${heading(view, copyLabel)} ${parties(view)} ${tableHtml(view.wide.items)}
-    <section class="closing">${figures(view)} ${signing(view)} ${!notes && footerHtml(view)}</section>
+    <section class="closing">${figures(view)} ${!notes && footerHtml(view)}</section>
     ${notes && html`<section class="notes">${labelled({ label: labels.notes, value: notes })} ${footerHtml(view)}</section>`}`;
 }
 
@@ -76,20 +76,19 @@ function parties({ buyer, facts, labels }: BillView) {
   </section>`;
 }
 
-function figures({ wide, total, balance, amountInWords, labels }: BillView) {
+/** The QR runs on under the words, so that a tall one shares its height with the totals and the signature. */
+function figures({ wide, total, balance, amountInWords, labels, payment, signatory }: BillView) {
   return html`<div class="split">
-    <div>
-      ${wide.taxes && tableHtml(wide.taxes)}
-      ${labelled({ label: labels.amountInWords, value: amountInWords })}
+    <div class="column">
+      <div>
+        ${wide.taxes && tableHtml(wide.taxes)}
+        ${labelled({ label: labels.amountInWords, value: amountInWords })}
+      </div>
+      ${payment && html`<div class="payment">${payToHtml(payment)}</div>`}
     </div>
-    ${totalsHtml(wide.summary, total, balance && balanceHtml(balance))}
-  </div>`;
-}
-
-function signing({ payment, signatory }: BillView) {
-  if (!payment && !signatory) return null;
-  return html`<div class="split signing">
-    <div class="payment">${payment && payToHtml(payment)}</div>
-    ${signatory && signatoryHtml(signatory)}
+    <div class="column totals">
+      ${totalsHtml(wide.summary, total, balance && balanceHtml(balance))}
+      ${signatory && signatoryHtml(signatory)}
+    </div>
   </div>`;
 }

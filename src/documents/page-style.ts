@@ -285,9 +285,18 @@ const BASE = html`<style>
   .notes h3 {
     break-after: avoid;
   }
-  .signing {
-    margin-top: 18pt;
-    align-items: center;
+  .column {
+    display: flex;
+    flex-direction: column;
+    justify-content: space-between;
+  }
+  .column > :nth-child(2) {
+    margin-top: 14pt;
+  }
+  /* A long name wraps, and does not widen the totals. */
+  .column > .signatory {
+    width: 0;
+    min-width: 100%;
   }
   .payment {
     display: flex;
@@ -299,7 +308,7 @@ const BASE = html`<style>
   .qr {
     flex: none;
     width: 120pt;
-    max-height: 220pt;
+    max-height: 180pt;
     object-fit: contain;
   }
   .signature {
