@@ -11,7 +11,7 @@ import { expect, test } from './support/test';
 
 // Each test has a copy of the app on a host of its own, which it can change or shut down.
 const hosted = test.extend({
-  host: async ({}, runTest, { outputDir }) => {
+  host: async ({ browserName: _ }, runTest, { outputDir }) => {
     const folder = path.join(outputDir, 'host');
     cpSync(webFolder, folder, { recursive: true });
     const server = await serve(folder, 0);

@@ -56,7 +56,7 @@ test('a company with bills is archived, never the last, and one without is delet
   await app.tap('Edit Tea Corner', 'Archive company', 'Archive company');
   await app.choose(/Tea Corner.*Archived/);
   await app.tap('Edit Pantry', 'Delete company', 'Delete company');
-  await expect(app.page.getByRole('radio')).toHaveText([/^Tea Corner/]);
+  await expect(app.page.getByRole('radio')).toHaveText([/^Tea Corner/, 'English', 'हिन्दी']);
 });
 
 test('deleting the only company returns to the first run', async () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { billHtml } from '@/documents/bill-html';
 import { billView } from '@/documents/bill-view';
 import { draftOf, priceDraft } from '@/domain/draft';
-import { COMPOSITION, UNREGISTERED, aLine, anyBill, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
+import { COMPOSITION, UNREGISTERED, aLine, anyBill, NO_PAYEE } from '@test/support/bills';
 import { noonOn, TestShop } from '@test/support/shop';
 import { listBills } from './bill-list';
 import { salesOn } from './reports';

@@ -12,7 +12,7 @@ export function sharePdf(pdf: PdfDocument): Promise<void> {
 }
 
 /** The page names its own paper, which a browser's dialog starts from. */
-export const printPage = sharePdf;
+export const printPage = (page: PdfDocument) => sharePdf(page);
 
 async function print({ html, fileName }: PdfDocument) {
   const appTitle = document.title;

@@ -14,8 +14,10 @@ const PATHS = {
   close: 'm6 6 12 12M18 6 6 18',
   down: 'm6 9 6 6 6-6',
   edit: 'm4 20 1-4L16 5l3 3L8 19zM14 7l3 3',
+  file: 'M6 3h8l4 4v14H6zM14 3v4h4M9.5 12h5m-5 4h5',
   filter: 'M4 7h16M7 12h10M10 17h4',
   left: 'm15 6-6 6 6 6',
+  lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4M12 15v2',
   minus: 'M6 12h12',
   more: 'M11.5 5h1v1h-1zm0 6.5h1v1h-1zm0 6.5h1v1h-1z',
   picture: 'M4 5h16v14H4zM4 16l5-5 4 4 2-2 5 5M15 9h.01',
@@ -24,6 +26,7 @@ const PATHS = {
   search: 'M4 10.5a6.5 6.5 0 1 0 13 0 6.5 6.5 0 1 0-13 0M15.5 15.5 20 20',
   sliders: 'M4 8h7m4 0h5M15 5v6M4 16h5m4 0h7M9 13v6',
   up: 'm6 15 6-6 6 6',
+  warning: 'M12 4 2.5 20h19zM12 10v4m0 3h.01',
 } as const;
 
 export type IconName = keyof typeof PATHS;

@@ -9,6 +9,10 @@ import { document, printing } from './document';
 import { errors } from './errors';
 import { account, counter, customers, pay, periods } from './money';
 import { estimates, filters, reports, returns } from './reports';
+import { priceList } from './price-list';
+import { recovery } from './recovery';
+import { safety } from './safety';
+import { sheets } from './sheets';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
@@ -37,6 +41,10 @@ export const words = {
   reports,
   returns,
   progress,
+  priceList,
+  recovery,
+  safety,
+  sheets,
   settings,
   states,
   tabs,

@@ -1,0 +1,1 @@
+export const priceList = { open: 'Photograph a price list' };

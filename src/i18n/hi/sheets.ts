@@ -1,0 +1,1 @@
+export const sheets = { importProducts: 'सामान इम्पोर्ट करें' };
