@@ -69,6 +69,23 @@ test('an estimate counts in no total and becomes a bill in one tap', async ({ pa
   await expect(app.button('Make bill')).toHaveCount(0);
 });
 
+test('a bill that was begun from an estimate, or to replace a bill, is taken up again', async ({ page }) => {
+  const app = await openShop(page);
+  await app.tap('New bill', 'Make an estimate instead', 'Add Labour', 'Customer');
+  await app.type({
+    'Customer name': 'Sharma',
+    'Customer GSTIN': '29ABCDE1234F1ZW',
+    'Customer address': 'Mysuru',
+  });
+  await app.tap('Done', 'Save', 'Make bill', 'Save draft', /TC-ES-0001/, 'Make bill', 'Save', 'Done');
+  const replace = ['More', 'Cancel bill', 'Cancel and duplicate'];
+  await app.tap(...replace, 'Save draft', /TC-0001/, ...replace, 'Save', 'Done');
+  await app.sees('TC-0002');
+  await app.tap('Back');
+  await expect(app.button(/TC-0002/)).toBeVisible();
+  await expect(app.button(/Draft$/)).toHaveCount(0);
+});
+
 test('reports show the figures, and each opens the bills behind it', async ({ page }) => {
   const app = await openShop(page);
   await app.tap(/^Today, 0/);

@@ -1,11 +1,13 @@
-import { draftOf } from '@/domain/draft';
+import { billFromEstimate, draftOf } from '@/domain/draft';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { markBill, payBill } from './bill-payments';
 import { cancelCreditNote } from './credit-notes';
 import { getCustomer } from './customers';
+import { keepDraft, listDrafts } from './drafts';
 import { salesOn } from './reports';
 import { billEstimate, cancelBill, correctBill, reviseBill } from './save-bill';
+import { resumeSequelDraft } from './sequel-drafts';
 import { takingsIn } from './takings';
 
 const TODAY = { from: '2027-01-06', to: '2027-01-06' };
@@ -80,4 +82,19 @@ test('an estimate counts in no total, and becomes one bill', async () => {
   });
   expect(await sales()).toEqual({ count: 1, total: 40_000 });
   await expect(shop.write((tx) => reviseBill(tx, draftOf(estimate), shop))).rejects.toThrow('estimateBilled');
+});
+
+test('the draft of an estimate’s bill is taken up again, unless the estimate has changed since', async () => {
+  const shop = await TestShop.open();
+  const estimate = await shop.bill({ kind: 'estimate' });
+  const resume = () => shop.write((tx) => resumeSequelDraft(tx, estimate));
+  expect(await resume()).toBeNull();
+  const draft = billFromEstimate(estimate, 'begun');
+  await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: true, now: shop.now }));
+  expect(await resume()).toBe('begun');
+
+  shop.now += 60_000;
+  await shop.write((tx) => reviseBill(tx, { ...draftOf(estimate), notes: 'Fitting is free' }, shop));
+  expect(await resume()).toBeNull();
+  expect(await shop.read((db) => listDrafts(db, shop.companyId))).toEqual([]);
 });

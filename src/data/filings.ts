@@ -2,6 +2,7 @@
 import { and, between, eq, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Period } from '@/domain/dates';
+import { groupsOf } from '@/domain/groups';
 import { gstReturnOf, LARGE_SALE_ABOVE, type Filing, type GstReturn } from '@/domain/gst-return';
 import { looksMistyped } from '@/domain/gstin';
 import { formatNumber } from '@/domain/numbering';
@@ -14,22 +15,26 @@ const { id, kind, number, date, grandTotal, customerName, customerGstin, placeOf
 const ownSeller = and(eq(sellers.companyId, bills.companyId), eq(sellers.version, bills.sellerVersion));
 const within = ({ from, to }: Period) => between(date, from, to);
 
-/** By the seller frozen onto each bill, so nothing from before registration is filed. */
-async function filedUnder(db: Db, { gstin, period }: Filing) {
-  const versions = await db
-    .select()
-    .from(sellers)
-    .where(and(eq(sellers.gstin, gstin), eq(sellers.scheme, 'regular')));
-  const ofCompany = (companyId: string) =>
+type SellerVersion = typeof sellers.$inferSelect;
+
+/** By the seller frozen onto each document. */
+function madeBy(versions: SellerVersion[], period: Period) {
+  const ofCompany = (group: [SellerVersion, ...SellerVersion[]]) =>
     and(
-      eq(bills.companyId, companyId),
+      eq(bills.companyId, group[0].companyId),
       inArray(
         bills.sellerVersion,
-        versions.filter((seller) => seller.companyId === companyId).map((seller) => seller.version),
+        group.map((seller) => seller.version),
       ),
       within(period),
     );
-  return or(...[...new Set(versions.map((seller) => seller.companyId))].map(ofCompany)) ?? sql`false`;
+  return or(...groupsOf(versions, (seller) => seller.companyId).map(ofCompany)) ?? sql`false`;
+}
+
+/** Nothing from before registration is filed. */
+async function filedUnder(db: Db, { gstin, period }: Filing) {
+  const regular = and(eq(sellers.gstin, gstin), eq(sellers.scheme, 'regular'));
+  return madeBy(await db.select().from(sellers).where(regular), period);
 }
 
 const original = alias(bills, 'original');
@@ -113,43 +118,33 @@ export async function listProblems(db: Db, filings: Filing[]) {
   return found.flat();
 }
 
-/** The company, and any other that has billed under one of its GSTINs. */
-async function withSameGstin(db: Db, companyId: string): Promise<string[]> {
-  const own = db
-    .select({ gstin: sellers.gstin })
-    .from(sellers)
-    .where(and(eq(sellers.companyId, companyId), ne(sellers.gstin, '')));
-  const others = await db
-    .selectDistinct({ id: sellers.companyId })
-    .from(sellers)
-    .where(inArray(sellers.gstin, own));
-  return [...new Set([companyId, ...others.map((other) => other.id)])];
+/**
+ * Whose documents the company's accountant gets: its own, and other companies' under a GSTIN that it has
+ * now or used in the period. One that it held by mistake and never billed under brings in nothing.
+ */
+async function sellersIn(db: Db, companyId: string, period: Period): Promise<SellerVersion[]> {
+  async function withDocuments(versions: SellerVersion[]) {
+    const used = [];
+    for (const seller of versions) {
+      const made = and(madeBy([seller], period), ne(kind, 'estimate'));
+      if (await db.select({ id }).from(bills).where(made).limit(1).get()) used.push(seller);
+    }
+    return used;
+  }
+  const all = await db.select().from(sellers).orderBy(sellers.version);
+  const versions = all.filter((seller) => seller.companyId === companyId);
+  const own = await withDocuments(versions);
+  const gstins = [...own, ...versions.slice(-1)].map((seller) => seller.gstin).filter(Boolean);
+  const others = all.filter((seller) => seller.companyId !== companyId && gstins.includes(seller.gstin));
+  return [...own, ...(await withDocuments(others))];
 }
 
 /** Each return period around `period` in which there are bills or notes, with the GSTINs that must file for it. */
 export async function listFilings(db: Db, companyId: string, period: Period) {
-  const companyIds = await withSameGstin(db, companyId);
-  const versions = await db.select().from(sellers).where(inArray(sellers.companyId, companyIds));
-  const ownGstins = versions.filter((seller) => seller.companyId === companyId).map((seller) => seller.gstin);
   const found: { period: Period; gstins: string[] }[] = [];
   for (const part of returnPeriods(period)) {
-    const used = [];
-    for (const seller of versions) {
-      const [any] = await db
-        .select({ id })
-        .from(bills)
-        .where(
-          and(
-            eq(bills.companyId, seller.companyId),
-            eq(bills.sellerVersion, seller.version),
-            within(part),
-            ne(kind, 'estimate'),
-          ),
-        )
-        .limit(1);
-      if (any) used.push(seller);
-    }
-    const filers = used.filter(({ scheme, gstin }) => scheme === 'regular' && ownGstins.includes(gstin));
+    const used = await sellersIn(db, companyId, part);
+    const filers = used.filter(({ scheme }) => scheme === 'regular');
     if (used.length > 0)
       found.push({ period: part, gstins: [...new Set(filers.map((seller) => seller.gstin))] });
   }
@@ -183,9 +178,7 @@ export async function readRegister(db: Db, companyId: string, period: Period) {
     .from(bills)
     .innerJoin(sellers, ownSeller)
     .innerJoin(billLines, eq(billLines.billId, id))
-    .where(
-      and(inArray(bills.companyId, await withSameGstin(db, companyId)), within(period), ne(kind, 'estimate')),
-    )
+    .where(and(madeBy(await sellersIn(db, companyId, period), period), ne(kind, 'estimate')))
     .groupBy(date, bills.entry, billLines.gstBp)
     .orderBy(date, bills.entry, billLines.gstBp);
 }

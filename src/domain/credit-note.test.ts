@@ -3,7 +3,7 @@ import { aBill, aLine, anyBill } from '@test/support/bills';
 import { noonOn } from '@test/support/shop';
 import { creditedSoFar, NO_CREDIT, priceReturn, remainderOf, returnForm } from './credit-note';
 import { totalOf } from './gst';
-import { sumOf } from './money';
+import { scale, sumOf } from './money';
 import { fieldErrors } from '@test/support/refusal';
 
 /** Makes one note after another, each from what is left. */
@@ -49,23 +49,34 @@ test('an amount off a line takes its share of the tax, and no quantity', () => {
   });
 });
 
+test('an amount off a line whose GST is extra comes to just what was typed', () => {
+  const bill = aBill({ lines: [aLine({ qtyMilli: 2000, ratePaise: 50_000, gstBp: 1800 })] });
+  const [note] = returnInParts(bill, [() => ({ paise: 10_000 })]);
+  expect(note).toMatchObject({ subtotal: 10_000, taxableTotal: 8474, cgst: 763, roundOff: 0 });
+});
+
 test('a bill that is returned in any parts nets to exactly zero, and every note adds up', () => {
   const part = fc.record({
     byAmount: fc.boolean(),
     percents: fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 8, maxLength: 8 }),
   });
+  const last = fc.constantFrom('qtyMilli', 'paise');
   fc.assert(
-    fc.property(anyBill, fc.array(part, { maxLength: 4 }), (bill, parts) => {
+    fc.property(anyBill, fc.array(part, { maxLength: 4 }), last, (bill, parts, closing) => {
       const steps = parts.map(({ byAmount, percents }) => (left, index) => {
         const figure = byAmount ? 'paise' : 'qtyMilli';
         return { [figure]: Math.floor((Math.max(0, left[figure]) * percents[index]) / 100) };
       });
-      const notes = returnInParts(bill, [...steps, ({ qtyMilli }) => ({ qtyMilli })]);
+      const notes = returnInParts(bill, [...steps, (left) => ({ [closing]: left[closing] })]);
       for (const figure of ['taxableTotal', 'cgst', 'sgst', 'igst', 'roundOff', 'grandTotal']) {
         expect(sumOf(notes, (note) => note[figure]) - bill[figure]).toBe(0);
       }
       for (const note of notes) {
         expect(note.grandTotal).toBeGreaterThanOrEqual(0);
+        for (const { qtyMilli, ratePaise, worthPaise, gross, cgst, igst } of note.lines) {
+          expect(gross).toBe(worthPaise ?? scale(qtyMilli, ratePaise, 1000));
+          expect(Math.min(cgst, igst)).toBeGreaterThanOrEqual(0);
+        }
         expect(note.grandTotal).toBe(sumOf(note.lines, totalOf) + note.roundOff);
         expect(note.subtotal - note.discountTotal).toBe(
           sumOf(note.lines, (line) => (line.inclusive ? totalOf(line) : line.taxable)),
@@ -74,6 +85,44 @@ test('a bill that is returned in any parts nets to exactly zero, and every note 
     }),
     { numRuns: 500 },
   );
+});
+
+describe('a note’s line multiplies out', () => {
+  const printed = ({ lines: [{ ratePaise, worthPaise, gross }], discountTotal, grandTotal }) => [
+    ratePaise,
+    worthPaise,
+    gross,
+    discountTotal,
+    grandTotal,
+  ];
+  const sale = (line, more = {}) => aBill({ lines: [aLine(line)], ...more }, { roundToRupee: false });
+
+  test('when a discount does not divide evenly', () => {
+    const discount = { type: 'amount', paise: 101 };
+    const bill = sale({ qtyMilli: 2000, ratePaise: 1000, gstBp: 0 }, { discount });
+    expect(returnInParts(bill, [one, one]).map(printed)).toEqual([
+      [1000, null, 1000, 50, 950],
+      [1000, null, 1000, 51, 949],
+    ]);
+  });
+
+  test('after its price was lowered', () => {
+    const bill = sale({ ratePaise: 50_000, gstBp: 1800 });
+    const [, note] = returnInParts(bill, [() => ({ paise: 11_800 }), one]);
+    expect(printed(note)).toEqual([50_000, null, 50_000, 10_000, 47_200]);
+  });
+
+  test('or is a worth, as it was sold', () => {
+    const bill = sale({ qtyMilli: 200, ratePaise: 10_000, worthPaise: 2100 });
+    const half = () => ({ qtyMilli: 100 });
+    const asWorth = [10_000, 1050, 1050, 0, 1050];
+    expect(returnInParts(bill, [half, half]).map(printed)).toEqual([asWorth, asWorth]);
+  });
+
+  test('in a plain refund, whose rate takes in the GST', () => {
+    const [note] = returnInParts(sale({ ratePaise: 50_000, gstBp: 1800 }), [one], noonOn('2027-12-01'));
+    expect(printed(note)).toEqual([59_000, null, 59_000, 0, 59_000]);
+  });
 });
 
 test('no more than remains can be returned', () => {

@@ -7,7 +7,7 @@ import { formatMoneyShort, formatQuantity } from './format';
 import { taxOf, totalOf, type TaxParts } from './gst';
 import { MAX_LENGTH } from './limits';
 import { parseMeasure } from './measure';
-import { roundToRupee, sumOf } from './money';
+import { ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { unpaid } from './payments';
 import { parseAmount } from './typed-numbers';
 
@@ -27,6 +27,9 @@ export interface Return {
   notes: string;
 }
 
+/** What the line comes to after discounts, on the same footing as its rate. */
+const valueOf = (line: BillLine) => (line.inclusive ? totalOf(line) : line.taxable);
+
 const isNothing = ({ qtyMilli, paise }: Credit) => qtyMilli === 0 && paise === 0;
 
 /** What earlier notes have taken of each of the bill's lines. */
@@ -36,29 +39,31 @@ export function creditedSoFar(bill: Bill, notes: Bill[]): Credit[] {
     const lines = taken.filter((line) => line.returnOf === position);
     return {
       qtyMilli: sumOf(lines, (line) => line.qtyMilli),
-      paise: sumOf(lines, (line) => line.worthPaise ?? 0),
+      paise: sumOf(lines, (line) => (line.qtyMilli === 0 ? (line.worthPaise ?? 0) : 0)),
     };
   });
 }
 
-/**
- * The line's figures times the share of it that is credited. A note takes the growth in these, and never
- * rounds a share of its own, so a line that is returned in parts nets to exactly zero.
- */
-function creditedPart(line: BillLine, { qtyMilli, paise }: Credit): TaxParts & { discount: number } {
-  const [sold, total] = [BigInt(line.qtyMilli), BigInt(totalOf(line) || 1)];
-  const whole = sold * total;
-  const taken = BigInt(qtyMilli) * total + BigInt(paise) * sold;
-  const share = (figure: number) =>
-    taken >= whole ? figure : Number((2n * BigInt(figure) * taken + whole) / (2n * whole));
-
+/** The line's figures times `taken ÷ whole`. */
+function shareOf(line: BillLine, taken: bigint, whole: bigint): TaxParts {
+  const share = (figure: number) => Number((2n * BigInt(figure) * taken + whole) / (2n * whole));
   const tax = { cgst: share(line.cgst), sgst: share(line.sgst), igst: share(line.igst) };
-  const value = line.inclusive ? totalOf(line) : line.taxable;
-  return {
-    ...tax,
-    taxable: share(value) - (line.inclusive ? taxOf(tax) : 0),
-    discount: share(line.gross - value),
-  };
+  return { ...tax, taxable: share(valueOf(line)) - (line.inclusive ? taxOf(tax) : 0) };
+}
+
+/**
+ * All that is credited of the line. A note takes the growth in this, and never rounds a share of its own,
+ * so a line that is returned in parts nets to exactly zero.
+ */
+function creditedPart(line: BillLine, { qtyMilli, paise }: Credit): TaxParts {
+  const goods = shareOf(line, BigInt(qtyMilli), BigInt(line.qtyMilli));
+  if (paise === 0) return goods;
+  // An amount includes its GST, so it comes to just what was typed.
+  const total = Math.min(totalOf(goods) + paise, totalOf(line));
+  const tax = shareOf(line, BigInt(total), BigInt(totalOf(line)));
+  const atLeastOfGoods = (head: 'cgst' | 'sgst' | 'igst') => Math.max(tax[head], goods[head]);
+  const heads = { cgst: atLeastOfGoods('cgst'), sgst: atLeastOfGoods('sgst'), igst: atLeastOfGoods('igst') };
+  return { ...heads, taxable: total - taxOf(heads) };
 }
 
 /** The most that can still be credited, as a quantity or as an amount. */
@@ -86,13 +91,30 @@ export function isTooLateForTax(sale: Day, today: Day): boolean {
   return today > `${financialYearOf(sale) + 1}-11-30`;
 }
 
+/**
+ * How a credit is printed. A quantity stands at its full price, and whatever came off that, on the bill
+ * or on an earlier note, is its discount. Where quantity × rate would miss the figure, it is a "worth".
+ */
+function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts, late: boolean) {
+  const total = totalOf(parts);
+  if (paise > 0) return { qtyMilli, worthPaise: paise, discountBp: 0, inclusive: true, gross: total };
+  // A plain refund shows no GST, so the GST that was extra becomes part of its rate.
+  const repriced = late && !line.inclusive && taxOf(line) > 0;
+  const ratePaise = repriced ? scale(total, ONE_UNIT, qtyMilli) : line.ratePaise;
+  const byWorth = line.worthPaise !== null;
+  const price = byWorth ? scale(line.gross, qtyMilli, line.qtyMilli) : scale(qtyMilli, ratePaise, ONE_UNIT);
+  const gross = Math.max(price, valueOf({ ...line, ...parts }));
+  const worthPaise = byWorth || gross !== price ? gross : null;
+  return { qtyMilli, ratePaise, worthPaise, discountBp: repriced ? 0 : line.discountBp, gross };
+}
+
 /** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
 export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }: Return, now: number): Bill {
   if (bill.kind !== 'bill' || bill.status !== 'final') throw new AppError('billCancelled');
   const date = dayInIndia(now);
   const late = isTooLateForTax(bill.date, date);
   const lines: BillLine[] = [];
-  let [discountTotal, exactSoFar] = [0, 0];
+  let exactSoFar = 0;
 
   for (const [position, line] of bill.lines.entries()) {
     const [earlier = NO_CREDIT, credit = NO_CREDIT] = [soFar[position], credits[position]];
@@ -113,21 +135,8 @@ export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }:
       igst: grown('igst'),
     };
     const parts = late ? { taxable: totalOf(taxed), cgst: 0, sgst: 0, igst: 0 } : taxed;
-    // An amount has no quantity for a discount to come off.
-    const discount = credit.paise ? 0 : grown('discount');
-    const inclusive = line.inclusive || credit.paise > 0;
-    discountTotal += discount;
-    lines.push({
-      ...line,
-      ...parts,
-      returnOf: position,
-      qtyMilli: credit.qtyMilli,
-      worthPaise: credit.paise || null,
-      discountBp: credit.paise ? 0 : line.discountBp,
-      gstBp: late ? null : line.gstBp,
-      inclusive,
-      gross: (inclusive ? totalOf(parts) : parts.taxable) + discount,
-    });
+    const gstBp = late ? null : line.gstBp;
+    lines.push({ ...line, ...parts, ...printedAs(line, credit, parts, late), returnOf: position, gstBp });
   }
   if (lines.length === 0) throw new AppError('nothingReturned');
 
@@ -149,7 +158,7 @@ export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }:
     notes,
     lines,
     subtotal: sum('gross'),
-    discountTotal,
+    discountTotal: sum('gross') - sumOf(lines, valueOf),
     taxableTotal: sum('taxable'),
     cgst: sum('cgst'),
     sgst: sum('sgst'),

@@ -204,6 +204,26 @@ test('a return takes every company of its GSTIN, and nothing from before registr
   expect(filed.doc_issue.doc_det[0].docs.map(({ from }) => from)).toEqual(['B-0001', 'TC-0002']);
 });
 
+test('a GSTIN that was entered by mistake sends no other business’s bills to the accountant', async () => {
+  const shop = await TestShop.open();
+  await shop.bill();
+  shop.companyId = await shop.addCompany({ billPrefix: 'B' });
+  const numbers = (files) => records(files['sales-register.csv']).map((row) => row.Number);
+  expect(numbers(await accountantFiles(shop, JANUARY))).toEqual(['TC-0001']);
+
+  await shop.changeCompany({ gstin: '27ABCDE1234F1Z0' });
+  await shop.bill();
+  const files = await accountantFiles(shop, JANUARY);
+  expect(numbers(files)).toEqual(['B-0001']);
+  expect(Object.keys(files).join()).not.toContain(GSTIN);
+});
+
+test('a weighed quantity is filed with two decimals', async () => {
+  const shop = await TestShop.open();
+  await shop.bill({ lines: [line(1, 100, 5, '0902', { unit: 'kg', qtyMilli: 1125 })] });
+  expect((await json(shop, JANUARY)).hsn.hsn_b2c).toMatchObject([{ uqc: 'KGS', qty: 1.13, txval: 112.5 }]);
+});
+
 test('what the portal would reject is found', async () => {
   const shop = await TestShop.open();
   await shop.bill({ lines: [line(1, 10, 5, '')] });

@@ -10,7 +10,8 @@ const LONGEST_DESCRIPTION = 30;
 const DOCUMENT_NUMBERS = { bill: 1, creditNote: 5 };
 
 export const describe = (name: string) => [...name].slice(0, LONGEST_DESCRIPTION).join('');
-export const quantity = (qtyMilli: number) => qtyMilli / ONE_UNIT;
+/** The portal refuses a file with a third decimal. */
+export const quantity = (qtyMilli: number) => Math.round((qtyMilli * 100) / ONE_UNIT) / 100;
 export const percent = (basisPoints: number) => basisPoints / 100;
 const rupees = (paise: number) => paise / RUPEE;
 

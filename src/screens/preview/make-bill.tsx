@@ -1,5 +1,6 @@
 import { keepDraft } from '@/data/drafts';
 import { billEstimate } from '@/data/save-bill';
+import { resumeSequelDraft } from '@/data/sequel-drafts';
 import { newId } from '@/device/ids';
 import type { Bill } from '@/domain/bill';
 import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
@@ -16,6 +17,9 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
   const company = useCompany();
   const write = useWrite();
   const make = useAction(async () => {
+    const begun = await write((tx) => resumeSequelDraft(tx, estimate), { quiet: true });
+    if (begun) return openEditor(begun, 'replace');
+
     const draft = billFromEstimate(estimate, newId());
     const bill = priceDraft(draft, company, Date.now());
     if (firstLineWithoutRate(bill) < 0 && !lacksBuyerDetails(bill) && !lacksHsn(bill)) {

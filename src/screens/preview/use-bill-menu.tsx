@@ -1,6 +1,7 @@
 import { cancelCreditNote } from '@/data/credit-notes';
 import { keepDraft } from '@/data/drafts';
 import { cancelBill } from '@/data/save-bill';
+import { resumeSequelDraft } from '@/data/sequel-drafts';
 import type { BillView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
 import { duplicateOf } from '@/domain/draft';
@@ -32,6 +33,8 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, s
   /** With a `parentId`, saving the copy cancels this bill and takes over its payment. */
   async function duplicate(parentId: string | null = null) {
     const id = await write(async (tx, { now, newId }) => {
+      const begun = parentId && (await resumeSequelDraft(tx, bill));
+      if (begun) return begun;
       const copy = { ...duplicateOf(bill, newId()), parentId };
       await keepDraft(tx, bill.companyId, copy, { parked: false, now });
       return copy.id;
