@@ -14,13 +14,14 @@ const MRP = pattern(
       String.raw`max(?:imum|\.)? ?retail ?price`,
       'अधिकतम खुदरा मूल्य',
       String.raw`एम\.? ?आर\.? ?पी`,
-    ),
+    ) +
+    '(?: ?[/&] ?usp)?',
 );
 const TAX_NOTE = new RegExp(
   anyOf(String.raw`\binc[a-z]*\.? ?(?:of ?)?(?:all ?)?(?:tax(?:es)?|gst)`, 'सभी करों सहित'),
   'gu',
 );
-const RUPEES = anyOf('₹', '₨', 'rs', 'inr', 'रुपये', 'रु', 'रू');
+const RUPEES = anyOf('₹', '₨', 'rs', 're', 'inr', 'रुपये', 'रु', 'रू');
 /** What recognisers make of the rupee sign. A letter could start a batch number, and a digit the price. */
 const MISREAD_SIGN = anyOf(
   '[¥%?<£€&]',
@@ -39,53 +40,69 @@ const AMOUNT = pattern(
 const NO_WORDS = pattern(`^${GAP}(?:only)?${GAP}$`);
 const NO_AMOUNT_YET = pattern(`^${GAP}(?:in )?${anyOf(RUPEES, MISREAD_SIGN)}?${GAP}$`);
 const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीमत')}${GAP})?(?=${RUPEES})`);
-/** Words that are still waiting for their figure. */
-const UNIT_PRICE = /\b(?:usp|unit|per)\b\D*$/;
-const BARGAIN = /\b(?:off|save|free|worth|cashback|discount|extra|usp|unit|per)\b|छूट|बचत/;
+/** Words that are still waiting for their figure, which the next amount may be. */
+const UNIT_PRICE = /(?:\b(?:usp|unit (?:sale )?price)|^\D*\bper (?:k?g|ml|gram|gm|litre))\b\D*$/;
+const SAVING = /\b(?:save|discount)\b\D*$/;
+const HEADING = String.raw`\b(?:net|batch|b\.? ?no|lot|pkd|packed|mf[dg]|exp[a-z]*|use by|usp)\b`;
+const OTHER_FIGURE = pattern(String.raw`${HEADING}\D*$`);
+const BARGAIN = /\b(?:off|save|free|worth|cashback|discount|extra|usp|unit|per)\b|छूट|बचत|प्रति/;
 
 const MEASURE = anyOf(
   ...[
     '[mk]?g(?:ms?|s|rams?)?',
     'kilo[a-z]*',
     'm?l',
-    'ltrs?',
-    'lit(?:re|er)s?',
+    // A misread "ml".
+    'mi',
+    'ltr?s?',
+    'lit(?:re|er)?s?',
+    'cc',
+    'oz',
     '[cm]?m',
     'mtrs?',
     'met(?:re|er)s?',
   ],
   ...['ग्राम', 'किलो[ऀ-ॿ]*', 'किग्रा', 'मिली', 'लीटर'],
 );
-const COUNT = anyOf('n', 'u', 'pcs?', 'pieces?', 'nos?', 'units?', 'tab[a-z]*', 'months?', 'days?', 'years?');
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
-const WHOLE_PACK = anyOf(
-  'pack[a-z]*',
-  'pkt',
-  'pcs?',
-  'pieces?',
-  'strip',
-  'bottle',
-  'box',
-  'pair',
-  String.raw`\d+ ?tab[a-z]*`,
+const COUNT = anyOf(
+  ...['n', 'u', 'pcs?', 'pieces?', 'nos?', 'units?', 'dozen', 'months?', 'days?', 'years?'],
+  ...['tab[a-z]*', 'cap(?:sule)?s?', 'sachets?', 'sheets?'],
+);
+const MONTH = anyOf(
+  'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?',
+  'aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?',
+);
+const WHOLE_PACK =
+  anyOf(
+    'pack[a-z]*|pkt|strip|bottle|box|pair|पैक(?:ेट)?|नग',
+    '(?:1 ?)?(?:n|u|units?|pcs?|pieces?)',
+    String.raw`\d+ ?(?:tab|cap)[a-z]*`,
+  ) + WORD_END;
+/** As on medicines: "MRP per strip of 10 tablets Rs. 32.50". */
+const PACK_NOTE = pattern(
+  String.raw`^${GAP}(?:per|for) ${WHOLE_PACK}(?: of \d+ ?\p{L}*)?(?=${GAP}${RUPEES})`,
 );
 /** What follows a number that is a weight, a count, a share, a date or a code. */
 const NOT_MONEY = pattern(
   anyOf(
     `^[ .-]?${anyOf(MEASURE, COUNT, MONTH, 'off', 'x')}${WORD_END}`,
     String.raw`^ ?%`,
-    String.raw`^(?!only)\p{L}`,
-    String.raw`^[-:']\w`,
+    String.raw`^(?!only|rs)\p{L}`,
+    String.raw`^[-:']\w|^[^ (]\d`,
     String.raw`^ ?[-.,] ?\d|^\.o`,
   ),
 );
-const PER_UNIT = pattern(
-  `^[ (]*${anyOf('/', 'per(?![a-z]{3})', 'प्रति')}(?! ?${WHOLE_PACK}| ?$)|^${MEASURE}${WORD_END}`,
-);
+/** A stroke may be misread, and the space after "per" lost. */
+const PER = anyOf(String.raw`p?[/|\\]`, `per(?=${WORD_END}|${MEASURE}${WORD_END})`, `प्रति${WORD_END}`);
+const PER_UNIT = pattern(`^${GAP}${PER}(?! ?${anyOf(WHOLE_PACK, RUPEES, '$')})|^${MEASURE}${WORD_END}`);
+/** A row that says only what the amount above it is for. */
+const UNIT_ROW = pattern(String.raw`^${GAP}(?:${PER} ?\d* ?${MEASURE}${WORD_END}|${MEASURE}$)`);
+/** Nothing else vouches for a number without a rupee sign, so the price must end there. */
+const PRICE_ENDS = pattern(`^${GAP}${anyOf('$', 'only', RUPEES, PER, HEADING)}`);
 /** After whole rupees, more digits mean that a gap has split the number. */
 const MORE_DIGITS = pattern(String.raw`^ \d[\d.]*(?:$|/-| (?!${MEASURE}${WORD_END}))`);
-/** A year, a barcode or a batch, unless a rupee sign says otherwise. */
-const CODE = /^(?:(?:19|20)\d\d|\d{6,})$/;
+/** A year, a month with its year, a barcode or a batch, unless a rupee sign says otherwise. */
+const CODE = /^(?:(?:19|20)\d\d|(?:1[0-2]|[1-9])\.[23]\d|\d{6,})$/;
 /** Below this it is a price for each gram or millilitre. */
 const LEAST_PAISE = 100;
 
@@ -104,6 +121,7 @@ function amountAt(text: string): Amount | null {
   if (!stroke && (NOT_MONEY.test(rest) || (!sign && CODE.test(number)))) return null;
   if (!stroke && !number.includes('.') && MORE_DIGITS.test(rest)) return null;
   const moneyLike = Boolean(stroke) || /[.,][05]0$/.test(number);
+  if (!sign && !moneyLike && !PRICE_ENDS.test(rest)) return null;
   return { signed: Boolean(sign), number, moneyLike, alone: NO_WORDS.test(rest) };
 }
 
@@ -126,14 +144,25 @@ function readingsOf({ signed, number }: Amount): number[] {
     : asRead;
 }
 
-function amountsAfterMrp(row: string, nextRow = ''): Amount[] {
+/** `text` ends the row at `index`, and the row below may give its unit. */
+function amountEnding(text: string, index: number, rows: string[]): Amount | null {
+  const amount = amountAt(text);
+  return amount?.alone && UNIT_ROW.test(rows[index + 1] ?? '') ? null : amount;
+}
+
+function amountsAfterMrp(row: string, index: number, rows: string[]): Amount[] {
   const [before = '', ...afters] = row.split(MRP);
-  if (UNIT_PRICE.test(before)) return [];
-  return afters.flatMap((text) => {
-    if (!NO_AMOUNT_YET.test(text))
-      return amountAt(PER_UNIT.test(nextRow) ? `${text} ${nextRow}` : text) ?? [];
+  // Figures are stamped on a printed form, and often land a row away from their words.
+  const isStampedLow = UNIT_PRICE.test(rows[index - 1] ?? '') && amountAt(rows[index + 1] ?? '')?.alone;
+  if (isStampedLow || UNIT_PRICE.test(before) || SAVING.test(before)) return [];
+  return afters.flatMap((after) => {
+    const text = after.replace(PACK_NOTE, '');
+    if (!NO_AMOUNT_YET.test(text)) {
+      const beside = amountEnding(text, index, rows);
+      return beside && (beside.signed || beside.moneyLike || !OTHER_FIGURE.test(before)) ? beside : [];
+    }
     // On a row of its own, a bare number could as well be a batch or a date.
-    const below = amountAt(nextRow);
+    const below = amountEnding(rows[index + 1] ?? '', index + 1, rows);
     return below?.alone && (below.signed || below.moneyLike) ? below : [];
   });
 }
@@ -141,7 +170,8 @@ function amountsAfterMrp(row: string, nextRow = ''): Amount[] {
 function plainPrice(row: string, index: number, rows: string[]): Amount[] {
   const neighbours = [rows[index - 1], rows[index + 1]].join(' ');
   if (!PLAIN_PRICE.test(row) || BARGAIN.test(neighbours)) return [];
-  const amount = amountAt(row.replace(PLAIN_PRICE, ''));
+  if (rows.some((other) => UNIT_PRICE.test(other))) return [];
+  const amount = amountEnding(row.replace(PLAIN_PRICE, ''), index, rows);
   return amount?.alone ? [amount] : [];
 }
 
@@ -153,7 +183,7 @@ export function readPrices(labelRows: string[]): number[] {
   const rows = labelRows
     .map((row) => tidyLine(latinDigits(row).toLowerCase().replace(TAX_NOTE, ' ')))
     .filter((row) => !NO_WORDS.test(row));
-  const named = rows.flatMap((row, index) => amountsAfterMrp(row, rows[index + 1]));
+  const named = rows.flatMap(amountsAfterMrp);
   const amounts = named.length > 0 ? named : rows.flatMap(plainPrice);
   return [...new Set(amounts.flatMap(readingsOf))];
 }
