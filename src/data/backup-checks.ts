@@ -1,16 +1,25 @@
 // What the constraints of one row cannot see. Each check is one query, so it holds no rows in memory.
-import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
-import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableName, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { alias, type AnySQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { invalid, quoted, TABLES } from './backup-tables';
 import type { Db } from './database';
-import { billLines, bills, payments, series } from './schema';
+import { billLines, bills, companies, customers, payments, receivables, series } from './schema';
 import { getSettings } from './settings';
 
 /** Refuses data that the app could not have written. */
 export async function checkConsistent(db: Db, task: Task): Promise<void> {
-  const checks = [checkValues, checkLines, checkPayments, checkSeries, checkActiveCompany];
+  const checks = [
+    checkValues,
+    checkDates,
+    checkLines,
+    checkPayments,
+    checkOwed,
+    checkBalances,
+    checkSeries,
+    checkActiveCompany,
+  ];
   for (const [index, check] of checks.entries()) {
     await task.progress(index / checks.length);
     await check(db);
@@ -35,6 +44,17 @@ async function checkValues({ driver }: Db) {
   }
 }
 
+async function refuseWhere(db: Db, table: SQLiteTable, fault: SQL) {
+  if ((await db.$count(table, fault)) > 0) throw invalid(getTableName(table));
+}
+
+/** Reports go by these, and would leave out a row whose date is no date. */
+async function checkDates(db: Db) {
+  for (const table of [bills, payments]) {
+    await refuseWhere(db, table, sql`date(${table.date}, '+0 days') is not ${table.date}`);
+  }
+}
+
 async function refuseBillWhere(db: Db, fault: SQL) {
   const bill = await db.select({ number: bills.number }).from(bills).where(fault).limit(1).get();
   if (bill) throw new AppError('backupTotals', { params: bill });
@@ -42,11 +62,12 @@ async function refuseBillWhere(db: Db, fault: SQL) {
 
 /** A bill without lines has null sums, and so is refused too. */
 function checkLines(db: Db) {
-  const { taxable, cgst, sgst, igst } = billLines;
+  const { gross, inclusive, taxable, cgst, sgst, igst } = billLines;
+  const discount = sql`${gross} - ${taxable} - ${inclusive} * (${cgst} + ${sgst} + ${igst})`;
   return refuseBillWhere(
     db,
-    sql`(${bills.taxableTotal}, ${bills.cgst}, ${bills.sgst}, ${bills.igst}) is not
-      (select sum(${taxable}), sum(${cgst}), sum(${sgst}), sum(${igst})
+    sql`(${bills.subtotal}, ${bills.discountTotal}, ${bills.taxableTotal}, ${bills.cgst}, ${bills.sgst}, ${bills.igst}) is not
+      (select sum(${gross}), sum(${discount}), sum(${taxable}), sum(${cgst}), sum(${sgst}), sum(${igst})
        from ${billLines} where ${billLines.billId} = ${bills.id})`,
   );
 }
@@ -62,6 +83,39 @@ function checkPayments(db: Db) {
   return refuseBillWhere(db, sql`(select ${fault} from ${payments} where ${payments.billId} = ${bills.id})`);
 }
 
+/** A credit note's round-off also makes up for that of the notes before it, so it may pass half a rupee. */
+function checkOwed(db: Db) {
+  const { kind, status, roundOff, grandTotal, credited, paidCash, paidUpi, waived, settled, owed } = bills;
+  const note = alias(bills, 'note');
+  const notes = db
+    .select({ total: sql`total(${note.grandTotal})` })
+    .from(note)
+    .where(and(eq(note.parentId, bills.id), eq(note.kind, 'creditNote'), eq(note.status, 'final')));
+  const payable = sql`(${kind} = 'bill' and ${status} = 'final') * (${grandTotal} - ${credited})`;
+  return refuseBillWhere(
+    db,
+    sql`${kind} <> 'creditNote' and abs(${roundOff}) > 50
+      or ${kind} = 'bill' and ${owed} <> ${payable} - ${paidCash} - ${paidUpi} - ${waived} - ${settled}
+      or ${credited} <> ${notes}`,
+  );
+}
+
+/** Each customer's figures follow from their bills and payments, and the sum to collect from those. */
+async function checkBalances(db: Db) {
+  const { id, opening, account, balance } = customers;
+  const paid = sql`(select total(${payments.amount}) from ${payments} where ${payments.customerId} = ${id})`;
+  await refuseWhere(
+    db,
+    customers,
+    sql`(${paid} - ${opening} - ${account}, ${balance} + ${account}) is not
+      (select total(${bills.settled}), total(${bills.owed}) filter (where ${bills.payLater} and ${bills.owed} > 0)
+       from ${bills} where ${bills.customerId} = ${id})`,
+  );
+  const toCollect = sql`(select total(${receivables.total}) from ${receivables} where ${receivables.companyId} = ${companies.id})`;
+  const dues = sql`(select total(max(${balance}, 0)) from ${customers} where ${customers.companyId} = ${companies.id})`;
+  await refuseWhere(db, companies, ne(toCollect, dues));
+}
+
 /** Otherwise the next bill would take a number that is in use. */
 async function checkSeries(db: Db) {
   const beyond = await db
@@ -72,6 +126,7 @@ async function checkSeries(db: Db) {
     .limit(1)
     .get();
   if (beyond) throw invalid('series');
+  await refuseWhere(db, bills, sql`${bills.number} <> ${bills.series} || printf('%04d', ${bills.seq})`);
 }
 
 async function checkActiveCompany(db: Db) {

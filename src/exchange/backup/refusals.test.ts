@@ -11,7 +11,8 @@ let zip: Buffer;
 let phone: TestShop;
 beforeAll(async () => {
   const shop = await TestShop.open();
-  const [{ id, owed }] = [await shop.bill(), await shop.bill()];
+  const [{ id, owed }, due] = [await shop.bill(), await shop.bill({ customerName: 'Traders' })];
+  await shop.write((tx) => payBill(tx, due.id, {}, { receiptId: shop.newId(), now: shop.now }));
   await shop.write((tx) => payBill(tx, id, { cash: owed }, { receiptId: shop.newId(), now: shop.now }));
   zip = await exported(shop.database);
   phone = await TestShop.open({ name: 'Pantry' });
@@ -23,6 +24,8 @@ const edited = (name: string, from: string, to: string) =>
   rezipped(zip, (files) => (files[name] = strToU8(strFromU8(files[name]).replace(from, to))));
 const withEach = (table: string, changes: object) =>
   rewritten(zip, table, (rows) => rows.map((row) => ({ ...row, ...changes })));
+const withEachBill = (changes: (bill) => object) =>
+  rewritten(zip, 'bills', (rows) => rows.map((row) => ({ ...row, ...changes(row) })));
 
 /** Changes the directory's listing of one entry. */
 function relisted(name: string, change: (listing: Buffer) => unknown) {
@@ -101,6 +104,55 @@ test.each<[string, () => Uint8Array, string, object?]>([
     () => withEach('series', { highestUsed: 1 }),
     'backupInvalid',
     { table: 'series' },
+  ],
+  ['a subtotal that does not add up', () => withEach('bills', { subtotal: 1 }), 'backupTotals'],
+  ['a discount that no line has', () => withEach('bills', { discountTotal: 1 }), 'backupTotals'],
+  ['a wrong amount owed', () => withEach('bills', { owed: 1 }), 'backupTotals'],
+  [
+    'a credit without its note',
+    () => withEachBill(({ owed }) => ({ credited: 100, owed: owed - 100 })),
+    'backupTotals',
+  ],
+  [
+    'a total raised through its round-off',
+    () =>
+      withEachBill(({ roundOff, grandTotal, owed }) => ({
+        roundOff: roundOff + 100,
+        grandTotal: grandTotal + 100,
+        owed: owed + 100,
+      })),
+    'backupTotals',
+  ],
+  ['a wrong balance', () => withEach('customers', { balance: 1 }), 'backupInvalid', { table: 'customers' }],
+  [
+    'an opening balance that is owed nowhere',
+    () => withEach('customers', { opening: 1 }),
+    'backupInvalid',
+    { table: 'customers' },
+  ],
+  [
+    'a wrong sum to collect',
+    () => withEach('receivables', { total: 1 }),
+    'backupInvalid',
+    { table: 'companies' },
+  ],
+  [
+    'a bill dated 30 February',
+    () => withEach('bills', { date: '2027-02-30' }),
+    'backupInvalid',
+    { table: 'bills' },
+  ],
+  [
+    'a payment without a date',
+    () => withEach('payments', { date: '' }),
+    'backupInvalid',
+    { table: 'payments' },
+  ],
+  [
+    'a number that its series will give again',
+    () => withEachBill(({ seq }) => ({ number: `TC-000${seq + 5}` })),
+    'backupInvalid',
+    { table: 'bills' },
   ],
   ['text for an amount', () => withEach('bill_lines', { gross: 'ten' }), 'backupInvalid'],
   ['broken JSON in a column', () => withEach('bills', { discount: '{' }), 'backupInvalid'],
