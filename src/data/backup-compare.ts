@@ -72,9 +72,16 @@ export async function billsMissingFrom(other: Database, phone: Database, task: T
   }
 }
 
-/** Every company has a series from the start, and a series outlives its company. */
-export async function companiesEverHere(db: Db): Promise<string[]> {
-  return (await db.selectDistinct({ id: series.companyId }).from(series)).map(({ id }) => id);
+/**
+ * The companies whose last numbers this phone can vouch for. It cannot for one that it does not hold, or one that
+ * has gone further in the `backup`: that one billed on another phone, and may have gone on after the backup.
+ */
+export async function companiesBilledOn(phone: Db, backup: Db): Promise<string[]> {
+  const ids = new Set((await phone.select({ id: companies.id }).from(companies)).map(({ id }) => id));
+  for (const { companyId, name, highestUsed } of await backup.select().from(series)) {
+    if (highestUsed > (await readSeries(phone, companyId, name)).highestUsed) ids.delete(companyId);
+  }
+  return [...ids];
 }
 
 /** The series from which companies other than the `known` would number their next bills. */

@@ -1,5 +1,5 @@
 import { checkConsistent } from '@/data/backup-checks';
-import { billsMissingFrom, companiesEverHere, holdingsIn, openSeriesIn } from '@/data/backup-compare';
+import { billsMissingFrom, companiesBilledOn, holdingsIn, openSeriesIn } from '@/data/backup-compare';
 import { carryNumbers, replaceAllData } from '@/data/backup-replace';
 import { loadTables } from '@/data/backup-tables';
 import { openDatabase, type Database } from '@/data/database';
@@ -15,7 +15,7 @@ export interface CheckedBackup {
   onPhone: Holdings;
   /** The phone's bills that the file lacks. */
   losses: Losses;
-  /** To ask the owner about, since their companies are new to this phone. */
+  /** To ask the owner about, since their companies may have billed on another phone. */
   openSeries: OpenSeries[];
   /** Wholly or not at all. `used` are the owner's answers. */
   replace(used: UsedNumber[], task: Task): Promise<void>;
@@ -36,7 +36,7 @@ export function importing<T>(
       const incoming = await openDatabase(scratch);
       await incoming.read((db) => checkConsistent(db, partOf(task, 0.8, 0.95)));
 
-      const known = await phone.read(companiesEverHere);
+      const known = await phone.read((db) => incoming.read((backup) => companiesBilledOn(db, backup)));
       await phone.read((db) => incoming.write((tx) => carryNumbers(db, tx)));
       const madeAt = Date.parse(contents.createdAt);
       return {
