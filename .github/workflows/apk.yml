@@ -50,15 +50,10 @@ jobs:
 
       - name: Check the signature and the merged manifest
         run: |
-          fail() { echo "::error::$1"; exit 1; }
           apksigner verify --print-certs paperless-billing.apk > signers.txt
           aapt2 dump permissions paperless-billing.apk > permissions.txt
           aapt2 dump xmltree --file AndroidManifest.xml paperless-billing.apk > manifest.txt
-          if grep -q 'CN=Android Debug' signers.txt; then fail 'It is signed with the debug key.'; fi
-          if grep -o 'android\.permission\.[A-Z_]*' permissions.txt | grep -Ev '\.(CAMERA|ACCESS_NETWORK_STATE)$'; then
-            fail 'It asks for a permission that it does not use.'
-          fi
-          grep -Eq 'allowBackup.*=(false|\(type 0x12\)0x0)$' manifest.txt || fail 'Cloud backup is on.'
+          bash .github/check-apk.sh signers.txt permissions.txt manifest.txt
 
       - uses: actions/upload-artifact@v4
         with:
