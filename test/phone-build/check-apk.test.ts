@@ -27,7 +27,7 @@ function check(changes: Partial<typeof GOOD>) {
 
 const withAlso = (line: string) => ({ permissions: GOOD.permissions + line });
 
-(process.platform === 'win32' ? describe.skip : describe)('the workflow’s check of an APK', () => {
+describe('the workflow’s check of an APK', () => {
   test('passes a good one', () => expect(check({})).toEqual({ status: 0, stdout: '' }));
 
   test.each([
