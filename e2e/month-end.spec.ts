@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
-import { App } from './support/app';
+import { App, GST_SHOP } from './support/app';
 import { expectAccessible } from './support/axe';
 import { pdfPageTexts } from './support/pdf';
 import { expect, test } from './support/test';
@@ -33,7 +33,10 @@ test('a return makes a credit note that names its bill, and refunds', async ({ p
   await app.tap('Make credit note');
   await app.sees('At most 2 is left to return.');
   await app.tap('Return one less Charger', 'Return one less Charger');
-  await app.sees('₹590');
+  await app.choose('Lower the price');
+  await app.sees('₹0');
+  await app.choose('Items came back');
+  await app.sees('To give back', '₹590');
   await expectAccessible(page);
   await app.tap('Make credit note', 'Give back in cash');
   await app.sees('Credit Note', /^Against bill TC-0001 of/, '₹590.00');
@@ -69,7 +72,9 @@ test('an estimate counts in no total and becomes a bill in one tap', async ({ pa
   await expect(app.button('Make bill')).toHaveCount(0);
 });
 
-test('a bill that was begun from an estimate, or to replace a bill, is taken up again', async ({ page }) => {
+test('an estimate’s bill asks for missing codes, and a bill begun to replace it is taken up again', async ({
+  page,
+}) => {
   const app = await openShop(page);
   await app.tap('New bill', 'Make an estimate instead', 'Add Labour', 'Customer');
   await app.type({
@@ -77,13 +82,18 @@ test('a bill that was begun from an estimate, or to replace a bill, is taken up 
     'Customer GSTIN': '29ABCDE1234F1ZW',
     'Customer address': 'Mysuru',
   });
-  await app.tap('Done', 'Save', 'Make bill', 'Save draft', /TC-ES-0001/, 'Make bill', 'Save', 'Done');
+  await app.tap('Done', 'Save', 'Make bill');
+  await app.type({ 'HSN/SAC code of Labour': '9987' });
+  await app.tap('Done');
+  await app.sees('TC-0001', 'HSN/SAC 9987');
   const replace = ['More', 'Cancel bill', 'Cancel and duplicate'];
-  await app.tap(...replace, 'Save draft', /TC-0001/, ...replace, 'Save', 'Done');
+  await app.tap(...replace, 'Save draft', /TC-0001/, ...replace, 'Save');
   await app.sees('TC-0002');
   await app.tap('Back');
   await expect(app.button(/TC-0002/)).toBeVisible();
   await expect(app.button(/Draft$/)).toHaveCount(0);
+  await app.tap(/TC-ES-0001/);
+  await expect(app.button(/^Billed as TC-0002/)).toBeVisible();
 });
 
 test('reports show the figures, and each opens the bills behind it', async ({ page }) => {
@@ -149,6 +159,22 @@ test('what the portal would reject is listed and mended before the export', asyn
     hsn: { hsn_b2b: [{ hsn_sc: '9987' }] },
   });
   expect(text('sales-register.csv')).toContain('शर्मा ट्रेडर्स,29ABCDE1234F1ZW,29-Karnataka,18,200.00,36.00');
+});
+
+test('the seller’s own mistyped GSTIN is mended before the export', async ({ page }) => {
+  const app = new App(page);
+  await page.goto('/');
+  await app.tap('Create your business');
+  await app.fillBusiness({ ...GST_SHOP, gstin: '27AAAAA0000A1Z5' });
+  await app.tap('Save', 'Keep it', 'New bill');
+  await app.addNewItem({ name: 'Labour', price: '200', gst: '18%' });
+  await app.tap('Save');
+  await app.sees('TC-0001');
+  await app.tap('Back', /^Today, 1/, 'Export GSTR-1 JSON', /Your own GSTIN looks mistyped/);
+  await app.type({ GSTIN: GST_SHOP.gstin });
+  await app.tap('Save');
+  const { bytes } = await download(app, 'Export GSTR-1 JSON');
+  expect(JSON.parse(bytes.toString())).toMatchObject({ gstin: GST_SHOP.gstin, b2cs: [{ txval: 200 }] });
 });
 
 test('a seller without a GSTIN has no GSTR-1', async ({ page }) => {

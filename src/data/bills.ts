@@ -43,16 +43,26 @@ export async function getBill(db: Db, id: string): Promise<SavedBill> {
   return found(await findBill(db, id));
 }
 
-/** What stands and was made from it, oldest first: a bill's credit notes, an estimate's bill, a cancelled bill's replacement. */
-export function listSequels(db: Db, id: string) {
-  return db
-    .select({ id: bills.id, kind: bills.kind, number: bills.number, grandTotal: bills.grandTotal })
-    .from(bills)
-    .where(and(eq(bills.parentId, id), eq(bills.status, 'final')))
-    .orderBy(bills.entry);
-}
+export type Sequel = Pick<SavedBill, 'id' | 'kind' | 'number' | 'grandTotal'>;
 
-export type Sequel = Awaited<ReturnType<typeof listSequels>>[number];
+/**
+ * What stands and was made from it, oldest first: a bill's credit notes, an estimate's bill, a cancelled
+ * bill's replacement. A bill that was itself replaced gives way to the one that replaced it.
+ */
+export async function listSequels(db: Db, parentId: string): Promise<Sequel[]> {
+  const { id, kind, number, grandTotal, status } = bills;
+  const made = await db
+    .select({ id, kind, number, grandTotal, status })
+    .from(bills)
+    .where(eq(bills.parentId, parentId))
+    .orderBy(bills.entry);
+  const standing: Sequel[] = [];
+  for (const sequel of made) {
+    if (sequel.status === 'final') standing.push(sequel);
+    else if (sequel.kind === 'bill') standing.push(...(await listSequels(db, sequel.id)));
+  }
+  return standing;
+}
 
 export async function listLiveNotes(db: Db, billId: string): Promise<SavedBill[]> {
   const notes = (await listSequels(db, billId)).filter(({ kind }) => kind === 'creditNote');

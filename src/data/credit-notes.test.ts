@@ -1,4 +1,4 @@
-import { billFromEstimate, draftOf } from '@/domain/draft';
+import { billFromEstimate, draftOf, duplicateOf } from '@/domain/draft';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { markBill, payBill } from './bill-payments';
@@ -97,4 +97,16 @@ test('the draft of an estimate’s bill is taken up again, unless the estimate h
   await shop.write((tx) => reviseBill(tx, { ...draftOf(estimate), notes: 'Fitting is free' }, shop));
   expect(await resume()).toBeNull();
   expect(await shop.read((db) => listDrafts(db, shop.companyId))).toEqual([]);
+});
+
+test('an estimate stays billed when its bill is replaced, and is free again when that is cancelled', async () => {
+  const shop = await TestShop.open();
+  const estimate = await shop.bill({ kind: 'estimate' });
+  const make = () => shop.write((tx) => billEstimate(tx, estimate.id, shop));
+  const first = await shop.get(await make());
+  const replacement = await shop.bill({ ...duplicateOf(first, shop.newId()), parentId: first.id });
+  expect(await make()).toBe(replacement.id);
+
+  await shop.write((tx) => cancelBill(tx, replacement.id, shop));
+  expect((await shop.get(await make())).number).toBe('TC-0003');
 });

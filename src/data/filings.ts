@@ -3,7 +3,7 @@ import { and, between, eq, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Period } from '@/domain/dates';
 import { groupsOf } from '@/domain/groups';
-import { gstReturnOf, LARGE_SALE_ABOVE, type Filing, type GstReturn } from '@/domain/gst-return';
+import { gstReturnOf, isMendOf, LARGE_SALE_ABOVE, type Filing, type GstReturn } from '@/domain/gst-return';
 import { looksMistyped } from '@/domain/gstin';
 import { formatNumber } from '@/domain/numbering';
 import { returnPeriods } from '@/domain/periods';
@@ -31,10 +31,26 @@ function madeBy(versions: SellerVersion[], period: Period) {
   return or(...groupsOf(versions, (seller) => seller.companyId).map(ofCompany)) ?? sql`false`;
 }
 
+/** Oldest first. A GSTIN that was mistyped, and later put right in the company's details, is given as put right. */
+async function listSellers(db: Db): Promise<SellerVersion[]> {
+  const all = await db.select().from(sellers).orderBy(sellers.version);
+  return all.map((seller) => {
+    const mended = all.find(
+      (later) =>
+        later.companyId === seller.companyId &&
+        later.version > seller.version &&
+        isMendOf(seller.gstin, later.gstin),
+    );
+    return { ...seller, gstin: (mended ?? seller).gstin };
+  });
+}
+
 /** Nothing from before registration is filed. */
 async function filedUnder(db: Db, { gstin, period }: Filing) {
-  const regular = and(eq(sellers.gstin, gstin), eq(sellers.scheme, 'regular'));
-  return madeBy(await db.select().from(sellers).where(regular), period);
+  const filers = (await listSellers(db)).filter(
+    (seller) => seller.gstin === gstin && seller.scheme === 'regular',
+  );
+  return madeBy(filers, period);
 }
 
 const original = alias(bills, 'original');
@@ -92,8 +108,8 @@ export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> 
   return gstReturnOf(filing, documents, supplies, issued);
 }
 
-/** What the portal would reject, each with the bill on which it is put right. */
-export async function listProblems(db: Db, filings: Filing[]) {
+/** Bills that the portal would reject. A credit note is put right on its bill, so the two are listed once. */
+async function listRejected(db: Db, filings: Filing[]) {
   const found = [];
   for (const filing of filings) {
     const registered = await db
@@ -111,11 +127,18 @@ export async function listProblems(db: Db, filings: Filing[]) {
       .groupBy(date, bills.entry);
     const checked = registered.map((document) => ({
       ...document,
-      mistyped: looksMistyped(document.customerGstin),
+      mistyped: looksMistyped(document.customerGstin) || document.customerGstin === filing.gstin,
     }));
     found.push(checked.filter(({ lacksHsn, mistyped }) => lacksHsn || mistyped));
   }
-  return found.flat();
+  return groupsOf(found.flat(), (document) => document.billId).map(([first]) => first);
+}
+
+/** What the portal would reject: the seller's own mistyped GSTIN, and bills. */
+export async function listProblems(db: Db, filings: Filing[]) {
+  const ownGstins = [...new Set(filings.map(({ gstin }) => gstin))].filter(looksMistyped);
+  const rejected = await listRejected(db, filings);
+  return { ownGstins, bills: rejected, none: ownGstins.length + rejected.length === 0 };
 }
 
 /**
@@ -131,7 +154,7 @@ async function sellersIn(db: Db, companyId: string, period: Period): Promise<Sel
     }
     return used;
   }
-  const all = await db.select().from(sellers).orderBy(sellers.version);
+  const all = await listSellers(db);
   const versions = all.filter((seller) => seller.companyId === companyId);
   const own = await withDocuments(versions);
   const gstins = [...own, ...versions.slice(-1)].map((seller) => seller.gstin).filter(Boolean);

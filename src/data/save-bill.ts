@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Bill, Draft } from '@/domain/bill';
+import type { Bill, BillLine, Draft } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
 import { checkBillDate, checkComplete } from '@/domain/bill-rules';
 import type { Company } from '@/domain/company';
@@ -21,6 +21,7 @@ import {
   type SavedBill,
 } from './bills';
 import { getCompany } from './companies';
+import { learnCodes, learnGstin } from './corrections';
 import { rememberCustomer } from './customers';
 import type { Moment, Tx } from './database';
 import { deleteDraft } from './drafts';
@@ -69,15 +70,25 @@ export async function saveBill(
   }
 }
 
-/** Makes the estimate's bill, once, and gives that bill's id. */
-export async function billEstimate(tx: Tx, estimateId: string, moment: Moment): Promise<string> {
+/** Makes the estimate's bill, once, and gives that bill's id. `codes` are those that a bill needs, line by line. */
+export async function billEstimate(
+  tx: Tx,
+  estimateId: string,
+  moment: Moment,
+  codes: Correction['codes'] = [],
+): Promise<string> {
   const [made] = await listSequels(tx, estimateId);
   if (made) return made.id;
   const estimate = await getBill(tx, estimateId);
-  const draft = billFromEstimate(estimate, moment.newId());
+  const lines = withCodes(estimate.lines, codes);
+  const draft = billFromEstimate({ ...estimate, lines }, moment.newId());
   await saveBill(tx, estimate.companyId, draft, moment);
+  await learnCodes(tx, lines, moment.now);
   return draft.id;
 }
+
+const withCodes = (lines: BillLine[], codes: Correction['codes']) =>
+  lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
 
 /** Gives it the next number of its series, and stores it. */
 export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
@@ -128,8 +139,10 @@ export async function correctBill(
   if (stateOfGstin(customerGstin) !== stateOfGstin(before.customerGstin)) {
     throw new AppError('gstinOtherState', { field: 'customerGstin' });
   }
-  const lines = before.lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
+  const lines = withCodes(before.lines, codes);
   await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
+  await learnCodes(tx, lines, now);
+  await learnGstin(tx, before, customerGstin, now);
   // Its notes are filed under the same GSTIN and codes.
   for (const note of await listLiveNotes(tx, id)) {
     const returned = note.lines.map((line) => ({

@@ -2,6 +2,7 @@
 import type { Day, Period } from './dates';
 import { groupsOf } from './groups';
 import { addTax, taxByRate, totalOf, type TaxParts } from './gst';
+import { looksMistyped, stateOfGstin } from './gstin';
 import { RUPEE, sumOf } from './money';
 import type { Kind } from './numbering';
 import type { StateCode } from './states';
@@ -14,6 +15,12 @@ export const LARGE_SALE_ABOVE = 100_000 * RUPEE;
 export interface Filing {
   gstin: string;
   period: Period;
+}
+
+/** A GSTIN that fails its check is nobody's, so a sound one of its state can stand for it and no amount moves. */
+export function isMendOf(typed: string, later: string): boolean {
+  const sameState = typed !== '' && stateOfGstin(typed) === stateOfGstin(later);
+  return sameState && looksMistyped(typed) && !looksMistyped(later);
 }
 
 /** A bill or a credit note that the return lists by itself. */

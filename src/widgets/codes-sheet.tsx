@@ -3,7 +3,7 @@ import { correctionForm, type Correction } from '@/domain/bill-forms';
 import { t } from '@/i18n';
 import { TextField } from '@/ui/field';
 import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
-import type { Answers } from '@/ui/present';
+import { present, type Answers } from '@/ui/present';
 import { Banner } from '@/ui/status';
 
 interface Props extends Answers<Correction> {
@@ -58,4 +58,18 @@ export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly,
       )}
     </FormSheet>
   );
+}
+
+/** Before a sale to a registered buyer. A code may be left blank. Null if the owner backs out. */
+export function askForCodes(bill: Props['bill']): Promise<Correction | null> {
+  return present<Correction>((onDone) => (
+    <CodesSheet
+      missingOnly
+      title={t('editor.codesTitle')}
+      explanation={t('editor.codesWhy')}
+      submitLabel={t('common.done')}
+      bill={bill}
+      onDone={onDone}
+    />
+  ));
 }

@@ -1,7 +1,9 @@
+import { suggestCorrection } from '@/data/corrections';
 import { correctBill } from '@/data/save-bill';
 import type { Bill } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { present } from '@/ui/present';
 import { CodesSheet } from './codes-sheet';
@@ -9,15 +11,18 @@ import { CodesSheet } from './codes-sheet';
 /** Lets the owner put right a saved bill's HSN codes or its buyer's GSTIN. */
 export function useCorrection() {
   const write = useWrite();
-  return (bill: Bill) =>
-    present<Correction>((onDone) => (
+  const database = useDatabase();
+  return async (bill: Bill) => {
+    const suggested = await database.read((db) => suggestCorrection(db, bill));
+    return present<Correction>((onDone) => (
       <CodesSheet
         title={t('preview.correct')}
         explanation={t('preview.correctWhy')}
         submitLabel={t('common.save')}
-        bill={bill}
+        bill={suggested}
         onSubmit={(correction) => write((tx, { now }) => correctBill(tx, bill.id, correction, now))}
         onDone={onDone}
       />
     ));
+  };
 }

@@ -228,12 +228,31 @@ test('what the portal would reject is found', async () => {
   const shop = await TestShop.open();
   await shop.bill({ lines: [line(1, 10, 5, '')] });
   await shop.bill({ ...REGISTERED, lines: [line(1, 10, 5, '0902')] });
-  await shop.bill({ ...REGISTERED, lines: [line(1, 10, 5, '0902'), line(1, 10, 0, '')] });
+  const uncoded = await shop.bill({ ...REGISTERED, lines: [line(1, 10, 5, '0902'), line(1, 10, 0, '')] });
+  await shop.creditNote(uncoded.id, [{}, { qtyMilli: 1000 }]);
   await shop.bill({ ...NAMED, customerGstin: '22AAAAA0000A1Z5', lines: [line(1, 10, 5, '0902')] });
-  expect(await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]))).toMatchObject([
-    { number: 'TC-0003', lacksHsn: true, mistyped: false },
-    { number: 'TC-0004', lacksHsn: false, mistyped: true },
-  ]);
+  await shop.bill({ ...NAMED, customerGstin: GSTIN, lines: [line(1, 10, 5, '0902')] });
+  expect(await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]))).toMatchObject({
+    ownGstins: [],
+    bills: [
+      { number: 'TC-0003', lacksHsn: true, mistyped: false },
+      { number: 'TC-0004', lacksHsn: false, mistyped: true },
+      { number: 'TC-0005', lacksHsn: false, mistyped: true },
+    ],
+  });
+});
+
+test('the seller’s own mistyped GSTIN is found, and once it is put right its bills are in the return', async () => {
+  const gstin = '27AAAAA0000A1Z5';
+  const shop = await TestShop.open({ gstin });
+  await shop.bill();
+  const problems = await shop.read((db) => listProblems(db, [{ gstin, period: JANUARY }]));
+  expect(problems).toEqual({ ownGstins: [gstin], bills: [], none: false });
+
+  await shop.changeCompany({ gstin: GSTIN });
+  await shop.bill();
+  expect(await json(shop, JANUARY)).toMatchObject({ gstin: GSTIN, b2cs: [{ txval: 30 }] });
+  expect(Object.keys(await accountantFiles(shop, JANUARY)).join()).not.toContain(gstin);
 });
 
 test.each([COMPOSITION, UNREGISTERED])(

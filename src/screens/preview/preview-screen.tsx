@@ -23,15 +23,16 @@ import { useBillMenu } from './use-bill-menu';
 
 export function PreviewScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const preview = useRead(['preview', id], (db) => readPreview(db, id));
-  if (!preview.data) {
+  const preview = useRead(['preview', id], async (db) => ({ id, ...(await readPreview(db, id)) }));
+  // A credit note takes its bill's place on this screen, and the bill must not be shared in its stead.
+  if (preview.data?.id !== id) {
     return (
       <Screen title={null}>
         <Pending {...preview} />
       </Screen>
     );
   }
-  const { bill, ...around } = preview.data;
+  const { id: _id, bill, ...around } = preview.data;
   if (bill instanceof AppError || bill.status === 'draft')
     return <DraftPreview id={id} bill={bill} {...around} />;
   return <BillPreview bill={bill} {...around} />;

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { getBill } from '@/data/bills';
 import { listProblems } from '@/data/filings';
 import { dotted } from '@/domain/format';
 import type { Filing } from '@/domain/gst-return';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
+import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -21,15 +23,21 @@ const AT_ONE_GO = 50;
 
 export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answers<true>) {
   const database = useDatabase();
+  const company = useCompany();
   const correct = useCorrection();
   const problems = useRead(['problems', filings], (db) => listProblems(db, filings));
   const mend = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
-  const mended = problems.data?.length === 0;
+  const mended = problems.data?.none;
+
+  function mendOwnGstin() {
+    onDone(null);
+    router.navigate({ pathname: '/company', params: { id: company.id } });
+  }
 
   return (
     <Sheet
       flush
-      title={t('reports.problemsTitle')}
+      title={t(mended ? 'reports.readyTitle' : 'reports.problemsTitle')}
       onClose={() => onDone(null)}
       footer={
         <Button
@@ -42,8 +50,17 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
       <Text color="secondary" style={layout.gutter}>
         {t(mended ? 'reports.allMended' : 'reports.problemsBody')}
       </Text>
-      {problems.data
-        ?.slice(0, AT_ONE_GO)
+      {problems.data?.ownGstins.map((gstin) => (
+        <ListRow
+          key={gstin}
+          title={gstin}
+          detail={t('reports.ownMistyped')}
+          right={<Icon name="edit" color="primary" />}
+          onPress={mendOwnGstin}
+        />
+      ))}
+      {problems.data?.bills
+        .slice(0, AT_ONE_GO)
         .map((bill) => (
           <ListRow
             key={bill.id}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Report } from '@/data/reports';
 import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
-import { taxByRate, taxOf, type TaxParts } from '@/domain/gst';
+import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst';
 import { METHODS } from '@/domain/payments';
 import { t } from '@/i18n';
 import { Fold } from '@/ui/fold';
@@ -86,20 +86,21 @@ const rateWords = (gstBp: number | null) =>
   gstBp === null ? t('reports.noGst') : t('item.gst', { rate: formatPercent(gstBp) });
 
 function taxFigures({ taxable, ...tax }: TaxParts) {
-  const heads = dotted(
+  const detail = [
+    t('reports.onTaxable', { amount: formatMoney(taxable) }),
     tax.cgst !== 0 && t('reports.halves', { amount: formatMoney(tax.cgst) }),
     tax.igst !== 0 && `${t('document.head.IGST')} ${formatMoney(tax.igst)}`,
-  );
-  const detail = [t('reports.onTaxable', { amount: formatMoney(taxable) }), heads].filter(Boolean).join('\n');
-  return { detail, value: formatMoney(taxOf(tax)) };
+  ];
+  return { detail: detail.filter(Boolean).join('\n'), value: formatMoney(taxOf(tax)) };
 }
 
 export function Taxes({ report: { period, taxes } }: Props) {
   if (taxes.every(({ gstBp }) => gstBp === null)) return null;
+  const rates = taxByRate(taxes);
   return (
     <>
       <SectionHeading>{t('reports.byRate')}</SectionHeading>
-      {taxByRate(taxes).map(({ gstBp, ...parts }) => (
+      {rates.map(({ gstBp, ...parts }) => (
         <FigureRow
           key={String(gstBp)}
           title={rateWords(gstBp)}
@@ -108,6 +109,9 @@ export function Taxes({ report: { period, taxes } }: Props) {
           line={{ gstBp }}
         />
       ))}
+      {rates.length > 1 && (
+        <FigureRow title={t('reports.allGst')} {...taxFigures(addTax(rates))} period={period} />
+      )}
       <Fold label={t('reports.byCode')} style={layout.gutter}>
         {taxes.map(({ hsn, gstBp, ...parts }) => (
           <FigureRow

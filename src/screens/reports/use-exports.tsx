@@ -37,7 +37,7 @@ export function useExports(period: Period) {
 
   /** Whatever the portal would reject is put to the owner first. False if they back out. */
   async function mayExport(filings: Filing[]): Promise<boolean> {
-    if ((await database.read((db) => listProblems(db, filings))).length === 0) return true;
+    if ((await database.read((db) => listProblems(db, filings))).none) return true;
     return (await present<true>((onDone) => <ProblemsSheet filings={filings} onDone={onDone} />)) === true;
   }
 

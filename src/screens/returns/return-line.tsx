@@ -2,7 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import type { BillLine } from '@/domain/bill';
 import type { Credit, ReturnForm } from '@/domain/credit-note';
 import { AppError, attempt } from '@/domain/errors';
-import { formatMoneyShort, formatQuantity } from '@/domain/format';
+import { dotted, formatMoneyShort, formatQuantity } from '@/domain/format';
 import { taxOf } from '@/domain/gst';
 import { ONE_UNIT } from '@/domain/money';
 import { parseQuantity } from '@/domain/typed-numbers';
@@ -29,12 +29,13 @@ export function ReturnLine({ control, position, line, left, byAmount }: Props) {
   }
 
   const most = byAmount ? formatMoneyShort(left.paise) : `${formatQuantity(left.qtyMilli)} ${line.unit}`;
+  const limit = t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most });
   return (
     <TextField
       control={control}
       name={name}
       label={t(byAmount ? 'returns.amountOf' : 'returns.quantityOf', { name: line.name })}
-      hint={t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most })}
+      hint={dotted(limit, !byAmount && t('returns.soldAt', { rate: formatMoneyShort(line.ratePaise) }))}
       keypad="number"
       placeholder={byAmount ? '₹' : '0'}
       right={

@@ -13,7 +13,7 @@ import {
   type Credit,
 } from '@/domain/credit-note';
 import { AppError, attempt } from '@/domain/errors';
-import { formatForTyping, formatMoneyShort, formatQuantity } from '@/domain/format';
+import { formatMoneyShort, formatQuantity } from '@/domain/format';
 import { t } from '@/i18n';
 import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
@@ -42,6 +42,12 @@ export function ReturnScreen() {
   );
 }
 
+/** Where the credit goes, when all of it goes one way. */
+function fateOf(credit: number, { owed, payLater, waived }: Bill) {
+  if (payLater && owed > 0 && credit <= owed) return 'offDue';
+  return owed === 0 && waived === 0 ? 'toGiveBack' : 'credit';
+}
+
 function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
   const write = useWrite();
   const today = useToday();
@@ -59,12 +65,19 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
   const given = schema.safeParse(typed).data;
   const note = given && attempt(() => priceReturn(bill, soFar, { ...given, id }, openedAt));
   const left = bill.lines.map((line, position) => remainderOf(line, soFar[position] ?? NO_CREDIT));
+  const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
 
   const fill = (lines: { typed: string }[], amounts: boolean) =>
     form.reset({ ...form.getValues(), lines, byAmount: amounts }, { keepDefaultValues: true });
-  const everything = left.map(({ qtyMilli, paise }) => ({
-    typed: byAmount ? formatForTyping(paise) : formatQuantity(qtyMilli),
-  }));
+  const everything = left.map(({ qtyMilli }) => ({ typed: formatQuantity(qtyMilli) }));
+
+  // What was typed the other way waits here, so that a look at the other choice loses nothing.
+  const [setAside, putAside] = useState(blank);
+  function switchTo(amounts: boolean) {
+    if (amounts === byAmount) return;
+    putAside(form.getValues().lines.map((line) => ({ ...line })));
+    fill(setAside, amounts);
+  }
 
   const submit = useSubmit(form, async (values) => {
     const saved = await withGiveBack((how) =>
@@ -81,10 +94,8 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
       footer={
         <Row wrap>
           <Stack aria-live="polite" style={layout.grow}>
-            <Text variant="small">{t('returns.credit')}</Text>
-            <Text variant="total">
-              {formatMoneyShort(!note || note instanceof AppError ? 0 : note.grandTotal)}
-            </Text>
+            <Text variant="small">{t(`returns.${fateOf(credit, bill)}`)}</Text>
+            <Text variant="total">{formatMoneyShort(credit)}</Text>
           </Stack>
           <Button label={t('returns.save')} onPress={submit} style={layout.grow} />
         </Row>
@@ -100,8 +111,11 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
           { value: true, label: t('returns.byAmount') },
         ]}
         value={byAmount}
-        onChange={(amounts) => amounts !== byAmount && fill(blank, amounts)}
+        onChange={switchTo}
       />
+      {!byAmount && (
+        <Button kind="tinted" label={t('returns.everything')} onPress={() => fill(everything, false)} />
+      )}
       {bill.lines.map((line, position) => (
         <ReturnLine
           key={position}
@@ -112,7 +126,6 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
           byAmount={byAmount}
         />
       ))}
-      <Button kind="tinted" label={t('returns.everything')} onPress={() => fill(everything, byAmount)} />
       <TextField control={control} name="notes" label={t('returns.reason')} keypad="lines" optional />
     </FormScreen>
   );

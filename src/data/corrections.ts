@@ -1,0 +1,39 @@
+// A code or a GSTIN that is put right once is remembered, so that it is typed once.
+import type { Bill, DraftLine } from '@/domain/bill';
+import { isMendOf } from '@/domain/gst-return';
+import { getCustomer, saveCustomer } from './customers';
+import type { Db, Tx } from './database';
+import { changeProduct, getProduct } from './products';
+
+/** A line without a code takes the one that its product has now. */
+export async function withKnownCodes<Line extends DraftLine>(db: Db, lines: Line[]): Promise<Line[]> {
+  const known: Line[] = [];
+  for (const line of lines)
+    known.push(
+      line.hsn || !line.productId ? line : { ...line, hsn: (await getProduct(db, line.productId)).hsn },
+    );
+  return known;
+}
+
+/** A product without a code takes its line's. */
+export async function learnCodes(tx: Tx, lines: DraftLine[], now: number): Promise<void> {
+  for (const { productId, hsn } of lines)
+    if (productId && hsn && !(await getProduct(tx, productId)).hsn)
+      await changeProduct(tx, productId, { hsn }, now);
+}
+
+/** The customer takes the corrected GSTIN, if theirs is the one that was wrong on the bill. */
+export async function learnGstin(tx: Tx, before: Bill, gstin: string, now: number): Promise<void> {
+  if (!before.customerId || gstin === before.customerGstin) return;
+  const customer = await getCustomer(tx, before.customerId);
+  if (customer.gstin === before.customerGstin) await saveCustomer(tx, { ...customer, gstin }, now);
+}
+
+/** The bill's codes and GSTIN, with whatever has been put right elsewhere since. */
+export async function suggestCorrection(db: Db, { customerId, customerGstin, lines }: Bill) {
+  const known = customerId ? (await getCustomer(db, customerId)).gstin : '';
+  return {
+    customerGstin: isMendOf(customerGstin, known) ? known : customerGstin,
+    lines: await withKnownCodes(db, lines),
+  };
+}
