@@ -28,6 +28,7 @@ export function ReturnLine({ control, position, line, left, byAmount }: Props) {
     field.onChange(qtyMilli > 0 ? formatQuantity(qtyMilli) : '');
   }
 
+  if ((byAmount ? left.paise : left.qtyMilli) === 0) return null;
   const most = byAmount ? formatMoneyShort(left.paise) : `${formatQuantity(left.qtyMilli)} ${line.unit}`;
   const limit = t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most });
   return (
