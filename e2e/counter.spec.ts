@@ -28,6 +28,7 @@ test('twenty bills of three products take four taps each', async ({ page }) => {
   for (let count = 0; count < 20; count++)
     await app.tap('Add Masala Tea', 'Add Samosa', 'Add Bun Maska', 'Cash');
   expect(await page.evaluate(() => window.taps)).toBe(80);
+  await app.sees('Last sale ₹70', 'Paid, Cash');
 
   await app.tap(/^Last bill\s*TC-0020$/);
   await app.sees('₹70.00', 'Paid, Cash');

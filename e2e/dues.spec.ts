@@ -86,7 +86,7 @@ test('unmarked bills are offered before a statement or a reminder', async ({ pag
   );
   const pdf = await app.pdf(['Share as PDF']);
   expect((await pdfPageTexts(pdf)).join(' ')).toMatch(
-    /Accounts <b>&[^]*Bill P-0001 100.00 600.00[^]*Balance due ₹600.00/,
+    /Accounts <b>&[^]*Bill P-0001\s+Lunch\s+100.00 600.00[^]*Balance due ₹600.00/,
   );
   await app.choose('Last month');
   await app.seesFigures({ 'Balance due': '₹500.00' });
@@ -149,7 +149,9 @@ test('money follows a bill that is edited, replaced or cancelled', async ({ page
 test('a wrong tap is undone, and a rounded tab brings the offer of exact totals once', async ({ page }) => {
   const app = await openPantry(page);
   await billFor(app, 'Flat 4', 'Milk');
-  await app.tap('UPI', /Payment$/, 'Undo payment', 'Pay later');
+  await app.tap('UPI', /Payment$/, 'It was cash, not UPI');
+  await app.sees('Paid, Cash');
+  await app.tap(/Payment$/, 'Undo payment', 'Pay later');
   await app.sees('Bill to the paisa from now on?');
   await app.tap('Stop rounding');
   await app.sees('₹29 due');
@@ -159,4 +161,27 @@ test('a wrong tap is undone, and a rounded tab brings the offer of exact totals 
   await app.sees('₹28.50 due');
   await app.tap('Back');
   await expect(app.button(/^To collect\s*₹57.50$/)).toBeVisible();
+});
+
+test('regulars are one tap away, and last month’s statement says what has been paid since', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime('2026-12-15T12:00:00+05:30');
+  const app = await openPantry(page);
+  await billFor(app, 'Anita', 'Lunch');
+  await app.tap('Pay later', 'Next bill', 'Add Lunch', 'Save', 'Pay later', 'Use Anita');
+  await app.sees('On the account of Anita');
+
+  await app.tap(/Payment$/, 'Open customer');
+  await app.sees('Balance ₹200');
+  await page.clock.setSystemTime('2027-01-03T12:00:00+05:30');
+  await page.reload();
+  await app.tap('Receive payment');
+  await app.type({ Amount: '120' });
+  await app.sees('₹80 will still be due.');
+  await expect(page.getByRole('switch')).toHaveCount(0);
+  await app.tap('Cash', 'Statement');
+  expect((await app.whatsAppLink('Send as text')).searchParams.get('text')).toMatch(
+    /1 Dec 2026[^]*Balance due: ₹200.00\*\n\nDue as of today: ₹80.00/,
+  );
 });

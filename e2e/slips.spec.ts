@@ -39,3 +39,23 @@ test('the browser’s Back asks before a sheet loses its text', async ({ page })
   await page.goBack();
   await app.sees('Keep this bill as a draft?');
 });
+
+test('a double tap that opens a sheet does not record the payment on it', async ({ page }) => {
+  await page.clock.install();
+  const app = new App(page);
+  await app.start({ name: 'Tea Corner' });
+  await app.addProducts({ name: 'Tea', price: '15' });
+  await app.openTab('Settings');
+  await app.toggle('Counter mode');
+  await app.openTab('Bills');
+  await app.tap('New bill', 'Add Tea');
+  await doubleTap(app, app.button('UPI'), app.button('Payment received'));
+  await app.tap('Close');
+  await doubleTap(app, app.button('Change calculator'), app.button('Paid in cash'));
+  await app.tap('Close', 'Pay later');
+  await app.type({ 'Customer name': 'Clinic' });
+  await app.tap('Done', 'Back', /^To collect/, /^Clinic/);
+  await doubleTap(app, app.button('Receive payment'), app.field('Amount'));
+  await app.tap('Close');
+  await app.sees(/^Owes you/, '₹15');
+});

@@ -3,10 +3,17 @@ import { withBalances, type AccountEntry, type AccountRow } from '@/domain/accou
 import type { Customer } from '@/domain/customer';
 import type { Db } from './database';
 import { reversalOf } from './receipts';
-import { bills, payments } from './schema';
+import { billLines, bills, payments } from './schema';
 
 const { id, number, date, kind, grandTotal, owed, payLater } = bills;
 const liveFor = (customerId: string) => and(eq(bills.customerId, customerId), eq(bills.status, 'final'));
+
+const ITEMS_NAMED = 3;
+// Drizzle leaves the table's name off a column here, so the outer one is written out.
+const items = sql<string>`(
+  select group_concat(iif(position < ${ITEMS_NAMED}, iif(position = 0, '', ', ') || name, '…'), '')
+  from (select position, name from ${billLines} where billId = bills.id and position <= ${ITEMS_NAMED} order by position)
+)`;
 
 /** Oldest first. It ends on the customer's balance. */
 export async function readAccount(db: Db, customer: Pick<Customer, 'id' | 'opening'>): Promise<AccountRow[]> {
@@ -28,6 +35,7 @@ function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
       means: sql<null>`null`,
       billId: id,
       number,
+      items,
       receiptId: sql<null>`null`,
       amount: sql<number>`iif(${kind} = 'bill', ${grandTotal} - iif(${payLater}, 0, ${owed}), -${grandTotal})`,
     })
@@ -37,7 +45,7 @@ function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
 }
 
 async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
-  const columns = { row: payments, number };
+  const columns = { row: payments, number, waived: bills.waived };
   const rows = [
     ...(await db
       .select(columns)
@@ -50,7 +58,7 @@ async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
       .innerJoin(payments, eq(id, payments.billId))
       .where(eq(bills.customerId, customerId))),
   ].sort((a, b) => a.row.entry - b.row.entry);
-  const posted = new Set(rows.map(({ row }) => row.receiptId));
+  const reversible = reversibleAmong(rows);
 
   const entries = new Map<string, AccountEntry>();
   for (const { row, number: billNumber } of rows) {
@@ -58,8 +66,7 @@ async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
     const tapOnBill =
       billId !== null && means !== 'waiver' && (reason === 'payment' || reason === 'reversal');
     // A wrong tap on a bill and its undoing cancel out here, as do the two sides of a move.
-    const key = `${tapOnBill ? billId : receiptId} ${row.date} ${means}`;
-    const reversible = reason === 'waiver' || (!billId && reason !== 'reversal' && reason !== 'move');
+    const key = `${tapOnBill ? billId : receiptId + reason} ${row.date} ${means}`;
     const entry = entries.get(key) ?? {
       id: key,
       date: row.date,
@@ -68,12 +75,25 @@ async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
       means,
       billId: reason === 'waiver' ? null : billId,
       number: reason === 'waiver' ? null : billNumber,
-      receiptId: reversible && !posted.has(reversalOf(receiptId)) ? receiptId : null,
+      items: null,
+      receiptId: reversible.has(receiptId) ? receiptId : null,
       amount: 0,
     };
     entries.set(key, { ...entry, amount: entry.amount - row.amount });
   }
   return [...entries.values()];
+}
+
+/** Receipts, refunds of an advance and waivers that still stand. Money on a bill is put right on that bill. */
+function reversibleAmong(rows: { row: typeof payments.$inferSelect; waived: number | null }[]): Set<string> {
+  const posted = new Set(rows.map(({ row }) => row.receiptId));
+  const standing = rows.filter(({ row, waived }) => waived !== 0 && !posted.has(reversalOf(row.receiptId)));
+  const receipts = new Set(standing.map(({ row }) => row.receiptId));
+  for (const { row } of rows) {
+    if (row.reason === 'reversal' || row.reason === 'move' || (row.billId && row.reason !== 'waiver'))
+      receipts.delete(row.receiptId);
+  }
+  return receipts;
 }
 
 export type UnmarkedBill = Awaited<ReturnType<typeof listUnmarked>>[number];

@@ -1,12 +1,15 @@
 import { eq } from 'drizzle-orm';
+import { dayInIndia, type Day } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import {
   checkPayment,
   checkWithin,
+  isPaidDue,
   METHODS,
   tenderFor,
   type GiveBack,
   type Mark,
+  type Method,
   type Tender,
 } from '@/domain/payments';
 import type { Moment, Tx } from './database';
@@ -36,7 +39,7 @@ export async function payBill(
   tx: Tx,
   billId: string,
   tender: Tender,
-  { receiptId, now }: Omit<Act, 'companyId'>,
+  { receiptId, now, day }: Omit<Act, 'companyId'> & { day?: Day },
 ): Promise<void> {
   if (await isPosted(tx, receiptId)) return;
   const bill = await getLiveBill(tx, billId);
@@ -46,7 +49,7 @@ export async function payBill(
     const amount = tender[means];
     if (amount === undefined) continue;
     checkWithin(checkPayment(amount), rest, means);
-    entries.push({ billId, reason: 'payment', means, amount });
+    entries.push({ billId, reason: 'payment', means, amount, date: day ?? dayInIndia(now) });
     rest -= amount;
   }
   if (rest > 0) {
@@ -57,10 +60,35 @@ export async function payBill(
   await rebalance(tx, bill.customerId);
 }
 
-/** Marks all that is owed on the bill. A second time changes nothing. */
-export async function markBill(tx: Tx, billId: string, mark: Mark, { now, newId }: Moment): Promise<void> {
+/** Marks all that is owed on the bill, as taken today unless `day` says otherwise. A second time changes nothing. */
+export async function markBill(
+  tx: Tx,
+  billId: string,
+  mark: Mark,
+  { now, newId }: Moment,
+  day?: Day,
+): Promise<void> {
   const { owed } = await getStanding(tx, billId);
-  await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now });
+  await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now, day });
+}
+
+/** All the money on the bill really came by `means`. It stays in the takings of the day on which it came. */
+export async function switchMeans(tx: Tx, billId: string, means: Method, moment: Moment): Promise<void> {
+  const bill = await getLiveBill(tx, billId);
+  const entries = (await holdingsOf(tx, billId))
+    .filter((held) => held.means !== means && held.means !== 'waiver')
+    .flatMap((held): Entry[] => [
+      { ...held, billId, reason: 'reversal', amount: -held.amount },
+      { ...held, billId, reason: 'payment', means },
+    ]);
+  await post(tx, actOf(bill.companyId, moment), entries);
+}
+
+/** One step back: a due that was paid by a wrong tap is a due again, and any other bill is unmarked. */
+export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promise<void> {
+  const wasDue = isPaidDue(await getStanding(tx, billId));
+  await unmarkBill(tx, billId, moment);
+  if (wasDue) await markBill(tx, billId, 'later', moment);
 }
 
 /** Reverses all that was taken on the bill and leaves it unmarked. Receipts set against it return to the customer. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Draft } from '@/domain/bill';
 import {
   isSamePerson,
@@ -67,6 +67,7 @@ function completed(known: Customer, more: Pick<Customer, 'phone' | 'gstin' | 'ad
   };
 }
 
+/** Nobody when it could be either of two, since a guess would put a due on the wrong one. */
 export async function findSamePerson(
   db: Db,
   company: string,
@@ -76,10 +77,9 @@ export async function findSamePerson(
     .select(customerColumns)
     .from(customers)
     .where(and(eq(companyId, company), eq(customers.nameKey, nameKey(person.name))));
-  return (
-    namesakes.find((known) => known.phone === person.phone) ??
-    namesakes.find((known) => isSamePerson(known, person))
-  );
+  const possible = namesakes.filter((known) => isSamePerson(known, person));
+  if (possible.length === 1) return possible[0];
+  return possible.find((known) => person.phone !== '' && known.phone === person.phone);
 }
 
 /** The id of the draft's customer, who is remembered now if new. Null when the draft names nobody. */
@@ -99,6 +99,8 @@ export async function rememberCustomer(
   const known = draft.customerId
     ? await findCustomer(tx, draft.customerId)
     : await findSamePerson(tx, company, typed);
+  // The bill was moved to them, and what is printed on it is someone else's.
+  if (known && nameKey(known.name) !== nameKey(typed.name)) return known.id;
   const customer = known
     ? completed(known, typed)
     : { ...typed, id: moment.newId(), companyId: company, opening: 0 };
@@ -187,8 +189,16 @@ export async function listCustomers(
 const MAX_SUGGESTIONS = 4;
 const RECENT_BILLS = 200;
 
-/** Those whose name or phone holds what was typed. Before anything is typed, those billed last. */
-export async function suggestCustomers(db: Db, company: string, query: string): Promise<Customer[]> {
+/**
+ * Those whose name or phone holds what was typed. Before anything is typed, up to `regulars` of those who were
+ * billed lately or owe, by name, so that each is found in the same place every day.
+ */
+export async function suggestCustomers(
+  db: Db,
+  company: string,
+  query: string,
+  regulars = MAX_SUGGESTIONS,
+): Promise<Customer[]> {
   if (query.trim()) {
     const { rows } = await listCustomers(db, { companyId: company, query }, null);
     const startsSo = ({ name: whole }: Customer) => Number(searchKey(whole).startsWith(searchKey(query)));
@@ -200,8 +210,13 @@ export async function suggestCustomers(db: Db, company: string, query: string): 
     .where(eq(bills.companyId, company))
     .orderBy(desc(bills.date), desc(bills.entry))
     .limit(RECENT_BILLS);
-  const ids = new Set(recent.flatMap((bill) => bill.id ?? []));
-  return Promise.all([...ids].slice(0, MAX_SUGGESTIONS).map((customerId) => getCustomer(db, customerId)));
+  const owing = await listCustomers(db, { companyId: company, query, owing: true }, null);
+  const ids = new Set([...recent, ...owing.rows].flatMap((row) => row.id ?? []));
+  return db
+    .select(customerColumns)
+    .from(customers)
+    .where(inArray(id, [...ids].slice(0, regulars)))
+    .orderBy(customers.search);
 }
 
 export async function totalToCollect(db: Db, company: string): Promise<number> {

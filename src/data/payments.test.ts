@@ -1,9 +1,18 @@
 import { draftOf, duplicateOf } from '@/domain/draft';
 import { aLine, UNREGISTERED } from '@test/support/bills';
 import { noonOn, TestShop } from '@test/support/shop';
+import { statementOf } from '@/domain/account';
+import { readAccount } from './accounts';
 import { listBills } from './bill-list';
-import { attachCustomer, payBill, unmarkBill } from './bill-payments';
-import { findLookalikes, getCustomer, listCustomers, saveCustomer } from './customers';
+import { attachCustomer, markBill, payBill, switchMeans, undoPayment, unmarkBill } from './bill-payments';
+import {
+  findLookalikes,
+  findSamePerson,
+  getCustomer,
+  listCustomers,
+  saveCustomer,
+  suggestCustomers,
+} from './customers';
 import { receivePayment, refundAdvance, reverseReceipt, waive } from './receipts';
 import { cancelBill, reviseBill, saveBill } from './save-bill';
 import { takingsIn } from './takings';
@@ -28,6 +37,8 @@ const takings = (day = '2027-01-06') =>
   shop.read((db) => takingsIn(db, shop.companyId, { from: day, to: day }));
 const everyone = async () =>
   (await shop.read((db) => listCustomers(db, { companyId: shop.companyId, query: '' }, null))).rows;
+
+const accountOf = (id) => shop.read(async (db) => readAccount(db, await getCustomer(db, id)));
 
 async function onTab(rupees, customerName = 'Second floor office') {
   const bill = await shop.bill({ customerName, lines: costing(rupees) });
@@ -132,7 +143,122 @@ test('undoing a payment adds a reversal on the day of the mistake, and deletes n
   ]);
 });
 
+test('a payment that was tapped as the wrong means is put right on its own day', async () => {
+  const bill = await shop.bill({ lines: costing(100) });
+  await pay(bill, { cash: 10_000 });
+  shop.now = noonOn('2027-01-07');
+  await Promise.all([1, 2].map(() => shop.write((tx) => switchMeans(tx, bill.id, 'upi', shop))));
+  expect(await shop.get(bill.id)).toMatchObject({ paidCash: 0, paidUpi: 10_000, owed: 0 });
+  expect([await takings(), await takings('2027-01-07')]).toEqual([
+    { cash: 0, upi: 10_000 },
+    { cash: 0, upi: 0 },
+  ]);
+});
+
+test('a forgotten tap can be counted on the day of its bill', async () => {
+  const bill = await shop.bill({ lines: costing(100) });
+  shop.now = noonOn('2027-01-20');
+  await shop.write((tx) => markBill(tx, bill.id, 'cash', shop, bill.date));
+  expect([(await takings()).cash, (await takings('2027-01-20')).cash]).toEqual([10_000, 0]);
+});
+
+test('undoing a payment on a tab brings the due back, and undoing again unmarks the bill', async () => {
+  const bill = await onTab(100);
+  await pay(bill, { cash: 10_000 });
+  const undo = () => shop.write((tx) => undoPayment(tx, bill.id, shop));
+  await undo();
+  expect([await balanceOf(bill.customerId), await takings()]).toEqual([100, { cash: 0, upi: 0 }]);
+  await undo();
+  expect(await shop.get(bill.id)).toMatchObject({ payLater: false, owed: 10_000 });
+});
+
+describe('a customer’s account', () => {
+  test('does not count a reversed receipt or a refund as billed', async () => {
+    const { customerId } = await onTab(500);
+    const mistaken = receipt(customerId, 300);
+    await shop.write(async (tx) => {
+      await receivePayment(tx, mistaken, 'cash');
+      await reverseReceipt(tx, mistaken.receiptId, shop.now);
+      await receivePayment(tx, receipt(customerId, 600), 'upi');
+      await refundAdvance(tx, receipt(customerId, 100), 'cash');
+    });
+    expect(
+      statementOf(0, await accountOf(customerId), { from: '2027-01-01', to: '2027-01-31' }),
+    ).toMatchObject({
+      charged: 50_000,
+      paid: 50_000,
+      closing: 0,
+    });
+  });
+
+  test('names what each bill was for', async () => {
+    const lines = ['Lunch', 'Tea', 'Milk', 'Curd'].map((name) => aLine({ name }));
+    for (const count of [2, 4])
+      await pay(await shop.bill({ customerName: 'Office', lines: lines.slice(0, count) }), {});
+    const [{ id }] = await everyone();
+    expect((await accountOf(id)).map(({ items }) => items)).toEqual(['Lunch, Tea', 'Lunch, Tea, Milk…']);
+  });
+
+  test('offers no reversal that would put money back on a cancelled bill', async () => {
+    const bill = await onTab(100);
+    await pay(bill, { cash: 4000 });
+    await shop.write((tx) => receivePayment(tx, receipt(bill.customerId, 60), 'cash'));
+    await shop.write((tx) => cancelBill(tx, bill.id, shop, 'cash'));
+    expect((await accountOf(bill.customerId)).at(-1)).toMatchObject({
+      what: 'refund',
+      amount: 10_000,
+      receiptId: null,
+    });
+  });
+
+  test('offers no reversal of a waiver that has lapsed', async () => {
+    const bill = await onTab(100);
+    await shop.write((tx) => waive(tx, receipt(bill.customerId, 5)));
+    const reversible = async () => (await accountOf(bill.customerId)).filter(({ receiptId }) => receiptId);
+    expect(await reversible()).toMatchObject([{ what: 'waiver' }]);
+    await shop.write((tx) => cancelBill(tx, bill.id, shop));
+    expect(await reversible()).toEqual([]);
+  });
+
+  test('calls what went back on a replaced bill a refund', async () => {
+    const bill = await shop.bill({ customerName: 'Office', lines: costing(100) });
+    await pay(bill, { cash: 10_000 });
+    const copy = { ...duplicateOf(bill, shop.newId()), parentId: bill.id, lines: costing(80) };
+    await shop.write((tx) => saveBill(tx, shop.companyId, copy, shop, 'cash'));
+    expect((await accountOf(bill.customerId)).at(-1)).toMatchObject({
+      what: 'refund',
+      amount: 2000,
+      balance: 0,
+    });
+  });
+});
+
 describe('customers', () => {
+  test('who share a name are not told apart by a guess', async () => {
+    for (const customerPhone of ['9876543210', '9876500000'])
+      await shop.bill({ customerName: 'Rahul', customerPhone });
+    const find = (phone) => shop.read((db) => findSamePerson(db, shop.companyId, { name: 'Rahul', phone }));
+    expect(await find('')).toBeUndefined();
+    expect(await find('9876500000')).toMatchObject({ phone: '9876500000' });
+  });
+
+  test('do not learn the phone that is printed on a bill which was moved to them', async () => {
+    const { customerId } = await onTab(10, 'Rahul');
+    const bill = await shop.bill({ customerName: 'Anita', customerPhone: '9876543210' });
+    await shop.write((tx) => attachCustomer(tx, bill.id, customerId));
+    const moved = draftOf(await shop.get(bill.id));
+    await shop.write((tx) => reviseBill(tx, moved, shop));
+    expect(await shop.read((db) => getCustomer(db, customerId))).toMatchObject({ name: 'Rahul', phone: '' });
+  });
+
+  test('with a tab are offered by name before anything is typed, however long ago they came', async () => {
+    for (const name of ['Zoya', 'Manoj']) await onTab(10, name);
+    for (let count = 0; count < 200; count++) await shop.bill();
+    await shop.bill({ customerName: 'Anita' });
+    const offered = await shop.read((db) => suggestCustomers(db, shop.companyId, '', 30));
+    expect(offered.map(({ name }) => name)).toEqual(['Anita', 'Manoj', 'Zoya']);
+  });
+
   test('are remembered once, however the name is spaced or cased', async () => {
     await shop.bill({ customerName: 'R. K. Stores' });
     await shop.bill({ customerName: 'rk stores', customerPhone: '9876543210' });

@@ -33,8 +33,9 @@ export type StatementView = ReturnType<typeof statementView>;
 export function statementView(statement: Statement, customer: Customer, company: Company) {
   const t = billWords(company);
   const { rows, closing } = statement;
+  const { balance } = customer;
   const title = t('account.statement');
-  const figure = (paise: number) => ({ text: paise > 0 ? formatAmount(paise) : '' });
+  const figure = (paise: number) => ({ text: paise === 0 ? '' : formatAmount(paise) });
   const day = (date: Day) => ({ text: formatDay(date, t).replaceAll(' ', '\u00a0') });
   const table: Table = {
     columns: [
@@ -55,9 +56,9 @@ export function statementView(statement: Statement, customer: Customer, company:
       ],
       ...rows.map((row) => [
         day(row.date),
-        { text: entryWords(row, t) },
-        figure(row.amount),
-        figure(-row.amount),
+        { text: entryWords(row, t), note: row.items ?? undefined },
+        figure(row.what === 'bill' ? row.amount : 0),
+        figure(row.what === 'bill' ? 0 : -row.amount),
         { text: formatAmount(row.balance) },
       ]),
     ],
@@ -87,7 +88,13 @@ export function statementView(statement: Statement, customer: Customer, company:
       label: t(closing < 0 ? 'account.advance' : 'account.due'),
       value: formatMoney(Math.abs(closing)),
     },
-    upiLine: closing > 0 && upiLine(company, t),
+    // Without it, last month's statement would ask again for what has been paid since.
+    today:
+      balance !== closing &&
+      t(balance < 0 ? 'account.advanceToday' : 'account.dueToday', {
+        amount: formatMoney(Math.abs(balance)),
+      }),
+    upiLine: balance > 0 && upiLine(company, t),
   };
 }
 
@@ -98,7 +105,7 @@ export function statementText(view: StatementView): string {
     [view.seller.name, `${view.title}: ${view.customer.name}`, view.period],
     view.brief,
     [...view.summary.map(rowText), `*${rowText(view.closing)}*`],
-    [view.upiLine],
+    [view.today, view.upiLine],
   );
 }
 
@@ -135,7 +142,10 @@ export function statementHtml({ seller, customer, ...view }: StatementView): str
       </section>
       ${tableHtml(view.table)}
       <section class="closing split">
-        <p>${view.upiLine}</p>
+        <div>
+          <p class="lead">${view.today}</p>
+          <p>${view.upiLine}</p>
+        </div>
         ${totalsHtml(view.summary, view.closing)}
       </section>`,
   );

@@ -12,6 +12,8 @@ export interface AccountEntry {
   /** The bill or note that it is, or that it was taken on. */
   billId: string | null;
   number: string | null;
+  /** The first few things on a bill or a note. */
+  items: string | null;
   /** Set while it can be reversed. */
   receiptId: string | null;
   /** Positive when the customer comes to owe more. */
@@ -33,6 +35,7 @@ export interface Statement {
   broughtForward: number;
   rows: AccountRow[];
   charged: number;
+  /** All that lowered the balance, less reversals and refunds. */
   paid: number;
   closing: number;
 }
@@ -40,7 +43,7 @@ export interface Statement {
 export function statementOf(opening: number, account: AccountRow[], period: Period): Statement {
   const broughtForward = account.filter(({ date }) => date < period.from).at(-1)?.balance ?? opening;
   const rows = account.filter(({ date }) => date >= period.from && date <= period.to);
-  const charged = sumOf(rows, ({ amount }) => Math.max(amount, 0));
-  const paid = sumOf(rows, ({ amount }) => Math.max(-amount, 0));
+  const charged = sumOf(rows, ({ what, amount }) => (what === 'bill' ? amount : 0));
+  const paid = sumOf(rows, ({ what, amount }) => (what === 'bill' ? 0 : -amount));
   return { period, broughtForward, rows, charged, paid, closing: broughtForward + charged - paid };
 }

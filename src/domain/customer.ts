@@ -1,8 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
+import type { Buyer, Draft } from './bill';
 import type { Day } from './dates';
 import { gstinField, linesField, nameField, optionalField, phoneField } from './fields';
 import { formatForTyping } from './format';
+import { stateOfGstin } from './gstin';
 import { MAX_LENGTH } from './limits';
 import { searchKey } from './text';
 import { parseAmount } from './typed-numbers';
@@ -54,6 +56,27 @@ export function customerFormOf({
     address,
     opening: opening ? formatForTyping(opening) : '',
     openingIsAdvance: opening < 0,
+  };
+}
+
+export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply'>;
+
+/** A known customer as the draft's buyer. What was `typed` wins, unless it is left over from the buyer before. */
+export function buyerFor(customer: Customer, draft: Draft, typed?: TypedBuyer): TypedBuyer {
+  const replacing = draft.customerName !== '' && nameKey(draft.customerName) !== nameKey(customer.name);
+  const fresh = (field: keyof Buyer) => (replacing && typed?.[field] === draft[field] ? '' : typed?.[field]);
+  const customerGstin = fresh('customerGstin') || customer.gstin;
+  const place = typed ? typed.placeOfSupply : draft.placeOfSupply;
+  const cameWithEarlierGstin =
+    customerGstin !== draft.customerGstin && place === stateOfGstin(draft.customerGstin);
+  const chosen = cameWithEarlierGstin ? null : place;
+  const theirs = stateOfGstin(customerGstin);
+  return {
+    customerName: customer.name,
+    customerPhone: fresh('customerPhone') || customer.phone,
+    customerGstin,
+    customerAddress: fresh('customerAddress') || customer.address,
+    placeOfSupply: typed ? (chosen ?? theirs) : (theirs ?? chosen),
   };
 }
 

@@ -126,6 +126,7 @@ export function sameDraft(one: Draft, other: Draft): boolean {
     const { kind, date, placeOfSupply, gstInclusive, discount, notes, lines } = draft;
     return JSON.stringify([
       kind,
+      draft.customerId,
       buyerOf(draft),
       date,
       placeOfSupply,

@@ -6,6 +6,7 @@ import { parseAmount } from '@/domain/typed-numbers';
 import { t } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Choices } from '@/ui/choice';
+import { DoubleTapShield } from '@/ui/double-tap-shield';
 import { TextField } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
 import { present, type Answers } from '@/ui/present';
@@ -33,7 +34,12 @@ function ChangeSheet({ owed, onDone }: { owed: number } & Answers<true>) {
     <Sheet
       title={t('pay.change')}
       onClose={() => onDone(null)}
-      footer={<Button label={t('pay.paidInCash')} onPress={finish} />}
+      footer={
+        <>
+          <Button label={t('pay.paidInCash')} onPress={finish} />
+          <DoubleTapShield />
+        </>
+      }
     >
       <Figure label={t('pay.toPay')} paise={owed} />
       <Choices

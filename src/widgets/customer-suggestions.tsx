@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findLookalikes, findSamePerson, suggestCustomers } from '@/data/customers';
 import type { Customer } from '@/domain/customer';
@@ -12,18 +13,39 @@ import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { balanceWords } from './standing';
 
+/** A pantry's worth of tabs, each one tap away. */
+const TABS_OFFERED = 30;
+
+/**
+ * Who to offer for part of a name or of a phone number. For a due the regulars come first, and `startTyping`
+ * is called only if there are none, since the keyboard would hide them.
+ */
+export function useSuggestions(query: string, forDue: boolean, startTyping: () => void): Customer[] {
+  const { id } = useCompany();
+  const regulars = useRead(['regulars', id, forDue], (db) =>
+    suggestCustomers(db, id, '', forDue ? TABS_OFFERED : undefined),
+  ).data;
+  const typed = query.trim();
+  const matches = useRead(['suggestions', id, typed], async (db) =>
+    typed ? suggestCustomers(db, id, typed) : null,
+  ).data;
+  const noRegulars = forDue && regulars?.length === 0;
+  const focus = useEffectEvent(startTyping);
+  useEffect(() => {
+    if (noRegulars) focus();
+  }, [noRegulars]);
+  return matches ?? regulars ?? [];
+}
+
 interface Props {
-  /** Part of a name or of a phone number. */
-  query: string;
+  customers: Customer[];
   /** One who should not be offered. */
   except?: string | null;
   onPick(customer: Customer): void;
 }
 
-export function CustomerSuggestions({ query, except, onPick }: Props) {
-  const { id } = useCompany();
-  const { data = [] } = useRead(['suggestions', id, query], (db) => suggestCustomers(db, id, query));
-  const offered = data.filter((customer) => customer.id !== except);
+export function CustomerChips({ customers, except, onPick }: Props) {
+  const offered = customers.filter((customer) => customer.id !== except);
   if (offered.length === 0) return null;
   return (
     <View style={styles.chips}>

@@ -109,7 +109,7 @@ function EntryRow({ entry, onPress }: { entry: AccountRow; onPress(): void }) {
   return (
     <ListRow
       title={entryWords(entry)}
-      detail={formatDay(entry.date)}
+      detail={dotted(formatDay(entry.date), entry.items)}
       disabled={!entry.billId && !entry.receiptId}
       onPress={onPress}
       right={
@@ -117,7 +117,11 @@ function EntryRow({ entry, onPress }: { entry: AccountRow; onPress(): void }) {
           <Text variant="strong" color={entry.amount < 0 ? 'primary' : 'ink'}>
             {formatMoneyShort(entry.amount)}
           </Text>
-          <Text variant="small">{balanceWords(entry.balance) || t('customers.nothingDue')}</Text>
+          <Text variant="small">
+            {entry.balance < 0
+              ? balanceWords(entry.balance)
+              : t('customers.running', { amount: formatMoneyShort(entry.balance) })}
+          </Text>
         </>
       }
     />

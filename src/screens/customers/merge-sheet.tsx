@@ -1,19 +1,24 @@
 import { useState } from 'react';
+import { findLookalikes, suggestCustomers } from '@/data/customers';
 import type { Customer } from '@/domain/customer';
 import { t } from '@/i18n';
+import { useRead } from '@/state/use-read';
 import type { Answers } from '@/ui/present';
 import { SearchBox } from '@/ui/search-box';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { CustomerSuggestions } from '@/widgets/customer-suggestions';
+import { CustomerChips } from '@/widgets/customer-suggestions';
 
 export function MergeSheet({ from, onDone }: { from: Customer } & Answers<Customer>) {
   const [query, setQuery] = useState('');
+  const { data = [] } = useRead(['mergeInto', from.id, query], (db) =>
+    query.trim() ? suggestCustomers(db, from.companyId, query) : findLookalikes(db, from.companyId, from),
+  );
   return (
     <Sheet title={t('customers.merge')} onClose={() => onDone(null)}>
       <Text color="secondary">{t('customers.mergeWhich', { name: from.name })}</Text>
       <SearchBox autoFocus label={t('customers.search')} value={query} onChangeText={setQuery} />
-      <CustomerSuggestions query={query} except={from.id} onPick={onDone} />
+      <CustomerChips customers={data} except={from.id} onPick={onDone} />
     </Sheet>
   );
 }

@@ -4,12 +4,13 @@ import { receivePayment, refundAdvance, waive } from '@/data/receipts';
 import { newId } from '@/device/ids';
 import type { Customer } from '@/domain/customer';
 import { formatForTyping, formatMoneyShort } from '@/domain/format';
-import { receiptForm } from '@/domain/payment-forms';
+import { isSmallRest, receiptForm } from '@/domain/payment-forms';
 import { METHODS, type Method } from '@/domain/payments';
 import { t } from '@/i18n';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/button';
 import { SwitchField } from '@/ui/choice';
+import { DoubleTapShield } from '@/ui/double-tap-shield';
 import { TextField } from '@/ui/field';
 import { useSchemaForm, useSubmit } from '@/ui/form';
 import { layout, Row } from '@/ui/layout';
@@ -28,13 +29,14 @@ export function ReceiptSheet({ purpose, customer, onDone }: Props) {
   const write = useWrite();
   const [[receiptId, waiverId]] = useState(() => [newId(), newId()] as const);
   const whole = purpose === 'refund' ? -customer.balance : customer.balance;
+  const suggested = purpose === 'waive' ? isSmallRest(whole, whole) : whole > 0;
   const form = useSchemaForm(receiptForm, {
-    amount: whole > 0 ? formatForTyping(whole) : '',
+    amount: suggested ? formatForTyping(whole) : '',
     waiveRest: false,
   });
   const typed = receiptForm.safeParse(useWatch({ control: form.control })).data;
   const rest = typed ? customer.balance - typed.amount : null;
-  const mayWaiveRest = purpose === 'receive' && rest !== null && rest > 0;
+  const mayWaiveRest = purpose === 'receive' && rest !== null && isSmallRest(rest, whole);
 
   const submit = useSubmit(form, async ({ amount, waiveRest }, means?: Method) => {
     await write(async (tx, { now }) => {
@@ -61,20 +63,23 @@ export function ReceiptSheet({ purpose, customer, onDone }: Props) {
       title={t(`customers.${purpose}`)}
       onClose={() => onDone(null)}
       footer={
-        purpose === 'waive' ? (
-          <Button label={t('customers.waiveIt')} onPress={() => submit()} />
-        ) : (
-          <Row wrap>
-            {METHODS.map((means) => (
-              <Button
-                key={means}
-                label={t(`pay.${means}`)}
-                onPress={() => submit(means)}
-                style={layout.fill}
-              />
-            ))}
-          </Row>
-        )
+        <>
+          {purpose === 'waive' ? (
+            <Button label={t('customers.waiveIt')} onPress={() => submit()} />
+          ) : (
+            <Row wrap>
+              {METHODS.map((means) => (
+                <Button
+                  key={means}
+                  label={t(`pay.${means}`)}
+                  onPress={() => submit(means)}
+                  style={layout.fill}
+                />
+              ))}
+            </Row>
+          )}
+          <DoubleTapShield />
+        </>
       }
     >
       <TextField

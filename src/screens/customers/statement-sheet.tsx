@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { sharePdf } from '@/device/pdf';
 import { statementHtml, statementText, statementView } from '@/documents/customer-statement';
 import { statementOf } from '@/domain/account';
+import type { Period } from '@/domain/dates';
 import { NAMED_PERIODS } from '@/domain/periods';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -22,7 +23,11 @@ export function StatementSheet({
 }: { page: CustomerPage } & Answers<never>) {
   const company = useCompany();
   const today = useToday();
-  const [period, setPeriod] = useState(() => NAMED_PERIODS.thisMonth(today));
+  const [period, setPeriod] = useState(() => {
+    const [thisMonth, lastMonth] = [NAMED_PERIODS.thisMonth(today), NAMED_PERIODS.lastMonth(today)];
+    const billedIn = (month: Period) => statementOf(0, account, month).charged > 0;
+    return !billedIn(thisMonth) && billedIn(lastMonth) ? lastMonth : thisMonth;
+  });
   // A statement cannot vouch for days that have not come.
   const upToToday = { from: period.from, to: period.to > today && period.from <= today ? today : period.to };
   const view = statementView(statementOf(customer.opening, account, upToToday), customer, company);
@@ -49,6 +54,7 @@ export function StatementSheet({
           <Text variant={row === view.closing ? 'title' : 'label'}>{row.value}</Text>
         </Row>
       ))}
+      {view.today && <Text color="secondary">{view.today}</Text>}
     </Sheet>
   );
 }

@@ -27,9 +27,10 @@ export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } 
 
   const finish = useAction(async (otherwise?: Mark) => {
     await write(async (tx, moment) => {
-      for (const { id } of bills) {
+      for (const { id, date } of bills) {
         const mark = marks[id] ?? otherwise;
-        if (mark) await markBill(tx, id, mark, moment);
+        // The tap was forgotten, not the money: today's drawer does not hold it.
+        if (mark) await markBill(tx, id, mark, moment, date);
       }
     });
     onDone(true);
@@ -55,7 +56,8 @@ export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } 
         {t('customers.unmarked', {
           count: bills.length,
           amount: formatMoneyShort(sumOf(bills, (bill) => bill.owed)),
-        })}
+        })}{' '}
+        {t('customers.unmarkedHow')}
       </Text>
       {bills.map(({ id, number, date, owed }) => (
         <Stack key={id} gap="xs">

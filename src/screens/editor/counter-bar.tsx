@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { latestBill } from '@/data/bills';
+import { getStanding } from '@/data/ledger';
 import type { Bill } from '@/domain/bill';
 import { AppError } from '@/domain/errors';
 import { formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { StandingBadge } from '@/widgets/standing';
 import { Total } from './total';
 import type { Counter } from './use-counter';
 
@@ -50,7 +53,27 @@ export function LastBill({ saving, onOpen }: { saving: boolean; onOpen(id: strin
   );
 }
 
+/** On the empty counter, what the last tap recorded: the owner is still taking the money, and may have slipped. */
+export function LastSale({ saving }: { saving: boolean }) {
+  const { id } = useCompany();
+  const today = useToday();
+  const sale = useRead(['lastSale', id, today], async (db) => {
+    const last = await latestBill(db, id);
+    return last?.date === today ? getStanding(db, last.id) : null;
+  }).data;
+  if (sale?.status !== 'final') return null;
+  // It keeps its room while a bill is saved, so that the drafts below stay under the thumb.
+  return (
+    <Row wrap aria-hidden={saving} style={[styles.sale, saving && styles.unseen]}>
+      <Text variant="label">{t('counter.lastSale', { amount: formatMoneyShort(sale.grandTotal) })}</Text>
+      <StandingBadge bill={sale} />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  sale: { ...layout.between, paddingHorizontal: space.l, paddingTop: space.m },
+  unseen: { opacity: 0 },
   total: { flexGrow: 1, flexShrink: 1 },
   // The buttons keep their places while the total grows, so that a thumb can learn them.
   ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },

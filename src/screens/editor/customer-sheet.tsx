@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { buyerOf, type Buyer, type Draft } from '@/domain/bill';
+import { buyerOf, type Draft } from '@/domain/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/bill-forms';
-import type { Customer } from '@/domain/customer';
+import { buyerFor, type Customer, type TypedBuyer } from '@/domain/customer';
 import { stateOfGstin } from '@/domain/gstin';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -11,9 +11,9 @@ import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
 import { present, type Answers } from '@/ui/present';
 import { StateField } from '@/ui/state-field';
 import { Banner } from '@/ui/status';
-import { CustomerSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
+import { CustomerChips, useSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
 
-type BuyerAnswer = Buyer & Pick<Draft, 'placeOfSupply' | 'customerId'>;
+type BuyerAnswer = TypedBuyer & Pick<Draft, 'customerId'>;
 
 /** A due needs the customer's name, and the law may need their address too. */
 const FORMS = { optional: buyerForm, forDue: debtorForm, byLaw: namedBuyerForm };
@@ -31,6 +31,7 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
   /** The known customer whose details are in the form, for as long as the name stays theirs. */
   const [known, setKnown] = useState({ id: draft.customerId, name: draft.customerName });
   const [query, setQuery] = useState('');
+  const suggestions = useSuggestions(query, need === 'forDue', () => form.setFocus('customerName'));
   const { control } = form;
   const gstin = useWatch({ control, name: 'customerGstin' }).trim();
   const registered = company.gstin !== '' && gstin !== '';
@@ -41,21 +42,13 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
     if (state !== stateOfGstin(gstin)) form.setValue('placeOfSupply', state);
   }
 
-  function finish(buyer: Omit<BuyerAnswer, 'customerId'>, customerId: string | null) {
+  function finish(buyer: TypedBuyer, customerId: string | null) {
     const placeOfSupply = buyer.placeOfSupply === company.stateCode ? null : buyer.placeOfSupply;
     onDone({ ...buyer, customerId, placeOfSupply });
   }
 
-  /** What was typed here is newer than what is remembered. */
-  function take(customer: Customer, typed: Partial<Omit<BuyerAnswer, 'customerId'>> = {}) {
-    const customerGstin = typed.customerGstin || customer.gstin;
-    const buyer = {
-      customerName: customer.name,
-      customerPhone: typed.customerPhone || customer.phone,
-      customerGstin,
-      customerAddress: typed.customerAddress || customer.address,
-      placeOfSupply: typed.placeOfSupply ?? stateOfGstin(customerGstin) ?? draft.placeOfSupply,
-    };
+  function take(customer: Customer, typed?: TypedBuyer) {
+    const buyer = buyerFor(customer, draft, typed);
     if (!byLaw || buyer.customerAddress) return finish(buyer, customer.id);
     setKnown(customer);
     form.reset(buyer, { keepDefaultValues: true });
@@ -84,11 +77,11 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
         name="customerName"
         label={t('editor.customerName')}
         optional={need === 'optional' && !registered}
-        autoFocus
+        autoFocus={need !== 'forDue'}
         onChangeText={setQuery}
         onSubmitEditing={submit}
       />
-      <CustomerSuggestions query={query} except={known.id} onPick={take} />
+      <CustomerChips customers={suggestions} except={need === 'forDue' ? null : known.id} onPick={take} />
       <TextField
         control={control}
         name="customerPhone"

@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useAction } from '@/ui/use-action';
+import { AccountNote } from '@/widgets/account-note';
 import { askForBuyer } from './customer-sheet';
 import { DetailsSheet, type Details } from './details-sheet';
 import { DiscountSheet } from './discount-sheet';
@@ -63,6 +64,7 @@ export function DetailChips({ draft, actions, revising }: Props) {
           )
         }
       />
+      <AccountNote bill={draft} />
     </Row>
   );
 }

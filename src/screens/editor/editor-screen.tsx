@@ -17,7 +17,7 @@ import { Pending } from '@/ui/status';
 import { useAction } from '@/ui/use-action';
 import { withGiveBack } from '@/widgets/give-back';
 import { openBill } from '@/widgets/navigation';
-import { CounterBar, LastBill } from './counter-bar';
+import { CounterBar, LastBill, LastSale } from './counter-bar';
 import { DetailChips } from './detail-chips';
 import { readStart, type EditorStart } from './editor-start';
 import { EmptyBill } from './empty-bill';
@@ -117,15 +117,18 @@ function Editor({ first }: { first: EditorStart }) {
         taxed={chargesGst(company)}
         actions={lineActions}
         empty={
-          <EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id}>
-            {draft.kind === 'bill' && !revising && !draft.parentId && (
-              <Button
-                kind="plain"
-                label={t('estimates.instead')}
-                onPress={() => actions.change({ kind: 'estimate' })}
-              />
-            )}
-          </EmptyBill>
+          <>
+            {atCounter && <LastSale saving={counter.saving} />}
+            <EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id}>
+              {draft.kind === 'bill' && !revising && !draft.parentId && (
+                <Button
+                  kind="plain"
+                  label={t('estimates.instead')}
+                  onPress={() => actions.change({ kind: 'estimate' })}
+                />
+              )}
+            </EmptyBill>
+          </>
         }
       >
         <DetailChips draft={draft} actions={actions} revising={revising !== null} />

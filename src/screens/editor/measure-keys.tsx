@@ -15,7 +15,7 @@ interface Props {
 export function MeasureKeys({ unit, typed, onType }: Props) {
   const small = measureOf(unit)?.small;
   if (!small) return null;
-  const figure = /[\d.,]+/.exec(typed)?.[0] ?? '';
+  const figure = /[\d०-९.,]+/.exec(typed)?.[0] ?? '';
   const keys = [
     ['¼', '¼'],
     ['½', '½'],

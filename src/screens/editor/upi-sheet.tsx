@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/button';
+import { DoubleTapShield } from '@/ui/double-tap-shield';
 import { present, type Answers } from '@/ui/present';
 import { Sheet } from '@/ui/sheet';
 import { Pending } from '@/ui/status';
@@ -26,7 +27,12 @@ function UpiSheet({ bill, onDone }: { bill: Bill } & Answers<true>) {
     <Sheet
       title={t('counter.upiTitle', { amount: formatMoneyShort(bill.grandTotal) })}
       onClose={() => onDone(null)}
-      footer={<Button label={t('counter.received')} onPress={() => onDone(true)} />}
+      footer={
+        <>
+          <Button label={t('counter.received')} onPress={() => onDone(true)} />
+          <DoubleTapShield />
+        </>
+      }
     >
       {number.data ? (
         <PaymentQr paise={bill.grandTotal} note={number.data} size={Math.min(width * 0.85, LARGEST_QR)} />

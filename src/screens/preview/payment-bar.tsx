@@ -9,6 +9,7 @@ import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { AccountNote } from '@/widgets/account-note';
 import { standingWords } from '@/widgets/standing';
 import { usePayment } from './use-payment';
 
@@ -20,6 +21,7 @@ export function PaymentBar({ bill }: { bill: Bill }) {
   const unmarked = bill.owed > 0 && !bill.payLater;
   return (
     <>
+      <AccountNote bill={bill} />
       {standing && (
         <Touchable onPress={showMore}>
           <Row wrap style={layout.between}>

@@ -8,7 +8,7 @@ import { useWrite } from '@/state/use-write';
 import { TextField } from '@/ui/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
 import { present, type Answers } from '@/ui/present';
-import { CustomerSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
+import { CustomerChips, useSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
 
 const personForm = debtorForm.pick({ customerName: true, customerPhone: true });
 
@@ -23,6 +23,7 @@ function PickSheet({ title, bill, onDone }: { title: string; bill: Bill } & Answ
   const customerPhone = bill.customerId ? '' : bill.customerPhone;
   const form = useSchemaForm(personForm, { customerName: '', customerPhone });
   const [query, setQuery] = useState(customerPhone);
+  const suggestions = useSuggestions(query, true, () => form.setFocus('customerName'));
 
   const submit = useSubmit(form, async ({ customerName: name, customerPhone: phone }) => {
     const person = await whoIs({ name, phone });
@@ -41,11 +42,11 @@ function PickSheet({ title, bill, onDone }: { title: string; bill: Bill } & Answ
         control={form.control}
         name="customerName"
         label={t('editor.customerName')}
-        autoFocus
+        autoFocus={customerPhone !== ''}
         onChangeText={setQuery}
         onSubmitEditing={submit}
       />
-      <CustomerSuggestions query={query} except={bill.customerId} onPick={({ id }) => onDone(id)} />
+      <CustomerChips customers={suggestions} except={bill.customerId} onPick={({ id }) => onDone(id)} />
       <TextField
         control={form.control}
         name="customerPhone"

@@ -1,7 +1,7 @@
-import { attachCustomer, markBill, payBill, unmarkBill } from '@/data/bill-payments';
+import { attachCustomer, markBill, payBill, switchMeans, undoPayment } from '@/data/bill-payments';
 import type { Bill } from '@/domain/bill';
 import { formatMoneyShort } from '@/domain/format';
-import { isMarked, METHODS, type Mark, type Tender } from '@/domain/payments';
+import { isMarked, isPaidDue, METHODS, type Mark, type Tender } from '@/domain/payments';
 import { t } from '@/i18n';
 import { useWrite } from '@/state/use-write';
 import { showMenu } from '@/ui/menu';
@@ -39,6 +39,9 @@ export function usePayment(bill: Bill) {
     return true;
   }
 
+  const paid = { cash: bill.paidCash, upi: bill.paidUpi };
+  const ownMoney = paid.cash + paid.upi;
+
   const menu = () =>
     showMenu(t('pay.payment'), [
       ...METHODS.map(
@@ -54,6 +57,14 @@ export function usePayment(bill: Bill) {
         run: () => present((onDone) => <TenderSheet owed={owed} onSubmit={takePart} onDone={onDone} />),
       },
       owed > 0 && { label: t('pay.change'), run: async () => (await askForChange(owed)) && mark('cash') },
+      ...METHODS.map(
+        (means) =>
+          ownMoney > 0 &&
+          paid[means] === 0 && {
+            label: t(`pay.really.${means}`),
+            run: () => write((tx, moment) => switchMeans(tx, id, means, moment)),
+          },
+      ),
       customerId !== null && { label: t('customers.open'), run: () => openCustomer(customerId) },
       {
         label: t(customerId ? 'customers.move' : 'customers.attach'),
@@ -61,10 +72,10 @@ export function usePayment(bill: Bill) {
         run: () => attach(t('editor.customer')),
       },
       isMarked(bill) && {
-        label: t('pay.undo'),
-        detail: t('pay.undoWhy'),
+        label: t(ownMoney > 0 ? 'pay.undo' : 'pay.undoLater'),
+        detail: t(isPaidDue(bill) ? 'pay.undoToDue' : 'pay.undoWhy'),
         danger: true,
-        run: () => write((tx, moment) => unmarkBill(tx, id, moment)),
+        run: () => write((tx, moment) => undoPayment(tx, id, moment)),
       },
     ]);
 
