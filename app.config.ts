@@ -8,6 +8,7 @@ const emblem = './assets/adaptive-icon.png';
 const cameraPermission =
   'Paperless Billing uses the camera to read product labels and to photograph your payment QR.';
 const photosPermission = 'Paperless Billing uses the photo you choose as your payment QR, logo or signature.';
+const faceIDPermission = 'Paperless Billing uses Face ID to unlock the app, if you turn on App lock.';
 
 const config: ExpoConfig = {
   name: 'Paperless Billing',
@@ -44,6 +45,7 @@ const config: ExpoConfig = {
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-local-authentication', { faceIDPermission }],
     [
       'expo-build-properties',
       {

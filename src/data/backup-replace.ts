@@ -10,7 +10,20 @@ import { markUsed } from './series';
 import { changeSettings, getSettings } from './settings';
 
 /** Settings that are about one phone at one moment. A backup neither carries nor restores them. */
-const PHONE_SETTINGS = { lastImport: null, interruptedForm: null, lastBackupAt: null };
+const PHONE_SETTINGS = {
+  lastImport: null,
+  interruptedForm: null,
+  lastBackupAt: null,
+  lastBackupEntry: null,
+  backupFolder: null,
+  appLock: false,
+};
+
+/** Those of them that stay as they are when the data is replaced. */
+async function lastingSettings(phone: Db) {
+  const { backupFolder, appLock } = await getSettings(phone);
+  return { backupFolder, appLock };
+}
 
 /** For a snapshot that is about to be backed up. */
 export async function forgetPhoneSettings(copy: Db): Promise<void> {
@@ -32,14 +45,17 @@ export function replaceAllData(
     await incoming.write(async (tx) => {
       await carryNumbers(db, tx);
       for (const number of used) await markUsed(tx, number);
+      const lastEntry = await lastEntryIn(tx);
       await changeSettings(tx, {
         ...PHONE_SETTINGS,
+        ...(await lastingSettings(db)),
         lastBackupAt: madeAt,
+        lastBackupEntry: lastEntry,
         lastImport: {
           at: now,
           keptIn,
           replacedData: activeCompanyId !== null,
-          lastEntry: await lastEntryIn(tx),
+          lastEntry,
         },
       });
     });
@@ -70,7 +86,7 @@ export function undoImport(phone: Database, task: Task): Promise<void> {
       const kept = await openDatabase(driver);
       await kept.write(async (tx) => {
         await carryNumbers(db, tx);
-        await changeSettings(tx, { lastImport: null, interruptedForm: null });
+        await changeSettings(tx, { ...(await lastingSettings(db)), lastImport: null, interruptedForm: null });
       });
       await task.progress(0.3);
       await driver.copyTo(db.driver);

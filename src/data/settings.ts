@@ -12,6 +12,9 @@ const DEFAULTS: Settings = {
   paper: 'a4',
   interruptedForm: null,
   lastBackupAt: null,
+  lastBackupEntry: null,
+  backupFolder: null,
+  appLock: false,
   lastImport: null,
 };
 

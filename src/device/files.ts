@@ -2,22 +2,30 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { AppError, type ErrorCode } from '@/domain/errors';
-import type { ReadableFile, WriteChunk } from '@/domain/long-work';
+import type { ReadableFile } from '@/domain/long-work';
 
+import { onErrand } from './errand';
 import { safeFileName } from './file-name';
 import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
-import type { FileToSave, SavedFile } from './types';
+import type { FileToSave, Produce, SavedFile } from './types';
 
-/** Writes what `produce` gives, piece by piece. If that fails or is cancelled, no part of the file is left. */
 export async function saveFile(
   { fileName, extension, mimeType, title }: FileToSave,
-  produce: (write: WriteChunk) => Promise<void> | void,
+  produce: Produce,
 ): Promise<SavedFile> {
-  const { file, handle } = failingAs('fileNotWritten', () => {
+  const file = failingAs('fileNotWritten', () => {
     pruneOldShares();
-    const file = new File(newShareFolder(), `${safeFileName(fileName)}.${extension}`);
+    return new File(newShareFolder(), `${safeFileName(fileName)}.${extension}`);
+  });
+  await fillFile(file, produce);
+  return { handOver: () => onErrand(() => openShareSheet(file.uri, mimeType, title)) };
+}
+
+/** Writes what `produce` gives, piece by piece. If that fails or is cancelled, no part of the file is left. */
+export async function fillFile(file: File, produce: Produce): Promise<void> {
+  const handle = failingAs('fileNotWritten', () => {
     file.create({ overwrite: true });
-    return { file, handle: file.open(FileMode.WriteOnly) };
+    return file.open(FileMode.WriteOnly);
   });
   try {
     await produce((bytes) => failingAs('fileNotWritten', () => handle.writeBytes(bytes)));
@@ -27,7 +35,6 @@ export async function saveFile(
   } finally {
     handle.close();
   }
-  return { handOver: () => openShareSheet(file.uri, mimeType, title) };
 }
 
 /** Null when the owner picks nothing. The file can be read until the next one is picked. */
@@ -36,17 +43,19 @@ export async function pickFile(): Promise<ReadableFile | null> {
     const earlierCopies = new Directory(Paths.cache, 'DocumentPicker');
     if (earlierCopies.exists) earlierCopies.delete();
     // Providers disagree on MIME types, and only a copy is sure to allow reading out of order.
-    const picked = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
-    if (!picked) return null;
-    const file = new File(picked.uri);
-    return {
-      name: picked.name,
-      size: file.size,
-      read: async (start, length) => failingAs('fileNotRead', () => readRange(file, start, length)),
-    };
+    const { assets } = await onErrand(() => getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }));
+    return assets?.[0] ? readable(new File(assets[0].uri), assets[0].name) : null;
   } catch (cause) {
     throw new AppError('fileNotRead', { cause });
   }
+}
+
+export function readable(file: File, name = file.name): ReadableFile {
+  return {
+    name,
+    size: file.size,
+    read: async (start, length) => failingAs('fileNotRead', () => readRange(file, start, length)),
+  };
 }
 
 function readRange(file: File, start: number, length: number) {

@@ -1,23 +1,25 @@
 import { AppError } from '@/domain/errors';
-import type { ReadableFile, WriteChunk } from '@/domain/long-work';
+import type { ReadableFile } from '@/domain/long-work';
 
 import { safeFileName } from './file-name';
-import type { FileToSave, SavedFile } from './types';
+import type { FileToSave, Produce, SavedFile } from './types';
 
 // Long enough for the owner to answer a browser that asks where to save.
 const KEEP_DOWNLOAD_MS = 10 * 60 * 1000;
 
 export async function saveFile(
   { fileName, extension, mimeType }: FileToSave,
-  produce: (write: WriteChunk) => Promise<void> | void,
+  produce: Produce,
 ): Promise<SavedFile> {
+  const contents = await blobOf(produce, mimeType);
+  return { handOver: async () => download(contents, `${safeFileName(fileName)}.${extension}`) };
+}
+
+export async function blobOf(produce: Produce, type?: string): Promise<Blob> {
   // The browser keeps blobs outside the page's memory, and on disk when they grow large.
   const parts: Blob[] = [];
   await produce((bytes) => parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
-  return {
-    handOver: async () =>
-      download(new Blob(parts, { type: mimeType }), `${safeFileName(fileName)}.${extension}`),
-  };
+  return new Blob(parts, { type });
 }
 
 export function download(contents: Blob, name: string): void {
@@ -41,7 +43,7 @@ export function pickFile(): Promise<ReadableFile | null> {
   });
 }
 
-function readable(file: File): ReadableFile {
+export function readable(file: File): ReadableFile {
   return {
     name: file.name,
     size: file.size,

@@ -2,6 +2,8 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { WriteChunk } from '@/domain/long-work';
+
 export interface OpenDriverOptions {
   /** Called when another browser tab holds the database. Opening goes on once that tab closes. */
   onWaiting(): void;
@@ -50,7 +52,12 @@ export interface FileToSave extends SharedName {
   mimeType: string;
 }
 
+export type Produce = (write: WriteChunk) => Promise<unknown> | void;
+
 export interface SavedFile {
   /** Opens the share sheet, or in a browser downloads the file. Neither can tell whether the owner kept it. */
   handOver(): Promise<void>;
 }
+
+/** What came of asking for the phone's fingerprint, face or PIN. `fault` is a phone that could not ask. */
+export type OwnerCheck = 'passed' | 'refused' | 'lockout' | 'noScreenLock' | 'fault';

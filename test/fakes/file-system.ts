@@ -1,10 +1,12 @@
 // The native half of expo-file-system. The library's own JavaScript, with its URI handling, runs on top.
 import { randomUUID } from 'node:crypto';
-import { dirname } from 'node:path/posix';
+import { basename, dirname } from 'node:path/posix';
 
 import { codedError, phone, type FakeFile } from './phone';
+import { arriving, contentPath, contentUri, isContentUri, pickDirectoryAsync } from './picked-folders';
 
-export const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+export const pathOf = (uri: string) =>
+  isContentUri(uri) ? contentPath(uri) : decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
 
 function needSpace() {
   if (phone.diskFull) throw codedError('ERR_UNEXPECTED', 'ENOSPC (No space left on device)');
@@ -61,7 +63,13 @@ class FileSystemFile extends FileSystemPath {
     return phone.files.get(pathOf(this.uri))?.bytes?.length ?? 0;
   }
 
+  get type() {
+    return pathOf(this.uri).endsWith('.zip') ? 'application/zip' : null;
+  }
+
   create({ overwrite = false } = {}) {
+    if (isContentUri(this.uri))
+      throw new Error('File.create function does not work with SAF content:// uris');
     needSpace();
     const path = pathOf(this.uri);
     if (!phone.folders.has(dirname(path))) throw new Error(`${path} has no parent`);
@@ -82,6 +90,19 @@ class FileSystemFile extends FileSystemPath {
 
   delete() {
     if (!phone.files.delete(pathOf(this.uri))) throw new Error(`${this.uri} does not exist`);
+  }
+
+  async copy(destination: FileSystemPath) {
+    const [from, target] = [pathOf(this.uri), pathOf(destination.uri)];
+    const to = destination instanceof FileSystemDirectory ? `${target}/${basename(from)}` : target;
+    const bytes = phone.files.get(from)?.bytes;
+    if (!bytes) throw new Error('Source must be a file');
+    if (!phone.folders.has(dirname(to))) throw new Error('Destination does not exist');
+    if (phone.files.has(to)) throw new Error('Destination already exists');
+    needSpace();
+    const leavesApp = isContentUri(destination.uri);
+    phone.files.set(to, { bytes: leavesApp ? arriving(bytes) : bytes });
+    if (leavesApp && phone.folderFault === 'cut') throw new Error('ENOSPC (No space left on device)');
   }
 
   async move(destination: FileSystemFile, { overwrite = false } = {}) {
@@ -111,10 +132,14 @@ class FileSystemDirectory extends FileSystemPath {
   }
 
   listAsRecords() {
-    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    const picked = isContentUri(this.uri);
+    if (!this.exists && !picked) throw new Error(`${this.uri} does not exist`);
     return [...phone.folders, ...phone.files.keys()]
       .filter((path) => dirname(path) === pathOf(this.uri))
-      .map((path) => ({ isDirectory: phone.folders.has(path), uri: encodeURI(`file://${path}`) }));
+      .map((path) => ({
+        isDirectory: phone.folders.has(path),
+        uri: picked ? contentUri(dirname(path), path) : encodeURI(`file://${path}`),
+      }));
   }
 
   delete() {
@@ -130,6 +155,7 @@ class FileSystemDirectory extends FileSystemPath {
 export const nativeFileSystem = {
   FileSystemFile,
   FileSystemDirectory,
+  pickDirectoryAsync,
   cacheDirectory: 'file:///cache/',
   documentDirectory: 'file:///documents/',
 };

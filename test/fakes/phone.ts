@@ -53,6 +53,15 @@ const freshPhone = () => ({
   sharingBroken: false,
   /** The share sheet stays open until `closeShareSheet()`. */
   holdsShareSheet: false,
+  /** The folder that the owner picks, by its name on the memory card. Null is a cancel. */
+  pickedFolder: 'Backups' as string | null,
+  /** `cloud` names its files by ids. */
+  folderProvider: 'card' as 'card' | 'cloud',
+  /** What becomes of a file copied to a picked folder. `cut` fails midway; `garbled` reports no failure. */
+  folderFault: null as 'cut' | 'garbled' | null,
+  screenLock: 'fingerprint' as 'none' | 'pin' | 'fingerprint',
+  /** How the phone's own prompt ends. `stuck` never answers. */
+  ownerCheck: 'passes' as 'passes' | 'cancels' | 'lockout' | 'broken' | 'throws' | 'stuck',
 
   // What a test reads afterwards.
   sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],
@@ -61,6 +70,7 @@ const freshPhone = () => ({
   openedLinks: [] as string[],
   settingsOpened: 0,
   cameraPrompts: 0,
+  ownerPrompts: 0,
   shutterSounds: 0,
   haptics: [] as string[],
   /** Prepared statements that have not been finalized. */
@@ -74,7 +84,10 @@ const freshPhone = () => ({
 
   // What the fakes keep.
   folders: new Set(['/cache', '/documents']),
+  /** The picked folders that the app may still use, by path. */
+  allowedFolders: new Set<string>(),
   printing: false,
+  endOwnerPrompt: null as (() => void) | null,
   openSheets: [] as (() => void)[],
   appStateListeners: new Set<(state: string) => void>(),
 });
@@ -86,10 +99,11 @@ export const phone = {
     phone.openSheets.splice(0).forEach((close) => close());
   },
   /** The owner leaves the app and comes back. Wrap it in `act`. */
-  returnToApp() {
-    for (const state of ['background', 'active']) {
-      [...phone.appStateListeners].forEach((listener) => listener(state));
-    }
+  returnToApp(afterMs = 0) {
+    const enter = (state: string) => [...phone.appStateListeners].forEach((listener) => listener(state));
+    enter('background');
+    if (afterMs !== 0) jest.setSystemTime(Date.now() + afterMs);
+    enter('active');
   },
 };
 

@@ -28,6 +28,10 @@ jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => {
     deactivate: async (tag: string) => current.keptAwake.delete(tag),
   };
 });
+jest.mock(
+  '../../node_modules/expo-local-authentication/build/ExpoLocalAuthentication',
+  () => jest.requireActual('./local-authentication').nativeLocalAuthentication,
+);
 jest.mock('expo-print', () => jest.requireActual('./sharing').expoPrint);
 jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
 jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);

@@ -66,7 +66,12 @@ async function permissionsOf(variant: 'debug' | 'release') {
 
 describe('Android', () => {
   test('a release asks only for what it uses, and not for the internet', async () => {
-    expect(await permissionsOf('release')).toEqual(['ACCESS_NETWORK_STATE', 'CAMERA']);
+    expect(await permissionsOf('release')).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ]);
   });
 
   test('a development build can still reach Metro', async () => {
@@ -122,9 +127,10 @@ describe('Android', () => {
 describe('iOS', () => {
   const infoPlist = () => generated('ios/PaperlessBilling/Info.plist');
 
-  test('it asks for the camera, photos and the local network, and nothing else', () => {
+  test('it asks for the camera, Face ID, photos and the local network, and nothing else', () => {
     expect(infoPlist().match(/NS\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);

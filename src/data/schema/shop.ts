@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { InterruptedForm } from '@/domain/company';
+import type { PickedFolder } from '@/domain/folder';
 import { GST_RATES, SCHEMES } from '@/domain/gst';
 import { PAPERS } from '@/domain/paper';
 import type { SideFile } from '../driver';
@@ -129,6 +130,14 @@ export interface LastImport {
   lastEntry: number;
 }
 
+/** Where this installation writes its daily backup, and which files there are its own. */
+export interface BackupFolder extends PickedFolder {
+  /** Those that were read back whole, in the order of writing. */
+  written: { id: string; at: number }[];
+  /** The name of a file that was begun and not read back. */
+  unfinished: string | null;
+}
+
 export const settings = sqliteTable(
   'settings',
   {
@@ -143,6 +152,10 @@ export const settings = sqliteTable(
     paper: text({ enum: PAPERS }).notNull(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
     lastBackupAt: integer(),
+    /** The last backup lacks the bills with a higher `entry`. */
+    lastBackupEntry: integer(),
+    backupFolder: text({ mode: 'json' }).$type<BackupFolder>(),
+    appLock: flag(),
     lastImport: text({ mode: 'json' }).$type<LastImport>(),
   },
   (table) => [check('settings_one_row', sql`${table.id} = 1`)],

@@ -1,3 +1,4 @@
+import { lastEntryIn } from '@/data/backup-compare';
 import { forgetPhoneSettings } from '@/data/backup-replace';
 import { readTables, SCHEMA_VERSION } from '@/data/backup-tables';
 import type { Database } from '@/data/database';
@@ -10,8 +11,19 @@ import { chunkName, imageIn, imageName, MANIFEST, writeManifest, type Contents }
 /** A chunk is packed in one go, so its size sets the longest pause. */
 const CHUNK_CHARACTERS = 128 * 1024;
 
+/** The settings to store once a backup is in the owner's hands. */
+export interface Covered {
+  lastBackupAt: number;
+  lastBackupEntry: number;
+}
+
 /** Writes all data as it stands now. Bills can be saved meanwhile. */
-export function writeBackup(database: Database, write: WriteChunk, now: number, task: Task): Promise<void> {
+export function writeBackup(
+  database: Database,
+  write: WriteChunk,
+  now: number,
+  task: Task,
+): Promise<Covered> {
   return database.snapshot(async (copy) => {
     await forgetPhoneSettings(copy);
     const zip = zipWriter(write, now);
@@ -49,5 +61,6 @@ export function writeBackup(database: Database, write: WriteChunk, now: number, 
     await task.progress(1);
     zip.add(MANIFEST, writeManifest(contents));
     zip.end();
+    return { lastBackupAt: now, lastBackupEntry: await lastEntryIn(copy) };
   });
 }

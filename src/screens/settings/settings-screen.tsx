@@ -6,6 +6,7 @@ import { Text } from '@/ui/text';
 import { BackupRows } from '@/widgets/backup-rows';
 import { CompanyList } from '@/widgets/company-list';
 import { LanguageChoice } from '@/widgets/language-choice';
+import { LockSwitch } from './lock-switch';
 import { ShopRows } from './shop-rows';
 
 export function SettingsScreen() {
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <CompanyList withArchived />
 
       <BackupRows />
+      <LockSwitch />
 
       <SectionHeading>{t('settings.language')}</SectionHeading>
       <Stack style={layout.padded}>

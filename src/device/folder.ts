@@ -1,0 +1,82 @@
+// Android's Storage Access Framework. Its files are copied in and out whole: the library does that off the
+// screen's thread and with every provider, whereas a handle on one loses its descriptor to garbage collection.
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { AppError } from '@/domain/errors';
+import type { Folder, PickedFolder } from '@/domain/folder';
+
+import { onErrand } from './errand';
+import { fillFile, readable } from './files';
+import { hasCode } from './shared-files';
+
+/** On iOS, access to a picked folder ends when the app closes. */
+export const canKeepFolder: boolean = Platform.OS === 'android';
+
+/** Null when the owner picks nothing. */
+export const pickFolder: (earlier: PickedFolder | null) => Promise<PickedFolder | null> = async () => {
+  try {
+    const directory = await onErrand(() => Directory.pickDirectoryAsync());
+    return { place: directory.uri, name: nameOf(directory) };
+  } catch (error) {
+    if (hasCode(error, 'ERR_PICKER_CANCELLED')) return null;
+    throw error;
+  }
+};
+
+/** Whether the folder is in reach after asking for it. Android gives access back only through the picker. */
+export async function askForFolder(place: string): Promise<boolean> {
+  return (await openFolder(place)) !== null;
+}
+
+/** Null when it is out of reach: deleted, on a card that was taken out, or no longer allowed. */
+export async function openFolder(place: string): Promise<Folder | null> {
+  const directory = new Directory(place);
+  if (!directory.exists) return null;
+  const files = () => directory.list().filter((entry) => entry instanceof File);
+  return {
+    listZips: async () =>
+      files()
+        .filter((file) => (nameOf(file) ? /\.zip$/i.test(nameOf(file)) : file.type === 'application/zip'))
+        .map((file) => ({ id: file.uri, name: nameOf(file) })),
+    add: (name, produce) =>
+      withCopy(name, async (copy) => {
+        await fillFile(copy, produce);
+        const before = new Set(files().map(({ uri }) => uri));
+        await copy.copy(directory);
+        // Copying does not say what it made.
+        const made = files()
+          .filter(({ uri }) => !before.has(uri))
+          .find((file) => (nameOf(file) ? nameOf(file) === name : file.size === copy.size));
+        if (!made) throw new AppError('fileNotWritten');
+        return made.uri;
+      }),
+    reading: (id, work) =>
+      withCopy('read.zip', async (copy) => {
+        await new File(id).copy(copy).catch((cause: unknown) => {
+          throw new AppError('fileNotRead', { cause });
+        });
+        return work(readable(copy));
+      }),
+    remove: async (id) => new File(id).delete(),
+  };
+}
+
+/** Only the phone's own storage and its cards spell out names, as `volume:path`. Other providers use ids. */
+function nameOf({ uri, name }: File | Directory): string {
+  return uri.startsWith('content://com.android.externalstorage.') ? name.replace(/^[^:]*:/, '') : '';
+}
+
+/** Lends a path in the cache, to one caller at a time. */
+async function withCopy<T>(name: string, work: (copy: File) => Promise<T>): Promise<T> {
+  const copies = new Directory(Paths.cache, 'folder');
+  const clear = () => copies.exists && copies.delete();
+  // One is left behind if the app is killed.
+  clear();
+  copies.create();
+  try {
+    return await work(new File(copies, name));
+  } finally {
+    clear();
+  }
+}

@@ -1,0 +1,117 @@
+// Backups in the owner's folder. A file is deleted only if the settings record that this installation wrote it.
+import type { Database, Moment, Tx } from '@/data/database';
+import type { BackupFolder } from '@/data/schema';
+import { changeSettings, getSettings } from '@/data/settings';
+import { found } from '@/data/statements';
+import { clockInIndia, dayInIndia, type Day } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
+import type { Folder, FolderFile, PickedFolder } from '@/domain/folder';
+import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
+import { openBackup } from './read-backup';
+import { writeBackup, type Covered } from './write-backup';
+
+const DAYS_KEPT = 7;
+/** A daily backup's name, or an export's. */
+const BACKUP_NAME = /^paperless.billing.backup/i;
+
+/** What was written to an earlier folder stays there, and is no longer this installation's to delete. */
+export async function setBackupFolder(tx: Tx, picked: PickedFolder): Promise<void> {
+  const { backupFolder } = await getSettings(tx);
+  if (backupFolder?.place === picked.place) return;
+  await changeSettings(tx, { backupFolder: { ...picked, written: [], unfinished: null } });
+}
+
+export function isBackupDue({ written }: BackupFolder, today: Day): boolean {
+  const last = written.at(-1);
+  return !last || dayInIndia(last.at) !== today;
+}
+
+/** Older backups go only after the new one has been read back. Nothing else may change the folder's record meanwhile. */
+export async function writeDailyBackup(
+  database: Database,
+  folder: Folder,
+  moment: Moment,
+  task: Task,
+): Promise<void> {
+  let record = found((await database.read(getSettings)).backupFolder ?? undefined);
+  async function note(changes: Partial<BackupFolder>, covered?: Covered) {
+    record = { ...record, ...changes };
+    await database.write((tx) => changeSettings(tx, { backupFolder: record, ...covered }));
+  }
+  async function removeUnfinished() {
+    if (!record.unfinished) return;
+    const left = (await folder.listZips()).find(({ name }) => name === record.unfinished);
+    if (left) await folder.remove(left.id);
+  }
+
+  // One is left behind if the app is killed.
+  await Promise.allSettled([removeUnfinished()]);
+  const name = fileName(moment);
+  await note({ unfinished: name });
+  let id: string | undefined;
+  let covered: Covered | undefined;
+  try {
+    id = await folder.add(name, async (write) => {
+      covered = await writeBackup(database, write, moment.now, partOf(task, 0, 0.7));
+    });
+    await folder.reading(id, (file) => readBack(file, moment.now, partOf(task, 0.7, 1)));
+  } catch (error) {
+    await Promise.allSettled([id ? folder.remove(id) : removeUnfinished()]);
+    throw error;
+  }
+
+  const present = new Set((await folder.listZips()).map((file) => file.id));
+  const written = [...record.written.filter((file) => present.has(file.id)), { id, at: moment.now }];
+  await note({ written, unfinished: null }, covered);
+  // One that cannot be deleted stays in the record, and is tried again with the next backup.
+  for (const old of surplus(written)) await Promise.allSettled([folder.remove(old.id)]);
+}
+
+/** Its random ending keeps it from being the name of any other file. With a space, Android would not see a zip. */
+function fileName({ now, newId }: Moment): string {
+  const { hour, minute } = clockInIndia(now);
+  const time = String(hour * 100 + minute).padStart(4, '0');
+  return `paperless-billing-backup-${dayInIndia(now)}-${time}-${newId().slice(-6)}.zip`;
+}
+
+/** Unpacks every part and checks it, as an import does. */
+async function readBack(file: ReadableFile, madeAt: number, task: Task) {
+  const { contents, readRows } = await openBackup(file);
+  if (Date.parse(contents.createdAt) !== madeAt) throw new AppError('backupDamaged');
+  await readRows(async () => undefined, task);
+}
+
+/**
+ * Each day keeps its latest, so that backing up often does not push out the week. The order is that of
+ * writing, since a phone's clock can be anything.
+ */
+function surplus(written: BackupFolder['written']) {
+  const kept = new Map<Day, string>();
+  for (const { id, at } of [...written].reverse()) {
+    if (kept.size < DAYS_KEPT && !kept.has(dayInIndia(at))) kept.set(dayInIndia(at), id);
+  }
+  return written.filter(({ id, at }) => kept.get(dayInIndia(at)) !== id);
+}
+
+export interface FoundBackup extends FolderFile {
+  /** Null if only its name says that it is a backup. An import then tells why it cannot be read. */
+  madeAt: number | null;
+  /** Written by this installation. */
+  own: boolean;
+}
+
+/** Newest first. Another's file is judged by its content, so one that was renamed is found too. */
+export async function findBackups(database: Database, folder: Folder, task: Task): Promise<FoundBackup[]> {
+  const { backupFolder } = await database.read(getSettings);
+  const files = (await folder.listZips()).filter(({ name }) => name !== backupFolder?.unfinished);
+  const backups: FoundBackup[] = [];
+  for (const [index, file] of files.entries()) {
+    await task.progress(index / files.length);
+    const own = backupFolder?.written.find(({ id }) => id === file.id);
+    const madeAt = own?.at ?? (await folder.reading(file.id, whenMade).catch(() => null));
+    if (madeAt !== null || BACKUP_NAME.test(file.name)) backups.push({ ...file, madeAt, own: !!own });
+  }
+  return backups.sort((one, other) => (other.madeAt ?? 0) - (one.madeAt ?? 0));
+}
+
+const whenMade = async (file: ReadableFile) => Date.parse((await openBackup(file)).contents.createdAt);

@@ -1,0 +1,43 @@
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { newBackupRunner, type BackupRunner, type BackupStatus } from './backup-runner';
+import { useDatabase } from './database';
+import { useShop } from './shop';
+import { useToday } from './use-today';
+import { useRefresh } from './use-write';
+
+/** The first screen is read and drawn before the data is copied. */
+const START_DELAY_MS = 1000;
+
+type DailyBackup = Pick<BackupRunner, 'aside' | 'backUpNow'> & { status: BackupStatus };
+
+// Where no shop is open, no backup runs.
+const DailyBackupContext = createContext<DailyBackup>({
+  status: 'idle',
+  aside: (work) => work(),
+  backUpNow: async () => false,
+});
+
+/** Checks on the daily backup at start, at midnight, and whenever the owner returns to the app. */
+export function DailyBackupProvider({ children }: { children: ReactNode }) {
+  const [database, refresh, today] = [useDatabase(), useRefresh(), useToday()];
+  const hasFolder = useShop().settings.backupFolder !== null;
+  const [status, setStatus] = useState<BackupStatus>('idle');
+  const [runner] = useState(() => newBackupRunner(database, setStatus, refresh));
+
+  useEffect(() => runner.stop, [runner]);
+  useEffect(() => {
+    if (!hasFolder) return;
+    const timer = setTimeout(runner.check, START_DELAY_MS);
+    const returning = AppState.addEventListener('change', (state) => state === 'active' && runner.check());
+    return () => {
+      clearTimeout(timer);
+      returning.remove();
+    };
+  }, [runner, hasFolder, today]);
+
+  const value = useMemo(() => ({ ...runner, status }), [runner, status]);
+  return <DailyBackupContext value={value}>{children}</DailyBackupContext>;
+}
+
+export const useDailyBackup = () => use(DailyBackupContext);
