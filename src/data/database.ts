@@ -1,9 +1,9 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { AppError } from '@/domain/errors';
 import type { Driver, SqlValue } from './driver';
 import { migrate } from './migrate';
-import { transaction } from './transaction';
+import { explain } from './sqlite-errors';
+import { finishRollback, transaction } from './transaction';
 
 export type Db = SqliteRemoteDatabase & { driver: Driver };
 
@@ -34,10 +34,17 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export async function openDatabase(driver: Driver): Promise<Database> {
+/** `onDamage` is told when a read or a write finds the file damaged. That read or write fails too. */
+export async function openDatabase(driver: Driver, onDamage?: (error: AppError) => void): Promise<Database> {
   await migrate(driver);
   const db = drizzleOver(driver);
-  const [enqueue, enqueueScratch] = [newQueue(), newQueue()];
+  const [inTurn, enqueueScratch] = [newQueue(), newQueue()];
+  const enqueue = <T>(work: () => Promise<T>) => inTurn(() => finishRollback(driver).then(work));
+
+  function reportDamage(error: unknown): never {
+    if (error instanceof AppError && error.code === 'databaseDamaged') onDamage?.(error);
+    throw error;
+  }
 
   const withScratch: Database['withScratch'] = (work) =>
     enqueueScratch(async () => {
@@ -55,8 +62,10 @@ export async function openDatabase(driver: Driver): Promise<Database> {
 
   return {
     read: (work, signal) =>
-      enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))),
-    write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))),
+      enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))).catch(
+        reportDamage,
+      ),
+    write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))).catch(reportDamage),
     snapshot: (work) =>
       withScratch(async (scratch) => {
         await enqueue(() => driver.copyTo(scratch));
@@ -64,7 +73,7 @@ export async function openDatabase(driver: Driver): Promise<Database> {
       }),
     withScratch,
     exclusive: (work) => enqueue(() => work(db)),
-    close: () => enqueue(() => driver.close()),
+    close: () => inTurn(() => driver.close()),
   };
 }
 
@@ -77,17 +86,11 @@ function newQueue() {
   };
 }
 
-function drizzleOver(driver: Driver): Db {
+export function drizzleOver(driver: Driver): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await driver.query(sql, params);
     // For `get`, drizzle takes the row itself, and `undefined` when there is none.
     return { rows: method === 'get' ? rows[0]! : rows };
   });
   return Object.assign(db, { driver });
-}
-
-function explain(error: unknown): unknown {
-  // Drizzle's wrapper quotes the statement and the owner's data; the cause says what happened.
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return String(cause).includes('database or disk is full') ? new AppError('storageFull', { cause }) : cause;
 }

@@ -23,14 +23,26 @@ export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> 
   return db.select().from(drafts).where(eq(drafts.id, id)).get();
 }
 
+const isNewBill = (db: Db) =>
+  notExists(db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id)));
+
 /** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
 export function listDrafts(db: Db, companyId: string): Promise<StoredDraft[]> {
-  const itsBill = db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id));
   return db
     .select()
     .from(drafts)
-    .where(and(eq(drafts.companyId, companyId), notExists(itsBill)))
+    .where(and(eq(drafts.companyId, companyId), isNewBill(db)))
     .orderBy(desc(drafts.updatedAt));
+}
+
+/** Turns each bill that was being typed into a saved draft. False if there was none. */
+export async function parkUnfinished(tx: Tx): Promise<boolean> {
+  const parked = await tx
+    .update(drafts)
+    .set({ parked: true })
+    .where(and(eq(drafts.parked, false), isNewBill(tx)))
+    .returning({ id: drafts.id });
+  return parked.length > 0;
 }
 
 const remove = prepared((db) => db.delete(drafts).where(eq(drafts.id, param('id'))));

@@ -2,10 +2,9 @@ export type SqlValue = string | number | null;
 
 /**
  * The database files beside the shop's own. `scratch` is temporary. The data that an import replaced is
- * in one of the other two, which take turns. With the shop's file and one journal that makes five at
- * most, and a browser has room for six.
+ * in one of the two `kept`, which take turns. `before-update` is the data before its last migration.
  */
-export type SideFile = 'scratch' | 'kept-a' | 'kept-b';
+export type SideFile = 'scratch' | 'kept-a' | 'kept-b' | 'before-update';
 
 /** One SQLite connection. The app puts expo-sqlite under it; tests and benchmarks put better-sqlite3. */
 export interface Driver {

@@ -3,9 +3,34 @@ import type { Driver } from './driver';
 import shipped from './migrations.json';
 import { transaction } from './transaction';
 
+const versionOf = async (driver: Driver) => Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
+
+/**
+ * If the database is due a migration, copies it aside first, in place of the copy from the last one. A
+ * transaction guards against a migration that fails, and this against one that succeeds and is wrong.
+ */
+export async function snapshotBeforeMigrating(
+  driver: Driver,
+  migrations: readonly string[][] = shipped,
+): Promise<void> {
+  const version = await versionOf(driver);
+  if (version === 0 || version >= migrations.length) return;
+  // A damaged file is not migrated, and does not take the place of a good copy.
+  const verdict = (await driver.query('PRAGMA quick_check(1)', []))[0]?.[0];
+  if (verdict !== 'ok') throw new AppError('databaseDamaged', { cause: verdict });
+
+  await driver.deleteSide('before-update');
+  const snapshot = await driver.openSide('before-update');
+  try {
+    await driver.copyTo(snapshot);
+  } finally {
+    await Promise.allSettled([snapshot.close()]);
+  }
+}
+
 /** Brings the database up to date, wholly or not at all. Its `user_version` counts the migrations it has had. */
 export async function migrate(driver: Driver, migrations: readonly string[][] = shipped): Promise<void> {
-  const version = Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
+  const version = await versionOf(driver);
   if (version > migrations.length) throw new AppError('databaseNewer');
   if (version === migrations.length) return;
 

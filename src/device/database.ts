@@ -1,6 +1,21 @@
+import { File, Paths } from 'expo-file-system';
+
 import type { Driver } from '@/data/driver';
 
+import { asideMark, currentGeneration, databaseName } from './database-files';
 import { openSqliteDriver } from './sqlite-driver';
 import type { OpenDriverOptions } from './types';
 
-export const openDriver: (options: OpenDriverOptions) => Promise<Driver> = () => openSqliteDriver('WAL');
+const generation = () => currentGeneration((name) => new File(Paths.document, name).exists);
+
+export const openDriver: (options: OpenDriverOptions) => Promise<Driver> = async () =>
+  openSqliteDriver('WAL', databaseName(generation()));
+
+/** The database that `openDriver` gives after `setDatabaseAside`. */
+export async function openNextDriver(): Promise<Driver> {
+  return openSqliteDriver('WAL', databaseName(generation() + 1));
+}
+
+export async function setDatabaseAside(): Promise<void> {
+  new File(Paths.document, asideMark(generation())).create();
+}

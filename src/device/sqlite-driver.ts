@@ -6,24 +6,22 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 
-import type { Driver, SideFile, SqlValue } from '@/data/driver';
+import type { Driver, SqlValue } from '@/data/driver';
 import { AppError } from '@/domain/errors';
 
-const DATABASE_NAME = 'paperless-billing.db';
-const sideName = (name: SideFile) => `paperless-billing-${name}.db`;
 export const CACHED_STATEMENTS = 64;
 
 const connections = new WeakMap<Driver, SQLiteDatabase>();
 
 /** Opens the shop's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
-export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name = DATABASE_NAME): Promise<Driver> {
+export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: string): Promise<Driver> {
   let database: SQLiteDatabase | undefined;
   try {
-    database = await openDatabaseAsync(name);
+    database = await openDatabaseAsync(`${name}.db`);
     await database.execAsync(
       `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;`,
     );
-    return driverOver(database);
+    return driverOver(database, name);
   } catch (cause) {
     // expo-sqlite would hand this same connection to the next attempt.
     await Promise.allSettled([database?.closeAsync()]);
@@ -31,7 +29,7 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name = DAT
   }
 }
 
-function driverOver(database: SQLiteDatabase): Driver {
+function driverOver(database: SQLiteDatabase, name: string): Driver {
   // Least recently used first. A statement has one cursor, so it leaves the map while it runs.
   const idle = new Map<string, SQLiteStatement>();
 
@@ -69,9 +67,9 @@ function driverOver(database: SQLiteDatabase): Driver {
       return rows;
     },
     execute: (script) => database.execAsync(script),
-    openSide: (name) => openSqliteDriver('DELETE', sideName(name)),
-    deleteSide: (name) =>
-      deleteDatabaseAsync(sideName(name)).catch((error: unknown) => {
+    openSide: (side) => openSqliteDriver('DELETE', `${name}-${side}`),
+    deleteSide: (side) =>
+      deleteDatabaseAsync(`${name}-${side}.db`).catch((error: unknown) => {
         if (!String(error).includes('not found')) throw error;
       }),
     copyTo: (target) =>

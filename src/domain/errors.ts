@@ -89,7 +89,10 @@ type DeviceError =
   | 'readerNotLoaded'
   | 'databaseUnavailable'
   | 'databaseNewer'
+  | 'databaseDamaged'
+  | 'noRoomToOpen'
   | 'storageFull'
+  | 'storageFailed'
   | BackupRefusal;
 
 export type ErrorCode =

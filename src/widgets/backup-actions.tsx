@@ -42,7 +42,8 @@ export function useExportBackup() {
   });
 }
 
-export function useImportBackup() {
+/** `afterwards` takes the place of the notice that offers Undo. */
+export function useImportBackup(afterwards?: () => Promise<void>) {
   const database = useDatabase();
   const replaceData = useReplaceData();
   const undo = useUndoImport();
@@ -55,7 +56,8 @@ export function useImportBackup() {
         backup && (await present<UsedNumber[]>((onDone) => <BackupSheet backup={backup} onDone={onDone} />));
       return used && replaceData(t('backup.replacing'), (task) => backup.replace(used, task));
     }).catch(explainRefusal);
-    if (restored) notify(t('backup.restored'), { label: t('common.undo'), onPress: undo });
+    if (restored && afterwards) await afterwards();
+    else if (restored) notify(t('backup.restored'), { label: t('common.undo'), onPress: undo });
   });
 }
 

@@ -19,6 +19,9 @@ export function eraseDatabases() {
   folder = undefined;
 }
 
+/** Where the file of that name is on this machine. */
+export const databasePath = (name: string) => join(folder, name);
+
 const sqliteError = (message: string) => codedError('ERR_INTERNAL_SQLITE_ERROR', message);
 
 function native<T>(call: () => T): T {
@@ -45,7 +48,12 @@ class NativeDatabase {
     folder ??= mkdtempSync(join(tmpdir(), 'phone-'));
     this.sqlite = new Database(join(folder, basename(path)));
     // better-sqlite3 turns these on by itself; a phone promises neither.
-    this.sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = NORMAL');
+    this.sqlite.exec('PRAGMA foreign_keys = OFF');
+    try {
+      this.sqlite.exec('PRAGMA synchronous = NORMAL');
+    } catch {
+      // A damaged file opens, and fails at the app's first statement.
+    }
     connections.set(path, this);
   }
 
@@ -62,7 +70,7 @@ class NativeDatabase {
 
   async closeAsync() {
     if (--this.users > 0) return;
-    connections.delete(this.path);
+    if (connections.get(this.path) === this) connections.delete(this.path);
     this.sqlite.close();
   }
 }

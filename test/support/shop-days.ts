@@ -71,9 +71,9 @@ class Model {
   }
 }
 
-export async function liveShopDays(seed, steps, afterEachStep = async () => undefined) {
+export async function liveShopDays(seed, steps, afterEachStep = async () => undefined, driver = undefined) {
   const random = seeded(seed);
-  const shop = await TestShop.open();
+  const shop = await TestShop.open({}, driver);
   const model = new Model();
   const receipts = [];
   const notes = [];

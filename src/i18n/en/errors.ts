@@ -77,6 +77,10 @@ export const errors: Record<ErrorCode, string> = {
   databaseUnavailable: 'Your bills could not be opened. Nothing has been deleted.',
   databaseNewer:
     'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
+  databaseDamaged: 'Part of the data on this phone is damaged. Import your latest backup.',
+  noRoomToOpen:
+    'The phone is too full to open your bills. Please free some space and try again. Nothing has been deleted.',
+  storageFailed: 'The phone could not store this, and may be full. Please free some space and try again.',
   storageFull: 'The phone is full, so this was not saved. Please free some space and try again.',
 
   ...backupErrors,

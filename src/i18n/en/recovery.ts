@@ -1,1 +1,27 @@
-export const recovery = {};
+export const recovery = {
+  damaged: {
+    title: 'Your data is damaged',
+    body: 'Part of the data on this phone can no longer be read. Import your latest backup to go on billing.',
+  },
+  newer: {
+    title: 'Update the app',
+    body: 'Your bills were saved by a newer version of this app. Update it, and they will all be here. If you cannot, import a backup that this version made.',
+  },
+  unavailable: {
+    title: 'Your bills could not be opened',
+    body: 'Restart the phone and try again. If that does not help, import your latest backup.',
+  },
+  kept: 'Nothing has been deleted. The old data stays on this phone, whichever you choose.',
+  whereIsBackup: 'A backup is a zip file named “Paperless Billing backup”. Look in Files, Drive or WhatsApp.',
+  noBackup: 'I have no backup',
+  startTitle: 'Start with no bills?',
+  startBody:
+    'Your old bills, products and dues will not be in the app. When you set up your business, start from the number after your last bill. You can still import a backup later.',
+  start: 'Start again',
+  notNow: 'Not now',
+
+  crashTitle: 'Something went wrong',
+  crashBody: 'This screen could not be shown. Your bills are safe, and so is any bill that you were making.',
+  crashDetail: 'Cause: {{detail}}',
+  draftParked: 'The bill that you were making is kept as a draft.',
+};

@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+import { openDatabase, type Database } from '@/data/database';
+import type { Driver } from '@/data/driver';
+import { snapshotBeforeMigrating } from '@/data/migrate';
+import { rescueLanguage, rescueNumbers } from '@/data/recovery';
+import { explain } from '@/data/sqlite-errors';
+import { openDriver, openNextDriver, setDatabaseAside } from '@/device/database';
+import { AppError } from '@/domain/errors';
+import { applyLanguage } from './language';
+
+export interface Unusable {
+  stage: 'unusable';
+  error: AppError;
+  /** A new file, to restore a backup into. */
+  next: Database;
+  /** Makes `next` the shop's database. The old file stays as it is. */
+  moveOn(): Promise<void>;
+  retry(): void;
+}
+
+export type Startup =
+  | { stage: 'opening' }
+  | { stage: 'waitingForOtherTab' }
+  | { stage: 'failed'; error: unknown; retry(): void }
+  | Unusable
+  | { stage: 'open'; database: Database };
+
+export function useStartup(): Startup {
+  const [startup, setStartup] = useState<Startup>({ stage: 'opening' });
+  const [attempt, setAttempt] = useState(0);
+  const closed = useRef<Promise<unknown>>(null);
+
+  useEffect(() => {
+    function retry() {
+      setStartup({ stage: 'opening' });
+      setAttempt(attempt + 1);
+    }
+    // expo-sqlite shares one connection for each file, so the last attempt must have let go of it.
+    const started = Promise.resolve(closed.current).then(() => start(setStartup, retry));
+    return () => void (closed.current = started.then((close) => close()));
+  }, [attempt]);
+
+  return startup;
+}
+
+const noRoom = () => new AppError('noRoomToOpen');
+
+function lacksRoom(failure: unknown): boolean {
+  const error = explain(failure);
+  return error instanceof AppError && ['storageFull', 'storageFailed'].includes(error.code);
+}
+
+/** Resolves to the function that closes all that it has opened. */
+async function start(show: (startup: Startup) => void, retry: () => void) {
+  let driver: Driver | undefined;
+  let database: Database | undefined;
+  let next: Promise<Database> | undefined;
+
+  function recoverFrom(error: AppError) {
+    if (next) return;
+    const moveOn = () => setDatabaseAside().then(retry);
+    next = openNext(driver);
+    next.then(
+      (opened) => show({ stage: 'unusable', error, next: opened, moveOn, retry }),
+      (failure: unknown) => show({ stage: 'failed', error: lacksRoom(failure) ? noRoom() : error, retry }),
+    );
+  }
+
+  try {
+    driver = await openDriver({ onWaiting: () => show({ stage: 'waitingForOtherTab' }) });
+    await snapshotBeforeMigrating(driver);
+    database = await openDatabase(driver, recoverFrom);
+    show({ stage: 'open', database });
+  } catch (failure) {
+    applyLanguage(await rescueLanguage(driver));
+    const cause = explain(failure);
+    const error = cause instanceof AppError ? cause : new AppError('databaseUnavailable', { cause });
+    if (error.code === 'storageFull') show({ stage: 'failed', error: noRoom(), retry });
+    else recoverFrom(error);
+  }
+  return () => Promise.allSettled([(database ?? driver)?.close(), next?.then((opened) => opened.close())]);
+}
+
+async function openNext(old: Driver | undefined): Promise<Database> {
+  const driver = await openNextDriver();
+  try {
+    const next = await openDatabase(driver);
+    await rescueNumbers(old, next);
+    return next;
+  } catch (error) {
+    await Promise.allSettled([driver.close()]);
+    throw error;
+  }
+}

@@ -1,0 +1,134 @@
+import { undoImport } from '@/data/backup-replace';
+import { payBill } from '@/data/bill-payments';
+import { saveCreditNote } from '@/data/credit-notes';
+import { openDatabase } from '@/data/database';
+import { keepDraft } from '@/data/drafts';
+import { migrate, snapshotBeforeMigrating } from '@/data/migrate';
+import shipped from '@/data/migrations.json';
+import { receivePayment } from '@/data/receipts';
+import { cancelBill, reviseBill, saveBill } from '@/data/save-bill';
+import { NO_CREDIT } from '@/domain/credit-note';
+import { draftOf } from '@/domain/draft';
+import { dump, exported, restore, unwatched } from '@test/support/backups';
+import { aLine } from '@test/support/bills';
+import { openNodeDriver } from '@test/support/node-driver';
+import { TestShop } from '@test/support/shop';
+import { eachWithFile, failable, FAULTS } from './support';
+
+const path = eachWithFile();
+
+/** Ramesh has paid ₹10 of his bill for three teas, and owes the rest. */
+async function shopWithDue(driver) {
+  const shop = await TestShop.open({}, driver);
+  const lines = [aLine({ productId: await shop.addProduct(), qtyMilli: 3000 })];
+  const bill = await shop.bill({ customerName: 'Ramesh', lines });
+  await shop.write((tx) => payBill(tx, bill.id, { cash: 1000 }, { receiptId: shop.newId(), now: shop.now }));
+  return { shop, bill, lines };
+}
+
+/** The same ids on every attempt, so that results can be compared. */
+function writing(shop: TestShop, work) {
+  return () => {
+    let ids = 0;
+    return shop.write((tx) => work(tx, { now: shop.now, newId: () => `new-${++ids}` }));
+  };
+}
+
+/** Each gets the shop ready, and gives the step that is made to fail. */
+const OPERATIONS = {
+  async 'saving a bill'({ shop, lines }) {
+    const draft = await shop.draft({ customerName: 'Sita', lines: [...lines, aLine({ name: 'Bun' })] });
+    await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
+    return writing(shop, (tx, moment) => saveBill(tx, shop.companyId, draft, moment));
+  },
+  async 'editing a bill'({ shop, bill }) {
+    const smaller = { ...draftOf(bill), lines: [aLine({ ratePaise: 500 })] };
+    return writing(shop, (tx, moment) => reviseBill(tx, smaller, moment, 'advance'));
+  },
+  'cancelling a bill': ({ shop, bill }) =>
+    writing(shop, (tx, moment) => cancelBill(tx, bill.id, moment, 'advance')),
+  'paying a bill': ({ shop, bill }) =>
+    writing(shop, (tx, { now }) => payBill(tx, bill.id, { cash: 500, upi: 700 }, { receiptId: 'paid', now })),
+  'receiving a payment': ({ shop, bill: { customerId } }) =>
+    writing(shop, (tx, { now }) =>
+      receivePayment(tx, { receiptId: 'paid', customerId, amount: 9000, now }, 'upi'),
+    ),
+  'a credit note'({ shop, bill }) {
+    const note = { id: 'note', credits: [{ ...NO_CREDIT, qtyMilli: 3000 }], notes: '' };
+    return writing(shop, (tx, moment) => saveCreditNote(tx, bill.id, note, moment, 'advance'));
+  },
+  async 'a restore'({ shop }) {
+    const zip = await exported(shop.database);
+    await shop.bill();
+    return () => restore(shop.database, zip);
+  },
+  async 'undoing a restore'({ shop }) {
+    const zip = await exported(shop.database);
+    await shop.bill();
+    await restore(shop.database, zip);
+    await shop.bill();
+    return () => undoImport(shop.database, unwatched);
+  },
+};
+
+/** As the app would find it if it started now. */
+async function onDisk() {
+  const database = await openDatabase(openNodeDriver(path()));
+  return dump(database).finally(database.close);
+}
+
+describe.each(FAULTS)('with a fault (%s) at each statement in turn', (fault) => {
+  test.each(Object.keys(OPERATIONS))('%s changes nothing, until it changes everything', async (name) => {
+    const untroubled = await shopWithDue(openNodeDriver());
+    await (
+      await OPERATIONS[name](untroubled)
+    )();
+    const whollyNew = await dump(untroubled.shop.database);
+
+    const { driver, failInTurn } = failable(openNodeDriver(path()));
+    const given = await shopWithDue(driver);
+    const operation = await OPERATIONS[name](given);
+    const whollyOld = await onDisk();
+    expect(whollyOld).not.toEqual(whollyNew);
+
+    const failures = await failInTurn(fault, operation, async () => {
+      expect(await dump(given.shop.database)).toEqual(whollyOld);
+    });
+    expect(failures).toBeGreaterThan(3);
+    expect(await onDisk()).toEqual(whollyNew);
+    await given.shop.bill();
+  });
+
+  test('a migration changes nothing until it is whole, and its snapshot holds the old data', async () => {
+    const update = [...shipped, ['create table tips (paise integer);'], ['update bills set notes = number;']];
+    const { shop } = await shopWithDue(openNodeDriver(path()));
+    const whollyOld = await dump(shop.database);
+    const { driver, failInTurn } = failable(openNodeDriver(path()));
+    const version = async () => (await driver.query('PRAGMA user_version', []))[0][0];
+
+    const startUp = () => snapshotBeforeMigrating(driver, update).then(() => migrate(driver, update));
+    const failures = await failInTurn(fault, startUp, async () => {
+      // A failed start closes its connection, which ends any transaction.
+      if (driver.store.database.inTransaction) await driver.execute('ROLLBACK');
+      if ((await version()) === shipped.length) expect(await dump(shop.database)).toEqual(whollyOld);
+    });
+    expect(failures).toBeGreaterThan(8);
+    expect(await version()).toBe(update.length);
+    expect(await driver.query('select notes, (select count(*) from tips) from bills', [])).toEqual([
+      ['TC-0001', 0],
+    ]);
+    expect(await dump(await openDatabase(await driver.openSide('before-update')))).toEqual(whollyOld);
+  });
+});
+
+test('a migration that fails part of the way through its own script changes nothing', async () => {
+  const driver = openNodeDriver(path());
+  const { shop } = await shopWithDue(driver);
+  const before = await dump(shop.database);
+  const broken = [
+    ...shipped,
+    ['create table tips (paise);', "update bills set notes = 'x';", 'drop table nothing_here;'],
+  ];
+  await expect(migrate(driver, broken)).rejects.toThrow('no such table');
+  expect(await onDisk()).toEqual(before);
+});

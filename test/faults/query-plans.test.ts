@@ -1,0 +1,147 @@
+// The statements are those that the data functions issue as they run, so a changed query is checked as it is.
+import { listUnmarked, readAccount } from '@/data/accounts';
+import { listBills } from '@/data/bill-list';
+import { getEditLock, latestBill, listRevisions, listSequels, nextBillNumber } from '@/data/bills';
+import { getCompanyForEditing, getPayee, getShop, listCompanies } from '@/data/companies';
+import {
+  findLookalikes,
+  getCustomer,
+  listCustomers,
+  suggestCustomers,
+  totalToCollect,
+} from '@/data/customers';
+import { findDraft, keepDraft, listDrafts } from '@/data/drafts';
+import { findByBarcode, listProducts, listTiles } from '@/data/products';
+import { readReport, salesOn } from '@/data/reports';
+import { listTakings } from '@/data/takings';
+import { dayInIndia } from '@/domain/dates';
+import { aLine } from '@test/support/bills';
+import { openNodeDriver } from '@test/support/node-driver';
+import { liveShopDays } from '@test/support/shop-days';
+
+const real = openNodeDriver();
+/** Each statement since the last check, with the values of one of its runs. */
+const issued = new Map();
+const driver = { ...real, query: (sql, params) => (issued.set(sql, params), real.query(sql, params)) };
+
+const ON_BILLS = /^(SCAN|SEARCH) (bills|bill_lines|payments)\b/;
+/** One company has nearly every bill, so a key of these alone narrows nothing. */
+const WIDE_KEY = /\((companyId=\?)?( AND )?(kind=\?)?\)$/;
+
+/** A walk along the key ends when the page is full. With a further condition, that may be never. */
+function stopsEarly(sql: string, plan: string[]) {
+  const conditions = /from "bills" where (.*?)( order by [^()]*)? limit \S+$/.exec(sql)?.[1];
+  // A search reads its text in the index, and no bill.
+  const others = conditions?.replace(/(?<!\+)"bills"\."(companyId|kind)" = \?|"bills"\."search"/g, '');
+  return others?.includes('"bills".') === false && !plan.some((step) => step.includes('TEMP B-TREE'));
+}
+
+/** The steps that may read all of the bills, their lines or their payments, or all of one company's. */
+async function scans() {
+  const found = [];
+  let steps = 0;
+  for (const [sql, params] of issued) {
+    // Their plans list look-ups for foreign keys, which run only to mend a broken key.
+    if (/^insert into "(companies|sellers)"/.test(sql)) continue;
+    const plan = (await real.query(`EXPLAIN QUERY PLAN ${sql}`, params)).map((row) => String(row[3]));
+    for (const step of plan.filter((each) => ON_BILLS.test(each))) {
+      steps++;
+      if (/^SCAN|AUTOMATIC/.test(step) || (WIDE_KEY.test(step) && !stopsEarly(sql, plan)))
+        found.push({ step, sql });
+    }
+  }
+  expect(steps).toBeGreaterThan(0);
+  return found;
+}
+
+let shop, bill, customerId, companyId, today;
+
+beforeAll(async () => {
+  ({ shop } = await liveShopDays(1, 300, undefined, driver));
+  bill = await shop.bill({ customerName: 'Ramesh', lines: [aLine({ productId: await shop.addProduct() })] });
+  ({ customerId, companyId } = bill);
+  today = dayInIndia(shop.now);
+});
+afterEach(() => issued.clear());
+
+test('no write of a shop’s days scans: saving, editing, cancelling, payments, credit notes, merging', async () => {
+  expect(issued.size).toBeGreaterThan(40);
+  expect(await scans()).toEqual([]);
+});
+
+const twoPages = async (db, filter) => {
+  await listBills(db, { companyId, ...filter }, null);
+  await listBills(db, { companyId, ...filter }, { date: today, entry: 50 });
+};
+
+const SCREENS = {
+  async 'the Bills tab'(db) {
+    await getShop(db);
+    await listCompanies(db);
+    await listDrafts(db, companyId);
+    await salesOn(db, companyId, today);
+    await totalToCollect(db, companyId);
+    await twoPages(db, {});
+  },
+  async 'search and filters'(db) {
+    await twoPages(db, { query: 'ramesh 12' });
+    await twoPages(db, { customerId });
+    for (const status of ['sales', 'due', 'unmarked', 'paid', 'cancelled', 'creditNote', 'estimate']) {
+      await twoPages(db, { status, period: { from: today, to: today } });
+    }
+  },
+  async 'the editor'(db) {
+    await keepDraft(db, companyId, { ...bill, id: 'typed' }, { parked: false, now: shop.now });
+    await findDraft(db, 'typed');
+    await listTiles(db, companyId, today, null);
+    await listProducts(db, { companyId, query: 'tea', archived: false }, null);
+    await findByBarcode(db, companyId, '8901030865275');
+    await suggestCustomers(db, companyId, '');
+    await suggestCustomers(db, companyId, 'ram');
+    await findLookalikes(db, companyId, { name: 'Rmesh', phone: '9876543210' });
+    await latestBill(db, companyId);
+    await nextBillNumber(db, (await getShop(db)).company, today);
+  },
+  async 'a bill'(db) {
+    await getEditLock(db, bill);
+    await listSequels(db, bill.id);
+    await listRevisions(db, bill.id);
+    await getPayee(db, companyId);
+    await getCompanyForEditing(db, companyId, shop.now);
+  },
+  async customers(db) {
+    for (const owing of [true, false]) await listCustomers(db, { companyId, query: '', owing }, null);
+    await readAccount(db, await getCustomer(db, customerId));
+    await listUnmarked(db, customerId);
+  },
+  async 'a day’s report'(db) {
+    const period = { from: today, to: today };
+    await readReport(db, companyId, period);
+    await listTakings(db, { companyId, period, means: 'cash' }, null);
+    await twoPages(db, { period, line: { hsn: '0902', gstBp: 500 } });
+  },
+};
+
+test.each(Object.keys(SCREENS))('%s: no query scans', async (name) => {
+  await shop.read(SCREENS[name]);
+  expect(await scans()).toEqual([]);
+});
+
+// These have no index of their own, so over all dates they read bills until their page is full.
+test.failing.each(['due', 'unmarked', 'cancelled', 'creditNote', 'estimate'])(
+  'the %s filter does not scan',
+  async (status) => {
+    await shop.read((db) => twoPages(db, { status }));
+    expect(await scans()).toEqual([]);
+  },
+);
+
+test.each([
+  'select id from "bills" where "bills"."companyId" = ? and "bills"."grandTotal" > 5 limit 5',
+  'select count(*) from bill_lines where hsn = ?',
+  'select sum(grandTotal) from bills where companyId = ?',
+  'select id from bills where companyId = ? order by grandTotal limit 5',
+])('the check would catch %p', async (sql) => {
+  await driver.query(sql, ['x']);
+  expect(await scans()).toHaveLength(1);
+});
