@@ -1,4 +1,4 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 
 export interface Label {
   /** Each line's text and its size in pixels. */
@@ -47,16 +47,22 @@ export function labelPhoto(label: Label): Buffer {
     top += size * 1.6;
   }
 
-  const photo = createCanvas(WIDTH, HEIGHT);
+  return throughLens(sharp, { blur, shadow });
+}
+
+/** A JPEG of the scene, as a phone's camera would spoil it. */
+export function throughLens(sharp: Canvas, { blur = 0, shadow }: Pick<Label, 'blur' | 'shadow'>): Buffer {
+  const { width, height } = sharp;
+  const photo = createCanvas(width, height);
   const lens = photo.getContext('2d');
   lens.filter = `blur(${blur}px)`;
   lens.drawImage(sharp, 0, 0);
   if (shadow) {
-    const shade = lens.createLinearGradient(0, 0, WIDTH, 0);
+    const shade = lens.createLinearGradient(0, 0, width, 0);
     shade.addColorStop(0, 'rgba(0, 0, 0, 0)');
     shade.addColorStop(1, 'rgba(0, 0, 0, 0.65)');
     lens.fillStyle = shade;
-    lens.fillRect(0, 0, WIDTH, HEIGHT);
+    lens.fillRect(0, 0, width, height);
   }
   return photo.toBuffer('image/jpeg', 85);
 }

@@ -33,8 +33,10 @@ export function useCameraAccess(): CameraAccess {
   return { ...usePermission(permission), openSettings: null };
 }
 
-/** A photo here is a data URI, and is stored nowhere. */
-export function discardPhoto(): void {}
+/** A shot is a data URI, which is stored nowhere. The page holds on to a picked file until this. */
+export function discardPhoto(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
 
 export function CameraPreview({ ref, style, onReady, onBarcode, onError }: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);

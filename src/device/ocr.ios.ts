@@ -22,6 +22,8 @@ export async function readText(uri: string): Promise<FoundLine[]> {
   return lines.map((line) => ({ ...placed(line), words: line.elements.map(placed) }));
 }
 
+export const readList = readText;
+
 function tiltOf({ elements }: TextLine) {
   const centres = elements.map(({ boundingBox }) => centreOf(cornersOf(boundingBox)));
   const [first, last] = [centres[0], centres.at(-1)];

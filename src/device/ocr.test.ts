@@ -2,10 +2,11 @@ import { Platform } from 'react-native';
 
 import { readLabel } from '@/domain/label';
 import { sizeOf } from '@/domain/label-text';
+import { readPriceList } from '@/domain/price-list';
 import { writeToCache } from '@test/fakes/file-system';
 import { phone } from '@test/fakes/phone';
 
-import { readText } from './ocr';
+import { readList, readText } from './ocr';
 
 const read = () => readText(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
 const names = async () => readLabel(await read()).names;
@@ -39,6 +40,15 @@ if (Platform.OS === 'android') {
       { text: 'घी', size: 30 },
     ];
     expect(await names()).toEqual(['हल्दी पाउडर', 'Turmeric Powder', 'चाय', 'घी']);
+  });
+
+  test('a Hindi price list keeps a price that is in Devanagari digits', async () => {
+    phone.label = [
+      { text: 'चाय', size: 40, top: 0 },
+      { text: '१०', size: 40, top: 0, left: 600 },
+    ];
+    const lines = await readList(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
+    expect(readPriceList(lines)).toMatchObject([{ name: 'चाय', ratePaise: 1000 }]);
   });
 
   test('ranks by the corners, then by the frame, then by reading order', async () => {

@@ -9,6 +9,9 @@ import { cornersOf, covers, type FoundLine, type FoundText } from '@/domain/labe
 /** Any Devanagari letter but र, which is what a misread rupee sign looks like. */
 const HINDI_LETTER = /[अ-यल-ह]/u;
 
+/** More than any spelling or misreading of the rupee sign. */
+const HINDI_WORD = /(?!रु|रू|रे|है)[अ-ह][ँ-्]/u;
+
 /** Call it when the camera opens. Only the browser has anything to load. */
 export function prepareToRead(): void {}
 
@@ -22,6 +25,14 @@ export async function readText(uri: string): Promise<FoundLine[]> {
   const hindiAt = ({ corners }: FoundLine) =>
     hindi.find((line) => line.corners && corners && covers(line.corners, corners));
   return [...new Set([...latin.map((line) => hindiAt(line) ?? line), ...hindi])];
+}
+
+/** The lines of a price list. They come from one model, so that no price is read twice or loses its place. */
+export async function readList(uri: string): Promise<FoundLine[]> {
+  // The Devanagari model reads Latin letters too.
+  const lines = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
+  const inHindi = lines.some(({ text }) => HINDI_WORD.test(text));
+  return inHindi ? lines : linesIn(uri, TextRecognitionScript.LATIN);
 }
 
 async function linesIn(uri: string, script: TextRecognitionScript): Promise<FoundLine[]> {

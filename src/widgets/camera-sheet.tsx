@@ -51,7 +51,7 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
         ) : (
           live &&
           stage === 'ready' &&
-          (working ? <Working /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
+          (working ? <ReadingPhoto /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
         )
       }
     >
@@ -96,7 +96,7 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
   );
 }
 
-function Working() {
+export function ReadingPhoto() {
   return (
     <Row role="status" style={[layout.centred, styles.working]}>
       <ActivityIndicator aria-hidden color={colors.primary} />

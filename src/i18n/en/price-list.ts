@@ -1,1 +1,24 @@
-export const priceList = { open: 'Photograph a price list' };
+export const priceList = {
+  open: 'Photograph a price list',
+  title: 'Price list',
+  intro:
+    'Take one photo of your menu board or rate card. You check the names and prices before they are added.',
+  useCamera: 'Open camera',
+  cameraHint: 'Get the whole list in view, from straight in front.',
+  nothingFound: 'No names with prices found. Try from closer, in good light.',
+  check: 'Check each name and price. Untick what you do not want.',
+  tick: 'Keep row {{number}}',
+  name: 'Name {{number}}',
+  price: 'Price {{number}}',
+  doubt: 'Check this price. It may be {{price}}.',
+  repeat: 'This name is on the list twice. Change it, or untick one.',
+  known: 'You have this already. Its price changes from {{price}} per {{unit}}.',
+  same: 'You have this already, at this price.',
+  archived: 'This is in your archive, at {{price}} per {{unit}}. It comes back at this price.',
+  addRow: 'Add a row',
+  gstRate: 'GST rate of the new products',
+  save_one: 'Save {{count}} product',
+  save_other: 'Save {{count}} products',
+  noneTicked: 'Tick at least one row.',
+  saved: 'Products added: {{added}}. Prices updated: {{updated}}.',
+};

@@ -25,6 +25,7 @@ export function OpenShop() {
                 <Stack.Screen name="editor" />
                 <Stack.Screen name="bill" />
                 <Stack.Screen name="product" />
+                <Stack.Screen name="price-list" />
                 <Stack.Screen name="company" />
                 <Stack.Screen name="customers" />
                 <Stack.Screen name="customer" />

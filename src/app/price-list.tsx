@@ -1,0 +1,1 @@
+export { PriceListScreen as default } from '@/screens/price-list/price-list-screen';

@@ -1,0 +1,55 @@
+import { and, asc, eq, inArray, sql } from 'drizzle-orm';
+import { nameKey } from '@/domain/price-list';
+import type { TickedItem } from '@/domain/price-list-form';
+import type { Product } from '@/domain/product';
+import type { Db, Moment, Tx } from './database';
+import { saveProduct } from './products';
+import { products } from './schema';
+
+export type KnownProduct = Pick<Product, 'id' | 'name' | 'ratePaise' | 'unit' | 'archived'>;
+
+/** The products that have these names, by `nameKey`. Of two with one name, the one in use, and then the older. */
+export async function findByNames(
+  db: Db,
+  companyId: string,
+  names: string[],
+): Promise<Map<string, KnownProduct>> {
+  const { id, name, ratePaise, unit, archived } = products;
+  const found = await db
+    .select({ id, name, ratePaise, unit, archived })
+    .from(products)
+    .where(
+      and(
+        eq(products.companyId, companyId),
+        inArray(sql`replace(${products.search}, ' ', '')`, names.map(nameKey)),
+      ),
+    )
+    .orderBy(asc(archived), asc(products.createdAt), asc(id));
+  return new Map(found.reverse().map((product) => [nameKey(product.name), product]));
+}
+
+/** Adds the new names. A known one takes its new price, is brought back if archived, and keeps all else. */
+export async function savePriceList(tx: Tx, companyId: string, items: TickedItem[], { now, newId }: Moment) {
+  const known = await findByNames(
+    tx,
+    companyId,
+    items.map(({ name }) => name),
+  );
+  const counts = { added: 0, updated: 0 };
+  for (const item of items) {
+    const product = known.get(nameKey(item.name));
+    if (!product) {
+      const id = newId();
+      await saveProduct(tx, { ...item, id, companyId, hsn: '', fixedInclusive: null }, now);
+      known.set(nameKey(item.name), { ...item, id, archived: false });
+      counts.added++;
+    } else if (product.archived || product.ratePaise !== item.ratePaise) {
+      await tx
+        .update(products)
+        .set({ ratePaise: item.ratePaise, archived: false, updatedAt: now })
+        .where(eq(products.id, product.id));
+      counts.updated++;
+    }
+  }
+  return counts;
+}

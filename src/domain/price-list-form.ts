@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { formatForTyping } from './format';
+import { nameKey, type ListedItem } from './price-list';
+import { itemForm } from './product';
+
+const typedRow = z.object({ ticked: z.boolean(), name: z.string(), ratePaise: z.string(), unit: z.string() });
+
+/** A row that is not ticked may hold anything. */
+const checkedRow = z.discriminatedUnion('ticked', [
+  typedRow.extend({ ticked: z.literal(false) }),
+  itemForm.pick({ name: true, ratePaise: true, unit: true }).extend({ ticked: z.literal(true) }),
+]);
+
+export const priceListForm = z
+  .object({
+    rows: z.array(typedRow.transform((row) => row as z.input<typeof checkedRow>).pipe(checkedRow)),
+    gstBp: itemForm.shape.gstBp,
+  })
+  .transform(({ rows, gstBp }) =>
+    rows.flatMap((row) =>
+      row.ticked ? { name: row.name, ratePaise: row.ratePaise, unit: row.unit, gstBp } : [],
+    ),
+  );
+
+export type PriceListForm = z.input<typeof priceListForm>;
+export type PriceListRow = PriceListForm['rows'][number];
+export type TickedItem = z.output<typeof priceListForm>[number];
+
+export const BLANK_ROW: PriceListRow = { ticked: false, name: '', ratePaise: '', unit: '' };
+
+export function priceListFormOf(items: ListedItem[]): PriceListForm {
+  const rows = items.map(({ name, ratePaise, unit }) => ({
+    ticked: true,
+    name,
+    ratePaise: formatForTyping(ratePaise),
+    unit: unit ?? '',
+  }));
+  return { rows, gstBp: null };
+}
+
+/** For each row, whether it is ticked and has the name of a ticked row above it. */
+export function repeatsIn(rows: PriceListRow[]): boolean[] {
+  const keys = rows.map(({ ticked, name }) => (ticked ? nameKey(name) : ''));
+  return keys.map((key, index) => key !== '' && keys.indexOf(key) < index);
+}
