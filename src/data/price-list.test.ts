@@ -7,7 +7,7 @@ beforeEach(async () => {
   shop = await TestShop.open();
 });
 
-const item = (name: string, ratePaise: number) => ({ name, ratePaise, unit: 'pcs', gstBp: 1800 });
+const item = (name: string, ratePaise: number) => ({ name, ratePaise, unit: '', gstBp: 1800 });
 const save = (...items: ReturnType<typeof item>[]) =>
   shop.write((tx) => savePriceList(tx, shop.companyId, items, shop));
 const catalogue = async (companyId = shop.companyId) =>
@@ -22,6 +22,12 @@ test('a known name, however it is cased or spaced, changes only its price', asyn
   expect(await shop.read((db) => getProduct(db, id))).toEqual({ ...before, ratePaise: 31500 });
   expect(await save(item('GHEE 500 ml', 31500), item('Poha', 3500))).toEqual({ added: 0, updated: 0 });
   expect(await catalogue()).toHaveLength(2);
+});
+
+test('a price for each kilo is not put on a product that is sold by the piece', async () => {
+  const id = await shop.addProduct({ name: 'Onion', ratePaise: 500, unit: 'pcs' });
+  await save({ ...item('Onion', 4000), unit: 'kg' });
+  expect(await shop.read((db) => getProduct(db, id))).toMatchObject({ ratePaise: 4000, unit: 'kg' });
 });
 
 test('an archived product comes back, unless one in use has its name', async () => {

@@ -1,7 +1,7 @@
 import { and, asc, eq, inArray, sql } from 'drizzle-orm';
 import { nameKey } from '@/domain/price-list';
-import type { TickedItem } from '@/domain/price-list-form';
-import type { Product } from '@/domain/product';
+import { unitAfter, type TickedItem } from '@/domain/price-list-form';
+import { DEFAULT_UNIT, type Product } from '@/domain/product';
 import type { Db, Moment, Tx } from './database';
 import { saveProduct } from './products';
 import { products } from './schema';
@@ -38,15 +38,16 @@ export async function savePriceList(tx: Tx, companyId: string, items: TickedItem
   const counts = { added: 0, updated: 0 };
   for (const item of items) {
     const product = known.get(nameKey(item.name));
+    const unit = unitAfter(product ?? { unit: DEFAULT_UNIT }, item.unit);
     if (!product) {
       const id = newId();
-      await saveProduct(tx, { ...item, id, companyId, hsn: '', fixedInclusive: null }, now);
-      known.set(nameKey(item.name), { ...item, id, archived: false });
+      await saveProduct(tx, { ...item, unit, id, companyId, hsn: '', fixedInclusive: null }, now);
+      known.set(nameKey(item.name), { ...item, unit, id, archived: false });
       counts.added++;
-    } else if (product.archived || product.ratePaise !== item.ratePaise) {
+    } else if (product.archived || product.ratePaise !== item.ratePaise || product.unit !== unit) {
       await tx
         .update(products)
-        .set({ ratePaise: item.ratePaise, archived: false, updatedAt: now })
+        .set({ ratePaise: item.ratePaise, unit, archived: false, updatedAt: now })
         .where(eq(products.id, product.id));
       counts.updated++;
     }

@@ -22,7 +22,7 @@ export async function readText(uri: string): Promise<FoundLine[]> {
   return lines.map((line) => ({ ...placed(line), words: line.elements.map(placed) }));
 }
 
-export const readList = readText;
+export const readList = (uri: string) => readText(uri);
 
 function tiltOf({ elements }: TextLine) {
   const centres = elements.map(({ boundingBox }) => centreOf(cornersOf(boundingBox)));

@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { formatForTyping } from './format';
 import { nameKey, type ListedItem } from './price-list';
-import { itemForm } from './product';
+import { itemForm, type Item } from './product';
+import { unitKey } from './units';
 
 const typedRow = z.object({ ticked: z.boolean(), name: z.string(), ratePaise: z.string(), unit: z.string() });
 
 /** A row that is not ticked may hold anything. */
 const checkedRow = z.discriminatedUnion('ticked', [
   typedRow.extend({ ticked: z.literal(false) }),
-  itemForm.pick({ name: true, ratePaise: true, unit: true }).extend({ ticked: z.literal(true) }),
+  typedRow.extend({
+    ticked: z.literal(true),
+    name: itemForm.shape.name,
+    ratePaise: itemForm.shape.ratePaise,
+  }),
 ]);
 
 export const priceListForm = z
@@ -37,6 +42,10 @@ export function priceListFormOf(items: ListedItem[]): PriceListForm {
   }));
   return { rows, gstBp: null };
 }
+
+/** A price that the list gives for another unit takes that unit with it. A blank one keeps the product's. */
+export const unitAfter = (product: Pick<Item, 'unit'>, listed: string): string =>
+  listed && unitKey(listed) !== unitKey(product.unit) ? listed : product.unit;
 
 /** For each row, whether it is ticked and has the name of a ticked row above it. */
 export function repeatsIn(rows: PriceListRow[]): boolean[] {

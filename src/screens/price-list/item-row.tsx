@@ -5,7 +5,7 @@ import type { KnownProduct } from '@/data/price-list';
 import { attempt } from '@/domain/errors';
 import { formatMoneyShort } from '@/domain/format';
 import type { ListedItem } from '@/domain/price-list';
-import type { PriceListForm, TickedItem } from '@/domain/price-list-form';
+import { unitAfter, type PriceListForm, type TickedItem } from '@/domain/price-list-form';
 import { parseAmount } from '@/domain/typed-numbers';
 import { t } from '@/i18n';
 import { TextField } from '@/ui/field';
@@ -24,10 +24,13 @@ interface Props extends Pick<Form<PriceListForm, TickedItem[]>, 'control' | 'set
   repeat: boolean;
 }
 
-function whatHappensTo({ archived, ratePaise, unit }: KnownProduct, newPaise: unknown): string {
+function whatHappensTo(known: KnownProduct, newPaise: unknown, listedUnit: string): string {
+  const { archived, ratePaise, unit } = known;
   const old = { price: formatMoneyShort(ratePaise), unit };
   if (archived) return t('priceList.archived', old);
-  return ratePaise === newPaise ? t('priceList.same') : t('priceList.known', old);
+  return ratePaise === newPaise && unit === unitAfter(known, listedUnit)
+    ? t('priceList.same')
+    : t('priceList.known', old);
 }
 
 /** Memoised, so that typing in one row of a long list draws only that row again. */
@@ -83,7 +86,7 @@ export const ItemRow = memo(function ItemRow({ control, setValue, index, read, k
       ) : null}
       {ticked && known && !repeat && (
         <Text variant="smallLabel" color="primary" style={styles.note}>
-          {whatHappensTo(known, paise)}
+          {whatHappensTo(known, paise, unit)}
         </Text>
       )}
     </Stack>
