@@ -82,7 +82,7 @@ test('a newer database asks for an update, in the owner’s language, and is lef
   await expectUntouched(newer);
 });
 
-test('a full browser says so, keeps the bill, and saves it once there is room', async ({ page }) => {
+test('a full private window says so, keeps the bill, and saves it once there is room', async ({ page }) => {
   await app.tap('New bill', 'Add Masala Tea');
   const browser = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());
@@ -101,8 +101,10 @@ test.describe(() => {
   test.use({ expectedError: /broke/ });
 
   test('a screen that crashes offers a way back', async ({ page }) => {
+    await app.openTab('Products');
+    await app.button('Add product').waitFor();
     await page.evaluate(() => {
-      // The editor has a search box, which React can then not draw.
+      // So that no form can be drawn.
       const create = document.createElement.bind(document);
       document.createElement = (tag) => {
         if (window.broken && tag === 'input') throw new Error('It broke');
@@ -110,12 +112,12 @@ test.describe(() => {
       };
       window.broken = true;
     });
-    await app.tap('New bill');
+    await app.tap('Add product');
     await app.sees('Something went wrong', 'Cause: It broke');
     await expectAccessible(page);
-    await page.screenshot({ path: '/tmp/faults-shots/crash.png' });
     await page.evaluate(() => (window.broken = false));
     await app.tap('Go to Bills');
-    await billTea('TC-0003');
+    await app.bill('Masala Tea');
+    await app.sees('TC-0003');
   });
 });

@@ -3,8 +3,8 @@ import { AppError, type ErrorCode } from '@/domain/errors';
 
 // By SQLite's own words, because expo-sqlite does not pass its codes on in the same way everywhere.
 const MEANINGS: [RegExp, ErrorCode][] = [
-  [/database or disk is full/, 'storageFull'],
-  // A browser that is out of room says this, and so does a phone when it is the log's index that cannot grow.
+  [/database or disk is full|QuotaExceededError/, 'storageFull'],
+  // A private window that is out of room says this, and so does a phone when it is the log's index that cannot grow.
   [/disk I\/O error/, 'storageFailed'],
   [/disk image is malformed|malformed database schema|file is not a database/, 'databaseDamaged'],
 ];
