@@ -7,11 +7,12 @@ import { pickFile, saveFile } from '@/device/files';
 import type { UsedNumber } from '@/domain/backup';
 import { dayInIndia } from '@/domain/dates';
 import { AppError, BACKUP_REFUSALS } from '@/domain/errors';
-import type { Task } from '@/domain/long-work';
+import type { ReadableFile, Task } from '@/domain/long-work';
 import { importing } from '@/exchange/backup/import-backup';
-import { writeBackup } from '@/exchange/backup/write-backup';
+import { writeBackup, type Covered } from '@/exchange/backup/write-backup';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
+import { useDailyBackup } from '@/state/daily-backup';
 import { useDatabase } from '@/state/database';
 import { useRefresh, useWrite } from '@/state/use-write';
 import { ask, confirm } from '@/ui/dialog';
@@ -25,6 +26,7 @@ import { withProgress } from './progress';
 export function useExportBackup() {
   const database = useDatabase();
   const write = useWrite();
+  const { aside } = useDailyBackup();
   return useAction(async () => {
     const now = Date.now();
     const zip = {
@@ -33,23 +35,36 @@ export function useExportBackup() {
       mimeType: 'application/zip',
       title: t('backup.keepIt'),
     };
+    let covered: Covered;
     const file = await withProgress(t('backup.exporting'), (task) =>
-      saveFile(zip, (append) => writeBackup(database, append, now, task)),
+      aside(() =>
+        saveFile(zip, async (append) => {
+          covered = await writeBackup(database, append, now, task);
+        }),
+      ),
     );
     if (!file) return;
     await file.handOver();
-    await write((tx) => changeSettings(tx, { lastBackupAt: now }));
+    await write((tx) => changeSettings(tx, covered));
   });
 }
 
 /** `afterwards` takes the place of the notice that offers Undo. */
 export function useImportBackup(afterwards?: () => Promise<void>) {
+  const restoreFrom = useRestoreFrom(afterwards);
+  const { aside } = useDailyBackup();
+  return useAction(async () => {
+    const file = await pickFile();
+    if (file) await aside(() => restoreFrom(file));
+  });
+}
+
+/** Checks a file, asks, and replaces all data. The caller sets the daily backup aside. */
+export function useRestoreFrom(afterwards?: () => Promise<void>) {
   const database = useDatabase();
   const replaceData = useReplaceData();
   const undo = useUndoImport();
-  return useAction(async () => {
-    const file = await pickFile();
-    if (!file) return;
+  return async (file: ReadableFile) => {
     const restored = await importing(database, Date.now, async (check) => {
       const backup = await withProgress(t('backup.checking'), (task) => check(file, task));
       const used =
@@ -58,12 +73,13 @@ export function useImportBackup(afterwards?: () => Promise<void>) {
     }).catch(explainRefusal);
     if (restored && afterwards) await afterwards();
     else if (restored) notify(t('backup.restored'), { label: t('common.undo'), onPress: undo });
-  });
+  };
 }
 
 export function useUndoImport() {
   const database = useDatabase();
   const replaceData = useReplaceData();
+  const { aside } = useDailyBackup();
   return useAction(async () => {
     const { at, lastEntry } = found((await database.read(getSettings)).lastImport ?? undefined);
     const losses = await database.read((db) => billsAfter(db, lastEntry));
@@ -76,7 +92,7 @@ export function useUndoImport() {
       no: t('backup.keepData'),
       danger: true,
     });
-    if (sure && (await replaceData(t('backup.undoing'), (task) => undoImport(database, task)))) {
+    if (sure && (await replaceData(t('backup.undoing'), (task) => aside(() => undoImport(database, task))))) {
       notify(t('backup.undone'));
     }
   });

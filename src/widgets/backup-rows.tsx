@@ -1,11 +1,17 @@
+import { canKeepFolder } from '@/device/folder';
 import { t } from '@/i18n';
+import { useDailyBackup } from '@/state/daily-backup';
 import { useShop } from '@/state/shop';
+import { useToday } from '@/state/use-today';
+import { Icon } from '@/ui/icon';
 import { ActionRow, SectionHeading } from '@/ui/list';
 import { useExportBackup, useImportBackup, useUndoImport } from './backup-actions';
-import { formatInstant } from './backup-words';
+import { dailyBackupWords, formatInstant, lastBackupWords } from './backup-words';
+import { useBackupFolder } from './use-backup-folder';
 
 export function BackupRows() {
   const { lastBackupAt, lastImport } = useShop().settings;
+  const today = useToday();
   const exportBackup = useExportBackup();
   const importBackup = useImportBackup();
   const undoImport = useUndoImport();
@@ -14,11 +20,10 @@ export function BackupRows() {
       <SectionHeading>{t('backup.heading')}</SectionHeading>
       <ActionRow
         title={t('backup.export')}
-        detail={
-          lastBackupAt === null ? t('backup.never') : t('backup.last', { when: formatInstant(lastBackupAt) })
-        }
+        detail={lastBackupWords(lastBackupAt, today)}
         onPress={exportBackup}
       />
+      {canKeepFolder && <DailyBackupRow />}
       <ActionRow title={t('backup.import')} detail={t('backup.importHint')} onPress={importBackup} />
       {lastImport?.replacedData && (
         <ActionRow
@@ -28,5 +33,20 @@ export function BackupRows() {
         />
       )}
     </>
+  );
+}
+
+function DailyBackupRow() {
+  const { backupFolder } = useShop().settings;
+  const { status } = useDailyBackup();
+  const manage = useBackupFolder();
+  const stopped = backupFolder && (status === 'lost' || status === 'failed');
+  return (
+    <ActionRow
+      title={t('safety.daily.title')}
+      detail={dailyBackupWords(backupFolder, status)}
+      right={stopped && <Icon name="warning" color="warning" />}
+      onPress={manage}
+    />
   );
 }

@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { BillList } from '@/widgets/bill-list';
+import { BackupReminder, BackupStopped } from './backup-reminder';
 import { CompanySwitcher } from './company-switcher';
 import { CounterOffer } from './counter-offer';
 import { DraftRows, useDrafts } from './draft-rows';
@@ -23,7 +24,7 @@ import { SummaryCards } from './summary-cards';
 export function BillsScreen() {
   const company = useCompany();
   return (
-    <Screen tab title={<CompanySwitcher />}>
+    <Screen tab title={<CompanySwitcher />} actions={<BackupReminder />}>
       <Bills key={company.id} companyId={company.id} />
       <FloatingButton label={t('bills.new')} onPress={() => router.navigate('/editor')} />
     </Screen>
@@ -55,6 +56,7 @@ function Bills({ companyId }: { companyId: string }) {
         <>
           <Stack gap="s" style={styles.top}>
             <SummaryCards />
+            <BackupStopped />
             <CounterOffer />
             <SearchBox
               label={t('bills.search')}
