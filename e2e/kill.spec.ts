@@ -25,7 +25,8 @@ async function billForEver() {
   }
 }
 
-test(`a browser killed ${KILLS} times loses no acknowledged bill and skips no number`, async ({}, info) => {
+test(`a browser killed ${KILLS} times loses no acknowledged bill and skips no number`, async () => {
+  const info = test.info();
   test.setTimeout(60_000 + KILLS * 30_000);
   const random = seeded(Number(process.env.SEED ?? 1));
   let [acknowledged, cutShort] = [0, 0];

@@ -39,6 +39,9 @@ function stopsEarly(sql: string, plan: string[]) {
 /** The steps that may read all of the bills, their lines or their payments, or all of one company's. */
 async function scans() {
   const found = [];
+  // Such an index holds only the rows that are looked for.
+  const partial = (await real.query(`select name from pragma_index_list('bills') where partial`, [])).flat();
+  const isWide = (step) => WIDE_KEY.test(step) && !partial.some((name) => step.includes(` ${name} `));
   let steps = 0;
   for (const [sql, params] of issued) {
     // Their plans list look-ups for foreign keys, which run only to mend a broken key.
@@ -46,8 +49,7 @@ async function scans() {
     const plan = (await real.query(`EXPLAIN QUERY PLAN ${sql}`, params)).map((row) => String(row[3]));
     for (const step of plan.filter((each) => ON_BILLS.test(each))) {
       steps++;
-      if (/^SCAN|AUTOMATIC/.test(step) || (WIDE_KEY.test(step) && !stopsEarly(sql, plan)))
-        found.push({ step, sql });
+      if (/^SCAN|AUTOMATIC/.test(step) || (isWide(step) && !stopsEarly(sql, plan))) found.push({ step, sql });
     }
   }
   expect(steps).toBeGreaterThan(0);
