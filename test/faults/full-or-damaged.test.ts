@@ -60,7 +60,7 @@ test('a damaged database is not migrated, and the earlier snapshot stays', async
   writeFileSync(`${path()}-before-update`, 'earlier');
   const damaged = readFileSync(path());
   const driver = openNodeDriver(path());
-  await expect(snapshotBeforeMigrating(driver, [...shipped, ['select 1;']])).rejects.toThrow(
+  expect(await snapshotBeforeMigrating(driver, [...shipped, ['select 1;']]).catch(String)).toMatch(
     /databaseDamaged|malformed/,
   );
   await driver.close();
