@@ -1,5 +1,6 @@
-import { lastEntryIn } from './backup-compare';
+import { max } from 'drizzle-orm';
 import type { Db } from './database';
+import { bills } from './schema';
 import { getSettings } from './settings';
 
 /**
@@ -7,5 +8,9 @@ import { getSettings } from './settings';
  * deleted, so their entries have no gaps and the count is a subtraction.
  */
 export async function billsNotBackedUp(db: Db): Promise<number> {
-  return (await lastEntryIn(db)) - ((await getSettings(db)).lastBackupEntry ?? 0);
+  const last = await db
+    .select({ entry: max(bills.entry) })
+    .from(bills)
+    .get();
+  return (last?.entry ?? 0) - ((await getSettings(db)).lastBackupEntry ?? 0);
 }

@@ -137,3 +137,15 @@ test('the folder and the lock stay with the phone, through an export, an import 
   expect(await shop.read(getSettings)).toMatchObject({ appLock: false, backupFolder: null });
   expect(await shop.read(billsNotBackedUp)).toBe(1);
 });
+
+test('counting what the backup lacks scans no bills', async () => {
+  const { shop } = await shopWithFolder();
+  await shop.bill();
+  const plans = await shop.read(async (db) => {
+    const query = jest.spyOn(db.driver, 'query');
+    expect(await billsNotBackedUp(db)).toBe(1);
+    const issued = [...query.mock.calls];
+    return Promise.all(issued.map(([sql, params]) => db.driver.query(`EXPLAIN QUERY PLAN ${sql}`, params)));
+  });
+  expect(plans.flat(2).filter((step) => /bills/.test(String(step)))).toEqual(['SEARCH bills']);
+});
