@@ -81,7 +81,7 @@ function figures({ wide, total, balance, amountInWords, labels, payment, signato
   return html`<div class="split">
     <div class="column">
       <div>
-        ${wide.taxes && tableHtml(wide.taxes)}
+        ${wide.taxes && tableHtml(wide.taxes, 0.6)}
         ${labelled({ label: labels.amountInWords, value: amountInWords })}
       </div>
       ${payment && html`<div class="payment">${payToHtml(payment)}</div>`}

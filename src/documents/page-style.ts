@@ -291,7 +291,7 @@ const BASE = html`<style>
     justify-content: space-between;
   }
   .column > :nth-child(2) {
-    margin-top: 14pt;
+    margin-top: 10pt;
   }
   /* A long name wraps, and does not widen the totals. */
   .column > .signatory {
@@ -308,7 +308,7 @@ const BASE = html`<style>
   .qr {
     flex: none;
     width: 120pt;
-    max-height: 180pt;
+    max-height: 156pt;
     object-fit: contain;
   }
   .signature {

@@ -7,14 +7,15 @@ const ROWS_IN_GROUP = 10;
 /** With more characters than this across its figures, a table needs smaller type to leave room for names. */
 const ROOMY_CHARACTERS = 52;
 
-function isDense({ columns, rows }: Table): boolean {
+function isDense({ columns, rows }: Table, share: number): boolean {
   const widths = columns.map(({ kind }, index) =>
     kind === 'name' ? 0 : Math.max(...rows.map((row) => row[index]?.text.length ?? 0)),
   );
-  return sumOf(widths, (width) => width) > ROOMY_CHARACTERS;
+  return sumOf(widths, (width) => width) > ROOMY_CHARACTERS * share;
 }
 
-export function tableHtml(table: Table): Markup {
+/** `share` is how much of the page's width it has. */
+export function tableHtml(table: Table, share = 1): Markup {
   const { columns, rows } = table;
   const headings = columns.map(({ heading, kind }) => html`<th class="${kind}">${heading}</th>`);
   const cell = ({ text, note }: Cell, index: number) =>
@@ -22,7 +23,7 @@ export function tableHtml(table: Table): Markup {
   const groups = Array.from({ length: Math.ceil(rows.length / ROWS_IN_GROUP) }, (_, group) =>
     rows.slice(group * ROWS_IN_GROUP, (group + 1) * ROWS_IN_GROUP),
   );
-  return html`<table class="grid ${isDense(table) && 'dense'}">
+  return html`<table class="grid ${isDense(table, share) && 'dense'}">
     <thead>
       <tr>
         ${headings}
