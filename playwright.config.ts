@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { cameraSwitches } from './e2e/support/camera';
 import { findChromium } from './scripts/lib/chromium.mjs';
 
-export default defineConfig({
+/** Visits every screen, checks it and saves its picture. */
+const tour = { testMatch: '**/*.tour.ts', timeout: 400_000 };
+
+export default defineConfig<{ textPercent: number }>({
   testDir: 'e2e',
   globalSetup: './e2e/support/serve-app.ts',
   outputDir: process.env.E2E_RESULTS ?? 'test-results',
@@ -26,6 +29,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { ...tour, name: 'phone', use: { deviceScaleFactor: 2 } },
+    { ...tour, name: 'large-text', use: { textPercent: 200 } },
+    { ...tour, name: 'wide', use: { viewport: { width: 1280, height: 720 }, hasTouch: false } },
   ],
 });

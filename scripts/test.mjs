@@ -16,6 +16,7 @@ const checks = {
   ios: () => run('jest --selectProjects ios'),
   bundles: buildPhone,
   e2e: () => runInBrowser('e2e'),
+  screens: () => runInBrowser('large-text'),
 };
 
 /** @param {string[]} names */

@@ -1,3 +1,6 @@
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+
 interface KeyEvent {
   key?: string;
   preventDefault(): void;
@@ -14,4 +17,18 @@ export function onKey(key: string, handle: () => void): object {
       handle();
     },
   };
+}
+
+/** Props for a view whose last used button gets the focus back once it is uncovered, so that Tab goes on from there. */
+export function useFocusReturn(covered: boolean): object {
+  const last = useRef<HTMLElement>(null);
+  useEffect(() => {
+    const button = last.current;
+    if (covered || button?.tagName !== 'BUTTON') return;
+    const { activeElement, body } = button.ownerDocument;
+    if (activeElement === body || activeElement?.closest('[inert]')) button.focus({ preventScroll: true });
+  }, [covered]);
+  return Platform.OS === 'web'
+    ? { onFocus: (event: FocusEvent) => (last.current = event.target as HTMLElement) }
+    : {};
 }

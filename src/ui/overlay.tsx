@@ -12,7 +12,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onKey } from './keys';
+import { onKey, useFocusReturn } from './keys';
 import { layout } from './layout';
 import { createStore } from './store';
 import { colors, space } from './theme';
@@ -22,8 +22,9 @@ const open = createStore<string[]>([]);
 
 /** Keeps what is covered or out of view from screen readers, and in a browser from the Tab key. */
 export function Hideable({ hidden, children }: { hidden: boolean; children: ReactNode }) {
+  const focusProps = useFocusReturn(hidden);
   return (
-    <View aria-hidden={hidden} {...{ inert: hidden }} collapsable={false} style={layout.fill}>
+    <View aria-hidden={hidden} {...{ inert: hidden }} {...focusProps} collapsable={false} style={layout.fill}>
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listTiles } from '@/data/products';
+import { useFontScale } from '@/device/font-scale';
 import { formatMoneyShort } from '@/domain/format';
 import type { Product } from '@/domain/product';
 import { t } from '@/i18n';
@@ -26,7 +27,7 @@ interface Props {
 export function Tiles({ quantities, width, onAdd }: Props) {
   const { id } = useCompany();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tiles = usePagedRead<Product, number>(['tiles', id, today], (db, offset) =>
     listTiles(db, id, today, offset),
   );

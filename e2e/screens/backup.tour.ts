@@ -1,0 +1,47 @@
+import { chooseBackup, clearAppData, exportBackup } from '../support/backups';
+import { test } from './tour';
+
+test('a backup', async ({ app, page, shot, picture }) => {
+  const billTea = async () => {
+    await app.openTab('Bills');
+    await app.bill('Masala Tea');
+    await app.tap('Back');
+    await app.openTab('Settings');
+  };
+  await app.start();
+  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await billTea();
+  const zip = await exportBackup(app);
+  await billTea();
+  await chooseBackup(app, zip.subarray(0, 900));
+  await shot('backup-1-damaged');
+  await app.tap('Close');
+  await chooseBackup(app, zip);
+  await app.sees('Replace all data');
+  await shot('backup-2-confirm');
+  await app.tap('Replace all data');
+  await app.sees('Backup restored');
+  await shot('backup-3-restored');
+  await billTea();
+  await app.tap('Undo import');
+  await shot('backup-4-undo');
+  await clearAppData(app);
+  await app.sees('Import backup');
+  await shot('backup-5-first-run');
+  await chooseBackup(app, zip);
+  await app.sees('Replace all data');
+  await shot('backup-6-new-phone');
+  await app.tap('Close');
+  // A slow disk, so that the sheet stays for its picture.
+  await page.evaluate(() => {
+    const read = Blob.prototype.arrayBuffer;
+    Blob.prototype.arrayBuffer = async function () {
+      await new Promise((resolve) => setTimeout(resolve, 200));
+      return read.call(this);
+    };
+  });
+  await chooseBackup(app, zip);
+  await app.sees(/^[3-9]\d% done/);
+  await shot('backup-7-progress');
+  await app.tap('Cancel');
+});
