@@ -6,8 +6,9 @@ const appId = 'app.paperlessbilling';
 const green = '#0B5D3B';
 const emblem = './assets/adaptive-icon.png';
 const cameraPermission =
-  'Paperless Billing uses the camera to read product labels and to photograph your payment QR.';
-const photosPermission = 'Paperless Billing uses the photo you choose as your payment QR, logo or signature.';
+  'Paperless Billing uses the camera to read labels, price lists and barcodes, and to photograph your payment QR.';
+const photosPermission =
+  'Paperless Billing uses the photo you choose as your payment QR, logo or signature, or to read a price list.';
 const faceIDPermission = 'Paperless Billing uses Face ID to unlock the app, if you turn on App lock.';
 
 const config: ExpoConfig = {

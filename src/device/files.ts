@@ -18,7 +18,7 @@ export async function saveFile(
     return new File(newShareFolder(), `${safeFileName(fileName)}.${extension}`);
   });
   await fillFile(file, produce);
-  return { handOver: () => onErrand(() => openShareSheet(file.uri, mimeType, title)) };
+  return { handOver: () => openShareSheet(file.uri, mimeType, title) };
 }
 
 /** Writes what `produce` gives, piece by piece. If that fails or is cancelled, no part of the file is left. */

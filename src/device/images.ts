@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/errors';
 
+import { onErrand } from './errand';
+
 const MAX_BYTES = 5 * 1024 * 1024;
 /** A logo or a signature is printed small, and every PDF carries it. */
 const MAX_SIDE = { qr: 800, artwork: 400 };
@@ -16,7 +18,7 @@ export async function pickImage(purpose: Purpose = 'qr'): Promise<string | null>
   const allowsEditing = purpose === 'qr' || Platform.OS !== 'ios';
   // The crop is saved at this quality, and at 1 a photo within the limit can grow past it.
   const options = { mediaTypes: 'images', allowsEditing, quality: 0.9 } as const;
-  return imageFromPick(await launchImageLibraryAsync(options).catch(unreadable), purpose);
+  return imageFromPick(await onErrand(() => launchImageLibraryAsync(options)).catch(unreadable), purpose);
 }
 
 /** The image that was picked while Android had closed the app to free memory. Given only once. */

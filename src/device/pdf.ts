@@ -4,6 +4,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { AppError } from '@/domain/errors';
 import { PAGE_SIZES, type Paper } from '@/domain/paper';
 
+import { onErrand } from './errand';
 import { safeFileName } from './file-name';
 import { hasCode, newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
 import type { PdfDocument } from './types';
@@ -39,7 +40,7 @@ export function sharePdf(document: PdfDocument): Promise<void> {
 export async function printPage({ html }: PdfDocument, paper: Paper): Promise<void> {
   await lastPrint;
   try {
-    await printAsync({ html, ...pageOptions(paper) });
+    await onErrand(() => printAsync({ html, ...pageOptions(paper) }));
   } catch (cause) {
     // This is how iOS says that the owner closed the dialog.
     if (!hasCode(cause, 'ERR_PRINT_INCOMPLETE')) throw new AppError('printFailed', { cause });

@@ -3,6 +3,8 @@ import { shareAsync } from 'expo-sharing';
 
 import { AppError } from '@/domain/errors';
 
+import { onErrand } from './errand';
+
 // The receiving app may read the file long after the share sheet has closed.
 export const KEEP_SHARED_MS = 24 * 60 * 60 * 1000;
 
@@ -25,7 +27,7 @@ export function newShareFolder(): Directory {
 
 export async function openShareSheet(uri: string, mimeType: string, dialogTitle: string): Promise<void> {
   try {
-    await shareAsync(uri, { mimeType, dialogTitle });
+    await onErrand(() => shareAsync(uri, { mimeType, dialogTitle }));
   } catch (cause) {
     if (!hasCode(cause, 'ERR_SHARING_IN_PROGRESS')) throw new AppError('shareFailed', { cause });
   }

@@ -14,16 +14,18 @@ export async function withGiveBack(write: (how: GiveBack | null) => Promise<unkn
     return true;
   } catch (error) {
     if (!(error instanceof AppError && error.code === 'refundUndecided')) throw error;
-    const how = await ask<GiveBack>({
+    const how = await ask<GiveBack | 'back'>({
       title: t('pay.giveBackTitle', { amount: formatMoneyShort(Number(error.params.paise)) }),
       body: t('pay.giveBackBody'),
       choices: [
         { answer: 'cash', label: t('pay.backInCash'), kind: 'tinted' },
         { answer: 'upi', label: t('pay.backByUpi') },
         ...(error.params.customerId ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const] : []),
+        { answer: 'back', label: t('common.back'), kind: 'plain' },
       ],
     });
-    if (how) await write(how);
-    return how !== null;
+    if (how === null || how === 'back') return false;
+    await write(how);
+    return true;
   }
 }

@@ -66,12 +66,11 @@ async function permissionsOf(variant: 'debug' | 'release') {
 
 describe('Android', () => {
   test('a release asks only for what it uses, and not for the internet', async () => {
-    expect(await permissionsOf('release')).toEqual([
-      'ACCESS_NETWORK_STATE',
-      'CAMERA',
-      'USE_BIOMETRIC',
-      'USE_FINGERPRINT',
-    ]);
+    const allowed = readFileSync('.github/apk-permissions.txt', 'utf8').match(
+      /(?<=android\.permission\.)\w+/g,
+    );
+    expect(await permissionsOf('release')).toEqual(allowed);
+    expect(allowed).not.toContain('INTERNET');
   });
 
   test('a development build can still reach Metro', async () => {

@@ -10,6 +10,7 @@ import { gstr1FileName, monthsName, writeAccountantZip } from '@/exchange/filing
 import { gstr1Json } from '@/exchange/filing/gstr1-json';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
+import { useDailyBackup } from '@/state/daily-backup';
 import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
 import { showMenu } from '@/ui/menu';
@@ -22,6 +23,7 @@ import { ProblemsSheet } from './problems-sheet';
 export function useExports(period: Period) {
   const company = useCompany();
   const database = useDatabase();
+  const { aside } = useDailyBackup();
   const months = wholeMonths(period);
   const nothingToFile = () => new AppError('nothingToFile', { params: { period: formatPeriod(months) } });
 
@@ -77,7 +79,9 @@ export function useExports(period: Period) {
     const file = { fileName, extension: 'zip', mimeType: 'application/zip', title: t('reports.accountant') };
     const contents = { companyId: company.id, filings: periods, now: Date.now() };
     const saved = await withProgress(t('reports.preparing'), (task) =>
-      saveFile(file, (write) => database.snapshot((db) => writeAccountantZip(db, contents, write, task))),
+      aside(() =>
+        saveFile(file, (write) => database.snapshot((db) => writeAccountantZip(db, contents, write, task))),
+      ),
     );
     await saved?.handOver();
   });

@@ -1,0 +1,62 @@
+import { changeProduct, getProduct } from '@/data/products';
+import type { Bill, Draft } from '@/domain/bill';
+import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
+import { priceDraft } from '@/domain/draft';
+import type { Item } from '@/domain/product';
+import { useCompany } from '@/state/shop';
+import { useWrite } from '@/state/use-write';
+import { askForCodes } from '@/widgets/codes-sheet';
+import { acceptsFiledMonth } from '@/widgets/filed-month';
+import { askForBuyer } from './customer-sheet';
+import { askForRate } from './rate-question';
+import type { DraftActions } from './use-draft';
+
+/** Asks for whatever the law needs and the draft lacks. Gives the draft to save, or null if the owner backs out. */
+export function useCompletion(draft: DraftActions, revising: boolean): () => Promise<Draft | null> {
+  const company = useCompany();
+  const write = useWrite();
+  const priced = (): Bill => priceDraft(draft.current(), company, Date.now());
+
+  /** The product learns the answer too, if it had none, so that it is asked once. */
+  async function fillIn(index: number, field: 'gstBp' | 'hsn', answer: Partial<Item>) {
+    draft.changeLine(index, answer);
+    const productId = draft.current().lines[index]?.productId;
+    if (!productId) return;
+    await write(async (tx, { now }) => {
+      const known = (await getProduct(tx, productId))[field];
+      if (known === null || known === '') await changeProduct(tx, productId, answer, now);
+    });
+  }
+
+  async function askForRates() {
+    for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
+      const gstBp = await askForRate(draft.current().lines[index]?.name ?? '');
+      if (gstBp === null) return false;
+      await fillIn(index, 'gstBp', { gstBp });
+    }
+    return true;
+  }
+
+  async function askForBuyerDetails() {
+    if (!lacksBuyerDetails(priced())) return true;
+    const buyer = await askForBuyer(draft.current(), 'byLaw');
+    if (buyer) draft.change(buyer);
+    return buyer !== null;
+  }
+
+  async function askForMissingCodes() {
+    const bill = priced();
+    if (!lacksHsn(bill)) return true;
+    const answer = await askForCodes(bill);
+    for (const [index, { hsn }] of answer?.codes.entries() ?? []) {
+      if (hsn !== bill.lines[index]?.hsn) await fillIn(index, 'hsn', { hsn });
+    }
+    return answer !== null;
+  }
+
+  return async () => {
+    const complete = (await askForRates()) && (await askForBuyerDetails()) && (await askForMissingCodes());
+    // Edit has already said this of a saved bill.
+    return complete && (revising || (await acceptsFiledMonth(priced()))) ? draft.current() : null;
+  };
+}
