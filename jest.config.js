@@ -1,11 +1,11 @@
 /** Packages that are published only as ES modules, which Jest has to compile. */
-const esModules = ['qr', 'uuid'];
+const esModules = ['qr', 'uuid', '@exodus/bytes', 'htmlparser2', 'dom[a-z-]+', 'entities'];
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
 };
-const seedProperties = '<rootDir>/test/support/seed-properties.ts';
+const setup = ['seed-properties', 'own-sqlite-errors'].map((name) => `<rootDir>/test/support/${name}.ts`);
 
 /** @param {'android' | 'ios'} platform */
 function phoneProject(platform) {
@@ -15,7 +15,7 @@ function phoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}', '<rootDir>/src/device/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: [seedProperties, '<rootDir>/test/fakes/setup.ts'],
+    setupFilesAfterEnv: [...setup, '<rootDir>/test/fakes/setup.ts', '<rootDir>/test/fakes/text-decoding.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${phonePackages.join('|')}|(${esModules.join('|')})/)`,
       // These two are part of the compiler.
@@ -33,7 +33,7 @@ const nodeProject = {
     '<rootDir>/src/{domain,data,documents,exchange,i18n}/**/*.test.ts',
     '<rootDir>/test/{faults,phone-build,scripts}/**/*.test.ts',
   ],
-  setupFilesAfterEnv: [seedProperties],
+  setupFilesAfterEnv: setup,
   transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${esModules.join('|')})/)`],
 };

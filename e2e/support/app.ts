@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import { expect } from './test';
 
@@ -59,11 +59,15 @@ export class App {
   }
 
   /** Answers the file picker that the button opens. */
-  async pickPicture(button: string, dataUri: string) {
+  async pickFile(button: string, file: Parameters<FileChooser['setFiles']>[0]) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap(button);
+    await (await chooser).setFiles(file);
+  }
+
+  async pickPicture(button: string, dataUri: string) {
     const buffer = Buffer.from(dataUri.split(',')[1], 'base64');
-    await (await chooser).setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
+    await this.pickFile(button, { name: 'picture.png', mimeType: 'image/png', buffer });
   }
 
   /** On the company form. */

@@ -1,14 +1,13 @@
 import { and, asc, eq, inArray, sql } from 'drizzle-orm';
-import { nameKey } from '@/domain/price-list';
 import { unitAfter, type TickedItem } from '@/domain/price-list-form';
-import { DEFAULT_UNIT, type Product } from '@/domain/product';
+import { DEFAULT_UNIT, productKey, type Product } from '@/domain/product';
 import type { Db, Moment, Tx } from './database';
 import { saveProduct } from './products';
 import { products } from './schema';
 
 export type KnownProduct = Pick<Product, 'id' | 'name' | 'ratePaise' | 'unit' | 'archived'>;
 
-/** The products that have these names, by `nameKey`. Of two with one name, the one in use, and then the older. */
+/** The products that have these names, by `productKey`. Of two with one name, the one in use, and then the older. */
 export async function findByNames(
   db: Db,
   companyId: string,
@@ -21,11 +20,11 @@ export async function findByNames(
     .where(
       and(
         eq(products.companyId, companyId),
-        inArray(sql`replace(${products.search}, ' ', '')`, names.map(nameKey)),
+        inArray(sql`replace(${products.search}, ' ', '')`, names.map(productKey)),
       ),
     )
     .orderBy(asc(archived), asc(products.createdAt), asc(id));
-  return new Map(found.reverse().map((product) => [nameKey(product.name), product]));
+  return new Map(found.reverse().map((product) => [productKey(product.name), product]));
 }
 
 /** Adds the new names. A known one takes its new price, is brought back if archived, and keeps all else. */
@@ -37,12 +36,12 @@ export async function savePriceList(tx: Tx, companyId: string, items: TickedItem
   );
   const counts = { added: 0, updated: 0 };
   for (const item of items) {
-    const product = known.get(nameKey(item.name));
+    const product = known.get(productKey(item.name));
     const unit = unitAfter(product ?? { unit: DEFAULT_UNIT }, item.unit);
     if (!product) {
       const id = newId();
       await saveProduct(tx, { ...item, unit, id, companyId, hsn: '', fixedInclusive: null }, now);
-      known.set(nameKey(item.name), { ...item, unit, id, archived: false });
+      known.set(productKey(item.name), { ...item, unit, id, archived: false });
       counts.added++;
     } else if (product.archived || product.ratePaise !== item.ratePaise || product.unit !== unit) {
       await tx

@@ -28,6 +28,15 @@ export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
 
+/** Oldest first, the archived ones too. */
+export function allProducts(db: Db, ofCompany: string): Promise<Product[]> {
+  return db
+    .select(productColumns)
+    .from(products)
+    .where(eq(companyId, ofCompany))
+    .orderBy(products.createdAt, id);
+}
+
 /** An archived product keeps its barcode, and is found by it too. */
 export function findByBarcode(db: Db, ofCompany: string, code: string): Promise<Product | undefined> {
   return db

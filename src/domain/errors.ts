@@ -1,3 +1,5 @@
+import type { SheetError } from './sheet-errors';
+
 type FieldError =
   | 'required'
   | 'tooLong'
@@ -96,7 +98,7 @@ type DeviceError =
   | BackupRefusal;
 
 export type ErrorCode =
-  FieldError | CompanyError | BillError | PaymentError | DeviceError | 'notFound' | 'unexpected';
+  FieldError | CompanyError | BillError | PaymentError | DeviceError | SheetError | 'notFound' | 'unexpected';
 
 export type ErrorParams = Record<string, string | number>;
 

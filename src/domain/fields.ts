@@ -30,7 +30,7 @@ export function requiredField<T>(parse: (text: string) => T) {
   });
 }
 
-function within(max: number, text: string): string {
+export function within(max: number, text: string): string {
   if ([...text].length > max) throw new AppError('tooLong', { params: { max } });
   return text;
 }

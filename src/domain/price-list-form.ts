@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatForTyping } from './format';
-import { nameKey, type ListedItem } from './price-list';
+import type { ListedItem } from './price-list';
+import { productKey } from './product';
 import { itemForm, type Item } from './product';
 import { unitKey } from './units';
 
@@ -49,6 +50,6 @@ export const unitAfter = (product: Pick<Item, 'unit'>, listed: string): string =
 
 /** For each row, whether it is ticked and has the name of a ticked row above it. */
 export function repeatsIn(rows: PriceListRow[]): boolean[] {
-  const keys = rows.map(({ ticked, name }) => (ticked ? nameKey(name) : ''));
+  const keys = rows.map(({ ticked, name }) => (ticked ? productKey(name) : ''));
   return keys.map((key, index) => key !== '' && keys.indexOf(key) < index);
 }

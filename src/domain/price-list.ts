@@ -3,7 +3,7 @@ import type { FoundLine } from './label-text';
 import { median } from './median';
 import { cellsOf, partOf, rowsApart, type Cell } from './price-list-layout';
 import { nameIn, pricesIn, type WrittenPrice } from './price-list-words';
-import { searchKey } from './text';
+import { productKey } from './product';
 import { measureOf } from './units';
 
 export interface ListedItem {
@@ -154,15 +154,12 @@ function itemsOf(pairs: Pair[]): ListedItem[] {
   });
 }
 
-/** What makes two names one product. Recognisers and people disagree on spaces: "500 ml", "500ml". */
-export const nameKey = (name: string) => searchKey(name).replaceAll(' ', '');
-
 /** The list's items in reading order. Headings, phone numbers and whatever else has no price are left out. */
 export function readPriceList(lines: FoundLine[]): ListedItem[] {
   const cells = cellsOf(lines);
   const pieces = cells.flatMap((cell) => piecesOf(cell, cells));
   const pairs = pieces.filter(isPrice).flatMap((price) => pairsFrom(price, pieces));
   const items = itemsOf(inReadingOrder(withoutSerials(withoutStrayNumbers(pairs), cells)));
-  const keys = items.map(({ name, ratePaise }) => `${nameKey(name)} ${ratePaise}`);
+  const keys = items.map(({ name, ratePaise }) => `${productKey(name)} ${ratePaise}`);
   return items.filter((_, index) => keys.indexOf(keys[index]!) === index);
 }

@@ -3,8 +3,13 @@ import { parseBarcode } from './barcode';
 import { amountField, gstRateField, hsnField, lineField, nameField, optionalField } from './fields';
 import { formatForTyping } from './format';
 import { MAX_LENGTH } from './limits';
+import { searchKey } from './text';
+import { gstUnitOf } from './units';
 
 export const DEFAULT_UNIT = 'pcs';
+
+/** However it is spelled, this unit goes without saying. */
+export const isPieces = (unit: string): boolean => unit === DEFAULT_UNIT || gstUnitOf(unit) === 'PCS';
 
 /** What is sold: a product has these, and a bill's line copies them. */
 export interface Item {
@@ -25,6 +30,9 @@ export interface Product extends Item {
   barcode: string;
   archived: boolean;
 }
+
+/** Names that differ only in case or spacing, as 250g and 250 g do, are one product. */
+export const productKey = (name: string): string => searchKey(name).replaceAll(' ', '');
 
 export const itemForm = z.object({
   name: nameField(MAX_LENGTH.itemName),

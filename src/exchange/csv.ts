@@ -2,8 +2,12 @@ import Papa from 'papaparse';
 
 export type CsvCell = string | number | null;
 
-/** What a spreadsheet would run as a formula. A plain negative figure is not one. */
-const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+/** What a spreadsheet would run as a formula, or `unescaped` would shorten. A plain negative figure is neither. */
+const FORMULA = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+
+/** Takes off the apostrophe that keeps a cell from being a formula. */
+export const unescaped = (cell: string): string =>
+  cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
 
 export function csvText(rows: CsvCell[][]): string {
   return `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;

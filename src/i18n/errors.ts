@@ -10,3 +10,8 @@ export function describeError(error: unknown): string {
 export function describeProblem(problem: string): string {
   return describeError(errorFromProblem(problem));
 }
+
+/** What is wrong with a row of a file, after the cell at fault if there is one. */
+export function describeRowProblem({ text, error }: { text: string; error: AppError }): string {
+  return text ? t('sheets.problem', { text, cause: describeError(error) }) : describeError(error);
+}

@@ -1,6 +1,6 @@
 import { chargesGst, type Company } from '@/domain/company';
 import { dotted, formatPercent } from '@/domain/format';
-import { DEFAULT_UNIT, type Item } from '@/domain/product';
+import { isPieces, type Item } from '@/domain/product';
 import { t } from '@/i18n';
 
 export function gstWords(gstBp: number | null, inclusive: boolean): string {
@@ -11,7 +11,7 @@ export function gstWords(gstBp: number | null, inclusive: boolean): string {
 export function productDetail(item: Item, company: Company): string {
   const inclusive = item.fixedInclusive ?? company.gstInclusiveDefault;
   return dotted(
-    item.unit !== DEFAULT_UNIT && t('item.per', { unit: item.unit }),
+    !isPieces(item.unit) && t('item.per', { unit: item.unit }),
     (chargesGst(company) || item.gstBp !== null) && gstWords(item.gstBp, inclusive),
   );
 }

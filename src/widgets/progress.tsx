@@ -13,6 +13,20 @@ import { colors, radius, space } from '@/ui/theme';
 /** Work runs for this long before the screen gets a turn. */
 const TURN_MS = 30;
 
+export function newTask(signal: AbortSignal, show: (percent: number) => void): Task {
+  let lastTurn = Date.now();
+  async function progress(done: number) {
+    if (Math.abs(Date.now() - lastTurn) >= TURN_MS) {
+      show(Math.min(100, Math.floor(done * 100)));
+      // Only a timer lets the screen draw: on a phone `setImmediate` is a microtask.
+      await new Promise((resolve) => setTimeout(resolve));
+      lastTurn = Date.now();
+    }
+    if (signal.aborted) throw new Error('Cancelled');
+  }
+  return { signal, progress };
+}
+
 /** Runs long work under a progress sheet. Resolves to null if the owner's Cancel stopped it. */
 export async function withProgress<T>(title: string, work: (task: Task) => Promise<T>): Promise<T | null> {
   const controller = new AbortController();
@@ -24,19 +38,8 @@ export async function withProgress<T>(title: string, work: (task: Task) => Promi
     return <ProgressSheet title={title} meter={meter} onCancel={() => controller.abort()} />;
   }).then(() => controller.abort());
 
-  let lastTurn = Date.now();
-  async function progress(done: number) {
-    if (Math.abs(Date.now() - lastTurn) >= TURN_MS) {
-      meter.show(Math.min(100, Math.floor(done * 100)));
-      // Only a timer lets the screen draw: on a phone `setImmediate` is a microtask.
-      await new Promise((resolve) => setTimeout(resolve));
-      lastTurn = Date.now();
-    }
-    if (signal.aborted) throw new Error('Cancelled');
-  }
-
   try {
-    return await work({ signal, progress });
+    return await work(newTask(signal, (percent) => meter.show(percent)));
   } catch (error) {
     if (signal.aborted) return null;
     throw error;

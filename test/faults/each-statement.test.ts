@@ -11,6 +11,9 @@ import { NO_CREDIT } from '@/domain/credit-note';
 import { draftOf } from '@/domain/draft';
 import { dump, exported, restore, unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
+import { importCustomers } from '@/data/import-customers';
+import { importProducts } from '@/data/import-products';
+import { readCustomers, readProducts } from '@test/support/sheets';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
 import { eachWithFile, failable, FAULTS } from './support';
@@ -68,6 +71,15 @@ const OPERATIONS = {
     await restore(shop.database, zip);
     await shop.bill();
     return () => undoImport(shop.database, unwatched);
+  },
+  'a product import': async ({ shop }) => {
+    const rows = Array.from({ length: 1200 }, (_, at) => `Item ${at},5`);
+    const { entries } = await readProducts(['Name,Price', 'Masala Tea,18', ...rows].join('\n'));
+    return writing(shop, (tx, moment) => importProducts(tx, shop.companyId, entries, moment, unwatched));
+  },
+  'a customer import': async ({ shop }) => {
+    const { entries } = await readCustomers('Name,Balance\nRamesh,-5\nRoom 101,760');
+    return writing(shop, (tx, moment) => importCustomers(tx, shop.companyId, entries, moment, unwatched));
   },
 };
 

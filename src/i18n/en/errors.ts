@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@/domain/errors';
 import { backupErrors } from './backup';
+import { sheetErrors } from './sheets';
 
 export const errors: Record<ErrorCode, string> = {
   required: 'Fill this in.',
@@ -84,6 +85,7 @@ export const errors: Record<ErrorCode, string> = {
   storageFull: 'The phone is full, so this was not saved. Please free some space and try again.',
 
   ...backupErrors,
+  ...sheetErrors,
 
   notFound: 'This is no longer here.',
   unexpected: 'Something went wrong, and nothing was changed. Try again. ({{detail}})',

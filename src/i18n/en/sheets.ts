@@ -1,1 +1,85 @@
-export const sheets = { importProducts: 'Import products' };
+import type { SheetError } from '@/domain/sheet-errors';
+
+export const sheetErrors: Record<SheetError, string> = {
+  sheetTooLarge: 'A file can be up to 20 MB. Remove its pictures and other sheets, or split it.',
+  sheetUnpacksLarge:
+    'This workbook is too large once unpacked. Copy only the list into a new one, or save it as CSV UTF-8.',
+  sheetTooLong: 'A file can have up to 50,000 rows. Split it, and import each part.',
+  sheetOldExcel:
+    'This is an old Excel file (.xls), or it has a password. Open it and save it as .xlsx without a password, or as CSV UTF-8.',
+  sheetForeign:
+    'This is not an Excel (.xlsx) or CSV file. Open the list in a spreadsheet and save it as one of those.',
+  sheetDamaged: 'This workbook is damaged. Get the file again, or open it and save it afresh.',
+  sheetUndecodable: 'The text in this file cannot be read. Open it and save it as CSV UTF-8, or as .xlsx.',
+  sheetOpenQuote:
+    'Row {{row}} has a quotation mark (") that is not closed where its cell ends. Remove it, and import again.',
+  sheetEmpty: 'This file is empty.',
+  sheetNoProductColumns:
+    'It is not clear which columns have the name and the selling price. Choose them, or head them “Name” and “Price”.',
+  sheetNoCustomerColumns: 'It is not clear which column has the names. Choose it, or head it “Name”.',
+  rowNoName: 'The name is missing.',
+  rowNoPrice: '{{name}} has no selling price.',
+  rowNotAmount: 'This is not an amount. Write it like 15 or 12.50.',
+  rowAmbiguous:
+    'This could be {{grouped}} or {{decimal}}. Write the one that you mean, with at most two decimals.',
+  rowNotGstRate: 'This is not a GST rate. Use 0, 0.25, 1.5, 3, 5, 12, 18, 28 or 40.',
+  rowRatesDiffer: 'CGST and SGST must each be half of the GST rate.',
+  rowNotYesOrNo: 'Write Yes if the price includes GST, or No.',
+  rowNotSide: 'Write “To collect” or “Advance”.',
+  rowShifted:
+    'This row has more cells than there are headings. Put quotation marks around a name or an amount that has a comma.',
+  rowLettersLost:
+    'These letters were lost when the file was saved. Save the original as CSV UTF-8, or as .xlsx.',
+  rowDigitsLost: 'Excel has shortened this number. Import the .xlsx itself, or format the column as Text.',
+  rowSameName: '{{name}} is on row {{row}} too. Keep one, or change a name.',
+  rowSameBarcode: '{{name}} has the same barcode as row {{row}}.',
+};
+
+export const sheets = {
+  importProducts: 'Import products',
+  importCustomers: 'Import customers',
+  exportProducts: 'Export products',
+  exportHint: 'A CSV file. Change it in Excel, then import it again.',
+  exportName: '{{company}} products',
+  reading: 'Reading the file',
+  saving: 'Importing',
+  notRead: 'This file was not imported',
+  problem: '“{{text}}”: {{cause}}',
+  row: 'Row {{row}}',
+  new: 'New {{number}}',
+  changed: 'Changed {{number}}',
+  problems: 'Problems {{number}}',
+  rows: 'Rows',
+  unchanged: 'Already here, with no change: {{number}}',
+  leftOut: 'Rows with problems are left out: {{number}}',
+  none: 'None.',
+  nothingNew: 'There is nothing new in this file.',
+  save: 'Import {{number}}',
+  saved: 'Imported: {{number}}',
+  columns: 'Columns',
+  change: 'Change columns',
+  sheet: 'Sheet',
+  sheetOf: 'Sheet “{{name}}”, one of {{number}}',
+  column: 'Column {{letter}}',
+  noColumn: 'Not in the file',
+  blank: 'none',
+  roles: {
+    name: 'Name',
+    price: 'Selling price',
+    mrp: 'MRP, if there is no selling price',
+    gst: 'GST rate',
+    cgst: 'CGST rate',
+    sgst: 'SGST rate',
+    inclusive: 'Price includes GST',
+    hsn: 'HSN/SAC code',
+    unit: 'Unit',
+    barcode: 'Barcode',
+    variant: 'Size or variant',
+    phone: 'Phone',
+    gstin: 'GSTIN',
+    address: 'Address',
+    opening: 'Opening balance',
+    advance: 'Advance',
+    side: 'Due or advance',
+  },
+};

@@ -1,4 +1,7 @@
+import { sheetErrors } from './sheets';
+
 export const errors = {
+  ...sheetErrors,
   required: 'इसे भरें।',
   tooLong: 'ज़्यादा से ज़्यादा {{max}} अक्षर लिखें।',
   amountInvalid: 'रकम लिखें, जैसे 15 या 12.50।',

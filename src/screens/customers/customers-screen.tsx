@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useCompany } from '@/state/shop';
 import { usePagedRead, useRead } from '@/state/use-read';
-import { FloatingButton } from '@/ui/button';
+import { Button, FloatingButton } from '@/ui/button';
 import { Choices } from '@/ui/choice';
 import { Stack } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
@@ -17,6 +17,7 @@ import { SearchBox } from '@/ui/search-box';
 import { Badge, Message } from '@/ui/status';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
+import { importFile } from '@/widgets/import-file';
 import { openCustomer } from '@/widgets/navigation';
 import { balanceWords } from '@/widgets/standing';
 import { editCustomer } from './details-sheet';
@@ -35,13 +36,17 @@ export function CustomersScreen() {
     const id = await editCustomer(null);
     if (id) openCustomer(id);
   });
+  const pick = useAction(() => importFile('customers'));
   const lists = [
     { value: true, label: dotted(t('customers.toCollect'), total > 0 && formatMoneyShort(total)) },
     { value: false, label: t('customers.everyone') },
   ];
 
   return (
-    <Screen title={t('customers.title')}>
+    <Screen
+      title={t('customers.title')}
+      actions={<Button kind="plain" icon="file" label={t('sheets.importCustomers')} onPress={pick} />}
+    >
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
         <SearchBox label={t('customers.search')} value={query} onChangeText={setQuery} />

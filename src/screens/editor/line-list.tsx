@@ -5,7 +5,7 @@ import { isInclusive } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
 import { dotted, formatMoney, formatMoneyShort, formatPercent } from '@/domain/format';
 import { formatMeasure } from '@/domain/measure';
-import { DEFAULT_UNIT } from '@/domain/product';
+import { isPieces } from '@/domain/product';
 import { netOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/button';
@@ -60,7 +60,7 @@ interface RowProps extends DraftLine {
 const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps) {
   const { name } = line;
   const quantity = formatMeasure(line);
-  const rate = formatMoneyShort(line.ratePaise) + (line.unit === DEFAULT_UNIT ? '' : `/${line.unit}`);
+  const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
   const net = attempt(() => netOf(line));
   const discount = line.discountBp > 0 && t('editor.off', { percent: formatPercent(line.discountBp) });
   return (

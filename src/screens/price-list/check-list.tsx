@@ -1,7 +1,8 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { findByNames, savePriceList } from '@/data/price-list';
 import { chargesGst } from '@/domain/company';
-import { nameKey, type ListedItem } from '@/domain/price-list';
+import type { ListedItem } from '@/domain/price-list';
+import { productKey } from '@/domain/product';
 import { BLANK_ROW, priceListForm, priceListFormOf, repeatsIn } from '@/domain/price-list-form';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -64,7 +65,7 @@ export function CheckList({ items, onRetake }: { items: ListedItem[]; onRetake()
           setValue={setValue}
           index={index}
           read={items[index]}
-          known={known?.get(nameKey(names[index] ?? ''))}
+          known={known?.get(productKey(names[index] ?? ''))}
           repeat={repeats[index] === true}
         />
       ))}

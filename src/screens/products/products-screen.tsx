@@ -17,6 +17,7 @@ import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { productDetail } from '@/widgets/item-words';
+import { ListActions, PhotographList } from './list-actions';
 
 export function ProductsScreen() {
   const company = useCompany();
@@ -39,7 +40,7 @@ function Products() {
   ];
 
   return (
-    <Screen tab title={t('tabs.products')}>
+    <Screen tab title={t('tabs.products')} actions={<ListActions />}>
       <Stack gap="s" style={styles.filters}>
         <SearchBox label={t('products.search')} value={query} onChangeText={setQuery} />
         {anyArchived && (
@@ -57,7 +58,9 @@ function Products() {
           query ? (
             <Message text={t('common.nothingMatches', { query })} />
           ) : (
-            <Message icon="box" text={t('products.empty')} />
+            <Message icon="box" text={t('products.empty')}>
+              <PhotographList />
+            </Message>
           )
         }
         renderItem={({ item }) => (

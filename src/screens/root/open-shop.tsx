@@ -32,6 +32,7 @@ export function OpenShop() {
                 <Stack.Screen name="reports" />
                 <Stack.Screen name="behind" />
                 <Stack.Screen name="return" />
+                <Stack.Screen name="import" />
               </Stack.Protected>
               <Stack.Protected guard={!started}>
                 <Stack.Screen name="welcome" />

@@ -1,0 +1,122 @@
+// What a file says about products or customers, set against those that the shop has. Null is "the file does not say".
+import { spellingsOf } from './barcode';
+import { isSamePerson, nameKey, type Customer, type CustomerDetails } from './customer';
+import { groupsOf } from './groups';
+import { DEFAULT_UNIT, productKey, type Product } from './product';
+
+export interface ListedProduct {
+  /** As a spreadsheet counts them. */
+  row: number;
+  name: string;
+  pricePaise: number;
+  gstBp: number | null;
+  hsn: string | null;
+  inclusive: boolean | null;
+  unit: string | null;
+  barcode: string | null;
+  archived: boolean;
+}
+
+export interface ListedCustomer {
+  row: number;
+  name: string;
+  phone: string | null;
+  gstin: string | null;
+  address: string | null;
+  opening: number | null;
+}
+
+export type ProductDetails = Omit<Product, 'id' | 'companyId'>;
+
+export interface Change<Details> {
+  row: number;
+  /** Null for one that is new. */
+  before: (Details & { id: string }) | null;
+  after: Details;
+}
+
+export function changedFields<Details extends object>(before: Details, after: Details): (keyof Details)[] {
+  return (Object.keys(after) as (keyof Details)[]).filter((field) => before[field] !== after[field]);
+}
+
+interface Matching<Listed, Known, Details> {
+  /** Each finds those that a row may be, the surest way first. */
+  ways: ((entry: Listed) => Known[] | undefined)[];
+  merge(entry: Listed, known: Known | undefined): Details;
+}
+
+/** No two rows become the same one, and a row that changes nothing is left out. */
+function plan<Listed extends { row: number }, Details extends object, Known extends Details & { id: string }>(
+  listed: readonly Listed[],
+  { ways, merge }: Matching<Listed, Known, Details>,
+): Change<Details>[] {
+  const matches = new Map<Listed, Known>();
+  const taken = new Set<Known>();
+  for (const find of ways) {
+    for (const entry of listed) {
+      const known = matches.has(entry) ? undefined : find(entry)?.find((one) => !taken.has(one));
+      if (!known) continue;
+      matches.set(entry, known);
+      taken.add(known);
+    }
+  }
+  return listed.flatMap((entry) => {
+    const before = matches.get(entry);
+    const after = merge(entry, before);
+    return before && changedFields<Details>(before, after).length === 0
+      ? []
+      : [{ row: entry.row, before: before ?? null, after }];
+  });
+}
+
+function indexBy<Known>(known: readonly Known[], keyOf: (one: Known) => string): Map<string, Known[]> {
+  return new Map(groupsOf(known, keyOf).map((group) => [keyOf(group[0]), group]));
+}
+
+function mergeProduct(entry: ListedProduct, known: Product | undefined): ProductDetails {
+  return {
+    name: entry.name,
+    ratePaise: entry.pricePaise,
+    unit: entry.unit ?? known?.unit ?? DEFAULT_UNIT,
+    gstBp: entry.gstBp ?? known?.gstBp ?? null,
+    hsn: entry.hsn ?? known?.hsn ?? '',
+    fixedInclusive: entry.inclusive ?? known?.fixedInclusive ?? null,
+    barcode: entry.barcode ?? known?.barcode ?? '',
+    archived: entry.archived,
+  };
+}
+
+export function planProducts(listed: readonly ListedProduct[], known: readonly Product[]) {
+  const byBarcode = indexBy(known, (product) => product.barcode);
+  const byName = indexBy(known, (product) => productKey(product.name));
+  const namesakes = (fits: (entry: ListedProduct, one: Product) => boolean) => (entry: ListedProduct) =>
+    byName.get(productKey(entry.name))?.filter((one) => fits(entry, one));
+  return plan<ListedProduct, ProductDetails, Product>(listed, {
+    ways: [
+      ({ barcode }) => (barcode ? spellingsOf(barcode).flatMap((code) => byBarcode.get(code) ?? []) : []),
+      namesakes((entry, one) => changedFields(one, mergeProduct(entry, undefined)).length === 0),
+      namesakes((entry, one) => changedFields(one, mergeProduct(entry, one)).length === 0),
+      namesakes((entry, one) => !one.archived && one.unit === (entry.unit ?? one.unit)),
+      namesakes(() => true),
+    ],
+    merge: mergeProduct,
+  });
+}
+
+export function planCustomers(listed: readonly ListedCustomer[], known: readonly Customer[]) {
+  const byName = indexBy(known, (customer) => nameKey(customer.name));
+  return plan<ListedCustomer, CustomerDetails, Customer>(listed, {
+    ways: [
+      ({ name, phone }) => byName.get(nameKey(name))?.filter((one) => one.phone === (phone ?? '')),
+      ({ name, phone }) =>
+        byName.get(nameKey(name))?.filter((one) => isSamePerson(one, { name, phone: phone ?? '' })),
+    ],
+    merge: (entry, one) => ({
+      name: entry.name,
+      phone: entry.phone ?? one?.phone ?? '',
+      gstin: entry.gstin ?? one?.gstin ?? '',
+      address: entry.address ?? one?.address ?? '',
+      opening: entry.opening ?? one?.opening ?? 0,
+    }),
+  });
+}

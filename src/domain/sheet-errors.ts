@@ -1,0 +1,30 @@
+/** Why a whole file of products or customers is not read. */
+type FileError =
+  | 'sheetTooLarge'
+  | 'sheetUnpacksLarge'
+  | 'sheetTooLong'
+  | 'sheetOldExcel'
+  | 'sheetForeign'
+  | 'sheetDamaged'
+  | 'sheetUndecodable'
+  | 'sheetOpenQuote'
+  | 'sheetEmpty'
+  | 'sheetNoProductColumns'
+  | 'sheetNoCustomerColumns';
+
+type RowError =
+  | 'rowNoName'
+  | 'rowNoPrice'
+  | 'rowNotAmount'
+  | 'rowAmbiguous'
+  | 'rowNotGstRate'
+  | 'rowRatesDiffer'
+  | 'rowNotYesOrNo'
+  | 'rowNotSide'
+  | 'rowShifted'
+  | 'rowLettersLost'
+  | 'rowDigitsLost'
+  | 'rowSameName'
+  | 'rowSameBarcode';
+
+export type SheetError = FileError | RowError;

@@ -1,0 +1,85 @@
+// Which row of a sheet has the headings, and what each column means.
+import type { ErrorCode } from '@/domain/errors';
+import { searchKey } from '@/domain/text';
+import { HEADING_ROWS, MAX_COLUMNS, type Cell } from './sheet';
+
+export type Columns<Role extends string> = Partial<Record<Role, number>>;
+
+export interface Layout<Role extends string> {
+  /** Counted from 0, or -1 where no row has headings that are known. */
+  headingRow: number;
+  columns: Columns<Role>;
+}
+
+export interface SheetRow<Role extends string> {
+  number: number;
+  /** Null for an empty cell, or a column that the sheet lacks. A refusal by `parse` names the cell. */
+  read<T>(role: Role, parse: (cell: Cell) => T): T | null;
+  /** As `headingKey` gives it. */
+  heading(role: Role): string;
+}
+
+/** What sets a list of products apart from one of customers. */
+export interface ListKind<Role extends string, Entry> {
+  /** For each role the headings that mean it, the surest first. Earlier roles take their column first. */
+  headings: Record<Role, RegExp[]>;
+  isUsable(columns: Columns<Role>): boolean;
+  /** What to say when it is not. */
+  unusable: ErrorCode;
+  /** Starts on a sheet, and may look down a column first. The reader that it gives throws at a row with a problem. */
+  reader(column: (role: Role) => Cell[]): (row: SheetRow<Role>) => Entry | null;
+}
+
+// Square brackets name a branch, as in "Price [Main]".
+const NOISE =
+  /\[(?!.*(pur|cost|buy|whole|mrp|gst|tax)).*?\]|\b(mandatory( field)?|required|optional|default|in (rs|inr|rupees)|rs|inr|rupees)\b/g;
+
+/** "Item Name*\n(mandatory field)" and "itemName" are both "item name". A percent sign is a word. */
+export function headingKey(cell: Cell): string {
+  const spaced = String(cell)
+    .slice(0, 100)
+    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
+  return searchKey(spaced)
+    .replace(/\b(\p{L})\.(?=\p{L}\b)/gu, '$1')
+    .replace(/%/g, ' % ')
+    .replace(NOISE, ' ')
+    .replace(/[^\p{L}\p{M}\p{N}%]+/gu, ' ')
+    .replace(/ (रु|रुपये|रुपए|in)( में)? ?$/, '')
+    .trim();
+}
+
+/** Whole headings, with `|` between them. */
+export const either = (...patterns: string[]): RegExp => new RegExp(`^(?:${patterns.join('|')})$`);
+
+/** Where two columns have the same heading for one of these, the owner chooses, and no later one stands in. */
+const NEVER_GUESSED = ['name', 'price', 'mrp'];
+
+function matchColumns<Role extends string>(cells: Cell[], headings: Record<Role, RegExp[]>): Columns<Role> {
+  const keys = cells.slice(0, MAX_COLUMNS).map(headingKey);
+  const columns: Columns<Role> = {};
+  let inDoubt = false;
+  for (const [role, patterns] of Object.entries(headings) as [Role, RegExp[]][]) {
+    const pattern = patterns.find((candidate) => keys.some((key) => candidate.test(key)));
+    const at = keys.findIndex((key) => pattern?.test(key));
+    if (at < 0) continue;
+    const key = keys[at]!;
+    keys[at] = '';
+    const vital = NEVER_GUESSED.includes(role);
+    inDoubt ||= vital && keys.includes(key);
+    if (!vital || !inDoubt) columns[role] = at;
+  }
+  return columns;
+}
+
+export function findLayout<Role extends string>(
+  rows: Cell[][],
+  kind: Pick<ListKind<Role, never>, 'headings' | 'isUsable'>,
+): Layout<Role> & { merit: number } {
+  let best = { headingRow: -1, columns: {} as Columns<Role>, merit: 0 };
+  for (const [headingRow, cells] of rows.slice(0, HEADING_ROWS).entries()) {
+    const columns = matchColumns(cells, kind.headings);
+    const merit = Object.keys(columns).length + (kind.isUsable(columns) ? MAX_COLUMNS : 0);
+    if (merit > best.merit) best = { headingRow, columns, merit };
+  }
+  return best;
+}

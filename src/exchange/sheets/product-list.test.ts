@@ -1,0 +1,201 @@
+import { readFileSync } from 'node:fs';
+import { readProducts, workbook } from '@test/support/sheets';
+import expected from '@test/cases/product-files/expected.json';
+
+test.each(Object.entries(expected))(
+  '%s reads as its owner meant it',
+  async (name, { products, problemRows }) => {
+    const { entries, problems } = await readProducts(readFileSync(`test/cases/product-files/${name}`));
+    expect(entries).toMatchObject(products);
+    expect(problems.map(({ row }) => row)).toEqual(problemRows);
+  },
+);
+
+/** The one product under these headings, or the code of its problem. */
+async function read(cells: Record<string, string>) {
+  const { entries, problems } = await readProducts(
+    [Object.keys(cells), Object.values(cells)].map((row) => row.join('\t')).join('\n'),
+  );
+  return entries[0] ?? problems[0].error.code;
+}
+
+const outcome = (field, right) =>
+  typeof right === 'string' && /^(row|hsn|amount)/.test(right)
+    ? right
+    : expect.objectContaining({ [field]: right });
+
+test.each([
+  ['1,250', 125_000],
+  ['42,50', 4250],
+  ['42,5', 4250],
+  ['1.250,50', 125_050],
+  ['1 250,50', 125_050],
+  ['1,12,500.00', 11_250_000],
+  ['1.250.000', 125_000_000],
+  ['Rs.45/-', 4500],
+  ['45 Rs', 4500],
+  ['₹ १५', 1500],
+  ['15 रुपये', 1500],
+  ['.5', 50],
+  ['0', 0],
+  ['84.745763', 8475],
+  ['1250.000', 125_000],
+  ['1.250', 'rowAmbiguous'],
+  ['12.345', 'rowAmbiguous'],
+  ['0.125', 'amountInvalid'],
+  ['12,34,5', 'amountInvalid'],
+  ['10 20', 'rowNotAmount'],
+  ['10-20', 'rowNotAmount'],
+  ['$5', 'rowNotAmount'],
+  ['(5)', 'rowNotAmount'],
+  ['-', 'rowNoPrice'],
+  ['', 'rowNoPrice'],
+  ['2000000000', 'amountTooLarge'],
+])('the price %s is %s', async (Price, right) => {
+  expect(await read({ Name: 'Tea', Price })).toEqual(outcome('pricePaise', right));
+});
+
+test('three decimals are decimals where the whole column shows it', async () => {
+  const { entries } = await readProducts('Name,Rate\nTea,15.000\nJar,1250.000');
+  expect(entries.map(({ pricePaise }) => pricePaise)).toEqual([1500, 125_000]);
+});
+
+test.each([
+  ['18', 1800],
+  ['18.00 %', 1800],
+  ['0.18', 1800],
+  ['0.25', 25],
+  ['0,25%', 25],
+  ['0.0025', 25],
+  ['GST18', 1800],
+  ['IGST@5%', 500],
+  ['GST-5', 500],
+  ['5% GST', 500],
+  ['9+9', 1800],
+  ['CGST 2.5% + SGST 2.5%', 500],
+  ['CGST 1.5%', 300],
+  ['18% (9% + 9%)', 1800],
+  ['Nil rated', 0],
+  ['Exempted', 0],
+  ['शून्य', 0],
+  ['None', null],
+  ['', null],
+  ['17', 'rowNotGstRate'],
+  ['0.18%', 'rowNotGstRate'],
+  ['5 or 18', 'rowNotGstRate'],
+  ['28% + 12% cess', 'rowNotGstRate'],
+  ['-5', 'rowNotGstRate'],
+  ['₹5', 'rowNotGstRate'],
+  ['yes', 'rowNotGstRate'],
+])('the GST rate %s is %s', async (GST, right) => {
+  expect(await read({ Name: 'Tea', Price: '15', GST })).toEqual(outcome('gstBp', right));
+});
+
+test.each([
+  [{ 'CGST %': '9', 'SGST %': '9' }, 1800],
+  [{ CGST: '2.5%', 'SGST/UTGST': '2.5%', IGST: '0' }, 500],
+  [{ CGST: '0', SGST: '0', IGST: '18' }, 1800],
+  [{ CGST: '0', SGST: '0' }, 0],
+  [{ CGST: '1.5', SGST: '1.5' }, 300],
+  [{ 'GST Amount': '18', 'Purchase Tax': '5' }, null],
+  [{ Tax: '2.70', 'Tax Rate': '18' }, 1800],
+  [{ CGST: '9', SGST: '6' }, 'rowRatesDiffer'],
+  [{ CGST: '9', SGST: '9', GST: '5' }, 'rowRatesDiffer'],
+])('GST under %j is %s', async (columns, right) => {
+  expect(await read({ Name: 'Tea', Price: '15', ...columns })).toEqual(outcome('gstBp', right));
+});
+
+test.each([
+  ['902', '0902'],
+  ['9021010', '09021010'],
+  ['0902.10', '090210'],
+  ['8517 12 00', '85171200'],
+  ['902.0', '0902'],
+  ['9,98,716', '998716'],
+  ['8517,8504', 'hsnInvalid'],
+  ['N/A', null],
+  ['902.1', 'hsnInvalid'],
+  ['9', 'hsnInvalid'],
+])('the HSN %s is %s', async (HSN, right) => {
+  expect(await read({ Name: 'Tea', Price: '15', HSN })).toEqual(outcome('hsn', right));
+});
+
+test.each([
+  [{ 'Purchase Price': '9', 'Sale Price': '15', MRP: '20' }, 1500, null],
+  [{ 'Cost Price': '9', 'M.R.P.': '20' }, 2000, true],
+  [{ 'Sale price': '', MRP: '20', 'Inclusive Of Tax': 'N' }, 2000, true],
+  [{ 'Sale price': '0', MRP: '20' }, 2000, true],
+  [{ Rate: '9', 'Selling Rate': '15' }, 1500, null],
+  [{ 'Price (incl. GST)': '15' }, 1500, true],
+  [{ 'Rate excl. tax (₹)': '15' }, 1500, false],
+  [{ sellingPrice: '15', 'Tax Type': 'Without Tax' }, 1500, false],
+  [{ 'S.P.': '15', 'GST extra?': 'Yes' }, 1500, false],
+  [{ 'खरीद मूल्य': '9', 'विक्रय मूल्य (रु.)': '15' }, 1500, null],
+  [{ क़ीमत: '15', 'GST शामिल': 'हाँ' }, 1500, true],
+])('under %j the price is %s, and inclusive is %s', async (columns, pricePaise, inclusive) => {
+  expect(await read({ 'सामान का नाम': 'Tea', ...columns })).toMatchObject({ pricePaise, inclusive });
+});
+
+test.each([
+  'Purchase Price',
+  'Cost',
+  'Pur. Rate',
+  'P.Rate',
+  'Wholesale Price',
+  'Price (purchase)',
+  'Price [Purchase]',
+  'क्रय मूल्य',
+  'GST Rate',
+  'Rate %',
+  'Rate\tRate\tMRP',
+])('no price is taken from %j', (heading) =>
+  expect(readProducts(`Item\t${heading}\nTea\t5\t5\t5`)).rejects.toMatchObject({
+    code: 'sheetNoProductColumns',
+  }),
+);
+
+test('repeated headings, repeated rows and the total are passed over, and contradictions are not', async () => {
+  const { entries, problems } = await readProducts(
+    'Item,Rate,Barcode\nTea,15,\nItem,Rate,Barcode\nTea,15,\nTEA,20,\nCup,5,890103\nMug,6,890103\nJar,7,8.90103E+12\n???? ???,9,\nPan,1,250,\nTotal,300,',
+  );
+  expect(entries.map(({ name }) => name)).toEqual(['Tea', 'Cup']);
+  expect(problems.map(({ row, error }) => [row, error.code])).toEqual([
+    [5, 'rowSameName'],
+    [7, 'rowSameBarcode'],
+    [8, 'rowDigitsLost'],
+    [9, 'rowLettersLost'],
+    [10, 'rowShifted'],
+  ]);
+});
+
+test('in a workbook the list is found on its sheet, under its title, and rows keep their numbers', async () => {
+  const { entries, problems } = await readProducts(
+    workbook({
+      Help: [['Name'], ['Fill in the next sheet']],
+      Items: [
+        ['Rates for January'],
+        [],
+        [null, 'Item', 'Price', 'GST', 'Barcode'],
+        [null, 'चाय & <Cup> 🍵', 19.899999999999999, 0.05, 8901030865278],
+        [null, 'Jar', 1.25, null, null, 'a note'],
+        [],
+        [null, 'Lid', { attributes: 's="1"', content: '<v>46152</v>' }],
+        [null, 'Pot', 5, { attributes: 't="e"', content: '<f>A1</f><v>#REF!</v>' }],
+        [
+          null,
+          { attributes: 't="inlineStr"', content: '<is><r><t>Big </t></r><r><t>Pan &#127859;</t></r></is>' },
+          { attributes: '', content: '<f>100/1.18</f><v>84.745762711864</v>' },
+        ],
+      ],
+    }),
+  );
+  expect(entries).toMatchObject([
+    { row: 4, name: 'चाय & <Cup> 🍵', pricePaise: 1990, gstBp: 500, barcode: '8901030865278' },
+    { row: 5, name: 'Jar', pricePaise: 125 },
+    { row: 9, name: 'Big Pan 🍳', pricePaise: 8475 },
+  ]);
+  expect(problems.map(({ row, error }) => [row, error.code])).toEqual([
+    [7, 'rowNotAmount'],
+    [8, 'rowNotGstRate'],
+  ]);
+});

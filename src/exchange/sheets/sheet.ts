@@ -1,0 +1,28 @@
+import { AppError } from '@/domain/errors';
+
+/** Only a workbook has numbers, and nothing about those is ambiguous. An empty cell is blank text. */
+export type Cell = string | number;
+
+export interface Sheet {
+  /** Blank for a text file. */
+  name: string;
+  /** Empty rows too, so that a row's place is its number in a spreadsheet. */
+  rows: Cell[][];
+}
+
+const MB = 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * MB;
+export const MAX_UNPACKED_BYTES = 100 * MB;
+export const MAX_ROWS = 50_000;
+/** How far down a sheet its headings may stand. */
+export const HEADING_ROWS = 100;
+/** Columns further right are never read. */
+export const MAX_COLUMNS = 200;
+/** The most that Excel has. */
+export const LAST_ROW = 1_048_576;
+
+export const isBlank = (cells: readonly Cell[]): boolean => cells.every((cell) => cell === '');
+
+export function checkRowCount(filled: number, allowance = 0): void {
+  if (filled > MAX_ROWS + allowance) throw new AppError('sheetTooLong');
+}

@@ -1,0 +1,175 @@
+// The cells of an .xlsx. read-excel-file unpacks in a Worker, which a phone lacks, and reads a sheet in one
+// stretch that can show no progress and apply no limit.
+import { AppError } from '@/domain/errors';
+import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
+import { sumOf } from '@/domain/money';
+import { openZip, ZipError, type ZipEntry } from '../zip-reader';
+import {
+  checkRowCount,
+  HEADING_ROWS,
+  LAST_ROW,
+  MAX_COLUMNS,
+  MAX_FILE_BYTES,
+  MAX_UNPACKED_BYTES,
+  type Cell,
+  type Sheet,
+} from './sheet';
+import { walkXml, type Attributes, type XmlHandlers } from './xml';
+
+const LIMITS = {
+  fileBytes: MAX_FILE_BYTES,
+  entries: 2000,
+  entryBytes: MAX_UNPACKED_BYTES,
+  totalBytes: MAX_UNPACKED_BYTES,
+};
+/** With the empty ones between them, which cost memory too. */
+const MAX_CELLS = 10_000_000;
+/** Excel's own formats for dates and times. */
+const DATE_FORMATS = /^(1[4-9]|2[0-2]|4[5-7])$/;
+/** Stands for a cell that Excel has turned into a date, as it does with 5-10. Its number would pass for a price. */
+const A_DATE = 'dd-mm-yyyy';
+
+type Walk = (name: string | undefined, handlers: XmlHandlers) => Promise<void>;
+
+export async function readWorkbook(file: ReadableFile, task: Task): Promise<Sheet[]> {
+  try {
+    const entries = await openZip(file, LIMITS);
+    if (!entries.some(({ name }) => name === 'xl/workbook.xml')) throw new AppError('sheetForeign');
+    const walk = walker(entries, task);
+    const parts = await findParts(walk);
+    const book = {
+      strings: await sharedStrings(walk, parts.strings),
+      isDate: await dateStyles(walk, parts.styles),
+      cellsLeft: MAX_CELLS,
+    };
+    const sheets = [];
+    for (const { name, part } of parts.sheets) sheets.push({ name, rows: await rowsOf(walk, part, book) });
+    return sheets;
+  } catch (cause) {
+    if (!(cause instanceof ZipError)) throw cause;
+    throw new AppError(cause.reason === 'tooLarge' ? 'sheetUnpacksLarge' : 'sheetDamaged', { cause });
+  }
+}
+
+/** Each part is read once at most, and has the share of the progress that its size gives it. */
+function walker(entries: ZipEntry[], task: Task): Walk {
+  const unread = new Map(entries.map((entry) => [entry.name, entry]));
+  const total = sumOf(entries, (entry) => entry.size);
+  let done = 0;
+  return async (name, handlers) => {
+    if (name === undefined) return;
+    const entry = unread.get(name);
+    if (!entry) throw new AppError('sheetDamaged');
+    unread.delete(name);
+    await walkXml(await entry.read(), handlers, partOf(task, done / total, (done += entry.size) / total));
+  };
+}
+
+async function findParts(walk: Walk) {
+  const links: Attributes[] = [];
+  const listed: Attributes[] = [];
+  await walk('xl/_rels/workbook.xml.rels', { open: { Relationship: (link) => links.push(link) } });
+  await walk('xl/workbook.xml', { open: { sheet: (sheet) => listed.push(sheet) } });
+  if (Math.max(links.length, listed.length) > LIMITS.entries) throw new AppError('sheetDamaged');
+  const partOfLink = (fits: (link: Attributes) => unknown) =>
+    links.find(fits)?.Target?.replace(/^(\/?xl\/|\.\/)?/, 'xl/');
+  return {
+    strings: partOfLink(({ Type }) => Type?.endsWith('/sharedStrings')),
+    styles: partOfLink(({ Type }) => Type?.endsWith('/styles')),
+    sheets: listed
+      .filter(({ state = 'visible' }) => state === 'visible')
+      .map((sheet) => {
+        const id = Object.entries(sheet).find(([name]) => name.endsWith(':id'))?.[1];
+        return { name: sheet.name ?? '', part: partOfLink(({ Id }) => Id === id) };
+      }),
+  };
+}
+
+/** Excel writes a control character as _x000D_. */
+const plain = (text: string) =>
+  text.replace(/_x([\dA-F]{4})_/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16))).trim();
+
+async function sharedStrings(walk: Walk, part: string | undefined): Promise<string[]> {
+  const strings: string[] = [];
+  let text = '';
+  await walk(part, {
+    open: { si: () => (text = '') },
+    close: { t: (run) => (text += run), si: () => strings.push(plain(text)) },
+  });
+  return strings;
+}
+
+async function dateStyles(walk: Walk, part: string | undefined): Promise<boolean[]> {
+  const codes = new Map<string | undefined, string>();
+  let isDate: boolean[] = [];
+  const showsDate = (code = '') =>
+    /[dmy]/i.test(code.slice(0, 255).replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, ''));
+  await walk(part, {
+    open: {
+      numFmt: ({ numFmtId, formatCode = '' }) => codes.set(numFmtId, formatCode),
+      // The list before this one is of named styles, to which no cell points.
+      cellXfs: () => (isDate = []),
+      xf: ({ numFmtId = '' }) => isDate.push(DATE_FORMATS.test(numFmtId) || showsDate(codes.get(numFmtId))),
+    },
+  });
+  return isDate;
+}
+
+interface Book {
+  strings: string[];
+  isDate: boolean[];
+  cellsLeft: number;
+}
+
+function valueOf(text: string, { t: type = 'n', s: style }: Attributes, book: Book): Cell {
+  if (type === 's') return book.strings[Number(text)] ?? '';
+  if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
+  if (type !== 'n') return plain(text);
+  // Excel shows 15 digits, and stores 19.9 as 19.899999999999999.
+  return book.isDate[Number(style)] ? A_DATE : Number(Number(text).toPrecision(15));
+}
+
+/** From 0, for an address such as AB12. */
+function columnOf(address: string): number {
+  let column = 0;
+  for (let at = 0; address.charCodeAt(at) >= 65; at++) column = column * 26 + address.charCodeAt(at) - 64;
+  return column - 1;
+}
+
+async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise<Cell[][]> {
+  const rows: Cell[][] = [];
+  let [row, column, filled, text] = [0, 0, 0, ''];
+  let cell: Attributes = {};
+
+  function fillUpTo<T>(list: T[], length: number, empty: T) {
+    book.cellsLeft -= Math.max(0, length - list.length);
+    if (book.cellsLeft < 0) throw new AppError('sheetUnpacksLarge');
+    while (list.length < length) list.push(empty);
+  }
+
+  function keep() {
+    if (text === '' || column >= MAX_COLUMNS) return;
+    if (!(Number.isInteger(row) && row >= 1 && row <= LAST_ROW && column >= 0))
+      throw new AppError('sheetDamaged');
+    fillUpTo(rows, row, []);
+    if (rows[row - 1]!.length === 0) {
+      checkRowCount(++filled, HEADING_ROWS);
+      rows[row - 1] = [];
+    }
+    fillUpTo(rows[row - 1]!, column + 1, '');
+    rows[row - 1]![column] = valueOf(text, cell, book);
+  }
+
+  await walk(part, {
+    open: {
+      row: ({ r }) => ([row, column] = [r ? Number(r) : row + 1, -1]),
+      c: (attributes) =>
+        ([cell, column, text] = [attributes, attributes.r ? columnOf(attributes.r) : column + 1, '']),
+    },
+    close: { v: (value) => (text = value), t: (run) => (text += run), c: keep },
+  });
+  // Rows end at their last value. As wide as each other, none looks as if a stray comma had shifted it.
+  const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+  for (const cells of rows) if (cells.length > 0) fillUpTo(cells, width, '');
+  return rows;
+}

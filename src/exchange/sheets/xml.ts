@@ -1,0 +1,40 @@
+import { DecodeUTF8 } from 'fflate';
+import { Parser } from 'htmlparser2';
+import type { Task } from '@/domain/long-work';
+
+const PIECE_BYTES = 64 * 1024;
+
+export type Attributes = Record<string, string | undefined>;
+
+/** By tag, without its prefix. `close` gets the text just inside the tag. */
+export interface XmlHandlers {
+  open?: Record<string, (attributes: Attributes) => unknown>;
+  close?: Record<string, (text: string) => unknown>;
+}
+
+/** In pieces, so that the screen draws meanwhile. */
+export async function walkXml(bytes: Uint8Array, handlers: XmlHandlers, task: Task): Promise<void> {
+  const [open, close] = [
+    new Map(Object.entries(handlers.open ?? {})),
+    new Map(Object.entries(handlers.close ?? {})),
+  ];
+  const local = (tag: string) => tag.slice(tag.indexOf(':') + 1);
+  let text = '';
+  const parser = new Parser(
+    {
+      onopentag(tag, attributes) {
+        text = '';
+        open.get(local(tag))?.(attributes);
+      },
+      ontext: (piece) => (text += piece),
+      onclosetag: (tag) => close.get(local(tag))?.(text),
+    },
+    { xmlMode: true },
+  );
+  const decoder = new DecodeUTF8((piece) => parser.write(piece));
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    await task.progress(at / bytes.length);
+    decoder.push(bytes.subarray(at, at + PIECE_BYTES));
+  }
+  parser.end();
+}
