@@ -26,15 +26,17 @@ const rowColumns = {
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns>;
 export type BillCursor = { date: Day; entry: number };
 
-const live = (ofKind: Kind) => and(sql`+${kind} = ${ofKind}`, eq(status, 'final'));
+// SQLite uses a partial index only where the query repeats its condition, with the same literals.
+const live = (other: Exclude<Kind, 'bill'>) =>
+  and(sql`${kind} <> 'bill'`, eq(kind, other), eq(status, 'final'));
 
 const STATUS_CONDITIONS = {
   /** All that counts in a total. */
   sales: counted,
   due: and(sql`${bills.owed} > 0`, eq(bills.payLater, true)),
   unmarked: and(sql`${bills.owed} > 0`, eq(bills.payLater, false)),
-  paid: and(live('bill'), eq(bills.owed, 0)),
-  cancelled: eq(status, 'cancelled'),
+  paid: and(sql`+${kind} = 'bill'`, eq(status, 'final'), eq(bills.owed, 0)),
+  cancelled: sql`${status} = 'cancelled'`,
   creditNote: live('creditNote'),
   estimate: live('estimate'),
 };

@@ -129,8 +129,7 @@ test.each(Object.keys(SCREENS))('%s: no query scans', async (name) => {
   expect(await scans()).toEqual([]);
 });
 
-// These have no index of their own, so over all dates they read bills until their page is full.
-test.failing.each(['due', 'unmarked', 'cancelled', 'creditNote', 'estimate'])(
+test.each(['due', 'unmarked', 'cancelled', 'creditNote', 'estimate'])(
   'the %s filter does not scan',
   async (status) => {
     await shop.read((db) => twoPages(db, { status }));

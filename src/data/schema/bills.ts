@@ -73,6 +73,16 @@ export const bills = sqliteTable(
     // Holds the search text too, so that a search reads this index and no bill.
     index('bills_by_date').on(table.companyId, table.date, table.entry, table.search),
     index('bills_by_kind').on(table.companyId, table.kind),
+    // The filters of the Bills tab, each of which holds few of a shop's bills.
+    index('bills_unpaid')
+      .on(table.companyId, table.payLater, table.date, table.entry)
+      .where(sql`${table.owed} > 0`),
+    index('bills_cancelled')
+      .on(table.companyId, table.date, table.entry)
+      .where(sql`${table.status} = 'cancelled'`),
+    index('bills_of_other_kinds')
+      .on(table.companyId, table.kind, table.date, table.entry)
+      .where(sql`${table.kind} <> 'bill'`),
     index('bills_by_parent')
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
