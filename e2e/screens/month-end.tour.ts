@@ -8,6 +8,7 @@ test('a repair shop’s month', async ({ app, shot }) => {
     { name: 'Repair labour', price: '250', gst: '18%' },
   );
   await app.tap('New bill', 'Make an estimate instead', 'Add Display assembly', 'Add Repair labour', 'Save');
+  await app.sees('Make bill');
   await shot('month-1-estimate');
   await app.tap('Make bill', 'UPI', 'Next bill', 'Add Repair labour', 'Customer');
   await app.type({
@@ -17,9 +18,12 @@ test('a repair shop’s month', async ({ app, shot }) => {
   });
   await app.tap('Done', 'Save');
   await shot('month-2-codes');
-  await app.tap('Done', 'Back', /SMC-0001/, 'More', 'Return items', 'Return one more Repair labour');
+  await app.tap('Done');
+  await app.sees('SMC-0002');
+  await app.tap('Back', /SMC-0001/, 'More', 'Return items', 'Return one more Repair labour');
   await shot('month-3-return');
   await app.tap('Make credit note', 'Give back in cash');
+  await app.sees('Credit Note');
   await shot('month-4-credit-note');
   await app.tap('Back', 'Filter bills');
   await shot('month-5-filter');

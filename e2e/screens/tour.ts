@@ -13,7 +13,8 @@ function faults() {
     const isText = [...element.childNodes].some((node) => node instanceof Text && node.data.trim());
     if (isText && (box.left < -1 || box.right > innerWidth + 1)) found.push(`off the screen: ${name}`);
     const letter = parseFloat(getComputedStyle(element).fontSize);
-    if (isText && box.width < 2 * letter && box.height > 3.5 * letter) found.push(`squeezed: ${name}`);
+    if (isText && box.width < 2 * letter && element.scrollHeight > 3.5 * letter)
+      found.push(`squeezed: ${name}`);
     const isControl = element.matches(
       'button, input, textarea, [role=radio], [role=switch], [role=checkbox], [role=tab]',
     );
@@ -39,6 +40,7 @@ export const test = base.extend({
   shot: async ({ page, picture }, runTest) => {
     await runTest(async (name: string) => {
       await page.waitForTimeout(300);
+      await expect(page.getByRole('main').getByRole('progressbar')).toHaveCount(0);
       await picture(name, await page.screenshot());
       expect.soft(await page.evaluate(faults), name).toEqual([]);
       await expectAccessible(page);

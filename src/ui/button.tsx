@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radius.control,
+    maxWidth: '100%',
   },
   label: { flexShrink: 1 },
   main: { minHeight: size.mainAction, backgroundColor: colors.primary, borderRadius: radius.card },

@@ -35,7 +35,7 @@ export async function confirm(question: {
 function Dialog<Answer extends string>({ title, body, choices, onDone }: Question<Answer> & Answers<Answer>) {
   return (
     <Overlay title={title} onDismiss={() => onDone(null)} placement="center" style={styles.dialog}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Text role="heading" variant="title">
           {title}
         </Text>

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/errors';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { colors, font, radius, size, space, type } from './theme';
+import { colors, font, growing, radius, size, space, type } from './theme';
 
 /** Binds a control to a form's field that holds a `Value`. */
 export interface Bound<Values extends FieldValues, Value> {
@@ -129,7 +129,14 @@ export const fieldBox = {
 } as const;
 
 const styles = StyleSheet.create({
-  input: { ...font, ...fieldBox, flex: 1, minWidth: 0, fontSize: type.body.fontSize, color: colors.ink },
+  input: {
+    ...font,
+    ...fieldBox,
+    flex: 1,
+    minWidth: 0,
+    fontSize: growing(type.body.fontSize),
+    color: colors.ink,
+  },
   lines: { minHeight: 68, paddingVertical: space.m, textAlignVertical: 'top' },
   focused: {
     borderColor: colors.primary,

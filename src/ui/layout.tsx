@@ -19,10 +19,10 @@ export function Rule() {
 }
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   top: { alignItems: 'flex-start' },
   end: { alignItems: 'flex-end' },

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '@/i18n/errors';
 import { layout, Row } from './layout';
 import { createStore } from './store';
-import { Text } from './text';
-import { colors, radius, size, space } from './theme';
+import { Text, TextGrowth } from './text';
+import { colors, growth, radius, size, space } from './theme';
 import { Touchable } from './touchable';
 
 interface Notice {
@@ -41,24 +41,26 @@ export function NoticeHost() {
   // At the top, where neither the keyboard nor the thumb is.
   return (
     <View role={failure ? 'alert' : 'status'} style={[styles.frame, { top: top + space.xs }]}>
-      <Row style={[styles.notice, failure && styles.failure]}>
-        <Text color="white" style={[layout.fill, styles.text]}>
-          {text}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              shown.set(null);
-              action.onPress();
-            }}
-          >
-            <Text variant="strong" color="tint">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
+      <TextGrowth value={growth.footer}>
+        <Row style={[styles.notice, failure && styles.failure]}>
+          <Text color="white" style={[layout.fill, styles.text]}>
+            {text}
+          </Text>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                shown.set(null);
+                action.onPress();
+              }}
+            >
+              <Text variant="strong" color="tint">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Row>
+      </TextGrowth>
     </View>
   );
 }

@@ -13,8 +13,8 @@ import { IconButton } from './button';
 import { DoubleTapShield } from './double-tap-shield';
 import { layout, Row, Stack } from './layout';
 import { Hideable, useCovered } from './overlay';
-import { Text } from './text';
-import { colors, size, space } from './theme';
+import { Text, TextGrowth } from './text';
+import { colors, growth, size, space } from './theme';
 
 /** A page opened from its address in a browser has nothing behind it. */
 export function goBack(): void {
@@ -41,19 +41,21 @@ function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   return (
     <Hideable hidden={!useIsFocused()}>
       <View role="main" style={[styles.screen, safe]}>
-        <Row gap="xs" style={[styles.header, !wide && layout.column, tab && styles.tabHeader]}>
-          {!tab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />}
-          <View style={styles.title}>
-            {typeof title === 'string' ? (
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-            ) : (
-              title
-            )}
-          </View>
-          {actions}
-        </Row>
+        <TextGrowth value={growth.bar}>
+          <Row gap="xs" style={[styles.header, !wide && layout.column, tab && styles.tabHeader]}>
+            {!tab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />}
+            <View style={styles.title}>
+              {typeof title === 'string' ? (
+                <Text role="heading" variant="title" numberOfLines={2}>
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </View>
+            {actions}
+          </Row>
+        </TextGrowth>
         {children}
       </View>
     </Hideable>
@@ -66,7 +68,7 @@ function Footer({ wide, children }: { wide?: boolean; children: ReactNode }) {
   return (
     <View style={styles.footer}>
       <Stack gap="s" style={[styles.footerContent, !wide && layout.column]}>
-        {children}
+        <TextGrowth value={growth.footer}>{children}</TextGrowth>
       </Stack>
       {inView && <DoubleTapShield />}
     </View>

@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-import { colors, font, radius, size, space, type } from './theme';
+import { colors, font, growing, radius, size, space, type } from './theme';
 import { Touchable } from './touchable';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
-    fontSize: type.body.fontSize,
+    fontSize: growing(type.body.fontSize),
     color: colors.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',

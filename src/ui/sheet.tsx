@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>
         {flush ? (
           <View style={styles.rows}>{children}</View>
         ) : (

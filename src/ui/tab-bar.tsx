@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { Icon } from './icon';
 import { layout } from './layout';
-import { Text } from './text';
-import { colors, size, space } from './theme';
+import { Text, TextGrowth } from './text';
+import { colors, growth, size, space } from './theme';
 import { Touchable } from './touchable';
 
 export const TABS = [
@@ -29,9 +29,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={icon} color={color} />
-              <Text variant="small" color={color} style={current && styles.current}>
-                {t(label)}
-              </Text>
+              <TextGrowth value={growth.footer}>
+                <Text variant="small" color={color} style={current && styles.current}>
+                  {t(label)}
+                </Text>
+              </TextGrowth>
             </Touchable>
           );
         })}

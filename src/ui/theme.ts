@@ -37,21 +37,23 @@ export const font: TextStyle = {
   fontVariant: ['tabular-nums'],
 };
 
-/** A phone scales text by its own setting. A browser does so only for sizes in rem, which React Native's types lack. */
-const scaled = (points: number) =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
-const sized = (fontSize: number, lineHeight: number) => ({
-  fontSize: scaled(fontSize),
-  lineHeight: scaled(lineHeight),
-});
-
 // Lines are tall enough for Devanagari's vowel signs.
 export const type = {
-  total: { ...sized(28, 34), fontWeight: '700' },
-  title: { ...sized(20, 28), fontWeight: '700' },
-  strong: { ...sized(16, 23), fontWeight: '700' },
-  label: { ...sized(16, 23), fontWeight: '500' },
-  body: sized(16, 23),
-  smallLabel: { ...sized(14, 20), fontWeight: '500' },
-  small: sized(14, 20),
+  total: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  title: { fontSize: 20, lineHeight: 28, fontWeight: '700' },
+  strong: { fontSize: 16, lineHeight: 23, fontWeight: '700' },
+  label: { fontSize: 16, lineHeight: 23, fontWeight: '500' },
+  body: { fontSize: 16, lineHeight: 23 },
+  smallLabel: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  small: { fontSize: 14, lineHeight: 20 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far the owner's text size may enlarge what is large already, and the bars that never scroll away. */
+export const growth = { total: 1.4, title: 1.6, bar: 1.25, footer: 1.5 } as const;
+
+/** A phone enlarges text by itself. A browser does so only for sizes in rem, which React Native's types lack. */
+export function growing(points: number, atMost?: number): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
+  return (atMost ? `min(${rem}, ${points * atMost}px)` : rem) as unknown as number;
+}

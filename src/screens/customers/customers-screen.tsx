@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useCompany } from '@/state/shop';
 import { usePagedRead, useRead } from '@/state/use-read';
-import { Button, FloatingButton } from '@/ui/button';
+import { FloatingButton, IconButton } from '@/ui/button';
 import { Choices } from '@/ui/choice';
 import { Stack } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
@@ -45,7 +45,7 @@ export function CustomersScreen() {
   return (
     <Screen
       title={t('customers.title')}
-      actions={<Button kind="plain" icon="file" label={t('sheets.importCustomers')} onPress={pick} />}
+      actions={<IconButton icon="file" color="primary" label={t('sheets.importCustomers')} onPress={pick} />}
     >
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />

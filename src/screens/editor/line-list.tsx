@@ -1,5 +1,6 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/device/font-scale';
 import type { Draft, DraftLine } from '@/domain/bill';
 import { isInclusive } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
@@ -11,7 +12,7 @@ import { t } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, growth, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { gstWords } from '@/widgets/item-words';
 import type { LineActions } from './use-line-actions';
@@ -27,6 +28,7 @@ export interface LineListProps {
 export function LineList({ draft, taxed, actions, empty }: LineListProps) {
   const scroll = useRef<ScrollView>(null);
   const height = useRef(0);
+  const stacked = useFontScale() > growth.bar;
 
   function showNewLine(_width: number, newHeight: number) {
     if (newHeight > height.current && draft.lines.length > 0)
@@ -42,6 +44,7 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
           key={index}
           {...line}
           index={index}
+          stacked={stacked}
           gst={taxed && gstWords(line.gstBp, isInclusive(line, draft))}
           actions={actions}
         />
@@ -52,12 +55,14 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
 
 interface RowProps extends DraftLine {
   index: number;
+  /** The name has a line to itself. */
+  stacked: boolean;
   gst: string | false;
   actions: LineActions;
 }
 
 // It takes the line as plain values, so that a tap redraws only the row that it changed.
-const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps) {
+const LineRow = memo(function LineRow({ index, stacked, gst, actions, ...line }: RowProps) {
   const { name } = line;
   const quantity = formatMeasure(line);
   const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
@@ -68,7 +73,7 @@ const LineRow = memo(function LineRow({ index, gst, actions, ...line }: RowProps
       <Touchable
         accessibilityHint={t('editor.editItem')}
         onPress={() => actions.edit(index)}
-        style={styles.item}
+        style={[styles.item, stacked && styles.wholeWidth]}
       >
         <Text variant="label" numberOfLines={2}>
           {name}
@@ -114,6 +119,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.rule,
   },
   item: { flexGrow: 1, flexBasis: 96 },
+  wholeWidth: { flexBasis: '100%' },
   stepper: { ...layout.row, borderRadius: radius.control, backgroundColor: colors.ground },
   quantity: { alignItems: 'center' },
   amount: { minWidth: 62 },

@@ -4,7 +4,8 @@ import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { SearchButton } from '@/ui/search-box';
-import { colors, size, space } from '@/ui/theme';
+import { TextGrowth } from '@/ui/text';
+import { colors, growth, size, space } from '@/ui/theme';
 import { useBackCloses } from '@/widgets/use-back-closes';
 import { LineList, type LineListProps } from './line-list';
 import { ProductSearch } from './product-search';
@@ -31,7 +32,7 @@ export function Workspace({ children, ...list }: Props) {
     <View style={[layout.fill, wide && styles.panes]}>
       {(wide || !searching) && (
         <View style={wide ? styles.billPane : layout.fill}>
-          {children}
+          <TextGrowth value={growth.bar}>{children}</TextGrowth>
           <LineList {...list} />
         </View>
       )}
@@ -40,11 +41,13 @@ export function Workspace({ children, ...list }: Props) {
           <ProductSearch quantities={quantities} actions={actions} onClose={() => setSearching(false)} />
         ) : (
           <>
-            <Row gap="xs" style={styles.bar}>
-              <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
-              <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
-              <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
-            </Row>
+            <TextGrowth value={growth.bar}>
+              <Row gap="xs" style={styles.bar}>
+                <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
+                <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
+                <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
+              </Row>
+            </TextGrowth>
             <Tiles
               quantities={quantities}
               width={wide ? width - BILL_PANE_WIDTH : width}

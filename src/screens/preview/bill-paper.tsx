@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/device/font-scale';
 import type { BillView } from '@/documents/bill-view';
 import { smallPrint } from '@/documents/message';
 import type { Row as Figure } from '@/documents/view-types';
@@ -8,7 +9,7 @@ import { t } from '@/i18n';
 import { layout, Row, Rule } from '@/ui/layout';
 import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, growth, radius, space } from '@/ui/theme';
 import { PayTo } from '@/widgets/qr-code';
 
 const QR_SIZE = 200;
@@ -68,16 +69,17 @@ function Contents({ view }: { view: BillView }) {
 }
 
 function Letterhead({ view: { logo, seller, title, number, date, stamp } }: { view: BillView }) {
+  const stacked = useFontScale() > growth.bar;
   return (
     <Row wrap style={layout.top}>
-      <View style={styles.seller}>
+      <View style={stacked ? styles.wholeWidth : styles.seller}>
         {logo && <Picture source={logo} label={t('document.logo')} side="left" />}
         <Text variant="strong" color="primary">
           {seller.name}
         </Text>
         <SmallLines lines={seller.gstin ? [...seller.details, seller.gstin] : seller.details} />
       </View>
-      <View style={styles.reference}>
+      <View style={stacked ? layout.top : styles.reference}>
         <Text variant="smallLabel" align="right">
           {title}
         </Text>
@@ -144,6 +146,7 @@ const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderColor: colors.rule, borderRadius: radius.control, overflow: 'hidden' },
   paper: { gap: space.s, padding: space.m, backgroundColor: colors.white },
   seller: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  wholeWidth: { width: '100%' },
   reference: { alignItems: 'flex-end', maxWidth: '40%' },
   picture: { width: 140, height: 48, marginVertical: space.xs },
 });

@@ -37,7 +37,7 @@ export function ListActions() {
 
   return (
     <>
-      <Button kind="plain" icon="file" label={t('sheets.importProducts')} onPress={pick} />
+      <Button kind="plain" label={t('sheets.importProducts')} onPress={pick} />
       <IconButton icon="more" label={t('common.more')} onPress={more} />
     </>
   );
