@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import { AppError, type ErrorCode } from '@/domain/errors';
 import type { ReadableFile } from '@/domain/long-work';
 
+import { emptied, PICKED_COPIES } from './cached-copies';
 import { onErrand } from './errand';
 import { safeFileName } from './file-name';
 import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
@@ -37,11 +38,10 @@ export async function fillFile(file: File, produce: Produce): Promise<void> {
   }
 }
 
-/** Null when the owner picks nothing. The file can be read until the next one is picked. */
+/** Null when the owner picks nothing. The file can be read until the next one is picked, or the app starts again. */
 export async function pickFile(): Promise<ReadableFile | null> {
   try {
-    const earlierCopies = new Directory(Paths.cache, 'DocumentPicker');
-    if (earlierCopies.exists) earlierCopies.delete();
+    emptied(PICKED_COPIES);
     // Providers disagree on MIME types, and only a copy is sure to allow reading out of order.
     const { assets } = await onErrand(() => getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }));
     return assets?.[0] ? readable(new File(assets[0].uri), assets[0].name) : null;

@@ -1,11 +1,12 @@
 // Android's Storage Access Framework. Its files are copied in and out whole: the library does that off the
 // screen's thread and with every provider, whereas a handle on one loses its descriptor to garbage collection.
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/errors';
 import type { Folder, PickedFolder } from '@/domain/folder';
 
+import { emptied, FOLDER_COPIES } from './cached-copies';
 import { onErrand } from './errand';
 import { fillFile, readable } from './files';
 import { hasCode } from './shared-files';
@@ -33,23 +34,20 @@ export async function askForFolder(place: string): Promise<boolean> {
 export async function openFolder(place: string): Promise<Folder | null> {
   const directory = new Directory(place);
   if (!directory.exists) return null;
-  const files = () => directory.list().filter((entry) => entry instanceof File);
   return {
     listZips: async () =>
-      files()
+      directory
+        .list()
+        .filter((entry) => entry instanceof File)
         .filter((file) => (nameOf(file) ? /\.zip$/i.test(nameOf(file)) : file.type === 'application/zip'))
         .map((file) => ({ id: file.uri, name: nameOf(file) })),
     add: (name, produce) =>
       withCopy(name, async (copy) => {
         await fillFile(copy, produce);
-        const before = new Set(files().map(({ uri }) => uri));
-        await copy.copy(directory);
-        // Copying does not say what it made.
-        const made = files()
-          .filter(({ uri }) => !before.has(uri))
-          .find((file) => (nameOf(file) ? nameOf(file) === name : file.size === copy.size));
-        if (!made) throw new AppError('fileNotWritten');
-        return made.uri;
+        // A move says which file it made. A copy does not, and a provider's listing cannot be trusted to tell.
+        await copy.move(directory);
+        // Spelled as a listing spells it.
+        return new File(copy.uri).uri;
       }),
     reading: (id, work) =>
       withCopy('read.zip', async (copy) => {
@@ -69,14 +67,11 @@ function nameOf({ uri, name }: File | Directory): string {
 
 /** Lends a path in the cache, to one caller at a time. */
 async function withCopy<T>(name: string, work: (copy: File) => Promise<T>): Promise<T> {
-  const copies = new Directory(Paths.cache, 'folder');
-  const clear = () => copies.exists && copies.delete();
-  // One is left behind if the app is killed.
-  clear();
+  const copies = emptied(FOLDER_COPIES);
   copies.create();
   try {
     return await work(new File(copies, name));
   } finally {
-    clear();
+    emptied(FOLDER_COPIES);
   }
 }

@@ -14,7 +14,7 @@ export function pruneOldShares(): void {
   const shared = sharedFolders();
   if (!shared.exists) return;
   for (const folder of shared.list()) {
-    if (Date.now() - Number(folder.name) > KEEP_SHARED_MS) folder.delete();
+    if (Math.abs(Date.now() - Number(folder.name)) > KEEP_SHARED_MS) folder.delete();
   }
 }
 

@@ -3,10 +3,16 @@ import { getSettings } from '@/data/settings';
 import { openFolder } from '@/device/folder';
 import { newId } from '@/device/ids';
 import { dayInIndia } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
 
-export type BackupStatus = 'idle' | 'writing' | 'lost' | 'failed';
+type Stopped = 'lost' | 'failed' | 'damaged';
+export type BackupStatus = 'idle' | 'writing' | Stopped;
+type Outcome = 'written' | 'idle' | Stopped;
+
+export const isStopped = (status: BackupStatus): status is Stopped =>
+  status !== 'idle' && status !== 'writing';
 
 /** A backup that fails on a full phone must not start over at every return from WhatsApp. */
 const RETRY_AFTER_MS = 60 * 60 * 1000;
@@ -19,36 +25,40 @@ export function newBackupRunner(
   report: (status: BackupStatus) => void,
   refresh: () => Promise<void>,
 ) {
-  let run: { stop: AbortController; done: Promise<boolean> } | null = null;
+  let run: { stop: AbortController; done: Promise<Outcome> } | null = null;
   let waitingFor = 0;
   let failedAt = -Infinity;
 
-  /** Gives whether it wrote one. */
-  async function attempt(evenIfDone: boolean, signal: AbortSignal): Promise<boolean> {
+  async function attempt(evenIfDone: boolean, signal: AbortSignal): Promise<Outcome> {
     const now = Date.now();
     try {
       const { backupFolder } = await database.read(getSettings);
-      const folder = backupFolder && (await openFolder(backupFolder.place));
-      if (!folder || !(evenIfDone || isBackupDue(backupFolder, dayInIndia(now)))) {
-        report(backupFolder && !folder ? 'lost' : 'idle');
-        return false;
-      }
+      if (!backupFolder) return 'idle';
+      const folder = await openFolder(backupFolder.place);
+      if (!folder) return 'lost';
+      if (!evenIfDone && !isBackupDue(backupFolder, dayInIndia(now))) return 'idle';
       report('writing');
       await writeDailyBackup(database, folder, { now, newId }, inBackground(signal));
       await refresh();
-      report('idle');
-      return true;
-    } catch {
-      if (!signal.aborted) failedAt = now;
-      report(signal.aborted ? 'idle' : 'failed');
-      return false;
+      return 'written';
+    } catch (error) {
+      if (signal.aborted) return 'idle';
+      failedAt = now;
+      // A backup reads every bill, so it is often the first to meet damage.
+      return error instanceof AppError && error.code === 'databaseDamaged' ? 'damaged' : 'failed';
     }
   }
 
-  function start(evenIfDone: boolean): Promise<boolean> {
-    if (waitingFor > 0) return Promise.resolve(false);
+  function finish(outcome: Outcome) {
+    run = null;
+    report(outcome === 'written' ? 'idle' : outcome);
+    return outcome;
+  }
+
+  function start(evenIfDone: boolean): Promise<Outcome> {
+    if (waitingFor > 0) return Promise.resolve('idle');
     const stop = new AbortController();
-    run ??= { stop, done: attempt(evenIfDone, stop.signal).finally(() => (run = null)) };
+    run ??= { stop, done: attempt(evenIfDone, stop.signal).then(finish) };
     return run.done;
   }
 
@@ -59,11 +69,10 @@ export function newBackupRunner(
   return {
     /** Looks whether the folder is in reach, and writes today's backup if it is not there. */
     check,
-    /** Gives whether it was written. */
-    async backUpNow() {
+    async backUpNow(): Promise<Outcome> {
       failedAt = -Infinity;
       // A run that is under way may only be looking.
-      return (run && (await run.done)) || start(true);
+      return run && (await run.done) === 'written' ? 'written' : start(true);
     },
     stop: () => run?.stop.abort(),
     /** For work that the owner waits on, which needs the scratch file, the folder or the settings to itself. */
@@ -75,6 +84,8 @@ export function newBackupRunner(
         return await work();
       } finally {
         waitingFor--;
+        // The work may have mended the cause, as a restore does.
+        failedAt = -Infinity;
         // After a turn, so that the caller can ask for a backup itself.
         setTimeout(check);
       }

@@ -15,7 +15,7 @@ type DailyBackup = Pick<BackupRunner, 'aside' | 'backUpNow'> & { status: BackupS
 const DailyBackupContext = createContext<DailyBackup>({
   status: 'idle',
   aside: (work) => work(),
-  backUpNow: async () => false,
+  backUpNow: async () => 'idle',
 });
 
 /** Checks on the daily backup at start, at midnight, and whenever the owner returns to the app. */

@@ -4,6 +4,7 @@ import type { Driver } from '@/data/driver';
 import { snapshotBeforeMigrating } from '@/data/migrate';
 import { rescueLanguage, rescueNumbers } from '@/data/recovery';
 import { explain } from '@/data/sqlite-errors';
+import { clearCachedCopies } from '@/device/cached-copies';
 import { openDriver, openNextDriver, setDatabaseAside } from '@/device/database';
 import { AppError } from '@/domain/errors';
 import { applyLanguage } from './language';
@@ -66,6 +67,8 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
     );
   }
 
+  // First, since a full phone may need the room.
+  await clearCachedCopies();
   try {
     driver = await openDriver({ onWaiting: () => show({ stage: 'waitingForOtherTab' }) });
     await snapshotBeforeMigrating(driver);

@@ -1,5 +1,6 @@
 import { canKeepFolder } from '@/device/folder';
 import { t } from '@/i18n';
+import { isStopped } from '@/state/backup-runner';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useShop } from '@/state/shop';
 import { useToday } from '@/state/use-today';
@@ -40,7 +41,7 @@ function DailyBackupRow() {
   const { backupFolder } = useShop().settings;
   const { status } = useDailyBackup();
   const manage = useBackupFolder();
-  const stopped = backupFolder && (status === 'lost' || status === 'failed');
+  const stopped = backupFolder && isStopped(status);
   return (
     <ActionRow
       title={t('safety.daily.title')}

@@ -15,15 +15,17 @@ import { useRestoreFrom } from './backup-actions';
 import { formatInstant } from './backup-words';
 import { withProgress } from './progress';
 
+/** Returns at once, so that billing goes on, and says later how it ended. */
+export function useBackUpNow() {
+  const { backUpNow } = useDailyBackup();
+  return () => void backUpNow().then((outcome) => outcome !== 'idle' && notify(t(`safety.daily.${outcome}`)));
+}
+
 /** Turns the daily backup on, or offers what can be done once it is. */
 export function useBackupFolder() {
   const [database, write, restoreFrom] = [useDatabase(), useWrite(), useRestoreFrom()];
   const { backupFolder } = useShop().settings;
-  const daily = useDailyBackup();
-
-  function backUp() {
-    void daily.backUpNow().then((written) => written && notify(t('safety.daily.written')));
-  }
+  const [daily, backUp] = [useDailyBackup(), useBackUpNow()];
 
   const search = (folder: Folder) =>
     withProgress(t('safety.daily.searching'), (task) => findBackups(database, folder, task));
@@ -66,7 +68,7 @@ export function useBackupFolder() {
       title: t('safety.daily.title'),
       body: t('safety.daily.explain'),
       yes: t('safety.daily.choose'),
-      no: t('common.cancel'),
+      no: t('recovery.notNow'),
     });
     if (wanted) await choose();
   }

@@ -105,8 +105,14 @@ class FileSystemFile extends FileSystemPath {
     if (leavesApp && phone.folderFault === 'cut') throw new Error('ENOSPC (No space left on device)');
   }
 
-  async move(destination: FileSystemFile, { overwrite = false } = {}) {
+  async move(destination: FileSystemPath, { overwrite = false } = {}) {
     const [from, to] = [pathOf(this.uri), pathOf(destination.uri)];
+    if (isContentUri(destination.uri)) {
+      await this.copy(destination);
+      this.delete();
+      this.uri = contentUri(to, `${to}/${basename(from)}`);
+      return;
+    }
     const file = phone.files.get(from);
     if (!file) throw new Error(`${from} does not exist`);
     if (!phone.folders.has(dirname(to))) throw new Error('Destination does not exist');
@@ -134,6 +140,8 @@ class FileSystemDirectory extends FileSystemPath {
   listAsRecords() {
     const picked = isContentUri(this.uri);
     if (!this.exists && !picked) throw new Error(`${this.uri} does not exist`);
+    // Android gives a failed listing as an empty one.
+    if (picked && phone.failingListings > 0 && phone.failingListings--) return [];
     return [...phone.folders, ...phone.files.keys()]
       .filter((path) => dirname(path) === pathOf(this.uri))
       .map((path) => ({

@@ -59,6 +59,8 @@ const freshPhone = () => ({
   folderProvider: 'card' as 'card' | 'cloud',
   /** What becomes of a file copied to a picked folder. `cut` fails midway; `garbled` reports no failure. */
   folderFault: null as 'cut' | 'garbled' | null,
+  /** How many of the next listings of a picked folder fail. */
+  failingListings: 0,
   screenLock: 'fingerprint' as 'none' | 'pin' | 'fingerprint',
   /** How the phone's own prompt ends. `stuck` never answers. */
   ownerCheck: 'passes' as 'passes' | 'cancels' | 'lockout' | 'broken' | 'throws' | 'stuck',

@@ -117,18 +117,21 @@ describe.each(FAULTS)('with a fault (%s) at each statement in turn', (fault) => 
     const whollyOld = await dump(shop.database);
     const { driver, failInTurn } = failable(openNodeDriver(path()));
     const version = async () => (await driver.query('PRAGMA user_version', []))[0][0];
+    async function expectWhollyNew() {
+      expect(await version()).toBe(update.length);
+      const rows = await driver.query('select notes, (select count(*) from tips) from bills', []);
+      expect(rows).toEqual([['TC-0001', 0]]);
+    }
 
     const startUp = () => snapshotBeforeMigrating(driver, update).then(() => migrate(driver, update));
     const failures = await failInTurn(fault, startUp, async () => {
       // A failed start closes its connection, which ends any transaction.
       if (driver.store.database.inTransaction) await driver.execute('ROLLBACK');
       if ((await version()) === shipped.length) expect(await dump(shop.database)).toEqual(whollyOld);
+      else await expectWhollyNew();
     });
     expect(failures).toBeGreaterThan(8);
-    expect(await version()).toBe(update.length);
-    expect(await driver.query('select notes, (select count(*) from tips) from bills', [])).toEqual([
-      ['TC-0001', 0],
-    ]);
+    await expectWhollyNew();
     expect(await dump(await openDatabase(await driver.openSide('before-update')))).toEqual(whollyOld);
   });
 });

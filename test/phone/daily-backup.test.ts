@@ -1,7 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { phone } from '@test/fakes/phone';
-import { clearAppData, launchShop, misses, press, relaunch, sees, tap, type, until } from './app';
+import { databasePath } from '@test/fakes/sqlite';
+import { damageTable } from '@test/support/damage';
+import { clearAppData, launch, launchShop, misses, press, relaunch, sees, tap, type, until } from './app';
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -31,6 +33,23 @@ test('the Bills tab counts what the last backup lacks, and Settings says how old
   await comeBackAfter(2 * DAY);
   await sees(/^Last backup: 3 days ago, /);
   expect(screen.queryAllByText('Daily backup')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('starting clears the cache of picked backups, and of exports that have had their day', async () => {
+  await launchShop(1);
+  await press('tab', 'Settings');
+  await tap('Export all data');
+  phone.document = phone.sharedFiles[0];
+  await tap('Import backup', 'Replace all data');
+  await sees('Backup restored');
+  phone.folders.add('/cache/folder');
+  phone.files.set('/cache/folder/read.zip', phone.document);
+  expect(phone.files.size).toBe(3);
+  await relaunch();
+  expect([...phone.files.keys()]).toEqual([expect.stringContaining('/cache/shared/')]);
+  jest.setSystemTime(Date.now() + DAY + 1);
+  await relaunch();
+  expect(phone.files.size).toBe(0);
 });
 
 if (Platform.OS === 'android') {
@@ -73,6 +92,64 @@ if (Platform.OS === 'android') {
     await sees(/TC-0002/);
     await until(() => expect(inFolder()).toHaveLength(2));
     expect(inFolder()).toContain(ofLostPhone);
+  });
+
+  test('a phone that starts from a backup says, that day, that the daily backup is not on', async () => {
+    await launchShop(1);
+    await turnOn();
+    await sees('Backup written and checked');
+    phone.document = { name: 'backup.zip', bytes: phone.files.get(inFolder()[0]).bytes };
+    await clearAppData();
+    await tap('Import backup', 'Replace all data', 'Turn it on', 'Not now');
+    await sees(/not on yet/);
+    await comeBackAfter(DAY);
+    await misses(/not on yet/);
+  });
+
+  test('a listing that fails does not make another’s file of the same size its own', async () => {
+    phone.folderProvider = 'cloud';
+    await launchShop(1);
+    await turnOn();
+    await sees('Backup written and checked');
+    const { length } = phone.files.get(inFolder()[0]).bytes;
+    const theirs = Array.from({ length: 41 }, (_, at) => `/cloud/Backups/${at}.zip`);
+    phone.files.clear();
+    theirs.forEach((path, at) => phone.files.set(path, { bytes: Buffer.alloc(length - 20 + at) }));
+    phone.failingListings = 1;
+    await comeBackAfter(DAY);
+    expect(inFolder()).toEqual([...theirs, expect.stringContaining('paperless')]);
+  });
+
+  test('Back up now on the Bills tab says how it ended', async () => {
+    await launchShop();
+    await turnOn();
+    await sees('Backup written and checked');
+    await press('tab', 'Bills');
+    await tap('New bill', 'Add Masala Tea', 'Save', 'Back');
+    phone.folderFault = 'cut';
+    await tap(/not backed/, 'Back up now');
+    await sees(/could not be written/);
+    phone.folderFault = null;
+    await tap(/not backed/, 'Daily backup', 'Back up now');
+    await misses(/not backed/);
+  });
+
+  test('damage that only the backup meets is named, and the good backup restores', async () => {
+    const shop = await launchShop(1);
+    await turnOn();
+    await sees('Backup written and checked');
+    screen.unmount();
+    await pass(100);
+    await shop.database.close();
+    damageTable(databasePath('paperless-billing.db'), 'bill_lines');
+    await launch();
+    await comeBackAfter(DAY);
+    await sees(/^No backup can be made/);
+    expect(inFolder()).toHaveLength(1);
+    await tap('Fix it', 'Restore from this folder', /\d{4}, \d+:\d\d/, 'Replace all data');
+    await sees('Backup restored');
+    await until(() => expect(inFolder()).toHaveLength(2));
+    await misses(/^No backup can be made/);
   });
 
   test('it says when access is lost, and goes on once the folder is picked again', async () => {

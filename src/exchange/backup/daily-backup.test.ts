@@ -47,6 +47,26 @@ test('it keeps the latest backup of each of the last seven days', async () => {
   expect(await phone.read((db) => db.driver.query('select number from bills', []))).toEqual([['TC-0001']]);
 });
 
+test('a backup after an import does not replace that day’s backup of the data before it', async () => {
+  const { shop, files, backUp } = await shopWithFolder();
+  const withoutBills = await exported(shop.database);
+  await shop.bill();
+  await backUp(-0.01);
+  const [withBill] = files.keys();
+  await restore(shop.database, withoutBills);
+  await backUp(0.01);
+  await backUp(0.02);
+  expect([...files.keys()]).toEqual([withBill, expect.any(String)]);
+});
+
+test('a listing that fails does not make it forget its files', async () => {
+  const { backUp, days } = await shopWithFolder();
+  await backUp(0);
+  await backUp(1, { listZips: async () => [] });
+  for (let day = 2; day < 8; day++) await backUp(day);
+  expect(days()).toEqual([1, 2, 3, 4, 5, 6, 7]);
+});
+
 test('a clock that is set back does not cost the newest backup', async () => {
   const { backUp, days } = await shopWithFolder();
   for (const day of [11, 12, 13, 14, 15, 16, 17, 0]) await backUp(day);

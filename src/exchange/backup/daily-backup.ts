@@ -10,7 +10,7 @@ import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
 import { openBackup } from './read-backup';
 import { writeBackup, type Covered } from './write-backup';
 
-const DAYS_KEPT = 7;
+const BACKUPS_KEPT = 7;
 /** A daily backup's name, or an export's. */
 const BACKUP_NAME = /^paperless.billing.backup/i;
 
@@ -33,7 +33,8 @@ export async function writeDailyBackup(
   moment: Moment,
   task: Task,
 ): Promise<void> {
-  let record = found((await database.read(getSettings)).backupFolder ?? undefined);
+  const { backupFolder, lastImport } = await database.read(getSettings);
+  let record = found(backupFolder ?? undefined);
   async function note(changes: Partial<BackupFolder>, covered?: Covered) {
     record = { ...record, ...changes };
     await database.write((tx) => changeSettings(tx, { backupFolder: record, ...covered }));
@@ -61,10 +62,12 @@ export async function writeDailyBackup(
   }
 
   const present = new Set((await folder.listZips()).map((file) => file.id));
-  const written = [...record.written.filter((file) => present.has(file.id)), { id, at: moment.now }];
+  // Android gives a failed listing as an empty one.
+  const earlier = present.has(id) ? record.written.filter((file) => present.has(file.id)) : record.written;
+  const written = [...earlier, { id, at: moment.now }];
   await note({ written, unfinished: null }, covered);
   // One that cannot be deleted stays in the record, and is tried again with the next backup.
-  for (const old of surplus(written)) await Promise.allSettled([folder.remove(old.id)]);
+  for (const old of surplus(written, lastImport?.at ?? 0)) await Promise.allSettled([folder.remove(old.id)]);
 }
 
 /** Its random ending keeps it from being the name of any other file. With a space, Android would not see a zip. */
@@ -74,7 +77,7 @@ function fileName({ now, newId }: Moment): string {
   return `paperless-billing-backup-${dayInIndia(now)}-${time}-${newId().slice(-6)}.zip`;
 }
 
-/** Unpacks every part and checks it, as an import does. */
+/** Unpacks every part and checks it against its checksum. */
 async function readBack(file: ReadableFile, madeAt: number, task: Task) {
   const { contents, readRows } = await openBackup(file);
   if (Date.parse(contents.createdAt) !== madeAt) throw new AppError('backupDamaged');
@@ -83,14 +86,15 @@ async function readBack(file: ReadableFile, madeAt: number, task: Task) {
 
 /**
  * Each day keeps its latest, so that backing up often does not push out the week. The order is that of
- * writing, since a phone's clock can be anything.
+ * writing, since a phone's clock can be anything. The day of an import keeps the data that it replaced too.
  */
-function surplus(written: BackupFolder['written']) {
-  const kept = new Map<Day, string>();
+function surplus(written: BackupFolder['written'], importedAt: number) {
+  const slotOf = (at: number) => `${dayInIndia(at)} ${at < importedAt}`;
+  const kept = new Map<string, string>();
   for (const { id, at } of [...written].reverse()) {
-    if (kept.size < DAYS_KEPT && !kept.has(dayInIndia(at))) kept.set(dayInIndia(at), id);
+    if (kept.size < BACKUPS_KEPT && !kept.has(slotOf(at))) kept.set(slotOf(at), id);
   }
-  return written.filter(({ id, at }) => kept.get(dayInIndia(at)) !== id);
+  return written.filter(({ id, at }) => kept.get(slotOf(at)) !== id);
 }
 
 export interface FoundBackup extends FolderFile {

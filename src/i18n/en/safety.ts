@@ -14,6 +14,9 @@ export const safety = {
     writing: 'Backing up. You can go on billing.',
     lost: 'The daily backup has lost access to its folder.',
     failed: 'The daily backup could not be written. Free some space, or choose another folder.',
+    damaged: 'No backup can be made: part of the data on this phone is damaged. Restore your latest backup.',
+    notCarried: 'Daily backup is not on yet on this phone.',
+    turnOn: 'Turn it on',
     explain:
       'Each day that you open the app, it puts a backup in your folder. The last 7 are kept.\n\nA folder on this phone is lost with the phone. Choose one that is copied elsewhere, such as to your Drive. A memory card helps if the phone breaks.',
     choose: 'Choose folder',

@@ -1,15 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { billsNotBackedUp } from '@/data/last-backup';
 import { canKeepFolder } from '@/device/folder';
+import { dayInIndia } from '@/domain/dates';
 import { formatCount } from '@/domain/format';
 import { isBackupDue } from '@/exchange/backup/daily-backup';
 import { t } from '@/i18n';
+import { isStopped } from '@/state/backup-runner';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useShop } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/button';
 import { showMenu } from '@/ui/menu';
+import { notify } from '@/ui/notice';
 import { Banner } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -17,16 +20,22 @@ import { Touchable } from '@/ui/touchable';
 import { useAction } from '@/ui/use-action';
 import { useExportBackup } from '@/widgets/backup-actions';
 import { dailyBackupWords, lastBackupWords } from '@/widgets/backup-words';
-import { useBackupFolder } from '@/widgets/use-backup-folder';
+import { useBackupFolder, useBackUpNow } from '@/widgets/use-backup-folder';
 
 /** It stands in the heading's corner, so that nothing moves when it comes and goes. */
 export function BackupReminder() {
   const { lastBackupAt, backupFolder } = useShop().settings;
   const { status } = useDailyBackup();
   const [today, exportBackup, manage] = [useToday(), useExportBackup(), useBackupFolder()];
+  const backUpNow = useBackUpNow();
+  function backUp() {
+    notify(t('safety.daily.writing'));
+    backUpNow();
+  }
   const count = useRead(['notBackedUp'], billsNotBackedUp).data ?? 0;
   const offer = useAction(() =>
     showMenu(t('backup.heading'), [
+      backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },
       { label: t('backup.export'), detail: lastBackupWords(lastBackupAt, today), run: exportBackup },
       canKeepFolder && {
         label: t('safety.daily.title'),
@@ -45,18 +54,23 @@ export function BackupReminder() {
   );
 }
 
-/** Only while today's backup is missing: a browser may withdraw its leave at every reload. */
 export function BackupStopped() {
-  const { backupFolder } = useShop().settings;
+  const { backupFolder, lastImport } = useShop().settings;
   const { status } = useDailyBackup();
   const [today, manage] = [useToday(), useBackupFolder()];
-  if (!backupFolder || !isBackupDue(backupFolder, today)) return null;
-  if (status !== 'lost' && status !== 'failed') return null;
-  return (
-    <Banner tone="warning" text={t(`safety.daily.${status}`)}>
-      <Button kind="outlined" label={t('safety.daily.fix')} onPress={manage} />
+  const banner = (text: string, label: string) => (
+    <Banner tone="warning" text={text}>
+      <Button kind="outlined" label={label} onPress={manage} />
     </Banner>
   );
+  if (backupFolder) {
+    // Only while today's backup is missing: a browser may withdraw its leave at every reload.
+    const stopped = isStopped(status) && isBackupDue(backupFolder, today);
+    return stopped && banner(t(`safety.daily.${status}`), t('safety.daily.fix'));
+  }
+  // Everything else came back with the backup, so the owner would take it that this did too.
+  const movedInToday = lastImport?.replacedData === false && dayInIndia(lastImport.at) === today;
+  return canKeepFolder && movedInToday && banner(t('safety.daily.notCarried'), t('safety.daily.turnOn'));
 }
 
 const styles = StyleSheet.create({ corner: { maxWidth: '36%', paddingRight: space.m } });
