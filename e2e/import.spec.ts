@@ -59,7 +59,7 @@ test('unknown columns are chosen, and problems name their row and cause', async 
   await app.sees('Soap', '₹32', 'Rows with problems are left out: 2');
   await app.choose('Problems 2');
   await app.sees(
-    'Row 3',
+    'Row 3 · Bucket',
     '“ask”: This is not an amount. Write it like 15 or 12.50.',
     /could be 1250 or 1\.25\./,
   );

@@ -14,13 +14,12 @@ async function preview(path: string, name: string, kind: ListKind<string, unknow
     const [sheet] = await readSheets(await fileAt(path), kind, UNWATCHED);
     const layout = findLayout(sheet.rows, kind);
     const { entries, problems } = await readRows(sheet, layout, kind, UNWATCHED);
-    const headings = sheet.rows[layout.headingRow] ?? [];
     return {
       [name]: entries,
       problems: problems.map((problem) => ({ row: problem.row, message: describeRowProblem(problem) })),
       sheet: sheet.name,
       columns: Object.fromEntries(
-        Object.entries(layout.columns).map(([role, at = -1]) => [role, headings[at]]),
+        Object.entries(layout.columns).map(([role, at = -1]) => [role, layout.headings[at]]),
       ),
     };
   } catch (error) {

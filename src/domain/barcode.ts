@@ -13,6 +13,11 @@ export function spellingsOf(code: string): string[] {
   return /^0\d{12}$/.test(code) ? [code, code.slice(1)] : [code];
 }
 
+/** The 13 digits on a packet, of which the last checks the others. */
+export const isEan = (code: string): boolean =>
+  /^\d{13}$/.test(code) &&
+  [...code].reduce((sum, digit, at) => sum + Number(digit) * (at % 2 ? 3 : 1), 0) % 10 === 0;
+
 /** A scanner that types gives long runs of digits. A person searching by name does not. */
 export const looksScanned = (typed: string): boolean => /^\d{8,}$/.test(typed.trim());
 

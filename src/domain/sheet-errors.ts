@@ -18,6 +18,8 @@ type RowError =
   | 'rowNotAmount'
   | 'rowAmbiguous'
   | 'rowNotGstRate'
+  | 'rowTaxAmount'
+  | 'rowNotCustomer'
   | 'rowRatesDiffer'
   | 'rowNotYesOrNo'
   | 'rowNotSide'

@@ -1,11 +1,12 @@
 // A cell's value, however people and other apps spell it.
 import { parseBarcode } from '@/domain/barcode';
-import { AppError } from '@/domain/errors';
+import { AppError, attempt } from '@/domain/errors';
 import { parseHsn, within } from '@/domain/fields';
 import { GST_RATES } from '@/domain/gst';
 import { MAX_LENGTH } from '@/domain/limits';
 import { latinDigits, searchKey, tidyLine } from '@/domain/text';
 import { parseAmount } from '@/domain/typed-numbers';
+import { gstUnitOf } from '@/domain/units';
 import type { Cell } from './sheet';
 
 const LONGEST_FIGURE = 80;
@@ -13,7 +14,10 @@ const keyOf = (cell: Cell) => searchKey(String(cell).slice(0, LONGEST_FIGURE));
 
 /** What people put in a cell to say that it is empty. */
 export const saysNothing = (cell: Cell): boolean =>
-  /^(\p{Pd}*|n\.?\/?a\.?|none|null|select)$/u.test(keyOf(cell));
+  /^(\p{Pd}*|n\.?\/?a\.?|[<-]*none[->]*|null|select|not applicable)$/u.test(keyOf(cell));
+
+/** In a column of codes or phone numbers, so does a zero. */
+export const isNoCode = (cell: Cell): boolean => saysNothing(cell) || /^0+$/.test(keyOf(cell));
 
 export function readName(cell: Cell): string {
   const name = tidyLine(String(cell));
@@ -59,6 +63,18 @@ export function readAmount(cell: Cell, threeDecimals: boolean): number {
   return parseAmount(toPaisa) + (nextDigit >= '5' ? 1 : 0);
 }
 
+const PER_UNIT = /^(.*\d.*?) ?(\/ ?| per | प्रति | )([\p{L}\p{M}]+)\.?$/u;
+
+/** "95/kg", "Rs 56 per litre" and "60 रुपये किलो" are a figure and a unit. "40/100g" is left whole. */
+export function splitUnit(cell: Cell): [figure: Cell, unit: string | null] {
+  const [, figure = '', link, unit = ''] = (typeof cell === 'string' && PER_UNIT.exec(keyOf(cell))) || [];
+  if (unit === 'each') return [figure, null];
+  // After a bare number, as in 500 g, a unit makes a quantity. A lone L may be lakh.
+  const isUnit =
+    link === ' ' ? unit.length > 1 && gstUnitOf(unit) !== 'OTH' && /[^\d., ]/.test(figure) : unit !== '';
+  return isUnit ? [figure, unit] : [cell, null];
+}
+
 const NO_TAX =
   /^(gst )?(nil+|exempt(ed)?|zero|(no|non)[ -]?(gst|tax|taxable)|tax[ -]?free|शून्य|छूट|कर ?मुक्त|निल)([ -]rated| supply)?$/;
 
@@ -82,9 +98,17 @@ export function readGstRate(cell: Cell, share = 1): number | null {
   return rate;
 }
 
+/** Whether a column headed only "GST" has the tax in rupees. The few that equal a rate would pass for one. */
+export function holdsTaxAmounts(column: Cell[], share: number): boolean {
+  const figures = [...new Set(column)].filter((cell) => /^[\d.,]+$/.test(String(cell)));
+  const others = figures.filter((cell) => attempt(() => readGstRate(cell, share)) instanceof AppError);
+  const isOther = new Set(others);
+  return others.length >= 3 && column.filter((cell) => isOther.has(cell)).length * 2 > column.length;
+}
+
 export function readHsn(cell: Cell): string | null {
   const code = keyOf(cell).replace(/^'|^(hsn|sac)\W*|\.0$|,(?=(\d\d,)*\d{3}\b)/g, '');
-  if (saysNothing(code) || /^0+$/.test(code)) return null;
+  if (isNoCode(code)) return null;
   // As a number, 0902.10 has become 902.1.
   if (code.includes('.') && !/^\d{4}(\.\d\d){1,2}$/.test(code)) throw new AppError('hsnInvalid');
   return parseHsn(/^[1-9](\d\d){1,3}$/.test(code) ? `0${code}` : code);
@@ -98,7 +122,7 @@ export function wholeDigits(cell: Cell): string {
 }
 
 export const readBarcode = (cell: Cell): string | null =>
-  saysNothing(cell) ? null : parseBarcode(wholeDigits(cell));
+  isNoCode(cell) ? null : parseBarcode(wholeDigits(cell));
 
 /** Too long for a bill, "KILOGRAMS (KGS)" and "SQF-SQUARE FEET" give their short form. */
 export function readUnit(cell: Cell): string | null {
@@ -113,7 +137,7 @@ export function saysInclusive(words: Cell): boolean | null {
   const text = keyOf(words);
   if (/\b(exc|ex\b|extra|without|before|plus|not inc)|अलग|अतिरिक्त|बिना|रहित|शामिल नहीं/.test(text))
     return false;
-  return /\b(inc|with\b|after|mrp)|सहित|शामिल/.test(text) ? true : null;
+  return /\b(inc|with\b|after|final|mrp)|सहित|शामिल/.test(text) ? true : null;
 }
 
 export function readInclusive(cell: Cell, heading: string): boolean | null {

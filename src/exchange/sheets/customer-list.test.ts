@@ -1,4 +1,4 @@
-import { readCustomers } from '@test/support/sheets';
+import { readCustomers, workbook } from '@test/support/sheets';
 
 test.each([
   ['Opening Balance', '1,250.50', 125_050],
@@ -12,6 +12,19 @@ test.each([
   ['Opening Balance;Dr/Cr', '200;Dr', 20_000],
   ['Receivable Balance;Payable Balance', '0;200', -20_000],
   ['Credit Limit', '5000', null],
+  ['Total;Advance;Balance', '1000;400;600', 60_000],
+  ['Total;Advance;Balance', '500;500;0', 0],
+  ['Amount;Paid;Balance', '1000;400;600', 60_000],
+  ['उधार;जमा;बाकी', '1000;400;600', 60_000],
+  ['उधार;जमा', '1000;400', 60_000],
+  ['Total;Paid', '1000;400', 60_000],
+  ['Total', '1000', null],
+  ['Opening Balance;Debit;Credit;Closing Balance', '100;900;400;600 Dr', 60_000],
+  ["You'll Get;You'll Give", ';300', -30_000],
+  ['Op. Bal.;Dr/Cr', '300;C', -30_000],
+  ['Balance;Type', '300;Cr', -30_000],
+  ['Balance;Type', '300;Credit', 30_000],
+  ['Baki', 'nil', 0],
 ])('under %s, %s opens the account at %s', async (headings, cells, opening) => {
   const { entries } = await readCustomers(`Party Name;${headings}\nRoom 101;${cells}`);
   expect(entries).toMatchObject([{ name: 'Room 101', opening }]);
@@ -42,3 +55,44 @@ test('details are tidied, and each row that cannot be trusted names its cause', 
     [8, 'rowNotAmount'],
   ]);
 });
+
+test('Debit and Credit under one heading are the two sides of a balance', async () => {
+  const list = await readCustomers(
+    'Particulars,Sundry Debtors,\n,1-Apr-26 to 31-Dec-26,\n,Closing Balance,\n,Debit,Credit\nRoom 101,1200,\nRoom 102,,300\nGrand Total,1200,300',
+  );
+  expect(list).toMatchObject({ entries: [{ opening: 120_000 }, { opening: -30_000 }], problems: [] });
+});
+
+test('a Cr that is only in the format of a cell makes an advance', async () => {
+  const formats = ['""0.00" Dr"', '""0.00" Cr"', '0.00" Dr";0.00" Cr"'];
+  const styles = `<styleSheet>${formats.map((code, at) => `<numFmt numFmtId="17${at}" formatCode='${code}'/>`).join('')}<cellXfs>${formats.map((_, at) => `<xf numFmtId="17${at}"/>`).join('')}</cellXfs></styleSheet>`;
+  const rows = [5, 6, -7].map((value, at) => [
+    `Room ${at}`,
+    { attributes: `s="${at}"`, content: `<v>${value}</v>` },
+  ]);
+  const { entries } = await readCustomers(
+    workbook({ Debtors: [['Name', 'Balance'], ...rows] }, { 'xl/styles.xml': styles }),
+  );
+  expect(entries.map(({ opening }) => opening)).toEqual([500, -600, -700]);
+});
+
+test('of a list of all accounts, only the customers come in', async () => {
+  const { entries, problems } = await readCustomers(
+    [
+      'Name,Parent Group,Mobile,GSTIN',
+      'Room 101,Sundry Debtors,9876543210/9876543211,URP',
+      'Room 102,Customer and Supplier,0,',
+      'Agency,Sundry Creditors,,',
+      'Cash,Cash-in-hand,,',
+    ].join('\n'),
+  );
+  expect(entries).toMatchObject([{ phone: '9876543210', gstin: null }, { phone: null }]);
+  expect(problems.map(({ error }) => error.code)).toEqual(['rowNotCustomer', 'rowNotCustomer']);
+});
+
+test.each(['First Name,Last Name\nRoom,101', 'Name,Last Name\nRoom 101,101'])(
+  '%j has one whole name',
+  async (csv) => {
+    expect((await readCustomers(csv)).entries).toMatchObject([{ name: 'Room 101' }]);
+  },
+);

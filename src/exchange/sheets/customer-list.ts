@@ -4,37 +4,69 @@ import { parsePhone, within } from '@/domain/fields';
 import { parseGstin } from '@/domain/gstin';
 import { MAX_LENGTH } from '@/domain/limits';
 import { changedFields, type ListedCustomer } from '@/domain/list-import';
-import { searchKey, tidyLines } from '@/domain/text';
-import { hasThreeDecimals, readAmount, readName, saysNothing, wholeDigits } from './cells';
-import { either, type ListKind, type SheetRow } from './layout';
+import { searchKey, tidyLine, tidyLines } from '@/domain/text';
+import { hasThreeDecimals, isNoCode, readAmount, readName, saysNothing, wholeDigits } from './cells';
+import { either, headingKey, type ListKind, type SheetRow } from './layout';
 import type { Cell } from './sheet';
 
-const PERSON = '(customers?|party|client|contact|ledger|account|display|grahak|ग्राहक|पार्टी)';
+const PERSON = '(customers?|party|client|contact|ledger|account|display|firm|grahak|ग्राहक|पार्टी)';
 const NUMBER = '( (no|number|num|नंबर|नं))?';
+
+const BALANCE = '(balance|bal|dues?|outstanding|pending|baki|baaki|बकाया|बाकी|बैलेंस|शेष)';
+const SUM = '( (amount|amt|balance|due|रकम|राशि))?';
+/** What was sold to them, of which some may have been paid. */
+const BILLED = either(`(udhaar|udhar|उधार|debit|dr)${SUM}`, '(bill )?amount', 'रकम');
+const TOTAL = either('(total|कुल)( (amount|bill|रकम))?');
+/** Taken off what was billed, but never off a balance. */
+const PAID = either(`(paid|received|credit|cr)${SUM}`, 'amount (paid|received)');
 
 const HEADINGS = {
   name: [
     either(`${PERSON}( का| ka)? (name|naam|नाम)`, `name of (the )?${PERSON}`),
     either('(full )?name', 'naam', 'नाम'),
-    either('customers?', 'party', 'client', 'grahak', 'ग्राहक', 'पार्टी', 'particulars'),
+    either(
+      'customers?',
+      'party',
+      'client',
+      'grahak',
+      'ग्राहक',
+      'पार्टी',
+      'particulars',
+      'ledger',
+      'account',
+      'first name',
+    ),
   ],
+  surname: [either('last name', 'surname')],
+  group: [either('(party|contact|account) (type|group)', '(parent )?group( name)?', 'under', 'type')],
   phone: [
     either(`(${PERSON} )?(mobile( phone)?|mob|whatsapp|whats app|cell|मोबाइल)${NUMBER}`),
     either(`(${PERSON} )?(phone|ph|tel|telephone|contact|फोन)${NUMBER}`, 'number', 'नंबर'),
   ],
   gstin: [either(`(${PERSON} )?(gstin|gst|gstin uin|जीएसटी)${NUMBER}`, 'gst identification number( gstin)?')],
-  address: [either(`((${PERSON}|billing) )?address`, 'पता')],
+  address: [either(`((${PERSON}|billing) )?address( (address|line))?( ?1)?`, 'पता')],
+  // What they owe today comes before what they owed when the old book was opened.
   opening: [
-    either('(opening|op) (balance|bal)( amount)?', '(शुरुआती|पिछला|पुराना) (बकाया|बाकी|उधार|हिसाब)'),
-    either(
-      '((closing|current|old|previous|net|total) )?(balance|bal|dues?|outstanding|pending|receivables?|udhaar|udhar|baki|baaki)( (amount|balance|due))?',
-      '(बकाया|बाकी|उधार|बैलेंस)( रकम| राशि)?',
-      'amount( due)?',
-      'to (collect|receive)',
-      'you will get',
-    ),
+    either(`(closing|current|net|total|कुल) ${BALANCE}${SUM}( debit| dr)?`),
+    either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
+    either(`(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधार|हिसाब)${SUM}( debit| dr)?`),
+    either(`((net|total) )?receivables?${SUM}`, 'to (collect|receive)', 'you (will|ll) get', 'lena', 'लेना'),
+    BILLED,
+    TOTAL,
   ],
-  advance: [either('(advance|payables?)( (amount|balance))?', 'to pay', 'you will give', 'जमा', 'एडवांस')],
+  billed: [BILLED, TOTAL],
+  advance: [
+    either(`(closing|current) ${BALANCE} (credit|cr)`),
+    either(
+      `((opening|op) )?${BALANCE} (credit|cr)`,
+      `(advance|payables?|jama|जमा|एडवांस)${SUM}`,
+      'to pay',
+      'you (will|ll) give',
+      'dena',
+      'देना',
+    ),
+    PAID,
+  ],
   side: [
     either(
       '(opening )?balance type',
@@ -51,25 +83,43 @@ export type CustomerRole = keyof typeof HEADINGS;
 
 const OWES = 'dr\\.?|debit|due|to receive|to collect|receivable|बाकी|उधार|लेना';
 const IS_OWED = 'cr\\.?|credit|advance|to pay|payable|जमा|एडवांस|देना';
+const NO_CUSTOMER =
+  /^(?!.*customer).*(supplier|vendor|creditor|cash.in.hand|bank (account|od)|(capital|sales|purchase) account|expenses|incomes|duties|assets|liabilities)/;
 const SIGNED = new RegExp(`^(?:(₹|rs\\.?|inr) ?)?([-−(])?(.*?)\\)? ?(?:${OWES}|(${IS_OWED}))?$`);
 
 export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   headings: HEADINGS,
+  settle({ opening, advance, billed, surname, ...others }, heading) {
+    const isGross = BILLED.test(heading('opening')) || TOTAL.test(heading('opening'));
+    // In "Total, Advance, Balance" the advance has been taken off already.
+    const takenOff = !isGross && (billed !== undefined || PAID.test(heading('advance')));
+    const onlySales = TOTAL.test(heading('opening')) && advance === undefined;
+    return {
+      ...others,
+      ...(surname !== undefined && heading('name') === 'first name' && { surname }),
+      ...(opening !== undefined && !onlySales && { opening }),
+      ...(advance !== undefined && !takenOff && { advance }),
+    };
+  },
   isUsable: ({ name }) => name !== undefined,
   unusable: 'sheetNoCustomerColumns',
   reader(column) {
     const threeDecimals = hasThreeDecimals([...column('opening'), ...column('advance')]);
     const seen = new Map<string, ListedCustomer[]>();
     return (row) => {
-      const name = row.read('name', (cell) => within(MAX_LENGTH.customerName, readName(cell)));
+      const name = tidyLine([row.read('name', readName), row.read('surname', readName)].join(' '));
       if (!name) throw new AppError('rowNoName');
+      within(MAX_LENGTH.customerName, name);
+      row.read('group', (cell) => {
+        if (NO_CUSTOMER.test(headingKey(cell))) throw new AppError('rowNotCustomer');
+      });
       const given = <T>(role: CustomerRole, parse: (text: string) => T) =>
-        row.read(role, (cell) => (saysNothing(cell) ? null : parse(wholeDigits(cell))));
+        row.read(role, (cell) => (isNoCode(cell) ? null : parse(wholeDigits(cell))));
       const customer = {
         row: row.number,
         name,
-        phone: given('phone', parsePhone),
-        gstin: given('gstin', parseGstin),
+        phone: given('phone', firstPhone),
+        gstin: given('gstin', (text) => (/^(urp|urd|un-?registered)$/i.test(text) ? null : parseGstin(text))),
         address: given('address', (text) => within(MAX_LENGTH.address, tidyLines(text))),
         opening: openingBalance(row, threeDecimals),
       };
@@ -92,21 +142,29 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   },
 };
 
+const firstPhone = (text: string) => parsePhone(text.split(/[/,;]/)[0]!);
+
 /** Above zero they owe it. A minus sign, brackets, "Cr" or "To pay" make it an advance. */
 function openingBalance(row: SheetRow<CustomerRole>, threeDecimals: boolean): number | null {
   function signed(cell: Cell): number | null {
     if (saysNothing(cell)) return null;
+    if (/^nil+$/i.test(String(cell))) return 0;
     const [, , minus, figure = '', credit] = SIGNED.exec(searchKey(String(cell).slice(0, 80))) ?? [];
     const paise = readAmount(typeof cell === 'number' ? Math.abs(cell) : figure, threeDecimals);
     return minus || credit ? 0 - paise : paise;
   }
   const [due, advance] = [row.read('opening', signed), row.read('advance', signed)];
   if (due === null && advance === null) return null;
+  // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
+  const typed = row.read(
+    'group',
+    (cell) => headingKey(cell) !== 'credit' && either(IS_OWED).test(headingKey(cell)),
+  );
   const isAdvance = row.read('side', (cell) => {
     const side = searchKey(String(cell));
-    if (either(IS_OWED).test(side)) return true;
-    if (either(OWES).test(side) || saysNothing(cell)) return false;
+    if (either(IS_OWED, 'c').test(side)) return true;
+    if (either(OWES, 'd').test(side) || saysNothing(cell)) return false;
     throw new AppError('rowNotSide');
   });
-  return (isAdvance ? 0 - Math.abs(due ?? 0) : (due ?? 0)) - Math.abs(advance ?? 0);
+  return ((isAdvance ?? typed) ? 0 - Math.abs(due ?? 0) : (due ?? 0)) - Math.abs(advance ?? 0);
 }

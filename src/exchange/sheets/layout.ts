@@ -8,6 +8,8 @@ export type Columns<Role extends string> = Partial<Record<Role, number>>;
 export interface Layout<Role extends string> {
   /** Counted from 0, or -1 where no row has headings that are known. */
   headingRow: number;
+  /** Where they take several rows, these are joined, and `headingRow` is the last. */
+  headings: Cell[];
   columns: Columns<Role>;
 }
 
@@ -23,12 +25,19 @@ export interface SheetRow<Role extends string> {
 export interface ListKind<Role extends string, Entry> {
   /** For each role the headings that mean it, the surest first. Earlier roles take their column first. */
   headings: Record<Role, RegExp[]>;
+  /** Drops a column whose meaning another one changes. */
+  settle?(columns: Columns<Role>, heading: (role: Role) => string): Columns<Role>;
   isUsable(columns: Columns<Role>): boolean;
   /** What to say when it is not. */
   unusable: ErrorCode;
   /** Starts on a sheet, and may look down a column first. The reader that it gives throws at a row with a problem. */
   reader(column: (role: Role) => Cell[]): (row: SheetRow<Role>) => Entry | null;
 }
+
+export type ListHeadings<Role extends string> = Pick<
+  ListKind<Role, never>,
+  'headings' | 'settle' | 'isUsable'
+>;
 
 // Square brackets name a branch, as in "Price [Main]".
 const NOISE =
@@ -71,15 +80,61 @@ function matchColumns<Role extends string>(cells: Cell[], headings: Record<Role,
   return columns;
 }
 
+const hasWords = (cell: Cell) => /[\p{L}%]/u.test(String(cell));
+
+/** Each heading after the one above it. A merged cell has its text in its first column only. */
+function under(above: Cell[], cells: Cell[]): Cell[] {
+  let group: Cell = '';
+  return Array.from({ length: Math.min(MAX_COLUMNS, Math.max(above.length, cells.length)) }, (_, at) => {
+    const [upper = '', lower = ''] = [above[at], cells[at]];
+    if (upper !== '' || lower === '') group = upper;
+    return `${group} ${lower}`.trim();
+  });
+}
+
+/** A Rate under one of these is a cost, as it is in a stock summary. */
+const BOUGHT = either('purchases?', 'cost', 'inwards?', '(opening|closing) (balance|stock)', 'खरीद');
+const BARE_PRICE = either('rate', 'price', 'दाम', 'भाव', 'रेट');
+
+function withBoughtGroups(above: Cell[], cells: Cell[]): Cell[] {
+  let group: Cell = '';
+  return cells.map((cell, at) => {
+    group = above[at] || group;
+    if (at >= MAX_COLUMNS) return cell;
+    return BOUGHT.test(headingKey(group)) && BARE_PRICE.test(headingKey(cell)) ? `${group} ${cell}` : cell;
+  });
+}
+
 export function findLayout<Role extends string>(
   rows: Cell[][],
-  kind: Pick<ListKind<Role, never>, 'headings' | 'isUsable'>,
+  kind: ListHeadings<Role>,
 ): Layout<Role> & { merit: number } {
-  let best = { headingRow: -1, columns: {} as Columns<Role>, merit: 0 };
-  for (const [headingRow, cells] of rows.slice(0, HEADING_ROWS).entries()) {
-    const columns = matchColumns(cells, kind.headings);
+  function layoutOf(headingRow: number, headings: Cell[]) {
+    const matched = matchColumns(headings, kind.headings);
+    const columns =
+      kind.settle?.(matched, (role) => headingKey(headings[matched[role] ?? -1] ?? '')) ?? matched;
     const merit = Object.keys(columns).length + (kind.isUsable(columns) ? MAX_COLUMNS : 0);
-    if (merit > best.merit) best = { headingRow, columns, merit };
+    return { headingRow, headings, columns, merit };
+  }
+
+  let best = layoutOf(-1, []);
+  for (const [at, cells] of rows.slice(0, HEADING_ROWS).entries()) {
+    const layout = layoutOf(at, withBoughtGroups(rows[at - 1] ?? [], cells));
+    if (layout.merit > best.merit) best = layout;
+  }
+
+  // Rows of words with no name go on with the headings: Debit and Credit under Closing Balance.
+  const { headingRow: top, headings, columns } = best;
+  const nameAt = (columns as Columns<string>).name;
+  for (let at = top + 1; nameAt !== undefined && at < HEADING_ROWS; at++) {
+    const cells = rows[at] ?? [];
+    const filled = cells.filter((cell) => cell !== '');
+    if (filled.length === 0 || cells[nameAt] || !filled.every(hasWords)) break;
+    if (filled.length < 2 || filled.some((cell) => /\d/.test(String(cell)))) continue;
+    const above = headings.map((cell, column) => rows[at - 1]![column] || cell);
+    const joined = layoutOf(at, under(above, cells));
+    const splitsOne = cells.some((cell, column) => cell !== '' && !above[column]);
+    return splitsOne || joined.merit >= best.merit ? joined : best;
   }
   return best;
 }

@@ -4,13 +4,14 @@ import { either } from './layout';
 const THING =
   '(items?|products?|goods|articles?|services?|dish|menu item|stock item|material|saman|samaan|maal)';
 const VASTU = '(सामान|वस्तु|उत्पाद|आइटम|प्रोडक्ट|माल|चीज|मद)';
-const PRICE = '(price|rate|daam|dam|bhav|bhaav|kimat|keemat|दाम|भाव|कीमत|मूल्य|रेट|दर|प्राइस)';
-const SELLING = '(sales?|sell|selling|retail|s|bikri|बिक्री|विक्रय|सेल|खुदरा|बेचने)( का| की)?';
+const PRICE = '(price|rate|daam|dam|bhav|bhaav|kimat|keemat|दाम|भाव|कीमत|मूल्य|रेट|दर|प्राइस|किंमत)';
+const SELLING = '(sales?|sell|selling|retail|our|s|bikri|फुटकर|बिक्री|विक्रय|सेल|खुदरा|बेचने)( का| की)?';
 const TAX = '(gst|tax|taxes|gst tax|tax gst|जीएसटी|जी एस टी|टैक्स|कर)';
 const RATE = '( (rate|slab|percent|percentage|pct|per|की दर|दर|रेट|प्रतिशत))?( in)?( %)?';
 const WITH =
   '(incl?|including|inclusive|included|includes|excl?|ex|excluding|exclusive|excluded|with|without|before|after|plus|extra)';
-const AFTER_PRICE = `( (per|प्रति) \\S+| (each|unit|kg|pcs?|piece))?( ${WITH}( of)?( all)?( ${TAX})?| ${TAX} (${WITH}|सहित|अलग|रहित))?`;
+// "Price includes GST" heads a Yes or No.
+const AFTER_PRICE = `( (per|प्रति) \\S+| (each|unit|kg|ltr|litre|mtr|dozen|pcs?|piece|किलो))?( (?!includes)${WITH}( of)?( all)?( ${TAX})?| ${TAX} (${WITH}|सहित|अलग|रहित))?`;
 
 export const PRODUCT_HEADINGS = {
   name: [
@@ -20,7 +21,7 @@ export const PRODUCT_HEADINGS = {
       `${VASTU}( का| की)? नाम`,
       `${THING}( ka)? naam`,
     ),
-    either('name', 'naam', 'नाम', 'name नाम', 'नाम name'),
+    either('name', 'naam', 'नाम', 'नाव', 'name नाम', 'नाम name'),
     either(
       `${THING}( service| ${VASTU})?`,
       `${VASTU}( ${THING})?`,
@@ -31,12 +32,21 @@ export const PRODUCT_HEADINGS = {
     either(`(${THING} )?(description|desc|details)( of ${THING})?`, 'विवरण'),
   ],
   price: [
-    either(`((unit|item|product) )?${SELLING} ?${PRICE}${AFTER_PRICE}`, 'sp', 'selling'),
+    either(
+      `((unit|item|product) )?${SELLING} ?${PRICE}${AFTER_PRICE}`,
+      `${PRICE} (sales?|selling|retail|बिक्री)`,
+      'sp',
+      'selling',
+    ),
     either(
       `((unit|item|product|our|shop|counter|customer|final|variant) )?(price|दाम|कीमत|मूल्य)${AFTER_PRICE}`,
     ),
     either(`((unit|item|list|new|regular|standard|std) )?${PRICE}( ${PRICE})?${AFTER_PRICE}`),
   ],
+  /** Beside a price, it takes that one's place in the rows of sizes. */
+  variantPrice: [either('(variation|variant) price')],
+  /** Beside a sale price that is filled in only during an offer. */
+  regularPrice: [either('regular price')],
   mrp: [either(`(mrp|m r p|max(imum)? retail price|एमआरपी|एम आर पी|अधिकतम खुदरा मूल्य)( price)?${AFTER_PRICE}`)],
   gst: [
     either(
@@ -65,10 +75,17 @@ export const PRODUCT_HEADINGS = {
     either('इकाई', 'यूनिट', 'per'),
   ],
   barcode: [
-    either('((item|product|variant) )?(bar ?code|ean( ?13)?|upc|gtin)( (no|number|code))?', 'बारकोड'),
+    either(
+      '((item|product|variant) )?(bar ?code|ean( ?13)?|upc|gtin)( (no|number|code))?',
+      'बारकोड',
+      'gtin upc ean or isbn',
+    ),
   ],
-  variant: [either('option ?1 value', 'variants?( name)?', 'variation( name)?')],
-  variant2: [either('option ?2 value')],
+  variant: [
+    either('option ?1 value', 'variants?( name)?', 'variation( name)?'),
+    either('size', 'pack(ing| size)?', '(net )?(weight|wt)', 'साइज', 'पैकिंग', 'वजन'),
+  ],
+  variant2: [either('option ?2 value', 'colou?r', 'रंग')],
   variant3: [either('option ?3 value')],
   /** Shared by the variants of one product, of which only the first has the name. */
   handle: [either('handle')],

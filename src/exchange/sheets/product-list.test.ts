@@ -199,3 +199,70 @@ test('in a workbook the list is found on its sheet, under its title, and rows ke
     [8, 'rowNotGstRate'],
   ]);
 });
+
+test.each([
+  [{ Rate: '95.00/kg' }, { pricePaise: 9500, unit: 'kg' }],
+  [{ Rate: 'Rs 56 per litre' }, { pricePaise: 5600, unit: 'litre' }],
+  [{ भाव: '60 रुपये किलो' }, { pricePaise: 6000, unit: 'किलो' }],
+  [{ Rate: '7 each' }, { pricePaise: 700, unit: null }],
+  [{ 'Rate/Kg': '900' }, { pricePaise: 90_000, unit: 'kg' }],
+  [
+    { Price: '0', Variation: 'Half', Variation_Price: '140' },
+    { name: 'Tea (Half)', pricePaise: 14_000 },
+  ],
+  [
+    { 'Sale price': '', 'Regular price': '350' },
+    { pricePaise: 35_000, inclusive: null },
+  ],
+  [{ 'Sale price': '300', 'Regular price': '350' }, { pricePaise: 30_000 }],
+  [
+    { 'Basic Price': '100', 'Final Price': '118' },
+    { pricePaise: 11_800, inclusive: true },
+  ],
+  [
+    { 'Unit Price': '100', 'Price with Tax': '118' },
+    { pricePaise: 10_000, inclusive: false },
+  ],
+  [
+    { Rate: '100', 'Price includes GST': 'Yes' },
+    { pricePaise: 10_000, inclusive: true },
+  ],
+  [{ Rate: '135', Weight: '250 g' }, { name: 'Tea (250 g)' }],
+  [{ Name: 'Tea 250g', Rate: '135', Pack: '250 g' }, { name: 'Tea 250g' }],
+  [{ Rate: '5', 'Item code': '8901234567890' }, { barcode: '8901234567890' }],
+  [{ Rate: '5', 'Item code': '8901234567891', Barcode: '0' }, { barcode: null }],
+])('%j is %j', async (columns, right) => {
+  expect(await read({ Name: 'Tea', ...columns })).toMatchObject(right);
+});
+
+test.each(['40/100g', '500 kg', 'Rs 1.5 L'])('%s is no price for one', async (Rate) => {
+  expect(await read({ Name: 'Tea', Rate })).toBe('rowNotAmount');
+});
+
+test.each([
+  'Item,Purchase,,Sale,\n,Rate,Qty,Rate,Qty\nSalt,22,9,28,4',
+  'Item,Rate,\n,Purchase,Sale\nSalt,22,28',
+  ',Purchase,Sale\nItem,Rate,Rate\nSalt,22,28',
+  'Item,Rate,GST\n,(Rs.),(%)\nSalt,28,5',
+  'Handle,Title,Variant Price,Image\nsalt,Salt,28,a.jpg\nsalt,,,b.jpg',
+])('%j has one product, at its selling price', async (csv) => {
+  expect(await readProducts(csv)).toMatchObject({
+    entries: [{ name: 'Salt', pricePaise: 2800 }],
+    problems: [],
+  });
+});
+
+test('the rate of a stock summary is a cost', () =>
+  expect(
+    readProducts(',Closing Balance,,\nParticulars,Quantity,Rate,Value\nSalt,50,22,1100'),
+  ).rejects.toMatchObject({
+    code: 'sheetNoProductColumns',
+  }));
+
+test('in a column of GST in rupees, ₹12 is not 12%', async () => {
+  const { entries, problems } = await readProducts(
+    'Item,Rate,GST\nJar,240,12\nCup,50,2.5\nMug,70,3.5\nPan,90,4.5',
+  );
+  expect(entries).toEqual([]);
+  expect(problems[0]).toMatchObject({ row: 2, name: 'Jar', error: { code: 'rowTaxAmount' } });
+});

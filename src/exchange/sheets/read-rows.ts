@@ -1,10 +1,13 @@
 import { AppError, attempt } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
+import { tidyLine } from '@/domain/text';
 import { headingKey, type Layout, type ListKind, type SheetRow } from './layout';
 import { checkRowCount, isBlank, type Cell, type Sheet } from './sheet';
 
 export interface RowProblem {
   row: number;
+  /** The start of its name, which is easier to find than its number. */
+  name: string;
   /** The start of the cell at fault, or blank where it is the whole row. */
   text: string;
   error: AppError;
@@ -16,16 +19,17 @@ export interface ReadList<Entry> {
 }
 
 const QUOTED_LENGTH = 40;
+const quoted = (cell: Cell) => tidyLine(String(cell).slice(0, QUOTED_LENGTH));
 const TOTAL = /^(grand |sub ?)?total( \w+)?$|^कुल( योग)?$|^योग$/;
 
 export async function readRows<Role extends string, Entry>(
   sheet: Sheet,
-  { headingRow, columns }: Layout<Role | 'name'>,
+  { headingRow, headings, columns }: Layout<Role | 'name'>,
   kind: ListKind<Role | 'name', Entry>,
   task: Task,
 ): Promise<ReadList<Entry>> {
   if (!kind.isUsable(columns)) throw new AppError(kind.unusable);
-  const headings = sheet.rows[headingRow] ?? [];
+  const printed = sheet.rows[headingRow] ?? [];
   const keys = new Map(
     Object.entries<number | undefined>(columns).map(([role, at = -1]) => [
       role,
@@ -37,7 +41,7 @@ export async function readRows<Role extends string, Entry>(
     .map((cells, index) => ({ cells, number: index + 1 }))
     .slice(headingRow + 1)
     // Printed reports repeat their headings on each page.
-    .filter(({ cells }) => !isBlank(cells) && !cells.every((cell, at) => cell === (headings[at] ?? '')));
+    .filter(({ cells }) => !isBlank(cells) && !cells.every((cell, at) => cell === (printed[at] ?? '')));
   if (isTotal(rows.at(-1)?.cells ?? [])) rows.pop();
   checkRowCount(rows.length);
 
@@ -61,16 +65,21 @@ export async function readRows<Role extends string, Entry>(
       return readEntry(row);
     });
     if (entry instanceof AppError) {
-      list.problems.push({ row: number, text: String(atFault).slice(0, QUOTED_LENGTH), error: entry });
+      list.problems.push({
+        row: number,
+        name: quoted(cellOf(cells, 'name')),
+        text: quoted(atFault),
+        error: entry,
+      });
     } else if (entry) list.entries.push(entry);
   }
   return list;
 }
 
-/** "Total", and nothing else but figures. */
+/** "Total", and nothing else but figures, such as 20 kg or 1,200 Dr. */
 function isTotal(cells: Cell[]): boolean {
-  const words = cells.filter((cell) => /\p{L}/u.test(headingKey(cell)));
-  return words.length === 1 && TOTAL.test(headingKey(words[0]!));
+  const words = cells.map(headingKey).filter((key) => /^\p{L}/u.test(key));
+  return words.length === 1 && TOTAL.test(words[0]!);
 }
 
 /** A comma that was typed inside a name or a figure, such as 1,250, moves every cell after it. */

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import type { ReadableFile, Task } from '@/domain/long-work';
-import { findLayout, type ListKind } from './layout';
+import { findLayout, type ListHeadings } from './layout';
 import { isBlank, MAX_FILE_BYTES, type Sheet } from './sheet';
 import { readTextSheet } from './text-sheet';
 import { readWorkbook } from './workbook';
@@ -16,7 +16,7 @@ const STARTS = {
 /** The sheets that hold anything, with the likeliest first. */
 export async function readSheets<Role extends string>(
   file: ReadableFile,
-  kind: Pick<ListKind<Role, never>, 'headings' | 'isUsable'>,
+  kind: ListHeadings<Role>,
   task: Task,
 ): Promise<[Sheet, ...Sheet[]]> {
   if (file.size > MAX_FILE_BYTES) throw new AppError('sheetTooLarge');

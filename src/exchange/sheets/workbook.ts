@@ -39,7 +39,7 @@ export async function readWorkbook(file: ReadableFile, task: Task): Promise<Shee
     const parts = await findParts(walk);
     const book = {
       strings: await sharedStrings(walk, parts.strings),
-      isDate: await dateStyles(walk, parts.styles),
+      styles: await cellStyles(walk, parts.styles),
       cellsLeft: MAX_CELLS,
     };
     const sheets = [];
@@ -99,25 +99,37 @@ async function sharedStrings(walk: Walk, part: string | undefined): Promise<stri
   return strings;
 }
 
-async function dateStyles(walk: Walk, part: string | undefined): Promise<boolean[]> {
+interface Style {
+  isDate: boolean;
+  /** What it shows after a number, and after a negative one if that differs. Tally keeps Dr, Cr and /kg only here. */
+  suffixes: (string | undefined)[];
+}
+
+function styleOf(id: string, code = ''): Style {
+  const format = code.slice(0, 255);
+  return {
+    isDate: DATE_FORMATS.test(id) || /[dmy]/i.test(format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '')),
+    suffixes: format.split(';').map((section) => /" ?([DC]r|\/ ?[a-z]+)\.?"$/i.exec(section)?.[1]),
+  };
+}
+
+async function cellStyles(walk: Walk, part: string | undefined): Promise<Style[]> {
   const codes = new Map<string | undefined, string>();
-  let isDate: boolean[] = [];
-  const showsDate = (code = '') =>
-    /[dmy]/i.test(code.slice(0, 255).replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, ''));
+  let styles: Style[] = [];
   await walk(part, {
     open: {
       numFmt: ({ numFmtId, formatCode = '' }) => codes.set(numFmtId, formatCode),
       // The list before this one is of named styles, to which no cell points.
-      cellXfs: () => (isDate = []),
-      xf: ({ numFmtId = '' }) => isDate.push(DATE_FORMATS.test(numFmtId) || showsDate(codes.get(numFmtId))),
+      cellXfs: () => (styles = []),
+      xf: ({ numFmtId = '' }) => styles.push(styleOf(numFmtId, codes.get(numFmtId))),
     },
   });
-  return isDate;
+  return styles;
 }
 
 interface Book {
   strings: string[];
-  isDate: boolean[];
+  styles: Style[];
   cellsLeft: number;
 }
 
@@ -125,8 +137,12 @@ function valueOf(text: string, { t: type = 'n', s: style }: Attributes, book: Bo
   if (type === 's') return book.strings[Number(text)] ?? '';
   if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
   if (type !== 'n') return plain(text);
+  const { isDate, suffixes = [] } = book.styles[Number(style)] ?? {};
+  if (isDate) return A_DATE;
   // Excel shows 15 digits, and stores 19.9 as 19.899999999999999.
-  return book.isDate[Number(style)] ? A_DATE : Number(Number(text).toPrecision(15));
+  const value = Number(Number(text).toPrecision(15));
+  const suffix = suffixes[value < 0 ? 1 : 0];
+  return suffix ? `${Math.abs(value).toFixed(2)} ${suffix}` : value;
 }
 
 /** From 0, for an address such as AB12. */

@@ -23,6 +23,8 @@ export const sheetErrors: Record<SheetError, string> = {
   rowAmbiguous:
     'This could be {{grouped}} or {{decimal}}. Write the one that you mean, with at most two decimals.',
   rowNotGstRate: 'This is not a GST rate. Use 0, 0.25, 1.5, 3, 5, 12, 18, 28 or 40.',
+  rowTaxAmount: 'This column has the GST in rupees. In Columns, choose the one with the rate, or none.',
+  rowNotCustomer: 'This is not a customer’s account.',
   rowRatesDiffer: 'CGST and SGST must each be half of the GST rate.',
   rowNotYesOrNo: 'Write Yes if the price includes GST, or No.',
   rowNotSide: 'Write “To collect” or “Advance”.',
@@ -75,11 +77,14 @@ export const sheets = {
     unit: 'Unit',
     barcode: 'Barcode',
     variant: 'Size or variant',
+    variantPrice: 'Price of that size',
+    regularPrice: 'Regular price, if there is no offer',
     phone: 'Phone',
     gstin: 'GSTIN',
     address: 'Address',
     opening: 'Opening balance',
     advance: 'Advance',
+    group: 'Kind of account',
     side: 'Due or advance',
   },
 };

@@ -4,7 +4,7 @@ export const common = {
   done: 'हो गया',
   back: 'वापस',
   close: 'बंद करें',
-  cancel: 'रोकें',
+  cancel: 'रहने दें',
   remove: 'हटाएँ',
   delete: 'मिटाएँ',
   more: 'और',
@@ -30,7 +30,7 @@ export const common = {
   correctIt: 'ठीक करें',
   keepIt: 'रहने दें',
   otherTab: 'Paperless Billing दूसरे टैब में खुला है। उसे बंद करें, तब यह खुलेगा।',
-  notHere: 'इस पते पर कुछ नहीं है।',
+  notHere: 'यह पेज नहीं मिला।',
   goToBills: 'बिल देखें',
 };
 

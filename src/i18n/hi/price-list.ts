@@ -19,5 +19,5 @@ export const priceList = {
   save_one: '{{count}} सामान सेव करें',
   save_other: '{{count}} सामान सेव करें',
   noneTicked: 'कम से कम एक लाइन पर टिक करें।',
-  saved: '{{added}} सामान जुड़े। {{updated}} के दाम बदले।',
+  saved: 'नए सामान: {{added}}। दाम बदले: {{updated}}।',
 };

@@ -1,7 +1,7 @@
 export const returns = {
   items: 'सामान वापसी',
   title: '{{number}} पर वापसी',
-  what: 'क्रेडिट किस बात का',
+  what: 'वापसी किस बात की',
   byQuantity: 'सामान वापस आया',
   byAmount: 'दाम घटाएँ',
   everything: 'सब कुछ वापस',
@@ -13,7 +13,7 @@ export const returns = {
   less: 'एक {{name}} कम वापस',
   more: 'एक {{name}} और वापस',
   reason: 'वजह',
-  credit: 'क्रेडिट',
+  credit: 'वापसी',
   offDue: 'उधार से घटेगा',
   toGiveBack: 'लौटाना है',
   save: 'क्रेडिट नोट बनाएँ',

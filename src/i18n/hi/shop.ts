@@ -57,7 +57,7 @@ export const company = {
     failed: 'नहीं हुआ',
     leftOff: 'QR में रकम नहीं डलेगी। अपनी UPI ID जाँच लें।',
   },
-  more: 'लोगो, नंबरिंग और बाकी',
+  more: 'लोगो, नंबरिंग वगैरह',
   billLanguage: 'बिल की भाषा',
   asTheApp: 'ऐप वाली',
   logo: { label: 'लोगो', hint: 'आपके नाम के पास छपेगा।', add: 'लोगो जोड़ें', remove: 'लोगो हटाएँ' },
@@ -82,7 +82,7 @@ export const company = {
   archivedTapToRestore: 'आर्काइव में है। वापस लाने के लिए दबाएँ',
   delete: 'दुकान मिटाएँ',
   deleteTitle: '{{name}} को मिटाएँ?',
-  deleteBody: 'इसका सामान और ड्राफ़्ट भी मिट जाएँगे। यह वापस नहीं होगा।',
+  deleteBody: 'इसका सामान और ड्राफ़्ट भी मिट जाएँगे। इसे पलटा नहीं जा सकेगा।',
 };
 
 export const products = {
@@ -102,7 +102,7 @@ export const settings = {
   language: 'भाषा',
   companies: 'दुकानें',
   about: 'ऐप के बारे में',
-  currency: 'मुद्रा',
+  currency: 'करेंसी',
   decimalPlaces: 'दशमलव के अंक',
   privacy: 'Paperless Billing मुफ़्त है और बिना इंटरनेट चलता है। इसमें कोई अकाउंट नहीं है, और यह आपका डेटा कहीं नहीं भेजता।',
 };

@@ -22,11 +22,11 @@ const lettersOf = (at: number): string =>
   (at < 26 ? '' : lettersOf(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
 /** Each column that holds anything, with its heading and first values. */
-function columnsOf({ sheet, layout: { headingRow } }: Choice) {
+function columnsOf({ sheet, layout: { headingRow, headings } }: Choice) {
   const rows = sheet.rows.slice(headingRow + 1, headingRow + 1 + HEADING_ROWS);
   return Array.from({ length: MAX_COLUMNS }, (_, at) => ({
     at,
-    heading: shown(sheet.rows[headingRow]?.[at]),
+    heading: shown(headings[at]),
     sample: rows
       .map((cells) => shown(cells[at]))
       .filter(Boolean)

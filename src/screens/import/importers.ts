@@ -31,7 +31,21 @@ export interface Importer<Entry, Details> {
 export const PRODUCTS: Importer<ListedProduct, ProductDetails> = {
   title: 'sheets.importProducts',
   list: productList,
-  roles: ['name', 'price', 'mrp', 'gst', 'cgst', 'sgst', 'inclusive', 'hsn', 'unit', 'barcode', 'variant'],
+  roles: [
+    'name',
+    'price',
+    'mrp',
+    'gst',
+    'cgst',
+    'sgst',
+    'inclusive',
+    'hsn',
+    'unit',
+    'barcode',
+    'variant',
+    'variantPrice',
+    'regularPrice',
+  ],
   preview: previewProducts,
   save: importProducts,
   facts: ({ ratePaise, unit, gstBp, fixedInclusive, hsn, barcode, archived }) => [
@@ -48,7 +62,7 @@ export const PRODUCTS: Importer<ListedProduct, ProductDetails> = {
 export const CUSTOMERS: Importer<ListedCustomer, CustomerDetails> = {
   title: 'sheets.importCustomers',
   list: customerList,
-  roles: ['name', 'phone', 'opening', 'advance', 'side', 'gstin', 'address'],
+  roles: ['name', 'phone', 'opening', 'advance', 'side', 'gstin', 'address', 'group'],
   preview: previewCustomers,
   save: importCustomers,
   facts: ({ opening, phone, gstin, address }) => [balanceWords(opening), formatPhone(phone), gstin, address],

@@ -17,7 +17,7 @@ export function PreviewRow<Details extends { name: string }>({ item, facts }: Pr
   return (
     <View accessible style={styles.row}>
       <Text variant="label" color={failed ? 'error' : 'ink'}>
-        {failed ? t('sheets.row', { row: item.row }) : item.after.name}
+        {failed ? dotted(t('sheets.row', { row: item.row }), item.name) : item.after.name}
       </Text>
       <Text variant="small">{failed ? describeRowProblem(item) : changeWords(item, facts)}</Text>
     </View>
