@@ -24,6 +24,12 @@ const productColumns = {
   archived,
 };
 
+/**
+ * For a read of all of a company's products. The plus keeps SQLite off the index of names, along which it would
+ * jump to another page of the table for each row.
+ */
+const allOf = (ofCompany: string) => sql`+${companyId} = ${ofCompany}`;
+
 export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
@@ -33,7 +39,7 @@ export function allProducts(db: Db, ofCompany: string): Promise<Product[]> {
   return db
     .select(productColumns)
     .from(products)
-    .where(eq(companyId, ofCompany))
+    .where(allOf(ofCompany))
     .orderBy(products.createdAt, id);
 }
 
@@ -133,7 +139,7 @@ export async function listTiles(
   const rows = await db
     .select(productColumns)
     .from(products)
-    .where(and(eq(companyId, ofCompany), eq(archived, false)))
+    .where(and(allOf(ofCompany), eq(archived, false)))
     .orderBy(desc(soldBeforeToday), products.createdAt, id)
     .limit(PAGE_SIZE)
     .offset(offset ?? 0);
