@@ -1,6 +1,7 @@
 import { and, asc, eq, ne, sql } from 'drizzle-orm';
 import { withBalances, type AccountEntry, type AccountRow } from '@/domain/account';
 import type { Customer } from '@/domain/customer';
+import { isUnmarked } from './bill-sql';
 import type { Db } from './database';
 import { reversalOf } from './receipts';
 import { billLines, bills, payments } from './schema';
@@ -103,6 +104,6 @@ export function listUnmarked(db: Db, customerId: string) {
   return db
     .select({ id, number, date, owed })
     .from(bills)
-    .where(and(liveFor(customerId), sql`${owed} > 0`, eq(payLater, false)))
+    .where(and(liveFor(customerId), isUnmarked))
     .orderBy(asc(date), asc(bills.entry));
 }

@@ -1,9 +1,9 @@
 import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Day, Period } from '@/domain/dates';
 import type { Kind } from '@/domain/numbering';
+import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
 import type { Db } from './database';
 import { standingColumns } from './ledger';
-import { counted, productKey } from './reports';
 import { billLines, bills } from './schema';
 import { holdingAll, PAGE_SIZE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
 
@@ -33,8 +33,8 @@ const live = (other: Exclude<Kind, 'bill'>) =>
 const STATUS_CONDITIONS = {
   /** All that counts in a total. */
   sales: counted,
-  due: and(sql`${bills.owed} > 0`, eq(bills.payLater, true)),
-  unmarked: and(sql`${bills.owed} > 0`, eq(bills.payLater, false)),
+  due: isDue,
+  unmarked: isUnmarked,
   paid: and(sql`+${kind} = 'bill'`, eq(status, 'final'), eq(bills.owed, 0)),
   cancelled: sql`${status} = 'cancelled'`,
   creditNote: live('creditNote'),
@@ -65,7 +65,7 @@ const given = (values: object) =>
 const page = preparedByShape((db, shape: { given: string[]; words: number; status?: BillStatus }) => {
   const when = (name: string, condition: SQL) => (shape.given.includes(name) ? condition : undefined);
   const onLine = and(
-    when('product', eq(productKey, param('product'))),
+    when('product', eq(soldItem, param('product'))),
     when('hsn', eq(billLines.hsn, param('hsn'))),
     when('gstBp', sql`${billLines.gstBp} is ${param('gstBp')}`),
   );

@@ -4,6 +4,7 @@ import { editLock } from '@/domain/bill-rules';
 import type { Company } from '@/domain/company';
 import type { Day } from '@/domain/dates';
 import { formatNumber, seriesOf } from '@/domain/numbering';
+import { ownSeller } from './bill-sql';
 import { getCompany } from './companies';
 import type { Db } from './database';
 import { billLines, bills, revisions, sellers } from './schema';
@@ -19,7 +20,7 @@ const headerById = prepared((db) =>
   db
     .select({ ...getTableColumns(bills), seller: sellerColumns })
     .from(bills)
-    .innerJoin(sellers, and(eq(sellers.companyId, bills.companyId), eq(sellers.version, bills.sellerVersion)))
+    .innerJoin(sellers, ownSeller)
     .where(eq(bills.id, param('id'))),
 );
 

@@ -1,6 +1,7 @@
-// A code or a GSTIN that is put right once is remembered, so that it is typed once.
+// A rate, a code or a GSTIN that is put right once is remembered, so that it is typed once.
 import type { Bill, DraftLine } from '@/domain/bill';
 import { isMendOf } from '@/domain/gst-return';
+import type { Item } from '@/domain/product';
 import { getCustomer, saveCustomer } from './customers';
 import type { Db, Tx } from './database';
 import { changeProduct, getProduct } from './products';
@@ -15,11 +16,18 @@ export async function withKnownCodes<Line extends DraftLine>(db: Db, lines: Line
   return known;
 }
 
-/** A product without a code takes its line's. */
+export type TaxDetail = Pick<Item, 'gstBp'> | Pick<Item, 'hsn'>;
+
+/** The product takes a rate or a code that was given for its line, if it has none. */
+export async function learnDetail(tx: Tx, productId: string, detail: TaxDetail, now: number): Promise<void> {
+  const { gstBp, hsn } = await getProduct(tx, productId);
+  const lacksIt = 'hsn' in detail ? hsn === '' : gstBp === null;
+  if (lacksIt) await changeProduct(tx, productId, detail, now);
+}
+
 export async function learnCodes(tx: Tx, lines: DraftLine[], now: number): Promise<void> {
   for (const { productId, hsn } of lines)
-    if (productId && hsn && !(await getProduct(tx, productId)).hsn)
-      await changeProduct(tx, productId, { hsn }, now);
+    if (productId && hsn) await learnDetail(tx, productId, { hsn }, now);
 }
 
 /** The customer takes the corrected GSTIN, if theirs is the one that was wrong on the bill. */

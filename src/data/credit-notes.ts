@@ -6,7 +6,7 @@ import { findBill, getBill, listLiveNotes } from './bills';
 import { getCompany } from './companies';
 import type { Db, Moment, Tx } from './database';
 import { actOf, changeStanding, getStanding, rebalance } from './ledger';
-import { issue } from './save-bill';
+import { issue } from './store-bill';
 
 /** A bill, and what its notes have taken of each line. */
 export async function getReturnable(db: Db, billId: string) {
@@ -23,10 +23,7 @@ export async function saveCreditNote(
   giveBack: GiveBack | null = null,
 ): Promise<void> {
   if (await findBill(tx, given.id)) return;
-  const {
-    bill: { entry: _entry, ...bill },
-    soFar,
-  } = await getReturnable(tx, billId);
+  const { bill, soFar } = await getReturnable(tx, billId);
   const note = priceReturn(bill, soFar, given, moment.now);
   await issue(tx, { ...note, sellerVersion: bill.sellerVersion }, await getCompany(tx, bill.companyId));
   await changeStanding(tx, bill, { credited: bill.credited + note.grandTotal });

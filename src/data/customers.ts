@@ -5,13 +5,14 @@ import {
   MAX_SLIPS,
   mayBeTypo,
   nameKey,
+  withBlanksFilled,
   type Customer,
   type CustomerDetails,
 } from '@/domain/customer';
 import { searchKey } from '@/domain/text';
 import type { Db, Moment, Tx } from './database';
-import { addToAccount, addToReceivables, rebalance } from './ledger';
-import { bills, customers, drafts, payments, receivables } from './schema';
+import { addToAccount, rebalance } from './ledger';
+import { bills, customers, receivables } from './schema';
 import { found, matching, PAGE_SIZE, pageOf, type Page } from './statements';
 
 const { id, companyId, name, phone, gstin, address, opening, balance, dueSince } = customers;
@@ -57,16 +58,6 @@ export async function saveCustomer(
   await rebalance(tx, customer.id);
 }
 
-/** What is known stays, and blanks are filled in. */
-function completed(known: Customer, more: Pick<Customer, 'phone' | 'gstin' | 'address'>): Customer {
-  return {
-    ...known,
-    phone: known.phone || more.phone,
-    gstin: known.gstin || more.gstin,
-    address: known.address || more.address,
-  };
-}
-
 /** Nobody when it could be either of two, since a guess would put a due on the wrong one. */
 export async function findSamePerson(
   db: Db,
@@ -102,7 +93,7 @@ export async function rememberCustomer(
   // The bill was moved to them, and what is printed on it is someone else's.
   if (known && nameKey(known.name) !== nameKey(typed.name)) return known.id;
   const customer = known
-    ? completed(known, typed)
+    ? withBlanksFilled(known, typed)
     : { ...typed, id: moment.newId(), companyId: company, opening: 0 };
   if (JSON.stringify(customer) !== JSON.stringify(known)) await saveCustomer(tx, customer, moment.now);
   return customer.id;
@@ -128,32 +119,6 @@ export async function findLookalikes(
     .filter((other) => likeness(other) > 0 || mayBeTypo(key, other.key))
     .sort((a, b) => likeness(b) - likeness(a));
   return Promise.all(alike.slice(0, MAX_LOOKALIKES).map((other) => getCustomer(db, other.id)));
-}
-
-/** Everything of `fromId`'s becomes `intoId`'s. No saved bill's print changes. */
-export async function mergeCustomers(tx: Tx, fromId: string, intoId: string, now: number): Promise<void> {
-  if (fromId === intoId) return;
-  const from = found(await tx.select().from(customers).where(eq(id, fromId)).get());
-  const into = await getCustomer(tx, intoId);
-  await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
-  await tx.update(payments).set({ customerId: intoId }).where(eq(payments.customerId, fromId));
-  await tx
-    .update(drafts)
-    .set({ draft: sql`json_set(${drafts.draft}, '$.customerId', ${intoId})` })
-    .where(sql`${drafts.draft} ->> 'customerId' = ${fromId}`);
-  await tx.delete(customers).where(eq(id, fromId));
-  await addToReceivables(tx, from.companyId, -Math.max(from.balance, 0));
-
-  await tx
-    .update(customers)
-    .set({
-      opening: into.opening + from.opening,
-      createdAt: sql`min(${customers.createdAt}, ${from.createdAt})`,
-    })
-    .where(eq(id, intoId));
-  await addToAccount(tx, intoId, from.account);
-  await saveCustomer(tx, completed(await getCustomer(tx, intoId), from), now);
-  await rebalance(tx, intoId);
 }
 
 export type CustomerCursor = Pick<Customer, 'id' | 'balance'> & { search: string };

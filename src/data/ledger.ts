@@ -1,8 +1,10 @@
 // The only code that writes payments or moves a balance. bill-payments.ts and receipts.ts build on it.
 import { and, asc, desc, eq, sql } from 'drizzle-orm';
+import { isLiveBill } from '@/domain/bill';
 import { dayInIndia, type Day } from '@/domain/dates';
 import { sumOf } from '@/domain/money';
-import { standingOf, type Standing } from '@/domain/payments';
+import { paidOn, standingOf, type Standing } from '@/domain/payments';
+import { isDue } from './bill-sql';
 import type { Db, Moment, Tx } from './database';
 import { bills, customers, payments, receivables } from './schema';
 import { found, insertRows, param, prepared } from './statements';
@@ -47,8 +49,8 @@ export async function getStanding(db: Db, billId: string): Promise<BillStanding>
 
 /** What is owed follows from the rest. */
 export function owedOn(bill: Omit<BillStanding, 'owed'>): number {
-  const payable = bill.kind === 'bill' && bill.status === 'final' ? bill.grandTotal - bill.credited : 0;
-  return payable - bill.paidCash - bill.paidUpi - bill.waived - bill.settled;
+  const payable = isLiveBill(bill) ? bill.grandTotal - bill.credited : 0;
+  return payable - paidOn(bill) - bill.waived;
 }
 
 export async function changeStanding(
@@ -120,7 +122,7 @@ export function duesOf(db: Db, customer: string) {
   return db
     .select({ ...ledgerColumns, number: bills.number, date: bills.date })
     .from(bills)
-    .where(and(eq(customerId, customer), sql`${owed} > 0`, eq(payLater, true)))
+    .where(and(eq(customerId, customer), isDue))
     .orderBy(asc(bills.date), asc(bills.entry));
 }
 

@@ -3,27 +3,12 @@ import { and, between, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } fro
 import type { Day, Period } from '@/domain/dates';
 import { sumOf } from '@/domain/money';
 import type { DaySales } from '@/domain/report';
+import { counted, netSum, netTaxColumns, soldItem } from './bill-sql';
 import type { Db } from './database';
 import { billLines, bills, customers } from './schema';
 import { takingsIn } from './takings';
 
 const TOP = 10;
-
-/** Drafts are elsewhere. Estimates and whatever is cancelled count in no total. */
-export const counted = sql`${bills.status} = 'final' and ${bills.kind} <> 'estimate'`;
-
-/** A line that was used once is known by its name. */
-export const productKey = sql<string>`coalesce(${billLines.productId}, ${billLines.name})`;
-
-export const netSum = (figure: SQLWrapper) =>
-  sql<number>`sum(iif(${bills.kind} = 'bill', ${figure}, -(${figure})))`;
-
-export const netTaxColumns = {
-  taxable: netSum(billLines.taxable),
-  cgst: netSum(billLines.cgst),
-  sgst: netSum(billLines.sgst),
-  igst: netSum(billLines.igst),
-};
 
 const countedIn = (companyId: string, { from, to }: Period) =>
   and(eq(bills.companyId, companyId), between(bills.date, from, to), counted);
@@ -61,11 +46,11 @@ function bestSellers(db: Db, companyId: string, period: Period) {
   const { taxable, cgst, sgst, igst, qtyMilli, name, unit } = billLines;
   const amount = netSum(sql`${taxable} + ${cgst} + ${sgst} + ${igst}`).as('amount');
   return db
-    .select({ key: productKey, name, unit, qtyMilli: netSum(qtyMilli), amount })
+    .select({ key: soldItem, name, unit, qtyMilli: netSum(qtyMilli), amount })
     .from(bills)
     .innerJoin(billLines, eq(billLines.billId, bills.id))
     .where(countedIn(companyId, period))
-    .groupBy(productKey, unit)
+    .groupBy(soldItem, unit)
     .having(sql`amount > 0`)
     .orderBy(desc(amount), name)
     .limit(TOP);

@@ -1,25 +1,13 @@
-import { eq } from 'drizzle-orm';
-import type { Bill, BillLine, Draft } from '@/domain/bill';
+import { isLiveBill, type BillLine, type Draft } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
 import { checkBillDate, checkComplete } from '@/domain/bill-rules';
-import type { Company } from '@/domain/company';
 import { dayInIndia } from '@/domain/dates';
 import { billFromEstimate, priceDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import { stateOfGstin } from '@/domain/gstin';
-import { seriesOf } from '@/domain/numbering';
 import { standingOf, type GiveBack } from '@/domain/payments';
-import { searchKey } from '@/domain/text';
 import { giveBackExcess, movePayments } from './bill-payments';
-import {
-  findBill,
-  getBill,
-  getEditLock,
-  latestBill,
-  listLiveNotes,
-  listSequels,
-  type SavedBill,
-} from './bills';
+import { findBill, getBill, getEditLock, latestBill, listLiveNotes, listSequels } from './bills';
 import { getCompany } from './companies';
 import { learnCodes, learnGstin } from './corrections';
 import { rememberCustomer } from './customers';
@@ -27,15 +15,7 @@ import type { Moment, Tx } from './database';
 import { deleteDraft } from './drafts';
 import { actOf, changeStanding, getStanding, owedOn, rebalance } from './ledger';
 import { countSales } from './products';
-import { billLines, bills, revisions } from './schema';
-import { takeNumber } from './series';
-import { insertRows } from './statements';
-
-/** People type TC-0001 as tc0001 and tc-1 too. */
-function searchTextOf(number: string, bill: Bill): string {
-  const spellings = new Set([number, number.replaceAll('-', ''), number.replace(/-0+(?=\d+$)/, '-')]);
-  return searchKey([...spellings, bill.customerName].join(' '));
-}
+import { issue, replaceBill } from './store-bill';
 
 /**
  * Numbers the draft and stores it as Final. Saving the same draft again changes nothing. If it takes the
@@ -62,7 +42,7 @@ export async function saveBill(
   await countSales(tx, bill.lines, today);
 
   const replaced = bill.parentId ? await getStanding(tx, bill.parentId) : null;
-  if (replaced?.kind === 'bill' && replaced.status === 'final') {
+  if (replaced && isLiveBill(replaced)) {
     const act = actOf(companyId, moment);
     await movePayments(tx, replaced, bill.id, act);
     await giveBackExcess(tx, bill.id, giveBack, act);
@@ -89,14 +69,6 @@ export async function billEstimate(
 
 const withCodes = (lines: BillLine[], codes: Correction['codes']) =>
   lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
-
-/** Gives it the next number of its series, and stores it. */
-export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
-  const numbering = await takeNumber(tx, company.id, seriesOf(company, bill.kind, bill.date));
-  const search = searchTextOf(numbering.number, bill);
-  await insertRows(tx, bills, [{ ...bill, ...numbering, status: 'final', search }]);
-  await insertLines(tx, bill);
-}
 
 /** Edits the latest bill. It keeps its number, its date and its payment, and the earlier version is kept. */
 export async function reviseBill(
@@ -165,25 +137,4 @@ export async function cancelBill(
   await changeStanding(tx, bill, { status: 'cancelled' });
   await giveBackExcess(tx, id, giveBack, actOf(bill.companyId, moment));
   await deleteDraft(tx, id);
-}
-
-async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: number): Promise<void> {
-  await tx
-    .insert(revisions)
-    .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
-  const { id, entry: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
-  await tx
-    .update(bills)
-    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after) })
-    .where(eq(bills.id, id));
-  await tx.delete(billLines).where(eq(billLines.billId, id));
-  await insertLines(tx, after);
-}
-
-function insertLines(tx: Tx, bill: Bill): Promise<void> {
-  return insertRows(
-    tx,
-    billLines,
-    bill.lines.map((line, position) => ({ ...line, billId: bill.id, position })),
-  );
 }

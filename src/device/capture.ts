@@ -1,12 +1,10 @@
-import { File } from 'expo-file-system';
 import type { RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { AppError } from '@/domain/errors';
 
-import { safeFileName } from './file-name';
-import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
+import { newSharedFile, openShareSheet } from './shared-files';
 import type { SharedName } from './types';
 
 /** Shares all of a view as a PNG, even what is scrolled out of sight. It needs `collapsable={false}`. */
@@ -19,11 +17,10 @@ export async function shareAsImage(
 
 async function writeImage(view: RefObject<View | null>, fileName: string): Promise<string> {
   try {
-    pruneOldShares();
+    const file = newSharedFile(fileName, 'png');
     // iOS's usual way of drawing leaves a tall view blank.
     const useRenderInContext = Platform.OS === 'ios';
     const base64 = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext });
-    const file = new File(newShareFolder(), `${safeFileName(fileName)}.png`);
     file.write(base64, { encoding: 'base64' });
     return file.uri;
   } catch (cause) {

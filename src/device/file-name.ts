@@ -1,3 +1,5 @@
+import { firstCharacters } from '@/domain/text';
+
 // At four bytes each, this leaves room for an extension within a file system's 255 bytes.
 const MAX_CHARACTERS = 60;
 
@@ -9,5 +11,5 @@ export function safeFileName(name: string): string {
     .replace(/['’\p{Cf}]/gu, '')
     .replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ')
     .replace(/^[ -]+/, '');
-  return [...plain].slice(0, MAX_CHARACTERS).join('').trim() || 'document';
+  return firstCharacters(plain, MAX_CHARACTERS).trim() || 'document';
 }

@@ -5,8 +5,7 @@ import { AppError } from '@/domain/errors';
 import { PAGE_SIZES, type Paper } from '@/domain/paper';
 
 import { onErrand } from './errand';
-import { safeFileName } from './file-name';
-import { hasCode, newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
+import { hasCode, newSharedFile, openShareSheet } from './shared-files';
 import type { PdfDocument } from './types';
 
 function pageOptions(paper: Paper) {
@@ -56,9 +55,8 @@ async function printAndShare(document: PdfDocument) {
 
 async function writePdf({ html, fileName }: PdfDocument): Promise<string> {
   try {
-    pruneOldShares();
+    const named = newSharedFile(fileName, 'pdf');
     const printed = await withTimeout(printToFileAsync({ html, ...pageOptions('a4') }));
-    const named = new File(newShareFolder(), `${safeFileName(fileName)}.pdf`);
     await new File(printed.uri).move(named, { overwrite: true });
     return named.uri;
   } catch (cause) {

@@ -1,9 +1,10 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { AppError } from '@/domain/errors';
 
 import { onErrand } from './errand';
+import { safeFileName } from './file-name';
 
 // The receiving app may read the file long after the share sheet has closed.
 export const KEEP_SHARED_MS = 24 * 60 * 60 * 1000;
@@ -23,6 +24,12 @@ export function newShareFolder(): Directory {
   const folder = new Directory(sharedFolders(), String(Date.now()));
   folder.create({ intermediates: true, idempotent: true });
   return folder;
+}
+
+/** Where to write a file that is about to be shared. It makes room first. */
+export function newSharedFile(name: string, extension: string): File {
+  pruneOldShares();
+  return new File(newShareFolder(), `${safeFileName(name)}.${extension}`);
 }
 
 export async function openShareSheet(uri: string, mimeType: string, dialogTitle: string): Promise<void> {

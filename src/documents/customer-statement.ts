@@ -1,4 +1,4 @@
-// What a customer is sent about their account: a statement, as a page or a message, and a reminder.
+// A customer's statement, as a page or a message.
 import type { AccountEntry, Statement } from '@/domain/account';
 import type { Company } from '@/domain/company';
 import type { Customer } from '@/domain/customer';
@@ -7,10 +7,11 @@ import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
 import { quiet, totalsHtml } from './bill-parts';
-import { buyerView, sellerView } from './bill-view';
 import { html } from './html';
 import { message, rowText } from './message';
 import { pageHtml } from './page';
+import { buyerView, sellerView } from './party-view';
+import { upiLineOf } from './payment-view';
 import { tableHtml } from './table-html';
 import type { Table } from './view-types';
 
@@ -94,11 +95,9 @@ export function statementView(statement: Statement, customer: Customer, company:
       t(balance < 0 ? 'account.advanceToday' : 'account.dueToday', {
         amount: formatMoney(Math.abs(balance)),
       }),
-    upiLine: balance > 0 && upiLine(company, t),
+    upiLine: balance > 0 && upiLineOf(company, t),
   };
 }
-
-const upiLine = ({ upiId }: Company, t: Translate) => upiId && t('document.upiId', { id: upiId });
 
 export function statementText(view: StatementView): string {
   return message(
@@ -107,18 +106,6 @@ export function statementText(view: StatementView): string {
     [...view.summary.map(rowText), `*${rowText(view.closing)}*`],
     [view.today, view.upiLine],
   );
-}
-
-export function reminderText(customer: Customer, company: Company): string {
-  const t = billWords(company);
-  const { name, balance, dueSince } = customer;
-  const words = {
-    name,
-    shop: company.name,
-    amount: formatMoneyShort(balance),
-    day: dueSince && formatDay(dueSince, t),
-  };
-  return message([t('account.reminder', words)], [upiLine(company, t), t('account.thanks')]);
 }
 
 export function statementHtml({ seller, customer, ...view }: StatementView): string {

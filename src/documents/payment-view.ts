@@ -2,7 +2,7 @@ import encodeQR from 'qr';
 import type { Payee } from '@/domain/company';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
 import { paidOn, type Standing } from '@/domain/payments';
-import { upiLink } from '@/domain/upi';
+import { upiLink, type UpiAccount } from '@/domain/upi';
 import { t as appLanguage, type Translate } from '@/i18n';
 import type { Balance, Payment, Qr } from './view-types';
 
@@ -20,6 +20,9 @@ export function drawQr(text: string): Qr {
   return { side: rows.length, path: runs.join('') };
 }
 
+export const upiLineOf = ({ upiId }: UpiAccount, t: Translate): string | null =>
+  upiId ? t('document.upiId', { id: upiId }) : null;
+
 /** How to pay what is `owed`. The owner's own picture is shown as it is, since a merchant's QR can be signed. */
 export function paymentView(
   payee: Payee,
@@ -28,7 +31,7 @@ export function paymentView(
   t: Translate = appLanguage,
 ): Payment | null {
   const { upiId, qrImage, amountInQr } = payee;
-  const upiLine = upiId ? t('document.upiId', { id: upiId }) : null;
+  const upiLine = upiLineOf(payee, t);
   if (amountInQr && upiId && owed > 0) {
     const caption = t('document.scanToPayAmount', { amount: formatMoneyShort(owed) });
     return { caption, qr: drawQr(upiLink(payee, owed, billNumber)), upiLine };

@@ -1,4 +1,4 @@
-import type { Bill } from './bill';
+import { isLiveBill, type Bill } from './bill';
 import { chargesGst, type Seller } from './company';
 import { formatDayFirst, type Day } from './dates';
 import { AppError } from './errors';
@@ -57,8 +57,7 @@ export function editLock(
   if (bill.kind === 'creditNote') return new AppError('noteIsFinal');
   if (facts.hasSequel) return new AppError(bill.kind === 'estimate' ? 'estimateBilled' : 'billHasCreditNote');
   if (bill.settled > 0) return new AppError('billHasReceipt');
-  if (bill.status === 'final' && bill.kind === 'bill' && !facts.isLatest)
-    return new AppError('notLatestBill');
+  if (isLiveBill(bill) && !facts.isLatest) return new AppError('notLatestBill');
   // Editing prices the bill afresh, which must not move it to another return or change its tax.
   if (facts.sellerNow.gstin !== bill.seller.gstin || facts.sellerNow.scheme !== bill.seller.scheme)
     return new AppError('sellerChanged');

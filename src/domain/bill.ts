@@ -70,6 +70,10 @@ export interface Bill extends Omit<Draft, 'date' | 'lines'>, Totals, Standing {
   lines: BillLine[];
 }
 
+/** A sale that stands: not a draft, an estimate or a credit note, and not cancelled. Only it can be owed. */
+export const isLiveBill = (bill: Pick<Bill, 'kind' | 'status'>): boolean =>
+  bill.kind === 'bill' && bill.status === 'final';
+
 export type Title =
   'bill' | 'billOfSupply' | 'invoiceCumBillOfSupply' | 'taxInvoice' | 'creditNote' | 'estimate';
 

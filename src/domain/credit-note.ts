@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Bill, BillLine } from './bill';
+import { isLiveBill, type Bill, type BillLine } from './bill';
 import { dayInIndia, financialYearOf, type Day } from './dates';
 import { AppError, attempt } from './errors';
 import { linesField, refuse } from './fields';
@@ -9,6 +9,7 @@ import { MAX_LENGTH } from './limits';
 import { parseMeasure } from './measure';
 import { ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { unpaid } from './payments';
+import { taxTotals } from './totals';
 import { parseAmount } from './typed-numbers';
 
 /** What is credited of one line: a quantity that came back, and an amount off its price, GST included. */
@@ -45,8 +46,8 @@ export function creditedSoFar(bill: Bill, notes: Bill[]): Credit[] {
 }
 
 /** The line's figures times `taken ÷ whole`. */
-function shareOf(line: BillLine, taken: bigint, whole: bigint): TaxParts {
-  const share = (figure: number) => Number((2n * BigInt(figure) * taken + whole) / (2n * whole));
+function shareOf(line: BillLine, taken: number, whole: number): TaxParts {
+  const share = (figure: number) => scale(figure, taken, whole);
   const tax = { cgst: share(line.cgst), sgst: share(line.sgst), igst: share(line.igst) };
   return { ...tax, taxable: share(valueOf(line)) - (line.inclusive ? taxOf(tax) : 0) };
 }
@@ -56,11 +57,11 @@ function shareOf(line: BillLine, taken: bigint, whole: bigint): TaxParts {
  * so a line that is returned in parts nets to exactly zero.
  */
 function creditedPart(line: BillLine, { qtyMilli, paise }: Credit): TaxParts {
-  const goods = shareOf(line, BigInt(qtyMilli), BigInt(line.qtyMilli));
+  const goods = shareOf(line, qtyMilli, line.qtyMilli);
   if (paise === 0) return goods;
   // An amount includes its GST, so it comes to just what was typed.
   const total = Math.min(totalOf(goods) + paise, totalOf(line));
-  const tax = shareOf(line, BigInt(total), BigInt(totalOf(line)));
+  const tax = shareOf(line, total, totalOf(line));
   const atLeastOfGoods = (head: 'cgst' | 'sgst' | 'igst') => Math.max(tax[head], goods[head]);
   const heads = { cgst: atLeastOfGoods('cgst'), sgst: atLeastOfGoods('sgst'), igst: atLeastOfGoods('igst') };
   return { ...heads, taxable: total - taxOf(heads) };
@@ -110,7 +111,7 @@ function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts,
 
 /** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
 export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }: Return, now: number): Bill {
-  if (bill.kind !== 'bill' || bill.status !== 'final') throw new AppError('billCancelled');
+  if (!isLiveBill(bill)) throw new AppError('billCancelled');
   const date = dayInIndia(now);
   const late = isTooLateForTax(bill.date, date);
   const lines: BillLine[] = [];
@@ -140,7 +141,7 @@ export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }:
   }
   if (lines.length === 0) throw new AppError('nothingReturned');
 
-  const sum = (figure: keyof TaxParts | 'gross') => sumOf(lines, (line) => line[figure]);
+  const subtotal = sumOf(lines, (line) => line.gross);
   const grandTotal = (bill.rounded ? roundToRupee(exactSoFar) : exactSoFar) - bill.credited;
   return {
     ...bill,
@@ -157,12 +158,9 @@ export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }:
     discount: { type: 'none' },
     notes,
     lines,
-    subtotal: sum('gross'),
-    discountTotal: sum('gross') - sumOf(lines, valueOf),
-    taxableTotal: sum('taxable'),
-    cgst: sum('cgst'),
-    sgst: sum('sgst'),
-    igst: sum('igst'),
+    subtotal,
+    discountTotal: subtotal - sumOf(lines, valueOf),
+    ...taxTotals(lines),
     roundOff: grandTotal - sumOf(lines, totalOf),
     grandTotal,
   };

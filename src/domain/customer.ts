@@ -59,6 +59,18 @@ export function customerFormOf({
   };
 }
 
+export function withBlanksFilled(
+  known: Customer,
+  more: Pick<Customer, 'phone' | 'gstin' | 'address'>,
+): Customer {
+  return {
+    ...known,
+    phone: known.phone || more.phone,
+    gstin: known.gstin || more.gstin,
+    address: known.address || more.address,
+  };
+}
+
 export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply'>;
 
 /** A known customer as the draft's buyer. What was `typed` wins, unless it is left over from the buyer before. */

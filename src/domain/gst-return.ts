@@ -93,16 +93,15 @@ export function gstReturnOf(
   );
   // A credit note is reported as positive amounts, and one wholly at 0% only among the nil supplies.
   const listed = documents.flatMap((document) => {
-    const sign = document.kind === 'bill' ? 1 : -1;
-    const rates = taxByRate(byDocument.get(document.id) ?? []).map(
-      ({ gstBp, taxable, cgst, sgst, igst }) => ({
-        gstBp,
-        taxable: sign * taxable + 0,
-        cgst: sign * cgst + 0,
-        sgst: sign * sgst + 0,
-        igst: sign * igst + 0,
-      }),
-    );
+    // Subtracting from zero never gives −0, as negating would.
+    const signed = (paise: number) => (document.kind === 'bill' ? paise : 0 - paise);
+    const rates = taxByRate(byDocument.get(document.id) ?? []).map((rate) => ({
+      gstBp: rate.gstBp,
+      taxable: signed(rate.taxable),
+      cgst: signed(rate.cgst),
+      sgst: signed(rate.sgst),
+      igst: signed(rate.igst),
+    }));
     return rates.length > 0 ? [{ ...document, rates }] : [];
   });
   const section = (kind: Kind, registered: boolean) =>

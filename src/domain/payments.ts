@@ -41,7 +41,7 @@ export function standingOf({
   return { paidCash, paidUpi, waived, settled, credited, payLater, owed };
 }
 
-export const paidOn = (bill: Standing): number => bill.paidCash + bill.paidUpi + bill.settled;
+export const paidOn = (bill: Omit<Standing, 'owed'>): number => bill.paidCash + bill.paidUpi + bill.settled;
 export const isMarked = (bill: Standing): boolean => bill.payLater || paidOn(bill) > 0;
 /** It went on a tab, and money has been taken on the bill itself. */
 export const isPaidDue = (bill: Standing): boolean => bill.payLater && bill.paidCash + bill.paidUpi > 0;

@@ -13,6 +13,16 @@ export function tidyLines(text: string): string {
   return text.split('\n').map(tidyLine).filter(Boolean).join('\n');
 }
 
+/** By code points, so that an emoji is never cut in half. */
+export function firstCharacters(text: string, count: number): string {
+  return [...text].slice(0, count).join('');
+}
+
+/** For a value in a link. Half an emoji, left by a length limit, would make `encodeURIComponent` throw. */
+export function encodeForLink(text: string): string {
+  return encodeURIComponent(text.replace(/\p{Cs}/gu, ''));
+}
+
 /**
  * What searches compare, because SQLite folds case for ASCII only. It also drops what keyboards
  * disagree on: accents, the nukta, joiners and the script of digits.

@@ -1,5 +1,5 @@
 import { AppError } from './errors';
-import { totalOf, type TaxParts } from './gst';
+import { addTax, totalOf, type TaxParts } from './gst';
 import { MAX_LINES, MAX_PAISE } from './limits';
 import { HUNDRED_PERCENT, ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { checkPercent, checkQuantity } from './typed-numbers';
@@ -62,13 +62,15 @@ export function computeTotals(bill: PricedBill): Totals & { lines: TaxParts[] } 
     lines,
     subtotal,
     discountTotal: subtotal - netTotal + billDiscount,
-    taxableTotal: sumOf(lines, (line) => line.taxable),
-    cgst: sumOf(lines, (line) => line.cgst),
-    sgst: sumOf(lines, (line) => line.sgst),
-    igst: sumOf(lines, (line) => line.igst),
+    ...taxTotals(lines),
     roundOff: grandTotal - exact,
     grandTotal,
   };
+}
+
+export function taxTotals(lines: readonly TaxParts[]) {
+  const { taxable, ...heads } = addTax(lines);
+  return { taxableTotal: taxable, ...heads };
 }
 
 export function grossOf(line: Pick<PricedLine, 'qtyMilli' | 'ratePaise' | 'worthPaise'>): number {

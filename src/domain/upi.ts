@@ -1,6 +1,7 @@
 import { attempt } from './errors';
 import { parseUpiId } from './fields';
 import { formatAmount } from './format';
+import { encodeForLink, firstCharacters } from './text';
 
 /** An account, as a payment QR names it. */
 export interface UpiAccount {
@@ -69,13 +70,13 @@ function readTags(text: string): Map<string, string> {
 export function upiLink(payee: UpiAccount & { name: string }, paise: number, billNumber = ''): string {
   const { upiId, merchantCode, name } = payee;
   const fields = {
-    pn: [...name.replace(/\p{Cs}/gu, '')].slice(0, NAME_CHARACTERS).join('').trim(),
+    pn: firstCharacters(name, NAME_CHARACTERS).trim(),
     mc: merchantCode,
     tr: merchantCode && billNumber,
     am: formatAmount(paise).replaceAll(',', ''),
     cu: 'INR',
     tn: billNumber,
   };
-  const rest = Object.entries(fields).map(([key, value]) => value && `&${key}=${encodeURIComponent(value)}`);
+  const rest = Object.entries(fields).map(([key, value]) => value && `&${key}=${encodeForLink(value)}`);
   return `upi://pay?pa=${upiId}${rest.join('')}`;
 }

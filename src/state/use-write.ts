@@ -4,8 +4,10 @@ import type { Moment, Tx } from '@/data/database';
 import { newId } from '@/device/ids';
 import { useDatabase } from './database';
 
-export type Write = <T>(
-  work: (tx: Tx, moment: Moment) => Promise<T>,
+export type WriteWork<T = unknown> = (tx: Tx, moment: Moment) => Promise<T>;
+
+type Write = <T>(
+  work: WriteWork<T>,
   /** A quiet write changes nothing that the screen in view shows, so only the others read again. */
   options?: { quiet: boolean },
 ) => Promise<T>;

@@ -1,7 +1,8 @@
 // Random days in a shop, done twice: through the app, and in a model simple enough to check by eye.
 import { attachCustomer, payBill, unmarkBill } from '@/data/bill-payments';
 import { cancelCreditNote, getReturnable } from '@/data/credit-notes';
-import { mergeCustomers, saveCustomer } from '@/data/customers';
+import { saveCustomer } from '@/data/customers';
+import { mergeCustomers } from '@/data/merge-customers';
 import { receivePayment, refundAdvance, reverseReceipt, waive } from '@/data/receipts';
 import { cancelBill, reviseBill, saveBill } from '@/data/save-bill';
 import { NO_CREDIT, remainderOf } from '@/domain/credit-note';

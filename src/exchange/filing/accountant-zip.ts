@@ -1,12 +1,15 @@
 import type { Db } from '@/data/database';
-import { readGstReturn, readRegister, type listFilings } from '@/data/filings';
+import type { listFilings } from '@/data/filers';
+import { readGstReturn } from '@/data/filings';
+import { readRegister } from '@/data/register';
 import { monthOf, type Period } from '@/domain/dates';
 import type { Filing } from '@/domain/gst-return';
 import type { Task, WriteChunk } from '@/domain/long-work';
 import { csvForExcel, csvRupees, type CsvCell } from '../csv';
 import { zipWriter } from '../zip-writer';
-import { csvDate, gstr1CsvFiles } from './gstr1-csv';
-import { gstr1Json, returnMonth } from './gstr1-json';
+import { gstr1CsvFiles } from './gstr1-csv';
+import { gstr1Json } from './gstr1-json';
+import { csvDate, returnMonth } from './portal-values';
 import { registerCsv, TAX_HEADINGS, taxCells, turnoverOf } from './register';
 
 export const gstr1FileName = (filing: Filing) => `GSTR1_${filing.gstin}_${returnMonth(filing)}`;

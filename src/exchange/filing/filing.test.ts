@@ -1,7 +1,8 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { listBills } from '@/data/bill-list';
-import { listFilings, listProblems, readGstReturn } from '@/data/filings';
+import { listFilings } from '@/data/filers';
+import { listProblems, readGstReturn } from '@/data/filings';
 import { readReport } from '@/data/reports';
 import { cancelBill } from '@/data/save-bill';
 import { taxOf } from '@/domain/gst';

@@ -1,12 +1,9 @@
 // The files that GSTN's offline tool imports. Its headings and spellings are its own, in any language.
-import type { Day } from '@/domain/dates';
 import { totalOf } from '@/domain/gst';
 import type { GstReturn, UnitCode } from '@/domain/gst-return';
-import { STATES, type StateCode } from '@/domain/states';
 import { csvRupees as rupees, csvText, type CsvCell } from '../csv';
-import { describe, percent, quantity } from './gstr1-json';
+import { csvDate, csvPlace, description, percent, quantity, type Document } from './portal-values';
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const UNITS: Record<UnitCode, string> = {
   PCS: 'PCS-PIECES',
   NOS: 'NOS-NUMBERS',
@@ -27,13 +24,7 @@ const UNITS: Record<UnitCode, string> = {
   NA: 'NA',
 };
 
-/** 06-Jan-27 */
-export const csvDate = (day: Day) =>
-  `${day.slice(8)}-${MONTHS[Number(day.slice(5, 7)) - 1]}-${day.slice(2, 4)}`;
-export const csvPlace = (code: StateCode | null) => code && `${code}-${STATES[code]}`;
-
 type Fields = Record<string, CsvCell>;
-type Document = GstReturn['b2b'][number];
 
 const rateAndValue = ({ gstBp, taxable }: { gstBp: number; taxable: number }) => ({
   Rate: percent(gstBp),
@@ -67,7 +58,7 @@ const byRate = (documents: Document[], before: (document: Document) => Fields, a
 
 const hsnRow = (row: GstReturn['hsnB2b'][number]) => ({
   HSN: row.hsn,
-  Description: describe(row.name),
+  Description: description(row.name),
   UQC: UNITS[row.unitCode],
   'Total Quantity': quantity(row.qtyMilli),
   'Total Value': rupees(totalOf(row)),

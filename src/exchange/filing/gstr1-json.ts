@@ -2,17 +2,11 @@ import { formatDayFirst } from '@/domain/dates';
 import { groupsOf } from '@/domain/groups';
 import type { TaxParts } from '@/domain/gst';
 import type { GstReturn } from '@/domain/gst-return';
-import { ONE_UNIT, RUPEE } from '@/domain/money';
+import { RUPEE } from '@/domain/money';
+import { description, percent, quantity, returnMonth, type Document } from './portal-values';
 
-type Document = GstReturn['b2b'][number];
-
-const LONGEST_DESCRIPTION = 30;
 const DOCUMENT_NUMBERS = { bill: 1, creditNote: 5 };
 
-export const describe = (name: string) => [...name].slice(0, LONGEST_DESCRIPTION).join('');
-/** The portal refuses a file with a third decimal. */
-export const quantity = (qtyMilli: number) => Math.round((qtyMilli * 100) / ONE_UNIT) / 100;
-export const percent = (basisPoints: number) => basisPoints / 100;
 const rupees = (paise: number) => paise / RUPEE;
 
 const amounts = ({ gstBp, taxable, igst, cgst, sgst }: TaxParts & { gstBp: number }) => ({
@@ -46,15 +40,12 @@ const hsnRows = (rows: GstReturn['hsnB2b']) =>
     rows.map((row, index) => ({
       num: index + 1,
       hsn_sc: row.hsn,
-      desc: describe(row.name),
+      desc: description(row.name),
       uqc: row.unitCode,
       qty: quantity(row.qtyMilli),
       ...amounts(row),
     })),
   );
-
-/** MMYYYY, of the period's last month. */
-export const returnMonth = ({ period: { to } }: Pick<GstReturn, 'period'>) => to.slice(5, 7) + to.slice(0, 4);
 
 /** The file that the GST portal takes. Empty sections are left out. */
 export function gstr1Json(gst: GstReturn): string {

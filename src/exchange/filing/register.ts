@@ -1,9 +1,8 @@
-import type { RegisterRow } from '@/data/filings';
+import type { RegisterRow } from '@/data/register';
 import { addTax, type TaxParts } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
 import { csvForExcel, csvRupees, type CsvCell } from '../csv';
-import { csvDate, csvPlace } from './gstr1-csv';
-import { percent } from './gstr1-json';
+import { csvDate, csvPlace, percent } from './portal-values';
 
 export const TAX_HEADINGS = ['Taxable value', 'IGST', 'CGST', 'SGST/UTGST'];
 export const taxCells = ({ taxable, igst, cgst, sgst }: TaxParts) =>

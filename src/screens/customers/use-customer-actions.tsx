@@ -1,6 +1,7 @@
-import { mergeCustomers } from '@/data/customers';
+import { mergeCustomers } from '@/data/merge-customers';
 import { reverseReceipt } from '@/data/receipts';
-import { entryWords, reminderText } from '@/documents/customer-statement';
+import { entryWords } from '@/documents/customer-statement';
+import { reminderText } from '@/documents/reminder-text';
 import type { AccountRow } from '@/domain/account';
 import type { Customer } from '@/domain/customer';
 import { formatMoneyShort } from '@/domain/format';

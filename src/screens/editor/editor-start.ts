@@ -3,7 +3,7 @@ import type { Db } from '@/data/database';
 import { findDraft, listDrafts, type StoredDraft } from '@/data/drafts';
 import { found } from '@/data/statements';
 import { newId } from '@/device/ids';
-import type { Bill, Draft } from '@/domain/bill';
+import { isLiveBill, type Bill, type Draft } from '@/domain/bill';
 import type { Company } from '@/domain/company';
 import { blankDraft, draftOf } from '@/domain/draft';
 
@@ -23,7 +23,7 @@ export const freshStart = (company: Company): EditorStart => plain(blankDraft(ne
 
 export async function startFrom(db: Db, { draft, parked }: StoredDraft): Promise<EditorStart> {
   const parent = draft.parentId ? await findBill(db, draft.parentId) : undefined;
-  const replacing = parent?.kind === 'bill' && parent.status === 'final' ? parent : null;
+  const replacing = parent && isLiveBill(parent) ? parent : null;
   return { ...plain(draft), parked: parked ? draft : null, replacing };
 }
 

@@ -1,8 +1,7 @@
-import { changeProduct, getProduct } from '@/data/products';
+import { learnDetail, type TaxDetail } from '@/data/corrections';
 import type { Bill, Draft } from '@/domain/bill';
 import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
 import { priceDraft } from '@/domain/draft';
-import type { Item } from '@/domain/product';
 import { useCompany } from '@/state/shop';
 import { useWrite } from '@/state/use-write';
 import { askForCodes } from '@/widgets/codes-sheet';
@@ -18,21 +17,17 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
   const priced = (): Bill => priceDraft(draft.current(), company, Date.now());
 
   /** The product learns the answer too, if it had none, so that it is asked once. */
-  async function fillIn(index: number, field: 'gstBp' | 'hsn', answer: Partial<Item>) {
+  async function fillIn(index: number, answer: TaxDetail) {
     draft.changeLine(index, answer);
     const productId = draft.current().lines[index]?.productId;
-    if (!productId) return;
-    await write(async (tx, { now }) => {
-      const known = (await getProduct(tx, productId))[field];
-      if (known === null || known === '') await changeProduct(tx, productId, answer, now);
-    });
+    if (productId) await write((tx, { now }) => learnDetail(tx, productId, answer, now));
   }
 
   async function askForRates() {
     for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
       const gstBp = await askForRate(draft.current().lines[index]?.name ?? '');
       if (gstBp === null) return false;
-      await fillIn(index, 'gstBp', { gstBp });
+      await fillIn(index, { gstBp });
     }
     return true;
   }
@@ -49,7 +44,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
     if (!lacksHsn(bill)) return true;
     const answer = await askForCodes(bill);
     for (const [index, { hsn }] of answer?.codes.entries() ?? []) {
-      if (hsn !== bill.lines[index]?.hsn) await fillIn(index, 'hsn', { hsn });
+      if (hsn !== bill.lines[index]?.hsn) await fillIn(index, { hsn });
     }
     return answer !== null;
   }

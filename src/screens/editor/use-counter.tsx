@@ -7,7 +7,7 @@ import { isBlank, priceDraft } from '@/domain/draft';
 import type { Mark } from '@/domain/payments';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
-import { useWrite, type Write } from '@/state/use-write';
+import { useWrite, type WriteWork } from '@/state/use-write';
 import { notify, showError } from '@/ui/notice';
 import { useAction } from '@/ui/use-action';
 import { askForChange } from '@/widgets/change-sheet';
@@ -40,7 +40,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
   const waiting = useRef<EditorStart[]>([]);
 
   /** The editor empties before the write, so that a tap made during it belongs to the next bill. */
-  async function handOver(finished: Draft, work: Parameters<Write>[0]) {
+  async function handOver(finished: Draft, work: WriteWork) {
     open(waiting.current.pop() ?? freshStart(company));
     setWrites((count) => count + 1);
     try {

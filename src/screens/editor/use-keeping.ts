@@ -4,7 +4,7 @@ import type { Draft } from '@/domain/bill';
 import { draftOf, isBlank, sameDraft } from '@/domain/draft';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
-import { useWrite, type Write } from '@/state/use-write';
+import { useWrite, type WriteWork } from '@/state/use-write';
 import { ask } from '@/ui/dialog';
 import { confirmDiscard } from '@/ui/form';
 import { showError } from '@/ui/notice';
@@ -14,7 +14,7 @@ import type { DraftActions } from './use-draft';
 
 export interface Keeping {
   /** The write that ends this draft. Once it has succeeded, the editor may be left without a question. */
-  finish(work: Parameters<Write>[0]): Promise<void>;
+  finish(work: WriteWork): Promise<void>;
   park(): Promise<void>;
   /** Lets the editor be left without a question. The draft comes back with the next new bill. */
   setAside(): void;
@@ -61,7 +61,7 @@ export function useKeeping(
   });
   useEffect(() => autosave(), [draft]);
 
-  async function finish(work: Parameters<Write>[0]) {
+  async function finish(work: WriteWork) {
     finished.current = true;
     try {
       await write(work, { quiet: true });

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
-import { listFilings, listProblems, readGstReturn } from '@/data/filings';
+import { listFilings } from '@/data/filers';
+import { listProblems, readGstReturn } from '@/data/filings';
 import { saveFile } from '@/device/files';
 import type { Period } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
