@@ -32,16 +32,16 @@ test('a backup', async ({ app, page, shot, picture }) => {
   await app.sees('Replace all data');
   await shot('backup-6-new-phone');
   await app.tap('Close');
-  // A slow disk, so that the sheet stays for its picture.
+  // A disk that stalls, so that the sheet stays for its picture.
   await page.evaluate(() => {
     const read = Blob.prototype.arrayBuffer;
     Blob.prototype.arrayBuffer = async function () {
-      await new Promise((resolve) => setTimeout(resolve, 200));
+      const stalls = /\b[3-9]\d% done/.test(document.body.innerText);
+      await new Promise((resolve) => stalls || setTimeout(resolve, 100));
       return read.call(this);
     };
   });
   await chooseBackup(app, zip);
   await app.sees(/^[3-9]\d% done/);
   await shot('backup-7-progress');
-  await app.tap('Cancel');
 });

@@ -13,6 +13,7 @@ test('a first day', async ({ app, page, shot, picture }) => {
   await shot('02-company');
   await app.pickQr(qrPicture(600, 600));
   await app.tap('Save');
+  await app.sees(/^No bills yet/);
   await shot('03-bills-empty');
   await app.addProducts(
     ...Object.entries({
@@ -42,6 +43,7 @@ test('a first day', async ({ app, page, shot, picture }) => {
   await app.tap('Close', 'Customer');
   await shot('10-customer');
   await app.tap('Close', 'Save');
+  await app.sees('Scan to pay');
   await shot('11-preview');
   await picture('pdf', (await pdfPagePngs(await app.pdf()))[0]);
   await app.tap('More');
@@ -49,6 +51,7 @@ test('a first day', async ({ app, page, shot, picture }) => {
   await app.tap('Close', 'Next bill', 'Add Coffee', 'Back');
   await shot('13-leave');
   await app.tap('Save draft');
+  await app.sees('Drafts', /^TC-0001/);
   await shot('14-bills');
   await app.openTab('Settings');
   await shot('15-settings');

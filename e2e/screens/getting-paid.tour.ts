@@ -15,6 +15,7 @@ test('getting paid', async ({ app, shot, picture }) => {
   await app.type({ 'Paid in cash': '500' });
   await shot('paid-1-part');
   await app.tap('Record payment');
+  await app.sees('₹760 due');
   await shot('paid-2-due');
   await app.tap('Back');
   await app.openTab('Settings');

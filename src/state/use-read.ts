@@ -35,17 +35,20 @@ export function usePagedRead<Row, Cursor>(
   read: (db: Db, after: Cursor | null) => Promise<Page<Row, Cursor>>,
 ) {
   const database = useDatabase();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: key,
-    queryFn: ({ pageParam, signal }) => database.read((db) => read(db, pageParam as Cursor | null), signal),
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.next,
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-  });
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetching, isPlaceholderData } =
+    useInfiniteQuery({
+      queryKey: key,
+      queryFn: ({ pageParam, signal }) => database.read((db) => read(db, pageParam as Cursor | null), signal),
+      initialPageParam: null as Cursor | null,
+      getNextPageParam: (page) => page.next,
+      enabled: useIsFocused(),
+      placeholderData: keepPreviousData,
+    });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
+  // Back from saving the first bill, the list must not say for a moment that there are none.
+  const mayHaveFilled = isFetching && !isPlaceholderData && rows?.length === 0;
   return {
-    rows,
+    rows: mayHaveFilled ? undefined : rows,
     error,
     refetch,
     readMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { colors, size, space } from './theme';
 
 interface Props extends ViewProps {
@@ -13,6 +13,9 @@ export function Stack({ gap, style, ...props }: Props) {
 export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
   return <View {...props} style={[layout.row, { gap: space[gap] }, wrap && layout.wrap, style]} />;
 }
+
+/** Whether the window has room for two panes side by side. */
+export const useWide = (): boolean => useWindowDimensions().width >= size.twoPanes;
 
 export function Rule() {
   return <View style={layout.rule} />;

@@ -35,8 +35,8 @@ interface Props {
 
 function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  // The tab bar keeps clear of the phone's own buttons by itself.
-  const paddingBottom = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  // A tab bar at the bottom keeps clear of the phone's own buttons by itself.
+  const paddingBottom = use(BottomTabBarHeightContext) ? 0 : bottom;
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom };
   return (
     <Hideable hidden={!useIsFocused()}>

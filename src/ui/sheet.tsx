@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { IconButton } from './button';
-import { layout, Row, Stack } from './layout';
+import { layout, Row, Stack, useWide } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { colors, radius, size, space } from './theme';
@@ -20,12 +20,13 @@ export interface SheetProps {
 
 export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
   return (
     <Overlay
       title={title}
       onDismiss={onClose}
-      placement="flex-end"
-      style={[styles.sheet, { paddingBottom: bottom }]}
+      placement={wide ? 'center' : 'flex-end'}
+      style={[styles.sheet, wide ? styles.floating : { paddingBottom: bottom }]}
     >
       <Row style={styles.header}>
         <Text role="heading" variant="title" style={layout.fill}>
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  floating: { marginBottom: space.l, borderRadius: radius.card, overflow: 'hidden' },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: space.l, paddingBottom: space.l },

@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { Icon } from './icon';
-import { layout } from './layout';
+import { layout, useWide } from './layout';
 import { Text, TextGrowth } from './text';
-import { colors, growth, size, space } from './theme';
+import { colors, growth, radius, size, space } from './theme';
 import { Touchable } from './touchable';
 
 export const TABS = [
@@ -13,10 +13,17 @@ export const TABS = [
   { route: 'settings', label: 'tabs.settings', icon: 'sliders' },
 ] as const;
 
+/** Along the bottom, or down the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const wide = useWide();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.row, layout.column]}>
+    <View
+      role="navigation"
+      style={
+        wide ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      <View role="tablist" style={!wide && [layout.row, layout.column]}>
         {TABS.map(({ route, label, icon }) => {
           const current = state.routes[state.index]?.name === route;
           const color = current ? 'primary' : 'secondary';
@@ -26,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={current}
               onPress={() => navigation.navigate(route)}
-              style={styles.tab}
+              style={[styles.tab, wide ? styles.onRail : layout.fill, wide && current && styles.tinted]}
             >
               <Icon name={icon} color={color} />
               <TextGrowth value={growth.footer}>
@@ -44,6 +51,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.white, borderTopWidth: 1, borderTopColor: colors.rule },
-  tab: { flex: 1, alignItems: 'center', minHeight: size.mainAction, paddingVertical: space.xs + 2 },
+  rail: { backgroundColor: colors.white, borderRightWidth: 1, borderRightColor: colors.rule },
+  onRail: { minWidth: 88, marginHorizontal: space.s, marginTop: space.s, borderRadius: radius.control },
+  tinted: { backgroundColor: colors.tint },
+  tab: { alignItems: 'center', minHeight: size.mainAction, paddingVertical: space.xs + 2 },
   current: { fontWeight: '700' },
 });

@@ -9,7 +9,7 @@ import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/button';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, useWide } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -18,6 +18,7 @@ import { Total } from './total';
 import type { Counter } from './use-counter';
 
 export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError; counter: Counter }) {
+  const wide = useWide();
   return (
     <Row wrap>
       <Touchable
@@ -28,7 +29,7 @@ export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError;
       >
         <Total bill={bill} icon="calculator" />
       </Touchable>
-      <Row wrap style={styles.ways}>
+      <Row wrap style={[styles.ways, wide && styles.underBill]}>
         <Button kind="outlined" label={t('pay.later')} onPress={() => sell('later')} style={styles.way} />
         <Button label={t('pay.upi')} onPress={() => sell('upi')} style={styles.way} />
         <Button label={t('pay.cash')} onPress={() => sell('cash')} style={styles.way} />
@@ -77,5 +78,6 @@ const styles = StyleSheet.create({
   total: { flexGrow: 1, flexShrink: 1 },
   // The buttons keep their places while the total grows, so that a thumb can learn them.
   ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },
+  underBill: { flexBasis: 388 },
   way: { flexGrow: 1, paddingHorizontal: space.s },
 });

@@ -16,6 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import { QuantityBadge, type Quantities } from './quantity-badge';
 
 const NARROWEST_TILE = 104;
+const MOST_COLUMNS = 5;
 
 interface Props {
   quantities: Quantities;
@@ -31,7 +32,8 @@ export function Tiles({ quantities, width, onAdd }: Props) {
   const tiles = usePagedRead<Product, number>(['tiles', id, today], (db, offset) =>
     listTiles(db, id, today, offset),
   );
-  const columns = Math.max(2, Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s)));
+  const fitting = Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s));
+  const columns = Math.min(Math.max(2, fitting), MOST_COLUMNS);
   return (
     <PagedList
       key={columns}

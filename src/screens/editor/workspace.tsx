@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, useWide } from '@/ui/layout';
 import { SearchButton } from '@/ui/search-box';
 import { TextGrowth } from '@/ui/text';
-import { colors, growth, size, space } from '@/ui/theme';
+import { colors, growth, space } from '@/ui/theme';
 import { useBackCloses } from '@/widgets/use-back-closes';
 import { LineList, type LineListProps } from './line-list';
 import { ProductSearch } from './product-search';
@@ -25,7 +25,7 @@ export function Workspace({ children, ...list }: Props) {
   const { width } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
   useBackCloses(searching, () => setSearching(false));
-  const wide = width >= size.twoPanes;
+  const wide = useWide();
   const quantities = quantitiesOf(draft.lines);
 
   return (

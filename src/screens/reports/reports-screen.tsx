@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { readReport, type Report } from '@/data/reports';
 import { shareText } from '@/device/share';
 import { summaryText } from '@/documents/report-text';
@@ -11,7 +12,7 @@ import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/button';
-import { layout, Row, Stack } from '@/ui/layout';
+import { layout, Row, Stack, useWide } from '@/ui/layout';
 import { ScrollScreen } from '@/ui/screen';
 import { Message, Pending } from '@/ui/status';
 import { Text } from '@/ui/text';
@@ -24,6 +25,7 @@ import { useExports } from './use-exports';
 export function ReportsScreen() {
   const company = useCompany();
   const today = useToday();
+  const wide = useWide();
   const [period, setPeriod] = useState(() => NAMED_PERIODS.today(today));
   const report = useRead(['report', company.id, period], (db) => readReport(db, company.id, period));
   // The figures of the period before must not stand under this one's name.
@@ -32,28 +34,33 @@ export function ReportsScreen() {
 
   return (
     <ScrollScreen
+      wide={wide}
       title={t('reports.title')}
       actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
       footer={<Exports period={period} />}
     >
-      <Stack style={layout.gutter}>
+      <Stack style={[layout.gutter, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
       </Stack>
-      {shown ? <Sections report={shown} /> : <Pending {...report} />}
+      {shown ? <Sections report={shown} wide={wide} /> : <Pending {...report} />}
     </ScrollScreen>
   );
 }
 
-function Sections({ report }: { report: Report }) {
+function Sections({ report, wide }: { report: Report; wide: boolean }) {
   if (report.days.length === 0 && report.cash === 0 && report.upi === 0)
     return <Message text={t('reports.empty')} />;
   return (
-    <>
-      <Figures report={report} />
-      <SalesChart report={report} />
-      <Rankings report={report} />
-      <Taxes report={report} />
-    </>
+    <Stack style={wide && [layout.row, layout.top]}>
+      <Stack style={wide && styles.pane}>
+        <Figures report={report} />
+        <SalesChart report={report} />
+      </Stack>
+      <Stack style={wide && styles.pane}>
+        <Rankings report={report} />
+        <Taxes report={report} />
+      </Stack>
+    </Stack>
   );
 }
 
@@ -75,3 +82,5 @@ function Exports({ period }: { period: Period }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ pane: { width: '50%' } });
