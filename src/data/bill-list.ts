@@ -1,15 +1,14 @@
 import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Day, Period } from '@/domain/dates';
 import type { Kind } from '@/domain/numbering';
+import { shownName } from './bill-search';
 import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
 import type { Db } from './database';
 import { standingColumns } from './ledger';
 import { billLines, bills } from './schema';
 import { holdingAll, PAGE_SIZE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
 
-const { entry, id, kind, status, number, date, issuedAt, customerName, grandTotal } = bills;
-/** A customer who was attached later is not printed on the bill, but the list names them. */
-const shownName = sql<string>`coalesce(nullif(${customerName}, ''), (select name from customers where customers.id = ${bills.customerId}), '')`;
+const { entry, id, kind, status, number, date, issuedAt, grandTotal } = bills;
 const rowColumns = {
   entry,
   id,

@@ -12,6 +12,7 @@ import {
   type Method,
   type Tender,
 } from '@/domain/payments';
+import { refreshSearch } from './bill-search';
 import type { Moment, Tx } from './database';
 import {
   actOf,
@@ -110,8 +111,10 @@ export async function unmarkBill(tx: Tx, billId: string, moment: Moment): Promis
 export async function attachCustomer(tx: Tx, billId: string, customerId: string): Promise<void> {
   const bill = await getLiveBill(tx, billId);
   await release(tx, bill, bill.settled);
-  await tx.update(bills).set({ customerId }).where(eq(bills.id, billId));
-  await tx.update(bills).set({ customerId }).where(eq(bills.parentId, billId));
+  for (const these of [eq(bills.id, billId), eq(bills.parentId, billId)]) {
+    await tx.update(bills).set({ customerId }).where(these);
+    await refreshSearch(tx, these);
+  }
   await rebalance(tx, bill.customerId);
   await rebalance(tx, customerId);
 }

@@ -10,6 +10,7 @@ import {
   type CustomerDetails,
 } from '@/domain/customer';
 import { searchKey } from '@/domain/text';
+import { refreshSearch } from './bill-search';
 import type { Db, Moment, Tx } from './database';
 import { addToAccount, rebalance } from './ledger';
 import { bills, customers, receivables } from './schema';
@@ -32,7 +33,7 @@ export async function saveCustomer(
   customer: CustomerDetails & Pick<Customer, 'id' | 'companyId'>,
   now: number,
 ): Promise<void> {
-  const openingBefore = (await findCustomer(tx, customer.id))?.opening ?? 0;
+  const before = await findCustomer(tx, customer.id);
   const set = {
     name: customer.name,
     phone: customer.phone,
@@ -53,6 +54,8 @@ export async function saveCustomer(
       createdAt: now,
     })
     .onConflictDoUpdate({ target: id, set });
+  if (before && before.name !== customer.name) await refreshSearch(tx, eq(bills.customerId, customer.id));
+  const openingBefore = before?.opening ?? 0;
   if (customer.opening === openingBefore) return;
   await addToAccount(tx, customer.id, openingBefore - customer.opening);
   await rebalance(tx, customer.id);

@@ -1,7 +1,12 @@
+import { draftOf } from '@/domain/draft';
 import { aLine } from '@test/support/bills';
 import { noonOn, TestShop } from '@test/support/shop';
 import { listBills } from './bill-list';
+import { attachCustomer } from './bill-payments';
+import { getCustomer, saveCustomer } from './customers';
+import { mergeCustomers } from './merge-customers';
 import { changeProduct, listProducts, listTiles } from './products';
+import { reviseBill } from './save-bill';
 
 async function allRows(readPage) {
   const rows = [];
@@ -44,6 +49,38 @@ test.each([
     await shop.bill({ customerName });
   const { rows } = await shop.read((db) => listBills(db, { companyId: shop.companyId, query }, null));
   expect(rows.map((row) => row.customerName)).toEqual(names);
+});
+
+test('a bill that prints no name is found by the customer whom the list shows on it', async () => {
+  const shop = await TestShop.open();
+  const { customerId: ramesh } = await shop.bill({ customerName: 'Ramesh' });
+  const { customerId: suresh } = await shop.bill({ customerName: 'Suresh' });
+  const bill = await shop.bill();
+  const numbersFor = async (query) => {
+    const { rows } = await shop.read((db) => listBills(db, { companyId: shop.companyId, query }, null));
+    return rows.map((row) => row.number);
+  };
+
+  await shop.write((tx) => attachCustomer(tx, bill.id, suresh));
+  expect(await numbersFor('suresh')).toEqual(['TC-0003', 'TC-0002']);
+  const edited = { ...draftOf(await shop.get(bill.id)), notes: 'Edited' };
+  await shop.write((tx) => reviseBill(tx, edited, shop));
+  await shop.creditNote(bill.id, [{ paise: 100 }]);
+  expect(await numbersFor('suresh')).toEqual(['TC-CN-0001', 'TC-0003', 'TC-0002']);
+
+  await shop.write((tx) => attachCustomer(tx, bill.id, ramesh));
+  expect(await numbersFor('suresh')).toEqual(['TC-0002']);
+  expect(await numbersFor('ramesh')).toEqual(['TC-CN-0001', 'TC-0003', 'TC-0001']);
+
+  await shop.write(async (tx) =>
+    saveCustomer(tx, { ...(await getCustomer(tx, ramesh)), name: 'Anil' }, shop.now),
+  );
+  expect(await numbersFor('anil')).toEqual(['TC-CN-0001', 'TC-0003']);
+  expect(await numbersFor('ramesh')).toEqual(['TC-0001']);
+
+  await shop.write((tx) => mergeCustomers(tx, ramesh, suresh, shop.now));
+  expect(await numbersFor('anil')).toEqual([]);
+  expect(await numbersFor('suresh tc-3')).toEqual(['TC-0003']);
 });
 
 test('products are listed by name across pages, without the archived', async () => {

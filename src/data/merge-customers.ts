@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { withBlanksFilled } from '@/domain/customer';
+import { refreshSearch } from './bill-search';
 import { getCustomer, saveCustomer } from './customers';
 import type { Tx } from './database';
 import { addToAccount, addToReceivables, rebalance } from './ledger';
@@ -12,6 +13,7 @@ export async function mergeCustomers(tx: Tx, fromId: string, intoId: string, now
   const from = found(await tx.select().from(customers).where(eq(customers.id, fromId)).get());
   const into = await getCustomer(tx, intoId);
   await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
+  await refreshSearch(tx, eq(bills.customerId, intoId));
   await tx.update(payments).set({ customerId: intoId }).where(eq(payments.customerId, fromId));
   await tx
     .update(drafts)

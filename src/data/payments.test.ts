@@ -292,7 +292,7 @@ describe('customers', () => {
     await shop.write((tx) => attachCustomer(tx, plain.id, customer.id));
     expect([await shop.get(named.id), await shop.get(plain.id)]).toEqual([
       named,
-      { ...plain, customerId: customer.id },
+      { ...plain, customerId: customer.id, search: `${plain.search} third floor` },
     ]);
     expect(await balanceOf(customer.id)).toBe(50);
     const { rows } = await shop.read((db) => listBills(db, { companyId: shop.companyId }, null));

@@ -3,26 +3,21 @@ import { eq } from 'drizzle-orm';
 import type { Bill } from '@/domain/bill';
 import type { Company } from '@/domain/company';
 import { seriesOf } from '@/domain/numbering';
-import { searchKey } from '@/domain/text';
+import { refreshSearch, searchTextOf } from './bill-search';
 import type { SavedBill } from './bills';
 import type { Tx } from './database';
 import { billLines, bills, revisions } from './schema';
 import { takeNumber } from './series';
 import { insertRows } from './statements';
 
-/** People type TC-0001 as tc0001 and tc-1 too. */
-function searchTextOf(number: string, bill: Bill): string {
-  const spellings = new Set([number, number.replaceAll('-', ''), number.replace(/-0+(?=\d+$)/, '-')]);
-  return searchKey([...spellings, bill.customerName].join(' '));
-}
-
 /** Gives it the next number of its series, and stores it. */
 export async function issue(tx: Tx, bill: Bill & { sellerVersion: number }, company: Company): Promise<void> {
   const numbering = await takeNumber(tx, company.id, seriesOf(company, bill.kind, bill.date));
-  const search = searchTextOf(numbering.number, bill);
+  const search = searchTextOf(numbering.number, bill.customerName);
   // A credit note is made from its bill, and must not bring that one's entry along.
   await insertRows(tx, bills, [{ ...bill, ...numbering, entry: undefined, status: 'final', search }]);
   await insertLines(tx, bill);
+  await searchByAccount(tx, bill);
 }
 
 /** The earlier version is kept. */
@@ -33,10 +28,11 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
   const { id, entry: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
   await tx
     .update(bills)
-    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after) })
+    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after.customerName) })
     .where(eq(bills.id, id));
   await tx.delete(billLines).where(eq(billLines.billId, id));
   await insertLines(tx, after);
+  await searchByAccount(tx, after);
 }
 
 function insertLines(tx: Tx, bill: Bill): Promise<void> {
@@ -45,4 +41,8 @@ function insertLines(tx: Tx, bill: Bill): Promise<void> {
     billLines,
     bill.lines.map((line, position) => ({ ...line, billId: bill.id, position })),
   );
+}
+
+async function searchByAccount(tx: Tx, { id, customerId, customerName }: Bill): Promise<void> {
+  if (customerId && !customerName) await refreshSearch(tx, eq(bills.id, id));
 }
