@@ -14,7 +14,7 @@ export const noticesHtml = ({ declaration, stamp }: BillView) => [
 export const footerHtml = ({ footer }: BillView) =>
   footer && html`<footer class="quiet prose">${footer}</footer>`;
 
-export function stepsHtml(steps: Row[]) {
+function stepsHtml(steps: Row[]) {
   const step = ({ label, value }: Row) =>
     html`<tr>
       <td class="label quiet">${label}</td>

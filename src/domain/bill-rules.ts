@@ -7,7 +7,7 @@ import { AppError } from './errors';
 const NAMED_BUYER_FROM_PAISE = 5_000_000;
 const GST_BEGAN: Day = '2017-07-01';
 
-export function needsBuyerDetails(bill: Bill): boolean {
+function needsBuyerDetails(bill: Bill): boolean {
   const required = bill.customerGstin !== '' || bill.taxableTotal >= NAMED_BUYER_FROM_PAISE;
   return bill.kind === 'bill' && bill.seller.gstin !== '' && required;
 }

@@ -31,7 +31,7 @@ export function lineFor(item: Item, productId: string | null): DraftLine {
   return { ...itemOf(item), productId, qtyMilli: ONE_UNIT, discountBp: 0, worthPaise: null };
 }
 
-export function draftLineOf(line: DraftLine): DraftLine {
+function draftLineOf(line: DraftLine): DraftLine {
   const { productId, qtyMilli, discountBp, worthPaise } = line;
   return { ...itemOf(line), productId, qtyMilli, discountBp, worthPaise };
 }

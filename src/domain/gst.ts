@@ -7,7 +7,7 @@ export const SCHEMES = ['unregistered', 'composition', 'regular'] as const;
 export type Scheme = (typeof SCHEMES)[number];
 
 /** In basis points, in the order offered. */
-export const COMMON_GST_RATES = [0, 500, 1800, 4000];
+const COMMON_GST_RATES = [0, 500, 1800, 4000];
 export const GST_RATES = [...COMMON_GST_RATES, 25, 150, 300, 1200, 2800];
 
 export interface TaxParts {

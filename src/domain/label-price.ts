@@ -1,4 +1,4 @@
-import { AppError } from './errors';
+import { AppError, attempt } from './errors';
 import { latinDigits, tidyLine } from './text';
 import { parseAmount } from './typed-numbers';
 
@@ -128,12 +128,8 @@ function amountAt(text: string): Amount | null {
 function paiseOf(number: string): number[] {
   // Paise have two digits, and a comma before them is a misread point.
   if (/\.(?!\d\d$)/.test(number)) return [];
-  try {
-    return [parseAmount(number.replace(/,(\d\d)$/, '.$1'))].filter((paise) => paise >= LEAST_PAISE);
-  } catch (error) {
-    if (error instanceof AppError) return [];
-    throw error;
-  }
+  const paise = attempt(() => parseAmount(number.replace(/,(\d\d)$/, '.$1')));
+  return paise instanceof AppError || paise < LEAST_PAISE ? [] : [paise];
 }
 
 /** Where no sign was read, it may have become the first digit: "345.00" for "₹45.00". */
