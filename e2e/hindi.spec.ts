@@ -38,6 +38,6 @@ test('a company’s bills can be in Hindi while the app is in English', async ({
   await app.tap('Save');
   await app.openTab('Bills');
   await app.bill('चाय', 'चाय');
-  await app.sees('टैक्स इनवॉइस', 'कुल: बत्तीस रुपये', 'Share to WhatsApp');
+  await app.sees('टैक्स इनवॉइस', 'कुल: बत्तीस रुपये मात्र', 'Share to WhatsApp');
   expect((await app.whatsAppLink('Share to WhatsApp')).searchParams.get('text')).toContain('*कुल: ₹32.00*');
 });

@@ -50,4 +50,4 @@ const words: Catalogue['words'] = {
   welcome,
 };
 
-export const hi: Catalogue = { name: 'हिन्दी', words, spell: toCurrency };
+export const hi: Catalogue = { name: 'हिन्दी', words, spell: (rupees) => `${toCurrency(rupees)} मात्र` };
