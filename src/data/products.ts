@@ -8,7 +8,17 @@ import { itemOf, type Item, type Product } from '@/domain/product';
 import { searchKey } from '@/domain/text';
 import type { Db, Tx } from './database';
 import { products } from './schema';
-import { found, matching, PAGE_SIZE, pageOf, param, prepared, type Page } from './statements';
+import {
+  found,
+  holdingAll,
+  PAGE_SIZE,
+  pageOf,
+  param,
+  prepared,
+  preparedByShape,
+  searchWords,
+  type Page,
+} from './statements';
 
 const { id, companyId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
 const productColumns = {
@@ -36,20 +46,25 @@ export async function getProduct(db: Db, productId: string): Promise<Product> {
 
 /** Oldest first, the archived ones too. */
 export function allProducts(db: Db, ofCompany: string): Promise<Product[]> {
-  return db
+  return db.select(productColumns).from(products).where(allOf(ofCompany)).orderBy(products.createdAt, id);
+}
+
+const selectByBarcode = prepared((db) =>
+  db
     .select(productColumns)
     .from(products)
-    .where(allOf(ofCompany))
-    .orderBy(products.createdAt, id);
-}
+    .where(
+      and(
+        eq(companyId, param('ofCompany')),
+        sql`${barcode} <> ''`,
+        inArray(barcode, [param('code'), param('other')]),
+      ),
+    ),
+);
 
 /** An archived product keeps its barcode, and is found by it too. */
 export function findByBarcode(db: Db, ofCompany: string, code: string): Promise<Product | undefined> {
-  return db
-    .select(productColumns)
-    .from(products)
-    .where(and(eq(companyId, ofCompany), sql`${barcode} <> ''`, inArray(barcode, spellingsOf(code))))
-    .get();
+  return selectByBarcode(db).get({ ofCompany, code, other: spellingsOf(code).at(-1) });
 }
 
 export async function saveProduct(
@@ -95,6 +110,25 @@ export interface ProductFilter {
 
 export type ProductCursor = { search: string; id: string };
 
+const selectPage = preparedByShape((db, shape: { archived: boolean; words: number; after: boolean }) =>
+  db
+    .select({ ...productColumns, search: products.search })
+    .from(products)
+    .where(
+      and(
+        eq(companyId, param('ofCompany')),
+        eq(archived, shape.archived),
+        shape.after ? sql`(${products.search}, ${id}) > (${param('search')}, ${param('id')})` : undefined,
+        holdingAll(
+          products.search,
+          Array.from({ length: shape.words }, (_, at) => param(String(at))),
+        ),
+      ),
+    )
+    .orderBy(products.search, id)
+    .limit(PAGE_SIZE),
+);
+
 export async function listProducts(
   db: Db,
   filter: ProductFilter,
@@ -103,19 +137,9 @@ export async function listProducts(
   const scanned =
     filter.query && !after ? await findByBarcode(db, filter.companyId, filter.query.trim()) : undefined;
   if (scanned?.archived === filter.archived) return { rows: [scanned], next: null };
-  const rows = await db
-    .select({ ...productColumns, search: products.search })
-    .from(products)
-    .where(
-      and(
-        eq(companyId, filter.companyId),
-        eq(archived, filter.archived),
-        after ? sql`(${products.search}, ${id}) > (${after.search}, ${after.id})` : undefined,
-        matching(products.search, filter.query),
-      ),
-    )
-    .orderBy(products.search, id)
-    .limit(PAGE_SIZE);
+  const words = searchWords(filter.query);
+  const shape = { archived: filter.archived, words: words.length, after: after !== null };
+  const rows = await selectPage(db, shape).all({ ...words, ...after, ofCompany: filter.companyId });
   return pageOf(rows, (last) => ({ search: last.search, id: last.id }));
 }
 
