@@ -1,6 +1,5 @@
-import { max } from 'drizzle-orm';
+import { lastEntryIn } from './backup-compare';
 import type { Db } from './database';
-import { bills } from './schema';
 import { getSettings } from './settings';
 
 /**
@@ -8,9 +7,5 @@ import { getSettings } from './settings';
  * deleted, so their entries have no gaps and the count is a subtraction.
  */
 export async function billsNotBackedUp(db: Db): Promise<number> {
-  const last = await db
-    .select({ entry: max(bills.entry) })
-    .from(bills)
-    .get();
-  return (last?.entry ?? 0) - ((await getSettings(db)).lastBackupEntry ?? 0);
+  return (await lastEntryIn(db)) - ((await getSettings(db)).lastBackupEntry ?? 0);
 }

@@ -6,18 +6,14 @@ import type { ReadableFile } from '@/domain/long-work';
 
 import { emptied, PICKED_COPIES } from './cached-copies';
 import { onErrand } from './errand';
-import { safeFileName } from './file-name';
-import { newShareFolder, openShareSheet, pruneOldShares } from './shared-files';
+import { newSharedFile, openShareSheet } from './shared-files';
 import type { FileToSave, Produce, SavedFile } from './types';
 
 export async function saveFile(
   { fileName, extension, mimeType, title }: FileToSave,
   produce: Produce,
 ): Promise<SavedFile> {
-  const file = failingAs('fileNotWritten', () => {
-    pruneOldShares();
-    return new File(newShareFolder(), `${safeFileName(fileName)}.${extension}`);
-  });
+  const file = failingAs('fileNotWritten', () => newSharedFile(fileName, extension));
   await fillFile(file, produce);
   return { handOver: () => openShareSheet(file.uri, mimeType, title) };
 }

@@ -20,7 +20,7 @@ export function pruneOldShares(): void {
 }
 
 /** A folder for each share, so that a newer file never replaces one that is being sent. */
-export function newShareFolder(): Directory {
+function newShareFolder(): Directory {
   const folder = new Directory(sharedFolders(), String(Date.now()));
   folder.create({ intermediates: true, idempotent: true });
   return folder;

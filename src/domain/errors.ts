@@ -20,8 +20,7 @@ type FieldError =
   | 'barcodeTaken'
   | 'upiIdInvalid'
   | 'gstRateRequired'
-  | 'lastNumberInvalid'
-  | 'stateRequired';
+  | 'lastNumberInvalid';
 
 type CompanyError =
   | 'addressRequired'

@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 import {
-  BackHandler,
   Keyboard,
   Platform,
   Pressable,
@@ -16,6 +15,7 @@ import { onKey, useFocusReturn } from './keys';
 import { layout } from './layout';
 import { createStore } from './store';
 import { colors, space } from './theme';
+import { useHardwareBack } from './use-hardware-back';
 
 /** The open overlays, topmost last. */
 const open = createStore<string[]>([]);
@@ -63,24 +63,14 @@ function Panel({ title, onDismiss, placement, style, children }: Props) {
   const insets = useSafeAreaInsets();
   const panel = useRef<View>(null);
   const focusedWithin = useRef(false);
-  const dismiss = useEffectEvent(onDismiss);
 
   useLayoutEffect(() => {
     open.set([...open.get(), id]);
     return () => open.set(open.get().filter((other) => other !== id));
   }, [id]);
 
-  useEffect(() => {
-    if (Platform.OS === 'web') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => {
-      back.remove();
-      Keyboard.dismiss();
-    };
-  }, []);
+  useHardwareBack(onDismiss);
+  useEffect(() => (Platform.OS === 'web' ? undefined : () => Keyboard.dismiss()), []);
 
   useEffect(() => {
     if (covered) focusedWithin.current = false;

@@ -1,17 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useBrowserBack } from '@/device/leave-guard';
+import { useHardwareBack } from '@/ui/use-hardware-back';
 
 /** While a part of a screen is `open`, the phone's or the browser's Back closes that part and not the screen. */
 export function useBackCloses(open: boolean, close: () => void): void {
-  const onBack = useEffectEvent(close);
   useBrowserBack(open, close);
-  useEffect(() => {
-    if (!open || Platform.OS === 'web') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => listener.remove();
-  }, [open]);
+  useHardwareBack(close, open);
 }

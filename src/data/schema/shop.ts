@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { InterruptedForm } from '@/domain/company';
 import type { PickedFolder } from '@/domain/folder';
-import { GST_RATES, SCHEMES } from '@/domain/gst';
+import { SCHEMES } from '@/domain/gst';
 import { PAPERS } from '@/domain/paper';
 import type { SideFile } from '../driver';
 import { flag, itemColumns, oneOf, sellerColumns, whole, words } from './columns';
@@ -85,9 +85,10 @@ export const products = sqliteTable(
     uniqueIndex('products_by_barcode')
       .on(table.companyId, table.barcode)
       .where(sql`${table.barcode} <> ''`),
+    // Any rate, since the law changes the list and an older product keeps its own.
     check(
       'product_valid',
-      sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${oneOf(table.gstBp, GST_RATES)}`,
+      sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${table.gstBp} between 0 and 10000`,
     ),
   ],
 );

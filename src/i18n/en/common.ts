@@ -6,7 +6,6 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   remove: 'Remove',
-  delete: 'Delete',
   more: 'More',
   undo: 'Undo',
   tryAgain: 'Try again',

@@ -22,7 +22,6 @@ export const errors: Record<ErrorCode, string> = {
   barcodeTaken: '{{name}} has this barcode already.',
   upiIdInvalid: 'A UPI ID looks like name@bank.',
   gstRateRequired: 'Choose the GST rate.',
-  stateRequired: 'Choose the state.',
 
   addressRequired: 'A GST bill must show your address.',
   gstModeRequired: 'Choose whether your prices include GST.',

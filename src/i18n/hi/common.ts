@@ -6,7 +6,6 @@ export const common = {
   close: 'बंद करें',
   cancel: 'रहने दें',
   remove: 'हटाएँ',
-  delete: 'मिटाएँ',
   more: 'और',
   undo: 'वापस लें',
   tryAgain: 'फिर कोशिश करें',

@@ -21,7 +21,6 @@ export const errors = {
   barcodeTaken: 'यह बारकोड पहले से {{name}} का है।',
   upiIdInvalid: 'UPI ID ऐसी होती है: name@bank',
   gstRateRequired: 'GST की दर चुनें।',
-  stateRequired: 'राज्य चुनें।',
   addressRequired: 'GST बिल पर आपका पता होना ज़रूरी है।',
   gstModeRequired: 'चुनें कि आपके दाम में GST शामिल है या नहीं।',
   prefixInvalid: '6 तक अंग्रेज़ी अक्षर या अंक लिखें।',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Bill } from '@/domain/bill';
+import { isLiveBill, type Bill } from '@/domain/bill';
 import { isMarked } from '@/domain/payments';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
@@ -16,7 +16,7 @@ import { usePayment } from './use-payment';
 /** How the bill stands, and one tap to mark whatever is unmarked. */
 export function PaymentBar({ bill }: { bill: Bill }) {
   const { mark, showMore } = usePayment(bill);
-  if (bill.kind !== 'bill' || bill.status !== 'final') return null;
+  if (!isLiveBill(bill)) return null;
   const standing = standingWords(bill);
   const unmarked = bill.owed > 0 && !bill.payLater;
   return (

@@ -8,6 +8,7 @@ import { Hideable } from '@/ui/overlay';
 import { Banner, Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
+import { useHardwareBack } from '@/ui/use-hardware-back';
 import { useAppLock, type LockTrouble } from './use-app-lock';
 
 /** Covers the app and does not close it, so a bill being typed is still there afterwards. */
@@ -22,15 +23,9 @@ export function AppLock({ children }: { children: ReactNode }) {
 }
 
 function LockScreen({ trouble, onUnlock }: { trouble: LockTrouble; onUnlock(): void }) {
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Back would otherwise reach the screens underneath.
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  // Back would otherwise reach the screens underneath.
+  useHardwareBack(() => BackHandler.exitApp());
   return (
     <SafeAreaView role="main" style={styles.cover}>
       <ScrollView contentContainerStyle={[layout.column, styles.page]}>
