@@ -31,7 +31,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: [
     '<rootDir>/src/{domain,data,documents,exchange,i18n}/**/*.test.ts',
-    '<rootDir>/test/{faults,phone-build,scripts}/**/*.test.ts',
+    '<rootDir>/test/{faults,formats,phone-build,scripts}/**/*.test.ts',
   ],
   setupFilesAfterEnv: setup,
   transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },

@@ -1,0 +1,86 @@
+// Writes the fixtures of a new format: a database, its backup, and what the app reads from them.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { SCHEMA_VERSION } from '@/data/backup-tables';
+import { markBill, payBill, undoPayment } from '@/data/bill-payments';
+import { saveCustomer } from '@/data/customers';
+import { keepDraft } from '@/data/drafts';
+import { changeProduct } from '@/data/products';
+import { receivePayment, waive } from '@/data/receipts';
+import { billEstimate, cancelBill, reviseBill } from '@/data/save-bill';
+import { changeSettings } from '@/data/settings';
+import { draftOf } from '@/domain/draft';
+import { exported } from '../support/backups';
+import { aLine, UNREGISTERED } from '../support/bills';
+import { openNodeDriver } from '../support/node-driver';
+import { TestShop } from '../support/shop';
+import { whatItHolds } from './what-it-holds';
+
+const PNG =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+/** Something in every table, and of every kind. */
+async function trade(shop: TestShop) {
+  const { companyId, now, newId, write } = shop;
+  const productId = await shop.addProduct({ barcode: '8901030865278', hsn: '9963' });
+  await shop.addProduct({ name: 'क़ुल्फ़ी', gstBp: null, fixedInclusive: true });
+  const old = await shop.addProduct({ name: 'Old stock', gstBp: 1200 });
+  await write((tx) => changeProduct(tx, old, { archived: true }, now));
+  const customerId = newId();
+  const customer = { name: 'Café upstairs', phone: '9876543210', gstin: '', address: '', opening: 12_000 };
+  await write((tx) => saveCustomer(tx, { ...customer, id: customerId, companyId }, now));
+
+  const paid = await shop.bill({ lines: [aLine({ productId, qtyMilli: 3000 })] });
+  await write((tx) => markBill(tx, paid.id, 'upi', shop));
+  await write((tx) => undoPayment(tx, paid.id, shop));
+  await write((tx) => markBill(tx, paid.id, 'cash', shop));
+  await shop.creditNote(paid.id, [{ qtyMilli: 1000 }], 'cash');
+
+  const loose = aLine({ name: 'Toor Dal', unit: 'kg', ratePaise: 16_000, qtyMilli: 125, worthPaise: 2000 });
+  const onTab = await shop.bill({ customerId, customerName: customer.name, lines: [loose] });
+  const edited = { ...draftOf(onTab), lines: [loose, aLine({ discountBp: 1000 })], notes: "<b>&'%_" };
+  await write((tx) => reviseBill(tx, { ...edited, discount: { type: 'amount', paise: 150 } }, shop));
+  await write((tx) => payBill(tx, onTab.id, { cash: 500, upi: 700 }, { receiptId: newId(), now }));
+  await write((tx) => receivePayment(tx, { receiptId: newId(), customerId, amount: 12_500, now }, 'upi'));
+  await write((tx) => waive(tx, { receiptId: newId(), customerId, amount: 100, now }));
+
+  const mistake = await shop.bill();
+  await write((tx) => cancelBill(tx, mistake.id, shop));
+  await shop.changeCompany({ address: '14 Station Road, Pune' });
+  const estimate = await shop.bill({
+    kind: 'estimate',
+    customerName: 'Example Traders',
+    customerGstin: '29ABCDE1234F1ZW',
+    customerAddress: 'Mysuru',
+    placeOfSupply: '29',
+    discount: { type: 'percent', basisPoints: 500 },
+    lines: [aLine({ hsn: '8517', gstBp: 1800, ratePaise: 240_000 })],
+  });
+  await write((tx) => billEstimate(tx, estimate.id, shop));
+  const draft = await shop.draft({ notes: 'Parked' });
+  await write((tx) => keepDraft(tx, companyId, draft, { parked: true, now }));
+
+  shop.companyId = await shop.addCompany({
+    ...UNREGISTERED,
+    name: 'Pantry',
+    billPrefix: '',
+    restartEachApril: true,
+  });
+  await shop.bill();
+  await write((tx) =>
+    changeSettings(tx, { activeCompanyId: companyId, language: 'hi', counterMode: true, paper: 'roll58' }),
+  );
+}
+
+async function main() {
+  const folder = `${__dirname}/${SCHEMA_VERSION}`;
+  // It throws if the folder is there: a frozen format is never written again.
+  mkdirSync(folder);
+  const company = { qrImage: PNG, logo: PNG, signature: PNG, upiId: 'teacorner@examplebank' };
+  const shop = await TestShop.open(company, openNodeDriver(`${folder}/shop.db`));
+  await trade(shop);
+  writeFileSync(`${folder}/backup.zip`, await exported(shop.database));
+  writeFileSync(`${folder}/holds.json`, `${JSON.stringify(await whatItHolds(shop.database), null, 1)}\n`);
+  await shop.database.close();
+}
+
+void main();
