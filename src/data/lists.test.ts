@@ -1,5 +1,6 @@
 import { draftOf } from '@/domain/draft';
 import { aLine } from '@test/support/bills';
+import { openNodeDriver } from '@test/support/node-driver';
 import { noonOn, TestShop } from '@test/support/shop';
 import { listBills } from './bill-list';
 import { attachCustomer } from './bill-payments';
@@ -113,4 +114,23 @@ test('tiles keep their places through the day, and follow sales the next', async
   await shop.bill({ lines: [aLine({ productId: samosa, qtyMilli: 9000 })] });
   expect(await tiles('2027-01-07')).toEqual([bun, samosa, tea]);
   expect(await tiles('2027-01-08')).toEqual([samosa, bun, tea]);
+});
+
+test('tiles are read from an index, and today’s sales move none across pages', async () => {
+  const real = openNodeDriver();
+  let last;
+  const shop = await TestShop.open(
+    {},
+    { ...real, query: (...statement) => real.query(...(last = statement)) },
+  );
+  const ids = [];
+  for (let count = 0; count < 90; count++) ids.push(await shop.addProduct());
+  await shop.bill({ lines: [ids[85], ids[3]].map((productId) => aLine({ productId })) });
+  const rows = await allRows((after) =>
+    shop.read((db) => listTiles(db, shop.companyId, '2027-01-06', after)),
+  );
+  expect(rows.map((row) => row.id)).toEqual(ids);
+
+  const plan = await real.query(`EXPLAIN QUERY PLAN ${last[0]}`, last[1]);
+  expect(plan.join('\n').match(/COVERING INDEX products_by_sales/g)).toHaveLength(2);
 });

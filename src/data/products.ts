@@ -93,7 +93,7 @@ export async function saveProduct(
 export async function changeProduct(
   tx: Tx,
   productId: string,
-  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn'>>,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn' | 'barcode'>>,
   now: number,
 ): Promise<void> {
   await tx
@@ -160,10 +160,15 @@ export async function listTiles(
   offset: number | null,
 ): Promise<Page<Product, number>> {
   const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
+  // Only today's sales put a product out of its place in the index, so the page is among those and the first others.
+  const inUse = sql`select rowid from ${products} where ${companyId} = ${ofCompany} and ${archived} = 0`;
+  const candidates = sql`${inUse} and ${products.sold} > 0 and ${products.lastSoldOn} = ${today}
+    union all select * from (${inUse} and (${products.sold} <= 0 or ${products.lastSoldOn} <> ${today})
+      order by ${products.sold} desc, ${products.createdAt}, ${id} limit ${(offset ?? 0) + PAGE_SIZE})`;
   const rows = await db
     .select(productColumns)
     .from(products)
-    .where(and(allOf(ofCompany), eq(archived, false)))
+    .where(sql`rowid in (${candidates})`)
     .orderBy(desc(soldBeforeToday), products.createdAt, id)
     .limit(PAGE_SIZE)
     .offset(offset ?? 0);

@@ -18,8 +18,9 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: stri
   let database: SQLiteDatabase | undefined;
   try {
     database = await openDatabaseAsync(`${name}.db`);
+    // The usual cache of 2 MB is less than the names of 50,000 products, which each keystroke would read again.
     await database.execAsync(
-      `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;`,
+      `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;`,
     );
     return driverOver(database, name);
   } catch (cause) {

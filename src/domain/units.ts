@@ -9,7 +9,7 @@ interface Unit {
 /** By GST unit code, as people spell them. Centimetres have none that the app files under. */
 const UNITS = {
   KGS: { spelling: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम|किग्रा)$/, measure: { small: 'g', size: 1000 } },
-  GMS: { spelling: /^(g|gms?|gr|grams?|ग्राम|ग्रा)$/, measure: { small: 'g', size: 1 } },
+  GMS: { spelling: /^(g|gms?|gr|gram(me)?s?|ग्राम|ग्रा)$/, measure: { small: 'g', size: 1 } },
   LTR: { spelling: /^(l|lt|ltrs?|lit(re|er)s?|लीटर|ली)$/, measure: { small: 'ml', size: 1000 } },
   MLT: { spelling: /^(mls?|mlt|मिली)$/, measure: { small: 'ml', size: 1 } },
   MTR: { spelling: /^(m|mtrs?|met(re|er)s?|मीटर)$/, measure: { small: 'cm', size: 100 } },

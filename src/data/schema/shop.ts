@@ -82,6 +82,14 @@ export const products = sqliteTable(
   },
   (table) => [
     index('products_by_name').on(table.companyId, table.archived, table.search, table.id),
+    index('products_by_sales').on(
+      table.companyId,
+      table.archived,
+      sql`${table.sold} desc`,
+      table.createdAt,
+      table.id,
+      table.lastSoldOn,
+    ),
     uniqueIndex('products_by_barcode')
       .on(table.companyId, table.barcode)
       .where(sql`${table.barcode} <> ''`),

@@ -107,7 +107,8 @@ export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, on
       <Fold
         label={t(company.gstin ? 'editor.moreOfLineGst' : 'editor.moreOfLine')}
         forceOpen={
-          !isNew || Boolean(formState.errors.discountBp ?? formState.errors.unit ?? formState.errors.hsn)
+          (!isNew && focus !== 'measure') ||
+          Boolean(formState.errors.discountBp ?? formState.errors.unit ?? formState.errors.hsn)
         }
       >
         <Row gap="m" style={layout.top}>

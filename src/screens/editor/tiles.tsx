@@ -4,6 +4,7 @@ import { listTiles } from '@/data/products';
 import { useFontScale } from '@/device/font-scale';
 import { formatMoneyShort } from '@/domain/format';
 import type { Product } from '@/domain/product';
+import { measureOf } from '@/domain/units';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { usePagedRead } from '@/state/use-read';
@@ -61,7 +62,7 @@ const Tile = memo(function Tile({
   columns: number;
   onAdd: Props['onAdd'];
 }) {
-  const price = formatMoneyShort(product.ratePaise);
+  const price = formatMoneyShort(product.ratePaise) + (measureOf(product.unit) ? `/${product.unit}` : '');
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { changeProduct, findByBarcode, saveProduct } from '@/data/products';
+import { keepAsProduct } from '@/data/keep-as-product';
+import { changeProduct, findByBarcode } from '@/data/products';
 import { tapFeedback } from '@/device/haptics';
 import { chargesGst } from '@/domain/company';
 import { lineFor, measuredOn } from '@/domain/draft';
@@ -87,13 +88,9 @@ export function useLineActions(draft: DraftActions) {
           taxing={taxing()}
           onDone={onDone}
           onSubmit={async (line, keep) => {
-            const productId = !keep
-              ? null
-              : await write(async (tx, { now, newId }) => {
-                  const id = newId();
-                  await saveProduct(tx, { ...line, barcode, id, companyId: company.id }, now);
-                  return id;
-                });
+            const productId = keep
+              ? await write((tx, moment) => keepAsProduct(tx, company.id, { ...line, barcode }, moment))
+              : null;
             draft.addLine({ ...line, productId });
           }}
         />
