@@ -1,5 +1,5 @@
 // What the owner is shown, and asked, before one set of data replaces another.
-import { and, desc, eq, gt, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, max } from 'drizzle-orm';
 import type { Holdings, Losses, OpenSeries } from '@/domain/backup';
 import type { Day } from '@/domain/dates';
 import type { Task } from '@/domain/long-work';
@@ -30,7 +30,10 @@ export async function holdingsIn(db: Db): Promise<Holdings> {
 }
 
 export async function lastEntryIn(db: Db): Promise<number> {
-  const last = await db.select({ entry: bills.entry }).from(bills).orderBy(desc(bills.entry)).limit(1).get();
+  const last = await db
+    .select({ entry: max(bills.entry) })
+    .from(bills)
+    .get();
   return last?.entry ?? 0;
 }
 
