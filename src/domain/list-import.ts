@@ -89,8 +89,9 @@ function mergeProduct(entry: ListedProduct, known: Product | undefined): Product
 export function planProducts(listed: readonly ListedProduct[], known: readonly Product[]) {
   const byBarcode = indexBy(known, (product) => product.barcode);
   const byName = indexBy(known, (product) => productKey(product.name));
+  const named = new Map(listed.map((entry) => [entry, byName.get(productKey(entry.name))]));
   const namesakes = (fits: (entry: ListedProduct, one: Product) => boolean) => (entry: ListedProduct) =>
-    byName.get(productKey(entry.name))?.filter((one) => fits(entry, one));
+    named.get(entry)?.filter((one) => fits(entry, one));
   return plan<ListedProduct, ProductDetails, Product>(listed, {
     ways: [
       ({ barcode }) => (barcode ? spellingsOf(barcode).flatMap((code) => byBarcode.get(code) ?? []) : []),

@@ -6,12 +6,12 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap, style, ...props }: Props) {
-  return <View {...props} style={[gap && { gap: space[gap] }, style]} />;
+  return <View {...props} style={[gap && gaps[gap], style]} />;
 }
 
 /** With `wrap`, large text moves its children onto more lines. */
 export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return <View {...props} style={[layout.row, { gap: space[gap] }, wrap && layout.wrap, style]} />;
+  return <View {...props} style={[layout.row, gaps[gap], wrap && layout.wrap, style]} />;
 }
 
 /** Whether the window has room for two panes side by side. */
@@ -20,6 +20,14 @@ export const useWide = (): boolean => useWindowDimensions().width >= size.twoPan
 export function Rule() {
   return <View style={layout.rule} />;
 }
+
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  s: { gap: space.s },
+  m: { gap: space.m },
+  l: { gap: space.l },
+  xl: { gap: space.xl },
+});
 
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
