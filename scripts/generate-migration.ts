@@ -1,6 +1,5 @@
 // Adds to src/data/migrations.json whatever the schema has gained since the last migration.
-//   --check   only fails if a migration is missing
-//   --squash  starts again from one migration, which is safe only while none has been released
+// With --check it only fails if a migration is missing.
 import { generateSQLiteDrizzleJson, generateSQLiteMigration } from 'drizzle-kit/api';
 import { readFileSync, writeFileSync } from 'node:fs';
 import * as schema from '../src/data/schema';
@@ -13,14 +12,13 @@ const writeJson = (path: string, value: unknown) =>
   writeFileSync(path, `${JSON.stringify(value, null, 2)}\n`);
 
 async function main(): Promise<void> {
-  const squash = process.argv.includes('--squash');
-  const before = squash ? await generateSQLiteDrizzleJson({}) : readJson(SNAPSHOT);
+  const before = readJson(SNAPSHOT);
   const after = await generateSQLiteDrizzleJson(schema);
   const statements = await generateSQLiteMigration(before, after);
   if (statements.length === 0) return console.log('The migrations match the schema.');
   if (process.argv.includes('--check')) throw new Error('The schema has changed. Run: npm run db:generate');
 
-  writeJson(MIGRATIONS, [...(squash ? [] : readJson(MIGRATIONS)), statements]);
+  writeJson(MIGRATIONS, [...readJson(MIGRATIONS), statements]);
   writeJson(SNAPSHOT, after);
   console.log(`Wrote a migration of ${statements.length} statements.`);
 }

@@ -1,0 +1,26 @@
+import { keepDraft } from '@/data/drafts';
+import * as format from '@/domain/format';
+import * as measure from '@/domain/measure';
+import { aLine } from '@test/support/bills';
+import { button, launchShop, relaunch, tap } from './app';
+
+test('a tap on a tile redraws that tile and its line, and no other', async () => {
+  const shop = await launchShop();
+  const lines = [];
+  for (let count = 1; count <= 8; count++) {
+    const item = { name: `Item ${count}`, ratePaise: 100_000 + count };
+    lines.push(aLine({ ...item, productId: await shop.addProduct(item) }));
+  }
+  const draft = await shop.draft({ lines });
+  await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
+  await relaunch();
+  await tap('New bill');
+  await button('Quantity of Item 3: 2');
+
+  // Each line formats its quantity when it is drawn, and each line and tile its price.
+  const [quantities, prices] = [jest.spyOn(measure, 'formatMeasure'), jest.spyOn(format, 'formatMoneyShort')];
+  await tap('Add Item 3');
+  await button('Quantity of Item 3: 3');
+  expect(quantities.mock.calls).toMatchObject([[{ name: 'Item 3' }]]);
+  expect(prices.mock.calls.flat().filter((paise) => paise < 200_000)).toEqual([100_003, 100_003]);
+});
