@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -50,6 +50,22 @@ export function SearchBox({ label, onGrey, right, style, ...input }: Props) {
       )}
     </View>
   );
+}
+
+const TYPING_PAUSE_MS = 100;
+
+/** Keeps what is typed to itself until a pause, so that a letter redraws this box and not the list under it. */
+export function ListSearch({
+  onSearch,
+  ...box
+}: Pick<Props, 'label' | 'right'> & { onSearch(query: string): void }) {
+  const [typed, setTyped] = useState('');
+  const search = useEffectEvent(onSearch);
+  useEffect(() => {
+    const timer = setTimeout(() => search(typed), typed ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return <SearchBox {...box} value={typed} onChangeText={setTyped} />;
 }
 
 /** Looks like the box that it opens. */

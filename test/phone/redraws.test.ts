@@ -15,12 +15,12 @@ test('a tap on a tile redraws that tile and its line, and no other', async () =>
   await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
   await relaunch();
   await tap('New bill');
-  await button('Quantity of Item 3: 2');
+  await button('Quantity of Item 3: 1');
 
   // Each line formats its quantity when it is drawn, and each line and tile its price.
   const [quantities, prices] = [jest.spyOn(measure, 'formatMeasure'), jest.spyOn(format, 'formatMoneyShort')];
   await tap('Add Item 3');
-  await button('Quantity of Item 3: 3');
+  await button('Quantity of Item 3: 2');
   expect(quantities.mock.calls).toMatchObject([[{ name: 'Item 3' }]]);
   expect(prices.mock.calls.flat().filter((paise) => paise < 200_000)).toEqual([100_003, 100_003]);
 });

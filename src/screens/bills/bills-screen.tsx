@@ -8,7 +8,7 @@ import { usePagedRead } from '@/state/use-read';
 import { Button, FloatingButton, IconButton } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { SearchBox } from '@/ui/search-box';
+import { ListSearch } from '@/ui/search-box';
 import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -58,10 +58,9 @@ function Bills({ companyId }: { companyId: string }) {
             <SummaryCards />
             <BackupStopped />
             <CounterOffer />
-            <SearchBox
+            <ListSearch
               label={t('bills.search')}
-              value={query}
-              onChangeText={setQuery}
+              onSearch={setQuery}
               right={<IconButton icon="filter" label={t('filters.title')} onPress={narrow} />}
             />
             {narrowing !== '' && (

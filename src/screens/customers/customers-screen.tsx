@@ -13,7 +13,7 @@ import { Choices } from '@/ui/choice';
 import { Stack } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
 import { Screen } from '@/ui/screen';
-import { SearchBox } from '@/ui/search-box';
+import { ListSearch } from '@/ui/search-box';
 import { Badge, Message } from '@/ui/status';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
@@ -49,7 +49,7 @@ export function CustomersScreen() {
     >
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
-        <SearchBox label={t('customers.search')} value={query} onChangeText={setQuery} />
+        <ListSearch label={t('customers.search')} onSearch={setQuery} />
       </Stack>
       <PagedList
         paged={customers}

@@ -12,7 +12,7 @@ import { Choices } from '@/ui/choice';
 import { Stack } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
 import { Screen } from '@/ui/screen';
-import { SearchBox } from '@/ui/search-box';
+import { ListSearch } from '@/ui/search-box';
 import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -42,7 +42,7 @@ function Products() {
   return (
     <Screen tab title={t('tabs.products')} actions={<ListActions />}>
       <Stack gap="s" style={styles.filters}>
-        <SearchBox label={t('products.search')} value={query} onChangeText={setQuery} />
+        <ListSearch label={t('products.search')} onSearch={setQuery} />
         {anyArchived && (
           <Choices
             label={t('tabs.products')}
