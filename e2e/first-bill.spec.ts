@@ -43,7 +43,9 @@ test('a bill is made and marked by keyboard alone, and a closed sheet gives the 
   await expect(app.button('Discount')).toBeFocused();
   await press('New item');
   await expect(app.field('Name')).toBeFocused();
-  await page.keyboard.type('Masala Tea\n15\n');
+  await page.keyboard.type('Masala Tea\n');
+  await expect(app.field('Price')).toBeFocused();
+  await page.keyboard.type('15\n');
   await press('Save', 'Cash');
   await app.sees('₹15.00', 'Paid, Cash');
 });

@@ -244,8 +244,13 @@ const BASE = html`<style>
     }
   }
 
+  .closing .grid th,
+  .closing .grid td {
+    padding-top: 3pt;
+    padding-bottom: 3pt;
+  }
   .closing {
-    padding-top: 14pt;
+    padding-top: 10pt;
     break-inside: avoid;
     page-break-inside: avoid;
   }
@@ -308,7 +313,7 @@ const BASE = html`<style>
   .qr {
     flex: none;
     width: 120pt;
-    max-height: 156pt;
+    max-height: 164pt;
     object-fit: contain;
   }
   .signature {
@@ -325,7 +330,7 @@ const BASE = html`<style>
     max-height: 38pt;
   }
   footer {
-    margin-top: 16pt;
+    margin-top: 10pt;
     padding-top: 8pt;
     border-top: 0.75pt solid var(--rule);
     text-align: center;

@@ -50,7 +50,7 @@ export function Field({
 const KEYPADS = {
   words: { autoCapitalize: 'words' },
   lines: { autoCapitalize: 'sentences', multiline: true },
-  number: { inputMode: 'decimal', selectTextOnFocus: true },
+  number: { inputMode: 'decimal' },
   digits: { inputMode: 'numeric' },
   phone: { inputMode: 'tel' },
   code: { autoCapitalize: 'characters', autoCorrect: false },
@@ -85,6 +85,8 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  // Android and browsers select a moment after the focus, which in an empty box could take the first digit typed.
+  const [selects] = useState(keypad === 'number' && value !== '');
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} optional={optional} hint={hint} problem={error?.message} style={style}>
@@ -98,6 +100,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
           autoComplete="off"
           placeholderTextColor={colors.outline}
           value={value}
+          selectTextOnFocus={selects}
           onChangeText={(text) => {
             onChange(text);
             onChangeText?.(text);

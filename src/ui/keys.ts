@@ -10,7 +10,8 @@ interface KeyEvent {
 /** Props for a view that answers one key. Only a browser sends these, and React Native's types lack them. */
 export function onKey(key: string, handle: () => void): object {
   return {
-    onKeyDown(event: KeyEvent) {
+    // On the way down, because a text box keeps its keys from its parents.
+    onKeyDownCapture(event: KeyEvent) {
       if (event.key !== key) return;
       event.preventDefault();
       event.stopPropagation();
