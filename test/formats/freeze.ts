@@ -56,6 +56,14 @@ async function trade(shop: TestShop) {
     lines: [aLine({ hsn: '8517', gstBp: 1800, ratePaise: 240_000 })],
   });
   await write((tx) => billEstimate(tx, estimate.id, shop));
+  const inclusive = await shop.bill({
+    customerName: 'Second floor',
+    customerPhone: '9876500000',
+    gstInclusive: true,
+    lines: [aLine({ fixedInclusive: false }), aLine({ name: 'Soap', fixedInclusive: true })],
+  });
+  await write((tx) => markBill(tx, inclusive.id, 'cash', shop));
+  await shop.creditNote(inclusive.id, [{}, { qtyMilli: 1000 }], 'advance');
   const draft = await shop.draft({ notes: 'Parked' });
   await write((tx) => keepDraft(tx, companyId, draft, { parked: true, now }));
 
@@ -75,7 +83,18 @@ async function main() {
   const folder = `${__dirname}/${SCHEMA_VERSION}`;
   // It throws if the folder is there: a frozen format is never written again.
   mkdirSync(folder);
-  const company = { qrImage: PNG, logo: PNG, signature: PNG, upiId: 'teacorner@examplebank' };
+  const company = {
+    qrImage: PNG,
+    logo: PNG,
+    signature: PNG,
+    upiId: 'teacorner@examplebank',
+    merchantCode: '5812',
+    amountInQr: true,
+    phone: '9876511111',
+    footer: 'Visit again',
+    billLanguage: 'hi',
+    gstInclusiveDefault: true,
+  };
   const shop = await TestShop.open(company, openNodeDriver(`${folder}/shop.db`));
   await trade(shop);
   writeFileSync(`${folder}/backup.zip`, await exported(shop.database));

@@ -2,7 +2,7 @@ import { readAccount } from '@/data/accounts';
 import { listBills } from '@/data/bill-list';
 import { getBill, listRevisions, nextBillNumber } from '@/data/bills';
 import { getArtwork, getPayee, getShop, listCompanies } from '@/data/companies';
-import { listCustomers, totalToCollect } from '@/data/customers';
+import { findSamePerson, listCustomers, totalToCollect } from '@/data/customers';
 import type { Database, Db } from '@/data/database';
 import { listDrafts } from '@/data/drafts';
 import { allProducts, listProducts } from '@/data/products';
@@ -41,6 +41,7 @@ async function ofCompany(db: Db, company) {
     toCollect: await totalToCollect(db, companyId),
     // Search keys are stored too, so a change to how they are made needs a migration.
     found: await each(['CAFÉ', 'क़ुल्फ़ी', '0002'], found),
+    known: await findSamePerson(db, companyId, { name: 'CAFE Up-stairs', phone: '' }),
   };
 }
 
