@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
 import { App } from './support/app';
+import { standInForPicker } from './support/folder-picker';
 import { expect, test } from './support/test';
 
 const DAY = 24 * 60 * 60 * 1000;
-
-/** No test can answer the browser's picker, so a private folder stands in, with a leave that can lapse. */
-function standInForPicker() {
-  window.showDirectoryPicker = async () =>
-    (await navigator.storage.getDirectory()).getDirectoryHandle('Backups', { create: true });
-  FileSystemHandle.prototype.queryPermission = async () => (sessionStorage.lapsed ? 'prompt' : 'granted');
-  FileSystemHandle.prototype.requestPermission = async () => (sessionStorage.clear(), 'granted');
-}
 
 const inFolder = (page: Page) =>
   page.evaluate(async () => (await Array.fromAsync((await showDirectoryPicker()).keys())).sort());

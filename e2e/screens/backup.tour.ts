@@ -1,4 +1,5 @@
 import { chooseBackup, clearAppData, exportBackup } from '../support/backups';
+import { standInForPicker } from '../support/folder-picker';
 import { test } from './tour';
 
 test('a backup', async ({ app, page, shot, picture }) => {
@@ -44,4 +45,26 @@ test('a backup', async ({ app, page, shot, picture }) => {
   await chooseBackup(app, zip);
   await app.sees(/^[3-9]\d% done/);
   await shot('backup-7-progress');
+});
+
+test('the daily backup', async ({ app, page, shot }) => {
+  await page.addInitScript(standInForPicker);
+  await app.start({ name: 'Stall' });
+  await app.addProducts({ name: 'Tea', price: '10' });
+  await app.bill('Tea');
+  await app.tap('Back', /not backed.up$/, 'Daily backup');
+  await shot('daily-1-explained');
+  await app.tap('Choose folder');
+  await app.sees('Backup written and checked');
+  await app.openTab('Settings');
+  await app.tap('Daily backup');
+  await shot('daily-2-on');
+  await app.tap('Restore from this folder');
+  await app.sees('Restore which backup?');
+  await shot('daily-3-which');
+  await page.evaluate(() => (sessionStorage.lapsed = 'yes'));
+  await page.clock.setFixedTime(Date.now() + 24 * 60 * 60 * 1000);
+  await page.goto('/');
+  await app.sees('Fix it');
+  await shot('daily-4-lost');
 });

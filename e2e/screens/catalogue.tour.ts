@@ -1,3 +1,4 @@
+import { film } from '../support/barcode-film';
 import { BISCUIT } from '../support/label-picture';
 import { pickPriceList } from '../support/price-list';
 import { openNewProduct, scan, showToCamera } from '../support/scan';
@@ -46,4 +47,17 @@ test('a price list', async ({ app, page, shot }) => {
   await shot('price-list-1-start');
   await pickPriceList(page, { title: 'Tea Corner', rows: ['Masala Tea=15', 'Bun Maska=35', 'Samosa=20'] });
   await shot('price-list-2-rows');
+});
+
+test('scanning a barcode', async ({ app, page, shot }) => {
+  await app.start({ name: 'Kirana' });
+  await film(page, ['8909876543210', 1]);
+  await app.tap('New bill', 'Scan barcode');
+  await app.sees(/^No product has the barcode/);
+  await shot('barcode-1-unknown');
+  await app.tap('New product');
+  await app.type({ Name: 'Salt', Price: '25' });
+  await app.tap('Add to bill');
+  await app.sees('1 × ₹25');
+  await shot('barcode-2-added');
 });

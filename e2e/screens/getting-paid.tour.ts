@@ -81,3 +81,32 @@ test('on the bill', async ({ app, page, shot, picture }) => {
     await picture(`print-${paper.replace(' ', '')}`, png);
   }
 });
+
+test('a pantry’s customer', async ({ app, shot }) => {
+  await app.start({ name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' });
+  await app.addProducts({ name: 'Lunch', price: '100' });
+  await app.openTab('Settings');
+  await app.tap('Customers', 'Add customer');
+  await app.type({ 'Customer name': 'Accounts department', 'Opening balance': '500' });
+  await shot('customer-1-form');
+  await app.tap('Save');
+  await app.sees('Receive payment');
+  await app.tap('Back', 'Back');
+  await app.openTab('Bills');
+  for (const number of ['P-0001', 'P-0002']) {
+    await app.tap('New bill', 'Add Lunch', 'Customer', 'Use Accounts department', 'Save');
+    await app.sees(number);
+    await app.tap('Back');
+  }
+  await app.tap(/^To collect/, /^Accounts.*due$/, 'Statement');
+  await shot('customer-2-unmarked');
+  await app.tap('All are Pay later');
+  await app.sees('Send as text');
+  await app.tap('Close', 'Receive payment');
+  await app.type({ Amount: '695' });
+  await shot('customer-3-receive');
+  await app.tap('Cash', 'More');
+  await shot('customer-4-more');
+  await app.tap('Merge into another customer');
+  await shot('customer-5-merge');
+});

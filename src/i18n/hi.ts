@@ -297,7 +297,7 @@ const words: Catalogue['words'] = {
     mergeBody: 'इनके सारे बिल और भुगतान {{into}} के खाते में जाएँगे। कोई छपा बिल नहीं बदलेगा। इसे पलटा नहीं जा सकेगा।',
     mergeIt: 'मिलाएँ',
     unmarked_one: '{{amount}} के {{count}} बिल पर न भुगतान दर्ज है, न उधार।',
-    unmarked_other: '{{amount}} के {{count}} बिलों पर न भुगतान दर्ज है, न उधार।',
+    unmarked_other: 'कुल {{amount}} के {{count}} बिलों पर न भुगतान दर्ज है, न उधार।',
     unmarkedHow: 'नकद या UPI बिल वाले दिन में गिना जाएगा। पैसे अब दे रहे हों तो उधार चुनें।',
     unmarkedTitle: 'भुगतान दर्ज नहीं',
     markThem: 'दर्ज करें',

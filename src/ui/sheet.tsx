@@ -5,8 +5,8 @@ import { t } from '@/i18n';
 import { IconButton } from './button';
 import { layout, Row, Stack, useWide } from './layout';
 import { Overlay } from './overlay';
-import { Text } from './text';
-import { colors, radius, size, space } from './theme';
+import { Text, TextGrowth } from './text';
+import { colors, growth, radius, size, space } from './theme';
 
 export interface SheetProps {
   title: string;
@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
       </ScrollView>
       {footer && (
         <Stack gap="s" style={styles.footer}>
-          {footer}
+          <TextGrowth value={growth.footer}>{footer}</TextGrowth>
         </Stack>
       )}
     </Overlay>

@@ -105,7 +105,7 @@ export const customers = {
   mergeBody: 'All their bills and payments move to {{into}}. No printed bill changes. This cannot be undone.',
   mergeIt: 'Merge',
   unmarked_one: '{{count}} bill of {{amount}} is not marked paid or Pay later.',
-  unmarked_other: '{{count}} bills of {{amount}} are not marked paid or Pay later.',
+  unmarked_other: '{{count}} bills, {{amount}} in all, are not marked paid or Pay later.',
   unmarkedHow: 'Cash or UPI counts on the day of the bill. If they are paying now, choose Pay later.',
   unmarkedTitle: 'Unmarked bills',
   markThem: 'Mark them',
