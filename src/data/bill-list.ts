@@ -1,4 +1,4 @@
-import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Day, Period } from '@/domain/dates';
 import type { Kind } from '@/domain/numbering';
 import { shownName } from './bill-search';
@@ -9,6 +9,13 @@ import { billLines, bills } from './schema';
 import { holdingAll, PAGE_SIZE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
 
 const { entry, id, kind, status, number, date, issuedAt, grandTotal } = bills;
+/** Whether an estimate has a bill that stands, which may have replaced the first one that was made of it. */
+const billed = sql`iif(${kind} <> 'estimate', 0, exists (
+  with recursive made as (
+    select id, status from bills as sequel where sequel.parentId = bills.id
+    union all select sequel.id, sequel.status from made join bills as sequel on sequel.parentId = made.id
+  ) select 1 from made where made.status = 'final'))`.mapWith(Boolean);
+
 const rowColumns = {
   entry,
   id,
@@ -22,7 +29,7 @@ const rowColumns = {
   ...standingColumns,
 };
 
-export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns>;
+export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & { billed: boolean };
 export type BillCursor = { date: Day; entry: number };
 
 // SQLite uses a partial index only where the query repeats its condition, with the same literals.
@@ -34,7 +41,7 @@ const STATUS_CONDITIONS = {
   sales: counted,
   due: isDue,
   unmarked: isUnmarked,
-  paid: and(sql`+${kind} = 'bill'`, eq(status, 'final'), eq(bills.owed, 0)),
+  paid: and(sql`+${kind} = 'bill'`, eq(status, 'final'), eq(bills.owed, 0), lt(bills.credited, grandTotal)),
   cancelled: sql`${status} = 'cancelled'`,
   creditNote: live('creditNote'),
   estimate: live('estimate'),
@@ -69,7 +76,7 @@ const page = preparedByShape((db, shape: { given: string[]; words: number; statu
     when('gstBp', sql`${billLines.gstBp} is ${param('gstBp')}`),
   );
   return db
-    .select(rowColumns)
+    .select({ ...rowColumns, billed })
     .from(bills)
     .where(
       and(

@@ -44,16 +44,16 @@ export async function getBill(db: Db, id: string): Promise<SavedBill> {
   return found(await findBill(db, id));
 }
 
-export type Sequel = Pick<SavedBill, 'id' | 'kind' | 'number' | 'grandTotal'>;
+export type Sequel = Pick<SavedBill, 'id' | 'kind' | 'number' | 'grandTotal' | 'roundOff'>;
 
 /**
  * What stands and was made from it, oldest first: a bill's credit notes, an estimate's bill, a cancelled
  * bill's replacement. A bill that was itself replaced gives way to the one that replaced it.
  */
 export async function listSequels(db: Db, parentId: string): Promise<Sequel[]> {
-  const { id, kind, number, grandTotal, status } = bills;
+  const { id, kind, number, grandTotal, roundOff, status } = bills;
   const made = await db
-    .select({ id, kind, number, grandTotal, status })
+    .select({ id, kind, number, grandTotal, roundOff, status })
     .from(bills)
     .where(eq(bills.parentId, parentId))
     .orderBy(bills.entry);

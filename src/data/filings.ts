@@ -1,7 +1,13 @@
 // What a GST return is made from, and what the portal would reject in it.
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { groupsOf } from '@/domain/groups';
-import { gstReturnOf, LARGE_SALE_ABOVE, type Filing, type GstReturn } from '@/domain/gst-return';
+import {
+  gstReturnOf,
+  LARGE_SALE_ABOVE,
+  type Filing,
+  type GstReturn,
+  type IssuedSeries,
+} from '@/domain/gst-return';
 import { looksMistyped } from '@/domain/gstin';
 import { formatNumber } from '@/domain/numbering';
 import { counted, netSum, netTaxColumns, ofParent } from './bill-sql';
@@ -44,25 +50,34 @@ export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> 
     .where(and(filed, counted, isNotNull(gstBp)))
     .groupBy(documentId, placeOfSupply, gstBp, hsn, unit);
 
-  const series = await db
-    .select({
-      kind,
-      name: bills.series,
-      first: sql<number>`min(${bills.seq})`,
-      last: sql<number>`max(${bills.seq})`,
-      count: sql<number>`count(*)`,
-      cancelled: sql<number>`sum(${bills.status} = 'cancelled')`,
-    })
+  return gstReturnOf(filing, documents, supplies, await issuedSeries(db, filed));
+}
+
+/** Each unbroken run of numbers by itself, since the owner can raise the next number. */
+async function issuedSeries(db: Db, filed: SQL): Promise<IssuedSeries[]> {
+  const { series, seq, status } = bills;
+  const run = sql`${seq} - dense_rank() over (partition by ${series} order by ${seq})`.as('run');
+  const issued = db
+    .select({ kind, series, seq, status, run })
     .from(bills)
     .where(and(filed, ne(kind, 'estimate')))
-    .groupBy(bills.series);
-
-  const issued = series.map((row) => ({
+    .as('issued');
+  const runs = await db
+    .select({
+      kind: issued.kind,
+      name: issued.series,
+      first: sql<number>`min(${issued.seq})`,
+      last: sql<number>`max(${issued.seq})`,
+      count: sql<number>`count(*)`,
+      cancelled: sql<number>`sum(${issued.status} = 'cancelled')`,
+    })
+    .from(issued)
+    .groupBy(issued.series, sql`run`);
+  return runs.map((row) => ({
     ...row,
     first: formatNumber(row.name, row.first),
     last: formatNumber(row.name, row.last),
   }));
-  return gstReturnOf(filing, documents, supplies, issued);
 }
 
 /** Bills that the portal would reject. A credit note is put right on its bill, so the two are listed once. */
@@ -82,11 +97,14 @@ async function listRejected(db: Db, filings: Filing[]) {
       .innerJoin(billLines, eq(billLines.billId, id))
       .where(and(await filedUnder(db, filing), counted, ne(customerGstin, ''), isNotNull(billLines.gstBp)))
       .groupBy(date, bills.entry);
+    // Two companies come to share numbers only when a mistyped GSTIN is put right.
+    const lastWith = new Map(registered.map((document) => [document.number, document]));
     const checked = registered.map((document) => ({
       ...document,
+      repeated: lastWith.get(document.number) !== document,
       mistyped: looksMistyped(document.customerGstin) || document.customerGstin === filing.gstin,
     }));
-    found.push(checked.filter(({ lacksHsn, mistyped }) => lacksHsn || mistyped));
+    found.push(checked.filter(({ lacksHsn, mistyped, repeated }) => lacksHsn || mistyped || repeated));
   }
   return groupsOf(found.flat(), (document) => document.billId).map(([first]) => first);
 }

@@ -7,7 +7,7 @@ import { attachCustomer } from './bill-payments';
 import { getCustomer, saveCustomer } from './customers';
 import { mergeCustomers } from './merge-customers';
 import { changeProduct, listProducts, listTiles } from './products';
-import { reviseBill } from './save-bill';
+import { billEstimate, cancelBill, reviseBill } from './save-bill';
 
 async function allRows(readPage) {
   const rows = [];
@@ -133,4 +133,17 @@ test('tiles are read from an index, and today’s sales move none across pages',
 
   const plan = await real.query(`EXPLAIN QUERY PLAN ${last[0]}`, last[1]);
   expect(plan.join('\n').match(/COVERING INDEX products_by_sales/g)).toHaveLength(2);
+});
+
+test('an estimate is listed as billed for as long as a bill that was made of it stands', async () => {
+  const shop = await TestShop.open();
+  const estimate = await shop.bill({ kind: 'estimate' });
+  const filter = { companyId: shop.companyId, status: 'estimate' };
+  const billed = async () => (await shop.read((db) => listBills(db, filter, null))).rows[0].billed;
+  expect(await billed()).toBe(false);
+  const parentId = await shop.write((tx) => billEstimate(tx, estimate.id, shop));
+  const replacement = await shop.bill({ parentId });
+  expect(await billed()).toBe(true);
+  await shop.write((tx) => cancelBill(tx, replacement.id, shop));
+  expect(await billed()).toBe(false);
 });

@@ -25,6 +25,8 @@ export async function readRegister(db: Db, companyId: string, period: Period) {
       customerGstin,
       placeOfSupply,
       gstBp: billLines.gstBp,
+      /** A credit that came too late to lower the tax. */
+      plainRefund: sql`${sellers.scheme} = 'regular' and ${billLines.gstBp} is null`.mapWith(Boolean),
       ...netTaxColumns,
       roundOff: bills.roundOff,
       grandTotal,

@@ -1,10 +1,9 @@
 import { isLiveBill, type BillLine, type Draft } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
-import { checkBillDate, checkComplete } from '@/domain/bill-rules';
+import { checkBillDate, checkComplete, checkCorrectedGstin } from '@/domain/bill-rules';
 import { dayInIndia } from '@/domain/dates';
 import { billFromEstimate, priceDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
-import { stateOfGstin } from '@/domain/gstin';
 import { standingOf, type GiveBack } from '@/domain/payments';
 import { giveBackExcess, movePayments } from './bill-payments';
 import { findBill, getBill, getEditLock, latestBill, listLiveNotes, listSequels } from './bills';
@@ -99,7 +98,7 @@ export async function reviseBill(
   await deleteDraft(tx, draft.id);
 }
 
-/** Puts right HSN codes, or a GSTIN within its state. No amount moves, so any bill may have this. */
+/** Puts right HSN codes, or the buyer's GSTIN. No amount moves, so any bill may have this. */
 export async function correctBill(
   tx: Tx,
   id: string,
@@ -108,9 +107,7 @@ export async function correctBill(
 ): Promise<void> {
   const before = await getBill(tx, id);
   if (before.status === 'cancelled') throw new AppError('billCancelled');
-  if (stateOfGstin(customerGstin) !== stateOfGstin(before.customerGstin)) {
-    throw new AppError('gstinOtherState', { field: 'customerGstin' });
-  }
+  checkCorrectedGstin(before, customerGstin);
   const lines = withCodes(before.lines, codes);
   await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
   await learnCodes(tx, lines, now);

@@ -2,6 +2,7 @@ import { isLiveBill, type Bill } from './bill';
 import { chargesGst, type Seller } from './company';
 import { formatDayFirst, type Day } from './dates';
 import { AppError } from './errors';
+import { looksMistyped, stateOfGstin } from './gstin';
 
 /** Rule 46(e): from this taxable value an unregistered buyer must be named too. */
 const NAMED_BUYER_FROM_PAISE = 5_000_000;
@@ -46,6 +47,14 @@ export function checkBillDate(day: Day, today: Day, previousBill: Day | undefine
   const earliest = previousBill ?? GST_BEGAN;
   if (day < earliest)
     throw new AppError('dateTooEarly', { field: 'date', params: { date: formatDayFirst(earliest) } });
+}
+
+/** The state stays, unless that is what was mistyped and the bill was taxed for the right one. */
+export function checkCorrectedGstin({ customerGstin, placeOfSupply }: Bill, gstin: string): void {
+  const state = stateOfGstin(gstin);
+  const mendsState = customerGstin !== '' && looksMistyped(customerGstin) && state === placeOfSupply;
+  if (state !== stateOfGstin(customerGstin) && !mendsState)
+    throw new AppError('gstinOtherState', { field: 'customerGstin' });
 }
 
 /** Why the bill cannot be edited, or null when it can. */

@@ -4,7 +4,7 @@ import { dayInIndia, financialYearOf, type Day } from './dates';
 import { AppError, attempt } from './errors';
 import { linesField, refuse } from './fields';
 import { formatMoneyShort, formatQuantity } from './format';
-import { taxOf, totalOf, type TaxParts } from './gst';
+import { addTax, lessTax, taxOf, totalOf, type TaxParts } from './gst';
 import { MAX_LENGTH } from './limits';
 import { parseMeasure } from './measure';
 import { ONE_UNIT, roundToRupee, scale, sumOf } from './money';
@@ -33,16 +33,16 @@ const valueOf = (line: BillLine) => (line.inclusive ? totalOf(line) : line.taxab
 
 const isNothing = ({ qtyMilli, paise }: Credit) => qtyMilli === 0 && paise === 0;
 
-/** What earlier notes have taken of each of the bill's lines. */
-export function creditedSoFar(bill: Bill, notes: Bill[]): Credit[] {
+/** For each line of a bill, what its notes have credited, oldest first. */
+export type Credited = Credit[][];
+
+export function creditedSoFar(bill: Bill, notes: Bill[]): Credited {
   const taken = notes.flatMap((note) => note.lines);
-  return bill.lines.map((_, position) => {
-    const lines = taken.filter((line) => line.returnOf === position);
-    return {
-      qtyMilli: sumOf(lines, (line) => line.qtyMilli),
-      paise: sumOf(lines, (line) => (line.qtyMilli === 0 ? (line.worthPaise ?? 0) : 0)),
-    };
-  });
+  return bill.lines.map((_, position) =>
+    taken
+      .filter((line) => line.returnOf === position)
+      .map(({ qtyMilli, worthPaise }) => ({ qtyMilli, paise: qtyMilli === 0 ? (worthPaise ?? 0) : 0 })),
+  );
 }
 
 /** The line's figures times `taken ÷ whole`. */
@@ -56,21 +56,30 @@ function shareOf(line: BillLine, taken: number, whole: number): TaxParts {
  * All that is credited of the line. A note takes the growth in this, and never rounds a share of its own,
  * so a line that is returned in parts nets to exactly zero.
  */
-function creditedPart(line: BillLine, { qtyMilli, paise }: Credit): TaxParts {
-  const goods = shareOf(line, qtyMilli, line.qtyMilli);
-  if (paise === 0) return goods;
+function creditedPart(line: BillLine, credits: Credit[]): TaxParts {
+  if (!credits[0]) return addTax([]);
+  const byAmount = credits[0].paise > 0;
+  const change = credits.findIndex(({ paise }) => paise > 0 !== byAmount);
+  const alike = change < 0 ? credits : credits.slice(0, change);
+  const { qtyMilli, paise } = addCredits(alike);
   // An amount includes its GST, so it comes to just what was typed.
-  const total = Math.min(totalOf(goods) + paise, totalOf(line));
-  const tax = shareOf(line, total, totalOf(line));
-  const atLeastOfGoods = (head: 'cgst' | 'sgst' | 'igst') => Math.max(tax[head], goods[head]);
-  const heads = { cgst: atLeastOfGoods('cgst'), sgst: atLeastOfGoods('sgst'), igst: atLeastOfGoods('igst') };
-  return { ...heads, taxable: total - taxOf(heads) };
+  const taken = byAmount
+    ? shareOf({ ...line, inclusive: true }, paise, totalOf(line))
+    : shareOf(line, qtyMilli, line.qtyMilli);
+  // Goods that come back after their price was lowered are worth the lower price.
+  const rest = { ...line, ...lessTax(line, taken), qtyMilli: line.qtyMilli - qtyMilli };
+  return addTax([taken, creditedPart(rest, credits.slice(alike.length))]);
 }
 
+const addCredits = (credits: Credit[]): Credit => ({
+  qtyMilli: sumOf(credits, (credit) => credit.qtyMilli),
+  paise: sumOf(credits, (credit) => credit.paise),
+});
+
 /** The most that can still be credited, as a quantity or as an amount. */
-export function remainderOf(line: BillLine, soFar: Credit): Credit {
+export function remainderOf(line: BillLine, soFar: Credit[] = []): Credit {
   return {
-    qtyMilli: line.qtyMilli - soFar.qtyMilli,
+    qtyMilli: line.qtyMilli - addCredits(soFar).qtyMilli,
     paise: totalOf(line) - totalOf(creditedPart(line, soFar)),
   };
 }
@@ -85,6 +94,14 @@ function checkCredit({ qtyMilli, paise }: Credit, left: Credit): void {
     throw new AppError('returnTooLarge', { params: { most: formatQuantity(left.qtyMilli) } });
   if (paise > left.paise)
     throw new AppError('returnTooLarge', { params: { most: formatMoneyShort(left.paise) } });
+}
+
+type Rounded = Pick<Bill, 'grandTotal' | 'roundOff'>;
+
+/** Before rounding: notes that reach a rounded total can still leave some paise, and their tax, on the bill. */
+export function isWhollyCredited(bill: Rounded, notes: Rounded[]): boolean {
+  const exact = ({ grandTotal, roundOff }: Rounded) => grandTotal - roundOff;
+  return exact(bill) > 0 && sumOf(notes, exact) === exact(bill);
 }
 
 /** Section 34: after 30 November following the sale's financial year, a note no longer lowers the tax. */
@@ -110,7 +127,7 @@ function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts,
 }
 
 /** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
-export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }: Return, now: number): Bill {
+export function priceReturn(bill: Bill, soFar: Credited, { id, credits, notes }: Return, now: number): Bill {
   if (!isLiveBill(bill)) throw new AppError('billCancelled');
   const date = dayInIndia(now);
   const late = isTooLateForTax(bill.date, date);
@@ -118,23 +135,14 @@ export function priceReturn(bill: Bill, soFar: Credit[], { id, credits, notes }:
   let exactSoFar = 0;
 
   for (const [position, line] of bill.lines.entries()) {
-    const [earlier = NO_CREDIT, credit = NO_CREDIT] = [soFar[position], credits[position]];
+    const [earlier = [], credit = NO_CREDIT] = [soFar[position], credits[position]];
     checkCredit(credit, remainderOf(line, earlier));
     const before = creditedPart(line, earlier);
-    const after = creditedPart(line, {
-      qtyMilli: earlier.qtyMilli + credit.qtyMilli,
-      paise: earlier.paise + credit.paise,
-    });
-    exactSoFar += totalOf(after);
+    exactSoFar += totalOf(before);
     if (isNothing(credit)) continue;
 
-    const grown = (figure: keyof typeof after) => after[figure] - before[figure];
-    const taxed = {
-      taxable: grown('taxable'),
-      cgst: grown('cgst'),
-      sgst: grown('sgst'),
-      igst: grown('igst'),
-    };
+    const taxed = lessTax(creditedPart(line, [...earlier, credit]), before);
+    exactSoFar += totalOf(taxed);
     const parts = late ? { taxable: totalOf(taxed), cgst: 0, sgst: 0, igst: 0 } : taxed;
     const gstBp = late ? null : line.gstBp;
     lines.push({ ...line, ...parts, ...printedAs(line, credit, parts, late), returnOf: position, gstBp });
@@ -174,7 +182,7 @@ function parseCredit(text: string, byAmount: boolean, line: BillLine): Credit {
 }
 
 /** A box for each line of the bill, which holds a quantity or, `byAmount`, rupees. */
-export function returnForm(bill: Bill, soFar: Credit[]) {
+export function returnForm(bill: Bill, soFar: Credited) {
   return z
     .object({
       byAmount: z.boolean(),
@@ -185,7 +193,7 @@ export function returnForm(bill: Bill, soFar: Credit[]) {
       const credits = bill.lines.map((line, position) => {
         const credit = attempt(() => {
           const typed = parseCredit(lines[position]?.typed ?? '', byAmount, line);
-          checkCredit(typed, remainderOf(line, soFar[position] ?? NO_CREDIT));
+          checkCredit(typed, remainderOf(line, soFar[position]));
           return typed;
         });
         if (!(credit instanceof AppError)) return credit;

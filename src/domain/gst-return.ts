@@ -1,7 +1,7 @@
 // The sums of a GSTR-1, section by section, in paise. How they are written down is in `exchange`.
 import type { Day, Period } from './dates';
 import { groupsOf } from './groups';
-import { addTax, taxByRate, totalOf, type TaxParts } from './gst';
+import { addTax, lessTax, taxByRate, totalOf, type TaxParts } from './gst';
 import { looksMistyped, stateOfGstin } from './gstin';
 import { RUPEE, sumOf } from './money';
 import type { Kind } from './numbering';
@@ -93,15 +93,9 @@ export function gstReturnOf(
   );
   // A credit note is reported as positive amounts, and one wholly at 0% only among the nil supplies.
   const listed = documents.flatMap((document) => {
-    // Subtracting from zero never gives −0, as negating would.
-    const signed = (paise: number) => (document.kind === 'bill' ? paise : 0 - paise);
-    const rates = taxByRate(byDocument.get(document.id) ?? []).map((rate) => ({
-      gstBp: rate.gstBp,
-      taxable: signed(rate.taxable),
-      cgst: signed(rate.cgst),
-      sgst: signed(rate.sgst),
-      igst: signed(rate.igst),
-    }));
+    const rates = taxByRate(byDocument.get(document.id) ?? []).map((rate) =>
+      document.kind === 'bill' ? rate : { ...rate, ...lessTax(addTax([]), rate) },
+    );
     return rates.length > 0 ? [{ ...document, rates }] : [];
   });
   const section = (kind: Kind, registered: boolean) =>

@@ -34,6 +34,11 @@ export function addTax(rows: readonly TaxParts[]): TaxParts {
   return { taxable: sum('taxable'), cgst: sum('cgst'), sgst: sum('sgst'), igst: sum('igst') };
 }
 
+export function lessTax(whole: TaxParts, taken: TaxParts): TaxParts {
+  const rest = (part: keyof TaxParts) => whole[part] - taken[part];
+  return { taxable: rest('taxable'), cgst: rest('cgst'), sgst: rest('sgst'), igst: rest('igst') };
+}
+
 /** Lowest rate first. Lines with no GST at all come before 0%. */
 export function taxByRate<Row extends TaxParts & { gstBp: number | null }>(rows: readonly Row[]) {
   return groupsOf(rows, (row) => row.gstBp)

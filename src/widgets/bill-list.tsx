@@ -62,7 +62,10 @@ const BillListRow = memo(function BillListRow(bill: BillRow) {
           {cancelled ? (
             <Badge tone="bad" label={t('document.stamp.cancelled')} />
           ) : bill.kind !== 'bill' ? (
-            <Badge tone="neutral" label={t(`document.title.${bill.kind}`)} />
+            <Badge
+              tone="neutral"
+              label={t(bill.billed ? 'estimates.billed' : `document.title.${bill.kind}`)}
+            />
           ) : (
             <StandingBadge bill={bill} />
           )}

@@ -18,6 +18,13 @@ const REGISTERED_BUYER = {
   customerAddress: 'Mysuru',
 };
 
+const LARGE_SALE = {
+  ...REGISTERED_BUYER,
+  customerGstin: '',
+  placeOfSupply: '29',
+  lines: [aLine({ qtyMilli: 3000, ratePaise: 3_333_333, gstBp: 1800, hsn: '8517' })],
+};
+
 const sum = (figures) => figures.reduce((total, figure) => total + figure, 0);
 
 /**
@@ -139,7 +146,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
         customerId: customer,
         lines: anyLines(),
         placeOfSupply: random.pick([null, null, '29']),
-        ...(customer && random.chance(25) && REGISTERED_BUYER),
+        ...(customer && random.pick([null, null, REGISTERED_BUYER, LARGE_SALE])),
       });
       model.bills.set(bill.id, {
         total: bill.grandTotal,
@@ -151,6 +158,8 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
         waived: 0,
       });
       if (random.chance(80)) await actions.pay();
+      model.settle();
+      if (bill.customerAddress && random.chance(40)) await actions.takeBack(({ id }) => id === bill.id);
     },
     async pay() {
       const [saved, bill] = await anyBill(({ owed }) => owed > 1);
@@ -201,8 +210,8 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       model.bills.set(copy.id, Object.assign(bill, { total: (await shop.get(copy.id)).grandTotal }));
       giveBack(bill, how);
     },
-    async takeBack() {
-      const [saved, bill] = await anyBill();
+    async takeBack(wanted = undefined) {
+      const [saved, bill] = await anyBill(wanted);
       if (!saved) return false;
       const { soFar } = await shop.read((db) => getReturnable(db, saved.id));
       const credits = saved.lines.map((line, position) => {

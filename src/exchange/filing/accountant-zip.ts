@@ -10,9 +10,13 @@ import { zipWriter } from '../zip-writer';
 import { gstr1CsvFiles } from './gstr1-csv';
 import { gstr1Json } from './gstr1-json';
 import { csvDate, returnMonth } from './portal-values';
-import { registerCsv, TAX_HEADINGS, taxCells, turnoverOf } from './register';
+import { FIGURES, registerCsv, turnoverCells } from './register';
 
-export const gstr1FileName = (filing: Filing) => `GSTR1_${filing.gstin}_${returnMonth(filing)}`;
+/** A quarter's return has the `fp` of its last month, and must not pass for that month's. */
+export function gstr1FileName(filing: Filing): string {
+  const isQuarter = monthOf(filing.period.from) !== monthOf(filing.period.to);
+  return `GSTR1_${filing.gstin}_${returnMonth(filing)}${isQuarter ? '_quarter' : ''}`;
+}
 
 /** 2026-12, or 2026-10 to 2026-12 */
 export const monthsName = ({ from, to }: Period) => [...new Set([monthOf(from), monthOf(to)])].join(' to ');
@@ -22,9 +26,7 @@ const SUMMARY_HEADINGS = [
   'To',
   'Bills',
   'Credit notes',
-  ...TAX_HEADINGS.map((heading, index) => (index === 0 ? 'Turnover (taxable value)' : heading)),
-  'Round-off',
-  'Total',
+  ...Object.values({ ...FIGURES, taxable: 'Turnover (taxable value)' }),
   'Taxable value left out of the HSN summary',
 ];
 
@@ -59,15 +61,10 @@ export async function writeAccountantZip(
       zip.add(`${folder}${gstr1FileName(gst)}.json`, gstr1Json(gst));
       for (const [name, text] of gstr1CsvFiles(gst)) zip.add(`${folder}${gstr1FileName(gst)}/${name}`, text);
     }
-    const turnover = turnoverOf(register);
     summary.push([
       csvDate(period.from),
       csvDate(period.to),
-      turnover.bills,
-      turnover.notes,
-      ...taxCells(turnover),
-      csvRupees(turnover.roundOff),
-      csvRupees(turnover.total),
+      ...turnoverCells(register),
       gstins.length > 0 ? csvRupees(withoutHsn) : null,
     ]);
     await progress(1);

@@ -1,12 +1,20 @@
 import type { RegisterRow } from '@/data/register';
-import { addTax, type TaxParts } from '@/domain/gst';
+import { addTax } from '@/domain/gst';
 import { sumOf } from '@/domain/money';
 import { csvForExcel, csvRupees, type CsvCell } from '../csv';
 import { csvDate, csvPlace, percent } from './portal-values';
 
-export const TAX_HEADINGS = ['Taxable value', 'IGST', 'CGST', 'SGST/UTGST'];
-export const taxCells = ({ taxable, igst, cgst, sgst }: TaxParts) =>
-  [taxable, igst, cgst, sgst].map(csvRupees);
+/** What the register and the turnover both add up, by heading. */
+export const FIGURES = {
+  taxable: 'Taxable value',
+  igst: 'IGST',
+  cgst: 'CGST',
+  sgst: 'SGST/UTGST',
+  refund: 'Refund that lowers no tax',
+  roundOff: 'Round-off',
+  total: 'Total',
+};
+const FIGURE_NAMES = Object.keys(FIGURES) as (keyof typeof FIGURES)[];
 
 const HEADINGS = [
   'Date',
@@ -18,9 +26,7 @@ const HEADINGS = [
   'Customer GSTIN',
   'Place of supply',
   'GST %',
-  ...TAX_HEADINGS,
-  'Round-off',
-  'Total',
+  ...Object.values(FIGURES),
   'Seller',
   'Seller GSTIN',
 ];
@@ -30,13 +36,21 @@ function counting(rows: RegisterRow[]) {
   return rows.map((row, index) => {
     const sign = row.kind === 'bill' ? 1 : -1;
     const own = row.status === 'final' && row.id !== rows[index - 1]?.id ? sign : 0;
-    const parts = row.status === 'final' ? row : addTax([]);
-    return { row, parts, own, roundOff: own * row.roundOff, total: own * row.grandTotal };
+    const { taxable, ...tax } = addTax(row.status === 'final' ? [row] : []);
+    const refund = row.plainRefund ? taxable : 0;
+    const figures = {
+      ...tax,
+      taxable: taxable - refund,
+      refund,
+      roundOff: own * row.roundOff,
+      total: own * row.grandTotal,
+    };
+    return { row, own, figures };
   });
 }
 
 export function registerCsv(rows: RegisterRow[]): string {
-  const lines = counting(rows).map(({ row, parts, roundOff, total }): CsvCell[] => [
+  const lines = counting(rows).map(({ row, figures }): CsvCell[] => [
     csvDate(row.date),
     row.number,
     row.kind === 'bill' ? 'Bill' : 'Credit note',
@@ -46,23 +60,19 @@ export function registerCsv(rows: RegisterRow[]): string {
     row.customerGstin,
     csvPlace(row.placeOfSupply),
     row.gstBp === null ? null : percent(row.gstBp),
-    ...taxCells(parts),
-    csvRupees(roundOff),
-    csvRupees(total),
+    ...FIGURE_NAMES.map((name) => csvRupees(figures[name])),
     row.sellerName,
     row.sellerGstin,
   ]);
   return csvForExcel([HEADINGS, ...lines]);
 }
 
-/** The register's sums. */
-export function turnoverOf(rows: RegisterRow[]) {
+/** How many bills and notes the register has, and the sum of each of its figures. */
+export function turnoverCells(rows: RegisterRow[]): CsvCell[] {
   const counted = counting(rows);
-  return {
-    ...addTax(counted.map(({ parts }) => parts)),
-    bills: counted.filter(({ own }) => own > 0).length,
-    notes: counted.filter(({ own }) => own < 0).length,
-    roundOff: sumOf(counted, (line) => line.roundOff),
-    total: sumOf(counted, (line) => line.total),
-  };
+  return [
+    counted.filter(({ own }) => own > 0).length,
+    counted.filter(({ own }) => own < 0).length,
+    ...FIGURE_NAMES.map((name) => csvRupees(sumOf(counted, ({ figures }) => figures[name]))),
+  ];
 }

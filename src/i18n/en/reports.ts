@@ -37,6 +37,7 @@ export const estimates = {
   hint: 'It counts in no total, and can become a bill later.',
   makeBill: 'Make bill',
   cancel: 'Cancel estimate',
+  billed: 'Estimate, billed',
 };
 
 export const reports = {
@@ -48,7 +49,7 @@ export const reports = {
   afterReturns: 'after {{amount}} of returns',
   noPayments: 'No payments in this period.',
   moneyInHint: 'Cash and UPI are all the money that came in: older dues too, less refunds.',
-  credit: 'On credit',
+  credit: 'Still on credit',
   unmarked: 'Unmarked',
   chart: 'Sales chart. The best was {{when}}, with {{amount}}.',
   best: 'Best: {{when}}, {{amount}}',
@@ -61,7 +62,7 @@ export const reports = {
   noGst: 'Without GST',
   noCode: 'No code',
   onTaxable: 'on {{amount}}',
-  halves: 'CGST and SGST {{amount}} each',
+  halves: 'CGST and {{stateTax}} {{amount}} each',
   share: 'Share summary',
   gstr1: 'Export GSTR-1 JSON',
   covers: 'Exports cover {{period}}.',
@@ -79,6 +80,9 @@ export const reports = {
   ownMistyped: 'Your own GSTIN looks mistyped',
   export: 'Export',
   exportAnyway: 'Export anyway',
+  onEarlierBills:
+    'Some bills were made under this mistyped GSTIN, as if from another state. Cancel and duplicate them, or tell your accountant.',
+  repeated: 'Another of your companies gave out this number too. Cancel one of the two and duplicate it.',
 };
 
 export const filters = {

@@ -49,7 +49,7 @@ interface Props {
 function BillPreview({ bill, payee, artwork, lock, sequels }: Props) {
   const view = billView(bill, payee, artwork);
   const { paperRef, ways } = useSharing(view, bill.customerPhone);
-  const showMenu = useBillMenu(bill, view, lock, ways);
+  const showMenu = useBillMenu(bill, lock, sequels, ways);
   const share = useAction(() => shareToWhatsApp(view, bill.customerPhone));
   return (
     <ScrollScreen

@@ -1,9 +1,10 @@
+import type { Sequel } from '@/data/bills';
 import { cancelCreditNote } from '@/data/credit-notes';
 import { keepDraft } from '@/data/drafts';
 import { cancelBill } from '@/data/save-bill';
 import { resumeSequelDraft } from '@/data/sequel-drafts';
-import type { BillView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
+import { isWhollyCredited } from '@/domain/credit-note';
 import { duplicateOf } from '@/domain/draft';
 import type { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
@@ -20,7 +21,7 @@ import { useCorrection } from '@/widgets/use-correction';
 import { RevisionsSheet } from './revisions-sheet';
 
 /** What is under More on a saved bill. */
-export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, sharing: MenuItem[]) {
+export function useBillMenu(bill: Bill, lock: AppError | null, sequels: Sequel[], sharing: MenuItem[]) {
   const write = useWrite();
   const correctCodes = useCorrection();
   const live = bill.status === 'final';
@@ -72,12 +73,12 @@ export function useBillMenu(bill: Bill, view: BillView, lock: AppError | null, s
   }
 
   return useAction(() =>
-    showMenu(view.number, [
+    showMenu(bill.number ?? '', [
       ...sharing,
       live &&
         isBill && {
           label: t('returns.items'),
-          refusal: bill.grandTotal > 0 && bill.credited === bill.grandTotal ? t('returns.allReturned') : null,
+          refusal: isWhollyCredited(bill, sequels) ? t('returns.allReturned') : null,
           run: () => openReturn(bill.id),
         },
       !isNote && { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },

@@ -20,6 +20,7 @@ import { useCorrection } from '@/widgets/use-correction';
 
 /** The next ones appear as these are mended. */
 const AT_ONE_GO = 50;
+const FAULTS = ['lacksHsn', 'mistyped', 'repeated'] as const;
 
 export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answers<true>) {
   const database = useDatabase();
@@ -50,26 +51,29 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
       <Text color="secondary" style={layout.gutter}>
         {t(mended ? 'reports.allMended' : 'reports.problemsBody')}
       </Text>
-      {problems.data?.ownGstins.map((gstin) => (
-        <ListRow
-          key={gstin}
-          title={gstin}
-          detail={t('reports.ownMistyped')}
-          right={<Icon name="edit" color="primary" />}
-          onPress={mendOwnGstin}
-        />
-      ))}
+      {problems.data?.ownGstins.map((gstin) =>
+        gstin === company.gstin ? (
+          <Problem key={gstin} title={gstin} detail={t('reports.ownMistyped')} onMend={mendOwnGstin} />
+        ) : (
+          <Problem key={gstin} title={gstin} detail={t('reports.onEarlierBills')} />
+        ),
+      )}
       {problems.data?.bills
         .slice(0, AT_ONE_GO)
         .map((bill) => (
-          <ListRow
+          <Problem
             key={bill.id}
             title={dotted(bill.number, bill.customerName)}
-            detail={dotted(bill.lacksHsn && t('reports.lacksHsn'), bill.mistyped && t('reports.mistyped'))}
-            right={<Icon name="edit" color="primary" />}
-            onPress={() => mend(bill.billId)}
+            detail={dotted(...FAULTS.map((fault) => bill[fault] && t(`reports.${fault}`)))}
+            onMend={bill.repeated ? undefined : () => mend(bill.billId)}
           />
         )) ?? <Pending {...problems} />}
     </Sheet>
   );
+}
+
+/** Without `onMend`, its detail says what to do. */
+function Problem({ onMend, ...words }: { title: string; detail: string; onMend?(): void }) {
+  const right = onMend && <Icon name="edit" color="primary" />;
+  return <ListRow {...words} right={right} disabled={!onMend} onPress={() => onMend?.()} />;
 }

@@ -30,6 +30,8 @@ export function ReportsScreen() {
   const report = useRead(['report', company.id, period], (db) => readReport(db, company.id, period));
   // The figures of the period before must not stand under this one's name.
   const shown = report.data && samePeriod(report.data.period, period) ? report.data : null;
+  // A seller who has left the regular scheme still files for the months before.
+  const filesGstr1 = chargesGst(company) || shown?.taxes.some(({ gstBp }) => gstBp !== null) === true;
   const share = useAction(() => shown && shareText(summaryText(shown, company.name)));
 
   return (
@@ -37,7 +39,7 @@ export function ReportsScreen() {
       wide={wide}
       title={t('reports.title')}
       actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
-      footer={<Exports period={period} />}
+      footer={<Exports period={period} filesGstr1={filesGstr1} />}
     >
       <Stack style={[layout.gutter, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
@@ -64,8 +66,7 @@ function Sections({ report, wide }: { report: Report; wide: boolean }) {
   );
 }
 
-function Exports({ period }: { period: Period }) {
-  const company = useCompany();
+function Exports({ period, filesGstr1 }: { period: Period; filesGstr1: boolean }) {
   const { exportGstr1, sendToAccountant } = useExports(period);
   const covered = wholeMonths(period);
   return (
@@ -74,7 +75,7 @@ function Exports({ period }: { period: Period }) {
         <Text variant="small">{t('reports.covers', { period: formatPeriod(covered) })}</Text>
       )}
       <Row wrap style={layout.stretch}>
-        {chargesGst(company) && (
+        {filesGstr1 && (
           <Button kind="outlined" label={t('reports.gstr1')} onPress={exportGstr1} style={layout.half} />
         )}
         <Button label={t('reports.accountant')} onPress={sendToAccountant} style={layout.half} />

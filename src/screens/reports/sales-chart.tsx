@@ -9,7 +9,7 @@ import { useToday } from '@/state/use-today';
 import { Fold } from '@/ui/fold';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { colors, size, space } from '@/ui/theme';
 import { FigureRow } from './sections';
 
 const HEIGHT = 96;
@@ -64,9 +64,16 @@ const styles = StyleSheet.create({
   bars: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     height: HEIGHT + 1,
     borderBottomWidth: 1,
     borderBottomColor: colors.outline,
   },
-  bar: { flex: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.primary },
+  bar: {
+    flex: 1,
+    maxWidth: size.touch,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: colors.primary,
+  },
 });

@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
 import type { Report } from '@/data/reports';
+import type { Company } from '@/domain/company';
 import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst';
 import { METHODS } from '@/domain/payments';
+import { stateTaxName } from '@/domain/states';
 import { t } from '@/i18n';
+import { useCompany } from '@/state/shop';
 import { Fold } from '@/ui/fold';
 import { layout, Row, Stack } from '@/ui/layout';
 import { ListRow, SectionHeading } from '@/ui/list';
@@ -85,16 +88,18 @@ export function Rankings({ report: { period, products, customers } }: Props) {
 const rateWords = (gstBp: number | null) =>
   gstBp === null ? t('reports.noGst') : t('item.gst', { rate: formatPercent(gstBp) });
 
-function taxFigures({ taxable, ...tax }: TaxParts) {
+function taxFigures({ taxable, ...tax }: TaxParts, { stateCode }: Company) {
+  const stateTax = t(`document.head.${stateTaxName(stateCode)}`);
   const detail = [
     t('reports.onTaxable', { amount: formatMoney(taxable) }),
-    tax.cgst !== 0 && t('reports.halves', { amount: formatMoney(tax.cgst) }),
+    tax.cgst !== 0 && t('reports.halves', { stateTax, amount: formatMoney(tax.cgst) }),
     tax.igst !== 0 && `${t('document.head.IGST')} ${formatMoney(tax.igst)}`,
   ];
   return { detail: detail.filter(Boolean).join('\n'), value: formatMoney(taxOf(tax)) };
 }
 
 export function Taxes({ report: { period, taxes } }: Props) {
+  const company = useCompany();
   if (taxes.every(({ gstBp }) => gstBp === null)) return null;
   const rates = taxByRate(taxes);
   return (
@@ -104,20 +109,20 @@ export function Taxes({ report: { period, taxes } }: Props) {
         <FigureRow
           key={String(gstBp)}
           title={rateWords(gstBp)}
-          {...taxFigures(parts)}
+          {...taxFigures(parts, company)}
           period={period}
           line={{ gstBp }}
         />
       ))}
       {rates.length > 1 && (
-        <FigureRow title={t('reports.allGst')} {...taxFigures(addTax(rates))} period={period} />
+        <FigureRow title={t('reports.allGst')} {...taxFigures(addTax(rates), company)} period={period} />
       )}
       <Fold label={t('reports.byCode')} style={layout.gutter}>
         {taxes.map(({ hsn, gstBp, ...parts }) => (
           <FigureRow
             key={`${hsn} ${gstBp}`}
             title={dotted(hsn || t('reports.noCode'), rateWords(gstBp))}
-            {...taxFigures(parts)}
+            {...taxFigures(parts, company)}
             period={period}
             line={{ hsn, gstBp }}
           />

@@ -10,7 +10,7 @@ import {
   priceReturn,
   remainderOf,
   returnForm,
-  type Credit,
+  type Credited,
 } from '@/domain/credit-note';
 import { AppError, attempt } from '@/domain/errors';
 import { formatMoneyShort, formatQuantity } from '@/domain/format';
@@ -48,7 +48,7 @@ function fateOf(credit: number, { owed, payLater, waived }: Bill) {
   return owed === 0 && waived === 0 ? 'toGiveBack' : 'credit';
 }
 
-function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
+function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {
   const write = useWrite();
   const today = useToday();
   const [{ id, schema, openedAt }] = useState(() => ({
@@ -64,7 +64,7 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credit[] }) {
   const byAmount = typed.byAmount === true;
   const given = schema.safeParse(typed).data;
   const note = given && attempt(() => priceReturn(bill, soFar, { ...given, id }, openedAt));
-  const left = bill.lines.map((line, position) => remainderOf(line, soFar[position] ?? NO_CREDIT));
+  const left = bill.lines.map((line, position) => remainderOf(line, soFar[position]));
   const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
 
   const fill = (lines: { typed: string }[], amounts: boolean) =>
