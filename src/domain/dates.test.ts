@@ -46,3 +46,7 @@ test('only a GST bill of an earlier month may be in a filed return', () => {
   expect(mayBeFiled('regular', '2027-01-01', '2027-01-31')).toBe(false);
   expect(mayBeFiled('unregistered', '2026-12-31', '2027-01-01')).toBe(false);
 });
+
+test('a date whose end was typed over, on a keypad without a dash', () => {
+  expect(parseDay('06-022027')).toBe('2027-02-06');
+});

@@ -58,10 +58,12 @@ export function formatDayFirst(day: Day): string {
 
 /** Day first, as India writes it: `6/1/27`, `06-01-2027` or `06012027`. `2027-01-06` is read too. */
 export function parseDay(text: string): Day {
-  const typed = latinDigits(text).trim();
-  const parts = /^\d{8}$/.test(typed)
-    ? [typed.slice(0, 2), typed.slice(2, 4), typed.slice(4)]
-    : typed.split(/[-/.\s]+/);
+  const typed = latinDigits(text)
+    .trim()
+    .split(/[-/.\s]+/);
+  // An iPhone's keypad has no dash, so a date that was partly typed over has only some of them.
+  const run = typed.length < 3 && typed[0]?.length !== 4 && /^(\d\d)(\d\d)(\d{4})$/.exec(typed.join(''));
+  const parts = run ? run.slice(1) : typed;
   if (parts[0]?.length === 4) parts.reverse();
   const match = /^(\d\d?) (\d\d?) (?:20)?(\d\d)$/.exec(parts.join(' '));
   if (!match) throw new AppError('dateInvalid');

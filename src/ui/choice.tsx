@@ -1,9 +1,11 @@
-import type { Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { errorFromProblem } from '@/domain/errors';
 import { Field, type Bound, type Labelled } from './field';
 import { Icon } from './icon';
 import { layout, Row } from './layout';
+import { showError } from './notice';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
 import { Touchable } from './touchable';
@@ -58,9 +60,19 @@ export function ChoiceField<Values extends FieldValues, Value>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const group = useRef<View>(null);
+  // The form focuses its first error, to bring it into view. A phone does that only for a text box.
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (Platform.OS === 'web') return group.current?.focus();
+      Keyboard.dismiss();
+      const problem = control.getFieldState(name).error?.message;
+      if (problem) showError(errorFromProblem(problem));
+    },
+  }));
   return (
     <Field {...labelled} problem={error?.message}>
-      <Choices ref={ref} label={labelled.label} options={options} value={value} onChange={onChange} />
+      <Choices ref={group} label={labelled.label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
