@@ -50,9 +50,9 @@ test('a file that is no database is explained, and stays as it is through a rest
   const damaged = await restartAfter(() => writeFileSync(path, readFileSync(path).fill(7, 0, 100)));
   await app.sees('Your data is damaged');
   await expectAccessible(page);
-  await app.tap('I have no backup');
+  await app.tap('Repair', 'I have no backup');
   await app.sees('Start with no bills?');
-  await app.tap('Not now', 'Try again');
+  await app.tap('Not now', 'Try again', 'Repair');
   await chooseBackup(app, zip);
   await app.type({ 'Last number used': '2' });
   await app.tap('Replace all data');
@@ -66,10 +66,18 @@ test('damage that a screen meets is explained, and a restore repeats no number',
   const damaged = await restartAfter(() => damageTable(path, 'bill_lines'));
   await app.tap(/TC-0002/);
   await app.sees('Your data is damaged');
-  await app.tap('Try again', /TC-0002/);
+  await app.tap('Try again', /TC-0002/, 'Repair');
   await chooseBackup(app, zip);
   await app.tap('Replace all data');
   await billTea('TC-0003');
+  await expectUntouched(damaged);
+});
+
+test('a damaged index is repaired with no bill lost', async () => {
+  const damaged = await restartAfter(() => damageTable(path, 'bills_by_date'));
+  await app.tap('Repair');
+  await billTea('TC-0003');
+  await expect(app.button(/TC-000\d/)).toHaveText([/TC-0003/, /TC-0002/, /TC-0001/]);
   await expectUntouched(damaged);
 });
 

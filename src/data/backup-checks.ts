@@ -1,12 +1,17 @@
 // What the constraints of one row cannot see. Each check is one query, so it holds no rows in memory.
-import { and, eq, getTableName, gt, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
-import { alias, type AnySQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableName, gt, is, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { alias, getTableConfig, SQLiteTable, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
-import { invalid, quoted, TABLES } from './backup-tables';
+import { invalid, quoted } from './backup-tables';
 import type { Db } from './database';
-import { billLines, bills, companies, customers, payments, receivables, series } from './schema';
+import * as schema from './schema';
 import { getSettings } from './settings';
+
+const { billLines, bills, companies, customers, payments, receivables, series } = schema;
+const TABLES = Object.values<unknown>(schema)
+  .filter((value) => is(value, SQLiteTable))
+  .map((table) => getTableConfig(table));
 
 /** Refuses data that the app could not have written. */
 export async function checkConsistent(db: Db, task: Task): Promise<void> {

@@ -1,19 +1,12 @@
 // Tables as plain rows, out of one database and into another. Nothing here names a table or a column.
-import { is } from 'drizzle-orm';
-import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/errors';
-import type { Db } from './database';
+import { groupsOf } from '@/domain/groups';
 import type { Driver, SqlValue } from './driver';
 import { migrate } from './migrate';
 import migrations from './migrations.json';
-import * as schema from './schema';
 import { transaction } from './transaction';
 
 export const SCHEMA_VERSION = migrations.length;
-
-export const TABLES = Object.values<unknown>(schema)
-  .filter((value) => is(value, SQLiteTable))
-  .map((table) => getTableConfig(table));
 
 export interface TableShape {
   name: string;
@@ -26,15 +19,30 @@ const PAGE_ROWS = 250;
 
 export const quoted = (name: string) => `"${name.replace(/"/g, '""')}"`;
 
-/** Every table, with its rows in the order of saving. */
-export async function readTables({ driver }: Db) {
+/** Each table's columns, as the file itself has them. */
+async function columnsByTable(driver: Driver) {
+  const rows = await driver.query(
+    `select t.name, c.name, lower(c.type) from sqlite_master t, pragma_table_info(t.name) c
+     where t.type = 'table' and t.name not like 'sqlite%' order by t.name, c.cid`,
+    [],
+  );
+  const columns = rows.map(([table, name, type]) => ({
+    table: String(table),
+    name: String(name),
+    type: String(type),
+  }));
+  return new Map(groupsOf(columns, ({ table }) => table).map((own) => [own[0].table, own]));
+}
+
+/** Every table, with its rows in the order of saving. It reads no index, so a damaged one does not stop it. */
+export async function readTables(driver: Driver) {
   const tables = [];
-  for (const { name, columns: definitions } of TABLES) {
+  for (const [name, definitions] of await columnsByTable(driver)) {
     const columns = definitions.map((column) => column.name);
-    const texts = definitions.filter((column) => column.getSQLType() === 'text');
+    const texts = definitions.filter((column) => column.type === 'text');
     const width = ['1', ...texts.map((column) => `ifnull(length(${quoted(column.name)}), 0)`)].join('+');
     const [count, widest] = (
-      await driver.query(`select count(*), max(${width}) from ${quoted(name)}`, [])
+      await driver.query(`select count(*), max(${width}) from ${quoted(name)} not indexed`, [])
     )[0]!;
     const pageRows = Math.min(PAGE_ROWS, Math.ceil(PAGE_CHARACTERS / Number(widest ?? 1)));
     const select = `select ${columns.map(quoted).join()}, rowid from ${quoted(name)} where rowid > ? order by rowid limit ${pageRows}`;
@@ -95,24 +103,19 @@ export async function loadTables(
 
 /** Refuses tables or columns other than exactly the database's, so that nothing is dropped or made up. */
 async function columnTypes(driver: Driver, tables: TableShape[]): Promise<Map<string, string[]>> {
-  const existing = await driver.query(
-    `select t.name, c.name, lower(c.type) from sqlite_master t, pragma_table_info(t.name) c
-     where t.type = 'table' and t.name not like 'sqlite%'`,
-    [],
-  );
+  const existing = await columnsByTable(driver);
   const types = new Map<string, string[]>();
   for (const { name, columns } of tables) {
-    const own = existing.filter(([table]) => table === name);
-    const listed = own.map(([, column]) => String(column));
-    const same = listed.length === columns.length && listed.every((column) => columns.includes(column));
-    if (!same || own.length === 0 || types.has(name)) throw invalid(name);
+    const own = new Map(existing.get(name)?.map((column) => [column.name, column.type]));
+    const same = own.size === columns.length && [...own.keys()].every((column) => columns.includes(column));
+    if (!same || own.size === 0 || types.has(name)) throw invalid(name);
     types.set(
       name,
-      columns.map((column) => String(own[listed.indexOf(column)]![2])),
+      columns.map((column) => own.get(column)!),
     );
   }
-  const missing = existing.find(([table]) => !types.has(String(table)));
-  if (missing) throw invalid(missing[0]);
+  const missing = [...existing.keys()].find((table) => !types.has(table));
+  if (missing) throw invalid(missing);
   return types;
 }
 

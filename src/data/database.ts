@@ -23,8 +23,8 @@ export interface Database {
   read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal): Promise<T>;
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /**
-   * For long reads, such as an export. `work` gets a copy of the data as it stands, and holds the queue
-   * only while that is made. Snapshots run one at a time, so one must not start another.
+   * For long reads, such as an export. `work` gets a copy of the data as it stands. Only in a browser does
+   * the queue wait while that is made. Snapshots run one at a time, so one must not start another.
    */
   snapshot<T>(work: (copy: Db) => Promise<T>): Promise<T>;
   /** Lends an empty database file, which is deleted afterwards. It takes its turn with the snapshots. */
@@ -68,7 +68,10 @@ export async function openDatabase(driver: Driver, onDamage?: (error: AppError) 
     write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))).catch(reportDamage),
     snapshot: (work) =>
       withScratch(async (scratch) => {
-        await enqueue(() => driver.copyTo(scratch));
+        const { copyBeside } = driver;
+        // Either way it waits for the writes that were asked for before it.
+        await enqueue(async () => (copyBeside ? undefined : driver.copyTo(scratch)));
+        await copyBeside?.(scratch);
         return work(drizzleOver(scratch));
       }),
     withScratch,

@@ -18,5 +18,7 @@ export interface Driver {
   deleteSide(name: SideFile): Promise<void>;
   /** Makes `target` a copy of this database, in one transaction. Neither may be in use meanwhile. */
   copyTo(target: Driver): Promise<void>;
+  /** The same from a second connection, so that this one stays in use. It needs a write-ahead log. */
+  copyBeside?(target: Driver): Promise<void>;
   close(): Promise<void>;
 }

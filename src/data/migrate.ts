@@ -3,7 +3,8 @@ import type { Driver } from './driver';
 import shipped from './migrations.json';
 import { transaction } from './transaction';
 
-const versionOf = async (driver: Driver) => Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
+export const versionOf = async (driver: Driver) =>
+  Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
 
 /**
  * If the database is due a migration, copies it aside first, in place of the copy from the last one. A

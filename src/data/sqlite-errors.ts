@@ -17,3 +17,8 @@ export function explain(error: unknown): unknown {
   const code = MEANINGS.find(([words]) => words.test(String(cause)))?.[1];
   return code ? new AppError(code, { cause }) : plain;
 }
+
+export function lacksRoom(failure: unknown): boolean {
+  const error = explain(failure);
+  return error instanceof AppError && ['storageFull', 'storageFailed'].includes(error.code);
+}

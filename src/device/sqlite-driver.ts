@@ -22,11 +22,22 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: stri
     await database.execAsync(
       `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;`,
     );
-    return driverOver(database, name);
+    const driver = driverOver(database, name);
+    if (journalMode === 'WAL') driver.copyBeside = (target) => copyFromNewConnection(name, target);
+    return driver;
   } catch (cause) {
     // expo-sqlite would hand this same connection to the next attempt.
     await Promise.allSettled([database?.closeAsync()]);
     throw new AppError('databaseUnavailable', { cause });
+  }
+}
+
+async function copyFromNewConnection(name: string, target: Driver): Promise<void> {
+  const sourceDatabase = await openDatabaseAsync(`${name}.db`, { useNewConnection: true });
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase: connections.get(target)! });
+  } finally {
+    await sourceDatabase.closeAsync();
   }
 }
 

@@ -6,6 +6,7 @@ import { dayInIndia } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
+import { giveScreenATurn } from './screen-turn';
 
 type Stopped = 'lost' | 'failed' | 'damaged';
 export type BackupStatus = 'idle' | 'writing' | Stopped;
@@ -98,7 +99,7 @@ function inBackground(signal: AbortSignal): Task {
   return {
     signal,
     async progress() {
-      await new Promise((resolve) => setTimeout(resolve));
+      await giveScreenATurn();
       if (signal.aborted) throw new Error('Stopped');
     },
   };

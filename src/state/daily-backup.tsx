@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { useScreenAwake } from '@/device/keep-awake';
 import { newBackupRunner, type BackupRunner, type BackupStatus } from './backup-runner';
 import { useDatabase } from './database';
 import { useShop } from './shop';
@@ -37,7 +38,18 @@ export function DailyBackupProvider({ children }: { children: ReactNode }) {
   }, [runner, hasFolder, today]);
 
   const value = useMemo(() => ({ ...runner, status }), [runner, status]);
-  return <DailyBackupContext value={value}>{children}</DailyBackupContext>;
+  return (
+    <DailyBackupContext value={value}>
+      {status === 'writing' && <StayAwake />}
+      {children}
+    </DailyBackupContext>
+  );
+}
+
+/** A phone that sleeps would stop the backup halfway. */
+function StayAwake() {
+  useScreenAwake();
+  return null;
 }
 
 export const useDailyBackup = () => use(DailyBackupContext);

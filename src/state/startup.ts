@@ -2,11 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { openDatabase, type Database } from '@/data/database';
 import type { Driver } from '@/data/driver';
 import { snapshotBeforeMigrating } from '@/data/migrate';
-import { rescueLanguage, rescueNumbers } from '@/data/recovery';
-import { explain } from '@/data/sqlite-errors';
+import { carryOver, rebuild, rescueSettings } from '@/data/recovery';
+import { explain, lacksRoom } from '@/data/sqlite-errors';
 import { clearCachedCopies } from '@/device/cached-copies';
 import { openDriver, openNextDriver, setDatabaseAside } from '@/device/database';
 import { AppError } from '@/domain/errors';
+import type { Task } from '@/domain/long-work';
 import { applyLanguage } from './language';
 
 export interface Unusable {
@@ -14,6 +15,10 @@ export interface Unusable {
   error: AppError;
   /** A new file, to restore a backup into. */
   next: Database;
+  /** Where the daily backups went, if that is known. */
+  backupPlace: string | undefined;
+  /** Fills `next` from the damaged file. */
+  repair(task: Task): Promise<void>;
   /** Makes `next` the shop's database. The old file stays as it is. */
   moveOn(): Promise<void>;
   retry(): void;
@@ -46,11 +51,6 @@ export function useStartup(): Startup {
 
 const noRoom = () => new AppError('noRoomToOpen');
 
-function lacksRoom(failure: unknown): boolean {
-  const error = explain(failure);
-  return error instanceof AppError && ['storageFull', 'storageFailed'].includes(error.code);
-}
-
 /** Resolves to the function that closes all that it has opened. */
 async function start(show: (startup: Startup) => void, retry: () => void) {
   let driver: Driver | undefined;
@@ -61,8 +61,12 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
     if (next) return;
     const moveOn = () => setDatabaseAside().then(retry);
     next = openNext(driver);
-    next.then(
-      (opened) => show({ stage: 'unusable', error, next: opened, moveOn, retry }),
+    Promise.all([next, rescueSettings(driver)]).then(
+      ([opened, kept]) => {
+        const repair = (task: Task) => (driver ? rebuild(driver, opened, task) : Promise.reject(error));
+        const backupPlace = kept?.backupFolder?.place;
+        show({ stage: 'unusable', error, next: opened, backupPlace, repair, moveOn, retry });
+      },
       (failure: unknown) => show({ stage: 'failed', error: lacksRoom(failure) ? noRoom() : error, retry }),
     );
   }
@@ -75,7 +79,7 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
     database = await openDatabase(driver, recoverFrom);
     show({ stage: 'open', database });
   } catch (failure) {
-    applyLanguage(await rescueLanguage(driver));
+    applyLanguage((await rescueSettings(driver))?.language ?? null);
     const cause = explain(failure);
     const error = cause instanceof AppError ? cause : new AppError('databaseUnavailable', { cause });
     if (error.code === 'storageFull') show({ stage: 'failed', error: noRoom(), retry });
@@ -88,7 +92,7 @@ async function openNext(old: Driver | undefined): Promise<Database> {
   const driver = await openNextDriver();
   try {
     const next = await openDatabase(driver);
-    await rescueNumbers(old, next);
+    if (old) await carryOver(old, next);
     return next;
   } catch (error) {
     await Promise.allSettled([driver.close()]);

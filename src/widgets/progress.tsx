@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScreenAwake } from '@/device/keep-awake';
 import type { Task } from '@/domain/long-work';
 import { t } from '@/i18n';
+import { giveScreenATurn } from '@/state/screen-turn';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Overlay } from '@/ui/overlay';
@@ -18,8 +19,7 @@ export function newTask(signal: AbortSignal, show: (percent: number) => void): T
   async function progress(done: number) {
     if (Math.abs(Date.now() - lastTurn) >= TURN_MS) {
       show(Math.min(100, Math.floor(done * 100)));
-      // Only a timer lets the screen draw: on a phone `setImmediate` is a microtask.
-      await new Promise((resolve) => setTimeout(resolve));
+      await giveScreenATurn();
       lastTurn = Date.now();
     }
     if (signal.aborted) throw new Error('Cancelled');

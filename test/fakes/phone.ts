@@ -30,6 +30,8 @@ const freshPhone = () => ({
   diskFull: false,
   /** `locked` fails at opening; `corrupt` opens and fails at the first statement. */
   databaseFault: null as 'locked' | 'corrupt' | null,
+  /** A copy of a database lasts until this resolves. */
+  copying: null as Promise<void> | null,
   /** What the owner picks from the gallery. Null is a cancel. */
   galleryImage: { width: 600, height: 600, fileSize: 40_000 } as FakeImage | null,
   /** What the owner had picked when Android closed the app. */
@@ -91,8 +93,14 @@ const freshPhone = () => ({
   printing: false,
   endOwnerPrompt: null as (() => void) | null,
   openSheets: [] as (() => void)[],
+  appState: 'active',
   appStateListeners: new Set<(state: string) => void>(),
 });
+
+function enter(state: string) {
+  phone.appState = state;
+  [...phone.appStateListeners].forEach((listener) => listener(state));
+}
 
 /** The phone under the app. Every test starts with a new one. */
 export const phone = {
@@ -100,9 +108,9 @@ export const phone = {
   closeShareSheet() {
     phone.openSheets.splice(0).forEach((close) => close());
   },
+  leaveApp: () => enter('background'),
   /** The owner leaves the app and comes back. Wrap it in `act`. */
   returnToApp(afterMs = 0) {
-    const enter = (state: string) => [...phone.appStateListeners].forEach((listener) => listener(state));
     enter('background');
     if (afterMs !== 0) jest.setSystemTime(Date.now() + afterMs);
     enter('active');

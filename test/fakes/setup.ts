@@ -69,8 +69,8 @@ jest.mock(
 Object.assign(NativeModules, { TextRecognition: mlKit });
 Object.assign(Linking, linking);
 Object.assign(Share, { share });
+Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 Object.assign(AppState, {
-  currentState: 'active',
   addEventListener(event: string, listener: (state: string) => void) {
     if (event === 'change') phone.appStateListeners.add(listener);
     return { remove: () => phone.appStateListeners.delete(listener) };

@@ -35,13 +35,17 @@ function native<T>(call: () => T): T {
 
 class NativeDatabase {
   sqlite!: Database.Database;
+  busy: unknown;
   private users = 1;
 
-  constructor(private path: string) {
+  constructor(
+    private path: string,
+    { useNewConnection = false } = {},
+  ) {
     if (phone.databaseFault === 'locked') throw codedError('ERR_OPEN_DATABASE', 'Could not open database');
     // Opening a path twice shares one connection.
     const open = connections.get(path);
-    if (open) {
+    if (open && !useNewConnection) {
       open.users++;
       return open;
     }
@@ -54,7 +58,7 @@ class NativeDatabase {
     } catch {
       // A damaged file opens, and fails at the app's first statement.
     }
-    connections.set(path, this);
+    if (!open) connections.set(path, this);
   }
 
   async initAsync() {}
@@ -89,7 +93,8 @@ class NativeStatement {
     return this.prepared;
   }
 
-  async runAsync(_database: NativeDatabase, params: Record<number, unknown>) {
+  async runAsync(database: NativeDatabase, params: Record<number, unknown>) {
+    await database.busy;
     const { statement } = this;
     const values = Object.values(params).map(bind);
     this.failure = undefined;
@@ -137,6 +142,8 @@ export const nativeSqlite = {
   defaultDatabaseDirectory: '/documents/SQLite',
   async backupDatabaseAsync(target: NativeDatabase, _name: string, source: NativeDatabase) {
     if (phone.diskFull) throw sqliteError('database or disk is full');
+    // SQLite holds a connection's mutex for as long as it copies from it.
+    await (source.busy = phone.copying);
     native(() => copyDatabase(source.sqlite, target.sqlite));
   },
   async deleteDatabaseAsync(path: string) {

@@ -152,6 +152,41 @@ if (Platform.OS === 'android') {
     await misses(/^No backup can be made/);
   });
 
+  test('data beyond repair is restored from the daily backup, which goes on and keeps that file', async () => {
+    const shop = await launchShop(1);
+    await turnOn();
+    await sees('Backup written and checked');
+    const [good] = inFolder();
+    screen.unmount();
+    await pass(100);
+    await shop.database.close();
+    damageTable(databasePath('paperless-billing.db'), 'bills');
+    await launch();
+    await tap('Repair', 'Choose a daily backup', /\d{4}, \d+:\d\d/, 'Replace all data');
+    await sees(/TC-0001/);
+    await pass(1500);
+    await until(() => expect(inFolder()).toEqual([good, expect.anything()]));
+  });
+
+  test('a bill is saved while the data is copied, and the backup ends behind another app', async () => {
+    await launchShop(1);
+    let endCopying;
+    phone.copying = new Promise((resolve) => (endCopying = resolve));
+    await turnOn();
+    await press('tab', 'Bills');
+    await tap('New bill', 'Add Masala Tea', 'Save');
+    await sees('TC-0002');
+    expect([inFolder().length, phone.keptAwake.size]).toEqual([0, 1]);
+
+    // From here no timer runs, as on Android.
+    await act(async () => {
+      phone.leaveApp();
+      endCopying();
+      for (let turn = 0; turn < 10_000; turn++) await null;
+    });
+    expect(inFolder()).toHaveLength(1);
+  });
+
   test('it says when access is lost, and goes on once the folder is picked again', async () => {
     await launchShop(1);
     await turnOn();

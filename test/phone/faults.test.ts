@@ -70,7 +70,7 @@ test('a full database says so, and the bill on the screen is saved once there is
 test('a file that is no database is explained, and stays as it is through a restore', async () => {
   const damaged = await restartAfter(spoilHeader);
   await sees('Your data is damaged');
-  await tap('Try again', 'Import backup');
+  await tap('Try again', 'Repair', 'Import backup');
   await type({ 'Last number used': '2' });
   await tap('Replace all data');
   await billTea('TC-0003');
@@ -81,7 +81,7 @@ test('a file that is no database is explained, and stays as it is through a rest
 
 test('an owner without a backup can start again, and the damaged file stays', async () => {
   const damaged = await restartAfter(spoilHeader);
-  await tap('I have no backup', 'Start again');
+  await tap('Repair', 'I have no backup', 'Start again');
   await button('Create your business');
   expect(readFileSync(path()).equals(damaged)).toBe(true);
 });
@@ -90,8 +90,18 @@ test('damage that a screen meets is explained, Try again leads away from it, and
   await restartAfter(() => damageTable(path(), 'bill_lines'));
   await tap(/TC-0002/);
   await sees('Your data is damaged');
-  await tap('Try again', /TC-0002/, 'Import backup', 'Replace all data');
+  await tap('Try again', /TC-0002/, 'Repair');
+  await sees('It could not be repaired');
+  await tap('Import backup', 'Replace all data');
   await billTea('TC-0003');
+});
+
+test('a damaged index is repaired with no bill lost, and the damaged file stays', async () => {
+  const damaged = await restartAfter(() => damageTable(path(), 'bills_by_date'));
+  await tap('Repair');
+  await sees(/TC-0002/, /TC-0001/);
+  await billTea('TC-0003');
+  expect(readFileSync(path()).equals(damaged)).toBe(true);
 });
 
 test('a newer database asks for an update, and stays as it is through a restore', async () => {

@@ -1,12 +1,12 @@
 import Database from 'better-sqlite3';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-/** Overwrites the first page of a table and of its indexes, as failing storage might. The file must be closed. */
+/** Overwrites the first page of an index, or of a table and its indexes, as failing storage might. The file must be closed. */
 export function damageTable(path: string, table: string): void {
   const database = new Database(path);
   const size = database.pragma('page_size', { simple: true }) as number;
   const pages = database
-    .prepare('select rootpage from sqlite_master where tbl_name = ? and rootpage > 0')
+    .prepare('select rootpage from sqlite_master where ? in (name, tbl_name) and rootpage > 0')
     .pluck()
     .all(table);
   database.close();

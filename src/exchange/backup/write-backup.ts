@@ -38,7 +38,7 @@ export function writeBackup(
       return { image: name };
     }
 
-    const tables = await readTables(copy);
+    const tables = await readTables(copy.driver);
     const total = sumOf(tables, ({ count }) => count);
     let done = 0;
     for (const { name, columns, count, nextPage } of tables) {

@@ -52,7 +52,7 @@ export const backup = {
   confirmTitle: 'Import this backup?',
   inFile: 'In the backup of {{when}}',
   onPhone: 'On this phone, to be replaced',
-  nothingOnPhone: 'This phone has no data to replace.',
+  nothingOnPhone: 'Nothing on this phone will be deleted.',
   counts: 'Bills:\u00a0{{bills}} · Products:\u00a0{{products}} · Customers:\u00a0{{customers}}',
   latest: 'Latest bill: {{number}}, on {{day}}',
   lost: 'These bills are not in the backup, and will be removed. You can undo this.\n{{bills}}',

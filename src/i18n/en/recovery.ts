@@ -1,8 +1,15 @@
 export const recovery = {
   damaged: {
     title: 'Your data is damaged',
-    body: 'Part of the data on this phone can no longer be read. Import your latest backup to go on billing.',
+    body: 'Part of the data on this phone can no longer be read. A repair may bring back every bill.',
   },
+  repair: 'Repair',
+  repairing: 'Repairing your data',
+  beyondRepair: {
+    title: 'It could not be repaired',
+    body: 'Import your latest backup to go on billing. Bills made after that backup will be missing.',
+  },
+  dailyBackups: 'Choose a daily backup',
   newer: {
     title: 'Update the app',
     body: 'Your bills were saved by a newer version of this app. Update it, and they will all be here. If you cannot, import a backup that this version made.',

@@ -47,7 +47,7 @@ export function BackupReminder() {
   if (count <= 0) return null;
   return (
     <Touchable onPress={offer} style={styles.corner}>
-      <Text variant="small" align="right">
+      <Text variant="small" color="primary" align="right">
         {t('safety.lacks', { count, bills: formatCount(count) })}
       </Text>
     </Touchable>

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { lacksRoom } from '@/data/sqlite-errors';
+import { askForFolder } from '@/device/folder';
 import type { ErrorCode } from '@/domain/errors';
 import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
@@ -9,12 +12,24 @@ import { UiProvider } from '@/ui/provider';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { useImportBackup } from '@/widgets/backup-actions';
+import { withProgress } from '@/widgets/progress';
+import { useFolderRestore } from '@/widgets/use-folder-restore';
 import { Trouble } from './trouble';
 
-const TROUBLES: Partial<Record<ErrorCode, 'damaged' | 'newer'>> = {
+type Kind = keyof typeof WAYS_OUT;
+
+const TROUBLES: Partial<Record<ErrorCode, Kind>> = {
   databaseDamaged: 'damaged',
   databaseNewer: 'newer',
 };
+
+/** A backup is a step back, so it comes first only when the data cannot be had. */
+const WAYS_OUT = {
+  damaged: ['repair', 'retry'],
+  beyondRepair: ['restore', 'retry'],
+  newer: ['retry', 'restore'],
+  unavailable: ['retry', 'restore'],
+} as const;
 
 /** Stands in for the whole app while the shop's database cannot be used. */
 export function RecoveryScreen(unusable: Unusable) {
@@ -27,9 +42,23 @@ export function RecoveryScreen(unusable: Unusable) {
   );
 }
 
-function Choices({ error, moveOn, retry }: Unusable) {
-  const trouble = TROUBLES[error.code] ?? 'unavailable';
+function Choices({ error, backupPlace, repair, moveOn, retry }: Unusable) {
+  const [trouble, setTrouble] = useState<Kind>(TROUBLES[error.code] ?? 'unavailable');
   const importBackup = useImportBackup(moveOn);
+  const { offerAll } = useFolderRestore(moveOn);
+  const restoreDaily = useAction(async (place: string) => {
+    await askForFolder(place);
+    await offerAll(place);
+  });
+  const tryRepair = useAction(async () => {
+    try {
+      if ((await withProgress(t('recovery.repairing'), repair)) === null) return;
+    } catch (failure) {
+      if (lacksRoom(failure)) throw failure;
+      return setTrouble('beyondRepair');
+    }
+    await moveOn();
+  });
   const startAgain = useAction(async () => {
     const sure = await confirm({
       title: t('recovery.startTitle'),
@@ -40,8 +69,13 @@ function Choices({ error, moveOn, retry }: Unusable) {
     });
     if (sure) await moveOn();
   });
-  // Otherwise the data is most likely whole, and a backup would be a step back.
-  const damaged = trouble === 'damaged';
+  const ways = {
+    repair: { label: t('recovery.repair'), onPress: tryRepair },
+    retry: { label: t('common.tryAgain'), onPress: retry },
+    restore: { label: t('backup.import'), onPress: importBackup },
+  };
+  const [main, other] = WAYS_OUT[trouble];
+  const restores = trouble !== 'damaged';
 
   return (
     <ScrollScreen
@@ -49,9 +83,8 @@ function Choices({ error, moveOn, retry }: Unusable) {
       title={t('common.appName')}
       footer={
         <>
-          {!damaged && <Button label={t('common.tryAgain')} onPress={retry} />}
-          <Button kind={damaged ? undefined : 'tinted'} label={t('backup.import')} onPress={importBackup} />
-          {damaged && <Button kind="tinted" label={t('common.tryAgain')} onPress={retry} />}
+          <Button {...ways[main]} />
+          <Button kind="tinted" {...ways[other]} />
         </>
       }
     >
@@ -59,9 +92,14 @@ function Choices({ error, moveOn, retry }: Unusable) {
         <Trouble
           title={t(`recovery.${trouble}.title`)}
           body={t(`recovery.${trouble}.body`)}
-          notes={[t('recovery.kept'), t('recovery.whereIsBackup')]}
+          notes={[t('recovery.kept'), ...(restores ? [t('recovery.whereIsBackup')] : [])]}
         />
-        {trouble !== 'newer' && <Button kind="plain" label={t('recovery.noBackup')} onPress={startAgain} />}
+        {restores && backupPlace !== undefined && (
+          <Button kind="plain" label={t('recovery.dailyBackups')} onPress={() => restoreDaily(backupPlace)} />
+        )}
+        {restores && trouble !== 'newer' && (
+          <Button kind="plain" label={t('recovery.noBackup')} onPress={startAgain} />
+        )}
       </Stack>
     </ScrollScreen>
   );
