@@ -24,6 +24,7 @@ type RowError =
   | 'rowNotYesOrNo'
   | 'rowNotSide'
   | 'rowShifted'
+  | 'rowOtherTable'
   | 'rowLettersLost'
   | 'rowDigitsLost'
   | 'rowSameName'

@@ -540,6 +540,7 @@ const words: Catalogue['words'] = {
     rowDigitsLost: 'Excel ने यह नंबर छोटा कर दिया है। .xlsx फ़ाइल ही इम्पोर्ट करें, या कॉलम को Text बनाएँ।',
     rowSameName: '{{name}} लाइन {{row}} में भी है। एक ही रखें, या नाम बदलें।',
     rowSameBarcode: '{{name}} का बारकोड वही है जो लाइन {{row}} में है।',
+    rowOtherTable: 'लाइन {{row}} से दूसरी टेबल शुरू होती है, जिसके कॉलम अलग हैं। उसे अलग फ़ाइल बनाकर लाएँ।',
   },
   estimates: {
     new: 'नया एस्टिमेट',

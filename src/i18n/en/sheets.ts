@@ -35,6 +35,7 @@ export const sheetErrors: Record<SheetError, string> = {
   rowDigitsLost: 'Excel has shortened this number. Import the .xlsx itself, or format the column as Text.',
   rowSameName: '{{name}} is on row {{row}} too. Keep one, or change a name.',
   rowSameBarcode: '{{name}} has the same barcode as row {{row}}.',
+  rowOtherTable: 'Another table, with other columns, starts on row {{row}}. Import it as a file of its own.',
 };
 
 export const sheets = {
