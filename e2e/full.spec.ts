@@ -3,15 +3,15 @@ import Database from 'better-sqlite3';
 import { examine } from '../test/support/whole';
 import { App } from './support/app';
 import { copyDatabaseTo, replaceDatabase } from './support/database-file';
-import { openProfile } from './support/profile';
 import { expect, test } from './support/test';
 
 // Chromium keeps a megabyte in hand for each file, so a bill is made to need more than that. The smaller
 // fits in SQLite's cache and fails at COMMIT, and the larger fails in the middle of its statement.
 for (const bytes of [1_500_000, 20_000_000]) {
-  test(`a browser without room for ${bytes} bytes says so, and keeps the bill until there is`, async () => {
-    const info = test.info();
-    const context = await openProfile(info);
+  test(`a browser without room for ${bytes} bytes says so, and keeps the bill until there is`, async ({
+    openProfile,
+  }, info) => {
+    const context = await openProfile();
     const [page, path] = [context.pages()[0], info.outputPath('shop.db')];
     const app = new App(page);
     await app.start();

@@ -2,7 +2,6 @@ import { seeded } from '../test/support/random';
 import { examine } from '../test/support/whole';
 import { App } from './support/app';
 import { copyDatabaseTo } from './support/database-file';
-import { openProfile } from './support/profile';
 import { expect, test } from './support/test';
 
 const KILLS = Number(process.env.KILLS ?? 3);
@@ -25,14 +24,15 @@ async function billForEver() {
   }
 }
 
-test(`a browser killed ${KILLS} times loses no acknowledged bill and skips no number`, async () => {
-  const info = test.info();
+test(`a browser killed ${KILLS} times loses no acknowledged bill and skips no number`, async ({
+  openProfile,
+}, info) => {
   test.setTimeout(60_000 + KILLS * 30_000);
   const random = seeded(Number(process.env.SEED ?? 1));
   let [acknowledged, cutShort] = [0, 0];
 
   for (let kills = 0; ; kills++) {
-    const context = await openProfile(info);
+    const context = await openProfile();
     const page = context.pages()[0];
     const app = new App(page);
     await page.exposeFunction('acknowledge', (number) => (acknowledged = number));

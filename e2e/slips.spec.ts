@@ -59,3 +59,60 @@ test('a double tap that opens a sheet does not record the payment on it', async 
   await app.tap('Close');
   await app.sees(/^Owes you/, '₹15');
 });
+
+test('a double tap on a minus takes off one line, and its Undo ends with the bill', async ({ page }) => {
+  await page.clock.install();
+  const app = new App(page);
+  await app.start({ name: 'Tea Corner' });
+  await app.tap('New bill');
+  await app.addNewItem({ name: 'Soap', price: '30' });
+  await app.addNewItem({ name: 'Rice', price: '60' });
+  await doubleTap(app, app.button('One less Soap'), app.button('Undo'));
+  await app.tap('Save');
+  await app.sees('0001', '₹60.00');
+  expect(await app.button('Undo').count()).toBe(0);
+});
+
+test('a tap on an error dismisses it, and presses nothing underneath', async ({ page }) => {
+  const app = new App(page);
+  await app.start({ name: 'Tea Corner' });
+  await app.tap('New bill', 'Save');
+  await app.sees('Add at least one item.');
+  await page.touchscreen.tap(28, 28);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(app.button('New item')).toBeVisible();
+});
+
+test('a name alone does not put a namesake’s GSTIN on a bill unasked', async ({ page }) => {
+  const app = new App(page);
+  await app.start();
+  await app.addProducts({ name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
+  await app.tap('New bill', 'Add Tea', 'Customer');
+  await app.type({
+    'Customer name': 'Traders',
+    'Customer GSTIN': '29ABCDE1234F1ZW',
+    'Customer address': 'Mysuru',
+  });
+  await app.tap('Done', 'Save', 'Next bill', 'Add Tea', 'Customer');
+  await app.type({ 'Customer name': 'traders' });
+  await app.tap('Done', 'No, a new customer');
+  await app.sees(/^Traders is already a customer/);
+  await app.tap('Done');
+  await page
+    .getByRole('dialog', { name: 'Is this someone you know?' })
+    .getByRole('button', { name: 'Use Traders' })
+    .click();
+  await app.tap('Customer', 'Remove', 'Save');
+  await app.sees('TC-0002', 'Cash customer', 'CGST 2.5%');
+});
+
+test('“₹ worth” can be tapped before the amount is typed', async ({ page }) => {
+  const app = new App(page);
+  await app.start({ name: 'Kirana' });
+  await app.tap('New bill', 'New item', 'Discount, unit');
+  await app.type({ Name: 'Sugar', Price: '40', Unit: 'kg' });
+  await app.tap('₹ worth');
+  await expect(app.field('Quantity')).toBeFocused();
+  await page.keyboard.type('20');
+  await app.sees('0.5 kg comes to ₹20.00');
+});

@@ -1,13 +1,20 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, chromium, expect, type BrowserContext } from '@playwright/test';
 
 import { watchForeignRequests } from './foreign-requests';
+
+interface Fixtures {
+  expectedError: RegExp | undefined;
+  failOnErrors: void;
+  /** A browser of its own, whose files are on disk. Those of a test's usual browser are in memory. */
+  openProfile(): Promise<BrowserContext>;
+}
 
 /**
  * Playwright's `test`, failing also on any uncaught error or console error, in any tab, and on any
  * request to another origin.
  * A test that provokes an error on purpose names it: `test.use({ expectedError: /disk is full/ })`.
  */
-export const test = base.extend<{ expectedError: RegExp | undefined; failOnErrors: void }>({
+export const test = base.extend<Fixtures>({
   expectedError: [undefined, { option: true }],
   failOnErrors: [
     async ({ context, baseURL, expectedError }, runTest) => {
@@ -26,6 +33,16 @@ export const test = base.extend<{ expectedError: RegExp | undefined; failOnError
     },
     { auto: true },
   ],
+  async openProfile({ launchOptions, viewport, serviceWorkers, baseURL }, runTest, info) {
+    const foreign: string[][] = [];
+    await runTest(async () => {
+      const options = { ...launchOptions, viewport, serviceWorkers, baseURL };
+      const context = await chromium.launchPersistentContext(info.outputPath('profile'), options);
+      foreign.push(watchForeignRequests(context, baseURL!));
+      return context;
+    });
+    expect(foreign.flat(), 'requests to another origin').toEqual([]);
+  },
 });
 
 export { expect };

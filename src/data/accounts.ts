@@ -7,7 +7,6 @@ import { reversalOf } from './receipts';
 import { billLines, bills, payments } from './schema';
 
 const { id, number, date, kind, grandTotal, owed, payLater } = bills;
-const liveFor = (customerId: string) => and(eq(bills.customerId, customerId), eq(bills.status, 'final'));
 
 const ITEMS_NAMED = 3;
 // Drizzle leaves the table's name off a column here, so the outer one is written out.
@@ -21,9 +20,12 @@ export async function readAccount(db: Db, customer: Pick<Customer, 'id' | 'openi
   const entries = [...(await charges(db, customer.id)), ...(await money(db, customer.id))];
   return withBalances(
     customer.opening,
-    entries.filter(({ amount }) => amount !== 0),
+    entries.filter(({ what, amount }) => amount !== 0 || what === 'cancelled'),
   );
 }
+
+/** A bill that was cancelled off their tab may be on a statement that they hold, so it is still named. */
+const cancelled = sql`${bills.status} = 'cancelled'`;
 
 /** The unmarked part of a bill is no due, so it is not charged. */
 function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
@@ -32,16 +34,18 @@ function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
       id,
       date,
       at: bills.issuedAt,
-      what: sql<AccountEntry['what']>`${kind}`,
+      what: sql<AccountEntry['what']>`iif(${cancelled}, 'cancelled', ${kind})`,
       means: sql<null>`null`,
       billId: id,
       number,
       items,
       receiptId: sql<null>`null`,
-      amount: sql<number>`iif(${kind} = 'bill', ${grandTotal} - iif(${payLater}, 0, ${owed}), -${grandTotal})`,
+      amount: sql<number>`iif(${cancelled}, 0, iif(${kind} = 'bill', ${grandTotal} - iif(${payLater}, 0, ${owed}), -${grandTotal}))`,
     })
     .from(bills)
-    .where(and(liveFor(customerId), ne(kind, 'estimate')))
+    .where(
+      and(eq(bills.customerId, customerId), ne(kind, 'estimate'), sql`(${payLater} or not ${cancelled})`),
+    )
     .orderBy(date, bills.entry);
 }
 
@@ -104,6 +108,6 @@ export function listUnmarked(db: Db, customerId: string) {
   return db
     .select({ id, number, date, owed })
     .from(bills)
-    .where(and(liveFor(customerId), isUnmarked))
+    .where(and(eq(bills.customerId, customerId), isUnmarked))
     .orderBy(asc(date), asc(bills.entry));
 }

@@ -1,6 +1,7 @@
 // What the constraints of one row cannot see. Each check is one query, so it holds no rows in memory.
 import { and, eq, getTableName, gt, is, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias, getTableConfig, SQLiteTable, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { blankDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { invalid, quoted } from './backup-tables';
@@ -8,7 +9,7 @@ import type { Db } from './database';
 import * as schema from './schema';
 import { getSettings } from './settings';
 
-const { billLines, bills, companies, customers, payments, receivables, series } = schema;
+const { billLines, bills, companies, customers, drafts, payments, receivables, series } = schema;
 const TABLES = Object.values<unknown>(schema)
   .filter((value) => is(value, SQLiteTable))
   .map((table) => getTableConfig(table));
@@ -19,6 +20,8 @@ export async function checkConsistent(db: Db, task: Task): Promise<void> {
     checkValues,
     checkDates,
     checkLines,
+    checkPricing,
+    checkDrafts,
     checkPayments,
     checkOwed,
     checkBalances,
@@ -75,6 +78,33 @@ function checkLines(db: Db) {
       (select sum(${gross}), sum(${discount}), sum(${taxable}), sum(${cgst}), sum(${sgst}), sum(${igst})
        from ${billLines} where ${billLines.billId} = ${bills.id})`,
   );
+}
+
+/** Each line multiplies out, and its tax is at its rate and under the bill's heads. A note's tax follows its bill's. */
+function checkPricing(db: Db) {
+  const { qtyMilli, ratePaise, worthPaise, gross, gstBp, taxable, cgst, sgst, igst } = billLines;
+  const taxAmiss = sql`abs(${cgst} + ${sgst} + ${igst} - ${taxable} * ifnull(${gstBp}, 0) / 1e4) > 2`;
+  return refuseBillWhere(
+    db,
+    sql`exists (select 1 from ${billLines} where ${billLines.billId} = ${bills.id} and (
+      abs(${gross} - ifnull(${worthPaise}, ${qtyMilli} * ${ratePaise} / 1e3)) > 1
+      or ${bills.kind} <> 'creditNote' and ${taxAmiss}
+      or iif(${bills.interState}, ${cgst}, ${igst}) <> 0))`,
+  );
+}
+
+/** The Bills tab prices every draft, so one that is no draft would keep it from opening. */
+async function checkDrafts(db: Db) {
+  const stored = await db.select().from(drafts).innerJoin(companies, eq(companies.id, drafts.companyId));
+  for (const {
+    drafts: { id, draft },
+    companies: company,
+  } of stored) {
+    const isWhole =
+      Object.keys(blankDraft(id, company)).every((key) => key in draft) && Array.isArray(draft.lines);
+    if (!isWhole || draft.id !== id || !draft.lines.every((line) => typeof line?.name === 'string'))
+      throw invalid('drafts');
+  }
 }
 
 function checkPayments(db: Db) {

@@ -1,7 +1,7 @@
 // What the owner is shown, and asked, before one set of data replaces another.
 import { and, desc, eq, gt, inArray, lt, max } from 'drizzle-orm';
 import type { Holdings, Losses, OpenSeries } from '@/domain/backup';
-import type { Day } from '@/domain/dates';
+import type { Period } from '@/domain/dates';
 import type { Task } from '@/domain/long-work';
 import { KINDS, seriesOf, formatNumber } from '@/domain/numbering';
 import type { Database, Db } from './database';
@@ -48,8 +48,8 @@ export async function billsAfter(db: Db, entry: number): Promise<Losses> {
   return { count: await db.$count(bills, after), newest: newest.map(({ number }) => number) };
 }
 
-/** The phone's bills that `other` does not have. */
-export async function billsMissingFrom(other: Database, phone: Database, task: Task): Promise<Losses> {
+/** The phone's bills that none of the `others` has. */
+export async function billsMissingFrom(others: Database[], phone: Database, task: Task): Promise<Losses> {
   const losses: Losses = { count: 0, newest: [] };
   const end = (await phone.read(lastEntryIn)) + 1;
   for (let before = end; ;) {
@@ -63,10 +63,12 @@ export async function billsMissingFrom(other: Database, phone: Database, task: T
     );
     if (page.length === 0) return losses;
     const ids = page.map(({ id }) => id);
-    const shared = await other.read((db) =>
-      db.select({ id: bills.id }).from(bills).where(inArray(bills.id, ids)),
+    const shared = await Promise.all(
+      others.map((other) =>
+        other.read((db) => db.select({ id: bills.id }).from(bills).where(inArray(bills.id, ids))),
+      ),
     );
-    const present = new Set(shared.map(({ id }) => id));
+    const present = new Set(shared.flat().map(({ id }) => id));
     for (const { id, number } of page) {
       if (!present.has(id) && ++losses.count <= NUMBERS_SHOWN) losses.newest.push(number);
     }
@@ -87,18 +89,18 @@ export async function companiesBilledOn(phone: Db, backup: Db): Promise<string[]
   return [...ids];
 }
 
-/** The series from which companies other than the `known` would number their next bills. */
-export async function openSeriesIn(db: Db, known: string[], today: Day): Promise<OpenSeries[]> {
+/** The series that companies other than the `known` may have used after the backup. April can have begun another. */
+export async function openSeriesIn(db: Db, known: string[], since: Period): Promise<OpenSeries[]> {
   const open: OpenSeries[] = [];
   for (const company of await db.select().from(companies).orderBy(companies.createdAt)) {
     if (company.archived || known.includes(company.id)) continue;
-    for (const kind of KINDS) {
-      const { companyId, name, highestUsed } = await readSeries(
-        db,
-        company.id,
-        seriesOf(company, kind, today),
-      );
-      if (kind !== 'bill' && highestUsed === 0) continue;
+    const kinds = new Map(
+      KINDS.flatMap((kind) =>
+        [since.from, since.to].map((day) => [seriesOf(company, kind, day), kind] as const),
+      ),
+    );
+    for (const [name, kind] of kinds) {
+      const { companyId, highestUsed } = await readSeries(db, company.id, name);
       const last = await db
         .select({ date: bills.date })
         .from(bills)

@@ -1,13 +1,15 @@
 // Replacing all data, and undoing that. Each ends in one copy of a whole database, which is one transaction.
-import type { UsedNumber } from '@/domain/backup';
+import type { Losses, UsedNumber } from '@/domain/backup';
 import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
-import { lastEntryIn } from './backup-compare';
+import { billsMissingFrom, lastEntryIn } from './backup-compare';
 import { openDatabase, type Database, type Db, type Tx } from './database';
 import type { Driver } from './driver';
+import { versionOf } from './migrate';
 import { companies, series, settings } from './schema';
 import { markUsed } from './series';
 import { changeSettings, getSettings } from './settings';
+import { isDamage } from './sqlite-errors';
 
 /** Settings that are about one phone at one moment. A backup neither carries nor restores them. */
 const PHONE_SETTINGS = {
@@ -21,8 +23,8 @@ const PHONE_SETTINGS = {
 
 /** Those of them that stay as they are when the data is replaced. */
 async function lastingSettings(phone: Db) {
-  const { backupFolder, appLock } = await getSettings(phone);
-  return { backupFolder, appLock };
+  const { backupFolder, appLock, language } = await getSettings(phone);
+  return { backupFolder, appLock, ...(language !== null && { language }) };
 }
 
 /** For a snapshot that is about to be backed up. */
@@ -64,7 +66,7 @@ export function replaceAllData(
       await task.progress(0.1);
       await db.driver.deleteSide(keptIn);
       await closing(await db.driver.openSide(keptIn), (kept) => db.driver.copyTo(kept));
-      await task.progress(0.5);
+      await task.progress(1);
       await incoming.exclusive(({ driver }) => driver.copyTo(db.driver));
     } catch (error) {
       await Promise.allSettled([db.driver.deleteSide(keptIn)]);
@@ -79,20 +81,39 @@ export function undoImport(phone: Database, task: Task): Promise<void> {
   return phone.exclusive(async (db) => {
     const { lastImport } = await getSettings(db);
     if (!lastImport) throw new AppError('notFound');
-    await closing(await db.driver.openSide(lastImport.keptIn), async (driver) => {
-      // A file that has gone would open as an empty one, and must not replace anything.
-      if ((await driver.query('PRAGMA user_version', []))[0]?.[0] === 0) throw new AppError('notFound');
-      // This migrates it, if the app was updated since.
-      const kept = await openDatabase(driver);
+    await withKept(await db.driver.openSide(lastImport.keptIn), async (kept) => {
+      if (!kept) throw new AppError('notFound');
       await kept.write(async (tx) => {
         await carryNumbers(db, tx);
         await changeSettings(tx, { ...(await lastingSettings(db)), lastImport: null, interruptedForm: null });
       });
-      await task.progress(0.3);
-      await driver.copyTo(db.driver);
+      await task.progress(1);
+      await kept.exclusive(({ driver }) => driver.copyTo(db.driver));
     });
     await Promise.allSettled([db.driver.deleteSide(lastImport.keptIn), shrinkLog(db)]);
   });
+}
+
+/** The bills that only Undo can bring back. Another import takes the place of that Undo. */
+export async function billsOnlyKept(phone: Database, incoming: Database, task: Task): Promise<Losses | null> {
+  const { lastImport } = await phone.read(getSettings);
+  if (!lastImport) return null;
+  try {
+    const file = await phone.read(({ driver }) => driver.openSide(lastImport.keptIn));
+    return await withKept(file, async (kept) => kept && billsMissingFrom([phone, incoming], kept, task));
+  } catch (failure) {
+    // Damage may be why that data was replaced.
+    if (isDamage(failure)) return null;
+    throw failure;
+  }
+}
+
+/** Opens the data that an import replaced, and migrates it if the app was updated since. Null if it has gone. */
+function withKept<T>(file: Driver, work: (kept: Database | null) => Promise<T>): Promise<T> {
+  // A file that has gone opens as an empty one.
+  return closing(file, async (driver) =>
+    work((await versionOf(driver)) === 0 ? null : await openDatabase(driver)),
+  );
 }
 
 /** Makes every number that was used in `from` count as used in `into`. */
@@ -115,9 +136,9 @@ export async function carryNumbers(from: Db, into: Tx): Promise<void> {
 /** The copy went through the write-ahead log, which would otherwise stay as large as the data. */
 const shrinkLog = (db: Db) => db.driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 
-async function closing(driver: Driver, work: (driver: Driver) => Promise<void>) {
+async function closing<T>(driver: Driver, work: (driver: Driver) => Promise<T>): Promise<T> {
   try {
-    await work(driver);
+    return await work(driver);
   } finally {
     await Promise.allSettled([driver.close()]);
   }

@@ -4,7 +4,6 @@ import { AppError } from '@/domain/errors';
 import {
   checkPayment,
   checkWithin,
-  isPaidDue,
   METHODS,
   tenderFor,
   type GiveBack,
@@ -13,7 +12,7 @@ import {
   type Tender,
 } from '@/domain/payments';
 import { refreshSearch } from './bill-search';
-import type { Moment, Tx } from './database';
+import type { Db, Moment, Tx } from './database';
 import {
   actOf,
   changeStanding,
@@ -27,7 +26,8 @@ import {
   type BillStanding,
   type Entry,
 } from './ledger';
-import { bills } from './schema';
+import { reversalOf } from './receipts';
+import { bills, payments } from './schema';
 
 async function getLiveBill(tx: Tx, billId: string): Promise<BillStanding> {
   const bill = await getStanding(tx, billId);
@@ -73,23 +73,50 @@ export async function markBill(
   await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now, day });
 }
 
-/** All the money on the bill really came by `means`. It stays in the takings of the day on which it came. */
-export async function switchMeans(tx: Tx, billId: string, means: Method, moment: Moment): Promise<void> {
-  const bill = await getLiveBill(tx, billId);
-  const entries = (await holdingsOf(tx, billId))
-    .filter((held) => held.means !== means && held.means !== 'waiver')
-    .flatMap((held): Entry[] => [
-      { ...held, billId, reason: 'reversal', amount: -held.amount },
-      { ...held, billId, reason: 'payment', means },
-    ]);
-  await post(tx, actOf(bill.companyId, moment), entries);
+/**
+ * What a wrong tap put on the bill: its latest payment that stands. Once money has moved or gone back, payments can
+ * no longer be told apart, and it is all that the bill holds, with no `receiptId`.
+ */
+export async function latestPayment(db: Db, billId: string) {
+  const rows = await db.select().from(payments).where(eq(payments.billId, billId)).orderBy(payments.entry);
+  const standing = new Set(rows.map((row) => row.receiptId));
+  for (const id of standing) if (standing.delete(reversalOf(id))) standing.delete(id);
+  const receiptId = [...standing].at(-1);
+  const held = rows.filter((row) => row.receiptId === receiptId);
+  if (receiptId && held.every(({ reason }) => reason === 'payment')) return { receiptId, held };
+  const all = await holdingsOf(db, billId);
+  return { receiptId: null, held: all.filter(({ means, amount }) => means !== 'waiver' && amount !== 0) };
 }
 
-/** One step back: a due that was paid by a wrong tap is a due again, and any other bill is unmarked. */
+/** Gives what it has taken off the bill. */
+async function reverseLatest(tx: Tx, bill: BillStanding, { now, newId }: Moment): Promise<Entry[]> {
+  const { receiptId, held } = await latestPayment(tx, bill.id);
+  const taken = held.map(({ date, means, amount }) => ({ date, means, amount, billId: bill.id }));
+  await post(
+    tx,
+    { companyId: bill.companyId, receiptId: receiptId ? reversalOf(receiptId) : newId(), now },
+    taken.map((entry) => ({ ...entry, reason: 'reversal', amount: -entry.amount })),
+  );
+  return taken.map((entry) => ({ ...entry, reason: 'payment' }));
+}
+
+/** The latest payment really came by `means`. It stays in the takings of the day on which it came. */
+export async function switchMeans(tx: Tx, billId: string, means: Method, moment: Moment): Promise<void> {
+  const bill = await getLiveBill(tx, billId);
+  const taken = await reverseLatest(tx, bill, moment);
+  await post(
+    tx,
+    actOf(bill.companyId, moment),
+    taken.map((entry) => ({ ...entry, means })),
+  );
+}
+
+/** One step back: the latest payment or, with none left, Pay later. */
 export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promise<void> {
-  const wasDue = isPaidDue(await getStanding(tx, billId));
-  await unmarkBill(tx, billId, moment);
-  if (wasDue) await markBill(tx, billId, 'later', moment);
+  const bill = await getLiveBill(tx, billId);
+  if (bill.paidCash + bill.paidUpi === 0) return unmarkBill(tx, billId, moment);
+  await reverseLatest(tx, bill, moment);
+  await rebalance(tx, bill.customerId);
 }
 
 /** Reverses all that was taken on the bill and leaves it unmarked. Receipts set against it return to the customer. */

@@ -1,5 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import {
+  chargesGst,
   sellerOf,
   type Artwork,
   type Company,
@@ -11,6 +12,7 @@ import { dayInIndia } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import { seriesOf } from '@/domain/numbering';
 import type { Db, Moment, Tx } from './database';
+import { setDraftsInclusive } from './drafts';
 import { deleteImage, readImage, storeImage } from './images';
 import { bills, companies, sellers } from './schema';
 import { readSeries, setNextNumber } from './series';
@@ -116,6 +118,7 @@ export async function saveCompany(tx: Tx, id: string, input: CompanyInput, momen
     .onConflictDoUpdate({ target: companies.id, set });
   if (sellerChanged) await tx.insert(sellers).values({ companyId: id, version: sellerVersion, ...seller });
   if (!before) await changeSettings(tx, { activeCompanyId: id });
+  else if (!chargesGst(before)) await setDraftsInclusive(tx, id, gstInclusiveDefault);
 }
 
 /** Under one GSTIN no number may repeat, so a prefix that another company has or has billed with is taken. */

@@ -6,13 +6,14 @@ import { getCustomer, saveCustomer } from './customers';
 import type { Db, Tx } from './database';
 import { changeProduct, getProduct } from './products';
 
-/** A line without a code takes the one that its product has now. */
-export async function withKnownCodes<Line extends DraftLine>(db: Db, lines: Line[]): Promise<Line[]> {
+/** A line without a code or a rate takes the one that its product has now. */
+export async function withKnownDetails<Line extends DraftLine>(db: Db, lines: Line[]): Promise<Line[]> {
   const known: Line[] = [];
-  for (const line of lines)
-    known.push(
-      line.hsn || !line.productId ? line : { ...line, hsn: (await getProduct(db, line.productId)).hsn },
-    );
+  for (const line of lines) {
+    const product =
+      line.productId && (!line.hsn || line.gstBp === null) ? await getProduct(db, line.productId) : line;
+    known.push({ ...line, hsn: line.hsn || product.hsn, gstBp: line.gstBp ?? product.gstBp });
+  }
   return known;
 }
 
@@ -42,6 +43,6 @@ export async function suggestCorrection(db: Db, { customerId, customerGstin, lin
   const known = customerId ? (await getCustomer(db, customerId)).gstin : '';
   return {
     customerGstin: isMendOf(customerGstin, known) ? known : customerGstin,
-    lines: await withKnownCodes(db, lines),
+    lines: await withKnownDetails(db, lines),
   };
 }

@@ -1,8 +1,7 @@
-import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Draft } from '@/domain/bill';
 import {
   isSamePerson,
-  MAX_SLIPS,
   mayBeTypo,
   nameKey,
   withBlanksFilled,
@@ -111,11 +110,10 @@ export async function findLookalikes(
   person: Pick<Customer, 'name' | 'phone'>,
 ): Promise<Customer[]> {
   const key = nameKey(person.name);
-  const nearLength = sql`abs(length(${customers.nameKey}) - ${key.length}) <= ${MAX_SLIPS}`;
   const candidates = await db
     .select({ id, phone, key: customers.nameKey })
     .from(customers)
-    .where(and(eq(companyId, company), or(nearLength, person.phone ? eq(phone, person.phone) : undefined)));
+    .where(eq(companyId, company));
   const likeness = (other: (typeof candidates)[number]) =>
     Number(other.key === key) + Number(person.phone !== '' && other.phone === person.phone);
   const alike = candidates

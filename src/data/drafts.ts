@@ -1,4 +1,4 @@
-import { and, desc, eq, notExists } from 'drizzle-orm';
+import { and, desc, eq, notExists, sql } from 'drizzle-orm';
 import type { Draft } from '@/domain/bill';
 import type { Db, Tx } from './database';
 import { bills, drafts } from './schema';
@@ -43,6 +43,14 @@ export async function parkUnfinished(tx: Tx): Promise<boolean> {
     .where(and(eq(drafts.parked, false), isNewBill(tx)))
     .returning({ id: drafts.id });
   return parked.length > 0;
+}
+
+/** For drafts begun before the company charged GST, on which the owner had no say in this. */
+export async function setDraftsInclusive(tx: Tx, companyId: string, inclusive: boolean): Promise<void> {
+  await tx
+    .update(drafts)
+    .set({ draft: sql`json_set(${drafts.draft}, '$.gstInclusive', json(${String(inclusive)}))` })
+    .where(eq(drafts.companyId, companyId));
 }
 
 const remove = prepared((db) => db.delete(drafts).where(eq(drafts.id, param('id'))));

@@ -172,7 +172,30 @@ test('undoing a payment on a tab brings the due back, and undoing again unmarks 
   expect(await shop.get(bill.id)).toMatchObject({ payLater: false, owed: 10_000 });
 });
 
+test('a wrong tap is put right without touching an earlier part payment', async () => {
+  const bill = await onTab(1260);
+  await pay(bill, { cash: 50_000 });
+  shop.now = noonOn('2027-01-07');
+  await pay(bill, { cash: 76_000 });
+  await shop.write((tx) => switchMeans(tx, bill.id, 'upi', shop));
+  expect(await shop.get(bill.id)).toMatchObject({ paidCash: 50_000, paidUpi: 76_000 });
+  await shop.write((tx) => undoPayment(tx, bill.id, shop));
+  expect([await balanceOf(bill.customerId), await takings(), await takings('2027-01-07')]).toEqual([
+    760,
+    { cash: 50_000, upi: 0 },
+    { cash: 0, upi: 0 },
+  ]);
+});
+
 describe('a customer’s account', () => {
+  test('still names a bill that was on it and has been cancelled', async () => {
+    const bill = await onTab(200);
+    await shop.write((tx) => cancelBill(tx, bill.id, shop));
+    expect(await shop.read((db) => readAccount(db, { id: bill.customerId, opening: 0 }))).toMatchObject([
+      { what: 'cancelled', number: 'TC-0001', amount: 0, balance: 0 },
+    ]);
+  });
+
   test('does not count a reversed receipt or a refund as billed', async () => {
     const { customerId } = await onTab(500);
     const mistaken = receipt(customerId, 300);

@@ -46,6 +46,7 @@ export function rebuild(old: Driver, next: Database, task: Task): Promise<void> 
     await rebuilt.read((db) => checkConsistent(db, partOf(task, 0.8, 1)));
     // What Undo would bring back lies beside the old file.
     await rebuilt.write((tx) => changeSettings(tx, { lastImport: null }));
+    await task.progress(1);
     await next.exclusive(({ driver }) => scratch.copyTo(driver));
   });
 }

@@ -1,6 +1,10 @@
-import type { Bill } from '@/domain/bill';
+import type { Bill, Draft } from '@/domain/bill';
+import { chargesGst } from '@/domain/company';
+import { duplicateOf } from '@/domain/draft';
 import { listRevisions } from './bills';
-import type { Tx } from './database';
+import { getCompany } from './companies';
+import { withKnownDetails } from './corrections';
+import type { Db, Tx } from './database';
 import { deleteDraft, listDrafts } from './drafts';
 
 /**
@@ -14,4 +18,15 @@ export async function resumeSequelDraft(tx: Tx, { id, companyId }: Bill): Promis
   if (!edit || edit.replacedAt <= begun.updatedAt) return begun.id;
   await deleteDraft(tx, begun.id);
   return null;
+}
+
+/** A new draft like the bill. One made without GST says nothing of it, so the shop's present ways fill that in. */
+export async function draftLike(db: Db, bill: Bill, id: string): Promise<Draft> {
+  const copy = duplicateOf(bill, id);
+  const { gstInclusiveDefault } = await getCompany(db, bill.companyId);
+  return {
+    ...copy,
+    gstInclusive: chargesGst(bill.seller) ? copy.gstInclusive : gstInclusiveDefault,
+    lines: await withKnownDetails(db, copy.lines),
+  };
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '@/domain/money';
 import { liveShopDays } from '@test/support/shop-days';
 import { readAccount } from './accounts';
 import { getCustomer, totalToCollect } from './customers';
@@ -13,8 +14,16 @@ test.each([1, 2, 3, 4, 5, 6])('random shop days agree with a simple model (seed 
         balance: model.balanceOf(id),
         owes: model.balanceOf(id) > 0,
       });
+      const dues = model.tabOf(id).filter((bill) => model.owedOn(bill) > 0);
+      if (balance > 0 && sumOf(dues, model.owedOn) === balance)
+        expect([step, dueSince]).toEqual([step, dues[0].day]);
       toCollect += Math.max(0, balance);
     }
+    const owing = await shop.read((db) =>
+      db.driver.query('select id, owed from bills where owed <> 0 order by entry', []),
+    );
+    const modelled = [...model.bills].map(([id, bill]) => [id, bill.live && model.owedOn(bill)]);
+    expect([step, owing.join()]).toEqual([step, modelled.filter(([, owed]) => owed).join()]);
     expect(await shop.read((db) => totalToCollect(db, shop.companyId))).toBe(toCollect);
     expect({
       step,

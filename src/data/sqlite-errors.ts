@@ -18,7 +18,10 @@ export function explain(error: unknown): unknown {
   return code ? new AppError(code, { cause }) : plain;
 }
 
-export function lacksRoom(failure: unknown): boolean {
+function means(failure: unknown, ...codes: ErrorCode[]): boolean {
   const error = explain(failure);
-  return error instanceof AppError && ['storageFull', 'storageFailed'].includes(error.code);
+  return error instanceof AppError && codes.includes(error.code);
 }
+
+export const lacksRoom = (failure: unknown) => means(failure, 'storageFull', 'storageFailed');
+export const isDamage = (failure: unknown) => means(failure, 'databaseDamaged');

@@ -1,17 +1,18 @@
 // A customer's statement, as a page or a message.
 import type { AccountEntry, Statement } from '@/domain/account';
-import type { Company } from '@/domain/company';
+import type { Company, Payee } from '@/domain/company';
 import type { Customer } from '@/domain/customer';
 import type { Day } from '@/domain/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/format';
+import { sumOf } from '@/domain/money';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
-import { quiet, totalsHtml } from './bill-parts';
+import { payToHtml, quiet, totalsHtml } from './bill-parts';
 import { html } from './html';
 import { message, rowText } from './message';
 import { pageHtml } from './page';
 import { buyerView, sellerView } from './party-view';
-import { upiLineOf } from './payment-view';
+import { paymentView } from './payment-view';
 import { tableHtml } from './table-html';
 import type { Table } from './view-types';
 
@@ -31,7 +32,7 @@ export function entryWords(
 
 export type StatementView = ReturnType<typeof statementView>;
 
-export function statementView(statement: Statement, customer: Customer, company: Company) {
+export function statementView(statement: Statement, customer: Customer, company: Company, payee: Payee) {
   const t = billWords(company);
   const { rows, closing } = statement;
   const { balance } = customer;
@@ -64,7 +65,8 @@ export function statementView(statement: Statement, customer: Customer, company:
       ]),
     ],
   };
-  const left = rows.length - BRIEF_ENTRIES;
+  const earlier = rows.length > BRIEF_ENTRIES + 1 ? rows.slice(0, -BRIEF_ENTRIES) : [];
+  const amount = formatMoneyShort(sumOf(earlier, (row) => row.amount));
   return {
     language: t.tag(),
     title,
@@ -74,9 +76,9 @@ export function statementView(statement: Statement, customer: Customer, company:
     customer: buyerView(customer.name, customer, t),
     table,
     brief: [
-      ...(left > 0 ? [t('account.earlier', { entries: left })] : []),
+      ...(earlier.length > 0 ? [t('account.earlier', { entries: earlier.length, amount })] : []),
       ...rows
-        .slice(-BRIEF_ENTRIES)
+        .slice(earlier.length)
         .map(
           (row) => `${formatDayShort(row.date, t)}, ${entryWords(row, t)}: ${formatMoneyShort(row.amount)}`,
         ),
@@ -95,7 +97,7 @@ export function statementView(statement: Statement, customer: Customer, company:
       t(balance < 0 ? 'account.advanceToday' : 'account.dueToday', {
         amount: formatMoney(Math.abs(balance)),
       }),
-    upiLine: balance > 0 && upiLineOf(company, t),
+    payment: balance > 0 ? paymentView(payee, balance, undefined, t) : null,
   };
 }
 
@@ -104,7 +106,7 @@ export function statementText(view: StatementView): string {
     [view.seller.name, `${view.title}: ${view.customer.name}`, view.period],
     view.brief,
     [...view.summary.map(rowText), `*${rowText(view.closing)}*`],
-    [view.today, view.upiLine],
+    [view.today, view.payment?.upiLine],
   );
 }
 
@@ -126,12 +128,13 @@ export function statementHtml({ seller, customer, ...view }: StatementView): str
           <p class="lead">${customer.name}</p>
           ${customer.details.map(quiet)}
         </div>
+        <p class="end lead">${rowText(view.closing)}</p>
       </section>
       ${tableHtml(view.table)}
       <section class="closing split">
         <div>
           <p class="lead">${view.today}</p>
-          <p>${view.upiLine}</p>
+          ${view.payment && html`<div class="payment">${payToHtml(view.payment)}</div>`}
         </div>
         ${totalsHtml(view.summary, view.closing)}
       </section>`,

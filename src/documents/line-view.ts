@@ -10,7 +10,8 @@ import type { BillView, Cell, LineView, Table } from './view-types';
 /** A message travels in a link, and is read on a small screen. */
 const BRIEF_LINES = 30;
 
-const quantityWithUnit = (line: BillLine) => `${formatQuantity(line.qtyMilli)} ${line.unit}`;
+const quantityWithUnit = ({ qtyMilli, unit }: BillLine, t: Translate) =>
+  `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : unit}`;
 
 function percentOff(line: BillLine, t: Translate): string | false {
   return line.discountBp > 0 && t('document.percentOff', { percent: formatPercent(line.discountBp) });
@@ -18,7 +19,7 @@ function percentOff(line: BillLine, t: Translate): string | false {
 
 function quantityAndRate(line: BillLine, t: Translate): string {
   if (line.qtyMilli === 0) return t('document.priceLowered');
-  const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line);
+  const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line, t);
   const rate = formatMoneyShort(line.ratePaise);
   // No "×" where the amount was fixed first, since the product would miss it.
   if (line.worthPaise !== null)
@@ -74,7 +75,7 @@ export function itemTable(bill: Bill, t: Translate): Table {
     column('position', (_, index) => ({ text: String(index + 1) }), 'label'),
     column('item', (line) => ({ text: line.name, note: dotted(worth(line), percentOff(line, t)) }), 'name'),
     bill.lines.some((line) => line.hsn) && column('hsn', (line) => ({ text: line.hsn })),
-    column('quantity', (line) => ({ text: line.qtyMilli > 0 ? quantityWithUnit(line) : '' })),
+    column('quantity', (line) => ({ text: line.qtyMilli > 0 ? quantityWithUnit(line, t) : '' })),
     column('rate', (line) => ({
       ...figure(line.qtyMilli > 0 ? line.ratePaise : line.gross),
       note: line.inclusive && line.gstBp ? t('document.rateIncludesGst') : '',

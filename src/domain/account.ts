@@ -7,7 +7,7 @@ export interface AccountEntry {
   id: string;
   date: Day;
   at: number;
-  what: 'bill' | 'creditNote' | 'payment' | 'refund' | 'waiver' | 'reversal' | 'move';
+  what: 'bill' | 'cancelled' | 'creditNote' | 'payment' | 'refund' | 'waiver' | 'reversal' | 'move';
   means: Method | 'waiver' | null;
   /** The bill or note that it is, or that it was taken on. */
   billId: string | null;

@@ -35,7 +35,7 @@ export interface OpenSeries {
 export type UsedNumber = Pick<OpenSeries, 'companyId' | 'name' | 'highestUsed'>;
 
 /** Takes `105`, `0105` or `TC-0105`. */
-function parseLastNumber(text: string, { name, highestUsed }: OpenSeries): number {
+export function parseLastNumber(text: string, { name, highestUsed }: OpenSeries): number {
   const typed = latinDigits(text).toUpperCase().replace(/[\s,]/g, '');
   const digits = typed.startsWith(name) ? typed.slice(name.length) : typed;
   if (!/^\d{1,9}$/.test(digits) || Number(digits) < highestUsed) {

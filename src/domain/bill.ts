@@ -15,6 +15,13 @@ export interface Buyer {
   customerAddress: string;
 }
 
+export const NO_BUYER: Buyer = {
+  customerName: '',
+  customerPhone: '',
+  customerGstin: '',
+  customerAddress: '',
+};
+
 export interface DraftLine extends Item {
   /** Null for a line used on this bill only. */
   productId: string | null;

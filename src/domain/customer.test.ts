@@ -1,6 +1,6 @@
 import { aCompany } from '@test/support/bills';
 import { buyerOf } from './bill';
-import { BLANK_CUSTOMER, buyerFor } from './customer';
+import { BLANK_CUSTOMER, buyerFor, mayBeTypo, nameKey, phoneFor } from './customer';
 import { blankDraft } from './draft';
 
 const local = { ...BLANK_CUSTOMER, name: 'Clinic' };
@@ -28,4 +28,29 @@ test('a state that the owner chose, and what they typed, stay', () => {
 
 test('their GSTIN fills in the place of supply', () => {
   expect(buyerFor({ ...local, gstin: '29ABCDE1234F1ZW' }, blank).placeOfSupply).toBe('29');
+});
+
+test('a sale over the counter to a buyer from another state stays so when their name is typed again', () => {
+  const overTheCounter = { ...forTraders, placeOfSupply: null };
+  const traders = { ...local, name: 'Traders', gstin: forTraders.customerGstin };
+  expect(
+    buyerFor(traders, overTheCounter, { ...overTheCounter, customerName: 'TRADERS' }).placeOfSupply,
+  ).toBeNull();
+});
+
+test('a bill that was moved to another customer is never sent to the first', () => {
+  expect(phoneFor(forTraders, { ...local, phone: '9876500000' })).toBe('9876500000');
+  expect(phoneFor(forTraders, local)).toBe('');
+  expect(phoneFor(forTraders, { ...local, name: 'traders', phone: '9876500000' })).toBe('9876543210');
+  expect(phoneFor(blank, { ...local, phone: '9876500000' })).toBe('9876500000');
+});
+
+test.each([
+  ['Aneeta', 'Anita', true],
+  ['Pooja', 'Puja', true],
+  ['Ramesh', 'Ramesh Kumar', true],
+  ['Ram', 'Ramesh', false],
+  ['Room 10', 'Room 101', false],
+])('%s may be %s: %s', (typed, known, alike) => {
+  expect(mayBeTypo(nameKey(typed), nameKey(known))).toBe(alike);
 });

@@ -79,17 +79,22 @@ export function buyerFor(customer: Customer, draft: Draft, typed?: TypedBuyer): 
   const fresh = (field: keyof Buyer) => (replacing && typed?.[field] === draft[field] ? '' : typed?.[field]);
   const customerGstin = fresh('customerGstin') || customer.gstin;
   const place = typed ? typed.placeOfSupply : draft.placeOfSupply;
-  const cameWithEarlierGstin =
-    customerGstin !== draft.customerGstin && place === stateOfGstin(draft.customerGstin);
-  const chosen = cameWithEarlierGstin ? null : place;
+  const chosen = place === stateOfGstin(draft.customerGstin) ? null : place;
   const theirs = stateOfGstin(customerGstin);
+  const withNewGstin = typed ? (chosen ?? theirs) : (theirs ?? chosen);
   return {
     customerName: customer.name,
     customerPhone: fresh('customerPhone') || customer.phone,
     customerGstin,
     customerAddress: fresh('customerAddress') || customer.address,
-    placeOfSupply: typed ? (chosen ?? theirs) : (theirs ?? chosen),
+    placeOfSupply: customerGstin === draft.customerGstin ? place : withNewGstin,
   };
+}
+
+/** Where to send a bill that is on this customer's account. If it was moved there, its print names someone else. */
+export function phoneFor({ customerName, customerPhone }: Buyer, { name, phone }: Customer): string {
+  const moved = customerName !== '' && nameKey(customerName) !== nameKey(name);
+  return moved ? phone : customerPhone || phone;
 }
 
 /** A name without the case, spaces and punctuation that differ each time it is typed. */
@@ -106,12 +111,17 @@ export function isSamePerson(one: Named, other: Named): boolean {
   );
 }
 
-export const MAX_SLIPS = 2;
+const MAX_SLIPS = 2;
+const SHORTEST_FIRST_NAME = 4;
 
-/** Whether one name key may be the other, mistyped. Room 101 is not Room 102, so digits must agree. */
-export function mayBeTypo(one: string, other: string): boolean {
-  if (one.replace(/\D/g, '') !== other.replace(/\D/g, '')) return false;
-  const shorter = Math.min(one.length, other.length);
-  const swapped = one.length === other.length && [...one].sort().join() === [...other].sort().join();
-  return distance(one, other) <= (shorter < 3 ? 0 : shorter > 6 || swapped ? MAX_SLIPS : 1);
+/** Anita and Aneeta are one name in English letters. */
+const bySound = (key: string) => key.replaceAll('ee', 'i').replaceAll('oo', 'u').replaceAll('aa', 'a');
+
+/** Whether one name key may be the other, mistyped or cut short. Room 101 is not Room 102, so digits must agree. */
+export function mayBeTypo(typed: string, known: string): boolean {
+  if (typed.replace(/\D/g, '') !== known.replace(/\D/g, '')) return false;
+  const [short = '', long = ''] = [typed, known].map(bySound).sort((a, b) => a.length - b.length);
+  if (short.length >= SHORTEST_FIRST_NAME && long.startsWith(short)) return true;
+  const swapped = short.length === long.length && [...short].sort().join() === [...long].sort().join();
+  return distance(short, long) <= (short.length < 3 ? 0 : short.length > 6 || swapped ? MAX_SLIPS : 1);
 }

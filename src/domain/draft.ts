@@ -1,4 +1,4 @@
-import { buyerOf, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
+import { buyerOf, NO_BUYER, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
 import { chargesGst, sellerOf, type Company } from './company';
 import { dayInIndia } from './dates';
 import type { Measured } from './measure';
@@ -15,10 +15,7 @@ export function blankDraft(id: string, company: Company, kind: Kind = 'bill'): D
     parentId: null,
     customerId: null,
     date: null,
-    customerName: '',
-    customerPhone: '',
-    customerGstin: '',
-    customerAddress: '',
+    ...NO_BUYER,
     placeOfSupply: null,
     gstInclusive: company.gstInclusiveDefault,
     discount: { type: 'none' },

@@ -127,6 +127,11 @@ test.each([
   '₹2.25\nप्रति ग्राम',
   'Unit Price\nNet 200 g\n₹2.25',
   'USP ₹\nMRP ₹ 2.25\n450.00',
+  'U.S.P.\nRs. 2.25\nFor MRP see cap',
+  'Price / 100 g\nRs. 95.00',
+  'Batch No.\nMRP Rs. 2207\n45.00',
+  'Net Wt. (g)\nMRP Rs. 200\n45.00',
+  'Mfg. Date\nMRP Rs. 11.26\n45.00',
   'Discount on MRP ₹10',
   'MRP 12.26',
   'MRP 16 जनवरी',
@@ -141,6 +146,10 @@ test.each([
   'MRP ₹99,99,99,99,99,999',
 ])('%j shows no price', (label) => {
   expect(rupeesIn(label)).toEqual([]);
+});
+
+test('an MRP with its unit price on the same row', () => {
+  expect(rupeesIn('MRP Rs. 45.00 U.S.P. Rs. 0.22/g')).toEqual([45]);
 });
 
 const oneOf = fc.constantFrom;

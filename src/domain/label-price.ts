@@ -41,7 +41,8 @@ const NO_WORDS = pattern(`^${GAP}(?:only)?${GAP}$`);
 const NO_AMOUNT_YET = pattern(`^${GAP}(?:in )?${anyOf(RUPEES, MISREAD_SIGN)}?${GAP}$`);
 const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीमत')}${GAP})?(?=${RUPEES})`);
 /** Words that are still waiting for their figure, which the next amount may be. */
-const UNIT_PRICE = /(?:\b(?:usp|unit (?:sale )?price)|^\D*\bper (?:k?g|ml|gram|gm|litre))\b\D*$/;
+const UNIT_PRICE =
+  /(?:\b(?:usp|unit (?:sale )?price)|^\D*(?:\bper|\/) ?(?:100 ?)?(?:k?g|ml|gram|gm|litre))\b\D*$/;
 const SAVING = /\b(?:save|discount)\b\D*$/;
 const HEADING = String.raw`\b(?:net|batch|b\.? ?no|lot|pkd|packed|mf[dg]|exp[a-z]*|use by|usp)\b`;
 const OTHER_FIGURE = pattern(String.raw`${HEADING}\D*$`);
@@ -149,7 +150,9 @@ function amountEnding(text: string, index: number, rows: string[]): Amount | nul
 function amountsAfterMrp(row: string, index: number, rows: string[]): Amount[] {
   const [before = '', ...afters] = row.split(MRP);
   // Figures are stamped on a printed form, and often land a row away from their words.
-  const isStampedLow = UNIT_PRICE.test(rows[index - 1] ?? '') && amountAt(rows[index + 1] ?? '')?.alone;
+  const [above, next] = [rows[index - 1] ?? '', amountAt(rows[index + 1] ?? '')];
+  const isStampedLow =
+    next?.alone && (UNIT_PRICE.test(above) || (OTHER_FIGURE.test(above) && next.moneyLike));
   if (isStampedLow || UNIT_PRICE.test(before) || SAVING.test(before)) return [];
   return afters.flatMap((after) => {
     const text = after.replace(PACK_NOTE, '');
@@ -177,7 +180,14 @@ function plainPrice(row: string, index: number, rows: string[]): Amount[] {
  */
 export function readPrices(labelRows: string[]): number[] {
   const rows = labelRows
-    .map((row) => tidyLine(latinDigits(row).toLowerCase().replace(TAX_NOTE, ' ')))
+    .map((row) =>
+      tidyLine(
+        latinDigits(row)
+          .toLowerCase()
+          .replace(TAX_NOTE, ' ')
+          .replace(/\bu\. ?s\. ?p\b/g, 'usp'),
+      ),
+    )
     .filter((row) => !NO_WORDS.test(row));
   const named = rows.flatMap(amountsAfterMrp);
   const amounts = named.length > 0 ? named : rows.flatMap(plainPrice);

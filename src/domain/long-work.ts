@@ -13,7 +13,10 @@ export type WriteChunk = (bytes: Uint8Array) => void;
 
 export interface Task {
   signal: AbortSignal;
-  /** Call it between pieces of work, with the share done, from 0 to 1. It lets the screen draw, and throws after Cancel. */
+  /**
+   * Call it between pieces of work, with the share done, from 0 to 1. It lets the screen draw, and throws after
+   * Cancel. After 1, Cancel is no longer offered.
+   */
   progress(done: number): Promise<void>;
 }
 

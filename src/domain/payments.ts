@@ -43,9 +43,6 @@ export function standingOf({
 
 export const paidOn = (bill: Omit<Standing, 'owed'>): number => bill.paidCash + bill.paidUpi + bill.settled;
 export const isMarked = (bill: Standing): boolean => bill.payLater || paidOn(bill) > 0;
-/** It went on a tab, and money has been taken on the bill itself. */
-export const isPaidDue = (bill: Standing): boolean => bill.payLater && bill.paidCash + bill.paidUpi > 0;
-
 /** How the owner marks all that is owed on a bill, with one tap. */
 export type Mark = Method | 'later';
 

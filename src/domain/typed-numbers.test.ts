@@ -74,3 +74,7 @@ test('whatever the app shows can be typed back', () => {
     }),
   );
 });
+
+test('a space that may stand for the decimal point is not passed over', () => {
+  expect(() => parseAmount('42 50')).toThrow('amountInvalid');
+});

@@ -7,7 +7,11 @@ import { latinDigits } from './text';
 const DECIMAL = /^(\d*|[1-9]\d?(?:,\d\d)*,\d{3}|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const LONGEST_NUMBER = 40;
 
-const compact = (text: string) => latinDigits(text).replace(/\s/g, '');
+/** Between digits a space groups them as a comma does, so "42 50" is refused too. */
+const compact = (text: string) =>
+  latinDigits(text)
+    .replace(/(\d)\s+(?=\d)/g, '$1,')
+    .replace(/\s/g, '');
 
 /** Typed digits as an integer with `places` implied decimals, never passing through a fraction. */
 function readDecimal(text: string, places: number): number | null {

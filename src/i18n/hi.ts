@@ -15,11 +15,12 @@ const words: Catalogue['words'] = {
     advance: 'एडवांस',
     dueToday: 'आज तक बाकी: {{amount}}',
     advanceToday: 'आज तक एडवांस: {{amount}}',
-    earlier: 'पहले की {{entries}} एंट्री यहाँ नहीं हैं।',
+    earlier: 'पहले की {{entries}} एंट्री: {{amount}}',
     what: {
       bill: 'बिल',
       creditNote: 'क्रेडिट नोट',
       payment: 'भुगतान',
+      cancelled: 'रद्द बिल',
       refund: 'पैसे लौटाए',
       waiver: 'माफ़',
       reversal: 'रद्द एंट्री',
@@ -64,7 +65,15 @@ const words: Catalogue['words'] = {
       creditNote: 'क्या {{day}} के {{number}} के बाद आपने और क्रेडिट नोट बनाए थे?',
       estimate: 'क्या {{day}} के {{number}} के बाद आपने और एस्टिमेट बनाए थे?',
     },
-    madeAny: 'क्या {{day}} के इस बैकअप के बाद आपने बिल बनाए थे?',
+    madeAny: {
+      bill: 'क्या {{day}} के इस बैकअप के बाद आपने बिल बनाए थे?',
+      creditNote: 'क्या {{day}} के इस बैकअप के बाद आपने क्रेडिट नोट बनाए थे?',
+      estimate: 'क्या {{day}} के इस बैकअप के बाद आपने एस्टिमेट बनाए थे?',
+    },
+    otherSeries: 'क्रेडिट नोट या एस्टिमेट भी बनाए थे',
+    nextNumber: 'अगला नंबर {{number}} होगा।',
+    lostForGood:
+      'ये बिल पिछली बार बैकअप लाने पर हटे थे, और अब के बाद लौट नहीं सकेंगे। इन्हें रखना हो, तो इसे बंद करके पहले “पहले वाला डेटा लौटाएँ” दबाएँ।\n{{bills}}',
     lastNumber: 'आखिरी दिया नंबर',
     lastNumberOf: '{{name}} का आखिरी दिया नंबर',
     lastNumberHint: 'अगर हाँ, तो इसे बढ़ा दें, ताकि कोई नंबर दो बार न जाए।',
@@ -133,7 +142,7 @@ const words: Catalogue['words'] = {
     cancel: 'रहने दें',
     remove: 'हटाएँ',
     more: 'और',
-    undo: 'वापस लें',
+    undo: 'पलटें',
     tryAgain: 'फिर कोशिश करें',
     loading: 'खुल रहा है',
     optional: 'ज़रूरी नहीं',
@@ -152,11 +161,13 @@ const words: Catalogue['words'] = {
     keepEditing: 'लिखते रहें',
     gstinMistyped: 'यह GSTIN गलत लिखा लगता है',
     gstinMistypedBody: '{{gstin}} का आखिरी अक्षर बाकी से मेल नहीं खाता।',
+    keepGstin: 'यही सही है',
     correctIt: 'ठीक करें',
     keepIt: 'रहने दें',
     otherTab: 'Paperless Billing दूसरे टैब में खुला है। उसे बंद करें, तब यह खुलेगा।',
     notHere: 'यह पेज नहीं मिला।',
     goToBills: 'बिल देखें',
+    dismiss: 'संदेश हटाएँ',
   },
   company: {
     new: 'आपकी दुकान',
@@ -307,6 +318,7 @@ const words: Catalogue['words'] = {
     statement: 'हिसाब',
     asText: 'मैसेज भेजें',
     remind: 'WhatsApp पर याद दिलाएँ',
+    hasGstin: 'आपके ग्राहक {{name}} का GSTIN {{gstin}} है। यह इस बिल पर छपेगा।',
   },
   document: {
     title: {
@@ -380,6 +392,7 @@ const words: Catalogue['words'] = {
     upiId: 'UPI ID {{id}}',
     signedFor: '{{name}} की ओर से',
     signatory: 'अधिकृत हस्ताक्षरकर्ता',
+    pieces: 'नग',
   },
   editor: {
     editNumber: '{{number}} बदलें',
@@ -428,6 +441,8 @@ const words: Catalogue['words'] = {
       'GSTIN वाले ग्राहक को टैक्स क्रेडिट लेने के लिए ये कोड चाहिए। कोई कोड पता न हो तो खाली छोड़ दें और बाद में भरें।',
     total: 'कुल',
     totalWithGst: 'कुल, {{gst}} GST सहित',
+    totalChanged: 'GST से कुल रकम बदल गई है। देख लें, फिर आगे बढ़ें।',
+    stillStands: '{{number}} तभी रद्द होगा जब यह बिल सेव होगा।',
   },
   errors: {
     required: 'इसे भरें।',
@@ -442,7 +457,7 @@ const words: Catalogue['words'] = {
     percentInvalid: '0 से 100 तक का प्रतिशत लिखें।',
     dateInvalid: 'तारीख दिन-महीना-साल में लिखें, जैसे 06-01-2027।',
     phoneInvalid: 'फ़ोन नंबर 10 अंकों का होता है।',
-    gstinInvalid: 'GSTIN में 15 अक्षर होते हैं, जैसे 27AAAAA0000A1Z2।',
+    gstinInvalid: 'GSTIN में 15 अक्षर होते हैं, जैसे 27AAAAA0000A1Z2। देखें कि 0 की जगह O, या 1 की जगह I तो नहीं लिखा।',
     gstinStateUnknown: '{{code}} किसी राज्य का कोड नहीं है। पहले दो अंक जाँचें।',
     hsnInvalid: 'HSN/SAC कोड 4, 6 या 8 अंकों का होता है।',
     barcodeInvalid: 'बारकोड में 64 तक अंक या अंग्रेज़ी अक्षर होते हैं।',
@@ -596,7 +611,7 @@ const words: Catalogue['words'] = {
     morePayable: '{{amount}} और लेने हैं',
     waived: 'माफ़',
     returned: 'वापस',
-    otherWays: 'थोड़ा भुगतान और खुले पैसे',
+    otherWays: 'कुछ रकम लें, या छुट्टे गिनें',
     payment: 'भुगतान',
     restBy: '{{amount}} मिले, {{means}}',
     part: 'थोड़ा भुगतान, या नकद और UPI',
@@ -609,7 +624,7 @@ const words: Catalogue['words'] = {
     really: { cash: 'UPI नहीं, नकद मिले थे', upi: 'नकद नहीं, UPI से मिले थे' },
     undo: 'भुगतान वापस लें',
     undoLater: 'उधार हटाएँ',
-    undoToDue: 'गलती से दब गया हो तो। बिल फिर से उधार हो जाएगा।',
+    undoTakes: 'गलती से दब गया हो तो। {{amount}} फिर से बाकी हो जाएँगे।',
     undoWhy: 'गलती से दब गया हो तो। बिल पर कुछ दर्ज नहीं रहेगा।',
     change: 'खुले पैसों का हिसाब',
     likelyCash: 'कौन-सा नोट दिया',
@@ -622,6 +637,7 @@ const words: Catalogue['words'] = {
     giveBackBody: 'अब जितना बिल है, वे उससे ज़्यादा दे चुके हैं।',
     backInCash: 'नकद लौटाएँ',
     backByUpi: 'UPI से लौटाएँ',
+    notNow: 'रहने दें',
     keepAsAdvance: 'उनके एडवांस में रखें',
     exactTitle: 'अब से बिल में राउंड ऑफ़ बंद करें?',
     exactBody:
@@ -660,7 +676,8 @@ const words: Catalogue['words'] = {
     cancelTitle: '{{number}} रद्द करें?',
     cancelBody:
       'इसका नंबर बना रहेगा, इस पर “रद्द” लिखा होगा और यह किसी जोड़ में नहीं गिना जाएगा। इसे पलटा नहीं जा सकेगा।',
-    replaceWhy: 'गलती सुधारनी हो तो कॉपी भी बनाएँ: तब भुगतान नए बिल पर चला जाएगा।',
+    replaceWhy:
+      'गलती सुधारनी हो तो कॉपी भी बनाएँ: तब यह कॉपी सेव करने पर रद्द होगा, और भुगतान नए बिल पर चला जाएगा।',
     cancelAndDuplicate: 'रद्द करके कॉपी बनाएँ',
     keep: 'बिल रहने दें',
     deleteDraft: 'ड्राफ़्ट मिटाएँ',
@@ -669,6 +686,7 @@ const words: Catalogue['words'] = {
     noWhatsApp: 'WhatsApp नहीं मिला',
     noWhatsAppBody: 'आप इसे किसी और ऐप से भेज सकते हैं।',
     otherApp: 'दूसरे तरीके से भेजें',
+    total: 'कुल {{amount}}',
   },
   priceList: {
     open: 'रेट लिस्ट की फ़ोटो लें',
@@ -716,7 +734,11 @@ const words: Catalogue['words'] = {
     wasArchived: '{{name}} आर्काइव में गया',
     restore: 'वापस लाएँ',
   },
-  progress: { done: '{{percent}}% हो गया। ऐप खुला रखें।', stopping: 'रुक रहा है…' },
+  progress: {
+    done: '{{percent}}% हो गया। ऐप खुला रखें।',
+    finishing: 'बस पूरा हो रहा है। ऐप खुला रखें।',
+    stopping: 'रुक रहा है…',
+  },
   recovery: {
     damaged: {
       title: 'आपका डेटा खराब हो गया है',
@@ -934,6 +956,7 @@ const words: Catalogue['words'] = {
       group: 'खाते की किस्म',
       side: 'बाकी या एडवांस',
     },
+    fromKhata: 'Excel से लिस्ट लाएँ',
   },
   states: {
     '01': 'जम्मू और कश्मीर',
@@ -984,4 +1007,8 @@ const words: Catalogue['words'] = {
   },
 };
 
-export const hi: Catalogue = { name: 'हिन्दी', words, spell: (rupees) => `${toCurrency(rupees)} मात्र` };
+// A bill says "one hundred" where speech says "hundred", so that nothing can be written in before it.
+const spell = (rupees: string) =>
+  `${toCurrency(rupees).replace(/^सौ /, 'एक सौ ').replaceAll('इक्याबन', 'इक्यावन')} मात्र`;
+
+export const hi: Catalogue = { name: 'हिन्दी', words, spell };

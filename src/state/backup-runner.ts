@@ -1,9 +1,9 @@
 import type { Database } from '@/data/database';
 import { getSettings } from '@/data/settings';
+import { isDamage } from '@/data/sqlite-errors';
 import { openFolder } from '@/device/folder';
 import { newId } from '@/device/ids';
 import { dayInIndia } from '@/domain/dates';
-import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
 import { giveScreenATurn } from './screen-turn';
@@ -46,7 +46,7 @@ export function newBackupRunner(
       if (signal.aborted) return 'idle';
       failedAt = now;
       // A backup reads every bill, so it is often the first to meet damage.
-      return error instanceof AppError && error.code === 'databaseDamaged' ? 'damaged' : 'failed';
+      return isDamage(error) ? 'damaged' : 'failed';
     }
   }
 

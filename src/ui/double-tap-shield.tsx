@@ -16,3 +16,10 @@ export function DoubleTapShield() {
   }, []);
   return up ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
+
+/** The same each time `count` falls, such as that of a list's rows: something else has then come under the thumb. */
+export function ShieldAfterLoss({ count }: { count: number }) {
+  const [seen, setSeen] = useState({ count, losses: 0 });
+  if (count !== seen.count) setSeen({ count, losses: seen.losses + Number(count < seen.count) });
+  return seen.losses > 0 && <DoubleTapShield key={seen.losses} />;
+}

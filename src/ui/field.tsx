@@ -1,6 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/errors';
 import { Row, Stack } from './layout';
@@ -28,9 +35,10 @@ export function Field({
   problem,
   style,
   children,
-}: Labelled & { problem?: string; children: ReactNode }) {
+  ref,
+}: Labelled & { problem?: string; children: ReactNode; ref?: Ref<View> }) {
   return (
-    <Stack gap="xs" style={style}>
+    <Stack ref={ref} gap="xs" style={style}>
       <Row wrap gap="xs">
         <Text variant="smallLabel">{label}</Text>
         {optional && <Text variant="small">({t('common.optional')})</Text>}
@@ -86,10 +94,16 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
     fieldState: { error },
   } = useController({ control, name });
   // Android and browsers select a moment after the focus, which in an empty box could take the first digit typed.
-  const [selects] = useState(keypad === 'number' && value !== '');
+  const [initial] = useState(value);
+  const selects = (keypad === 'number' || keypad === 'digits') && value !== '' && value === initial;
   const [focused, setFocused] = useState(false);
+  const whole = useRef<View & Partial<Pick<HTMLElement, 'scrollIntoView'>>>(null);
+  // A browser brings only the box into view, and may leave its error behind the footer.
+  useEffect(() => {
+    if (focused && error) whole.current?.scrollIntoView?.({ block: 'nearest' });
+  }, [focused, error]);
   return (
-    <Field label={label} optional={optional} hint={hint} problem={error?.message} style={style}>
+    <Field ref={whole} label={label} optional={optional} hint={hint} problem={error?.message} style={style}>
       <Row>
         <TextInput
           {...KEYPADS[keypad]}

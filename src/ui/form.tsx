@@ -56,7 +56,7 @@ export async function keepsGstin(gstin: string, before: string): Promise<boolean
     body: t('common.gstinMistypedBody', { gstin }),
     choices: [
       { answer: 'correct', label: t('common.correctIt') },
-      { answer: 'keep', label: t('common.keepIt') },
+      { answer: 'keep', label: t('common.keepGstin') },
     ],
   });
   return answer === 'keep';

@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { colors, size, space } from './theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space;
 }
 

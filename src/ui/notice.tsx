@@ -1,7 +1,10 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
+import { Icon } from './icon';
 import { layout, Row } from './layout';
 import { createStore } from './store';
 import { Text, TextGrowth } from './text';
@@ -25,7 +28,14 @@ export function showError(error: unknown): void {
   shown.set({ text: describeError(error), failure: true });
 }
 
+export function withdrawUndo(): void {
+  if (shown.get()?.action) shown.set(null);
+}
+
 export function NoticeHost() {
+  const pathname = usePathname();
+  // A failure is about the screen on which it happened.
+  useEffect(() => () => void (shown.get()?.failure && shown.set(null)), [pathname]);
   const notice = shown.useValue();
   const { top } = useSafeAreaInsets();
 
@@ -38,14 +48,27 @@ export function NoticeHost() {
 
   if (!notice) return null;
   const { text, failure, action } = notice;
-  // At the top, where neither the keyboard nor the thumb is.
+  // At the top, where neither the keyboard nor the thumb is. A failure leaves its remedy in view, and covers the
+  // header until it is tapped. Any other notice lets taps through, so it keeps clear of the header's buttons.
   return (
-    <View role={failure ? 'alert' : 'status'} style={[styles.frame, { top: top + space.xs }]}>
+    <View
+      role={failure ? 'alert' : 'status'}
+      style={[styles.frame, { top: top + (failure ? space.xs : size.mainAction) }]}
+    >
       <TextGrowth value={growth.footer}>
         <Row style={[styles.notice, failure && styles.failure]}>
           <Text color="white" style={[layout.fill, styles.text]}>
             {text}
           </Text>
+          {failure && (
+            <Touchable
+              aria-label={t('common.dismiss')}
+              style={styles.dismiss}
+              onPress={() => shown.set(null)}
+            >
+              <Icon name="close" color="white" size={20} />
+            </Touchable>
+          )}
           {action && (
             <Touchable
               style={styles.action}
@@ -82,7 +105,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     pointerEvents: 'box-none',
   },
-  failure: { backgroundColor: colors.error },
+  failure: { paddingRight: size.touch, backgroundColor: colors.error },
+  dismiss: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingRight: space.m },
   text: { paddingVertical: space.s, pointerEvents: 'none' },
   action: { alignItems: 'flex-end' },
 });

@@ -24,6 +24,8 @@ export function goBack(): void {
 
 interface Props {
   title: ReactNode;
+  /** A line under the title. */
+  detail?: string;
   /** Has no way back, like a tab. */
   tab?: boolean;
   /** Lets the content take a wide window's whole width. */
@@ -33,7 +35,7 @@ interface Props {
   children: ReactNode;
 }
 
-function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
+function Frame({ title, detail, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A tab bar at the bottom keeps clear of the phone's own buttons by itself.
   const paddingBottom = use(BottomTabBarHeightContext) ? 0 : bottom;
@@ -52,6 +54,11 @@ function Frame({ title, tab, wide, actions, children }: Omit<Props, 'footer'>) {
               ) : (
                 title
               )}
+              {detail ? (
+                <Text variant="smallLabel" color="secondary">
+                  {detail}
+                </Text>
+              ) : null}
             </View>
             {actions}
           </Row>

@@ -1,27 +1,19 @@
-import {
-  lastNumberField,
-  lastNumbersForm,
-  type Holdings,
-  type OpenSeries,
-  type UsedNumber,
-} from '@/domain/backup';
-import { dayInIndia } from '@/domain/dates';
-import { dotted, formatCount } from '@/domain/format';
-import { formatNumber } from '@/domain/numbering';
+import { lastNumberField, lastNumbersForm, type Holdings, type UsedNumber } from '@/domain/backup';
+import { formatCount } from '@/domain/format';
 import type { CheckedBackup } from '@/exchange/backup/import-backup';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
-import { TextField } from '@/ui/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/form';
 import { Stack } from '@/ui/layout';
 import type { Answers } from '@/ui/present';
 import { Banner } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { formatInstant, listLosses } from './backup-words';
+import { LastNumbers } from './last-numbers';
 
 /** What the file holds and what it will replace. It answers with the last numbers that the owner used. */
 export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answers<UsedNumber[]>) {
-  const { madeAt, inFile, onPhone, losses, openSeries } = backup;
+  const { madeAt, inFile, onPhone, losses, lostForGood, openSeries } = backup;
   const form = useSchemaForm(
     lastNumbersForm(openSeries),
     Object.fromEntries(openSeries.map(({ highestUsed }, at) => [lastNumberField(at), String(highestUsed)])),
@@ -37,36 +29,18 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
       submitLabel={t('backup.replace')}
     >
       {losses.count > 0 && <Banner tone="warning" text={t('backup.lost', { bills: listLosses(losses) })} />}
+      {lostForGood && lostForGood.count > 0 && (
+        <Banner tone="bad" text={t('backup.lostForGood', { bills: listLosses(lostForGood) })} />
+      )}
       <Held heading={t('backup.inFile', { when: formatInstant(madeAt) })} holdings={inFile} />
       {onPhone.companies.length > 0 ? (
         <Held heading={t('backup.onPhone')} holdings={onPhone} />
       ) : (
         <Text variant="small">{t('backup.nothingOnPhone')}</Text>
       )}
-      {openSeries.map((series, at) => (
-        <Stack key={at} gap="xs">
-          <Text variant="strong">{questionAbout(series, madeAt)}</Text>
-          <TextField
-            control={form.control}
-            name={lastNumberField(at)}
-            label={
-              openSeries.length > 1
-                ? t('backup.lastNumberOf', { name: dotted(series.companyName, series.name.slice(0, -1)) })
-                : t('backup.lastNumber')
-            }
-            hint={t('backup.lastNumberHint')}
-            keypad="digits"
-          />
-        </Stack>
-      ))}
+      <LastNumbers form={form} asked={openSeries} madeAt={madeAt} />
     </FormSheet>
   );
-}
-
-function questionAbout({ kind, name, highestUsed, date }: OpenSeries, madeAt: number): string {
-  const day = formatDayShort(date ?? dayInIndia(madeAt));
-  if (!date && kind === 'bill') return t('backup.madeAny', { day });
-  return t(`backup.madeAfter.${kind}`, { number: formatNumber(name, highestUsed), day });
 }
 
 function Held({ heading, holdings }: { heading: string; holdings: Holdings }) {

@@ -15,6 +15,7 @@ import { balanceWords } from './standing';
 
 /** A pantry's worth of tabs, each one tap away. */
 const TABS_OFFERED = 30;
+const FEW = 4;
 
 /**
  * Who to offer for part of a name or of a phone number. For a due the regulars come first, and `startTyping`
@@ -50,7 +51,11 @@ export function CustomerChips({ customers, except, onPick }: Props) {
   return (
     <View style={styles.chips}>
       {offered.map((customer) => {
-        const detail = dotted(formatPhone(customer.phone), balanceWords(customer.balance));
+        // Among many, a phone number is shown only to tell namesakes apart, so that more fit in a row.
+        const withPhone =
+          offered.length <= FEW ||
+          offered.some((other) => other !== customer && other.name === customer.name);
+        const detail = dotted(withPhone && formatPhone(customer.phone), balanceWords(customer.balance));
         return (
           <Touchable
             key={customer.id}

@@ -21,7 +21,7 @@ export async function withGiveBack(write: (how: GiveBack | null) => Promise<unkn
         { answer: 'cash', label: t('pay.backInCash'), kind: 'tinted' },
         { answer: 'upi', label: t('pay.backByUpi') },
         ...(error.params.customerId ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const] : []),
-        { answer: 'back', label: t('common.back'), kind: 'plain' },
+        { answer: 'back', label: t('pay.notNow'), kind: 'plain' },
       ],
     });
     if (how === null || how === 'back') return false;

@@ -17,7 +17,7 @@ const TURN_MS = 30;
 export function newTask(signal: AbortSignal, show: (percent: number) => void): Task {
   let lastTurn = Date.now();
   async function progress(done: number) {
-    if (Math.abs(Date.now() - lastTurn) >= TURN_MS) {
+    if (done >= 1 || Math.abs(Date.now() - lastTurn) >= TURN_MS) {
       show(Math.min(100, Math.floor(done * 100)));
       await giveScreenATurn();
       lastTurn = Date.now();
@@ -81,8 +81,12 @@ function ProgressSheet({ title, meter, onCancel }: { title: string; meter: Meter
         >
           <View style={[styles.done, { width: `${percent}%` }]} />
         </View>
-        <Text color="secondary">{stopping ? t('progress.stopping') : t('progress.done', { percent })}</Text>
-        <Button kind="tinted" label={t('common.cancel')} onPress={cancel} />
+        <Text color="secondary">
+          {t(stopping ? 'progress.stopping' : percent < 100 ? 'progress.done' : 'progress.finishing', {
+            percent,
+          })}
+        </Text>
+        {percent < 100 && <Button kind="tinted" label={t('common.cancel')} onPress={cancel} />}
       </Stack>
     </Overlay>
   );

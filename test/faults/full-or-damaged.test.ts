@@ -3,7 +3,7 @@ import { openDatabase } from '@/data/database';
 import { findDraft, keepDraft } from '@/data/drafts';
 import { snapshotBeforeMigrating } from '@/data/migrate';
 import shipped from '@/data/migrations.json';
-import { rescueNumbers } from '@/data/recovery';
+import { carryOver } from '@/data/recovery';
 import { saveBill } from '@/data/save-bill';
 import { checked, dump, exported, newPhone, restore } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
@@ -84,7 +84,7 @@ test('a restore goes on after the numbers that a damaged database gave out', asy
   const { shop, zip } = await closedShop();
   damageTable(path(), 'bills');
   const next = await newPhone();
-  await rescueNumbers(openNodeDriver(path()), next);
+  await carryOver(openNodeDriver(path()), next);
   await restore(next, zip);
   expect((await Object.assign(shop, { database: next }).bill()).number).toBe('TC-0004');
 });
@@ -93,6 +93,6 @@ test('when the numbers cannot be read, the owner is asked for the last one', asy
   const { zip } = await closedShop();
   const next = await newPhone();
   damageTable(path(), 'series');
-  await rescueNumbers(openNodeDriver(path()), next);
-  expect((await checked(next, zip)).openSeries).toMatchObject([{ name: 'TC-', highestUsed: 1 }]);
+  await carryOver(openNodeDriver(path()), next);
+  expect((await checked(next, zip)).openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 1 });
 });

@@ -1,5 +1,5 @@
 // Random days in a shop, done twice: through the app, and in a model simple enough to check by eye.
-import { attachCustomer, payBill, unmarkBill } from '@/data/bill-payments';
+import { attachCustomer, payBill, switchMeans, undoPayment, unmarkBill } from '@/data/bill-payments';
 import { cancelCreditNote, getReturnable } from '@/data/credit-notes';
 import { saveCustomer } from '@/data/customers';
 import { mergeCustomers } from '@/data/merge-customers';
@@ -32,7 +32,7 @@ const sum = (figures) => figures.reduce((total, figure) => total + figure, 0);
  * paid on account. Of the app it learns only each bill's and each credit note's total.
  */
 class Model {
-  /** id → { total, customer, later, held: [{ day, means, amount }], live, settled, waived } */
+  /** id → { total, customer, later, day, held: [{ day, means, amount }], taps, live, settled, waived } */
   bills = new Map();
   /** id → what they owe apart from bills */
   accounts = new Map();
@@ -115,6 +115,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     const lapsed = Math.min(excess, waived);
     const fromReceipts = Math.min(excess - lapsed, settled);
     const fromBill = excess - lapsed - fromReceipts;
+    if (excess > 0) bill.taps = [];
     Object.assign(bill, { settled: settled - fromReceipts, waived: waived - lapsed });
     if (bill.customer) model.charge(bill.customer, lapsed + (how === 'advance' ? -fromBill : fromReceipts));
     if (how !== 'advance') {
@@ -152,7 +153,9 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
         total: bill.grandTotal,
         customer,
         later: false,
+        day: today(),
         held: [],
+        taps: [],
         live: true,
         settled: 0,
         waived: 0,
@@ -162,14 +165,33 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       if (bill.customerAddress && random.chance(40)) await actions.takeBack(({ id }) => id === bill.id);
     },
     async pay() {
-      const [saved, bill] = await anyBill(({ owed }) => owed > 1);
+      const [saved, bill] = await anyBill(({ id }) => model.owedOn(model.bills.get(id)) > 1);
       if (!saved) return false;
-      const part = random.between(1, saved.owed - 1);
-      const inFull = [{ cash: saved.owed }, { upi: saved.owed }, { cash: part, upi: saved.owed - part }];
+      const owed = model.owedOn(bill);
+      const part = random.between(1, owed - 1);
+      const inFull = [{ cash: owed }, { upi: owed }, { cash: part, upi: owed - part }];
       const tender = random.pick(bill.customer ? [...inFull, {}, {}, {}, { upi: part }] : inFull);
       await shop.write((tx) => payBill(tx, saved.id, tender, { receiptId: shop.newId(), now: shop.now }));
-      for (const [means, amount] of Object.entries(tender)) model.takeOnBill(bill, today(), means, amount);
-      if (sum(Object.values(tender)) < saved.owed) bill.later = true;
+      const parts = Object.entries(tender);
+      for (const [means, amount] of parts) model.takeOnBill(bill, today(), means, amount);
+      if (parts.length > 0) bill.taps.push(bill.held.slice(-parts.length));
+      if (sum(Object.values(tender)) < owed) bill.later = true;
+    },
+    async undoTap() {
+      const [saved, bill] = await anyBill(({ id }) => model.bills.get(id).taps.length > 0);
+      if (!saved) return false;
+      await shop.write((tx) => undoPayment(tx, saved.id, shop));
+      for (const { day, means, amount } of bill.taps.pop()) model.takeOnBill(bill, day, means, -amount);
+    },
+    async correctMeans() {
+      const [saved, bill] = await anyBill(({ id }) => model.bills.get(id).taps.length > 0);
+      if (!saved) return false;
+      const means = anyMeans();
+      await shop.write((tx) => switchMeans(tx, saved.id, means, shop));
+      for (const part of bill.taps.at(-1)) {
+        model.take(part.day, part.means, -part.amount);
+        model.take(part.day, (part.means = means), part.amount);
+      }
     },
     async unmark() {
       const [saved, bill] = await anyBill();
@@ -177,7 +199,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       await shop.write((tx) => unmarkBill(tx, saved.id, shop));
       for (const { day, means, amount } of bill.held) model.take(day, means, -amount);
       if (bill.waived) model.charge(bill.customer, bill.waived);
-      Object.assign(bill, { held: [], later: false, settled: 0, waived: 0 });
+      Object.assign(bill, { held: [], taps: [], later: false, settled: 0, waived: 0 });
     },
     async edit() {
       const latest = [...model.bills.keys()].at(-1);
@@ -207,7 +229,10 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       ];
       await shop.write((tx) => saveBill(tx, shop.companyId, copy, shop, how));
       model.bills.set(saved.id, { live: false });
-      model.bills.set(copy.id, Object.assign(bill, { total: (await shop.get(copy.id)).grandTotal }));
+      model.bills.set(
+        copy.id,
+        Object.assign(bill, { total: (await shop.get(copy.id)).grandTotal, day: today(), taps: [] }),
+      );
       giveBack(bill, how);
     },
     async takeBack(wanted = undefined) {
@@ -263,6 +288,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       await shop.write((tx) => waive(tx, given));
       model.charge(customer, -given.amount);
       model.spread(model.tabOf(customer), 'waived', given.amount, model.owedOn);
+      for (const bill of model.tabOf(customer)) bill.taps = [];
     },
     async reverse() {
       if (receipts.length === 0) return false;

@@ -1,6 +1,6 @@
 import { checkConsistent } from '@/data/backup-checks';
 import { billsMissingFrom, companiesBilledOn, holdingsIn, openSeriesIn } from '@/data/backup-compare';
-import { carryNumbers, replaceAllData } from '@/data/backup-replace';
+import { billsOnlyKept, carryNumbers, replaceAllData } from '@/data/backup-replace';
 import { loadTables } from '@/data/backup-tables';
 import { openDatabase, type Database } from '@/data/database';
 import type { Holdings, Losses, OpenSeries, UsedNumber } from '@/domain/backup';
@@ -15,6 +15,8 @@ export interface CheckedBackup {
   onPhone: Holdings;
   /** The phone's bills that the file lacks. */
   losses: Losses;
+  /** Those that an earlier import removed, and that this one does not bring back. */
+  lostForGood: Losses | null;
   /** To ask the owner about, since their companies may have billed on another phone. */
   openSeries: OpenSeries[];
   /** Wholly or not at all. `used` are the owner's answers. */
@@ -43,8 +45,11 @@ export function importing<T>(
         madeAt,
         inFile: await incoming.read(holdingsIn),
         onPhone: await phone.read(holdingsIn),
-        losses: await billsMissingFrom(incoming, phone, partOf(task, 0.95, 1)),
-        openSeries: await incoming.read((db) => openSeriesIn(db, known, dayInIndia(clock()))),
+        losses: await billsMissingFrom([incoming], phone, partOf(task, 0.95, 0.98)),
+        lostForGood: await billsOnlyKept(phone, incoming, partOf(task, 0.98, 1)),
+        openSeries: await incoming.read((db) =>
+          openSeriesIn(db, known, { from: dayInIndia(madeAt), to: dayInIndia(clock()) }),
+        ),
         replace: (used, replacing) =>
           replaceAllData(phone, incoming, { used, madeAt, now: clock() }, replacing),
       };

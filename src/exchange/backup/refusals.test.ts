@@ -107,6 +107,22 @@ test.each<[string, () => Uint8Array, string, object?]>([
   ],
   ['a subtotal that does not add up', () => withEach('bills', { subtotal: 1 }), 'backupTotals'],
   ['a discount that no line has', () => withEach('bills', { discountTotal: 1 }), 'backupTotals'],
+  [
+    'a quantity that does not give its amount',
+    () => withEach('bill_lines', { qtyMilli: 9000 }),
+    'backupTotals',
+  ],
+  ['a rate that does not give its tax', () => withEach('bill_lines', { gstBp: 4000 }), 'backupTotals'],
+  ['CGST on a sale to another state', () => withEach('bills', { interState: 1 }), 'backupTotals'],
+  [
+    'a draft that is none',
+    () =>
+      rewritten(zip, 'drafts', () => [
+        { id: 'a', companyId: phone.companyId, parked: 1, draft: '{}', updatedAt: 0 },
+      ]),
+    'backupInvalid',
+    { table: 'drafts' },
+  ],
   ['a wrong amount owed', () => withEach('bills', { owed: 1 }), 'backupTotals'],
   [
     'a credit without its note',

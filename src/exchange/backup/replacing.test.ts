@@ -5,12 +5,14 @@ import { billsAfter } from '@/data/backup-compare';
 import { undoImport } from '@/data/backup-replace';
 import { openDatabase } from '@/data/database';
 import type { Driver } from '@/data/driver';
-import { getSettings } from '@/data/settings';
+import { changeSettings, getSettings } from '@/data/settings';
 import { lastNumbersForm } from '@/domain/backup';
-import { checked, dump, exported, newPhone, restore, unwatched } from '@test/support/backups';
+import { checked, dump, exported, fileOf, newPhone, restore, unwatched } from '@test/support/backups';
+import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
 import { fieldErrors } from '@test/support/refusal';
 import { noonOn, TestShop } from '@test/support/shop';
+import { importing } from './import-backup';
 
 let folder: string;
 beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'restore-'))));
@@ -65,7 +67,7 @@ test("a company's numbers are remembered while another shop's backup is in its p
   other.newId();
   await other.addCompany({ name: 'Pantry', gstin: '29ABCDE1234F1ZW', stateCode: '29' });
   await restore(shop.database, await exported(other.database));
-  expect((await checked(shop.database, zip)).openSeries).toMatchObject([{ highestUsed: 4 }]);
+  expect((await checked(shop.database, zip)).openSeries[0]).toMatchObject({ highestUsed: 4 });
   await restore(shop.database, zip);
   expect((await shop.bill()).number).toBe('TC-0005');
   expect(sideFiles()).toHaveLength(1);
@@ -78,9 +80,9 @@ test('on a new phone the owner is asked for the last number, and billing goes on
     newId: shop.newId,
   });
   const { openSeries } = await checked(moved.database, zip);
-  expect(openSeries).toMatchObject([{ name: 'TC-', highestUsed: 2, date: '2027-01-03' }]);
+  expect(openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 2, date: '2027-01-03' });
 
-  const form = lastNumbersForm(openSeries);
+  const form = lastNumbersForm(openSeries.slice(0, 1));
   for (const last0 of ['1', '4.5', 'XY-0004'])
     expect(fieldErrors(form, { last0 })).toEqual({ last0: 'lastNumberInvalid' });
   for (const last0 of ['4', ' ४ ', 'tc-0004']) expect(form.parse({ last0 }).last0.highestUsed).toBe(4);
@@ -88,12 +90,56 @@ test('on a new phone the owner is asked for the last number, and billing goes on
   expect((await moved.bill()).number).toBe('TC-0005');
 });
 
+test('a new phone asks about every series that can have been used since, in the old year and the new', async () => {
+  const shop = await TestShop.open({ restartEachApril: true });
+  await shop.bill();
+  const file = fileOf(await exported(shop.database));
+  const { openSeries } = await importing(
+    await newPhone(),
+    () => noonOn('2027-04-01'),
+    (check) => check(file, unwatched),
+  );
+  expect(openSeries.map(({ name, highestUsed }) => name + highestUsed)).toEqual([
+    'TC-26-1',
+    'TC-27-0',
+    'TC-CN-0',
+    'TC-ES-0',
+  ]);
+});
+
+test('a second import names the bills that only the first one’s Undo could bring back', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  const whole = await exported(shop.database);
+  await restore(shop.database, zip);
+  expect((await checked(shop.database, zip)).lostForGood).toEqual({
+    count: 2,
+    newest: ['TC-0004', 'TC-0003'],
+  });
+  expect((await checked(shop.database, whole)).lostForGood.count).toBe(0);
+});
+
+test('damage in the data that an earlier import replaced does not stop the next import', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  await restore(shop.database, zip);
+  damageTable(join(folder, sideFiles()[0]), 'bills');
+  await restore(shop.database, zip);
+  expect((await shop.bill()).number).toBe('TC-0005');
+});
+
+test('the language that was chosen on this phone outlasts an import', async () => {
+  const { zip } = await shopWithOlderBackup();
+  const phone = await newPhone();
+  await phone.write((tx) => changeSettings(tx, { language: 'hi' }));
+  await restore(phone, zip);
+  expect((await phone.read(getSettings)).language).toBe('hi');
+});
+
 test('a spare phone that holds the shop from an earlier backup asks for the last number too', async () => {
   const { shop, zip } = await shopWithOlderBackup();
   const spare = await newPhone();
   await restore(spare, zip);
   const { openSeries } = await checked(spare, await exported(shop.database));
-  expect(openSeries).toMatchObject([{ name: 'TC-', highestUsed: 4 }]);
+  expect(openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 4 });
 });
 
 test('after an Undo on a new phone, the owner can answer again', async () => {
@@ -101,7 +147,7 @@ test('after an Undo on a new phone, the owner can answer again', async () => {
   const phone = await openDatabase(openNodeDriver(join(folder, 'new')));
   await restore(phone, zip);
   await undoImport(phone, unwatched);
-  expect((await checked(phone, zip)).openSeries).toMatchObject([{ name: 'TC-', highestUsed: 2 }]);
+  expect((await checked(phone, zip)).openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 2 });
 });
 
 test('numbers used by the same business, set up again before the import, are not used twice', async () => {

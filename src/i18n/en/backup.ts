@@ -2,6 +2,7 @@ import type { BackupRefusal } from '@/domain/errors';
 
 export const progress = {
   done: '{{percent}}% done. Keep the app open.',
+  finishing: 'Finishing. Keep the app open.',
   stopping: 'Stopping…',
 };
 
@@ -62,7 +63,15 @@ export const backup = {
     creditNote: 'Did you make credit notes after {{number}}, on {{day}}?',
     estimate: 'Did you make estimates after {{number}}, on {{day}}?',
   },
-  madeAny: 'Did you make bills after this backup, on {{day}}?',
+  madeAny: {
+    bill: 'Did you make bills after this backup, on {{day}}?',
+    creditNote: 'Did you make credit notes after this backup, on {{day}}?',
+    estimate: 'Did you make estimates after this backup, on {{day}}?',
+  },
+  otherSeries: 'I made credit notes or estimates too',
+  nextNumber: 'The next will be {{number}}.',
+  lostForGood:
+    'Your last import removed these bills, and after this one they cannot be brought back. To keep them, close this and use “Undo import” first.\n{{bills}}',
   lastNumber: 'Last number used',
   lastNumberOf: 'Last number used by {{name}}',
   lastNumberHint: 'If so, raise this, so that no number is given twice.',

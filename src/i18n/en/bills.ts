@@ -61,6 +61,8 @@ export const editor = {
     'A customer with a GSTIN needs these codes to claim the tax. If you do not know one, leave it blank and add it later.',
   total: 'Total',
   totalWithGst: 'Total with {{gst}} GST',
+  totalChanged: 'GST has changed the total. Check it, then go on.',
+  stillStands: '{{number}} is cancelled only when this bill is saved.',
 };
 
 export const preview = {
@@ -77,7 +79,8 @@ export const preview = {
   cancel: 'Cancel bill',
   cancelTitle: 'Cancel {{number}}?',
   cancelBody: 'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone.',
-  replaceWhy: 'To put a mistake right, duplicate it too: any payment then moves to the new bill.',
+  replaceWhy:
+    'To put a mistake right, duplicate it too: it is then cancelled when you save the copy, and any payment moves there.',
   cancelAndDuplicate: 'Cancel and duplicate',
   keep: 'Keep bill',
   deleteDraft: 'Delete draft',
@@ -86,4 +89,5 @@ export const preview = {
   noWhatsApp: 'WhatsApp not found',
   noWhatsAppBody: 'You can send this with another app.',
   otherApp: 'Share another way',
+  total: 'Total {{amount}}',
 };

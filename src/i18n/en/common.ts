@@ -26,11 +26,13 @@ export const common = {
   keepEditing: 'Keep editing',
   gstinMistyped: 'This GSTIN looks mistyped',
   gstinMistypedBody: 'The last character of {{gstin}} does not fit the rest.',
+  keepGstin: 'Keep it',
   correctIt: 'Correct it',
   keepIt: 'Keep it',
   otherTab: 'Paperless Billing is open in another tab. Close that one and this one will open.',
   notHere: 'There is nothing at this address.',
   goToBills: 'Go to Bills',
+  dismiss: 'Dismiss',
 };
 
 export const tabs = { bills: 'Bills', products: 'Products', settings: 'Settings' };

@@ -72,6 +72,7 @@ export const document = {
   upiId: 'UPI ID {{id}}',
   signedFor: 'For {{name}}',
   signatory: 'Authorised signatory',
+  pieces: 'pcs',
 };
 
 export const printing = {

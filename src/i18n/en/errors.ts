@@ -15,7 +15,8 @@ export const errors: Record<ErrorCode, string> = {
   percentInvalid: 'Type a percent from 0 to 100.',
   dateInvalid: 'Type the date as day-month-year, like 06-01-2027.',
   phoneInvalid: 'A phone number has 10 digits.',
-  gstinInvalid: 'A GSTIN has 15 characters, like 27AAAAA0000A1Z2.',
+  gstinInvalid:
+    'A GSTIN has 15 characters, like 27AAAAA0000A1Z2. Check for an O in place of 0, or an I in place of 1.',
   gstinStateUnknown: 'No state has the code {{code}}. Check the first two digits.',
   hsnInvalid: 'An HSN/SAC code has 4, 6 or 8 digits.',
   barcodeInvalid: 'A barcode has up to 64 digits or English letters.',

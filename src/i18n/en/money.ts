@@ -22,7 +22,7 @@ export const pay = {
   really: { cash: 'It was cash, not UPI', upi: 'It was UPI, not cash' },
   undo: 'Undo payment',
   undoLater: 'Undo Pay later',
-  undoToDue: 'For a wrong tap. The bill is due again.',
+  undoTakes: 'For a wrong tap. {{amount}} is owed again.',
   undoWhy: 'For a wrong tap. The bill becomes unmarked.',
   change: 'Change calculator',
   likelyCash: 'Likely notes',
@@ -35,6 +35,7 @@ export const pay = {
   giveBackBody: 'They have paid more than is now billed.',
   backInCash: 'Give back in cash',
   backByUpi: 'Give back by UPI',
+  notNow: 'Back',
   keepAsAdvance: 'Keep as their advance',
   exactTitle: 'Bill to the paisa from now on?',
   exactBody:
@@ -115,6 +116,7 @@ export const customers = {
   statement: 'Statement',
   asText: 'Send as text',
   remind: 'Remind on WhatsApp',
+  hasGstin: 'Your customer {{name}} has the GSTIN {{gstin}}. It will go on this bill.',
 };
 
 /** What a customer reads. */
@@ -130,9 +132,10 @@ export const account = {
   advance: 'Advance',
   dueToday: 'Due as of today: {{amount}}',
   advanceToday: 'Advance as of today: {{amount}}',
-  earlier: '{{entries}} earlier entries are left out.',
+  earlier: '{{entries}} earlier entries: {{amount}}',
   what: {
     bill: 'Bill',
+    cancelled: 'Cancelled bill',
     creditNote: 'Credit note',
     payment: 'Payment',
     refund: 'Refund',

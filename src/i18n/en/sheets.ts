@@ -88,4 +88,5 @@ export const sheets = {
     group: 'Kind of account',
     side: 'Due or advance',
   },
+  fromKhata: 'Bring in a list from Excel',
 };

@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useCompany } from '@/state/shop';
 import { usePagedRead, useRead } from '@/state/use-read';
-import { FloatingButton, IconButton } from '@/ui/button';
+import { Button, FloatingButton, IconButton } from '@/ui/button';
 import { Choices } from '@/ui/choice';
 import { Stack } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
@@ -54,13 +54,13 @@ export function CustomersScreen() {
       <PagedList
         paged={customers}
         empty={
-          <Message
-            text={
-              query
-                ? t('common.nothingMatches', { query })
-                : t(owing ? 'customers.nobodyOwes' : 'customers.empty')
-            }
-          />
+          query ? (
+            <Message text={t('common.nothingMatches', { query })} />
+          ) : (
+            <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
+              <Button kind="tinted" icon="file" label={t('sheets.fromKhata')} onPress={pick} />
+            </Message>
+          )
         }
         renderItem={({ item }) => <CustomerRow customer={item} />}
       />

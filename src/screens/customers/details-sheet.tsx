@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { saveCustomer } from '@/data/customers';
+import { findSamePerson, saveCustomer } from '@/data/customers';
 import { newId } from '@/device/ids';
-import { BLANK_CUSTOMER, customerForm, customerFormOf, type Customer } from '@/domain/customer';
+import {
+  BLANK_CUSTOMER,
+  customerForm,
+  customerFormOf,
+  type Customer,
+  type CustomerDetails,
+} from '@/domain/customer';
 import { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
 import { useWrite } from '@/state/use-write';
 import { SwitchField } from '@/ui/choice';
@@ -20,16 +27,21 @@ export function editCustomer(customer: Customer | null): Promise<string | null> 
 
 function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answers<string>) {
   const company = useCompany();
-  const write = useWrite();
+  const [database, write] = [useDatabase(), useWrite()];
   const whoIs = useWhoIs();
   const [id] = useState(() => customer?.id ?? newId());
   const form = useSchemaForm(customerForm, customerFormOf(customer ?? BLANK_CUSTOMER));
   const { control } = form;
   const hasOpening = useWatch({ control, name: 'opening' }).trim() !== '';
 
+  async function namesakeAfterRenaming(details: CustomerDetails) {
+    const same = await database.read((db) => findSamePerson(db, company.id, details));
+    return same && same.id !== id ? same : 'new';
+  }
+
   const submit = useSubmit(form, async (details) => {
     if (!(await keepsGstin(details.gstin, customer?.gstin ?? ''))) return form.setFocus('gstin');
-    const person = customer ? 'new' : await whoIs(details);
+    const person = customer ? await namesakeAfterRenaming(details) : await whoIs(details);
     if (person === null) return;
     if (person !== 'new')
       throw new AppError('customerKnown', { field: 'name', params: { name: person.name } });

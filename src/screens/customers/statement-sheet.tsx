@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { sharePdf } from '@/device/pdf';
 import { statementHtml, statementText, statementView } from '@/documents/customer-statement';
 import { statementOf } from '@/domain/account';
+import type { Payee } from '@/domain/company';
 import type { Period } from '@/domain/dates';
 import { NAMED_PERIODS } from '@/domain/periods';
 import { t } from '@/i18n';
@@ -19,8 +20,9 @@ import type { CustomerPage } from './read-page';
 
 export function StatementSheet({
   page: { customer, account },
+  payee,
   onDone,
-}: { page: CustomerPage } & Answers<never>) {
+}: { page: CustomerPage; payee: Payee } & Answers<never>) {
   const company = useCompany();
   const today = useToday();
   const [period, setPeriod] = useState(() => {
@@ -30,7 +32,7 @@ export function StatementSheet({
   });
   // A statement cannot vouch for days that have not come.
   const upToToday = { from: period.from, to: period.to > today && period.from <= today ? today : period.to };
-  const view = statementView(statementOf(customer.opening, account, upToToday), customer, company);
+  const view = statementView(statementOf(customer.opening, account, upToToday), customer, company, payee);
   const sendText = useAction(() => textToWhatsApp(statementText(view), customer.phone));
   const sendPdf = useAction(() =>
     sharePdf({ html: statementHtml(view), fileName: view.fileName, title: view.title }),

@@ -1,3 +1,4 @@
+import { getPayee } from '@/data/companies';
 import { mergeCustomers } from '@/data/merge-customers';
 import { reverseReceipt } from '@/data/receipts';
 import { entryWords } from '@/documents/customer-statement';
@@ -76,7 +77,8 @@ export function useCustomerActions(page: CustomerPage) {
     }),
     statement: useAction(async () => {
       const latest = await afterMarking();
-      if (latest) await present((onDone) => <StatementSheet page={latest} onDone={onDone} />);
+      const payee = await database.read((db) => getPayee(db, company.id));
+      if (latest) await present((onDone) => <StatementSheet page={latest} payee={payee} onDone={onDone} />);
     }),
     remind: useAction(async () => {
       const latest = await afterMarking();

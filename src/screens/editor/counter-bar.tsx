@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { latestBill } from '@/data/bills';
-import { getStanding } from '@/data/ledger';
+import { getBill, latestBill } from '@/data/bills';
 import type { Bill } from '@/domain/bill';
 import { AppError } from '@/domain/errors';
-import { formatMoneyShort } from '@/domain/format';
+import { dotted, formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useRead } from '@/state/use-read';
@@ -60,13 +59,15 @@ export function LastSale({ saving }: { saving: boolean }) {
   const today = useToday();
   const sale = useRead(['lastSale', id, today], async (db) => {
     const last = await latestBill(db, id);
-    return last?.date === today ? getStanding(db, last.id) : null;
+    return last?.date === today ? getBill(db, last.id) : null;
   }).data;
   if (sale?.status !== 'final') return null;
   // It keeps its room while a bill is saved, so that the drafts below stay under the thumb.
   return (
     <Row wrap aria-hidden={saving} style={[styles.sale, saving && styles.unseen]}>
-      <Text variant="label">{t('counter.lastSale', { amount: formatMoneyShort(sale.grandTotal) })}</Text>
+      <Text variant="label">
+        {dotted(t('counter.lastSale', { amount: formatMoneyShort(sale.grandTotal) }), sale.customerName)}
+      </Text>
       <StandingBadge bill={sale} />
     </Row>
   );

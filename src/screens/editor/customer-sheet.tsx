@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { buyerOf, type Draft } from '@/domain/bill';
+import { buyerOf, NO_BUYER, type Draft } from '@/domain/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/bill-forms';
 import { buyerFor, type Customer, type TypedBuyer } from '@/domain/customer';
+import { AppError } from '@/domain/errors';
 import { stateOfGstin } from '@/domain/gstin';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
+import { Button } from '@/ui/button';
+import { ask } from '@/ui/dialog';
 import { TextField } from '@/ui/field';
 import { FormSheet, keepsGstin, useSchemaForm, useSubmit } from '@/ui/form';
 import { present, type Answers } from '@/ui/present';
@@ -61,7 +64,7 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
     if (known.id && name === known.name) return finish(buyer, known.id);
     const person = name || phone ? await whoIs({ name, phone }) : 'new';
     if (person === 'new') finish(buyer, null);
-    else if (person) take(person, buyer);
+    else if (person && (await meansTheirGstin(person, buyer))) take(person, buyer);
   });
 
   return (
@@ -70,6 +73,15 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
       dirty={form.formState.isDirty}
       onClose={() => onDone(null)}
       onSubmit={submit}
+      secondary={
+        need === 'optional' && (draft.customerId || draft.customerName) ? (
+          <Button
+            kind="danger"
+            label={t('common.remove')}
+            onPress={() => finish({ ...NO_BUYER, placeOfSupply: null }, null)}
+          />
+        ) : null
+      }
     >
       {byLaw && <Banner tone="warning" text={t('errors.buyerDetailsRequired')} />}
       <TextField
@@ -81,7 +93,11 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
         onChangeText={setQuery}
         onSubmitEditing={submit}
       />
-      <CustomerChips customers={suggestions} except={need === 'forDue' ? null : known.id} onPick={take} />
+      <CustomerChips
+        customers={suggestions}
+        except={need === 'forDue' ? null : known.id}
+        onPick={(customer) => take(customer, buyerForm.safeParse(form.getValues()).data)}
+      />
       <TextField
         control={control}
         name="customerPhone"
@@ -116,4 +132,19 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
       )}
     </FormSheet>
   );
+}
+
+/** A name alone must not put a namesake's GSTIN, and perhaps their state's tax, on the bill. */
+async function meansTheirGstin({ name, phone, gstin }: Customer, typed: TypedBuyer): Promise<boolean> {
+  if (!gstin || typed.customerGstin || (phone && phone === typed.customerPhone)) return true;
+  const answer = await ask({
+    title: t('customers.sameTitle'),
+    body: t('customers.hasGstin', { name, gstin }),
+    choices: [
+      { answer: 'same', label: t('customers.use', { name }) },
+      { answer: 'other', label: t('customers.someoneNew'), kind: 'outlined' },
+    ],
+  });
+  if (answer === 'other') throw new AppError('customerKnown', { field: 'customerName', params: { name } });
+  return answer === 'same';
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/save-bill';
 import { chargesGst } from '@/domain/company';
@@ -11,7 +11,7 @@ import { useCompany, useShop } from '@/state/shop';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { notify } from '@/ui/notice';
+import { notify, withdrawUndo } from '@/ui/notice';
 import { goBack, Screen } from '@/ui/screen';
 import { Pending } from '@/ui/status';
 import { useAction } from '@/ui/use-action';
@@ -57,6 +57,9 @@ function Editor({ first }: { first: EditorStart }) {
   const complete = useCompletion(actions, revising !== null);
   // Only the figures are shown, and the time does not move them.
   const bill = attempt(() => priceDraft(draft, company, 0));
+
+  // Undo must not put a line on the next bill, or on one that has been saved.
+  useEffect(() => withdrawUndo, [draft.id]);
 
   function open(next: EditorStart) {
     setStart(next);

@@ -7,6 +7,7 @@ import { AppError, attempt } from '@/domain/errors';
 import { formatMoney, formatQuantity } from '@/domain/format';
 import { BLANK_ITEM_FORM } from '@/domain/product';
 import { grossOf } from '@/domain/totals';
+import { measureOf } from '@/domain/units';
 import { billWords, t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { Button } from '@/ui/button';
@@ -46,6 +47,8 @@ export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, on
   const { control, formState } = form;
   const typed = useWatch({ control });
   const understood = schema.safeParse(typed).data;
+
+  const isPlainCount = /^\d+$/.test(typed.measure ?? '') && !measureOf(typed.unit ?? '');
 
   const submit = useSubmit(form, async (values) => {
     if (keep && !values.name) throw new AppError('required', { field: 'name' });
@@ -97,9 +100,14 @@ export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, on
       <MeasureKeys
         unit={typed.unit ?? ''}
         typed={typed.measure ?? ''}
-        onType={(text) => form.setValue('measure', text, { shouldDirty: true, shouldValidate: true })}
+        untouched={!formState.dirtyFields.measure}
+        onType={(text) => {
+          const awaitsFigure = text === '₹';
+          form.setValue('measure', text, { shouldDirty: true, shouldValidate: !awaitsFigure });
+          if (awaitsFigure) form.setFocus('measure');
+        }}
       />
-      {understood && !/^\d+$/.test(typed.measure ?? '') && <Understood line={understood} />}
+      {understood && !isPlainCount && <Understood line={understood} />}
       {taxed && (
         <ChoiceField control={control} name="gstBp" label={t('item.gstRate')} options={RATE_OPTIONS} />
       )}

@@ -8,11 +8,13 @@ import { space } from '@/ui/theme';
 interface Props {
   unit: string;
   typed: string;
+  /** The figure is the old quantity, and so no sum of money. */
+  untouched: boolean;
   onType(text: string): void;
 }
 
 /** What the number keypad lacks for loose goods. Each key keeps the figure and changes what it means. */
-export function MeasureKeys({ unit, typed, onType }: Props) {
+export function MeasureKeys({ unit, typed, untouched, onType }: Props) {
   const small = measureOf(unit)?.small;
   if (!small) return null;
   const figure = /[\d०-९.,]+/.exec(typed)?.[0] ?? '';
@@ -20,7 +22,7 @@ export function MeasureKeys({ unit, typed, onType }: Props) {
     ['¼', '¼'],
     ['½', '½'],
     ...[...new Set([small, unit])].map((name) => [name, `${figure} ${name}`] as const),
-    [t('editor.worth'), `₹${figure}`],
+    [t('editor.worth'), untouched ? '₹' : `₹${figure}`],
   ] as const;
   return (
     <Row wrap style={layout.stretch}>

@@ -2,8 +2,10 @@ import { learnDetail, type TaxDetail } from '@/data/corrections';
 import type { Bill, Draft } from '@/domain/bill';
 import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
 import { priceDraft } from '@/domain/draft';
+import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
 import { useWrite } from '@/state/use-write';
+import { notify } from '@/ui/notice';
 import { askForCodes } from '@/widgets/codes-sheet';
 import { acceptsFiledMonth } from '@/widgets/filed-month';
 import { askForBuyer } from './customer-sheet';
@@ -23,13 +25,17 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
     if (productId) await write((tx, { now }) => learnDetail(tx, productId, answer, now));
   }
 
+  /** A total that the owner has not seen is not saved. */
   async function askForRates() {
+    const shown = priced().grandTotal;
     for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
       const gstBp = await askForRate(draft.current().lines[index]?.name ?? '');
       if (gstBp === null) return false;
       await fillIn(index, { gstBp });
     }
-    return true;
+    if (priced().grandTotal === shown) return true;
+    notify(t('editor.totalChanged'));
+    return false;
   }
 
   async function askForBuyerDetails() {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { markBill } from '@/data/bill-payments';
 import { keepDraft } from '@/data/drafts';
 import { saveBill } from '@/data/save-bill';
+import { useWarnBeforeUnload } from '@/device/leave-guard';
 import type { Draft } from '@/domain/bill';
 import { isBlank, priceDraft } from '@/domain/draft';
 import type { Mark } from '@/domain/payments';
@@ -35,6 +36,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
   const write = useWrite();
   const offerExactTotals = useExactTotalsOffer();
   const [writes, setWrites] = useState(0);
+  useWarnBeforeUnload(writes > 0);
   const lastSale = useRef(0);
   /** Bills that were begun while one before them failed to save. They come back once it has. */
   const waiting = useRef<EditorStart[]>([]);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { deleteDraft, keepDraft } from '@/data/drafts';
-import type { Draft } from '@/domain/bill';
+import type { Bill, Draft } from '@/domain/bill';
 import { draftOf, isBlank, sameDraft } from '@/domain/draft';
 import { t } from '@/i18n';
 import { useCompany } from '@/state/shop';
@@ -22,7 +22,7 @@ export interface Keeping {
 
 /** Sees that the bill being typed is never lost: not to a killed app, and not to Back. */
 export function useKeeping(
-  { parked, revising }: EditorStart,
+  { parked, revising, replacing }: EditorStart,
   draft: Draft,
   { current }: DraftActions,
 ): Keeping {
@@ -78,7 +78,7 @@ export function useKeeping(
   const release = useLeaveGuard(isUnsaved(draft), async () => {
     // It is being saved, and the save decides where to go next.
     if (finished.current) return false;
-    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark();
+    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(replacing);
     if (answer === 'park') await parkAs(current());
     if (answer === 'discard') await discard();
     return finished.current;
@@ -91,9 +91,10 @@ export function useKeeping(
   };
 }
 
-function askToPark() {
+function askToPark(replacing: Bill | null) {
   return ask({
     title: t('editor.leaveTitle'),
+    body: replacing ? t('editor.stillStands', { number: replacing.number }) : undefined,
     choices: [
       { answer: 'park', label: t('editor.saveDraft') },
       { answer: 'stay', label: t('common.keepEditing') },

@@ -41,8 +41,8 @@ export function useLineActions(draft: DraftActions) {
       const line = draft.current().lines[index];
       if (!line) return;
       draft.removeLine(index);
-      // A product comes back with one tap on its tile. A typed line does not.
-      if (!line.productId)
+      // One of a product comes back with a tap on its tile. Anything typed does not.
+      if (!line.productId || line.qtyMilli !== ONE_UNIT || line.discountBp > 0)
         notify(t('editor.removed', { name: line.name }), {
           label: t('common.undo'),
           onPress: () => draft.addLine(line, index),

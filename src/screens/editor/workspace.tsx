@@ -2,7 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
+import { ShieldAfterLoss } from '@/ui/double-tap-shield';
 import { layout, Row, useWide } from '@/ui/layout';
+import { useCovered } from '@/ui/overlay';
 import { SearchButton } from '@/ui/search-box';
 import { TextGrowth } from '@/ui/text';
 import { colors, growth, space } from '@/ui/theme';
@@ -25,7 +27,7 @@ export function Workspace({ children, ...list }: Props) {
   const { width } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
   useBackCloses(searching, () => setSearching(false));
-  const wide = useWide();
+  const [wide, covered] = [useWide(), useCovered()];
   const quantities = quantitiesOf(draft.lines);
 
   return (
@@ -34,6 +36,7 @@ export function Workspace({ children, ...list }: Props) {
         <View style={wide ? styles.billPane : layout.fill}>
           <TextGrowth value={growth.bar}>{children}</TextGrowth>
           <LineList {...list} />
+          <ShieldAfterLoss count={draft.lines.length} />
         </View>
       )}
       <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>
@@ -56,6 +59,7 @@ export function Workspace({ children, ...list }: Props) {
           </>
         )}
       </View>
+      <ShieldAfterLoss count={Number(covered)} />
     </View>
   );
 }

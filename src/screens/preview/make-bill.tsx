@@ -1,11 +1,10 @@
-import { withKnownCodes } from '@/data/corrections';
 import { keepDraft } from '@/data/drafts';
 import { billEstimate } from '@/data/save-bill';
-import { resumeSequelDraft } from '@/data/sequel-drafts';
+import { draftLike, resumeSequelDraft } from '@/data/sequel-drafts';
 import { newId } from '@/device/ids';
-import type { Bill } from '@/domain/bill';
-import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
-import { billFromEstimate, priceDraft } from '@/domain/draft';
+import type { Bill, Draft } from '@/domain/bill';
+import { lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
+import { priceDraft } from '@/domain/draft';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
@@ -24,14 +23,14 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
     const begun = await write((tx) => resumeSequelDraft(tx, estimate), { quiet: true });
     if (begun) return openEditor(begun, 'replace');
 
-    const lines = await database.read((db) => withKnownCodes(db, estimate.lines));
-    const draft = billFromEstimate({ ...estimate, lines }, newId());
+    const copy = await database.read((db) => draftLike(db, estimate, newId()));
+    const draft: Draft = { ...copy, kind: 'bill', parentId: estimate.id };
     const bill = priceDraft(draft, company, Date.now());
-    if (firstLineWithoutRate(bill) >= 0 || lacksBuyerDetails(bill)) {
+    if (estimate.seller.scheme !== company.scheme || lacksBuyerDetails(bill)) {
       await write((tx, { now }) => keepDraft(tx, company.id, draft, { parked: false, now }), { quiet: true });
       return openEditor(draft.id, 'replace');
     }
-    const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : lines;
+    const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : draft.lines;
     if (!codes) return;
     const id = await write((tx, moment) => billEstimate(tx, estimate.id, moment, codes), { quiet: true });
     openBill(id, 'replace');

@@ -4,6 +4,7 @@ import { billView } from '@/documents/bill-view';
 import type { Bill } from '@/domain/bill';
 import type { Artwork, Payee } from '@/domain/company';
 import { AppError } from '@/domain/errors';
+import { formatMoneyShort } from '@/domain/format';
 import { t } from '@/i18n';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/button';
@@ -44,17 +45,19 @@ interface Props {
   artwork: Artwork;
   lock: AppError | null;
   sequels: Sequel[];
+  phone: string;
 }
 
-function BillPreview({ bill, payee, artwork, lock, sequels }: Props) {
+function BillPreview({ bill, payee, artwork, lock, sequels, phone }: Props) {
   const view = billView(bill, payee, artwork);
-  const { paperRef, ways } = useSharing(view, bill.customerPhone);
+  const { paperRef, ways } = useSharing(view, phone);
   const showMenu = useBillMenu(bill, lock, sequels, ways);
-  const share = useAction(() => shareToWhatsApp(view, bill.customerPhone));
+  const share = useAction(() => shareToWhatsApp(view, phone));
   return (
     <ScrollScreen
       grey
       title={view.number}
+      detail={t('preview.total', { amount: formatMoneyShort(bill.grandTotal) })}
       actions={
         <>
           <Button kind="plain" label={t('preview.next')} onPress={() => openEditor(undefined, 'replace')} />

@@ -1,8 +1,10 @@
 import { findBill, getEditLock, listSequels } from '@/data/bills';
 import { getArtwork, getCompany, getPayee } from '@/data/companies';
+import { getCustomer } from '@/data/customers';
 import type { Db } from '@/data/database';
 import { findDraft } from '@/data/drafts';
 import { found } from '@/data/statements';
+import { phoneFor } from '@/domain/customer';
 import { priceDraft } from '@/domain/draft';
 import { attempt } from '@/domain/errors';
 
@@ -16,6 +18,7 @@ export async function readPreview(db: Db, id: string) {
       artwork: await getArtwork(db, bill.seller),
       lock: await getEditLock(db, bill),
       sequels: await listSequels(db, id),
+      phone: bill.customerId ? phoneFor(bill, await getCustomer(db, bill.customerId)) : bill.customerPhone,
     };
   const { draft, companyId } = found(await findDraft(db, id));
   const company = await getCompany(db, companyId);
@@ -25,5 +28,6 @@ export async function readPreview(db: Db, id: string) {
     artwork: await getArtwork(db, company),
     lock: null,
     sequels: [],
+    phone: '',
   };
 }

@@ -2,10 +2,9 @@ import type { Sequel } from '@/data/bills';
 import { cancelCreditNote } from '@/data/credit-notes';
 import { keepDraft } from '@/data/drafts';
 import { cancelBill } from '@/data/save-bill';
-import { resumeSequelDraft } from '@/data/sequel-drafts';
+import { draftLike, resumeSequelDraft } from '@/data/sequel-drafts';
 import type { Bill } from '@/domain/bill';
 import { isWhollyCredited } from '@/domain/credit-note';
-import { duplicateOf } from '@/domain/draft';
 import type { AppError } from '@/domain/errors';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -36,7 +35,7 @@ export function useBillMenu(bill: Bill, lock: AppError | null, sequels: Sequel[]
     const id = await write(async (tx, { now, newId }) => {
       const begun = parentId && (await resumeSequelDraft(tx, bill));
       if (begun) return begun;
-      const copy = { ...duplicateOf(bill, newId()), parentId };
+      const copy = { ...(await draftLike(tx, bill, newId())), parentId };
       await keepDraft(tx, bill.companyId, copy, { parked: false, now });
       return copy.id;
     });

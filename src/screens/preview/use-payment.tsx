@@ -1,8 +1,17 @@
-import { attachCustomer, markBill, payBill, switchMeans, undoPayment } from '@/data/bill-payments';
+import {
+  attachCustomer,
+  latestPayment,
+  markBill,
+  payBill,
+  switchMeans,
+  undoPayment,
+} from '@/data/bill-payments';
 import type { Bill } from '@/domain/bill';
 import { formatMoneyShort } from '@/domain/format';
-import { isMarked, isPaidDue, METHODS, type Mark, type Tender } from '@/domain/payments';
+import { sumOf } from '@/domain/money';
+import { isMarked, METHODS, type Mark, type Tender } from '@/domain/payments';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { showMenu } from '@/ui/menu';
 import { present } from '@/ui/present';
@@ -15,7 +24,7 @@ import { TenderSheet } from './tender-sheet';
 
 /** All that can be done about the money on one saved bill. */
 export function usePayment(bill: Bill) {
-  const write = useWrite();
+  const [database, write] = [useDatabase(), useWrite()];
   const offerExactTotals = useExactTotalsOffer();
   const { id, owed, customerId } = bill;
 
@@ -39,11 +48,10 @@ export function usePayment(bill: Bill) {
     return true;
   }
 
-  const paid = { cash: bill.paidCash, upi: bill.paidUpi };
-  const ownMoney = paid.cash + paid.upi;
-
-  const menu = () =>
-    showMenu(t('pay.payment'), [
+  async function menu() {
+    const { held } = await database.read((db) => latestPayment(db, id));
+    const latest = sumOf(held, ({ amount }) => amount);
+    await showMenu(t('pay.payment'), [
       ...METHODS.map(
         (means) =>
           owed > 0 &&
@@ -59,8 +67,8 @@ export function usePayment(bill: Bill) {
       owed > 0 && { label: t('pay.change'), run: async () => (await askForChange(owed)) && mark('cash') },
       ...METHODS.map(
         (means) =>
-          ownMoney > 0 &&
-          paid[means] === 0 && {
+          latest > 0 &&
+          held.every((part) => part.means !== means) && {
             label: t(`pay.really.${means}`),
             run: () => write((tx, moment) => switchMeans(tx, id, means, moment)),
           },
@@ -72,12 +80,13 @@ export function usePayment(bill: Bill) {
         run: () => attach(t('editor.customer')),
       },
       isMarked(bill) && {
-        label: t(ownMoney > 0 ? 'pay.undo' : 'pay.undoLater'),
-        detail: t(isPaidDue(bill) ? 'pay.undoToDue' : 'pay.undoWhy'),
+        label: t(latest > 0 ? 'pay.undo' : 'pay.undoLater'),
+        detail: latest > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(latest) }) : t('pay.undoWhy'),
         danger: true,
         run: () => write((tx, moment) => undoPayment(tx, id, moment)),
       },
     ]);
+  }
 
   return { mark: useAction(mark), showMore: useAction(menu) };
 }

@@ -48,21 +48,21 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     goBack();
   }
 
-  const save = useSubmit(form, async (item) => {
-    await write((tx, { now }) =>
-      saveProduct(tx, { ...item, id, companyId: existing?.companyId ?? company.id }, now),
-    );
+  const save = useSubmit(form, async (item, also?: 'bringBack') => {
+    await write(async (tx, { now }) => {
+      await saveProduct(tx, { ...item, id, companyId: existing?.companyId ?? company.id }, now);
+      if (also === 'bringBack') await changeProduct(tx, id, { archived: false }, now);
+    });
     leave();
   });
 
   const setArchived = (archived: boolean) => write((tx, { now }) => changeProduct(tx, id, { archived }, now));
-  const toggleArchived = useAction(async ({ name, archived }: Product) => {
-    await setArchived(!archived);
-    if (!archived)
-      notify(t('products.wasArchived', { name }), {
-        label: t('common.undo'),
-        onPress: () => void setArchived(false).catch(showError),
-      });
+  const archive = useAction(async ({ name }: Product) => {
+    await setArchived(true);
+    notify(t('products.wasArchived', { name }), {
+      label: t('common.undo'),
+      onPress: () => void setArchived(false).catch(showError),
+    });
     leave();
   });
 
@@ -94,7 +94,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
         <Button
           kind={existing.archived ? 'tinted' : 'danger'}
           label={t(existing.archived ? 'products.restore' : 'products.archive')}
-          onPress={() => toggleArchived(existing)}
+          onPress={() => (existing.archived ? save('bringBack') : archive(existing))}
         />
       )}
     </FormScreen>
