@@ -59,6 +59,9 @@ test('a scanner that works as a keyboard works in the search field', async ({ pa
   await expect(app.field('Add item')).toBeFocused();
   await page.keyboard.type(`036000291452\n0036000291452\n${SALT}\n`);
   await app.sees(`No product has the barcode ${SALT}.`);
+  await app.tap('Close');
+  await app.field('Add item').pressSequentially('XYZ-999\n');
+  await app.sees('No product has the barcode XYZ-999.');
   await app.tap('Close', 'Done');
   await expect(app.button('Quantity of Soap: 2')).toBeVisible();
 });

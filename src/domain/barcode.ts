@@ -21,6 +21,9 @@ export const isEan = (code: string): boolean =>
 /** A scanner that types gives long runs of digits. A person searching by name does not. */
 export const looksScanned = (typed: string): boolean => /^\d{8,}$/.test(typed.trim());
 
+/** A code with letters in it, such as XYZ-999, or else part of a name. */
+export const mayBeCode = (typed: string): boolean => /^(?=.*\d)[!-~]{5,}$/.test(typed);
+
 /** A camera reports a code on every frame, and can lose it for a few. */
 const GONE_AFTER_MS = 1500;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type Color } from './theme';
@@ -31,7 +32,13 @@ const PATHS = {
 
 export type IconName = keyof typeof PATHS;
 
-export function Icon({ name, color = 'ink', size = 24 }: { name: IconName; color?: Color; size?: number }) {
+interface Props {
+  name: IconName;
+  color?: Color;
+  size?: number;
+}
+
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: Props) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -46,4 +53,4 @@ export function Icon({ name, color = 'ink', size = 24 }: { name: IconName; color
       </Svg>
     </View>
   );
-}
+});

@@ -1,16 +1,25 @@
 import { keepDraft } from '@/data/drafts';
+import { importProducts } from '@/data/import-products';
 import * as format from '@/domain/format';
 import * as measure from '@/domain/measure';
+import { unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { button, launchShop, relaunch, tap } from './app';
 
-test('a tap on a tile redraws that tile and its line, and no other', async () => {
+test('among 100 lines and 5,000 products, a tap on a tile redraws only that tile and its line', async () => {
   const shop = await launchShop();
   const lines = [];
-  for (let count = 1; count <= 8; count++) {
+  for (let count = 1; count <= 100; count++) {
     const item = { name: `Item ${count}`, ratePaise: 100_000 + count };
     lines.push(aLine({ ...item, productId: await shop.addProduct(item) }));
   }
+  const more = Array.from({ length: 4900 }, (_, row) => ({
+    row,
+    name: `More ${row}`,
+    pricePaise: 500,
+    archived: false,
+  }));
+  await shop.write((tx) => importProducts(tx, shop.companyId, more, shop, unwatched));
   const draft = await shop.draft({ lines });
   await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
   await relaunch();

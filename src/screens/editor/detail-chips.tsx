@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Draft } from '@/domain/bill';
 import { chargesGst } from '@/domain/company';
@@ -16,17 +17,18 @@ import { AccountNote } from '@/widgets/account-note';
 import { askForBuyer } from './customer-sheet';
 import { DetailsSheet, type Details } from './details-sheet';
 import { DiscountSheet } from './discount-sheet';
-import type { DraftActions } from './use-draft';
+import type { DraftActions, DraftDetails } from './use-draft';
 
 interface Props {
-  draft: Draft;
+  /** Without its lines, so that a tap on a tile does not redraw these. */
+  draft: DraftDetails;
   actions: DraftActions;
   /** An edited bill keeps its date. */
   revising: boolean;
 }
 
 /** What the simplest bill does not need, each one tap away. */
-export function DetailChips({ draft, actions, revising }: Props) {
+export const DetailChips = memo(function DetailChips({ draft, actions, revising }: Props) {
   const company = useCompany();
   const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
     actions.change((await question()) ?? {}),
@@ -42,14 +44,16 @@ export function DetailChips({ draft, actions, revising }: Props) {
         label={t('editor.customer')}
         blank={t('common.cashCustomer')}
         value={customer}
-        onPress={() => open(() => askForBuyer(draft))}
+        onPress={() => open(() => askForBuyer(actions.current()))}
       />
       <Chip
         label={t('editor.discount')}
         value={discountWords(draft.discount)}
         onPress={() =>
           open(() =>
-            present<Pick<Draft, 'discount'>>((onDone) => <DiscountSheet draft={draft} onDone={onDone} />),
+            present<Pick<Draft, 'discount'>>((onDone) => (
+              <DiscountSheet draft={actions.current()} onDone={onDone} />
+            )),
           )
         }
       />
@@ -59,7 +63,12 @@ export function DetailChips({ draft, actions, revising }: Props) {
         onPress={() =>
           open(() =>
             present<Details>((onDone) => (
-              <DetailsSheet title={detailsLabel} draft={draft} revising={revising} onDone={onDone} />
+              <DetailsSheet
+                title={detailsLabel}
+                draft={actions.current()}
+                revising={revising}
+                onDone={onDone}
+              />
             )),
           )
         }
@@ -67,7 +76,7 @@ export function DetailChips({ draft, actions, revising }: Props) {
       <AccountNote bill={draft} />
     </Row>
   );
-}
+});
 
 function discountWords(discount: Discount): string {
   if (discount.type === 'none') return '';

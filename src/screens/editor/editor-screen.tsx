@@ -51,7 +51,7 @@ function Editor({ first }: { first: EditorStart }) {
   const company = useCompany();
   const [start, setStart] = useState(first);
   const { revising, replacing } = start;
-  const [draft, actions] = useDraft(first.draft);
+  const [draft, actions, details] = useDraft(first.draft);
   const lineActions = useLineActions(actions);
   const keeping = useKeeping(start, draft, actions);
   const complete = useCompletion(actions, revising !== null);
@@ -134,7 +134,7 @@ function Editor({ first }: { first: EditorStart }) {
           </>
         }
       >
-        <DetailChips draft={draft} actions={actions} revising={revising !== null} />
+        <DetailChips draft={details} actions={actions} revising={revising !== null} />
       </Workspace>
     </Screen>
   );

@@ -45,7 +45,8 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
           {...line}
           index={index}
           stacked={stacked}
-          gst={taxed && gstWords(line.gstBp, isInclusive(line, draft))}
+          taxed={taxed}
+          inclusive={isInclusive(line, draft)}
           actions={actions}
         />
       ))}
@@ -57,15 +58,17 @@ interface RowProps extends DraftLine {
   index: number;
   /** The name has a line to itself. */
   stacked: boolean;
-  gst: string | false;
+  taxed: boolean;
+  inclusive: boolean;
   actions: LineActions;
 }
 
 // It takes the line as plain values, so that a tap redraws only the row that it changed.
-const LineRow = memo(function LineRow({ index, stacked, gst, actions, ...line }: RowProps) {
+const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, actions, ...line }: RowProps) {
   const { name } = line;
   const quantity = formatMeasure(line);
   const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
+  const gst = taxed && gstWords(line.gstBp, inclusive).replace(/ (?=\d)/, '\u00a0');
   const net = attempt(() => netOf(line));
   const discount = line.discountBp > 0 && t('editor.off', { percent: formatPercent(line.discountBp) });
   return (
@@ -81,6 +84,7 @@ const LineRow = memo(function LineRow({ index, stacked, gst, actions, ...line }:
         <Text variant="small">{dotted(rate, discount, gst)}</Text>
       </Touchable>
       <View style={styles.stepper}>
+        <View style={styles.pill} />
         <IconButton
           icon="minus"
           color="primary"
@@ -120,7 +124,17 @@ const styles = StyleSheet.create({
   },
   item: { flexGrow: 1, flexBasis: 96 },
   wholeWidth: { flexBasis: '100%' },
-  stepper: { ...layout.row, borderRadius: radius.control, backgroundColor: colors.ground },
+  // Its buttons reach past the pill that is drawn, which leaves the name more room.
+  stepper: { ...layout.row, marginHorizontal: -space.s },
+  pill: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: space.s,
+    right: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.ground,
+  },
   quantity: { alignItems: 'center' },
-  amount: { minWidth: 62 },
+  amount: { minWidth: 74, pointerEvents: 'none' },
 });

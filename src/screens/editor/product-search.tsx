@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Db } from '@/data/database';
 import { findByBarcode, listProducts, type ProductCursor } from '@/data/products';
-import { looksScanned } from '@/domain/barcode';
+import { looksScanned, mayBeCode } from '@/domain/barcode';
 import { formatMoneyShort } from '@/domain/format';
 import type { Product } from '@/domain/product';
 import { t } from '@/i18n';
@@ -17,17 +18,17 @@ import { Message } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { productDetail } from '@/widgets/item-words';
-import { QuantityBadge, type Quantities } from './quantity-badge';
+import { OnBill, QuantityBadge } from './quantity-badge';
 import type { LineActions } from './use-line-actions';
 
 interface Props {
-  quantities: Quantities;
   actions: LineActions;
   onClose(): void;
 }
 
 /** It stays open while items are added. */
-export function ProductSearch({ quantities, actions, onClose }: Props) {
+export function ProductSearch({ actions, onClose }: Props) {
+  const quantities = use(OnBill);
   const company = useCompany();
   const database = useDatabase();
   const [query, setQuery] = useState('');
@@ -38,8 +39,10 @@ export function ProductSearch({ quantities, actions, onClose }: Props) {
 
   /** A scanner that works as a keyboard types the code and then Enter. The box empties at once, for the next. */
   async function takeScan(typed: string) {
-    const known = () => database.read((db) => findByBarcode(db, company.id, typed));
-    if (!looksScanned(typed) && !(await known())) return;
+    const isCode = async (db: Db) =>
+      (await findByBarcode(db, company.id, typed)) !== undefined ||
+      (mayBeCode(typed) && (await listProducts(db, { ...filter, query: typed }, null)).rows.length === 0);
+    if (!looksScanned(typed) && !(await database.read(isCode))) return;
     setQuery('');
     actions.addScanned(typed);
   }

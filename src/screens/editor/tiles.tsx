@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listTiles } from '@/data/products';
 import { useFontScale } from '@/device/font-scale';
@@ -14,19 +14,18 @@ import { PagedList } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { QuantityBadge, type Quantities } from './quantity-badge';
+import { OnBill, QuantityBadge } from './quantity-badge';
 
 const NARROWEST_TILE = 104;
 const MOST_COLUMNS = 5;
 
 interface Props {
-  quantities: Quantities;
   /** The width that the grid has. */
   width: number;
   onAdd(product: Product): void;
 }
 
-export function Tiles({ quantities, width, onAdd }: Props) {
+export function Tiles({ width, onAdd }: Props) {
   const { id } = useCompany();
   const today = useToday();
   const fontScale = useFontScale();
@@ -41,28 +40,28 @@ export function Tiles({ quantities, width, onAdd }: Props) {
       paged={tiles}
       empty={null}
       numColumns={columns}
-      extraData={quantities}
+      // Rows. A phone shows three.
+      initialNumToRender={columns + 1}
+      windowSize={5}
       contentContainerStyle={styles.grid}
       style={styles.list}
-      renderItem={({ item }) => (
-        <Tile product={item} qtyMilli={quantities.get(item.id)} columns={columns} onAdd={onAdd} />
-      )}
+      renderItem={({ item }) => <CountedTile product={item} columns={columns} onAdd={onAdd} />}
     />
   );
 }
 
-const Tile = memo(function Tile({
-  product,
-  qtyMilli,
-  columns,
-  onAdd,
-}: {
+interface TileProps extends Pick<Props, 'onAdd'> {
   product: Product;
-  qtyMilli?: number;
   columns: number;
-  onAdd: Props['onAdd'];
-}) {
-  const price = formatMoneyShort(product.ratePaise) + (measureOf(product.unit) ? `/${product.unit}` : '');
+}
+
+function CountedTile(props: TileProps) {
+  return <Tile {...props} qtyMilli={use(OnBill).get(props.product.id)} />;
+}
+
+const Tile = memo(function Tile({ product, qtyMilli, columns, onAdd }: TileProps & { qtyMilli?: number }) {
+  const amount = formatMoneyShort(product.ratePaise);
+  const price = amount + (measureOf(product.unit) ? `/${product.unit}` : '');
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
@@ -75,8 +74,8 @@ const Tile = memo(function Tile({
           {product.name}
         </Text>
         <Row gap="xs" style={styles.foot}>
-          <Text variant="small" style={layout.shrink}>
-            {price}
+          <Text variant="small" numberOfLines={1} style={layout.shrink}>
+            {qtyMilli === undefined ? price : amount}
           </Text>
           <QuantityBadge qtyMilli={qtyMilli} />
         </Row>

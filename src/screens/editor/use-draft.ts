@@ -4,12 +4,12 @@ import type { Draft, DraftLine } from '@/domain/bill';
 import { AppError } from '@/domain/errors';
 import { MAX_LINES } from '@/domain/limits';
 
-type Details = Omit<Draft, 'lines'>;
+export type DraftDetails = Omit<Draft, 'lines'>;
 
 /** Its functions never change and always see the latest taps, so rows need not redraw to stay right. */
 export interface DraftActions {
   current(): Draft;
-  change(details: Partial<Details>): void;
+  change(details: Partial<DraftDetails>): void;
   addLine(line: DraftLine, index?: number): void;
   changeLine(index: number, changes: Partial<DraftLine>): void;
   removeLine(index: number): void;
@@ -19,7 +19,7 @@ export interface DraftActions {
 const split = ({ lines, ...details }: Draft) => ({ details, lines });
 
 /** The bill being typed. It holds only parsed values: typed text is checked in the sheets. */
-export function useDraft(initial: Draft): [Draft, DraftActions] {
+export function useDraft(initial: Draft): [Draft, DraftActions, DraftDetails] {
   const { control, getValues, setValue, reset } = useForm({ defaultValues: split(initial) });
   const details = useController({ control, name: 'details' }).field.value;
   const { fields, insert, update, remove } = useFieldArray({ control, name: 'lines' });
@@ -40,5 +40,5 @@ export function useDraft(initial: Draft): [Draft, DraftActions] {
     [getValues, setValue, reset, insert, update, remove],
   );
 
-  return [useMemo(() => ({ ...details, lines: fields }), [details, fields]), actions];
+  return [useMemo(() => ({ ...details, lines: fields }), [details, fields]), actions, details];
 }

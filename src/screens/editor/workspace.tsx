@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
@@ -11,7 +11,7 @@ import { colors, growth, space } from '@/ui/theme';
 import { useBackCloses } from '@/widgets/use-back-closes';
 import { LineList, type LineListProps } from './line-list';
 import { ProductSearch } from './product-search';
-import { quantitiesOf } from './quantity-badge';
+import { OnBill, quantitiesOf } from './quantity-badge';
 import { Tiles } from './tiles';
 
 const BILL_PANE_WIDTH = 420;
@@ -28,7 +28,6 @@ export function Workspace({ children, ...list }: Props) {
   const [searching, setSearching] = useState(false);
   useBackCloses(searching, () => setSearching(false));
   const [wide, covered] = [useWide(), useCovered()];
-  const quantities = quantitiesOf(draft.lines);
 
   return (
     <View style={[layout.fill, wide && styles.panes]}>
@@ -40,29 +39,42 @@ export function Workspace({ children, ...list }: Props) {
         </View>
       )}
       <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>
-        {searching ? (
-          <ProductSearch quantities={quantities} actions={actions} onClose={() => setSearching(false)} />
-        ) : (
-          <>
-            <TextGrowth value={growth.bar}>
-              <Row gap="xs" style={styles.bar}>
-                <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
-                <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
-                <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
-              </Row>
-            </TextGrowth>
-            <Tiles
-              quantities={quantities}
+        <OnBill value={quantitiesOf(draft.lines)}>
+          {searching ? (
+            <ProductSearch actions={actions} onClose={() => setSearching(false)} />
+          ) : (
+            <Shelf
               width={wide ? width - BILL_PANE_WIDTH : width}
-              onAdd={actions.addProduct}
+              actions={actions}
+              setSearching={setSearching}
             />
-          </>
-        )}
+          )}
+        </OnBill>
       </View>
       <ShieldAfterLoss count={Number(covered)} />
     </View>
   );
 }
+
+interface ShelfProps extends Pick<Props, 'actions'> {
+  width: number;
+  setSearching(searching: boolean): void;
+}
+
+const Shelf = memo(function Shelf({ width, actions, setSearching }: ShelfProps) {
+  return (
+    <>
+      <TextGrowth value={growth.bar}>
+        <Row gap="xs" style={styles.bar}>
+          <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
+          <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
+          <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
+        </Row>
+      </TextGrowth>
+      <Tiles width={width} onAdd={actions.addProduct} />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row-reverse' },
