@@ -23,7 +23,7 @@ const UNITS = {
   BAG: { spelling: /^(bags?|बोरी)$/ },
   SET: { spelling: /^(sets?|सेट)$/ },
   PRS: { spelling: /^(prs?|pairs?|जोडी)$/ },
-  SQF: { spelling: /^(sqf|sq\.? ?(ft|feet))$/ },
+  SQF: { spelling: /^(sqf|sq(ft|feet))$/ },
 } satisfies Record<string, Unit>;
 
 export type GstUnit = keyof typeof UNITS;
@@ -31,11 +31,20 @@ export type GstUnit = keyof typeof UNITS;
 export const unitKey = (unit: string): string => searchKey(unit).replace(/\.$/, '');
 
 function knownAs(unit: string): GstUnit | undefined {
-  const key = unitKey(unit);
+  // Short forms may have a point after each part, as कि.ग्रा. has.
+  const key = unitKey(unit).replace(/[. ]/g, '');
   return (Object.keys(UNITS) as GstUnit[]).find((code) => UNITS[code].spelling.test(key));
 }
 
 export const gstUnitOf = (unit: string): GstUnit => knownAs(unit) ?? 'OTH';
+
+function kindOf(unit: string): string {
+  const code = knownAs(unit) ?? unitKey(unit).replace(/s$/, '');
+  return code === 'NOS' ? 'PCS' : code;
+}
+
+/** However each is spelled: kg, KGS and किलो are one unit. */
+export const isSameUnit = (a: string, b: string): boolean => a === b || kindOf(a) === kindOf(b);
 
 /** Undefined for what is counted. */
 export function measureOf(unit: string): Unit['measure'] {
