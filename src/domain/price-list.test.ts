@@ -116,6 +116,51 @@ test('prices under their own headings are a product each', () => {
   ]);
 });
 
+test.each([
+  ['Item      MRP     Our Price', 'Soap      40      36', ['Soap=36']],
+  ['Item      Offer Price     M.R.P.', 'Soap      36              40', ['Soap=36']],
+  ['Item      MRP     Our Price', 'Soap      40', ['Soap=40']],
+  ['Item      MRP     Rate    You Save', 'Soap      40      36      4', ['Soap=36']],
+  ['Item      Wholesale Price    Retail', 'Soap      30                 36', ['Soap=36']],
+  ['सामान     रेट     नया रेट', 'चीनी      42      45', ['चीनी=45']],
+  ['Item      Qty     Rate', 'Eggs      12      84', ['Eggs (12)=84']],
+  ['Item      Qty     Amount', 'Bread     1       45', ['Bread=45']],
+  [
+    'Item      Qty     Half    Full',
+    'Momos     8       60      110',
+    ['Momos (8, Half)=60', 'Momos (8, Full)=110'],
+  ],
+  ['Item      Price   Offer Price', 'Soap      40      36', ['Soap=36']],
+  ['Item      Qty     Rate    Amount', 'Eggs      12      7       84', ['Eggs=7']],
+  ['Item      Qty     Rate', 'Eggs      12', []],
+  ['Item      Pcs     Rate', 'Idli      2       40', ['Idli (2)=40']],
+  ['Item      Pcs     Kg', 'Laddu     20      400', ['Laddu (Pcs)=20', 'Laddu (Kg)=400']],
+  ['Item      250g    500g', 'Barfi     120     230', ['Barfi (250g)=120', 'Barfi (500g)=230']],
+])('under "%s", "%s" is %j', (headings, row, pairs) => {
+  expect(read(headings, row)).toEqual(pairs);
+});
+
+test('a column of quantities may mix sizes and counts', () => {
+  expect(read('Item      Qty      Rate', 'Sugar     1 kg     44', 'Eggs      12       84')).toEqual([
+    'Sugar 1 kg=44',
+    'Eggs (12)=84',
+  ]);
+});
+
+test.each([
+  ['Item          Rate per kg', { name: 'Onion', unit: 'kg' }],
+  ['Item          Rate (Rs./kg)', { name: 'Onion', unit: 'kg' }],
+  ['सब्ज़ी        भाव प्रति किलो', { name: 'Onion', unit: 'किलो' }],
+  ['Rates per kg', { name: 'Onion', unit: 'kg' }],
+  ['Item          Rate per 100 g', { name: 'Onion (100 g)', unit: null }],
+  ['Item          Rate', { name: 'Onion', unit: null }],
+  ['M/s Example Bag House', { name: 'Onion', unit: null }],
+  ['One coupon per person', { name: 'Onion', unit: null }],
+])('under "%s" a price is for %j, unless it has its own unit', (heading, right) => {
+  const items = readPriceList(photo([heading, 'Banana        60/dozen', 'Onion         40']));
+  expect(items).toMatchObject([{ name: 'Banana', unit: 'dozen' }, right]);
+});
+
 test('a price keeps what it is for', () => {
   const items = readPriceList(photo(['Onion     40/kg', 'Banana    Rs 60 per Dozen', 'Lemon     5']));
   expect(items.map(({ unit }) => unit)).toEqual(['kg', 'dozen', null]);

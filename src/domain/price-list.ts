@@ -1,6 +1,7 @@
 // Pairs the names on a photographed menu board or rate card with their prices.
 import type { FoundLine } from './label-text';
 import { median } from './median';
+import { headsQuantity, isKnownHeading, offersIn } from './price-list-columns';
 import { cellsOf, partOf, rowsApart, type Cell } from './price-list-layout';
 import { nameIn, pricesIn, type WrittenPrice } from './price-list-words';
 import { productKey } from './product';
@@ -26,6 +27,7 @@ type Price = Piece & { price: WrittenPrice };
 interface Pair {
   name: string;
   at: Cell;
+  unit: string | null;
   price: Price;
 }
 
@@ -68,14 +70,21 @@ function piecesOf(cell: Cell, cells: Cell[]): Piece[] {
     .filter(({ text }) => text.length > 1 || /\d/.test(text));
 }
 
-/** The words above a column of prices, such as "Half" and "Full". */
+/** The words above it, the nearest first. */
+const wordsAbove = (price: Cell, pieces: Piece[]) =>
+  pieces.filter((other) => !other.price && other.y < price.y).sort((a, b) => b.y - a.y);
+
+/** The words above a column of numbers, such as "MRP" or "Half". */
 function headingOf(price: Cell, pieces: Piece[]): string | undefined {
-  const [above] = pieces
-    .filter(
-      (other) => !other.price && other.y < price.y && other.left < price.right && other.right > price.left,
-    )
-    .sort((a, b) => b.y - a.y);
-  const isShort = above && above.right - above.left < 8 * above.size;
+  const column = wordsAbove(price, pieces).filter(
+    (other) => other.left < price.right && other.right > price.left,
+  );
+  // A column of quantities has "1 kg" among its bare numbers.
+  const top = column.find(({ text }) => !SIZE.test(text));
+  if (top && headsQuantity(top.text)) return top.text;
+  const [above] = column;
+  if (!above || isKnownHeading(above.text)) return above?.text;
+  const isShort = above.right - above.left < 8 * above.size;
   return isShort && !SERIAL_HEADING.test(above.text) ? above.text : undefined;
 }
 
@@ -89,19 +98,18 @@ function nameBefore(price: Price, pieces: Piece[]): Pick<Pair, 'name' | 'at'> | 
   return name ? { name, at } : null;
 }
 
-function pairsFrom(first: Price, pieces: Piece[]): Pair[] {
+function pairsFrom(first: Price, pieces: Piece[], titles: Piece[]): Pair[] {
   const named = nameBefore(first, pieces);
   if (!named) return [];
   const prices = [first];
   for (let next = beside(first, 1, pieces); isPrice(next); next = beside(next, 1, pieces)) prices.push(next);
-  const kinds = prices.length > 1 ? prices.map((price) => headingOf(price, pieces)) : [];
-  // Without headings, a further number is the next column's serial number, or has lost its own name.
-  const sized = prices.flatMap((price, index) =>
-    kinds[index] && kinds.indexOf(kinds[index]) === index
-      ? { ...named, name: `${named.name} (${kinds[index]})`, price }
-      : [],
-  );
-  return sized.length > 1 ? sized : [{ ...named, price: first }];
+  const row = prices.map((price) => ({ ...price, heading: headingOf(price, pieces) }));
+  return offersIn(row, wordsAbove(first, titles)[0]?.text ?? '').map(({ figure, kinds, unit }) => ({
+    ...named,
+    name: kinds.length > 0 ? `${named.name} (${kinds.join(', ')})` : named.name,
+    unit: unit ?? null,
+    price: figure,
+  }));
 }
 
 /** A loose number is a price if most on the list are like it, or if it stands in a column of prices. */
@@ -145,8 +153,8 @@ function itemsOf(pairs: Pair[]): ListedItem[] {
   const usual = median([...signed, ...unsigned].map(({ paise }) => paise));
   const oddness = (paise: number) => Math.abs(Math.log(paise / usual));
 
-  return pairs.map(({ name, price: { price } }) => {
-    const { paise, unit } = price;
+  return pairs.map(({ name, unit, price: { price } }) => {
+    const { paise } = price;
     const other = inDoubt ? price.withoutSign : null;
     return other !== null && usual > 0 && oddness(other) < oddness(paise)
       ? { name, unit, ratePaise: other, orPaise: paise }
@@ -158,7 +166,8 @@ function itemsOf(pairs: Pair[]): ListedItem[] {
 export function readPriceList(lines: FoundLine[]): ListedItem[] {
   const cells = cellsOf(lines);
   const pieces = cells.flatMap((cell) => piecesOf(cell, cells));
-  const pairs = pieces.filter(isPrice).flatMap((price) => pairsFrom(price, pieces));
+  const titles = pieces.filter((piece) => !beside(piece, -1, pieces) && !beside(piece, 1, pieces));
+  const pairs = pieces.filter(isPrice).flatMap((price) => pairsFrom(price, pieces, titles));
   const items = itemsOf(inReadingOrder(withoutSerials(withoutStrayNumbers(pairs), cells)));
   const keys = items.map(({ name, ratePaise }) => `${productKey(name)} ${ratePaise}`);
   return items.filter((_, index) => keys.indexOf(keys[index]!) === index);
