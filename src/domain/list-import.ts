@@ -1,14 +1,17 @@
 // What a file says about products or customers, set against those that the shop has. Null is "the file does not say".
-import { spellingsOf } from './barcode';
+import { looksScanned, spellingsOf } from './barcode';
 import { isSamePerson, nameKey, type Customer, type CustomerDetails } from './customer';
 import { groupsOf } from './groups';
-import { DEFAULT_UNIT, productKey, type Product } from './product';
+import { HUNDRED_PERCENT, scale } from './money';
+import { DEFAULT_UNIT, isPieces, productKey, type Product } from './product';
+import { isSameUnit } from './units';
 
 export interface ListedProduct {
   /** As a spreadsheet counts them. */
   row: number;
   name: string;
   pricePaise: number;
+  mrpPaise: number | null;
   gstBp: number | null;
   hsn: string | null;
   inclusive: boolean | null;
@@ -73,32 +76,64 @@ function indexBy<Known>(known: readonly Known[], keyOf: (one: Known) => string):
   return new Map(groupsOf(known, keyOf).map((group) => [keyOf(group[0]), group]));
 }
 
+/** Nothing may be sold above its MRP, so a price with no room for GST under it has the GST in it. */
+function leavesNoRoomForGst({ pricePaise, mrpPaise }: ListedProduct, gstBp: number | null): boolean {
+  if (!mrpPaise || !gstBp || pricePaise > mrpPaise) return false;
+  // Worked back from the MRP, because 84.75 is ₹100 less 18% and passes it only by rounding.
+  return pricePaise > scale(mrpPaise, HUNDRED_PERCENT, HUNDRED_PERCENT + gstBp);
+}
+
+/** Excel takes a barcode for a number, and drops its leading zeros. */
+const asInExcel = (barcode: string): string => barcode.replace(/^0+(?=\d+$)/, '');
+
 function mergeProduct(entry: ListedProduct, known: Product | undefined): ProductDetails {
+  const gstBp = entry.gstBp ?? known?.gstBp ?? null;
+  const knownBarcode = known?.barcode ?? '';
   return {
     name: entry.name,
     ratePaise: entry.pricePaise,
     unit: entry.unit ?? known?.unit ?? DEFAULT_UNIT,
-    gstBp: entry.gstBp ?? known?.gstBp ?? null,
+    gstBp,
     hsn: entry.hsn ?? known?.hsn ?? '',
-    fixedInclusive: entry.inclusive ?? known?.fixedInclusive ?? null,
-    barcode: entry.barcode ?? known?.barcode ?? '',
+    fixedInclusive: entry.inclusive ?? (leavesNoRoomForGst(entry, gstBp) || (known?.fixedInclusive ?? null)),
+    barcode: entry.barcode && entry.barcode !== asInExcel(knownBarcode) ? entry.barcode : knownBarcode,
     archived: entry.archived,
   };
 }
 
+type Fit = (entry: ListedProduct, one: Product) => boolean;
+
+const barcodeFits: Fit = ({ barcode }, one) =>
+  !barcode || !one.barcode || asInExcel(barcode) === asInExcel(one.barcode);
+
+/** Rows with a unit choose first, since a row without one could take the only product that fits them. */
+const UNIT_FITS: Fit[] = [
+  ({ unit }, one) => unit !== null && isSameUnit(unit, one.unit),
+  ({ unit }, one) => unit === null || isPieces(one.unit),
+];
+
+const CLOSEST_FIRST: Fit[] = [
+  (entry, one) => changedFields(one, mergeProduct(entry, undefined)).length === 0,
+  (entry, one) => changedFields(one, mergeProduct(entry, one)).length === 0,
+  (_, one) => !one.archived,
+  () => true,
+];
+
 export function planProducts(listed: readonly ListedProduct[], known: readonly Product[]) {
   const byBarcode = indexBy(known, (product) => product.barcode);
+  const byExcelBarcode = indexBy(known, (product) => asInExcel(product.barcode));
   const byName = indexBy(known, (product) => productKey(product.name));
   const named = new Map(listed.map((entry) => [entry, byName.get(productKey(entry.name))]));
-  const namesakes = (fits: (entry: ListedProduct, one: Product) => boolean) => (entry: ListedProduct) =>
-    named.get(entry)?.filter((one) => fits(entry, one));
+  const namesakes = (fits: Fit[]) => (entry: ListedProduct) =>
+    named.get(entry)?.filter((one) => fits.every((fit) => fit(entry, one)));
   return plan<ListedProduct, ProductDetails, Product>(listed, {
     ways: [
       ({ barcode }) => (barcode ? spellingsOf(barcode).flatMap((code) => byBarcode.get(code) ?? []) : []),
-      namesakes((entry, one) => changedFields(one, mergeProduct(entry, undefined)).length === 0),
-      namesakes((entry, one) => changedFields(one, mergeProduct(entry, one)).length === 0),
-      namesakes((entry, one) => !one.archived && one.unit === (entry.unit ?? one.unit)),
-      namesakes(() => true),
+      // A shop's own short codes, such as 12 and 012, may be two products.
+      ({ barcode }) => (barcode && looksScanned(barcode) ? byExcelBarcode.get(barcode) : []),
+      ...UNIT_FITS.flatMap((unitFits) =>
+        CLOSEST_FIRST.map((isClose) => namesakes([barcodeFits, unitFits, isClose])),
+      ),
     ],
     merge: mergeProduct,
   });

@@ -63,6 +63,12 @@ export function readAmount(cell: Cell, threeDecimals: boolean): number {
   return parseAmount(toPaisa) + (nextDigit >= '5' ? 1 : 0);
 }
 
+/** For a figure that only helps to read another, and so is never a row's problem. */
+export function amountIfAny(cell: Cell, threeDecimals: boolean): number | null {
+  const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(cell, threeDecimals));
+  return typeof paise === 'number' ? paise : null;
+}
+
 const PER_UNIT = /^(.*\d.*?) ?(\/ ?| per | प्रति | )([\p{L}\p{M}]+)\.?$/u;
 
 /** "95/kg", "Rs 56 per litre" and "60 रुपये किलो" are a figure and a unit. "40/100g" is left whole. */
@@ -98,14 +104,6 @@ export function readGstRate(cell: Cell, share = 1): number | null {
   return rate;
 }
 
-/** Whether a column headed only "GST" has the tax in rupees. The few that equal a rate would pass for one. */
-export function holdsTaxAmounts(column: Cell[], share: number): boolean {
-  const figures = [...new Set(column)].filter((cell) => /^[\d.,]+$/.test(String(cell)));
-  const others = figures.filter((cell) => attempt(() => readGstRate(cell, share)) instanceof AppError);
-  const isOther = new Set(others);
-  return others.length >= 3 && column.filter((cell) => isOther.has(cell)).length * 2 > column.length;
-}
-
 export function readHsn(cell: Cell): string | null {
   const code = keyOf(cell).replace(/^'|^(hsn|sac)\W*|\.0$|,(?=(\d\d,)*\d{3}\b)/g, '');
   if (isNoCode(code)) return null;
@@ -114,11 +112,17 @@ export function readHsn(cell: Cell): string | null {
   return parseHsn(/^[1-9](\d\d){1,3}$/.test(code) ? `0${code}` : code);
 }
 
+/** A long number without the commas and decimals that a cell's format gave it. */
+export const unformatted = (cell: Cell): string =>
+  latinDigits(String(cell)).replace(/^'?(\d{7,}|\d{1,3}(?:,\d{2,3})+,\d{3})(?:\.0+)?$/, (_, digits: string) =>
+    digits.replaceAll(',', ''),
+  );
+
 /** Excel shows a long number as 8.90103E+12, and saves just that in a CSV. */
 export function wholeDigits(cell: Cell): string {
-  const text = latinDigits(String(cell));
+  const text = unformatted(cell);
   if (/^\d([.,]\d+)?e\+\d\d$/i.test(text)) throw new AppError('rowDigitsLost');
-  return text.replace(/^'?(\d{7,})(\.0+)?$/, '$1');
+  return text;
 }
 
 export const readBarcode = (cell: Cell): string | null =>

@@ -25,6 +25,18 @@ test.each([
   ['Balance;Type', '300;Cr', -30_000],
   ['Balance;Type', '300;Credit', 30_000],
   ['Baki', 'nil', 0],
+  ['कुल उधार;जमा;बाकी', '1250;250;1000', 100_000],
+  ['Bill;Advance;Balance', '1250;250;1000', 100_000],
+  ['Bill;Advance;Balance', '250;250;0', 0],
+  ['जमा;बाकी', '250;1000', 100_000],
+  ['उधारी;जमा', '1250;250', 100_000],
+  ['पिछला बाकी;जमा', '1250;250', 100_000],
+  ['उधारी', '1250', 125_000],
+  ['Sales;Receivable;Payable', '900;0;200', -20_000],
+  ['Due;Advance', '0;500', -50_000],
+  ['Balance;Due/Advance', '500;Advance', -50_000],
+  ['Balance;Advance/Due', '500;Due', 50_000],
+  ['पुराना बाकी;बाकी या एडवांस', '500;एडवांस', -50_000],
 ])('under %s, %s opens the account at %s', async (headings, cells, opening) => {
   const { entries } = await readCustomers(`Party Name;${headings}\nRoom 101;${cells}`);
   expect(entries).toMatchObject([{ name: 'Room 101', opening }]);
@@ -96,3 +108,10 @@ test.each(['First Name,Last Name\nRoom,101', 'Name,Last Name\nRoom 101,101'])(
     expect((await readCustomers(csv)).entries).toMatchObject([{ name: 'Room 101' }]);
   },
 );
+
+test('an advance is not taken off a balance twice, whatever the bill is called', async () => {
+  const { entries } = await readCustomers(
+    'Name,Stitching,Advance,Balance\nRoom 101,1250,250,1000\nRoom 102,500,500,0',
+  );
+  expect(entries.map(({ opening }) => opening)).toEqual([100_000, 0]);
+});

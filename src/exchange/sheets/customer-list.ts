@@ -4,9 +4,10 @@ import { parsePhone, within } from '@/domain/fields';
 import { parseGstin } from '@/domain/gstin';
 import { MAX_LENGTH } from '@/domain/limits';
 import { changedFields, type ListedCustomer } from '@/domain/list-import';
+import { either, headingKey, isAmong } from '@/domain/price-list-headings';
 import { searchKey, tidyLine, tidyLines } from '@/domain/text';
 import { hasThreeDecimals, isNoCode, readAmount, readName, saysNothing, wholeDigits } from './cells';
-import { either, headingKey, type ListKind, type SheetRow } from './layout';
+import type { ListKind, SheetRow } from './layout';
 import type { Cell } from './sheet';
 
 const PERSON = '(customers?|party|client|contact|ledger|account|display|firm|grahak|ग्राहक|पार्टी)';
@@ -14,11 +15,36 @@ const NUMBER = '( (no|number|num|नंबर|नं))?';
 
 const BALANCE = '(balance|bal|dues?|outstanding|pending|baki|baaki|बकाया|बाकी|बैलेंस|शेष)';
 const SUM = '( (amount|amt|balance|due|रकम|राशि))?';
+const IN_ALL = '((total|kul|कुल) )?';
 /** What was sold to them, of which some may have been paid. */
-const BILLED = either(`(udhaar|udhar|उधार|debit|dr)${SUM}`, '(bill )?amount', 'रकम');
-const TOTAL = either('(total|कुल)( (amount|bill|रकम))?');
+const BILLED = either(
+  `${IN_ALL}(udhaa?ri?|उधारी?|नामे|debit|dr)${SUM}`,
+  '(bill )?(amount|amt)',
+  'रकम',
+  'राशि',
+);
+const TOTAL = either(
+  '(total|kul|कुल)( (amount|amt|रकम|राशि))?',
+  `${IN_ALL}(bill|billed|sales?|invoiced|बिल|बिक्री)( (amount|amt|value|रकम|राशि))?`,
+  '(invoice|order) (amount|amt|value)',
+);
 /** Taken off what was billed, but never off a balance. */
 const PAID = either(`(paid|received|credit|cr)${SUM}`, 'amount (paid|received)');
+/** Either a payment or what is held for them, depending on the other columns. */
+const ADVANCE = either(`(advance|jama|जमा|एडवांस( या जमा)?)${SUM}`);
+/** What is left once every payment is counted. */
+const RESULTING = [
+  either(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
+  either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
+];
+const SIDES = [
+  ['dr', 'cr'],
+  ['debit', 'credit'],
+  [
+    '(due|baki|udhaa?r|lena|receivable|to (receive|collect)|बाकी|बकाया|उधारी?|लेना)',
+    '(advance|adv|jama|dena|payable|to pay|एडवांस|जमा|देना)',
+  ],
+];
 
 const HEADINGS = {
   name: [
@@ -38,18 +64,32 @@ const HEADINGS = {
     ),
   ],
   surname: [either('last name', 'surname')],
-  group: [either('(party|contact|account) (type|group)', '(parent )?group( name)?', 'under', 'type')],
+  group: [
+    either(
+      '(party|contact|account) (type|group)',
+      '(parent )?group( name)?',
+      'under',
+      'type',
+      'kind of account',
+      'खाते की किस्म',
+    ),
+  ],
   phone: [
     either(`(${PERSON} )?(mobile( phone)?|mob|whatsapp|whats app|cell|मोबाइल)${NUMBER}`),
     either(`(${PERSON} )?(phone|ph|tel|telephone|contact|फोन)${NUMBER}`, 'number', 'नंबर'),
   ],
   gstin: [either(`(${PERSON} )?(gstin|gst|gstin uin|जीएसटी)${NUMBER}`, 'gst identification number( gstin)?')],
   address: [either(`((${PERSON}|billing) )?address( (address|line))?( ?1)?`, 'पता')],
+  side: [
+    either(
+      '(opening )?balance type',
+      ...SIDES.map(([due, advance]) => `${due} (or |या )?${advance}|${advance} (or |या )?${due}`),
+    ),
+  ],
   // What they owe today comes before what they owed when the old book was opened.
   opening: [
-    either(`(closing|current|net|total|कुल) ${BALANCE}${SUM}( debit| dr)?`),
-    either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
-    either(`(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधार|हिसाब)${SUM}( debit| dr)?`),
+    ...RESULTING,
+    either(`(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`),
     either(`((net|total) )?receivables?${SUM}`, 'to (collect|receive)', 'you (will|ll) get', 'lena', 'लेना'),
     BILLED,
     TOTAL,
@@ -59,23 +99,14 @@ const HEADINGS = {
     either(`(closing|current) ${BALANCE} (credit|cr)`),
     either(
       `((opening|op) )?${BALANCE} (credit|cr)`,
-      `(advance|payables?|jama|जमा|एडवांस)${SUM}`,
+      `payables?${SUM}`,
       'to pay',
       'you (will|ll) give',
       'dena',
       'देना',
     ),
+    ADVANCE,
     PAID,
-  ],
-  side: [
-    either(
-      '(opening )?balance type',
-      'dr cr',
-      'cr dr',
-      'debit credit',
-      'to (receive|collect) to pay',
-      'to pay to (receive|collect)',
-    ),
   ],
 };
 
@@ -92,7 +123,7 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   settle({ opening, advance, billed, surname, ...others }, heading) {
     const isGross = BILLED.test(heading('opening')) || TOTAL.test(heading('opening'));
     // In "Total, Advance, Balance" the advance has been taken off already.
-    const takenOff = !isGross && (billed !== undefined || PAID.test(heading('advance')));
+    const takenOff = !isGross && isAmong(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
     const onlySales = TOTAL.test(heading('opening')) && advance === undefined;
     return {
       ...others,
@@ -105,6 +136,7 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   unusable: 'sheetNoCustomerColumns',
   reader(column) {
     const threeDecimals = hasThreeDecimals([...column('opening'), ...column('advance')]);
+    const inOneRow = fillOneRow(column('opening'), column('advance'));
     const seen = new Map<string, ListedCustomer[]>();
     return (row) => {
       const name = tidyLine([row.read('name', readName), row.read('surname', readName)].join(' '));
@@ -121,7 +153,7 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
         phone: given('phone', firstPhone),
         gstin: given('gstin', (text) => (/^(urp|urd|un-?registered)$/i.test(text) ? null : parseGstin(text))),
         address: given('address', (text) => within(MAX_LENGTH.address, tidyLines(text))),
-        opening: openingBalance(row, threeDecimals),
+        opening: openingBalance(row, threeDecimals, inOneRow),
       };
 
       const namesakes = seen.get(nameKey(name)) ?? [];
@@ -144,8 +176,16 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
 
 const firstPhone = (text: string) => parsePhone(text.split(/[/,;]/)[0]!);
 
+const hasAmount = (cell: Cell = '') => /[1-9१-९]/.test(String(cell));
+const fillOneRow = (dues: Cell[], advances: Cell[]) =>
+  dues.some((due, at) => hasAmount(due) && hasAmount(advances[at]));
+
 /** Above zero they owe it. A minus sign, brackets, "Cr" or "To pay" make it an advance. */
-function openingBalance(row: SheetRow<CustomerRole>, threeDecimals: boolean): number | null {
+function openingBalance(
+  row: SheetRow<CustomerRole>,
+  threeDecimals: boolean,
+  inOneRow: boolean,
+): number | null {
   function signed(cell: Cell): number | null {
     if (saysNothing(cell)) return null;
     if (/^nil+$/i.test(String(cell))) return 0;
@@ -153,7 +193,10 @@ function openingBalance(row: SheetRow<CustomerRole>, threeDecimals: boolean): nu
     const paise = readAmount(typeof cell === 'number' ? Math.abs(cell) : figure, threeDecimals);
     return minus || credit ? 0 - paise : paise;
   }
-  const [due, advance] = [row.read('opening', signed), row.read('advance', signed)];
+  // A resulting balance has one side. An advance in the same row is a payment, which it counts already.
+  const takenOff =
+    inOneRow && isAmong(RESULTING, row.heading('opening')) && ADVANCE.test(row.heading('advance'));
+  const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
   if (due === null && advance === null) return null;
   // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
   const typed = row.read(

@@ -66,7 +66,8 @@ test('exported products import back unchanged, into the same shop or a new one',
   const text = fc
     .string({ unit: 'grapheme', maxLength: 5 })
     .map(tidyLine)
-    .filter((name) => name !== '' && !/\ufffd/.test(name));
+    // A lone quotation mark is a ditto.
+    .filter((name) => !/\ufffd|^(["”〃]|''|,,)?$/.test(name));
   const product = fc.record({
     name: fc.oneof(
       text,
@@ -122,4 +123,60 @@ test('customers come in with what they owe, once', async () => {
   const { rows } = await shop.read((db) => listCustomers(db, { companyId: shop.companyId, query: '' }, null));
   expect(rows).toMatchObject([{ phone: '9876543210', balance: 70_000 }, { balance: -4000 }]);
   expect(await shop.read((db) => totalToCollect(db, shop.companyId))).toBe(70_000);
+});
+
+test('a price that GST would lift above its MRP includes GST, unless the file says otherwise', async () => {
+  const shop = await TestShop.open();
+  await shop.addProduct({ name: 'Ghee', gstBp: 500, fixedInclusive: null });
+  const csv = [
+    'Name,Sale Price,MRP,GST,Tax Type',
+    'Oil,185,190,5,',
+    'Ghee,185,190,,',
+    'Rice,180,190,5,',
+    'Soap,84.75,100,18,',
+    'Dal,200,190,5,',
+    'Tea,185,190,5,Exclusive',
+    'Salt,185,ask,5,',
+  ].join('\n');
+  expect((await readProducts(csv)).entries[0]).toMatchObject({ inclusive: null, mrpPaise: 19_000 });
+  expect([await bringIn(shop, csv), await bringIn(shop, csv)]).toEqual([7, 0]);
+  const inclusion = Object.fromEntries((await productsOf(shop)).map((one) => [one.name, one.fixedInclusive]));
+  expect(inclusion).toEqual({
+    Oil: true,
+    Ghee: true,
+    Rice: null,
+    Soap: null,
+    Dal: null,
+    Tea: false,
+    Salt: null,
+  });
+});
+
+test.each([
+  ['Parle-G,10,,8901234567890', 'Parle-G,25,,8909876543210', [10, 25]],
+  ['Sugar,44,kg,', 'Sugar,2100,bag,', [44, 2100]],
+  ['Sugar,44,kg,', 'Sugar,45,कि.ग्रा.,', [45]],
+  ['Sugar,44,,', 'Sugar,45,kg,8901234567890', [45]],
+  ['Sugar,44,kg,8901234567890', 'Sugar,45,,', [45]],
+  ['Sugar,44,kg,8901234567890', 'Sugar,45,bag,8901234567890', [45]],
+  ['Soap,30,Nos,', 'Soap,32,pcs,', [32]],
+  ['Sugar,44,kg,', 'Sugar,45,,\nSugar,45,pcs,', [45, 45]],
+])('after %j, %j leaves the prices %j', async (first, later, rupees) => {
+  const shop = await TestShop.open();
+  const bring = (rows: string) => bringIn(shop, `Name,Price,Unit,Barcode\n${rows}`);
+  await bring(first);
+  await bring(later);
+  await bring(later);
+  const prices = (await productsOf(shop)).map(({ ratePaise }) => ratePaise / 100);
+  expect(prices.sort((a, b) => a - b)).toEqual(rupees);
+});
+
+test('a barcode keeps the leading zeros that Excel dropped', async () => {
+  const shop = await TestShop.open();
+  await bringIn(shop, 'Name,Price,Barcode\nCup,5,0012\nTissues,90,036000291452');
+  await bringIn(shop, 'Name,Price,Barcode\nCup,6,12\nTissue Box,95,36000291452');
+  expect(await productsOf(shop)).toMatchObject([
+    { ratePaise: 600, barcode: '0012' },
+    { name: 'Tissue Box', barcode: '036000291452' },
+  ]);
 });

@@ -1,6 +1,6 @@
 // Which row of a sheet has the headings, and what each column means.
 import type { ErrorCode } from '@/domain/errors';
-import { searchKey } from '@/domain/text';
+import { either, headingKey, isAmong } from '@/domain/price-list-headings';
 import { HEADING_ROWS, MAX_COLUMNS, type Cell } from './sheet';
 
 export type Columns<Role extends string> = Partial<Record<Role, number>>;
@@ -25,6 +25,8 @@ export interface SheetRow<Role extends string> {
 export interface ListKind<Role extends string, Entry> {
   /** For each role the headings that mean it, the surest first. Earlier roles take their column first. */
   headings: Record<Role, RegExp[]>;
+  /** Headings that, among these, do not mean what they do alone. */
+  misleading?(keys: string[]): RegExp[];
   /** Drops a column whose meaning another one changes. */
   settle?(columns: Columns<Role>, heading: (role: Role) => string): Columns<Role>;
   isUsable(columns: Columns<Role>): boolean;
@@ -36,38 +38,23 @@ export interface ListKind<Role extends string, Entry> {
 
 export type ListHeadings<Role extends string> = Pick<
   ListKind<Role, never>,
-  'headings' | 'settle' | 'isUsable'
+  'headings' | 'misleading' | 'settle' | 'isUsable'
 >;
-
-// Square brackets name a branch, as in "Price [Main]".
-const NOISE =
-  /\[(?!.*(pur|cost|buy|whole|mrp|gst|tax)).*?\]|\b(mandatory( field)?|required|optional|default|in (rs|inr|rupees)|rs|inr|rupees)\b/g;
-
-/** "Item Name*\n(mandatory field)" and "itemName" are both "item name". A percent sign is a word. */
-export function headingKey(cell: Cell): string {
-  const spaced = String(cell)
-    .slice(0, 100)
-    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
-  return searchKey(spaced)
-    .replace(/\b(\p{L})\.(?=\p{L}\b)/gu, '$1')
-    .replace(/%/g, ' % ')
-    .replace(NOISE, ' ')
-    .replace(/[^\p{L}\p{M}\p{N}%]+/gu, ' ')
-    .replace(/ (रु|रुपये|रुपए|in)( में)? ?$/, '')
-    .trim();
-}
-
-/** Whole headings, with `|` between them. */
-export const either = (...patterns: string[]): RegExp => new RegExp(`^(?:${patterns.join('|')})$`);
 
 /** Where two columns have the same heading for one of these, the owner chooses, and no later one stands in. */
 const NEVER_GUESSED = ['name', 'price', 'mrp'];
 
-function matchColumns<Role extends string>(cells: Cell[], headings: Record<Role, RegExp[]>): Columns<Role> {
-  const keys = cells.slice(0, MAX_COLUMNS).map(headingKey);
+export const headingKeys = (cells: Cell[]): string[] => cells.slice(0, MAX_COLUMNS).map(headingKey);
+
+export function matchColumns<Role extends string>(
+  allKeys: string[],
+  kind: ListHeadings<Role>,
+): Columns<Role> {
+  const misleading = kind.misleading?.(allKeys) ?? [];
+  const keys = allKeys.map((key) => (isAmong(misleading, key) ? '' : key));
   const columns: Columns<Role> = {};
   let inDoubt = false;
-  for (const [role, patterns] of Object.entries(headings) as [Role, RegExp[]][]) {
+  for (const [role, patterns] of Object.entries(kind.headings) as [Role, RegExp[]][]) {
     const pattern = patterns.find((candidate) => keys.some((key) => candidate.test(key)));
     const at = keys.findIndex((key) => pattern?.test(key));
     if (at < 0) continue;
@@ -110,7 +97,7 @@ export function findLayout<Role extends string>(
   kind: ListHeadings<Role>,
 ): Layout<Role> & { merit: number } {
   function layoutOf(headingRow: number, headings: Cell[]) {
-    const matched = matchColumns(headings, kind.headings);
+    const matched = matchColumns(headingKeys(headings), kind);
     const columns =
       kind.settle?.(matched, (role) => headingKey(headings[matched[role] ?? -1] ?? '')) ?? matched;
     const merit = Object.keys(columns).length + (kind.isUsable(columns) ? MAX_COLUMNS : 0);

@@ -1,17 +1,22 @@
-// Headings as `headingKey` gives them. Each is listed whole, so that no unknown price is taken for the selling one.
-import { either } from './layout';
+// Headings as `headingKey` gives them.
+import {
+  COST_HEADING,
+  either,
+  isAmong,
+  isNeverSelling,
+  mentioning,
+  MRP_HEADINGS,
+  PRICE,
+  SELLING,
+  SELLING_HEADINGS,
+  TAX,
+  WITH,
+} from '@/domain/price-list-headings';
 
 const THING =
   '(items?|products?|goods|articles?|services?|dish|menu item|stock item|material|saman|samaan|maal)';
 const VASTU = '(सामान|वस्तु|उत्पाद|आइटम|प्रोडक्ट|माल|चीज|मद)';
-const PRICE = '(price|rate|daam|dam|bhav|bhaav|kimat|keemat|दाम|भाव|कीमत|मूल्य|रेट|दर|प्राइस|किंमत)';
-const SELLING = '(sales?|sell|selling|retail|our|s|bikri|फुटकर|बिक्री|विक्रय|सेल|खुदरा|बेचने)( का| की)?';
-const TAX = '(gst|tax|taxes|gst tax|tax gst|जीएसटी|जी एस टी|टैक्स|कर)';
 const RATE = '( (rate|slab|percent|percentage|pct|per|की दर|दर|रेट|प्रतिशत))?( in)?( %)?';
-const WITH =
-  '(incl?|including|inclusive|included|includes|excl?|ex|excluding|exclusive|excluded|with|without|before|after|plus|extra)';
-// "Price includes GST" heads a Yes or No.
-const AFTER_PRICE = `( (per|प्रति) \\S+| (each|unit|kg|ltr|litre|mtr|dozen|pcs?|piece|किलो))?( (?!includes)${WITH}( of)?( all)?( ${TAX})?| ${TAX} (${WITH}|सहित|अलग|रहित))?`;
 
 export const PRODUCT_HEADINGS = {
   name: [
@@ -31,23 +36,12 @@ export const PRODUCT_HEADINGS = {
     ),
     either(`(${THING} )?(description|desc|details)( of ${THING})?`, 'विवरण'),
   ],
-  price: [
-    either(
-      `((unit|item|product) )?${SELLING} ?${PRICE}${AFTER_PRICE}`,
-      `${PRICE} (sales?|selling|retail|बिक्री)`,
-      'sp',
-      'selling',
-    ),
-    either(
-      `((unit|item|product|our|shop|counter|customer|final|variant) )?(price|दाम|कीमत|मूल्य)${AFTER_PRICE}`,
-    ),
-    either(`((unit|item|list|new|regular|standard|std) )?${PRICE}( ${PRICE})?${AFTER_PRICE}`),
-  ],
+  price: SELLING_HEADINGS,
   /** Beside a price, it takes that one's place in the rows of sizes. */
   variantPrice: [either('(variation|variant) price')],
   /** Beside a sale price that is filled in only during an offer. */
   regularPrice: [either('regular price')],
-  mrp: [either(`(mrp|m r p|max(imum)? retail price|एमआरपी|एम आर पी|अधिकतम खुदरा मूल्य)( price)?${AFTER_PRICE}`)],
+  mrp: MRP_HEADINGS,
   gst: [
     either(
       `((sales?|output|total|applicable) )?${TAX}(?=.)${RATE}`,
@@ -62,10 +56,12 @@ export const PRODUCT_HEADINGS = {
   inclusive: [
     either(
       `(is )?((sales?|selling) )?(prices? )?(${TAX} ${WITH}( ${WITH})?( in price)?|${WITH}( of)?( ${TAX})?)( y n| yes no)?`,
-      `${TAX} (type|mode|सहित|शामिल)`,
+      `(${SELLING} )?(${PRICE} )?${TAX} (type|mode)`,
+      `(${SELLING} )?${PRICE} includes ${TAX}`,
+      `(${PRICE} में )?${TAX} (सहित|शामिल)( है)?`,
     ),
   ],
-  hsn: [either('(item )?(hsn|sac|एचएसएन)( (or )?sac)?( ?(code|no|number|कोड))?')],
+  hsn: [either('(item )?(hsn|sac|एच ?एस ?एन)( (or )?sac)?( ?(code|no|number|कोड))?')],
   unit: [
     either(
       '((base|primary|usage|sales?|selling|measuring) )?units?( x| name| type| of measure(ment)?)?',
@@ -83,10 +79,15 @@ export const PRODUCT_HEADINGS = {
   ],
   variant: [
     either('option ?1 value', 'variants?( name)?', 'variation( name)?'),
-    either('size', 'pack(ing| size)?', '(net )?(weight|wt)', 'साइज', 'पैकिंग', 'वजन'),
+    either('size( or variant)?', 'pack(ing| size)?', '(net )?(weight|wt)', 'साइज( या किस्म)?', 'पैकिंग', 'वजन'),
   ],
   variant2: [either('option ?2 value', 'colou?r', 'रंग')],
   variant3: [either('option ?3 value')],
+  brand: [either('brand( name)?', 'ब्रांड')],
+  /** Stands in for a brand where two rows have one name. It is often a firm's whole title. */
+  maker: [either('(company|manufacturer)( name)?', 'make', 'mfr', 'कंपनी')],
+  /** Shows whether the GST is in rupees. */
+  total: [either('(total|net|gross|final) (amount|amt|value)', 'total', 'amount', 'कुल( रकम| राशि)?')],
   /** Shared by the variants of one product, of which only the first has the name. */
   handle: [either('handle')],
   /** Tells two products of one name apart. */
@@ -95,3 +96,25 @@ export const PRODUCT_HEADINGS = {
 };
 
 export type ProductRole = keyof typeof PRODUCT_HEADINGS;
+
+const KNOWN = Object.values(PRODUCT_HEADINGS).flat();
+const LIKE_A_PRICE = mentioning(`${PRICE}\\d?`, 'sp|offer|selling', `${SELLING} amount`);
+const STOCK_VALUE = mentioning('(stock|closing|inventory) (value|amount)', 'valuation');
+const STOCK_MOVEMENT = either('closing|balance', 'शेष');
+const BARE_RATE = either('rate', 'रेट', 'दर');
+const BARE_SALE = either('sale', 'बिक्री');
+
+const maySell = (key: string) => LIKE_A_PRICE.test(key) && !isNeverSelling(key) && !isAmong(KNOWN, key);
+
+export function misleadingHeadings(keys: string[]): RegExp[] {
+  const has = (pattern: RegExp) => keys.some((key) => pattern.test(key));
+  const noPrices = [
+    // Stock is valued at cost, so Rate is the cost unless that has a column of its own.
+    ...(has(STOCK_VALUE) && !has(COST_HEADING) ? [BARE_RATE] : []),
+    // In a stock register, Sale is how many were sold.
+    ...(has(STOCK_MOVEMENT) ? [BARE_SALE] : []),
+  ];
+  const hasPrice = keys.some((key) => isAmong(SELLING_HEADINGS, key) && !isAmong(noPrices, key));
+  // The MRP must not win only because the selling price has an unknown heading.
+  return !hasPrice && keys.some(maySell) ? [...noPrices, ...MRP_HEADINGS] : noPrices;
+}

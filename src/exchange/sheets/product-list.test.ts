@@ -266,3 +266,136 @@ test('in a column of GST in rupees, ₹12 is not 12%', async () => {
   expect(entries).toEqual([]);
   expect(problems[0]).toMatchObject({ row: 2, name: 'Jar', error: { code: 'rowTaxAmount' } });
 });
+
+test.each([
+  ['Purchase Price,Sale Price,MRP', '8,9,10', 9],
+  ['Rate,MRP', '9,10', 9],
+  ['Rate,Purchase Rate', '9,8', 9],
+  ['Cost,Wholesale Price,MRP', '7,8,10', 10],
+  ['P.Rate,Cess Rate,GST Rate,MRP', '7,1,5,10', 10],
+  ['Rate,New Rate', '42,45', 45],
+  ['Price,Revised Rate', '42,45', 45],
+  ['रेट,नया रेट', '42,45', 45],
+  ['Sale Price,New Sale Price', '42,45', 45],
+  ['MRP,New MRP', '42,45', 45],
+  ['Rate,Retail,Wholesale', '8,10,9', 10],
+  ['Rate,MRP,Sale', '8,10,9', 9],
+  ['Opening,Purchase,Sale,Closing,Rate', '5,20,15,10,9', 9],
+  ['Stock Qty,Rate,Stock Value,MRP', '5,8,40,10', 10],
+  ['Purchase Rate,Rate,Stock Value,MRP', '8,9,40,10', 9],
+  ['MRP,Selling Price (SP)', '40,36', 36],
+  ['MRP,Sale Price 1,Sale Price 2', '40,36,34', 36],
+  ['MRP,Discount %,Offer Price', '40,10,36', 36],
+])('under %s, %s sells at ₹%d', async (headings, cells, rupees) => {
+  expect(await readProducts(`Item,${headings}\nSoap,${cells}`)).toMatchObject({
+    entries: [{ name: 'Soap', pricePaise: rupees * 100, unit: null }],
+    problems: [],
+  });
+});
+
+test.each(['MRP,Net Rate', 'M.R.P.,Rate-A', 'MRP,Member Price', 'Rate,Stock Value'])(
+  'under %s the owner chooses',
+  (headings) =>
+    expect(readProducts(`Item,${headings}\nSoap,40,36`)).rejects.toMatchObject({
+      code: 'sheetNoProductColumns',
+    }),
+);
+
+test.each([
+  [
+    { 'Pack Size': '5', UOM: 'KG', MRP: '240' },
+    { name: 'Atta (5 KG)', unit: null },
+  ],
+  [
+    { Name: 'Atta 5kg', Weight: '5', Unit: 'kg', MRP: '240' },
+    { name: 'Atta 5kg', unit: null },
+  ],
+  [
+    { Size: '5', Unit: 'bag', MRP: '240' },
+    { name: 'Atta (5)', unit: 'bag' },
+  ],
+  [
+    { 'Rate per 100g': '4', Unit: 'kg' },
+    { name: 'Atta (100g)', unit: null },
+  ],
+  [{ 'Rate/250 gm': '10' }, { name: 'Atta (250 gm)', unit: null }],
+  [{ 'Rate per 1 kg': '40' }, { name: 'Atta', unit: 'kg' }],
+  [{ 'भाव प्रति क्विंटल': '2600' }, { unit: 'क्विंटल' }],
+  [{ 'भाव प्रति कि.ग्रा.': '26' }, { unit: 'किग्रा' }],
+  [{ 'Price per unit': '26' }, { unit: null }],
+  [{ 'Price per item': '26' }, { unit: null }],
+  [{ दाम: '40', 'दाम में GST शामिल': 'हाँ' }, { inclusive: true }],
+  [{ 'Sale Price': '40', 'Sale Price Tax Type': 'Exclusive' }, { inclusive: false }],
+  [
+    { दाम: '40', 'एच.एस.एन.': '1101', 'सी.जी.एस.टी.': '2.5' },
+    { hsn: '1101', gstBp: 500 },
+  ],
+  [{ Rate: '5', Barcode: '8,901,234,567,890' }, { barcode: '8901234567890' }],
+  [{ Rate: '5', 'Item code': '89,01,23,45,67,890.00' }, { barcode: '8901234567890' }],
+])('%j keeps its meaning: %j', async (columns, right) => {
+  expect(await read({ Name: 'Atta', ...columns })).toMatchObject(right);
+});
+
+test.each([
+  ['Rate,CGST,SGST,Total', ['240,6,6,252'], [500]],
+  ['Rate,GST,Total', ['100,18,118', '240,12,252', '90,4.5,95', '20,0,20'], [1800, 500, 500, 0]],
+  ['Qty,Rate,CGST,SGST,Amount', ['2,120,6,6,252'], [500]],
+  ['Rate,CGST,SGST,Total', ['240,6,6,268.80', '100,9,9,118', '100,6,6,112'], [1200, 1800, 1200]],
+  ['Qty,Rate,GST,Total', ['10,5,5,50'], [500]],
+])('the totals under %s show that %j have GST of %j', async (headings, rows, rates) => {
+  const { entries } = await readProducts(
+    [`Item,${headings}`, ...rows.map((row, at) => `Oil ${at},${row}`)].join('\n'),
+  );
+  expect(entries.map(({ gstBp }) => gstBp)).toEqual(rates);
+});
+
+test('among GST in rupees, a row that does not add up is a problem', async () => {
+  expect(
+    await readProducts('Item,Rate,GST,Total\nOil,240,12,252\nTea,360,18,378\nJar,240,12,'),
+  ).toMatchObject({
+    entries: [{ inclusive: false }, { inclusive: false }],
+    problems: [{ row: 4, error: { code: 'rowTaxAmount' } }],
+  });
+});
+
+test.each([
+  [
+    'Item,Price\nTea,10\nSub Total,10\nSoap,20\nTotal Care,20\nTotal,50\nPrinted on 6 Jan,',
+    ['Tea', 'Soap', 'Total Care'],
+  ],
+  [
+    'Item,Size,Price\nButter,100 g,58\n-do-,500 g,285\n〃,1 kg,560',
+    ['Butter (100 g)', 'Butter (500 g)', 'Butter (1 kg)'],
+  ],
+  [
+    'Brand,Item,Price\nAashirvaad,Atta,240\nFortune,Atta,240\nTata,Tata Salt,28',
+    ['Aashirvaad Atta', 'Fortune Atta', 'Tata Salt'],
+  ],
+  ['Company,Item,Price\nITC,Atta,240\nFortune,Atta,240\nTata,Salt,28', ['ITC Atta', 'Fortune Atta', 'Salt']],
+  [
+    'Item,Rate,GST\nTea,10,5\nFruits,Rate,GST\nApple,90,0\nProduct,Price,\nSoap,32,',
+    ['Tea', 'Apple', 'Soap'],
+  ],
+])('%j lists %j', async (csv, names) => {
+  expect(await readProducts(csv)).toMatchObject({ entries: names.map((name) => ({ name })), problems: [] });
+});
+
+test.each([
+  ['Item,Sale Price,Purchase Price\nTea,10,8\n\nItem,Purchase Price,Sale Price\nSoap,28,32', 4],
+  ['Item,Sale Price,Purchase Price\nTea,10,8\nToiletries,Purchase Price,Sale Price\nSoap,28,32', 3],
+  ['Item,Rate\nTea,10\nItem,Cost\nSoap,28', 3],
+  ['Item,Rate,\nTea,10,\nNo.,Product,Price\n1,Soap,32', 3],
+  ['Item,Rate\nSoap,32\nItem,GST,Rate\nTea,5,10', 1],
+])('in %j, the table on row %d is not read by the other’s columns', async (csv, row) => {
+  expect(await readProducts(csv)).toMatchObject({
+    entries: [{ name: 'Tea', pricePaise: 1000 }],
+    problems: [{ row: row + 1, name: 'Soap', error: { code: 'rowOtherTable', params: { row } } }],
+  });
+});
+
+test('each section’s price is for the unit in its own heading', async () => {
+  const { entries } = await readProducts(
+    'Item,Rate per kg\nApple,90\nCola,MRP\nPear,80\nItem,Rate per dozen\nBanana,60',
+  );
+  expect(entries.map(({ unit }) => unit)).toEqual(['kg', 'kg', 'dozen']);
+});

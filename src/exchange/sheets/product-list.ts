@@ -1,58 +1,59 @@
 import { isEan, spellingsOf } from '@/domain/barcode';
-import { AppError, attempt } from '@/domain/errors';
-import { within } from '@/domain/fields';
-import { MAX_LENGTH } from '@/domain/limits';
+import { AppError } from '@/domain/errors';
 import { changedFields, type ListedProduct } from '@/domain/list-import';
+import { basisIn, type Basis } from '@/domain/price-list-headings';
 import { productKey } from '@/domain/product';
-import { gstUnitOf } from '@/domain/units';
 import {
+  amountIfAny,
   hasThreeDecimals,
-  holdsTaxAmounts,
-  isNoCode,
   readAmount,
   readBarcode,
-  readGstRate,
   readHsn,
   readInclusive,
-  readName,
   readUnit,
   saysInclusive,
   saysNothing,
   splitUnit,
+  unformatted,
 } from './cells';
 import type { ListKind, SheetRow } from './layout';
-import { PRODUCT_HEADINGS, type ProductRole } from './product-headings';
+import { gstReader } from './product-gst';
+import { misleadingHeadings, PRODUCT_HEADINGS, type ProductRole } from './product-headings';
+import { nameReader, packSize } from './product-name';
 import type { Cell } from './sheet';
 
 type Row = SheetRow<ProductRole>;
 
 /** A row's price is the first of these that it has. */
 const PRICES = ['variantPrice', 'price', 'regularPrice', 'mrp'] as const;
-const TAXES = ['gst', 'cgst', 'sgst'] as const;
 
 export const productList: ListKind<ProductRole, ListedProduct> = {
   headings: PRODUCT_HEADINGS,
+  misleading: misleadingHeadings,
   isUsable: ({ name, price, mrp }) => name !== undefined && (price ?? mrp) !== undefined,
   unusable: 'sheetNoProductColumns',
   reader(column) {
     const inThousandths = new Set(PRICES.filter((role) => hasThreeDecimals(column(role))));
-    const inRupees = new Set(TAXES.filter((role) => holdsTaxAmounts(column(role), role === 'gst' ? 1 : 2)));
-    const nameByHandle = new Map<string, string>();
+    const [readFullName, readGst] = [nameReader(column), gstReader(column)];
     const isFirst = firstOfItsKind();
     return (row) => {
       if (isFurtherPicture(row)) return null;
-      const name = fullName(row, nameByHandle);
       const price = sellingPrice(row, inThousandths);
+      const basis = basisIn(price ? row.heading(price.role) : '');
+      const name = readFullName(row, price?.unit ? undefined : basis.size);
       if (!price) throw new AppError('rowNoPrice', { params: { name } });
-      const code = row.read('code', String);
+      const { gstBp, isExtra } = readGst(row);
+      const code = row.read('code', unformatted);
       const product = {
         row: row.number,
         name,
         pricePaise: price.paise,
-        gstBp: gstRate(row, inRupees),
+        mrpPaise:
+          row.read('mrp', (cell) => amountIfAny(splitUnit(cell)[0], inThousandths.has('mrp'))) || null,
+        gstBp,
         hsn: row.read('hsn', readHsn),
-        inclusive: price.role === 'mrp' || isInclusive(row, price.paise),
-        unit: price.unit ?? row.read('unit', readUnit) ?? unitInHeading(row.heading(price.role)),
+        inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
+        unit: price.unit ?? unitSold(row, basis),
         barcode: row.read('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
         archived: /^(inactive|archived|deleted)$/i.test(row.read('status', String) ?? ''),
       };
@@ -76,9 +77,10 @@ function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
   return free;
 }
 
-/** As in "Rate/Kg" and "Price per dozen". */
-function unitInHeading(heading: string): string | null {
-  return heading.split(' ').find((word, at) => at > 0 && !['OTH', 'NOS'].includes(gstUnitOf(word))) ?? null;
+/** What has its size in its name is sold by the piece. */
+function unitSold(row: Row, basis: Basis): string | null {
+  const written = basis.size || packSize(row) ? null : row.read('unit', readUnit);
+  return written ?? readUnit(basis.unit ?? '');
 }
 
 /** A web shop gives each further picture of a product a row with only its handle. */
@@ -86,43 +88,11 @@ const isFurtherPicture = (row: Row): boolean =>
   row.read('handle', String) !== null &&
   (['name', 'variant', 'code', ...PRICES] as const).every((role) => row.read(role, String) === null);
 
-function fullName(row: Row, nameByHandle: Map<string, string>): string {
-  const handle = row.read('handle', String);
-  const name = row.read('name', readName) || (handle && nameByHandle.get(handle));
-  if (!name) throw new AppError('rowNoName');
-  if (handle) nameByHandle.set(handle, name);
-  const variants = (['variant', 'variant2', 'variant3'] as const)
-    .map((role) => row.read(role, (cell) => (isNoCode(cell) ? null : readName(cell))))
-    .filter((variant) => variant && variant !== 'Default Title' && !endsWithSize(name, variant));
-  return within(MAX_LENGTH.itemName, variants.length > 0 ? `${name} (${variants.join(', ')})` : name);
-}
-
-/** "Tea 250g" has its pack of 250 g in its name already. */
-function endsWithSize(name: string, size: string): boolean {
-  const words = name.slice(0, MAX_LENGTH.itemName).split(' ');
-  return words.some((_, at) => at > 0 && productKey(words.slice(at).join('')) === productKey(size));
-}
-
-function gstRate(row: Row, inRupees: Set<ProductRole>): number | null {
-  const rate = (role: ProductRole, share: number) =>
-    row.read(role, (cell) => {
-      if (inRupees.has(role)) throw new AppError('rowTaxAmount');
-      return readGstRate(cell, share);
-    });
-  const halves = [rate('cgst', 2), rate('sgst', 2)];
-  const whole = rate('gst', 1);
-  // A sheet with all three columns has zeros on the side that does not apply.
-  const rates = [whole || null, ...(halves.some(Boolean) ? halves : [])].filter((one) => one !== null);
-  if (new Set(rates).size > 1) throw new AppError('rowRatesDiffer');
-  return rates[0] ?? whole ?? halves[0] ?? halves[1] ?? null;
-}
-
 function isInclusive(row: Row, pricePaise: number): boolean | null {
   const heading = row.heading('inclusive');
   function read(cell: Cell) {
     // "Price with tax" can also head a second price, and the one that was taken is then of the other kind.
-    const other =
-      /price/.test(heading) && !/^[01]$/.test(String(cell)) && attempt(() => readAmount(cell, false));
+    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && amountIfAny(cell, false);
     if (typeof other !== 'number') return readInclusive(cell, heading);
     return other === pricePaise ? saysInclusive(heading) : other < pricePaise;
   }
@@ -133,11 +103,11 @@ function isInclusive(row: Row, pricePaise: number): boolean | null {
 function firstOfItsKind() {
   const seen = new Map<string, ListedProduct>();
   return (product: ListedProduct, code: string | null): boolean => {
-    const { name, unit, barcode, row } = product;
+    const { name, unit, barcode, row, mrpPaise } = product;
     const key = barcode ? spellingsOf(barcode).sort()[0]! : JSON.stringify([productKey(name), unit, code]);
     const earlier = seen.get(key);
     if (!earlier) seen.set(key, product);
-    else if (changedFields({ ...earlier, row }, product).length > 0) {
+    else if (changedFields({ ...earlier, row, mrpPaise }, product).length > 0) {
       throw new AppError(barcode ? 'rowSameBarcode' : 'rowSameName', { params: { name, row: earlier.row } });
     }
     return !earlier;

@@ -1,8 +1,9 @@
 import { AppError, attempt } from '@/domain/errors';
 import type { Task } from '@/domain/long-work';
 import { tidyLine } from '@/domain/text';
-import { headingKey, type Layout, type ListKind, type SheetRow } from './layout';
+import type { Layout, ListKind, SheetRow } from './layout';
 import { checkRowCount, isBlank, type Cell, type Sheet } from './sheet';
+import { tableRows } from './table-rows';
 
 export interface RowProblem {
   row: number;
@@ -20,39 +21,28 @@ export interface ReadList<Entry> {
 
 const QUOTED_LENGTH = 40;
 const quoted = (cell: Cell) => tidyLine(String(cell).slice(0, QUOTED_LENGTH));
-const TOTAL = /^(grand |sub ?)?total( \w+)?$|^कुल( योग)?$|^योग$/;
 
 export async function readRows<Role extends string, Entry>(
   sheet: Sheet,
-  { headingRow, headings, columns }: Layout<Role | 'name'>,
+  layout: Layout<Role | 'name'>,
   kind: ListKind<Role | 'name', Entry>,
   task: Task,
 ): Promise<ReadList<Entry>> {
+  const { headingRow, headings, columns } = layout;
   if (!kind.isUsable(columns)) throw new AppError(kind.unusable);
-  const printed = sheet.rows[headingRow] ?? [];
-  const keys = new Map(
-    Object.entries<number | undefined>(columns).map(([role, at = -1]) => [
-      role,
-      headingKey(headings[at] ?? ''),
-    ]),
-  );
   const cellOf = (cells: Cell[], role: Role | 'name') => cells[columns[role] ?? -1] ?? '';
-  const rows = sheet.rows
-    .map((cells, index) => ({ cells, number: index + 1 }))
-    .slice(headingRow + 1)
-    // Printed reports repeat their headings on each page.
-    .filter(({ cells }) => !isBlank(cells) && !cells.every((cell, at) => cell === (printed[at] ?? '')));
-  if (isTotal(rows.at(-1)?.cells ?? [])) rows.pop();
+  const rows = tableRows(sheet.rows, layout, kind);
   checkRowCount(rows.length);
 
-  const readEntry = kind.reader((role) => rows.map(({ cells }) => cellOf(cells, role)));
+  const readable = rows.filter(({ table }) => !table.isOther);
+  const readEntry = kind.reader((role) => readable.map(({ cells }) => cellOf(cells, role)));
   const list: ReadList<Entry> = { entries: [], problems: [] };
-  for (const [index, { cells, number }] of rows.entries()) {
+  for (const [index, { cells, number, table }] of rows.entries()) {
     if (index % 100 === 0) await task.progress(index / rows.length);
     let atFault: Cell = '';
     const row: SheetRow<Role | 'name'> = {
       number,
-      heading: (role) => keys.get(role) ?? '',
+      heading: (role) => table.keys[columns[role] ?? -1] ?? '',
       read(role, parse) {
         atFault = cellOf(cells, role);
         const value = atFault === '' ? null : parse(atFault);
@@ -61,25 +51,20 @@ export async function readRows<Role extends string, Entry>(
       },
     };
     const entry = attempt(() => {
+      if (table.isOther) throw new AppError('rowOtherTable', { params: { row: table.row } });
       if (headingRow >= 0 && isShifted(cells, headings.length)) throw new AppError('rowShifted');
       return readEntry(row);
     });
     if (entry instanceof AppError) {
       list.problems.push({
         row: number,
-        name: quoted(cellOf(cells, 'name')),
+        name: quoted(cells[table.columns.name ?? -1] ?? cellOf(cells, 'name')),
         text: quoted(atFault),
         error: entry,
       });
     } else if (entry) list.entries.push(entry);
   }
   return list;
-}
-
-/** "Total", and nothing else but figures, such as 20 kg or 1,200 Dr. */
-function isTotal(cells: Cell[]): boolean {
-  const words = cells.map(headingKey).filter((key) => /^\p{L}/u.test(key));
-  return words.length === 1 && TOTAL.test(words[0]!);
 }
 
 /** A comma that was typed inside a name or a figure, such as 1,250, moves every cell after it. */

@@ -1,0 +1,68 @@
+// A product's whole name, from the columns of its name, brand, variants and size.
+import { AppError } from '@/domain/errors';
+import { within } from '@/domain/fields';
+import { MAX_LENGTH } from '@/domain/limits';
+import { productKey } from '@/domain/product';
+import { measureOf } from '@/domain/units';
+import { isNoCode, readName } from './cells';
+import type { SheetRow } from './layout';
+import type { ProductRole } from './product-headings';
+import type { Cell } from './sheet';
+
+type Row = SheetRow<ProductRole>;
+
+const NO_WORDS = /^(default title|generic|unbranded|no brand)$/i;
+
+const wordsOf = (row: Row, role: ProductRole) =>
+  row.read(role, (cell) => (isNoCode(cell) || NO_WORDS.test(String(cell)) ? null : readName(cell)));
+
+/** Beside a size of 5, KG measures the pack, and is not what the price is for. */
+export function packSize(row: Row): string | null {
+  const [size, unit] = [wordsOf(row, 'variant'), row.read('unit', String)];
+  return size && unit && /^[\d०-९.,/½¼]+$/.test(size) && measureOf(unit) ? `${size} ${unit}` : null;
+}
+
+/** The reader takes the size that the price's heading gives, if any. */
+export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, size?: string) => string {
+  const nameByHandle = new Map<string, string>();
+  const shared = namesOfSeveralMakers(column('name'), column('maker'));
+  return (row, size) => {
+    const handle = row.read('handle', String);
+    const name = row.read('name', readName) || (handle && nameByHandle.get(handle));
+    if (!name) throw new AppError('rowNoName');
+    if (handle) nameByHandle.set(handle, name);
+    const maker = shared.has(productKey(name)) ? wordsOf(row, 'maker') : null;
+    const branded = withBrand(name, wordsOf(row, 'brand') ?? maker);
+    const variants = [
+      packSize(row) ?? wordsOf(row, 'variant'),
+      wordsOf(row, 'variant2'),
+      wordsOf(row, 'variant3'),
+      size,
+    ].filter((variant) => variant && !endsWithSize(name, variant));
+    return within(MAX_LENGTH.itemName, variants.length > 0 ? `${branded} (${variants.join(', ')})` : branded);
+  };
+}
+
+function namesOfSeveralMakers(names: Cell[], makers: Cell[]): Set<string> {
+  const makerByName = new Map<string, Cell>();
+  const shared = new Set<string>();
+  for (const [at, maker] of makers.entries()) {
+    if (maker === '') continue;
+    const key = productKey(String(names[at]));
+    if ((makerByName.get(key) ?? maker) !== maker) shared.add(key);
+    makerByName.set(key, maker);
+  }
+  return shared;
+}
+
+/** "Tata Salt" has the brand "Tata Consumer" in it already. */
+function withBrand(name: string, brand: string | null): string {
+  const firstWord = productKey(brand?.split(' ')[0] ?? '');
+  return !brand || productKey(name).includes(firstWord) ? name : `${brand} ${name}`;
+}
+
+/** "Tea 250g" has its pack of 250 g in its name already. */
+function endsWithSize(name: string, size: string): boolean {
+  const words = name.slice(0, MAX_LENGTH.itemName).split(' ');
+  return words.some((_, at) => at > 0 && productKey(words.slice(at).join('')) === productKey(size));
+}

@@ -1,0 +1,106 @@
+// Which rows of a sheet are its list, among totals, repeated headings and other tables.
+import { either, headingKey } from '@/domain/price-list-headings';
+import { headingKeys, matchColumns, type Columns, type Layout, type ListHeadings } from './layout';
+import { isBlank, type Cell } from './sheet';
+
+export interface Table {
+  /** Of its headings, as a spreadsheet counts rows. */
+  row: number;
+  keys: string[];
+  columns: Columns<string>;
+  /** The chosen columns would misread it. */
+  isOther: boolean;
+}
+
+export interface TableRow {
+  number: number;
+  cells: Cell[];
+  table: Table;
+}
+
+const TOTAL_WORD = '((grand|sub|net|page|group) ?)?totals?';
+const TOTAL = either(
+  `${TOTAL_WORD}( (amount|value|items|qty|quantity|stock|due|balance))?`,
+  'कुल( योग| जोड)?',
+  '(उप ?|महा)?योग',
+  'टोटल',
+);
+/** Further up, "Total Care" is a product. */
+const LAST_TOTAL = either(`${TOTAL_WORD} \\w+`);
+const FOOTER = /^((printed|generated) (on|by|at)\b|page \d+( of \d+)?$)/i;
+const DITTO = /^(\p{Pd}+ ?(do|"|,,|वही) ?\p{Pd}+|ditto|same as above|["”〃]|''|,,)$/iu;
+/** These also fill a column of types. */
+const KIND_OF_ROW = either('customer', 'party', 'client');
+
+const isFigure = (cell: Cell) => /^\D{0,4}[\d०-९]/.test(String(cell));
+const isFilled = (cell: Cell) => cell !== '';
+
+export function tableRows(
+  sheetRows: Cell[][],
+  layout: Layout<string>,
+  kind: ListHeadings<string>,
+): TableRow[] {
+  const tableHeadedBy = tableFinder(sheetRows[layout.headingRow] ?? [], layout, kind);
+  const filled = [...sheetRows.entries()].filter(
+    ([, cells]) => !isBlank(cells) && !FOOTER.test(String(cells.find(isFilled))),
+  );
+  if (isTotal(filled.at(-1)?.[1] ?? [], LAST_TOTAL)) filled.pop();
+
+  const rows: TableRow[] = [];
+  let table = chosenTable(layout);
+  for (const [at, cells] of filled) {
+    const headed = tableHeadedBy(cells, at + 1);
+    table = headed ?? table;
+    const row = { number: at + 1, cells: withoutDittos(cells, rows.at(-1)?.cells), table };
+    if (!headed && !isTotal(cells, TOTAL) && (at > layout.headingRow || isInEarlierTable(row)))
+      rows.push(row);
+  }
+  return rows;
+}
+
+/** Above the chosen headings stand titles, or else a table with fewer known columns. */
+const isInEarlierTable = ({ number, cells, table }: TableRow): boolean =>
+  table.row < number && Object.keys(table.columns).length > 1 && Boolean(cells[table.columns.name ?? -1]);
+
+/** "Total", and nothing else but figures, such as 20 kg or 1,200 Dr. */
+function isTotal(cells: Cell[], wording: RegExp): boolean {
+  if (!cells.some((cell) => /total|कुल|योग|टोटल/i.test(String(cell)))) return false;
+  const words = cells.map(headingKey).filter((key) => /^\p{L}/u.test(key));
+  return words.length === 1 && wording.test(words[0]!);
+}
+
+const withoutDittos = (cells: Cell[], above: Cell[] = []): Cell[] =>
+  cells.map((cell, at) => (DITTO.test(String(cell)) ? (above[at] ?? '') : cell));
+
+function chosenTable({ headingRow, headings, columns }: Layout<string>): Table {
+  return { row: headingRow + 1, keys: headingKeys(headings), columns, isOther: false };
+}
+
+/** Gives the table that a row starts, or null for a row that is not headings. */
+function tableFinder(printed: Cell[], layout: Layout<string>, kind: ListHeadings<string>) {
+  const chosen = chosenTable(layout);
+  const uncorrected = matchColumns(chosen.keys, kind);
+  const nameAt = chosen.columns.name ?? -1;
+
+  return (cells: Cell[], row: number): Table | null => {
+    // Printed reports repeat their headings on each page.
+    if (cells.every((cell, at) => cell === (printed[at] ?? ''))) return chosen;
+    if (cells.some(isFigure) || cells.filter(isFilled).length < 2) return null;
+    const keys = headingKeys(cells).map((key, at) => (at > nameAt && KIND_OF_ROW.test(key) ? '' : key));
+    const columns = matchColumns(keys, kind);
+    const repeated = keys.filter((key) => key && chosen.keys.includes(key));
+    const isHeadings =
+      repeated.length > 1 ||
+      repeated.includes(chosen.keys[nameAt] ?? '') ||
+      (kind.isUsable(columns) && Object.keys(columns).length > 1);
+    if (!isHeadings) return null;
+
+    const staysPut = ([role, at]: [string, number | undefined]) =>
+      at === undefined ||
+      columns[role] === at ||
+      (keys[at] === chosen.keys[at] && columns[role] === uncorrected[role]) ||
+      // A section may lack a column, or have its own title, such as Fruits, above the names.
+      (columns[role] === undefined && (!keys[at] || role === 'name'));
+    return { row, keys, columns, isOther: !Object.entries(chosen.columns).every(staysPut) };
+  };
+}
