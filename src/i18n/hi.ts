@@ -946,6 +946,8 @@ const words: Catalogue['words'] = {
       unit: 'इकाई',
       barcode: 'बारकोड',
       variant: 'साइज़ या किस्म',
+      brand: 'ब्रांड, जहाँ नाम एक जैसे हों',
+      total: 'कुल, अगर GST रुपयों में हो',
       variantPrice: 'उस साइज़ का दाम',
       regularPrice: 'रोज़ का दाम, अगर ऑफ़र न हो',
       phone: 'फ़ोन',

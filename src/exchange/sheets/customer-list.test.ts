@@ -19,6 +19,7 @@ test.each([
   ['उधार;जमा', '1000;400', 60_000],
   ['Total;Paid', '1000;400', 60_000],
   ['Total', '1000', null],
+  ['Opening Balance;Debit;Credit', '100 Cr;900;400', 40_000],
   ['Opening Balance;Debit;Credit;Closing Balance', '100;900;400;600 Dr', 60_000],
   ["You'll Get;You'll Give", ';300', -30_000],
   ['Op. Bal.;Dr/Cr', '300;C', -30_000],

@@ -37,6 +37,9 @@ const RESULTING = [
   either(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
   either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
 ];
+const EARLIER = either(
+  `(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`,
+);
 const SIDES = [
   ['dr', 'cr'],
   ['debit', 'credit'],
@@ -89,7 +92,7 @@ const HEADINGS = {
   // What they owe today comes before what they owed when the old book was opened.
   opening: [
     ...RESULTING,
-    either(`(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`),
+    EARLIER,
     either(`((net|total) )?receivables?${SUM}`, 'to (collect|receive)', 'you (will|ll) get', 'lena', 'लेना'),
     BILLED,
     TOTAL,
@@ -121,12 +124,15 @@ const SIGNED = new RegExp(`^(?:(₹|rs\\.?|inr) ?)?([-−(])?(.*?)\\)? ?(?:${OWE
 export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   headings: HEADINGS,
   settle({ opening, advance, billed, surname, ...others }, heading) {
-    const isGross = BILLED.test(heading('opening')) || TOTAL.test(heading('opening'));
+    // "Opening balance, Debit, Credit" leaves the sum to the reader.
+    const runsOn = EARLIER.test(heading('opening')) && billed !== undefined && advance !== undefined;
+    const isGross = runsOn || isAmong([BILLED, TOTAL], heading('opening'));
     // In "Total, Advance, Balance" the advance has been taken off already.
     const takenOff = !isGross && isAmong(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
     const onlySales = TOTAL.test(heading('opening')) && advance === undefined;
     return {
       ...others,
+      ...(runsOn && { billed }),
       ...(surname !== undefined && heading('name') === 'first name' && { surname }),
       ...(opening !== undefined && !onlySales && { opening }),
       ...(advance !== undefined && !takenOff && { advance }),
@@ -197,7 +203,8 @@ function openingBalance(
   const takenOff =
     inOneRow && isAmong(RESULTING, row.heading('opening')) && ADVANCE.test(row.heading('advance'));
   const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
-  if (due === null && advance === null) return null;
+  const billed = EARLIER.test(row.heading('opening')) ? row.read('billed', signed) : null;
+  if (due === null && advance === null && billed === null) return null;
   // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
   const typed = row.read(
     'group',
@@ -209,5 +216,7 @@ function openingBalance(
     if (either(OWES, 'd').test(side) || saysNothing(cell)) return false;
     throw new AppError('rowNotSide');
   });
-  return ((isAdvance ?? typed) ? 0 - Math.abs(due ?? 0) : (due ?? 0)) - Math.abs(advance ?? 0);
+  return (
+    ((isAdvance ?? typed) ? 0 - Math.abs(due ?? 0) : (due ?? 0)) + (billed ?? 0) - Math.abs(advance ?? 0)
+  );
 }

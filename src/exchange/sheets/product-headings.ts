@@ -83,9 +83,8 @@ export const PRODUCT_HEADINGS = {
   ],
   variant2: [either('option ?2 value', 'colou?r', 'रंग')],
   variant3: [either('option ?3 value')],
-  brand: [either('brand( name)?', 'ब्रांड')],
-  /** Stands in for a brand where two rows have one name. It is often a firm's whole title. */
-  maker: [either('(company|manufacturer)( name)?', 'make', 'mfr', 'कंपनी')],
+  /** Tells two products of one name apart, and then goes before it. */
+  brand: [either('brand( name)?', 'ब्रांड'), either('(company|manufacturer)( name)?', 'make', 'mfr', 'कंपनी')],
   /** Shows whether the GST is in rupees. */
   total: [either('(total|net|gross|final) (amount|amt|value)', 'total', 'amount', 'कुल( रकम| राशि)?')],
   /** Shared by the variants of one product, of which only the first has the name. */

@@ -25,14 +25,13 @@ export function packSize(row: Row): string | null {
 /** The reader takes the size that the price's heading gives, if any. */
 export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, size?: string) => string {
   const nameByHandle = new Map<string, string>();
-  const shared = namesOfSeveralMakers(column('name'), column('maker'));
+  const shared = namesOfSeveralBrands(column('name'), column('brand'));
   return (row, size) => {
     const handle = row.read('handle', String);
     const name = row.read('name', readName) || (handle && nameByHandle.get(handle));
     if (!name) throw new AppError('rowNoName');
     if (handle) nameByHandle.set(handle, name);
-    const maker = shared.has(productKey(name)) ? wordsOf(row, 'maker') : null;
-    const branded = withBrand(name, wordsOf(row, 'brand') ?? maker);
+    const branded = shared.has(productKey(name)) ? withBrand(name, wordsOf(row, 'brand')) : name;
     const variants = [
       packSize(row) ?? wordsOf(row, 'variant'),
       wordsOf(row, 'variant2'),
@@ -43,14 +42,14 @@ export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, si
   };
 }
 
-function namesOfSeveralMakers(names: Cell[], makers: Cell[]): Set<string> {
-  const makerByName = new Map<string, Cell>();
+function namesOfSeveralBrands(names: Cell[], brands: Cell[]): Set<string> {
+  const brandByName = new Map<string, Cell>();
   const shared = new Set<string>();
-  for (const [at, maker] of makers.entries()) {
-    if (maker === '') continue;
+  for (const [at, brand] of brands.entries()) {
+    if (brand === '') continue;
     const key = productKey(String(names[at]));
-    if ((makerByName.get(key) ?? maker) !== maker) shared.add(key);
-    makerByName.set(key, maker);
+    if ((brandByName.get(key) ?? brand) !== brand) shared.add(key);
+    brandByName.set(key, brand);
   }
   return shared;
 }

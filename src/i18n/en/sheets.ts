@@ -78,6 +78,8 @@ export const sheets = {
     unit: 'Unit',
     barcode: 'Barcode',
     variant: 'Size or variant',
+    brand: 'Brand, where names repeat',
+    total: 'Total, if GST is in rupees',
     variantPrice: 'Price of that size',
     regularPrice: 'Regular price, if there is no offer',
     phone: 'Phone',
