@@ -67,8 +67,8 @@ function driverOver(database: SQLiteDatabase, name: string): Driver {
       let rows: SqlValue[][];
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
+        // Reading to the end releases the statement's locks, and its next run resets it.
         rows = await result.getAllAsync();
-        await result.resetAsync();
       } catch (error) {
         // A failed run gives no way to reset, so the statement is prepared afresh next time.
         // Finalizing frees it and then reports the same failure again, in the browser less clearly.

@@ -10,7 +10,7 @@ import type { BillView, Cell, LineView, Table } from './view-types';
 /** A message travels in a link, and is read on a small screen. */
 const BRIEF_LINES = 30;
 
-const quantityWithUnit = ({ qtyMilli, unit }: BillLine, t: Translate) =>
+export const quantityWithUnit = ({ qtyMilli, unit }: Pick<BillLine, 'qtyMilli' | 'unit'>, t: Translate) =>
   `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : unit}`;
 
 function percentOff(line: BillLine, t: Translate): string | false {

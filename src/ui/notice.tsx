@@ -19,7 +19,7 @@ interface Notice {
 
 const shown = createStore<Notice | null>(null);
 
-/** A passing message that blocks no tap. */
+/** A passing message. Work goes on around it. */
 export function notify(text: string, action?: Notice['action']): void {
   shown.set({ text, action });
 }
@@ -48,27 +48,21 @@ export function NoticeHost() {
 
   if (!notice) return null;
   const { text, failure, action } = notice;
-  // At the top, where neither the keyboard nor the thumb is. A failure leaves its remedy in view, and covers the
-  // header until it is tapped. Any other notice lets taps through, so it keeps clear of the header's buttons.
+  // At the top, where neither the keyboard nor the thumb is. A failure covers the header, to leave its remedy in view.
+  // A tap dismisses a notice, and does not reach what it hides.
   return (
     <View
       role={failure ? 'alert' : 'status'}
       style={[styles.frame, { top: top + (failure ? space.xs : size.mainAction) }]}
     >
       <TextGrowth value={growth.footer}>
-        <Row style={[styles.notice, failure && styles.failure]}>
+        <Row style={[styles.notice, !action && styles.closable, failure && styles.failure]}>
           <Text color="white" style={[layout.fill, styles.text]}>
             {text}
           </Text>
-          {failure && (
-            <Touchable
-              aria-label={t('common.dismiss')}
-              style={styles.dismiss}
-              onPress={() => shown.set(null)}
-            >
-              <Icon name="close" color="white" size={20} />
-            </Touchable>
-          )}
+          <Touchable aria-label={t('common.dismiss')} style={styles.dismiss} onPress={() => shown.set(null)}>
+            {!action && <Icon name="close" color="white" size={20} />}
+          </Touchable>
           {action && (
             <Touchable
               style={styles.action}
@@ -103,10 +97,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     borderRadius: radius.control,
     backgroundColor: colors.ink,
-    pointerEvents: 'box-none',
   },
-  failure: { paddingRight: size.touch, backgroundColor: colors.error },
+  closable: { paddingRight: size.touch },
+  failure: { backgroundColor: colors.error },
   dismiss: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingRight: space.m },
-  text: { paddingVertical: space.s, pointerEvents: 'none' },
+  text: { paddingVertical: space.s },
   action: { alignItems: 'flex-end' },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { quantityWithUnit } from '@/documents/line-view';
 import type { DraftLine } from '@/domain/bill';
 import { lineForm, lineFormOf } from '@/domain/bill-forms';
 import type { Taxing } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
-import { formatMoney, formatQuantity } from '@/domain/format';
+import { formatMoney } from '@/domain/format';
 import { BLANK_ITEM_FORM } from '@/domain/product';
 import { grossOf } from '@/domain/totals';
 import { measureOf } from '@/domain/units';
@@ -156,10 +157,10 @@ export function LineSheet({ line, taxing, asProduct = false, focus, onSubmit, on
 function Understood({ line }: { line: Omit<DraftLine, 'productId'> }) {
   const gross = attempt(() => grossOf(line));
   if (gross instanceof AppError) return null;
-  const quantity = `${formatQuantity(line.qtyMilli)} ${line.unit}`;
+
   return (
     <Text aria-live="polite" variant="label" color="primary">
-      {t('editor.comesTo', { quantity, amount: formatMoney(gross) })}
+      {t('editor.comesTo', { quantity: quantityWithUnit(line, t), amount: formatMoney(gross) })}
     </Text>
   );
 }

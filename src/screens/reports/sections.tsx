@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { Report } from '@/data/reports';
+import { quantityWithUnit } from '@/documents/line-view';
 import type { Company } from '@/domain/company';
-import { dotted, formatMoney, formatMoneyShort, formatPercent, formatQuantity } from '@/domain/format';
+import { dotted, formatMoney, formatMoneyShort, formatPercent } from '@/domain/format';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst';
 import { METHODS } from '@/domain/payments';
 import { stateTaxName } from '@/domain/states';
@@ -71,7 +72,7 @@ export function Rankings({ report: { period, products, customers } }: Props) {
         <FigureRow
           key={`${key} ${unit}`}
           title={name}
-          detail={qtyMilli > 0 ? `${formatQuantity(qtyMilli)} ${unit}` : undefined}
+          detail={qtyMilli > 0 ? quantityWithUnit({ qtyMilli, unit }, t) : undefined}
           value={formatMoneyShort(amount)}
           period={period}
           line={{ product: key }}

@@ -1,4 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
+import { quantityWithUnit } from '@/documents/line-view';
 import type { BillLine } from '@/domain/bill';
 import type { Credit, ReturnForm } from '@/domain/credit-note';
 import { AppError, attempt } from '@/domain/errors';
@@ -29,7 +30,7 @@ export function ReturnLine({ control, position, line, left, byAmount }: Props) {
   }
 
   if ((byAmount ? left.paise : left.qtyMilli) === 0) return null;
-  const most = byAmount ? formatMoneyShort(left.paise) : `${formatQuantity(left.qtyMilli)} ${line.unit}`;
+  const most = byAmount ? formatMoneyShort(left.paise) : quantityWithUnit({ ...line, ...left }, t);
   const limit = t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most });
   return (
     <TextField
