@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { dayInIndia, type Day } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
+import { sumOf } from '@/domain/money';
 import {
   checkPayment,
   checkWithin,
@@ -73,24 +74,43 @@ export async function markBill(
   await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now, day });
 }
 
+/** One payment, or without a `receiptId` the sum of several entries. */
+interface Held {
+  receiptId?: string;
+  held: Pick<Entry, 'date' | 'means' | 'amount'>[];
+}
+
 /**
- * What a wrong tap put on the bill: its latest payment that stands. Once money has moved or gone back, payments can
- * no longer be told apart, and it is all that the bill holds, with no `receiptId`.
+ * What a wrong tap put on the bill: its latest payment that stands. Once money has moved to or from the bill,
+ * payments can no longer be told apart, and it is all the bill's money.
  */
-export async function latestPayment(db: Db, billId: string) {
-  const rows = await db.select().from(payments).where(eq(payments.billId, billId)).orderBy(payments.entry);
+export async function latestPayment(db: Db, billId: string): Promise<Held> {
+  const rows = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.billId, billId), ne(payments.means, 'waiver'), ne(payments.reason, 'refund')))
+    .orderBy(payments.entry);
   const standing = new Set(rows.map((row) => row.receiptId));
   for (const id of standing) if (standing.delete(reversalOf(id))) standing.delete(id);
   const receiptId = [...standing].at(-1);
   const held = rows.filter((row) => row.receiptId === receiptId);
-  if (receiptId && held.every(({ reason }) => reason === 'payment')) return { receiptId, held };
+  return receiptId && held.every(({ reason }) => reason === 'payment')
+    ? { receiptId, held }
+    : allMoney(db, billId);
+}
+
+async function allMoney(db: Db, billId: string): Promise<Held> {
   const all = await holdingsOf(db, billId);
-  return { receiptId: null, held: all.filter(({ means, amount }) => means !== 'waiver' && amount !== 0) };
+  return { held: all.filter(({ means, amount }) => means !== 'waiver' && amount !== 0) };
 }
 
 /** Gives what it has taken off the bill. */
-async function reverseLatest(tx: Tx, bill: BillStanding, { now, newId }: Moment): Promise<Entry[]> {
-  const { receiptId, held } = await latestPayment(tx, bill.id);
+async function reverse(
+  tx: Tx,
+  bill: BillStanding,
+  { receiptId, held }: Held,
+  { now, newId }: Moment,
+): Promise<Entry[]> {
   const taken = held.map(({ date, means, amount }) => ({ date, means, amount, billId: bill.id }));
   await post(
     tx,
@@ -103,7 +123,7 @@ async function reverseLatest(tx: Tx, bill: BillStanding, { now, newId }: Moment)
 /** The latest payment really came by `means`. It stays in the takings of the day on which it came. */
 export async function switchMeans(tx: Tx, billId: string, means: Method, moment: Moment): Promise<void> {
   const bill = await getLiveBill(tx, billId);
-  const taken = await reverseLatest(tx, bill, moment);
+  const taken = await reverse(tx, bill, await latestPayment(tx, billId), moment);
   await post(
     tx,
     actOf(bill.companyId, moment),
@@ -114,8 +134,12 @@ export async function switchMeans(tx: Tx, billId: string, means: Method, moment:
 /** One step back: the latest payment or, with none left, Pay later. */
 export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promise<void> {
   const bill = await getLiveBill(tx, billId);
-  if (bill.paidCash + bill.paidUpi === 0) return unmarkBill(tx, billId, moment);
-  await reverseLatest(tx, bill, moment);
+  const paid = bill.paidCash + bill.paidUpi;
+  if (paid === 0) return unmarkBill(tx, billId, moment);
+  const latest = await latestPayment(tx, billId);
+  // Money that never came cannot have gone back, so a refund of it is undone too.
+  const wasRefunded = sumOf(latest.held, ({ amount }) => amount) > paid;
+  await reverse(tx, bill, wasRefunded ? await allMoney(tx, billId) : latest, moment);
   await rebalance(tx, bill.customerId);
 }
 
@@ -123,13 +147,7 @@ export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promi
 export async function unmarkBill(tx: Tx, billId: string, moment: Moment): Promise<void> {
   const bill = await getLiveBill(tx, billId);
   await release(tx, bill, bill.settled);
-  const reversals = (await holdingsOf(tx, billId)).map((held): Entry => ({
-    ...held,
-    billId,
-    reason: 'reversal',
-    amount: -held.amount,
-  }));
-  await post(tx, actOf(bill.companyId, moment), reversals);
+  await reverse(tx, bill, { held: await holdingsOf(tx, billId) }, moment);
   await changeStanding(tx, await getStanding(tx, billId), { payLater: false });
   await rebalance(tx, bill.customerId);
 }

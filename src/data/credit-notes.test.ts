@@ -1,4 +1,4 @@
-import { billFromEstimate, draftOf, duplicateOf } from '@/domain/draft';
+import { draftOf, duplicateOf } from '@/domain/draft';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { markBill, payBill } from './bill-payments';
@@ -7,7 +7,7 @@ import { getCustomer } from './customers';
 import { keepDraft, listDrafts } from './drafts';
 import { salesOn } from './reports';
 import { billEstimate, cancelBill, correctBill, reviseBill } from './save-bill';
-import { resumeSequelDraft } from './sequel-drafts';
+import { draftBillFor, resumeSequelDraft } from './sequel-drafts';
 import { takingsIn } from './takings';
 
 const TODAY = { from: '2027-01-06', to: '2027-01-06' };
@@ -89,7 +89,7 @@ test('the draft of an estimate’s bill is taken up again, unless the estimate h
   const estimate = await shop.bill({ kind: 'estimate' });
   const resume = () => shop.write((tx) => resumeSequelDraft(tx, estimate));
   expect(await resume()).toBeNull();
-  const draft = billFromEstimate(estimate, 'begun');
+  const draft = await shop.read((db) => draftBillFor(db, estimate, 'begun'));
   await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: true, now: shop.now }));
   expect(await resume()).toBe('begun');
 

@@ -187,6 +187,18 @@ test('a wrong tap is put right without touching an earlier part payment', async 
   ]);
 });
 
+test('a change of means leaves an earlier payment alone after a waiver, and a refund as it was made', async () => {
+  const bill = await onTab(1000);
+  await pay(bill, { cash: 40_000 });
+  await pay(bill, { cash: 59_000 });
+  await shop.write((tx) => waive(tx, receipt(bill.customerId, 10)));
+  await shop.creditNote(bill.id, [{ qtyMilli: 0, paise: 31_000 }], 'cash');
+  await shop.write((tx) => switchMeans(tx, bill.id, 'upi', shop));
+  expect(await takings()).toEqual({ cash: 10_000, upi: 59_000 });
+  await shop.write((tx) => undoPayment(tx, bill.id, shop));
+  expect([await balanceOf(bill.customerId), await takings()]).toEqual([590, { cash: 10_000, upi: 0 }]);
+});
+
 describe('a customer’s account', () => {
   test('still names a bill that was on it and has been cancelled', async () => {
     const bill = await onTab(200);

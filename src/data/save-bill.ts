@@ -1,8 +1,8 @@
-import { isLiveBill, type BillLine, type Draft } from '@/domain/bill';
+import { isLiveBill, type Draft, type DraftLine } from '@/domain/bill';
 import type { Correction } from '@/domain/bill-forms';
 import { checkBillDate, checkComplete, checkCorrectedGstin } from '@/domain/bill-rules';
 import { dayInIndia } from '@/domain/dates';
-import { billFromEstimate, priceDraft } from '@/domain/draft';
+import { priceDraft } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import { standingOf, type GiveBack } from '@/domain/payments';
 import { giveBackExcess, movePayments } from './bill-payments';
@@ -14,6 +14,7 @@ import type { Moment, Tx } from './database';
 import { deleteDraft } from './drafts';
 import { actOf, changeStanding, getStanding, owedOn, rebalance } from './ledger';
 import { countSales } from './products';
+import { draftBillFor } from './sequel-drafts';
 import { issue, replaceBill } from './store-bill';
 
 /**
@@ -59,14 +60,14 @@ export async function billEstimate(
   const [made] = await listSequels(tx, estimateId);
   if (made) return made.id;
   const estimate = await getBill(tx, estimateId);
-  const lines = withCodes(estimate.lines, codes);
-  const draft = billFromEstimate({ ...estimate, lines }, moment.newId());
-  await saveBill(tx, estimate.companyId, draft, moment);
+  const draft = await draftBillFor(tx, estimate, moment.newId());
+  const lines = withCodes(draft.lines, codes);
+  await saveBill(tx, estimate.companyId, { ...draft, lines }, moment);
   await learnCodes(tx, lines, moment.now);
   return draft.id;
 }
 
-const withCodes = (lines: BillLine[], codes: Correction['codes']) =>
+const withCodes = <Line extends DraftLine>(lines: Line[], codes: Correction['codes']) =>
   lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
 
 /** Edits the latest bill. It keeps its number, its date and its payment, and the earlier version is kept. */

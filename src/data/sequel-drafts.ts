@@ -30,3 +30,7 @@ export async function draftLike(db: Db, bill: Bill, id: string): Promise<Draft> 
     lines: await withKnownDetails(db, copy.lines),
   };
 }
+
+export async function draftBillFor(db: Db, estimate: Bill, id: string): Promise<Draft> {
+  return { ...(await draftLike(db, estimate, id)), kind: 'bill', parentId: estimate.id };
+}

@@ -1,3 +1,4 @@
+import { Share } from 'react-native';
 import { phone } from '@test/fakes/phone';
 
 import { hasWhatsApp, openWhatsApp, shareText } from './share';
@@ -32,4 +33,9 @@ test('without WhatsApp nothing opens, and the share sheet still takes the text',
 test('a share sheet that fails is reported', async () => {
   phone.sharingBroken = true;
   await expect(shareText('Bill')).rejects.toMatchObject({ code: 'shareFailed' });
+});
+
+test('a share sheet that never answers does not hold up the next tap', async () => {
+  jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(() => undefined));
+  await expect(shareText('Bill')).resolves.toBeUndefined();
 });

@@ -5,6 +5,8 @@ import { AppError } from '@/domain/errors';
 import type { WhatsAppMessage } from './types';
 import { appLink } from './whatsapp-links';
 
+const SHEET_OPENS_MS = 1000;
+
 export const sendsFilesToWhatsApp: boolean = true;
 
 export function hasWhatsApp(): Promise<boolean> {
@@ -21,7 +23,11 @@ export function openWhatsApp(message: WhatsAppMessage): Promise<boolean> {
 
 export async function shareText(text: string): Promise<void> {
   try {
-    await Share.share({ message: text });
+    // iOS never answers once an app has been chosen and then cancelled. A sheet that cannot open fails at once.
+    await Promise.race([
+      Share.share({ message: text }),
+      new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS)),
+    ]);
   } catch (cause) {
     throw new AppError('shareFailed', { cause });
   }

@@ -20,6 +20,11 @@ test('a customer who is picked, or typed over another, keeps nothing of the othe
   expect(buyerFor(local, forTraders, { ...forTraders, customerName: 'clinic' })).toEqual(clinicAlone);
 });
 
+test('nor does a namesake', () => {
+  const first = { ...forTraders, customerId: 'first', customerName: 'Clinic' };
+  expect(buyerFor({ ...local, id: 'second' }, first, first)).toEqual(clinicAlone);
+});
+
 test('a state that the owner chose, and what they typed, stay', () => {
   expect(buyerFor(local, { ...blank, placeOfSupply: '24' }).placeOfSupply).toBe('24');
   const typed = { ...clinicAlone, customerPhone: '9876500000', placeOfSupply: '24' };

@@ -73,13 +73,16 @@ export function withBlanksFilled(
 
 export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply'>;
 
-/** A known customer as the draft's buyer. What was `typed` wins, unless it is left over from the buyer before. */
-export function buyerFor(customer: Customer, draft: Draft, typed?: TypedBuyer): TypedBuyer {
-  const replacing = draft.customerName !== '' && nameKey(draft.customerName) !== nameKey(customer.name);
-  const fresh = (field: keyof Buyer) => (replacing && typed?.[field] === draft[field] ? '' : typed?.[field]);
+export type ChosenBuyer = TypedBuyer & Pick<Draft, 'customerId'>;
+
+/** A known customer as a bill's buyer. What was `typed` wins, unless it is left over from the buyer `before`. */
+export function buyerFor(customer: Customer, before: ChosenBuyer, typed?: TypedBuyer): TypedBuyer {
+  const replacing =
+    (before.customerId !== null && before.customerId !== customer.id) || namesAnother(before, customer);
+  const fresh = (field: keyof Buyer) => (replacing && typed?.[field] === before[field] ? '' : typed?.[field]);
   const customerGstin = fresh('customerGstin') || customer.gstin;
-  const place = typed ? typed.placeOfSupply : draft.placeOfSupply;
-  const chosen = place === stateOfGstin(draft.customerGstin) ? null : place;
+  const place = typed ? typed.placeOfSupply : before.placeOfSupply;
+  const chosen = place === stateOfGstin(before.customerGstin) ? null : place;
   const theirs = stateOfGstin(customerGstin);
   const withNewGstin = typed ? (chosen ?? theirs) : (theirs ?? chosen);
   return {
@@ -87,15 +90,17 @@ export function buyerFor(customer: Customer, draft: Draft, typed?: TypedBuyer): 
     customerPhone: fresh('customerPhone') || customer.phone,
     customerGstin,
     customerAddress: fresh('customerAddress') || customer.address,
-    placeOfSupply: customerGstin === draft.customerGstin ? place : withNewGstin,
+    placeOfSupply: customerGstin === before.customerGstin ? place : withNewGstin,
   };
 }
 
 /** Where to send a bill that is on this customer's account. If it was moved there, its print names someone else. */
-export function phoneFor({ customerName, customerPhone }: Buyer, { name, phone }: Customer): string {
-  const moved = customerName !== '' && nameKey(customerName) !== nameKey(name);
-  return moved ? phone : customerPhone || phone;
+export function phoneFor(buyer: Buyer, customer: Customer): string {
+  return namesAnother(buyer, customer) ? customer.phone : buyer.customerPhone || customer.phone;
 }
+
+const namesAnother = ({ customerName }: Buyer, { name }: Customer) =>
+  customerName !== '' && nameKey(customerName) !== nameKey(name);
 
 /** A name without the case, spaces and punctuation that differ each time it is typed. */
 export function nameKey(name: string): string {

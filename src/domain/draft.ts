@@ -56,10 +56,6 @@ export function duplicateOf(bill: Bill, id: string): Draft {
   return { ...draftOf(bill), id, date: null, parentId: null };
 }
 
-export function billFromEstimate(estimate: Bill, id: string): Draft {
-  return { ...duplicateOf(estimate, id), kind: 'bill', parentId: estimate.id };
-}
-
 export function isInclusive(line: DraftLine, draft: Pick<Draft, 'gstInclusive'>): boolean {
   return line.worthPaise !== null || (line.fixedInclusive ?? draft.gstInclusive);
 }

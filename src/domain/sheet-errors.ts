@@ -25,6 +25,8 @@ type RowError =
   | 'rowNotSide'
   | 'rowShifted'
   | 'rowOtherTable'
+  | 'rowMayBeTotal'
+  | 'rowTotalUnclear'
   | 'rowLettersLost'
   | 'rowDigitsLost'
   | 'rowSameName'

@@ -45,6 +45,10 @@ class Model {
     bill.held.push({ day, means, amount });
     this.take(day, means, amount);
   }
+  empty(bill) {
+    for (const { day, means, amount } of bill.held) this.take(day, means, -amount);
+    Object.assign(bill, { held: [], taps: [] });
+  }
   charge(customer, amount) {
     this.accounts.set(customer, this.accounts.get(customer) + amount);
   }
@@ -115,7 +119,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     const lapsed = Math.min(excess, waived);
     const fromReceipts = Math.min(excess - lapsed, settled);
     const fromBill = excess - lapsed - fromReceipts;
-    if (excess > 0) bill.taps = [];
+    if (how === 'advance' && fromBill > 0) bill.taps = [];
     Object.assign(bill, { settled: settled - fromReceipts, waived: waived - lapsed });
     if (bill.customer) model.charge(bill.customer, lapsed + (how === 'advance' ? -fromBill : fromReceipts));
     if (how !== 'advance') {
@@ -179,9 +183,10 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     },
     async undoTap() {
       const [saved, bill] = await anyBill(({ id }) => model.bills.get(id).taps.length > 0);
-      if (!saved) return false;
+      if (!saved || model.held(bill) === 0) return false;
       await shop.write((tx) => undoPayment(tx, saved.id, shop));
       for (const { day, means, amount } of bill.taps.pop()) model.takeOnBill(bill, day, means, -amount);
+      if (model.held(bill) < 0) model.empty(bill);
     },
     async correctMeans() {
       const [saved, bill] = await anyBill(({ id }) => model.bills.get(id).taps.length > 0);
@@ -197,9 +202,9 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       const [saved, bill] = await anyBill();
       if (!saved) return false;
       await shop.write((tx) => unmarkBill(tx, saved.id, shop));
-      for (const { day, means, amount } of bill.held) model.take(day, means, -amount);
+      model.empty(bill);
       if (bill.waived) model.charge(bill.customer, bill.waived);
-      Object.assign(bill, { held: [], taps: [], later: false, settled: 0, waived: 0 });
+      Object.assign(bill, { later: false, settled: 0, waived: 0 });
     },
     async edit() {
       const latest = [...model.bills.keys()].at(-1);
@@ -288,7 +293,6 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       await shop.write((tx) => waive(tx, given));
       model.charge(customer, -given.amount);
       model.spread(model.tabOf(customer), 'waived', given.amount, model.owedOn);
-      for (const bill of model.tabOf(customer)) bill.taps = [];
     },
     async reverse() {
       if (receipts.length === 0) return false;

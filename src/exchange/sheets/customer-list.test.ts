@@ -21,6 +21,9 @@ test.each([
   ['Total', '1000', null],
   ['Opening Balance;Debit;Credit', '100 Cr;900;400', 40_000],
   ['Opening Balance;Debit;Credit;Closing Balance', '100;900;400;600 Dr', 60_000],
+  ['Previous Due;This Month;Total Amount;Received', '100;500;600;200', 40_000],
+  ['पिछला बकाया;इस महीने;कुल', '100;500;600', 60_000],
+  ['Old Balance;Bill;Total;Paid', '100;500;600;200', 40_000],
   ["You'll Get;You'll Give", ';300', -30_000],
   ['Op. Bal.;Dr/Cr', '300;C', -30_000],
   ['Balance;Type', '300;Cr', -30_000],
@@ -41,6 +44,16 @@ test.each([
 ])('under %s, %s opens the account at %s', async (headings, cells, opening) => {
   const { entries } = await readCustomers(`Party Name;${headings}\nRoom 101;${cells}`);
   expect(entries).toMatchObject([{ name: 'Room 101', opening }]);
+});
+
+test('a total beside an earlier balance may or may not include it, so it is not guessed', async () => {
+  const list = await readCustomers(
+    'Name,Previous Balance,Milk,Total,Paid\nRoom 101,100,500,600,200\nRoom 102,0,500,500,200',
+  );
+  expect(list).toMatchObject({
+    entries: [{ opening: 30_000 }],
+    problems: [{ row: 2, error: { code: 'rowTotalUnclear' } }],
+  });
 });
 
 test('details are tidied, and each row that cannot be trusted names its cause', async () => {

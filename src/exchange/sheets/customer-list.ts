@@ -23,8 +23,10 @@ const BILLED = either(
   'रकम',
   'राशि',
 );
+const THIS_MONTH = either('(this|current) month( s)?( (bill|amount|amt|total))?', 'इस महीने( का)?( बिल)?');
+const BARE_TOTAL = '(total|kul|कुल)( (amount|amt|रकम|राशि))?';
 const TOTAL = either(
-  '(total|kul|कुल)( (amount|amt|रकम|राशि))?',
+  BARE_TOTAL,
   `${IN_ALL}(bill|billed|sales?|invoiced|बिल|बिक्री)( (amount|amt|value|रकम|राशि))?`,
   '(invoice|order) (amount|amt|value)',
 );
@@ -97,7 +99,7 @@ const HEADINGS = {
     BILLED,
     TOTAL,
   ],
-  billed: [BILLED, TOTAL],
+  billed: [THIS_MONTH, BILLED, TOTAL],
   advance: [
     either(`(closing|current) ${BALANCE} (credit|cr)`),
     either(
@@ -125,7 +127,9 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   headings: HEADINGS,
   settle({ opening, advance, billed, surname, ...others }, heading) {
     // "Opening balance, Debit, Credit" leaves the sum to the reader.
-    const runsOn = EARLIER.test(heading('opening')) && billed !== undefined && advance !== undefined;
+    const runsOn =
+      EARLIER.test(heading('opening')) &&
+      (THIS_MONTH.test(heading('billed')) || (billed !== undefined && advance !== undefined));
     const isGross = runsOn || isAmong([BILLED, TOTAL], heading('opening'));
     // In "Total, Advance, Balance" the advance has been taken off already.
     const takenOff = !isGross && isAmong(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
@@ -205,6 +209,7 @@ function openingBalance(
   const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
   const billed = EARLIER.test(row.heading('opening')) ? row.read('billed', signed) : null;
   if (due === null && advance === null && billed === null) return null;
+  if (due && billed && either(BARE_TOTAL).test(row.heading('billed'))) throw new AppError('rowTotalUnclear');
   // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
   const typed = row.read(
     'group',

@@ -318,6 +318,10 @@ test.each([
     { 'Rate per 100g': '4', Unit: 'kg' },
     { name: 'Atta (100g)', unit: null },
   ],
+  [
+    { Name: 'Wire', Size: '1.5', Unit: 'mtr', Rate: '18' },
+    { name: 'Wire (1.5)', unit: 'mtr' },
+  ],
   [{ 'Rate/250 gm': '10' }, { name: 'Atta (250 gm)', unit: null }],
   [{ 'Rate per 1 kg': '40' }, { name: 'Atta', unit: 'kg' }],
   [{ 'भाव प्रति क्विंटल': '2600' }, { unit: 'क्विंटल' }],
@@ -364,6 +368,10 @@ test.each([
     ['Tea', 'Soap', 'Total Care'],
   ],
   [
+    'Item,Price\nPrinted by hand saree,900\nPage 1 of 2,\nPage 100,30\nPrinted on:,06-01-2027',
+    ['Printed by hand saree', 'Page 100'],
+  ],
+  [
     'Item,Size,Price\nButter,100 g,58\n-do-,500 g,285\n〃,1 kg,560',
     ['Butter (100 g)', 'Butter (500 g)', 'Butter (1 kg)'],
   ],
@@ -390,6 +398,16 @@ test.each([
   expect(await readProducts(csv)).toMatchObject({
     entries: [{ name: 'Tea', pricePaise: 1000 }],
     problems: [{ row: row + 1, name: 'Soap', error: { code: 'rowOtherTable', params: { row } } }],
+  });
+});
+
+test.each([
+  ['Item,Price\nTea,10\nSoap,32\nTotal Quartz,520', 4, 'rowMayBeTotal'],
+  ['Name,Type,Price\nTea,Product,10\nCola,Product,MRP\nSoap,Product,32', 3, 'rowNotAmount'],
+])('in %j, row %d alone is a problem', async (csv, row, code) => {
+  expect(await readProducts(csv)).toMatchObject({
+    entries: [{ name: 'Tea' }, { name: 'Soap' }],
+    problems: [{ row, error: { code } }],
   });
 });
 

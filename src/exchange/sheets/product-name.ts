@@ -16,10 +16,11 @@ const NO_WORDS = /^(default title|generic|unbranded|no brand)$/i;
 const wordsOf = (row: Row, role: ProductRole) =>
   row.read(role, (cell) => (isNoCode(cell) || NO_WORDS.test(String(cell)) ? null : readName(cell)));
 
-/** Beside a size of 5, KG measures the pack, and is not what the price is for. */
+/** Beside a size of 5, KG measures the pack, and is not what the price is for. Wire of size 1.5 is sold by the metre. */
 export function packSize(row: Row): string | null {
   const [size, unit] = [wordsOf(row, 'variant'), row.read('unit', String)];
-  return size && unit && /^[\d०-९.,/½¼]+$/.test(size) && measureOf(unit) ? `${size} ${unit}` : null;
+  const fillsPack = ['g', 'ml'].includes(measureOf(unit ?? '')?.small ?? '');
+  return size && fillsPack && /^[\d०-९.,/½¼]+$/.test(size) ? `${size} ${unit}` : null;
 }
 
 /** The reader takes the size that the price's heading gives, if any. */

@@ -37,7 +37,7 @@ export async function readRows<Role extends string, Entry>(
   const readable = rows.filter(({ table }) => !table.isOther);
   const readEntry = kind.reader((role) => readable.map(({ cells }) => cellOf(cells, role)));
   const list: ReadList<Entry> = { entries: [], problems: [] };
-  for (const [index, { cells, number, table }] of rows.entries()) {
+  for (const [index, { cells, number, table, mayBeTotal }] of rows.entries()) {
     if (index % 100 === 0) await task.progress(index / rows.length);
     let atFault: Cell = '';
     const row: SheetRow<Role | 'name'> = {
@@ -52,6 +52,7 @@ export async function readRows<Role extends string, Entry>(
     };
     const entry = attempt(() => {
       if (table.isOther) throw new AppError('rowOtherTable', { params: { row: table.row } });
+      if (mayBeTotal) throw new AppError('rowMayBeTotal');
       if (headingRow >= 0 && isShifted(cells, headings.length)) throw new AppError('rowShifted');
       return readEntry(row);
     });

@@ -16,6 +16,7 @@ export interface TableRow {
   number: number;
   cells: Cell[];
   table: Table;
+  mayBeTotal: boolean;
 }
 
 const TOTAL_WORD = '((grand|sub|net|page|group) ?)?totals?';
@@ -32,6 +33,8 @@ const DITTO = /^(\p{Pd}+ ?(do|"|,,|वही) ?\p{Pd}+|ditto|same as above|["”
 /** These also fill a column of types. */
 const KIND_OF_ROW = either('customer', 'party', 'client');
 
+const NEAR_ROWS = 100;
+
 const isFigure = (cell: Cell) => /^\D{0,4}[\d०-९]/.test(String(cell));
 const isFilled = (cell: Cell) => cell !== '';
 
@@ -41,17 +44,16 @@ export function tableRows(
   kind: ListHeadings<string>,
 ): TableRow[] {
   const tableHeadedBy = tableFinder(sheetRows[layout.headingRow] ?? [], layout, kind);
-  const filled = [...sheetRows.entries()].filter(
-    ([, cells]) => !isBlank(cells) && !FOOTER.test(String(cells.find(isFilled))),
-  );
-  if (isTotal(filled.at(-1)?.[1] ?? [], LAST_TOTAL)) filled.pop();
+  const filled = [...sheetRows.entries()].filter(([, cells]) => !isBlank(cells) && !isFooter(cells));
+  const [last] = filled.at(-1) ?? [];
 
   const rows: TableRow[] = [];
   let table = chosenTable(layout);
   for (const [at, cells] of filled) {
-    const headed = tableHeadedBy(cells, at + 1);
+    const headed = tableHeadedBy(cells, at + 1, rows);
     table = headed ?? table;
-    const row = { number: at + 1, cells: withoutDittos(cells, rows.at(-1)?.cells), table };
+    const mayBeTotal = at === last && isTotal(cells, LAST_TOTAL);
+    const row = { number: at + 1, cells: withoutDittos(cells, rows.at(-1)?.cells), table, mayBeTotal };
     if (!headed && !isTotal(cells, TOTAL) && (at > layout.headingRow || isInEarlierTable(row)))
       rows.push(row);
   }
@@ -69,6 +71,12 @@ function isTotal(cells: Cell[], wording: RegExp): boolean {
   return words.length === 1 && wording.test(words[0]!);
 }
 
+/** With a figure beside it, "Printed by hand saree" is a product, but "Printed on" has its date. */
+function isFooter(cells: Cell[]): boolean {
+  const [first, ...rest] = cells.filter(isFilled).map(String);
+  return FOOTER.test(first!) && (!rest.some(isFigure) || /\b(on|by|at)\b\W*(\d|$)/i.test(first!));
+}
+
 const withoutDittos = (cells: Cell[], above: Cell[] = []): Cell[] =>
   cells.map((cell, at) => (DITTO.test(String(cell)) ? (above[at] ?? '') : cell));
 
@@ -82,7 +90,7 @@ function tableFinder(printed: Cell[], layout: Layout<string>, kind: ListHeadings
   const uncorrected = matchColumns(chosen.keys, kind);
   const nameAt = chosen.columns.name ?? -1;
 
-  return (cells: Cell[], row: number): Table | null => {
+  return (cells: Cell[], row: number, above: TableRow[]): Table | null => {
     // Printed reports repeat their headings on each page.
     if (cells.every((cell, at) => cell === (printed[at] ?? ''))) return chosen;
     if (cells.some(isFigure) || cells.filter(isFilled).length < 2) return null;
@@ -93,7 +101,10 @@ function tableFinder(printed: Cell[], layout: Layout<string>, kind: ListHeadings
       repeated.length > 1 ||
       repeated.includes(chosen.keys[nameAt] ?? '') ||
       (kind.isUsable(columns) && Object.keys(columns).length > 1);
-    if (!isHeadings) return null;
+    // In "Cold drink, Product, MRP", Product is a type, as it is in the rows above.
+    const isDataAbove = (at = -1) =>
+      at >= 0 && above.slice(-NEAR_ROWS).some((other) => other.cells[at] === cells[at]);
+    if (!isHeadings || isDataAbove(columns.name)) return null;
 
     const staysPut = ([role, at]: [string, number | undefined]) =>
       at === undefined ||

@@ -23,6 +23,7 @@ export const pay = {
   undo: 'Undo payment',
   undoLater: 'Undo Pay later',
   undoTakes: 'For a wrong tap. {{amount}} is owed again.',
+  undoRefund: 'Its refund is undone too.',
   undoWhy: 'For a wrong tap. The bill becomes unmarked.',
   change: 'Change calculator',
   likelyCash: 'Likely notes',

@@ -36,6 +36,9 @@ export const sheetErrors: Record<SheetError, string> = {
   rowSameName: '{{name}} is on row {{row}} too. Keep one, or change a name.',
   rowSameBarcode: '{{name}} has the same barcode as row {{row}}.',
   rowOtherTable: 'Another table, with other columns, starts on row {{row}}. Import it as a file of its own.',
+  rowMayBeTotal: 'This last row looks like a total. If it is not, move it higher up.',
+  rowTotalUnclear:
+    'Does Total include the earlier balance? If so, tap Columns and choose Total for Opening balance. If not, change that heading to Bill.',
 };
 
 export const sheets = {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { buyerOf, NO_BUYER, type Draft } from '@/domain/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/bill-forms';
-import { buyerFor, type Customer, type TypedBuyer } from '@/domain/customer';
+import { buyerFor, type ChosenBuyer, type Customer, type TypedBuyer } from '@/domain/customer';
 import { AppError } from '@/domain/errors';
 import { stateOfGstin } from '@/domain/gstin';
 import { t } from '@/i18n';
@@ -16,23 +16,21 @@ import { StateField } from '@/ui/state-field';
 import { Banner } from '@/ui/status';
 import { CustomerChips, useSuggestions, useWhoIs } from '@/widgets/customer-suggestions';
 
-type BuyerAnswer = TypedBuyer & Pick<Draft, 'customerId'>;
-
 /** A due needs the customer's name, and the law may need their address too. */
 const FORMS = { optional: buyerForm, forDue: debtorForm, byLaw: namedBuyerForm };
 type Need = keyof typeof FORMS;
 
-export function askForBuyer(draft: Draft, need: Need = 'optional'): Promise<BuyerAnswer | null> {
-  return present<BuyerAnswer>((onDone) => <CustomerSheet draft={draft} need={need} onDone={onDone} />);
+export function askForBuyer(draft: Draft, need: Need = 'optional'): Promise<ChosenBuyer | null> {
+  return present<ChosenBuyer>((onDone) => <CustomerSheet draft={draft} need={need} onDone={onDone} />);
 }
 
-function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<BuyerAnswer>) {
+function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<ChosenBuyer>) {
   const company = useCompany();
   const whoIs = useWhoIs();
   const byLaw = need === 'byLaw';
   const form = useSchemaForm(FORMS[need], { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply });
-  /** The known customer whose details are in the form, for as long as the name stays theirs. */
-  const [known, setKnown] = useState({ id: draft.customerId, name: draft.customerName });
+  /** Whose details were last put in the form. They stay the buyer for as long as the name stays theirs. */
+  const [loaded, setLoaded] = useState<ChosenBuyer>(draft);
   const [query, setQuery] = useState('');
   const suggestions = useSuggestions(query, need === 'forDue', () => form.setFocus('customerName'));
   const { control } = form;
@@ -51,9 +49,9 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
   }
 
   function take(customer: Customer, typed?: TypedBuyer) {
-    const buyer = buyerFor(customer, draft, typed);
+    const buyer = buyerFor(customer, loaded, typed);
     if (!byLaw || buyer.customerAddress) return finish(buyer, customer.id);
-    setKnown(customer);
+    setLoaded({ ...buyer, customerId: customer.id });
     form.reset(buyer, { keepDefaultValues: true });
     form.setFocus('customerAddress');
   }
@@ -61,7 +59,7 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
   const submit = useSubmit(form, async (buyer) => {
     const { customerName: name, customerPhone: phone } = buyer;
     if (!(await keepsGstin(buyer.customerGstin, draft.customerGstin))) return form.setFocus('customerGstin');
-    if (known.id && name === known.name) return finish(buyer, known.id);
+    if (loaded.customerId && name === loaded.customerName) return finish(buyer, loaded.customerId);
     const person = name || phone ? await whoIs({ name, phone }) : 'new';
     if (person === 'new') finish(buyer, null);
     else if (person && (await meansTheirGstin(person, buyer))) take(person, buyer);
@@ -95,7 +93,7 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
       />
       <CustomerChips
         customers={suggestions}
-        except={need === 'forDue' ? null : known.id}
+        except={need === 'forDue' ? null : loaded.customerId}
         onPick={(customer) => take(customer, buyerForm.safeParse(form.getValues()).data)}
       />
       <TextField

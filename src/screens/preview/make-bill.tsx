@@ -1,8 +1,8 @@
 import { keepDraft } from '@/data/drafts';
 import { billEstimate } from '@/data/save-bill';
-import { draftLike, resumeSequelDraft } from '@/data/sequel-drafts';
+import { draftBillFor, resumeSequelDraft } from '@/data/sequel-drafts';
 import { newId } from '@/device/ids';
-import type { Bill, Draft } from '@/domain/bill';
+import type { Bill } from '@/domain/bill';
 import { lacksBuyerDetails, lacksHsn } from '@/domain/bill-rules';
 import { priceDraft } from '@/domain/draft';
 import { t } from '@/i18n';
@@ -23,14 +23,13 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
     const begun = await write((tx) => resumeSequelDraft(tx, estimate), { quiet: true });
     if (begun) return openEditor(begun, 'replace');
 
-    const copy = await database.read((db) => draftLike(db, estimate, newId()));
-    const draft: Draft = { ...copy, kind: 'bill', parentId: estimate.id };
+    const draft = await database.read((db) => draftBillFor(db, estimate, newId()));
     const bill = priceDraft(draft, company, Date.now());
     if (estimate.seller.scheme !== company.scheme || lacksBuyerDetails(bill)) {
       await write((tx, { now }) => keepDraft(tx, company.id, draft, { parked: false, now }), { quiet: true });
       return openEditor(draft.id, 'replace');
     }
-    const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : draft.lines;
+    const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : [];
     if (!codes) return;
     const id = await write((tx, moment) => billEstimate(tx, estimate.id, moment, codes), { quiet: true });
     openBill(id, 'replace');

@@ -50,7 +50,8 @@ export function usePayment(bill: Bill) {
 
   async function menu() {
     const { held } = await database.read((db) => latestPayment(db, id));
-    const latest = sumOf(held, ({ amount }) => amount);
+    const [latest, paid] = [sumOf(held, ({ amount }) => amount), bill.paidCash + bill.paidUpi];
+    const undone = Math.min(latest, paid);
     await showMenu(t('pay.payment'), [
       ...METHODS.map(
         (means) =>
@@ -80,8 +81,10 @@ export function usePayment(bill: Bill) {
         run: () => attach(t('editor.customer')),
       },
       isMarked(bill) && {
-        label: t(latest > 0 ? 'pay.undo' : 'pay.undoLater'),
-        detail: latest > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(latest) }) : t('pay.undoWhy'),
+        label: t(undone > 0 ? 'pay.undo' : 'pay.undoLater'),
+        detail:
+          (undone > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(undone) }) : t('pay.undoWhy')) +
+          (latest > paid ? ` ${t('pay.undoRefund')}` : ''),
         danger: true,
         run: () => write((tx, moment) => undoPayment(tx, id, moment)),
       },
