@@ -106,6 +106,48 @@ test('a name alone does not put a namesake’s GSTIN on a bill unasked', async (
   await app.sees('TC-0002', 'Cash customer', 'CGST 2.5%');
 });
 
+test('a namesake’s phone, typed over the first one’s, takes the bill off that GSTIN', async ({ page }) => {
+  const app = new App(page);
+  await app.start();
+  await app.addProducts({ name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
+  await app.tap('New bill', 'Add Tea', 'Customer');
+  await app.type({ 'Customer name': 'Traders', 'Customer phone': '9876500001' });
+  await app.tap('Done', 'Save', 'Next bill', 'Add Tea', 'Customer');
+  await app.type({
+    'Customer name': 'Traders',
+    'Customer phone': '9876500002',
+    'Customer GSTIN': '29ABCDE1234F1ZW',
+    'Customer address': 'Mysuru',
+  });
+  await app.tap('Done', 'No, a new customer', 'Save', 'Next bill', 'Add Tea', 'Customer');
+  await page.getByRole('button', { name: 'Use Traders' }).filter({ hasText: '00002' }).click();
+  await app.sees('Traders · Karnataka');
+  await app.tap('Customer');
+  await app.type({ 'Customer phone': '9876500001' });
+  await app.tap('Done', 'Save');
+  await app.sees('TC-0003', 'CGST 2.5%');
+  await expect(page.getByText('29ABCDE1234F1ZW')).toHaveCount(0);
+});
+
+test('Enter adds the search’s only match, once, and Escape closes it', async ({ page }) => {
+  const app = new App(page);
+  await app.start({ name: 'Tea Corner' });
+  await app.addProducts({ name: 'Tea', price: '15' }, { name: 'Toast', price: '20' });
+  await app.tap('New bill', 'Add item');
+  const box = page.getByRole('textbox', { name: 'Add item' });
+  await box.fill('toa');
+  await box.press('Enter');
+  await expect(box).toHaveValue('');
+  for (const typed of ['t', 'toa']) {
+    await box.fill(typed);
+    await box.press('Enter');
+  }
+  await box.press('Escape');
+  await expect(box).toHaveCount(0);
+  await app.tap('Save');
+  await app.sees('0001', 'Total ₹20');
+});
+
 test('“₹ worth” can be tapped before the amount is typed', async ({ page }) => {
   const app = new App(page);
   await app.start({ name: 'Kirana' });

@@ -77,6 +77,7 @@ export async function markBill(
 /** One payment, or without a `receiptId` the sum of several entries. */
 interface Held {
   receiptId?: string;
+  followsOthers?: boolean;
   held: Pick<Entry, 'date' | 'means' | 'amount'>[];
 }
 
@@ -95,9 +96,11 @@ export async function latestPayment(db: Db, billId: string): Promise<Held> {
   const receiptId = [...standing].at(-1);
   const held = rows.filter((row) => row.receiptId === receiptId);
   return receiptId && held.every(({ reason }) => reason === 'payment')
-    ? { receiptId, held }
+    ? { receiptId, held, followsOthers: amountOf(rows) > amountOf(held) }
     : allMoney(db, billId);
 }
+
+const amountOf = (entries: Held['held']) => sumOf(entries, ({ amount }) => amount);
 
 async function allMoney(db: Db, billId: string): Promise<Held> {
   const all = await holdingsOf(db, billId);
@@ -137,8 +140,10 @@ export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promi
   const paid = bill.paidCash + bill.paidUpi;
   if (paid === 0) return unmarkBill(tx, billId, moment);
   const latest = await latestPayment(tx, billId);
-  // Money that never came cannot have gone back, so a refund of it is undone too.
-  const wasRefunded = sumOf(latest.held, ({ amount }) => amount) > paid;
+  // Money that never came cannot have gone back, so its refund is undone too. After other payments, part of that
+  // refund may have been of real money.
+  const wasRefunded = amountOf(latest.held) > paid;
+  if (wasRefunded && latest.followsOthers) throw new AppError('paymentRefunded');
   await reverse(tx, bill, wasRefunded ? await allMoney(tx, billId) : latest, moment);
   await rebalance(tx, bill.customerId);
 }

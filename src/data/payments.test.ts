@@ -199,6 +199,19 @@ test('a change of means leaves an earlier payment alone after a waiver, and a re
   expect([await balanceOf(bill.customerId), await takings()]).toEqual([590, { cash: 10_000, upi: 0 }]);
 });
 
+test('a refund is undone with a bill’s only payment, and never takes an earlier payment with it', async () => {
+  const [once, twice] = [await onTab(300), await onTab(300)];
+  await pay(once, { cash: 30_000 });
+  await pay(twice, { upi: 10_000 });
+  await pay(twice, { cash: 20_000 });
+  for (const { id } of [once, twice]) await shop.creditNote(id, [{ qtyMilli: 0, paise: 20_000 }], 'cash');
+  await shop.write((tx) => undoPayment(tx, once.id, shop));
+  await expect(shop.write((tx) => undoPayment(tx, twice.id, shop))).rejects.toMatchObject({
+    code: 'paymentRefunded',
+  });
+  expect([await balanceOf(once.customerId), await takings()]).toEqual([100, { cash: 0, upi: 10_000 }]);
+});
+
 describe('a customer’s account', () => {
   test('still names a bill that was on it and has been cancelled', async () => {
     const bill = await onTab(200);

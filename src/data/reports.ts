@@ -69,7 +69,7 @@ function topCustomers(db: Db, companyId: string, period: Period) {
     .limit(TOP)
     .as('top');
   return db
-    .select({ id: customers.id, name: customers.name, amount: top.amount })
+    .select({ id: customers.id, name: customers.name, phone: customers.phone, amount: top.amount })
     .from(top)
     .innerJoin(customers, eq(customers.id, top.customerId))
     .orderBy(desc(top.amount), customers.name);

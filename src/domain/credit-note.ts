@@ -11,7 +11,6 @@ import { ONE_UNIT, roundToRupee, scale, sumOf } from './money';
 import { unpaid } from './payments';
 import { taxTotals } from './totals';
 import { parseAmount } from './typed-numbers';
-import { measureOf } from './units';
 
 /** What is credited of one line: a quantity that came back, and an amount off its price, GST included. */
 export interface Credit {
@@ -179,10 +178,9 @@ function parseCredit(text: string, byAmount: boolean, line: BillLine): Credit {
   if (/^[\s0.]*$/.test(text)) return NO_CREDIT;
   if (byAmount) return { qtyMilli: 0, paise: parseAmount(text) };
   const { qtyMilli, worthPaise } = parseMeasure(text, { ...line, extraGstBp: 0 });
-  if (worthPaise === null) return { qtyMilli, paise: 0 };
-  // ₹20 worth that comes back is its share of the goods. For pieces, that would be a price cut in the wrong box.
-  if (!measureOf(line.unit) || totalOf(line) === 0) throw new AppError('quantityInvalid');
-  return { qtyMilli: scale(line.qtyMilli, worthPaise, totalOf(line)), paise: 0 };
+  // Rupees here could be goods of that worth, which no whole number of grams comes to, or a price cut.
+  if (worthPaise !== null) throw new AppError('quantityInvalid');
+  return { qtyMilli, paise: 0 };
 }
 
 /** A box for each line of the bill, which holds a quantity or, `byAmount`, rupees. */

@@ -51,6 +51,7 @@ type BillError =
   | 'returnTooLarge'
   | 'nothingToFile'
   | 'billCancelled'
+  | 'paymentRefunded'
   | 'gstinOtherState';
 
 type PaymentError =

@@ -27,6 +27,7 @@ type RowError =
   | 'rowOtherTable'
   | 'rowMayBeTotal'
   | 'rowTotalUnclear'
+  | 'rowPaidUnclear'
   | 'rowLettersLost'
   | 'rowDigitsLost'
   | 'rowSameName'

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { layout, Stack } from './layout';
+import { layout, Row, Stack } from './layout';
 import { Pending } from './status';
 import { Text } from './text';
 import { colors, size, space } from './theme';
@@ -13,13 +13,15 @@ interface RowProps {
   label?: string;
   left?: ReactNode;
   right?: ReactNode;
+  /** Puts `right` under the words. */
+  stacked?: boolean;
   danger?: boolean;
   /** Say why in `detail`. */
   disabled?: boolean;
   onPress(): void;
 }
 
-export function ListRow({ title, detail, label, left, right, danger, disabled, onPress }: RowProps) {
+export function ListRow({ title, detail, label, left, right, stacked, danger, disabled, onPress }: RowProps) {
   return (
     <Touchable
       aria-label={label}
@@ -34,8 +36,13 @@ export function ListRow({ title, detail, label, left, right, danger, disabled, o
           {title}
         </Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
+        {stacked && (
+          <Row wrap style={layout.between}>
+            {right}
+          </Row>
+        )}
       </View>
-      {right && <Stack style={styles.right}>{right}</Stack>}
+      {right && !stacked && <Stack style={styles.right}>{right}</Stack>}
     </Touchable>
   );
 }
@@ -53,20 +60,20 @@ export function SectionHeading({ children }: { children: string }) {
   );
 }
 
-export interface Paged<Row> {
+export interface Paged<Item> {
   /** Undefined until the first page has been read. */
-  rows: Row[] | undefined;
+  rows: Item[] | undefined;
   error: unknown;
   refetch(): unknown;
   readMore(): void;
 }
 
-interface ListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
-  paged: Paged<Row>;
+interface ListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  paged: Paged<Item>;
   empty: ReactElement | null;
 }
 
-export function PagedList<Row extends { id: string }>({ paged, empty, ...list }: ListProps<Row>) {
+export function PagedList<Item extends { id: string }>({ paged, empty, ...list }: ListProps<Item>) {
   return (
     <FlatList
       data={paged.rows}

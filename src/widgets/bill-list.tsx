@@ -11,6 +11,7 @@ import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { openBill } from './navigation';
 import { StandingBadge } from './standing';
+import { useLargeText } from './use-large-text';
 
 interface Props {
   paged: Paged<BillRow>;
@@ -20,7 +21,7 @@ interface Props {
 
 /** Bills under a heading for each day. */
 export function BillList({ paged, header, empty }: Props) {
-  const today = useToday();
+  const [today, stacked] = [useToday(), useLargeText()];
   return (
     <PagedList
       paged={paged}
@@ -31,7 +32,7 @@ export function BillList({ paged, header, empty }: Props) {
           {item.date !== paged.rows?.[index - 1]?.date && (
             <SectionHeading>{dayHeading(item.date, today)}</SectionHeading>
           )}
-          <BillListRow {...item} />
+          <BillListRow {...item} stacked={stacked} />
         </>
       )}
     />
@@ -43,13 +44,14 @@ function dayHeading(day: Day, today: Day): string {
   return day === addDays(today, -1) ? t('common.yesterday') : formatDay(day);
 }
 
-const BillListRow = memo(function BillListRow(bill: BillRow) {
+const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { stacked: boolean }) {
   const cancelled = bill.status === 'cancelled';
   return (
     <ListRow
       title={bill.customerName || t('common.cashCustomer')}
       detail={dotted(bill.number, `${formatDayShort(bill.date)}, ${formatTime(bill.issuedAt)}`)}
       onPress={() => openBill(bill.id)}
+      stacked={stacked}
       right={
         <>
           <Text

@@ -47,7 +47,7 @@ class Model {
   }
   empty(bill) {
     for (const { day, means, amount } of bill.held) this.take(day, means, -amount);
-    Object.assign(bill, { held: [], taps: [] });
+    Object.assign(bill, { held: [], taps: [], emptied: true });
   }
   charge(customer, amount) {
     this.accounts.set(customer, this.accounts.get(customer) + amount);
@@ -184,6 +184,9 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     async undoTap() {
       const [saved, bill] = await anyBill(({ id }) => model.bills.get(id).taps.length > 0);
       if (!saved || model.held(bill) === 0) return false;
+      const wasRefunded = model.held({ held: bill.taps.at(-1) }) > model.held(bill);
+      const others = bill.held.filter((part) => part.amount > 0 && !bill.taps.at(-1).includes(part));
+      if (wasRefunded && (bill.emptied || others.length > 0)) return false;
       await shop.write((tx) => undoPayment(tx, saved.id, shop));
       for (const { day, means, amount } of bill.taps.pop()) model.takeOnBill(bill, day, means, -amount);
       if (model.held(bill) < 0) model.empty(bill);

@@ -24,6 +24,15 @@ test.each([
   ['Previous Due;This Month;Total Amount;Received', '100;500;600;200', 40_000],
   ['पिछला बकाया;इस महीने;कुल', '100;500;600', 60_000],
   ['Old Balance;Bill;Total;Paid', '100;500;600;200', 40_000],
+  ['Previous Balance;Bill;Total', '500;300;800', 80_000],
+  ['Previous Balance;Paid', '500;200', 30_000],
+  ['Opening Balance;Total Sales', '500;9000', 50_000],
+  ['Total Due;Paid;Balance', '800;200;600', 60_000],
+  ['Due;Received;Pending', '800;200;600', 60_000],
+  ['पिछला बकाया;इस महीने;कुल बकाया;जमा;बाकी', '500;300;800;200;600', 60_000],
+  ['Paid;Total Due', '200;600', 60_000],
+  ['Closing Balance;Received', '600;200', 60_000],
+  ['Total Due;Advance', '0;500', -50_000],
   ["You'll Get;You'll Give", ';300', -30_000],
   ['Op. Bal.;Dr/Cr', '300;C', -30_000],
   ['Balance;Type', '300;Cr', -30_000],
@@ -54,6 +63,16 @@ test('a total beside an earlier balance may or may not include it, so it is not 
     entries: [{ opening: 30_000 }],
     problems: [{ row: 2, error: { code: 'rowTotalUnclear' } }],
   });
+});
+
+test.each([
+  ['Previous Balance;Total', '500;800', 'rowTotalUnclear'],
+  ['Previous Balance;This Month;Total Due;Paid', '500;300;800;200', 'rowPaidUnclear'],
+  ['Due;Paid', '0;200', 'rowPaidUnclear'],
+  ['कुल बाकी;जमा', '800;200', 'rowPaidUnclear'],
+])('under %s, %s can be read two ways, so the owner is asked', async (headings, cells, code) => {
+  const list = await readCustomers(`Party Name;${headings}\nRoom 101;${cells}`);
+  expect(list).toMatchObject({ entries: [], problems: [{ row: 2, error: { code } }] });
 });
 
 test('details are tidied, and each row that cannot be trusted names its cause', async () => {

@@ -30,8 +30,9 @@ const TOTAL = either(
   `${IN_ALL}(bill|billed|sales?|invoiced|बिल|बिक्री)( (amount|amt|value|रकम|राशि))?`,
   '(invoice|order) (amount|amt|value)',
 );
-/** Taken off what was billed, but never off a balance. */
-const PAID = either(`(paid|received|credit|cr)${SUM}`, 'amount (paid|received)');
+const RECEIVED = either(`(paid|received)${SUM}`, 'amount (paid|received)');
+/** Taken off what was billed, but never off a resulting balance. */
+const PAID = either(RECEIVED.source, `(credit|cr)${SUM}`);
 /** Either a payment or what is held for them, depending on the other columns. */
 const ADVANCE = either(`(advance|jama|जमा|एडवांस( या जमा)?)${SUM}`);
 /** What is left once every payment is counted. */
@@ -39,6 +40,7 @@ const RESULTING = [
   either(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
   either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
 ];
+const FINAL = /^(closing|current|net) /;
 const EARLIER = either(
   `(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`,
 );
@@ -123,14 +125,30 @@ const NO_CUSTOMER =
   /^(?!.*customer).*(supplier|vendor|creditor|cash.in.hand|bank (account|od)|(capital|sales|purchase) account|expenses|incomes|duties|assets|liabilities)/;
 const SIGNED = new RegExp(`^(?:(₹|rs\\.?|inr) ?)?([-−(])?(.*?)\\)? ?(?:${OWES}|(${IS_OWED}))?$`);
 
+/** Where the payment is the later column, "Due" may be from before it or after. */
+const mayPrecede = (due: string, paid: string) =>
+  isAmong(RESULTING, due) &&
+  !FINAL.test(due) &&
+  (RECEIVED.test(paid) || (ADVANCE.test(paid) && /^(total|kul|कुल) /.test(due)));
+
 export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   headings: HEADINGS,
+  // In "Total due, Paid, Balance" only the last is what is left.
+  misleading(keys) {
+    const paid = keys.findIndex((key) => isAmong([PAID, ADVANCE], key));
+    const left = paid < 0 ? undefined : keys.slice(paid).find((key) => isAmong(RESULTING, key));
+    const before = keys.slice(0, left ? paid : 0).filter((key) => isAmong(RESULTING, key));
+    return before.filter((key) => key !== left && !FINAL.test(key)).map((key) => either(key));
+  },
   settle({ opening, advance, billed, surname, ...others }, heading) {
     // "Opening balance, Debit, Credit" leaves the sum to the reader.
     const runsOn =
       EARLIER.test(heading('opening')) &&
-      (THIS_MONTH.test(heading('billed')) || (billed !== undefined && advance !== undefined));
-    const isGross = runsOn || isAmong([BILLED, TOTAL], heading('opening'));
+      billed !== undefined &&
+      (advance !== undefined || !/sale|बिक्री/.test(heading('billed')));
+    const isGross =
+      isAmong([EARLIER, BILLED, TOTAL], heading('opening')) ||
+      (mayPrecede(heading('opening'), heading('advance')) && advance! > opening!);
     // In "Total, Advance, Balance" the advance has been taken off already.
     const takenOff = !isGross && isAmong(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
     const onlySales = TOTAL.test(heading('opening')) && advance === undefined;
@@ -203,13 +221,15 @@ function openingBalance(
     const paise = readAmount(typeof cell === 'number' ? Math.abs(cell) : figure, threeDecimals);
     return minus || credit ? 0 - paise : paise;
   }
+  const [dueHeading, advanceHeading] = [row.heading('opening'), row.heading('advance')];
+  const inDoubt = mayPrecede(dueHeading, advanceHeading);
   // A resulting balance has one side. An advance in the same row is a payment, which it counts already.
-  const takenOff =
-    inOneRow && isAmong(RESULTING, row.heading('opening')) && ADVANCE.test(row.heading('advance'));
+  const takenOff = inOneRow && !inDoubt && isAmong(RESULTING, dueHeading) && ADVANCE.test(advanceHeading);
   const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
-  const billed = EARLIER.test(row.heading('opening')) ? row.read('billed', signed) : null;
+  const billed = isAmong([...RESULTING, BILLED, TOTAL], dueHeading) ? null : row.read('billed', signed);
   if (due === null && advance === null && billed === null) return null;
   if (due && billed && either(BARE_TOTAL).test(row.heading('billed'))) throw new AppError('rowTotalUnclear');
+  if (inDoubt && advance && (inOneRow || RECEIVED.test(advanceHeading))) throw new AppError('rowPaidUnclear');
   // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
   const typed = row.read(
     'group',

@@ -52,6 +52,7 @@ export const errors: Record<ErrorCode, string> = {
   returnTooLarge: 'At most {{most}} is left to return.',
   nothingToFile: 'There are no bills in {{period}} to export.',
   billCancelled: 'This bill is cancelled.',
+  paymentRefunded: 'Money has been given back since this payment, so it cannot be undone.',
   gstinOtherState:
     'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
 

@@ -37,6 +37,8 @@ export const sheetErrors: Record<SheetError, string> = {
   rowSameBarcode: '{{name}} has the same barcode as row {{row}}.',
   rowOtherTable: 'Another table, with other columns, starts on row {{row}}. Import it as a file of its own.',
   rowMayBeTotal: 'This last row looks like a total. If it is not, move it higher up.',
+  rowPaidUnclear:
+    'Has the payment been taken off this due? If so, tap Columns and choose no column for Advance or paid. If not, change the due’s heading to Bill.',
   rowTotalUnclear:
     'Does Total include the earlier balance? If so, tap Columns and choose Total for Opening balance. If not, change that heading to Bill.',
 };
@@ -89,7 +91,8 @@ export const sheets = {
     gstin: 'GSTIN',
     address: 'Address',
     opening: 'Opening balance',
-    advance: 'Advance',
+    billed: 'Billed since that balance',
+    advance: 'Advance or paid',
     group: 'Kind of account',
     side: 'Due or advance',
   },

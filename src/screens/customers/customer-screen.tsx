@@ -15,6 +15,7 @@ import { Banner, Message, Pending } from '@/ui/status';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { balanceWords } from '@/widgets/standing';
+import { useLargeText } from '@/widgets/use-large-text';
 import { readCustomerPage, type CustomerPage } from './read-page';
 import { useCustomerActions, type CustomerActions } from './use-customer-actions';
 
@@ -32,6 +33,7 @@ export function CustomerScreen() {
 function Page({ page }: { page: CustomerPage }) {
   const { customer, account } = page;
   const actions = useCustomerActions(page);
+  const stacked = useLargeText();
   return (
     <Screen
       title={customer.name}
@@ -52,7 +54,9 @@ function Page({ page }: { page: CustomerPage }) {
             />
           )
         }
-        renderItem={({ item }) => <EntryRow entry={item} onPress={() => actions.openEntry(item)} />}
+        renderItem={({ item }) => (
+          <EntryRow entry={item} stacked={stacked} onPress={() => actions.openEntry(item)} />
+        )}
       />
     </Screen>
   );
@@ -105,13 +109,14 @@ function Summary({
   );
 }
 
-function EntryRow({ entry, onPress }: { entry: AccountRow; onPress(): void }) {
+function EntryRow({ entry, stacked, onPress }: { entry: AccountRow; stacked: boolean; onPress(): void }) {
   return (
     <ListRow
       title={entryWords(entry)}
       detail={dotted(formatDay(entry.date), entry.items)}
       disabled={!entry.billId && !entry.receiptId}
       onPress={onPress}
+      stacked={stacked}
       right={
         <>
           <Text variant="strong" color={entry.amount < 0 ? 'primary' : 'ink'}>

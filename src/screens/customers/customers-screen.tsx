@@ -20,6 +20,7 @@ import { useAction } from '@/ui/use-action';
 import { importFile } from '@/widgets/import-file';
 import { openCustomer } from '@/widgets/navigation';
 import { balanceWords } from '@/widgets/standing';
+import { useLargeText } from '@/widgets/use-large-text';
 import { editCustomer } from './details-sheet';
 
 export function CustomersScreen() {
@@ -32,6 +33,7 @@ export function CustomersScreen() {
     listCustomers(db, filter, after),
   );
   const total = useRead(['toCollect', companyId], (db) => totalToCollect(db, companyId)).data ?? 0;
+  const stacked = useLargeText();
   const add = useAction(async () => {
     const id = await editCustomer(null);
     if (id) openCustomer(id);
@@ -62,17 +64,18 @@ export function CustomersScreen() {
             </Message>
           )
         }
-        renderItem={({ item }) => <CustomerRow customer={item} />}
+        renderItem={({ item }) => <CustomerRow {...item} stacked={stacked} />}
       />
       <FloatingButton label={t('customers.add')} onPress={add} />
     </Screen>
   );
 }
 
-function CustomerRow({ customer: { id, name, phone, balance, dueSince } }: { customer: Customer }) {
+function CustomerRow({ id, name, phone, balance, dueSince, stacked }: Customer & { stacked: boolean }) {
   return (
     <ListRow
       title={name}
+      stacked={stacked}
       detail={dueSince ? t('customers.since', { day: formatDay(dueSince) }) : formatPhone(phone)}
       right={balance !== 0 && <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />}
       onPress={() => openCustomer(id)}

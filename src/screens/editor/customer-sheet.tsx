@@ -29,7 +29,7 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
   const whoIs = useWhoIs();
   const byLaw = need === 'byLaw';
   const form = useSchemaForm(FORMS[need], { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply });
-  /** Whose details were last put in the form. They stay the buyer for as long as the name stays theirs. */
+  /** Whose details were last put in the form. They stay the buyer for as long as the name and phone stay theirs. */
   const [loaded, setLoaded] = useState<ChosenBuyer>(draft);
   const [query, setQuery] = useState('');
   const suggestions = useSuggestions(query, need === 'forDue', () => form.setFocus('customerName'));
@@ -59,7 +59,8 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
   const submit = useSubmit(form, async (buyer) => {
     const { customerName: name, customerPhone: phone } = buyer;
     if (!(await keepsGstin(buyer.customerGstin, draft.customerGstin))) return form.setFocus('customerGstin');
-    if (loaded.customerId && name === loaded.customerName) return finish(buyer, loaded.customerId);
+    const unchanged = name === loaded.customerName && (!phone || phone === loaded.customerPhone);
+    if (loaded.customerId && unchanged) return finish(buyer, loaded.customerId);
     const person = name || phone ? await whoIs({ name, phone }) : 'new';
     if (person === 'new') finish(buyer, null);
     else if (person && (await meansTheirGstin(person, buyer))) take(person, buyer);

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Draft } from '@/domain/bill';
 import { chargesGst } from '@/domain/company';
-import { formatMoneyShort, formatPercent, formatPhone } from '@/domain/format';
+import { dotted, formatMoneyShort, formatPercent, formatPhone } from '@/domain/format';
 import type { Discount } from '@/domain/totals';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
@@ -33,7 +33,8 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
   const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
     actions.change((await question()) ?? {}),
   );
-  const customer = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
+  const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
+  const customer = name && dotted(name, draft.placeOfSupply && t(`states.${draft.placeOfSupply}`));
   const detailsLabel = t(chargesGst(company) ? 'editor.gstAndNotes' : 'editor.notesAndDate');
   const backdated = !revising && draft.date !== null && formatDayShort(draft.date);
 

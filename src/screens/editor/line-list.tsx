@@ -1,6 +1,5 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useFontScale } from '@/device/font-scale';
 import type { Draft, DraftLine } from '@/domain/bill';
 import { isInclusive } from '@/domain/draft';
 import { AppError, attempt } from '@/domain/errors';
@@ -12,9 +11,10 @@ import { t } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, growth, radius, space } from '@/ui/theme';
+import { colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { gstWords } from '@/widgets/item-words';
+import { useLargeText } from '@/widgets/use-large-text';
 import type { LineActions } from './use-line-actions';
 
 export interface LineListProps {
@@ -28,7 +28,7 @@ export interface LineListProps {
 export function LineList({ draft, taxed, actions, empty }: LineListProps) {
   const scroll = useRef<ScrollView>(null);
   const height = useRef(0);
-  const stacked = useFontScale() > growth.bar;
+  const stacked = useLargeText();
 
   function showNewLine(_width: number, newHeight: number) {
     if (newHeight > height.current && draft.lines.length > 0)

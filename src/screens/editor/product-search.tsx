@@ -1,6 +1,6 @@
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Db } from '@/data/database';
+
 import { findByBarcode, listProducts, type ProductCursor } from '@/data/products';
 import { looksScanned, mayBeCode } from '@/domain/barcode';
 import { formatMoneyShort } from '@/domain/format';
@@ -10,6 +10,7 @@ import { useDatabase } from '@/state/database';
 import { useCompany } from '@/state/shop';
 import { usePagedRead } from '@/state/use-read';
 import { Button } from '@/ui/button';
+import { onKey } from '@/ui/keys';
 import { layout, Row } from '@/ui/layout';
 import { ListRow, PagedList } from '@/ui/list';
 import { showError } from '@/ui/notice';
@@ -38,18 +39,27 @@ export function ProductSearch({ actions, onClose }: Props) {
   );
 
   /** A scanner that works as a keyboard types the code and then Enter. The box empties at once, for the next. */
-  async function takeScan(typed: string) {
-    const isCode = async (db: Db) =>
-      (await findByBarcode(db, company.id, typed)) !== undefined ||
-      (mayBeCode(typed) && (await listProducts(db, { ...filter, query: typed }, null)).rows.length === 0);
-    if (!looksScanned(typed) && !(await database.read(isCode))) return;
+  function takeScan(code: string) {
     setQuery('');
-    actions.addScanned(typed);
+    actions.addScanned(code);
+  }
+
+  async function submit(typed: string) {
+    if (looksScanned(typed) || (await database.read((db) => findByBarcode(db, company.id, typed))))
+      return takeScan(typed);
+    const [only, ...others] = (
+      await database.read((db) => listProducts(db, { ...filter, query: typed }, null))
+    ).rows;
+    if (!only && mayBeCode(typed)) return takeScan(typed);
+    // On a phone the key is also pressed just after tapping the match, which must not add it again.
+    if (!typed || !only || others.length > 0 || quantities.has(only.id)) return;
+    setQuery('');
+    actions.addProduct(only);
   }
 
   return (
     <>
-      <Row style={styles.bar}>
+      <Row style={styles.bar} {...onKey('Escape', onClose)}>
         <SearchBox
           onGrey
           autoFocus
@@ -57,7 +67,7 @@ export function ProductSearch({ actions, onClose }: Props) {
           value={query}
           onChangeText={setQuery}
           blurOnSubmit={false}
-          onSubmitEditing={({ nativeEvent }) => takeScan(nativeEvent.text.trim()).catch(showError)}
+          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text.trim()).catch(showError)}
           style={layout.fill}
         />
         <Button kind="outlined" label={t('common.done')} onPress={onClose} />

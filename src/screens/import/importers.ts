@@ -64,7 +64,7 @@ export const PRODUCTS: Importer<ListedProduct, ProductDetails> = {
 export const CUSTOMERS: Importer<ListedCustomer, CustomerDetails> = {
   title: 'sheets.importCustomers',
   list: customerList,
-  roles: ['name', 'phone', 'opening', 'advance', 'side', 'gstin', 'address', 'group'],
+  roles: ['name', 'phone', 'opening', 'billed', 'advance', 'side', 'gstin', 'address', 'group'],
   preview: previewCustomers,
   save: importCustomers,
   facts: ({ opening, phone, gstin, address }) => [balanceWords(opening), formatPhone(phone), gstin, address],

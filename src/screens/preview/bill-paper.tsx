@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFontScale } from '@/device/font-scale';
 import type { BillView } from '@/documents/bill-view';
 import { smallPrint } from '@/documents/message';
 import type { Row as Figure } from '@/documents/view-types';
@@ -9,8 +8,9 @@ import { t } from '@/i18n';
 import { layout, Row, Rule } from '@/ui/layout';
 import { Badge } from '@/ui/status';
 import { Text } from '@/ui/text';
-import { colors, growth, radius, space } from '@/ui/theme';
+import { colors, radius, space } from '@/ui/theme';
 import { PayTo } from '@/widgets/qr-code';
+import { useLargeText } from '@/widgets/use-large-text';
 
 const QR_SIZE = 200;
 
@@ -69,7 +69,7 @@ function Contents({ view }: { view: BillView }) {
 }
 
 function Letterhead({ view: { logo, seller, title, number, date, stamp } }: { view: BillView }) {
-  const stacked = useFontScale() > growth.bar;
+  const stacked = useLargeText();
   return (
     <Row wrap style={layout.top}>
       <View style={stacked ? styles.wholeWidth : styles.seller}>

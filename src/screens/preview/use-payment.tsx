@@ -49,7 +49,7 @@ export function usePayment(bill: Bill) {
   }
 
   async function menu() {
-    const { held } = await database.read((db) => latestPayment(db, id));
+    const { held, followsOthers } = await database.read((db) => latestPayment(db, id));
     const [latest, paid] = [sumOf(held, ({ amount }) => amount), bill.paidCash + bill.paidUpi];
     const undone = Math.min(latest, paid);
     await showMenu(t('pay.payment'), [
@@ -85,6 +85,7 @@ export function usePayment(bill: Bill) {
         detail:
           (undone > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(undone) }) : t('pay.undoWhy')) +
           (latest > paid ? ` ${t('pay.undoRefund')}` : ''),
+        refusal: latest > paid && paid > 0 && followsOthers ? t('errors.paymentRefunded') : null,
         danger: true,
         run: () => write((tx, moment) => undoPayment(tx, id, moment)),
       },

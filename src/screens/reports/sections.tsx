@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Report } from '@/data/reports';
 import { quantityWithUnit } from '@/documents/line-view';
 import type { Company } from '@/domain/company';
-import { dotted, formatMoney, formatMoneyShort, formatPercent } from '@/domain/format';
+import { dotted, formatMoney, formatMoneyShort, formatPercent, formatPhone } from '@/domain/format';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst';
 import { METHODS } from '@/domain/payments';
 import { stateTaxName } from '@/domain/states';
@@ -79,8 +79,15 @@ export function Rankings({ report: { period, products, customers } }: Props) {
         />
       ))}
       {customers.length > 0 && <SectionHeading>{t('reports.customers')}</SectionHeading>}
-      {customers.map(({ id, name, amount }) => (
-        <FigureRow key={id} title={name} value={formatMoneyShort(amount)} period={period} customerId={id} />
+      {customers.map(({ id, name, phone, amount }) => (
+        <FigureRow
+          key={id}
+          title={name}
+          detail={formatPhone(phone)}
+          value={formatMoneyShort(amount)}
+          period={period}
+          customerId={id}
+        />
       ))}
     </>
   );
