@@ -2,14 +2,15 @@
 // The command of an installed package, which holds the app already built.
 import { fileURLToPath } from 'node:url';
 
-import { chosenPort } from './lib/port.mjs';
+import { chosenPort, usage } from './lib/port.mjs';
 import { serveAndSay } from './lib/serve.mjs';
 
+const args = process.argv.slice(2);
+const app = fileURLToPath(new URL('../dist/web', import.meta.url));
+
 try {
-  await serveAndSay(
-    fileURLToPath(new URL('../dist/web', import.meta.url)),
-    chosenPort(process.argv.slice(2), process.env),
-  );
+  if (args.includes('--help') || args.includes('-h')) console.log(usage);
+  else await serveAndSay(app, chosenPort(args, process.env));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

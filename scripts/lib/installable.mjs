@@ -1,4 +1,4 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 /**
@@ -36,4 +36,6 @@ export async function keepOffline(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   // Static hosts answer an address that is no file, such as a screen's, with this page.
   copyFileSync(path.join(folder, 'index.html'), path.join(folder, '404.html'));
+  // Without this, GitHub Pages leaves out _expo, which holds the bundle.
+  writeFileSync(path.join(folder, '.nojekyll'), '');
 }

@@ -15,6 +15,10 @@ describe('the port', () => {
     expect(chosenPort(['--port', '6001'], { PORT: '5000' })).toBe(6001);
   });
 
+  test.each(['9000', '--prot', '--port'])('given as "%s" brings the usage', (argument) => {
+    expect(() => chosenPort([argument], {})).toThrow('npm start [-- --port N]');
+  });
+
   test.each(['http', '80.5', '65536', ''])('cannot be "%s"', (port) => {
     expect(() => chosenPort(['--port', port], {})).toThrow('must be a whole number');
   });
