@@ -6,7 +6,7 @@ import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
 import type { Db } from './database';
 import { standingColumns } from './ledger';
 import { billLines, bills } from './schema';
-import { holdingAll, PAGE_SIZE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
+import { holdingAll, ONE_PAGE, pageOf, param, preparedByShape, searchWords, type Page } from './statements';
 
 const { entry, id, kind, status, number, date, issuedAt, grandTotal } = bills;
 /** Whether an estimate has a bill that stands, which may have replaced the first one that was made of it. */
@@ -93,7 +93,7 @@ const page = preparedByShape((db, shape: { given: string[]; words: number; statu
       ),
     )
     .orderBy(desc(date), desc(entry))
-    .limit(PAGE_SIZE);
+    .limit(ONE_PAGE);
 });
 
 /** Newest first. Paged by key, so a page deep in the list costs what the first does. */

@@ -11,6 +11,7 @@ import { products } from './schema';
 import {
   found,
   holdingAll,
+  ONE_PAGE,
   PAGE_SIZE,
   pageOf,
   param,
@@ -126,7 +127,7 @@ const selectPage = preparedByShape((db, shape: { archived: boolean; words: numbe
       ),
     )
     .orderBy(products.search, id)
-    .limit(PAGE_SIZE),
+    .limit(ONE_PAGE),
 );
 
 export async function listProducts(

@@ -74,6 +74,9 @@ export const matching = (column: AnySQLiteColumn, query: string) => holdingAll(c
 
 export const PAGE_SIZE = 40;
 
+/** For a prepared query: drizzle binds a number, and SQLite compiles a statement again whenever its limit is bound. */
+export const ONE_PAGE = sql.raw(String(PAGE_SIZE)) as unknown as Placeholder;
+
 /** A list's page. `next` is where the following one starts, or null after the last. */
 export interface Page<Row, Cursor> {
   rows: Row[];
