@@ -227,7 +227,9 @@ const BASE = html`<style>
   .dense .name {
     width: 100%;
   }
+  /* Room for the largest amount. A long unit breaks, and leaves its room to the name. */
   .dense .figure {
+    max-width: 17ch;
     white-space: normal;
   }
   .headings-again {
