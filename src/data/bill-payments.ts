@@ -134,17 +134,28 @@ export async function switchMeans(tx: Tx, billId: string, means: Method, moment:
   );
 }
 
+/**
+ * What Undo would do. Money that never came cannot have gone back, so its refund is undone too. After other
+ * payments that is refused, since part of the refund may have been of real money.
+ */
+export function undoOf({ paidCash, paidUpi }: Pick<BillStanding, 'paidCash' | 'paidUpi'>, latest: Held) {
+  const [taken, paid] = [amountOf(latest.held), paidCash + paidUpi];
+  const withRefund = taken > paid;
+  return {
+    paise: Math.min(taken, paid),
+    withRefund,
+    refused: withRefund && paid > 0 && latest.followsOthers,
+  };
+}
+
 /** One step back: the latest payment or, with none left, Pay later. */
 export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promise<void> {
   const bill = await getLiveBill(tx, billId);
-  const paid = bill.paidCash + bill.paidUpi;
-  if (paid === 0) return unmarkBill(tx, billId, moment);
+  if (bill.paidCash + bill.paidUpi === 0) return unmarkBill(tx, billId, moment);
   const latest = await latestPayment(tx, billId);
-  // Money that never came cannot have gone back, so its refund is undone too. After other payments, part of that
-  // refund may have been of real money.
-  const wasRefunded = amountOf(latest.held) > paid;
-  if (wasRefunded && latest.followsOthers) throw new AppError('paymentRefunded');
-  await reverse(tx, bill, wasRefunded ? await allMoney(tx, billId) : latest, moment);
+  const { withRefund, refused } = undoOf(bill, latest);
+  if (refused) throw new AppError('paymentRefunded');
+  await reverse(tx, bill, withRefund ? await allMoney(tx, billId) : latest, moment);
   await rebalance(tx, bill.customerId);
 }
 

@@ -24,9 +24,9 @@ const BILLED = either(
   'राशि',
 );
 const THIS_MONTH = either('(this|current) month( s)?( (bill|amount|amt|total))?', 'इस महीने( का)?( बिल)?');
-const BARE_TOTAL = '(total|kul|कुल)( (amount|amt|रकम|राशि))?';
+const BARE_TOTAL = either('(total|kul|कुल)( (amount|amt|रकम|राशि))?');
 const TOTAL = either(
-  BARE_TOTAL,
+  BARE_TOTAL.source,
   `${IN_ALL}(bill|billed|sales?|invoiced|बिल|बिक्री)( (amount|amt|value|रकम|राशि))?`,
   '(invoice|order) (amount|amt|value)',
 );
@@ -228,7 +228,7 @@ function openingBalance(
   const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
   const billed = isAmong([...RESULTING, BILLED, TOTAL], dueHeading) ? null : row.read('billed', signed);
   if (due === null && advance === null && billed === null) return null;
-  if (due && billed && either(BARE_TOTAL).test(row.heading('billed'))) throw new AppError('rowTotalUnclear');
+  if (due && billed && BARE_TOTAL.test(row.heading('billed'))) throw new AppError('rowTotalUnclear');
   if (inDoubt && advance && (inOneRow || RECEIVED.test(advanceHeading))) throw new AppError('rowPaidUnclear');
   // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
   const typed = row.read(

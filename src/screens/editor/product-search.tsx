@@ -1,6 +1,5 @@
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { findByBarcode, listProducts, type ProductCursor } from '@/data/products';
 import { looksScanned, mayBeCode } from '@/domain/barcode';
 import { formatMoneyShort } from '@/domain/format';

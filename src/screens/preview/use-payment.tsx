@@ -4,6 +4,7 @@ import {
   markBill,
   payBill,
   switchMeans,
+  undoOf,
   undoPayment,
 } from '@/data/bill-payments';
 import type { Bill } from '@/domain/bill';
@@ -49,9 +50,8 @@ export function usePayment(bill: Bill) {
   }
 
   async function menu() {
-    const { held, followsOthers } = await database.read((db) => latestPayment(db, id));
-    const [latest, paid] = [sumOf(held, ({ amount }) => amount), bill.paidCash + bill.paidUpi];
-    const undone = Math.min(latest, paid);
+    const latest = await database.read((db) => latestPayment(db, id));
+    const undo = undoOf(bill, latest);
     await showMenu(t('pay.payment'), [
       ...METHODS.map(
         (means) =>
@@ -68,8 +68,8 @@ export function usePayment(bill: Bill) {
       owed > 0 && { label: t('pay.change'), run: async () => (await askForChange(owed)) && mark('cash') },
       ...METHODS.map(
         (means) =>
-          latest > 0 &&
-          held.every((part) => part.means !== means) && {
+          sumOf(latest.held, ({ amount }) => amount) > 0 &&
+          latest.held.every((part) => part.means !== means) && {
             label: t(`pay.really.${means}`),
             run: () => write((tx, moment) => switchMeans(tx, id, means, moment)),
           },
@@ -81,11 +81,11 @@ export function usePayment(bill: Bill) {
         run: () => attach(t('editor.customer')),
       },
       isMarked(bill) && {
-        label: t(undone > 0 ? 'pay.undo' : 'pay.undoLater'),
+        label: t(undo.paise > 0 ? 'pay.undo' : 'pay.undoLater'),
         detail:
-          (undone > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(undone) }) : t('pay.undoWhy')) +
-          (latest > paid ? ` ${t('pay.undoRefund')}` : ''),
-        refusal: latest > paid && paid > 0 && followsOthers ? t('errors.paymentRefunded') : null,
+          (undo.paise > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(undo.paise) }) : t('pay.undoWhy')) +
+          (undo.withRefund ? ` ${t('pay.undoRefund')}` : ''),
+        refusal: undo.refused ? t('errors.paymentRefunded') : null,
         danger: true,
         run: () => write((tx, moment) => undoPayment(tx, id, moment)),
       },
