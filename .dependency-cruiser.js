@@ -1,8 +1,7 @@
 /** For each folder of src, the others that it may import. */
 const mayImport = {
-  app: ['screens', 'state', 'ui', 'i18n'],
-  screens: ['widgets', 'state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
-  widgets: ['state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
+  app: ['features'],
+  features: ['state', 'ui', 'exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
   state: ['exchange', 'documents', 'data', 'device', 'i18n', 'domain'],
   ui: ['i18n', 'domain'],
   exchange: ['data', 'domain'],
@@ -37,9 +36,19 @@ const rules = [
     to: { path: '^src/data/', dependencyTypesNot: ['type-only'] },
   },
   {
-    name: 'no-sibling-screens',
-    from: { path: '^src/screens/([^/]+)/' },
-    to: { path: '^src/screens/[^/]+/', pathNot: '^src/screens/$1/' },
+    name: 'features-meet-through-index',
+    from: { path: '^src/features/([^/]+)/' },
+    to: { path: '^src/features/', pathNot: '^src/features/($1/|shared/|[^/]+/index\\.ts$)' },
+  },
+  {
+    name: 'shared-imports-no-feature',
+    from: { path: '^src/features/shared/' },
+    to: { path: '^src/features/', pathNot: '^src/features/shared/' },
+  },
+  {
+    name: 'base-imports-no-subject',
+    from: { path: '^src/domain/base/' },
+    to: { path: '^src/domain/', pathNot: '^src/domain/base/' },
   },
   {
     name: 'device-apis-only-in-device',

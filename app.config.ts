@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-
 import { version } from './package.json';
 
 const appId = 'app.paperlessbilling';

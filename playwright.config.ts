@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-
 import { cameraSwitches } from './e2e/support/camera';
 import { findChromium } from './scripts/lib/chromium.mjs';
 

@@ -133,7 +133,7 @@ test('check 9: WhatsApp', async () => {
   expect(link.searchParams.get('text')).toMatch(/TC-0001[^]*Masala Tea[^]*₹16\.00/);
 });
 
-test('check 10: multiple companies', async () => {
+test('check 10: multiple businesses', async () => {
   await app.start();
   await app.addProducts(TEA);
   await app.bill('Masala Tea');

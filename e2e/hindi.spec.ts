@@ -28,7 +28,7 @@ test.describe('on a phone set to Hindi', () => {
   });
 });
 
-test('a company’s bills can be in Hindi while the app is in English', async ({ page }) => {
+test('a business’s bills can be in Hindi while the app is in English', async ({ page }) => {
   const app = new App(page);
   await app.start();
   await app.addProducts({ name: 'चाय', price: '15', gst: '5%' });

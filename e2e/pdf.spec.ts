@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { billHtml } from '@/documents/bill-html';
-import { billView } from '@/documents/bill-view';
-import type { Bill } from '@/domain/bill';
-import { GST_RATES } from '@/domain/gst';
-import { MAX_LENGTH } from '@/domain/limits';
-import { PAGE_SIZES, type Paper } from '@/domain/paper';
+import { billHtml } from '@/documents/html/bill-html';
+import { billView } from '@/documents/views/bill-view';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { GST_RATES } from '@/domain/gst/tax';
+import type { Bill } from '@/domain/sales/bill';
+import { PAGE_SIZES, type Paper } from '@/domain/sales/paper';
 import { aBill, aLine, AWKWARD_NAMES, COMPOSITION, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
 import { pdfPageQrs, pdfPageTexts, pdfPageWidths } from './support/pdf';
 import { logoPicture, qrPicture, signaturePicture, UPI_LINK } from './support/qr-picture';

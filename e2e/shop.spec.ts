@@ -40,29 +40,29 @@ test('a product is archived and brought back', async () => {
   await app.bill('Masala Tea');
 });
 
-test('a company with bills is archived, never the last, and one without is deleted', async () => {
+test('a business with bills is archived, never the last, and one without is deleted', async () => {
   await app.start();
   await app.addProducts(TEA);
   await app.bill('Masala Tea');
   await app.tap('Back');
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Archive company');
+  await app.tap('Edit Tea Corner', 'Archive business');
   await app.sees(/This is your only business/);
   await app.tap('Back', 'Add company');
   await app.fillBusiness({ name: 'Pantry' });
   await app.tap('Save');
   await app.sees('No bills yet. Tap + to create one.');
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Archive company', 'Archive company');
+  await app.tap('Edit Tea Corner', 'Archive business', 'Archive business');
   await app.choose(/Tea Corner.*Archived/);
-  await app.tap('Edit Pantry', 'Delete company', 'Delete company');
+  await app.tap('Edit Pantry', 'Delete business', 'Delete business');
   await expect(app.page.getByRole('radio')).toHaveText([/^Tea Corner/, 'English', 'हिन्दी']);
 });
 
-test('deleting the only company returns to the first run', async () => {
+test('deleting the only business returns to the first run', async () => {
   await app.start();
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Delete company', 'Delete company', 'Create your business');
+  await app.tap('Edit Tea Corner', 'Delete business', 'Delete business', 'Create your business');
   await app.fillBusiness({ name: 'Pantry' });
   await app.tap('Save');
   await app.sees('Pantry', 'No bills yet. Tap + to create one.');

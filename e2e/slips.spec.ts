@@ -1,5 +1,4 @@
 import type { Locator } from '@playwright/test';
-
 import { App } from './support/app';
 import { expect, test } from './support/test';
 

@@ -1,6 +1,5 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
-
 const { withDangerousMod } = require('expo/config-plugins');
 
 const releaseManifest = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">

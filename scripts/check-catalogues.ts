@@ -14,7 +14,7 @@ function slotsOf(words: object, prefix = ''): string[] {
 for (const [tag, { words }] of Object.entries(CATALOGUES)) {
   const present = new Set(slotsOf(words));
   for (const slot of slotsOf(en.words).filter((wanted) => !present.has(wanted))) {
-    console.error(`src/i18n/${tag}.ts lacks ${slot}`);
+    console.error(`src/i18n/${tag} lacks ${slot}`);
     process.exitCode = 1;
   }
 }

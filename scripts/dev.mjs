@@ -1,5 +1,4 @@
 import { cpSync } from 'node:fs';
-
 import { main } from './lib/main.mjs';
 import { copyOcrFiles } from './lib/ocr-files.mjs';
 import { run } from './lib/run.mjs';

@@ -1,6 +1,6 @@
 // Draws the app's icons into assets/ and public/. Run it after changing the drawing.
-import { createCanvas, Path2D } from '@napi-rs/canvas';
 import { writeFileSync } from 'node:fs';
+import { createCanvas, Path2D } from '@napi-rs/canvas';
 
 const GREEN = '#0B5D3B';
 // A bill with a torn foot and a rupee sign, on a grid of 32.

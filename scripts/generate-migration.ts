@@ -1,10 +1,10 @@
-// Adds to src/data/migrations.json whatever the schema has gained since the last migration.
+// Adds to src/data/db/migrations.json whatever the schema has gained since the last migration.
 // With --check it only fails if a migration is missing.
-import { generateSQLiteDrizzleJson, generateSQLiteMigration } from 'drizzle-kit/api';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { generateSQLiteDrizzleJson, generateSQLiteMigration } from 'drizzle-kit/api';
 import * as schema from '../src/data/schema';
 
-const MIGRATIONS = 'src/data/migrations.json';
+const MIGRATIONS = 'src/data/db/migrations.json';
 const SNAPSHOT = 'src/data/schema/snapshot.json';
 
 const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));

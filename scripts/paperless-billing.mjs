@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 // The command of an installed package, which holds the app already built.
 import { fileURLToPath } from 'node:url';
-
 import { chosenPort, usage } from './lib/port.mjs';
 import { serveAndSay } from './lib/serve.mjs';
 

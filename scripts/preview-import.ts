@@ -1,9 +1,9 @@
 // Prints what the app would read from a file of products, or with --customers of customers. It saves nothing.
 import { parseArgs } from 'node:util';
-import { AppError } from '@/domain/errors';
-import { customerList } from '@/exchange/sheets/customer-list';
+import { AppError } from '@/domain/base/errors';
+import { customerList } from '@/exchange/lists/customer-list';
+import { productList } from '@/exchange/lists/product-list';
 import { findLayout, type ListKind } from '@/exchange/sheets/layout';
-import { productList } from '@/exchange/sheets/product-list';
 import { readRows } from '@/exchange/sheets/read-rows';
 import { readSheets } from '@/exchange/sheets/read-sheets';
 import { describeError, describeRowProblem } from '@/i18n/errors';

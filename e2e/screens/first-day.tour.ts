@@ -10,7 +10,7 @@ test('a first day', async ({ app, page, shot, picture }) => {
   await app.tap('Create your business');
   await app.fillBusiness({ ...GST_SHOP, upiId: 'teacorner@examplebank' });
   await app.field('Business name').focus();
-  await shot('02-company');
+  await shot('02-business');
   await app.pickQr(qrPicture(600, 600));
   await app.tap('Save');
   await app.sees(/^No bills yet/);

@@ -14,7 +14,7 @@ test('in Hindi', async ({ app, page, shot, picture }) => {
     'UPI ID': 'sharma@examplebank',
   });
   await app.choose('दाम में GST शामिल है');
-  await shot('hindi-02-company');
+  await shot('hindi-02-business');
   await app.tap('सेव करें', 'नया बिल', 'नया सामान');
   await app.type({ नाम: 'तूर दाल', दाम: '130' });
   await app.choose('5%');

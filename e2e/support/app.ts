@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import type { FileChooser, Locator, Page } from '@playwright/test';
-
 import { expect } from './test';
 
 export const GST_SHOP = {
@@ -70,7 +69,7 @@ export class App {
     await this.pickFile(button, { name: 'picture.png', mimeType: 'image/png', buffer });
   }
 
-  /** On the company form. */
+  /** On the business form. */
   async pickQr(dataUri: string) {
     await this.pickPicture('From gallery', dataUri);
     await expect(this.button('Remove')).toBeVisible();

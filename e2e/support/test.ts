@@ -1,5 +1,4 @@
 import { test as base, chromium, expect, type BrowserContext } from '@playwright/test';
-
 import { watchForeignRequests } from './foreign-requests';
 
 interface Fixtures {

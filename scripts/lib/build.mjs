@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { withContentPolicy } from './content-policy.mjs';
 import { basePath, webFolder } from './folders.mjs';
 import { keepOffline, withManifest } from './installable.mjs';

@@ -1,7 +1,5 @@
 import { spawnSync } from 'node:child_process';
-
 import which from 'which';
-
 import { run } from './run.mjs';
 
 const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];

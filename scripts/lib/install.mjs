@@ -1,5 +1,4 @@
 import { existsSync, readFileSync } from 'node:fs';
-
 import { run } from './run.mjs';
 
 /** npm's own record of what it last installed. */

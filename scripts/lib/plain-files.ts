@@ -2,7 +2,7 @@
 import { openAsBlob } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import type { ReadableFile, Task } from '@/domain/long-work';
+import type { ReadableFile, Task } from '@/domain/base/long-work';
 
 export const UNWATCHED: Task = { signal: new AbortController().signal, progress: async () => undefined };
 

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-
 import sirv from 'sirv';
 
 const host = '127.0.0.1';

@@ -1,2 +1,5 @@
-export { RootLayout as default } from '@/screens/root/root-layout';
-export { AppCrash as ErrorBoundary, routerSettings as unstable_settings } from '@/screens/root/crash-screen';
+export { RootLayout as default } from '@/features/shell/root-layout';
+export {
+  AppCrash as ErrorBoundary,
+  routerSettings as unstable_settings,
+} from '@/features/shell/crash-screen';

@@ -1,1 +1,1 @@
-export { PreviewScreen as default } from '@/screens/preview/preview-screen';
+export { PreviewScreen as default } from '@/features/preview/preview-screen';

@@ -1,1 +1,1 @@
-export { CustomerScreen as default } from '@/screens/customers/customer-screen';
+export { CustomerScreen as default } from '@/features/customers/customer-screen';

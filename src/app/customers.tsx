@@ -1,1 +1,1 @@
-export { CustomersScreen as default } from '@/screens/customers/customers-screen';
+export { CustomersScreen as default } from '@/features/customers/customers-screen';

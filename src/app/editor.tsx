@@ -1,1 +1,1 @@
-export { EditorScreen as default } from '@/screens/editor/editor-screen';
+export { EditorScreen as default } from '@/features/editor/editor-screen';

@@ -1,1 +1,1 @@
-export { CompanyScreen as default } from '@/screens/company/company-screen';
+export { BusinessScreen as default } from '@/features/business/business-screen';

@@ -1,1 +1,1 @@
-export { PriceListScreen as default } from '@/screens/price-list/price-list-screen';
+export { PriceListScreen as default } from '@/features/scanning/price-list-screen';

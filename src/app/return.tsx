@@ -1,1 +1,1 @@
-export { ReturnScreen as default } from '@/screens/returns/return-screen';
+export { ReturnScreen as default } from '@/features/returns/return-screen';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/screens/welcome/welcome-screen';
+export { WelcomeScreen as default } from '@/features/shell/welcome-screen';

@@ -1,8 +1,7 @@
 // What the phone's files and their browser twins have in common.
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
-import type { WriteChunk } from '@/domain/long-work';
+import type { WriteChunk } from '@/domain/base/long-work';
 
 export interface OpenDriverOptions {
   /** Called when another browser tab holds the database. Opening goes on once that tab closes. */

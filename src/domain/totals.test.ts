@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { scale, sumOf } from '@/domain/base/amounts';
+import { MAX_PAISE, MAX_QTY_MILLI } from '@/domain/base/limits';
+import { GST_RATES, taxOf } from '@/domain/gst/tax';
 import cases from '@test/cases/totals.json';
 import { anyBill } from '@test/support/bills';
 import { refusalOf } from '@test/support/refusal';
-import { GST_RATES, taxOf } from './gst';
-import { MAX_PAISE, MAX_QTY_MILLI } from './limits';
-import { scale, sumOf } from './money';
 import { computeTotals, netOf } from './totals';
 
 const line = (changes = {}) => ({

@@ -1,8 +1,8 @@
-import { AppError } from './errors';
-import { addTax, totalOf, type TaxParts } from './gst';
-import { MAX_LINES, MAX_PAISE } from './limits';
-import { HUNDRED_PERCENT, ONE_UNIT, roundToRupee, scale, sumOf } from './money';
-import { checkPercent, checkQuantity } from './typed-numbers';
+import { HUNDRED_PERCENT, ONE_UNIT, roundToRupee, scale, sumOf } from '@/domain/base/amounts';
+import { AppError } from '@/domain/base/errors';
+import { MAX_LINES, MAX_PAISE } from '@/domain/base/limits';
+import { checkPercent, checkQuantity } from '@/domain/base/typed-numbers';
+import { addTax, totalOf, type TaxParts } from '@/domain/gst/tax';
 
 export type Discount =
   { type: 'none' } | { type: 'percent'; basisPoints: number } | { type: 'amount'; paise: number };

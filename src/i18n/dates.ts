@@ -1,4 +1,4 @@
-import { clockInIndia, partsOf, type Day, type Period } from '@/domain/dates';
+import { clockInIndia, partsOf, type Day, type Period } from '@/domain/base/dates';
 import { t, type Translate } from '.';
 
 export function monthName(month: number, translate: Translate = t): string {

@@ -1,4 +1,4 @@
-import { AppError, errorFromProblem } from '@/domain/errors';
+import { AppError, errorFromProblem } from '@/domain/base/errors';
 import { t } from '.';
 
 /** The one place where an error becomes words. */

@@ -1,5 +1,5 @@
 import { createInstance, type TFunction } from 'i18next';
-import { formatForTyping } from '@/domain/format';
+import { formatForTyping } from '@/domain/base/format';
 import type { Catalogue } from './catalogue';
 import { en } from './en';
 import { hi } from './hi';
@@ -36,7 +36,7 @@ function speaking(translate: TFunction, tag: () => string): Translate {
 /** Text in the app's language. Call it while rendering, never at the top of a module. */
 export const t = speaking(i18n.getFixedT(null, 'translation'), () => i18n.language);
 
-/** Text in a company's bill language, which is the app's unless it has chosen one. */
+/** Text in a business's bill language, which is the app's unless it has chosen one. */
 export function billWords({ billLanguage: tag }: { billLanguage: string | null }): Translate {
   return tag && tag in CATALOGUES ? speaking(i18n.getFixedT(tag), () => tag) : t;
 }

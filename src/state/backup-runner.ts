@@ -1,12 +1,12 @@
-import type { Database } from '@/data/database';
-import { getSettings } from '@/data/settings';
-import { isDamage } from '@/data/sqlite-errors';
-import { openFolder } from '@/device/folder';
-import { newId } from '@/device/ids';
-import { dayInIndia } from '@/domain/dates';
-import type { Task } from '@/domain/long-work';
+import { getSettings } from '@/data/business/settings';
+import type { Database } from '@/data/db/database';
+import { isDamage } from '@/data/db/sqlite-errors';
+import { openFolder } from '@/device/files/folder';
+import { newId } from '@/device/system/ids';
+import { dayInIndia } from '@/domain/base/dates';
+import type { Task } from '@/domain/base/long-work';
 import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
-import { giveScreenATurn } from './screen-turn';
+import { yieldToScreen } from './screen-turn';
 
 type Stopped = 'lost' | 'failed' | 'damaged';
 export type BackupStatus = 'idle' | 'writing' | Stopped;
@@ -99,7 +99,7 @@ function inBackground(signal: AbortSignal): Task {
   return {
     signal,
     async progress() {
-      await giveScreenATurn();
+      await yieldToScreen();
       if (signal.aborted) throw new Error('Stopped');
     },
   };

@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { useScreenAwake } from '@/device/keep-awake';
+import { useScreenAwake } from '@/device/system/keep-awake';
 import { newBackupRunner, type BackupRunner, type BackupStatus } from './backup-runner';
 import { useDatabase } from './database';
-import { useShop } from './shop';
+import { useSetup } from './setup';
 import { useToday } from './use-today';
 import { useRefresh } from './use-write';
 
@@ -22,7 +22,7 @@ const DailyBackupContext = createContext<DailyBackup>({
 /** Checks on the daily backup at start, at midnight, and whenever the owner returns to the app. */
 export function DailyBackupProvider({ children }: { children: ReactNode }) {
   const [database, refresh, today] = [useDatabase(), useRefresh(), useToday()];
-  const hasFolder = useShop().settings.backupFolder !== null;
+  const hasFolder = useSetup().settings.backupFolder !== null;
   const [status, setStatus] = useState<BackupStatus>('idle');
   const [runner] = useState(() => newBackupRunner(database, setStatus, refresh));
 

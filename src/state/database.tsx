@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactNode } from 'react';
-import type { Database } from '@/data/database';
+import type { Database } from '@/data/db/database';
 
 const DatabaseContext = createContext<Database | null>(null);
 

@@ -1,4 +1,4 @@
-import { announceLanguage, phoneLanguages } from '@/device/language';
+import { announceLanguage, phoneLanguages } from '@/device/system/language';
 import { chooseLanguage } from '@/i18n';
 
 /** The owner's choice, or else the phone's. Gives the tag of the language that the app now speaks. */

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { openDatabase, type Database } from '@/data/database';
-import type { Driver } from '@/data/driver';
-import { snapshotBeforeMigrating } from '@/data/migrate';
-import { carryOver, rebuild, rescueSettings } from '@/data/recovery';
-import { explain, lacksRoom } from '@/data/sqlite-errors';
-import { clearCachedCopies } from '@/device/cached-copies';
-import { openDriver, openNextDriver, setDatabaseAside } from '@/device/database';
-import { AppError } from '@/domain/errors';
-import type { Task } from '@/domain/long-work';
+import { carryOver, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { openDatabase, type Database } from '@/data/db/database';
+import type { Driver } from '@/data/db/driver';
+import { snapshotBeforeMigrating } from '@/data/db/migrate';
+import { explain, lacksRoom } from '@/data/db/sqlite-errors';
+import { clearCachedCopies } from '@/device/files/cached-copies';
+import { openDriver, openNextDriver, setDatabaseAside } from '@/device/sqlite/database';
+import { AppError } from '@/domain/base/errors';
+import type { Task } from '@/domain/base/long-work';
 import { applyLanguage } from './language';
 
 export interface Unusable {

@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useId, useMemo } from 'react';
-import type { Db } from '@/data/database';
-import type { Page } from '@/data/statements';
+import type { Db } from '@/data/db/database';
+import type { Page } from '@/data/db/statements';
 import { useDatabase } from './database';
 
 // A screen that is out of view reads again when it comes back, so it never slows the one in front.

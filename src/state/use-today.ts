@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { dayInIndia, msUntilTomorrow, type Day } from '@/domain/dates';
+import { dayInIndia, msUntilTomorrow, type Day } from '@/domain/base/dates';
 
 /** The date in India, which moves on at midnight even while the screen stays open. */
 export function useToday(): Day {

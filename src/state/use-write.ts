@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Moment, Tx } from '@/data/database';
-import { newId } from '@/device/ids';
+import type { Moment, Tx } from '@/data/db/database';
+import { newId } from '@/device/system/ids';
 import { useDatabase } from './database';
 
 export type WriteWork<T = unknown> = (tx: Tx, moment: Moment) => Promise<T>;

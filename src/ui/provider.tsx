@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import { NoticeHost } from './notice';
-import { UnderOverlays } from './overlay';
-import { PresentHost } from './present';
+import { NoticeHost } from '@/ui/overlays/notice';
+import { UnderOverlays } from '@/ui/overlays/overlay';
+import { PresentHost } from '@/ui/overlays/present';
 
 /** Gives sheets, dialogs and notices their place above the screens. */
 export function UiProvider({ children }: { children: ReactNode }) {

@@ -9,10 +9,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
-import { IconButton } from './button';
-import { DoubleTapShield } from './double-tap-shield';
+import { IconButton } from '@/ui/controls/button';
+import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
+import { Hideable, useCovered } from '@/ui/overlays/overlay';
 import { layout, Row, Stack } from './layout';
-import { Hideable, useCovered } from './overlay';
 import { Text, TextGrowth } from './text';
 import { colors, growth, size, space } from './theme';
 

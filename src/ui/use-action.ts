@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { showError } from './notice';
+import { showError } from '@/ui/overlays/notice';
 
 /** Wraps what a tap does: a failure is shown, and a second tap is ignored until the first is done. */
 export function useAction<Args extends unknown[]>(

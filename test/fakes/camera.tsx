@@ -1,6 +1,5 @@
 import { Component } from 'react';
 import { Platform, View } from 'react-native';
-
 import { writeToCache } from './file-system';
 import { codedError, phone } from './phone';
 

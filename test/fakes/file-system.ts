@@ -1,7 +1,6 @@
 // The native half of expo-file-system. The library's own JavaScript, with its URI handling, runs on top.
 import { randomUUID } from 'node:crypto';
 import { basename, dirname } from 'node:path/posix';
-
 import { codedError, phone, type FakeFile } from './phone';
 import { arriving, contentPath, contentUri, isContentUri, pickDirectoryAsync } from './picked-folders';
 

@@ -1,6 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
 import { Platform } from 'react-native';
-
 import { pathOf, writeToCache } from './file-system';
 import { codedError, phone, type FakeImage } from './phone';
 

@@ -1,6 +1,5 @@
 // The native half of expo-local-authentication.
 import { Platform } from 'react-native';
-
 import { codedError, phone } from './phone';
 
 const onAndroid = () => Platform.OS === 'android';

@@ -1,6 +1,5 @@
 // The native halves of both recognisers. Each exists only on the platform that links it.
 import { Platform } from 'react-native';
-
 import { pathOf } from './file-system';
 import { codedError, phone, type PrintedLine } from './phone';
 

@@ -1,7 +1,6 @@
 // Stands in for the native modules, and for nothing of the app's own. Tests steer them through `phone`.
 import { format } from 'node:util';
 import { AppState, Linking, NativeModules, Share } from 'react-native';
-
 import { mlKit } from './ocr';
 import { phone, resetPhone } from './phone';
 import { linking, share } from './sharing';

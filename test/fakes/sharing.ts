@@ -1,7 +1,6 @@
 // Printing, the share sheets and links to other apps.
 import { basename } from 'node:path/posix';
 import { Platform } from 'react-native';
-
 import { pathOf, writeToCache } from './file-system';
 import { codedError, phone } from './phone';
 

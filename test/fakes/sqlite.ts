@@ -1,10 +1,9 @@
 // The native half of expo-sqlite, on real SQLite in a temporary folder. The library's own JavaScript runs on top.
-import Database from 'better-sqlite3';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
+import Database from 'better-sqlite3';
 import { Platform } from 'react-native';
-
 import { copyDatabase } from '../support/node-driver';
 import { codedError, phone } from './phone';
 

@@ -1,7 +1,7 @@
 // A changed byte fails a checksum. These backups have correct checksums, and reach the code behind them.
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
-import { BACKUP_REFUSALS } from '@/domain/errors';
+import { BACKUP_REFUSALS } from '@/domain/base/errors';
 import { MANIFEST } from '@/exchange/backup/format';
 import { exported, newPhone, restore, rewritten } from '@test/support/backups';
 import { liveShopDays } from '@test/support/shop-days';

@@ -1,20 +1,20 @@
-import { undoImport } from '@/data/backup-replace';
-import { payBill } from '@/data/bill-payments';
-import { saveCreditNote } from '@/data/credit-notes';
-import { openDatabase } from '@/data/database';
-import { keepDraft } from '@/data/drafts';
-import { migrate, snapshotBeforeMigrating } from '@/data/migrate';
-import shipped from '@/data/migrations.json';
-import { receivePayment } from '@/data/receipts';
-import { cancelBill, reviseBill, saveBill } from '@/data/save-bill';
-import { NO_CREDIT } from '@/domain/credit-note';
-import { draftOf } from '@/domain/draft';
+import { undoImport } from '@/data/backup/replace';
+import { openDatabase } from '@/data/db/database';
+import { migrate, snapshotBeforeMigrating } from '@/data/db/migrate';
+import shipped from '@/data/db/migrations.json';
+import { importCustomers } from '@/data/importing/import-customers';
+import { importProducts } from '@/data/importing/import-products';
+import { payBill } from '@/data/money/bill-payments';
+import { receivePayment } from '@/data/money/receipts';
+import { saveCreditNote } from '@/data/sales/credit-notes';
+import { keepDraft } from '@/data/sales/drafts';
+import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
+import { NO_CREDIT } from '@/domain/sales/credit-note';
+import { draftOf } from '@/domain/sales/draft';
 import { dump, exported, restore, unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
-import { importCustomers } from '@/data/import-customers';
-import { importProducts } from '@/data/import-products';
-import { readCustomers, readProducts } from '@test/support/sheets';
 import { openNodeDriver } from '@test/support/node-driver';
+import { readCustomers, readProducts } from '@test/support/sheets';
 import { TestShop } from '@test/support/shop';
 import { eachWithFile, failable, FAULTS } from './support';
 
@@ -41,8 +41,8 @@ function writing(shop: TestShop, work) {
 const OPERATIONS = {
   async 'saving a bill'({ shop, lines }) {
     const draft = await shop.draft({ customerName: 'Sita', lines: [...lines, aLine({ name: 'Bun' })] });
-    await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
-    return writing(shop, (tx, moment) => saveBill(tx, shop.companyId, draft, moment));
+    await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: false, now: shop.now }));
+    return writing(shop, (tx, moment) => saveBill(tx, shop.businessId, draft, moment));
   },
   async 'editing a bill'({ shop, bill }) {
     const smaller = { ...draftOf(bill), lines: [aLine({ ratePaise: 500 })] };
@@ -75,11 +75,11 @@ const OPERATIONS = {
   'a product import': async ({ shop }) => {
     const rows = Array.from({ length: 1200 }, (_, at) => `Item ${at},5`);
     const { entries } = await readProducts(['Name,Price', 'Masala Tea,18', ...rows].join('\n'));
-    return writing(shop, (tx, moment) => importProducts(tx, shop.companyId, entries, moment, unwatched));
+    return writing(shop, (tx, moment) => importProducts(tx, shop.businessId, entries, moment, unwatched));
   },
   'a customer import': async ({ shop }) => {
     const { entries } = await readCustomers('Name,Balance\nRamesh,-5\nRoom 101,760');
-    return writing(shop, (tx, moment) => importCustomers(tx, shop.companyId, entries, moment, unwatched));
+    return writing(shop, (tx, moment) => importCustomers(tx, shop.businessId, entries, moment, unwatched));
   },
 };
 

@@ -1,10 +1,10 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { openDatabase } from '@/data/database';
-import { findDraft, keepDraft } from '@/data/drafts';
-import { snapshotBeforeMigrating } from '@/data/migrate';
-import shipped from '@/data/migrations.json';
-import { carryOver } from '@/data/recovery';
-import { saveBill } from '@/data/save-bill';
+import { carryOver } from '@/data/backup/recovery';
+import { openDatabase } from '@/data/db/database';
+import { snapshotBeforeMigrating } from '@/data/db/migrate';
+import shipped from '@/data/db/migrations.json';
+import { findDraft, keepDraft } from '@/data/sales/drafts';
+import { saveBill } from '@/data/sales/save-bill';
 import { checked, dump, exported, newPhone, restore } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { damageTable } from '@test/support/damage';
@@ -21,9 +21,9 @@ test('a full database refuses a bill, keeps its draft, and spends no number on i
   const driver = openNodeDriver(path());
   const shop = await TestShop.open({}, driver);
   const draft = await shop.draft({ lines: manyLines });
-  await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
+  await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: false, now: shop.now }));
   const before = await dump(shop.database);
-  const save = () => shop.write((tx) => saveBill(tx, shop.companyId, draft, shop));
+  const save = () => shop.write((tx) => saveBill(tx, shop.businessId, draft, shop));
 
   await driver.execute(NO_ROOM);
   await expect(save()).rejects.toMatchObject({ code: 'storageFull' });

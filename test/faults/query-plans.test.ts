@@ -1,20 +1,26 @@
 // The statements are those that the data functions issue as they run, so a changed query is checked as it is.
-import { listUnmarked, readAccount } from '@/data/accounts';
-import { listBills } from '@/data/bill-list';
-import { getEditLock, latestBill, listRevisions, listSequels, nextBillNumber } from '@/data/bills';
-import { getCompanyForEditing, getPayee, getShop, listCompanies } from '@/data/companies';
+import { getBusinessForEditing, getPayee, getSetup, listBusinesses } from '@/data/business/businesses';
+import { listTakings } from '@/data/money/takings';
+import { listUnmarked, readAccount } from '@/data/parties/accounts';
 import {
   findLookalikes,
   getCustomer,
   listCustomers,
   suggestCustomers,
   totalToCollect,
-} from '@/data/customers';
-import { findDraft, keepDraft, listDrafts } from '@/data/drafts';
-import { findByBarcode, listProducts, listTiles } from '@/data/products';
-import { readReport, salesOn } from '@/data/reports';
-import { listTakings } from '@/data/takings';
-import { dayInIndia } from '@/domain/dates';
+} from '@/data/parties/customers';
+import { findByBarcode, listProducts, listTiles } from '@/data/products/products';
+import { readReport, salesOn } from '@/data/reports/reports';
+import { listBills } from '@/data/sales/bill-list';
+import {
+  getEditLock,
+  latestBill,
+  listRevisions,
+  listDerivedDocuments,
+  nextBillNumber,
+} from '@/data/sales/bills';
+import { findDraft, keepDraft, listDrafts } from '@/data/sales/drafts';
+import { dayInIndia } from '@/domain/base/dates';
 import { aLine } from '@test/support/bills';
 import { openNodeDriver } from '@test/support/node-driver';
 import { liveShopDays } from '@test/support/shop-days';
@@ -25,7 +31,7 @@ const issued = new Map();
 const driver = { ...real, query: (sql, params) => (issued.set(sql, params), real.query(sql, params)) };
 
 const ON_BILLS = /^(SCAN|SEARCH) (bills|bill_lines|payments)\b/;
-/** One company has nearly every bill, so a key of these alone narrows nothing. */
+/** One business has nearly every bill, so a key of these alone narrows nothing. */
 const WIDE_KEY = /\((companyId=\?)?( AND )?(kind=\?)?\)$/;
 
 /** A walk along the key ends when the page is full. With a further condition, that may be never. */
@@ -36,7 +42,7 @@ function stopsEarly(sql: string, plan: string[]) {
   return others?.includes('"bills".') === false && !plan.some((step) => step.includes('TEMP B-TREE'));
 }
 
-/** The steps that may read all of the bills, their lines or their payments, or all of one company's. */
+/** The steps that may read all of the bills, their lines or their payments, or all of one business's. */
 async function scans() {
   const found = [];
   // Such an index holds only the rows that are looked for.
@@ -56,12 +62,12 @@ async function scans() {
   return found;
 }
 
-let shop, bill, customerId, companyId, today;
+let shop, bill, customerId, businessId, today;
 
 beforeAll(async () => {
   ({ shop } = await liveShopDays(1, 300, undefined, driver));
   bill = await shop.bill({ customerName: 'Ramesh', lines: [aLine({ productId: await shop.addProduct() })] });
-  ({ customerId, companyId } = bill);
+  ({ customerId, businessId } = bill);
   today = dayInIndia(shop.now);
 });
 afterEach(() => issued.clear());
@@ -72,17 +78,17 @@ test('no write of a shop’s days scans: saving, editing, cancelling, payments, 
 });
 
 const twoPages = async (db, filter) => {
-  await listBills(db, { companyId, ...filter }, null);
-  await listBills(db, { companyId, ...filter }, { date: today, entry: 50 });
+  await listBills(db, { businessId, ...filter }, null);
+  await listBills(db, { businessId, ...filter }, { date: today, entry: 50 });
 };
 
 const SCREENS = {
   async 'the Bills tab'(db) {
-    await getShop(db);
-    await listCompanies(db);
-    await listDrafts(db, companyId);
-    await salesOn(db, companyId, today);
-    await totalToCollect(db, companyId);
+    await getSetup(db);
+    await listBusinesses(db);
+    await listDrafts(db, businessId);
+    await salesOn(db, businessId, today);
+    await totalToCollect(db, businessId);
     await twoPages(db, {});
   },
   async 'search and filters'(db) {
@@ -93,33 +99,33 @@ const SCREENS = {
     }
   },
   async 'the editor'(db) {
-    await keepDraft(db, companyId, { ...bill, id: 'typed' }, { parked: false, now: shop.now });
+    await keepDraft(db, businessId, { ...bill, id: 'typed' }, { parked: false, now: shop.now });
     await findDraft(db, 'typed');
-    await listTiles(db, companyId, today, null);
-    await listProducts(db, { companyId, query: 'tea', archived: false }, null);
-    await findByBarcode(db, companyId, '8901030865275');
-    await suggestCustomers(db, companyId, '');
-    await suggestCustomers(db, companyId, 'ram');
-    await findLookalikes(db, companyId, { name: 'Rmesh', phone: '9876543210' });
-    await latestBill(db, companyId);
-    await nextBillNumber(db, (await getShop(db)).company, today);
+    await listTiles(db, businessId, today, null);
+    await listProducts(db, { businessId, query: 'tea', archived: false }, null);
+    await findByBarcode(db, businessId, '8901030865275');
+    await suggestCustomers(db, businessId, '');
+    await suggestCustomers(db, businessId, 'ram');
+    await findLookalikes(db, businessId, { name: 'Rmesh', phone: '9876543210' });
+    await latestBill(db, businessId);
+    await nextBillNumber(db, (await getSetup(db)).business, today);
   },
   async 'a bill'(db) {
     await getEditLock(db, bill);
-    await listSequels(db, bill.id);
+    await listDerivedDocuments(db, bill.id);
     await listRevisions(db, bill.id);
-    await getPayee(db, companyId);
-    await getCompanyForEditing(db, companyId, shop.now);
+    await getPayee(db, businessId);
+    await getBusinessForEditing(db, businessId, shop.now);
   },
   async customers(db) {
-    for (const owing of [true, false]) await listCustomers(db, { companyId, query: '', owing }, null);
+    for (const owing of [true, false]) await listCustomers(db, { businessId, query: '', owing }, null);
     await readAccount(db, await getCustomer(db, customerId));
     await listUnmarked(db, customerId);
   },
   async 'a day’s report'(db) {
     const period = { from: today, to: today };
-    await readReport(db, companyId, period);
-    await listTakings(db, { companyId, period, means: 'cash' }, null);
+    await readReport(db, businessId, period);
+    await listTakings(db, { businessId, period, means: 'cash' }, null);
     await twoPages(db, { period, line: { hsn: '0902', gstBp: 500 } });
   },
 };

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Driver } from '@/data/driver';
+import type { Driver } from '@/data/db/driver';
 
 /** Gives each test of the file a database path of its own. */
 export function eachWithFile(): () => string {

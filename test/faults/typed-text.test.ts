@@ -1,16 +1,17 @@
 // Quantities, printed prices, UPI codes and a backup's bytes are also fuzzed beside their own tests.
 import fc from 'fast-check';
-import { parseBarcode } from '@/domain/barcode';
-import { parseDay } from '@/domain/dates';
-import { AppError, attempt } from '@/domain/errors';
-import { parseHsn, parsePhone, parseUpiId } from '@/domain/fields';
-import { parseGstin } from '@/domain/gstin';
-import { readLabel } from '@/domain/label';
-import { cornersOf } from '@/domain/label-text';
-import { parseUpiCode } from '@/domain/upi';
-import { MAX_PAISE } from '@/domain/limits';
-import { parsePrefix } from '@/domain/numbering';
-import { parseAmount, parseNextNumber, parsePercent } from '@/domain/typed-numbers';
+import { parseDay } from '@/domain/base/dates';
+import { AppError, attempt } from '@/domain/base/errors';
+import { parsePhone, parseUpiId } from '@/domain/base/fields';
+import { MAX_PAISE } from '@/domain/base/limits';
+import { parseAmount, parseNextNumber, parsePercent } from '@/domain/base/typed-numbers';
+import { parsePrefix } from '@/domain/business/numbering';
+import { parseHsn } from '@/domain/gst/fields';
+import { parseGstin } from '@/domain/gst/gstin';
+import { parseUpiCode } from '@/domain/money/upi';
+import { parseBarcode } from '@/domain/products/barcode';
+import { readLabel } from '@/domain/scanning/label';
+import { cornersOf } from '@/domain/scanning/label-text';
 
 const wholeUpTo = (most: number) => (value) => Number.isInteger(value) && value >= 0 && value <= most;
 const like = (pattern: RegExp) => (value) => pattern.test(value);

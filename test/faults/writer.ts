@@ -1,9 +1,9 @@
 // Saves bills until it is killed, and prints each one's id once the app would have shown it as saved.
 import { randomUUID } from 'node:crypto';
 import { writeSync } from 'node:fs';
-import { markBill } from '@/data/bill-payments';
-import { getShop } from '@/data/companies';
-import { openDatabase } from '@/data/database';
+import { getSetup } from '@/data/business/businesses';
+import { openDatabase } from '@/data/db/database';
+import { markBill } from '@/data/money/bill-payments';
 import { aLine } from '@test/support/bills';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
@@ -13,7 +13,7 @@ async function write(path: string) {
   // Often, so that kills land in checkpoints too.
   await driver.execute('PRAGMA wal_autocheckpoint = 50');
   const shop = Object.assign(new TestShop(await openDatabase(driver)), { newId: () => randomUUID() });
-  shop.companyId = (await shop.read(getShop)).company.id;
+  shop.businessId = (await shop.read(getSetup)).business.id;
   for (let count = 0; ; count++) {
     const lines = Array.from({ length: [1, 3, 40][count % 3] }, () => aLine());
     const { id } = await shop.bill({ lines, customerName: 'Ramesh' });

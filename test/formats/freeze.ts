@@ -1,14 +1,14 @@
 // Writes the fixtures of a new format: a database, its backup, and what the app reads from them.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { SCHEMA_VERSION } from '@/data/backup-tables';
-import { markBill, payBill, undoPayment } from '@/data/bill-payments';
-import { saveCustomer } from '@/data/customers';
-import { keepDraft } from '@/data/drafts';
-import { changeProduct } from '@/data/products';
-import { receivePayment, waive } from '@/data/receipts';
-import { billEstimate, cancelBill, reviseBill } from '@/data/save-bill';
-import { changeSettings } from '@/data/settings';
-import { draftOf } from '@/domain/draft';
+import { SCHEMA_VERSION } from '@/data/backup/tables';
+import { changeSettings } from '@/data/business/settings';
+import { markBill, payBill, undoPayment } from '@/data/money/bill-payments';
+import { receivePayment, waive } from '@/data/money/receipts';
+import { saveCustomer } from '@/data/parties/customers';
+import { changeProduct } from '@/data/products/products';
+import { keepDraft } from '@/data/sales/drafts';
+import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
+import { draftOf } from '@/domain/sales/draft';
 import { exported } from '../support/backups';
 import { aLine, UNREGISTERED } from '../support/bills';
 import { openNodeDriver } from '../support/node-driver';
@@ -20,14 +20,14 @@ const PNG =
 
 /** Something in every table, and of every kind. */
 async function trade(shop: TestShop) {
-  const { companyId, now, newId, write } = shop;
+  const { businessId, now, newId, write } = shop;
   const productId = await shop.addProduct({ barcode: '8901030865278', hsn: '9963' });
   await shop.addProduct({ name: 'क़ुल्फ़ी', gstBp: null, fixedInclusive: true });
   const old = await shop.addProduct({ name: 'Old stock', gstBp: 1200 });
   await write((tx) => changeProduct(tx, old, { archived: true }, now));
   const customerId = newId();
   const customer = { name: 'Café upstairs', phone: '9876543210', gstin: '', address: '', opening: 12_000 };
-  await write((tx) => saveCustomer(tx, { ...customer, id: customerId, companyId }, now));
+  await write((tx) => saveCustomer(tx, { ...customer, id: customerId, businessId }, now));
 
   const paid = await shop.bill({ lines: [aLine({ productId, qtyMilli: 3000 })] });
   await write((tx) => markBill(tx, paid.id, 'upi', shop));
@@ -45,7 +45,7 @@ async function trade(shop: TestShop) {
 
   const mistake = await shop.bill();
   await write((tx) => cancelBill(tx, mistake.id, shop));
-  await shop.changeCompany({ address: '14 Station Road, Pune' });
+  await shop.changeBusiness({ address: '14 Station Road, Pune' });
   const estimate = await shop.bill({
     kind: 'estimate',
     customerName: 'Example Traders',
@@ -65,9 +65,9 @@ async function trade(shop: TestShop) {
   await write((tx) => markBill(tx, inclusive.id, 'cash', shop));
   await shop.creditNote(inclusive.id, [{}, { qtyMilli: 1000 }], 'advance');
   const draft = await shop.draft({ notes: 'Parked' });
-  await write((tx) => keepDraft(tx, companyId, draft, { parked: true, now }));
+  await write((tx) => keepDraft(tx, businessId, draft, { parked: true, now }));
 
-  shop.companyId = await shop.addCompany({
+  shop.businessId = await shop.addBusiness({
     ...UNREGISTERED,
     name: 'Pantry',
     billPrefix: '',
@@ -75,7 +75,7 @@ async function trade(shop: TestShop) {
   });
   await shop.bill();
   await write((tx) =>
-    changeSettings(tx, { activeCompanyId: companyId, language: 'hi', counterMode: true, paper: 'roll58' }),
+    changeSettings(tx, { activeBusinessId: businessId, language: 'hi', counterMode: true, paper: 'roll58' }),
   );
 }
 
@@ -83,7 +83,7 @@ async function main() {
   const folder = `${__dirname}/${SCHEMA_VERSION}`;
   // It throws if the folder is there: a frozen format is never written again.
   mkdirSync(folder);
-  const company = {
+  const business = {
     qrImage: PNG,
     logo: PNG,
     signature: PNG,
@@ -95,7 +95,7 @@ async function main() {
     billLanguage: 'hi',
     gstInclusiveDefault: true,
   };
-  const shop = await TestShop.open(company, openNodeDriver(`${folder}/shop.db`));
+  const shop = await TestShop.open(business, openNodeDriver(`${folder}/shop.db`));
   await trade(shop);
   writeFileSync(`${folder}/backup.zip`, await exported(shop.database));
   writeFileSync(`${folder}/holds.json`, `${JSON.stringify(await whatItHolds(shop.database), null, 1)}\n`);

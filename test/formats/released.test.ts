@@ -2,13 +2,13 @@
 import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { checkConsistent } from '@/data/backup-checks';
-import { markBill } from '@/data/bill-payments';
-import { openDatabase, type Database } from '@/data/database';
-import { migrate } from '@/data/migrate';
-import migrations from '@/data/migrations.json';
-import { billHtml } from '@/documents/bill-html';
-import { billView } from '@/documents/bill-view';
+import { checkConsistent } from '@/data/backup/checks';
+import { openDatabase, type Database } from '@/data/db/database';
+import { migrate } from '@/data/db/migrate';
+import migrations from '@/data/db/migrations.json';
+import { markBill } from '@/data/money/bill-payments';
+import { billHtml } from '@/documents/html/bill-html';
+import { billView } from '@/documents/views/bill-view';
 import { newPhone, restore, unwatched } from '@test/support/backups';
 import { openNodeDriver } from '@test/support/node-driver';
 import { noonOn, TestShop } from '@test/support/shop';
@@ -18,11 +18,17 @@ const formats = readdirSync(__dirname).filter((name) => /^\d+$/.test(name));
 const scratch = mkdtempSync(join(tmpdir(), 'formats-'));
 afterAll(() => rmSync(scratch, { recursive: true }));
 
+/** The fixtures have the names that the code used when they were frozen. */
+const inTodaysNames = (json: string) =>
+  json.replace(/"(activeCompanyId|companyId|company|companies)":/g, (key) =>
+    key.replace('companies', 'businesses').replace('company', 'business').replace('Company', 'Business'),
+  );
+
 test('format 1 is among them', () => expect(formats).toContain('1'));
 
 describe.each(formats)('format %s', (format) => {
   const fixture = (name: string) => join(__dirname, format, name);
-  const holds = JSON.parse(readFileSync(fixture('holds.json'), 'utf8'));
+  const holds = JSON.parse(inTodaysNames(readFileSync(fixture('holds.json'), 'utf8')));
 
   function storedDatabase(name: string) {
     const path = join(scratch, `${format}-${name}.db`);
@@ -32,16 +38,19 @@ describe.each(formats)('format %s', (format) => {
 
   async function expectWhole(database: Database) {
     const now = await whatItHolds(database);
-    expect(now).toMatchObject(holds);
+    expect(JSON.parse(inTodaysNames(JSON.stringify(now)))).toMatchObject(holds);
     await database.read((db) => checkConsistent(db, unwatched));
-    for (const { bills, payee, artwork } of now.companies) {
+    for (const { bills, payee, artwork } of now.businesses) {
       for (const bill of bills.flatMap((one) => [one, ...one.revisions.map((earlier) => earlier.bill)])) {
         expect(billHtml(billView(bill, payee, artwork))).toContain(bill.number);
       }
     }
 
-    const [{ company, nextNumber, drafts }] = holds.companies;
-    const shop = Object.assign(new TestShop(database), { companyId: company.id, now: noonOn('2027-03-31') });
+    const [{ business, nextNumber, drafts }] = holds.businesses;
+    const shop = Object.assign(new TestShop(database), {
+      businessId: business.id,
+      now: noonOn('2027-03-31'),
+    });
     const next = await shop.bill(drafts[0].draft);
     await shop.write((tx) => markBill(tx, next.id, 'cash', { now: shop.now, newId: () => 'receipt' }));
     expect(await shop.get(next.id)).toMatchObject({ number: nextNumber, owed: 0 });

@@ -1,57 +1,57 @@
-import { readAccount } from '@/data/accounts';
-import { listBills } from '@/data/bill-list';
-import { getBill, listRevisions, nextBillNumber } from '@/data/bills';
-import { getArtwork, getPayee, getShop, listCompanies } from '@/data/companies';
-import { findSamePerson, listCustomers, totalToCollect } from '@/data/customers';
-import type { Database, Db } from '@/data/database';
-import { listDrafts } from '@/data/drafts';
-import { allProducts, listProducts } from '@/data/products';
-import { takingsIn } from '@/data/takings';
+import { getArtwork, getPayee, getSetup, listBusinesses } from '@/data/business/businesses';
+import type { Database, Db } from '@/data/db/database';
+import { takingsIn } from '@/data/money/takings';
+import { readAccount } from '@/data/parties/accounts';
+import { findSamePerson, listCustomers, totalToCollect } from '@/data/parties/customers';
+import { allProducts, listProducts } from '@/data/products/products';
+import { listBills } from '@/data/sales/bill-list';
+import { getBill, listRevisions, nextBillNumber } from '@/data/sales/bills';
+import { listDrafts } from '@/data/sales/drafts';
 
 const EVER = { from: '2000-01-01', to: '2100-01-01' };
 const ids = ({ rows }) => rows.map(({ id }) => id);
 const each = (list, read) => Promise.all(list.map(read));
 
-async function ofCompany(db: Db, company) {
-  const companyId = company.id;
+async function ofBusiness(db: Db, business) {
+  const businessId = business.id;
   const found = async (query: string) => ({
-    bills: ids(await listBills(db, { companyId, query }, null)),
-    products: ids(await listProducts(db, { companyId, query, archived: false }, null)),
-    customers: ids(await listCustomers(db, { companyId, query }, null)),
+    bills: ids(await listBills(db, { businessId, query }, null)),
+    products: ids(await listProducts(db, { businessId, query, archived: false }, null)),
+    customers: ids(await listCustomers(db, { businessId, query }, null)),
   });
   return {
-    company,
-    payee: await getPayee(db, companyId),
-    artwork: await getArtwork(db, company),
-    nextNumber: await nextBillNumber(db, company, '2027-03-31'),
-    products: await allProducts(db, companyId),
+    business,
+    payee: await getPayee(db, businessId),
+    artwork: await getArtwork(db, business),
+    nextNumber: await nextBillNumber(db, business, '2027-03-31'),
+    products: await allProducts(db, businessId),
     customers: await each(
-      (await listCustomers(db, { companyId, query: '' }, null)).rows,
+      (await listCustomers(db, { businessId, query: '' }, null)).rows,
       async (customer) => ({
         ...customer,
         account: await readAccount(db, customer),
       }),
     ),
-    bills: await each(ids(await listBills(db, { companyId }, null)), async (id) => ({
+    bills: await each(ids(await listBills(db, { businessId }, null)), async (id) => ({
       ...(await getBill(db, id)),
       revisions: await listRevisions(db, id),
     })),
-    drafts: await listDrafts(db, companyId),
-    takings: await takingsIn(db, companyId, EVER),
-    toCollect: await totalToCollect(db, companyId),
+    drafts: await listDrafts(db, businessId),
+    takings: await takingsIn(db, businessId, EVER),
+    toCollect: await totalToCollect(db, businessId),
     // Search keys are stored too, so a change to how they are made needs a migration.
     found: await each(['CAFÉ', 'क़ुल्फ़ी', '0002'], found),
-    known: await findSamePerson(db, companyId, { name: 'CAFE Up-stairs', phone: '' }),
+    known: await findSamePerson(db, businessId, { name: 'CAFE Up-stairs', phone: '' }),
   };
 }
 
 /** A small shop as the app reads it, in plain JSON. */
 export async function whatItHolds(database: Database) {
   const held = await database.read(async (db) => {
-    const { activeCompanyId, language, counterMode, paper } = (await getShop(db)).settings;
+    const { activeBusinessId, language, counterMode, paper } = (await getSetup(db)).settings;
     return {
-      settings: { activeCompanyId, language, counterMode, paper },
-      companies: await each(await listCompanies(db), (company) => ofCompany(db, company)),
+      settings: { activeBusinessId, language, counterMode, paper },
+      businesses: await each(await listBusinesses(db), (business) => ofBusiness(db, business)),
     };
   });
   return JSON.parse(JSON.stringify(held));

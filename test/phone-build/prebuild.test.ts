@@ -2,9 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import { XML } from 'expo/config-plugins';
-
 import { linkedPackages, root } from './autolinking';
 
 const linked = { android: linkedPackages('android'), ios: linkedPackages('ios') };

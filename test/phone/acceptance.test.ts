@@ -145,7 +145,7 @@ test('check 9: WhatsApp not found', async () => {
   expect(phone.sharedTexts).toEqual([expect.stringContaining('TC-0001')]);
 });
 
-test('check 10: multiple companies', async () => {
+test('check 10: multiple businesses', async () => {
   await launchShop(1);
   await tap('Tea Corner', 'Add company');
   await type({ 'Business name': 'Pantry', 'Bill number prefix': 'P' });
@@ -176,7 +176,7 @@ test('check 11: edit lock', async () => {
 
 test('check 12: backup', async () => {
   const shop = await launchShop(1);
-  await shop.addCompany({ name: 'Pantry', billPrefix: 'P' });
+  await shop.addBusiness({ name: 'Pantry', billPrefix: 'P' });
   await press('tab', 'Settings');
   await tap('Edit Tea Corner', 'From gallery');
   await button('Remove');

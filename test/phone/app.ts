@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { openDriver } from '@/device/database';
+import { openDriver } from '@/device/sqlite/database';
 import { eraseDatabases } from '@test/fakes/sqlite';
 import { TestShop } from '@test/support/shop';
 

@@ -1,5 +1,5 @@
 import { act } from 'expo-router/testing-library';
-import { withProgress } from '@/widgets/progress';
+import { withProgress } from '@/features/shared/progress';
 import { phone } from '@test/fakes/phone';
 import { launchShop, misses, press, sees, tap, until } from './app';
 

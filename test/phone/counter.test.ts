@@ -1,4 +1,4 @@
-import { listBills } from '@/data/bill-list';
+import { listBills } from '@/data/sales/bill-list';
 import { phone } from '@test/fakes/phone';
 import { button, launchShop, press, relaunch, sees, tap, type, until } from './app';
 
@@ -8,7 +8,7 @@ async function openCounter() {
   await press('switch', 'Counter mode');
   await press('tab', 'Bills');
   await tap('New bill');
-  return async () => (await shop.read((db) => listBills(db, { companyId: shop.companyId }, null))).rows;
+  return async () => (await shop.read((db) => listBills(db, { businessId: shop.businessId }, null))).rows;
 }
 
 test('at the counter, one tap saves the bill and marks it', async () => {

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { act, screen } from 'expo-router/testing-library';
-import migrations from '@/data/migrations.json';
+import migrations from '@/data/db/migrations.json';
 import { phone } from '@test/fakes/phone';
 import { databasePath } from '@test/fakes/sqlite';
 import { exported } from '@test/support/backups';
@@ -19,8 +19,8 @@ function mockBreakable(module: string, name: string) {
     },
   };
 }
-jest.mock('@/screens/editor/total', () => mockBreakable('@/screens/editor/total', 'Total'));
-jest.mock('@/widgets/sheet-guard', () => mockBreakable('@/widgets/sheet-guard', 'SheetGuard'));
+jest.mock('@/features/editor/total', () => mockBreakable('@/features/editor/total', 'Total'));
+jest.mock('@/features/shell/sheet-guard', () => mockBreakable('@/features/shell/sheet-guard', 'SheetGuard'));
 
 const path = () => databasePath('paperless-billing.db');
 

@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
-import { getCompany } from '@/data/companies';
+import { getBusiness } from '@/data/business/businesses';
 import { phone } from '@test/fakes/phone';
 import { aLine } from '@test/support/bills';
 import { button, launchShop, misses, press, relaunch, sees, tap, type, until } from './app';
 
-async function editCompany() {
+async function editBusiness() {
   await press('tab', 'Settings');
   await tap('Edit Tea Corner');
 }
@@ -12,12 +12,12 @@ async function editCompany() {
 test('a merchant’s QR gives the UPI ID, and after the trial bills ask for what is owed', async () => {
   const shop = await launchShop(1);
   phone.qrInPictures = 'upi://pay?pa=teacorner@examplebank&mc=5812&sign=abc';
-  await editCompany();
+  await editBusiness();
   await tap('From gallery');
   await press('switch', 'Put the amount in the QR');
   await sees('Scan to pay ₹1', 'UPI ID teacorner@examplebank');
   await tap('₹1 arrived', 'Save');
-  expect(await shop.read((db) => getCompany(db, shop.companyId))).toMatchObject({
+  expect(await shop.read((db) => getBusiness(db, shop.businessId))).toMatchObject({
     upiId: 'teacorner@examplebank',
     merchantCode: '5812',
     amountInQr: true,
@@ -38,7 +38,7 @@ test.each([
 ])('a picture whose QR says %p is questioned', async (text, question) => {
   await launchShop();
   phone.qrInPictures = text;
-  await editCompany();
+  await editBusiness();
   await tap('From gallery');
   await sees(question);
   await tap('Do not use it', 'From gallery', 'Use it anyway');
@@ -50,7 +50,7 @@ test.each([
   ['Use the QR’s UPI ID', 'teacorner@examplebank'],
 ])('a QR for another account asks, and “%s” leaves %s', async (answer, upiId) => {
   await launchShop();
-  await editCompany();
+  await editBusiness();
   await type({ 'UPI ID': 'old@examplebank' });
   await tap('From gallery', answer);
   expect(screen.getByLabelText('UPI ID').props.value).toBe(upiId);

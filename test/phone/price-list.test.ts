@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { listProducts } from '@/data/products';
+import { listProducts } from '@/data/products/products';
 import { phone } from '@test/fakes/phone';
 import { launchShop, press, sees, tap, type } from './app';
 
@@ -37,7 +37,7 @@ test('a price list is read, corrected and saved, and nothing typed is lost on th
   await press('radio', '5%');
   await tap('Save 3 products');
   await sees('Products added: 2. Prices updated: 1.');
-  const filter = { companyId: shop.companyId, query: '', archived: false };
+  const filter = { businessId: shop.businessId, query: '', archived: false };
   expect((await shop.read((db) => listProducts(db, filter, null))).rows).toMatchObject([
     { name: 'Masala Tea', ratePaise: 2000 },
     { name: 'Mini Samosa', ratePaise: 800, gstBp: 500, unit: 'pcs' },

@@ -1,7 +1,7 @@
-import { keepDraft } from '@/data/drafts';
-import { importProducts } from '@/data/import-products';
-import * as format from '@/domain/format';
-import * as measure from '@/domain/measure';
+import { importProducts } from '@/data/importing/import-products';
+import { keepDraft } from '@/data/sales/drafts';
+import * as format from '@/domain/base/format';
+import * as measure from '@/domain/products/measure';
 import { unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { button, launchShop, relaunch, tap } from './app';
@@ -19,9 +19,9 @@ test('among 100 lines and 5,000 products, a tap on a tile redraws only that tile
     pricePaise: 500,
     archived: false,
   }));
-  await shop.write((tx) => importProducts(tx, shop.companyId, more, shop, unwatched));
+  await shop.write((tx) => importProducts(tx, shop.businessId, more, shop, unwatched));
   const draft = await shop.draft({ lines });
-  await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: false, now: shop.now }));
+  await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: false, now: shop.now }));
   await relaunch();
   await tap('New bill');
   await button('Quantity of Item 3: 1');

@@ -1,11 +1,11 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { openDatabase, type Database } from '@/data/database';
-import type { UsedNumber } from '@/domain/backup';
-import type { ReadableFile, Task } from '@/domain/long-work';
+import { openDatabase, type Database } from '@/data/db/database';
+import type { UsedNumber } from '@/domain/backup/backup';
+import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { chunkName, MANIFEST, writeManifest, type Contents } from '@/exchange/backup/format';
 import { importing } from '@/exchange/backup/import-backup';
 import { writeBackup } from '@/exchange/backup/write-backup';
-import { crc32 } from '@/exchange/zip-writer';
+import { crc32 } from '@/exchange/zip/zip-writer';
 import { openNodeDriver } from './node-driver';
 import { noonOn } from './shop';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import type { Bill, Draft, DraftLine } from '@/domain/bill';
-import type { Company } from '@/domain/company';
-import { blankDraft, lineFor, priceDraft } from '@/domain/draft';
-import { GST_RATES } from '@/domain/gst';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/base/amounts';
+import type { Business } from '@/domain/business/business';
+import { GST_RATES } from '@/domain/gst/tax';
+import type { Bill, Draft, DraftLine } from '@/domain/sales/bill';
+import { blankDraft, lineFor, priceDraft } from '@/domain/sales/draft';
 import { netOf, type Discount } from '@/domain/totals';
 
 /** 11:42 am on 6 January 2027, in India. */
@@ -15,14 +15,14 @@ export const AWKWARD_NAMES = [
   '"></title></style><script>x()</script>',
 ];
 
-export const UNREGISTERED: Partial<Company> = { gstin: '', stateCode: null, scheme: 'unregistered' };
-export const COMPOSITION: Partial<Company> = { scheme: 'composition' };
-export { NO_PAYEE } from '@/domain/company';
+export const UNREGISTERED: Partial<Business> = { gstin: '', stateCode: null, scheme: 'unregistered' };
+export const COMPOSITION: Partial<Business> = { scheme: 'composition' };
+export { NO_PAYEE } from '@/domain/business/business';
 
 /** A regular seller in Maharashtra, whose prices are before GST. */
-export function aCompany(changes: Partial<Company> = {}): Company {
+export function aBusiness(changes: Partial<Business> = {}): Business {
   return {
-    id: 'company',
+    id: 'business',
     archived: false,
     sellerVersion: 1,
     name: 'Tea Corner',
@@ -53,10 +53,10 @@ export function aLine(changes: Partial<DraftLine> = {}): DraftLine {
 }
 
 /** A final bill, of two teas unless the draft says otherwise. */
-export function aBill(draft: Partial<Draft> = {}, seller: Partial<Company> = {}): Bill {
-  const company = aCompany(seller);
-  const typed = { ...blankDraft('bill', company), lines: [aLine({ qtyMilli: 2000 })], ...draft };
-  return { ...priceDraft(typed, company, NOW), status: 'final', number: `${company.billPrefix}-0001` };
+export function aBill(draft: Partial<Draft> = {}, seller: Partial<Business> = {}): Bill {
+  const business = aBusiness(seller);
+  const typed = { ...blankDraft('bill', business), lines: [aLine({ qtyMilli: 2000 })], ...draft };
+  return { ...priceDraft(typed, business, NOW), status: 'final', number: `${business.billPrefix}-0001` };
 }
 
 const upTo = (max: number, min = 0) => fc.integer({ min, max });

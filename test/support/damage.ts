@@ -1,5 +1,5 @@
-import Database from 'better-sqlite3';
 import { readFileSync, writeFileSync } from 'node:fs';
+import Database from 'better-sqlite3';
 
 /** Overwrites the first page of an index, or of a table and its indexes, as failing storage might. The file must be closed. */
 export function damageTable(path: string, table: string): void {

@@ -1,7 +1,6 @@
-import Database from 'better-sqlite3';
 import { rmSync } from 'node:fs';
-
-import type { Driver, SideFile, SqlValue } from '@/data/driver';
+import Database from 'better-sqlite3';
+import type { Driver, SideFile, SqlValue } from '@/data/db/driver';
 
 const CACHED_STATEMENTS = 200;
 

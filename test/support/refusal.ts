@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { AppError, attempt, errorFromProblem } from '@/domain/errors';
+import { AppError, attempt, errorFromProblem } from '@/domain/base/errors';
 
 /** The code with which `work` is refused, or null if it is not. */
 export function refusalOf(work: () => unknown) {

@@ -1,10 +1,10 @@
 import { strToU8, zipSync } from 'fflate';
-import { customerList } from '@/exchange/sheets/customer-list';
+import { customerList } from '@/exchange/lists/customer-list';
+import { productList } from '@/exchange/lists/product-list';
 import { findLayout } from '@/exchange/sheets/layout';
-import { productList } from '@/exchange/sheets/product-list';
+import type { ListKind } from '@/exchange/sheets/layout';
 import { readRows } from '@/exchange/sheets/read-rows';
 import { readSheets } from '@/exchange/sheets/read-sheets';
-import type { ListKind } from '@/exchange/sheets/layout';
 import { fileOf, unwatched } from './backups';
 
 async function readList<Entry>(

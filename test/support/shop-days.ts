@@ -1,13 +1,13 @@
 // Random days in a shop, done twice: through the app, and in a model simple enough to check by eye.
-import { attachCustomer, payBill, switchMeans, undoPayment, unmarkBill } from '@/data/bill-payments';
-import { cancelCreditNote, getReturnable } from '@/data/credit-notes';
-import { saveCustomer } from '@/data/customers';
-import { mergeCustomers } from '@/data/merge-customers';
-import { receivePayment, refundAdvance, reverseReceipt, waive } from '@/data/receipts';
-import { cancelBill, reviseBill, saveBill } from '@/data/save-bill';
-import { NO_CREDIT, remainderOf } from '@/domain/credit-note';
-import { dayInIndia } from '@/domain/dates';
-import { draftOf, duplicateOf } from '@/domain/draft';
+import { attachCustomer, payBill, switchMeans, undoPayment, unmarkBill } from '@/data/money/bill-payments';
+import { receivePayment, refundAdvance, reverseReceipt, waive } from '@/data/money/receipts';
+import { saveCustomer } from '@/data/parties/customers';
+import { mergeCustomers } from '@/data/parties/merge-customers';
+import { cancelCreditNote, getReturnable } from '@/data/sales/credit-notes';
+import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
+import { dayInIndia } from '@/domain/base/dates';
+import { NO_CREDIT, remainderOf } from '@/domain/sales/credit-note';
+import { draftOf, duplicateOf } from '@/domain/sales/draft';
 import { aLine } from './bills';
 import { seeded } from './random';
 import { TestShop } from './shop';
@@ -142,7 +142,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
     async addCustomer() {
       const [id, opening] = [shop.newId(), random.pick([0, 0, 12_000, -5000])];
       const details = { name: `Customer ${id.slice(-4)}`, phone: '', gstin: '', address: '', opening };
-      await shop.write((tx) => saveCustomer(tx, { ...details, id, companyId: shop.companyId }, shop.now));
+      await shop.write((tx) => saveCustomer(tx, { ...details, id, businessId: shop.businessId }, shop.now));
       model.accounts.set(id, opening);
     },
     async sell() {
@@ -235,7 +235,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
         anyWayBack(bill),
         { ...duplicateOf(saved, shop.newId()), parentId: saved.id, lines: anyLines() },
       ];
-      await shop.write((tx) => saveBill(tx, shop.companyId, copy, shop, how));
+      await shop.write((tx) => saveBill(tx, shop.businessId, copy, shop, how));
       model.bills.set(saved.id, { live: false });
       model.bills.set(
         copy.id,

@@ -1,17 +1,17 @@
-import { getBill } from '@/data/bills';
-import { getCompany, getCompanyForEditing, saveCompany } from '@/data/companies';
-import { saveCreditNote } from '@/data/credit-notes';
-import { openDatabase, type Database, type Db, type Moment, type Tx } from '@/data/database';
-import type { Driver } from '@/data/driver';
-import { saveProduct } from '@/data/products';
-import { saveBill } from '@/data/save-bill';
-import type { Draft } from '@/domain/bill';
-import { NO_ARTWORK, type CompanyInput } from '@/domain/company';
-import { NO_CREDIT, type Credit } from '@/domain/credit-note';
-import { blankDraft } from '@/domain/draft';
-import type { GiveBack } from '@/domain/payments';
-import type { ProductInput } from '@/domain/product';
-import { aCompany, aLine } from './bills';
+import { getBusiness, getBusinessForEditing, saveBusiness } from '@/data/business/businesses';
+import { openDatabase, type Database, type Db, type Moment, type Tx } from '@/data/db/database';
+import type { Driver } from '@/data/db/driver';
+import { saveProduct } from '@/data/products/products';
+import { getBill } from '@/data/sales/bills';
+import { saveCreditNote } from '@/data/sales/credit-notes';
+import { saveBill } from '@/data/sales/save-bill';
+import { NO_ARTWORK, type BusinessInput } from '@/domain/business/business';
+import type { GiveBack } from '@/domain/money/payments';
+import type { ProductInput } from '@/domain/products/product';
+import type { Draft } from '@/domain/sales/bill';
+import { NO_CREDIT, type Credit } from '@/domain/sales/credit-note';
+import { blankDraft } from '@/domain/sales/draft';
+import { aBusiness, aLine } from './bills';
 import { openNodeDriver } from './node-driver';
 
 /** Noon in India on that day. */
@@ -20,18 +20,18 @@ export const noonOn = (day: string): number => Date.parse(`${day}T12:00:00+05:30
 /** A shop on real SQLite, with a clock that the test sets and ids that count up. */
 export class TestShop implements Moment {
   now = noonOn('2027-01-06');
-  companyId = '';
+  businessId = '';
   private ids = 0;
 
   constructor(readonly database: Database) {}
 
-  /** With Tea Corner, a regular seller in Maharashtra, unless `company` says otherwise. */
+  /** With Tea Corner, a regular seller in Maharashtra, unless `business` says otherwise. */
   static async open(
-    company: Partial<CompanyInput> = {},
+    business: Partial<BusinessInput> = {},
     driver: Driver = openNodeDriver(),
   ): Promise<TestShop> {
     const shop = new TestShop(await openDatabase(driver));
-    shop.companyId = await shop.addCompany(company);
+    shop.businessId = await shop.addBusiness(business);
     return shop;
   }
 
@@ -39,34 +39,34 @@ export class TestShop implements Moment {
   read = <T>(work: (db: Db) => Promise<T>): Promise<T> => this.database.read(work);
   write = <T>(work: (tx: Tx) => Promise<T>): Promise<T> => this.database.write(work);
 
-  async addCompany(changes: Partial<CompanyInput> = {}): Promise<string> {
+  async addBusiness(changes: Partial<BusinessInput> = {}): Promise<string> {
     const id = this.newId();
     await this.write((tx) =>
-      saveCompany(tx, id, { ...aCompany(), ...NO_ARTWORK, nextNumber: 1, qrImage: null, ...changes }, this),
+      saveBusiness(tx, id, { ...aBusiness(), ...NO_ARTWORK, nextNumber: 1, qrImage: null, ...changes }, this),
     );
     return id;
   }
 
-  async changeCompany(changes: Partial<CompanyInput>, id = this.companyId): Promise<void> {
-    const { input } = await this.read((db) => getCompanyForEditing(db, id, this.now));
-    await this.write((tx) => saveCompany(tx, id, { ...input, ...changes }, this));
+  async changeBusiness(changes: Partial<BusinessInput>, id = this.businessId): Promise<void> {
+    const { input } = await this.read((db) => getBusinessForEditing(db, id, this.now));
+    await this.write((tx) => saveBusiness(tx, id, { ...input, ...changes }, this));
   }
 
   async addProduct(changes: Partial<ProductInput> = {}, id = this.newId()): Promise<string> {
     await this.write((tx) =>
-      saveProduct(tx, { ...aLine(), ...changes, id, companyId: this.companyId }, this.now),
+      saveProduct(tx, { ...aLine(), ...changes, id, businessId: this.businessId }, this.now),
     );
     return id;
   }
 
   async draft(changes: Partial<Draft> = {}): Promise<Draft> {
-    const company = await this.read((db) => getCompany(db, this.companyId));
-    return { ...blankDraft(this.newId(), company), lines: [aLine()], ...changes };
+    const business = await this.read((db) => getBusiness(db, this.businessId));
+    return { ...blankDraft(this.newId(), business), lines: [aLine()], ...changes };
   }
 
   async bill(changes: Partial<Draft> = {}) {
     const draft = await this.draft(changes);
-    await this.write((tx) => saveBill(tx, this.companyId, draft, this));
+    await this.write((tx) => saveBill(tx, this.businessId, draft, this));
     return this.get(draft.id);
   }
 

@@ -1,5 +1,5 @@
-import { checkConsistent } from '@/data/backup-checks';
-import { openDatabase } from '@/data/database';
+import { checkConsistent } from '@/data/backup/checks';
+import { openDatabase } from '@/data/db/database';
 import { unwatched } from './backups';
 import { openNodeDriver } from './node-driver';
 

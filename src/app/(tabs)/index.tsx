@@ -1,1 +1,1 @@
-export { BillsScreen as default } from '@/screens/bills/bills-screen';
+export { BillsScreen as default } from '@/features/bills/bills-screen';

@@ -10,11 +10,12 @@ import {
   uniqueIndex,
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
-import type { Bill, Draft } from '@/domain/bill';
-import { KINDS } from '@/domain/numbering';
+import type { Bill, Draft } from '@/domain/sales/bill';
+import { KINDS } from '@/domain/sales/kinds';
 import type { Discount } from '@/domain/totals';
-import { flag, itemColumns, oneOf, state, whole, words } from './columns';
-import { customers, ownedByCompany, sellers } from './shop';
+import { ownedByBusiness, sellers } from './business';
+import { businessIdColumn, flag, itemColumns, oneOf, state, requiredInteger, requiredText } from './columns';
+import { customers } from './parties';
 
 const STATUSES = ['final', 'cancelled'] as const;
 
@@ -25,63 +26,63 @@ export const bills = sqliteTable(
     /** The order of saving, which a wrong clock cannot disturb. */
     entry: integer().primaryKey(),
     id: text().notNull().unique(),
-    companyId: words(),
-    sellerVersion: whole(),
+    businessId: businessIdColumn(),
+    sellerVersion: requiredInteger(),
     kind: text({ enum: KINDS }).notNull(),
     status: text({ enum: STATUSES }).notNull(),
-    series: words(),
-    seq: whole(),
-    number: words(),
-    date: words(),
-    issuedAt: whole(),
-    revision: whole(),
+    series: requiredText(),
+    seq: requiredInteger(),
+    number: requiredText(),
+    date: requiredText(),
+    issuedAt: requiredInteger(),
+    revision: requiredInteger(),
     parentId: text().references((): AnySQLiteColumn => bills.id),
     customerId: text().references(() => customers.id),
-    customerName: words(),
-    customerPhone: words(),
-    customerGstin: words(),
-    customerAddress: words(),
+    customerName: requiredText(),
+    customerPhone: requiredText(),
+    customerGstin: requiredText(),
+    customerAddress: requiredText(),
     placeOfSupply: state(),
     interState: flag(),
     gstInclusive: flag(),
     rounded: flag(),
     discount: text({ mode: 'json' }).$type<Discount>().notNull(),
-    notes: words(),
-    subtotal: whole(),
-    discountTotal: whole(),
-    taxableTotal: whole(),
-    cgst: whole(),
-    sgst: whole(),
-    igst: whole(),
-    roundOff: whole(),
-    grandTotal: whole(),
-    paidCash: whole(),
-    paidUpi: whole(),
-    waived: whole(),
-    settled: whole(),
-    credited: whole(),
+    notes: requiredText(),
+    subtotal: requiredInteger(),
+    discountTotal: requiredInteger(),
+    taxableTotal: requiredInteger(),
+    cgst: requiredInteger(),
+    sgst: requiredInteger(),
+    igst: requiredInteger(),
+    roundOff: requiredInteger(),
+    grandTotal: requiredInteger(),
+    paidCash: requiredInteger(),
+    paidUpi: requiredInteger(),
+    waived: requiredInteger(),
+    settled: requiredInteger(),
+    credited: requiredInteger(),
     payLater: flag(),
-    owed: whole(),
-    search: words(),
+    owed: requiredInteger(),
+    search: requiredText(),
   },
   (table) => [
     foreignKey({
-      columns: [table.companyId, table.sellerVersion],
-      foreignColumns: [sellers.companyId, sellers.version],
+      columns: [table.businessId, table.sellerVersion],
+      foreignColumns: [sellers.businessId, sellers.version],
     }),
-    uniqueIndex('bills_by_number').on(table.companyId, table.number),
+    uniqueIndex('bills_by_number').on(table.businessId, table.number),
     // Holds the search text too, so that a search reads this index and no bill.
-    index('bills_by_date').on(table.companyId, table.date, table.entry, table.search),
-    index('bills_by_kind').on(table.companyId, table.kind),
+    index('bills_by_date').on(table.businessId, table.date, table.entry, table.search),
+    index('bills_by_kind').on(table.businessId, table.kind),
     // The filters of the Bills tab, each of which holds few of a shop's bills.
     index('bills_unpaid')
-      .on(table.companyId, table.payLater, table.date, table.entry)
+      .on(table.businessId, table.payLater, table.date, table.entry)
       .where(sql`${table.owed} > 0`),
     index('bills_cancelled')
-      .on(table.companyId, table.date, table.entry)
+      .on(table.businessId, table.date, table.entry)
       .where(sql`${table.status} = 'cancelled'`),
     index('bills_of_other_kinds')
-      .on(table.companyId, table.kind, table.date, table.entry)
+      .on(table.businessId, table.kind, table.date, table.entry)
       .where(sql`${table.kind} <> 'bill'`),
     index('bills_by_parent')
       .on(table.parentId)
@@ -111,20 +112,20 @@ export const billLines = sqliteTable(
   'bill_lines',
   {
     billId: partOfBill(),
-    position: whole(),
+    position: requiredInteger(),
     /** No foreign key: a line is a copy, and outlives whatever happens to its product. */
     productId: text(),
     ...itemColumns(),
-    qtyMilli: whole(),
-    discountBp: whole(),
+    qtyMilli: requiredInteger(),
+    discountBp: requiredInteger(),
     worthPaise: integer(),
     returnOf: integer(),
     inclusive: flag(),
-    gross: whole(),
-    taxable: whole(),
-    cgst: whole(),
-    sgst: whole(),
-    igst: whole(),
+    gross: requiredInteger(),
+    taxable: requiredInteger(),
+    cgst: requiredInteger(),
+    sgst: requiredInteger(),
+    igst: requiredInteger(),
   },
   (table) => [
     primaryKey({ columns: [table.billId, table.position] }),
@@ -140,8 +141,8 @@ export const revisions = sqliteTable(
   'revisions',
   {
     billId: partOfBill(),
-    revision: whole(),
-    replacedAt: whole(),
+    revision: requiredInteger(),
+    replacedAt: requiredInteger(),
     bill: text({ mode: 'json' }).$type<Bill>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.billId, table.revision] })],
@@ -149,9 +150,9 @@ export const revisions = sqliteTable(
 
 export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
-  companyId: ownedByCompany(),
+  businessId: ownedByBusiness(),
   /** False for the bill being typed, which is kept here in case the app is killed. */
   parked: flag(),
   draft: text({ mode: 'json' }).$type<Draft>().notNull(),
-  updatedAt: whole(),
+  updatedAt: requiredInteger(),
 });

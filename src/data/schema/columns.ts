@@ -1,33 +1,35 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { integer, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { SCHEMES } from '@/domain/gst';
-import type { StateCode } from '@/domain/states';
+import type { StateCode } from '@/domain/gst/states';
+import { SCHEMES } from '@/domain/gst/tax';
 
 export const flag = () => integer({ mode: 'boolean' }).notNull();
-export const whole = () => integer().notNull();
+export const requiredInteger = () => integer().notNull();
 /** Blank where the owner gave nothing. */
-export const words = () => text().notNull();
+export const requiredText = () => text().notNull();
+/** Stored data calls a business a company. */
+export const businessIdColumn = () => text('companyId').notNull();
 export const state = () => text().$type<StateCode>();
 
 export const sellerColumns = () => ({
-  name: words(),
-  address: words(),
-  phone: words(),
-  gstin: words(),
+  name: requiredText(),
+  address: requiredText(),
+  phone: requiredText(),
+  gstin: requiredText(),
   stateCode: state(),
   scheme: text({ enum: SCHEMES }).notNull(),
-  footer: words(),
+  footer: requiredText(),
   /** No foreign keys: a lost picture is left off the bill, and must not stop a restore. */
   logoImageId: text(),
   signatureImageId: text(),
 });
 
 export const itemColumns = () => ({
-  name: words(),
-  ratePaise: whole(),
-  unit: words(),
+  name: requiredText(),
+  ratePaise: requiredInteger(),
+  unit: requiredText(),
   gstBp: integer(),
-  hsn: words(),
+  hsn: requiredText(),
   fixedInclusive: integer({ mode: 'boolean' }),
 });
 

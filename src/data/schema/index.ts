@@ -1,3 +1,6 @@
 export * from './bills';
-export * from './shop';
+export * from './business';
 export * from './money';
+export * from './parties';
+export * from './products';
+export * from './settings';

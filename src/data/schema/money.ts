@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { METHODS } from '@/domain/payments';
+import { METHODS } from '@/domain/money/payments';
 import { bills } from './bills';
-import { oneOf, whole, words } from './columns';
-import { customers, ownedByCompany } from './shop';
+import { ownedByBusiness } from './business';
+import { oneOf, requiredInteger, requiredText } from './columns';
+import { customers } from './parties';
 
 const MEANS = [...METHODS, 'waiver'] as const;
 /** A `move` takes money off one bill and puts it on another or on the account, so its rows add up to nothing. */
@@ -15,20 +16,20 @@ export const payments = sqliteTable(
   {
     entry: integer().primaryKey(),
     /** Shared by the rows of one act, such as the halves of a split payment. */
-    receiptId: words(),
-    companyId: ownedByCompany(),
+    receiptId: requiredText(),
+    businessId: ownedByBusiness(),
     billId: text().references(() => bills.id),
     customerId: text().references(() => customers.id),
     reason: text({ enum: REASONS }).notNull(),
     means: text({ enum: MEANS }).notNull(),
     /** Positive when money comes in. */
-    amount: whole(),
+    amount: requiredInteger(),
     /** The day whose takings it belongs to. A reversal has the day of the mistake. */
-    date: words(),
-    recordedAt: whole(),
+    date: requiredText(),
+    recordedAt: requiredInteger(),
   },
   (table) => [
-    index('payments_by_date').on(table.companyId, table.date, table.means, table.amount),
+    index('payments_by_date').on(table.businessId, table.date, table.means, table.amount),
     index('payments_by_receipt').on(table.receiptId),
     index('payments_by_bill')
       .on(table.billId)
@@ -46,6 +47,6 @@ export const payments = sqliteTable(
 
 /** The sum of all that customers owe, kept so that the Bills tab need not add it up. */
 export const receivables = sqliteTable('receivables', {
-  companyId: ownedByCompany().primaryKey(),
-  total: whole(),
+  businessId: ownedByBusiness().primaryKey(),
+  total: requiredInteger(),
 });

@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { undoImport } from '@/data/backup-replace';
-import { billsNotBackedUp } from '@/data/last-backup';
-import { changeSettings, getSettings } from '@/data/settings';
-import type { Folder } from '@/domain/folder';
+import { billsNotBackedUp } from '@/data/backup/last-backup';
+import { undoImport } from '@/data/backup/replace';
+import { changeSettings, getSettings } from '@/data/business/settings';
+import type { Folder } from '@/domain/backup/folder';
 import { exported, fileOf, newPhone, NOW, restore, unwatched } from '@test/support/backups';
 import { TestShop } from '@test/support/shop';
 import { findBackups, setBackupFolder, writeDailyBackup } from './daily-backup';

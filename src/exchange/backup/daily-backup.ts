@@ -1,14 +1,14 @@
 // Backups in the owner's folder. A file is deleted only if the settings record that this installation wrote it.
-import type { Database, Moment, Tx } from '@/data/database';
+import { changeSettings, getSettings } from '@/data/business/settings';
+import type { Database, Moment, Tx } from '@/data/db/database';
+import { found } from '@/data/db/statements';
 import type { BackupFolder } from '@/data/schema';
-import { changeSettings, getSettings } from '@/data/settings';
-import { found } from '@/data/statements';
-import { clockInIndia, dayInIndia, type Day } from '@/domain/dates';
-import { AppError } from '@/domain/errors';
-import type { Folder, FolderFile, PickedFolder } from '@/domain/folder';
-import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
+import type { Folder, FolderFile, PickedFolder } from '@/domain/backup/folder';
+import { clockInIndia, dayInIndia, type Day } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
 import { openBackup } from './read-backup';
-import { writeBackup, type Covered } from './write-backup';
+import { writeBackup, type BackupCoverage } from './write-backup';
 
 const BACKUPS_KEPT = 7;
 /** A daily backup's name, or an export's. */
@@ -35,7 +35,7 @@ export async function writeDailyBackup(
 ): Promise<void> {
   const { backupFolder, lastImport } = await database.read(getSettings);
   let record = found(backupFolder ?? undefined);
-  async function note(changes: Partial<BackupFolder>, covered?: Covered) {
+  async function note(changes: Partial<BackupFolder>, covered?: BackupCoverage) {
     record = { ...record, ...changes };
     await database.write((tx) => changeSettings(tx, { backupFolder: record, ...covered }));
   }
@@ -50,7 +50,7 @@ export async function writeDailyBackup(
   const name = fileName(moment);
   await note({ unfinished: name });
   let id: string | undefined;
-  let covered: Covered | undefined;
+  let covered: BackupCoverage | undefined;
   try {
     id = await folder.add(name, async (write) => {
       covered = await writeBackup(database, write, moment.now, partOf(task, 0, 0.7));

@@ -1,10 +1,10 @@
 // The backup format, which docs/backup-format.md describes.
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
-import { SCHEMA_VERSION } from '@/data/backup-tables';
-import { AppError } from '@/domain/errors';
-import type { ZipLimits } from '../zip-reader';
-import { crc32 } from '../zip-writer';
+import { SCHEMA_VERSION } from '@/data/backup/tables';
+import { AppError } from '@/domain/base/errors';
+import type { ZipLimits } from '@/exchange/zip/zip-reader';
+import { crc32 } from '@/exchange/zip/zip-writer';
 
 const FORMAT = 'paperless-billing-backup';
 const VERSION = 1;

@@ -1,23 +1,23 @@
-import { checkConsistent } from '@/data/backup-checks';
-import { billsMissingFrom, companiesBilledOn, holdingsIn, openSeriesIn } from '@/data/backup-compare';
-import { billsOnlyKept, carryNumbers, replaceAllData } from '@/data/backup-replace';
-import { loadTables } from '@/data/backup-tables';
-import { openDatabase, type Database } from '@/data/database';
-import type { Holdings, Losses, OpenSeries, UsedNumber } from '@/domain/backup';
-import { dayInIndia } from '@/domain/dates';
-import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
+import { checkConsistent } from '@/data/backup/checks';
+import { billsMissingFrom, businessesBilledOn, summariseData, openSeriesIn } from '@/data/backup/compare';
+import { billsOnlyKept, carryNumbers, replaceAllData } from '@/data/backup/replace';
+import { loadTables } from '@/data/backup/tables';
+import { openDatabase, type Database } from '@/data/db/database';
+import type { DataSummary, LostBills, OpenSeries, UsedNumber } from '@/domain/backup/backup';
+import { dayInIndia } from '@/domain/base/dates';
+import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
 import { openBackup } from './read-backup';
 
 /** A backup that has passed every check, and has changed nothing yet. */
 export interface CheckedBackup {
   madeAt: number;
-  inFile: Holdings;
-  onPhone: Holdings;
+  inFile: DataSummary;
+  onPhone: DataSummary;
   /** The phone's bills that the file lacks. */
-  losses: Losses;
+  losses: LostBills;
   /** Those that an earlier import removed, and that this one does not bring back. */
-  lostForGood: Losses | null;
-  /** To ask the owner about, since their companies may have billed on another phone. */
+  lostForGood: LostBills | null;
+  /** To ask the owner about, since their businesses may have billed on another phone. */
   openSeries: OpenSeries[];
   /** Wholly or not at all. `used` are the owner's answers. */
   replace(used: UsedNumber[], task: Task): Promise<void>;
@@ -38,13 +38,13 @@ export function importing<T>(
       const incoming = await openDatabase(scratch);
       await incoming.read((db) => checkConsistent(db, partOf(task, 0.8, 0.95)));
 
-      const known = await phone.read((db) => incoming.read((backup) => companiesBilledOn(db, backup)));
+      const known = await phone.read((db) => incoming.read((backup) => businessesBilledOn(db, backup)));
       await phone.read((db) => incoming.write((tx) => carryNumbers(db, tx)));
       const madeAt = Date.parse(contents.createdAt);
       return {
         madeAt,
-        inFile: await incoming.read(holdingsIn),
-        onPhone: await phone.read(holdingsIn),
+        inFile: await incoming.read(summariseData),
+        onPhone: await phone.read(summariseData),
         losses: await billsMissingFrom([incoming], phone, partOf(task, 0.95, 0.98)),
         lostForGood: await billsOnlyKept(phone, incoming, partOf(task, 0.98, 1)),
         openSeries: await incoming.read((db) =>

@@ -1,8 +1,8 @@
-import { invalid, type AddRows } from '@/data/backup-tables';
-import { AppError, type BackupRefusal } from '@/domain/errors';
-import type { ReadableFile, Task } from '@/domain/long-work';
-import { sumOf } from '@/domain/money';
-import { openZip, ZipError, type ZipEntry } from '../zip-reader';
+import { invalid, type AddRows } from '@/data/backup/tables';
+import { sumOf } from '@/domain/base/amounts';
+import { AppError, type BackupRefusal } from '@/domain/base/errors';
+import type { ReadableFile, Task } from '@/domain/base/long-work';
+import { openZip, ZipError, type ZipEntry } from '@/exchange/zip/zip-reader';
 import {
   chunkName,
   imageName,

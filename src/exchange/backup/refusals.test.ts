@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { payBill } from '@/data/bill-payments';
-import { BACKUP_REFUSALS } from '@/domain/errors';
+import { payBill } from '@/data/money/bill-payments';
+import { BACKUP_REFUSALS } from '@/domain/base/errors';
+import { openZip } from '@/exchange/zip/zip-reader';
 import { checked, dump, exported, fileOf, restore, rewritten, rezipped } from '@test/support/backups';
 import { TestShop } from '@test/support/shop';
-import { openZip } from '../zip-reader';
 import { LIMITS } from './format';
 
 let zip: Buffer;
@@ -118,7 +118,7 @@ test.each<[string, () => Uint8Array, string, object?]>([
     'a draft that is none',
     () =>
       rewritten(zip, 'drafts', () => [
-        { id: 'a', companyId: phone.companyId, parked: 1, draft: '{}', updatedAt: 0 },
+        { id: 'a', companyId: phone.businessId, parked: 1, draft: '{}', updatedAt: 0 },
       ]),
     'backupInvalid',
     { table: 'drafts' },

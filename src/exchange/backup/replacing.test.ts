@@ -1,12 +1,12 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { billsAfter } from '@/data/backup-compare';
-import { undoImport } from '@/data/backup-replace';
-import { openDatabase } from '@/data/database';
-import type { Driver } from '@/data/driver';
-import { changeSettings, getSettings } from '@/data/settings';
-import { lastNumbersForm } from '@/domain/backup';
+import { billsAfter } from '@/data/backup/compare';
+import { undoImport } from '@/data/backup/replace';
+import { changeSettings, getSettings } from '@/data/business/settings';
+import { openDatabase } from '@/data/db/database';
+import type { Driver } from '@/data/db/driver';
+import { lastNumbersForm } from '@/domain/backup/backup';
 import { checked, dump, exported, fileOf, newPhone, restore, unwatched } from '@test/support/backups';
 import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
@@ -35,7 +35,7 @@ async function shopWithOlderBackup(driver = openNodeDriver(join(folder, 'shop'))
 test('the owner is told what the file holds and which bills would go', async () => {
   const { shop, zip } = await shopWithOlderBackup();
   expect(await checked(shop.database, zip)).toMatchObject({
-    inFile: { companies: ['Tea Corner'], bills: 2, latest: { number: 'TC-0002', date: '2027-01-03' } },
+    inFile: { businesses: ['Tea Corner'], bills: 2, latest: { number: 'TC-0002', date: '2027-01-03' } },
     onPhone: { bills: 4 },
     losses: { count: 2, newest: ['TC-0004', 'TC-0003'] },
     openSeries: [],
@@ -61,11 +61,11 @@ test('neither an import nor its Undo hands out a number again', async () => {
   await expect(undoImport(shop.database, unwatched)).rejects.toMatchObject({ code: 'notFound' });
 });
 
-test("a company's numbers are remembered while another shop's backup is in its place", async () => {
+test("a business's numbers are remembered while another shop's backup is in its place", async () => {
   const { shop, zip } = await shopWithOlderBackup();
   const other = new TestShop(await newPhone());
   other.newId();
-  await other.addCompany({ name: 'Pantry', gstin: '29ABCDE1234F1ZW', stateCode: '29' });
+  await other.addBusiness({ name: 'Pantry', gstin: '29ABCDE1234F1ZW', stateCode: '29' });
   await restore(shop.database, await exported(other.database));
   expect((await checked(shop.database, zip)).openSeries[0]).toMatchObject({ highestUsed: 4 });
   await restore(shop.database, zip);
@@ -76,7 +76,7 @@ test("a company's numbers are remembered while another shop's backup is in its p
 test('on a new phone the owner is asked for the last number, and billing goes on after it', async () => {
   const { shop, zip } = await shopWithOlderBackup();
   const moved = Object.assign(new TestShop(await newPhone()), {
-    companyId: shop.companyId,
+    businessId: shop.businessId,
     newId: shop.newId,
   });
   const { openSeries } = await checked(moved.database, zip);
@@ -153,10 +153,10 @@ test('after an Undo on a new phone, the owner can answer again', async () => {
 test('numbers used by the same business, set up again before the import, are not used twice', async () => {
   const { shop, zip } = await shopWithOlderBackup();
   const again = Object.assign(new TestShop(await newPhone()), { newId: shop.newId });
-  again.companyId = await again.addCompany({ nextNumber: 7 });
+  again.businessId = await again.addBusiness({ nextNumber: 7 });
   await again.bill();
   await restore(again.database, zip);
-  again.companyId = shop.companyId;
+  again.businessId = shop.businessId;
   expect((await again.bill()).number).toBe('TC-0008');
 });
 

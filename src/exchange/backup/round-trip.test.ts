@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
-import { loadTables } from '@/data/backup-tables';
-import { keepDraft } from '@/data/drafts';
-import { getSettings } from '@/data/settings';
+import { loadTables } from '@/data/backup/tables';
+import { getSettings } from '@/data/business/settings';
+import { keepDraft } from '@/data/sales/drafts';
 import { dump, exported, newPhone, NOW, restore, unwatched } from '@test/support/backups';
 import { aLine, AWKWARD_NAMES } from '@test/support/bills';
 import { openNodeDriver } from '@test/support/node-driver';
@@ -38,11 +38,16 @@ test('export then import returns any generated shop exactly', () =>
       async (seed, steps, others) => {
         const { shop } = await liveShopDays(seed, steps);
         for (const [at, [text, qrImage]] of others.entries()) {
-          shop.companyId = await shop.addCompany({ name: text, footer: text, billPrefix: `X${at}`, qrImage });
+          shop.businessId = await shop.addBusiness({
+            name: text,
+            footer: text,
+            billPrefix: `X${at}`,
+            qrImage,
+          });
           await shop.addProduct({ name: text });
           await shop.bill({ notes: text, lines: [aLine({ name: text })] });
           const draft = await shop.draft({ notes: text });
-          await shop.write((tx) => keepDraft(tx, shop.companyId, draft, { parked: true, now: shop.now }));
+          await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: true, now: shop.now }));
         }
         await expectRestored(shop, await exported(shop.database));
       },

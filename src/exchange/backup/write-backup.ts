@@ -1,18 +1,18 @@
-import { lastEntryIn } from '@/data/backup-compare';
-import { forgetPhoneSettings } from '@/data/backup-replace';
-import { readTables, SCHEMA_VERSION } from '@/data/backup-tables';
-import type { Database } from '@/data/database';
-import type { SqlValue } from '@/data/driver';
-import type { Task, WriteChunk } from '@/domain/long-work';
-import { sumOf } from '@/domain/money';
-import { zipWriter } from '../zip-writer';
+import { lastEntryIn } from '@/data/backup/compare';
+import { forgetPhoneSettings } from '@/data/backup/replace';
+import { readTables, SCHEMA_VERSION } from '@/data/backup/tables';
+import type { Database } from '@/data/db/database';
+import type { SqlValue } from '@/data/db/driver';
+import { sumOf } from '@/domain/base/amounts';
+import type { Task, WriteChunk } from '@/domain/base/long-work';
+import { zipWriter } from '@/exchange/zip/zip-writer';
 import { chunkName, imageIn, imageName, MANIFEST, writeManifest, type Contents } from './format';
 
 /** A chunk is packed in one go, so its size sets the longest pause. */
 const CHUNK_CHARACTERS = 128 * 1024;
 
 /** The settings to store once a backup is in the owner's hands. */
-export interface Covered {
+export interface BackupCoverage {
   lastBackupAt: number;
   lastBackupEntry: number;
 }
@@ -23,7 +23,7 @@ export function writeBackup(
   write: WriteChunk,
   now: number,
   task: Task,
-): Promise<Covered> {
+): Promise<BackupCoverage> {
   return database.snapshot(async (copy) => {
     await forgetPhoneSettings(copy);
     const zip = zipWriter(write, now);

@@ -1,12 +1,12 @@
-import type { Db } from '@/data/database';
-import type { listFilings } from '@/data/filers';
-import { readGstReturn } from '@/data/filings';
-import { readRegister } from '@/data/register';
-import { monthOf, type Period } from '@/domain/dates';
-import type { Filing } from '@/domain/gst-return';
-import type { Task, WriteChunk } from '@/domain/long-work';
-import { csvForExcel, csvRupees, type CsvCell } from '../csv';
-import { zipWriter } from '../zip-writer';
+import type { Db } from '@/data/db/database';
+import type { listFilings } from '@/data/reports/filers';
+import { readGstReturn } from '@/data/reports/filings';
+import { readRegister } from '@/data/reports/register';
+import { monthOf, type Period } from '@/domain/base/dates';
+import type { Task, WriteChunk } from '@/domain/base/long-work';
+import type { Filing } from '@/domain/gst/gst-return';
+import { csvForExcel, csvRupees, type CsvCell } from '@/exchange/sheets/csv';
+import { zipWriter } from '@/exchange/zip/zip-writer';
 import { gstr1CsvFiles } from './gstr1-csv';
 import { gstr1Json } from './gstr1-json';
 import { csvDate, returnMonth } from './portal-values';
@@ -31,7 +31,7 @@ const SUMMARY_HEADINGS = [
 ];
 
 interface Contents {
-  companyId: string;
+  businessId: string;
   filings: Awaited<ReturnType<typeof listFilings>>;
   now: number;
 }
@@ -39,7 +39,7 @@ interface Contents {
 /** A register and a GSTR-1 for each return period, and one sheet of turnover. It holds one period at a time. */
 export async function writeAccountantZip(
   db: Db,
-  { companyId, filings, now }: Contents,
+  { businessId, filings, now }: Contents,
   write: WriteChunk,
   task: Task,
 ) {
@@ -49,7 +49,7 @@ export async function writeAccountantZip(
   for (const [index, { period, gstins }] of filings.entries()) {
     const progress = (done: number) => task.progress((index + done) / filings.length);
     const folder = filings.length > 1 ? `${monthsName(period)}/` : '';
-    const register = await readRegister(db, companyId, period);
+    const register = await readRegister(db, businessId, period);
     await progress(0.3);
     zip.add(`${folder}sales-register.csv`, registerCsv(register));
     await progress(0.7);

@@ -1,13 +1,13 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { listBills } from '@/data/bill-list';
-import { listFilings } from '@/data/filers';
-import { listProblems, readGstReturn } from '@/data/filings';
-import { readReport } from '@/data/reports';
-import { cancelBill, correctBill } from '@/data/save-bill';
-import { taxOf } from '@/domain/gst';
-import { sumOf } from '@/domain/money';
-import { monthsFrom } from '@/domain/periods';
+import { listFilings } from '@/data/reports/filers';
+import { listProblems, readGstReturn } from '@/data/reports/filings';
+import { readReport } from '@/data/reports/reports';
+import { listBills } from '@/data/sales/bill-list';
+import { cancelBill, correctBill } from '@/data/sales/save-bill';
+import { sumOf } from '@/domain/base/amounts';
+import { monthsFrom } from '@/domain/base/periods';
+import { taxOf } from '@/domain/gst/tax';
 import { aLine, COMPOSITION, UNREGISTERED } from '@test/support/bills';
 import { noonOn, TestShop } from '@test/support/shop';
 import { liveShopDays } from '@test/support/shop-days';
@@ -34,8 +34,8 @@ const json = async (shop, period) =>
 
 async function accountantFiles(shop, period) {
   const chunks = [];
-  const filings = await shop.read((db) => listFilings(db, shop.companyId, period));
-  const contents = { companyId: shop.companyId, filings, now: shop.now };
+  const filings = await shop.read((db) => listFilings(db, shop.businessId, period));
+  const contents = { businessId: shop.businessId, filings, now: shop.now };
   await shop.read((db) => writeAccountantZip(db, contents, (bytes) => chunks.push(bytes), { progress() {} }));
   const files = Object.entries(unzipSync(Buffer.concat(chunks)));
   return Object.fromEntries(files.map(([name, bytes]) => [name, Buffer.from(bytes).toString()]));
@@ -190,7 +190,7 @@ test('a bill of exactly ₹1,00,000 is summed, and one a rupee above is listed, 
 test('numbers that were skipped are not filed as issued', async () => {
   const shop = await TestShop.open();
   await shop.bill();
-  await shop.changeCompany({ nextNumber: 501 });
+  await shop.changeBusiness({ nextNumber: 501 });
   await shop.bill();
   await shop.bill();
   expect((await json(shop, JANUARY)).doc_issue.doc_det[0].docs).toMatchObject([
@@ -222,13 +222,13 @@ test('a buyer’s GSTIN that was mistyped in its state is mended, if the place o
   expect((await json(shop, JANUARY)).b2b).toMatchObject([{ ctin: '29ABCDE1234F1ZW' }]);
 });
 
-test('a number that two companies gave out under one GSTIN is found', async () => {
+test('a number that two businesses gave out under one GSTIN is found', async () => {
   const shop = await TestShop.open();
   const sale = { ...REGISTERED, lines: [line(1, 10, 5, '0902')] };
   await shop.bill(sale);
-  shop.companyId = await shop.addCompany({ gstin: '27AAAAA0000A1Z5' });
+  shop.businessId = await shop.addBusiness({ gstin: '27AAAAA0000A1Z5' });
   await shop.bill(sale);
-  await shop.changeCompany({ gstin: GSTIN, billPrefix: 'B' });
+  await shop.changeBusiness({ gstin: GSTIN, billPrefix: 'B' });
   const { bills } = await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]));
   expect(bills).toMatchObject([{ number: 'TC-0001', repeated: true }]);
 });
@@ -245,12 +245,12 @@ test('a bill wholly at 0% and its note are only nil supplies', async () => {
   });
 });
 
-test('a return takes every company of its GSTIN, and nothing from before registration', async () => {
+test('a return takes every business of its GSTIN, and nothing from before registration', async () => {
   const shop = await TestShop.open(UNREGISTERED);
   await shop.bill();
-  await shop.changeCompany({ gstin: GSTIN, stateCode: '27', scheme: 'regular' });
+  await shop.changeBusiness({ gstin: GSTIN, stateCode: '27', scheme: 'regular' });
   await shop.bill();
-  shop.companyId = await shop.addCompany({ billPrefix: 'B' });
+  shop.businessId = await shop.addBusiness({ billPrefix: 'B' });
   await shop.bill();
   const filed = await json(shop, monthsFrom(2027, 1, 3));
   expect(filed).toMatchObject({ fp: '032027', b2cs: [{ txval: 30 }] });
@@ -260,11 +260,11 @@ test('a return takes every company of its GSTIN, and nothing from before registr
 test('a GSTIN that was entered by mistake sends no other business’s bills to the accountant', async () => {
   const shop = await TestShop.open();
   await shop.bill();
-  shop.companyId = await shop.addCompany({ billPrefix: 'B' });
+  shop.businessId = await shop.addBusiness({ billPrefix: 'B' });
   const numbers = (files) => records(files['sales-register.csv']).map((row) => row.Number);
   expect(numbers(await accountantFiles(shop, JANUARY))).toEqual(['TC-0001']);
 
-  await shop.changeCompany({ gstin: '27ABCDE1234F1Z0' });
+  await shop.changeBusiness({ gstin: '27ABCDE1234F1Z0' });
   await shop.bill();
   const files = await accountantFiles(shop, JANUARY);
   expect(numbers(files)).toEqual(['B-0001']);
@@ -302,7 +302,7 @@ test('the seller’s own mistyped GSTIN is found, and once it is put right its b
   const problems = await shop.read((db) => listProblems(db, [{ gstin, period: JANUARY }]));
   expect(problems).toEqual({ ownGstins: [gstin], bills: [], none: false });
 
-  await shop.changeCompany({ gstin: GSTIN });
+  await shop.changeBusiness({ gstin: GSTIN });
   await shop.bill();
   expect(await json(shop, JANUARY)).toMatchObject({ gstin: GSTIN, b2cs: [{ txval: 30 }] });
   expect(Object.keys(await accountantFiles(shop, JANUARY)).join()).not.toContain(gstin);
@@ -340,7 +340,7 @@ test.each([1, 2, 3])(
     const add = (rows, ...fields) => sumOf(rows, (row) => sumOf(fields, (field) => paise(row[field])));
 
     for (const period of [JANUARY, monthsFrom(2027, 2)]) {
-      const report = await shop.read((db) => readReport(db, shop.companyId, period));
+      const report = await shop.read((db) => readReport(db, shop.businessId, period));
       const expected = {
         taxable: sumOf(report.taxes, (row) => row.taxable),
         tax: sumOf(report.taxes, taxOf),
@@ -379,7 +379,7 @@ test.each([1, 2, 3])(
       for (let page = { next: null, rows: null }; !page.rows || page.next; behind.push(...page.rows)) {
         const { next } = page;
         page = await shop.read((db) =>
-          listBills(db, { companyId: shop.companyId, period, status: 'sales' }, next),
+          listBills(db, { businessId: shop.businessId, period, status: 'sales' }, next),
         );
       }
       expect(sumOf(behind, (row) => (row.kind === 'bill' ? 1 : -1) * row.grandTotal)).toBe(report.net);

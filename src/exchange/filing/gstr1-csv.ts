@@ -1,7 +1,8 @@
 // The files that GSTN's offline tool imports. Its headings and spellings are its own, in any language.
-import { totalOf } from '@/domain/gst';
-import type { GstReturn, UnitCode } from '@/domain/gst-return';
-import { csvRupees as rupees, csvText, type CsvCell } from '../csv';
+import type { GstReturn, UnitCode } from '@/domain/gst/gst-return';
+import { totalOf } from '@/domain/gst/tax';
+import { KIND_RULES } from '@/domain/sales/kinds';
+import { csvRupees as rupees, csvText, type CsvCell } from '@/exchange/sheets/csv';
 import { csvDate, csvPlace, description, percent, quantity, type Document } from './portal-values';
 
 const UNITS: Record<UnitCode, string> = {
@@ -112,7 +113,8 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
     'hsn(b2b)': gst.hsnB2b.map(hsnRow),
     'hsn(b2c)': gst.hsnB2c.map(hsnRow),
     docs: gst.series.map(({ kind, first, last, count, cancelled }) => ({
-      'Nature of Document': kind === 'bill' ? 'Invoices for outward supply' : 'Credit Note',
+      'Nature of Document':
+        KIND_RULES[kind].filedAs === 'invoice' ? 'Invoices for outward supply' : 'Credit Note',
       'Sr. No. From': first,
       'Sr. No. To': last,
       'Total Number': count,

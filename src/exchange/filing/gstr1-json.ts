@@ -1,8 +1,8 @@
-import { formatDayFirst } from '@/domain/dates';
-import { groupsOf } from '@/domain/groups';
-import type { TaxParts } from '@/domain/gst';
-import type { GstReturn } from '@/domain/gst-return';
-import { RUPEE } from '@/domain/money';
+import { RUPEE } from '@/domain/base/amounts';
+import { formatDayFirst } from '@/domain/base/dates';
+import { groupsOf } from '@/domain/base/groups';
+import type { GstReturn } from '@/domain/gst/gst-return';
+import type { TaxParts } from '@/domain/gst/tax';
 import { description, percent, quantity, returnMonth, type Document } from './portal-values';
 
 const DOCUMENT_NUMBERS = { bill: 1, creditNote: 5 };

@@ -1,9 +1,9 @@
 // Single values, written as the GST portal and its offline tool want them.
-import type { Day } from '@/domain/dates';
-import type { GstReturn } from '@/domain/gst-return';
-import { ONE_UNIT } from '@/domain/money';
-import { STATES, type StateCode } from '@/domain/states';
-import { firstCharacters } from '@/domain/text';
+import { ONE_UNIT } from '@/domain/base/amounts';
+import type { Day } from '@/domain/base/dates';
+import { firstCharacters } from '@/domain/base/text';
+import type { GstReturn } from '@/domain/gst/gst-return';
+import { STATES, type StateCode } from '@/domain/gst/states';
 
 /** A bill or a credit note that a return lists by itself. */
 export type Document = GstReturn['b2b'][number];

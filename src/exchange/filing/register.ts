@@ -1,7 +1,8 @@
-import type { RegisterRow } from '@/data/register';
-import { addTax } from '@/domain/gst';
-import { sumOf } from '@/domain/money';
-import { csvForExcel, csvRupees, type CsvCell } from '../csv';
+import type { RegisterRow } from '@/data/reports/register';
+import { sumOf } from '@/domain/base/amounts';
+import { addTax } from '@/domain/gst/tax';
+import { rulesOf } from '@/domain/sales/kinds';
+import { csvForExcel, csvRupees, type CsvCell } from '@/exchange/sheets/csv';
 import { csvDate, csvPlace, percent } from './portal-values';
 
 /** What the register and the turnover both add up, by heading. */
@@ -34,7 +35,7 @@ const HEADINGS = [
 /** A document's own figures stand on its first row alone, so that every column can be summed. */
 function counting(rows: RegisterRow[]) {
   return rows.map((row, index) => {
-    const sign = row.kind === 'bill' ? 1 : -1;
+    const sign = rulesOf(row).sales;
     const own = row.status === 'final' && row.id !== rows[index - 1]?.id ? sign : 0;
     const { taxable, ...tax } = addTax(row.status === 'final' ? [row] : []);
     const refund = row.plainRefund ? taxable : 0;
@@ -53,7 +54,7 @@ export function registerCsv(rows: RegisterRow[]): string {
   const lines = counting(rows).map(({ row, figures }): CsvCell[] => [
     csvDate(row.date),
     row.number,
-    row.kind === 'bill' ? 'Bill' : 'Credit note',
+    rulesOf(row).isReturn ? 'Credit note' : 'Bill',
     row.status === 'final' ? 'Issued' : 'Cancelled',
     row.against,
     row.customerName,

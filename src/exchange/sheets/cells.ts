@@ -1,12 +1,13 @@
 // A cell's value, however people and other apps spell it.
-import { parseBarcode } from '@/domain/barcode';
-import { AppError, attempt } from '@/domain/errors';
-import { parseHsn, within } from '@/domain/fields';
-import { GST_RATES } from '@/domain/gst';
-import { MAX_LENGTH } from '@/domain/limits';
-import { latinDigits, searchKey, tidyLine } from '@/domain/text';
-import { parseAmount } from '@/domain/typed-numbers';
-import { gstUnitOf } from '@/domain/units';
+import { AppError, attempt } from '@/domain/base/errors';
+import { within } from '@/domain/base/fields';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { latinDigits, searchKey, tidyLine } from '@/domain/base/text';
+import { parseAmount } from '@/domain/base/typed-numbers';
+import { parseHsn } from '@/domain/gst/fields';
+import { GST_RATES } from '@/domain/gst/tax';
+import { parseBarcode } from '@/domain/products/barcode';
+import { gstUnitOf } from '@/domain/products/units';
 import type { Cell } from './sheet';
 
 const LONGEST_FIGURE = 80;

@@ -1,6 +1,6 @@
 // Which row of a sheet has the headings, and what each column means.
-import type { ErrorCode } from '@/domain/errors';
-import { either, headingKey, isAmong } from '@/domain/price-list-headings';
+import type { ErrorCode } from '@/domain/base/errors';
+import { either, headingKey, isAmong } from '@/domain/scanning/price-list-headings';
 import { HEADING_ROWS, MAX_COLUMNS, type Cell } from './sheet';
 
 export type Columns<Role extends string> = Partial<Record<Role, number>>;

@@ -1,6 +1,6 @@
-import { AppError, attempt } from '@/domain/errors';
-import type { Task } from '@/domain/long-work';
-import { tidyLine } from '@/domain/text';
+import { AppError, attempt } from '@/domain/base/errors';
+import type { Task } from '@/domain/base/long-work';
+import { tidyLine } from '@/domain/base/text';
 import type { Layout, ListKind, SheetRow } from './layout';
 import { checkRowCount, isBlank, type Cell, type Sheet } from './sheet';
 import { tableRows } from './table-rows';

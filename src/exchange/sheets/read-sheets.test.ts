@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { AppError } from '@/domain/errors';
+import { AppError } from '@/domain/base/errors';
+import { productList } from '@/exchange/lists/product-list';
 import { unwatched } from '@test/support/backups';
 import { readCustomers, readProducts, workbook } from '@test/support/sheets';
-import { productList } from './product-list';
 import { readSheets } from './read-sheets';
 
 const CLEAN = 'Name,Price,GST\nTea,15,5\n"Cable, 1 m","1,199",18\n';

@@ -1,5 +1,5 @@
-import { AppError } from '@/domain/errors';
-import type { ReadableFile, Task } from '@/domain/long-work';
+import { AppError } from '@/domain/base/errors';
+import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { findLayout, type ListHeadings } from './layout';
 import { isBlank, MAX_FILE_BYTES, type Sheet } from './sheet';
 import { readTextSheet } from './text-sheet';

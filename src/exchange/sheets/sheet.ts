@@ -1,4 +1,4 @@
-import { AppError } from '@/domain/errors';
+import { AppError } from '@/domain/base/errors';
 
 /** Only a workbook has numbers, and nothing about those is ambiguous. An empty cell is blank text. */
 export type Cell = string | number;

@@ -1,5 +1,5 @@
 // Which rows of a sheet are its list, among totals, repeated headings and other tables.
-import { either, headingKey } from '@/domain/price-list-headings';
+import { either, headingKey } from '@/domain/scanning/price-list-headings';
 import { headingKeys, matchColumns, type Columns, type Layout, type ListHeadings } from './layout';
 import { isBlank, type Cell } from './sheet';
 

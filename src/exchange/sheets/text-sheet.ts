@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
-import { AppError } from '@/domain/errors';
-import { unescaped } from '../csv';
+import { AppError } from '@/domain/base/errors';
+import { unescaped } from './csv';
 import { checkRowCount, HEADING_ROWS, isBlank, LAST_ROW, type Sheet } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];

@@ -1,9 +1,9 @@
 // The cells of an .xlsx. read-excel-file unpacks in a Worker, which a phone lacks, and reads a sheet in one
 // stretch that can show no progress and apply no limit.
-import { AppError } from '@/domain/errors';
-import { partOf, type ReadableFile, type Task } from '@/domain/long-work';
-import { sumOf } from '@/domain/money';
-import { openZip, ZipError, type ZipEntry } from '../zip-reader';
+import { sumOf } from '@/domain/base/amounts';
+import { AppError } from '@/domain/base/errors';
+import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
+import { openZip, ZipError, type ZipEntry } from '@/exchange/zip/zip-reader';
 import {
   checkRowCount,
   HEADING_ROWS,

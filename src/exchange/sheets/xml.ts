@@ -1,6 +1,6 @@
 import { DecodeUTF8 } from 'fflate';
 import { Parser } from 'htmlparser2';
-import type { Task } from '@/domain/long-work';
+import type { Task } from '@/domain/base/long-work';
 
 const PIECE_BYTES = 64 * 1024;
 

@@ -1,10 +1,4 @@
-import type { BackupRefusal } from '@/domain/errors';
-
-export const progress = {
-  done: '{{percent}}% done. Keep the app open.',
-  finishing: 'Finishing. Keep the app open.',
-  stopping: 'Stopping…',
-};
+import type { BackupRefusal } from '@/domain/base/errors';
 
 const refusals: Record<BackupRefusal, string> = {
   backupForeign: 'Backup not recognised',
@@ -88,4 +82,59 @@ export const backup = {
   keepData: 'Keep as it is',
   undoing: 'Undoing the import',
   undone: 'Import undone',
+};
+export const safety = {
+  lacks_one: '{{bills}} bill not backed\u00a0up',
+  lacks_other: '{{bills}} bills not backed\u00a0up',
+  age: {
+    today: 'today, {{time}}',
+    yesterday: 'yesterday, {{time}}',
+    daysAgo: '{{days}} days ago, {{day}}',
+  },
+  daily: {
+    title: 'Daily backup',
+    off: 'Off. Choose a folder once, and it is made each day.',
+    on: 'On. The last 7 are kept.',
+    onIn: 'On, in “{{name}}”. The last 7 are kept.',
+    writing: 'Backing up. You can go on billing.',
+    lost: 'The daily backup has lost access to its folder.',
+    failed: 'The daily backup could not be written. Free some space, or choose another folder.',
+    damaged: 'No backup can be made: part of the data on this phone is damaged. Restore your latest backup.',
+    notCarried: 'Daily backup is not on yet on this phone.',
+    turnOn: 'Turn it on',
+    explain:
+      'Each day that you open the app, it puts a backup in your folder. The last 7 are kept.\n\nA folder on this phone is lost with the phone. Choose one that is copied elsewhere, such as to your Drive. A memory card helps if the phone breaks.',
+    choose: 'Choose folder',
+    written: 'Backup written and checked',
+    fix: 'Fix it',
+    reconnect: 'Allow the folder again',
+    now: 'Back up now',
+    restore: 'Restore from this folder',
+    change: 'Choose another folder',
+    turnOff: 'Turn off',
+    turnedOff: 'Daily backup is off. Its files stay in the folder.',
+    searching: 'Looking for backups',
+    found_one: 'This folder already has a backup',
+    found_other: 'This folder already has {{count}} backups',
+    foundBody: 'You can restore from here, now or later. The app never deletes what it finds.',
+    seeThem: 'Choose one to restore',
+    which: 'Restore which backup?',
+    own: 'Daily backup of this phone',
+    other: 'Found in the folder',
+    noneFound: 'There is no backup in this folder.',
+  },
+  lock: {
+    title: 'App lock',
+    hint: 'Asks for the phone’s fingerprint or PIN at start, and after 5 minutes away.',
+    prompt: 'Unlock Paperless Billing',
+    locked: 'Paperless Billing is locked.',
+    unlock: 'Unlock',
+    wayIn:
+      'Use the phone’s fingerprint or PIN. If neither works here, remove the screen lock in the phone’s settings, and the app opens.',
+    lockout: 'Too many tries. Lock the phone, open it with its PIN, and try again.',
+    fault: 'The phone could not check who you are. Please try again.',
+    openedAnyway: 'The phone cannot check who you are, so the app has opened.',
+    gone: 'App lock is off, because this phone has no screen lock.',
+    notTurnedOn: 'The phone could not check who you are, so App lock stays off.',
+  },
 };

@@ -1,3 +1,8 @@
+export const progress = {
+  done: '{{percent}}% done. Keep the app open.',
+  finishing: 'Finishing. Keep the app open.',
+  stopping: 'Stopping…',
+};
 export const common = {
   appName: 'Paperless Billing',
   save: 'Save',
@@ -43,19 +48,19 @@ export const calendar = {
   pm: '{{time}} pm',
 };
 
-export const item = {
-  name: 'Name',
-  price: 'Price',
-  unit: 'Unit',
-  gstRate: 'GST rate',
-  hsn: 'HSN/SAC code',
-  priceMode: 'GST on this price',
-  followsBill: 'As the bill says',
-  mrp: 'MRP, includes GST',
-  gstExtra: 'GST extra',
-  gst: 'GST {{rate}}',
-  gstIncluded: 'incl. GST {{rate}}',
-  gstNotChosen: 'GST not chosen',
-  per: 'per {{unit}}',
-  hsnOf: 'HSN/SAC code of {{name}}',
+export const periods = {
+  title: 'Period',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  thisWeek: 'This week',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
+  thisQuarter: 'This quarter',
+  lastQuarter: 'Last quarter',
+  thisYear: 'This financial year',
+  lastYear: 'Last financial year',
+  other: 'Other period',
+  dates: 'Choose the dates',
+  from: 'First day',
+  to: 'Last day',
 };

@@ -1,6 +1,6 @@
-import type { ErrorCode } from '@/domain/errors';
+import type { ErrorCode } from '@/domain/base/errors';
 import { backupErrors } from './backup';
-import { sheetErrors } from './sheets';
+import { sheetErrors } from './importing';
 
 export const errors: Record<ErrorCode, string> = {
   required: 'Fill this in.',
@@ -32,8 +32,8 @@ export const errors: Record<ErrorCode, string> = {
   nextNumberInvalid: 'Type a whole number, 1 or more.',
   nextNumberUsed: '{{number}} is already used. Start from {{next}} or higher.',
   numberTooLong: 'A bill number can have at most 16 characters. Shorten the prefix or the number.',
-  companyHasBills: 'This business has bills, so it can only be archived.',
-  lastCompany: 'This is your only business. Add another one first.',
+  businessHasBills: 'This business has bills, so it can only be archived.',
+  lastBusiness: 'This is your only business. Add another one first.',
 
   noLines: 'Add at least one item.',
   tooManyLines: 'A bill can have at most 500 items. Start another bill.',

@@ -1,18 +1,20 @@
 import { toCurrency } from 'to-words/en-IN';
-import { STATES } from '@/domain/states';
-import { backup, progress } from './backup';
-import { bills, editor, preview } from './bills';
-import { barcode, camera } from './camera';
-import { calendar, common, item, tabs } from './common';
-import { company, products, settings, welcome } from './shop';
-import { document, printing } from './document';
+import { STATES } from '@/domain/gst/states';
+import { backup, safety } from './backup';
+import { bills, filters } from './bills';
+import { business, settings, welcome } from './business';
+import { calendar, common, periods, progress, tabs } from './common';
+import { account, customers } from './customers';
+import { document } from './document';
+import { counter, editor, estimates } from './editor';
 import { errors } from './errors';
-import { account, counter, customers, pay, periods } from './money';
-import { estimates, filters, reports, returns } from './reports';
-import { priceList } from './price-list';
+import { sheets } from './importing';
+import { pay } from './payments';
+import { preview, printing, returns } from './preview';
+import { item, products } from './products';
 import { recovery } from './recovery';
-import { safety } from './safety';
-import { sheets } from './sheets';
+import { reports } from './reports';
+import { barcode, camera, priceList } from './scanning';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
@@ -24,7 +26,7 @@ export const words = {
   calendar,
   camera,
   common,
-  company,
+  business,
   counter,
   customers,
   document,

@@ -1,45 +1,3 @@
-export const returns = {
-  items: 'Return items',
-  title: 'Return on {{number}}',
-  what: 'What is credited',
-  byQuantity: 'Items came back',
-  byAmount: 'Lower the price',
-  everything: 'Return everything',
-  left: 'Up to {{most}}',
-  leftWithGst: 'Up to {{most}}, with GST',
-  soldAt: 'sold at {{rate}}',
-  quantityOf: 'Returned: {{name}}',
-  amountOf: 'Amount off {{name}}',
-  less: 'Return one less {{name}}',
-  more: 'Return one more {{name}}',
-  reason: 'Reason',
-  credit: 'Credit',
-  offDue: 'Off the due',
-  toGiveBack: 'To give back',
-  save: 'Make credit note',
-  late: 'It is too late for a credit note to lower the GST on this bill, so this is a plain refund.',
-  allReturned: 'Everything on this bill has been returned.',
-  instead: 'Make a credit note instead',
-  cancelNote: 'Cancel credit note',
-  cancelNoteBody: 'It keeps its number and counts in no total. Its amount is owed on the bill again.',
-  openBill: 'Open bill {{number}}',
-  sequel: {
-    bill: 'Billed as {{number}}',
-    creditNote: 'Credit note {{number}}',
-    estimate: 'Estimate {{number}}',
-  },
-};
-
-export const estimates = {
-  new: 'New estimate',
-  instead: 'Make an estimate instead',
-  switch: 'Estimate, not a bill',
-  hint: 'It counts in no total, and can become a bill later.',
-  makeBill: 'Make bill',
-  cancel: 'Cancel estimate',
-  billed: 'Estimate, billed',
-};
-
 export const reports = {
   title: 'Reports',
   empty: 'No bills or payments in this period.',
@@ -74,7 +32,7 @@ export const reports = {
   problemsTitle: 'Mend these first',
   problemsBody: 'The GST portal would reject these. Tap one to put it right. No amount changes.',
   readyTitle: 'Ready to export',
-  allMended: 'Everything is in order now.',
+  allFixed: 'Everything is in order now.',
   lacksHsn: 'HSN/SAC code missing',
   mistyped: 'GSTIN looks mistyped',
   ownMistyped: 'Your own GSTIN looks mistyped',
@@ -82,24 +40,5 @@ export const reports = {
   exportAnyway: 'Export anyway',
   onEarlierBills:
     'Some bills were made under this mistyped GSTIN, as if from another state. Cancel and duplicate them, or tell your accountant.',
-  repeated: 'Another of your companies gave out this number too. Cancel one of the two and duplicate it.',
-};
-
-export const filters = {
-  title: 'Filter bills',
-  byDate: 'Only some dates',
-  status: 'Status',
-  show: 'Show bills',
-  clear: 'Clear filter',
-  none: 'No bills match.',
-  statuses: {
-    all: 'All',
-    sales: 'Sales',
-    paid: 'Paid',
-    due: 'Due',
-    unmarked: 'Unmarked',
-    cancelled: 'Cancelled',
-    creditNote: 'Credit notes',
-    estimate: 'Estimates',
-  },
+  repeated: 'Another of your businesses gave out this number too. Cancel one of the two and duplicate it.',
 };

@@ -1,1 +1,0 @@
-export { BehindScreen as default } from '@/screens/reports/behind-screen';

@@ -1,0 +1,1 @@
+export { BusinessScreen as default } from '@/features/business/business-screen';

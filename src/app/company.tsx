@@ -1,1 +1,0 @@
-export { CompanyScreen as default } from '@/screens/company/company-screen';

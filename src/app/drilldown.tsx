@@ -1,0 +1,1 @@
+export { DrilldownScreen as default } from '@/features/reports/drilldown-screen';

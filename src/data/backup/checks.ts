@@ -1,0 +1,176 @@
+// What the constraints of one row cannot see. Each check is one query, so it holds no rows in memory.
+import { and, eq, getTableName, gt, is, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { alias, getTableConfig, SQLiteTable, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { getSettings } from '@/data/business/settings';
+import type { Db } from '@/data/db/database';
+import { isPayable, isReturn, ofKinds } from '@/data/sales/kind-sql';
+import * as schema from '@/data/schema';
+import { AppError } from '@/domain/base/errors';
+import type { Task } from '@/domain/base/long-work';
+import { blankDraft } from '@/domain/sales/draft';
+import { invalid, quoted } from './tables';
+
+const { billLines, bills, businesses, customers, drafts, payments, receivables, series } = schema;
+const TABLES = Object.values<unknown>(schema)
+  .filter((value) => is(value, SQLiteTable))
+  .map((table) => getTableConfig(table));
+
+/** Refuses data that the app could not have written. */
+export async function checkConsistent(db: Db, task: Task): Promise<void> {
+  const checks = [
+    checkValues,
+    checkDates,
+    checkLines,
+    checkPricing,
+    checkDrafts,
+    checkPayments,
+    checkOwed,
+    checkBalances,
+    checkSeries,
+    checkActiveBusiness,
+  ];
+  for (const [index, check] of checks.entries()) {
+    await task.progress(index / checks.length);
+    await check(db);
+  }
+}
+
+/** A column that the schema declares as JSON, as a flag or as one of a list must hold just that. */
+async function checkValues({ driver }: Db) {
+  for (const { name, columns } of TABLES) {
+    const faults = columns.flatMap(({ name: columnName, dataType, enumValues }) => {
+      const column = quoted(columnName);
+      if (dataType === 'boolean') return `${column} not in (0, 1)`;
+      if (dataType === 'json')
+        return `(${column} is not null and not (json_valid(${column}) and ${column} glob '[[{]*'))`;
+      return enumValues?.length
+        ? `${column} not in (${enumValues.map((value: string) => `'${value}'`).join()})`
+        : [];
+    });
+    if (faults.length === 0) continue;
+    const bad = await driver.query(`select 1 from ${quoted(name)} where ${faults.join(' or ')} limit 1`, []);
+    if (bad.length > 0) throw invalid(name);
+  }
+}
+
+async function refuseWhere(db: Db, table: SQLiteTable, fault: SQL) {
+  if ((await db.$count(table, fault)) > 0) throw invalid(getTableName(table));
+}
+
+/** Reports go by these, and would leave out a row whose date is no date. */
+async function checkDates(db: Db) {
+  for (const table of [bills, payments]) {
+    await refuseWhere(db, table, sql`date(${table.date}, '+0 days') is not ${table.date}`);
+  }
+}
+
+async function refuseBillWhere(db: Db, fault: SQL) {
+  const bill = await db.select({ number: bills.number }).from(bills).where(fault).limit(1).get();
+  if (bill) throw new AppError('backupTotals', { params: bill });
+}
+
+/** A bill without lines has null sums, and so is refused too. */
+function checkLines(db: Db) {
+  const { gross, inclusive, taxable, cgst, sgst, igst } = billLines;
+  const discount = sql`${gross} - ${taxable} - ${inclusive} * (${cgst} + ${sgst} + ${igst})`;
+  return refuseBillWhere(
+    db,
+    sql`(${bills.subtotal}, ${bills.discountTotal}, ${bills.taxableTotal}, ${bills.cgst}, ${bills.sgst}, ${bills.igst}) is not
+      (select sum(${gross}), sum(${discount}), sum(${taxable}), sum(${cgst}), sum(${sgst}), sum(${igst})
+       from ${billLines} where ${billLines.billId} = ${bills.id})`,
+  );
+}
+
+/** Each line multiplies out, and its tax is at its rate and under the bill's heads. A note's tax follows its bill's. */
+function checkPricing(db: Db) {
+  const { qtyMilli, ratePaise, worthPaise, gross, gstBp, taxable, cgst, sgst, igst } = billLines;
+  const taxAmiss = sql`abs(${cgst} + ${sgst} + ${igst} - ${taxable} * ifnull(${gstBp}, 0) / 1e4) > 2`;
+  return refuseBillWhere(
+    db,
+    sql`exists (select 1 from ${billLines} where ${billLines.billId} = ${bills.id} and (
+      abs(${gross} - ifnull(${worthPaise}, ${qtyMilli} * ${ratePaise} / 1e3)) > 1
+      or not ${isReturn} and ${taxAmiss}
+      or iif(${bills.interState}, ${cgst}, ${igst}) <> 0))`,
+  );
+}
+
+/** The Bills tab prices every draft, so one that is no draft would keep it from opening. */
+async function checkDrafts(db: Db) {
+  const stored = await db.select().from(drafts).innerJoin(businesses, eq(businesses.id, drafts.businessId));
+  for (const {
+    drafts: { id, draft },
+    companies: business,
+  } of stored) {
+    const isWhole =
+      Object.keys(blankDraft(id, business)).every((key) => key in draft) && Array.isArray(draft.lines);
+    if (!isWhole || draft.id !== id || !draft.lines.every((line) => typeof line?.name === 'string'))
+      throw invalid('drafts');
+  }
+}
+
+function checkPayments(db: Db) {
+  const differs = (column: AnySQLiteColumn, means: typeof payments.$inferSelect.means) =>
+    sql`${column} <> total(${payments.amount}) filter (where ${payments.means} = ${means})`;
+  const fault = or(
+    differs(bills.paidCash, 'cash'),
+    differs(bills.paidUpi, 'upi'),
+    differs(bills.waived, 'waiver'),
+  );
+  return refuseBillWhere(db, sql`(select ${fault} from ${payments} where ${payments.billId} = ${bills.id})`);
+}
+
+/** A credit note's round-off also makes up for that of the notes before it, so it may pass half a rupee. */
+function checkOwed(db: Db) {
+  const { status, roundOff, grandTotal, credited, paidCash, paidUpi, waived, settled, owed } = bills;
+  const note = alias(bills, 'note');
+  const notes = db
+    .select({ total: sql`total(${note.grandTotal})` })
+    .from(note)
+    .where(
+      and(
+        eq(note.parentId, bills.id),
+        ofKinds((rules) => rules.isReturn, note.kind),
+        eq(note.status, 'final'),
+      ),
+    );
+  const payable = sql`(${isPayable} and ${status} = 'final') * (${grandTotal} - ${credited})`;
+  return refuseBillWhere(
+    db,
+    sql`not ${isReturn} and abs(${roundOff}) > 50
+      or ${isPayable} and ${owed} <> ${payable} - ${paidCash} - ${paidUpi} - ${waived} - ${settled}
+      or ${credited} <> ${notes}`,
+  );
+}
+
+/** Each customer's figures follow from their bills and payments, and the sum to collect from those. */
+async function checkBalances(db: Db) {
+  const { id, opening, account, balance } = customers;
+  const paid = sql`(select total(${payments.amount}) from ${payments} where ${payments.customerId} = ${id})`;
+  await refuseWhere(
+    db,
+    customers,
+    sql`(${paid} - ${opening} - ${account}, ${balance} + ${account}) is not
+      (select total(${bills.settled}), total(${bills.owed}) filter (where ${bills.payLater} and ${bills.owed} > 0)
+       from ${bills} where ${bills.customerId} = ${id})`,
+  );
+  const toCollect = sql`(select total(${receivables.total}) from ${receivables} where ${receivables.businessId} = ${businesses.id})`;
+  const dues = sql`(select total(max(${balance}, 0)) from ${customers} where ${customers.businessId} = ${businesses.id})`;
+  await refuseWhere(db, businesses, ne(toCollect, dues));
+}
+
+/** Otherwise the next bill would take a number that is in use. */
+async function checkSeries(db: Db) {
+  const beyond = await db
+    .select({ entry: bills.entry })
+    .from(bills)
+    .leftJoin(series, and(eq(series.businessId, bills.businessId), eq(series.name, bills.series)))
+    .where(or(isNull(series.highestUsed), gt(bills.seq, series.highestUsed)))
+    .limit(1)
+    .get();
+  if (beyond) throw invalid('series');
+  await refuseWhere(db, bills, sql`${bills.number} <> ${bills.series} || printf('%04d', ${bills.seq})`);
+}
+
+async function checkActiveBusiness(db: Db) {
+  if (!(await getSettings(db)).activeBusinessId) throw invalid('settings');
+}

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import type { Db, Moment, Tx } from '@/data/db/database';
+import { images } from '@/data/schema';
+import { isWholePng } from '@/domain/base/images';
+
+/** Null when there is no picture, or when it is missing or unreadable. */
+export async function readImage(db: Db, id: string | null): Promise<string | null> {
+  const image = id ? await db.select().from(images).where(eq(images.id, id)).get() : undefined;
+  return image && isWholePng(image.dataUri) ? image.dataUri : null;
+}
+
+/** Gives the id under which the picture is kept, which stays `currentId` if it has not changed. */
+export async function storeImage(
+  tx: Tx,
+  {
+    businessId,
+    currentId,
+    dataUri,
+  }: { businessId: string; currentId: string | null; dataUri: string | null },
+  moment: Moment,
+): Promise<string | null> {
+  if (dataUri === null) return null;
+  if (dataUri === (await readImage(tx, currentId))) return currentId;
+  const id = moment.newId();
+  await tx.insert(images).values({ id, businessId, dataUri });
+  return id;
+}
+
+export async function deleteImage(tx: Tx, id: string): Promise<void> {
+  await tx.delete(images).where(eq(images.id, id));
+}

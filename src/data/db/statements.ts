@@ -1,0 +1,93 @@
+import { and, getTableColumns, getTableName, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { AppError } from '@/domain/base/errors';
+import { searchKey } from '@/domain/base/text';
+import type { Db, Tx } from './database';
+import type { SqlValue } from './driver';
+
+/** SQLite's limit on the parameters of one statement. */
+const MAX_PARAMETERS = 32_766;
+
+/** Builds a query once for each database. Building costs drizzle more than running costs SQLite. */
+export function prepared<Query>(build: (db: Db) => { prepare(): Query }): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return (db) => {
+    if (!built.has(db)) built.set(db, build(db).prepare());
+    return built.get(db)!;
+  };
+}
+
+/** The same for a query that has a few shapes, each of which is built once. */
+export function preparedByShape<Shape, Query>(build: (db: Db, shape: Shape) => { prepare(): Query }) {
+  const shapes = new Map<string, (db: Db) => Query>();
+  return (db: Db, shape: Shape): Query => {
+    const key = JSON.stringify(shape);
+    if (!shapes.has(key))
+      shapes.set(
+        key,
+        prepared((each) => build(each, shape)),
+      );
+    return shapes.get(key)!(db);
+  };
+}
+
+export const param = sql.placeholder;
+
+/** Inserts many rows in few statements, without drizzle's cost for each value. A missing value is null. */
+export async function insertRows<Table extends SQLiteTable>(
+  tx: Tx,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const columns = Object.entries(getTableColumns(table));
+  const into = `insert into "${getTableName(table)}" (${columns.map(([, { name }]) => `"${name}"`).join()}) values `;
+  const slots = `(${columns.map(() => '?').join()})`;
+  const batchSize = Math.floor(MAX_PARAMETERS / columns.length);
+
+  for (let start = 0; start < rows.length; start += batchSize) {
+    const batch: readonly Record<string, unknown>[] = rows.slice(start, start + batchSize);
+    const values: SqlValue[] = [];
+    for (const row of batch) {
+      for (const [key, column] of columns) {
+        const value = row[key] ?? null;
+        values.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+      }
+    }
+    await tx.driver.query(into + batch.map(() => slots).join(), values);
+  }
+}
+
+const MAX_SEARCH_WORDS = 8;
+
+export const searchWords = (query: string): string[] =>
+  searchKey(query).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+
+/** Every word, anywhere in a `searchKey` column. `instr` has no wildcards, so `%` and `_` are text. */
+export function containsAll(
+  column: AnySQLiteColumn,
+  words: readonly (string | Placeholder)[],
+): SQL | undefined {
+  return and(...words.map((word) => sql`instr(${column}, ${word}) > 0`));
+}
+
+export const matching = (column: AnySQLiteColumn, query: string) => containsAll(column, searchWords(query));
+
+export const PAGE_SIZE = 40;
+
+/** For a prepared query: drizzle binds a number, and SQLite compiles a statement again whenever its limit is bound. */
+export const ONE_PAGE = sql.raw(String(PAGE_SIZE)) as unknown as Placeholder;
+
+/** A list's page. `next` is where the following one starts, or null after the last. */
+export interface Page<Row, Cursor> {
+  rows: Row[];
+  next: Cursor | null;
+}
+
+export function pageOf<Row, Cursor>(rows: Row[], cursorOf: (last: Row) => Cursor): Page<Row, Cursor> {
+  return { rows, next: rows.length === PAGE_SIZE ? cursorOf(rows[PAGE_SIZE - 1]!) : null };
+}
+
+export function found<T>(row: T | undefined): T {
+  if (row === undefined) throw new AppError('notFound');
+  return row;
+}

@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+import type { Db, Moment, Tx } from '@/data/db/database';
+import { saveCustomer } from '@/data/parties/customers';
+import { customers } from '@/data/schema';
+import type { Task } from '@/domain/base/long-work';
+import { planCustomers, type Change, type ListedCustomer } from '@/domain/importing/list-import';
+import type { CustomerDetails } from '@/domain/parties/customer';
+
+export async function previewCustomers(
+  db: Db,
+  businessId: string,
+  listed: readonly ListedCustomer[],
+): Promise<Change<CustomerDetails>[]> {
+  const known = await db
+    .select()
+    .from(customers)
+    .where(eq(customers.businessId, businessId))
+    .orderBy(customers.id);
+  return planCustomers(listed, known);
+}
+
+/** Works the changes out afresh, so that running it twice adds nothing. Gives how many there were. */
+export async function importCustomers(
+  tx: Tx,
+  businessId: string,
+  listed: readonly ListedCustomer[],
+  { now, newId }: Moment,
+  task: Task,
+): Promise<number> {
+  const changes = await previewCustomers(tx, businessId, listed);
+  for (const [index, { before, after }] of changes.entries()) {
+    await task.progress(index / changes.length);
+    await saveCustomer(tx, { ...after, id: before?.id ?? newId(), businessId }, now);
+  }
+  return changes.length;
+}

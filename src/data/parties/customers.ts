@@ -1,0 +1,190 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Db, Moment, Tx } from '@/data/db/database';
+import { found, matching, PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
+import { addToAccount, rebalance } from '@/data/money/ledger';
+import { refreshSearch } from '@/data/sales/bill-search';
+import { bills, customers, receivables } from '@/data/schema';
+import { searchKey } from '@/domain/base/text';
+import {
+  isSamePerson,
+  mayBeTypo,
+  nameKey,
+  withBlanksFilled,
+  type Customer,
+  type CustomerDetails,
+} from '@/domain/parties/customer';
+import type { Draft } from '@/domain/sales/bill';
+
+const { id, businessId, name, phone, gstin, address, opening, balance, dueSince } = customers;
+const customerColumns = { id, businessId, name, phone, gstin, address, opening, balance, dueSince };
+
+function findCustomer(db: Db, customerId: string): Promise<Customer | undefined> {
+  return db.select(customerColumns).from(customers).where(eq(id, customerId)).get();
+}
+
+export async function getCustomer(db: Db, customerId: string): Promise<Customer> {
+  return found(await findCustomer(db, customerId));
+}
+
+/** Creates or updates the customer. No saved bill changes. */
+export async function saveCustomer(
+  tx: Tx,
+  customer: CustomerDetails & Pick<Customer, 'id' | 'businessId'>,
+  now: number,
+): Promise<void> {
+  const before = await findCustomer(tx, customer.id);
+  const set = {
+    name: customer.name,
+    phone: customer.phone,
+    gstin: customer.gstin,
+    address: customer.address,
+    opening: customer.opening,
+    nameKey: nameKey(customer.name),
+    search: searchKey(`${customer.name} ${customer.phone}`),
+  };
+  await tx
+    .insert(customers)
+    .values({
+      id: customer.id,
+      businessId: customer.businessId,
+      ...set,
+      account: 0,
+      balance: 0,
+      createdAt: now,
+    })
+    .onConflictDoUpdate({ target: id, set });
+  if (before && before.name !== customer.name) await refreshSearch(tx, eq(bills.customerId, customer.id));
+  const openingBefore = before?.opening ?? 0;
+  if (customer.opening === openingBefore) return;
+  await addToAccount(tx, customer.id, openingBefore - customer.opening);
+  await rebalance(tx, customer.id);
+}
+
+/** Nobody when it could be either of two, since a guess would put a due on the wrong one. */
+export async function findSamePerson(
+  db: Db,
+  business: string,
+  person: Pick<Customer, 'name' | 'phone'>,
+): Promise<Customer | undefined> {
+  const namesakes = await db
+    .select(customerColumns)
+    .from(customers)
+    .where(and(eq(businessId, business), eq(customers.nameKey, nameKey(person.name))));
+  const possible = namesakes.filter((known) => isSamePerson(known, person));
+  if (possible.length === 1) return possible[0];
+  return possible.find((known) => person.phone !== '' && known.phone === person.phone);
+}
+
+/** The id of the draft's customer, who is remembered now if new. Null when the draft names nobody. */
+export async function rememberCustomer(
+  tx: Tx,
+  business: string,
+  draft: Draft,
+  moment: Moment,
+): Promise<string | null> {
+  if (!draft.customerName) return draft.customerId;
+  const typed = {
+    name: draft.customerName,
+    phone: draft.customerPhone,
+    gstin: draft.customerGstin,
+    address: draft.customerAddress,
+  };
+  const known = draft.customerId
+    ? await findCustomer(tx, draft.customerId)
+    : await findSamePerson(tx, business, typed);
+  // The bill was moved to them, and what is printed on it is someone else's.
+  if (known && nameKey(known.name) !== nameKey(typed.name)) return known.id;
+  const customer = known
+    ? withBlanksFilled(known, typed)
+    : { ...typed, id: moment.newId(), businessId: business, opening: 0 };
+  if (JSON.stringify(customer) !== JSON.stringify(known)) await saveCustomer(tx, customer, moment.now);
+  return customer.id;
+}
+
+const MAX_LOOKALIKES = 3;
+
+/** Those who may be the person typed: by the same phone, or by a name that is the same or a slip away. */
+export async function findLookalikes(
+  db: Db,
+  business: string,
+  person: Pick<Customer, 'name' | 'phone'>,
+): Promise<Customer[]> {
+  const key = nameKey(person.name);
+  const candidates = await db
+    .select({ id, phone, key: customers.nameKey })
+    .from(customers)
+    .where(eq(businessId, business));
+  const likeness = (other: (typeof candidates)[number]) =>
+    Number(other.key === key) + Number(person.phone !== '' && other.phone === person.phone);
+  const alike = candidates
+    .filter((other) => likeness(other) > 0 || mayBeTypo(key, other.key))
+    .sort((a, b) => likeness(b) - likeness(a));
+  return Promise.all(alike.slice(0, MAX_LOOKALIKES).map((other) => getCustomer(db, other.id)));
+}
+
+export type CustomerCursor = Pick<Customer, 'id' | 'balance'> & { search: string };
+
+/** By name, or with `owing` only those who owe, the largest due first. */
+export async function listCustomers(
+  db: Db,
+  filter: { businessId: string; query: string; owing?: boolean },
+  after: CustomerCursor | null,
+): Promise<Page<Customer, CustomerCursor>> {
+  const { search } = customers;
+  const past =
+    after &&
+    (filter.owing
+      ? sql`(${balance}, ${id}) < (${after.balance}, ${after.id})`
+      : sql`(${search}, ${id}) > (${after.search}, ${after.id})`);
+  const rows = await db
+    .select({ ...customerColumns, search })
+    .from(customers)
+    .where(
+      and(
+        eq(businessId, filter.businessId),
+        filter.owing ? sql`${balance} > 0` : undefined,
+        past ?? undefined,
+        matching(search, filter.query),
+      ),
+    )
+    .orderBy(...(filter.owing ? [desc(balance), desc(id)] : [search, id]))
+    .limit(PAGE_SIZE);
+  return pageOf(rows, (last) => ({ id: last.id, balance: last.balance, search: last.search }));
+}
+
+const MAX_SUGGESTIONS = 4;
+const RECENT_BILLS = 200;
+
+/**
+ * Those whose name or phone holds what was typed. Before anything is typed, up to `regulars` of those who were
+ * billed lately or owe, by name, so that each is found in the same place every day.
+ */
+export async function suggestCustomers(
+  db: Db,
+  business: string,
+  query: string,
+  regulars = MAX_SUGGESTIONS,
+): Promise<Customer[]> {
+  if (query.trim()) {
+    const { rows } = await listCustomers(db, { businessId: business, query }, null);
+    const startsSo = ({ name: whole }: Customer) => Number(searchKey(whole).startsWith(searchKey(query)));
+    return rows.sort((a, b) => startsSo(b) - startsSo(a)).slice(0, MAX_SUGGESTIONS);
+  }
+  const recent = await db
+    .select({ id: bills.customerId })
+    .from(bills)
+    .where(eq(bills.businessId, business))
+    .orderBy(desc(bills.date), desc(bills.entry))
+    .limit(RECENT_BILLS);
+  const owing = await listCustomers(db, { businessId: business, query, owing: true }, null);
+  const ids = new Set([...recent, ...owing.rows].flatMap((row) => row.id ?? []));
+  return db
+    .select(customerColumns)
+    .from(customers)
+    .where(inArray(id, [...ids].slice(0, regulars)))
+    .orderBy(customers.search);
+}
+
+export async function totalToCollect(db: Db, business: string): Promise<number> {
+  return (await db.select().from(receivables).where(eq(receivables.businessId, business)).get())?.total ?? 0;
+}

@@ -1,0 +1,198 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Db, Tx } from '@/data/db/database';
+import {
+  found,
+  containsAll,
+  ONE_PAGE,
+  PAGE_SIZE,
+  pageOf,
+  param,
+  prepared,
+  preparedByShape,
+  searchWords,
+  type Page,
+} from '@/data/db/statements';
+import { products } from '@/data/schema';
+import { ONE_UNIT } from '@/domain/base/amounts';
+import type { Day } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { searchKey } from '@/domain/base/text';
+import { spellingsOf } from '@/domain/products/barcode';
+import { itemOf, type Item, type Product } from '@/domain/products/product';
+import type { DraftLine } from '@/domain/sales/bill';
+
+const { id, businessId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
+const productColumns = {
+  id,
+  businessId,
+  name,
+  ratePaise,
+  unit,
+  gstBp,
+  hsn,
+  fixedInclusive,
+  barcode,
+  archived,
+};
+
+/**
+ * For a read of all of a business's products. The plus keeps SQLite off the index of names, along which it would
+ * jump to another page of the table for each row.
+ */
+const allOf = (ofBusiness: string) => sql`+${businessId} = ${ofBusiness}`;
+
+export async function getProduct(db: Db, productId: string): Promise<Product> {
+  return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
+}
+
+/** Oldest first, the archived ones too. */
+export function allProducts(db: Db, ofBusiness: string): Promise<Product[]> {
+  return db.select(productColumns).from(products).where(allOf(ofBusiness)).orderBy(products.createdAt, id);
+}
+
+const selectByBarcode = prepared((db) =>
+  db
+    .select(productColumns)
+    .from(products)
+    .where(
+      and(
+        eq(businessId, param('ofBusiness')),
+        sql`${barcode} <> ''`,
+        inArray(barcode, [param('code'), param('other')]),
+      ),
+    ),
+);
+
+/** An archived product keeps its barcode, and is found by it too. */
+export function findByBarcode(db: Db, ofBusiness: string, code: string): Promise<Product | undefined> {
+  return selectByBarcode(db).get({ ofBusiness, code, other: spellingsOf(code).at(-1) });
+}
+
+export async function saveProduct(
+  tx: Tx,
+  { barcode: code = '', ...product }: Item & Pick<Product, 'id' | 'businessId'> & { barcode?: string },
+  now: number,
+): Promise<void> {
+  const holder = code ? await findByBarcode(tx, product.businessId, code) : undefined;
+  if (holder && holder.id !== product.id)
+    throw new AppError('barcodeTaken', { field: 'barcode', params: { name: holder.name } });
+  const set = { ...itemOf(product), barcode: code, search: searchKey(product.name), updatedAt: now };
+  const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
+  await tx
+    .insert(products)
+    .values({
+      id: product.id,
+      businessId: product.businessId,
+      ...set,
+      ...unsold,
+      archived: false,
+      createdAt: now,
+    })
+    .onConflictDoUpdate({ target: id, set });
+}
+
+export async function changeProduct(
+  tx: Tx,
+  productId: string,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn' | 'barcode'>>,
+  now: number,
+): Promise<void> {
+  await tx
+    .update(products)
+    .set({ ...changes, updatedAt: now })
+    .where(eq(id, productId));
+}
+
+export interface ProductFilter {
+  businessId: string;
+  query: string;
+  archived: boolean;
+}
+
+export type ProductCursor = { search: string; id: string };
+
+const selectPage = preparedByShape((db, shape: { archived: boolean; words: number; after: boolean }) =>
+  db
+    .select({ ...productColumns, search: products.search })
+    .from(products)
+    .where(
+      and(
+        eq(businessId, param('ofBusiness')),
+        eq(archived, shape.archived),
+        shape.after ? sql`(${products.search}, ${id}) > (${param('search')}, ${param('id')})` : undefined,
+        containsAll(
+          products.search,
+          Array.from({ length: shape.words }, (_, at) => param(String(at))),
+        ),
+      ),
+    )
+    .orderBy(products.search, id)
+    .limit(ONE_PAGE),
+);
+
+export async function listProducts(
+  db: Db,
+  filter: ProductFilter,
+  after: ProductCursor | null,
+): Promise<Page<Product, ProductCursor>> {
+  const scanned =
+    filter.query && !after ? await findByBarcode(db, filter.businessId, filter.query.trim()) : undefined;
+  if (scanned?.archived === filter.archived) return { rows: [scanned], next: null };
+  const words = searchWords(filter.query);
+  const shape = { archived: filter.archived, words: words.length, after: after !== null };
+  const rows = await selectPage(db, shape).all({ ...words, ...after, ofBusiness: filter.businessId });
+  return pageOf(rows, (last) => ({ search: last.search, id: last.id }));
+}
+
+export async function hasArchivedProducts(db: Db, ofBusiness: string): Promise<boolean> {
+  const rows = await db
+    .select({ id })
+    .from(products)
+    .where(and(eq(businessId, ofBusiness), eq(archived, true)))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** By sales before today and then by age, so that tiles keep their places through the day. */
+export async function listTiles(
+  db: Db,
+  ofBusiness: string,
+  today: Day,
+  offset: number | null,
+): Promise<Page<Product, number>> {
+  const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
+  // Only today's sales put a product out of its place in the index, so the page is among those and the first others.
+  const inUse = sql`select rowid from ${products} where ${businessId} = ${ofBusiness} and ${archived} = 0`;
+  const candidates = sql`${inUse} and ${products.sold} > 0 and ${products.lastSoldOn} = ${today}
+    union all select * from (${inUse} and (${products.sold} <= 0 or ${products.lastSoldOn} <> ${today})
+      order by ${products.sold} desc, ${products.createdAt}, ${id} limit ${(offset ?? 0) + PAGE_SIZE})`;
+  const rows = await db
+    .select(productColumns)
+    .from(products)
+    .where(sql`rowid in (${candidates})`)
+    .orderBy(desc(soldBeforeToday), products.createdAt, id)
+    .limit(PAGE_SIZE)
+    .offset(offset ?? 0);
+  return pageOf(rows, () => (offset ?? 0) + PAGE_SIZE);
+}
+
+const addSales = prepared((db) =>
+  db
+    .update(products)
+    .set({
+      sold: sql`${products.sold} + sale.value`,
+      soldOnLastDay: sql`iif(${products.lastSoldOn} = ${param('today')}, ${products.soldOnLastDay}, 0) + sale.value`,
+      lastSoldOn: sql`${param('today')}`,
+    })
+    .from(sql`json_each(${param('sales')}) as sale`)
+    .where(sql`${id} = sale.key`),
+);
+
+/** Feeds the order of the tiles only. Reports read the bills. */
+export async function countSales(tx: Tx, lines: readonly DraftLine[], today: Day): Promise<void> {
+  const sales: Record<string, number> = {};
+  for (const { productId, qtyMilli } of lines) {
+    if (productId) sales[productId] = (sales[productId] ?? 0) + Math.ceil(qtyMilli / ONE_UNIT);
+  }
+  await addSales(tx).run({ today, sales: JSON.stringify(sales) });
+}

@@ -1,0 +1,60 @@
+import { and, desc, eq, notExists, sql } from 'drizzle-orm';
+import type { Db, Tx } from '@/data/db/database';
+import { param, prepared } from '@/data/db/statements';
+import { bills, drafts } from '@/data/schema';
+import type { Draft } from '@/domain/sales/bill';
+
+export type StoredDraft = typeof drafts.$inferSelect;
+
+export async function keepDraft(
+  tx: Tx,
+  businessId: string,
+  draft: Draft,
+  { parked, now }: { parked: boolean; now: number },
+): Promise<void> {
+  const set = { draft, parked, updatedAt: now };
+  await tx
+    .insert(drafts)
+    .values({ id: draft.id, businessId, ...set })
+    .onConflictDoUpdate({ target: drafts.id, set });
+}
+
+export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> {
+  return db.select().from(drafts).where(eq(drafts.id, id)).get();
+}
+
+const isNewBill = (db: Db) =>
+  notExists(db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id)));
+
+/** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
+export function listDrafts(db: Db, businessId: string): Promise<StoredDraft[]> {
+  return db
+    .select()
+    .from(drafts)
+    .where(and(eq(drafts.businessId, businessId), isNewBill(db)))
+    .orderBy(desc(drafts.updatedAt));
+}
+
+/** Turns each bill that was being typed into a saved draft. False if there was none. */
+export async function parkUnfinished(tx: Tx): Promise<boolean> {
+  const parked = await tx
+    .update(drafts)
+    .set({ parked: true })
+    .where(and(eq(drafts.parked, false), isNewBill(tx)))
+    .returning({ id: drafts.id });
+  return parked.length > 0;
+}
+
+/** For drafts begun before the business charged GST, on which the owner had no say in this. */
+export async function setDraftsInclusive(tx: Tx, businessId: string, inclusive: boolean): Promise<void> {
+  await tx
+    .update(drafts)
+    .set({ draft: sql`json_set(${drafts.draft}, '$.gstInclusive', json(${String(inclusive)}))` })
+    .where(eq(drafts.businessId, businessId));
+}
+
+const remove = prepared((db) => db.delete(drafts).where(eq(drafts.id, param('id'))));
+
+export async function deleteDraft(tx: Tx, id: string): Promise<void> {
+  await remove(tx).run({ id });
+}

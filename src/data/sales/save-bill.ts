@@ -1,0 +1,148 @@
+import { getBusiness } from '@/data/business/businesses';
+import type { Moment, Tx } from '@/data/db/database';
+import { giveBackExcess, movePayments } from '@/data/money/bill-payments';
+import { actOf, changePaymentStatus, getPaymentStatus, owedOn, rebalance } from '@/data/money/ledger';
+import { rememberCustomer } from '@/data/parties/customers';
+import { countSales } from '@/data/products/products';
+import { dayInIndia } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { paymentStatusOf, type GiveBack } from '@/domain/money/payments';
+import { isLiveBill, type Draft, type DraftLine } from '@/domain/sales/bill';
+import type { Correction } from '@/domain/sales/bill-forms';
+import { checkBillDate, checkComplete, checkCorrectedGstin } from '@/domain/sales/bill-rules';
+import { priceDraft } from '@/domain/sales/draft';
+import { isPayable } from '@/domain/sales/kinds';
+import { findBill, getBill, getEditLock, latestBill, listLiveNotes, listDerivedDocuments } from './bills';
+import { rememberCodes, rememberGstin } from './corrections';
+import { draftBillFor } from './derived-drafts';
+import { deleteDraft } from './drafts';
+import { issue, replaceBill } from './store-bill';
+
+/**
+ * Numbers the draft and stores it as Final. Saving the same draft again changes nothing. If it takes the
+ * place of a bill, that one is cancelled, its payment follows, and any excess goes as `giveBack` says.
+ */
+export async function saveBill(
+  tx: Tx,
+  businessId: string,
+  draft: Draft,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
+  if (await findBill(tx, draft.id)) return;
+  const business = await getBusiness(tx, businessId);
+  const today = dayInIndia(moment.now);
+  if (draft.date) checkBillDate(draft.date, today, (await latestBill(tx, businessId))?.date);
+  const bill = priceDraft(draft, business, moment.now);
+  checkComplete(bill);
+
+  const customerId = await rememberCustomer(tx, businessId, draft, moment);
+  await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business);
+  await deleteDraft(tx, draft.id);
+  if (!isPayable(bill)) return;
+  await countSales(tx, bill.lines, today);
+
+  const replaced = bill.parentId ? await getPaymentStatus(tx, bill.parentId) : null;
+  if (replaced && isLiveBill(replaced)) {
+    const act = actOf(businessId, moment);
+    await movePayments(tx, replaced, bill.id, act);
+    await giveBackExcess(tx, bill.id, giveBack, act);
+    await cancelBill(tx, replaced.id, moment, 'advance');
+  }
+}
+
+/** Makes the estimate's bill, once, and gives that bill's id. `codes` are those that a bill needs, line by line. */
+export async function billEstimate(
+  tx: Tx,
+  estimateId: string,
+  moment: Moment,
+  codes: Correction['codes'] = [],
+): Promise<string> {
+  const [made] = await listDerivedDocuments(tx, estimateId);
+  if (made) return made.id;
+  const estimate = await getBill(tx, estimateId);
+  const draft = await draftBillFor(tx, estimate, moment.newId());
+  const lines = withCodes(draft.lines, codes);
+  await saveBill(tx, estimate.businessId, { ...draft, lines }, moment);
+  await rememberCodes(tx, lines, moment.now);
+  return draft.id;
+}
+
+const withCodes = <Line extends DraftLine>(lines: Line[], codes: Correction['codes']) =>
+  lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
+
+/** Edits the latest bill. It keeps its number, its date and its payment, and the earlier version is kept. */
+export async function reviseBill(
+  tx: Tx,
+  draft: Draft,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
+  const before = await getBill(tx, draft.id);
+  const lock = await getEditLock(tx, before);
+  if (lock) throw lock;
+  const business = await getBusiness(tx, before.businessId);
+  const priced = priceDraft(draft, business, moment.now);
+  checkComplete(priced);
+  const customerId = await rememberCustomer(tx, business.id, draft, moment);
+  if (before.payLater && !customerId) throw new AppError('dueNeedsCustomer');
+
+  const { status, number, date, issuedAt } = before;
+  const after = {
+    ...before,
+    ...priced,
+    ...paymentStatusOf(before),
+    status,
+    number,
+    date,
+    issuedAt,
+    customerId,
+  };
+  await replaceBill(
+    tx,
+    before,
+    { ...after, owed: owedOn(after), sellerVersion: business.sellerVersion },
+    moment.now,
+  );
+  await giveBackExcess(tx, before.id, giveBack, actOf(business.id, moment));
+  if (before.customerId !== customerId) await rebalance(tx, before.customerId);
+  await deleteDraft(tx, draft.id);
+}
+
+/** Puts right HSN codes, or the buyer's GSTIN. No amount moves, so any bill may have this. */
+export async function correctBill(
+  tx: Tx,
+  id: string,
+  { customerGstin, codes }: Correction,
+  now: number,
+): Promise<void> {
+  const before = await getBill(tx, id);
+  if (before.status === 'cancelled') throw new AppError('billCancelled');
+  checkCorrectedGstin(before, customerGstin);
+  const lines = withCodes(before.lines, codes);
+  await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
+  await rememberCodes(tx, lines, now);
+  await rememberGstin(tx, before, customerGstin, now);
+  // Its notes are filed under the same GSTIN and codes.
+  for (const note of await listLiveNotes(tx, id)) {
+    const returned = note.lines.map((line) => ({
+      ...line,
+      hsn: lines[line.returnOf ?? -1]?.hsn ?? line.hsn,
+    }));
+    await replaceBill(tx, note, { ...note, customerGstin, lines: returned }, now);
+  }
+}
+
+/** The bill keeps its number and its place in the list, and counts in no total. Its money goes as `giveBack` says. */
+export async function cancelBill(
+  tx: Tx,
+  id: string,
+  moment: Moment,
+  giveBack: GiveBack | null = null,
+): Promise<void> {
+  const bill = await getPaymentStatus(tx, id);
+  if ((await listLiveNotes(tx, id)).length > 0) throw new AppError('billHasCreditNote');
+  await changePaymentStatus(tx, bill, { status: 'cancelled' });
+  await giveBackExcess(tx, id, giveBack, actOf(bill.businessId, moment));
+  await deleteDraft(tx, id);
+}

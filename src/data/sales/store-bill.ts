@@ -1,0 +1,52 @@
+// Writes a priced bill's rows. Whether it may be saved or changed has been decided by then.
+import { eq } from 'drizzle-orm';
+import { takeNumber } from '@/data/business/series';
+import type { Tx } from '@/data/db/database';
+import { insertRows } from '@/data/db/statements';
+import { billLines, bills, revisions } from '@/data/schema';
+import type { Business } from '@/domain/business/business';
+import { seriesOf } from '@/domain/business/numbering';
+import type { Bill } from '@/domain/sales/bill';
+import { refreshSearch, searchTextOf } from './bill-search';
+import type { SavedBill } from './bills';
+
+/** Gives it the next number of its series, and stores it. */
+export async function issue(
+  tx: Tx,
+  bill: Bill & { sellerVersion: number },
+  business: Business,
+): Promise<void> {
+  const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
+  const search = searchTextOf(numbering.number, bill.customerName);
+  // A credit note is made from its bill, and must not bring that one's entry along.
+  await insertRows(tx, bills, [{ ...bill, ...numbering, entry: undefined, status: 'final', search }]);
+  await insertLines(tx, bill);
+  await searchByAccount(tx, bill);
+}
+
+/** The earlier version is kept. */
+export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: number): Promise<void> {
+  await tx
+    .insert(revisions)
+    .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
+  const { id, entry: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
+  await tx
+    .update(bills)
+    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after.customerName) })
+    .where(eq(bills.id, id));
+  await tx.delete(billLines).where(eq(billLines.billId, id));
+  await insertLines(tx, after);
+  await searchByAccount(tx, after);
+}
+
+function insertLines(tx: Tx, bill: Bill): Promise<void> {
+  return insertRows(
+    tx,
+    billLines,
+    bill.lines.map((line, position) => ({ ...line, billId: bill.id, position })),
+  );
+}
+
+async function searchByAccount(tx: Tx, { id, customerId, customerName }: Bill): Promise<void> {
+  if (customerId && !customerName) await refreshSearch(tx, eq(bills.id, id));
+}

@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+import { check, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { SCHEMES } from '@/domain/gst/tax';
+import { businessIdColumn, flag, oneOf, requiredInteger, requiredText, sellerColumns } from './columns';
+
+export const businesses = sqliteTable(
+  'companies',
+  {
+    id: text().primaryKey(),
+    ...sellerColumns(),
+    sellerVersion: requiredInteger(),
+    billPrefix: requiredText(),
+    restartEachApril: flag(),
+    gstInclusiveDefault: flag(),
+    roundToRupee: flag(),
+    billLanguage: text(),
+    upiId: requiredText(),
+    merchantCode: requiredText(),
+    amountInQr: flag(),
+    /** No foreign key: a lost picture earns a warning, and must not stop a restore. */
+    qrImageId: text(),
+    archived: flag(),
+    createdAt: requiredInteger(),
+  },
+  (table) => [
+    check('company_named', sql`length(${table.name}) > 0`),
+    check(
+      'company_scheme',
+      sql`${oneOf(table.scheme, SCHEMES)} and (${table.gstin} = '') = (${table.scheme} = 'unregistered')`,
+    ),
+  ],
+);
+
+export const ownedByBusiness = () =>
+  businessIdColumn().references(() => businesses.id, { onDelete: 'cascade' });
+
+/** A business's printed details, once for each time they changed. Bills point here, and no row is ever updated. */
+export const sellers = sqliteTable(
+  'sellers',
+  { businessId: ownedByBusiness(), version: requiredInteger(), ...sellerColumns() },
+  (table) => [primaryKey({ columns: [table.businessId, table.version] })],
+);
+
+/** Pictures live in the database, so that they restore with it and no stored path goes stale. */
+export const images = sqliteTable('images', {
+  id: text().primaryKey(),
+  businessId: ownedByBusiness(),
+  dataUri: requiredText(),
+});
+
+/** It has no foreign key, because a number once handed out is remembered whatever a restore removes. */
+export const series = sqliteTable(
+  'series',
+  {
+    businessId: businessIdColumn(),
+    name: requiredText(),
+    next: requiredInteger(),
+    highestUsed: requiredInteger(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.businessId, table.name] }),
+    check('series_moves_on', sql`${table.next} > ${table.highestUsed} and ${table.highestUsed} >= 0`),
+  ],
+);

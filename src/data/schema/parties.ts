@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { check, index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { ownedByBusiness } from './business';
+import { requiredInteger, requiredText } from './columns';
+
+export const customers = sqliteTable(
+  'customers',
+  {
+    id: text().primaryKey(),
+    businessId: ownedByBusiness(),
+    name: requiredText(),
+    phone: requiredText(),
+    gstin: requiredText(),
+    address: requiredText(),
+    opening: requiredInteger(),
+    /** Their money that is set against no bill, less the opening balance. Above zero it is an advance. */
+    account: requiredInteger(),
+    /** Their dues less their account. */
+    balance: requiredInteger(),
+    dueSince: text(),
+    nameKey: requiredText(),
+    search: requiredText(),
+    createdAt: requiredInteger(),
+  },
+  (table) => [
+    index('customers_by_name').on(table.businessId, table.search, table.id),
+    index('customers_by_key').on(table.businessId, table.nameKey),
+    index('customers_by_balance').on(table.businessId, table.balance, table.id),
+    check('customer_named', sql`length(${table.name}) > 0`),
+  ],
+);

@@ -1,0 +1,60 @@
+import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { useImperativeHandle, useRef } from 'react';
+import { Linking } from 'react-native';
+import type { CameraAccess, CameraPreviewProps } from '@/device/types';
+import { AppError } from '@/domain/base/errors';
+import { usePermission, type Permission } from './use-permission';
+
+export type { CameraHandle } from '@/device/types';
+
+const permission: Permission = {
+  request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  check: async () => (await Camera.getCameraPermissionsAsync()).granted,
+};
+
+/** Not QR codes: a counter has a payment QR in view. */
+const ON_GOODS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'],
+};
+
+const openSettings = () => void Linking.openSettings().catch(console.warn);
+
+export function useCameraAccess(): CameraAccess {
+  return { ...usePermission(permission), openSettings };
+}
+
+/** A photo takes megabytes, and a shop may scan hundreds of labels. */
+export function discardPhoto(uri: string): void {
+  const photo = new File(uri);
+  if (photo.exists) photo.delete();
+}
+
+/** Only one preview can run at a time: unmount it when its screen loses focus. */
+export function CameraPreview({ ref, style, onReady, onBarcode, onError }: CameraPreviewProps) {
+  const camera = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      try {
+        const photo = await camera.current?.takePictureAsync({ shutterSound: false, quality: 0.9 });
+        if (!photo) throw new Error('The camera has closed');
+        return photo.uri;
+      } catch (cause) {
+        throw new AppError('imageUnreadable', { cause });
+      }
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={style}
+      facing="back"
+      barcodeScannerSettings={onBarcode && ON_GOODS}
+      onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError?.(new Error(message))}
+    />
+  );
+}

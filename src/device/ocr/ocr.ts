@@ -1,0 +1,47 @@
+// Android: ML Kit, with its models inside the app.
+import TextRecognition, {
+  TextRecognitionScript,
+  type TextElement,
+} from '@react-native-ml-kit/text-recognition';
+import { cornersOf, covers, type FoundLine, type FoundText } from '@/domain/scanning/label-text';
+
+/** Any Devanagari letter but र, which is what a misread rupee sign looks like. */
+const HINDI_LETTER = /[अ-यल-ह]/u;
+
+/** More than any spelling or misreading of the rupee sign. */
+const HINDI_WORD = /(?!रु|रू|रे|है)[अ-ह][ँ-्]/u;
+
+/** Call it when the camera opens. Only the browser has anything to load. */
+export function prepareToRead(): void {}
+
+/** The lines of text in a photo, in reading order. */
+export async function readText(uri: string): Promise<FoundLine[]> {
+  // ML Kit takes one script to a call. One after the other, since each holds the whole photo in memory.
+  const latin = await linesIn(uri, TextRecognitionScript.LATIN);
+  const devanagari = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
+  const hindi = devanagari.filter(({ text }) => HINDI_LETTER.test(text));
+  // The Latin model makes nonsense of a Hindi line, which gives its place to the Hindi reading.
+  const hindiAt = ({ corners }: FoundLine) =>
+    hindi.find((line) => line.corners && corners && covers(line.corners, corners));
+  return [...new Set([...latin.map((line) => hindiAt(line) ?? line), ...hindi])];
+}
+
+/** The lines of a price list. They come from one model, so that no price is read twice or loses its place. */
+export async function readList(uri: string): Promise<FoundLine[]> {
+  // The Devanagari model reads Latin letters too.
+  const lines = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
+  const inHindi = lines.some(({ text }) => HINDI_WORD.test(text));
+  return inHindi ? lines : linesIn(uri, TextRecognitionScript.LATIN);
+}
+
+async function linesIn(uri: string, script: TextRecognitionScript): Promise<FoundLine[]> {
+  const { blocks } = await TextRecognition.recognize(uri, script);
+  return blocks
+    .flatMap(({ lines }) => lines)
+    .map((line) => ({ ...placed(line), words: line.elements.map(placed) }));
+}
+
+function placed({ text, cornerPoints, frame }: TextElement): FoundText {
+  const upright = frame && cornersOf({ ...frame, x: frame.left, y: frame.top });
+  return { text, corners: cornerPoints ?? upright ?? null };
+}

@@ -1,0 +1,70 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { hasCode, newSharedFile, openShareSheet } from '@/device/files/shared-files';
+import { whileOutsideApp } from '@/device/system/outside-app';
+import type { PdfDocument } from '@/device/types';
+import { AppError } from '@/domain/base/errors';
+import { PAGE_SIZES, type Paper } from '@/domain/sales/paper';
+
+function pageOptions(paper: Paper) {
+  const { width, height, margin } = PAGE_SIZES[paper];
+  return {
+    width,
+    height,
+    // Android would otherwise apply the phone's font size.
+    textZoom: 100,
+    // Only iOS reads these; Android reads the page's own `@page` margins.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+  };
+}
+
+export const PRINT_TIMEOUT_MS = 30_000;
+
+let lastPrint: Promise<unknown> = Promise.resolve();
+const sharesByHtml = new Map<string, Promise<void>>();
+
+/** Resolves when the share sheet closes, which says nothing about whether the file was sent. */
+export function sharePdf(document: PdfDocument): Promise<void> {
+  // A second tap joins the first.
+  const share =
+    sharesByHtml.get(document.html) ??
+    printAndShare(document).finally(() => sharesByHtml.delete(document.html));
+  sharesByHtml.set(document.html, share);
+  return share;
+}
+
+/** Opens the system's print dialog. Android lays the page out again for the paper that is chosen there. */
+export async function printPage({ html }: PdfDocument, paper: Paper): Promise<void> {
+  await lastPrint;
+  try {
+    await whileOutsideApp(() => printAsync({ html, ...pageOptions(paper) }));
+  } catch (cause) {
+    // This is how iOS says that the owner closed the dialog.
+    if (!hasCode(cause, 'ERR_PRINT_INCOMPLETE')) throw new AppError('printFailed', { cause });
+  }
+}
+
+async function printAndShare(document: PdfDocument) {
+  // Two prints at once hang.
+  const print = lastPrint.then(() => writePdf(document));
+  lastPrint = Promise.allSettled([print]);
+  await openShareSheet(await print, 'application/pdf', document.title);
+}
+
+async function writePdf({ html, fileName }: PdfDocument): Promise<string> {
+  try {
+    const named = newSharedFile(fileName, 'pdf');
+    const printed = await withTimeout(printToFileAsync({ html, ...pageOptions('a4') }));
+    await new File(printed.uri).move(named, { overwrite: true });
+    return named.uri;
+  } catch (cause) {
+    throw new AppError('pdfFailed', { cause });
+  }
+}
+
+function withTimeout<T>(print: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Printing timed out')), PRINT_TIMEOUT_MS);
+    print.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}

@@ -1,0 +1,30 @@
+import { domToBlob } from 'modern-screenshot';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+import { safeFileName } from '@/device/files/file-name';
+import { download } from '@/device/files/files.web';
+import type { SharedName } from '@/device/types';
+import { AppError } from '@/domain/base/errors';
+import { webShare } from './share.web';
+
+/** Sharp when zoomed, whatever the screen. */
+const WIDTH = 1080;
+
+export async function shareAsImage(
+  view: RefObject<View | null>,
+  { fileName, title }: SharedName,
+): Promise<void> {
+  const file = new File([await draw(view.current)], `${safeFileName(fileName)}.png`, { type: 'image/png' });
+  if (!navigator.canShare?.({ files: [file] })) return download(file, file.name);
+  // A browser refuses to share when drawing has taken too long since the tap.
+  await webShare({ files: [file], title }).catch(() => download(file, file.name));
+}
+
+async function draw(element: unknown): Promise<Blob> {
+  try {
+    if (!(element instanceof HTMLElement)) throw new Error('The view is not on the page');
+    return await domToBlob(element, { scale: WIDTH / element.offsetWidth, font: false });
+  } catch (cause) {
+    throw new AppError('imageFailed', { cause });
+  }
+}

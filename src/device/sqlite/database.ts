@@ -1,0 +1,19 @@
+import { File, Paths } from 'expo-file-system';
+import type { Driver } from '@/data/db/driver';
+import type { OpenDriverOptions } from '@/device/types';
+import { asideMark, currentGeneration, databaseName } from './database-files';
+import { openSqliteDriver } from './sqlite-driver';
+
+const generation = () => currentGeneration((name) => new File(Paths.document, name).exists);
+
+export const openDriver: (options: OpenDriverOptions) => Promise<Driver> = async () =>
+  openSqliteDriver('WAL', databaseName(generation()));
+
+/** The database that `openDriver` gives after `setDatabaseAside`. */
+export async function openNextDriver(): Promise<Driver> {
+  return openSqliteDriver('WAL', databaseName(generation() + 1));
+}
+
+export async function setDatabaseAside(): Promise<void> {
+  new File(Paths.document, asideMark(generation())).create();
+}

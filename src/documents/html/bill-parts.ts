@@ -1,0 +1,55 @@
+// What a sheet, a roll and a statement all print alike.
+import type { Balance, BillView, Payment, Qr, Row } from '@/documents/views/types';
+import { html, type Markup } from './html';
+
+export const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
+
+export const logoHtml = (logo: string | null) => logo && html`<img class="logo" src="${logo}" alt="" />`;
+
+export const noticesHtml = ({ declaration, stamp }: BillView) => [
+  declaration && html`<p class="declaration">${declaration}</p>`,
+  stamp && html`<p class="stamp">${stamp}</p>`,
+];
+
+export const footerHtml = ({ footer }: BillView) =>
+  footer && html`<footer class="quiet prose">${footer}</footer>`;
+
+function stepsHtml(steps: Row[]) {
+  const step = ({ label, value }: Row) =>
+    html`<tr>
+      <td class="label quiet">${label}</td>
+      <td class="figure">${value}</td>
+    </tr>`;
+  return html`<table>
+    ${steps.map(step)}
+  </table>`;
+}
+
+const sumHtml = (kind: 'total' | 'due', { label, value }: Row) =>
+  html`<p class="${kind}"><span>${label}</span> <span>${value}</span></p>`;
+
+export function totalsHtml(steps: Row[], total: Row, below?: Markup | null) {
+  return html`<div class="totals">${stepsHtml(steps)} ${sumHtml('total', total)} ${below}</div>`;
+}
+
+export const balanceHtml = ({ steps, due }: Balance) => html`${stepsHtml(steps)} ${sumHtml('due', due)}`;
+
+function qrHtml(qr: Qr) {
+  if ('image' in qr) return html`<img class="qr" src="${qr.image}" alt="" />`;
+  return html`<svg class="qr" viewBox="${`0 0 ${qr.side} ${qr.side}`}"><path d="${qr.path}" /></svg>`;
+}
+
+export function payToHtml({ qr, caption, upiLine }: Payment) {
+  return [
+    qr && qrHtml(qr),
+    html`<div>${caption && html`<p class="lead">${caption}</p>`} ${upiLine && html`<p>${upiLine}</p>`}</div>`,
+  ];
+}
+
+export function signatoryHtml({ signedFor, signature, caption }: NonNullable<BillView['signatory']>) {
+  return html`<div class="end signatory">
+    <p>${signedFor}</p>
+    <div class="autograph">${signature && html`<img src="${signature}" alt="" />`}</div>
+    <p class="signature quiet">${caption}</p>
+  </div>`;
+}

@@ -1,0 +1,340 @@
+import { isRoll, PAGE_SIZES, type Paper } from '@/domain/sales/paper';
+import { cssString, html, type Markup } from './html';
+
+/** `runningFoot` names each page beside its number, where the engine can print in margins. */
+export function pageStyle(paper: Paper, runningFoot: string | null): Markup {
+  const { width, height, margin } = PAGE_SIZES[paper];
+  return html`<style>
+      @page {
+        size: ${`${width}pt ${height}pt`};
+        margin: ${`${margin}pt`};
+      }
+    </style>
+    ${runningFoot !== null && !isRoll(paper) && footStyle(runningFoot)} ${BASE} ${paper === 'a5' && SMALLER}`;
+}
+
+const footStyle = (runningFoot: string) =>
+  html`<style>
+    @page {
+      @bottom-right {
+        content: ${cssString(`${runningFoot} · `)} counter(page) ' / ' counter(pages);
+        font:
+          8pt Roboto,
+          system-ui,
+          sans-serif;
+        color: #444b52;
+      }
+    }
+  </style>`;
+
+/** A5 is A4 made smaller, though less so than the paper is, to keep it easy to read. */
+const SMALLER = html`<style>
+  body {
+    zoom: 0.82;
+  }
+  .grid th,
+  .grid td {
+    padding: 3.5pt;
+  }
+  .dense {
+    font-size: 7.5pt;
+  }
+  .dense th,
+  .dense td {
+    padding: 3.5pt 2pt;
+  }
+  .split {
+    gap: 14pt;
+  }
+  .total {
+    font-size: 12.5pt;
+  }
+</style>`;
+
+const BASE = html`<style>
+  :root {
+    --ink: #14181b;
+    --secondary: #444b52;
+    --primary: #0b5d3b;
+    --tint: #e7f3ec;
+    --error: #a31515;
+    --rule: #d9dee2;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
+  body {
+    font:
+      9.75pt/1.45 Roboto,
+      system-ui,
+      -apple-system,
+      'Noto Sans',
+      'Noto Sans Devanagari',
+      sans-serif;
+    font-variant-numeric: tabular-nums;
+    color: var(--ink);
+    overflow-wrap: break-word;
+    -webkit-text-size-adjust: none;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  article + article {
+    break-before: page;
+    page-break-before: always;
+  }
+  h1 {
+    font-size: 20pt;
+    line-height: 1.25;
+    margin-bottom: 3pt;
+    color: var(--primary);
+  }
+  h2 {
+    font-size: 15pt;
+  }
+  /* Spacing breaks the line that joins Devanagari letters. */
+  :lang(en) {
+    --spaced: 0.06em;
+  }
+  h3 {
+    font-size: 7.75pt;
+    font-weight: 500;
+    letter-spacing: var(--spaced);
+    text-transform: uppercase;
+    color: var(--secondary);
+  }
+  p + h3,
+  table + h3 {
+    margin-top: 8pt;
+  }
+  .quiet {
+    color: var(--secondary);
+  }
+  .strong {
+    font-weight: 700;
+  }
+  .lead {
+    font-size: 11.5pt;
+    font-weight: 700;
+  }
+  .prose {
+    white-space: pre-line;
+  }
+
+  .split {
+    display: flex;
+    justify-content: space-between;
+    gap: 22pt;
+  }
+  .split > :first-child {
+    flex: 1;
+    min-width: 0;
+  }
+  .end {
+    max-width: 45%;
+    text-align: right;
+  }
+  header {
+    padding-bottom: 13pt;
+    margin-bottom: 13pt;
+    border-bottom: 1.5pt solid var(--primary);
+  }
+  .letterhead {
+    display: flex;
+    align-items: flex-start;
+    gap: 12pt;
+  }
+  .letterhead div {
+    min-width: 0;
+  }
+  .logo {
+    flex: none;
+    max-width: 90pt;
+    max-height: 60pt;
+  }
+  .declaration,
+  .stamp {
+    margin-bottom: 12pt;
+    padding: 4pt;
+    border-radius: 4pt;
+    text-align: center;
+  }
+  .declaration {
+    background: var(--tint);
+    font-weight: 500;
+  }
+  .stamp {
+    border: 1.5pt solid;
+    color: var(--error);
+    font-size: 14pt;
+    font-weight: 700;
+    letter-spacing: var(--spaced);
+  }
+  .parties {
+    margin-bottom: 14pt;
+  }
+
+  table {
+    width: 100%;
+    border-spacing: 0;
+  }
+  tr {
+    break-inside: avoid;
+    page-break-inside: avoid;
+  }
+  th,
+  td {
+    padding: 5pt 6pt;
+    text-align: left;
+    vertical-align: baseline;
+  }
+  small {
+    display: block;
+    font-size: 0.82em;
+    font-weight: 400;
+    color: var(--secondary);
+  }
+  .label,
+  .figure {
+    white-space: nowrap;
+  }
+  .figure {
+    text-align: right;
+  }
+  .name {
+    width: 38%;
+    overflow-wrap: anywhere;
+  }
+  td.name {
+    font-weight: 700;
+  }
+  .grid th {
+    background: var(--tint);
+    color: var(--primary);
+    font-size: 0.88em;
+    font-weight: 500;
+  }
+  .grid td {
+    border-bottom: 0.75pt solid var(--rule);
+  }
+  .dense {
+    font-size: 8pt;
+  }
+  .dense th,
+  .dense td {
+    padding: 5pt 3pt;
+  }
+  .dense .name {
+    width: 100%;
+  }
+  /* Room for the largest amount. A long unit breaks, and leaves its room to the name. */
+  .dense .figure {
+    max-width: 17ch;
+    white-space: normal;
+  }
+  .headings-again {
+    display: none;
+  }
+  /* Only iOS knows this property. */
+  @supports (-webkit-touch-callout: none) {
+    .headings-again {
+      display: table-row;
+    }
+    .grid tbody + tbody {
+      break-inside: avoid;
+      page-break-inside: avoid;
+    }
+  }
+
+  .closing .grid th,
+  .closing .grid td {
+    padding-top: 3pt;
+    padding-bottom: 3pt;
+  }
+  .closing {
+    padding-top: 10pt;
+    break-inside: avoid;
+    page-break-inside: avoid;
+  }
+  .totals {
+    flex: none;
+    min-width: 38%;
+  }
+  .totals td {
+    padding: 3pt 6pt;
+  }
+  .total {
+    display: flex;
+    justify-content: space-between;
+    gap: 16pt;
+    margin-top: 4pt;
+    padding: 6pt;
+    border-radius: 5pt;
+    background: var(--primary);
+    color: #fff;
+    font-size: 14pt;
+    font-weight: 700;
+  }
+  .due {
+    display: flex;
+    justify-content: space-between;
+    gap: 16pt;
+    padding: 3pt 6pt;
+    font-size: 11.5pt;
+    font-weight: 700;
+  }
+  .total + * {
+    margin-top: 4pt;
+  }
+  .notes {
+    margin-top: 14pt;
+  }
+  .notes h3 {
+    break-after: avoid;
+  }
+  .column {
+    display: flex;
+    flex-direction: column;
+    justify-content: space-between;
+  }
+  .column > :nth-child(2) {
+    margin-top: 10pt;
+  }
+  /* A long name wraps, and does not widen the totals. */
+  .column > .signatory {
+    width: 0;
+    min-width: 100%;
+  }
+  .payment {
+    display: flex;
+    align-items: center;
+    gap: 12pt;
+    overflow-wrap: anywhere;
+  }
+  /* An owner's QR is often a tall screenshot, in which the code would be too small if it had to fit a square. */
+  .qr {
+    flex: none;
+    width: 120pt;
+    max-height: 164pt;
+    object-fit: contain;
+  }
+  .signature {
+    display: inline-block;
+    min-width: 115pt;
+    padding-top: 3pt;
+    border-top: 0.75pt solid;
+  }
+  .autograph {
+    height: 40pt;
+  }
+  .autograph img {
+    max-width: 130pt;
+    max-height: 38pt;
+  }
+  footer {
+    margin-top: 10pt;
+    padding-top: 8pt;
+    border-top: 0.75pt solid var(--rule);
+    text-align: center;
+  }
+</style>`;

@@ -1,0 +1,34 @@
+import { isRoll, type Paper } from '@/domain/sales/paper';
+import { html, type Markup } from './html';
+import { pageStyle } from './page-style';
+import { rollStyle } from './roll-style';
+
+/** iOS runs a printed page's scripts, and nothing in a document may reach the network. */
+const POLICY = html`<meta
+  http-equiv="Content-Security-Policy"
+  content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+/>`;
+
+interface Page {
+  language: string;
+  fileName: string;
+  /** Stands beside the page number. Null leaves both off. */
+  runningFoot: string | null;
+  paper?: Paper;
+}
+
+/** A document that needs no other file. */
+export function pageHtml({ language, fileName, runningFoot, paper = 'a4' }: Page, body: Markup): string {
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        ${POLICY}
+        <title>${fileName}</title>
+        ${pageStyle(paper, runningFoot)} ${isRoll(paper) && rollStyle(paper)}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`.source;
+}

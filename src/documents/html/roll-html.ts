@@ -1,0 +1,48 @@
+import { smallPrint } from '@/documents/text/message';
+import type { BillView, LineView } from '@/documents/views/types';
+import {
+  balanceHtml,
+  footerHtml,
+  logoHtml,
+  noticesHtml,
+  payToHtml,
+  quiet,
+  signatoryHtml,
+  totalsHtml,
+} from './bill-parts';
+import { html } from './html';
+
+const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
+  html`<div class="line">
+    <p class="strong">${name}</p>
+    <p class="ends"><span>${quantityAndRate}</span> <span>${gross}</span></p>
+    ${detail && html`<small>${detail}</small>`}
+  </div>`;
+
+/** The bill in one column, for a receipt printer. */
+export function rollHtml(view: BillView, copyLabel: string | null) {
+  const { seller, buyer, facts, balance, payment, notes, signatory } = view;
+  return html`${noticesHtml(view)}
+    <header>
+      ${logoHtml(view.logo)}
+      <h1>${seller.name}</h1>
+      ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+      <h2>${view.title}</h2>
+      ${copyLabel && html`<h3>${copyLabel}</h3>`}
+    </header>
+    <section>
+      <p class="ends strong"><span>${view.number}</span> <span>${view.date}</span></p>
+      ${view.against && html`<p>${view.against}</p>`}
+      <p>${buyer.name}</p>
+      ${buyer.details.map(quiet)}
+    </section>
+    <section>${view.lines.map(lineHtml)}</section>
+    <section>${totalsHtml(view.summary, view.total, balance && balanceHtml(balance))}</section>
+    ${
+      facts.length > 0 &&
+      html`<section>${smallPrint(view).map((fact) => html`<small>${fact}</small>`)}</section>`
+    }
+    ${notes && html`<section class="prose">${notes}</section>`}
+    ${payment && html`<section class="payment">${payToHtml(payment)}</section>`}
+    ${signatory && html`<section>${signatoryHtml(signatory)}</section>`} ${footerHtml(view)}`;
+}

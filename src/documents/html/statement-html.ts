@@ -1,0 +1,37 @@
+import { rowText } from '@/documents/text/message';
+import type { StatementView } from '@/documents/views/statement-view';
+import { payToHtml, quiet, totalsHtml } from './bill-parts';
+import { html } from './html';
+import { pageHtml } from './page';
+import { tableHtml } from './table-html';
+
+export function statementHtml({ seller, customer, ...view }: StatementView): string {
+  return pageHtml(
+    { ...view, runningFoot: `${view.title} · ${customer.name}` },
+    html`<header class="split">
+        <div>
+          <h1>${seller.name}</h1>
+          ${seller.details.map(quiet)} ${seller.gstin && quiet(seller.gstin)}
+        </div>
+        <div class="end">
+          <h2>${view.title}</h2>
+          ${quiet(view.period)}
+        </div>
+      </header>
+      <section class="split parties">
+        <div>
+          <p class="lead">${customer.name}</p>
+          ${customer.details.map(quiet)}
+        </div>
+        <p class="end lead">${rowText(view.closing)}</p>
+      </section>
+      ${tableHtml(view.table)}
+      <section class="closing split">
+        <div>
+          <p class="lead">${view.today}</p>
+          ${view.payment && html`<div class="payment">${payToHtml(view.payment)}</div>`}
+        </div>
+        ${totalsHtml(view.summary, view.closing)}
+      </section>`,
+  );
+}

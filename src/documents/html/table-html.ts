@@ -1,0 +1,50 @@
+import type { Cell, Table } from '@/documents/views/types';
+import { sumOf } from '@/domain/base/amounts';
+import { html, type Markup } from './html';
+
+/** iOS prints a table's headings only once, so there they are written again after this many rows. */
+const ROWS_IN_GROUP = 10;
+/** With more characters than this across its figures, a table needs smaller type to leave room for names. */
+const ROOMY_CHARACTERS = 52;
+
+function isDense({ columns, rows }: Table, share: number): boolean {
+  const widths = columns.map(({ kind }, index) =>
+    kind === 'name' ? 0 : Math.max(...rows.map((row) => row[index]?.text.length ?? 0)),
+  );
+  return sumOf(widths, (width) => width) > ROOMY_CHARACTERS * share;
+}
+
+/** `share` is how much of the page's width it has. */
+export function tableHtml(table: Table, share = 1): Markup {
+  const { columns, rows } = table;
+  const headings = columns.map(({ heading, kind }) => html`<th class="${kind}">${heading}</th>`);
+  const cell = ({ text, note }: Cell, index: number) =>
+    html`<td class="${columns[index]?.kind}">${text}${note && html`<small>${note}</small>`}</td>`;
+  const groups = Array.from({ length: Math.ceil(rows.length / ROWS_IN_GROUP) }, (_, group) =>
+    rows.slice(group * ROWS_IN_GROUP, (group + 1) * ROWS_IN_GROUP),
+  );
+  return html`<table class="grid ${isDense(table, share) && 'dense'}">
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    ${groups.map(
+      (group, index) =>
+        html`<tbody>
+          ${
+            index > 0 &&
+            html`<tr class="headings-again">
+              ${headings}
+            </tr>`
+          }
+          ${group.map(
+            (row) =>
+              html`<tr>
+                ${row.map(cell)}
+              </tr>`,
+          )}
+        </tbody>`,
+    )}
+  </table>`;
+}

@@ -1,0 +1,19 @@
+import { upiLineOf } from '@/documents/views/payment-view';
+import { formatMoneyShort } from '@/domain/base/format';
+import type { Business } from '@/domain/business/business';
+import type { Customer } from '@/domain/parties/customer';
+import { billWords } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { message } from './message';
+
+export function reminderText(customer: Customer, business: Business): string {
+  const t = billWords(business);
+  const { name, balance, dueSince } = customer;
+  const words = {
+    name,
+    shop: business.name,
+    amount: formatMoneyShort(balance),
+    day: dueSince && formatDay(dueSince, t),
+  };
+  return message([t('account.reminder', words)], [upiLineOf(business, t), t('account.thanks')]);
+}

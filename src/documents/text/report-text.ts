@@ -1,0 +1,22 @@
+import type { Period } from '@/domain/base/dates';
+import { formatMoneyShort } from '@/domain/base/format';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { message, rowText } from './message';
+
+type Figures = Record<'bills' | 'net' | 'returned' | 'cash' | 'upi' | 'due' | 'unmarked', number>;
+
+/** The day's closing summary, or that of any period, as a message. */
+export function summaryText(report: Figures & { period: Period }, shop: string): string {
+  const row = (label: string, paise: number) => rowText({ label, value: formatMoneyShort(paise) });
+  return message(
+    [shop, formatPeriod(report.period)],
+    [
+      `*${row(t('reports.sales'), report.net)}*`,
+      t('reports.bills', { count: report.bills }),
+      report.returned > 0 && t('reports.afterReturns', { amount: formatMoneyShort(report.returned) }),
+    ],
+    [row(t('pay.cash'), report.cash), row(t('pay.upi'), report.upi)],
+    [row(t('reports.credit'), report.due), row(t('reports.unmarked'), report.unmarked)],
+  );
+}

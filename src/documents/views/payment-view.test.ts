@@ -1,0 +1,80 @@
+import decodeQR from 'qr/decode.js';
+import { billHtml } from '@/documents/html/bill-html';
+import { billText } from '@/documents/text/bill-text';
+import { aBill, NO_PAYEE, UNREGISTERED } from '@test/support/bills';
+import { billView } from './bill-view';
+
+const PICTURE = 'data:image/png;base64,AAAA';
+const PAYEE = {
+  ...NO_PAYEE,
+  name: 'Tea Corner',
+  upiId: 'teacorner@examplebank',
+  qrImage: PICTURE,
+  amountInQr: true,
+};
+/** Of a bill for ₹32. */
+const viewOf = (standing = {}, payee = PAYEE) => billView({ ...aBill(), ...standing }, payee);
+
+function scan({ side, path }) {
+  const width = side * 4;
+  const data = new Uint8Array(width * width * 3).fill(255);
+  for (const [, x, y, length] of path.matchAll(/M(\d+) (\d+)h(\d+)/g)) {
+    for (let row = y * 4; row < y * 4 + 4; row++) {
+      const start = (row * width + x * 4) * 3;
+      data.fill(0, start, start + length * 12);
+    }
+  }
+  return decodeQR({ width, height: width, data });
+}
+
+test.each([
+  [{}, '32.00', 'Scan to pay ₹32'],
+  [{ paidCash: 1050, payLater: true, owed: 2150 }, '21.50', 'Scan to pay ₹21.50'],
+])('the QR asks for what is still owed (%j)', (standing, amount, caption) => {
+  const { payment } = viewOf(standing);
+  expect(payment.caption).toBe(caption);
+  expect(scan(payment.qr)).toBe(
+    `upi://pay?pa=teacorner@examplebank&pn=Tea%20Corner&am=${amount}&cu=INR&tn=TC-0001`,
+  );
+});
+
+test('the owner’s own picture stands until the amount is turned on', () => {
+  expect(viewOf({}, { ...PAYEE, amountInQr: false }).payment.qr).toEqual({ image: PICTURE });
+});
+
+test.each([
+  ['Pay later', { payLater: true }, ['*Balance due: ₹32.00*']],
+  [
+    'paid in full',
+    { paidCash: 1200, paidUpi: 2000, owed: 0 },
+    ['Amount paid: 32.00', '*Balance due: ₹0.00*'],
+  ],
+  [
+    'settled in every way',
+    { paidUpi: 1000, settled: 500, credited: 1600, waived: 60, payLater: true, owed: 40 },
+    ['Amount paid: 15.00', 'Credit notes: 16.00', 'Waived: 0.60', '*Balance due: ₹0.40*'],
+  ],
+])('a bill that is %s runs from its total to its balance', (_, standing, rows) => {
+  expect(billText(viewOf(standing))).toContain(`*Total: ₹32.00*\n\n${rows.join('\n')}`);
+});
+
+test.each([{}, { status: 'cancelled', paidCash: 3200, owed: 0 }])(
+  '%j says nothing of a balance',
+  (standing) => {
+    expect(viewOf(standing).balance).toBeNull();
+  },
+);
+
+test('a bill paid in full has no QR and no UPI ID', () => {
+  const view = viewOf({ paidCash: 3200, owed: 0 });
+  expect(view.payment).toBeNull();
+  expect(billText(view) + billHtml(view)).not.toContain('teacorner@');
+});
+
+test('without a GSTIN there is a place to sign only with a signature, and one copy only', () => {
+  const bill = aBill({}, UNREGISTERED);
+  expect(billView(bill, PAYEE).signatory).toBeNull();
+  const signed = billView(bill, PAYEE, { logo: null, signature: PICTURE });
+  expect(signed.signatory).toMatchObject({ signedFor: 'For Tea Corner', signature: PICTURE });
+  expect(billHtml(signed, { copies: ['original', 'duplicate'] }).match(/<article>/g)).toHaveLength(1);
+});

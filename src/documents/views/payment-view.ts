@@ -1,0 +1,51 @@
+import encodeQR from 'qr';
+import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
+import type { Payee } from '@/domain/business/business';
+import { paidOn, type PaymentStatus } from '@/domain/money/payments';
+import { upiLink, type UpiAccount } from '@/domain/money/upi';
+import { t as appLanguage, type Translate } from '@/i18n';
+import type { Balance, Payment, Qr } from './types';
+
+/** The blank squares that a scanner needs round a code. */
+const QUIET_ZONE = 4;
+
+/** As one path, which stays sharp on a screen, in a PDF and on a receipt printer. */
+export function drawQr(text: string): Qr {
+  const rows = encodeQR(text, 'raw', { border: QUIET_ZONE });
+  const runs = rows.flatMap((row, y) =>
+    [...row.map(Number).join('').matchAll(/1+/g)].map(
+      ({ index, 0: { length } }) => `M${index} ${y}h${length}v1h-${length}z`,
+    ),
+  );
+  return { side: rows.length, path: runs.join('') };
+}
+
+export const upiLineOf = ({ upiId }: UpiAccount, t: Translate): string | null =>
+  upiId ? t('document.upiId', { id: upiId }) : null;
+
+/** How to pay what is `owed`. The owner's own picture is shown as it is, since a merchant's QR can be signed. */
+export function paymentView(
+  payee: Payee,
+  owed: number,
+  billNumber?: string,
+  t: Translate = appLanguage,
+): Payment | null {
+  const { upiId, qrImage, amountInQr } = payee;
+  const upiLine = upiLineOf(payee, t);
+  if (amountInQr && upiId && owed > 0) {
+    const caption = t('document.scanToPayAmount', { amount: formatMoneyShort(owed) });
+    return { caption, qr: drawQr(upiLink(payee, owed, billNumber)), upiLine };
+  }
+  if (qrImage) return { caption: t('document.scanToPay'), qr: { image: qrImage }, upiLine };
+  return upiLine ? { caption: null, qr: null, upiLine } : null;
+}
+
+/** From the total down to what is left. Null while the bill is unmarked: the app never assumes a payment. */
+export function balanceView(bill: PaymentStatus, t: Translate): Balance | null {
+  const parts = { amountPaid: paidOn(bill), credited: bill.credited, waived: bill.waived };
+  const steps = (['amountPaid', 'credited', 'waived'] as const)
+    .filter((part) => parts[part] !== 0)
+    .map((part) => ({ label: t(`document.${part}`), value: formatAmount(parts[part]) }));
+  if (steps.length === 0 && !bill.payLater) return null;
+  return { steps, due: { label: t('document.balanceDue'), value: formatMoney(bill.owed) } };
+}

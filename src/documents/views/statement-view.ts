@@ -1,0 +1,96 @@
+import { sumOf } from '@/domain/base/amounts';
+import type { Day } from '@/domain/base/dates';
+import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
+import type { Business, Payee } from '@/domain/business/business';
+import type { AccountEntry, Statement } from '@/domain/parties/account';
+import type { Customer } from '@/domain/parties/customer';
+import { billWords, t as appLanguage, type Translate } from '@/i18n';
+import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
+import { buyerView, sellerView } from './party-view';
+import { paymentView } from './payment-view';
+import type { Table } from './types';
+
+/** A message travels in a link, and is read on a small screen. */
+const BRIEF_ENTRIES = 40;
+
+/** "Bill TC-0042", or "Payment, UPI". */
+export function entryWords(
+  { what, means, number }: Pick<AccountEntry, 'what' | 'means' | 'number'>,
+  t: Translate = appLanguage,
+): string {
+  if (!means) return `${t(`account.what.${what}`)} ${number}`;
+  return [t(`account.what.${what}`), means !== 'waiver' && t(`pay.${means}`), number]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export type StatementView = ReturnType<typeof statementView>;
+
+export function statementView(statement: Statement, customer: Customer, business: Business, payee: Payee) {
+  const t = billWords(business);
+  const { rows, closing } = statement;
+  const { balance } = customer;
+  const title = t('account.statement');
+  const figure = (paise: number) => ({ text: paise === 0 ? '' : formatAmount(paise) });
+  const day = (date: Day) => ({ text: formatDay(date, t).replaceAll(' ', '\u00a0') });
+  const table: Table = {
+    columns: [
+      { heading: t('account.date'), kind: 'label' },
+      { heading: t('account.entry'), kind: 'name' },
+      ...(['charged', 'paid', 'balance'] as const).map((name) => ({
+        heading: t(`account.${name}`),
+        kind: 'figure' as const,
+      })),
+    ],
+    rows: [
+      [
+        day(statement.period.from),
+        { text: t('account.broughtForward') },
+        figure(0),
+        figure(0),
+        { text: formatAmount(statement.broughtForward) },
+      ],
+      ...rows.map((row) => [
+        day(row.date),
+        { text: entryWords(row, t), note: row.items ?? undefined },
+        figure(row.what === 'bill' ? row.amount : 0),
+        figure(row.what === 'bill' ? 0 : -row.amount),
+        { text: formatAmount(row.balance) },
+      ]),
+    ],
+  };
+  const earlier = rows.length > BRIEF_ENTRIES + 1 ? rows.slice(0, -BRIEF_ENTRIES) : [];
+  const amount = formatMoneyShort(sumOf(earlier, (row) => row.amount));
+  return {
+    language: t.tag(),
+    title,
+    fileName: `${title} ${customer.name} ${formatDay(statement.period.to, t)}`,
+    period: formatPeriod(statement.period, t),
+    seller: sellerView(business, t),
+    customer: buyerView(customer.name, customer, t),
+    table,
+    brief: [
+      ...(earlier.length > 0 ? [t('account.earlier', { entries: earlier.length, amount })] : []),
+      ...rows
+        .slice(earlier.length)
+        .map(
+          (row) => `${formatDayShort(row.date, t)}, ${entryWords(row, t)}: ${formatMoneyShort(row.amount)}`,
+        ),
+    ],
+    summary: (['broughtForward', 'charged', 'paid'] as const).map((name) => ({
+      label: t(`account.${name}`),
+      value: formatMoney(statement[name]),
+    })),
+    closing: {
+      label: t(closing < 0 ? 'account.advance' : 'account.due'),
+      value: formatMoney(Math.abs(closing)),
+    },
+    // Without it, last month's statement would ask again for what has been paid since.
+    today:
+      balance !== closing &&
+      t(balance < 0 ? 'account.advanceToday' : 'account.dueToday', {
+        amount: formatMoney(Math.abs(balance)),
+      }),
+    payment: balance > 0 ? paymentView(payee, balance, undefined, t) : null,
+  };
+}

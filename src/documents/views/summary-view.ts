@@ -1,0 +1,106 @@
+import { sumOf } from '@/domain/base/amounts';
+import { formatAmount, formatPercent, formatSigned } from '@/domain/base/format';
+import { chargesGst } from '@/domain/business/business';
+import { stateTaxName } from '@/domain/gst/states';
+import { taxByRate, taxOf } from '@/domain/gst/tax';
+import type { Bill, BillLine } from '@/domain/sales/bill';
+import { KIND_RULES } from '@/domain/sales/kinds';
+import { afterDiscount } from '@/domain/totals';
+import type { Translate } from '@/i18n';
+import type { Row, Table } from './types';
+
+/** A Bill of Supply shows no tax, even from a regular seller. */
+export const showsGst = (bill: Bill): boolean =>
+  chargesGst(bill.seller) && bill.lines.some((line) => line.gstBp);
+
+/** The tax that is already inside the line's price. */
+export const includedTax = (line: BillLine): number => (line.inclusive ? taxOf(line) : 0);
+
+const row = (label: string, paise: number): Row => ({ label, value: formatAmount(paise) });
+
+function taxHeads(bill: Bill, t: Translate) {
+  if (bill.interState) return [{ name: t('document.head.IGST'), part: 'igst', share: 1 }] as const;
+  return [
+    { name: t('document.head.CGST'), part: 'cgst', share: 0.5 },
+    { name: t(`document.head.${stateTaxName(bill.seller.stateCode)}`), part: 'sgst', share: 0.5 },
+  ] as const;
+}
+
+const byRate = (bill: Bill) => taxByRate(bill.lines).map((rate) => ({ ...rate, gstBp: rate.gstBp ?? 0 }));
+
+/** The lines' own discounts stand apart, so that "Discount 10%" is 10% of what is above it. */
+function discountRows({ kind, discount, discountTotal, lines }: Bill, t: Translate): Row[] {
+  if (KIND_RULES[kind].isReturn) return discountTotal ? [row(t('document.discount'), -discountTotal)] : [];
+  const onItems =
+    discount.type === 'none'
+      ? discountTotal
+      : sumOf(lines, ({ gross, discountBp }) => gross - afterDiscount(gross, discountBp));
+  const onBill = discountTotal - onItems;
+  const label =
+    discount.type === 'percent'
+      ? t('document.discountPercent', { percent: formatPercent(discount.basisPoints) })
+      : t('document.discount');
+  return [
+    ...(onItems ? [row(t('document.itemDiscounts'), -onItems)] : []),
+    ...(onBill ? [row(label, -onBill)] : []),
+  ];
+}
+
+/**
+ * One running sum in every mode: down to the taxable value, and from there up to the total. So tax
+ * inside the prices comes off before each head goes on.
+ */
+function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Row[] {
+  const included = sumOf(bill.lines, includedTax);
+  const steps = [
+    ...discountRows(bill, t),
+    ...(included ? [row(t('document.gstInPrices'), -included)] : []),
+    ...(showsGst(bill) ? [row(t('document.taxableValue'), bill.taxableTotal), ...taxRows] : []),
+    ...(bill.roundOff ? [{ label: t('document.roundOff'), value: formatSigned(bill.roundOff) }] : []),
+  ];
+  return steps.length === 0 ? [] : [row(t('document.subtotal'), bill.subtotal), ...steps];
+}
+
+export function narrowSummary(bill: Bill, t: Translate): Row[] {
+  const rates = byRate(bill);
+  const taxRows = rates
+    .filter(({ gstBp }) => gstBp > 0)
+    .flatMap((rate) =>
+      taxHeads(bill, t).map(({ name, part, share }) => {
+        const tax = `${name} ${formatPercent(rate.gstBp * share)}`;
+        const label =
+          rates.length > 1 ? t('document.taxOn', { tax, taxable: formatAmount(rate.taxable) }) : tax;
+        return row(label, rate[part]);
+      }),
+    );
+  return summaryAround(taxRows, bill, t);
+}
+
+/** One row for each head, since `taxTable` has the rates. */
+export function wideSummary(bill: Bill, t: Translate): Row[] {
+  const taxRows = taxHeads(bill, t).map(({ name, part }) => row(name, bill[part]));
+  return summaryAround(taxRows, bill, t);
+}
+
+export function taxTable(bill: Bill, t: Translate): Table | null {
+  if (!showsGst(bill)) return null;
+  const heads = taxHeads(bill, t);
+  return {
+    columns: [
+      { heading: t('document.column.gstRate'), kind: 'label' },
+      { heading: t('document.column.taxable'), kind: 'figure' },
+      ...heads.map(({ name }) => ({ heading: name, kind: 'figure' as const })),
+    ],
+    rows: byRate(bill).map((rate) => [
+      { text: formatPercent(rate.gstBp) },
+      { text: formatAmount(rate.taxable) },
+      ...heads.map(({ part, share }) => ({
+        text: formatAmount(rate[part]),
+        note:
+          share < 1 && rate.gstBp > 0
+            ? t('document.atRate', { rate: formatPercent(rate.gstBp * share) })
+            : '',
+      })),
+    ]),
+  };
+}

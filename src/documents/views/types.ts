@@ -1,0 +1,89 @@
+import type { Copy } from '@/domain/sales/paper';
+
+export interface Row {
+  label: string;
+  value: string;
+}
+
+export interface Party {
+  name: string;
+  details: string[];
+  /** With its label. */
+  gstin: string | null;
+}
+
+/** A line for a narrow layout. The lines' `gross` figures add up to the subtotal. */
+export interface LineView {
+  name: string;
+  /** 2 × ₹15 */
+  quantityAndRate: string;
+  /** The HSN, the GST rate and the line's own discount. */
+  detail: string | null;
+  gross: string;
+}
+
+export interface Cell {
+  text: string;
+  /** Small print under the text. */
+  note?: string;
+}
+
+export interface Table {
+  /** A `name` takes the spare width and wraps; a `figure` never wraps. */
+  columns: { heading: string; kind: 'label' | 'name' | 'figure' }[];
+  rows: Cell[][];
+}
+
+/** The owner's own picture, or a code drawn as an SVG path on a square grid. */
+export type Qr = { image: string } | { side: number; path: string };
+
+export interface Payment {
+  /** Null without a QR. */
+  caption: string | null;
+  qr: Qr | null;
+  upiLine: string | null;
+}
+
+/** The total less the `steps` is what is `due`. */
+export interface Balance {
+  steps: Row[];
+  due: Row;
+}
+
+/** A bill as ready-to-print text. Whatever draws it decides and computes nothing. */
+export interface BillView {
+  language: string;
+  /** Without an extension. */
+  fileName: string;
+  title: string;
+  /** What each copy is headed. Null where the law asks for no copies. */
+  copyLabels: Record<Copy, string> | null;
+  /** The word "Draft" on a draft. */
+  number: string;
+  date: string;
+  /** The bill that a credit note names. */
+  against: string | null;
+  stamp: string | null;
+  /** The composition scheme's heading. */
+  declaration: string | null;
+  logo: string | null;
+  seller: Party;
+  /** Its `details` end with its GSTIN. */
+  buyer: Omit<Party, 'gstin'>;
+  facts: Row[];
+  lines: LineView[];
+  /** The rows between `lines` and `total`, with each tax head by rate. */
+  summary: Row[];
+  /** For a message: the first lines of a long bill, and one row for the rest. */
+  brief: { lines: LineView[]; rest: Row | null };
+  /** For a page: these stand in place of `lines` and `summary`. */
+  wide: { items: Table; taxes: Table | null; summary: Row[] };
+  total: Row;
+  balance: Balance | null;
+  amountInWords: string;
+  notes: string | null;
+  footer: string | null;
+  payment: Payment | null;
+  signatory: { signedFor: string; signature: string | null; caption: string } | null;
+  labels: { buyer: string; amountInWords: string; notes: string };
+}

@@ -1,0 +1,149 @@
+import type { SheetError } from './sheet-errors';
+
+type FieldError =
+  | 'required'
+  | 'tooLong'
+  | 'amountInvalid'
+  | 'amountTooLarge'
+  | 'quantityInvalid'
+  | 'quantityTooLarge'
+  | 'unitMismatch'
+  | 'worthNeedsPrice'
+  | 'periodBackwards'
+  | 'percentInvalid'
+  | 'dateInvalid'
+  | 'phoneInvalid'
+  | 'gstinInvalid'
+  | 'gstinStateUnknown'
+  | 'hsnInvalid'
+  | 'barcodeInvalid'
+  | 'barcodeTaken'
+  | 'upiIdInvalid'
+  | 'gstRateRequired'
+  | 'lastNumberInvalid';
+
+type BusinessError =
+  | 'addressRequired'
+  | 'gstModeRequired'
+  | 'prefixInvalid'
+  | 'prefixReserved'
+  | 'prefixShared'
+  | 'nextNumberInvalid'
+  | 'nextNumberUsed'
+  | 'numberTooLong'
+  | 'businessHasBills'
+  | 'lastBusiness';
+
+type BillError =
+  | 'noLines'
+  | 'tooManyLines'
+  | 'billTooLarge'
+  | 'discountTooLarge'
+  | 'buyerDetailsRequired'
+  | 'dateInFuture'
+  | 'dateTooEarly'
+  | 'notLatestBill'
+  | 'sellerChanged'
+  | 'notLatestNote'
+  | 'noteIsFinal'
+  | 'estimateBilled'
+  | 'nothingReturned'
+  | 'returnTooLarge'
+  | 'nothingToFile'
+  | 'billCancelled'
+  | 'paymentRefunded'
+  | 'gstinOtherState';
+
+type PaymentError =
+  | 'paymentNotPositive'
+  | 'paymentTooLarge'
+  | 'cashShort'
+  | 'customerKnown'
+  | 'dueNeedsCustomer'
+  | 'refundUndecided'
+  | 'billHasReceipt'
+  | 'billHasCreditNote';
+
+/** Why a file is not imported. */
+export const BACKUP_REFUSALS = [
+  'backupForeign',
+  'backupDamaged',
+  'backupNewer',
+  'backupTooLarge',
+  'backupLocked',
+  'backupSeveral',
+  'backupOrphan',
+  'backupTotals',
+  'backupInvalid',
+] as const;
+
+export type BackupRefusal = (typeof BACKUP_REFUSALS)[number];
+
+type DeviceError =
+  | 'pdfFailed'
+  | 'printFailed'
+  | 'imageFailed'
+  | 'shareFailed'
+  | 'fileNotWritten'
+  | 'fileNotRead'
+  | 'imageTooLarge'
+  | 'imageUnreadable'
+  | 'readerNotLoaded'
+  | 'databaseUnavailable'
+  | 'databaseNewer'
+  | 'databaseDamaged'
+  | 'noRoomToOpen'
+  | 'storageFull'
+  | 'storageFailed'
+  | BackupRefusal;
+
+export type ErrorCode =
+  | FieldError
+  | BusinessError
+  | BillError
+  | PaymentError
+  | DeviceError
+  | SheetError
+  | 'notFound'
+  | 'unexpected';
+
+export type ErrorParams = Record<string, string | number>;
+
+/** Something the owner must be told. It carries a code; `i18n` has the words. */
+export class AppError extends Error {
+  readonly params: ErrorParams;
+  /** The form field that the message belongs beside. */
+  readonly field: string | undefined;
+
+  constructor(
+    readonly code: ErrorCode,
+    { params, field, cause }: { params?: ErrorParams; field?: string; cause?: unknown } = {},
+  ) {
+    super(problem(code, params), { cause });
+    this.name = 'AppError';
+    this.params = params ?? {};
+    this.field = field;
+  }
+}
+
+/** Form libraries carry an error as one string, so a code travels with its parameters in one. */
+export function problem(code: ErrorCode, params?: ErrorParams): string {
+  return params ? `${code} ${JSON.stringify(params)}` : code;
+}
+
+export function errorFromProblem(text: string): AppError {
+  const [code, ...rest] = text.split(' ');
+  return new AppError(code as ErrorCode, {
+    params: rest.length > 0 ? (JSON.parse(rest.join(' ')) as ErrorParams) : undefined,
+  });
+}
+
+/** The result of `work`, or the refusal that it threw. Any other error is a fault and is rethrown. */
+export function attempt<T>(work: () => T): T | AppError {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof AppError) return error;
+    throw error;
+  }
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { parseDay } from './dates';
+import { AppError, attempt, problem } from './errors';
+import { latinDigits, tidyLine, tidyLines } from './text';
+import { parseAmount, parsePercent } from './typed-numbers';
+
+// Each field's rules, declared once for every form. A field takes typed text and gives its stored value.
+
+export function parsedBy<T>(parse: (text: string) => T) {
+  return z.string().transform((text, context) => {
+    const value = attempt(() => parse(text));
+    if (!(value instanceof AppError)) return value;
+    // `continue` lets the checks across fields run too, so a form shows all its errors at once.
+    context.addIssue({ code: 'custom', message: value.message, continue: true });
+    return z.NEVER;
+  });
+}
+
+export function optionalField<T>(parse: (text: string) => T, whenBlank: T) {
+  return parsedBy((text) => (text.trim() === '' ? whenBlank : parse(text)));
+}
+
+export function requiredField<T>(parse: (text: string) => T) {
+  return parsedBy((text) => {
+    if (tidyLine(text) === '') throw new AppError('required');
+    return parse(text);
+  });
+}
+
+export function within(max: number, text: string): string {
+  if ([...text].length > max) throw new AppError('tooLong', { params: { max } });
+  return text;
+}
+
+export function parsePhone(text: string): string {
+  const match = /^(?:\+91|91|0)?(\d{10})$/.exec(latinDigits(text).replace(/[\s\p{Pd}\p{Cf}()]/gu, ''));
+  if (!match?.[1]) throw new AppError('phoneInvalid');
+  return match[1];
+}
+
+export function parseUpiId(text: string): string {
+  const id = text.trim();
+  if (!/^[\w.-]{2,100}@[a-z][a-z\d.-]{1,63}$/i.test(id)) throw new AppError('upiIdInvalid');
+  return id;
+}
+
+export const nameField = (max: number) => requiredField((text) => within(max, tidyLine(text)));
+export const lineField = (max: number) => parsedBy((text) => within(max, tidyLine(text)));
+export const linesField = (max: number) => parsedBy((text) => within(max, tidyLines(text)));
+
+export const amountField = requiredField(parseAmount);
+export const dayField = requiredField(parseDay);
+export const percentField = optionalField(parsePercent, 0);
+export const phoneField = optionalField(parsePhone, '');
+export const upiIdField = optionalField(parseUpiId, '');
+
+/** Reports a broken rule that spans fields beside the field that mends it. */
+export function refuse(context: z.RefinementCtx, field: string, ...reason: Parameters<typeof problem>): void {
+  context.addIssue({ code: 'custom', path: field.split('.'), message: problem(...reason) });
+}

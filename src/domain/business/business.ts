@@ -1,0 +1,191 @@
+import { z } from 'zod';
+import {
+  linesField,
+  nameField,
+  parsedBy,
+  phoneField,
+  refuse,
+  requiredField,
+  upiIdField,
+} from '@/domain/base/fields';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { parseNextNumber } from '@/domain/base/typed-numbers';
+import { gstinField, stateField } from '@/domain/gst/fields';
+import { stateOfGstin } from '@/domain/gst/gstin';
+import type { StateCode } from '@/domain/gst/states';
+import type { Scheme } from '@/domain/gst/tax';
+import { sameUpiId, type UpiAccount } from '@/domain/money/upi';
+import { parsePrefix } from './numbering';
+
+/** What a bill says about who sold. Each bill keeps it as it was on the day. */
+export interface Seller {
+  name: string;
+  address: string;
+  phone: string;
+  gstin: string;
+  stateCode: StateCode | null;
+  scheme: Scheme;
+  footer: string;
+  logoImageId: string | null;
+  signatureImageId: string | null;
+}
+
+/** A seller's pictures, as PNG data URIs. */
+export interface Artwork {
+  logo: string | null;
+  signature: string | null;
+}
+
+export const NO_ARTWORK: Artwork = { logo: null, signature: null };
+
+/** What the owner sets. */
+export interface BusinessSettings extends Seller, UpiAccount {
+  billPrefix: string;
+  restartEachApril: boolean;
+  gstInclusiveDefault: boolean;
+  roundToRupee: boolean;
+  amountInQr: boolean;
+  /** A language tag, or null for the app's language. */
+  billLanguage: string | null;
+}
+
+export interface Business extends BusinessSettings {
+  id: string;
+  archived: boolean;
+  /** Which of the business's sellers is the present one. */
+  sellerVersion: number;
+}
+
+/** What stays live on saved bills: where money is sent, so that it reaches the current account, and the language. */
+export interface Payee extends UpiAccount, Pick<BusinessSettings, 'billLanguage'> {
+  name: string;
+  amountInQr: boolean;
+  /** A PNG data URI. Null when there is none, or when it cannot be read. */
+  qrImage: string | null;
+}
+
+export const NO_PAYEE: Payee = {
+  name: '',
+  upiId: '',
+  merchantCode: '',
+  amountInQr: false,
+  qrImage: null,
+  billLanguage: null,
+};
+
+const upiAccount = z.object({ upiId: z.string(), merchantCode: z.string() }).nullable();
+const picture = z.string().nullable();
+
+/** The form's fields that hold a picture. */
+export type PictureField = 'qrImage' | keyof Artwork;
+
+export const businessForm = z
+  .object({
+    name: nameField(MAX_LENGTH.businessName),
+    address: linesField(MAX_LENGTH.address),
+    phone: phoneField,
+    gstin: gstinField,
+    stateCode: stateField,
+    composition: z.boolean(),
+    /** Starts unchosen: a wrong guess either overcharges an MRP or costs the owner the tax. */
+    gstInclusiveDefault: z.boolean().nullable(),
+    billPrefix: parsedBy(parsePrefix),
+    nextNumber: requiredField(parseNextNumber),
+    restartEachApril: z.boolean(),
+    roundToRupee: z.boolean(),
+    billLanguage: z.string().nullable(),
+    footer: linesField(MAX_LENGTH.footer),
+    upiId: upiIdField,
+    /** What the owner's QR says. */
+    scanned: upiAccount,
+    /** The account that the ₹1 trial reached. */
+    tried: upiAccount,
+    qrImage: picture,
+    logo: picture,
+    signature: picture,
+  })
+  .superRefine((form, context) => {
+    if (!form.gstin) return;
+    if (!form.address) refuse(context, 'address', 'addressRequired');
+    if (!form.composition && form.gstInclusiveDefault === null)
+      refuse(context, 'gstInclusiveDefault', 'gstModeRequired');
+  })
+  .transform(({ composition, scanned, tried, ...form }) => ({
+    ...form,
+    ...upiSettings({ upiId: form.upiId, scanned, tried }),
+    scheme: schemeOf(form.gstin, composition),
+    stateCode: stateOfGstin(form.gstin) ?? form.stateCode,
+    gstInclusiveDefault: form.gstInclusiveDefault ?? false,
+  }));
+
+export type BusinessForm = z.input<typeof businessForm>;
+export type BusinessInput = z.output<typeof businessForm>;
+
+export const BLANK_BUSINESS_FORM: BusinessForm = {
+  name: '',
+  address: '',
+  phone: '',
+  gstin: '',
+  stateCode: null,
+  composition: false,
+  gstInclusiveDefault: null,
+  billPrefix: '',
+  nextNumber: '1',
+  restartEachApril: false,
+  roundToRupee: true,
+  billLanguage: null,
+  footer: '',
+  upiId: '',
+  scanned: null,
+  tried: null,
+  qrImage: null,
+  ...NO_ARTWORK,
+};
+
+export function businessFormOf({
+  scheme,
+  nextNumber,
+  merchantCode,
+  amountInQr,
+  ...business
+}: BusinessInput): BusinessForm {
+  const account = { upiId: business.upiId, merchantCode };
+  return {
+    ...business,
+    scanned: account,
+    tried: amountInQr ? account : null,
+    composition: scheme === 'composition',
+    gstInclusiveDefault: scheme === 'regular' ? business.gstInclusiveDefault : null,
+    nextNumber: String(nextNumber),
+  };
+}
+
+/** The merchant code and the ₹1 trial each belong to one account, so neither outlives a change of UPI ID. */
+export function upiSettings({
+  upiId,
+  scanned,
+  tried,
+}: { upiId: string } & Record<'scanned' | 'tried', UpiAccount | null>) {
+  const merchantCode = scanned && sameUpiId(scanned.upiId, upiId) ? scanned.merchantCode : '';
+  const amountInQr = tried !== null && sameUpiId(tried.upiId, upiId) && tried.merchantCode === merchantCode;
+  return { merchantCode, amountInQr };
+}
+
+function schemeOf(gstin: string, composition: boolean): Scheme {
+  if (!gstin) return 'unregistered';
+  return composition ? 'composition' : 'regular';
+}
+
+export function sellerOf(seller: Seller): Seller {
+  const { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId } = seller;
+  return { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId };
+}
+
+export const chargesGst = (seller: Pick<Seller, 'scheme'>): boolean => seller.scheme === 'regular';
+
+/** Android may kill the app while the gallery is open, so the form is stored until the picker returns. */
+export interface InterruptedForm {
+  businessId: string | null;
+  values: BusinessForm;
+  picking: PictureField;
+}

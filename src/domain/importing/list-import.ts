@@ -1,0 +1,158 @@
+// What a file says about products or customers, set against those that the shop has. Null is "the file does not say".
+import { HUNDRED_PERCENT, scale } from '@/domain/base/amounts';
+import { groupsOf } from '@/domain/base/groups';
+import { isSamePerson, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
+import { looksScanned, spellingsOf } from '@/domain/products/barcode';
+import { DEFAULT_UNIT, isPieces, productKey, type Product } from '@/domain/products/product';
+import { isSameUnit } from '@/domain/products/units';
+
+export interface ListedProduct {
+  /** As a spreadsheet counts them. */
+  row: number;
+  name: string;
+  pricePaise: number;
+  mrpPaise: number | null;
+  gstBp: number | null;
+  hsn: string | null;
+  inclusive: boolean | null;
+  unit: string | null;
+  barcode: string | null;
+  archived: boolean;
+}
+
+export interface ListedCustomer {
+  row: number;
+  name: string;
+  phone: string | null;
+  gstin: string | null;
+  address: string | null;
+  opening: number | null;
+}
+
+export type ProductDetails = Omit<Product, 'id' | 'businessId'>;
+
+export interface Change<Details> {
+  row: number;
+  /** Null for one that is new. */
+  before: (Details & { id: string }) | null;
+  after: Details;
+}
+
+export function changedFields<Details extends object>(before: Details, after: Details): (keyof Details)[] {
+  return (Object.keys(after) as (keyof Details)[]).filter((field) => before[field] !== after[field]);
+}
+
+interface Matching<Listed, Known, Details> {
+  /** Each finds those that a row may be, the surest way first. */
+  ways: ((entry: Listed) => Known[] | undefined)[];
+  merge(entry: Listed, known: Known | undefined): Details;
+}
+
+/** No two rows become the same one, and a row that changes nothing is left out. */
+function plan<Listed extends { row: number }, Details extends object, Known extends Details & { id: string }>(
+  listed: readonly Listed[],
+  { ways, merge }: Matching<Listed, Known, Details>,
+): Change<Details>[] {
+  const matches = new Map<Listed, Known>();
+  const taken = new Set<Known>();
+  for (const find of ways) {
+    for (const entry of listed) {
+      const known = matches.has(entry) ? undefined : find(entry)?.find((one) => !taken.has(one));
+      if (!known) continue;
+      matches.set(entry, known);
+      taken.add(known);
+    }
+  }
+  return listed.flatMap((entry) => {
+    const before = matches.get(entry);
+    const after = merge(entry, before);
+    return before && changedFields<Details>(before, after).length === 0
+      ? []
+      : [{ row: entry.row, before: before ?? null, after }];
+  });
+}
+
+function indexBy<Known>(known: readonly Known[], keyOf: (one: Known) => string): Map<string, Known[]> {
+  return new Map(groupsOf(known, keyOf).map((group) => [keyOf(group[0]), group]));
+}
+
+/** Nothing may be sold above its MRP, so a price with no room for GST under it has the GST in it. */
+function leavesNoRoomForGst({ pricePaise, mrpPaise }: ListedProduct, gstBp: number | null): boolean {
+  if (!mrpPaise || !gstBp || pricePaise > mrpPaise) return false;
+  // Worked back from the MRP, because 84.75 is ₹100 less 18% and passes it only by rounding.
+  return pricePaise > scale(mrpPaise, HUNDRED_PERCENT, HUNDRED_PERCENT + gstBp);
+}
+
+/** Excel takes a barcode for a number, and drops its leading zeros. */
+const asInExcel = (barcode: string): string => barcode.replace(/^0+(?=\d+$)/, '');
+
+function mergeProduct(entry: ListedProduct, known: Product | undefined): ProductDetails {
+  const gstBp = entry.gstBp ?? known?.gstBp ?? null;
+  const knownBarcode = known?.barcode ?? '';
+  return {
+    name: entry.name,
+    ratePaise: entry.pricePaise,
+    unit: entry.unit ?? known?.unit ?? DEFAULT_UNIT,
+    gstBp,
+    hsn: entry.hsn ?? known?.hsn ?? '',
+    fixedInclusive: entry.inclusive ?? (leavesNoRoomForGst(entry, gstBp) || (known?.fixedInclusive ?? null)),
+    barcode: entry.barcode && entry.barcode !== asInExcel(knownBarcode) ? entry.barcode : knownBarcode,
+    archived: entry.archived,
+  };
+}
+
+type Fit = (entry: ListedProduct, one: Product) => boolean;
+
+const barcodeFits: Fit = ({ barcode }, one) =>
+  !barcode || !one.barcode || asInExcel(barcode) === asInExcel(one.barcode);
+
+/** Rows with a unit choose first, since a row without one could take the only product that fits them. */
+const UNIT_FITS: Fit[] = [
+  ({ unit }, one) => unit !== null && isSameUnit(unit, one.unit),
+  ({ unit }, one) => unit === null || isPieces(one.unit),
+];
+
+const CLOSEST_FIRST: Fit[] = [
+  (entry, one) => changedFields(one, mergeProduct(entry, undefined)).length === 0,
+  (entry, one) => changedFields(one, mergeProduct(entry, one)).length === 0,
+  (_, one) => !one.archived,
+  () => true,
+];
+
+export function planProducts(listed: readonly ListedProduct[], known: readonly Product[]) {
+  const byBarcode = indexBy(known, (product) => product.barcode);
+  const byExcelBarcode = indexBy(known, (product) => asInExcel(product.barcode));
+  const byName = indexBy(known, (product) => productKey(product.name));
+  const named = new Map(listed.map((entry) => [entry, byName.get(productKey(entry.name))]));
+  const namesakes = (fits: Fit[]) => (entry: ListedProduct) =>
+    named.get(entry)?.filter((one) => fits.every((fit) => fit(entry, one)));
+  return plan<ListedProduct, ProductDetails, Product>(listed, {
+    ways: [
+      ({ barcode }) => (barcode ? spellingsOf(barcode).flatMap((code) => byBarcode.get(code) ?? []) : []),
+      // A shop's own short codes, such as 12 and 012, may be two products.
+      ({ barcode }) => (barcode && looksScanned(barcode) ? byExcelBarcode.get(barcode) : []),
+      ...UNIT_FITS.flatMap((unitFits) =>
+        CLOSEST_FIRST.map((isClose) => namesakes([barcodeFits, unitFits, isClose])),
+      ),
+    ],
+    merge: mergeProduct,
+  });
+}
+
+export function planCustomers(listed: readonly ListedCustomer[], known: readonly Customer[]) {
+  const byName = indexBy(known, (customer) => nameKey(customer.name));
+  return plan<ListedCustomer, CustomerDetails, Customer>(listed, {
+    ways: [
+      ({ name, phone }) => byName.get(nameKey(name))?.filter((one) => one.phone === (phone ?? '')),
+      ({ name, phone }) =>
+        byName.get(nameKey(name))?.filter((one) => isSamePerson(one, { name, phone: phone ?? '' })),
+    ],
+    merge: (entry, one) => ({
+      name: entry.name,
+      phone: entry.phone ?? one?.phone ?? '',
+      gstin: entry.gstin ?? one?.gstin ?? '',
+      address: entry.address ?? one?.address ?? '',
+      opening: entry.opening ?? one?.opening ?? 0,
+    }),
+  });
+}

@@ -1,0 +1,70 @@
+// How much of a loose good: "250 g", "1½", or "₹20 worth".
+import { HUNDRED_PERCENT, ONE_UNIT, scale } from '@/domain/base/amounts';
+import { AppError } from '@/domain/base/errors';
+import { formatForTyping, formatQuantity } from '@/domain/base/format';
+import { searchKey } from '@/domain/base/text';
+import { checkQuantity, parseAmount, parseQuantity } from '@/domain/base/typed-numbers';
+import { measureOf, unitKey } from './units';
+
+export interface Measure {
+  qtyMilli: number;
+  /** The exact amount to bill, GST included. The quantity is then only shown. */
+  worthPaise: number | null;
+}
+
+/** What a measure is taken of. `extraGstBp` is the GST that comes on top of the rate. */
+export interface MeasuredItem {
+  unit: string;
+  ratePaise: number;
+  extraGstBp: number;
+}
+
+const LONGEST = 40;
+const MONEY = /^(₹|rs|inr|रु)|(₹|rs\.?|\/-|worth|रु\.?|रुपये|का|की)$/;
+const MONEY_WORDS = /(₹|rs\.?|worth|रु\.?|रुपये|का|की|\s)+$/;
+const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
+
+export function parseMeasure(typed: string, item: MeasuredItem): Measure {
+  if (typed.length > LONGEST) throw new AppError('quantityInvalid');
+  // The space keeps 1½ from becoming 11/2.
+  const text = searchKey(typed.replace(/[¼-¾⅛-⅞]/g, ' $&')).replace(/⁄/g, '/');
+  if (MONEY.test(text)) return worthOf(parseAmount(text.replace(MONEY_WORDS, '')), item);
+
+  // "1 kg 250 g" has two parts.
+  const parts = [...text.matchAll(/([\d.,/][\d.,/ ]*)([\p{L}\p{M}][\p{L}\p{M}. ]*|$)/gu)];
+  if (parts.map(([whole]) => whole).join('') !== text) throw new AppError('quantityInvalid');
+  let qtyMilli = 0;
+  for (const [, figure = '', unit = ''] of parts) {
+    if (!unit && parts.length > 1) throw new AppError('quantityInvalid');
+    qtyMilli += converted(parseFigure(figure.trim()), unit, item.unit);
+  }
+  return { qtyMilli: checkQuantity(qtyMilli), worthPaise: null };
+}
+
+function parseFigure(text: string): number {
+  const [, whole = '0', above, below] = FRACTION.exec(text) ?? [];
+  if (!above) return / /.test(text) ? checkQuantity(null) : parseQuantity(text);
+  // "11/2" is more likely 1½ without its space than five and a half.
+  if (Number(above) >= Number(below)) throw new AppError('quantityInvalid');
+  return checkQuantity(Number(whole) * ONE_UNIT + (Number(above) * ONE_UNIT) / Number(below));
+}
+
+function converted(qtyMilli: number, typedUnit: string, itemUnit: string): number {
+  if (!typedUnit || unitKey(typedUnit) === unitKey(itemUnit)) return qtyMilli;
+  const [from, to] = [measureOf(typedUnit), measureOf(itemUnit)];
+  if (!from || !to || from.small !== to.small)
+    throw new AppError('unitMismatch', { params: { unit: itemUnit } });
+  return (qtyMilli * from.size) / to.size;
+}
+
+export function worthOf(worthPaise: number, { ratePaise, extraGstBp }: MeasuredItem): Measure {
+  if (worthPaise === 0) throw new AppError('quantityInvalid');
+  if (ratePaise === 0) throw new AppError('worthNeedsPrice');
+  const qtyMilli = scale(worthPaise, ONE_UNIT * HUNDRED_PERCENT, ratePaise * (HUNDRED_PERCENT + extraGstBp));
+  return { qtyMilli: checkQuantity(Math.max(1, qtyMilli)), worthPaise };
+}
+
+/** As `parseMeasure` reads it back. */
+export function formatMeasure({ qtyMilli, worthPaise }: Measure): string {
+  return worthPaise === null ? formatQuantity(qtyMilli) : `₹${formatForTyping(worthPaise)}`;
+}

@@ -1,0 +1,45 @@
+import { sumOf } from '@/domain/base/amounts';
+import { addDays, monthOf, partsOf, type Day, type Period } from '@/domain/base/dates';
+import { monthsFrom } from '@/domain/base/periods';
+
+export interface DaySales {
+  date: Day;
+  bills: number;
+  billed: number;
+  notes: number;
+  returned: number;
+  /** What is still owed on that day's bills: on credit, and unmarked. */
+  due: number;
+  unmarked: number;
+}
+
+export interface Bar {
+  period: Period;
+  net: number;
+}
+
+/** Beyond this a bar for each day is too thin to see. */
+const MOST_DAYS = 100;
+
+/** A bar for each day up to today, or in a long period for each month that lies between sales. */
+export function barsOf(days: DaySales[], period: Period, today: Day): Bar[] {
+  const [first, last] = [days[0]?.date, days.at(-1)?.date];
+  if (!first || !last) return [];
+  const end = period.to < today ? period.to : last > today ? last : today;
+  const byDay = addDays(period.from, MOST_DAYS) > end;
+  const bars: Bar[] = [];
+  for (let from = byDay ? period.from : first; from <= (byDay ? end : last);) {
+    const { year, month } = partsOf(from);
+    const whole = byDay ? { from, to: from } : monthsFrom(year, month);
+    const span = {
+      from: whole.from < period.from ? period.from : whole.from,
+      to: whole.to > period.to ? period.to : whole.to,
+    };
+    const within = days.filter(({ date }) =>
+      byDay ? date === span.from : monthOf(date) === monthOf(span.from),
+    );
+    bars.push({ period: span, net: sumOf(within, (day) => day.billed - day.returned) });
+    from = addDays(whole.to, 1);
+  }
+  return bars;
+}

@@ -1,0 +1,209 @@
+import { z } from 'zod';
+import { ONE_UNIT, roundToRupee, scale, sumOf } from '@/domain/base/amounts';
+import { dayInIndia, financialYearOf, type Day } from '@/domain/base/dates';
+import { AppError, attempt } from '@/domain/base/errors';
+import { linesField, refuse } from '@/domain/base/fields';
+import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { parseAmount } from '@/domain/base/typed-numbers';
+import { addTax, lessTax, taxOf, totalOf, type TaxParts } from '@/domain/gst/tax';
+import { unpaid } from '@/domain/money/payments';
+import { parseMeasure } from '@/domain/products/measure';
+import { taxTotals } from '@/domain/totals';
+import { isLiveBill, type Bill, type BillLine } from './bill';
+
+/** What is credited of one line: a quantity that came back, and an amount off its price, GST included. */
+export interface Credit {
+  qtyMilli: number;
+  paise: number;
+}
+
+export const NO_CREDIT: Credit = { qtyMilli: 0, paise: 0 };
+
+export interface Return {
+  /** Becomes the note's id, so that saving it twice makes one note. */
+  id: string;
+  /** One for each line of the bill. */
+  credits: Credit[];
+  notes: string;
+}
+
+/** What the line comes to after discounts, on the same footing as its rate. */
+const valueOf = (line: BillLine) => (line.inclusive ? totalOf(line) : line.taxable);
+
+const isNothing = ({ qtyMilli, paise }: Credit) => qtyMilli === 0 && paise === 0;
+
+/** For each line of a bill, what its notes have credited, oldest first. */
+export type Credited = Credit[][];
+
+export function creditedSoFar(bill: Bill, notes: Bill[]): Credited {
+  const taken = notes.flatMap((note) => note.lines);
+  return bill.lines.map((_, position) =>
+    taken
+      .filter((line) => line.returnOf === position)
+      .map(({ qtyMilli, worthPaise }) => ({ qtyMilli, paise: qtyMilli === 0 ? (worthPaise ?? 0) : 0 })),
+  );
+}
+
+/** The line's figures times `taken ÷ whole`. */
+function shareOf(line: BillLine, taken: number, whole: number): TaxParts {
+  const share = (figure: number) => scale(figure, taken, whole);
+  const tax = { cgst: share(line.cgst), sgst: share(line.sgst), igst: share(line.igst) };
+  return { ...tax, taxable: share(valueOf(line)) - (line.inclusive ? taxOf(tax) : 0) };
+}
+
+/**
+ * All that is credited of the line. A note takes the growth in this, and never rounds a share of its own,
+ * so a line that is returned in parts nets to exactly zero.
+ */
+function creditedPart(line: BillLine, credits: Credit[]): TaxParts {
+  if (!credits[0]) return addTax([]);
+  const byAmount = credits[0].paise > 0;
+  const change = credits.findIndex(({ paise }) => paise > 0 !== byAmount);
+  const alike = change < 0 ? credits : credits.slice(0, change);
+  const { qtyMilli, paise } = addCredits(alike);
+  // An amount includes its GST, so it comes to just what was typed.
+  const taken = byAmount
+    ? shareOf({ ...line, inclusive: true }, paise, totalOf(line))
+    : shareOf(line, qtyMilli, line.qtyMilli);
+  // Goods that come back after their price was lowered are worth the lower price.
+  const rest = { ...line, ...lessTax(line, taken), qtyMilli: line.qtyMilli - qtyMilli };
+  return addTax([taken, creditedPart(rest, credits.slice(alike.length))]);
+}
+
+const addCredits = (credits: Credit[]): Credit => ({
+  qtyMilli: sumOf(credits, (credit) => credit.qtyMilli),
+  paise: sumOf(credits, (credit) => credit.paise),
+});
+
+/** The most that can still be credited, as a quantity or as an amount. */
+export function remainderOf(line: BillLine, soFar: Credit[] = []): Credit {
+  return {
+    qtyMilli: line.qtyMilli - addCredits(soFar).qtyMilli,
+    paise: totalOf(line) - totalOf(creditedPart(line, soFar)),
+  };
+}
+
+function checkCredit({ qtyMilli, paise }: Credit, left: Credit): void {
+  if (
+    ![qtyMilli, paise].every((figure) => Number.isSafeInteger(figure) && figure >= 0) ||
+    (qtyMilli && paise)
+  )
+    throw new AppError('quantityInvalid');
+  if (qtyMilli > left.qtyMilli)
+    throw new AppError('returnTooLarge', { params: { most: formatQuantity(left.qtyMilli) } });
+  if (paise > left.paise)
+    throw new AppError('returnTooLarge', { params: { most: formatMoneyShort(left.paise) } });
+}
+
+type Rounded = Pick<Bill, 'grandTotal' | 'roundOff'>;
+
+/** Before rounding: notes that reach a rounded total can still leave some paise, and their tax, on the bill. */
+export function isWhollyCredited(bill: Rounded, notes: Rounded[]): boolean {
+  const exact = ({ grandTotal, roundOff }: Rounded) => grandTotal - roundOff;
+  return exact(bill) > 0 && sumOf(notes, exact) === exact(bill);
+}
+
+/** Section 34: after 30 November following the sale's financial year, a note no longer lowers the tax. */
+export function isTooLateForTax(sale: Day, today: Day): boolean {
+  return today > `${financialYearOf(sale) + 1}-11-30`;
+}
+
+/**
+ * How a credit is printed. A quantity stands at its full price, and whatever came off that, on the bill
+ * or on an earlier note, is its discount. Where quantity × rate would miss the figure, it is a "worth".
+ */
+function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts, late: boolean) {
+  const total = totalOf(parts);
+  if (paise > 0) return { qtyMilli, worthPaise: paise, discountBp: 0, inclusive: true, gross: total };
+  // A plain refund shows no GST, so the GST that was extra becomes part of its rate.
+  const repriced = late && !line.inclusive && taxOf(line) > 0;
+  const ratePaise = repriced ? scale(total, ONE_UNIT, qtyMilli) : line.ratePaise;
+  const byWorth = line.worthPaise !== null;
+  const price = byWorth ? scale(line.gross, qtyMilli, line.qtyMilli) : scale(qtyMilli, ratePaise, ONE_UNIT);
+  const gross = Math.max(price, valueOf({ ...line, ...parts }));
+  const worthPaise = byWorth || gross !== price ? gross : null;
+  return { qtyMilli, ratePaise, worthPaise, discountBp: repriced ? 0 : line.discountBp, gross };
+}
+
+/** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
+export function priceReturn(bill: Bill, soFar: Credited, { id, credits, notes }: Return, now: number): Bill {
+  if (!isLiveBill(bill)) throw new AppError('billCancelled');
+  const date = dayInIndia(now);
+  const late = isTooLateForTax(bill.date, date);
+  const lines: BillLine[] = [];
+  let exactSoFar = 0;
+
+  for (const [position, line] of bill.lines.entries()) {
+    const [earlier = [], credit = NO_CREDIT] = [soFar[position], credits[position]];
+    checkCredit(credit, remainderOf(line, earlier));
+    const before = creditedPart(line, earlier);
+    exactSoFar += totalOf(before);
+    if (isNothing(credit)) continue;
+
+    const taxed = lessTax(creditedPart(line, [...earlier, credit]), before);
+    exactSoFar += totalOf(taxed);
+    const parts = late ? { taxable: totalOf(taxed), cgst: 0, sgst: 0, igst: 0 } : taxed;
+    const gstBp = late ? null : line.gstBp;
+    lines.push({ ...line, ...parts, ...printedAs(line, credit, parts, late), returnOf: position, gstBp });
+  }
+  if (lines.length === 0) throw new AppError('nothingReturned');
+
+  const subtotal = sumOf(lines, (line) => line.gross);
+  const grandTotal = (bill.rounded ? roundToRupee(exactSoFar) : exactSoFar) - bill.credited;
+  return {
+    ...bill,
+    ...unpaid(0),
+    id,
+    kind: 'creditNote',
+    parentId: bill.id,
+    against: { number: bill.number ?? '', date: bill.date },
+    status: 'draft',
+    number: null,
+    date,
+    issuedAt: now,
+    revision: 0,
+    discount: { type: 'none' },
+    notes,
+    lines,
+    subtotal,
+    discountTotal: subtotal - sumOf(lines, valueOf),
+    ...taxTotals(lines),
+    roundOff: grandTotal - sumOf(lines, totalOf),
+    grandTotal,
+  };
+}
+
+function parseCredit(text: string, byAmount: boolean, line: BillLine): Credit {
+  if (/^[\s0.]*$/.test(text)) return NO_CREDIT;
+  if (byAmount) return { qtyMilli: 0, paise: parseAmount(text) };
+  const { qtyMilli, worthPaise } = parseMeasure(text, { ...line, extraGstBp: 0 });
+  // Rupees here could be goods of that worth, which no whole number of grams comes to, or a price cut.
+  if (worthPaise !== null) throw new AppError('quantityInvalid');
+  return { qtyMilli, paise: 0 };
+}
+
+/** A box for each line of the bill, which holds a quantity or, `byAmount`, rupees. */
+export function returnForm(bill: Bill, soFar: Credited) {
+  return z
+    .object({
+      byAmount: z.boolean(),
+      lines: z.array(z.object({ typed: z.string() })),
+      notes: linesField(MAX_LENGTH.notes),
+    })
+    .transform(({ byAmount, lines, notes }, context) => {
+      const credits = bill.lines.map((line, position) => {
+        const credit = attempt(() => {
+          const typed = parseCredit(lines[position]?.typed ?? '', byAmount, line);
+          checkCredit(typed, remainderOf(line, soFar[position]));
+          return typed;
+        });
+        if (!(credit instanceof AppError)) return credit;
+        refuse(context, `lines.${position}.typed`, credit.code, credit.params);
+        return NO_CREDIT;
+      });
+      return { credits, notes };
+    });
+}
+
+export type ReturnForm = z.input<ReturnType<typeof returnForm>>;

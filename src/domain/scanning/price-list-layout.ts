@@ -1,0 +1,130 @@
+// Where the text of a price list stands once the photo is level, whichever way the recogniser cut it up.
+import { median } from '@/domain/base/median';
+import { latinDigits, tidyLine } from '@/domain/base/text';
+import {
+  centreOf,
+  directionOf,
+  mapCorners,
+  turn,
+  type Corners,
+  type FoundLine,
+  type FoundText,
+} from './label-text';
+
+/** Words that belong together, with a wide gap or a leader on either side. */
+export interface Cell {
+  text: string;
+  left: number;
+  right: number;
+  /** Halfway down its letters. */
+  y: number;
+  /** The height of its letters. */
+  size: number;
+}
+
+const DEGREE = Math.PI / 180;
+/** How far the tilt that a recogniser reports may be from the true one. Apple Vision reports none. */
+const TILT_ERRORS = Array.from(
+  { length: 81 },
+  (_, step) => Math.ceil(step / 2) * (-1) ** step * 0.25 * DEGREE,
+);
+/** In letter heights. A space is about half of one, and a whole one in typewritten text. */
+const WIDEST_SPACE = 1.4;
+const LEADER = /(?:[.·•_=*~\-–—] ?){2,}|[…|।]+/g;
+const ORIGIN = { x: 0, y: 0 };
+
+function levelled(text: string, corners: Corners, tilt: number): Cell {
+  const level = mapCorners(corners, (point) => turn(point, -tilt, ORIGIN));
+  const [a, b, c, d] = level;
+  const size = Math.hypot(d.x - a.x, d.y - a.y);
+  return { text, left: (a.x + d.x) / 2, right: (b.x + c.x) / 2, y: centreOf(level).y, size };
+}
+
+/** How closely the values huddle: about one for each that shares its place with another. */
+function huddling(values: number[], reach: number): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  return sorted
+    .slice(1)
+    .reduce((sum, value, index) => sum + Math.max(0, 1 - (value - sorted[index]!) / reach), 0);
+}
+
+const placesOf = (texts: FoundText[]) => texts.flatMap(({ corners }) => (corners ? [corners] : []));
+
+/** The angle at which most words share a row with another, and most lines start below another. */
+function tiltOf(found: FoundLine[]): number {
+  const lines = placesOf(found);
+  const words = placesOf(found.flatMap((line) => (line.words.length > 0 ? line.words : line)));
+  const reported = median(lines.map(([start, end]) => directionOf(start, end)));
+  const reach = median(lines.map((corners) => levelled('', corners, reported).size)) / 2;
+  let best = { tilt: reported, order: 0 };
+  for (const tilt of TILT_ERRORS.map((error) => reported + error)) {
+    const rows = words.map((corners) => turn(centreOf(corners), -tilt, ORIGIN).y);
+    const starts = lines.map(([start]) => turn(start, -tilt, ORIGIN).x);
+    const order = huddling(rows, reach) + huddling(starts, reach);
+    if (order > best.order) best = { tilt, order };
+  }
+  return best.tilt;
+}
+
+/** Takes every character to be as wide as the next. */
+export function partOf(cell: Cell, from: number, to: number): Cell {
+  const at = (index: number) => cell.left + ((cell.right - cell.left) * index) / cell.text.length;
+  return { ...cell, text: cell.text.slice(from, to), left: at(from), right: at(to) };
+}
+
+/** A leader parts its two sides however short it is, so it stays as a word without text. */
+function splitAtLeaders(word: Cell): Cell[] {
+  const parts: Cell[] = [];
+  let from = 0;
+  for (const { 0: leader, index } of word.text.matchAll(LEADER)) {
+    // The stroke of "20/-" is the price's own.
+    const start = word.text[index - 1] === '/' ? index + 1 : index;
+    if (start > from) parts.push(partOf(word, from, start));
+    from = index + leader.length;
+    parts.push({ ...partOf(word, start, from), text: '' });
+  }
+  return from < word.text.length ? [...parts, partOf(word, from, word.text.length)] : parts;
+}
+
+function wordsOf({ text, corners, words }: FoundLine, tilt: number): Cell[] {
+  if (!corners) return [];
+  const line = levelled(text, corners, tilt);
+  const placed = words.flatMap((word) => (word.corners ? levelled(word.text, word.corners, tilt) : []));
+  // Apple Vision gives a word that it cannot place the box of its whole line.
+  const inOrder = placed.every((word, index) => index === 0 || word.left > placed[index - 1]!.left);
+  if (placed.length === 0 || placed.length < words.length || !inOrder)
+    return [...text.matchAll(/\S+/g)].map((word) => partOf(line, word.index, word.index + word[0].length));
+  // A word's own box moves with its tails and its dots.
+  return placed.map((word) => ({ ...word, y: line.y, size: line.size }));
+}
+
+/** How far apart two cells are up and down, in letter heights. */
+export const rowsApart = (a: Cell, b: Cell) => Math.abs(a.y - b.y) / Math.max(a.size, b.size);
+
+function joinedAcrossSpaces(words: Cell[]): Cell[] {
+  const cells: Cell[] = [];
+  const open = new Set<Cell>();
+  for (const word of [...words].sort((a, b) => a.left - b.left)) {
+    const before = [...open].find(
+      (cell) =>
+        rowsApart(cell, word) < 0.4 && word.left - cell.right < WIDEST_SPACE * Math.min(cell.size, word.size),
+    );
+    if (before && word.text)
+      Object.assign(before, { text: `${before.text} ${word.text}`, right: word.right });
+    else if (before) open.delete(before);
+    else if (word.text) {
+      cells.push({ ...word });
+      open.add(cells.at(-1)!);
+    }
+  }
+  return cells;
+}
+
+export function cellsOf(lines: FoundLine[]): Cell[] {
+  const tilt = tiltOf(lines);
+  const words = lines.flatMap((line) => wordsOf(line, tilt)).flatMap(splitAtLeaders);
+  return joinedAcrossSpaces(words)
+    .flatMap(splitAtLeaders)
+    .map((cell) => ({ ...cell, text: tidyLine(latinDigits(cell.text)) }))
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+}

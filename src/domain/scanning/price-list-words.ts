@@ -1,0 +1,79 @@
+// What on a price list is a price, what is a name, and what is neither.
+import { AppError, attempt } from '@/domain/base/errors';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { tidyLine } from '@/domain/base/text';
+import { parseAmount } from '@/domain/base/typed-numbers';
+
+export interface WrittenPrice {
+  paise: number;
+  /** From "60/kg". */
+  unit: string | null;
+  /** It has a rupee sign, in some spelling. */
+  signed: boolean;
+  /** Only money is written so: with a sign, a stroke or a unit, or after a dash. */
+  certain: boolean;
+  /** The amount without a first digit that could be a misread rupee sign. */
+  withoutSign: number | null;
+}
+
+const RUPEES = String.raw`₹|₨|(?<![\p{L}\p{M}])(?:r[s5]|inr|रुपये|रुपए|रु|रू)\.?`;
+/** What recognisers make of the rupee sign. A letter counts only where the price stands alone. */
+const MISREAD_SIGN = String.raw`[¥%?<£€&]|(?<=^| )(?:रे|र)|^[zxtfr]`;
+const PRICE = new RegExp(
+  String.raw`(?<dash>(?:^| )[-–—] ?|[:=@] ?|(?<=\p{L}{3})[-–—] ?)?` +
+    String.raw`(?:(?<sign>${RUPEES}|${MISREAD_SIGN})[ .:]*|(?<![^ :=@\-–—]))` +
+    String.raw`(?<figure>\d[\do]*(?:[.,][\do]+)*)` +
+    String.raw`(?<stroke> ?\/ ?[-=–—]+| ?\/(?= ?$)| ?(?:${RUPEES})(?![ .]*\d))?` +
+    String.raw`(?:(?: ?\/ ?| per | प्रति )(?<unit>[\p{L}\p{M}]+)| each| only)?[.,*]?(?= |$)`,
+  'giu',
+);
+/** Above this it is a PIN code or a phone number, unless it is written as money. */
+const MOST_BARE_PAISE = 99_999_00;
+const PHONE = /\d{5}[ -]?\d{5}|\b0\d{2,4}[ -]\d{3,4}[ -]?\d{3,4}/;
+const CLOCK = /\d:\d\d(?!\d)/;
+/** What stands before a number on a board, and is not for sale. */
+const NOT_GOODS =
+  /^(?:ph|phone|mob|mobile|tel|call|contact|whatsapp|since|estd?|established|gst|gstin|fssai|pin|timings?|open|date|total|page|mrp|rate|price|rs|मो|फ़?ोन|मोबाइल|संपर्क|समय|कुल)[ .]*(?:no|नं)?$|(?:^| )(?:no|sector|plot|नं)$/iu;
+const SERIAL = /^(?:\(?\d{1,3} ?[.)](?!\d))\s*/;
+
+function paiseOf(figure: string): number | null {
+  // A comma before two last digits is a misread point.
+  const digits = figure.replace(/o/gi, '0').replace(/,(\d\d)$/, '.$1');
+  if (/^0\d|\.(?!\d\d?$)/.test(digits)) return null;
+  const paise = attempt(() => parseAmount(digits));
+  return paise instanceof AppError || paise === 0 ? null : paise;
+}
+
+/** Each price in the text, and where it stands. A bare number counts only at the end: "Ghee 500 ml 315". */
+export function pricesIn(text: string): { price: WrittenPrice; from: number; to: number }[] {
+  if (PHONE.test(text) || CLOCK.test(text)) return [];
+  const matches = [...text.matchAll(PRICE)];
+  return matches.flatMap(({ 0: written, index: from, groups }) => {
+    const { dash, sign, figure = '', stroke, unit } = groups ?? {};
+    const [paise, to] = [paiseOf(figure), from + written.length];
+    const [last, money] = [to === text.length, Boolean(sign || stroke || unit)];
+    if (paise === null || (!money && (!last || paise > MOST_BARE_PAISE))) return [];
+    // In "Biscuit ₹5 pack 48" the first is part of the name.
+    if (!last && /^ (?:pack|pkt|wala|वाला)/i.test(text.slice(to))) return [];
+    const price = {
+      paise,
+      unit: unit?.toLowerCase().slice(0, MAX_LENGTH.unit) ?? null,
+      signed: Boolean(sign),
+      certain: money || Boolean(dash),
+      withoutSign: !sign && /^[237][1-9]/.test(figure) ? paiseOf(figure.slice(1)) : null,
+    };
+    return { price, from, to };
+  });
+}
+
+/** Without its serial number and stray marks, and with the commonest misreadings mended. Null if it is no name. */
+export function nameIn(text: string): string | null {
+  const name = tidyLine(text.replace(SERIAL, ''))
+    .replace(/^[^\p{L}\p{N}(]+|[^\p{L}\p{M}\p{N})%"]+$/gu, '')
+    // A "g" that stands alone is read as a digit, and a capital "I" as a small "l".
+    .replace(/(\d0) [09]$/, '$1 g')
+    .replace(/(^| )l(?=[cdmnr][a-z])/g, '$1I');
+  // Two small letters are what a recogniser makes of a corner or a nail.
+  const isWord = /\p{L}[\p{L}\p{M}\d]/u.test(name) && !/^[A-Za-z][a-z]$/.test(name);
+  return isWord && !NOT_GOODS.test(name) && !PHONE.test(name) ? name : null;
+}

@@ -1,0 +1,81 @@
+// A product's GST rate, from columns that may hold it whole, in halves or in rupees.
+import { HUNDRED_PERCENT, RUPEE, scale } from '@/domain/base/amounts';
+import { AppError, attempt } from '@/domain/base/errors';
+import { GST_RATES } from '@/domain/gst/tax';
+import { amountIfAny, readGstRate } from '@/exchange/sheets/cells';
+import type { SheetRow } from '@/exchange/sheets/layout';
+import type { Cell } from '@/exchange/sheets/sheet';
+import type { ProductRole } from './product-headings';
+
+type Row = SheetRow<ProductRole>;
+type Column = (role: ProductRole) => Cell[];
+
+interface Gst {
+  gstBp: number | null;
+  /** The row's total shows that it comes on top of the price. */
+  isExtra: boolean;
+}
+
+const TAXES = ['gst', 'cgst', 'sgst'] as const;
+const SHARES = { gst: 1, cgst: 2, sgst: 2 };
+const SUMMED = ['price', ...TAXES, 'total'] as const;
+const SAMPLED_ROWS = 1000;
+
+export function gstReader(column: Column): (row: Row) => Gst {
+  const addsUp = totalsAddTax(column);
+  const inRupees = new Set(TAXES.filter((role) => holdsTaxAmounts(column(role), SHARES[role])));
+  return (row) => {
+    const added = addsUp ? addedTax(SUMMED.map((role) => row.read(role, String) ?? '')) : null;
+    if (!added) return { gstBp: writtenRate(row, addsUp ? new Set() : inRupees), isExtra: false };
+    if (added.gstBp === undefined) throw new AppError('rowTaxAmount');
+    return { gstBp: added.gstBp, isExtra: true };
+  };
+}
+
+function writtenRate(row: Row, inRupees: Set<ProductRole>): number | null {
+  const rate = (role: keyof typeof SHARES) =>
+    row.read(role, (cell) => {
+      if (inRupees.has(role)) throw new AppError('rowTaxAmount');
+      return readGstRate(cell, SHARES[role]);
+    });
+  const halves = [rate('cgst'), rate('sgst')];
+  const whole = rate('gst');
+  // A sheet with all three columns has zeros on the side that does not apply.
+  const rates = [whole || null, ...(halves.some(Boolean) ? halves : [])].filter((one) => one !== null);
+  if (new Set(rates).size > 1) throw new AppError('rowRatesDiffer');
+  return rates[0] ?? whole ?? halves[0] ?? halves[1] ?? null;
+}
+
+/** Whether a column headed only "GST" has the tax in rupees. The few that equal a rate would pass for one. */
+function holdsTaxAmounts(column: Cell[], share: number): boolean {
+  const figures = [...new Set(column)].filter((cell) => /^[\d.,]+$/.test(String(cell)));
+  const others = figures.filter((cell) => attempt(() => readGstRate(cell, share)) instanceof AppError);
+  const isOther = new Set(others);
+  return others.length >= 3 && column.filter((cell) => isOther.has(cell)).length * 2 > column.length;
+}
+
+/** The tax of a row's `SUMMED` cells, taken as rupees. It has a rate if it and some whole quantity make the total. */
+function addedTax(cells: Cell[]): { paise: number; gstBp?: number } | null {
+  const [price = 0, gst = 0, cgst = 0, sgst = 0, total = 0] = cells.map(
+    (cell) => amountIfAny(cell, true) ?? 0,
+  );
+  const paise = cgst + sgst || gst;
+  if (!paise) return null;
+  const taxable = price && Math.round((total - paise) / price) * price;
+  if (Math.abs(taxable + paise - total) > RUPEE / 2) return { paise };
+  // Each half may have been rounded.
+  return {
+    paise,
+    gstBp: GST_RATES.find((rate) => Math.abs(scale(taxable, rate, HUNDRED_PERCENT) - paise) <= 1),
+  };
+}
+
+function totalsAddTax(column: Column): boolean {
+  const columns = SUMMED.map(column);
+  const telling = Array.from({ length: SAMPLED_ROWS }, (_, at) =>
+    addedTax(columns.map((cells) => cells[at] ?? '')),
+  )
+    // On ₹100 the rupees and the percentage are the same figure.
+    .filter((tax) => tax && tax.paise !== tax.gstBp);
+  return telling.filter((tax) => tax?.gstBp).length * 2 > telling.length;
+}

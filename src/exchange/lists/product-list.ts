@@ -1,0 +1,115 @@
+import { AppError } from '@/domain/base/errors';
+import { changedFields, type ListedProduct } from '@/domain/importing/list-import';
+import { isEan, spellingsOf } from '@/domain/products/barcode';
+import { productKey } from '@/domain/products/product';
+import { basisIn, type Basis } from '@/domain/scanning/price-list-headings';
+import {
+  amountIfAny,
+  hasThreeDecimals,
+  readAmount,
+  readBarcode,
+  readHsn,
+  readInclusive,
+  readUnit,
+  saysInclusive,
+  saysNothing,
+  splitUnit,
+  unformatted,
+} from '@/exchange/sheets/cells';
+import type { ListKind, SheetRow } from '@/exchange/sheets/layout';
+import type { Cell } from '@/exchange/sheets/sheet';
+import { gstReader } from './product-gst';
+import { misleadingHeadings, PRODUCT_HEADINGS, type ProductRole } from './product-headings';
+import { nameReader, packSize } from './product-name';
+
+type Row = SheetRow<ProductRole>;
+
+/** A row's price is the first of these that it has. */
+const PRICES = ['variantPrice', 'price', 'regularPrice', 'mrp'] as const;
+
+export const productList: ListKind<ProductRole, ListedProduct> = {
+  headings: PRODUCT_HEADINGS,
+  misleading: misleadingHeadings,
+  isUsable: ({ name, price, mrp }) => name !== undefined && (price ?? mrp) !== undefined,
+  unusable: 'sheetNoProductColumns',
+  reader(column) {
+    const inThousandths = new Set(PRICES.filter((role) => hasThreeDecimals(column(role))));
+    const [readFullName, readGst] = [nameReader(column), gstReader(column)];
+    const isFirst = firstOfItsKind();
+    return (row) => {
+      if (isFurtherPicture(row)) return null;
+      const price = sellingPrice(row, inThousandths);
+      const basis = basisIn(price ? row.heading(price.role) : '');
+      const name = readFullName(row, price?.unit ? undefined : basis.size);
+      if (!price) throw new AppError('rowNoPrice', { params: { name } });
+      const { gstBp, isExtra } = readGst(row);
+      const code = row.read('code', unformatted);
+      const product = {
+        row: row.number,
+        name,
+        pricePaise: price.paise,
+        mrpPaise:
+          row.read('mrp', (cell) => amountIfAny(splitUnit(cell)[0], inThousandths.has('mrp'))) || null,
+        gstBp,
+        hsn: row.read('hsn', readHsn),
+        inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
+        unit: price.unit ?? unitSold(row, basis),
+        barcode: row.read('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
+        archived: /^(inactive|archived|deleted)$/i.test(row.read('status', String) ?? ''),
+      };
+      return isFirst(product, code) ? product : null;
+    };
+  },
+};
+
+function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
+  let free = null;
+  for (const role of PRICES) {
+    const price = row.read(role, (cell) => {
+      if (saysNothing(cell)) return null;
+      const [figure, unit] = splitUnit(cell);
+      return { role, paise: readAmount(figure, inThousandths.has(role)), unit: unit && readUnit(unit) };
+    });
+    if (price?.paise) return price;
+    // Apps write 0 where no price was entered, so it counts only if there is no other.
+    free ??= price;
+  }
+  return free;
+}
+
+/** What has its size in its name is sold by the piece. */
+function unitSold(row: Row, basis: Basis): string | null {
+  const written = basis.size || packSize(row) ? null : row.read('unit', readUnit);
+  return written ?? readUnit(basis.unit ?? '');
+}
+
+/** A web shop gives each further picture of a product a row with only its handle. */
+const isFurtherPicture = (row: Row): boolean =>
+  row.read('handle', String) !== null &&
+  (['name', 'variant', 'code', ...PRICES] as const).every((role) => row.read(role, String) === null);
+
+function isInclusive(row: Row, pricePaise: number): boolean | null {
+  const heading = row.heading('inclusive');
+  function read(cell: Cell) {
+    // "Price with tax" can also head a second price, and the one that was taken is then of the other kind.
+    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && amountIfAny(cell, false);
+    if (typeof other !== 'number') return readInclusive(cell, heading);
+    return other === pricePaise ? saysInclusive(heading) : other < pricePaise;
+  }
+  return row.read('inclusive', read) ?? saysInclusive(row.heading('price')) ?? row.read('gst', saysInclusive);
+}
+
+/** False for a row that only repeats an earlier one. One that contradicts it is a problem. */
+function firstOfItsKind() {
+  const seen = new Map<string, ListedProduct>();
+  return (product: ListedProduct, code: string | null): boolean => {
+    const { name, unit, barcode, row, mrpPaise } = product;
+    const key = barcode ? spellingsOf(barcode).sort()[0]! : JSON.stringify([productKey(name), unit, code]);
+    const earlier = seen.get(key);
+    if (!earlier) seen.set(key, product);
+    else if (changedFields({ ...earlier, row, mrpPaise }, product).length > 0) {
+      throw new AppError(barcode ? 'rowSameBarcode' : 'rowSameName', { params: { name, row: earlier.row } });
+    }
+    return !earlier;
+  };
+}

@@ -1,0 +1,68 @@
+// A product's whole name, from the columns of its name, brand, variants and size.
+import { AppError } from '@/domain/base/errors';
+import { within } from '@/domain/base/fields';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { productKey } from '@/domain/products/product';
+import { measureOf } from '@/domain/products/units';
+import { isNoCode, readName } from '@/exchange/sheets/cells';
+import type { SheetRow } from '@/exchange/sheets/layout';
+import type { Cell } from '@/exchange/sheets/sheet';
+import type { ProductRole } from './product-headings';
+
+type Row = SheetRow<ProductRole>;
+
+const NO_WORDS = /^(default title|generic|unbranded|no brand)$/i;
+
+const wordsOf = (row: Row, role: ProductRole) =>
+  row.read(role, (cell) => (isNoCode(cell) || NO_WORDS.test(String(cell)) ? null : readName(cell)));
+
+/** Beside a size of 5, KG measures the pack, and is not what the price is for. Wire of size 1.5 is sold by the metre. */
+export function packSize(row: Row): string | null {
+  const [size, unit] = [wordsOf(row, 'variant'), row.read('unit', String)];
+  const fillsPack = ['g', 'ml'].includes(measureOf(unit ?? '')?.small ?? '');
+  return size && fillsPack && /^[\d०-९.,/½¼]+$/.test(size) ? `${size} ${unit}` : null;
+}
+
+/** The reader takes the size that the price's heading gives, if any. */
+export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, size?: string) => string {
+  const nameByHandle = new Map<string, string>();
+  const shared = namesOfSeveralBrands(column('name'), column('brand'));
+  return (row, size) => {
+    const handle = row.read('handle', String);
+    const name = row.read('name', readName) || (handle && nameByHandle.get(handle));
+    if (!name) throw new AppError('rowNoName');
+    if (handle) nameByHandle.set(handle, name);
+    const branded = shared.has(productKey(name)) ? withBrand(name, wordsOf(row, 'brand')) : name;
+    const variants = [
+      packSize(row) ?? wordsOf(row, 'variant'),
+      wordsOf(row, 'variant2'),
+      wordsOf(row, 'variant3'),
+      size,
+    ].filter((variant) => variant && !endsWithSize(name, variant));
+    return within(MAX_LENGTH.itemName, variants.length > 0 ? `${branded} (${variants.join(', ')})` : branded);
+  };
+}
+
+function namesOfSeveralBrands(names: Cell[], brands: Cell[]): Set<string> {
+  const brandByName = new Map<string, Cell>();
+  const shared = new Set<string>();
+  for (const [at, brand] of brands.entries()) {
+    if (brand === '') continue;
+    const key = productKey(String(names[at]));
+    if ((brandByName.get(key) ?? brand) !== brand) shared.add(key);
+    brandByName.set(key, brand);
+  }
+  return shared;
+}
+
+/** "Tata Salt" has the brand "Tata Consumer" in it already. */
+function withBrand(name: string, brand: string | null): string {
+  const firstWord = productKey(brand?.split(' ')[0] ?? '');
+  return !brand || productKey(name).includes(firstWord) ? name : `${brand} ${name}`;
+}
+
+/** "Tea 250g" has its pack of 250 g in its name already. */
+function endsWithSize(name: string, size: string): boolean {
+  const words = name.slice(0, MAX_LENGTH.itemName).split(' ');
+  return words.some((_, at) => at > 0 && productKey(words.slice(at).join('')) === productKey(size));
+}

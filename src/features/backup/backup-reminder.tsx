@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+import { billsNotBackedUp } from '@/data/backup/last-backup';
+import { canKeepFolder } from '@/device/files/folder';
+import { dayInIndia } from '@/domain/base/dates';
+import { formatCount } from '@/domain/base/format';
+import { isBackupDue } from '@/exchange/backup/daily-backup';
+import { t } from '@/i18n';
+import { isStopped } from '@/state/backup-runner';
+import { useDailyBackup } from '@/state/daily-backup';
+import { useSetup } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { Button } from '@/ui/controls/button';
+import { Banner } from '@/ui/controls/status';
+import { Touchable } from '@/ui/controls/touchable';
+import { showMenu } from '@/ui/overlays/menu';
+import { notify } from '@/ui/overlays/notice';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
+import { useExportBackup } from './backup-actions';
+import { dailyBackupWords, lastBackupWords } from './backup-words';
+import { useBackupFolder, useBackUpNow } from './use-backup-folder';
+
+/** It stands in the heading's corner, so that nothing moves when it comes and goes. */
+export function BackupReminder() {
+  const { lastBackupAt, backupFolder } = useSetup().settings;
+  const { status } = useDailyBackup();
+  const [today, exportBackup, manage] = [useToday(), useExportBackup(), useBackupFolder()];
+  const backUpNow = useBackUpNow();
+  function backUp() {
+    notify(t('safety.daily.writing'));
+    backUpNow();
+  }
+  const count = useRead(['notBackedUp'], billsNotBackedUp).data ?? 0;
+  const offer = useAction(() =>
+    showMenu(t('backup.heading'), [
+      backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },
+      { label: t('backup.export'), detail: lastBackupWords(lastBackupAt, today), run: exportBackup },
+      canKeepFolder && {
+        label: t('safety.daily.title'),
+        detail: dailyBackupWords(backupFolder, status),
+        run: manage,
+      },
+    ]),
+  );
+  if (count <= 0) return null;
+  return (
+    <Touchable onPress={offer} style={styles.corner}>
+      <Text variant="small" color="primary" align="right">
+        {t('safety.lacks', { count, bills: formatCount(count) })}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function BackupStopped() {
+  const { backupFolder, lastImport } = useSetup().settings;
+  const { status } = useDailyBackup();
+  const [today, manage] = [useToday(), useBackupFolder()];
+  const banner = (text: string, label: string) => (
+    <Banner tone="warning" text={text}>
+      <Button kind="outlined" label={label} onPress={manage} />
+    </Banner>
+  );
+  if (backupFolder) {
+    // Only while today's backup is missing: a browser may withdraw its leave at every reload.
+    const stopped = isStopped(status) && isBackupDue(backupFolder, today);
+    return stopped && banner(t(`safety.daily.${status}`), t('safety.daily.fix'));
+  }
+  // Everything else came back with the backup, so the owner would take it that this did too.
+  const movedInToday = lastImport?.replacedData === false && dayInIndia(lastImport.at) === today;
+  return canKeepFolder && movedInToday && banner(t('safety.daily.notCarried'), t('safety.daily.turnOn'));
+}
+
+const styles = StyleSheet.create({ corner: { maxWidth: '36%', paddingRight: space.m } });

@@ -1,0 +1,53 @@
+import { canKeepFolder } from '@/device/files/folder';
+import { t } from '@/i18n';
+import { isStopped } from '@/state/backup-runner';
+import { useDailyBackup } from '@/state/daily-backup';
+import { useSetup } from '@/state/setup';
+import { useToday } from '@/state/use-today';
+import { Icon } from '@/ui/controls/icon';
+import { ActionRow, SectionHeading } from '@/ui/controls/list';
+import { useExportBackup, useImportBackup, useUndoImport } from './backup-actions';
+import { dailyBackupWords, formatInstant, lastBackupWords } from './backup-words';
+import { useBackupFolder } from './use-backup-folder';
+
+export function BackupRows() {
+  const { lastBackupAt, lastImport } = useSetup().settings;
+  const today = useToday();
+  const exportBackup = useExportBackup();
+  const importBackup = useImportBackup();
+  const undoImport = useUndoImport();
+  return (
+    <>
+      <SectionHeading>{t('backup.heading')}</SectionHeading>
+      <ActionRow
+        title={t('backup.export')}
+        detail={lastBackupWords(lastBackupAt, today)}
+        onPress={exportBackup}
+      />
+      {canKeepFolder && <DailyBackupRow />}
+      <ActionRow title={t('backup.import')} detail={t('backup.importHint')} onPress={importBackup} />
+      {lastImport?.replacedData && (
+        <ActionRow
+          title={t('backup.undo')}
+          detail={t('backup.undoHint', { when: formatInstant(lastImport.at) })}
+          onPress={undoImport}
+        />
+      )}
+    </>
+  );
+}
+
+function DailyBackupRow() {
+  const { backupFolder } = useSetup().settings;
+  const { status } = useDailyBackup();
+  const manage = useBackupFolder();
+  const stopped = backupFolder && isStopped(status);
+  return (
+    <ActionRow
+      title={t('safety.daily.title')}
+      detail={dailyBackupWords(backupFolder, status)}
+      right={stopped && <Icon name="warning" color="warning" />}
+      onPress={manage}
+    />
+  );
+}

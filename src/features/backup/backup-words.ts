@@ -1,0 +1,39 @@
+import type { BackupFolder } from '@/data/schema';
+import type { LostBills } from '@/domain/backup/backup';
+import { dayInIndia, type Day } from '@/domain/base/dates';
+import { formatCount } from '@/domain/base/format';
+import { t } from '@/i18n';
+import { formatDay, formatTime } from '@/i18n/dates';
+import type { BackupStatus } from '@/state/backup-runner';
+
+/** 6 Jan 2027, 11:42 am */
+export const formatInstant = (instant: number) => `${formatDay(dayInIndia(instant))}, ${formatTime(instant)}`;
+
+/** TC-0105, TC-0104, TC-0103 and 2 more */
+export function listLostBills({ count, newest }: LostBills): string {
+  const numbers = newest.join(', ');
+  const more = count - newest.length;
+  return more > 0 ? t('backup.andMore', { numbers, more: formatCount(more) }) : numbers;
+}
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Last backup: 3 days ago, 3 Jan 2027 */
+export function lastBackupWords(at: number | null, today: Day): string {
+  if (at === null) return t('backup.never');
+  const day = dayInIndia(at);
+  const days = (Date.parse(today) - Date.parse(day)) / DAY_MS;
+  const when =
+    days < 0
+      ? formatInstant(at)
+      : days > 1
+        ? t('safety.age.daysAgo', { days: formatCount(days), day: formatDay(day) })
+        : t(days === 0 ? 'safety.age.today' : 'safety.age.yesterday', { time: formatTime(at) });
+  return t('backup.last', { when });
+}
+
+export function dailyBackupWords(folder: BackupFolder | null, status: BackupStatus): string {
+  if (!folder) return t('safety.daily.off');
+  if (status !== 'idle') return t(`safety.daily.${status}`);
+  return folder.name ? t('safety.daily.onIn', { name: folder.name }) : t('safety.daily.on');
+}

@@ -1,0 +1,69 @@
+import { changeSettings } from '@/data/business/settings';
+import { askForFolder, pickFolder } from '@/device/files/folder';
+import { setBackupFolder } from '@/exchange/backup/daily-backup';
+import { t } from '@/i18n';
+import { useDailyBackup } from '@/state/daily-backup';
+import { useSetup } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { confirm } from '@/ui/overlays/dialog';
+import { showMenu } from '@/ui/overlays/menu';
+import { notify } from '@/ui/overlays/notice';
+import { useAction } from '@/ui/use-action';
+import { useFolderRestore } from './use-folder-restore';
+
+/** Returns at once, so that billing goes on, and says later how it ended. */
+export function useBackUpNow() {
+  const { backUpNow } = useDailyBackup();
+  return () => void backUpNow().then((outcome) => outcome !== 'idle' && notify(t(`safety.daily.${outcome}`)));
+}
+
+/** Turns the daily backup on, or offers what can be done once it is. */
+export function useBackupFolder() {
+  const [write, { offerOthers, offerAll }] = [useWrite(), useFolderRestore()];
+  const { backupFolder } = useSetup().settings;
+  const [daily, backUp] = [useDailyBackup(), useBackUpNow()];
+
+  async function choose() {
+    const picked = await pickFolder(backupFolder);
+    if (!picked) return;
+    await daily.aside(async () => {
+      await write((tx) => setBackupFolder(tx, picked));
+      await offerOthers(picked.place);
+    });
+    backUp();
+  }
+
+  async function turnOn() {
+    const wanted = await confirm({
+      title: t('safety.daily.title'),
+      body: t('safety.daily.explain'),
+      yes: t('safety.daily.choose'),
+      no: t('recovery.notNow'),
+    });
+    if (wanted) await choose();
+  }
+
+  async function turnOff() {
+    await write((tx) => changeSettings(tx, { backupFolder: null }));
+    notify(t('safety.daily.turnedOff'));
+  }
+
+  async function manage() {
+    if (!backupFolder) return turnOn();
+    const { place } = backupFolder;
+    const lost = daily.status === 'lost';
+    await showMenu(t('safety.daily.title'), [
+      lost
+        ? {
+            label: t('safety.daily.reconnect'),
+            run: async () => ((await askForFolder(place)) ? backUp() : choose()),
+          }
+        : daily.status !== 'damaged' && { label: t('safety.daily.now'), run: backUp },
+      !lost && { label: t('safety.daily.restore'), run: () => daily.aside(() => offerAll(place)) },
+      { label: t('safety.daily.change'), run: choose },
+      { label: t('safety.daily.turnOff'), danger: true, run: () => daily.aside(turnOff) },
+    ]);
+  }
+
+  return useAction(manage);
+}

@@ -1,0 +1,42 @@
+import { listDrafts, type StoredDraft } from '@/data/sales/drafts';
+import { searchKey } from '@/domain/base/text';
+import { openBill, openEditor } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { ListRow, SectionHeading } from '@/ui/controls/list';
+import { Badge } from '@/ui/controls/status';
+import { Text } from '@/ui/text';
+import { draftWords } from './draft-words';
+
+export function useDrafts(businessId: string, query: string): StoredDraft[] {
+  const drafts = useRead(['drafts', businessId], (db) => listDrafts(db, businessId)).data ?? [];
+  return drafts.filter(({ draft }) => searchKey(draft.customerName).includes(searchKey(query)));
+}
+
+export function DraftRows({ drafts }: { drafts: StoredDraft[] }) {
+  const business = useBusiness();
+  if (drafts.length === 0) return null;
+  return (
+    <>
+      <SectionHeading>{t('bills.drafts')}</SectionHeading>
+      {drafts.map((stored) => {
+        const { customer, items, total } = draftWords(stored, business);
+        return (
+          <ListRow
+            key={stored.id}
+            title={customer}
+            detail={items}
+            onPress={() => (stored.parked ? openBill(stored.id) : openEditor(stored.id))}
+            right={
+              <>
+                <Text variant="strong">{total}</Text>
+                <Badge tone="neutral" label={t(stored.parked ? 'bills.draft' : 'bills.unfinished')} />
+              </>
+            }
+          />
+        );
+      })}
+    </>
+  );
+}

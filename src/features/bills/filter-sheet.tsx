@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import type { BillFilter, BillStatus } from '@/data/sales/bill-list';
+import { joinWithDots } from '@/domain/base/format';
+import { NAMED_PERIODS } from '@/domain/base/periods';
+import { PeriodPicker } from '@/features/shared/period-picker';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { useToday } from '@/state/use-today';
+import { Button } from '@/ui/controls/button';
+import { Choices, Switch } from '@/ui/forms/choice';
+import { present, type Answers } from '@/ui/overlays/present';
+import { Sheet } from '@/ui/overlays/sheet';
+
+export type ListFilter = Pick<BillFilter, 'period' | 'status'>;
+
+const OFFERED: (BillStatus | undefined)[] = [
+  undefined,
+  'paid',
+  'due',
+  'unmarked',
+  'cancelled',
+  'creditNote',
+  'estimate',
+];
+
+/** Blank when nothing is filtered. */
+export function filterWords({ status, period }: ListFilter): string {
+  return joinWithDots(status && t(`filters.statuses.${status}`), period && formatPeriod(period));
+}
+
+export function askForFilter(current: ListFilter): Promise<ListFilter | null> {
+  return present<ListFilter>((onDone) => <FilterSheet current={current} onDone={onDone} />);
+}
+
+function FilterSheet({ current, onDone }: { current: ListFilter } & Answers<ListFilter>) {
+  const today = useToday();
+  const [status, setStatus] = useState(current.status);
+  const [period, setPeriod] = useState(current.period);
+  return (
+    <Sheet
+      title={t('filters.title')}
+      onClose={() => onDone(null)}
+      footer={<Button label={t('filters.show')} onPress={() => onDone({ status, period })} />}
+    >
+      <Choices
+        label={t('filters.status')}
+        options={OFFERED.map((value) => ({ value, label: t(`filters.statuses.${value ?? 'all'}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+      <Switch
+        label={t('filters.byDate')}
+        value={period !== undefined}
+        onChange={(on) => setPeriod(on ? NAMED_PERIODS.today(today) : undefined)}
+      />
+      {period && (
+        <PeriodPicker first={['today', 'yesterday', 'thisMonth']} value={period} onChange={setPeriod} />
+      )}
+    </Sheet>
+  );
+}

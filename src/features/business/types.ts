@@ -1,0 +1,6 @@
+import type { BusinessForm, BusinessInput } from '@/domain/business/business';
+import type { Form } from '@/ui/forms/form';
+
+export interface BusinessFields {
+  form: Form<BusinessForm, BusinessInput>;
+}

@@ -1,0 +1,139 @@
+import { useLocalSearchParams } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+import { entryWords } from '@/documents/views/statement-view';
+import { sumOf } from '@/domain/base/amounts';
+import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
+import type { AccountRow } from '@/domain/parties/account';
+import { balanceWords } from '@/features/shared/payment-status';
+import { useLargeText } from '@/features/shared/use-large-text';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useRead } from '@/state/use-read';
+import { Button, IconButton } from '@/ui/controls/button';
+import { ListRow } from '@/ui/controls/list';
+import { Banner, Message, Pending } from '@/ui/controls/status';
+import { layout, Row, Stack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { readCustomerPage, type CustomerPage } from './read-page';
+import { useCustomerActions, type CustomerActions } from './use-customer-actions';
+
+export function CustomerScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const page = useRead(['customer', id], (db) => readCustomerPage(db, id));
+  if (page.data) return <Page page={page.data} />;
+  return (
+    <Screen title={null}>
+      <Pending {...page} />
+    </Screen>
+  );
+}
+
+function Page({ page }: { page: CustomerPage }) {
+  const { customer, account } = page;
+  const actions = useCustomerActions(page);
+  const stacked = useLargeText();
+  return (
+    <Screen
+      title={customer.name}
+      actions={<IconButton icon="more" label={t('common.more')} onPress={actions.showMore} />}
+      footer={<Button label={t('customers.receive')} onPress={actions.receive} />}
+    >
+      <FlatList
+        data={[...account].reverse()}
+        initialNumToRender={12}
+        ListHeaderComponent={<Summary page={page} actions={actions} />}
+        ListEmptyComponent={customer.opening === 0 ? <Message text={t('customers.noEntries')} /> : null}
+        ListFooterComponent={
+          customer.opening === 0 ? null : (
+            <ListRow
+              title={t('customers.opening')}
+              right={<Text variant="strong">{balanceWords(customer.opening)}</Text>}
+              onPress={actions.edit}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <EntryRow entry={item} stacked={stacked} onPress={() => actions.openEntry(item)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function Summary({
+  page: { customer, unmarked },
+  actions,
+}: {
+  page: CustomerPage;
+  actions: CustomerActions;
+}) {
+  const { balance, dueSince, phone } = customer;
+  const heading =
+    balance > 0 ? 'customers.owes' : balance < 0 ? 'customers.hasAdvance' : 'customers.nothingDue';
+  const unmarkedTotal = formatMoneyShort(sumOf(unmarked, (bill) => bill.owed));
+  return (
+    <Stack gap="s" style={layout.gutter}>
+      <Stack style={[styles.balance, balance > 0 && styles.owed]}>
+        <Text variant="small">
+          {joinWithDots(t(heading), dueSince && t('customers.since', { day: formatDay(dueSince) }))}
+        </Text>
+        <Row wrap style={layout.between}>
+          <Text variant="total" color={balance > 0 ? 'warning' : 'primary'}>
+            {formatMoneyShort(Math.abs(balance))}
+          </Text>
+          {phone ? <Text variant="small">{formatPhone(phone)}</Text> : null}
+        </Row>
+      </Stack>
+      {unmarked.length > 0 && (
+        <Banner
+          tone="neutral"
+          text={t('customers.unmarked', { count: unmarked.length, amount: unmarkedTotal })}
+        >
+          <Button kind="outlined" label={t('customers.markThem')} onPress={actions.markBills} />
+        </Banner>
+      )}
+      <Row wrap style={layout.stretch}>
+        <Button
+          kind="tinted"
+          label={t('customers.statement')}
+          onPress={actions.statement}
+          style={layout.grow}
+        />
+        {balance > 0 && (
+          <Button kind="tinted" label={t('customers.remind')} onPress={actions.remind} style={layout.grow} />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+function EntryRow({ entry, stacked, onPress }: { entry: AccountRow; stacked: boolean; onPress(): void }) {
+  return (
+    <ListRow
+      title={entryWords(entry)}
+      detail={joinWithDots(formatDay(entry.date), entry.items)}
+      disabled={!entry.billId && !entry.receiptId}
+      onPress={onPress}
+      stacked={stacked}
+      right={
+        <>
+          <Text variant="strong" color={entry.amount < 0 ? 'primary' : 'ink'}>
+            {formatMoneyShort(entry.amount)}
+          </Text>
+          <Text variant="small">
+            {entry.balance < 0
+              ? balanceWords(entry.balance)
+              : t('customers.running', { amount: formatMoneyShort(entry.balance) })}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { padding: space.m, borderRadius: radius.control, backgroundColor: colors.tint },
+  owed: { backgroundColor: colors.warningTint },
+});

@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findLookalikes, findSamePerson, suggestCustomers } from '@/data/parties/customers';
+import { joinWithDots, formatPhone } from '@/domain/base/format';
+import type { Customer } from '@/domain/parties/customer';
+import { balanceWords } from '@/features/shared/payment-status';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { Touchable } from '@/ui/controls/touchable';
+import { ask } from '@/ui/overlays/dialog';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+
+/** A pantry's worth of tabs, each one tap away. */
+const TABS_OFFERED = 30;
+const FEW = 4;
+
+/**
+ * Who to offer for part of a name or of a phone number. For a due the regulars come first, and `startTyping`
+ * is called only if there are none, since the keyboard would hide them.
+ */
+export function useSuggestions(query: string, forDue: boolean, startTyping: () => void): Customer[] {
+  const { id } = useBusiness();
+  const regulars = useRead(['regulars', id, forDue], (db) =>
+    suggestCustomers(db, id, '', forDue ? TABS_OFFERED : undefined),
+  ).data;
+  const typed = query.trim();
+  const matches = useRead(['suggestions', id, typed], async (db) =>
+    typed ? suggestCustomers(db, id, typed) : null,
+  ).data;
+  const noRegulars = forDue && regulars?.length === 0;
+  const focus = useEffectEvent(startTyping);
+  useEffect(() => {
+    if (noRegulars) focus();
+  }, [noRegulars]);
+  return matches ?? regulars ?? [];
+}
+
+interface Props {
+  customers: Customer[];
+  /** One who should not be offered. */
+  except?: string | null;
+  onPick(customer: Customer): void;
+}
+
+export function CustomerChips({ customers, except, onPick }: Props) {
+  const offered = customers.filter((customer) => customer.id !== except);
+  if (offered.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      {offered.map((customer) => {
+        // Among many, a phone number is shown only to tell namesakes apart, so that more fit in a row.
+        const withPhone =
+          offered.length <= FEW ||
+          offered.some((other) => other !== customer && other.name === customer.name);
+        const detail = joinWithDots(withPhone && formatPhone(customer.phone), balanceWords(customer.balance));
+        return (
+          <Touchable
+            key={customer.id}
+            aria-label={t('customers.use', { name: customer.name })}
+            accessibilityHint={detail}
+            onPress={() => onPick(customer)}
+            style={styles.chip}
+          >
+            <Text variant="smallLabel" color="primary" numberOfLines={2}>
+              {customer.name}
+            </Text>
+            {detail ? <Text variant="small">{detail}</Text> : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Who a typed name is: someone known, or `new`. A near miss is put to the owner, and null if they back out. */
+export function useWhoIs() {
+  const database = useDatabase();
+  const { id } = useBusiness();
+  return async (person: Pick<Customer, 'name' | 'phone'>): Promise<Customer | 'new' | null> => {
+    const same = await database.read((db) => findSamePerson(db, id, person));
+    if (same) return same;
+    const alike = await database.read((db) => findLookalikes(db, id, person));
+    if (alike.length === 0) return 'new';
+    const answer = await ask({
+      title: t('customers.sameTitle'),
+      body: t('customers.sameBody', { name: person.name || formatPhone(person.phone) }),
+      choices: [
+        ...alike.map((known) => ({
+          answer: known.id,
+          label: joinWithDots(known.name, formatPhone(known.phone)),
+        })),
+        { answer: 'new', label: t('customers.someoneNew'), kind: 'outlined' },
+      ],
+    });
+    return answer === 'new' ? answer : (alike.find((known) => known.id === answer) ?? null);
+  };
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  chip: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+});

@@ -1,0 +1,86 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { listCustomers, totalToCollect, type CustomerCursor } from '@/data/parties/customers';
+import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
+import type { Customer } from '@/domain/parties/customer';
+import { importFile } from '@/features/importing';
+import { openCustomer } from '@/features/shared/navigation';
+import { balanceWords } from '@/features/shared/payment-status';
+import { useLargeText } from '@/features/shared/use-large-text';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useBusiness } from '@/state/setup';
+import { usePagedRead, useRead } from '@/state/use-read';
+import { Button, FloatingButton, IconButton } from '@/ui/controls/button';
+import { ListRow, PagedList } from '@/ui/controls/list';
+import { Badge, Message } from '@/ui/controls/status';
+import { Choices } from '@/ui/forms/choice';
+import { ListSearch } from '@/ui/forms/search-box';
+import { Stack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
+import { editCustomer } from './details-sheet';
+
+export function CustomersScreen() {
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const { id: businessId } = useBusiness();
+  const [owing, setOwing] = useState(show === 'owing');
+  const [query, setQuery] = useState('');
+  const filter = { businessId, query, owing };
+  const customers = usePagedRead<Customer, CustomerCursor>(['customers', filter], (db, after) =>
+    listCustomers(db, filter, after),
+  );
+  const total = useRead(['toCollect', businessId], (db) => totalToCollect(db, businessId)).data ?? 0;
+  const stacked = useLargeText();
+  const add = useAction(async () => {
+    const id = await editCustomer(null);
+    if (id) openCustomer(id);
+  });
+  const pick = useAction(() => importFile('customers'));
+  const lists = [
+    { value: true, label: joinWithDots(t('customers.toCollect'), total > 0 && formatMoneyShort(total)) },
+    { value: false, label: t('customers.everyone') },
+  ];
+
+  return (
+    <Screen
+      title={t('customers.title')}
+      actions={<IconButton icon="file" color="primary" label={t('sheets.importCustomers')} onPress={pick} />}
+    >
+      <Stack gap="s" style={styles.filters}>
+        <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
+        <ListSearch label={t('customers.search')} onSearch={setQuery} />
+      </Stack>
+      <PagedList
+        paged={customers}
+        empty={
+          query ? (
+            <Message text={t('common.nothingMatches', { query })} />
+          ) : (
+            <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
+              <Button kind="tinted" icon="file" label={t('sheets.fromKhata')} onPress={pick} />
+            </Message>
+          )
+        }
+        renderItem={({ item }) => <CustomerRow {...item} stacked={stacked} />}
+      />
+      <FloatingButton label={t('customers.add')} onPress={add} />
+    </Screen>
+  );
+}
+
+function CustomerRow({ id, name, phone, balance, dueSince, stacked }: Customer & { stacked: boolean }) {
+  return (
+    <ListRow
+      title={name}
+      stacked={stacked}
+      detail={dueSince ? t('customers.since', { day: formatDay(dueSince) }) : formatPhone(phone)}
+      right={balance !== 0 && <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />}
+      onPress={() => openCustomer(id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.l, paddingBottom: space.s } });

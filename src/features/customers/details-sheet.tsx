@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { findSamePerson, saveCustomer } from '@/data/parties/customers';
+import { newId } from '@/device/system/ids';
+import { AppError } from '@/domain/base/errors';
+import {
+  BLANK_CUSTOMER,
+  customerForm,
+  customerFormOf,
+  type Customer,
+  type CustomerDetails,
+} from '@/domain/parties/customer';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useBusiness } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { SwitchField } from '@/ui/forms/choice';
+import { TextField } from '@/ui/forms/field';
+import { FormSheet, confirmGstin, useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { present, type Answers } from '@/ui/overlays/present';
+import { useWhoIs } from './customer-suggestions';
+
+/** Adds a customer when given none. Gives their id. */
+export function editCustomer(customer: Customer | null): Promise<string | null> {
+  return present<string>((onDone) => <DetailsSheet customer={customer} onDone={onDone} />);
+}
+
+function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answers<string>) {
+  const business = useBusiness();
+  const [database, write] = [useDatabase(), useWrite()];
+  const whoIs = useWhoIs();
+  const [id] = useState(() => customer?.id ?? newId());
+  const form = useSchemaForm(customerForm, customerFormOf(customer ?? BLANK_CUSTOMER));
+  const { control } = form;
+  const hasOpening = useWatch({ control, name: 'opening' }).trim() !== '';
+
+  async function namesakeAfterRenaming(details: CustomerDetails) {
+    const same = await database.read((db) => findSamePerson(db, business.id, details));
+    return same && same.id !== id ? same : 'new';
+  }
+
+  const submit = useSubmit(form, async (details) => {
+    if (!(await confirmGstin(details.gstin, customer?.gstin ?? ''))) return form.setFocus('gstin');
+    const person = customer ? await namesakeAfterRenaming(details) : await whoIs(details);
+    if (person === null) return;
+    if (person !== 'new')
+      throw new AppError('customerKnown', { field: 'name', params: { name: person.name } });
+    await write((tx, { now }) => saveCustomer(tx, { ...details, id, businessId: business.id }, now));
+    onDone(id);
+  });
+
+  return (
+    <FormSheet
+      title={t(customer ? 'customers.edit' : 'customers.add')}
+      dirty={form.formState.isDirty}
+      onClose={() => onDone(null)}
+      onSubmit={submit}
+      submitLabel={t('common.save')}
+    >
+      <TextField control={control} name="name" label={t('editor.customerName')} autoFocus={!customer} />
+      <TextField control={control} name="phone" label={t('editor.customerPhone')} keypad="phone" optional />
+      <TextField
+        control={control}
+        name="opening"
+        label={t('customers.opening')}
+        hint={t('customers.openingHint')}
+        keypad="number"
+        placeholder="₹"
+        optional
+      />
+      {hasOpening && (
+        <SwitchField control={control} name="openingIsAdvance" label={t('customers.openingIsAdvance')} />
+      )}
+      <TextField control={control} name="gstin" label={t('editor.customerGstin')} keypad="code" optional />
+      <TextField
+        control={control}
+        name="address"
+        label={t('editor.customerAddress')}
+        keypad="lines"
+        optional
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+import { getBill, latestBill } from '@/data/sales/bills';
+import { AppError } from '@/domain/base/errors';
+import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import type { Bill } from '@/domain/sales/bill';
+import { PaymentBadge } from '@/features/shared/payment-status';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { Button } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { layout, Row, useWide } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Total } from '../total';
+import type { Counter } from './use-counter';
+
+export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError; counter: Counter }) {
+  const wide = useWide();
+  return (
+    <Row wrap>
+      <Touchable
+        aria-label={t('pay.change')}
+        accessibilityHint={bill instanceof AppError ? undefined : formatMoneyShort(bill.grandTotal)}
+        onPress={() => sell('change')}
+        style={styles.total}
+      >
+        <Total bill={bill} icon="calculator" />
+      </Touchable>
+      <Row wrap style={[styles.ways, wide && styles.underBill]}>
+        <Button kind="outlined" label={t('pay.later')} onPress={() => sell('later')} style={styles.way} />
+        <Button label={t('pay.upi')} onPress={() => sell('upi')} style={styles.way} />
+        <Button label={t('pay.cash')} onPress={() => sell('cash')} style={styles.way} />
+      </Row>
+    </Row>
+  );
+}
+
+/** It names a bill only once that is safely written. */
+export function LastBill({ saving, onOpen }: { saving: boolean; onOpen(id: string): void }) {
+  const { id } = useBusiness();
+  const last = useRead(['latestBill', id], (db) => latestBill(db, id)).data;
+  if (saving) return <Text variant="small">{t('counter.saving')}</Text>;
+  if (!last) return null;
+  return (
+    <Touchable onPress={() => onOpen(last.id)} style={[layout.end, layout.shrink]}>
+      <Text variant="small">{t('counter.lastBill')}</Text>
+      <Text variant="smallLabel" color="primary">
+        {last.number}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** On the empty counter, what the last tap recorded: the owner is still taking the money, and may have slipped. */
+export function LastSale({ saving }: { saving: boolean }) {
+  const { id } = useBusiness();
+  const today = useToday();
+  const sale = useRead(['lastSale', id, today], async (db) => {
+    const last = await latestBill(db, id);
+    return last?.date === today ? getBill(db, last.id) : null;
+  }).data;
+  if (sale?.status !== 'final') return null;
+  // It keeps its room while a bill is saved, so that the drafts below stay under the thumb.
+  return (
+    <Row wrap aria-hidden={saving} style={[styles.sale, saving && styles.unseen]}>
+      <Text variant="label">
+        {joinWithDots(
+          t('counter.lastSale', { amount: formatMoneyShort(sale.grandTotal) }),
+          sale.customerName,
+        )}
+      </Text>
+      <PaymentBadge bill={sale} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sale: { ...layout.between, paddingHorizontal: space.l, paddingTop: space.m },
+  unseen: { opacity: 0 },
+  total: { flexGrow: 1, flexShrink: 1 },
+  // The buttons keep their places while the total grows, so that a thumb can learn them.
+  ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },
+  underBill: { flexBasis: 388 },
+  way: { flexGrow: 1, paddingHorizontal: space.s },
+});

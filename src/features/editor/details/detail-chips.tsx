@@ -1,0 +1,122 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinWithDots, formatMoneyShort, formatPercent, formatPhone } from '@/domain/base/format';
+import { chargesGst } from '@/domain/business/business';
+import type { Draft } from '@/domain/sales/bill';
+import type { Discount } from '@/domain/totals';
+import { AccountNote } from '@/features/customers';
+import { t } from '@/i18n';
+import { formatDayShort } from '@/i18n/dates';
+import { useBusiness } from '@/state/setup';
+import { Touchable } from '@/ui/controls/touchable';
+import { Row } from '@/ui/layout';
+import { present } from '@/ui/overlays/present';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
+import type { DraftActions, DraftDetails } from '../use-draft';
+import { askForBuyer } from './customer-sheet';
+import { DetailsSheet, type Details } from './details-sheet';
+import { DiscountSheet } from './discount-sheet';
+
+interface Props {
+  /** Without its lines, so that a tap on a tile does not redraw these. */
+  draft: DraftDetails;
+  actions: DraftActions;
+  /** An edited bill keeps its date. */
+  revising: boolean;
+}
+
+/** What the simplest bill does not need, each one tap away. */
+export const DetailChips = memo(function DetailChips({ draft, actions, revising }: Props) {
+  const business = useBusiness();
+  const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
+    actions.change((await question()) ?? {}),
+  );
+  const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
+  const customer = name && joinWithDots(name, draft.placeOfSupply && t(`states.${draft.placeOfSupply}`));
+  const detailsLabel = t(chargesGst(business) ? 'editor.gstAndNotes' : 'editor.notesAndDate');
+  const backdated = !revising && draft.date !== null && formatDayShort(draft.date);
+
+  return (
+    <Row wrap style={styles.chips}>
+      <Chip
+        grow
+        label={t('editor.customer')}
+        blank={t('common.cashCustomer')}
+        value={customer}
+        onPress={() => open(() => askForBuyer(actions.current()))}
+      />
+      <Chip
+        label={t('editor.discount')}
+        value={discountWords(draft.discount)}
+        onPress={() =>
+          open(() =>
+            present<Pick<Draft, 'discount'>>((onDone) => (
+              <DiscountSheet draft={actions.current()} onDone={onDone} />
+            )),
+          )
+        }
+      />
+      <Chip
+        label={detailsLabel}
+        value={backdated || (draft.notes || draft.placeOfSupply ? detailsLabel : '')}
+        onPress={() =>
+          open(() =>
+            present<Details>((onDone) => (
+              <DetailsSheet
+                title={detailsLabel}
+                draft={actions.current()}
+                revising={revising}
+                onDone={onDone}
+              />
+            )),
+          )
+        }
+      />
+      <AccountNote bill={draft} />
+    </Row>
+  );
+});
+
+function discountWords(discount: Discount): string {
+  if (discount.type === 'none') return '';
+  return t('editor.off', {
+    percent:
+      discount.type === 'percent' ? formatPercent(discount.basisPoints) : formatMoneyShort(discount.paise),
+  });
+}
+
+function Chip({
+  label,
+  blank = label,
+  value,
+  grow,
+  onPress,
+}: {
+  label: string;
+  blank?: string;
+  value: string;
+  grow?: boolean;
+  onPress(): void;
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={value || blank}
+      onPress={onPress}
+      style={[styles.chip, grow && styles.grow, value !== '' && styles.set]}
+    >
+      <Text variant="smallLabel" color={value ? 'primary' : 'ink'} numberOfLines={1}>
+        {value || blank}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: space.m, paddingBottom: space.s },
+  chip: { paddingHorizontal: 10, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+  grow: { flexGrow: 1, flexBasis: 110 },
+  set: { borderColor: colors.primary, backgroundColor: colors.tint },
+});

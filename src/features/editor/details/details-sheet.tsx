@@ -1,0 +1,82 @@
+import { useWatch } from 'react-hook-form';
+import { latestBill } from '@/data/sales/bills';
+import { formatDayFirst } from '@/domain/base/dates';
+import { chargesGst } from '@/domain/business/business';
+import type { Draft } from '@/domain/sales/bill';
+import { detailsForm } from '@/domain/sales/bill-forms';
+import { checkBillDate } from '@/domain/sales/bill-rules';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { Switch, SwitchField } from '@/ui/forms/choice';
+import { DayField } from '@/ui/forms/day-field';
+import { TextField } from '@/ui/forms/field';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { pickState, StateField } from '@/ui/forms/state-field';
+import type { Answers } from '@/ui/overlays/present';
+
+export type Details = Pick<Draft, 'kind' | 'gstInclusive' | 'placeOfSupply' | 'notes' | 'date'>;
+
+export function DetailsSheet({
+  title,
+  draft,
+  revising,
+  onDone,
+}: { title: string; draft: Draft; revising: boolean } & Answers<Details>) {
+  const business = useBusiness();
+  const today = useToday();
+  const previous = useRead(['latestBill', business.id], (db) => latestBill(db, business.id)).data;
+  const { gstInclusive, placeOfSupply, notes } = draft;
+  const form = useSchemaForm(detailsForm, {
+    isEstimate: draft.kind === 'estimate',
+    gstInclusive,
+    placeOfSupply,
+    notes,
+    date: formatDayFirst(draft.date ?? today),
+  });
+  const { control } = form;
+  const place = useWatch({ control, name: 'placeOfSupply' });
+  const elsewhere = place !== null && place !== business.stateCode;
+
+  const submit = useSubmit(form, ({ isEstimate, ...details }) => {
+    if (!revising) checkBillDate(details.date, today, previous?.date);
+    const date = revising ? draft.date : details.date === today ? null : details.date;
+    onDone({
+      ...details,
+      kind: isEstimate ? 'estimate' : 'bill',
+      date,
+      placeOfSupply: elsewhere ? place : null,
+    });
+  });
+
+  return (
+    <FormSheet title={title} dirty={form.formState.isDirty} onClose={() => onDone(null)} onSubmit={submit}>
+      {chargesGst(business) && (
+        <SwitchField control={control} name="gstInclusive" label={t('business.pricesInclude')} />
+      )}
+      {business.gstin !== '' && (
+        <Switch
+          label={t('editor.otherState')}
+          value={elsewhere}
+          onChange={async (on) =>
+            form.setValue('placeOfSupply', on ? await pickState() : null, { shouldDirty: true })
+          }
+        />
+      )}
+      {business.gstin !== '' && elsewhere && (
+        <StateField control={control} name="placeOfSupply" label={t('document.placeOfSupply')} />
+      )}
+      <TextField control={control} name="notes" label={t('editor.notes')} keypad="lines" optional />
+      {!revising && <DayField control={control} name="date" label={t('editor.date')} />}
+      {!revising && draft.parentId === null && (
+        <SwitchField
+          control={control}
+          name="isEstimate"
+          label={t('estimates.switch')}
+          hint={t('estimates.hint')}
+        />
+      )}
+    </FormSheet>
+  );
+}

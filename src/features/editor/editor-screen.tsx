@@ -1,0 +1,143 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { reviseBill, saveBill } from '@/data/sales/save-bill';
+import { AppError, attempt } from '@/domain/base/errors';
+import { chargesGst } from '@/domain/business/business';
+import { isBlank, priceDraft } from '@/domain/sales/draft';
+import { isPayable, type Kind } from '@/domain/sales/kinds';
+import { withGiveBack } from '@/features/payments';
+import { openBill } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { useBusiness, useSetup } from '@/state/setup';
+import { useReadOnce } from '@/state/use-read';
+import { Button } from '@/ui/controls/button';
+import { Pending } from '@/ui/controls/status';
+import { Row } from '@/ui/layout';
+import { notify, withdrawUndo } from '@/ui/overlays/notice';
+import { goBack, Screen } from '@/ui/screen';
+import { useAction } from '@/ui/use-action';
+import { CounterBar, LastBill, LastSale } from './counter/counter-bar';
+import { useCounter } from './counter/use-counter';
+import { DetailChips } from './details/detail-chips';
+import { readStart, type EditorStart } from './editor-start';
+import { EmptyBill } from './empty-bill';
+import { useLineActions } from './lines/use-line-actions';
+import { Total } from './total';
+import { useCompletion } from './use-completion';
+import { useDraft } from './use-draft';
+import { useDraftAutosave } from './use-draft-autosave';
+import { Workspace } from './workspace';
+
+export function EditorScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const business = useBusiness();
+  const start = useReadOnce((db) => readStart(db, business, id));
+  if (start.data) return <Editor first={start.data} />;
+  return (
+    <Screen title={t('bills.new')}>
+      <Pending {...start} />
+    </Screen>
+  );
+}
+
+function titleOf({ revising, replacing }: EditorStart, kind: Kind): string {
+  if (revising) return t('editor.editNumber', { number: revising.number });
+  if (kind === 'estimate') return t('estimates.new');
+  return replacing ? t('editor.replaceNumber', { number: replacing.number }) : t('bills.new');
+}
+
+function Editor({ first }: { first: EditorStart }) {
+  const business = useBusiness();
+  const [start, setStart] = useState(first);
+  const { revising, replacing } = start;
+  const [draft, actions, details] = useDraft(first.draft);
+  const lineActions = useLineActions(actions);
+  const autosave = useDraftAutosave(start, draft, actions);
+  const complete = useCompletion(actions, revising !== null);
+  // Only the figures are shown, and the time does not move them.
+  const bill = attempt(() => priceDraft(draft, business, 0));
+
+  // Undo must not put a line on the next bill, or on one that has been saved.
+  useEffect(() => withdrawUndo, [draft.id]);
+
+  function open(next: EditorStart) {
+    setStart(next);
+    actions.replace(next.draft);
+  }
+
+  const counter = useCounter({ start, draft: actions, complete, open });
+  // A bill that is being put right has its payment already.
+  const atCounter = useSetup().settings.counterMode && isPayable(draft) && !revising && !replacing;
+
+  const save = useAction(async () => {
+    const ready = await complete();
+    if (!ready) return;
+    const saved = await withGiveBack((how) =>
+      autosave.finish((tx, moment) =>
+        revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),
+      ),
+    );
+    if (saved) openBill(ready.id, 'replace');
+  });
+
+  const park = useAction(async () => {
+    if (isBlank(actions.current())) throw new AppError('noLines');
+    if (atCounter) return counter.park();
+    await autosave.park();
+    notify(t('editor.draftSaved'));
+    goBack();
+  });
+
+  function openLastBill(id: string) {
+    autosave.setAside();
+    openBill(id, 'replace');
+  }
+
+  return (
+    <Screen
+      wide
+      title={titleOf(start, draft.kind)}
+      actions={
+        <>
+          {atCounter && <LastBill saving={counter.saving} onOpen={openLastBill} />}
+          {!revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />}
+        </>
+      }
+      footer={
+        atCounter ? (
+          <CounterBar bill={bill} counter={counter} />
+        ) : (
+          <Row wrap>
+            <Total bill={bill} />
+            <Button label={t('common.save')} onPress={save} style={styles.save} />
+          </Row>
+        )
+      }
+    >
+      <Workspace
+        draft={draft}
+        taxed={chargesGst(business)}
+        actions={lineActions}
+        empty={
+          <>
+            {atCounter && <LastSale saving={counter.saving} />}
+            <EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id}>
+              {draft.kind === 'bill' && !revising && !draft.parentId && (
+                <Button
+                  kind="plain"
+                  label={t('estimates.instead')}
+                  onPress={() => actions.change({ kind: 'estimate' })}
+                />
+              )}
+            </EmptyBill>
+          </>
+        }
+      >
+        <DetailChips draft={details} actions={actions} revising={revising !== null} />
+      </Workspace>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flexGrow: 1, minWidth: 120, maxWidth: 388 } });

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { listDrafts } from '@/data/sales/drafts';
+import { draftWords } from '@/features/bills';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { ListRow, SectionHeading } from '@/ui/controls/list';
+import { Message } from '@/ui/controls/status';
+import { Text } from '@/ui/text';
+import { startFrom, type EditorStart } from './editor-start';
+
+interface Props {
+  /** The draft that is open. */
+  except: string;
+  /** Null when opening another draft would lose something typed. */
+  onPickUp: ((start: EditorStart) => void) | null;
+  children: ReactNode;
+}
+
+/** Until a bill has a line, its place offers the drafts that were parked. */
+export function EmptyBill({ except, onPickUp, children }: Props) {
+  const business = useBusiness();
+  // Read ahead, so that a tile tapped right after a draft lands on that draft.
+  const { data = [] } = useRead(['parked', business.id], async (db) => {
+    const parked = (await listDrafts(db, business.id)).filter((stored) => stored.parked);
+    return Promise.all(parked.map(async (stored) => ({ stored, start: await startFrom(db, stored) })));
+  });
+  const drafts = data.filter(({ stored }) => stored.id !== except);
+
+  if (!onPickUp || drafts.length === 0) return <Message text={t('editor.empty')}>{children}</Message>;
+  return (
+    <>
+      <SectionHeading>{t('counter.parked')}</SectionHeading>
+      {drafts.map(({ stored, start }) => {
+        const { customer, items, total } = draftWords(stored, business);
+        return (
+          <ListRow
+            key={stored.id}
+            title={customer}
+            detail={items}
+            right={<Text variant="strong">{total}</Text>}
+            onPress={() => onPickUp(start)}
+          />
+        );
+      })}
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { useMemo } from 'react';
+import { keepAsProduct } from '@/data/products/keep-as-product';
+import { changeProduct, findByBarcode } from '@/data/products/products';
+import { tapFeedback } from '@/device/system/haptics';
+import { ONE_UNIT, RUPEE } from '@/domain/base/amounts';
+import { checkQuantity } from '@/domain/base/typed-numbers';
+import { chargesGst } from '@/domain/business/business';
+import { worthOf } from '@/domain/products/measure';
+import type { Product } from '@/domain/products/product';
+import { lineFor, measuredItemOf } from '@/domain/sales/draft';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useBusiness } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { confirm } from '@/ui/overlays/dialog';
+import { notify, showError } from '@/ui/overlays/notice';
+import { present } from '@/ui/overlays/present';
+import { ScanSheet } from '../shelf/scan-sheet';
+import type { DraftActions } from '../use-draft';
+import { LineSheet, type LineAnswer } from './line-sheet';
+import { askForRate } from './rate-question';
+
+export type LineActions = ReturnType<typeof useLineActions>;
+
+const WORTH_STEP = 10 * RUPEE;
+
+/** Unlike `useAction`, it takes every tap, however fast they come. */
+function showingErrors<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
+  return (...args: Args) => void action(...args).catch(showError);
+}
+
+export function useLineActions(draft: DraftActions) {
+  const business = useBusiness();
+  const database = useDatabase();
+  const write = useWrite();
+
+  return useMemo(() => {
+    const taxMode = () => ({ taxed: chargesGst(business), gstInclusive: draft.current().gstInclusive });
+
+    function remove(index: number) {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      draft.removeLine(index);
+      // One of a product comes back with a tap on its tile. Anything typed does not.
+      if (!line.productId || line.qtyMilli !== ONE_UNIT || line.discountBp > 0)
+        notify(t('editor.removed', { name: line.name }), {
+          label: t('common.undo'),
+          onPress: () => draft.addLine(line, index),
+        });
+    }
+
+    async function step(index: number, units: 1 | -1) {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      tapFeedback();
+      const next =
+        line.worthPaise === null ? line.qtyMilli + units * ONE_UNIT : line.worthPaise + units * WORTH_STEP;
+      if (next <= 0) return remove(index);
+      draft.changeLine(
+        index,
+        line.worthPaise === null
+          ? { qtyMilli: checkQuantity(next) }
+          : worthOf(next, measuredItemOf(line, taxMode())),
+      );
+    }
+
+    const indexOf = (product: Product) =>
+      draft.current().lines.findIndex((line) => line.productId === product.id && line.worthPaise === null);
+
+    async function addProduct(product: Product) {
+      const index = indexOf(product);
+      if (index >= 0) return step(index, 1);
+      let { gstBp } = product;
+      if (gstBp === null && chargesGst(business)) {
+        gstBp = await askForRate(product.name);
+        if (gstBp === null) return;
+        await write((tx, { now }) => changeProduct(tx, product.id, { gstBp }, now));
+      }
+      tapFeedback();
+      draft.addLine(lineFor({ ...product, gstBp }, product.id));
+    }
+
+    async function addNew(name = '', barcode?: string) {
+      const answer = await present<LineAnswer>((onDone) => (
+        <LineSheet
+          line={name}
+          asProduct={barcode !== undefined}
+          taxMode={taxMode()}
+          onDone={onDone}
+          onSubmit={async (line, keep) => {
+            const productId = keep
+              ? await write((tx, moment) => keepAsProduct(tx, business.id, { ...line, barcode }, moment))
+              : null;
+            draft.addLine({ ...line, productId });
+          }}
+        />
+      ));
+      return answer && (draft.current().lines.at(-1) ?? null);
+    }
+
+    async function addByBarcode(code: string) {
+      const product = await database.read((db) => findByBarcode(db, business.id, code));
+      if (!product) return 'unknown';
+      await addProduct(product);
+      return draft.current().lines[indexOf(product)] ?? null;
+    }
+
+    const scan = () =>
+      present((onDone) => (
+        <ScanSheet addKnown={addByBarcode} addNew={(code) => addNew('', code)} onClose={() => onDone(null)} />
+      ));
+
+    /** What a scanner that works as a keyboard has typed. */
+    async function addScanned(code: string) {
+      if ((await addByBarcode(code)) !== 'unknown') return;
+      const question = {
+        title: t('barcode.unknown', { code }),
+        yes: t('products.new'),
+        no: t('common.close'),
+      };
+      if (await confirm(question)) await addNew('', code);
+    }
+
+    async function edit(index: number, focus?: 'measure') {
+      const line = draft.current().lines[index];
+      if (!line) return;
+      const answer = await present<LineAnswer>((onDone) => (
+        <LineSheet
+          line={line}
+          taxMode={taxMode()}
+          focus={focus}
+          onDone={onDone}
+          onSubmit={(changed) => draft.changeLine(index, changed)}
+        />
+      ));
+      if (answer === 'remove') remove(index);
+    }
+
+    return {
+      step: showingErrors(step),
+      addProduct: showingErrors(addProduct),
+      addNew: showingErrors(addNew),
+      edit: showingErrors(edit),
+      scan: showingErrors(scan),
+      addScanned: showingErrors(addScanned),
+    };
+  }, [draft, business, database, write]);
+}

@@ -1,0 +1,104 @@
+import { memo, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listTiles } from '@/data/products/products';
+import { useFontScale } from '@/device/system/font-scale';
+import { formatMoneyShort } from '@/domain/base/format';
+import type { Product } from '@/domain/products/product';
+import { measureOf } from '@/domain/products/units';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { usePagedRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { PagedList } from '@/ui/controls/list';
+import { Touchable } from '@/ui/controls/touchable';
+import { layout, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { OnBill, QuantityBadge } from './quantity-badge';
+
+const NARROWEST_TILE = 104;
+const MOST_COLUMNS = 5;
+
+interface Props {
+  /** The width that the grid has. */
+  width: number;
+  onAdd(product: Product): void;
+}
+
+export function Tiles({ width, onAdd }: Props) {
+  const { id } = useBusiness();
+  const today = useToday();
+  const fontScale = useFontScale();
+  const tiles = usePagedRead<Product, number>(['tiles', id, today], (db, offset) =>
+    listTiles(db, id, today, offset),
+  );
+  const fitting = Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s));
+  const columns = Math.min(Math.max(2, fitting), MOST_COLUMNS);
+  return (
+    <PagedList
+      key={columns}
+      paged={tiles}
+      empty={null}
+      numColumns={columns}
+      // Rows. A phone shows three.
+      initialNumToRender={columns + 1}
+      windowSize={5}
+      contentContainerStyle={styles.grid}
+      style={styles.list}
+      renderItem={({ item }) => <CountedTile product={item} columns={columns} onAdd={onAdd} />}
+    />
+  );
+}
+
+interface TileProps extends Pick<Props, 'onAdd'> {
+  product: Product;
+  columns: number;
+}
+
+function CountedTile(props: TileProps) {
+  return <Tile {...props} qtyMilli={use(OnBill).get(props.product.id)} />;
+}
+
+const Tile = memo(function Tile({ product, qtyMilli, columns, onAdd }: TileProps & { qtyMilli?: number }) {
+  const amount = formatMoneyShort(product.ratePaise);
+  const price = amount + (measureOf(product.unit) ? `/${product.unit}` : '');
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <Touchable
+        aria-label={t('editor.addNamed', { name: product.name })}
+        accessibilityHint={price}
+        onPress={() => onAdd(product)}
+        style={[styles.tile, qtyMilli !== undefined && styles.onBill]}
+      >
+        <Text variant="smallLabel" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Row gap="xs" style={styles.foot}>
+          <Text variant="small" numberOfLines={1} style={layout.shrink}>
+            {qtyMilli === undefined ? price : amount}
+          </Text>
+          <QuantityBadge qtyMilli={qtyMilli} />
+        </Row>
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+  grid: { paddingHorizontal: space.s, paddingBottom: space.xs },
+  cell: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.s + 1,
+    paddingVertical: space.xs + 2,
+    borderWidth: 1,
+    borderColor: colors.softOutline,
+    borderRadius: radius.control,
+    backgroundColor: colors.white,
+  },
+  // A shadow thickens the border without moving anything.
+  onBill: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  foot: { justifyContent: 'space-between', minHeight: 24 },
+});

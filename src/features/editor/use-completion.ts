@@ -1,0 +1,62 @@
+import { rememberTaxDetail, type TaxDetail } from '@/data/sales/corrections';
+import type { Bill, Draft } from '@/domain/sales/bill';
+import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
+import { priceDraft } from '@/domain/sales/draft';
+import { askForCodes, acceptsFiledMonth } from '@/features/bills';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { notify } from '@/ui/overlays/notice';
+import { askForBuyer } from './details/customer-sheet';
+import { askForRate } from './lines/rate-question';
+import type { DraftActions } from './use-draft';
+
+/** Asks for whatever the law needs and the draft lacks. Gives the draft to save, or null if the owner backs out. */
+export function useCompletion(draft: DraftActions, revising: boolean): () => Promise<Draft | null> {
+  const business = useBusiness();
+  const write = useWrite();
+  const priced = (): Bill => priceDraft(draft.current(), business, Date.now());
+
+  /** The product learns the answer too, if it had none, so that it is asked once. */
+  async function fillIn(index: number, answer: TaxDetail) {
+    draft.changeLine(index, answer);
+    const productId = draft.current().lines[index]?.productId;
+    if (productId) await write((tx, { now }) => rememberTaxDetail(tx, productId, answer, now));
+  }
+
+  /** A total that the owner has not seen is not saved. */
+  async function askForRates() {
+    const shown = priced().grandTotal;
+    for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
+      const gstBp = await askForRate(draft.current().lines[index]?.name ?? '');
+      if (gstBp === null) return false;
+      await fillIn(index, { gstBp });
+    }
+    if (priced().grandTotal === shown) return true;
+    notify(t('editor.totalChanged'));
+    return false;
+  }
+
+  async function askForBuyerDetails() {
+    if (!lacksBuyerDetails(priced())) return true;
+    const buyer = await askForBuyer(draft.current(), 'byLaw');
+    if (buyer) draft.change(buyer);
+    return buyer !== null;
+  }
+
+  async function askForMissingCodes() {
+    const bill = priced();
+    if (!lacksHsn(bill)) return true;
+    const answer = await askForCodes(bill);
+    for (const [index, { hsn }] of answer?.codes.entries() ?? []) {
+      if (hsn !== bill.lines[index]?.hsn) await fillIn(index, { hsn });
+    }
+    return answer !== null;
+  }
+
+  return async () => {
+    const complete = (await askForRates()) && (await askForBuyerDetails()) && (await askForMissingCodes());
+    // Edit has already said this of a saved bill.
+    return complete && (revising || (await acceptsFiledMonth(priced()))) ? draft.current() : null;
+  };
+}

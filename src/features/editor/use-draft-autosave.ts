@@ -1,0 +1,104 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { deleteDraft, keepDraft } from '@/data/sales/drafts';
+import type { Bill, Draft } from '@/domain/sales/bill';
+import { draftOf, isBlank, sameDraft } from '@/domain/sales/draft';
+import { useLeaveGuard } from '@/features/shared/use-leave-guard';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { useWrite, type WriteWork } from '@/state/use-write';
+import { confirmDiscard } from '@/ui/forms/form';
+import { ask } from '@/ui/overlays/dialog';
+import { showError } from '@/ui/overlays/notice';
+import type { EditorStart } from './editor-start';
+import type { DraftActions } from './use-draft';
+
+export interface DraftAutosave {
+  /** The write that ends this draft. Once it has succeeded, the editor may be left without a question. */
+  finish(work: WriteWork): Promise<void>;
+  park(): Promise<void>;
+  /** Lets the editor be left without a question. The draft comes back with the next new bill. */
+  setAside(): void;
+}
+
+/** Sees that the bill being typed is never lost: not to a killed app, and not to Back. */
+export function useDraftAutosave(
+  { parked, revising, replacing }: EditorStart,
+  draft: Draft,
+  { current }: DraftActions,
+): DraftAutosave {
+  const business = useBusiness();
+  const write = useWrite();
+  const finished = useRef(false);
+  /** The draft for which a write is waiting. */
+  const waiting = useRef<string | null>(null);
+  const saved = revising ? draftOf(revising) : parked;
+  const isUnsaved = (candidate: Draft) => (saved ? !sameDraft(candidate, saved) : !isBlank(candidate));
+
+  // One waiting write serves any number of taps, because it takes the draft when its turn comes.
+  const autosave = useEffectEvent(() => {
+    if (waiting.current === draft.id) return;
+    waiting.current = draft.id;
+    write(
+      async (tx, { now }) => {
+        waiting.current = null;
+        if (finished.current) return;
+        const latest = current();
+        // The editor has moved on to another bill, which has a write of its own coming.
+        if (latest.id !== draft.id) return;
+        // Emptying a parked draft does not lose it: that takes Delete draft.
+        if (parked || isUnsaved(latest))
+          await keepDraft(tx, business.id, parked && isBlank(latest) ? parked : latest, {
+            parked: parked !== null,
+            now,
+          });
+        else await deleteDraft(tx, latest.id);
+      },
+      { quiet: true },
+    ).catch((error: unknown) => {
+      waiting.current = null;
+      showError(error);
+    });
+  });
+  useEffect(() => autosave(), [draft]);
+
+  async function finish(work: WriteWork) {
+    finished.current = true;
+    try {
+      await write(work, { quiet: true });
+    } catch (error) {
+      finished.current = false;
+      throw error;
+    }
+  }
+
+  const parkAs = (kept: Draft) =>
+    finish((tx, { now }) => keepDraft(tx, business.id, kept, { parked: true, now }));
+  const discard = () => (parked ? parkAs(parked) : finish((tx) => deleteDraft(tx, current().id)));
+
+  const release = useLeaveGuard(isUnsaved(draft), async () => {
+    // It is being saved, and the save decides where to go next.
+    if (finished.current) return false;
+    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(replacing);
+    if (answer === 'park') await parkAs(current());
+    if (answer === 'discard') await discard();
+    return finished.current;
+  });
+
+  return {
+    finish: (work) => finish(work).then(release),
+    park: () => parkAs(current()).then(release),
+    setAside: release,
+  };
+}
+
+function askToPark(replacing: Bill | null) {
+  return ask({
+    title: t('editor.leaveTitle'),
+    body: replacing ? t('editor.stillStands', { number: replacing.number }) : undefined,
+    choices: [
+      { answer: 'park', label: t('editor.saveDraft') },
+      { answer: 'stay', label: t('common.keepEditing') },
+      { answer: 'discard', label: t('common.discard'), kind: 'danger' },
+    ],
+  });
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useController, useFieldArray, useForm } from 'react-hook-form';
+import { AppError } from '@/domain/base/errors';
+import { MAX_LINES } from '@/domain/base/limits';
+import type { Draft, DraftLine } from '@/domain/sales/bill';
+
+export type DraftDetails = Omit<Draft, 'lines'>;
+
+/** Its functions never change and always see the latest taps, so rows need not redraw to stay right. */
+export interface DraftActions {
+  current(): Draft;
+  change(details: Partial<DraftDetails>): void;
+  addLine(line: DraftLine, index?: number): void;
+  changeLine(index: number, changes: Partial<DraftLine>): void;
+  removeLine(index: number): void;
+  replace(draft: Draft): void;
+}
+
+const split = ({ lines, ...details }: Draft) => ({ details, lines });
+
+/** The bill being typed. It holds only parsed values: typed text is checked in the sheets. */
+export function useDraft(initial: Draft): [Draft, DraftActions, DraftDetails] {
+  const { control, getValues, setValue, reset } = useForm({ defaultValues: split(initial) });
+  const details = useController({ control, name: 'details' }).field.value;
+  const { fields, insert, update, remove } = useFieldArray({ control, name: 'lines' });
+
+  const actions = useMemo(
+    (): DraftActions => ({
+      current: () => ({ ...getValues('details'), lines: [...getValues('lines')] }),
+      change: (changes) => setValue('details', { ...getValues('details'), ...changes }),
+      addLine(line, index) {
+        const count = getValues('lines').length;
+        if (count >= MAX_LINES) throw new AppError('tooManyLines');
+        insert(Math.min(index ?? count, count), line, { shouldFocus: false });
+      },
+      changeLine: (index, changes) => update(index, { ...getValues(`lines.${index}`), ...changes }),
+      removeLine: remove,
+      replace: (draft) => reset(split(draft)),
+    }),
+    [getValues, setValue, reset, insert, update, remove],
+  );
+
+  return [useMemo(() => ({ ...details, lines: fields }), [details, fields]), actions, details];
+}

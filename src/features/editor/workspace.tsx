@@ -1,0 +1,85 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useBackCloses } from '@/features/shared/use-back-closes';
+import { t } from '@/i18n';
+import { Button, IconButton } from '@/ui/controls/button';
+import { ShieldAfterLoss } from '@/ui/controls/double-tap-shield';
+import { SearchButton } from '@/ui/forms/search-box';
+import { layout, Row, useWide } from '@/ui/layout';
+import { useCovered } from '@/ui/overlays/overlay';
+import { TextGrowth } from '@/ui/text';
+import { colors, growth, space } from '@/ui/theme';
+import { LineList, type LineListProps } from './lines/line-list';
+import { ProductSearch } from './shelf/product-search';
+import { OnBill, quantitiesOf } from './shelf/quantity-badge';
+import { Tiles } from './shelf/tiles';
+
+const BILL_PANE_WIDTH = 420;
+
+interface Props extends LineListProps {
+  /** What stands above the lines. */
+  children: ReactNode;
+}
+
+/** The bill's lines and the products to add: one above the other on a phone, side by side in a wide window. */
+export function Workspace({ children, ...list }: Props) {
+  const { draft, actions } = list;
+  const { width } = useWindowDimensions();
+  const [searching, setSearching] = useState(false);
+  useBackCloses(searching, () => setSearching(false));
+  const [wide, covered] = [useWide(), useCovered()];
+
+  return (
+    <View style={[layout.fill, wide && styles.panes]}>
+      {(wide || !searching) && (
+        <View style={wide ? styles.billPane : layout.fill}>
+          <TextGrowth value={growth.bar}>{children}</TextGrowth>
+          <LineList {...list} />
+          <ShieldAfterLoss count={draft.lines.length} />
+        </View>
+      )}
+      <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>
+        <OnBill value={quantitiesOf(draft.lines)}>
+          {searching ? (
+            <ProductSearch actions={actions} onClose={() => setSearching(false)} />
+          ) : (
+            <Shelf
+              width={wide ? width - BILL_PANE_WIDTH : width}
+              actions={actions}
+              setSearching={setSearching}
+            />
+          )}
+        </OnBill>
+      </View>
+      <ShieldAfterLoss count={Number(covered)} />
+    </View>
+  );
+}
+
+interface ShelfProps extends Pick<Props, 'actions'> {
+  width: number;
+  setSearching(searching: boolean): void;
+}
+
+const Shelf = memo(function Shelf({ width, actions, setSearching }: ShelfProps) {
+  return (
+    <>
+      <TextGrowth value={growth.bar}>
+        <Row gap="xs" style={styles.bar}>
+          <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
+          <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
+          <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
+        </Row>
+      </TextGrowth>
+      <Tiles width={width} onAdd={actions.addProduct} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row-reverse' },
+  billPane: { width: BILL_PANE_WIDTH },
+  shelf: { backgroundColor: colors.ground },
+  lowShelf: { maxHeight: '48%' },
+  bar: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.xs },
+});

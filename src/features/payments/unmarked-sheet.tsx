@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { markBill } from '@/data/money/bill-payments';
+import type { UnmarkedBill } from '@/data/parties/accounts';
+import { sumOf } from '@/domain/base/amounts';
+import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import type { Mark } from '@/domain/money/payments';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/controls/button';
+import { Choices } from '@/ui/forms/choice';
+import { FormSheet } from '@/ui/forms/form';
+import { Stack } from '@/ui/layout';
+import type { Answers } from '@/ui/overlays/present';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+
+/** A month of a daily tab. The rest are offered the next time. */
+const AT_ONE_GO = 40;
+
+/** Whatever is given no mark stays unmarked. */
+export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } & Answers<true>) {
+  const write = useWrite();
+  const bills = all.slice(0, AT_ONE_GO);
+  const [marks, setMarks] = useState<Record<string, Mark>>({});
+  const ways = (['later', 'cash', 'upi'] as const).map((value) => ({ value, label: t(`pay.${value}`) }));
+
+  const finish = useAction(async (otherwise?: Mark) => {
+    await write(async (tx, moment) => {
+      for (const { id, date } of bills) {
+        const mark = marks[id] ?? otherwise;
+        // The tap was forgotten, not the money: today's drawer does not hold it.
+        if (mark) await markBill(tx, id, mark, moment, date);
+      }
+    });
+    onDone(true);
+  });
+
+  const anyMarked = Object.keys(marks).length > 0;
+  return (
+    <FormSheet
+      title={t('customers.unmarkedTitle')}
+      dirty={anyMarked}
+      onClose={() => onDone(null)}
+      onSubmit={() => finish()}
+      submitLabel={t(anyMarked ? 'common.done' : 'customers.skip')}
+      secondary={
+        <Button
+          kind="outlined"
+          label={t(anyMarked ? 'customers.restLater' : 'customers.allLater')}
+          onPress={() => finish('later')}
+        />
+      }
+    >
+      <Text color="secondary">
+        {t('customers.unmarked', {
+          count: bills.length,
+          amount: formatMoneyShort(sumOf(bills, (bill) => bill.owed)),
+        })}{' '}
+        {t('customers.unmarkedHow')}
+      </Text>
+      {bills.map(({ id, number, date, owed }) => (
+        <Stack key={id} gap="xs">
+          <Text variant="label">{joinWithDots(number, formatDay(date), formatMoneyShort(owed))}</Text>
+          <Choices
+            label={number}
+            options={ways}
+            value={marks[id]}
+            onChange={(mark) => setMarks({ ...marks, [id]: mark })}
+          />
+        </Stack>
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { deleteDraft } from '@/data/sales/drafts';
+import { billView } from '@/documents/views/bill-view';
+import { AppError } from '@/domain/base/errors';
+import type { Artwork, Payee } from '@/domain/business/business';
+import type { Bill } from '@/domain/sales/bill';
+import { openEditor } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/errors';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/controls/button';
+import { Message } from '@/ui/controls/status';
+import { layout, Row, Stack } from '@/ui/layout';
+import { confirm } from '@/ui/overlays/dialog';
+import { goBack, ScrollScreen } from '@/ui/screen';
+import { useAction } from '@/ui/use-action';
+import { BillPaper } from './bill-paper';
+
+interface Props {
+  id: string;
+  /** The reason instead, when the draft cannot be totalled yet. */
+  bill: Bill | AppError;
+  payee: Payee;
+  artwork: Artwork;
+}
+
+export function DraftPreview({ id, bill, payee, artwork }: Props) {
+  const write = useWrite();
+  const remove = useAction(async () => {
+    const question = {
+      title: t('preview.deleteTitle'),
+      yes: t('preview.deleteDraft'),
+      no: t('preview.keepDraft'),
+    };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await write((tx) => deleteDraft(tx, id), { quiet: true });
+    goBack();
+  });
+
+  return (
+    <ScrollScreen
+      grey
+      title={t('bills.draft')}
+      footer={
+        <Row wrap style={layout.stretch}>
+          <Button kind="danger" label={t('preview.deleteDraft')} onPress={remove} />
+          <Button label={t('preview.edit')} onPress={() => openEditor(id, 'replace')} style={layout.grow} />
+        </Row>
+      }
+    >
+      <Stack style={layout.inset}>
+        {bill instanceof AppError ? (
+          <Message text={describeError(bill)} />
+        ) : (
+          <BillPaper view={billView(bill, payee, artwork)} />
+        )}
+      </Stack>
+    </ScrollScreen>
+  );
+}

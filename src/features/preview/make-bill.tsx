@@ -1,0 +1,40 @@
+import { draftBillFor, resumeDerivedDraft } from '@/data/sales/derived-drafts';
+import { keepDraft } from '@/data/sales/drafts';
+import { billEstimate } from '@/data/sales/save-bill';
+import { newId } from '@/device/system/ids';
+import type { Bill } from '@/domain/sales/bill';
+import { lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
+import { priceDraft } from '@/domain/sales/draft';
+import { askForCodes } from '@/features/bills';
+import { openBill, openEditor } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
+import { useBusiness } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/controls/button';
+import { useAction } from '@/ui/use-action';
+
+/** One tap, unless a bill needs something that an estimate did not: missing codes are asked here, the rest in the editor. */
+export function MakeBill({ estimate }: { estimate: Bill }) {
+  const business = useBusiness();
+  const database = useDatabase();
+  const write = useWrite();
+  const make = useAction(async () => {
+    const begun = await write((tx) => resumeDerivedDraft(tx, estimate), { quiet: true });
+    if (begun) return openEditor(begun, 'replace');
+
+    const draft = await database.read((db) => draftBillFor(db, estimate, newId()));
+    const bill = priceDraft(draft, business, Date.now());
+    if (estimate.seller.scheme !== business.scheme || lacksBuyerDetails(bill)) {
+      await write((tx, { now }) => keepDraft(tx, business.id, draft, { parked: false, now }), {
+        quiet: true,
+      });
+      return openEditor(draft.id, 'replace');
+    }
+    const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : [];
+    if (!codes) return;
+    const id = await write((tx, moment) => billEstimate(tx, estimate.id, moment, codes), { quiet: true });
+    openBill(id, 'replace');
+  });
+  return <Button kind="tinted" label={t('estimates.makeBill')} onPress={make} />;
+}

@@ -1,0 +1,82 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { DerivedDocument } from '@/data/sales/bills';
+import { billView } from '@/documents/views/bill-view';
+import { AppError } from '@/domain/base/errors';
+import { formatMoneyShort } from '@/domain/base/format';
+import type { Artwork, Payee } from '@/domain/business/business';
+import type { Bill } from '@/domain/sales/bill';
+import { rulesOf } from '@/domain/sales/kinds';
+import { PaymentBar } from '@/features/payments';
+import { openEditor } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { useRead } from '@/state/use-read';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Pending } from '@/ui/controls/status';
+import { layout, Stack } from '@/ui/layout';
+import { Screen, ScrollScreen } from '@/ui/screen';
+import { useAction } from '@/ui/use-action';
+import { BillPaper } from './bill-paper';
+import { DraftPreview } from './draft-preview';
+import { MakeBill } from './make-bill';
+import { readPreview } from './read-preview';
+import { Related } from './related';
+import { shareToWhatsApp, useSharing } from './sharing';
+import { useBillMenu } from './use-bill-menu';
+
+export function PreviewScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const preview = useRead(['preview', id], async (db) => ({ id, ...(await readPreview(db, id)) }));
+  // A credit note takes its bill's place on this screen, and the bill must not be shared in its stead.
+  if (preview.data?.id !== id) {
+    return (
+      <Screen title={null}>
+        <Pending {...preview} />
+      </Screen>
+    );
+  }
+  const { id: _id, bill, ...around } = preview.data;
+  if (bill instanceof AppError || bill.status === 'draft')
+    return <DraftPreview id={id} bill={bill} {...around} />;
+  return <BillPreview bill={bill} {...around} />;
+}
+
+interface Props {
+  bill: Bill;
+  payee: Payee;
+  artwork: Artwork;
+  lock: AppError | null;
+  derived: DerivedDocument[];
+  phone: string;
+}
+
+function BillPreview({ bill, payee, artwork, lock, derived, phone }: Props) {
+  const view = billView(bill, payee, artwork);
+  const { paperRef, ways } = useSharing(view, phone);
+  const showMenu = useBillMenu(bill, lock, derived, ways);
+  const share = useAction(() => shareToWhatsApp(view, phone));
+  return (
+    <ScrollScreen
+      grey
+      title={view.number}
+      detail={t('preview.total', { amount: formatMoneyShort(bill.grandTotal) })}
+      actions={
+        <>
+          <Button kind="plain" label={t('preview.next')} onPress={() => openEditor(undefined, 'replace')} />
+          <IconButton icon="more" label={t('common.more')} onPress={showMenu} />
+        </>
+      }
+      footer={
+        <>
+          <PaymentBar bill={bill} />
+          {rulesOf(bill).becomesBill && !lock && <MakeBill estimate={bill} />}
+          <Button label={t('preview.whatsApp')} onPress={share} />
+        </>
+      }
+    >
+      <Stack gap="s" style={layout.inset}>
+        <Related bill={bill} derived={derived} />
+        <BillPaper ref={paperRef} view={view} />
+      </Stack>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { DerivedDocument } from '@/data/sales/bills';
+import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import type { Bill } from '@/domain/sales/bill';
+import { openBill } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { Button } from '@/ui/controls/button';
+
+/** The ways from a bill to its credit notes and back, and from an estimate to its bill. */
+export function Related({
+  bill: { against, parentId },
+  derived,
+}: {
+  bill: Bill;
+  derived: DerivedDocument[];
+}) {
+  return (
+    <>
+      {against && parentId && (
+        <Button
+          kind="outlined"
+          label={t('returns.openBill', against)}
+          onPress={() => openBill(parentId, 'replace')}
+        />
+      )}
+      {derived.map(({ id, kind, number, grandTotal }) => (
+        <Button
+          key={id}
+          kind="outlined"
+          label={joinWithDots(t(`returns.child.${kind}`, { number }), formatMoneyShort(grandTotal))}
+          onPress={() => openBill(id, 'replace')}
+        />
+      ))}
+    </>
+  );
+}

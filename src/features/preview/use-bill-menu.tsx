@@ -1,0 +1,103 @@
+import type { DerivedDocument } from '@/data/sales/bills';
+import { cancelCreditNote } from '@/data/sales/credit-notes';
+import { draftLike, resumeDerivedDraft } from '@/data/sales/derived-drafts';
+import { keepDraft } from '@/data/sales/drafts';
+import { cancelBill } from '@/data/sales/save-bill';
+import type { AppError } from '@/domain/base/errors';
+import type { Bill } from '@/domain/sales/bill';
+import { isWhollyCredited } from '@/domain/sales/credit-note';
+import { isPayable, rulesOf } from '@/domain/sales/kinds';
+import { acceptsFiledMonth, useCorrection } from '@/features/bills';
+import { withGiveBack } from '@/features/payments';
+import { openEditor, openReturn } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { describeError } from '@/i18n/errors';
+import { useWrite } from '@/state/use-write';
+import { ask } from '@/ui/overlays/dialog';
+import { showMenu, type MenuItem } from '@/ui/overlays/menu';
+import { present } from '@/ui/overlays/present';
+import { useAction } from '@/ui/use-action';
+import { RevisionsSheet } from './revisions-sheet';
+
+/** What is under More on a saved bill. */
+export function useBillMenu(
+  bill: Bill,
+  lock: AppError | null,
+  derived: DerivedDocument[],
+  sharing: MenuItem[],
+) {
+  const write = useWrite();
+  const correctCodes = useCorrection();
+  const live = bill.status === 'final';
+  const [isBill, isNote] = [isPayable(bill), rulesOf(bill).isReturn];
+
+  async function edit() {
+    if (await acceptsFiledMonth(bill, { noteWouldDo: true })) openEditor(bill.id, 'replace');
+  }
+
+  /** With a `parentId`, saving the copy cancels this bill and takes over its payment. */
+  async function duplicate(parentId: string | null = null) {
+    const id = await write(async (tx, { now, newId }) => {
+      const begun = parentId && (await resumeDerivedDraft(tx, bill));
+      if (begun) return begun;
+      const copy = { ...(await draftLike(tx, bill, newId())), parentId };
+      await keepDraft(tx, bill.businessId, copy, { parked: false, now });
+      return copy.id;
+    });
+    openEditor(id, 'replace');
+  }
+
+  async function correct() {
+    if (await acceptsFiledMonth(bill)) await correctCodes(bill);
+  }
+
+  const cancelLabel = t(
+    ({ bill: 'preview.cancel', creditNote: 'returns.cancelNote', estimate: 'estimates.cancel' } as const)[
+      bill.kind
+    ],
+  );
+
+  async function cancel() {
+    if (!(await acceptsFiledMonth(bill, { noteWouldDo: true }))) return;
+    const answer = await ask({
+      title: t('preview.cancelTitle', { number: bill.number }),
+      body: isNote
+        ? t('returns.cancelNoteBody')
+        : [t('preview.cancelBody'), isBill && t('preview.replaceWhy')].filter(Boolean).join(' '),
+      choices: [
+        { answer: 'cancel', label: cancelLabel, kind: 'danger' },
+        ...(isBill ? [{ answer: 'replace', label: t('preview.cancelAndDuplicate') } as const] : []),
+        { answer: 'keep', label: t(isBill ? 'preview.keep' : 'common.keepIt') },
+      ],
+    });
+    if (answer === 'replace') await duplicate(bill.id);
+    if (answer !== 'cancel') return;
+    if (isNote) await write((tx) => cancelCreditNote(tx, bill.id));
+    else await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
+  }
+
+  return useAction(() =>
+    showMenu(bill.number ?? '', [
+      ...sharing,
+      live &&
+        isBill && {
+          label: t('returns.items'),
+          refusal: isWhollyCredited(bill, derived) ? t('returns.allReturned') : null,
+          run: () => openReturn(bill.id),
+        },
+      !isNote && { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
+      !isNote && { label: t('preview.duplicate'), run: () => duplicate() },
+      live && isBill && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
+      bill.revision > 0 && {
+        label: t('preview.revisions'),
+        run: () => present((onDone) => <RevisionsSheet billId={bill.id} onClose={() => onDone(null)} />),
+      },
+      live && {
+        label: cancelLabel,
+        refusal: lock?.code === 'billHasCreditNote' ? describeError(lock) : null,
+        danger: true,
+        run: cancel,
+      },
+    ]),
+  );
+}

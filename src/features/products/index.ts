@@ -1,0 +1,2 @@
+export { RATE_OPTIONS, priceModeOptions } from './item-options';
+export { gstWords, productDetail } from './item-words';

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { hasArchivedProducts, listProducts, type ProductCursor } from '@/data/products/products';
+import { formatMoneyShort } from '@/domain/base/format';
+import type { Product } from '@/domain/products/product';
+import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
+import { usePagedRead, useRead } from '@/state/use-read';
+import { FloatingButton } from '@/ui/controls/button';
+import { ListRow, PagedList } from '@/ui/controls/list';
+import { Message } from '@/ui/controls/status';
+import { Choices } from '@/ui/forms/choice';
+import { ListSearch } from '@/ui/forms/search-box';
+import { Stack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { productDetail } from './item-words';
+import { ListActions, PhotographList } from './list-actions';
+
+export function ProductsScreen() {
+  const business = useBusiness();
+  return <Products key={business.id} />;
+}
+
+function Products() {
+  const business = useBusiness();
+  const [query, setQuery] = useState('');
+  const [wantsArchived, setWantsArchived] = useState(false);
+  const anyArchived =
+    useRead(['anyArchived', business.id], (db) => hasArchivedProducts(db, business.id)).data === true;
+  const filter = { businessId: business.id, query, archived: anyArchived && wantsArchived };
+  const products = usePagedRead<Product, ProductCursor>(['products', filter], (db, after) =>
+    listProducts(db, filter, after),
+  );
+  const shelves = [
+    { value: false, label: t('products.inUse') },
+    { value: true, label: t('products.archived') },
+  ];
+
+  return (
+    <Screen tab title={t('tabs.products')} actions={<ListActions />}>
+      <Stack gap="s" style={styles.filters}>
+        <ListSearch label={t('products.search')} onSearch={setQuery} />
+        {anyArchived && (
+          <Choices
+            label={t('tabs.products')}
+            options={shelves}
+            value={filter.archived}
+            onChange={setWantsArchived}
+          />
+        )}
+      </Stack>
+      <PagedList
+        paged={products}
+        empty={
+          query ? (
+            <Message text={t('common.nothingMatches', { query })} />
+          ) : (
+            <Message icon="box" text={t('products.empty')}>
+              <PhotographList />
+            </Message>
+          )
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            detail={productDetail(item, business)}
+            right={<Text variant="strong">{formatMoneyShort(item.ratePaise)}</Text>}
+            onPress={() => router.navigate({ pathname: '/product', params: { id: item.id } })}
+          />
+        )}
+      />
+      <FloatingButton label={t('products.add')} onPress={() => router.navigate('/product')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.l, paddingBottom: space.s } });

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { readReport, type Report } from '@/data/reports/reports';
+import { shareText } from '@/device/share/share';
+import { summaryText } from '@/documents/text/report-text';
+import type { Period } from '@/domain/base/dates';
+import { NAMED_PERIODS, samePeriod, wholeMonths } from '@/domain/base/periods';
+import { chargesGst } from '@/domain/business/business';
+import { PeriodPicker } from '@/features/shared/period-picker';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
+import { Button } from '@/ui/controls/button';
+import { Message, Pending } from '@/ui/controls/status';
+import { layout, Row, Stack, useWide } from '@/ui/layout';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { SalesChart } from './sales-chart';
+import { Figures, Rankings, Taxes } from './sections';
+import { useExports } from './use-exports';
+
+export function ReportsScreen() {
+  const business = useBusiness();
+  const today = useToday();
+  const wide = useWide();
+  const [period, setPeriod] = useState(() => NAMED_PERIODS.today(today));
+  const report = useRead(['report', business.id, period], (db) => readReport(db, business.id, period));
+  // The figures of the period before must not stand under this one's name.
+  const shown = report.data && samePeriod(report.data.period, period) ? report.data : null;
+  // A seller who has left the regular scheme still files for the months before.
+  const filesGstr1 = chargesGst(business) || shown?.taxes.some(({ gstBp }) => gstBp !== null) === true;
+  const share = useAction(() => shown && shareText(summaryText(shown, business.name)));
+
+  return (
+    <ScrollScreen
+      wide={wide}
+      title={t('reports.title')}
+      actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
+      footer={<Exports period={period} filesGstr1={filesGstr1} />}
+    >
+      <Stack style={[layout.gutter, wide && styles.pane]}>
+        <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
+      </Stack>
+      {shown ? <Sections report={shown} wide={wide} /> : <Pending {...report} />}
+    </ScrollScreen>
+  );
+}
+
+function Sections({ report, wide }: { report: Report; wide: boolean }) {
+  if (report.days.length === 0 && report.cash === 0 && report.upi === 0)
+    return <Message text={t('reports.empty')} />;
+  return (
+    <Stack style={wide && [layout.row, layout.top]}>
+      <Stack style={wide && styles.pane}>
+        <Figures report={report} />
+        <SalesChart report={report} />
+      </Stack>
+      <Stack style={wide && styles.pane}>
+        <Rankings report={report} />
+        <Taxes report={report} />
+      </Stack>
+    </Stack>
+  );
+}
+
+function Exports({ period, filesGstr1 }: { period: Period; filesGstr1: boolean }) {
+  const { exportGstr1, sendToAccountant } = useExports(period);
+  const covered = wholeMonths(period);
+  return (
+    <>
+      {!samePeriod(covered, period) && (
+        <Text variant="small">{t('reports.covers', { period: formatPeriod(covered) })}</Text>
+      )}
+      <Row wrap style={layout.stretch}>
+        {filesGstr1 && (
+          <Button kind="outlined" label={t('reports.gstr1')} onPress={exportGstr1} style={layout.half} />
+        )}
+        <Button label={t('reports.accountant')} onPress={sendToAccountant} style={layout.half} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pane: { width: '50%' } });

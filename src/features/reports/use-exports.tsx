@@ -1,0 +1,91 @@
+import { strToU8 } from 'fflate';
+import { listFilings } from '@/data/reports/filers';
+import { listProblems, readGstReturn } from '@/data/reports/filings';
+import { saveFile } from '@/device/files/files';
+import type { Period } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { formatMoney } from '@/domain/base/format';
+import { wholeMonths } from '@/domain/base/periods';
+import type { Filing } from '@/domain/gst/gst-return';
+import { gstr1FileName, monthsName, writeAccountantZip } from '@/exchange/filing/accountant-zip';
+import { gstr1Json } from '@/exchange/filing/gstr1-json';
+import { withProgress } from '@/features/shared/progress';
+import { t } from '@/i18n';
+import { formatPeriod } from '@/i18n/dates';
+import { useDailyBackup } from '@/state/daily-backup';
+import { useDatabase } from '@/state/database';
+import { useBusiness } from '@/state/setup';
+import { showMenu } from '@/ui/overlays/menu';
+import { notify } from '@/ui/overlays/notice';
+import { present } from '@/ui/overlays/present';
+import { useAction } from '@/ui/use-action';
+import { ProblemsSheet } from './problems-sheet';
+
+export function useExports(period: Period) {
+  const business = useBusiness();
+  const database = useDatabase();
+  const { aside } = useDailyBackup();
+  const months = wholeMonths(period);
+  const nothingToFile = () => new AppError('nothingToFile', { params: { period: formatPeriod(months) } });
+
+  async function readFilings() {
+    const periods = await database.read((db) => listFilings(db, business.id, period));
+    return {
+      periods,
+      filings: periods.flatMap((part) =>
+        part.gstins.map((gstin): Filing => ({ gstin, period: part.period })),
+      ),
+    };
+  }
+
+  /** Whatever the portal would reject is put to the owner first. False if they back out. */
+  async function mayExport(filings: Filing[]): Promise<boolean> {
+    if ((await database.read((db) => listProblems(db, filings))).none) return true;
+    return (await present<true>((onDone) => <ProblemsSheet filings={filings} onDone={onDone} />)) === true;
+  }
+
+  async function exportOne(filing: Filing) {
+    if (!(await mayExport([filing]))) return;
+    const gst = await database.read((db) => readGstReturn(db, filing));
+    const file = {
+      fileName: gstr1FileName(gst),
+      extension: 'json',
+      mimeType: 'application/json',
+      title: t('reports.gstr1'),
+    };
+    await (await saveFile(file, (write) => write(strToU8(gstr1Json(gst))))).handOver();
+    if (gst.withoutHsn.taxable !== 0)
+      notify(t('reports.withoutHsn', { amount: formatMoney(gst.withoutHsn.taxable) }));
+  }
+
+  const exportGstr1 = useAction(async () => {
+    const { filings } = await readFilings();
+    if (!filings[0]) throw nothingToFile();
+    if (filings.length === 1) return exportOne(filings[0]);
+    await showMenu(
+      t('reports.whichReturn'),
+      filings.map((filing) => ({
+        label: formatPeriod(filing.period),
+        detail: filing.gstin,
+        run: () => exportOne(filing),
+      })),
+    );
+  });
+
+  const sendToAccountant = useAction(async () => {
+    const { periods, filings } = await readFilings();
+    if (periods.length === 0) throw nothingToFile();
+    if (!(await mayExport(filings))) return;
+    const fileName = t('reports.accountantFile', { name: business.name, period: monthsName(months) });
+    const file = { fileName, extension: 'zip', mimeType: 'application/zip', title: t('reports.accountant') };
+    const contents = { businessId: business.id, filings: periods, now: Date.now() };
+    const saved = await withProgress(t('reports.preparing'), (task) =>
+      aside(() =>
+        saveFile(file, (write) => database.snapshot((db) => writeAccountantZip(db, contents, write, task))),
+      ),
+    );
+    await saved?.handOver();
+  });
+
+  return { exportGstr1, sendToAccountant };
+}

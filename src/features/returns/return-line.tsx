@@ -1,0 +1,63 @@
+import { useController, type Control } from 'react-hook-form';
+import { quantityWithUnit } from '@/documents/views/line-view';
+import { ONE_UNIT } from '@/domain/base/amounts';
+import { AppError, attempt } from '@/domain/base/errors';
+import { joinWithDots, formatMoneyShort, formatQuantity } from '@/domain/base/format';
+import { parseQuantity } from '@/domain/base/typed-numbers';
+import { taxOf } from '@/domain/gst/tax';
+import type { BillLine } from '@/domain/sales/bill';
+import type { Credit, ReturnForm } from '@/domain/sales/credit-note';
+import { t } from '@/i18n';
+import { IconButton } from '@/ui/controls/button';
+import { TextField } from '@/ui/forms/field';
+
+interface Props {
+  control: Control<ReturnForm, unknown, unknown>;
+  position: number;
+  line: BillLine;
+  left: Credit;
+  byAmount: boolean;
+}
+
+export function ReturnLine({ control, position, line, left, byAmount }: Props) {
+  const name = `lines.${position}.typed` as const;
+  const { field } = useController({ control, name });
+
+  function step(units: number) {
+    const typed = attempt(() => parseQuantity(field.value));
+    const qtyMilli = Math.min((typed instanceof AppError ? 0 : typed) + units * ONE_UNIT, left.qtyMilli);
+    field.onChange(qtyMilli > 0 ? formatQuantity(qtyMilli) : '');
+  }
+
+  if ((byAmount ? left.paise : left.qtyMilli) === 0) return null;
+  const most = byAmount ? formatMoneyShort(left.paise) : quantityWithUnit({ ...line, ...left }, t);
+  const limit = t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most });
+  return (
+    <TextField
+      control={control}
+      name={name}
+      label={t(byAmount ? 'returns.amountOf' : 'returns.quantityOf', { name: line.name })}
+      hint={joinWithDots(limit, !byAmount && t('returns.soldAt', { rate: formatMoneyShort(line.ratePaise) }))}
+      keypad="number"
+      placeholder={byAmount ? '₹' : '0'}
+      right={
+        !byAmount && (
+          <>
+            <IconButton
+              icon="minus"
+              color="primary"
+              label={t('returns.less', { name: line.name })}
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              icon="plus"
+              color="primary"
+              label={t('returns.more', { name: line.name })}
+              onPress={() => step(1)}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { CameraSheet } from './camera-sheet';
+export { LabelScanner, type Scan } from './label-scanner';

@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { KnownProduct } from '@/data/scanning/price-list';
+import { attempt } from '@/domain/base/errors';
+import { formatMoneyShort } from '@/domain/base/format';
+import { parseAmount } from '@/domain/base/typed-numbers';
+import type { ListedItem } from '@/domain/scanning/price-list';
+import { unitAfter, type PriceListForm, type TickedItem } from '@/domain/scanning/price-list-form';
+import { t } from '@/i18n';
+import { Icon } from '@/ui/controls/icon';
+import { Touchable } from '@/ui/controls/touchable';
+import { TextField } from '@/ui/forms/field';
+import type { Form } from '@/ui/forms/form';
+import { layout, Row, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, size, space, type } from '@/ui/theme';
+
+interface Props extends Pick<Form<PriceListForm, TickedItem[]>, 'control' | 'setValue'> {
+  index: number;
+  /** What the photo said. A row that the owner added has none. */
+  read: ListedItem | undefined;
+  known: KnownProduct | undefined;
+  repeat: boolean;
+}
+
+function whatHappensTo(known: KnownProduct, newPaise: unknown, listedUnit: string): string {
+  const { archived, ratePaise, unit } = known;
+  const old = { price: formatMoneyShort(ratePaise), unit };
+  if (archived) return t('priceList.archived', old);
+  return ratePaise === newPaise && unit === unitAfter(known, listedUnit)
+    ? t('priceList.same')
+    : t('priceList.known', old);
+}
+
+/** Memoised, so that typing in one row of a long list draws only that row again. */
+export const ItemRow = memo(function ItemRow({ control, setValue, index, read, known, repeat }: Props) {
+  const { ticked, ratePaise, unit } = useWatch({ control, name: `rows.${index}` });
+  const paise = attempt(() => parseAmount(ratePaise));
+  const number = index + 1;
+  const setTicked = (value: boolean) => setValue(`rows.${index}.ticked`, value, { shouldDirty: true });
+  // What is typed into a row would otherwise be left behind with it.
+  const tick = () => setTicked(true);
+
+  return (
+    <Stack gap="xs">
+      <Row style={layout.top}>
+        <Touchable
+          role="checkbox"
+          aria-label={t('priceList.tick', { number })}
+          aria-checked={ticked}
+          onPress={() => setTicked(!ticked)}
+          style={styles.tick}
+        >
+          <View style={[styles.box, ticked && styles.ticked]}>
+            {ticked && <Icon name="check" color="white" size={20} />}
+          </View>
+        </Touchable>
+        <TextField
+          control={control}
+          name={`rows.${index}.name`}
+          label={t('priceList.name', { number })}
+          onChangeText={tick}
+          style={styles.name}
+        />
+        <TextField
+          control={control}
+          name={`rows.${index}.ratePaise`}
+          label={t('priceList.price', { number })}
+          hint={unit && t('item.per', { unit })}
+          placeholder="₹"
+          keypad="number"
+          onChangeText={tick}
+          style={layout.fill}
+        />
+      </Row>
+      {repeat && (
+        <Text role="alert" variant="smallLabel" color="error" style={styles.note}>
+          {t('priceList.repeat')}
+        </Text>
+      )}
+      {ticked && read?.orPaise && paise === read.ratePaise ? (
+        <Text variant="smallLabel" color="warning" style={styles.note}>
+          {t('priceList.doubt', { price: formatMoneyShort(read.orPaise) })}
+        </Text>
+      ) : null}
+      {ticked && known && !repeat && (
+        <Text variant="smallLabel" color="primary" style={styles.note}>
+          {whatHappensTo(known, paise, unit)}
+        </Text>
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Level with the boxes, and reaching into the margin to leave the name more room.
+  tick: {
+    alignItems: 'center',
+    marginTop: type.smallLabel.lineHeight + space.xs,
+    marginLeft: -space.m,
+    marginRight: -space.s,
+  },
+  box: {
+    ...layout.centred,
+    width: 24,
+    height: 24,
+    borderWidth: 2,
+    borderRadius: space.xs,
+    borderColor: colors.outline,
+  },
+  ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
+  name: { flex: 2.3 },
+  note: { marginLeft: size.touch - space.m },
+});

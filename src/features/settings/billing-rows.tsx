@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { changeSettings } from '@/data/business/settings';
+import { t } from '@/i18n';
+import { useSetup } from '@/state/setup';
+import { useWrite } from '@/state/use-write';
+import { Icon } from '@/ui/controls/icon';
+import { ActionRow } from '@/ui/controls/list';
+import { Switch } from '@/ui/forms/choice';
+import { layout, Rule } from '@/ui/layout';
+import { useAction } from '@/ui/use-action';
+
+export function BillingRows() {
+  const { settings } = useSetup();
+  const write = useWrite();
+  const setCounterMode = useAction((counterMode: boolean) =>
+    write((tx) => changeSettings(tx, { counterMode, counterModeOffered: true })),
+  );
+  const onward = <Icon name="right" color="secondary" />;
+  return (
+    <>
+      <Switch
+        label={t('counter.mode')}
+        hint={t('counter.hint')}
+        value={settings.counterMode}
+        onChange={setCounterMode}
+        style={layout.padded}
+      />
+      <Rule />
+      <ActionRow title={t('reports.title')} right={onward} onPress={() => router.navigate('/reports')} />
+      <ActionRow title={t('customers.title')} right={onward} onPress={() => router.navigate('/customers')} />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { openWhatsApp, shareText } from '@/device/share/share';
+import { t } from '@/i18n';
+import { confirm } from '@/ui/overlays/dialog';
+
+/** Says that WhatsApp is missing, and offers the phone's own share sheet. */
+export function offerOtherApp(): Promise<boolean> {
+  return confirm({
+    title: t('preview.noWhatsApp'),
+    body: t('preview.noWhatsAppBody'),
+    yes: t('preview.otherApp'),
+    no: t('common.close'),
+  });
+}
+
+/** Opens WhatsApp with the text ready. The owner sends it; nothing is ever sent by itself. */
+export async function textToWhatsApp(text: string, phone: string): Promise<void> {
+  if (await openWhatsApp({ text, phone: phone || null })) return;
+  if (await offerOtherApp()) await shareText(text);
+}

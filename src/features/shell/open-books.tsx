@@ -1,0 +1,47 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { keepAppOffline } from '@/device/system/offline';
+import { DailyBackupProvider } from '@/state/daily-backup';
+import { SetupContext, useSetupQuery } from '@/state/setup';
+import { UiProvider } from '@/ui/provider';
+import { AppLock } from './app-lock';
+import { PlaceholderScreen } from './placeholder-screen';
+import { SheetGuard } from './sheet-guard';
+
+export function OpenBooks() {
+  useEffect(() => void keepAppOffline().catch(console.warn), []);
+  const setup = useSetupQuery();
+  if (!setup.data) return <PlaceholderScreen {...setup} />;
+  const started = setup.data.business !== null;
+  return (
+    <SetupContext value={setup.data}>
+      <DailyBackupProvider>
+        <AppLock>
+          <UiProvider>
+            <SheetGuard />
+            <Stack key={setup.data.language} screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={started}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="editor" />
+                <Stack.Screen name="bill" />
+                <Stack.Screen name="product" />
+                <Stack.Screen name="price-list" />
+                <Stack.Screen name="business" />
+                <Stack.Screen name="customers" />
+                <Stack.Screen name="customer" />
+                <Stack.Screen name="reports" />
+                <Stack.Screen name="drilldown" />
+                <Stack.Screen name="return" />
+                <Stack.Screen name="import" />
+              </Stack.Protected>
+              <Stack.Protected guard={!started}>
+                <Stack.Screen name="welcome" />
+                <Stack.Screen name="first-business" />
+              </Stack.Protected>
+            </Stack>
+          </UiProvider>
+        </AppLock>
+      </DailyBackupProvider>
+    </SetupContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { listenForBrowserBack } from '@/device/system/leave-guard';
+import { t } from '@/i18n';
+import { DatabaseProvider } from '@/state/database';
+import { applyLanguage } from '@/state/language';
+import { useStartup } from '@/state/startup';
+import { OpenBooks } from './open-books';
+import { PlaceholderScreen } from './placeholder-screen';
+import { RecoveryScreen } from './recovery-screen';
+
+listenForBrowserBack();
+// Until the owner's own choice has been read.
+applyLanguage(null);
+
+export function RootLayout() {
+  const startup = useStartup();
+  if (startup.stage === 'open') {
+    return (
+      <DatabaseProvider database={startup.database}>
+        <OpenBooks />
+      </DatabaseProvider>
+    );
+  }
+  if (startup.stage === 'unusable') return <RecoveryScreen {...startup} />;
+  if (startup.stage === 'failed') return <PlaceholderScreen error={startup.error} refetch={startup.retry} />;
+  return (
+    <PlaceholderScreen text={startup.stage === 'waitingForOtherTab' ? t('common.otherTab') : undefined} />
+  );
+}

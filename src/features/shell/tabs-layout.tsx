@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useResumeBusinessForm } from '@/features/business';
+import { TabBar, TABS } from '@/ui/controls/tab-bar';
+import { useWide } from '@/ui/layout';
+
+export function TabsLayout() {
+  useResumeBusinessForm('/business');
+  const wide = useWide();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,29 @@
+export const item = {
+  name: 'Name',
+  price: 'Price',
+  unit: 'Unit',
+  gstRate: 'GST rate',
+  hsn: 'HSN/SAC code',
+  priceMode: 'GST on this price',
+  followsBill: 'As the bill says',
+  mrp: 'MRP, includes GST',
+  gstExtra: 'GST extra',
+  gst: 'GST {{rate}}',
+  gstIncluded: 'incl. GST {{rate}}',
+  gstNotChosen: 'GST not chosen',
+  per: 'per {{unit}}',
+  hsnOf: 'HSN/SAC code of {{name}}',
+};
+
+export const products = {
+  add: 'Add product',
+  new: 'New product',
+  edit: 'Edit product',
+  empty: 'Add products once and reuse them',
+  search: 'Search products',
+  inUse: 'In use',
+  archived: 'Archived',
+  archive: 'Delete product',
+  wasArchived: '{{name}} moved to Archived',
+  restore: 'Bring back',
+};

@@ -1,0 +1,60 @@
+// Model-translated, in the words that shopkeepers use. GST, UPI, HSN and the like stay as they are written in shops.
+import { toCurrency } from 'to-words/hi-IN';
+import type { Catalogue, Words } from '../catalogue';
+import { backup, safety } from './backup';
+import { bills, filters } from './bills';
+import { business, settings, welcome } from './business';
+import { calendar, common, periods, progress, tabs } from './common';
+import { account, customers } from './customers';
+import { document } from './document';
+import { counter, editor, estimates } from './editor';
+import { errors } from './errors';
+import { sheets } from './importing';
+import { pay } from './payments';
+import { preview, printing, returns } from './preview';
+import { item, products } from './products';
+import { recovery } from './recovery';
+import { reports } from './reports';
+import { barcode, camera, priceList } from './scanning';
+import { states } from './states';
+
+const words: Words = {
+  account,
+  backup,
+  barcode,
+  bills,
+  calendar,
+  camera,
+  common,
+  business,
+  counter,
+  customers,
+  document,
+  editor,
+  errors,
+  estimates,
+  filters,
+  item,
+  pay,
+  periods,
+  preview,
+  priceList,
+  printing,
+  products,
+  progress,
+  recovery,
+  reports,
+  returns,
+  safety,
+  settings,
+  sheets,
+  states,
+  tabs,
+  welcome,
+};
+
+// A bill says "one hundred" where speech says "hundred", so that nothing can be written in before it.
+const spell = (rupees: string) =>
+  `${toCurrency(rupees).replace(/^सौ /, 'एक सौ ').replaceAll('इक्याबन', 'इक्यावन')} मात्र`;
+
+export const hi: Catalogue = { name: 'हिन्दी', words, spell };

@@ -1,0 +1,31 @@
+import type { Words } from '../catalogue';
+
+export const item: Words['item'] = {
+  name: 'नाम',
+  price: 'दाम',
+  unit: 'इकाई',
+  gstRate: 'GST दर',
+  hsn: 'HSN/SAC कोड',
+  priceMode: 'इस दाम पर GST',
+  followsBill: 'जैसा बिल में हो',
+  mrp: 'MRP, GST सहित',
+  gstExtra: 'GST अलग से',
+  gst: 'GST {{rate}}',
+  gstIncluded: '{{rate}} GST सहित',
+  gstNotChosen: 'GST नहीं चुना',
+  per: 'प्रति {{unit}}',
+  hsnOf: '{{name}} का HSN/SAC कोड',
+};
+
+export const products: Words['products'] = {
+  add: 'सामान जोड़ें',
+  new: 'नया सामान',
+  edit: 'सामान बदलें',
+  empty: 'सामान एक बार जोड़ें, बार-बार लगाएँ',
+  search: 'सामान खोजें',
+  inUse: 'चालू',
+  archived: 'आर्काइव',
+  archive: 'सामान हटाएँ',
+  wasArchived: '{{name}} आर्काइव में गया',
+  restore: 'वापस लाएँ',
+};

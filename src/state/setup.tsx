@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use, useState } from 'react';
+import { getSetup, type Setup } from '@/data/business/businesses';
+import type { Business } from '@/domain/business/business';
+import { useDatabase } from './database';
+import { applyLanguage } from './language';
+
+export const SetupContext = createContext<Setup | null>(null);
+
+export function useSetupQuery() {
+  const database = useDatabase();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['setup'],
+    queryFn: async () => {
+      const setup = await database.read(getSetup);
+      return { ...setup, language: applyLanguage(setup.settings.language) };
+    },
+  });
+  return { data, error, refetch };
+}
+
+export function useSetup(): Setup {
+  const setup = use(SetupContext);
+  if (!setup) throw new Error('The setup has not been read');
+  return setup;
+}
+
+/** The active business, for the screens that open only once there is one. */
+export function useBusiness(): Business {
+  const { business } = useSetup();
+  // Such a screen can draw once more after the only business is deleted.
+  const [first] = useState(business);
+  const active = business ?? first;
+  if (!active) throw new Error('There is no business yet');
+  return active;
+}

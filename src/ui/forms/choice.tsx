@@ -1,0 +1,139 @@
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { errorFromProblem } from '@/domain/base/errors';
+import { Icon } from '@/ui/controls/icon';
+import { Touchable } from '@/ui/controls/touchable';
+import { layout, Row } from '@/ui/layout';
+import { showError } from '@/ui/overlays/notice';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Field, type Bound, type Labelled } from './field';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+  ref?: Ref<View>;
+}
+
+/** One of a few, all in view. */
+export function Choices<Value>({ label, options, value, onChange, ref }: ChoicesProps<Value>) {
+  return (
+    <View ref={ref} role="radiogroup" aria-label={label} tabIndex={-1} style={styles.choices}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.choice, chosen && styles.chosen]}
+          >
+            <Text variant={chosen ? 'strong' : 'label'} color={chosen ? 'white' : 'ink'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+type ChoiceFieldProps<Values extends FieldValues, Value> = Bound<Values, Value> &
+  Labelled & { options: readonly Option<Value>[] };
+
+export function ChoiceField<Values extends FieldValues, Value>({
+  control,
+  name,
+  options,
+  ...labelled
+}: ChoiceFieldProps<Values, Value>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const group = useRef<View>(null);
+  // The form focuses its first error, to bring it into view. A phone does that only for a text box.
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (Platform.OS === 'web') return group.current?.focus();
+      Keyboard.dismiss();
+      const problem = control.getFieldState(name).error?.message;
+      if (problem) showError(errorFromProblem(problem));
+    },
+  }));
+  return (
+    <Field {...labelled} problem={error?.message}>
+      <Choices ref={group} label={labelled.label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+interface SwitchProps extends Omit<Labelled, 'optional'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the switch, so that it is easy to hit. */
+export function Switch({ label, hint, value, onChange, style }: SwitchProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={hint}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={style}
+    >
+      <Row gap="m">
+        <View style={layout.fill}>
+          <Text variant="label">{label}</Text>
+          {hint ? <Text variant="small">{hint}</Text> : null}
+        </View>
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb}>{value && <Icon name="check" color="primary" size={16} />}</View>
+        </View>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function SwitchField<Values extends FieldValues>({
+  control,
+  name,
+  ...labelled
+}: Bound<Values, boolean> & Labelled) {
+  const { field } = useController({ control, name });
+  return <Switch {...labelled} value={field.value} onChange={field.onChange} />;
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  choice: {
+    flexGrow: 1,
+    minWidth: 58,
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  track: { width: 52, padding: space.xs, borderRadius: radius.round, backgroundColor: colors.outline },
+  trackOn: { backgroundColor: colors.primary, alignItems: 'flex-end' },
+  thumb: {
+    ...layout.centred,
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
+    backgroundColor: colors.white,
+  },
+});

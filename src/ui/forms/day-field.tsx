@@ -1,0 +1,29 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { addDays, formatDayFirst, parseDay } from '@/domain/base/dates';
+import { AppError, attempt } from '@/domain/base/errors';
+import { t } from '@/i18n';
+import { IconButton } from '@/ui/controls/button';
+import { TextField, type Bound, type Labelled } from './field';
+
+/** Typed day first, or stepped a day at a time. */
+export function DayField<Values extends FieldValues>(props: Bound<Values, string> & Labelled) {
+  const { field } = useController({ control: props.control, name: props.name });
+
+  function step(days: number) {
+    const day = attempt(() => parseDay(field.value));
+    if (!(day instanceof AppError)) field.onChange(formatDayFirst(addDays(day, days)));
+  }
+
+  return (
+    <TextField
+      {...props}
+      keypad="digits"
+      right={
+        <>
+          <IconButton icon="left" label={t('common.dayBefore')} onPress={() => step(-1)} />
+          <IconButton icon="right" label={t('common.dayAfter')} onPress={() => step(1)} />
+        </>
+      }
+    />
+  );
+}
