@@ -18,7 +18,7 @@ export default defineConfig<{ textPercent: number }>({
     baseURL: process.env.APP_URL,
     viewport: { width: 360, height: 640 },
     hasTouch: true,
-    // It would copy the whole app for every test. e2e/installed.spec.ts lets it run.
+    // It would copy the whole app for every test. e2e/shell/installed.spec.ts lets it run.
     serviceWorkers: 'block',
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',

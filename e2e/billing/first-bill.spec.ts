@@ -1,0 +1,51 @@
+import { App } from '../support/app';
+import { expect, test } from '../support/test';
+
+test('from a fresh install, with no product, the first bill takes seven taps and some typing', async ({
+  page,
+}) => {
+  await page.addInitScript(() =>
+    addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+  const app = new App(page);
+  await page.goto('/');
+  await app.tap('Create your business');
+  await expect(app.field('Business name')).toBeFocused();
+  await page.keyboard.type('Tea Corner');
+  await app.tap('Save', 'New bill', 'New item');
+  await expect(app.field('Name')).toBeFocused();
+  await page.keyboard.type('Masala Tea');
+  await app.field('Price').click();
+  await page.keyboard.type('15');
+  await app.tap('Add to bill', 'Save');
+  await app.sees('0001', '₹15.00', 'Share to WhatsApp');
+  expect(await page.evaluate(() => window.taps)).toBe(7);
+});
+
+test('a bill is made and marked by keyboard alone, and a closed sheet gives the focus back', async ({
+  page,
+}) => {
+  const app = new App(page);
+  async function press(...names: string[]) {
+    for (const name of names) {
+      const hasFocus = () => app.button(name).evaluate((button) => button === document.activeElement);
+      for (let tabs = 0; tabs < 30 && !(await hasFocus()); tabs++) await page.keyboard.press('Tab');
+      await expect(app.button(name)).toBeFocused();
+      await page.keyboard.press('Enter');
+    }
+  }
+  await page.goto('/');
+  await press('Create your business');
+  await app.field('Business name').pressSequentially('Tea Corner');
+  await press('Save', 'New bill', 'Discount');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(app.button('Discount')).toBeFocused();
+  await press('New item');
+  await expect(app.field('Name')).toBeFocused();
+  await page.keyboard.type('Masala Tea\n');
+  await expect(app.field('Price')).toBeFocused();
+  await page.keyboard.type('15\n');
+  await press('Save', 'Cash');
+  await app.sees('₹15.00', 'Paid, Cash');
+});

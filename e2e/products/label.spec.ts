@@ -1,0 +1,108 @@
+import { App } from '../support/app';
+import { expectAccessible } from '../support/axe';
+import { BISCUIT, type Label } from '../support/label-picture';
+import { openNewProduct, scan, showToCamera } from '../support/scan';
+import { expect, test } from '../support/test';
+
+let app: App;
+test.beforeEach(async ({ page }) => {
+  app = new App(page);
+  await openNewProduct(app);
+});
+
+/** The sheet's first button closes it. */
+const firstChip = () => app.page.getByRole('dialog').getByRole('button').nth(1);
+const offers = () => app.button(/^Use MRP/);
+
+const SOAP: Label = {
+  font: 'Noto Serif',
+  lines: [
+    ['Neem Soap', 100],
+    ['Net wt. 125 g', 40],
+    ['USP Rs. 1.04/g', 40],
+    ['M.R.P. Rs.130/-', 44],
+  ],
+};
+const TURMERIC: Label = {
+  lines: [
+    ['हल्दी पाउडर', 96],
+    ['Turmeric Powder', 50],
+    ['MRP ₹ 62.50', 44],
+  ],
+};
+
+const LABELS: [string, Label, string, string][] = [
+  ['tilted to the right', { ...BISCUIT, tilt: 12 }, 'Butter Biscuit', '₹45'],
+  ['tilted far to the left', { ...SOAP, tilt: -24 }, 'Neem Soap', '₹130'],
+  ['blurred', { ...BISCUIT, blur: 2.5 }, 'Butter Biscuit', '₹45'],
+  ['tilted and blurred', { ...SOAP, tilt: 7, blur: 2 }, 'Neem Soap', '₹130'],
+  ['in a shadow', { ...BISCUIT, tilt: -4, shadow: true }, 'Butter Biscuit', '₹45'],
+  ['in white on red', { ...BISCUIT, tilt: 5, ink: '#fff', paper: '#b01818' }, 'Butter Biscuit', '₹45'],
+  ['in Hindi', { ...TURMERIC, tilt: -6 }, 'हल्दी पाउडर', '₹62.50'],
+];
+
+for (const [how, label, name, price] of LABELS) {
+  test(`a label ${how} gives its name first, and its MRP`, async () => {
+    await scan(app, label);
+    await expect(firstChip()).toHaveText(name);
+    await firstChip().click();
+    await expect(offers()).toHaveText([`Use MRP ${price}`]);
+  });
+}
+
+test('a scanned product is billed at its MRP, though the shop adds GST to other prices', async ({ page }) => {
+  await scan(app, BISCUIT);
+  await expectAccessible(page);
+  await app.tap('Butter Biscuit');
+  await expectAccessible(page);
+  await app.tap('Use MRP ₹45');
+  await app.choose('18%');
+  await app.tap('Save');
+  await app.openTab('Bills');
+  await app.bill('Butter Biscuit');
+  await app.seesFigures({ 'Taxable value': '38.14', Total: '₹45.00' });
+});
+
+test('a label without an MRP offers no price', async () => {
+  await scan(app, { lines: SOAP.lines.slice(0, 3) });
+  await app.tap('Neem Soap');
+  await expect(app.field('Name')).toHaveValue('Neem Soap');
+  await expect(offers()).toHaveCount(0);
+});
+
+test('a blank label finds no text', async ({ page }) => {
+  await scan(app, { lines: [['', 200]], tilt: 9, shadow: true });
+  await app.sees('No text found, try closer or type the name');
+  await expect(app.button('Take photo')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('the recogniser loads when the camera opens, and then needs no network', async ({ context, page }) => {
+  const loaded: string[] = [];
+  context.on('request', (request) => loaded.push(request.url()));
+  await page.reload();
+  await expect(app.button('Scan label')).toBeVisible();
+  expect(loaded.filter((url) => url.includes('/ocr/'))).toEqual([]);
+  await scan(app, BISCUIT);
+  expect(loaded).toContainEqual(expect.stringContaining('/ocr/eng.traineddata'));
+  await app.tap('Close');
+  await context.setOffline(true);
+  await scan(app, SOAP);
+  await expect(firstChip()).toHaveText('Neem Soap');
+});
+
+test.describe('a recogniser that cannot be loaded', () => {
+  test.use({ expectedError: /Failed to load resource|importScripts/ });
+
+  for (const file of ['worker.min.js', 'hin.traineddata.gz']) {
+    test(`says so, and is tried again (${file})`, async ({ context }) => {
+      await context.route(`**/ocr/${file}`, (route) => route.abort());
+      await showToCamera(app, BISCUIT);
+      await app.tap('Scan label', 'Take photo');
+      await app.sees(/^The text reader could not be loaded/);
+      await context.unrouteAll();
+      await app.tap('Take photo');
+      await expect(firstChip()).toHaveText('Butter Biscuit', { timeout: 60_000 });
+    });
+  }
+});

@@ -1,0 +1,100 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { webFolder } from '../../scripts/lib/folders.mjs';
+import { keepOffline } from '../../scripts/lib/installable.mjs';
+import { serve } from '../../scripts/lib/serve.mjs';
+import { App } from '../support/app';
+import { BISCUIT } from '../support/label-picture';
+import { scan } from '../support/scan';
+import { expect, test } from '../support/test';
+
+// Each test has a copy of the app on a host of its own, which it can change or shut down.
+const hosted = test.extend({
+  host: async ({ browserName: _ }, runTest, { outputDir }) => {
+    const folder = path.join(outputDir, 'host');
+    cpSync(webFolder, folder, { recursive: true });
+    const server = await serve(folder, 0);
+    await runTest({ ...server, folder });
+    server.close();
+    rmSync(folder, { recursive: true });
+  },
+  baseURL: ({ host }, runTest) => runTest(host.url),
+});
+hosted.use({ serviceWorkers: 'allow' });
+
+const isKept = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
+
+hosted('after its first load it starts and works with no network, the camera too', async ({ page, host }) => {
+  const app = new App(page);
+  await app.start();
+  await isKept(page);
+  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+  host.close();
+
+  await page.goto('/product');
+  await scan(app, BISCUIT);
+  await app.tap('Butter Biscuit');
+  await app.type({ Price: '20' });
+  await app.choose('5%');
+  await app.tap('Save');
+  await app.bill('Butter Biscuit');
+  await page.reload();
+  await app.sees('TC-0001', '₹21.00');
+});
+
+hosted(
+  'a new version waits for the next start, and keeps the data and the bill in progress',
+  async ({ page, host }) => {
+    const app = new App(page);
+    await app.start({ name: 'Stall' });
+    await app.addProducts({ name: 'Tea', price: '10' });
+    await app.bill('Tea');
+    await isKept(page);
+    await app.tap('Next bill', 'Add Tea');
+
+    const index = path.join(host.folder, 'index.html');
+    writeFileSync(index, readFileSync(index, 'utf8').replace('<body>', '<body data-version="new">'));
+    await keepOffline(host.folder);
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null))
+      .toBe(true);
+    await app.tap('Add Tea');
+    await expect(app.button('Quantity of Tea: 2')).toBeVisible();
+    await expect(page.locator('body[data-version]')).toHaveCount(0);
+
+    await page.reload();
+    await expect(page.locator('body[data-version]')).toHaveCount(1);
+    await expect(app.button('Quantity of Tea: 2')).toBeVisible();
+    await app.tap('Save');
+    await app.sees('0002', '₹20.00');
+  },
+);
+
+hosted('built with BASE_PATH, it lives under that path', async ({ page, host }) => {
+  hosted.setTimeout(400_000);
+  const env = { ...process.env, BASE_PATH: 'shop/bills/', WEB_DIR: path.join(host.folder, 'shop/bills') };
+  execFileSync('npm', ['run', '--silent', 'build:web'], { env });
+  const outside = [];
+  page
+    .context()
+    .on(
+      'request',
+      (request) => /^http:\/\/[^/]+\/(?!shop\/bills)/.test(request.url()) && outside.push(request.url()),
+    );
+
+  const app = new App(page);
+  await page.goto('/shop/bills/');
+  await app.tap('Create your business');
+  await app.fillBusiness({ name: 'Stall' });
+  await app.tap('Save');
+  await app.openTab('Settings');
+  await isKept(page);
+  host.close();
+  await page.reload();
+  await app.sees('Counter mode');
+  expect([new URL(page.url()).pathname, outside]).toEqual(['/shop/bills/settings', []]);
+});
