@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { NoticeHost } from '@/ui/overlays/notice';
 import { UnderOverlays } from '@/ui/overlays/overlay';
+import { PortalHost } from '@/ui/overlays/portal';
 import { PresentHost } from '@/ui/overlays/present';
 
 /** Gives sheets, dialogs and notices their place above the screens. */
@@ -11,10 +11,10 @@ export function UiProvider({ children }: { children: ReactNode }) {
   return (
     <KeyboardProvider>
       <StatusBar barStyle="dark-content" />
-      <Portal.Host>
+      <PortalHost>
         <UnderOverlays>{children}</UnderOverlays>
         <PresentHost />
-      </Portal.Host>
+      </PortalHost>
       <NoticeHost />
     </KeyboardProvider>
   );

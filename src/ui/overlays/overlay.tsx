@@ -9,10 +9,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onKey, useFocusReturn } from '@/ui/keys';
 import { layout } from '@/ui/layout';
+import { Portal } from '@/ui/overlays/portal';
 import { createStore } from '@/ui/store';
 import { colors, space } from '@/ui/theme';
 import { useHardwareBack } from '@/ui/use-hardware-back';
