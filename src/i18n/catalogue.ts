@@ -2,9 +2,9 @@ import type { words } from './en';
 
 export type Words = typeof words;
 
-/** All that a language is. English has the keys, and no other catalogue compiles or builds without each of them. */
+/** One language's texts. English defines the keys, and another catalogue does not compile unless it has them all. */
 export interface Catalogue {
-  /** In the language itself. */
+  /** The language's name, in that language. */
   name: string;
   words: Words;
   /** An amount of rupees, such as `1250.50`, in words. */

@@ -4,7 +4,7 @@ import type { Catalogue } from './catalogue';
 import { en } from './en';
 import { hi } from './hi';
 
-/** By language tag. A further language is one more file, named here. */
+/** The catalogues by language tag. A new language is one more folder, listed here. */
 export const CATALOGUES: Record<string, Catalogue> = { en, hi };
 
 declare module 'i18next' {
@@ -27,18 +27,18 @@ void i18n.init({
 
 export type Translate = TFunction & { tag(): string; amountInWords(paise: number): string };
 
-function speaking(translate: TFunction, tag: () => string): Translate {
+function withLanguageHelpers(translate: TFunction, tag: () => string): Translate {
   // The amount goes in as text, so that no float rounds it.
   const amountInWords = (paise: number) => (CATALOGUES[tag()] ?? en).spell(formatForTyping(paise));
   return Object.assign(translate, { tag, amountInWords });
 }
 
 /** Text in the app's language. Call it while rendering, never at the top of a module. */
-export const t = speaking(i18n.getFixedT(null, 'translation'), () => i18n.language);
+export const t = withLanguageHelpers(i18n.getFixedT(null, 'translation'), () => i18n.language);
 
 /** Text in a business's bill language, which is the app's unless it has chosen one. */
 export function billWords({ billLanguage: tag }: { billLanguage: string | null }): Translate {
-  return tag && tag in CATALOGUES ? speaking(i18n.getFixedT(tag), () => tag) : t;
+  return tag && tag in CATALOGUES ? withLanguageHelpers(i18n.getFixedT(tag), () => tag) : t;
 }
 
 /** Takes the first of the wanted languages that there is a catalogue for, and gives its tag. */

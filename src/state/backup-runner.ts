@@ -6,7 +6,7 @@ import { newId } from '@/device/system/ids';
 import { dayInIndia } from '@/domain/base/dates';
 import type { Task } from '@/domain/base/long-work';
 import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
-import { yieldToScreen } from './screen-turn';
+import { yieldToScreen } from './yield-to-screen';
 
 type Stopped = 'lost' | 'failed' | 'damaged';
 export type BackupStatus = 'idle' | 'writing' | Stopped;
@@ -20,14 +20,14 @@ const RETRY_AFTER_MS = 60 * 60 * 1000;
 
 export type BackupRunner = ReturnType<typeof newBackupRunner>;
 
-/** Writes the daily backup behind the screens, one run at a time. */
+/** Writes the daily backup in the background, one run at a time. */
 export function newBackupRunner(
   database: Database,
   report: (status: BackupStatus) => void,
   refresh: () => Promise<void>,
 ) {
   let run: { stop: AbortController; done: Promise<Outcome> } | null = null;
-  let waitingFor = 0;
+  let pauses = 0;
   let failedAt = -Infinity;
 
   async function attempt(evenIfDone: boolean, signal: AbortSignal): Promise<Outcome> {
@@ -39,13 +39,13 @@ export function newBackupRunner(
       if (!folder) return 'lost';
       if (!evenIfDone && !isBackupDue(backupFolder, dayInIndia(now))) return 'idle';
       report('writing');
-      await writeDailyBackup(database, folder, { now, newId }, inBackground(signal));
+      await writeDailyBackup(database, folder, { now, newId }, backgroundTask(signal));
       await refresh();
       return 'written';
     } catch (error) {
       if (signal.aborted) return 'idle';
       failedAt = now;
-      // A backup reads every bill, so it is often the first to meet damage.
+      // A backup reads every bill, so it is often the first to find that the database is damaged.
       return isDamage(error) ? 'damaged' : 'failed';
     }
   }
@@ -57,7 +57,7 @@ export function newBackupRunner(
   }
 
   function start(evenIfDone: boolean): Promise<Outcome> {
-    if (waitingFor > 0) return Promise.resolve('idle');
+    if (pauses > 0) return Promise.resolve('idle');
     const stop = new AbortController();
     run ??= { stop, done: attempt(evenIfDone, stop.signal).then(finish) };
     return run.done;
@@ -68,34 +68,37 @@ export function newBackupRunner(
   }
 
   return {
-    /** Looks whether the folder is in reach, and writes today's backup if it is not there. */
+    /** Checks that the folder can be opened, and writes today's backup if there is none yet. */
     check,
     async backUpNow(): Promise<Outcome> {
       failedAt = -Infinity;
-      // A run that is under way may only be looking.
+      // A run that is under way may only be a check, which writes nothing.
       return run && (await run.done) === 'written' ? 'written' : start(true);
     },
     stop: () => run?.stop.abort(),
-    /** For work that the owner waits on, which needs the scratch file, the folder or the settings to itself. */
+    /**
+     * Runs `work` with the daily backup paused, for work that needs the scratch file, the folder or the settings to
+     * itself.
+     */
     async aside<T>(work: () => Promise<T>): Promise<T> {
-      waitingFor++;
+      pauses++;
       try {
         run?.stop.abort();
         await run?.done;
         return await work();
       } finally {
-        waitingFor--;
-        // The work may have mended the cause, as a restore does.
+        pauses--;
+        // The work may have fixed why the backup failed, as a restore does, so it is tried again at once.
         failedAt = -Infinity;
-        // After a turn, so that the caller can ask for a backup itself.
+        // Deferred, so that the caller can start a backup of its own first.
         setTimeout(check);
       }
     },
   };
 }
 
-/** Gives the screen a turn between any two pieces of work. */
-function inBackground(signal: AbortSignal): Task {
+/** A task that shows no progress, and lets the screen draw between any two pieces of work. */
+function backgroundTask(signal: AbortSignal): Task {
   return {
     signal,
     async progress() {

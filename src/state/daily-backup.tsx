@@ -7,12 +7,12 @@ import { useSetup } from './setup';
 import { useToday } from './use-today';
 import { useRefresh } from './use-write';
 
-/** The first screen is read and drawn before the data is copied. */
+/** Lets the first screen load and draw before the backup starts copying data. */
 const START_DELAY_MS = 1000;
 
 type DailyBackup = Pick<BackupRunner, 'aside' | 'backUpNow'> & { status: BackupStatus };
 
-// Where no shop is open, no backup runs.
+// The default serves the recovery screen, where no daily backup runs.
 const DailyBackupContext = createContext<DailyBackup>({
   status: 'idle',
   aside: (work) => work(),

@@ -1,7 +1,7 @@
 import { announceLanguage, phoneLanguages } from '@/device/system/language';
 import { chooseLanguage } from '@/i18n';
 
-/** The owner's choice, or else the phone's. Gives the tag of the language that the app now speaks. */
+/** Switches to the owner's chosen language, or else the phone's, and returns its tag. */
 export function applyLanguage(chosen: string | null): string {
   const tag = chooseLanguage([chosen, ...phoneLanguages()]);
   announceLanguage(tag);

@@ -25,10 +25,10 @@ export function useSetup(): Setup {
   return setup;
 }
 
-/** The active business, for the screens that open only once there is one. */
+/** The active business. Only for screens that cannot open without one. */
 export function useBusiness(): Business {
   const { business } = useSetup();
-  // Such a screen can draw once more after the only business is deleted.
+  // A screen can render once more after the only business is deleted, so the first value is kept as a fallback.
   const [first] = useState(business);
   const active = business ?? first;
   if (!active) throw new Error('There is no business yet');

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { carryOver, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
@@ -10,17 +10,17 @@ import { AppError } from '@/domain/base/errors';
 import type { Task } from '@/domain/base/long-work';
 import { applyLanguage } from './language';
 
-export interface Unusable {
+export interface UnusableDatabase {
   stage: 'unusable';
   error: AppError;
-  /** A new file, to restore a backup into. */
+  /** A new, empty database to repair or restore into. */
   next: Database;
   /** Where the daily backups went, if that is known. */
   backupPlace: string | undefined;
   /** Fills `next` from the damaged file. */
   repair(task: Task): Promise<void>;
-  /** Makes `next` the shop's database. The old file stays as it is. */
-  moveOn(): Promise<void>;
+  /** Makes `next` the app's database. The old file stays as it is. */
+  switchToNext(): Promise<void>;
   retry(): void;
 }
 
@@ -28,7 +28,7 @@ export type Startup =
   | { stage: 'opening' }
   | { stage: 'waitingForOtherTab' }
   | { stage: 'failed'; error: unknown; retry(): void }
-  | Unusable
+  | UnusableDatabase
   | { stage: 'open'; database: Database };
 
 export function useStartup(): Startup {
@@ -59,19 +59,19 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
 
   function recoverFrom(error: AppError) {
     if (next) return;
-    const moveOn = () => setDatabaseAside().then(retry);
+    const switchToNext = () => setDatabaseAside().then(retry);
     next = openNext(driver);
     Promise.all([next, rescueSettings(driver)]).then(
       ([opened, kept]) => {
         const repair = (task: Task) => (driver ? rebuild(driver, opened, task) : Promise.reject(error));
         const backupPlace = kept?.backupFolder?.place;
-        show({ stage: 'unusable', error, next: opened, backupPlace, repair, moveOn, retry });
+        show({ stage: 'unusable', error, next: opened, backupPlace, repair, switchToNext, retry });
       },
       (failure: unknown) => show({ stage: 'failed', error: lacksRoom(failure) ? noRoom() : error, retry }),
     );
   }
 
-  // First, since a full phone may need the room.
+  // The cache is cleared first, since a full phone may need the room to open the database.
   await clearCachedCopies();
   try {
     driver = await openDriver({ onWaiting: () => show({ stage: 'waitingForOtherTab' }) });
@@ -92,7 +92,7 @@ async function openNext(old: Driver | undefined): Promise<Database> {
   const driver = await openNextDriver();
   try {
     const next = await openDatabase(driver);
-    if (old) await carryOver(old, next);
+    if (old) await copyNumbersAndSettings(old, next);
     return next;
   } catch (error) {
     await Promise.allSettled([driver.close()]);

@@ -5,7 +5,8 @@ import type { Db } from '@/data/db/database';
 import type { Page } from '@/data/db/statements';
 import { useDatabase } from './database';
 
-// A screen that is out of view reads again when it comes back, so it never slows the one in front.
+// Hooks that read the database. A screen that is out of view reads only when it returns, so it never slows the visible
+// one.
 
 /** Reads again after every write. `key` must hold everything that `read` depends on. */
 export function useRead<T>(key: QueryKey, read: (db: Db) => Promise<T>) {
@@ -19,7 +20,7 @@ export function useRead<T>(key: QueryKey, read: (db: Db) => Promise<T>) {
   return { data, error, refetch };
 }
 
-/** For what a form starts from, which must not change under the owner's fingers. */
+/** Reads once and ignores later writes. For a form's initial values, which must not change while the owner types. */
 export function useReadOnce<T>(read: (db: Db) => Promise<T>) {
   const database = useDatabase();
   const { data, error, refetch } = useQuery({

@@ -26,7 +26,7 @@ export function useWrite(): Write {
   );
 }
 
-/** For a change that is not a `write`, such as a restore. */
+/** Makes every screen read again, after a change that does not go through `useWrite`, such as a restore. */
 export function useRefresh(): () => Promise<void> {
   const client = useQueryClient();
   return () => client.invalidateQueries();

@@ -10,7 +10,7 @@ interface KeyEvent {
 /** Props for a view that answers one key. Only a browser sends these, and React Native's types lack them. */
 export function onKey(key: string, handle: () => void): object {
   return {
-    // On the way down, because a text box keeps its keys from its parents.
+    // In the capture phase, because a text box does not let its key events bubble.
     onKeyDownCapture(event: KeyEvent) {
       if (event.key !== key) return;
       event.preventDefault();

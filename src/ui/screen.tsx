@@ -16,7 +16,7 @@ import { layout, Row, Stack } from './layout';
 import { Text, TextGrowth } from './text';
 import { colors, growth, size, space } from './theme';
 
-/** A page opened from its address in a browser has nothing behind it. */
+/** Goes back, or to Bills where there is no history, as on a page opened by its URL. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
@@ -26,7 +26,7 @@ interface Props {
   title: ReactNode;
   /** A line under the title. */
   detail?: string;
-  /** Has no way back, like a tab. */
+  /** Hides the Back button, as on a tab. */
   tab?: boolean;
   /** Lets the content take a wide window's whole width. */
   wide?: boolean;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-/** A value that any code may set and components follow. */
+/** A value outside React that any code may set, and that components subscribe to. */
 export function createStore<T>(initial: T) {
   let value = initial;
   const listeners = new Set<() => void>();
@@ -10,7 +10,7 @@ export function createStore<T>(initial: T) {
     listeners.add(listener);
     return () => {
       listeners.delete(listener);
-      // With nothing left to show it, a question must not reappear when the app starts over.
+      // Reset once nothing shows it, so that an old dialog does not reappear when the app starts over.
       if (listeners.size === 0) value = initial;
     };
   }

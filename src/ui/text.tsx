@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { colors, font, growing, growth, type, type Color } from './theme';
+import { colors, font, scalableSize, growth, type, type Color } from './theme';
 
 type Variant = keyof typeof type;
 type Align = 'center' | 'right';
@@ -16,22 +16,33 @@ export const TextGrowth = createContext<number | undefined>(undefined);
 
 const OWN_LIMITS: Partial<Record<Variant, number>> = growth;
 
-/** Each look is made once: a browser turns it into a class, and would work a plain object out at every draw. */
-const looks = new Map<string, TextStyle>();
+/**
+ * Each style is created once: a browser turns it into a CSS class, but would convert a plain object at every
+ * render.
+ */
+const styleCache = new Map<string, TextStyle>();
 
-function lookOf(variant: Variant, color: Color, textAlign?: Align, atMost?: number): TextStyle {
-  const key = [variant, color, textAlign, atMost].join();
-  if (!looks.has(key)) {
+function textStyleOf(variant: Variant, color: Color, textAlign?: Align, maxScale?: number): TextStyle {
+  const key = [variant, color, textAlign, maxScale].join();
+  if (!styleCache.has(key)) {
     const { fontSize, lineHeight } = type[variant];
-    const sizes = { fontSize: growing(fontSize, atMost), lineHeight: growing(lineHeight, atMost) };
-    const look = { ...font, ...type[variant], ...sizes, color: colors[color], textAlign };
-    looks.set(key, StyleSheet.create({ look }).look);
+    const sizes = {
+      fontSize: scalableSize(fontSize, maxScale),
+      lineHeight: scalableSize(lineHeight, maxScale),
+    };
+    const textStyle = { ...font, ...type[variant], ...sizes, color: colors[color], textAlign };
+    styleCache.set(key, StyleSheet.create({ textStyle }).textStyle);
   }
-  return looks.get(key)!;
+  return styleCache.get(key)!;
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: Props) {
-  const atMost = use(TextGrowth) ?? OWN_LIMITS[variant];
-  const look = lookOf(variant, color ?? (variant === 'small' ? 'secondary' : 'ink'), align, atMost);
-  return <NativeText {...props} maxFontSizeMultiplier={atMost} style={[look, style]} />;
+  const maxScale = use(TextGrowth) ?? OWN_LIMITS[variant];
+  const textStyle = textStyleOf(
+    variant,
+    color ?? (variant === 'small' ? 'secondary' : 'ink'),
+    align,
+    maxScale,
+  );
+  return <NativeText {...props} maxFontSizeMultiplier={maxScale} style={[textStyle, style]} />;
 }

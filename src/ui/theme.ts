@@ -48,12 +48,12 @@ export const type = {
   small: { fontSize: 14, lineHeight: 20 },
 } as const satisfies Record<string, TextStyle>;
 
-/** How far the owner's text size may enlarge what is large already, and the bars that never scroll away. */
+/** The most that the owner's text size may enlarge text that is already large, and bars that never scroll away. */
 export const growth = { total: 1.4, title: 1.6, bar: 1.25, footer: 1.5 } as const;
 
-/** A phone enlarges text by itself. A browser does so only for sizes in rem, which React Native's types lack. */
-export function growing(points: number, atMost?: number): number {
+/** A size that follows the owner's text size. A phone does that by itself, but a browser only for sizes in rem. */
+export function scalableSize(points: number, maxScale?: number): number {
   if (Platform.OS !== 'web') return points;
   const rem = `${points / 16}rem`;
-  return (atMost ? `min(${rem}, ${points * atMost}px)` : rem) as unknown as number;
+  return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
 }

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { carryOver } from '@/data/backup/recovery';
+import { copyNumbersAndSettings } from '@/data/backup/recovery';
 import { openDatabase } from '@/data/db/database';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
 import shipped from '@/data/db/migrations.json';
@@ -84,7 +84,7 @@ test('a restore goes on after the numbers that a damaged database gave out', asy
   const { shop, zip } = await closedShop();
   damageTable(path(), 'bills');
   const next = await newPhone();
-  await carryOver(openNodeDriver(path()), next);
+  await copyNumbersAndSettings(openNodeDriver(path()), next);
   await restore(next, zip);
   expect((await Object.assign(shop, { database: next }).bill()).number).toBe('TC-0004');
 });
@@ -93,6 +93,6 @@ test('when the numbers cannot be read, the owner is asked for the last one', asy
   const { zip } = await closedShop();
   const next = await newPhone();
   damageTable(path(), 'series');
-  await carryOver(openNodeDriver(path()), next);
+  await copyNumbersAndSettings(openNodeDriver(path()), next);
   expect((await checked(next, zip)).openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 1 });
 });

@@ -1,9 +1,9 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openDatabase, type Database } from '@/data/db/database';
-import type { UsedNumber } from '@/domain/backup/backup';
+import type { UsedNumber } from '@/domain/backup/restore';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { chunkName, MANIFEST, writeManifest, type Contents } from '@/exchange/backup/format';
-import { importing } from '@/exchange/backup/import-backup';
+import { withBackupImport } from '@/exchange/backup/import-backup';
 import { writeBackup } from '@/exchange/backup/write-backup';
 import { crc32 } from '@/exchange/zip/zip-writer';
 import { openNodeDriver } from './node-driver';
@@ -27,7 +27,7 @@ export async function exported(database: Database, task = unwatched): Promise<Bu
 
 /** What the owner would be shown. */
 export function checked(database: Database, zip: Uint8Array) {
-  return importing(
+  return withBackupImport(
     database,
     () => NOW,
     (check) => check(fileOf(zip), unwatched),
@@ -35,7 +35,7 @@ export function checked(database: Database, zip: Uint8Array) {
 }
 
 export function restore(database: Database, zip: Uint8Array, used: UsedNumber[] = [], task = unwatched) {
-  return importing(
+  return withBackupImport(
     database,
     () => NOW,
     async (check) => (await check(fileOf(zip), task)).replace(used, task),

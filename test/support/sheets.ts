@@ -7,7 +7,7 @@ import { readRows } from '@/exchange/sheets/read-rows';
 import { readSheets } from '@/exchange/sheets/read-sheets';
 import { fileOf, unwatched } from './backups';
 
-async function readList<Entry>(
+async function readListText<Entry>(
   kind: ListKind<string, Entry>,
   content: string | Uint8Array,
   task = unwatched,
@@ -21,8 +21,8 @@ async function readList<Entry>(
 }
 
 export const readProducts = (content: string | Uint8Array, task = unwatched) =>
-  readList(productList, content, task);
-export const readCustomers = (content: string | Uint8Array) => readList(customerList, content);
+  readListText(productList, content, task);
+export const readCustomers = (content: string | Uint8Array) => readListText(customerList, content);
 
 /** A string, a number, nothing, or the attributes and content of a cell as Excel writes it. */
 type Value = string | number | null | { attributes: string; content: string };

@@ -47,7 +47,7 @@ class Model {
   }
   empty(bill) {
     for (const { day, means, amount } of bill.held) this.take(day, means, -amount);
-    Object.assign(bill, { held: [], taps: [], emptied: true });
+    Object.assign(bill, { held: [], taps: [], clearCacheFolder: true });
   }
   charge(customer, amount) {
     this.accounts.set(customer, this.accounts.get(customer) + amount);
@@ -186,7 +186,7 @@ export async function liveShopDays(seed, steps, afterEachStep = async () => unde
       if (!saved || model.held(bill) === 0) return false;
       const wasRefunded = model.held({ held: bill.taps.at(-1) }) > model.held(bill);
       const others = bill.held.filter((part) => part.amount > 0 && !bill.taps.at(-1).includes(part));
-      if (wasRefunded && (bill.emptied || others.length > 0)) return false;
+      if (wasRefunded && (bill.clearCacheFolder || others.length > 0)) return false;
       await shop.write((tx) => undoPayment(tx, saved.id, shop));
       for (const { day, means, amount } of bill.taps.pop()) model.takeOnBill(bill, day, means, -amount);
       if (model.held(bill) < 0) model.empty(bill);

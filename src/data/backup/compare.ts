@@ -3,7 +3,7 @@ import { and, desc, eq, gt, inArray, lt, max } from 'drizzle-orm';
 import { readSeries } from '@/data/business/series';
 import type { Database, Db } from '@/data/db/database';
 import { bills, businesses, customers, products, series } from '@/data/schema';
-import type { DataSummary, LostBills, OpenSeries } from '@/domain/backup/backup';
+import type { DataSummary, LostBills, OpenSeries } from '@/domain/backup/restore';
 import type { Period } from '@/domain/base/dates';
 import type { Task } from '@/domain/base/long-work';
 import { seriesOf, formatNumber } from '@/domain/business/numbering';
@@ -49,7 +49,7 @@ export async function billsAfter(db: Db, entry: number): Promise<LostBills> {
   return { count: await db.$count(bills, after), newest: newest.map(({ number }) => number) };
 }
 
-/** The phone's bills that none of the `others` has. */
+/** The bills on the phone that are in none of the `others`. */
 export async function billsMissingFrom(others: Database[], phone: Database, task: Task): Promise<LostBills> {
   const losses: LostBills = { count: 0, newest: [] };
   const end = (await phone.read(lastEntryIn)) + 1;
@@ -79,10 +79,11 @@ export async function billsMissingFrom(others: Database[], phone: Database, task
 }
 
 /**
- * The businesses whose last numbers this phone can vouch for. It cannot for one that it does not hold, or one that
- * has gone further in the `backup`: that one billed on another phone, and may have gone on after the backup.
+ * The businesses whose last bill numbers this phone knows. That leaves out a business that is not on the phone,
+ * or whose numbers go further in the `backup`: it billed on another phone, and may have gone on after the
+ * backup.
  */
-export async function businessesBilledOn(phone: Db, backup: Db): Promise<string[]> {
+export async function businessesWithKnownNumbers(phone: Db, backup: Db): Promise<string[]> {
   const ids = new Set((await phone.select({ id: businesses.id }).from(businesses)).map(({ id }) => id));
   for (const { businessId, name, highestUsed } of await backup.select().from(series)) {
     if (highestUsed > (await readSeries(phone, businessId, name)).highestUsed) ids.delete(businessId);
@@ -90,7 +91,10 @@ export async function businessesBilledOn(phone: Db, backup: Db): Promise<string[
   return [...ids];
 }
 
-/** The series that businesses other than the `known` may have used after the backup. April can have begun another. */
+/**
+ * The number series that businesses other than the `known` may have used after the backup was made. A new
+ * financial year may have started a new series since then, so both ends of the period are checked.
+ */
 export async function openSeriesIn(db: Db, known: string[], since: Period): Promise<OpenSeries[]> {
   const open: OpenSeries[] = [];
   for (const business of await db.select().from(businesses).orderBy(businesses.createdAt)) {

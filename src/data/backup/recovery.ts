@@ -1,4 +1,4 @@
-// What can be had from a database that cannot be used. Nothing here writes to it.
+// Rescues what can still be read from a database that is damaged or will not open. Nothing here writes to it.
 import { changeSettings } from '@/data/business/settings';
 import { drizzleOver, openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
@@ -7,23 +7,24 @@ import { settings } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { checkConsistent } from './checks';
-import { carryNumbers } from './replace';
+import { copyUsedNumbers } from './replace';
 import { loadTables, readTables } from './tables';
 
-/** Undefined if they cannot be read. */
+/** The device settings in an unusable database, or undefined if they cannot be read. */
 export async function rescueSettings(old: Driver | undefined) {
   const { language, appLock, backupFolder } = settings;
   const reading = old && drizzleOver(old).select({ language, appLock, backupFolder }).from(settings).get();
   return reading?.catch(() => undefined);
 }
 
-/** Gives `next` the numbers that were used and the phone's own settings, as far as they can be read. */
-export async function carryOver(old: Driver, next: Database): Promise<void> {
+/** Copies the used bill numbers and the device settings into the new database, as far as they can be read. */
+export async function copyNumbersAndSettings(old: Driver, next: Database): Promise<void> {
   const kept = await rescueSettings(old);
-  // The backups so far may be all that is left of the books, so the app no longer counts them as its own to delete.
+  // Earlier backups may be all that is left of the data. Forgetting that the app wrote them means it never deletes
+  // them.
   const backupFolder = kept?.backupFolder ? { ...kept.backupFolder, written: [] } : null;
   await Promise.allSettled([
-    next.write((tx) => carryNumbers(drizzleOver(old), tx)),
+    next.write((tx) => copyUsedNumbers(drizzleOver(old), tx)),
     kept && next.write((tx) => changeSettings(tx, { ...kept, backupFolder })),
   ]);
 }
@@ -44,7 +45,7 @@ export function rebuild(old: Driver, next: Database, task: Task): Promise<void> 
     });
     const rebuilt = await openDatabase(scratch);
     await rebuilt.read((db) => checkConsistent(db, partOf(task, 0.8, 1)));
-    // What Undo would bring back lies beside the old file.
+    // The data that Undo import would bring back belongs to the old database file, so Undo is no longer offered.
     await rebuilt.write((tx) => changeSettings(tx, { lastImport: null }));
     await task.progress(1);
     await next.exclusive(({ driver }) => scratch.copyTo(driver));

@@ -51,7 +51,7 @@ export async function readTables(driver: Driver) {
       name,
       columns,
       count: Number(count),
-      /** Empty after the last. */
+      /** The next page of rows, or an empty one at the end of the table. */
       async nextPage(): Promise<SqlValue[][]> {
         const rows = await driver.query(select, [after]);
         for (const row of rows) after = row.pop()!;
@@ -83,7 +83,7 @@ export async function loadTables(
     const fits = (row: unknown[]) =>
       row.length === kinds.length && row.every((value, at) => isOfType(value, kinds[at]!));
     if (!rows.every(fits)) throw invalid(table);
-    // One parameter, however many rows: each one costs a trip to the database's thread.
+    // The rows go as one JSON parameter, because each parameter costs a trip to the database's thread.
     const values = columns.map((_, at) => `value ->> ${at}`).join();
     const insert = `insert into ${quoted(table)} (${columns.map(quoted).join()}) select ${values} from json_each(?)`;
     await empty.query(insert, [JSON.stringify(rows)]).catch((cause: unknown) => {
@@ -95,7 +95,9 @@ export async function loadTables(
   await transaction(empty, () => fill(add));
   const [orphan] = await empty.query('select "table", parent from pragma_foreign_key_check limit 1', []);
   if (orphan) {
-    throw new AppError('backupOrphan', { params: { table: inWords(orphan[0]), parent: inWords(orphan[1]) } });
+    throw new AppError('backupOrphan', {
+      params: { table: tableLabel(orphan[0]), parent: tableLabel(orphan[1]) },
+    });
   }
   await empty.execute('PRAGMA foreign_keys = ON');
   await migrate(empty, known);
@@ -119,15 +121,15 @@ async function columnTypes(driver: Driver, tables: TableShape[]): Promise<Map<st
   return types;
 }
 
-/** SQLite itself would store anything in any column. */
+/** Checked here because SQLite accepts a value of any type in any column. */
 function isOfType(value: unknown, type: string): boolean {
   if (value === null) return true;
   if (type === 'integer') return Number.isSafeInteger(value);
   return typeof value === (type === 'text' ? 'string' : 'number');
 }
 
-const inWords = (table: unknown) => String(table).slice(0, 40).replace(/_/g, ' ');
+const tableLabel = (table: unknown) => String(table).slice(0, 40).replace(/_/g, ' ');
 
 export function invalid(table: unknown, cause?: unknown): AppError {
-  return new AppError('backupInvalid', { params: { table: inWords(table) }, cause });
+  return new AppError('backupInvalid', { params: { table: tableLabel(table) }, cause });
 }

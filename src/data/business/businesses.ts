@@ -93,17 +93,17 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
   await setNextNumber(tx, id, billSeries, nextNumber);
 
   const before = await byId(tx).get({ id });
-  const keep = (dataUri: string | null, currentId: string | null = null) =>
+  const storePicture = (dataUri: string | null, currentId: string | null = null) =>
     storeImage(tx, { businessId: id, currentId, dataUri }, moment);
-  // A picture needs its business's row, which a new business gets only below.
+  // A picture refers to its business's row, which for a new business is inserted only further down.
   if (!before) await tx.run(sql`pragma defer_foreign_keys = on`);
-  const qrImageId = await keep(input.qrImage, before?.qrImageId);
+  const qrImageId = await storePicture(input.qrImage, before?.qrImageId);
   if (before?.qrImageId && before.qrImageId !== qrImageId) await deleteImage(tx, before.qrImageId);
-  // An earlier logo or signature stays, for the bills that carry it.
+  // An earlier logo or signature is not deleted, because saved bills still print it.
   const seller = sellerOf({
     ...input,
-    logoImageId: await keep(input.logo, before?.logoImageId),
-    signatureImageId: await keep(input.signature, before?.signatureImageId),
+    logoImageId: await storePicture(input.logo, before?.logoImageId),
+    signatureImageId: await storePicture(input.signature, before?.signatureImageId),
   });
   const sellerChanged = !before || JSON.stringify(sellerOf(before)) !== JSON.stringify(seller);
   const sellerVersion = (before?.sellerVersion ?? 0) + (sellerChanged ? 1 : 0);
@@ -146,7 +146,7 @@ async function checkPrefixFree(db: Db, id: string, input: BusinessInput, billSer
   }
 }
 
-/** Brings it back first, if it was archived. */
+/** Makes the business the active one, and restores it if it was archived. */
 export async function switchBusiness(tx: Tx, id: string): Promise<void> {
   await tx.update(businesses).set({ archived: false }).where(eq(businesses.id, id));
   await changeSettings(tx, { activeBusinessId: id });
@@ -157,7 +157,10 @@ export async function archiveBusiness(tx: Tx, id: string): Promise<void> {
   await tx.update(businesses).set({ archived: true }).where(eq(businesses.id, id));
 }
 
-/** Its products and drafts go with it. Deleting the only business returns the app to its first run. */
+/**
+ * Deletes a business that has no bills, with its products and drafts. Deleting the only one returns the app to
+ * its first run.
+ */
 export async function deleteBusiness(tx: Tx, id: string): Promise<void> {
   if (await hasBills(tx, id)) throw new AppError('businessHasBills');
   if ((await tx.$count(businesses)) > 1) await activateAnother(tx, id);

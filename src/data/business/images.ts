@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { images } from '@/data/schema';
-import { isWholePng } from '@/domain/base/images';
+import { isCompletePng } from '@/domain/base/images';
 
 /** Null when there is no picture, or when it is missing or unreadable. */
 export async function readImage(db: Db, id: string | null): Promise<string | null> {
   const image = id ? await db.select().from(images).where(eq(images.id, id)).get() : undefined;
-  return image && isWholePng(image.dataUri) ? image.dataUri : null;
+  return image && isCompletePng(image.dataUri) ? image.dataUri : null;
 }
 
-/** Gives the id under which the picture is kept, which stays `currentId` if it has not changed. */
+/** Stores a picture and returns its id, which stays `currentId` if the picture has not changed. */
 export async function storeImage(
   tx: Tx,
   {

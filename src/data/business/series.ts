@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { param, prepared } from '@/data/db/statements';
 import { series } from '@/data/schema';
-import type { UsedNumber } from '@/domain/backup/backup';
+import type { UsedNumber } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import { formatNumber } from '@/domain/business/numbering';
 
@@ -17,7 +17,7 @@ const advance = prepared((db) =>
     .returning({ seq: series.highestUsed }),
 );
 
-/** If the transaction fails, the number goes back with it, so there is never a gap. */
+/** Takes the next number of a series. If the transaction fails, the number is not used up, so there is never a gap. */
 export async function takeNumber(tx: Tx, businessId: string, name: string) {
   const { seq } = (await advance(tx).get({ businessId, name }))!;
   return { series: name, seq, number: formatNumber(name, seq) };

@@ -3,7 +3,7 @@ import type { Db, Moment, Tx } from '@/data/db/database';
 import { saveCustomer } from '@/data/parties/customers';
 import { customers } from '@/data/schema';
 import type { Task } from '@/domain/base/long-work';
-import { planCustomers, type Change, type ListedCustomer } from '@/domain/importing/list-import';
+import { planCustomers, type Change, type ListedCustomer } from '@/domain/importing/plan-changes';
 import type { CustomerDetails } from '@/domain/parties/customer';
 
 export async function previewCustomers(
@@ -19,7 +19,10 @@ export async function previewCustomers(
   return planCustomers(listed, known);
 }
 
-/** Works the changes out afresh, so that running it twice adds nothing. Gives how many there were. */
+/**
+ * Compares the list with the stored customers again, so importing twice adds nothing. Returns the number of
+ * changes.
+ */
 export async function importCustomers(
   tx: Tx,
   businessId: string,

@@ -7,10 +7,10 @@ import {
   type Change,
   type ListedProduct,
   type ProductDetails,
-} from '@/domain/importing/list-import';
+} from '@/domain/importing/plan-changes';
 
 const BATCH = 1000;
-const CHANGING = [
+const UPDATED_COLUMNS = [
   'name',
   'ratePaise',
   'unit',
@@ -24,9 +24,9 @@ const CHANGING = [
 
 // The rows travel as one parameter, since each parameter costs a trip to the database's thread.
 const UPSERT = `
-  insert into products (id, ${CHANGING.join()}, companyId, createdAt, updatedAt, sold, lastSoldOn, soldOnLastDay)
-  select ${['id', ...CHANGING].map((column) => `value ->> '${column}'`).join()}, ?, ?, ?, 0, '', 0 from json_each(?) where true
-  on conflict (id) do update set ${[...CHANGING, 'updatedAt'].map((column) => `${column} = excluded.${column}`).join()}`;
+  insert into products (id, ${UPDATED_COLUMNS.join()}, companyId, createdAt, updatedAt, sold, lastSoldOn, soldOnLastDay)
+  select ${['id', ...UPDATED_COLUMNS].map((column) => `value ->> '${column}'`).join()}, ?, ?, ?, 0, '', 0 from json_each(?) where true
+  on conflict (id) do update set ${[...UPDATED_COLUMNS, 'updatedAt'].map((column) => `${column} = excluded.${column}`).join()}`;
 
 export async function previewProducts(
   db: Db,
@@ -36,7 +36,7 @@ export async function previewProducts(
   return planProducts(listed, await allProducts(db, businessId));
 }
 
-/** Works the changes out afresh, so that running it twice adds nothing. Gives how many there were. */
+/** Compares the list with the stored products again, so importing twice adds nothing. Returns the number of changes. */
 export async function importProducts(
   tx: Tx,
   businessId: string,

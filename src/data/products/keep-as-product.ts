@@ -4,8 +4,8 @@ import { productKey, type Item } from '@/domain/products/product';
 import { changeProduct, getProduct, saveProduct } from './products';
 
 /**
- * Makes a product of a line typed on a bill, and gives its id. A scanned code goes to a namesake that has none, so
- * that a list imported without barcodes learns them and gains no duplicates.
+ * Saves a line typed on a bill as a product, and returns its id. If a product of that name has no barcode yet,
+ * it gets the scanned one, so a list that was imported without barcodes gains no duplicates.
  */
 export async function keepAsProduct(
   tx: Tx,
@@ -13,11 +13,11 @@ export async function keepAsProduct(
   item: Item & { barcode?: string },
   { now, newId }: Moment,
 ): Promise<string> {
-  const namesake =
+  const sameName =
     item.barcode && (await findByNames(tx, businessId, [item.name])).get(productKey(item.name));
-  if (namesake && !(await getProduct(tx, namesake.id)).barcode) {
-    await changeProduct(tx, namesake.id, { barcode: item.barcode, archived: false }, now);
-    return namesake.id;
+  if (sameName && !(await getProduct(tx, sameName.id)).barcode) {
+    await changeProduct(tx, sameName.id, { barcode: item.barcode, archived: false }, now);
+    return sameName.id;
   }
   const id = newId();
   await saveProduct(tx, { ...item, id, businessId }, now);

@@ -17,7 +17,7 @@ import { ONE_UNIT } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { searchKey } from '@/domain/base/text';
-import { spellingsOf } from '@/domain/products/barcode';
+import { equivalentBarcodes } from '@/domain/products/barcode';
 import { itemOf, type Item, type Product } from '@/domain/products/product';
 import type { DraftLine } from '@/domain/sales/bill';
 
@@ -36,18 +36,22 @@ const productColumns = {
 };
 
 /**
- * For a read of all of a business's products. The plus keeps SQLite off the index of names, along which it would
- * jump to another page of the table for each row.
+ * The condition for reading all of a business's products. The unary plus stops SQLite from using the index of
+ * names, which would jump to another page of the table for each row.
  */
-const allOf = (ofBusiness: string) => sql`+${businessId} = ${ofBusiness}`;
+const unindexedBusinessFilter = (ofBusiness: string) => sql`+${businessId} = ${ofBusiness}`;
 
 export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
 
-/** Oldest first, the archived ones too. */
+/** All of a business's products, archived ones included, oldest first. */
 export function allProducts(db: Db, ofBusiness: string): Promise<Product[]> {
-  return db.select(productColumns).from(products).where(allOf(ofBusiness)).orderBy(products.createdAt, id);
+  return db
+    .select(productColumns)
+    .from(products)
+    .where(unindexedBusinessFilter(ofBusiness))
+    .orderBy(products.createdAt, id);
 }
 
 const selectByBarcode = prepared((db) =>
@@ -65,7 +69,7 @@ const selectByBarcode = prepared((db) =>
 
 /** An archived product keeps its barcode, and is found by it too. */
 export function findByBarcode(db: Db, ofBusiness: string, code: string): Promise<Product | undefined> {
-  return selectByBarcode(db).get({ ofBusiness, code, other: spellingsOf(code).at(-1) });
+  return selectByBarcode(db).get({ ofBusiness, code, other: equivalentBarcodes(code).at(-1) });
 }
 
 export async function saveProduct(
@@ -73,9 +77,9 @@ export async function saveProduct(
   { barcode: code = '', ...product }: Item & Pick<Product, 'id' | 'businessId'> & { barcode?: string },
   now: number,
 ): Promise<void> {
-  const holder = code ? await findByBarcode(tx, product.businessId, code) : undefined;
-  if (holder && holder.id !== product.id)
-    throw new AppError('barcodeTaken', { field: 'barcode', params: { name: holder.name } });
+  const productWithBarcode = code ? await findByBarcode(tx, product.businessId, code) : undefined;
+  if (productWithBarcode && productWithBarcode.id !== product.id)
+    throw new AppError('barcodeTaken', { field: 'barcode', params: { name: productWithBarcode.name } });
   const set = { ...itemOf(product), barcode: code, search: searchKey(product.name), updatedAt: now };
   const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
   await tx
@@ -153,7 +157,10 @@ export async function hasArchivedProducts(db: Db, ofBusiness: string): Promise<b
   return rows.length > 0;
 }
 
-/** By sales before today and then by age, so that tiles keep their places through the day. */
+/**
+ * The products for the editor's tiles, by sales before today and then by age, so that they keep their places all
+ * day.
+ */
 export async function listTiles(
   db: Db,
   ofBusiness: string,
@@ -161,7 +168,8 @@ export async function listTiles(
   offset: number | null,
 ): Promise<Page<Product, number>> {
   const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
-  // Only today's sales put a product out of its place in the index, so the page is among those and the first others.
+  // The index orders by all sales, today's included. So the page is picked from the products sold today and the first
+  // of the rest in that index, which avoids sorting every product.
   const inUse = sql`select rowid from ${products} where ${businessId} = ${ofBusiness} and ${archived} = 0`;
   const candidates = sql`${inUse} and ${products.sold} > 0 and ${products.lastSoldOn} = ${today}
     union all select * from (${inUse} and (${products.sold} <= 0 or ${products.lastSoldOn} <> ${today})
@@ -188,7 +196,7 @@ const addSales = prepared((db) =>
     .where(sql`${id} = sale.key`),
 );
 
-/** Feeds the order of the tiles only. Reports read the bills. */
+/** Adds to the sales counts that order the editor's tiles. Reports do not use them, and read the bills. */
 export async function countSales(tx: Tx, lines: readonly DraftLine[], today: Day): Promise<void> {
   const sales: Record<string, number> = {};
   for (const { productId, qtyMilli } of lines) {

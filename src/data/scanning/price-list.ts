@@ -3,11 +3,14 @@ import type { Db, Moment, Tx } from '@/data/db/database';
 import { saveProduct } from '@/data/products/products';
 import { products } from '@/data/schema';
 import { DEFAULT_UNIT, productKey, type Product } from '@/domain/products/product';
-import { unitAfter, type TickedItem } from '@/domain/scanning/price-list-form';
+import { unitAfterImport, type TickedItem } from '@/domain/scanning/price-list-form';
 
 export type KnownProduct = Pick<Product, 'id' | 'name' | 'ratePaise' | 'unit' | 'archived'>;
 
-/** The products that have these names, by `productKey`. Of two with one name, the one in use, and then the older. */
+/**
+ * The products with these names, keyed by `productKey`. Of two with one name, an unarchived one wins, and then
+ * the older.
+ */
 export async function findByNames(
   db: Db,
   businessId: string,
@@ -27,7 +30,10 @@ export async function findByNames(
   return new Map(found.reverse().map((product) => [productKey(product.name), product]));
 }
 
-/** Adds the new names. A known one takes its new price, is brought back if archived, and keeps all else. */
+/**
+ * Adds the products with new names. An existing product takes the listed price and unit, and is restored if
+ * archived.
+ */
 export async function savePriceList(tx: Tx, businessId: string, items: TickedItem[], { now, newId }: Moment) {
   const known = await findByNames(
     tx,
@@ -37,7 +43,7 @@ export async function savePriceList(tx: Tx, businessId: string, items: TickedIte
   const counts = { added: 0, updated: 0 };
   for (const item of items) {
     const product = known.get(productKey(item.name));
-    const unit = unitAfter(product ?? { unit: DEFAULT_UNIT }, item.unit);
+    const unit = unitAfterImport(product ?? { unit: DEFAULT_UNIT }, item.unit);
     if (!product) {
       const id = newId();
       await saveProduct(tx, { ...item, unit, id, businessId, hsn: '', fixedInclusive: null }, now);

@@ -2,19 +2,19 @@ import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
-import type { CameraAccess, CameraPreviewProps } from '@/device/types';
+import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { AppError } from '@/domain/base/errors';
 import { usePermission, type Permission } from './use-permission';
 
-export type { CameraHandle } from '@/device/types';
+export type { CameraHandle } from './camera-types';
 
 const permission: Permission = {
   request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   check: async () => (await Camera.getCameraPermissionsAsync()).granted,
 };
 
-/** Not QR codes: a counter has a payment QR in view. */
-const ON_GOODS: BarcodeSettings = {
+/** Product barcodes only. QR codes are left out because a counter usually has a payment QR in view. */
+const PRODUCT_BARCODES: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'],
 };
 
@@ -24,7 +24,7 @@ export function useCameraAccess(): CameraAccess {
   return { ...usePermission(permission), openSettings };
 }
 
-/** A photo takes megabytes, and a shop may scan hundreds of labels. */
+/** Deletes a photo once it has been used: each takes megabytes, and an owner may scan hundreds of labels. */
 export function discardPhoto(uri: string): void {
   const photo = new File(uri);
   if (photo.exists) photo.delete();
@@ -51,7 +51,7 @@ export function CameraPreview({ ref, style, onReady, onBarcode, onError }: Camer
       ref={camera}
       style={style}
       facing="back"
-      barcodeScannerSettings={onBarcode && ON_GOODS}
+      barcodeScannerSettings={onBarcode && PRODUCT_BARCODES}
       onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}
       onMountError={({ message }) => onError?.(new Error(message))}

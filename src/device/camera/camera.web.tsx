@@ -1,12 +1,12 @@
 // Plain getUserMedia: expo-camera's browser code brings a barcode reader that loads from a CDN.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import type { CameraAccess, CameraPreviewProps } from '@/device/types';
+import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { AppError } from '@/domain/base/errors';
 import { watchForBarcodes } from './barcode-reader.web';
 import { usePermission, type Permission } from './use-permission';
 
-export type { CameraHandle } from '@/device/types';
+export type { CameraHandle } from './camera-types';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
@@ -16,7 +16,7 @@ const openCamera = () =>
 const closeCamera = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 const permission: Permission = {
-  // A missing or busy camera is no refusal: the preview reports it.
+  // A missing or busy camera does not count as a refused permission. The preview reports those.
   request: () =>
     openCamera()
       .then(closeCamera)
@@ -31,7 +31,7 @@ export function useCameraAccess(): CameraAccess {
   return { ...usePermission(permission), openSettings: null };
 }
 
-/** A shot is a data URI, which is stored nowhere. The page holds on to a picked file until this. */
+/** Releases a picked file, which the page holds until then. A camera shot is a data URI and needs no clean-up. */
 export function discardPhoto(uri: string): void {
   URL.revokeObjectURL(uri);
 }

@@ -17,21 +17,21 @@ export async function pickImage(purpose: Purpose = 'qr'): Promise<string | null>
   // The crop is saved at this quality, and at 1 a photo within the limit can grow past it.
   const options = { mediaTypes: 'images', allowsEditing, quality: 0.9 } as const;
   return imageFromPick(
-    await whileOutsideApp(() => launchImageLibraryAsync(options)).catch(unreadable),
+    await whileOutsideApp(() => launchImageLibraryAsync(options)).catch(throwUnreadable),
     purpose,
   );
 }
 
 /** The image that was picked while Android had closed the app to free memory. Given only once. */
 export async function pendingPickedImage(purpose: Purpose = 'qr'): Promise<string | null> {
-  const result = await getPendingResultAsync().catch(unreadable);
-  if (result && 'code' in result) unreadable(result);
+  const result = await getPendingResultAsync().catch(throwUnreadable);
+  if (result && 'code' in result) throwUnreadable(result);
   return result && imageFromPick(result, purpose);
 }
 
 /** A camera shot as a PNG data URI. */
 export function imageFromPhoto(uri: string, purpose: Purpose = 'qr'): Promise<string> {
-  return shrinkToPng(uri, MAX_SIDE[purpose]).catch(unreadable);
+  return shrinkToPng(uri, MAX_SIDE[purpose]).catch(throwUnreadable);
 }
 
 async function imageFromPick(result: ImagePickerResult, purpose: Purpose) {
@@ -58,12 +58,12 @@ async function shrinkToPng(uri: string, maxSide: number) {
     if (!base64) throw new Error('The image was saved without its data');
     return `data:image/png;base64,${base64}`;
   } finally {
-    // A decoded photo takes tens of megabytes.
+    // Released at once, because a decoded photo takes tens of megabytes.
     image.release();
     context.release();
   }
 }
 
-function unreadable(cause: unknown): never {
+function throwUnreadable(cause: unknown): never {
   throw new AppError('imageUnreadable', { cause });
 }

@@ -1,6 +1,9 @@
 import decodeQR from 'qr/decode.js';
 
-/** expo-camera's reader would load its code from another site. */
+/**
+ * The text of the QR in a picture, or null. expo-camera's reader is not used, because it loads code from another
+ * site.
+ */
 export async function readQr(dataUri: string): Promise<string | null> {
   try {
     const image = Object.assign(new Image(), { src: dataUri });
@@ -8,7 +11,7 @@ export async function readQr(dataUri: string): Promise<string | null> {
     const { width, height } = image;
     const context = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
     if (!context) return null;
-    // A clear background is white on the bill, but would be read as black.
+    // A transparent background prints as white on the bill, but the decoder would read it as black.
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
     context.drawImage(image, 0, 0);

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import type { CameraAccess } from '@/device/types';
+import type { CameraAccess } from './camera-types';
 
-/** Each resolves to whether the permission is granted. Only `request` may show a prompt. */
+/** Both functions resolve to whether the permission is granted. Only `request` may show a prompt. */
 export interface Permission {
   request(): Promise<boolean>;
   check(): Promise<boolean>;

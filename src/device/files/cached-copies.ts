@@ -1,20 +1,24 @@
-// A backup passes through the app's cache on its way in or out, and is not encrypted.
+// Backups pass through the app's cache on their way in or out. They are not encrypted, so the copies are cleaned up.
 import { Directory, Paths } from 'expo-file-system';
 import { pruneOldShares } from './shared-files';
 
-/** expo-document-picker's own name for it. */
+/** The cache folder into which expo-document-picker copies picked files. */
 export const PICKED_COPIES = 'DocumentPicker';
 export const FOLDER_COPIES = 'folder';
 
-/** Deletes that folder of the cache, and gives its path. */
-export function emptied(name: string): Directory {
+/** Deletes the named folder of the cache, and returns it for reuse. */
+export function clearCacheFolder(name: string): Directory {
   const copies = new Directory(Paths.cache, name);
   if (copies.exists) copies.delete();
   return copies;
 }
 
-/** For start-up, and it never fails. A shared file keeps its day: another app may still be uploading it. */
+/** Runs at start-up and never fails. Shared files are kept for a day, since another app may still be uploading them. */
 export async function clearCachedCopies(): Promise<void> {
-  const steps = [() => emptied(PICKED_COPIES), () => emptied(FOLDER_COPIES), pruneOldShares];
+  const steps = [
+    () => clearCacheFolder(PICKED_COPIES),
+    () => clearCacheFolder(FOLDER_COPIES),
+    pruneOldShares,
+  ];
   await Promise.allSettled(steps.map(async (step) => step()));
 }

@@ -1,9 +1,9 @@
 import { firstCharacters } from '@/domain/base/text';
 
-// At four bytes each, this leaves room for an extension within a file system's 255 bytes.
+// At up to four bytes a character, this leaves room for an extension within a file system's 255 bytes.
 const MAX_CHARACTERS = 60;
 
-/** Keeps the words of any script and nothing that a path, a URI or another system would read. */
+/** Keeps letters and digits of any script, and drops whatever has a meaning in a path or a URI. */
 export function safeFileName(name: string): string {
   const plain = name
     .normalize('NFC')

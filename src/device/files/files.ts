@@ -1,29 +1,29 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { whileOutsideApp } from '@/device/system/outside-app';
-import type { FileToSave, Produce, SavedFile } from '@/device/types';
+import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 import { AppError, type ErrorCode } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
-import { emptied, PICKED_COPIES } from './cached-copies';
+import { clearCacheFolder, PICKED_COPIES } from './cached-copies';
 import { newSharedFile, openShareSheet } from './shared-files';
 
 export async function saveFile(
   { fileName, extension, mimeType, title }: FileToSave,
-  produce: Produce,
+  produce: ProduceChunks,
 ): Promise<SavedFile> {
-  const file = failingAs('fileNotWritten', () => newSharedFile(fileName, extension));
+  const file = rethrowAs('fileNotWritten', () => newSharedFile(fileName, extension));
   await fillFile(file, produce);
   return { handOver: () => openShareSheet(file.uri, mimeType, title) };
 }
 
 /** Writes what `produce` gives, piece by piece. If that fails or is cancelled, no part of the file is left. */
-export async function fillFile(file: File, produce: Produce): Promise<void> {
-  const handle = failingAs('fileNotWritten', () => {
+export async function fillFile(file: File, produce: ProduceChunks): Promise<void> {
+  const handle = rethrowAs('fileNotWritten', () => {
     file.create({ overwrite: true });
     return file.open(FileMode.WriteOnly);
   });
   try {
-    await produce((bytes) => failingAs('fileNotWritten', () => handle.writeBytes(bytes)));
+    await produce((bytes) => rethrowAs('fileNotWritten', () => handle.writeBytes(bytes)));
   } catch (error) {
     file.delete();
     throw error;
@@ -35,7 +35,7 @@ export async function fillFile(file: File, produce: Produce): Promise<void> {
 /** Null when the owner picks nothing. The file can be read until the next one is picked, or the app starts again. */
 export async function pickFile(): Promise<ReadableFile | null> {
   try {
-    emptied(PICKED_COPIES);
+    clearCacheFolder(PICKED_COPIES);
     // Providers disagree on MIME types, and only a copy is sure to allow reading out of order.
     const { assets } = await whileOutsideApp(() =>
       getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }),
@@ -50,7 +50,7 @@ export function readable(file: File, name = file.name): ReadableFile {
   return {
     name,
     size: file.size,
-    read: async (start, length) => failingAs('fileNotRead', () => readRange(file, start, length)),
+    read: async (start, length) => rethrowAs('fileNotRead', () => readRange(file, start, length)),
   };
 }
 
@@ -64,7 +64,7 @@ function readRange(file: File, start: number, length: number) {
   }
 }
 
-function failingAs<T>(code: ErrorCode, work: () => T): T {
+function rethrowAs<T>(code: ErrorCode, work: () => T): T {
   try {
     return work();
   } catch (cause) {

@@ -1,4 +1,4 @@
-import type { FileToSave, Produce, SavedFile } from '@/device/types';
+import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 import { AppError } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
 import { safeFileName } from './file-name';
@@ -8,13 +8,13 @@ const KEEP_DOWNLOAD_MS = 10 * 60 * 1000;
 
 export async function saveFile(
   { fileName, extension, mimeType }: FileToSave,
-  produce: Produce,
+  produce: ProduceChunks,
 ): Promise<SavedFile> {
   const contents = await blobOf(produce, mimeType);
   return { handOver: async () => download(contents, `${safeFileName(fileName)}.${extension}`) };
 }
 
-export async function blobOf(produce: Produce, type?: string): Promise<Blob> {
+export async function blobOf(produce: ProduceChunks, type?: string): Promise<Blob> {
   // The browser keeps blobs outside the page's memory, and on disk when they grow large.
   const parts: Blob[] = [];
   await produce((bytes) => parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));

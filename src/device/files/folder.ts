@@ -1,15 +1,16 @@
-// Android's Storage Access Framework. Its files are copied in and out whole: the library does that off the
-// screen's thread and with every provider, whereas a handle on one loses its descriptor to garbage collection.
+// The backup folder, through Android's Storage Access Framework. Files are copied in and out whole: expo-file-system
+// does that off the UI thread and with every provider, whereas an open handle loses its descriptor to garbage
+// collection.
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { whileOutsideApp } from '@/device/system/outside-app';
 import type { Folder, PickedFolder } from '@/domain/backup/folder';
 import { AppError } from '@/domain/base/errors';
-import { emptied, FOLDER_COPIES } from './cached-copies';
+import { clearCacheFolder, FOLDER_COPIES } from './cached-copies';
 import { fillFile, readable } from './files';
 import { hasCode } from './shared-files';
 
-/** On iOS, access to a picked folder ends when the app closes. */
+/** Only Android can keep a backup folder. On iOS, access to a picked folder ends when the app closes. */
 export const canKeepFolder: boolean = Platform.OS === 'android';
 
 /** Null when the owner picks nothing. */
@@ -23,12 +24,12 @@ export const pickFolder: (earlier: PickedFolder | null) => Promise<PickedFolder 
   }
 };
 
-/** Whether the folder is in reach after asking for it. Android gives access back only through the picker. */
-export async function askForFolder(place: string): Promise<boolean> {
+/** Whether the folder can be opened. Android has no prompt for this: lost access comes back only through the picker. */
+export async function requestFolderAccess(place: string): Promise<boolean> {
   return (await openFolder(place)) !== null;
 }
 
-/** Null when it is out of reach: deleted, on a card that was taken out, or no longer allowed. */
+/** Null when the folder is deleted, on a card that was taken out, or no longer allowed. */
 export async function openFolder(place: string): Promise<Folder | null> {
   const directory = new Directory(place);
   if (!directory.exists) return null;
@@ -42,9 +43,10 @@ export async function openFolder(place: string): Promise<Folder | null> {
     add: (name, produce) =>
       withCopy(name, async (copy) => {
         await fillFile(copy, produce);
-        // A move says which file it made. A copy does not, and a provider's listing cannot be trusted to tell.
+        // Moved and not copied, because only a move tells which file it made, and a provider's listing cannot be
+        // trusted to.
         await copy.move(directory);
-        // Spelled as a listing spells it.
+        // Normalised, so that it equals the id that `listZips` gives for this file.
         return new File(copy.uri).uri;
       }),
     reading: (id, work) =>
@@ -58,18 +60,21 @@ export async function openFolder(place: string): Promise<Folder | null> {
   };
 }
 
-/** Only the phone's own storage and its cards spell out names, as `volume:path`. Other providers use ids. */
+/**
+ * The name, or blank. Only the URIs of the phone's own storage and cards contain it, as `volume:path`. Others
+ * have ids.
+ */
 function nameOf({ uri, name }: File | Directory): string {
   return uri.startsWith('content://com.android.externalstorage.') ? name.replace(/^[^:]*:/, '') : '';
 }
 
-/** Lends a path in the cache, to one caller at a time. */
+/** Runs `work` with a temporary file in the cache. Only one caller may use it at a time. */
 async function withCopy<T>(name: string, work: (copy: File) => Promise<T>): Promise<T> {
-  const copies = emptied(FOLDER_COPIES);
+  const copies = clearCacheFolder(FOLDER_COPIES);
   copies.create();
   try {
     return await work(new File(copies, name));
   } finally {
-    emptied(FOLDER_COPIES);
+    clearCacheFolder(FOLDER_COPIES);
   }
 }

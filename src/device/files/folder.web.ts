@@ -5,7 +5,7 @@ import { blobOf, readable } from './files.web';
 
 const ACCESS = { mode: 'readwrite' } as const;
 
-/** With what TypeScript's own types lack. */
+/** A directory handle, with the permission methods that TypeScript's DOM types lack. */
 interface Handle extends FileSystemDirectoryHandle {
   queryPermission(access: typeof ACCESS): Promise<PermissionState>;
   requestPermission(access: typeof ACCESS): Promise<PermissionState>;
@@ -15,7 +15,7 @@ declare const showDirectoryPicker: (options: typeof ACCESS) => Promise<Handle>;
 
 export const canKeepFolder: boolean = 'showDirectoryPicker' in globalThis;
 
-/** Call it from the tap. Null when the owner picks nothing. */
+/** Null when the owner picks nothing. Call it straight from a tap: a browser opens its picker only then. */
 export async function pickFolder(earlier: PickedFolder | null): Promise<PickedFolder | null> {
   const handle = await showDirectoryPicker(ACCESS).catch((error: unknown) => {
     if (error instanceof DOMException && error.name === 'AbortError') return null;
@@ -28,13 +28,13 @@ export async function pickFolder(earlier: PickedFolder | null): Promise<PickedFo
   return { place, name: handle.name };
 }
 
-/** Call it from the tap. A browser may want to be allowed again on each visit. */
-export async function askForFolder(place: string): Promise<boolean> {
+/** Asks for access again, which a browser may need on each visit. Call it straight from a tap. */
+export async function requestFolderAccess(place: string): Promise<boolean> {
   await Promise.allSettled([handleAt(place).then((handle) => handle?.requestPermission(ACCESS))]);
   return (await openFolder(place)) !== null;
 }
 
-/** Null when it is out of reach: deleted, or no longer allowed. */
+/** Null when the folder is deleted or no longer allowed. */
 export async function openFolder(place: string): Promise<Folder | null> {
   const directory = await handleAt(place);
   if (!directory || (await directory.queryPermission(ACCESS)) !== 'granted') return null;

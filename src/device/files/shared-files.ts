@@ -38,7 +38,7 @@ export async function openShareSheet(uri: string, mimeType: string, dialogTitle:
   }
 }
 
-/** Whether a native module failed in that way. */
+/** Whether the error is a native module's, with this code. */
 export function hasCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }

@@ -1,29 +1,29 @@
-// Tells print from its ground, whatever their colours and however the light falls.
+// Separates print from its background in a photo, whatever their colours and however the light falls.
 import type { Box } from '@/domain/scanning/label-text';
 
 type Picture = Pick<ImageData, 'data' | 'width' | 'height'>;
 
 /** A connected patch of ink: a letter, a Hindi word, a dot or a ruled line. */
-export interface Blot extends Box {
+export interface InkBlot extends Box {
   /** Each is `y * width + x` in the whole picture. */
   pixels: number[];
 }
 
 export interface Ink {
   width: number;
-  /** For each pixel, from 0 for the ground to 255 for the strongest print near it. */
+  /** For each pixel, from 0 for the background to 255 for the strongest print near it. */
   strength: Uint8Array;
-  blots: Blot[];
+  blots: InkBlot[];
 }
 
-/** In pixels. The ground and the contrast are worked out once for each tile. */
+/** A tile's side, in pixels. The background and the contrast are worked out once for each tile. */
 const TILE = 8;
-/** In tiles. Far enough that most of what is in reach is ground, even among bold letters. */
-const GROUND_REACH = 6;
+/** In tiles. Far enough that most of what is in reach is background, even among bold letters. */
+const BACKGROUND_REACH = 6;
 const CONTRAST_REACH = 2;
-/** Out of 255. Less is grain or shading. */
-const LEAST_CONTRAST = 44;
-const INKED = 104;
+/** Out of 255. Any weaker contrast is grain or shading. */
+const MIN_CONTRAST = 44;
+const MIN_INK_STRENGTH = 104;
 
 /** A value for each pixel or each tile, row by row. */
 interface Grid {
@@ -31,11 +31,11 @@ interface Grid {
   width: number;
 }
 
-type SumUp = (values: Uint8Array) => number;
+type Reducer = (values: Uint8Array) => number;
 
-const middle: SumUp = (values) => values.sort()[values.length >> 1] ?? 0;
-const most: SumUp = (values) => values.reduce((a, b) => Math.max(a, b));
-const least: SumUp = (values) => values.reduce((a, b) => Math.min(a, b));
+const medianOf: Reducer = (values) => values.sort()[values.length >> 1] ?? 0;
+const maxOf: Reducer = (values) => values.reduce((a, b) => Math.max(a, b));
+const minOf: Reducer = (values) => values.reduce((a, b) => Math.min(a, b));
 
 function squareIn({ values, width }: Grid, left: number, top: number, side: number): Uint8Array {
   const [right, bottom] = [Math.min(width, left + side), Math.min(values.length / width, top + side)];
@@ -45,7 +45,7 @@ function squareIn({ values, width }: Grid, left: number, top: number, side: numb
   return new Uint8Array(found);
 }
 
-function tiled(pixels: Grid, sumUp: SumUp): Grid {
+function tiled(pixels: Grid, sumUp: Reducer): Grid {
   const width = Math.ceil(pixels.width / TILE);
   const values = new Uint8Array(width * Math.ceil(pixels.values.length / pixels.width / TILE)).map((_, at) =>
     sumUp(squareIn(pixels, (at % width) * TILE, Math.floor(at / width) * TILE, TILE)),
@@ -53,7 +53,7 @@ function tiled(pixels: Grid, sumUp: SumUp): Grid {
   return { values, width };
 }
 
-function widened(tiles: Grid, reach: number, sumUp: SumUp): Grid {
+function widened(tiles: Grid, reach: number, sumUp: Reducer): Grid {
   const { width } = tiles;
   const values = tiles.values.map((_, at) =>
     sumUp(squareIn(tiles, (at % width) - reach, Math.floor(at / width) - reach, 2 * reach + 1)),
@@ -61,9 +61,9 @@ function widened(tiles: Grid, reach: number, sumUp: SumUp): Grid {
   return { values, width };
 }
 
-function blotsIn(strength: Uint8Array, width: number): Blot[] {
-  const unvisited = strength.map((value) => Number(value >= INKED));
-  const blots: Blot[] = [];
+function blotsIn(strength: Uint8Array, width: number): InkBlot[] {
+  const unvisited = strength.map((value) => Number(value >= MIN_INK_STRENGTH));
+  const blots: InkBlot[] = [];
   for (let start = unvisited.indexOf(1); start >= 0; start = unvisited.indexOf(1, start)) {
     unvisited[start] = 0;
     const pixels = [start];
@@ -91,19 +91,19 @@ export function inkOf({ data, width, height }: Picture): Ink {
   const greys = new Uint8Array(width * height).map(
     (_, at) => 0.3 * data[at * 4]! + 0.59 * data[at * 4 + 1]! + 0.11 * data[at * 4 + 2]!,
   );
-  const under = (tiles: Grid, at: number) =>
+  const tileValueAt = (tiles: Grid, at: number) =>
     tiles.values[Math.floor(at / width / TILE) * tiles.width + Math.floor((at % width) / TILE)]!;
 
-  // Where two grounds meet, as at the edge of a board, every shade between them is ground.
-  const ground = widened(tiled({ values: greys, width }, middle), GROUND_REACH, middle);
-  const [darkest, lightest] = [widened(ground, 1, least), widened(ground, 1, most)];
+  // Where two backgrounds meet, as at the edge of a board, every shade between them counts as background.
+  const background = widened(tiled({ values: greys, width }, medianOf), BACKGROUND_REACH, medianOf);
+  const [darkest, lightest] = [widened(background, 1, minOf), widened(background, 1, maxOf)];
   const contrasts = greys.map((grey, at) =>
-    Math.max(0, under(darkest, at) - grey, grey - under(lightest, at)),
+    Math.max(0, tileValueAt(darkest, at) - grey, grey - tileValueAt(lightest, at)),
   );
 
-  const strongest = widened(tiled({ values: contrasts, width }, most), CONTRAST_REACH, most);
+  const strongest = widened(tiled({ values: contrasts, width }, maxOf), CONTRAST_REACH, maxOf);
   const strength = contrasts.map(
-    (contrast, at) => (255 * contrast) / Math.max(LEAST_CONTRAST, under(strongest, at)),
+    (contrast, at) => (255 * contrast) / Math.max(MIN_CONTRAST, tileValueAt(strongest, at)),
   );
   return { width, strength, blots: blotsIn(strength, width) };
 }

@@ -10,13 +10,13 @@ import {
   type FoundLine,
 } from '@/domain/scanning/label-text';
 
-export function prepareToRead(): void {}
+export function preloadRecogniser(): void {}
 
 export async function readText(uri: string): Promise<FoundLine[]> {
   const upright = await saveUpright(uri);
   const { blocks } = await recognizeText(upright).finally(() => discardPhoto(upright));
   const lines = blocks.flatMap((block) => block.lines);
-  // The wrapper gives only upright boxes. The words of the wordiest line show how the text runs.
+  // The wrapper gives only upright boxes, so the tilt is taken from the line that has the most words.
   const [wordiest] = [...lines].sort((a, b) => b.elements.length - a.elements.length);
   const tilt = wordiest ? tiltOf(wordiest) : 0;
   const placed = ({ text, boundingBox }: TextElement) => ({
@@ -26,7 +26,7 @@ export async function readText(uri: string): Promise<FoundLine[]> {
   return lines.map((line) => ({ ...placed(line), words: line.elements.map(placed) }));
 }
 
-export const readList = (uri: string) => readText(uri);
+export const readListText = (uri: string) => readText(uri);
 
 function tiltOf({ elements }: TextLine) {
   const centres = elements.map(({ boundingBox }) => centreOf(cornersOf(boundingBox)));
@@ -34,7 +34,10 @@ function tiltOf({ elements }: TextLine) {
   return first && last ? directionOf(first, last) : 0;
 }
 
-/** The wrapper scales its boxes by the stored width and height, which a photo's rotation tag swaps. */
+/**
+ * Saves a copy without a rotation tag. The wrapper scales its boxes by the stored width and height, which that
+ * tag swaps.
+ */
 async function saveUpright(uri: string) {
   const context = ImageManipulator.manipulate(uri);
   const image = await context.renderAsync();

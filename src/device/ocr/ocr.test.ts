@@ -4,7 +4,7 @@ import { sizeOf } from '@/domain/scanning/label-text';
 import { readPriceList } from '@/domain/scanning/price-list';
 import { writeToCache } from '@test/fakes/file-system';
 import { phone } from '@test/fakes/phone';
-import { readList, readText } from './ocr';
+import { readListText, readText } from './ocr';
 
 const read = () => readText(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
 const names = async () => readLabel(await read()).names;
@@ -45,7 +45,7 @@ if (Platform.OS === 'android') {
       { text: 'चाय', size: 40, top: 0 },
       { text: '१०', size: 40, top: 0, left: 600 },
     ];
-    const lines = await readList(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
+    const lines = await readListText(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
     expect(readPriceList(lines)).toMatchObject([{ name: 'चाय', ratePaise: 1000 }]);
   });
 

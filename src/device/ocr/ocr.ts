@@ -8,26 +8,26 @@ import { cornersOf, covers, type FoundLine, type FoundText } from '@/domain/scan
 /** Any Devanagari letter but र, which is what a misread rupee sign looks like. */
 const HINDI_LETTER = /[अ-यल-ह]/u;
 
-/** More than any spelling or misreading of the rupee sign. */
+/** A Hindi syllable other than those that spell "rupees" or come from misreading the rupee sign. */
 const HINDI_WORD = /(?!रु|रू|रे|है)[अ-ह][ँ-्]/u;
 
 /** Call it when the camera opens. Only the browser has anything to load. */
-export function prepareToRead(): void {}
+export function preloadRecogniser(): void {}
 
 /** The lines of text in a photo, in reading order. */
 export async function readText(uri: string): Promise<FoundLine[]> {
-  // ML Kit takes one script to a call. One after the other, since each holds the whole photo in memory.
+  // ML Kit reads one script per call. The calls run in turn, since each holds the whole photo in memory.
   const latin = await linesIn(uri, TextRecognitionScript.LATIN);
   const devanagari = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
   const hindi = devanagari.filter(({ text }) => HINDI_LETTER.test(text));
-  // The Latin model makes nonsense of a Hindi line, which gives its place to the Hindi reading.
+  // The Latin model makes nonsense of a Hindi line, so the Devanagari model's reading of that line replaces it.
   const hindiAt = ({ corners }: FoundLine) =>
     hindi.find((line) => line.corners && corners && covers(line.corners, corners));
   return [...new Set([...latin.map((line) => hindiAt(line) ?? line), ...hindi])];
 }
 
 /** The lines of a price list. They come from one model, so that no price is read twice or loses its place. */
-export async function readList(uri: string): Promise<FoundLine[]> {
+export async function readListText(uri: string): Promise<FoundLine[]> {
   // The Devanagari model reads Latin letters too.
   const lines = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
   const inHindi = lines.some(({ text }) => HINDI_WORD.test(text));

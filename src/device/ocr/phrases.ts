@@ -2,22 +2,22 @@
 // letters, and passes over a short price that stands alone.
 import { median } from '@/domain/base/median';
 import type { Box } from '@/domain/scanning/label-text';
-import type { Blot, Ink } from './ink';
+import type { InkBlot, Ink } from './ink';
 import { hasHeadline, isRupeeSign } from './shapes';
 
 interface Run extends Box {
-  blots: Blot[];
+  blots: InkBlot[];
 }
 
 export interface Phrase extends Run {
   kind: 'rupeeSign' | 'hindi' | 'any';
 }
 
-/** In pixels. Nothing smaller can be read. */
-const LEAST_LETTER = 9;
+/** The height of the smallest readable letter, in pixels. */
+const MIN_LETTER_HEIGHT = 9;
 /** A photo of a busy wall has thousands of patches, and each phrase takes a moment to read. */
-const MOST_PHRASES = 400;
-const LEAST_LEADER = 3;
+const MAX_PHRASES = 400;
+const MIN_LEADER_DOTS = 3;
 
 const rightOf = (box: Box) => box.x + box.width;
 const bottomOf = (box: Box) => box.y + box.height;
@@ -25,16 +25,20 @@ const middleOf = (box: Box) => box.y + box.height / 2;
 const gapBetween = (a: Box, b: Box) => Math.max(a.x, b.x) - Math.min(rightOf(a), rightOf(b));
 const sharedHeight = (a: Box, b: Box) => Math.min(bottomOf(a), bottomOf(b)) - Math.max(a.y, b.y);
 
-function joined(blots: Blot[]): Run {
+function joined(blots: InkBlot[]): Run {
   const [x, y] = [Math.min(...blots.map((blot) => blot.x)), Math.min(...blots.map((blot) => blot.y))];
   const [width, height] = [Math.max(...blots.map(rightOf)) - x, Math.max(...blots.map(bottomOf)) - y];
   return { x, y, width, height, blots };
 }
 
 /** Strings blots together from left to right. None follows one that ended more than `reach` before it. */
-function chains(blots: Blot[], reach: number, follows: (last: Blot, next: Blot) => boolean): Blot[][] {
-  const all: Blot[][] = [];
-  let open: Blot[][] = [];
+function chains(
+  blots: InkBlot[],
+  reach: number,
+  follows: (last: InkBlot, next: InkBlot) => boolean,
+): InkBlot[][] {
+  const all: InkBlot[][] = [];
+  let open: InkBlot[][] = [];
   for (const blot of [...blots].sort((a, b) => a.x - b.x)) {
     open = open.filter((chain) => chain.slice(-2).some((last) => blot.x - rightOf(last) <= reach));
     const chain = open.find((each) => each.slice(-2).some((last) => follows(last, blot)));
@@ -47,39 +51,42 @@ function chains(blots: Blot[], reach: number, follows: (last: Blot, next: Blot) 
   return all;
 }
 
-/** Rows of dots or dashes with no letter between them, unlike the dots of "Mini Idli". */
-function leadersAmong(marks: Blot[], letters: Blot[], size: number): Set<Blot> {
-  const inLine = (last: Blot, next: Blot) =>
+/**
+ * Finds the leaders: rows of dots or dashes that join a name to its price. The dots on the i's of "Mini Idli"
+ * are not one.
+ */
+function leadersAmong(marks: InkBlot[], letters: InkBlot[], size: number): Set<InkBlot> {
+  const inLine = (last: InkBlot, next: InkBlot) =>
     Math.abs(middleOf(last) - middleOf(next)) <= size / 8 && gapBetween(last, next) <= size;
-  const besideLetter = (mark: Blot) =>
+  const besideLetter = (mark: InkBlot) =>
     letters.some(
       (letter) => gapBetween(letter, mark) < -mark.width / 2 && sharedHeight(letter, mark) > -size / 3,
     );
   return new Set(
     chains(marks, size, inLine)
-      .filter((chain) => chain.length >= LEAST_LEADER)
+      .filter((chain) => chain.length >= MIN_LEADER_DOTS)
       .map((chain) => chain.filter((mark) => !besideLetter(mark)))
-      .filter((chain) => chain.length >= LEAST_LEADER)
+      .filter((chain) => chain.length >= MIN_LEADER_DOTS)
       .flat(),
   );
 }
 
-function setApart(run: Blot[], signs: Set<Blot>): Blot[][] {
+function splitAtRupeeSigns(run: InkBlot[], signs: Set<InkBlot>): InkBlot[][] {
   const starts = [...run.keys()].filter((at) => at === 0 || signs.has(run[at]!) || signs.has(run[at - 1]!));
   return starts.map((start, index) => run.slice(start, starts[index + 1]));
 }
 
 /** Runs of letters with their dots and vowel signs, and without leaders, ruled lines or borders. */
-export function phrasesOf({ blots, width: across }: Ink): Phrase[] {
-  const size = median(blots.map(({ height }) => height).filter((height) => height >= LEAST_LETTER));
+export function phrasesOf({ blots, width: pictureWidth }: Ink): Phrase[] {
+  const size = median(blots.map(({ height }) => height).filter((height) => height >= MIN_LETTER_HEIGHT));
   const print = blots.filter(
     ({ width, height, pixels }) =>
       pixels.length >= 4 && height < size * 4 && width < Math.max(size * 1.5, height * 10),
   );
-  const isLetter = ({ height }: Blot) => height >= Math.max(LEAST_LETTER, size * 0.45);
+  const isLetter = ({ height }: InkBlot) => height >= Math.max(MIN_LETTER_HEIGHT, size * 0.45);
   const [letters, marks] = [print.filter(isLetter), print.filter((blot) => !isLetter(blot))];
 
-  const signs = new Set(letters.filter((letter) => isRupeeSign(letter, across)));
+  const signs = new Set(letters.filter((letter) => isRupeeSign(letter, pictureWidth)));
   const runs = chains(
     letters,
     size * 4,
@@ -88,8 +95,8 @@ export function phrasesOf({ blots, width: across }: Ink): Phrase[] {
       gapBetween(last, next) < Math.max(size, last.height, next.height) * 1.2,
   )
     .sort((a, b) => b.length - a.length)
-    .slice(0, MOST_PHRASES)
-    .flatMap((run) => setApart(run, signs))
+    .slice(0, MAX_PHRASES)
+    .flatMap((run) => splitAtRupeeSigns(run, signs))
     .map(joined);
 
   const leaders = leadersAmong(marks, letters, size);
@@ -103,9 +110,9 @@ export function phrasesOf({ blots, width: across }: Ink): Phrase[] {
     near.sort((a, b) => sharedHeight(b, mark) - sharedHeight(a, mark))[0]?.blots.push(mark);
   }
 
-  function kindOf(run: Blot[]): Phrase['kind'] {
+  function kindOf(run: InkBlot[]): Phrase['kind'] {
     if (signs.has(run[0]!)) return 'rupeeSign';
-    return run.filter(isLetter).every((letter) => hasHeadline(letter, across)) ? 'hindi' : 'any';
+    return run.filter(isLetter).every((letter) => hasHeadline(letter, pictureWidth)) ? 'hindi' : 'any';
   }
   return runs.map((run) => ({ ...joined(run.blots), kind: kindOf(run.blots) }));
 }

@@ -1,7 +1,7 @@
-const MOST_DEGREES = 30;
+const MAX_DEGREES = 30;
 const STEP_DEGREES = 0.5;
-/** Out of 255. Less is grain or shading. */
-const LEAST_CONTRAST = 16;
+/** Out of 255. Any weaker contrast is grain or shading. */
+const MIN_CONTRAST = 16;
 
 type Picture = Pick<ImageData, 'data' | 'width' | 'height'>;
 
@@ -11,7 +11,7 @@ function strokesIn({ data, width, height }: Picture) {
   const strokes = [];
   for (let y = 0; y < height; y++) {
     for (let x = 2; x < width; x++) {
-      if (Math.abs(green(x, y) - green(x - 2, y)) >= LEAST_CONTRAST) strokes.push({ x, y });
+      if (Math.abs(green(x, y) - green(x - 2, y)) >= MIN_CONTRAST) strokes.push({ x, y });
     }
   }
   return strokes;
@@ -22,7 +22,7 @@ export function tiltOfText(picture: Picture): number {
   const strokes = strokesIn(picture);
   const { width, height } = picture;
   let best = { tilt: 0, sharpness: 0 };
-  for (let degrees = -MOST_DEGREES; degrees <= MOST_DEGREES; degrees += STEP_DEGREES) {
+  for (let degrees = -MAX_DEGREES; degrees <= MAX_DEGREES; degrees += STEP_DEGREES) {
     const tilt = (degrees * Math.PI) / 180;
     const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
     const rows = new Uint32Array(height + 2 * width);

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { hasCode, newSharedFile, openShareSheet } from '@/device/files/shared-files';
 import { whileOutsideApp } from '@/device/system/outside-app';
-import type { PdfDocument } from '@/device/types';
+import type { PdfDocument } from './pdf-document';
 import { AppError } from '@/domain/base/errors';
 import { PAGE_SIZES, type Paper } from '@/domain/sales/paper';
 
@@ -25,7 +25,7 @@ const sharesByHtml = new Map<string, Promise<void>>();
 
 /** Resolves when the share sheet closes, which says nothing about whether the file was sent. */
 export function sharePdf(document: PdfDocument): Promise<void> {
-  // A second tap joins the first.
+  // A second tap gets the promise of the first, so the PDF is made once.
   const share =
     sharesByHtml.get(document.html) ??
     printAndShare(document).finally(() => sharesByHtml.delete(document.html));
@@ -45,7 +45,7 @@ export async function printPage({ html }: PdfDocument, paper: Paper): Promise<vo
 }
 
 async function printAndShare(document: PdfDocument) {
-  // Two prints at once hang.
+  // expo-print hangs if two prints run at once, so each waits for the last.
   const print = lastPrint.then(() => writePdf(document));
   lastPrint = Promise.allSettled([print]);
   await openShareSheet(await print, 'application/pdf', document.title);

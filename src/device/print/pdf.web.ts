@@ -1,16 +1,16 @@
 import { safeFileName } from '@/device/files/file-name';
-import type { PdfDocument } from '@/device/types';
+import type { PdfDocument } from './pdf-document';
 import { AppError } from '@/domain/base/errors';
 
 let frame: HTMLIFrameElement | undefined;
 let printing: Promise<void> | undefined;
 
-/** Opens the print dialog, whose "Save as PDF" makes the file. A second tap joins the first. */
+/** Opens the print dialog, whose "Save as PDF" makes the file. A second tap gets the promise of the first. */
 export function sharePdf(pdf: PdfDocument): Promise<void> {
   return (printing ??= print(pdf).finally(() => (printing = undefined)));
 }
 
-/** The page names its own paper, which a browser's dialog starts from. */
+/** The paper size is in the page's own CSS, which the browser's print dialog starts from. */
 export const printPage = (page: PdfDocument) => sharePdf(page);
 
 async function print({ html, fileName }: PdfDocument) {

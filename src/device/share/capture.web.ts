@@ -3,11 +3,11 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { safeFileName } from '@/device/files/file-name';
 import { download } from '@/device/files/files.web';
-import type { SharedName } from '@/device/types';
+import type { SharedName } from './share-types';
 import { AppError } from '@/domain/base/errors';
 import { webShare } from './share.web';
 
-/** Sharp when zoomed, whatever the screen. */
+/** The image's width in pixels, whatever the screen's, so that it stays sharp when zoomed. */
 const WIDTH = 1080;
 
 export async function shareAsImage(

@@ -1,5 +1,5 @@
 import { Linking, Share } from 'react-native';
-import type { WhatsAppMessage } from '@/device/types';
+import type { WhatsAppMessage } from './share-types';
 import { AppError } from '@/domain/base/errors';
 import { appLink } from './whatsapp-links';
 
@@ -21,7 +21,8 @@ export function openWhatsApp(message: WhatsAppMessage): Promise<boolean> {
 
 export async function shareText(text: string): Promise<void> {
   try {
-    // iOS never answers once an app has been chosen and then cancelled. A sheet that cannot open fails at once.
+    // The promise never settles on iOS if the owner picks an app and then cancels. A sheet that cannot open rejects at
+    // once, so it is enough to wait a moment.
     await Promise.race([
       Share.share({ message: text }),
       new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS)),

@@ -1,6 +1,6 @@
 import { safeFileName } from '@/device/files/file-name';
 import { download } from '@/device/files/files.web';
-import type { WhatsAppMessage } from '@/device/types';
+import type { WhatsAppMessage } from './share-types';
 import { AppError } from '@/domain/base/errors';
 import { webLink } from './whatsapp-links';
 
@@ -9,7 +9,7 @@ const NOT_FAILURES = ['AbortError', 'InvalidStateError'];
 
 export const sendsFilesToWhatsApp: boolean = false;
 
-/** A browser cannot tell, and wa.me works either way. */
+/** Always true: a browser cannot tell whether WhatsApp is installed, and wa.me works either way. */
 export async function hasWhatsApp(): Promise<boolean> {
   return true;
 }

@@ -1,4 +1,4 @@
-import type { WhatsAppMessage } from '@/device/types';
+import type { WhatsAppMessage } from './share-types';
 import { encodeForLink } from '@/domain/base/text';
 
 export function appLink({ text, phone }: WhatsAppMessage): string {

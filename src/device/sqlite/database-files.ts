@@ -1,5 +1,5 @@
-// A database that cannot be used is never moved or written over. An empty file marks it as set aside, and
-// the shop goes on in the next one.
+// A database that cannot be used is never moved or overwritten. An empty marker file sets it aside, and the app goes on
+// in a new file, the next generation.
 
 export const databaseName = (generation: number) =>
   generation === 0 ? 'paperless-billing' : `paperless-billing-${generation}`;

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import type { Driver } from '@/data/db/driver';
-import type { OpenDriverOptions } from '@/device/types';
+import type { OpenDriverOptions } from './open-options';
 import { asideMark, currentGeneration, databaseName } from './database-files';
 import { openSqliteDriver } from './sqlite-driver';
 

@@ -1,12 +1,12 @@
 import type { Driver } from '@/data/db/driver';
-import type { OpenDriverOptions } from '@/device/types';
+import type { OpenDriverOptions } from './open-options';
 import { AppError } from '@/domain/base/errors';
 import { asideMark, currentGeneration, databaseName } from './database-files';
 import { openSqliteDriver } from './sqlite-driver';
 
 const LOCK = 'paperless-billing-database';
-/** A database, its side files and their journals. */
-const FILES_FOR_EACH = 8;
+/** How many files one database needs: itself, its side files and their journals. */
+const FILES_PER_DATABASE = 8;
 
 let lockHeld: Promise<void> | undefined;
 
@@ -20,7 +20,7 @@ export async function openDriver({ onWaiting }: OpenDriverOptions): Promise<Driv
   // Not awaited: Firefox puts the question to the owner, and a refusal changes nothing here.
   navigator.storage.persist().catch(console.warn);
   const current = await generation();
-  await makeRoom((current + 2) * FILES_FOR_EACH);
+  await growFilePool((current + 2) * FILES_PER_DATABASE);
   return open(current);
 }
 
@@ -43,10 +43,10 @@ async function generation(): Promise<number> {
 }
 
 /**
- * expo-sqlite keeps every database in a pool of files. It makes six, once, and fewer if it is killed
- * meanwhile. As it starts, it takes any empty file in its folder into the pool.
+ * Enlarges the pool of files in which expo-sqlite keeps databases in a browser. The library creates only six,
+ * once, and fewer if it is killed meanwhile. When it starts, it adds any empty file in its folder to the pool.
  */
-async function makeRoom(files: number): Promise<void> {
+async function growFilePool(files: number): Promise<void> {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
   for (let count = (await namesIn(pool)).length; count < files; count++) {
@@ -60,7 +60,7 @@ async function namesIn(folder: FileSystemDirectoryHandle): Promise<string[]> {
   return names;
 }
 
-/** Held until the page closes, because SQLite's worker keeps its files open that long. */
+/** Takes the lock that lets only one tab use the database. It is held until the page closes, as SQLite's files are. */
 function holdLock(onWaiting: () => void): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = () => new Promise<never>(() => resolve());

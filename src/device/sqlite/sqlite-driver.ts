@@ -12,7 +12,7 @@ export const CACHED_STATEMENTS = 64;
 
 const connections = new WeakMap<Driver, SQLiteDatabase>();
 
-/** Opens the shop's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
+/** Opens the app's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
 export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: string): Promise<Driver> {
   let database: SQLiteDatabase | undefined;
   try {
@@ -25,7 +25,7 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: stri
     if (journalMode === 'WAL') driver.copyBeside = (target) => copyFromNewConnection(name, target);
     return driver;
   } catch (cause) {
-    // expo-sqlite would hand this same connection to the next attempt.
+    // Closed, or expo-sqlite would hand this same failed connection to the next attempt.
     await Promise.allSettled([database?.closeAsync()]);
     throw new AppError('databaseUnavailable', { cause });
   }
@@ -41,7 +41,7 @@ async function copyFromNewConnection(name: string, target: Driver): Promise<void
 }
 
 function driverOver(database: SQLiteDatabase, name: string): Driver {
-  // Least recently used first. A statement has one cursor, so it leaves the map while it runs.
+  // Prepared statements, least recently used first. A statement has one cursor, so it leaves the map while it runs.
   const idle = new Map<string, SQLiteStatement>();
 
   async function take(sql: string) {

@@ -10,7 +10,7 @@ export function useWarnBeforeUnload(active: boolean): void {
   }, [active]);
 }
 
-/** The topmost last: a sheet's comes after its screen's. */
+/** The active guards, topmost last: a sheet's guard comes after its screen's. */
 let guards: { onBack(): void; undoing: boolean }[] = [];
 
 /** A window's listeners run in the order they were added, so call this before the router starts. */

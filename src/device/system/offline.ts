@@ -1,2 +1,2 @@
-/** A phone has the whole app already, and its store updates it. */
+/** Nothing to do on a phone, where the whole app is installed and the store updates it. */
 export const keepAppOffline: () => Promise<void> = async () => {};

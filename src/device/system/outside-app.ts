@@ -1,13 +1,13 @@
-let errands = 0;
+let openPrompts = 0;
 
 /** Runs a picker, a share sheet or a prompt, during which the phone may put the app in the background. */
 export async function whileOutsideApp<T>(open: () => Promise<T>): Promise<T> {
-  errands++;
+  openPrompts++;
   try {
     return await open();
   } finally {
-    errands--;
+    openPrompts--;
   }
 }
 
-export const isOutsideApp = () => errands > 0;
+export const isOutsideApp = () => openPrompts > 0;

@@ -6,10 +6,10 @@ import {
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
 import { Platform } from 'react-native';
-import type { OwnerCheck } from '@/device/types';
+import type { OwnerCheck } from './owner-check';
 import { whileOutsideApp } from './outside-app';
 
-const MEANING: Partial<Record<LocalAuthenticationError, OwnerCheck>> = {
+const RESULT_BY_ERROR: Partial<Record<LocalAuthenticationError, OwnerCheck>> = {
   user_cancel: 'refused',
   system_cancel: 'refused',
   app_cancel: 'refused',
@@ -29,14 +29,14 @@ export function hasScreenLock(): Promise<boolean> {
   );
 }
 
-/** The phone itself offers its PIN when the sensor fails. */
+/** Asks for the phone's fingerprint, face or PIN. The phone itself offers the PIN when the sensor fails. */
 export async function checkOwner(promptMessage: string, cancelLabel: string): Promise<OwnerCheck> {
   try {
     const result = await whileOutsideApp(() => authenticateAsync({ promptMessage, cancelLabel }));
     if (result.success) return 'passed';
     // Android turns every request away while it waits on an earlier one, even one whose prompt never showed.
     if (result.error === 'app_cancel' && Platform.OS === 'android') await cancelAuthenticate();
-    return MEANING[result.error] ?? 'fault';
+    return RESULT_BY_ERROR[result.error] ?? 'fault';
   } catch {
     return 'fault';
   }

@@ -7,7 +7,7 @@ import {
   logoHtml,
   noticesHtml,
   payToHtml,
-  quiet,
+  mutedLine,
   signatoryHtml,
   totalsHtml,
 } from './bill-parts';
@@ -18,7 +18,7 @@ import { tableHtml } from './table-html';
 
 export interface PrintChoice {
   paper: Paper;
-  /** Each starts a page of its own. A bill that has no copy labels is printed once. */
+  /** Each copy starts a new page. A bill that has no copy labels is printed once. */
   copies: readonly Copy[];
 }
 
@@ -29,7 +29,7 @@ export function billHtml(
   const { copyLabels } = view;
   const labels = copyLabels ? copies.map((copy) => copyLabels[copy]) : [null];
   const draw = isRoll(paper) ? rollHtml : sheetHtml;
-  // Pages are counted through the whole document, so "1 / 3" would make a whole copy look like a part.
+  // Page numbers run through all the copies, so with several, "1 / 3" would make a complete copy look like a part.
   const runningFoot = labels.length === 1 ? joinWithDots(view.number, view.stamp) : null;
   return pageHtml(
     { ...view, paper, runningFoot },
@@ -53,14 +53,14 @@ function heading({ logo, seller, title, number, date, against }: BillView, copyL
       ${logoHtml(logo)}
       <div>
         <h1>${seller.name}</h1>
-        ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+        ${seller.details.map(mutedLine)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
       </div>
     </div>
     <div class="end">
       <h2>${title}</h2>
       ${copyLabel && html`<h3>${copyLabel}</h3>`}
       <p class="lead">${number}</p>
-      ${quiet(date)} ${against && html`<p class="strong">${against}</p>`}
+      ${mutedLine(date)} ${against && html`<p class="strong">${against}</p>`}
     </div>
   </header>`;
 }
@@ -70,13 +70,13 @@ function parties({ buyer, facts, labels }: BillView) {
     <div>
       <h3>${labels.buyer}</h3>
       <p class="lead">${buyer.name}</p>
-      ${buyer.details.map(quiet)}
+      ${buyer.details.map(mutedLine)}
     </div>
     <div class="end">${facts.map(labelled)}</div>
   </section>`;
 }
 
-/** The QR runs on under the words, so that a tall one shares its height with the totals and the signature. */
+/** The QR stands below the amount in words, so that a tall one shares its height with the totals and the signature. */
 function figures({ wide, total, balance, amountInWords, labels, payment, signatory }: BillView) {
   return html`<div class="split">
     <div class="column">

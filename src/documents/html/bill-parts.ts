@@ -1,8 +1,8 @@
-// What a sheet, a roll and a statement all print alike.
+// The pieces of HTML that the A4 and A5 bill, the roll bill and the statement share.
 import type { Balance, BillView, Payment, Qr, Row } from '@/documents/views/types';
 import { html, type Markup } from './html';
 
-export const quiet = (text: string) => html`<p class="quiet">${text}</p>`;
+export const mutedLine = (text: string) => html`<p class="quiet">${text}</p>`;
 
 export const logoHtml = (logo: string | null) => logo && html`<img class="logo" src="${logo}" alt="" />`;
 

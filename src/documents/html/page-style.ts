@@ -1,7 +1,7 @@
 import { isRoll, PAGE_SIZES, type Paper } from '@/domain/sales/paper';
 import { cssString, html, type Markup } from './html';
 
-/** `runningFoot` names each page beside its number, where the engine can print in margins. */
+/** `runningFoot` is printed beside each page's number, where the print engine supports text in the margins. */
 export function pageStyle(paper: Paper, runningFoot: string | null): Markup {
   const { width, height, margin } = PAGE_SIZES[paper];
   return html`<style>
@@ -10,7 +10,8 @@ export function pageStyle(paper: Paper, runningFoot: string | null): Markup {
         margin: ${`${margin}pt`};
       }
     </style>
-    ${runningFoot !== null && !isRoll(paper) && footStyle(runningFoot)} ${BASE} ${paper === 'a5' && SMALLER}`;
+    ${runningFoot !== null && !isRoll(paper) && footStyle(runningFoot)} ${BASE_STYLE}
+    ${paper === 'a5' && A5_STYLE}`;
 }
 
 const footStyle = (runningFoot: string) =>
@@ -27,8 +28,8 @@ const footStyle = (runningFoot: string) =>
     }
   </style>`;
 
-/** A5 is A4 made smaller, though less so than the paper is, to keep it easy to read. */
-const SMALLER = html`<style>
+/** A5 uses the A4 layout zoomed out, by less than the paper shrinks, so that it stays easy to read. */
+const A5_STYLE = html`<style>
   body {
     zoom: 0.82;
   }
@@ -51,7 +52,7 @@ const SMALLER = html`<style>
   }
 </style>`;
 
-const BASE = html`<style>
+const BASE_STYLE = html`<style>
   :root {
     --ink: #14181b;
     --secondary: #444b52;

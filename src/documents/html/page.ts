@@ -12,12 +12,12 @@ const POLICY = html`<meta
 interface Page {
   language: string;
   fileName: string;
-  /** Stands beside the page number. Null leaves both off. */
+  /** Text beside the page number. With null, neither is printed. */
   runningFoot: string | null;
   paper?: Paper;
 }
 
-/** A document that needs no other file. */
+/** A complete HTML page that loads no other file. */
 export function pageHtml({ language, fileName, runningFoot, paper = 'a4' }: Page, body: Markup): string {
   return html`<!doctype html>
     <html lang="${language}">

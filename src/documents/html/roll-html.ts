@@ -6,7 +6,7 @@ import {
   logoHtml,
   noticesHtml,
   payToHtml,
-  quiet,
+  mutedLine,
   signatoryHtml,
   totalsHtml,
 } from './bill-parts';
@@ -26,7 +26,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     <header>
       ${logoHtml(view.logo)}
       <h1>${seller.name}</h1>
-      ${seller.details.map(quiet)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+      ${seller.details.map(mutedLine)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
       <h2>${view.title}</h2>
       ${copyLabel && html`<h3>${copyLabel}</h3>`}
     </header>
@@ -34,7 +34,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
       <p class="ends strong"><span>${view.number}</span> <span>${view.date}</span></p>
       ${view.against && html`<p>${view.against}</p>`}
       <p>${buyer.name}</p>
-      ${buyer.details.map(quiet)}
+      ${buyer.details.map(mutedLine)}
     </section>
     <section>${view.lines.map(lineHtml)}</section>
     <section>${totalsHtml(view.summary, view.total, balance && balanceHtml(balance))}</section>

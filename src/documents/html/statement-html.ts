@@ -1,6 +1,6 @@
 import { rowText } from '@/documents/text/message';
 import type { StatementView } from '@/documents/views/statement-view';
-import { payToHtml, quiet, totalsHtml } from './bill-parts';
+import { payToHtml, mutedLine, totalsHtml } from './bill-parts';
 import { html } from './html';
 import { pageHtml } from './page';
 import { tableHtml } from './table-html';
@@ -11,17 +11,17 @@ export function statementHtml({ seller, customer, ...view }: StatementView): str
     html`<header class="split">
         <div>
           <h1>${seller.name}</h1>
-          ${seller.details.map(quiet)} ${seller.gstin && quiet(seller.gstin)}
+          ${seller.details.map(mutedLine)} ${seller.gstin && mutedLine(seller.gstin)}
         </div>
         <div class="end">
           <h2>${view.title}</h2>
-          ${quiet(view.period)}
+          ${mutedLine(view.period)}
         </div>
       </header>
       <section class="split parties">
         <div>
           <p class="lead">${customer.name}</p>
-          ${customer.details.map(quiet)}
+          ${customer.details.map(mutedLine)}
         </div>
         <p class="end lead">${rowText(view.closing)}</p>
       </section>

@@ -14,7 +14,7 @@ function isDense({ columns, rows }: Table, share: number): boolean {
   return sumOf(widths, (width) => width) > ROOMY_CHARACTERS * share;
 }
 
-/** `share` is how much of the page's width it has. */
+/** `share` is the fraction of the page's width that the table has. */
 export function tableHtml(table: Table, share = 1): Markup {
   const { columns, rows } = table;
   const headings = columns.map(({ heading, kind }) => html`<th class="${kind}">${heading}</th>`);

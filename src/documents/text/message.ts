@@ -2,7 +2,10 @@ import type { BillView, Row } from '@/documents/views/types';
 
 export const rowText = ({ label, value }: Row): string => `${label}: ${value}`;
 
-/** What a narrow GST bill must also say. The words are named as the total's, since they follow the balance. */
+/**
+ * The details that a GST bill must carry even in a narrow layout. The amount in words is labelled as the total,
+ * because it is printed after the balance due and could be taken for that.
+ */
 export const smallPrint = ({ total, amountInWords, facts }: BillView): string[] =>
   [{ label: total.label, value: amountInWords }, ...facts].map(rowText);
 

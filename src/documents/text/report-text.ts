@@ -7,10 +7,10 @@ import { message, rowText } from './message';
 type Figures = Record<'bills' | 'net' | 'returned' | 'cash' | 'upi' | 'due' | 'unmarked', number>;
 
 /** The day's closing summary, or that of any period, as a message. */
-export function summaryText(report: Figures & { period: Period }, shop: string): string {
+export function summaryText(report: Figures & { period: Period }, businessName: string): string {
   const row = (label: string, paise: number) => rowText({ label, value: formatMoneyShort(paise) });
   return message(
-    [shop, formatPeriod(report.period)],
+    [businessName, formatPeriod(report.period)],
     [
       `*${row(t('reports.sales'), report.net)}*`,
       t('reports.bills', { count: report.bills }),

@@ -1,16 +1,16 @@
-// A folder of the owner's, outside the app.
+// The folder outside the app that the owner picked for daily backups.
 import type { ReadableFile, WriteChunk } from '@/domain/base/long-work';
 
 export interface PickedFolder {
-  /** Finds it again. Picking the same folder gives the same place. */
+  /** The key that opens the folder again. Picking the same folder gives the same key. */
   place: string;
-  /** Empty where the phone does not tell. */
+  /** Blank where the phone does not reveal it. */
   name: string;
 }
 
 export interface FolderFile {
   id: string;
-  /** Empty where the phone does not tell. */
+  /** Blank where the phone does not reveal it. */
   name: string;
 }
 

@@ -4,9 +4,9 @@ import { AppError, attempt, problem } from './errors';
 import { latinDigits, tidyLine, tidyLines } from './text';
 import { parseAmount, parsePercent } from './typed-numbers';
 
-// Each field's rules, declared once for every form. A field takes typed text and gives its stored value.
+// The field rules that all forms share. A field takes typed text and gives the value to store.
 
-export function parsedBy<T>(parse: (text: string) => T) {
+export function parsedField<T>(parse: (text: string) => T) {
   return z.string().transform((text, context) => {
     const value = attempt(() => parse(text));
     if (!(value instanceof AppError)) return value;
@@ -17,17 +17,17 @@ export function parsedBy<T>(parse: (text: string) => T) {
 }
 
 export function optionalField<T>(parse: (text: string) => T, whenBlank: T) {
-  return parsedBy((text) => (text.trim() === '' ? whenBlank : parse(text)));
+  return parsedField((text) => (text.trim() === '' ? whenBlank : parse(text)));
 }
 
 export function requiredField<T>(parse: (text: string) => T) {
-  return parsedBy((text) => {
+  return parsedField((text) => {
     if (tidyLine(text) === '') throw new AppError('required');
     return parse(text);
   });
 }
 
-export function within(max: number, text: string): string {
+export function checkLength(max: number, text: string): string {
   if ([...text].length > max) throw new AppError('tooLong', { params: { max } });
   return text;
 }
@@ -44,9 +44,9 @@ export function parseUpiId(text: string): string {
   return id;
 }
 
-export const nameField = (max: number) => requiredField((text) => within(max, tidyLine(text)));
-export const lineField = (max: number) => parsedBy((text) => within(max, tidyLine(text)));
-export const linesField = (max: number) => parsedBy((text) => within(max, tidyLines(text)));
+export const nameField = (max: number) => requiredField((text) => checkLength(max, tidyLine(text)));
+export const lineField = (max: number) => parsedField((text) => checkLength(max, tidyLine(text)));
+export const linesField = (max: number) => parsedField((text) => checkLength(max, tidyLines(text)));
 
 export const amountField = requiredField(parseAmount);
 export const dayField = requiredField(parseDay);
@@ -54,7 +54,7 @@ export const percentField = optionalField(parsePercent, 0);
 export const phoneField = optionalField(parsePhone, '');
 export const upiIdField = optionalField(parseUpiId, '');
 
-/** Reports a broken rule that spans fields beside the field that mends it. */
+/** Reports a broken rule that spans several fields, beside the field that the owner should change. */
 export function refuse(context: z.RefinementCtx, field: string, ...reason: Parameters<typeof problem>): void {
   context.addIssue({ code: 'custom', path: field.split('.'), message: problem(...reason) });
 }

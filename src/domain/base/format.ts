@@ -1,4 +1,4 @@
-// Written out because Intl's output on a phone varies with its operating system.
+// Numbers are formatted by hand, because Intl's output on a phone varies with its operating system.
 
 const MINUS = '−';
 
@@ -53,7 +53,10 @@ export function formatForTyping(hundredths: number): string {
   return split(hundredths, 2).join('.').replace(/\.00$/, '');
 }
 
-/** 98765 43210. No mobile starts below 6, so that is a landline, which is dialled with a zero. */
+/**
+ * 98765 43210. No mobile number starts with a digit below 6, so such a number is a landline, and gets its
+ * leading zero.
+ */
 export function formatPhone(phone: string): string {
   return /^[1-5]/.test(phone) ? `0${phone}` : phone.replace(/^(\d{5})(\d{5})$/, '$1 $2');
 }

@@ -12,6 +12,6 @@ export const MAX_LENGTH = {
   address: 300,
   footer: 300,
   notes: 1000,
-  /** Rule 46(b). */
+  /** The limit in rule 46(b) of the CGST Rules. */
   billNumber: 16,
 } as const;

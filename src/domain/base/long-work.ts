@@ -1,4 +1,4 @@
-// What passes between long work, such as a backup, and the screen and files around it.
+// What long work, such as a backup, needs: progress, cancelling, and files that are read and written in pieces.
 
 /** A file that is read in pieces, so that its size does not decide the memory used. */
 export interface ReadableFile {
@@ -20,7 +20,7 @@ export interface Task {
   progress(done: number): Promise<void>;
 }
 
-/** The stretch of a task that lies between two shares of the whole. */
+/** A task for one step of a larger one: its progress from 0 to 1 is reported as `from` to `to`. */
 export function partOf(task: Task, from: number, to: number): Task {
   return { signal: task.signal, progress: (done) => task.progress(from + (to - from) * done) };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addDays, dayFrom, financialYearOf, partsOf, type Day, type Period } from './dates';
 import { dayField, refuse } from './fields';
 
-/** `count` whole months from that one. A month out of range rolls over. */
+/** The period of `count` whole months that starts with this month. A month out of range rolls over. */
 export function monthsFrom(year: number, month: number, count = 1): Period {
   return { from: dayFrom(year, month, 1), to: dayFrom(year, month + count, 0) };
 }
@@ -44,7 +44,7 @@ export function wholeMonths({ from, to }: Period): Period {
   return { from: NAMED_PERIODS.thisMonth(from).from, to: NAMED_PERIODS.thisMonth(to).to };
 }
 
-/** The periods of the GST returns that cover it: a whole quarter, or else each month that it touches. */
+/** The GST return periods that cover a period: the quarter if it is exactly one, or else each month that it touches. */
 export function returnPeriods({ from, to }: Period): Period[] {
   if (samePeriod(NAMED_PERIODS.thisQuarter(from), { from, to })) return [{ from, to }];
   const months: Period[] = [];

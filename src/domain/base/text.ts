@@ -28,7 +28,7 @@ export function encodeForLink(text: string): string {
  * disagree on: accents, the nukta, joiners and the script of digits.
  */
 export function searchKey(text: string): string {
-  // Most text is tidy ASCII, and an import asks this of every cell.
+  // A fast path: most text is tidy ASCII, and an import calls this for every cell.
   if (!/[^ -~]|^ | $| {2}/.test(text)) return text.toLowerCase();
   const bare = text.normalize('NFKD').replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d/g, '');
   return tidyLine(latinDigits(bare).toLowerCase());

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import {
   linesField,
   nameField,
-  parsedBy,
+  parsedField,
   phoneField,
   refuse,
   requiredField,
@@ -17,7 +17,7 @@ import type { Scheme } from '@/domain/gst/tax';
 import { sameUpiId, type UpiAccount } from '@/domain/money/upi';
 import { parsePrefix } from './numbering';
 
-/** What a bill says about who sold. Each bill keeps it as it was on the day. */
+/** A business's details as a bill prints them. Each bill keeps them as they were when it was saved. */
 export interface Seller {
   name: string;
   address: string;
@@ -38,7 +38,7 @@ export interface Artwork {
 
 export const NO_ARTWORK: Artwork = { logo: null, signature: null };
 
-/** What the owner sets. */
+/** Everything about a business that the owner can edit. */
 export interface BusinessSettings extends Seller, UpiAccount {
   billPrefix: string;
   restartEachApril: boolean;
@@ -52,11 +52,14 @@ export interface BusinessSettings extends Seller, UpiAccount {
 export interface Business extends BusinessSettings {
   id: string;
   archived: boolean;
-  /** Which of the business's sellers is the present one. */
+  /** The version of the seller details that new bills print. It goes up whenever they are edited. */
   sellerVersion: number;
 }
 
-/** What stays live on saved bills: where money is sent, so that it reaches the current account, and the language. */
+/**
+ * The details that even saved bills take from the business as it is today: where to pay, so that money reaches
+ * the current account, and the language.
+ */
 export interface Payee extends UpiAccount, Pick<BusinessSettings, 'billLanguage'> {
   name: string;
   amountInQr: boolean;
@@ -87,18 +90,21 @@ export const businessForm = z
     gstin: gstinField,
     stateCode: stateField,
     composition: z.boolean(),
-    /** Starts unchosen: a wrong guess either overcharges an MRP or costs the owner the tax. */
+    /**
+     * Null until the owner chooses, since a wrong default would either charge above the MRP or cost the owner the
+     * tax.
+     */
     gstInclusiveDefault: z.boolean().nullable(),
-    billPrefix: parsedBy(parsePrefix),
+    billPrefix: parsedField(parsePrefix),
     nextNumber: requiredField(parseNextNumber),
     restartEachApril: z.boolean(),
     roundToRupee: z.boolean(),
     billLanguage: z.string().nullable(),
     footer: linesField(MAX_LENGTH.footer),
     upiId: upiIdField,
-    /** What the owner's QR says. */
+    /** The UPI account that was read from the owner's QR. */
     scanned: upiAccount,
-    /** The account that the ₹1 trial reached. */
+    /** The UPI account that received the ₹1 trial payment. */
     tried: upiAccount,
     qrImage: picture,
     logo: picture,

@@ -2,11 +2,11 @@ import { AppError } from '@/domain/base/errors';
 import { latinDigits } from '@/domain/base/text';
 import { isStateCode, type StateCode } from './states';
 
-const PATTERN = /^\d{2}[A-Z]{5}\d{4}[A-Z][0-9A-Z]{3}$/;
+const GSTIN_PATTERN = /^\d{2}[A-Z]{5}\d{4}[A-Z][0-9A-Z]{3}$/;
 
 export function parseGstin(text: string): string {
   const gstin = latinDigits(text).replace(/\s/g, '').toUpperCase();
-  if (!PATTERN.test(gstin)) throw new AppError('gstinInvalid');
+  if (!GSTIN_PATTERN.test(gstin)) throw new AppError('gstinInvalid');
   if (!stateOfGstin(gstin)) throw new AppError('gstinStateUnknown', { params: { code: gstin.slice(0, 2) } });
   return gstin;
 }

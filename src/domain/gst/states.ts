@@ -1,4 +1,4 @@
-/** The GST state codes in use, with their names as returns spell them. */
+/** The GST state codes in use, with the names that GST returns use. */
 export const STATES = {
   '01': 'Jammu and Kashmir',
   '02': 'Himachal Pradesh',

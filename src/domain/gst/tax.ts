@@ -21,7 +21,7 @@ export function taxOf(parts: Omit<TaxParts, 'taxable'>): number {
   return parts.cgst + parts.sgst + parts.igst;
 }
 
-/** With its tax. */
+/** The taxable value plus its tax. */
 export const totalOf = (parts: TaxParts): number => parts.taxable + taxOf(parts);
 
 /** A GST bill of an earlier month may be in a return that has been filed. */

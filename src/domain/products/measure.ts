@@ -1,4 +1,4 @@
-// How much of a loose good: "250 g", "1½", or "₹20 worth".
+// A quantity of something sold loose, typed as "250 g", "1½" or "₹20 worth".
 import { HUNDRED_PERCENT, ONE_UNIT, scale } from '@/domain/base/amounts';
 import { AppError } from '@/domain/base/errors';
 import { formatForTyping, formatQuantity } from '@/domain/base/format';
@@ -12,20 +12,20 @@ export interface Measure {
   worthPaise: number | null;
 }
 
-/** What a measure is taken of. `extraGstBp` is the GST that comes on top of the rate. */
+/** The item being weighed or measured. `extraGstBp` is the GST that comes on top of its rate. */
 export interface MeasuredItem {
   unit: string;
   ratePaise: number;
   extraGstBp: number;
 }
 
-const LONGEST = 40;
+const MAX_TYPED_LENGTH = 40;
 const MONEY = /^(₹|rs|inr|रु)|(₹|rs\.?|\/-|worth|रु\.?|रुपये|का|की)$/;
 const MONEY_WORDS = /(₹|rs\.?|worth|रु\.?|रुपये|का|की|\s)+$/;
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 
 export function parseMeasure(typed: string, item: MeasuredItem): Measure {
-  if (typed.length > LONGEST) throw new AppError('quantityInvalid');
+  if (typed.length > MAX_TYPED_LENGTH) throw new AppError('quantityInvalid');
   // The space keeps 1½ from becoming 11/2.
   const text = searchKey(typed.replace(/[¼-¾⅛-⅞]/g, ' $&')).replace(/⁄/g, '/');
   if (MONEY.test(text)) return worthOf(parseAmount(text.replace(MONEY_WORDS, '')), item);
@@ -36,20 +36,20 @@ export function parseMeasure(typed: string, item: MeasuredItem): Measure {
   let qtyMilli = 0;
   for (const [, figure = '', unit = ''] of parts) {
     if (!unit && parts.length > 1) throw new AppError('quantityInvalid');
-    qtyMilli += converted(parseFigure(figure.trim()), unit, item.unit);
+    qtyMilli += convertUnit(parseFigure(figure.trim()), unit, item.unit);
   }
   return { qtyMilli: checkQuantity(qtyMilli), worthPaise: null };
 }
 
 function parseFigure(text: string): number {
-  const [, whole = '0', above, below] = FRACTION.exec(text) ?? [];
-  if (!above) return / /.test(text) ? checkQuantity(null) : parseQuantity(text);
+  const [, whole = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
+  if (!numerator) return / /.test(text) ? checkQuantity(null) : parseQuantity(text);
   // "11/2" is more likely 1½ without its space than five and a half.
-  if (Number(above) >= Number(below)) throw new AppError('quantityInvalid');
-  return checkQuantity(Number(whole) * ONE_UNIT + (Number(above) * ONE_UNIT) / Number(below));
+  if (Number(numerator) >= Number(denominator)) throw new AppError('quantityInvalid');
+  return checkQuantity(Number(whole) * ONE_UNIT + (Number(numerator) * ONE_UNIT) / Number(denominator));
 }
 
-function converted(qtyMilli: number, typedUnit: string, itemUnit: string): number {
+function convertUnit(qtyMilli: number, typedUnit: string, itemUnit: string): number {
   if (!typedUnit || unitKey(typedUnit) === unitKey(itemUnit)) return qtyMilli;
   const [from, to] = [measureOf(typedUnit), measureOf(itemUnit)];
   if (!from || !to || from.small !== to.small)
@@ -64,7 +64,7 @@ export function worthOf(worthPaise: number, { ratePaise, extraGstBp }: MeasuredI
   return { qtyMilli: checkQuantity(Math.max(1, qtyMilli)), worthPaise };
 }
 
-/** As `parseMeasure` reads it back. */
+/** Text that `parseMeasure` reads back as the same measure. */
 export function formatMeasure({ qtyMilli, worthPaise }: Measure): string {
   return worthPaise === null ? formatQuantity(qtyMilli) : `₹${formatForTyping(worthPaise)}`;
 }

@@ -9,7 +9,7 @@ import { gstUnitOf } from './units';
 
 export const DEFAULT_UNIT = 'pcs';
 
-/** However it is spelled, this unit goes without saying. */
+/** Whether the unit means pieces, in any spelling. Screens and bills leave that unit out. */
 export const isPieces = (unit: string): boolean => unit === DEFAULT_UNIT || gstUnitOf(unit) === 'PCS';
 
 /** What is sold: a product has these, and a bill's line copies them. */

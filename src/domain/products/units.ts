@@ -2,11 +2,11 @@ import { searchKey } from '@/domain/base/text';
 
 interface Unit {
   spelling: RegExp;
-  /** For what is weighed or measured: its family's small unit, and how many of those it is. */
+  /** For units of weight, volume or length: the smallest unit of that sort, and how many of it make this one. */
   measure?: { small: string; size: number };
 }
 
-/** By GST unit code, as people spell them. Centimetres have none that the app files under. */
+/** The spellings of each GST unit code. Centimetres are filed as `OTH`, "others". */
 const UNITS = {
   KGS: { spelling: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम|किग्रा)$/, measure: { small: 'g', size: 1000 } },
   GMS: { spelling: /^(g|gms?|gr|gram(me)?s?|ग्राम|ग्रा)$/, measure: { small: 'g', size: 1 } },
@@ -30,24 +30,24 @@ export type GstUnit = keyof typeof UNITS;
 
 export const unitKey = (unit: string): string => searchKey(unit).replace(/\.$/, '');
 
-function knownAs(unit: string): GstUnit | undefined {
+function findUnitCode(unit: string): GstUnit | undefined {
   // Short forms may have a point after each part, as कि.ग्रा. has.
   const key = unitKey(unit).replace(/[. ]/g, '');
   return (Object.keys(UNITS) as GstUnit[]).find((code) => UNITS[code].spelling.test(key));
 }
 
-export const gstUnitOf = (unit: string): GstUnit => knownAs(unit) ?? 'OTH';
+export const gstUnitOf = (unit: string): GstUnit => findUnitCode(unit) ?? 'OTH';
 
-function kindOf(unit: string): string {
-  const code = knownAs(unit) ?? unitKey(unit).replace(/s$/, '');
+function canonicalUnit(unit: string): string {
+  const code = findUnitCode(unit) ?? unitKey(unit).replace(/s$/, '');
   return code === 'NOS' ? 'PCS' : code;
 }
 
-/** However each is spelled: kg, KGS and किलो are one unit. */
-export const isSameUnit = (a: string, b: string): boolean => a === b || kindOf(a) === kindOf(b);
+/** Ignores spelling: kg, KGS and किलो are one unit. */
+export const isSameUnit = (a: string, b: string): boolean => a === b || canonicalUnit(a) === canonicalUnit(b);
 
-/** Undefined for what is counted. */
+/** The unit's size, or undefined for a unit that is counted, such as pieces. */
 export function measureOf(unit: string): Unit['measure'] {
-  const code = knownAs(unit);
+  const code = findUnitCode(unit);
   return code && (UNITS[code] as Unit).measure;
 }

@@ -18,15 +18,18 @@ export interface Bar {
   net: number;
 }
 
-/** Beyond this a bar for each day is too thin to see. */
-const MOST_DAYS = 100;
+/** In a longer period than this, a bar for each day is too thin to see. */
+const MAX_DAILY_BARS = 100;
 
-/** A bar for each day up to today, or in a long period for each month that lies between sales. */
+/**
+ * The sales chart's bars: one for each day up to today or, in a long period, each month from the first sale to
+ * the last.
+ */
 export function barsOf(days: DaySales[], period: Period, today: Day): Bar[] {
   const [first, last] = [days[0]?.date, days.at(-1)?.date];
   if (!first || !last) return [];
   const end = period.to < today ? period.to : last > today ? last : today;
-  const byDay = addDays(period.from, MOST_DAYS) > end;
+  const byDay = addDays(period.from, MAX_DAILY_BARS) > end;
   const bars: Bar[] = [];
   for (let from = byDay ? period.from : first; from <= (byDay ? end : last);) {
     const { year, month } = partsOf(from);

@@ -22,7 +22,10 @@ const TAX_NOTE = new RegExp(
   'gu',
 );
 const RUPEES = anyOf('₹', '₨', 'rs', 're', 'inr', 'रुपये', 'रु', 'रू');
-/** What recognisers make of the rupee sign. A letter could start a batch number, and a digit the price. */
+/**
+ * Common misreadings of the rupee sign. Letters and digits count only in some places, since they could also
+ * start a batch number or the price.
+ */
 const MISREAD_SIGN = anyOf(
   '[¥%?<£€&]',
   'रे',
@@ -35,12 +38,12 @@ const GAP = String.raw`[ .,:;=*()\[\]\-–]*`;
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 
 const AMOUNT = pattern(
-  `^${GAP}(?:in )?(?<sign>${RUPEES}|${MISREAD_SIGN})?${GAP}(?<number>${NUMBER})(?<stroke> ?/ ?[-=–])?(?<rest>.*)$`,
+  `^${GAP}(?:in )?(?<sign>${RUPEES}|${MISREAD_SIGN})?${GAP}(?<number>${NUMBER})(?<slashDash> ?/ ?[-=–])?(?<rest>.*)$`,
 );
 const NO_WORDS = pattern(`^${GAP}(?:only)?${GAP}$`);
 const NO_AMOUNT_YET = pattern(`^${GAP}(?:in )?${anyOf(RUPEES, MISREAD_SIGN)}?${GAP}$`);
 const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीमत')}${GAP})?(?=${RUPEES})`);
-/** Words that are still waiting for their figure, which the next amount may be. */
+/** A unit-price caption with no figure after it. The next amount is probably that figure, and not the MRP. */
 const UNIT_PRICE =
   /(?:\b(?:usp|unit (?:sale )?price)|^\D*(?:\bper|\/) ?(?:100 ?)?(?:k?g|ml|gram|gm|litre))\b\D*$/;
 const SAVING = /\b(?:save|discount)\b\D*$/;
@@ -93,35 +96,35 @@ const NOT_MONEY = pattern(
     String.raw`^ ?[-.,] ?\d|^\.o`,
   ),
 );
-/** A stroke may be misread, and the space after "per" lost. */
+/** "Per" or a slash, allowing for a misread slash and for a lost space after "per". */
 const PER = anyOf(String.raw`p?[/|\\]`, `per(?=${WORD_END}|${MEASURE}${WORD_END})`, `प्रति${WORD_END}`);
 const PER_UNIT = pattern(`^${GAP}${PER}(?! ?${anyOf(WHOLE_PACK, RUPEES, '$')})|^${MEASURE}${WORD_END}`);
 /** A row that says only what the amount above it is for. */
 const UNIT_ROW = pattern(String.raw`^${GAP}(?:${PER} ?\d* ?${MEASURE}${WORD_END}|${MEASURE}$)`);
-/** Nothing else vouches for a number without a rupee sign, so the price must end there. */
+/** What may follow a number that has no rupee sign, for it still to count as a price. */
 const PRICE_ENDS = pattern(`^${GAP}${anyOf('$', 'only', RUPEES, PER, HEADING)}`);
-/** After whole rupees, more digits mean that a gap has split the number. */
+/** More digits after whole rupees, which mean that the recogniser split one number at a gap. */
 const MORE_DIGITS = pattern(String.raw`^ \d[\d.]*(?:$|/-| (?!${MEASURE}${WORD_END}))`);
 /** A year, a month with its year, a barcode or a batch, unless a rupee sign says otherwise. */
 const CODE = /^(?:(?:19|20)\d\d|(?:1[0-2]|[1-9])\.[23]\d|\d{6,})$/;
-/** Below this it is a price for each gram or millilitre. */
-const LEAST_PAISE = 100;
+/** An amount below this is a price per gram or millilitre, and not an MRP. */
+const MIN_MRP_PAISE = 100;
 
 interface Amount {
   signed: boolean;
   number: string;
-  /** Written as only money is: with `/-`, or with round paise. */
+  /** Written in a way that only money is: with `/-`, or with round paise. */
   moneyLike: boolean;
   /** Nothing follows it. */
   alone: boolean;
 }
 
 function amountAt(text: string): Amount | null {
-  const { sign, number, stroke, rest = '' } = AMOUNT.exec(text)?.groups ?? {};
+  const { sign, number, slashDash, rest = '' } = AMOUNT.exec(text)?.groups ?? {};
   if (!number || number.startsWith('0') || PER_UNIT.test(rest)) return null;
-  if (!stroke && (NOT_MONEY.test(rest) || (!sign && CODE.test(number)))) return null;
-  if (!stroke && !number.includes('.') && MORE_DIGITS.test(rest)) return null;
-  const moneyLike = Boolean(stroke) || /[.,][05]0$/.test(number);
+  if (!slashDash && (NOT_MONEY.test(rest) || (!sign && CODE.test(number)))) return null;
+  if (!slashDash && !number.includes('.') && MORE_DIGITS.test(rest)) return null;
+  const moneyLike = Boolean(slashDash) || /[.,][05]0$/.test(number);
   if (!sign && !moneyLike && !PRICE_ENDS.test(rest)) return null;
   return { signed: Boolean(sign), number, moneyLike, alone: NO_WORDS.test(rest) };
 }
@@ -130,7 +133,7 @@ function paiseOf(number: string): number[] {
   // Paise have two digits, and a comma before them is a misread point.
   if (/\.(?!\d\d$)/.test(number)) return [];
   const paise = attempt(() => parseAmount(number.replace(/,(\d\d)$/, '.$1')));
-  return paise instanceof AppError || paise < LEAST_PAISE ? [] : [paise];
+  return paise instanceof AppError || paise < MIN_MRP_PAISE ? [] : [paise];
 }
 
 /** Where no sign was read, it may have become the first digit: "345.00" for "₹45.00". */
@@ -141,7 +144,7 @@ function readingsOf({ signed, number }: Amount): number[] {
     : asRead;
 }
 
-/** `text` ends the row at `index`, and the row below may give its unit. */
+/** The amount in `text`, the end of row `index`. Null if the row below shows that it is a price per unit. */
 function amountEnding(text: string, index: number, rows: string[]): Amount | null {
   const amount = amountAt(text);
   return amount?.alone && UNIT_ROW.test(rows[index + 1] ?? '') ? null : amount;

@@ -32,7 +32,7 @@ export const directionOf = (from: Point, to: Point) => Math.atan2(to.y - from.y,
 
 export const centreOf = ([a, , c]: Corners): Point => ({ x: (a.x + c.x) / 2, y: (a.y + c.y) / 2 });
 
-/** The height of the letters, at any tilt. */
+/** The height of the text's letters, at any tilt. */
 export const sizeOf = ([a, b, , d]: Corners) => Math.min(distance(a, b), distance(a, d));
 
 /** Clockwise on the screen, in radians. */
@@ -65,7 +65,7 @@ export function cornersWithin(box: Box, tilt: number): Corners {
   return mapCorners(upright, (point) => turn(point, tilt, centre));
 }
 
-/** Where a point is for a reader of this text: x along it, and y below its top. */
+/** A point's position relative to the text: x along it from its start, and y down from its top. */
 const seenFrom = ([start, end]: Corners, point: Point) => {
   const { x, y } = turn(point, -directionOf(start, end), start);
   return { x: x - start.x, y: y - start.y };

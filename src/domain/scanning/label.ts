@@ -2,8 +2,8 @@ import { searchKey, tidyLine } from '@/domain/base/text';
 import { readPrices } from './label-price';
 import { gapAfter, sizeOf, type FoundText } from './label-text';
 
-const MOST_NAMES = 10;
-const MOST_PRICES = 3;
+const MAX_NAMES = 10;
+const MAX_PRICES = 3;
 
 export interface Label {
   /** What the product may be called, largest print first. */
@@ -19,7 +19,7 @@ function namesIn(lines: FoundText[]): string[] {
     .sort((a, b) => b.size - a.size)
     .map(({ name }) => name);
   const keys = names.map(searchKey);
-  return names.filter((name, index) => keys.indexOf(searchKey(name)) === index).slice(0, MOST_NAMES);
+  return names.filter((name, index) => keys.indexOf(searchKey(name)) === index).slice(0, MAX_NAMES);
 }
 
 /** A recogniser breaks a line at a wide gap, such as the one between "MRP" and its stamped figure. */
@@ -41,5 +41,5 @@ function rowsOf(lines: FoundText[]): string[] {
 
 /** `lines` are in reading order. */
 export function readLabel(lines: FoundText[]): Label {
-  return { names: namesIn(lines), prices: readPrices(rowsOf(lines)).slice(0, MOST_PRICES) };
+  return { names: namesIn(lines), prices: readPrices(rowsOf(lines)).slice(0, MAX_PRICES) };
 }

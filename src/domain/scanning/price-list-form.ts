@@ -44,12 +44,12 @@ export function priceListFormOf(items: ListedItem[]): PriceListForm {
   return { rows, gstBp: null };
 }
 
-/** A price that the list gives for another unit takes that unit with it. A blank one keeps the product's. */
-export const unitAfter = (product: Pick<Item, 'unit'>, listed: string): string =>
+/** The unit that a product has after the import: the listed one, unless that is blank or the same as its own. */
+export const unitAfterImport = (product: Pick<Item, 'unit'>, listed: string): string =>
   listed && unitKey(listed) !== unitKey(product.unit) ? listed : product.unit;
 
 /** For each row, whether it is ticked and has the name of a ticked row above it. */
-export function repeatsIn(rows: PriceListRow[]): boolean[] {
+export function findRepeatedRows(rows: PriceListRow[]): boolean[] {
   const keys = rows.map(({ ticked, name }) => (ticked ? productKey(name) : ''));
   return keys.map((key, index) => key !== '' && keys.indexOf(key) < index);
 }

@@ -1,4 +1,4 @@
-// Where the text of a price list stands once the photo is level, whichever way the recogniser cut it up.
+// Straightens the text of a photographed price list and groups it into cells, however the recogniser split it.
 import { median } from '@/domain/base/median';
 import { latinDigits, tidyLine } from '@/domain/base/text';
 import {
@@ -11,7 +11,7 @@ import {
   type FoundText,
 } from './label-text';
 
-/** Words that belong together, with a wide gap or a leader on either side. */
+/** Words that belong together, with a wide gap or a dotted leader on either side. */
 export interface Cell {
   text: string;
   left: number;
@@ -40,8 +40,8 @@ function levelled(text: string, corners: Corners, tilt: number): Cell {
   return { text, left: (a.x + d.x) / 2, right: (b.x + c.x) / 2, y: centreOf(level).y, size };
 }
 
-/** How closely the values huddle: about one for each that shares its place with another. */
-function huddling(values: number[], reach: number): number {
+/** How tightly the values cluster: about 1 for each value that nearly equals another. */
+function clustering(values: number[], reach: number): number {
   const sorted = [...values].sort((a, b) => a - b);
   return sorted
     .slice(1)
@@ -60,24 +60,27 @@ function tiltOf(found: FoundLine[]): number {
   for (const tilt of TILT_ERRORS.map((error) => reported + error)) {
     const rows = words.map((corners) => turn(centreOf(corners), -tilt, ORIGIN).y);
     const starts = lines.map(([start]) => turn(start, -tilt, ORIGIN).x);
-    const order = huddling(rows, reach) + huddling(starts, reach);
+    const order = clustering(rows, reach) + clustering(starts, reach);
     if (order > best.order) best = { tilt, order };
   }
   return best.tilt;
 }
 
-/** Takes every character to be as wide as the next. */
+/** A slice of a cell's text. Its position is estimated as if all characters were equally wide. */
 export function partOf(cell: Cell, from: number, to: number): Cell {
   const at = (index: number) => cell.left + ((cell.right - cell.left) * index) / cell.text.length;
   return { ...cell, text: cell.text.slice(from, to), left: at(from), right: at(to) };
 }
 
-/** A leader parts its two sides however short it is, so it stays as a word without text. */
+/**
+ * Splits a word at dotted leaders. Each leader stays as an empty word, so that its two sides are never joined
+ * again.
+ */
 function splitAtLeaders(word: Cell): Cell[] {
   const parts: Cell[] = [];
   let from = 0;
   for (const { 0: leader, index } of word.text.matchAll(LEADER)) {
-    // The stroke of "20/-" is the price's own.
+    // The dash of "20/-" belongs to the price, and not to the leader.
     const start = word.text[index - 1] === '/' ? index + 1 : index;
     if (start > from) parts.push(partOf(word, from, start));
     from = index + leader.length;
@@ -94,7 +97,7 @@ function wordsOf({ text, corners, words }: FoundLine, tilt: number): Cell[] {
   const inOrder = placed.every((word, index) => index === 0 || word.left > placed[index - 1]!.left);
   if (placed.length === 0 || placed.length < words.length || !inOrder)
     return [...text.matchAll(/\S+/g)].map((word) => partOf(line, word.index, word.index + word[0].length));
-  // A word's own box moves with its tails and its dots.
+  // Words take the line's height and position, since their own boxes vary with descenders and dots.
   return placed.map((word) => ({ ...word, y: line.y, size: line.size }));
 }
 

@@ -10,7 +10,7 @@ export interface WrittenPrice {
   unit: string | null;
   /** It has a rupee sign, in some spelling. */
   signed: boolean;
-  /** Only money is written so: with a sign, a stroke or a unit, or after a dash. */
+  /** It can only be money: it has a rupee sign, "/-" or a unit, or follows a dash. */
   certain: boolean;
   /** The amount without a first digit that could be a misread rupee sign. */
   withoutSign: number | null;
@@ -28,11 +28,11 @@ const PRICE = new RegExp(
   'giu',
 );
 /** Above this it is a PIN code or a phone number, unless it is written as money. */
-const MOST_BARE_PAISE = 99_999_00;
+const MAX_BARE_PAISE = 99_999_00;
 const PHONE = /\d{5}[ -]?\d{5}|\b0\d{2,4}[ -]\d{3,4}[ -]?\d{3,4}/;
 const CLOCK = /\d:\d\d(?!\d)/;
-/** What stands before a number on a board, and is not for sale. */
-const NOT_GOODS =
+/** Words on a board that stand before a number but are not products, such as "Phone". */
+const NOT_A_PRODUCT =
   /^(?:ph|phone|mob|mobile|tel|call|contact|whatsapp|since|estd?|established|gst|gstin|fssai|pin|timings?|open|date|total|page|mrp|rate|price|rs|मो|फ़?ोन|मोबाइल|संपर्क|समय|कुल)[ .]*(?:no|नं)?$|(?:^| )(?:no|sector|plot|नं)$/iu;
 const SERIAL = /^(?:\(?\d{1,3} ?[.)](?!\d))\s*/;
 
@@ -45,14 +45,14 @@ function paiseOf(figure: string): number | null {
 }
 
 /** Each price in the text, and where it stands. A bare number counts only at the end: "Ghee 500 ml 315". */
-export function pricesIn(text: string): { price: WrittenPrice; from: number; to: number }[] {
+export function findPrices(text: string): { price: WrittenPrice; from: number; to: number }[] {
   if (PHONE.test(text) || CLOCK.test(text)) return [];
   const matches = [...text.matchAll(PRICE)];
   return matches.flatMap(({ 0: written, index: from, groups }) => {
     const { dash, sign, figure = '', stroke, unit } = groups ?? {};
     const [paise, to] = [paiseOf(figure), from + written.length];
     const [last, money] = [to === text.length, Boolean(sign || stroke || unit)];
-    if (paise === null || (!money && (!last || paise > MOST_BARE_PAISE))) return [];
+    if (paise === null || (!money && (!last || paise > MAX_BARE_PAISE))) return [];
     // In "Biscuit ₹5 pack 48" the first is part of the name.
     if (!last && /^ (?:pack|pkt|wala|वाला)/i.test(text.slice(to))) return [];
     const price = {
@@ -66,8 +66,11 @@ export function pricesIn(text: string): { price: WrittenPrice; from: number; to:
   });
 }
 
-/** Without its serial number and stray marks, and with the commonest misreadings mended. Null if it is no name. */
-export function nameIn(text: string): string | null {
+/**
+ * A product's name without its serial number and stray marks, and with common misreadings corrected. Null if
+ * there is none.
+ */
+export function cleanName(text: string): string | null {
   const name = tidyLine(text.replace(SERIAL, ''))
     .replace(/^[^\p{L}\p{N}(]+|[^\p{L}\p{M}\p{N})%"]+$/gu, '')
     // A "g" that stands alone is read as a digit, and a capital "I" as a small "l".
@@ -75,5 +78,5 @@ export function nameIn(text: string): string | null {
     .replace(/(^| )l(?=[cdmnr][a-z])/g, '$1I');
   // Two small letters are what a recogniser makes of a corner or a nail.
   const isWord = /\p{L}[\p{L}\p{M}\d]/u.test(name) && !/^[A-Za-z][a-z]$/.test(name);
-  return isWord && !NOT_GOODS.test(name) && !PHONE.test(name) ? name : null;
+  return isWord && !NOT_A_PRODUCT.test(name) && !PHONE.test(name) ? name : null;
 }

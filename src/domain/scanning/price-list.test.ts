@@ -168,7 +168,10 @@ test('a price keeps what it is for', () => {
 
 test('a rupee sign that may have become a digit is never settled silently', () => {
   const doubts = (...rows: string[]) =>
-    readPriceList(photo(rows)).map(({ ratePaise, orPaise }) => [ratePaise / 100, orPaise && orPaise / 100]);
+    readPriceList(photo(rows)).map(({ ratePaise, alternativePaise }) => [
+      ratePaise / 100,
+      alternativePaise && alternativePaise / 100,
+    ]);
   expect(doubts('Tea    ₹40', 'Poha   345', 'Upma   ₹50')[1]).toEqual([45, 345]);
   expect(doubts('Tea    340', 'Poha   345', 'Upma   250', 'Vada   360')[1]).toEqual([345, 45]);
   expect(doubts('Tea    140', 'Poha   345', 'Upma   250', 'Vada   360')[1]).toEqual([345, null]);

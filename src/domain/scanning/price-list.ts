@@ -3,23 +3,23 @@ import { median } from '@/domain/base/median';
 import { productKey } from '@/domain/products/product';
 import { measureOf } from '@/domain/products/units';
 import type { FoundLine } from './label-text';
-import { headsQuantity, isKnownHeading, offersIn } from './price-list-columns';
+import { headsQuantity, isKnownHeading, sellingPricesIn } from './price-list-columns';
 import { cellsOf, partOf, rowsApart, type Cell } from './price-list-layout';
-import { nameIn, pricesIn, type WrittenPrice } from './price-list-words';
+import { cleanName, findPrices, type WrittenPrice } from './price-list-words';
 
 export interface ListedItem {
   name: string;
   ratePaise: number;
   /** Null unless the list says what the price is for. */
   unit: string | null;
-  /** What else the price may be, where a rupee sign may have been read as a digit. */
-  orPaise: number | null;
+  /** The other possible price, where a rupee sign may have been read as a digit. */
+  alternativePaise: number | null;
 }
 
 interface Piece extends Cell {
   price?: WrittenPrice;
   /** A number at the end of some words, which may as well be part of them: "Chicken 65", "Since 1998". */
-  loose?: boolean;
+  mayBePartOfName?: boolean;
 }
 
 type Price = Piece & { price: WrittenPrice };
@@ -31,7 +31,10 @@ interface Pair {
   price: Price;
 }
 
-/** In letter heights. A photo from one side makes the rows fan out. */
+/**
+ * How far apart, in letter heights, two cells of one row may be. A photo taken from one side makes the rows fan
+ * out.
+ */
 const SAME_ROW = 0.8;
 const SIZE = /^\(?[\d./½¼]+ ?[\p{L}\p{M}]+\.?\)?$/u;
 const BARE_SERIAL = /^\d{1,3} (?=\p{L})/u;
@@ -40,7 +43,7 @@ const SERIAL_HEADING = /^(?:s[lr]?\.? ?)?(?:no|क्र|सं)/i;
 const middleOf = ({ left, right }: Cell) => (left + right) / 2;
 const isPrice = (piece: Piece | undefined): piece is Price => piece?.price !== undefined;
 
-/** The nearest on the same row, to the left (-1) or to the right (1). */
+/** The nearest cell on the same row, to the left (-1) or to the right (1). */
 function beside<Other extends Cell>(cell: Cell, side: 1 | -1, others: Other[]): Other | undefined {
   const ahead = (other: Cell) => side * (middleOf(other) - middleOf(cell));
   const gap = (other: Cell) => Math.max(other.left - cell.right, cell.left - other.right);
@@ -53,16 +56,16 @@ function beside<Other extends Cell>(cell: Cell, side: 1 | -1, others: Other[]): 
   return inColumn.sort((a, b) => rowsApart(cell, a) - rowsApart(cell, b))[0] ?? nearest;
 }
 
-const isOnlyPrice = (cell: Cell | undefined) => cell !== undefined && pricesIn(cell.text)[0]?.from === 0;
+const isOnlyPrice = (cell: Cell | undefined) => cell !== undefined && findPrices(cell.text)[0]?.from === 0;
 
-/** Cuts the prices out of a cell. One that has a price beside it is all name. */
+/** Splits a cell into its words and prices. If the next cell is a price, a bare number at its end stays in the name. */
 function piecesOf(cell: Cell, cells: Cell[]): Piece[] {
   const pieces: Piece[] = [];
   let at = 0;
-  for (const { price, from, to } of pricesIn(cell.text)) {
-    const loose = from > 0 && !price.certain;
-    if (loose && isOnlyPrice(beside(cell, 1, cells))) break;
-    pieces.push(partOf(cell, at, from), { ...partOf(cell, from, to), price, loose });
+  for (const { price, from, to } of findPrices(cell.text)) {
+    const mayBePartOfName = from > 0 && !price.certain;
+    if (mayBePartOfName && isOnlyPrice(beside(cell, 1, cells))) break;
+    pieces.push(partOf(cell, at, from), { ...partOf(cell, from, to), price, mayBePartOfName });
     at = to;
   }
   return [...pieces, partOf(cell, at, cell.text.length)]
@@ -70,7 +73,7 @@ function piecesOf(cell: Cell, cells: Cell[]): Piece[] {
     .filter(({ text }) => text.length > 1 || /\d/.test(text));
 }
 
-/** The words above it, the nearest first. */
+/** The words above a price, the nearest first. */
 const wordsAbove = (price: Cell, pieces: Piece[]) =>
   pieces.filter((other) => !other.price && other.y < price.y).sort((a, b) => b.y - a.y);
 
@@ -94,7 +97,7 @@ function nameBefore(price: Price, pieces: Piece[]): Pick<Pair, 'name' | 'at'> | 
   if (!near || near.price) return null;
   const far = SIZE.test(near.text) ? beside(near, -1, pieces) : undefined;
   const [at, text] = far && !far.price ? [far, `${far.text} ${near.text}`] : [near, near.text];
-  const name = nameIn(text);
+  const name = cleanName(text);
   return name ? { name, at } : null;
 }
 
@@ -104,7 +107,7 @@ function pairsFrom(first: Price, pieces: Piece[], titles: Piece[]): Pair[] {
   const prices = [first];
   for (let next = beside(first, 1, pieces); isPrice(next); next = beside(next, 1, pieces)) prices.push(next);
   const row = prices.map((price) => ({ ...price, heading: headingOf(price, pieces) }));
-  return offersIn(row, wordsAbove(first, titles)[0]?.text ?? '').map(({ figure, kinds, unit }) => ({
+  return sellingPricesIn(row, wordsAbove(first, titles)[0]?.text ?? '').map(({ figure, kinds, unit }) => ({
     ...named,
     name: kinds.length > 0 ? `${named.name} (${kinds.join(', ')})` : named.name,
     unit: unit ?? null,
@@ -112,17 +115,20 @@ function pairsFrom(first: Price, pieces: Piece[], titles: Piece[]): Pair[] {
   }));
 }
 
-/** A loose number is a price if most on the list are like it, or if it stands in a column of prices. */
+/**
+ * Drops the numbers that merely end a name, unless most prices are written that way or they line up with other
+ * prices.
+ */
 function withoutStrayNumbers(pairs: Pair[]): Pair[] {
-  const firm = pairs.filter(({ price }) => !price.loose);
+  const firm = pairs.filter(({ price }) => !price.mayBePartOfName);
   if (firm.length * 2 < pairs.length) return pairs;
   return pairs.filter(
     ({ price }) =>
-      !price.loose || firm.some((other) => Math.abs(other.price.right - price.right) < price.size),
+      !price.mayBePartOfName || firm.some((other) => Math.abs(other.price.right - price.right) < price.size),
   );
 }
 
-/** On a numbered list a name does not start with a number, even where its point was not read. */
+/** On a numbered list, removes the serial numbers from names, also where the full stop after one was not read. */
 function withoutSerials(pairs: Pair[], cells: Cell[]): Pair[] {
   const withPoint = cells.filter(({ text }) => /^\d{1,3}[.)](?!\d)/.test(text));
   const without = pairs.filter(({ name }) => BARE_SERIAL.test(name) && !measureOf(name.split(' ')[1] ?? ''));
@@ -144,21 +150,24 @@ function inReadingOrder(pairs: Pair[]): Pair[] {
   return columns.flatMap((column) => column.sort((a, b) => a.at.y - b.at.y));
 }
 
-/** "345" is ₹45 on a list whose other prices have signs, and may be on one where every price starts so. */
+/**
+ * Decides where a first digit is a misread rupee sign. "345" is ₹45 on a list whose other prices have signs, and
+ * may be on one where every price starts with such a digit.
+ */
 function itemsOf(pairs: Pair[]): ListedItem[] {
   const prices = pairs.map(({ price }) => price.price);
   const signed = prices.filter((price) => price.signed);
   const unsigned = prices.filter((price) => !price.signed && price.withoutSign === null);
   const inDoubt = signed.length > unsigned.length || (unsigned.length === 0 && prices.length >= 4);
   const usual = median([...signed, ...unsigned].map(({ paise }) => paise));
-  const oddness = (paise: number) => Math.abs(Math.log(paise / usual));
+  const distanceFromUsual = (paise: number) => Math.abs(Math.log(paise / usual));
 
   return pairs.map(({ name, unit, price: { price } }) => {
     const { paise } = price;
     const other = inDoubt ? price.withoutSign : null;
-    return other !== null && usual > 0 && oddness(other) < oddness(paise)
-      ? { name, unit, ratePaise: other, orPaise: paise }
-      : { name, unit, ratePaise: paise, orPaise: other };
+    return other !== null && usual > 0 && distanceFromUsual(other) < distanceFromUsual(paise)
+      ? { name, unit, ratePaise: other, alternativePaise: paise }
+      : { name, unit, ratePaise: paise, alternativePaise: other };
   });
 }
 

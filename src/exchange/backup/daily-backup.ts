@@ -14,7 +14,7 @@ const BACKUPS_KEPT = 7;
 /** A daily backup's name, or an export's. */
 const BACKUP_NAME = /^paperless.billing.backup/i;
 
-/** What was written to an earlier folder stays there, and is no longer this installation's to delete. */
+/** Backups in an earlier folder stay there, and the app never deletes them afterwards. */
 export async function setBackupFolder(tx: Tx, picked: PickedFolder): Promise<void> {
   const { backupFolder } = await getSettings(tx);
   if (backupFolder?.place === picked.place) return;
@@ -26,7 +26,10 @@ export function isBackupDue({ written }: BackupFolder, today: Day): boolean {
   return !last || dayInIndia(last.at) !== today;
 }
 
-/** Older backups go only after the new one has been read back. Nothing else may change the folder's record meanwhile. */
+/**
+ * Writes a backup, and deletes older ones only once it has been read back. Nothing else may change the
+ * `backupFolder` setting meanwhile.
+ */
 export async function writeDailyBackup(
   database: Database,
   folder: Folder,
@@ -35,9 +38,9 @@ export async function writeDailyBackup(
 ): Promise<void> {
   const { backupFolder, lastImport } = await database.read(getSettings);
   let record = found(backupFolder ?? undefined);
-  async function note(changes: Partial<BackupFolder>, covered?: BackupCoverage) {
+  async function updateRecord(changes: Partial<BackupFolder>, coverage?: BackupCoverage) {
     record = { ...record, ...changes };
-    await database.write((tx) => changeSettings(tx, { backupFolder: record, ...covered }));
+    await database.write((tx) => changeSettings(tx, { backupFolder: record, ...coverage }));
   }
   async function removeUnfinished() {
     if (!record.unfinished) return;
@@ -45,32 +48,33 @@ export async function writeDailyBackup(
     if (left) await folder.remove(left.id);
   }
 
-  // One is left behind if the app is killed.
+  // An unfinished backup is left behind if the app was killed while writing it.
   await Promise.allSettled([removeUnfinished()]);
   const name = fileName(moment);
-  await note({ unfinished: name });
+  await updateRecord({ unfinished: name });
   let id: string | undefined;
-  let covered: BackupCoverage | undefined;
+  let coverage: BackupCoverage | undefined;
   try {
     id = await folder.add(name, async (write) => {
-      covered = await writeBackup(database, write, moment.now, partOf(task, 0, 0.7));
+      coverage = await writeBackup(database, write, moment.now, partOf(task, 0, 0.7));
     });
-    await folder.reading(id, (file) => readBack(file, moment.now, partOf(task, 0.7, 1)));
+    await folder.reading(id, (file) => verifyBackup(file, moment.now, partOf(task, 0.7, 1)));
   } catch (error) {
     await Promise.allSettled([id ? folder.remove(id) : removeUnfinished()]);
     throw error;
   }
 
   const present = new Set((await folder.listZips()).map((file) => file.id));
-  // Android gives a failed listing as an empty one.
+  // Android reports a failed listing as an empty one, so the listing is trusted only if it has the new file.
   const earlier = present.has(id) ? record.written.filter((file) => present.has(file.id)) : record.written;
   const written = [...earlier, { id, at: moment.now }];
-  await note({ written, unfinished: null }, covered);
-  // One that cannot be deleted stays in the record, and is tried again with the next backup.
-  for (const old of surplus(written, lastImport?.at ?? 0)) await Promise.allSettled([folder.remove(old.id)]);
+  await updateRecord({ written, unfinished: null }, coverage);
+  // A backup that cannot be deleted stays on record, and is tried again after the next backup.
+  for (const old of backupsToDelete(written, lastImport?.at ?? 0))
+    await Promise.allSettled([folder.remove(old.id)]);
 }
 
-/** Its random ending keeps it from being the name of any other file. With a space, Android would not see a zip. */
+/** The random ending keeps the name unique. It has no spaces, with which Android would not recognise a zip. */
 function fileName({ now, newId }: Moment): string {
   const { hour, minute } = clockInIndia(now);
   const time = String(hour * 100 + minute).padStart(4, '0');
@@ -78,17 +82,18 @@ function fileName({ now, newId }: Moment): string {
 }
 
 /** Unpacks every part and checks it against its checksum. */
-async function readBack(file: ReadableFile, madeAt: number, task: Task) {
+async function verifyBackup(file: ReadableFile, madeAt: number, task: Task) {
   const { contents, readRows } = await openBackup(file);
   if (Date.parse(contents.createdAt) !== madeAt) throw new AppError('backupDamaged');
   await readRows(async () => undefined, task);
 }
 
 /**
- * Each day keeps its latest, so that backing up often does not push out the week. The order is that of
- * writing, since a phone's clock can be anything. The day of an import keeps the data that it replaced too.
+ * The backups to delete. The latest of each day is kept, so that backing up often does not push out the week. On
+ * the day of an import, the last one from before it is kept too. "Latest" goes by the order of writing, since a
+ * phone's clock can be wrong.
  */
-function surplus(written: BackupFolder['written'], importedAt: number) {
+function backupsToDelete(written: BackupFolder['written'], importedAt: number) {
   const slotOf = (at: number) => `${dayInIndia(at)} ${at < importedAt}`;
   const kept = new Map<string, string>();
   for (const { id, at } of [...written].reverse()) {
@@ -98,13 +103,16 @@ function surplus(written: BackupFolder['written'], importedAt: number) {
 }
 
 export interface FoundBackup extends FolderFile {
-  /** Null if only its name says that it is a backup. An import then tells why it cannot be read. */
+  /** Null for an unreadable file that is named like a backup. Importing it then tells the owner what is wrong. */
   madeAt: number | null;
   /** Written by this installation. */
   own: boolean;
 }
 
-/** Newest first. Another's file is judged by its content, so one that was renamed is found too. */
+/**
+ * The backups in a folder, newest first. Files that this installation did not write are opened, so renamed ones
+ * are found.
+ */
 export async function findBackups(database: Database, folder: Folder, task: Task): Promise<FoundBackup[]> {
   const { backupFolder } = await database.read(getSettings);
   const files = (await folder.listZips()).filter(({ name }) => name !== backupFolder?.unfinished);

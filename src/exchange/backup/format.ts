@@ -22,7 +22,7 @@ export const LIMITS: ZipLimits = {
 const numbered = (index: number) => String(index + 1).padStart(5, '0');
 export const chunkName = (table: string, index: number) => `tables/${table}/${numbered(index)}.json`;
 export const imageName = (index: number) => `images/${numbered(index)}.png`;
-/** Tells what is left of a backup from some other zip. */
+/** Tells a backup that has lost its manifest from an unrelated zip. */
 export const looksLikeChunk = (name: string) => /(^|\/)tables\/\w+\/\d{5}\.json$/.test(name);
 
 const count = z.int().nonnegative();
@@ -38,7 +38,7 @@ const contentsSchema = z.object({
 
 export type Contents = z.infer<typeof contentsSchema>;
 
-/** Parsing puts the keys in one order. */
+/** Parsing first puts the keys in a fixed order, so equal contents have equal checksums. */
 const checksumOf = (contents: Contents) => crc32(strToU8(JSON.stringify(contentsSchema.parse(contents))));
 
 export function writeManifest(contents: Contents): string {
@@ -51,7 +51,7 @@ const headSchema = z.looseObject({ format: z.literal(FORMAT) });
 export function readManifest(bytes: Uint8Array): Contents | null {
   const { data: head } = headSchema.safeParse(parseJson(bytes));
   if (!head) return null;
-  // Before anything else is read, because a newer format may differ in all the rest.
+  // The version is checked first, because a newer format may differ in everything else.
   if (Number(head.version) > VERSION || Number(head.schema) > SCHEMA_VERSION)
     throw new AppError('backupNewer');
   const { data: contents } = contentsSchema.safeParse(head);
@@ -72,7 +72,7 @@ export function parseJson(bytes: Uint8Array): unknown {
 
 const PNG_URI = 'data:image/png;base64,';
 
-/** The picture in a stored value, if it is one that `imageUri` gives back to the letter. */
+/** The bytes of a stored PNG data URI. Null for any value that `imageUri` would not rebuild exactly. */
 export function imageIn(value: unknown): Uint8Array | null {
   if (typeof value !== 'string' || !value.startsWith(PNG_URI)) return null;
   const base64 = value.slice(PNG_URI.length);

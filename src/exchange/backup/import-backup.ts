@@ -1,9 +1,14 @@
 import { checkConsistent } from '@/data/backup/checks';
-import { billsMissingFrom, businessesBilledOn, summariseData, openSeriesIn } from '@/data/backup/compare';
-import { billsOnlyKept, carryNumbers, replaceAllData } from '@/data/backup/replace';
+import {
+  billsMissingFrom,
+  businessesWithKnownNumbers,
+  summariseData,
+  openSeriesIn,
+} from '@/data/backup/compare';
+import { billsOnlyInUndoCopy, copyUsedNumbers, replaceAllData } from '@/data/backup/replace';
 import { loadTables } from '@/data/backup/tables';
 import { openDatabase, type Database } from '@/data/db/database';
-import type { DataSummary, LostBills, OpenSeries, UsedNumber } from '@/domain/backup/backup';
+import type { DataSummary, LostBills, OpenSeries, UsedNumber } from '@/domain/backup/restore';
 import { dayInIndia } from '@/domain/base/dates';
 import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
 import { openBackup } from './read-backup';
@@ -15,18 +20,18 @@ export interface CheckedBackup {
   onPhone: DataSummary;
   /** The phone's bills that the file lacks. */
   losses: LostBills;
-  /** Those that an earlier import removed, and that this one does not bring back. */
+  /** The bills that an earlier import removed, and that can no longer be brought back after this one. */
   lostForGood: LostBills | null;
   /** To ask the owner about, since their businesses may have billed on another phone. */
   openSeries: OpenSeries[];
-  /** Wholly or not at all. `used` are the owner's answers. */
+  /** Replaces all data, wholly or not at all. `used` holds the last numbers that the owner gave for `openSeries`. */
   replace(used: UsedNumber[], task: Task): Promise<void>;
 }
 
 export type CheckBackup = (file: ReadableFile, task: Task) => Promise<CheckedBackup>;
 
 /** `check` unpacks a file into a database of its own, once. That database lasts until `work` ends. */
-export function importing<T>(
+export function withBackupImport<T>(
   phone: Database,
   clock: () => number,
   work: (check: CheckBackup) => Promise<T>,
@@ -38,15 +43,17 @@ export function importing<T>(
       const incoming = await openDatabase(scratch);
       await incoming.read((db) => checkConsistent(db, partOf(task, 0.8, 0.95)));
 
-      const known = await phone.read((db) => incoming.read((backup) => businessesBilledOn(db, backup)));
-      await phone.read((db) => incoming.write((tx) => carryNumbers(db, tx)));
+      const known = await phone.read((db) =>
+        incoming.read((backup) => businessesWithKnownNumbers(db, backup)),
+      );
+      await phone.read((db) => incoming.write((tx) => copyUsedNumbers(db, tx)));
       const madeAt = Date.parse(contents.createdAt);
       return {
         madeAt,
         inFile: await incoming.read(summariseData),
         onPhone: await phone.read(summariseData),
         losses: await billsMissingFrom([incoming], phone, partOf(task, 0.95, 0.98)),
-        lostForGood: await billsOnlyKept(phone, incoming, partOf(task, 0.98, 1)),
+        lostForGood: await billsOnlyInUndoCopy(phone, incoming, partOf(task, 0.98, 1)),
         openSeries: await incoming.read((db) =>
           openSeriesIn(db, known, { from: dayInIndia(madeAt), to: dayInIndia(clock()) }),
         ),

@@ -50,7 +50,7 @@ export async function openBackup(file: ReadableFile) {
       for (let at = 0; at < row.length; at++) {
         const value = row[at];
         if (typeof value !== 'object' || value === null) continue;
-        // Each is used once, so that a small file cannot unfold into a huge one.
+        // Each picture may be used only once, so that a small file cannot expand into a huge database.
         const name = String((value as { image?: unknown }).image);
         const image = unusedImages.get(name);
         if (!image) throw invalid(table);
@@ -80,10 +80,10 @@ export async function openBackup(file: ReadableFile) {
   };
 }
 
-/** More than a backup ever has beside it. A zip of some other program's files may have thousands. */
+/** A backup has one manifest, but a zip of some other program's files may have thousands. */
 const MAX_MANIFESTS_TRIED = 20;
 
-/** It is at the top, or in any folder if the backup was unzipped and zipped again. */
+/** The manifest is at the top of the zip, or in a folder if the backup was unzipped and zipped again. */
 async function findManifest(entries: ZipEntry[]) {
   const candidates = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`));
   const hasChunks = entries.some(({ name }) => looksLikeChunk(name));

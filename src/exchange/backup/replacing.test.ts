@@ -6,13 +6,13 @@ import { undoImport } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import { openDatabase } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
-import { lastNumbersForm } from '@/domain/backup/backup';
+import { lastNumbersForm } from '@/domain/backup/restore';
 import { checked, dump, exported, fileOf, newPhone, restore, unwatched } from '@test/support/backups';
 import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
 import { fieldErrors } from '@test/support/refusal';
 import { noonOn, TestShop } from '@test/support/shop';
-import { importing } from './import-backup';
+import { withBackupImport } from './import-backup';
 
 let folder: string;
 beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'restore-'))));
@@ -94,7 +94,7 @@ test('a new phone asks about every series that can have been used since, in the 
   const shop = await TestShop.open({ restartEachApril: true });
   await shop.bill();
   const file = fileOf(await exported(shop.database));
-  const { openSeries } = await importing(
+  const { openSeries } = await withBackupImport(
     await newPhone(),
     () => noonOn('2027-04-01'),
     (check) => check(file, unwatched),

@@ -1,5 +1,5 @@
 import { lastEntryIn } from '@/data/backup/compare';
-import { forgetPhoneSettings } from '@/data/backup/replace';
+import { resetDeviceSettings } from '@/data/backup/replace';
 import { readTables, SCHEMA_VERSION } from '@/data/backup/tables';
 import type { Database } from '@/data/db/database';
 import type { SqlValue } from '@/data/db/driver';
@@ -8,7 +8,7 @@ import type { Task, WriteChunk } from '@/domain/base/long-work';
 import { zipWriter } from '@/exchange/zip/zip-writer';
 import { chunkName, imageIn, imageName, MANIFEST, writeManifest, type Contents } from './format';
 
-/** A chunk is packed in one go, so its size sets the longest pause. */
+/** A chunk is compressed in one go, so its size sets how long the screen can freeze. */
 const CHUNK_CHARACTERS = 128 * 1024;
 
 /** The settings to store once a backup is in the owner's hands. */
@@ -25,12 +25,12 @@ export function writeBackup(
   task: Task,
 ): Promise<BackupCoverage> {
   return database.snapshot(async (copy) => {
-    await forgetPhoneSettings(copy);
+    await resetDeviceSettings(copy);
     const zip = zipWriter(write, now);
     const createdAt = new Date(now).toISOString();
     const contents: Contents = { schema: SCHEMA_VERSION, createdAt, tables: [], images: [] };
 
-    function withImageApart(value: SqlValue) {
+    function extractImage(value: SqlValue) {
       const image = imageIn(value);
       if (!image) return value;
       const name = imageName(contents.images.length);
@@ -48,7 +48,7 @@ export function writeBackup(
       for (let read = 0; read < count;) {
         await task.progress(done / total);
         for (const row of await nextPage()) {
-          lines.push(JSON.stringify(row.map(withImageApart)));
+          lines.push(JSON.stringify(row.map(extractImage)));
           characters += lines.at(-1)!.length;
           done++;
           if (++read < count && characters < CHUNK_CHARACTERS) continue;

@@ -12,7 +12,7 @@ import { gstr1Json } from './gstr1-json';
 import { csvDate, returnMonth } from './portal-values';
 import { FIGURES, registerCsv, turnoverCells } from './register';
 
-/** A quarter's return has the `fp` of its last month, and must not pass for that month's. */
+/** A quarterly return has the same period code (`fp`) as its last month's, so its file name says "quarter". */
 export function gstr1FileName(filing: Filing): string {
   const isQuarter = monthOf(filing.period.from) !== monthOf(filing.period.to);
   return `GSTR1_${filing.gstin}_${returnMonth(filing)}${isQuarter ? '_quarter' : ''}`;
@@ -36,7 +36,10 @@ interface Contents {
   now: number;
 }
 
-/** A register and a GSTR-1 for each return period, and one sheet of turnover. It holds one period at a time. */
+/**
+ * Writes a sales register and a GSTR-1 for each period, and one turnover sheet. Only one period is in memory at
+ * a time.
+ */
 export async function writeAccountantZip(
   db: Db,
   { businessId, filings, now }: Contents,

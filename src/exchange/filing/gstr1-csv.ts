@@ -71,7 +71,7 @@ const hsnRow = (row: GstReturn['hsnB2b'][number]) => ({
   'Cess Amount': rupees(0),
 });
 
-/** By file name. A section with no rows has no file. */
+/** The CSV file of each section of the return. A section with no rows has no file. */
 export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
   const files: Record<string, Fields[]> = {
     b2b: byRate(gst.b2b, (bill) => ({

@@ -5,7 +5,7 @@ import { firstCharacters } from '@/domain/base/text';
 import type { GstReturn } from '@/domain/gst/gst-return';
 import { STATES, type StateCode } from '@/domain/gst/states';
 
-/** A bill or a credit note that a return lists by itself. */
+/** A bill or a credit note that a return lists individually. */
 export type Document = GstReturn['b2b'][number];
 
 const LONGEST_DESCRIPTION = 30;

@@ -33,25 +33,25 @@ const HEADINGS = [
 ];
 
 /** A document's own figures stand on its first row alone, so that every column can be summed. */
-function counting(rows: RegisterRow[]) {
+function withSummableFigures(rows: RegisterRow[]) {
   return rows.map((row, index) => {
     const sign = rulesOf(row).sales;
-    const own = row.status === 'final' && row.id !== rows[index - 1]?.id ? sign : 0;
+    const documentSign = row.status === 'final' && row.id !== rows[index - 1]?.id ? sign : 0;
     const { taxable, ...tax } = addTax(row.status === 'final' ? [row] : []);
     const refund = row.plainRefund ? taxable : 0;
     const figures = {
       ...tax,
       taxable: taxable - refund,
       refund,
-      roundOff: own * row.roundOff,
-      total: own * row.grandTotal,
+      roundOff: documentSign * row.roundOff,
+      total: documentSign * row.grandTotal,
     };
-    return { row, own, figures };
+    return { row, documentSign, figures };
   });
 }
 
 export function registerCsv(rows: RegisterRow[]): string {
-  const lines = counting(rows).map(({ row, figures }): CsvCell[] => [
+  const lines = withSummableFigures(rows).map(({ row, figures }): CsvCell[] => [
     csvDate(row.date),
     row.number,
     rulesOf(row).isReturn ? 'Credit note' : 'Bill',
@@ -70,10 +70,10 @@ export function registerCsv(rows: RegisterRow[]): string {
 
 /** How many bills and notes the register has, and the sum of each of its figures. */
 export function turnoverCells(rows: RegisterRow[]): CsvCell[] {
-  const counted = counting(rows);
+  const counted = withSummableFigures(rows);
   return [
-    counted.filter(({ own }) => own > 0).length,
-    counted.filter(({ own }) => own < 0).length,
+    counted.filter(({ documentSign }) => documentSign > 0).length,
+    counted.filter(({ documentSign }) => documentSign < 0).length,
     ...FIGURE_NAMES.map((name) => csvRupees(sumOf(counted, ({ figures }) => figures[name]))),
   ];
 }

@@ -1,18 +1,18 @@
 import { AppError } from '@/domain/base/errors';
-import { parsePhone, within } from '@/domain/base/fields';
+import { parsePhone, checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey, tidyLine, tidyLines } from '@/domain/base/text';
 import { parseGstin } from '@/domain/gst/gstin';
-import { changedFields, type ListedCustomer } from '@/domain/importing/list-import';
+import { changedFields, type ListedCustomer } from '@/domain/importing/plan-changes';
 import { isSamePerson, nameKey } from '@/domain/parties/customer';
-import { either, headingKey, isAmong } from '@/domain/scanning/price-list-headings';
+import { anyHeading, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
 import {
   hasThreeDecimals,
-  isNoCode,
+  meansEmptyOrZero,
   readAmount,
   readName,
-  saysNothing,
-  wholeDigits,
+  meansEmpty,
+  readLongNumber,
 } from '@/exchange/sheets/cells';
 import type { ListKind, SheetRow } from '@/exchange/sheets/layout';
 import type { Cell } from '@/exchange/sheets/sheet';
@@ -23,32 +23,32 @@ const NUMBER = '( (no|number|num|नंबर|नं))?';
 const BALANCE = '(balance|bal|dues?|outstanding|pending|baki|baaki|बकाया|बाकी|बैलेंस|शेष)';
 const SUM = '( (amount|amt|balance|due|रकम|राशि))?';
 const IN_ALL = '((total|kul|कुल) )?';
-/** What was sold to them, of which some may have been paid. */
-const BILLED = either(
+/** Headings for what was sold to the customer, of which some may have been paid. */
+const BILLED = anyHeading(
   `${IN_ALL}(udhaa?ri?|उधारी?|नामे|debit|dr)${SUM}`,
   '(bill )?(amount|amt)',
   'रकम',
   'राशि',
 );
-const THIS_MONTH = either('(this|current) month( s)?( (bill|amount|amt|total))?', 'इस महीने( का)?( बिल)?');
-const BARE_TOTAL = either('(total|kul|कुल)( (amount|amt|रकम|राशि))?');
-const TOTAL = either(
+const THIS_MONTH = anyHeading('(this|current) month( s)?( (bill|amount|amt|total))?', 'इस महीने( का)?( बिल)?');
+const BARE_TOTAL = anyHeading('(total|kul|कुल)( (amount|amt|रकम|राशि))?');
+const TOTAL = anyHeading(
   BARE_TOTAL.source,
   `${IN_ALL}(bill|billed|sales?|invoiced|बिल|बिक्री)( (amount|amt|value|रकम|राशि))?`,
   '(invoice|order) (amount|amt|value)',
 );
-const RECEIVED = either(`(paid|received)${SUM}`, 'amount (paid|received)');
-/** Taken off what was billed, but never off a resulting balance. */
-const PAID = either(RECEIVED.source, `(credit|cr)${SUM}`);
-/** Either a payment or what is held for them, depending on the other columns. */
-const ADVANCE = either(`(advance|jama|जमा|एडवांस( या जमा)?)${SUM}`);
-/** What is left once every payment is counted. */
-const RESULTING = [
-  either(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
-  either(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
+const RECEIVED = anyHeading(`(paid|received)${SUM}`, 'amount (paid|received)');
+/** Headings for payments. They are subtracted from what was billed, but never from a net balance. */
+const PAID = anyHeading(RECEIVED.source, `(credit|cr)${SUM}`);
+/** Headings that mean either a payment or an advance held for the customer, depending on the other columns. */
+const ADVANCE = anyHeading(`(advance|jama|जमा|एडवांस( या जमा)?)${SUM}`);
+/** Headings for the net balance: what is left once every payment is counted. */
+const NET_BALANCE = [
+  anyHeading(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
+  anyHeading(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
 ];
 const FINAL = /^(closing|current|net) /;
-const EARLIER = either(
+const OPENING_BALANCE = anyHeading(
   `(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`,
 );
 const SIDES = [
@@ -62,9 +62,9 @@ const SIDES = [
 
 const HEADINGS = {
   name: [
-    either(`${PERSON}( का| ka)? (name|naam|नाम)`, `name of (the )?${PERSON}`),
-    either('(full )?name', 'naam', 'नाम'),
-    either(
+    anyHeading(`${PERSON}( का| ka)? (name|naam|नाम)`, `name of (the )?${PERSON}`),
+    anyHeading('(full )?name', 'naam', 'नाम'),
+    anyHeading(
       'customers?',
       'party',
       'client',
@@ -77,9 +77,9 @@ const HEADINGS = {
       'first name',
     ),
   ],
-  surname: [either('last name', 'surname')],
+  surname: [anyHeading('last name', 'surname')],
   group: [
-    either(
+    anyHeading(
       '(party|contact|account) (type|group)',
       '(parent )?group( name)?',
       'under',
@@ -89,29 +89,37 @@ const HEADINGS = {
     ),
   ],
   phone: [
-    either(`(${PERSON} )?(mobile( phone)?|mob|whatsapp|whats app|cell|मोबाइल)${NUMBER}`),
-    either(`(${PERSON} )?(phone|ph|tel|telephone|contact|फोन)${NUMBER}`, 'number', 'नंबर'),
+    anyHeading(`(${PERSON} )?(mobile( phone)?|mob|whatsapp|whats app|cell|मोबाइल)${NUMBER}`),
+    anyHeading(`(${PERSON} )?(phone|ph|tel|telephone|contact|फोन)${NUMBER}`, 'number', 'नंबर'),
   ],
-  gstin: [either(`(${PERSON} )?(gstin|gst|gstin uin|जीएसटी)${NUMBER}`, 'gst identification number( gstin)?')],
-  address: [either(`((${PERSON}|billing) )?address( (address|line))?( ?1)?`, 'पता')],
+  gstin: [
+    anyHeading(`(${PERSON} )?(gstin|gst|gstin uin|जीएसटी)${NUMBER}`, 'gst identification number( gstin)?'),
+  ],
+  address: [anyHeading(`((${PERSON}|billing) )?address( (address|line))?( ?1)?`, 'पता')],
   side: [
-    either(
+    anyHeading(
       '(opening )?balance type',
       ...SIDES.map(([due, advance]) => `${due} (or |या )?${advance}|${advance} (or |या )?${due}`),
     ),
   ],
-  // What they owe today comes before what they owed when the old book was opened.
+  // The opening balance here. What the customer owes today is preferred to the old book's own opening balance.
   opening: [
-    ...RESULTING,
-    EARLIER,
-    either(`((net|total) )?receivables?${SUM}`, 'to (collect|receive)', 'you (will|ll) get', 'lena', 'लेना'),
+    ...NET_BALANCE,
+    OPENING_BALANCE,
+    anyHeading(
+      `((net|total) )?receivables?${SUM}`,
+      'to (collect|receive)',
+      'you (will|ll) get',
+      'lena',
+      'लेना',
+    ),
     BILLED,
     TOTAL,
   ],
   billed: [THIS_MONTH, BILLED, TOTAL],
   advance: [
-    either(`(closing|current) ${BALANCE} (credit|cr)`),
-    either(
+    anyHeading(`(closing|current) ${BALANCE} (credit|cr)`),
+    anyHeading(
       `((opening|op) )?${BALANCE} (credit|cr)`,
       `payables?${SUM}`,
       'to pay',
@@ -132,9 +140,9 @@ const NO_CUSTOMER =
   /^(?!.*customer).*(supplier|vendor|creditor|cash.in.hand|bank (account|od)|(capital|sales|purchase) account|expenses|incomes|duties|assets|liabilities)/;
 const SIGNED = new RegExp(`^(?:(₹|rs\\.?|inr) ?)?([-−(])?(.*?)\\)? ?(?:${OWES}|(${IS_OWED}))?$`);
 
-/** Where the payment is the later column, "Due" may be from before it or after. */
-const mayPrecede = (due: string, paid: string) =>
-  isAmong(RESULTING, due) &&
+/** Whether a heading such as "Due" could be the amount before the payment in a later column, as well as after it. */
+const mayBeBeforePayment = (due: string, paid: string) =>
+  matchesAny(NET_BALANCE, due) &&
   !FINAL.test(due) &&
   (RECEIVED.test(paid) || (ADVANCE.test(paid) && /^(total|kul|कुल) /.test(due)));
 
@@ -142,59 +150,60 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
   headings: HEADINGS,
   // In "Total due, Paid, Balance" only the last is what is left.
   misleading(keys) {
-    const paid = keys.findIndex((key) => isAmong([PAID, ADVANCE], key));
-    const left = paid < 0 ? undefined : keys.slice(paid).find((key) => isAmong(RESULTING, key));
-    const before = keys.slice(0, left ? paid : 0).filter((key) => isAmong(RESULTING, key));
-    return before.filter((key) => key !== left && !FINAL.test(key)).map((key) => either(key));
+    const paid = keys.findIndex((key) => matchesAny([PAID, ADVANCE], key));
+    const left = paid < 0 ? undefined : keys.slice(paid).find((key) => matchesAny(NET_BALANCE, key));
+    const before = keys.slice(0, left ? paid : 0).filter((key) => matchesAny(NET_BALANCE, key));
+    return before.filter((key) => key !== left && !FINAL.test(key)).map((key) => anyHeading(key));
   },
   settle({ opening, advance, billed, surname, ...others }, heading) {
-    // "Opening balance, Debit, Credit" leaves the sum to the reader.
-    const runsOn =
-      EARLIER.test(heading('opening')) &&
+    // With "Opening balance, Debit, Credit" there is no closing balance, so the columns must be added up.
+    const needsAddingUp =
+      OPENING_BALANCE.test(heading('opening')) &&
       billed !== undefined &&
       (advance !== undefined || !/sale|बिक्री/.test(heading('billed')));
     const isGross =
-      isAmong([EARLIER, BILLED, TOTAL], heading('opening')) ||
-      (mayPrecede(heading('opening'), heading('advance')) && advance! > opening!);
+      matchesAny([OPENING_BALANCE, BILLED, TOTAL], heading('opening')) ||
+      (mayBeBeforePayment(heading('opening'), heading('advance')) && advance! > opening!);
     // In "Total, Advance, Balance" the advance has been taken off already.
-    const takenOff = !isGross && isAmong(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
+    const alreadySubtracted =
+      !isGross && matchesAny(billed === undefined ? [PAID] : [PAID, ADVANCE], heading('advance'));
     const onlySales = TOTAL.test(heading('opening')) && advance === undefined;
     return {
       ...others,
-      ...(runsOn && { billed }),
+      ...(needsAddingUp && { billed }),
       ...(surname !== undefined && heading('name') === 'first name' && { surname }),
       ...(opening !== undefined && !onlySales && { opening }),
-      ...(advance !== undefined && !takenOff && { advance }),
+      ...(advance !== undefined && !alreadySubtracted && { advance }),
     };
   },
   isUsable: ({ name }) => name !== undefined,
   unusable: 'sheetNoCustomerColumns',
   reader(column) {
     const threeDecimals = hasThreeDecimals([...column('opening'), ...column('advance')]);
-    const inOneRow = fillOneRow(column('opening'), column('advance'));
+    const someRowHasBoth = anyRowHasBoth(column('opening'), column('advance'));
     const seen = new Map<string, ListedCustomer[]>();
     return (row) => {
       const name = tidyLine([row.read('name', readName), row.read('surname', readName)].join(' '));
       if (!name) throw new AppError('rowNoName');
-      within(MAX_LENGTH.customerName, name);
+      checkLength(MAX_LENGTH.customerName, name);
       row.read('group', (cell) => {
         if (NO_CUSTOMER.test(headingKey(cell))) throw new AppError('rowNotCustomer');
       });
       const given = <T>(role: CustomerRole, parse: (text: string) => T) =>
-        row.read(role, (cell) => (isNoCode(cell) ? null : parse(wholeDigits(cell))));
+        row.read(role, (cell) => (meansEmptyOrZero(cell) ? null : parse(readLongNumber(cell))));
       const customer = {
         row: row.number,
         name,
         phone: given('phone', firstPhone),
         gstin: given('gstin', (text) => (/^(urp|urd|un-?registered)$/i.test(text) ? null : parseGstin(text))),
-        address: given('address', (text) => within(MAX_LENGTH.address, tidyLines(text))),
-        opening: openingBalance(row, threeDecimals, inOneRow),
+        address: given('address', (text) => checkLength(MAX_LENGTH.address, tidyLines(text))),
+        opening: openingBalance(row, threeDecimals, someRowHasBoth),
       };
 
-      const namesakes = seen.get(nameKey(name)) ?? [];
+      const sameNamed = seen.get(nameKey(name)) ?? [];
       const person = ({ phone }: ListedCustomer) => ({ name, phone: phone ?? '' });
-      const earlier = namesakes.find((one) => isSamePerson(person(one), person(customer)));
-      // Even the same amount twice may be two dues, so only a repeat without one is passed over.
+      const earlier = sameNamed.find((one) => isSamePerson(person(one), person(customer)));
+      // Even the same amount twice may be two dues, so a repeated customer is skipped only if the row has no amount.
       if (
         earlier &&
         (customer.opening || changedFields({ ...earlier, row: row.number }, customer).length > 0)
@@ -202,8 +211,8 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
         throw new AppError('rowSameName', { params: { name, row: earlier.row } });
       }
       if (earlier) return null;
-      namesakes.push(customer);
-      seen.set(nameKey(name), namesakes);
+      sameNamed.push(customer);
+      seen.set(nameKey(name), sameNamed);
       return customer;
     };
   },
@@ -212,40 +221,45 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
 const firstPhone = (text: string) => parsePhone(text.split(/[/,;]/)[0]!);
 
 const hasAmount = (cell: Cell = '') => /[1-9१-९]/.test(String(cell));
-const fillOneRow = (dues: Cell[], advances: Cell[]) =>
+const anyRowHasBoth = (dues: Cell[], advances: Cell[]) =>
   dues.some((due, at) => hasAmount(due) && hasAmount(advances[at]));
 
-/** Above zero they owe it. A minus sign, brackets, "Cr" or "To pay" make it an advance. */
+/** Positive when the customer owes it. A minus sign, brackets, "Cr" or "To pay" make it an advance. */
 function openingBalance(
   row: SheetRow<CustomerRole>,
   threeDecimals: boolean,
-  inOneRow: boolean,
+  someRowHasBoth: boolean,
 ): number | null {
   function signed(cell: Cell): number | null {
-    if (saysNothing(cell)) return null;
+    if (meansEmpty(cell)) return null;
     if (/^nil+$/i.test(String(cell))) return 0;
     const [, , minus, figure = '', credit] = SIGNED.exec(searchKey(String(cell).slice(0, 80))) ?? [];
     const paise = readAmount(typeof cell === 'number' ? Math.abs(cell) : figure, threeDecimals);
     return minus || credit ? 0 - paise : paise;
   }
   const [dueHeading, advanceHeading] = [row.heading('opening'), row.heading('advance')];
-  const inDoubt = mayPrecede(dueHeading, advanceHeading);
-  // A resulting balance has one side. An advance in the same row is a payment, which it counts already.
-  const takenOff = inOneRow && !inDoubt && isAmong(RESULTING, dueHeading) && ADVANCE.test(advanceHeading);
-  const [due, advance] = [row.read('opening', signed), takenOff ? null : row.read('advance', signed)];
-  const billed = isAmong([...RESULTING, BILLED, TOTAL], dueHeading) ? null : row.read('billed', signed);
+  const inDoubt = mayBeBeforePayment(dueHeading, advanceHeading);
+  // A net balance is a due or an advance, never both. So an advance beside a due is a payment that is already counted.
+  const alreadySubtracted =
+    someRowHasBoth && !inDoubt && matchesAny(NET_BALANCE, dueHeading) && ADVANCE.test(advanceHeading);
+  const [due, advance] = [
+    row.read('opening', signed),
+    alreadySubtracted ? null : row.read('advance', signed),
+  ];
+  const billed = matchesAny([...NET_BALANCE, BILLED, TOTAL], dueHeading) ? null : row.read('billed', signed);
   if (due === null && advance === null && billed === null) return null;
   if (due && billed && BARE_TOTAL.test(row.heading('billed'))) throw new AppError('rowTotalUnclear');
-  if (inDoubt && advance && (inOneRow || RECEIVED.test(advanceHeading))) throw new AppError('rowPaidUnclear');
-  // A column headed only "Type" can hold the side too. "Credit" there is a kind of customer.
+  if (inDoubt && advance && (someRowHasBoth || RECEIVED.test(advanceHeading)))
+    throw new AppError('rowPaidUnclear');
+  // A column headed only "Type" may say due or advance too. But "Credit" there means a customer who buys on credit.
   const typed = row.read(
     'group',
-    (cell) => headingKey(cell) !== 'credit' && either(IS_OWED).test(headingKey(cell)),
+    (cell) => headingKey(cell) !== 'credit' && anyHeading(IS_OWED).test(headingKey(cell)),
   );
   const isAdvance = row.read('side', (cell) => {
     const side = searchKey(String(cell));
-    if (either(IS_OWED, 'c').test(side)) return true;
-    if (either(OWES, 'd').test(side) || saysNothing(cell)) return false;
+    if (anyHeading(IS_OWED, 'c').test(side)) return true;
+    if (anyHeading(OWES, 'd').test(side) || meansEmpty(cell)) return false;
     throw new AppError('rowNotSide');
   });
   return (

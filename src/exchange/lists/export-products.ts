@@ -14,7 +14,7 @@ const HEADINGS = [
   'Status',
 ];
 
-/** The code is only a count, which keeps two products of one name apart when the file comes back. */
+/** The item code is just the row's number. It keeps two products of one name apart when the file is imported again. */
 export function productsCsv(products: readonly Product[]): string {
   const rows = products.map((product, index) => [
     index + 1,

@@ -1,8 +1,8 @@
-// A product's GST rate, from columns that may hold it whole, in halves or in rupees.
+// Reads a product's GST rate from columns that may hold the full rate, its CGST and SGST halves, or the tax in rupees.
 import { HUNDRED_PERCENT, RUPEE, scale } from '@/domain/base/amounts';
 import { AppError, attempt } from '@/domain/base/errors';
 import { GST_RATES } from '@/domain/gst/tax';
-import { amountIfAny, readGstRate } from '@/exchange/sheets/cells';
+import { tryReadAmount, readGstRate } from '@/exchange/sheets/cells';
 import type { SheetRow } from '@/exchange/sheets/layout';
 import type { Cell } from '@/exchange/sheets/sheet';
 import type { ProductRole } from './product-headings';
@@ -12,7 +12,7 @@ type Column = (role: ProductRole) => Cell[];
 
 interface Gst {
   gstBp: number | null;
-  /** The row's total shows that it comes on top of the price. */
+  /** The row's total shows that the GST comes on top of the price. */
   isExtra: boolean;
 }
 
@@ -40,13 +40,13 @@ function writtenRate(row: Row, inRupees: Set<ProductRole>): number | null {
     });
   const halves = [rate('cgst'), rate('sgst')];
   const whole = rate('gst');
-  // A sheet with all three columns has zeros on the side that does not apply.
+  // A sheet with IGST, CGST and SGST columns has zeros in those that do not apply.
   const rates = [whole || null, ...(halves.some(Boolean) ? halves : [])].filter((one) => one !== null);
   if (new Set(rates).size > 1) throw new AppError('rowRatesDiffer');
   return rates[0] ?? whole ?? halves[0] ?? halves[1] ?? null;
 }
 
-/** Whether a column headed only "GST" has the tax in rupees. The few that equal a rate would pass for one. */
+/** Whether a column headed only "GST" has the tax in rupees. An amount such as 18 would otherwise be read as a rate. */
 function holdsTaxAmounts(column: Cell[], share: number): boolean {
   const figures = [...new Set(column)].filter((cell) => /^[\d.,]+$/.test(String(cell)));
   const others = figures.filter((cell) => attempt(() => readGstRate(cell, share)) instanceof AppError);
@@ -54,10 +54,13 @@ function holdsTaxAmounts(column: Cell[], share: number): boolean {
   return others.length >= 3 && column.filter((cell) => isOther.has(cell)).length * 2 > column.length;
 }
 
-/** The tax of a row's `SUMMED` cells, taken as rupees. It has a rate if it and some whole quantity make the total. */
+/**
+ * Reads a row's `SUMMED` cells as rupees. It gives a rate too if the tax plus a whole number of items makes the
+ * total.
+ */
 function addedTax(cells: Cell[]): { paise: number; gstBp?: number } | null {
   const [price = 0, gst = 0, cgst = 0, sgst = 0, total = 0] = cells.map(
-    (cell) => amountIfAny(cell, true) ?? 0,
+    (cell) => tryReadAmount(cell, true) ?? 0,
   );
   const paise = cgst + sgst || gst;
   if (!paise) return null;
@@ -72,10 +75,10 @@ function addedTax(cells: Cell[]): { paise: number; gstBp?: number } | null {
 
 function totalsAddTax(column: Column): boolean {
   const columns = SUMMED.map(column);
-  const telling = Array.from({ length: SAMPLED_ROWS }, (_, at) =>
+  const evidence = Array.from({ length: SAMPLED_ROWS }, (_, at) =>
     addedTax(columns.map((cells) => cells[at] ?? '')),
   )
-    // On ₹100 the rupees and the percentage are the same figure.
+    // Rows priced at ₹100 prove nothing: there the tax in rupees and the percentage are the same figure.
     .filter((tax) => tax && tax.paise !== tax.gstBp);
-  return telling.filter((tax) => tax?.gstBp).length * 2 > telling.length;
+  return evidence.filter((tax) => tax?.gstBp).length * 2 > evidence.length;
 }

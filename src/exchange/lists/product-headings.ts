@@ -1,10 +1,10 @@
-// Headings as `headingKey` gives them.
+// The headings of a product list's columns, in the form that `headingKey` gives.
 import {
   COST_HEADING,
-  either,
-  isAmong,
+  anyHeading,
+  matchesAny,
   isNeverSelling,
-  mentioning,
+  headingContaining,
   MRP_HEADINGS,
   PRICE,
   SELLING,
@@ -13,97 +13,108 @@ import {
   WITH,
 } from '@/domain/scanning/price-list-headings';
 
-const THING =
+const PRODUCT =
   '(items?|products?|goods|articles?|services?|dish|menu item|stock item|material|saman|samaan|maal)';
-const VASTU = '(सामान|वस्तु|उत्पाद|आइटम|प्रोडक्ट|माल|चीज|मद)';
+const PRODUCT_IN_HINDI = '(सामान|वस्तु|उत्पाद|आइटम|प्रोडक्ट|माल|चीज|मद)';
 const RATE = '( (rate|slab|percent|percentage|pct|per|की दर|दर|रेट|प्रतिशत))?( in)?( %)?';
 
 export const PRODUCT_HEADINGS = {
   name: [
-    either(
-      `${THING} ?(service )?name`,
-      `name of (the )?${THING}`,
-      `${VASTU}( का| की)? नाम`,
-      `${THING}( ka)? naam`,
+    anyHeading(
+      `${PRODUCT} ?(service )?name`,
+      `name of (the )?${PRODUCT}`,
+      `${PRODUCT_IN_HINDI}( का| की)? नाम`,
+      `${PRODUCT}( ka)? naam`,
     ),
-    either('name', 'naam', 'नाम', 'नाव', 'name नाम', 'नाम name'),
-    either(
-      `${THING}( service| ${VASTU})?`,
-      `${VASTU}( ${THING})?`,
-      `(${THING} )?title`,
+    anyHeading('name', 'naam', 'नाम', 'नाव', 'name नाम', 'नाम name'),
+    anyHeading(
+      `${PRODUCT}( service| ${PRODUCT_IN_HINDI})?`,
+      `${PRODUCT_IN_HINDI}( ${PRODUCT})?`,
+      `(${PRODUCT} )?title`,
       'particulars?',
       'menu',
     ),
-    either(`(${THING} )?(description|desc|details)( of ${THING})?`, 'विवरण'),
+    anyHeading(`(${PRODUCT} )?(description|desc|details)( of ${PRODUCT})?`, 'विवरण'),
   ],
   price: SELLING_HEADINGS,
-  /** Beside a price, it takes that one's place in the rows of sizes. */
-  variantPrice: [either('(variation|variant) price')],
-  /** Beside a sale price that is filled in only during an offer. */
-  regularPrice: [either('regular price')],
+  /** Replaces the price in the rows that are a product's variants. */
+  variantPrice: [anyHeading('(variation|variant) price')],
+  /** The usual price, in files whose sale price is filled in only during an offer. */
+  regularPrice: [anyHeading('regular price')],
   mrp: MRP_HEADINGS,
   gst: [
-    either(
+    anyHeading(
       `((sales?|output|total|applicable) )?${TAX}(?=.)${RATE}`,
       `(% |rate of )${TAX}`,
       `intra state tax rate( %)?`,
     ),
-    either(`((sales?|output|total|applicable) )?${TAX}`, `(igst|integrated tax|inter state tax)${RATE}`),
-    either(`(intra state )?${TAX} (name|group|category|class|code)`),
+    anyHeading(`((sales?|output|total|applicable) )?${TAX}`, `(igst|integrated tax|inter state tax)${RATE}`),
+    anyHeading(`(intra state )?${TAX} (name|group|category|class|code)`),
   ],
-  cgst: [either(`(cgst|central tax|सीजीएसटी)${RATE}`)],
-  sgst: [either(`(sgst|utgst|sgst utgst|state (ut )?tax|एसजीएसटी)${RATE}`)],
+  cgst: [anyHeading(`(cgst|central tax|सीजीएसटी)${RATE}`)],
+  sgst: [anyHeading(`(sgst|utgst|sgst utgst|state (ut )?tax|एसजीएसटी)${RATE}`)],
   inclusive: [
-    either(
+    anyHeading(
       `(is )?((sales?|selling) )?(prices? )?(${TAX} ${WITH}( ${WITH})?( in price)?|${WITH}( of)?( ${TAX})?)( y n| yes no)?`,
       `(${SELLING} )?(${PRICE} )?${TAX} (type|mode)`,
       `(${SELLING} )?${PRICE} includes ${TAX}`,
       `(${PRICE} में )?${TAX} (सहित|शामिल)( है)?`,
     ),
   ],
-  hsn: [either('(item )?(hsn|sac|एच ?एस ?एन)( (or )?sac)?( ?(code|no|number|कोड))?')],
+  hsn: [anyHeading('(item )?(hsn|sac|एच ?एस ?एन)( (or )?sac)?( ?(code|no|number|कोड))?')],
   unit: [
-    either(
+    anyHeading(
       '((base|primary|usage|sales?|selling|measuring) )?units?( x| name| type| of measure(ment)?)?',
       'uom',
       'uqc',
     ),
-    either('इकाई', 'यूनिट', 'per'),
+    anyHeading('इकाई', 'यूनिट', 'per'),
   ],
   barcode: [
-    either(
+    anyHeading(
       '((item|product|variant) )?(bar ?code|ean( ?13)?|upc|gtin)( (no|number|code))?',
       'बारकोड',
       'gtin upc ean or isbn',
     ),
   ],
   variant: [
-    either('option ?1 value', 'variants?( name)?', 'variation( name)?'),
-    either('size( or variant)?', 'pack(ing| size)?', '(net )?(weight|wt)', 'साइज( या किस्म)?', 'पैकिंग', 'वजन'),
+    anyHeading('option ?1 value', 'variants?( name)?', 'variation( name)?'),
+    anyHeading(
+      'size( or variant)?',
+      'pack(ing| size)?',
+      '(net )?(weight|wt)',
+      'साइज( या किस्म)?',
+      'पैकिंग',
+      'वजन',
+    ),
   ],
-  variant2: [either('option ?2 value', 'colou?r', 'रंग')],
-  variant3: [either('option ?3 value')],
-  /** Tells two products of one name apart, and then goes before it. */
-  brand: [either('brand( name)?', 'ब्रांड'), either('(company|manufacturer)( name)?', 'make', 'mfr', 'कंपनी')],
+  variant2: [anyHeading('option ?2 value', 'colou?r', 'रंग')],
+  variant3: [anyHeading('option ?3 value')],
+  /** Goes before the name where two brands have a product of the same name. */
+  brand: [
+    anyHeading('brand( name)?', 'ब्रांड'),
+    anyHeading('(company|manufacturer)( name)?', 'make', 'mfr', 'कंपनी'),
+  ],
   /** Shows whether the GST is in rupees. */
-  total: [either('(total|net|gross|final) (amount|amt|value)', 'total', 'amount', 'कुल( रकम| राशि)?')],
-  /** Shared by the variants of one product, of which only the first has the name. */
-  handle: [either('handle')],
+  total: [anyHeading('(total|net|gross|final) (amount|amt|value)', 'total', 'amount', 'कुल( रकम| राशि)?')],
+  /** A web shop's key for a product. Its variants share it, and only the first has the name. */
+  handle: [anyHeading('handle')],
   /** Tells two products of one name apart. */
-  code: [either('(item|product) (code|id)', '(variant )?sku', 'code')],
-  status: [either('status')],
+  code: [anyHeading('(item|product) (code|id)', '(variant )?sku', 'code')],
+  status: [anyHeading('status')],
 };
 
 export type ProductRole = keyof typeof PRODUCT_HEADINGS;
 
 const KNOWN = Object.values(PRODUCT_HEADINGS).flat();
-const LIKE_A_PRICE = mentioning(`${PRICE}\\d?`, 'sp|offer|selling', `${SELLING} amount`);
-const STOCK_VALUE = mentioning('(stock|closing|inventory) (value|amount)', 'valuation');
-const STOCK_MOVEMENT = either('closing|balance', 'शेष');
-const BARE_RATE = either('rate', 'रेट', 'दर');
-const BARE_SALE = either('sale', 'बिक्री');
+const LIKE_A_PRICE = headingContaining(`${PRICE}\\d?`, 'sp|offer|selling', `${SELLING} amount`);
+const STOCK_VALUE = headingContaining('(stock|closing|inventory) (value|amount)', 'valuation');
+const STOCK_MOVEMENT = anyHeading('closing|balance', 'शेष');
+const BARE_RATE = anyHeading('rate', 'रेट', 'दर');
+const BARE_SALE = anyHeading('sale', 'बिक्री');
 
-const maySell = (key: string) => LIKE_A_PRICE.test(key) && !isNeverSelling(key) && !isAmong(KNOWN, key);
+const mayBeSellingPrice = (key: string) =>
+  LIKE_A_PRICE.test(key) && !isNeverSelling(key) && !matchesAny(KNOWN, key);
 
 export function misleadingHeadings(keys: string[]): RegExp[] {
   const has = (pattern: RegExp) => keys.some((key) => pattern.test(key));
@@ -113,7 +124,7 @@ export function misleadingHeadings(keys: string[]): RegExp[] {
     // In a stock register, Sale is how many were sold.
     ...(has(STOCK_MOVEMENT) ? [BARE_SALE] : []),
   ];
-  const hasPrice = keys.some((key) => isAmong(SELLING_HEADINGS, key) && !isAmong(noPrices, key));
+  const hasPrice = keys.some((key) => matchesAny(SELLING_HEADINGS, key) && !matchesAny(noPrices, key));
   // The MRP must not win only because the selling price has an unknown heading.
-  return !hasPrice && keys.some(maySell) ? [...noPrices, ...MRP_HEADINGS] : noPrices;
+  return !hasPrice && keys.some(mayBeSellingPrice) ? [...noPrices, ...MRP_HEADINGS] : noPrices;
 }

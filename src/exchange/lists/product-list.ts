@@ -1,10 +1,10 @@
 import { AppError } from '@/domain/base/errors';
-import { changedFields, type ListedProduct } from '@/domain/importing/list-import';
-import { isEan, spellingsOf } from '@/domain/products/barcode';
+import { changedFields, type ListedProduct } from '@/domain/importing/plan-changes';
+import { isEan, equivalentBarcodes } from '@/domain/products/barcode';
 import { productKey } from '@/domain/products/product';
-import { basisIn, type Basis } from '@/domain/scanning/price-list-headings';
+import { priceBasisIn, type PriceBasis } from '@/domain/scanning/price-list-headings';
 import {
-  amountIfAny,
+  tryReadAmount,
   hasThreeDecimals,
   readAmount,
   readBarcode,
@@ -12,7 +12,7 @@ import {
   readInclusive,
   readUnit,
   saysInclusive,
-  saysNothing,
+  meansEmpty,
   splitUnit,
   unformatted,
 } from '@/exchange/sheets/cells';
@@ -35,11 +35,11 @@ export const productList: ListKind<ProductRole, ListedProduct> = {
   reader(column) {
     const inThousandths = new Set(PRICES.filter((role) => hasThreeDecimals(column(role))));
     const [readFullName, readGst] = [nameReader(column), gstReader(column)];
-    const isFirst = firstOfItsKind();
+    const isFirst = newDuplicateCheck();
     return (row) => {
-      if (isFurtherPicture(row)) return null;
+      if (isExtraPictureRow(row)) return null;
       const price = sellingPrice(row, inThousandths);
-      const basis = basisIn(price ? row.heading(price.role) : '');
+      const basis = priceBasisIn(price ? row.heading(price.role) : '');
       const name = readFullName(row, price?.unit ? undefined : basis.size);
       if (!price) throw new AppError('rowNoPrice', { params: { name } });
       const { gstBp, isExtra } = readGst(row);
@@ -49,7 +49,7 @@ export const productList: ListKind<ProductRole, ListedProduct> = {
         name,
         pricePaise: price.paise,
         mrpPaise:
-          row.read('mrp', (cell) => amountIfAny(splitUnit(cell)[0], inThousandths.has('mrp'))) || null,
+          row.read('mrp', (cell) => tryReadAmount(splitUnit(cell)[0], inThousandths.has('mrp'))) || null,
         gstBp,
         hsn: row.read('hsn', readHsn),
         inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
@@ -66,7 +66,7 @@ function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
   let free = null;
   for (const role of PRICES) {
     const price = row.read(role, (cell) => {
-      if (saysNothing(cell)) return null;
+      if (meansEmpty(cell)) return null;
       const [figure, unit] = splitUnit(cell);
       return { role, paise: readAmount(figure, inThousandths.has(role)), unit: unit && readUnit(unit) };
     });
@@ -77,34 +77,37 @@ function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
   return free;
 }
 
-/** What has its size in its name is sold by the piece. */
-function unitSold(row: Row, basis: Basis): string | null {
+/** A product that has its pack size in its name is sold by the piece. */
+function unitSold(row: Row, basis: PriceBasis): string | null {
   const written = basis.size || packSize(row) ? null : row.read('unit', readUnit);
   return written ?? readUnit(basis.unit ?? '');
 }
 
 /** A web shop gives each further picture of a product a row with only its handle. */
-const isFurtherPicture = (row: Row): boolean =>
+const isExtraPictureRow = (row: Row): boolean =>
   row.read('handle', String) !== null &&
   (['name', 'variant', 'code', ...PRICES] as const).every((role) => row.read(role, String) === null);
 
 function isInclusive(row: Row, pricePaise: number): boolean | null {
   const heading = row.heading('inclusive');
   function read(cell: Cell) {
-    // "Price with tax" can also head a second price, and the one that was taken is then of the other kind.
-    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && amountIfAny(cell, false);
+    // "Price with tax" may head a second price and not a Yes or No. Comparing the two prices then tells which includes
+    // GST.
+    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && tryReadAmount(cell, false);
     if (typeof other !== 'number') return readInclusive(cell, heading);
     return other === pricePaise ? saysInclusive(heading) : other < pricePaise;
   }
   return row.read('inclusive', read) ?? saysInclusive(row.heading('price')) ?? row.read('gst', saysInclusive);
 }
 
-/** False for a row that only repeats an earlier one. One that contradicts it is a problem. */
-function firstOfItsKind() {
+/** Makes a check that is false for a row that repeats an earlier one, and throws for a row that contradicts one. */
+function newDuplicateCheck() {
   const seen = new Map<string, ListedProduct>();
   return (product: ListedProduct, code: string | null): boolean => {
     const { name, unit, barcode, row, mrpPaise } = product;
-    const key = barcode ? spellingsOf(barcode).sort()[0]! : JSON.stringify([productKey(name), unit, code]);
+    const key = barcode
+      ? equivalentBarcodes(barcode).sort()[0]!
+      : JSON.stringify([productKey(name), unit, code]);
     const earlier = seen.get(key);
     if (!earlier) seen.set(key, product);
     else if (changedFields({ ...earlier, row, mrpPaise }, product).length > 0) {

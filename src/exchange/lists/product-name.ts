@@ -1,29 +1,34 @@
 // A product's whole name, from the columns of its name, brand, variants and size.
 import { AppError } from '@/domain/base/errors';
-import { within } from '@/domain/base/fields';
+import { checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { productKey } from '@/domain/products/product';
 import { measureOf } from '@/domain/products/units';
-import { isNoCode, readName } from '@/exchange/sheets/cells';
+import { meansEmptyOrZero, readName } from '@/exchange/sheets/cells';
 import type { SheetRow } from '@/exchange/sheets/layout';
 import type { Cell } from '@/exchange/sheets/sheet';
 import type { ProductRole } from './product-headings';
 
 type Row = SheetRow<ProductRole>;
 
-const NO_WORDS = /^(default title|generic|unbranded|no brand)$/i;
+const PLACEHOLDER = /^(default title|generic|unbranded|no brand)$/i;
 
 const wordsOf = (row: Row, role: ProductRole) =>
-  row.read(role, (cell) => (isNoCode(cell) || NO_WORDS.test(String(cell)) ? null : readName(cell)));
+  row.read(role, (cell) =>
+    meansEmptyOrZero(cell) || PLACEHOLDER.test(String(cell)) ? null : readName(cell),
+  );
 
-/** Beside a size of 5, KG measures the pack, and is not what the price is for. Wire of size 1.5 is sold by the metre. */
+/**
+ * "5 KG" for size 5 and unit KG: a weight or volume describes the pack. Other units do not: size 1.5 wire is
+ * sold by the metre.
+ */
 export function packSize(row: Row): string | null {
   const [size, unit] = [wordsOf(row, 'variant'), row.read('unit', String)];
   const fillsPack = ['g', 'ml'].includes(measureOf(unit ?? '')?.small ?? '');
   return size && fillsPack && /^[\d०-९.,/½¼]+$/.test(size) ? `${size} ${unit}` : null;
 }
 
-/** The reader takes the size that the price's heading gives, if any. */
+/** Makes a reader of names. Its `size` is the pack size in the price's heading, if there is one. */
 export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, size?: string) => string {
   const nameByHandle = new Map<string, string>();
   const shared = namesOfSeveralBrands(column('name'), column('brand'));
@@ -39,7 +44,10 @@ export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, si
       wordsOf(row, 'variant3'),
       size,
     ].filter((variant) => variant && !endsWithSize(name, variant));
-    return within(MAX_LENGTH.itemName, variants.length > 0 ? `${branded} (${variants.join(', ')})` : branded);
+    return checkLength(
+      MAX_LENGTH.itemName,
+      variants.length > 0 ? `${branded} (${variants.join(', ')})` : branded,
+    );
   };
 }
 

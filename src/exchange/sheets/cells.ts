@@ -1,6 +1,6 @@
-// A cell's value, however people and other apps spell it.
+// Reads a cell's value, however people and other apps spell it.
 import { AppError, attempt } from '@/domain/base/errors';
-import { within } from '@/domain/base/fields';
+import { checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { latinDigits, searchKey, tidyLine } from '@/domain/base/text';
 import { parseAmount } from '@/domain/base/typed-numbers';
@@ -14,11 +14,11 @@ const LONGEST_FIGURE = 80;
 const keyOf = (cell: Cell) => searchKey(String(cell).slice(0, LONGEST_FIGURE));
 
 /** What people put in a cell to say that it is empty. */
-export const saysNothing = (cell: Cell): boolean =>
+export const meansEmpty = (cell: Cell): boolean =>
   /^(\p{Pd}*|n\.?\/?a\.?|[<-]*none[->]*|null|select|not applicable)$/u.test(keyOf(cell));
 
-/** In a column of codes or phone numbers, so does a zero. */
-export const isNoCode = (cell: Cell): boolean => saysNothing(cell) || /^0+$/.test(keyOf(cell));
+/** Whether a cell of codes or phone numbers is empty. There a zero means "none" too. */
+export const meansEmptyOrZero = (cell: Cell): boolean => meansEmpty(cell) || /^0+$/.test(keyOf(cell));
 
 export function readName(cell: Cell): string {
   const name = tidyLine(String(cell));
@@ -30,7 +30,7 @@ export function readName(cell: Cell): string {
 const CURRENCY = '₹|rs\\.?|inr|rupees?|रु\\.?|रू\\.?|रुपये|रुपए|रुपया';
 const AROUND_FIGURE = new RegExp(`^(${CURRENCY})[ :]*|\\s*(${CURRENCY})?\\s*(/[-=]?)?( only)?$`, 'g');
 
-/** Digits and their separators. A space only ever groups digits. */
+/** The digits and separators of an amount, without its currency or the spaces that group its digits. */
 function figureOf(cell: Cell): string {
   return keyOf(cell)
     .replace(AROUND_FIGURE, '')
@@ -39,7 +39,10 @@ function figureOf(cell: Cell): string {
 
 const MAY_BE_GROUPED = /^[1-9]\d{0,2}\.\d{3}$/;
 
-/** Some apps give every amount three decimals, which one amount such as 1250.000 proves. */
+/**
+ * Whether a column gives every amount three decimals. 1.250 could mean 1,250, but one amount such as 1250.000
+ * settles it.
+ */
 export function hasThreeDecimals(column: Cell[]): boolean {
   const filled = column.filter((cell) => cell !== '');
   return (
@@ -64,8 +67,8 @@ export function readAmount(cell: Cell, threeDecimals: boolean): number {
   return parseAmount(toPaisa) + (nextDigit >= '5' ? 1 : 0);
 }
 
-/** For a figure that only helps to read another, and so is never a row's problem. */
-export function amountIfAny(cell: Cell, threeDecimals: boolean): number | null {
+/** Like `readAmount`, but null where that would throw. For figures that only help to interpret another. */
+export function tryReadAmount(cell: Cell, threeDecimals: boolean): number | null {
   const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(cell, threeDecimals));
   return typeof paise === 'number' ? paise : null;
 }
@@ -88,16 +91,17 @@ const NO_TAX =
 /** In basis points. `share` is 2 for a column of CGST or SGST, which holds half the rate. */
 export function readGstRate(cell: Cell, share = 1): number | null {
   const text = keyOf(cell);
-  if (saysNothing(cell)) return null;
+  if (meansEmpty(cell)) return null;
   if (NO_TAX.test(text)) return 0;
   const [first = NaN, ...rest] = (text.match(/\d+([.,]\d+)?|\.\d+/g) ?? []).map((part) =>
     Number(part.replace(',', '.')),
   );
-  // "18% (9 + 9)" restates the rate, and "CGST 9% + SGST 9%" splits it.
+  // "18% (9 + 9)" gives the full rate first, whereas "CGST 9% + SGST 9%" gives its halves.
   const restated = rest.length === 2 && rest.every((half) => half * 2 === first);
   const isHalf = rest.length === 1 ? rest[0] === first : rest.length === 0 && /\b(c|s|ut)gst/.test(text);
   const percent = first * (isHalf ? 2 : share);
-  // A cell in Excel's percent format holds 0.18. No such fraction is also a rate.
+  // A cell in Excel's percent format holds 0.18 for 18%. No such fraction is also a GST rate, so both readings are
+  // tried.
   const readings = /^[\d.,]+$/.test(text) ? [percent * 100, percent * 10_000] : [percent * 100];
   const rate = GST_RATES.find((known) => readings.some((reading) => Math.abs(reading - known) < 1e-6));
   const plain = (rest.length === 0 || restated || isHalf) && !/^-|cess|₹|\brs\b/.test(text);
@@ -107,7 +111,7 @@ export function readGstRate(cell: Cell, share = 1): number | null {
 
 export function readHsn(cell: Cell): string | null {
   const code = keyOf(cell).replace(/^'|^(hsn|sac)\W*|\.0$|,(?=(\d\d,)*\d{3}\b)/g, '');
-  if (isNoCode(code)) return null;
+  if (meansEmptyOrZero(code)) return null;
   // As a number, 0902.10 has become 902.1.
   if (code.includes('.') && !/^\d{4}(\.\d\d){1,2}$/.test(code)) throw new AppError('hsnInvalid');
   return parseHsn(/^[1-9](\d\d){1,3}$/.test(code) ? `0${code}` : code);
@@ -120,21 +124,21 @@ export const unformatted = (cell: Cell): string =>
   );
 
 /** Excel shows a long number as 8.90103E+12, and saves just that in a CSV. */
-export function wholeDigits(cell: Cell): string {
+export function readLongNumber(cell: Cell): string {
   const text = unformatted(cell);
   if (/^\d([.,]\d+)?e\+\d\d$/i.test(text)) throw new AppError('rowDigitsLost');
   return text;
 }
 
 export const readBarcode = (cell: Cell): string | null =>
-  isNoCode(cell) ? null : parseBarcode(wholeDigits(cell));
+  meansEmptyOrZero(cell) ? null : parseBarcode(readLongNumber(cell));
 
-/** Too long for a bill, "KILOGRAMS (KGS)" and "SQF-SQUARE FEET" give their short form. */
+/** A unit that is too long for a bill, such as "KILOGRAMS (KGS)" or "SQF-SQUARE FEET", is cut to its short form. */
 export function readUnit(cell: Cell): string | null {
   const unit = tidyLine(String(cell));
-  if (saysNothing(unit)) return null;
+  if (meansEmpty(unit)) return null;
   const short = unit.length > MAX_LENGTH.unit && /\((\w+)\)$|^(\w{3}) ?-/.exec(unit.slice(0, LONGEST_FIGURE));
-  return within(MAX_LENGTH.unit, (short && (short[1] ?? short[2])) || unit);
+  return checkLength(MAX_LENGTH.unit, (short && (short[1] ?? short[2])) || unit);
 }
 
 /** Whether words such as "incl. GST" or "without tax" say that a price includes GST. */
@@ -147,7 +151,7 @@ export function saysInclusive(words: Cell): boolean | null {
 
 export function readInclusive(cell: Cell, heading: string): boolean | null {
   const text = keyOf(cell);
-  if (saysNothing(cell)) return null;
+  if (meansEmpty(cell)) return null;
   const yesMeans = saysInclusive(heading) ?? true;
   if (/^(y|yes|true|1|हाँ|हां|हा)$/.test(text)) return yesMeans;
   if (/^(n|no|false|0|नहीं|नही|ना)$/.test(text)) return !yesMeans;

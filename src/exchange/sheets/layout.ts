@@ -1,6 +1,6 @@
 // Which row of a sheet has the headings, and what each column means.
 import type { ErrorCode } from '@/domain/base/errors';
-import { either, headingKey, isAmong } from '@/domain/scanning/price-list-headings';
+import { anyHeading, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
 import { HEADING_ROWS, MAX_COLUMNS, type Cell } from './sheet';
 
 export type Columns<Role extends string> = Partial<Record<Role, number>>;
@@ -8,31 +8,37 @@ export type Columns<Role extends string> = Partial<Record<Role, number>>;
 export interface Layout<Role extends string> {
   /** Counted from 0, or -1 where no row has headings that are known. */
   headingRow: number;
-  /** Where they take several rows, these are joined, and `headingRow` is the last. */
+  /** Headings that take several rows are joined, and `headingRow` is then the last of those rows. */
   headings: Cell[];
   columns: Columns<Role>;
 }
 
 export interface SheetRow<Role extends string> {
   number: number;
-  /** Null for an empty cell, or a column that the sheet lacks. A refusal by `parse` names the cell. */
+  /**
+   * Null for an empty cell, or a column that the sheet lacks. If `parse` throws, the row's problem quotes this
+   * cell.
+   */
   read<T>(role: Role, parse: (cell: Cell) => T): T | null;
-  /** As `headingKey` gives it. */
+  /** The column's heading, in the form that `headingKey` gives. */
   heading(role: Role): string;
 }
 
-/** What sets a list of products apart from one of customers. */
+/** How to read one kind of list: products or customers. A role is what a column means, such as `name` or `price`. */
 export interface ListKind<Role extends string, Entry> {
-  /** For each role the headings that mean it, the surest first. Earlier roles take their column first. */
+  /** For each role the headings that mean it, the most reliable first. Earlier roles take their column first. */
   headings: Record<Role, RegExp[]>;
-  /** Headings that, among these, do not mean what they do alone. */
+  /** The headings to ignore in a sheet with these `keys`, because the other headings change their meaning. */
   misleading?(keys: string[]): RegExp[];
-  /** Drops a column whose meaning another one changes. */
+  /** Adjusts the matched columns, dropping any whose meaning another column changes. */
   settle?(columns: Columns<Role>, heading: (role: Role) => string): Columns<Role>;
   isUsable(columns: Columns<Role>): boolean;
-  /** What to say when it is not. */
+  /** The error for a sheet whose columns are not usable. */
   unusable: ErrorCode;
-  /** Starts on a sheet, and may look down a column first. The reader that it gives throws at a row with a problem. */
+  /**
+   * Makes the reader of a sheet's rows, and may inspect whole columns first. The reader throws for a row with a
+   * problem.
+   */
   reader(column: (role: Role) => Cell[]): (row: SheetRow<Role>) => Entry | null;
 }
 
@@ -41,8 +47,11 @@ export type ListHeadings<Role extends string> = Pick<
   'headings' | 'misleading' | 'settle' | 'isUsable'
 >;
 
-/** Where two columns have the same heading for one of these, the owner chooses, and no later one stands in. */
-const NEVER_GUESSED = ['name', 'price', 'mrp'];
+/**
+ * If two columns have the same heading for one of these roles, it and those after it here are left for the owner
+ * to choose.
+ */
+const ROLES_NEVER_GUESSED = ['name', 'price', 'mrp'];
 
 export const headingKeys = (cells: Cell[]): string[] => cells.slice(0, MAX_COLUMNS).map(headingKey);
 
@@ -51,7 +60,7 @@ export function matchColumns<Role extends string>(
   kind: ListHeadings<Role>,
 ): Columns<Role> {
   const misleading = kind.misleading?.(allKeys) ?? [];
-  const keys = allKeys.map((key) => (isAmong(misleading, key) ? '' : key));
+  const keys = allKeys.map((key) => (matchesAny(misleading, key) ? '' : key));
   const columns: Columns<Role> = {};
   let inDoubt = false;
   for (const [role, patterns] of Object.entries(kind.headings) as [Role, RegExp[]][]) {
@@ -60,17 +69,17 @@ export function matchColumns<Role extends string>(
     if (at < 0) continue;
     const key = keys[at]!;
     keys[at] = '';
-    const vital = NEVER_GUESSED.includes(role);
-    inDoubt ||= vital && keys.includes(key);
-    if (!vital || !inDoubt) columns[role] = at;
+    const neverGuessed = ROLES_NEVER_GUESSED.includes(role);
+    inDoubt ||= neverGuessed && keys.includes(key);
+    if (!neverGuessed || !inDoubt) columns[role] = at;
   }
   return columns;
 }
 
 const hasWords = (cell: Cell) => /[\p{L}%]/u.test(String(cell));
 
-/** Each heading after the one above it. A merged cell has its text in its first column only. */
-function under(above: Cell[], cells: Cell[]): Cell[] {
+/** Joins two rows of headings, column by column. A merged cell has its text in its first column only. */
+function joinHeadingRows(above: Cell[], cells: Cell[]): Cell[] {
   let group: Cell = '';
   return Array.from({ length: Math.min(MAX_COLUMNS, Math.max(above.length, cells.length)) }, (_, at) => {
     const [upper = '', lower = ''] = [above[at], cells[at]];
@@ -79,38 +88,40 @@ function under(above: Cell[], cells: Cell[]): Cell[] {
   });
 }
 
-/** A Rate under one of these is a cost, as it is in a stock summary. */
-const BOUGHT = either('purchases?', 'cost', 'inwards?', '(opening|closing) (balance|stock)', 'खरीद');
-const BARE_PRICE = either('rate', 'price', 'दाम', 'भाव', 'रेट');
+/** A "Rate" under one of these headings is a cost, as in a stock summary. */
+const COST_GROUP = anyHeading('purchases?', 'cost', 'inwards?', '(opening|closing) (balance|stock)', 'खरीद');
+const BARE_PRICE = anyHeading('rate', 'price', 'दाम', 'भाव', 'रेट');
 
-function withBoughtGroups(above: Cell[], cells: Cell[]): Cell[] {
+function withCostGroups(above: Cell[], cells: Cell[]): Cell[] {
   let group: Cell = '';
   return cells.map((cell, at) => {
     group = above[at] || group;
     if (at >= MAX_COLUMNS) return cell;
-    return BOUGHT.test(headingKey(group)) && BARE_PRICE.test(headingKey(cell)) ? `${group} ${cell}` : cell;
+    return COST_GROUP.test(headingKey(group)) && BARE_PRICE.test(headingKey(cell))
+      ? `${group} ${cell}`
+      : cell;
   });
 }
 
 export function findLayout<Role extends string>(
   rows: Cell[][],
   kind: ListHeadings<Role>,
-): Layout<Role> & { merit: number } {
+): Layout<Role> & { score: number } {
   function layoutOf(headingRow: number, headings: Cell[]) {
     const matched = matchColumns(headingKeys(headings), kind);
     const columns =
       kind.settle?.(matched, (role) => headingKey(headings[matched[role] ?? -1] ?? '')) ?? matched;
-    const merit = Object.keys(columns).length + (kind.isUsable(columns) ? MAX_COLUMNS : 0);
-    return { headingRow, headings, columns, merit };
+    const score = Object.keys(columns).length + (kind.isUsable(columns) ? MAX_COLUMNS : 0);
+    return { headingRow, headings, columns, score };
   }
 
   let best = layoutOf(-1, []);
   for (const [at, cells] of rows.slice(0, HEADING_ROWS).entries()) {
-    const layout = layoutOf(at, withBoughtGroups(rows[at - 1] ?? [], cells));
-    if (layout.merit > best.merit) best = layout;
+    const layout = layoutOf(at, withCostGroups(rows[at - 1] ?? [], cells));
+    if (layout.score > best.score) best = layout;
   }
 
-  // Rows of words with no name go on with the headings: Debit and Credit under Closing Balance.
+  // A following row that has only words, and no name, continues the headings: Debit and Credit under Closing Balance.
   const { headingRow: top, headings, columns } = best;
   const nameAt = (columns as Columns<string>).name;
   for (let at = top + 1; nameAt !== undefined && at < HEADING_ROWS; at++) {
@@ -119,9 +130,9 @@ export function findLayout<Role extends string>(
     if (filled.length === 0 || cells[nameAt] || !filled.every(hasWords)) break;
     if (filled.length < 2 || filled.some((cell) => /\d/.test(String(cell)))) continue;
     const above = headings.map((cell, column) => rows[at - 1]![column] || cell);
-    const joined = layoutOf(at, under(above, cells));
+    const joined = layoutOf(at, joinHeadingRows(above, cells));
     const splitsOne = cells.some((cell, column) => cell !== '' && !above[column]);
-    return splitsOne || joined.merit >= best.merit ? joined : best;
+    return splitsOne || joined.score >= best.score ? joined : best;
   }
   return best;
 }

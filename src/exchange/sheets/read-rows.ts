@@ -7,7 +7,7 @@ import { tableRows } from './table-rows';
 
 export interface RowProblem {
   row: number;
-  /** The start of its name, which is easier to find than its number. */
+  /** The start of the name in that row, which is easier for the owner to find than the row's number. */
   name: string;
   /** The start of the cell at fault, or blank where it is the whole row. */
   text: string;

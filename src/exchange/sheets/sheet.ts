@@ -1,12 +1,12 @@
 import { AppError } from '@/domain/base/errors';
 
-/** Only a workbook has numbers, and nothing about those is ambiguous. An empty cell is blank text. */
+/** Only a workbook's cells can be numbers; a text file's are all strings. An empty cell is an empty string. */
 export type Cell = string | number;
 
 export interface Sheet {
   /** Blank for a text file. */
   name: string;
-  /** Empty rows too, so that a row's place is its number in a spreadsheet. */
+  /** Includes empty rows, so that row numbers match those in a spreadsheet. */
   rows: Cell[][];
 }
 
@@ -18,7 +18,7 @@ export const MAX_ROWS = 50_000;
 export const HEADING_ROWS = 100;
 /** Columns further right are never read. */
 export const MAX_COLUMNS = 200;
-/** The most that Excel has. */
+/** The most rows that an Excel sheet can have. */
 export const LAST_ROW = 1_048_576;
 
 export const isBlank = (cells: readonly Cell[]): boolean => cells.every((cell) => cell === '');

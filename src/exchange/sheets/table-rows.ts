@@ -1,14 +1,14 @@
-// Which rows of a sheet are its list, among totals, repeated headings and other tables.
-import { either, headingKey } from '@/domain/scanning/price-list-headings';
+// Picks out the rows of a sheet that belong to the list, from among totals, repeated headings and other tables.
+import { anyHeading, headingKey } from '@/domain/scanning/price-list-headings';
 import { headingKeys, matchColumns, type Columns, type Layout, type ListHeadings } from './layout';
 import { isBlank, type Cell } from './sheet';
 
 export interface Table {
-  /** Of its headings, as a spreadsheet counts rows. */
+  /** The number of its heading row, as a spreadsheet shows it. */
   row: number;
   keys: string[];
   columns: Columns<string>;
-  /** The chosen columns would misread it. */
+  /** Its columns differ from the chosen ones, so its rows would be misread. */
   isOther: boolean;
 }
 
@@ -20,18 +20,18 @@ export interface TableRow {
 }
 
 const TOTAL_WORD = '((grand|sub|net|page|group) ?)?totals?';
-const TOTAL = either(
+const TOTAL = anyHeading(
   `${TOTAL_WORD}( (amount|value|items|qty|quantity|stock|due|balance))?`,
   'कुल( योग| जोड)?',
   '(उप ?|महा)?योग',
   'टोटल',
 );
-/** Further up, "Total Care" is a product. */
-const LAST_TOTAL = either(`${TOTAL_WORD} \\w+`);
+/** Counts as a total only in the last row. Further up, "Total Care" is a product. */
+const LAST_TOTAL = anyHeading(`${TOTAL_WORD} \\w+`);
 const FOOTER = /^((printed|generated) (on|by|at)\b|page \d+( of \d+)?$)/i;
 const DITTO = /^(\p{Pd}+ ?(do|"|,,|वही) ?\p{Pd}+|ditto|same as above|["”〃]|''|,,)$/iu;
-/** These also fill a column of types. */
-const KIND_OF_ROW = either('customer', 'party', 'client');
+/** Words that look like a heading for names, but are also the values in a column of types. */
+const KIND_OF_ROW = anyHeading('customer', 'party', 'client');
 
 const NEAR_ROWS = 100;
 
@@ -60,7 +60,7 @@ export function tableRows(
   return rows;
 }
 
-/** Above the chosen headings stand titles, or else a table with fewer known columns. */
+/** Rows above the chosen headings are titles, unless they belong to a table with fewer known columns. */
 const isInEarlierTable = ({ number, cells, table }: TableRow): boolean =>
   table.row < number && Object.keys(table.columns).length > 1 && Boolean(cells[table.columns.name ?? -1]);
 
@@ -71,7 +71,10 @@ function isTotal(cells: Cell[], wording: RegExp): boolean {
   return words.length === 1 && wording.test(words[0]!);
 }
 
-/** With a figure beside it, "Printed by hand saree" is a product, but "Printed on" has its date. */
+/**
+ * A report's footer, such as "Printed on" with a date. "Printed by hand saree" with a figure beside it is a
+ * product.
+ */
 function isFooter(cells: Cell[]): boolean {
   const [first, ...rest] = cells.filter(isFilled).map(String);
   return FOOTER.test(first!) && (!rest.some(isFigure) || /\b(on|by|at)\b\W*(\d|$)/i.test(first!));
@@ -84,7 +87,7 @@ function chosenTable({ headingRow, headings, columns }: Layout<string>): Table {
   return { row: headingRow + 1, keys: headingKeys(headings), columns, isOther: false };
 }
 
-/** Gives the table that a row starts, or null for a row that is not headings. */
+/** Makes a function that gives the table whose headings a row holds, or null for any other row. */
 function tableFinder(printed: Cell[], layout: Layout<string>, kind: ListHeadings<string>) {
   const chosen = chosenTable(layout);
   const uncorrected = matchColumns(chosen.keys, kind);
@@ -106,12 +109,12 @@ function tableFinder(printed: Cell[], layout: Layout<string>, kind: ListHeadings
       at >= 0 && above.slice(-NEAR_ROWS).some((other) => other.cells[at] === cells[at]);
     if (!isHeadings || isDataAbove(columns.name)) return null;
 
-    const staysPut = ([role, at]: [string, number | undefined]) =>
+    const isInSameColumn = ([role, at]: [string, number | undefined]) =>
       at === undefined ||
       columns[role] === at ||
       (keys[at] === chosen.keys[at] && columns[role] === uncorrected[role]) ||
       // A section may lack a column, or have its own title, such as Fruits, above the names.
       (columns[role] === undefined && (!keys[at] || role === 'name'));
-    return { row, keys, columns, isOther: !Object.entries(chosen.columns).every(staysPut) };
+    return { row, keys, columns, isOther: !Object.entries(chosen.columns).every(isInSameColumn) };
   };
 }

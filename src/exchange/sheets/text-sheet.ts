@@ -1,13 +1,16 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { AppError } from '@/domain/base/errors';
-import { unescaped } from './csv';
+import { unescapeFormula } from './csv';
 import { checkRowCount, HEADING_ROWS, isBlank, LAST_ROW, type Sheet } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
-/** `merit` judges the first rows, because a title or a decimal comma misleads any count of separators. */
-export function readTextSheet(bytes: Uint8Array, merit: (rows: string[][]) => number): Sheet {
+/**
+ * Reads CSV and the like. Each separator is tried and `score` picks the best, since a title or a decimal comma
+ * would mislead a simple count.
+ */
+export function readTextSheet(bytes: Uint8Array, score: (rows: string[][]) => number): Sheet {
   const decoded = legacyHookDecode(bytes);
   if (/[\0\ufffd]/.test(decoded)) throw new AppError('sheetUndecodable');
   if (/^\s*<(\?xml|!doctype|html|table)/i.test(decoded)) throw new AppError('sheetOldExcel');
@@ -21,8 +24,8 @@ export function readTextSheet(bytes: Uint8Array, merit: (rows: string[][]) => nu
   const parsing = (delimiter: string) => ({ delimiter, newline: '\n' as const, fastMode: false });
   const [best] = SEPARATORS.map((separator) => {
     const { data } = Papa.parse<string[]>(text, { ...parsing(separator), preview: HEADING_ROWS });
-    return { separator, merit: merit(data), split: data.filter((cells) => cells.length > 1).length };
-  }).sort((a, b) => b.merit - a.merit || b.split - a.split);
+    return { separator, score: score(data), split: data.filter((cells) => cells.length > 1).length };
+  }).sort((a, b) => b.score - a.score || b.split - a.split);
 
   const rows: string[][] = [];
   let filled = 0;
@@ -31,7 +34,7 @@ export function readTextSheet(bytes: Uint8Array, merit: (rows: string[][]) => nu
     step({ data, errors }) {
       // An open quotation mark swallows the rows after it, so none of them can be trusted.
       if (errors.length > 0) throw new AppError('sheetOpenQuote', { params: { row: rows.length + 1 } });
-      const cells = data.map((cell) => unescaped(cell.trim()));
+      const cells = data.map((cell) => unescapeFormula(cell.trim()));
       if (!isBlank(cells)) checkRowCount(++filled, HEADING_ROWS);
       if (rows.push(cells) > LAST_ROW + 1) throw new AppError('sheetTooLong');
     },

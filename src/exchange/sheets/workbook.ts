@@ -1,5 +1,5 @@
-// The cells of an .xlsx. read-excel-file unpacks in a Worker, which a phone lacks, and reads a sheet in one
-// stretch that can show no progress and apply no limit.
+// Reads the cells of an .xlsx. read-excel-file is not used: it unpacks in a Worker, which a phone lacks, and reads a
+// sheet in one go, with no progress and no limits.
 import { sumOf } from '@/domain/base/amounts';
 import { AppError } from '@/domain/base/errors';
 import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
@@ -22,12 +22,12 @@ const LIMITS = {
   entryBytes: MAX_UNPACKED_BYTES,
   totalBytes: MAX_UNPACKED_BYTES,
 };
-/** With the empty ones between them, which cost memory too. */
+/** Counts the empty cells between filled ones, which cost memory too. */
 const MAX_CELLS = 10_000_000;
 /** Excel's own formats for dates and times. */
 const DATE_FORMATS = /^(1[4-9]|2[0-2]|4[5-7])$/;
 /** Stands for a cell that Excel has turned into a date, as it does with 5-10. Its number would pass for a price. */
-const A_DATE = 'dd-mm-yyyy';
+const DATE_PLACEHOLDER = 'dd-mm-yyyy';
 
 type Walk = (name: string | undefined, handlers: XmlHandlers) => Promise<void>;
 
@@ -51,7 +51,7 @@ export async function readWorkbook(file: ReadableFile, task: Task): Promise<Shee
   }
 }
 
-/** Each part is read once at most, and has the share of the progress that its size gives it. */
+/** Makes a reader of the workbook's XML parts. Each is read at most once, and advances the progress by its size. */
 function walker(entries: ZipEntry[], task: Task): Walk {
   const unread = new Map(entries.map((entry) => [entry.name, entry]));
   const total = sumOf(entries, (entry) => entry.size);
@@ -86,7 +86,7 @@ async function findParts(walk: Walk) {
 }
 
 /** Excel writes a control character as _x000D_. */
-const plain = (text: string) =>
+const unescapeText = (text: string) =>
   text.replace(/_x([\dA-F]{4})_/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16))).trim();
 
 async function sharedStrings(walk: Walk, part: string | undefined): Promise<string[]> {
@@ -94,14 +94,14 @@ async function sharedStrings(walk: Walk, part: string | undefined): Promise<stri
   let text = '';
   await walk(part, {
     open: { si: () => (text = '') },
-    close: { t: (run) => (text += run), si: () => strings.push(plain(text)) },
+    close: { t: (run) => (text += run), si: () => strings.push(unescapeText(text)) },
   });
   return strings;
 }
 
 interface Style {
   isDate: boolean;
-  /** What it shows after a number, and after a negative one if that differs. Tally keeps Dr, Cr and /kg only here. */
+  /** The text that the format shows after a positive and a negative number. Tally keeps Dr, Cr and /kg only here. */
   suffixes: (string | undefined)[];
 }
 
@@ -119,7 +119,7 @@ async function cellStyles(walk: Walk, part: string | undefined): Promise<Style[]
   await walk(part, {
     open: {
       numFmt: ({ numFmtId, formatCode = '' }) => codes.set(numFmtId, formatCode),
-      // The list before this one is of named styles, to which no cell points.
+      // Drops the `xf` entries read so far: they are named styles, to which no cell points.
       cellXfs: () => (styles = []),
       xf: ({ numFmtId = '' }) => styles.push(styleOf(numFmtId, codes.get(numFmtId))),
     },
@@ -136,16 +136,16 @@ interface Book {
 function valueOf(text: string, { t: type = 'n', s: style }: Attributes, book: Book): Cell {
   if (type === 's') return book.strings[Number(text)] ?? '';
   if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
-  if (type !== 'n') return plain(text);
+  if (type !== 'n') return unescapeText(text);
   const { isDate, suffixes = [] } = book.styles[Number(style)] ?? {};
-  if (isDate) return A_DATE;
+  if (isDate) return DATE_PLACEHOLDER;
   // Excel shows 15 digits, and stores 19.9 as 19.899999999999999.
   const value = Number(Number(text).toPrecision(15));
   const suffix = suffixes[value < 0 ? 1 : 0];
   return suffix ? `${Math.abs(value).toFixed(2)} ${suffix}` : value;
 }
 
-/** From 0, for an address such as AB12. */
+/** The column's index from 0, for an address such as AB12. */
 function columnOf(address: string): number {
   let column = 0;
   for (let at = 0; address.charCodeAt(at) >= 65; at++) column = column * 26 + address.charCodeAt(at) - 64;
@@ -163,7 +163,7 @@ async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise
     while (list.length < length) list.push(empty);
   }
 
-  function keep() {
+  function storeCell() {
     if (text === '' || column >= MAX_COLUMNS) return;
     if (!(Number.isInteger(row) && row >= 1 && row <= LAST_ROW && column >= 0))
       throw new AppError('sheetDamaged');
@@ -182,9 +182,9 @@ async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise
       c: (attributes) =>
         ([cell, column, text] = [attributes, attributes.r ? columnOf(attributes.r) : column + 1, '']),
     },
-    close: { v: (value) => (text = value), t: (run) => (text += run), c: keep },
+    close: { v: (value) => (text = value), t: (run) => (text += run), c: storeCell },
   });
-  // Rows end at their last value. As wide as each other, none looks as if a stray comma had shifted it.
+  // Rows are padded to one width, or a longer one would look as if a stray comma had shifted its cells.
   const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
   for (const cells of rows) if (cells.length > 0) fillUpTo(cells, width, '');
   return rows;

@@ -6,13 +6,13 @@ const PIECE_BYTES = 64 * 1024;
 
 export type Attributes = Record<string, string | undefined>;
 
-/** By tag, without its prefix. `close` gets the text just inside the tag. */
+/** Handlers by tag name, without its namespace prefix. `close` gets the text just inside the tag. */
 export interface XmlHandlers {
   open?: Record<string, (attributes: Attributes) => unknown>;
   close?: Record<string, (text: string) => unknown>;
 }
 
-/** In pieces, so that the screen draws meanwhile. */
+/** Parses the XML in pieces, so that the screen can draw meanwhile. */
 export async function walkXml(bytes: Uint8Array, handlers: XmlHandlers, task: Task): Promise<void> {
   const [open, close] = [
     new Map(Object.entries(handlers.open ?? {})),

@@ -16,7 +16,7 @@ export class ZipError extends Error {
 export interface ZipLimits {
   fileBytes: number;
   entries: number;
-  /** Unpacked, as is the next. */
+  /** This limit and the next are on the unpacked size. */
   entryBytes: number;
   totalBytes: number;
 }
@@ -29,7 +29,7 @@ export interface ZipEntry {
   read(): Promise<Uint8Array>;
 }
 
-const MARK = { entry: 0x04034b50, listing: 0x02014b50, end: 0x06054b50, end64Locator: 0x07064b50 };
+const SIGNATURE = { entry: 0x04034b50, listing: 0x02014b50, end: 0x06054b50, end64Locator: 0x07064b50 };
 const LENGTH = { entry: 30, listing: 46, end: 22, end64: 56, end64Locator: 20, comment: 0xffff };
 const IN_ZIP64 = 0xffffffff;
 const STORED = 0;
@@ -40,8 +40,8 @@ const INFLATE_STEP = 16 * 1024;
 /** Lists the entries. Nothing is unpacked, so a file beyond the limits is refused at once. */
 export async function openZip(file: ReadableFile, limits: ZipLimits): Promise<ZipEntry[]> {
   const head = fields(await file.read(0, 4));
-  if (head.bytes.length < 4 || head.u32(0) !== MARK.entry) {
-    // A zip that lost only its first bytes still ends as one.
+  if (head.bytes.length < 4 || head.u32(0) !== SIGNATURE.entry) {
+    // A file that ends like a zip but does not start like one is a damaged zip.
     throw new ZipError((await findEnd(file)) ? 'damaged' : 'notZip');
   }
   if (file.size > limits.fileBytes) throw new ZipError('tooLarge');
@@ -71,10 +71,10 @@ async function findEnd(file: ReadableFile) {
   const from = Math.max(0, file.size - LENGTH.end64Locator - LENGTH.end - LENGTH.comment);
   const tail = fields(await file.read(from, file.size - from));
   let at = tail.bytes.length - LENGTH.end;
-  while (at >= 0 && tail.u32(at) !== MARK.end) at--;
+  while (at >= 0 && tail.u32(at) !== SIGNATURE.end) at--;
   if (at <= 0) return null;
   const locator = at - LENGTH.end64Locator;
-  if (locator < 0 || tail.u32(locator) !== MARK.end64Locator) {
+  if (locator < 0 || tail.u32(locator) !== SIGNATURE.end64Locator) {
     return { count: tail.u16(at + 10), length: tail.u32(at + 12), start: tail.u32(at + 16) };
   }
   const end64 = fields(await file.read(Math.min(tail.u64(locator + 8), file.size), LENGTH.end64));
@@ -82,7 +82,7 @@ async function findEnd(file: ReadableFile) {
 }
 
 function readListing({ bytes, u16, u32, u64 }: Fields, at: number) {
-  if (u32(at) !== MARK.listing) throw new ZipError('damaged');
+  if (u32(at) !== SIGNATURE.listing) throw new ZipError('damaged');
   const nameEnd = at + LENGTH.listing + u16(at + 28);
   const extrasEnd = nameEnd + u16(at + 30);
 
@@ -111,7 +111,7 @@ type Listing = ReturnType<typeof readListing>['listing'];
 async function unpack(file: ReadableFile, { encrypted, method, crc, size, packed, start }: Listing) {
   if (encrypted || (method !== STORED && method !== DEFLATED)) throw new ZipError('unsupported');
   const header = fields(await file.read(start, LENGTH.entry));
-  if (header.u32(0) !== MARK.entry) throw new ZipError('damaged');
+  if (header.u32(0) !== SIGNATURE.entry) throw new ZipError('damaged');
   const body = await file.read(start + LENGTH.entry + header.u16(26) + header.u16(28), packed);
   const bytes = method === STORED ? body : inflate(body, size);
   if (bytes.length !== size || crc32(bytes) !== crc) throw new ZipError('damaged');

@@ -38,7 +38,7 @@ export function zipWriter(write: WriteChunk, now: number): ZipWriter {
   };
 }
 
-/** fflate works it out only for a zip entry. */
+/** fflate exports no CRC function, so this passes the bytes through a zip entry. */
 export function crc32(bytes: Uint8Array): number {
   const entry = new ZipPassThrough('');
   entry.ondata = () => undefined;

@@ -4,11 +4,11 @@ import { undoImport } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import { found } from '@/data/db/statements';
 import { pickFile, saveFile } from '@/device/files/files';
-import type { UsedNumber } from '@/domain/backup/backup';
+import type { UsedNumber } from '@/domain/backup/restore';
 import { dayInIndia } from '@/domain/base/dates';
 import { AppError, BACKUP_REFUSALS } from '@/domain/base/errors';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
-import { importing } from '@/exchange/backup/import-backup';
+import { withBackupImport } from '@/exchange/backup/import-backup';
 import { writeBackup, type BackupCoverage } from '@/exchange/backup/write-backup';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
@@ -21,7 +21,7 @@ import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { BackupSheet } from './backup-sheet';
-import { formatInstant, listLostBills } from './backup-words';
+import { formatInstant, listLostBills } from './describe-backup';
 
 export function useExportBackup() {
   const database = useDatabase();
@@ -49,7 +49,7 @@ export function useExportBackup() {
   });
 }
 
-/** `afterwards` takes the place of the notice that offers Undo. */
+/** If `afterwards` is given, it runs after the restore in place of the notice that offers Undo. */
 export function useImportBackup(afterwards?: () => Promise<void>) {
   const restoreFrom = useRestoreFrom(afterwards);
   const { aside } = useDailyBackup();
@@ -59,13 +59,13 @@ export function useImportBackup(afterwards?: () => Promise<void>) {
   });
 }
 
-/** Checks a file, asks, and replaces all data. The caller sets the daily backup aside. */
+/** Checks a backup, asks the owner, and replaces all data. The caller must pause the daily backup. */
 export function useRestoreFrom(afterwards?: () => Promise<void>) {
   const database = useDatabase();
   const replaceData = useReplaceData();
   const undo = useUndoImport();
   return async (file: ReadableFile) => {
-    const restored = await importing(database, Date.now, async (check) => {
+    const restored = await withBackupImport(database, Date.now, async (check) => {
       const backup = await withProgress(t('backup.checking'), (task) => check(file, task));
       const used =
         backup && (await present<UsedNumber[]>((onDone) => <BackupSheet backup={backup} onDone={onDone} />));
@@ -100,7 +100,7 @@ export function useUndoImport() {
   });
 }
 
-/** Gives null if it was cancelled in time. */
+/** Runs a replacement of all data under a progress sheet. Resolves to null if it was cancelled in time. */
 function useReplaceData() {
   const refresh = useRefresh();
   return (title: string, replace: (task: Task) => Promise<void>) =>
@@ -113,7 +113,7 @@ function useReplaceData() {
     });
 }
 
-/** In a dialog, because a passing message is gone before the cause has been read. */
+/** Says why a backup was refused. It uses a dialog, because a notice would vanish before the cause had been read. */
 async function explainRefusal(error: unknown): Promise<void> {
   const code = BACKUP_REFUSALS.find((refusal) => error instanceof AppError && error.code === refusal);
   if (!code) throw error;

@@ -19,14 +19,14 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { useExportBackup } from './backup-actions';
-import { dailyBackupWords, lastBackupWords } from './backup-words';
-import { useBackupFolder, useBackUpNow } from './use-backup-folder';
+import { describeDailyBackup, describeLastBackup } from './describe-backup';
+import { useManageDailyBackup, useBackUpNow } from './use-manage-daily-backup';
 
-/** It stands in the heading's corner, so that nothing moves when it comes and goes. */
+/** How many bills are not backed up. It stands in the header's corner, so that nothing moves when it comes and goes. */
 export function BackupReminder() {
   const { lastBackupAt, backupFolder } = useSetup().settings;
   const { status } = useDailyBackup();
-  const [today, exportBackup, manage] = [useToday(), useExportBackup(), useBackupFolder()];
+  const [today, exportBackup, manage] = [useToday(), useExportBackup(), useManageDailyBackup()];
   const backUpNow = useBackUpNow();
   function backUp() {
     notify(t('safety.daily.writing'));
@@ -36,10 +36,10 @@ export function BackupReminder() {
   const offer = useAction(() =>
     showMenu(t('backup.heading'), [
       backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },
-      { label: t('backup.export'), detail: lastBackupWords(lastBackupAt, today), run: exportBackup },
+      { label: t('backup.export'), detail: describeLastBackup(lastBackupAt, today), run: exportBackup },
       canKeepFolder && {
         label: t('safety.daily.title'),
-        detail: dailyBackupWords(backupFolder, status),
+        detail: describeDailyBackup(backupFolder, status),
         run: manage,
       },
     ]),
@@ -57,20 +57,22 @@ export function BackupReminder() {
 export function BackupStopped() {
   const { backupFolder, lastImport } = useSetup().settings;
   const { status } = useDailyBackup();
-  const [today, manage] = [useToday(), useBackupFolder()];
+  const [today, manage] = [useToday(), useManageDailyBackup()];
   const banner = (text: string, label: string) => (
     <Banner tone="warning" text={text}>
       <Button kind="outlined" label={label} onPress={manage} />
     </Banner>
   );
   if (backupFolder) {
-    // Only while today's backup is missing: a browser may withdraw its leave at every reload.
+    // Warns only while today's backup is missing, since a browser may withdraw its permission at every reload.
     const stopped = isStopped(status) && isBackupDue(backupFolder, today);
     return stopped && banner(t(`safety.daily.${status}`), t('safety.daily.fix'));
   }
-  // Everything else came back with the backup, so the owner would take it that this did too.
-  const movedInToday = lastImport?.replacedData === false && dayInIndia(lastImport.at) === today;
-  return canKeepFolder && movedInToday && banner(t('safety.daily.notCarried'), t('safety.daily.turnOn'));
+  // A restore on a new phone brings back everything but the daily backup, which the owner would assume is on too.
+  const restoredOnNewPhoneToday = lastImport?.replacedData === false && dayInIndia(lastImport.at) === today;
+  return (
+    canKeepFolder && restoredOnNewPhoneToday && banner(t('safety.daily.notCarried'), t('safety.daily.turnOn'))
+  );
 }
 
 const styles = StyleSheet.create({ corner: { maxWidth: '36%', paddingRight: space.m } });

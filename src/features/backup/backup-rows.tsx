@@ -7,8 +7,8 @@ import { useToday } from '@/state/use-today';
 import { Icon } from '@/ui/controls/icon';
 import { ActionRow, SectionHeading } from '@/ui/controls/list';
 import { useExportBackup, useImportBackup, useUndoImport } from './backup-actions';
-import { dailyBackupWords, formatInstant, lastBackupWords } from './backup-words';
-import { useBackupFolder } from './use-backup-folder';
+import { describeDailyBackup, formatInstant, describeLastBackup } from './describe-backup';
+import { useManageDailyBackup } from './use-manage-daily-backup';
 
 export function BackupRows() {
   const { lastBackupAt, lastImport } = useSetup().settings;
@@ -21,7 +21,7 @@ export function BackupRows() {
       <SectionHeading>{t('backup.heading')}</SectionHeading>
       <ActionRow
         title={t('backup.export')}
-        detail={lastBackupWords(lastBackupAt, today)}
+        detail={describeLastBackup(lastBackupAt, today)}
         onPress={exportBackup}
       />
       {canKeepFolder && <DailyBackupRow />}
@@ -40,12 +40,12 @@ export function BackupRows() {
 function DailyBackupRow() {
   const { backupFolder } = useSetup().settings;
   const { status } = useDailyBackup();
-  const manage = useBackupFolder();
+  const manage = useManageDailyBackup();
   const stopped = backupFolder && isStopped(status);
   return (
     <ActionRow
       title={t('safety.daily.title')}
-      detail={dailyBackupWords(backupFolder, status)}
+      detail={describeDailyBackup(backupFolder, status)}
       right={stopped && <Icon name="warning" color="warning" />}
       onPress={manage}
     />

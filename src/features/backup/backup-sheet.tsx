@@ -1,4 +1,4 @@
-import { lastNumberField, lastNumbersForm, type DataSummary, type UsedNumber } from '@/domain/backup/backup';
+import { lastNumberField, lastNumbersForm, type DataSummary, type UsedNumber } from '@/domain/backup/restore';
 import { formatCount } from '@/domain/base/format';
 import type { CheckedBackup } from '@/exchange/backup/import-backup';
 import { t } from '@/i18n';
@@ -8,10 +8,10 @@ import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { Stack } from '@/ui/layout';
 import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
-import { formatInstant, listLostBills } from './backup-words';
+import { formatInstant, listLostBills } from './describe-backup';
 import { LastNumbers } from './last-numbers';
 
-/** What the file holds and what it will replace. It answers with the last numbers that the owner used. */
+/** Shows what a backup holds and what it will replace. Its result is the last numbers that the owner used. */
 export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answers<UsedNumber[]>) {
   const { madeAt, inFile, onPhone, losses, lostForGood, openSeries } = backup;
   const form = useSchemaForm(
@@ -34,9 +34,9 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
       {lostForGood && lostForGood.count > 0 && (
         <Banner tone="bad" text={t('backup.lostForGood', { bills: listLostBills(lostForGood) })} />
       )}
-      <Held heading={t('backup.inFile', { when: formatInstant(madeAt) })} holdings={inFile} />
+      <DataSummaryView heading={t('backup.inFile', { when: formatInstant(madeAt) })} summary={inFile} />
       {onPhone.businesses.length > 0 ? (
-        <Held heading={t('backup.onPhone')} holdings={onPhone} />
+        <DataSummaryView heading={t('backup.onPhone')} summary={onPhone} />
       ) : (
         <Text variant="small">{t('backup.nothingOnPhone')}</Text>
       )}
@@ -45,8 +45,8 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
   );
 }
 
-function Held({ heading, holdings }: { heading: string; holdings: DataSummary }) {
-  const { businesses, bills, products, customers, latest } = holdings;
+function DataSummaryView({ heading, summary }: { heading: string; summary: DataSummary }) {
+  const { businesses, bills, products, customers, latest } = summary;
   const counts = {
     bills: formatCount(bills),
     products: formatCount(products),

@@ -1,5 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
-import { lastNumberField, parseLastNumber, type OpenSeries, type UsedNumber } from '@/domain/backup/backup';
+import { lastNumberField, parseLastNumber, type OpenSeries, type UsedNumber } from '@/domain/backup/restore';
 import { dayInIndia } from '@/domain/base/dates';
 import { attempt } from '@/domain/base/errors';
 import { joinWithDots } from '@/domain/base/format';

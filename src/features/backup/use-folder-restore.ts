@@ -8,9 +8,9 @@ import { confirm } from '@/ui/overlays/dialog';
 import { showMenu } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
 import { useRestoreFrom } from './backup-actions';
-import { formatInstant } from './backup-words';
+import { formatInstant } from './describe-backup';
 
-/** Finds the backups in a folder, and offers to restore one. The caller sets the daily backup aside. */
+/** Finds the backups in a folder, and offers to restore one. The caller must pause the daily backup. */
 export function useFolderRestore(afterwards?: () => Promise<void>) {
   const [database, restoreFrom] = [useDatabase(), useRestoreFrom(afterwards)];
 

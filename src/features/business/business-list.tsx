@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 
-/** The switcher's list. Settings shows it too, with the archived businesses. */
+/** The businesses to switch between. Settings shows the archived ones too. */
 export function BusinessList({ withArchived, onSwitched }: { withArchived?: boolean; onSwitched?(): void }) {
   const active = useBusiness();
   const businesses = useRead(['businesses'], listBusinesses);

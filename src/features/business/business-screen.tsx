@@ -47,7 +47,7 @@ function BusinessEditor({ existing }: { existing: Existing | null }) {
     if (!(await confirmGstin(input.gstin, existing?.input.gstin ?? ''))) return form.setFocus('gstin');
     await write((tx, moment) => saveBusiness(tx, id, input, moment));
     release();
-    // The first business opens the app by itself.
+    // After the first business is saved, the router leaves the first-run screens by itself.
     if (existing) goBack();
     else if (!isFirst) router.dismissTo('/');
   });

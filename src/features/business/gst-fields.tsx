@@ -3,7 +3,7 @@ import { stateOfGstin } from '@/domain/gst/gstin';
 import { t } from '@/i18n';
 import { ChoiceField, SwitchField, type Option } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
-import type { BusinessFields } from './types';
+import type { BusinessFields } from './business-fields';
 
 /** A GSTIN brings two more questions with it, and makes the address required. */
 export function GstFields({ form: { control } }: BusinessFields) {

@@ -7,7 +7,7 @@ import { Field, TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { StateField } from '@/ui/forms/state-field';
 import { PictureRow } from './picture-row';
-import type { BusinessFields } from './types';
+import type { BusinessFields } from './business-fields';
 import type { Pictures } from './use-pictures';
 
 type Props = BusinessFields & { pictures: Pictures };

@@ -4,9 +4,9 @@ import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
 import { Field, TextField } from '@/ui/forms/field';
 import { layout, Row } from '@/ui/layout';
-import { AmountSwitch } from './amount-switch';
+import { AmountInQrSwitch } from './amount-in-qr-switch';
 import { PictureRow } from './picture-row';
-import type { BusinessFields } from './types';
+import type { BusinessFields } from './business-fields';
 import type { Pictures } from './use-pictures';
 
 export function PaymentFields({
@@ -54,7 +54,7 @@ export function PaymentFields({
         keypad="address"
         optional
       />
-      <AmountSwitch form={form} />
+      <AmountInQrSwitch form={form} />
     </>
   );
 }

@@ -9,14 +9,14 @@ import { useWrite } from '@/state/use-write';
 import { showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
-import { takeQr } from './take-qr';
-import type { BusinessFields } from './types';
+import { applyPaymentQr } from './apply-payment-qr';
+import type { BusinessFields } from './business-fields';
 
 export type Pictures = ReturnType<typeof usePictures>;
 
 const purposeOf = (field: PictureField) => (field === 'qrImage' ? 'qr' : 'artwork');
 
-/** Fills the form's pictures. Android may kill the app under the gallery, so the form is stored meanwhile. */
+/** Picks the form's pictures. Android may kill the app while the gallery is open, so the form is stored meanwhile. */
 export function usePictures(form: BusinessFields['form'], businessId: string | null) {
   const { interruptedForm } = useSetup().settings;
   const write = useWrite();
@@ -25,7 +25,7 @@ export function usePictures(form: BusinessFields['form'], businessId: string | n
 
   async function take(field: PictureField, image: string | null) {
     if (!image) return;
-    if (field === 'qrImage') await takeQr(form, image);
+    if (field === 'qrImage') await applyPaymentQr(form, image);
     else form.setValue(field, image, { shouldDirty: true });
   }
 

@@ -10,25 +10,25 @@ import { showMenu } from '@/ui/overlays/menu';
 import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import type { ChosenRole, Importer } from './importers';
-import type { Choice } from './use-preview';
+import type { SheetChoice } from './use-preview';
 
 const LONGEST_SHOWN = 40;
-const shown = (cell: unknown) =>
+const shortText = (cell: unknown) =>
   String(cell ?? '')
     .replace(/\s+/g, ' ')
     .slice(0, LONGEST_SHOWN);
 
-const lettersOf = (at: number): string =>
-  (at < 26 ? '' : lettersOf(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
+const columnLetters = (at: number): string =>
+  (at < 26 ? '' : columnLetters(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
 /** Each column that holds anything, with its heading and first values. */
-function columnsOf({ sheet, layout: { headingRow, headings } }: Choice) {
+function columnsOf({ sheet, layout: { headingRow, headings } }: SheetChoice) {
   const rows = sheet.rows.slice(headingRow + 1, headingRow + 1 + HEADING_ROWS);
   return Array.from({ length: MAX_COLUMNS }, (_, at) => ({
     at,
-    heading: shown(headings[at]),
+    heading: shortText(headings[at]),
     sample: rows
-      .map((cells) => shown(cells[at]))
+      .map((cells) => shortText(cells[at]))
       .filter(Boolean)
       .slice(0, 3)
       .join(', '),
@@ -37,28 +37,28 @@ function columnsOf({ sheet, layout: { headingRow, headings } }: Choice) {
     .map(({ at, heading, sample }) => ({
       at,
       sample,
-      name: heading || t('sheets.column', { letter: lettersOf(at) }),
+      name: heading || t('sheets.column', { letter: columnLetters(at) }),
     }));
 }
 
 /** The headings of the columns in use. */
-export function columnWords(choice: Choice, roles: ChosenRole[]): string {
+export function describeColumns(choice: SheetChoice, roles: ChosenRole[]): string {
   const columns = columnsOf(choice);
   return joinWithDots(
     ...roles.map((role) => columns.find(({ at }) => at === choice.layout.columns[role])?.name),
   );
 }
 
-interface Props extends Answers<Choice> {
+interface Props extends Answers<SheetChoice> {
   importer: Pick<Importer<unknown, never>, 'list' | 'roles'>;
   sheets: Table[];
-  initial: Choice;
+  initial: SheetChoice;
 }
 
 export function ColumnsSheet({ importer, sheets, initial, onDone }: Props) {
   const [choice, setChoice] = useState(initial);
   const columns = columnsOf(choice);
-  const onward = <Icon name="right" color="secondary" />;
+  const chevron = <Icon name="right" color="secondary" />;
 
   function assign(role: ChosenRole, column: number | undefined) {
     const others = Object.entries(choice.layout.columns).filter(([, at]) => at !== column);
@@ -98,7 +98,7 @@ export function ColumnsSheet({ importer, sheets, initial, onDone }: Props) {
         <ActionRow
           title={t('sheets.sheet')}
           detail={choice.sheet.name}
-          right={onward}
+          right={chevron}
           onPress={chooseSheet}
         />
       )}
@@ -109,7 +109,7 @@ export function ColumnsSheet({ importer, sheets, initial, onDone }: Props) {
             key={role}
             title={t(`sheets.roles.${role}`)}
             detail={column ? joinWithDots(column.name, column.sample) : t('sheets.noColumn')}
-            right={onward}
+            right={chevron}
             onPress={() => chooseColumn(role)}
           />
         );

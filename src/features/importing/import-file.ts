@@ -17,10 +17,13 @@ export interface PickedList {
   sheets: [Sheet, ...Sheet[]];
 }
 
-/** What the import screen previews. It is too large for an address, and is let go when that screen closes. */
+/**
+ * The file that the import screen previews. It is too large for a route parameter, and is dropped when that
+ * screen closes.
+ */
 export const pickedList = createStore<PickedList | null>(null);
 
-/** Call it from the tap. It picks and reads a file, and opens its preview. */
+/** Picks and reads a file, and opens its preview. Call it straight from a tap: a browser opens its picker only then. */
 export async function importFile(of: PickedList['of']): Promise<void> {
   const file = await pickFile();
   if (!file) return;
@@ -33,7 +36,7 @@ export async function importFile(of: PickedList['of']): Promise<void> {
     router.navigate('/import');
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    // In a dialog, because a passing message is gone before the remedy has been read.
+    // A dialog, because a notice would vanish before the remedy had been read.
     await ask({
       title: t('sheets.notRead'),
       body: describeError(error),

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { joinWithDots, formatCount } from '@/domain/base/format';
-import type { Change } from '@/domain/importing/list-import';
+import type { Change } from '@/domain/importing/plan-changes';
 import { findLayout } from '@/exchange/sheets/layout';
 import type { RowProblem } from '@/exchange/sheets/read-rows';
 import { withProgress } from '@/features/shared/progress';
@@ -21,11 +21,11 @@ import { present } from '@/ui/overlays/present';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import { ColumnsSheet, columnWords } from './columns-sheet';
+import { ColumnsSheet, describeColumns } from './columns-sheet';
 import { pickedList, type PickedList } from './import-file';
 import { CUSTOMERS, PRODUCTS, type Importer } from './importers';
 import { PreviewRow } from './preview-row';
-import { usePreview, type Choice } from './use-preview';
+import { usePreview, type SheetChoice } from './use-preview';
 
 export function ImportScreen() {
   const picked = pickedList.useValue();
@@ -47,7 +47,7 @@ function Import<Entry, Details extends { name: string }>({
 }: PickedList & { importer: Importer<Entry, Details> }) {
   const businessId = useBusiness().id;
   const write = useWrite();
-  const [choice, setChoice] = useState<Choice>(() => ({
+  const [choice, setChoice] = useState<SheetChoice>(() => ({
     sheet: sheets[0],
     layout: findLayout(sheets[0].rows, importer.list),
   }));
@@ -63,7 +63,7 @@ function Import<Entry, Details extends { name: string }>({
   const unchanged = entries.length - changes.length;
 
   const correct = useAction(async () => {
-    const next = await present<Choice>((onDone) => (
+    const next = await present<SheetChoice>((onDone) => (
       <ColumnsSheet importer={importer} sheets={sheets} initial={choice} onDone={onDone} />
     ));
     if (!next) return;
@@ -119,7 +119,7 @@ function Import<Entry, Details extends { name: string }>({
             </Text>
             <ActionRow
               title={t('sheets.columns')}
-              detail={columnWords(choice, importer.roles)}
+              detail={describeColumns(choice, importer.roles)}
               right={<Icon name="edit" color="primary" />}
               onPress={correct}
             />

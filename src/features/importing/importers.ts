@@ -3,7 +3,7 @@ import { importCustomers, previewCustomers } from '@/data/importing/import-custo
 import { importProducts, previewProducts } from '@/data/importing/import-products';
 import { formatMoneyShort, formatPhone } from '@/domain/base/format';
 import type { Task } from '@/domain/base/long-work';
-import type { Change, ListedCustomer, ListedProduct, ProductDetails } from '@/domain/importing/list-import';
+import type { Change, ListedCustomer, ListedProduct, ProductDetails } from '@/domain/importing/plan-changes';
 import type { CustomerDetails } from '@/domain/parties/customer';
 import { isPieces } from '@/domain/products/product';
 import { customerList } from '@/exchange/lists/customer-list';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { joinWithDots } from '@/domain/base/format';
-import type { Change } from '@/domain/importing/list-import';
+import type { Change } from '@/domain/importing/plan-changes';
 import type { RowProblem } from '@/exchange/sheets/read-rows';
 import { t } from '@/i18n';
 import { describeRowProblem } from '@/i18n/errors';
@@ -19,13 +19,13 @@ export function PreviewRow<Details extends { name: string }>({ item, facts }: Pr
       <Text variant="label" color={failed ? 'error' : 'ink'}>
         {failed ? joinWithDots(t('sheets.row', { row: item.row }), item.name) : item.after.name}
       </Text>
-      <Text variant="small">{failed ? describeRowProblem(item) : changeWords(item, facts)}</Text>
+      <Text variant="small">{failed ? describeRowProblem(item) : describeChange(item, facts)}</Text>
     </View>
   );
 }
 
-/** All about a new one, and of a known one only what differs. */
-function changeWords<Details extends { name: string }>(
+/** Every detail of a new product or customer, but only what changes of an existing one. */
+function describeChange<Details extends { name: string }>(
   { before, after }: Change<Details>,
   facts: Props<Details>['facts'],
 ) {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Change } from '@/domain/importing/list-import';
+import type { Change } from '@/domain/importing/plan-changes';
 import type { Layout } from '@/exchange/sheets/layout';
 import { readRows, type ReadList } from '@/exchange/sheets/read-rows';
 import type { Sheet } from '@/exchange/sheets/sheet';
@@ -8,7 +8,7 @@ import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import type { Importer } from './importers';
 
-export interface Choice {
+export interface SheetChoice {
   sheet: Sheet;
   layout: Layout<string>;
 }
@@ -17,11 +17,11 @@ export type Preview<Entry, Details> = ReadList<Entry> & { changes: Change<Detail
 
 type Reading<Entry, Details> = { percent: number; preview?: Preview<Entry, Details>; error?: unknown };
 
-/** What importing would do with these columns. Another choice drops the reading that is under way. */
-export function usePreview<Entry, Details>(importer: Importer<Entry, Details>, choice: Choice) {
+/** What importing would do with the chosen sheet and columns. A new choice cancels the read that is under way. */
+export function usePreview<Entry, Details>(importer: Importer<Entry, Details>, choice: SheetChoice) {
   const database = useDatabase();
   const businessId = useBusiness().id;
-  const [reading, setReading] = useState<Reading<Entry, Details> & { of?: Choice }>({ percent: 0 });
+  const [reading, setReading] = useState<Reading<Entry, Details> & { of?: SheetChoice }>({ percent: 0 });
 
   useEffect(() => {
     const controller = new AbortController();

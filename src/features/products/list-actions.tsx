@@ -43,7 +43,7 @@ export function ListActions() {
   );
 }
 
-/** In an empty list there is room to show it. */
-export function PhotographList() {
+/** The button for an empty product list. Otherwise this action is in the menu. */
+export function PhotographListButton() {
   return <Button kind="tinted" icon="camera" label={t('priceList.open')} onPress={photographList} />;
 }

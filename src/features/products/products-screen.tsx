@@ -17,7 +17,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { productDetail } from './item-words';
-import { ListActions, PhotographList } from './list-actions';
+import { ListActions, PhotographListButton } from './list-actions';
 
 export function ProductsScreen() {
   const business = useBusiness();
@@ -34,7 +34,7 @@ function Products() {
   const products = usePagedRead<Product, ProductCursor>(['products', filter], (db, after) =>
     listProducts(db, filter, after),
   );
-  const shelves = [
+  const archiveOptions = [
     { value: false, label: t('products.inUse') },
     { value: true, label: t('products.archived') },
   ];
@@ -46,7 +46,7 @@ function Products() {
         {anyArchived && (
           <Choices
             label={t('tabs.products')}
-            options={shelves}
+            options={archiveOptions}
             value={filter.archived}
             onChange={setWantsArchived}
           />
@@ -59,7 +59,7 @@ function Products() {
             <Message text={t('common.nothingMatches', { query })} />
           ) : (
             <Message icon="box" text={t('products.empty')}>
-              <PhotographList />
+              <PhotographListButton />
             </Message>
           )
         }

@@ -6,7 +6,7 @@ import { attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 import { parseAmount } from '@/domain/base/typed-numbers';
 import type { ListedItem } from '@/domain/scanning/price-list';
-import { unitAfter, type PriceListForm, type TickedItem } from '@/domain/scanning/price-list-form';
+import { unitAfterImport, type PriceListForm, type TickedItem } from '@/domain/scanning/price-list-form';
 import { t } from '@/i18n';
 import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
@@ -24,11 +24,11 @@ interface Props extends Pick<Form<PriceListForm, TickedItem[]>, 'control' | 'set
   repeat: boolean;
 }
 
-function whatHappensTo(known: KnownProduct, newPaise: unknown, listedUnit: string): string {
+function describeExistingProduct(known: KnownProduct, newPaise: unknown, listedUnit: string): string {
   const { archived, ratePaise, unit } = known;
   const old = { price: formatMoneyShort(ratePaise), unit };
   if (archived) return t('priceList.archived', old);
-  return ratePaise === newPaise && unit === unitAfter(known, listedUnit)
+  return ratePaise === newPaise && unit === unitAfterImport(known, listedUnit)
     ? t('priceList.same')
     : t('priceList.known', old);
 }
@@ -39,7 +39,7 @@ export const ItemRow = memo(function ItemRow({ control, setValue, index, read, k
   const paise = attempt(() => parseAmount(ratePaise));
   const number = index + 1;
   const setTicked = (value: boolean) => setValue(`rows.${index}.ticked`, value, { shouldDirty: true });
-  // What is typed into a row would otherwise be left behind with it.
+  // Typing in a row ticks it, since an unticked row is not saved.
   const tick = () => setTicked(true);
 
   return (
@@ -79,14 +79,14 @@ export const ItemRow = memo(function ItemRow({ control, setValue, index, read, k
           {t('priceList.repeat')}
         </Text>
       )}
-      {ticked && read?.orPaise && paise === read.ratePaise ? (
+      {ticked && read?.alternativePaise && paise === read.ratePaise ? (
         <Text variant="smallLabel" color="warning" style={styles.note}>
-          {t('priceList.doubt', { price: formatMoneyShort(read.orPaise) })}
+          {t('priceList.doubt', { price: formatMoneyShort(read.alternativePaise) })}
         </Text>
       ) : null}
       {ticked && known && !repeat && (
         <Text variant="smallLabel" color="primary" style={styles.note}>
-          {whatHappensTo(known, paise, unit)}
+          {describeExistingProduct(known, paise, unit)}
         </Text>
       )}
     </Stack>

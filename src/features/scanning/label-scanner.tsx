@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { prepareToRead, readText } from '@/device/ocr/ocr';
+import { preloadRecogniser, readText } from '@/device/ocr/ocr';
 import { AppError } from '@/domain/base/errors';
 import { readLabel, type Label } from '@/domain/scanning/label';
 import { t } from '@/i18n';
@@ -22,7 +22,7 @@ export function LabelScanner({ onDone }: Answers<Scan>) {
   const [label, setLabel] = useState<Label>();
   const [problem, setProblem] = useState<string>();
   const close = () => onDone(null);
-  useEffect(prepareToRead, []);
+  useEffect(preloadRecogniser, []);
 
   async function read(uri: string) {
     setProblem(undefined);

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ListedItem } from '@/domain/scanning/price-list';
-import { CheckList } from './check-list';
+import { PriceListReview } from './price-list-review';
 import { TakePhoto } from './take-photo';
 
 export function PriceListScreen() {
   const [items, setItems] = useState<ListedItem[] | null>(null);
   return items ? (
-    <CheckList items={items} onRetake={() => setItems(null)} />
+    <PriceListReview items={items} onRetake={() => setItems(null)} />
   ) : (
     <TakePhoto onRead={setItems} />
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { discardPhoto } from '@/device/camera/camera';
 import { pickPhoto } from '@/device/camera/camera-roll';
-import { prepareToRead, readList } from '@/device/ocr/ocr';
+import { preloadRecogniser, readListText } from '@/device/ocr/ocr';
 import { AppError } from '@/domain/base/errors';
 import { readPriceList, type ListedItem } from '@/domain/scanning/price-list';
 import { t } from '@/i18n';
@@ -17,13 +17,13 @@ import { CameraSheet, ReadingPhoto } from './camera-sheet';
 
 type OnRead = (items: ListedItem[]) => void;
 
-/** Hands on a photo's items, or else keeps what to tell the owner. */
+/** Reads a photo and passes its items to `onRead`, or keeps the problem to show to the owner. */
 function useReader(onRead: OnRead) {
   const [problem, setProblem] = useState<string>();
   async function read(uri: string) {
     setProblem(undefined);
     try {
-      const items = readPriceList(await readList(uri));
+      const items = readPriceList(await readListText(uri));
       if (items.length > 0) onRead(items);
       else setProblem(t('priceList.nothingFound'));
     } catch (error) {
@@ -50,7 +50,7 @@ function ListCamera({ onDone }: Answers<ListedItem[]>) {
 export function TakePhoto({ onRead }: { onRead: OnRead }) {
   const { read, problem } = useReader(onRead);
   const [reading, setReading] = useState(false);
-  useEffect(prepareToRead, []);
+  useEffect(preloadRecogniser, []);
 
   const photograph = useAction(async () => {
     const items = await present<ListedItem[]>((onDone) => <ListCamera onDone={onDone} />);

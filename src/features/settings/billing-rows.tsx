@@ -15,7 +15,7 @@ export function BillingRows() {
   const setCounterMode = useAction((counterMode: boolean) =>
     write((tx) => changeSettings(tx, { counterMode, counterModeOffered: true })),
   );
-  const onward = <Icon name="right" color="secondary" />;
+  const chevron = <Icon name="right" color="secondary" />;
   return (
     <>
       <Switch
@@ -26,8 +26,8 @@ export function BillingRows() {
         style={layout.padded}
       />
       <Rule />
-      <ActionRow title={t('reports.title')} right={onward} onPress={() => router.navigate('/reports')} />
-      <ActionRow title={t('customers.title')} right={onward} onPress={() => router.navigate('/customers')} />
+      <ActionRow title={t('reports.title')} right={chevron} onPress={() => router.navigate('/reports')} />
+      <ActionRow title={t('customers.title')} right={chevron} onPress={() => router.navigate('/customers')} />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function LockSwitch() {
     const answer = await checkOwner(t('safety.lock.prompt'), t('common.cancel'));
     if (answer === 'refused') return;
     if (answer === 'lockout') return notify(t('safety.lock.lockout'));
-    // It goes on only where it has just been seen to open.
+    // App lock turns on only after a successful unlock, so that it cannot shut the owner out.
     if (on && answer !== 'passed') return notify(t('safety.lock.notTurnedOn'));
     await write((tx) => changeSettings(tx, { appLock: on }));
   });
@@ -37,7 +37,7 @@ export function LockSwitch() {
   );
 }
 
-/** Looks again when the owner returns, perhaps from the phone's own settings. */
+/** Checks again whenever the owner returns to the app, perhaps from the phone's own settings. */
 function useHasScreenLock(): boolean {
   const [has, setHas] = useState(false);
   useEffect(() => {

@@ -27,15 +27,15 @@ export function SettingsScreen() {
 
       <SectionHeading>{t('settings.about')}</SectionHeading>
       <Stack gap="s" style={layout.padded}>
-        <Fixed label={t('settings.currency')} value="₹" />
-        <Fixed label={t('settings.decimalPlaces')} value="2" />
+        <ReadOnlyRow label={t('settings.currency')} value="₹" />
+        <ReadOnlyRow label={t('settings.decimalPlaces')} value="2" />
         <Text variant="small">{t('settings.privacy')}</Text>
       </Stack>
     </ScrollScreen>
   );
 }
 
-function Fixed({ label, value }: { label: string; value: string }) {
+function ReadOnlyRow({ label, value }: { label: string; value: string }) {
   return (
     <Row>
       <Text style={layout.fill}>{label}</Text>

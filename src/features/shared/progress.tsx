@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScreenAwake } from '@/device/system/keep-awake';
 import type { Task } from '@/domain/base/long-work';
 import { t } from '@/i18n';
-import { yieldToScreen } from '@/state/screen-turn';
+import { yieldToScreen } from '@/state/yield-to-screen';
 import { Button } from '@/ui/controls/button';
 import { Stack } from '@/ui/layout';
 import { Overlay } from '@/ui/overlays/overlay';
@@ -11,16 +11,16 @@ import { present } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 
-/** Work runs for this long before the screen gets a turn. */
-const TURN_MS = 30;
+/** How long work runs before it pauses to let the screen draw. */
+const YIELD_EVERY_MS = 30;
 
 export function newTask(signal: AbortSignal, show: (percent: number) => void): Task {
-  let lastTurn = Date.now();
+  let lastYield = Date.now();
   async function progress(done: number) {
-    if (done >= 1 || Math.abs(Date.now() - lastTurn) >= TURN_MS) {
+    if (done >= 1 || Math.abs(Date.now() - lastYield) >= YIELD_EVERY_MS) {
       show(Math.min(100, Math.floor(done * 100)));
       await yieldToScreen();
-      lastTurn = Date.now();
+      lastYield = Date.now();
     }
     if (signal.aborted) throw new Error('Cancelled');
   }

@@ -9,20 +9,20 @@ import { Hideable } from '@/ui/overlays/overlay';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { useHardwareBack } from '@/ui/use-hardware-back';
-import { useAppLock, type LockTrouble } from './use-app-lock';
+import { useAppLock, type LockProblem } from './use-app-lock';
 
 /** Covers the app and does not close it, so a bill being typed is still there afterwards. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const { locked, trouble, unlock } = useAppLock();
+  const { locked, problem, unlock } = useAppLock();
   return (
     <View style={layout.fill}>
       <Hideable hidden={locked}>{children}</Hideable>
-      {locked && <LockScreen trouble={trouble} onUnlock={unlock} />}
+      {locked && <LockScreen problem={problem} onUnlock={unlock} />}
     </View>
   );
 }
 
-function LockScreen({ trouble, onUnlock }: { trouble: LockTrouble; onUnlock(): void }) {
+function LockScreen({ problem, onUnlock }: { problem: LockProblem; onUnlock(): void }) {
   useEffect(() => Keyboard.dismiss(), []);
   // Back would otherwise reach the screens underneath.
   useHardwareBack(() => BackHandler.exitApp());
@@ -30,7 +30,7 @@ function LockScreen({ trouble, onUnlock }: { trouble: LockTrouble; onUnlock(): v
     <SafeAreaView role="main" style={styles.cover}>
       <ScrollView contentContainerStyle={[layout.column, styles.page]}>
         <Message icon="lock" text={t('safety.lock.locked')} />
-        {trouble && <Banner tone="warning" text={t(`safety.lock.${trouble}`)} />}
+        {problem && <Banner tone="warning" text={t(`safety.lock.${problem}`)} />}
         <Text variant="small" align="center">
           {t('safety.lock.wayIn')}
         </Text>

@@ -8,16 +8,16 @@ import { notify, showError } from '@/ui/overlays/notice';
 import { UiProvider } from '@/ui/provider';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
-import { Trouble } from './trouble';
+import { ProblemCard } from './problem-card';
 
 export const routerSettings = { screenErrorBoundary: ScreenCrash };
 
-/** In place of one screen. The others, and the tab bar, go on working. */
+/** Shown in place of a screen that has crashed. The other screens and the tab bar go on working. */
 function ScreenCrash({ error, retry }: ErrorBoundaryProps) {
   const write = useWrite();
   const { name } = useRoute();
   const leave = useAction(async () => {
-    // If the bill itself is the cause, it must not come back with every New bill.
+    // The bill being typed may be the cause, so it becomes a saved draft and does not reopen with every New bill.
     const parked = name === 'editor' && (await write(parkUnfinished).catch(showError));
     router.dismissTo('/');
     if (parked) notify(t('recovery.draftParked'));
@@ -29,7 +29,7 @@ function ScreenCrash({ error, retry }: ErrorBoundaryProps) {
   );
 }
 
-/** For what is drawn outside the screens, such as a sheet. Trying again starts the app over. */
+/** Shown after a crash outside any screen, such as in a sheet. Trying again starts the app over. */
 export function AppCrash(props: ErrorBoundaryProps) {
   return (
     <UiProvider>
@@ -50,7 +50,7 @@ function Crash({ error, retry, children }: ErrorBoundaryProps & { children?: Rea
         </>
       }
     >
-      <Trouble
+      <ProblemCard
         title={t('recovery.crashTitle')}
         body={t('recovery.crashBody')}
         notes={[t('recovery.crashDetail', { detail: error.message })]}

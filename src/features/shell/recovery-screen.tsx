@@ -1,52 +1,55 @@
 import { useState } from 'react';
 import { lacksRoom } from '@/data/db/sqlite-errors';
-import { askForFolder } from '@/device/files/folder';
+import { requestFolderAccess } from '@/device/files/folder';
 import type { ErrorCode } from '@/domain/base/errors';
 import { useImportBackup, useFolderRestore } from '@/features/backup';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
-import type { Unusable } from '@/state/startup';
+import type { UnusableDatabase } from '@/state/startup';
 import { Button } from '@/ui/controls/button';
 import { Stack } from '@/ui/layout';
 import { confirm } from '@/ui/overlays/dialog';
 import { UiProvider } from '@/ui/provider';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
-import { Trouble } from './trouble';
+import { ProblemCard } from './problem-card';
 
-type Kind = keyof typeof WAYS_OUT;
+type Problem = keyof typeof ACTIONS_BY_PROBLEM;
 
-const TROUBLES: Partial<Record<ErrorCode, Kind>> = {
+const PROBLEM_BY_ERROR: Partial<Record<ErrorCode, Problem>> = {
   databaseDamaged: 'damaged',
   databaseNewer: 'newer',
 };
 
-/** A backup is a step back, so it comes first only when the data cannot be had. */
-const WAYS_OUT = {
+/**
+ * The main and second action for each problem. Restoring loses recent bills, so it leads only when repair has
+ * failed.
+ */
+const ACTIONS_BY_PROBLEM = {
   damaged: ['repair', 'retry'],
   beyondRepair: ['restore', 'retry'],
   newer: ['retry', 'restore'],
   unavailable: ['retry', 'restore'],
 } as const;
 
-/** Stands in for the whole app while the shop's database cannot be used. */
-export function RecoveryScreen(unusable: Unusable) {
+/** Shown in place of the whole app while its database cannot be used. */
+export function RecoveryScreen(unusable: UnusableDatabase) {
   return (
     <DatabaseProvider database={unusable.next}>
       <UiProvider>
-        <Choices {...unusable} />
+        <RecoveryChoices {...unusable} />
       </UiProvider>
     </DatabaseProvider>
   );
 }
 
-function Choices({ error, backupPlace, repair, moveOn, retry }: Unusable) {
-  const [trouble, setTrouble] = useState<Kind>(TROUBLES[error.code] ?? 'unavailable');
-  const importBackup = useImportBackup(moveOn);
-  const { offerAll } = useFolderRestore(moveOn);
+function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: UnusableDatabase) {
+  const [problem, setProblem] = useState<Problem>(PROBLEM_BY_ERROR[error.code] ?? 'unavailable');
+  const importBackup = useImportBackup(switchToNext);
+  const { offerAll } = useFolderRestore(switchToNext);
   const restoreDaily = useAction(async (place: string) => {
-    await askForFolder(place);
+    await requestFolderAccess(place);
     await offerAll(place);
   });
   const tryRepair = useAction(async () => {
@@ -54,9 +57,9 @@ function Choices({ error, backupPlace, repair, moveOn, retry }: Unusable) {
       if ((await withProgress(t('recovery.repairing'), repair)) === null) return;
     } catch (failure) {
       if (lacksRoom(failure)) throw failure;
-      return setTrouble('beyondRepair');
+      return setProblem('beyondRepair');
     }
-    await moveOn();
+    await switchToNext();
   });
   const startAgain = useAction(async () => {
     const sure = await confirm({
@@ -66,15 +69,15 @@ function Choices({ error, backupPlace, repair, moveOn, retry }: Unusable) {
       no: t('recovery.notNow'),
       danger: true,
     });
-    if (sure) await moveOn();
+    if (sure) await switchToNext();
   });
-  const ways = {
+  const actions = {
     repair: { label: t('recovery.repair'), onPress: tryRepair },
     retry: { label: t('common.tryAgain'), onPress: retry },
     restore: { label: t('backup.import'), onPress: importBackup },
   };
-  const [main, other] = WAYS_OUT[trouble];
-  const restores = trouble !== 'damaged';
+  const [main, other] = ACTIONS_BY_PROBLEM[problem];
+  const restores = problem !== 'damaged';
 
   return (
     <ScrollScreen
@@ -82,21 +85,21 @@ function Choices({ error, backupPlace, repair, moveOn, retry }: Unusable) {
       title={t('common.appName')}
       footer={
         <>
-          <Button {...ways[main]} />
-          <Button kind="tinted" {...ways[other]} />
+          <Button {...actions[main]} />
+          <Button kind="tinted" {...actions[other]} />
         </>
       }
     >
       <Stack gap="s">
-        <Trouble
-          title={t(`recovery.${trouble}.title`)}
-          body={t(`recovery.${trouble}.body`)}
+        <ProblemCard
+          title={t(`recovery.${problem}.title`)}
+          body={t(`recovery.${problem}.body`)}
           notes={[t('recovery.kept'), ...(restores ? [t('recovery.whereIsBackup')] : [])]}
         />
         {restores && backupPlace !== undefined && (
           <Button kind="plain" label={t('recovery.dailyBackups')} onPress={() => restoreDaily(backupPlace)} />
         )}
-        {restores && trouble !== 'newer' && (
+        {restores && problem !== 'newer' && (
           <Button kind="plain" label={t('recovery.noBackup')} onPress={startAgain} />
         )}
       </Stack>

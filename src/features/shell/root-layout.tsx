@@ -3,12 +3,12 @@ import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
 import { applyLanguage } from '@/state/language';
 import { useStartup } from '@/state/startup';
-import { OpenBooks } from './open-books';
+import { AppNavigator } from './app-navigator';
 import { PlaceholderScreen } from './placeholder-screen';
 import { RecoveryScreen } from './recovery-screen';
 
 listenForBrowserBack();
-// Until the owner's own choice has been read.
+// Uses the phone's language until the owner's own choice has been read.
 applyLanguage(null);
 
 export function RootLayout() {
@@ -16,7 +16,7 @@ export function RootLayout() {
   if (startup.stage === 'open') {
     return (
       <DatabaseProvider database={startup.database}>
-        <OpenBooks />
+        <AppNavigator />
       </DatabaseProvider>
     );
   }

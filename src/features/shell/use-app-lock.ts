@@ -9,21 +9,30 @@ import { useWrite } from '@/state/use-write';
 import { notify } from '@/ui/overlays/notice';
 
 const MINUTE_MS = 60 * 1000;
-/** Long enough to send a bill, take a call or check a payment. */
-const AWAY_MS = 5 * MINUTE_MS;
-/** In the app's own picker or share sheet. Not for ever: the phone may have been put down in WhatsApp. */
-const ERRAND_MS = 15 * MINUTE_MS;
-/** One fault can be chance, such as leaving the app just as it asks. */
+/** How long the app may be in the background before it locks: enough to send a bill, take a call or check a payment. */
+const BACKGROUND_MS = 5 * MINUTE_MS;
+/**
+ * The longer limit while a picker or share sheet is open. It still ends: the phone may have been put down in
+ * WhatsApp.
+ */
+const OUTSIDE_APP_MS = 15 * MINUTE_MS;
+/**
+ * The app opens after the phone's check fails to run this often. One failure can be chance, such as leaving as
+ * it asks.
+ */
 const FAULTS_TO_OPEN = 3;
 
-export type LockTrouble = 'lockout' | 'fault' | null;
+export type LockProblem = 'lockout' | 'fault' | null;
 
-/** Only the phone's refusal keeps the app shut. A phone that has no screen lock, or cannot ask, opens it. */
+/**
+ * The app stays locked only when the phone refuses the person. It opens if the phone has no screen lock, or
+ * cannot ask.
+ */
 export function useAppLock() {
   const { appLock } = useSetup().settings;
   const write = useWrite();
   const [locked, setLocked] = useState(appLock);
-  const [trouble, setTrouble] = useState<LockTrouble>(null);
+  const [problem, setProblem] = useState<LockProblem>(null);
   const faults = useRef(0);
 
   async function unlock() {
@@ -31,14 +40,14 @@ export function useAppLock() {
     faults.current = answer === 'fault' ? faults.current + 1 : 0;
     const broken = faults.current >= FAULTS_TO_OPEN;
     const opens = answer === 'passed' || answer === 'noScreenLock' || broken;
-    setTrouble(!opens && (answer === 'lockout' || answer === 'fault') ? answer : null);
+    setProblem(!opens && (answer === 'lockout' || answer === 'fault') ? answer : null);
     if (!opens) return;
     faults.current = 0;
     setLocked(false);
     if (broken) notify(t('safety.lock.openedAnyway'));
     if (answer !== 'noScreenLock') return;
     notify(t('safety.lock.gone'));
-    // If this is not saved, the next start comes the same way.
+    // A failed save does no harm: the next start finds no screen lock again, and opens too.
     await Promise.allSettled([write((tx) => changeSettings(tx, { appLock: false }))]);
   }
 
@@ -53,14 +62,15 @@ export function useAppLock() {
     if (!appLock) return;
     let left: { at: number; allowed: number } | null = null;
     const watching = AppState.addEventListener('change', (state) => {
-      if (state === 'background') left ??= { at: Date.now(), allowed: isOutsideApp() ? ERRAND_MS : AWAY_MS };
+      if (state === 'background')
+        left ??= { at: Date.now(), allowed: isOutsideApp() ? OUTSIDE_APP_MS : BACKGROUND_MS };
       if (state !== 'active' || !left) return;
-      // Setting the clock back is no way in.
+      // The absolute difference, so that setting the clock back does not skip the lock.
       if (Math.abs(Date.now() - left.at) >= left.allowed) lock();
       left = null;
     });
     return () => watching.remove();
   }, [appLock]);
 
-  return { locked, trouble, unlock };
+  return { locked, problem, unlock };
 }

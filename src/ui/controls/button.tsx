@@ -4,7 +4,7 @@ import { colors, radius, size, space, type Color } from '@/ui/theme';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
-const INK = {
+const LABEL_COLOR = {
   main: 'white',
   tinted: 'primary',
   outlined: 'primary',
@@ -12,7 +12,7 @@ const INK = {
   danger: 'error',
 } as const satisfies Record<string, Color>;
 
-export type ButtonKind = keyof typeof INK;
+export type ButtonKind = keyof typeof LABEL_COLOR;
 
 interface Props {
   label: string;
@@ -25,10 +25,10 @@ interface Props {
 export function Button({ label, onPress, kind = 'main', icon, style }: Props) {
   return (
     <Touchable onPress={onPress} style={[styles.button, styles[kind], style]}>
-      {icon && <Icon name={icon} color={INK[kind]} size={20} />}
+      {icon && <Icon name={icon} color={LABEL_COLOR[kind]} size={20} />}
       <Text
         variant={kind === 'main' ? 'strong' : 'label'}
-        color={INK[kind]}
+        color={LABEL_COLOR[kind]}
         align="center"
         style={styles.label}
       >

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type Color } from '@/ui/theme';
 
-/** Strokes on a grid of 24. Drawn, so that no glyph ends up in a control's name. */
+/**
+ * SVG paths on a 24 × 24 grid. An icon font is not used, since its glyphs would end up in controls' accessible
+ * names.
+ */
 const PATHS = {
   back: 'M20 12H4m7-7-7 7 7 7',
   barcode: 'M3 8V5h3m12 0h3v3m0 8v3h-3M6 19H3v-3M7 9v6m3.5-6v6M14 9v6m3-6v6',

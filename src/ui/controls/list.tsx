@@ -16,7 +16,7 @@ interface RowProps {
   /** Puts `right` under the words. */
   stacked?: boolean;
   danger?: boolean;
-  /** Say why in `detail`. */
+  /** A disabled row should say why in `detail`. */
   disabled?: boolean;
   onPress(): void;
 }
@@ -47,7 +47,7 @@ export function ListRow({ title, detail, label, left, right, stacked, danger, di
   );
 }
 
-/** A row that is named by its title alone. */
+/** A row whose accessible name is its title alone. */
 export function ActionRow(props: Omit<RowProps, 'label'>) {
   return <ListRow {...props} label={props.title} />;
 }

@@ -57,7 +57,7 @@ export function Message({ icon, text, children }: { icon?: IconName; text: strin
   );
 }
 
-/** What stands in for a read that has not finished, or has failed. */
+/** A spinner while a read is running, or its error with Try again. */
 export function Pending({ error, refetch }: { error: unknown; refetch(): unknown }) {
   if (!error)
     return (

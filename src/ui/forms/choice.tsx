@@ -8,7 +8,7 @@ import { layout, Row } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
-import { Field, type Bound, type Labelled } from './field';
+import { Field, type BoundField, type LabelProps } from './field';
 
 export interface Option<Value> {
   value: Value;
@@ -23,7 +23,7 @@ interface ChoicesProps<Value> {
   ref?: Ref<View>;
 }
 
-/** One of a few, all in view. */
+/** A group of radio buttons, for a few options that are all in view. */
 export function Choices<Value>({ label, options, value, onChange, ref }: ChoicesProps<Value>) {
   return (
     <View ref={ref} role="radiogroup" aria-label={label} tabIndex={-1} style={styles.choices}>
@@ -47,8 +47,8 @@ export function Choices<Value>({ label, options, value, onChange, ref }: Choices
   );
 }
 
-type ChoiceFieldProps<Values extends FieldValues, Value> = Bound<Values, Value> &
-  Labelled & { options: readonly Option<Value>[] };
+type ChoiceFieldProps<Values extends FieldValues, Value> = BoundField<Values, Value> &
+  LabelProps & { options: readonly Option<Value>[] };
 
 export function ChoiceField<Values extends FieldValues, Value>({
   control,
@@ -77,7 +77,7 @@ export function ChoiceField<Values extends FieldValues, Value>({
   );
 }
 
-interface SwitchProps extends Omit<Labelled, 'optional'> {
+interface SwitchProps extends Omit<LabelProps, 'optional'> {
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -110,7 +110,7 @@ export function SwitchField<Values extends FieldValues>({
   control,
   name,
   ...labelled
-}: Bound<Values, boolean> & Labelled) {
+}: BoundField<Values, boolean> & LabelProps) {
   const { field } = useController({ control, name });
   return <Switch {...labelled} value={field.value} onChange={field.onChange} />;
 }

@@ -3,10 +3,10 @@ import { addDays, formatDayFirst, parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
-import { TextField, type Bound, type Labelled } from './field';
+import { TextField, type BoundField, type LabelProps } from './field';
 
-/** Typed day first, or stepped a day at a time. */
-export function DayField<Values extends FieldValues>(props: Bound<Values, string> & Labelled) {
+/** A date field. The date is typed day first, or stepped a day at a time. */
+export function DayField<Values extends FieldValues>(props: BoundField<Values, string> & LabelProps) {
   const { field } = useController({ control: props.control, name: props.name });
 
   function step(days: number) {

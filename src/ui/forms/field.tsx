@@ -12,15 +12,15 @@ import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/errors';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, font, growing, radius, size, space, type } from '@/ui/theme';
+import { colors, font, scalableSize, radius, size, space, type } from '@/ui/theme';
 
 /** Binds a control to a form's field that holds a `Value`. */
-export interface Bound<Values extends FieldValues, Value> {
+export interface BoundField<Values extends FieldValues, Value> {
   control: Control<Values, unknown, unknown>;
   name: FieldPathByValue<Values, Value>;
 }
 
-export interface Labelled {
+export interface LabelProps {
   label: string;
   optional?: boolean;
   hint?: string;
@@ -36,7 +36,7 @@ export function Field({
   style,
   children,
   ref,
-}: Labelled & { problem?: string; children: ReactNode; ref?: Ref<View> }) {
+}: LabelProps & { problem?: string; children: ReactNode; ref?: Ref<View> }) {
   return (
     <Stack ref={ref} gap="xs" style={style}>
       <Row wrap gap="xs">
@@ -68,8 +68,8 @@ const KEYPADS = {
 
 export interface TextFieldProps<Values extends FieldValues>
   extends
-    Bound<Values, string>,
-    Labelled,
+    BoundField<Values, string>,
+    LabelProps,
     Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'onSubmitEditing' | 'onChangeText'> {
   keypad?: keyof typeof KEYPADS;
   /** A button beside the box. */
@@ -93,17 +93,25 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  // Android and browsers select a moment after the focus, which in an empty box could take the first digit typed.
+  // Only the initial value is selected on focus. Android and browsers select a moment late, so in an empty box they
+  // could select the first digit typed, and the second would replace it.
   const [initial] = useState(value);
   const selects = (keypad === 'number' || keypad === 'digits') && value !== '' && value === initial;
   const [focused, setFocused] = useState(false);
-  const whole = useRef<View & Partial<Pick<HTMLElement, 'scrollIntoView'>>>(null);
+  const fieldView = useRef<View & Partial<Pick<HTMLElement, 'scrollIntoView'>>>(null);
   // A browser brings only the box into view, and may leave its error behind the footer.
   useEffect(() => {
-    if (focused && error) whole.current?.scrollIntoView?.({ block: 'nearest' });
+    if (focused && error) fieldView.current?.scrollIntoView?.({ block: 'nearest' });
   }, [focused, error]);
   return (
-    <Field ref={whole} label={label} optional={optional} hint={hint} problem={error?.message} style={style}>
+    <Field
+      ref={fieldView}
+      label={label}
+      optional={optional}
+      hint={hint}
+      problem={error?.message}
+      style={style}
+    >
       <Row>
         <TextInput
           {...KEYPADS[keypad]}
@@ -151,7 +159,7 @@ const styles = StyleSheet.create({
     ...fieldBox,
     flex: 1,
     minWidth: 0,
-    fontSize: growing(type.body.fontSize),
+    fontSize: scalableSize(type.body.fontSize),
     color: colors.ink,
   },
   lines: { minHeight: 68, paddingVertical: space.m, textAlignVertical: 'top' },

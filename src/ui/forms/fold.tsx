@@ -5,7 +5,7 @@ import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-/** Hides what the simplest bill does not need. Pass `forceOpen` while a field inside has an error. */
+/** A collapsed section for rarely needed fields. Pass `forceOpen` while a field inside has an error. */
 export function Fold({
   label,
   forceOpen = false,

@@ -28,7 +28,7 @@ export function useSchemaForm<Typed extends FieldValues, Value>(
   return useForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
 }
 
-/** A refusal that names a field, from whatever depth, is shown beside that field. */
+/** Submits a form. If `submit` throws an `AppError` that names a field, the error is shown beside that field. */
 export function useSubmit<Typed extends FieldValues, Value, How = unknown>(
   form: Form<Typed, Value>,
   submit: (value: Value, how?: How) => unknown,
@@ -48,7 +48,10 @@ export function confirmDiscard(): Promise<boolean> {
   return confirm({ title, body, yes: t('common.discard'), no: t('common.keepEditing'), danger: true });
 }
 
-/** False if the owner wants to correct it. One that was kept `before` is not questioned again. */
+/**
+ * Asks about a GSTIN that looks mistyped, unless it is the same as `before`. False if the owner wants to correct
+ * it.
+ */
 export async function confirmGstin(gstin: string, before: string): Promise<boolean> {
   if (!gstin || gstin === before || !looksMistyped(gstin)) return true;
   const answer = await ask({
@@ -71,7 +74,7 @@ interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   secondary?: ReactNode;
 }
 
-/** For each sheet that holds typed text, topmost last, what asks and then closes it. */
+/** The close handlers of the sheets that hold unsaved text, topmost last. Each asks before it closes its sheet. */
 export const unsavedSheets = createStore<(() => void)[]>([]);
 
 export function FormSheet({

@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
 import { Text } from '@/ui/text';
-import { colors, font, growing, radius, size, space, type } from '@/ui/theme';
+import { colors, font, scalableSize, radius, size, space, type } from '@/ui/theme';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -54,7 +54,10 @@ export function SearchBox({ label, onGrey, right, style, ...input }: Props) {
 
 const TYPING_PAUSE_MS = 100;
 
-/** Keeps what is typed to itself until a pause, so that a letter redraws this box and not the list under it. */
+/**
+ * A search box that reports its text only after a pause, so that each letter redraws the box and not the list
+ * under it.
+ */
 export function ListSearch({
   onSearch,
   ...box
@@ -68,7 +71,7 @@ export function ListSearch({
   return <SearchBox {...box} value={typed} onChangeText={setTyped} />;
 }
 
-/** Looks like the box that it opens. */
+/** A button that looks like the search box that it opens. */
 export function SearchButton({ label, onPress }: { label: string; onPress(): void }) {
   return (
     <Touchable onPress={onPress} style={[styles.box, styles.onGrey, styles.button]}>
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
-    fontSize: growing(type.body.fontSize),
+    fontSize: scalableSize(type.body.fontSize),
     color: colors.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -11,7 +11,7 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { present } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { Field, fieldBox, type Bound, type Labelled } from './field';
+import { Field, fieldBox, type BoundField, type LabelProps } from './field';
 import { SearchBox } from './search-box';
 
 const nameOf = (code: StateCode) => t(`states.${code}`);
@@ -47,8 +47,8 @@ function StateList({ onPick }: { onPick(code: StateCode): void }) {
   );
 }
 
-type Props<Values extends FieldValues> = Bound<Values, StateCode | null> &
-  Labelled & { whenBlank?: StateCode | null };
+type Props<Values extends FieldValues> = BoundField<Values, StateCode | null> &
+  LabelProps & { whenBlank?: StateCode | null };
 
 export function StateField<Values extends FieldValues>({
   control,

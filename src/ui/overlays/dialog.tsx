@@ -9,7 +9,7 @@ import { present, type Answers } from './present';
 interface Question<Answer extends string> {
   title: string;
   body?: string;
-  /** The first is the main one, unless it says otherwise. */
+  /** The first choice is the main button, unless it has a `kind` of its own. */
   choices: { answer: Answer; label: string; kind?: ButtonKind }[];
 }
 

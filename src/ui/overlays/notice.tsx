@@ -19,7 +19,7 @@ interface Notice {
 
 const shown = createStore<Notice | null>(null);
 
-/** A passing message. Work goes on around it. */
+/** Shows a short message that goes away by itself and blocks nothing. */
 export function notify(text: string, action?: Notice['action']): void {
   shown.set({ text, action });
 }
@@ -34,7 +34,7 @@ export function withdrawUndo(): void {
 
 export function NoticeHost() {
   const pathname = usePathname();
-  // A failure is about the screen on which it happened.
+  // An error is dismissed on leaving the screen where it happened.
   useEffect(() => () => void (shown.get()?.failure && shown.set(null)), [pathname]);
   const notice = shown.useValue();
   const { top } = useSafeAreaInsets();

@@ -1,5 +1,5 @@
 import { changeSettings } from '@/data/business/settings';
-import { askForFolder, pickFolder } from '@/device/files/folder';
+import { requestFolderAccess, pickFolder } from '@/device/files/folder';
 import { setBackupFolder } from '@/exchange/backup/daily-backup';
 import { t } from '@/i18n';
 import { useDailyBackup } from '@/state/daily-backup';
@@ -11,14 +11,14 @@ import { notify } from '@/ui/overlays/notice';
 import { useAction } from '@/ui/use-action';
 import { useFolderRestore } from './use-folder-restore';
 
-/** Returns at once, so that billing goes on, and says later how it ended. */
+/** Starts a backup without waiting for it, so that billing goes on, and shows a notice when it ends. */
 export function useBackUpNow() {
   const { backUpNow } = useDailyBackup();
   return () => void backUpNow().then((outcome) => outcome !== 'idle' && notify(t(`safety.daily.${outcome}`)));
 }
 
 /** Turns the daily backup on, or offers what can be done once it is. */
-export function useBackupFolder() {
+export function useManageDailyBackup() {
   const [write, { offerOthers, offerAll }] = [useWrite(), useFolderRestore()];
   const { backupFolder } = useSetup().settings;
   const [daily, backUp] = [useDailyBackup(), useBackUpNow()];
@@ -56,7 +56,7 @@ export function useBackupFolder() {
       lost
         ? {
             label: t('safety.daily.reconnect'),
-            run: async () => ((await askForFolder(place)) ? backUp() : choose()),
+            run: async () => ((await requestFolderAccess(place)) ? backUp() : choose()),
           }
         : daily.status !== 'damaged' && { label: t('safety.daily.now'), run: backUp },
       !lost && { label: t('safety.daily.restore'), run: () => daily.aside(() => offerAll(place)) },

@@ -15,27 +15,27 @@ export interface DataSummary {
   latest: { number: string; date: Day } | null;
 }
 
-/** Bills that would go. */
+/** The bills that a restore or its Undo would remove. */
 export interface LostBills {
   count: number;
   /** The numbers of the newest few. */
   newest: string[];
 }
 
-/** A series of which only the owner can know how far it went after the backup. */
+/** A number series that may have gone on after the backup was made. Only the owner knows how far. */
 export interface OpenSeries {
   businessId: string;
   businessName: string;
   kind: Kind;
   name: string;
   highestUsed: number;
-  /** The date on that number, unless the backup has no such bill. */
+  /** The date of the bill numbered `highestUsed`, or null if the backup has no such bill. */
   date: Day | null;
 }
 
 export type UsedNumber = Pick<OpenSeries, 'businessId' | 'name' | 'highestUsed'>;
 
-/** Takes `105`, `0105` or `TC-0105`. */
+/** Reads the last number that the owner used, typed as `105`, `0105` or `TC-0105`. */
 export function parseLastNumber(text: string, { name, highestUsed }: OpenSeries): number {
   const typed = latinDigits(text).toUpperCase().replace(/[\s,]/g, '');
   const digits = typed.startsWith(name) ? typed.slice(name.length) : typed;

@@ -1,5 +1,5 @@
 import type { BackupFolder } from '@/data/schema';
-import type { LostBills } from '@/domain/backup/backup';
+import type { LostBills } from '@/domain/backup/restore';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
 import { t } from '@/i18n';
@@ -19,7 +19,7 @@ export function listLostBills({ count, newest }: LostBills): string {
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Last backup: 3 days ago, 3 Jan 2027 */
-export function lastBackupWords(at: number | null, today: Day): string {
+export function describeLastBackup(at: number | null, today: Day): string {
   if (at === null) return t('backup.never');
   const day = dayInIndia(at);
   const days = (Date.parse(today) - Date.parse(day)) / DAY_MS;
@@ -32,7 +32,7 @@ export function lastBackupWords(at: number | null, today: Day): string {
   return t('backup.last', { when });
 }
 
-export function dailyBackupWords(folder: BackupFolder | null, status: BackupStatus): string {
+export function describeDailyBackup(folder: BackupFolder | null, status: BackupStatus): string {
   if (!folder) return t('safety.daily.off');
   if (status !== 'idle') return t(`safety.daily.${status}`);
   return folder.name ? t('safety.daily.onIn', { name: folder.name }) : t('safety.daily.on');

@@ -3,7 +3,12 @@ import { findByNames, savePriceList } from '@/data/scanning/price-list';
 import { chargesGst } from '@/domain/business/business';
 import { productKey } from '@/domain/products/product';
 import type { ListedItem } from '@/domain/scanning/price-list';
-import { BLANK_ROW, priceListForm, priceListFormOf, repeatsIn } from '@/domain/scanning/price-list-form';
+import {
+  BLANK_ROW,
+  priceListForm,
+  priceListFormOf,
+  findRepeatedRows,
+} from '@/domain/scanning/price-list-form';
 import { RATE_OPTIONS } from '@/features/products';
 import { useFormGuard } from '@/features/shared/use-form-guard';
 import { t } from '@/i18n';
@@ -20,7 +25,7 @@ import { useAction } from '@/ui/use-action';
 import { ItemRow } from './item-row';
 
 /** What was read from the photo, to tick, correct and save. */
-export function CheckList({ items, onRetake }: { items: ListedItem[]; onRetake(): void }) {
+export function PriceListReview({ items, onRetake }: { items: ListedItem[]; onRetake(): void }) {
   const business = useBusiness();
   const write = useWrite();
   const form = useSchemaForm(priceListForm, priceListFormOf(items));
@@ -31,7 +36,7 @@ export function CheckList({ items, onRetake }: { items: ListedItem[]; onRetake()
   const rows = useWatch({ control, name: 'rows' });
   const names = rows.map(({ name }) => name);
   const known = useRead(['knownNames', business.id, names], (db) => findByNames(db, business.id, names)).data;
-  const repeats = repeatsIn(rows);
+  const repeats = findRepeatedRows(rows);
 
   const save = useSubmit(form, async (ticked) => {
     if (ticked.length === 0) return notify(t('priceList.noneTicked'));

@@ -1,13 +1,13 @@
-// What a file says about products or customers, set against those that the shop has. Null is "the file does not say".
+// Compares the products or customers in an imported file with the stored ones. Null means that the file does not say.
 import { HUNDRED_PERCENT, scale } from '@/domain/base/amounts';
 import { groupsOf } from '@/domain/base/groups';
 import { isSamePerson, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
-import { looksScanned, spellingsOf } from '@/domain/products/barcode';
+import { looksScanned, equivalentBarcodes } from '@/domain/products/barcode';
 import { DEFAULT_UNIT, isPieces, productKey, type Product } from '@/domain/products/product';
 import { isSameUnit } from '@/domain/products/units';
 
 export interface ListedProduct {
-  /** As a spreadsheet counts them. */
+  /** The row's number, as a spreadsheet shows it. */
   row: number;
   name: string;
   pricePaise: number;
@@ -33,7 +33,7 @@ export type ProductDetails = Omit<Product, 'id' | 'businessId'>;
 
 export interface Change<Details> {
   row: number;
-  /** Null for one that is new. */
+  /** Null when the row adds a new product or customer. */
   before: (Details & { id: string }) | null;
   after: Details;
 }
@@ -43,19 +43,19 @@ export function changedFields<Details extends object>(before: Details, after: De
 }
 
 interface Matching<Listed, Known, Details> {
-  /** Each finds those that a row may be, the surest way first. */
-  ways: ((entry: Listed) => Known[] | undefined)[];
+  /** Ways to find the stored records that a row may refer to, the most reliable first. */
+  finders: ((entry: Listed) => Known[] | undefined)[];
   merge(entry: Listed, known: Known | undefined): Details;
 }
 
-/** No two rows become the same one, and a row that changes nothing is left out. */
+/** Matches rows to stored records. No two rows match the same record, and a row that changes nothing is left out. */
 function plan<Listed extends { row: number }, Details extends object, Known extends Details & { id: string }>(
   listed: readonly Listed[],
-  { ways, merge }: Matching<Listed, Known, Details>,
+  { finders, merge }: Matching<Listed, Known, Details>,
 ): Change<Details>[] {
   const matches = new Map<Listed, Known>();
   const taken = new Set<Known>();
-  for (const find of ways) {
+  for (const find of finders) {
     for (const entry of listed) {
       const known = matches.has(entry) ? undefined : find(entry)?.find((one) => !taken.has(one));
       if (!known) continue;
@@ -76,15 +76,15 @@ function indexBy<Known>(known: readonly Known[], keyOf: (one: Known) => string):
   return new Map(groupsOf(known, keyOf).map((group) => [keyOf(group[0]), group]));
 }
 
-/** Nothing may be sold above its MRP, so a price with no room for GST under it has the GST in it. */
+/** Nothing may be sold above its MRP. So if adding GST would take the price past it, the price already includes GST. */
 function leavesNoRoomForGst({ pricePaise, mrpPaise }: ListedProduct, gstBp: number | null): boolean {
   if (!mrpPaise || !gstBp || pricePaise > mrpPaise) return false;
-  // Worked back from the MRP, because 84.75 is ₹100 less 18% and passes it only by rounding.
+  // Worked back from the MRP: ₹84.75 is ₹100 without 18% GST, yet adding the GST to it rounds to just over ₹100.
   return pricePaise > scale(mrpPaise, HUNDRED_PERCENT, HUNDRED_PERCENT + gstBp);
 }
 
 /** Excel takes a barcode for a number, and drops its leading zeros. */
-const asInExcel = (barcode: string): string => barcode.replace(/^0+(?=\d+$)/, '');
+const withoutLeadingZeros = (barcode: string): string => barcode.replace(/^0+(?=\d+$)/, '');
 
 function mergeProduct(entry: ListedProduct, known: Product | undefined): ProductDetails {
   const gstBp = entry.gstBp ?? known?.gstBp ?? null;
@@ -96,23 +96,24 @@ function mergeProduct(entry: ListedProduct, known: Product | undefined): Product
     gstBp,
     hsn: entry.hsn ?? known?.hsn ?? '',
     fixedInclusive: entry.inclusive ?? (leavesNoRoomForGst(entry, gstBp) || (known?.fixedInclusive ?? null)),
-    barcode: entry.barcode && entry.barcode !== asInExcel(knownBarcode) ? entry.barcode : knownBarcode,
+    barcode:
+      entry.barcode && entry.barcode !== withoutLeadingZeros(knownBarcode) ? entry.barcode : knownBarcode,
     archived: entry.archived,
   };
 }
 
-type Fit = (entry: ListedProduct, one: Product) => boolean;
+type Matcher = (entry: ListedProduct, one: Product) => boolean;
 
-const barcodeFits: Fit = ({ barcode }, one) =>
-  !barcode || !one.barcode || asInExcel(barcode) === asInExcel(one.barcode);
+const barcodeFits: Matcher = ({ barcode }, one) =>
+  !barcode || !one.barcode || withoutLeadingZeros(barcode) === withoutLeadingZeros(one.barcode);
 
-/** Rows with a unit choose first, since a row without one could take the only product that fits them. */
-const UNIT_FITS: Fit[] = [
+/** Rows with a unit are matched first, since a row without one could take the only product that fits them. */
+const UNIT_FITS: Matcher[] = [
   ({ unit }, one) => unit !== null && isSameUnit(unit, one.unit),
   ({ unit }, one) => unit === null || isPieces(one.unit),
 ];
 
-const CLOSEST_FIRST: Fit[] = [
+const CLOSEST_MATCH_FIRST: Matcher[] = [
   (entry, one) => changedFields(one, mergeProduct(entry, undefined)).length === 0,
   (entry, one) => changedFields(one, mergeProduct(entry, one)).length === 0,
   (_, one) => !one.archived,
@@ -121,18 +122,19 @@ const CLOSEST_FIRST: Fit[] = [
 
 export function planProducts(listed: readonly ListedProduct[], known: readonly Product[]) {
   const byBarcode = indexBy(known, (product) => product.barcode);
-  const byExcelBarcode = indexBy(known, (product) => asInExcel(product.barcode));
+  const byExcelBarcode = indexBy(known, (product) => withoutLeadingZeros(product.barcode));
   const byName = indexBy(known, (product) => productKey(product.name));
   const named = new Map(listed.map((entry) => [entry, byName.get(productKey(entry.name))]));
-  const namesakes = (fits: Fit[]) => (entry: ListedProduct) =>
+  const sameNamed = (fits: Matcher[]) => (entry: ListedProduct) =>
     named.get(entry)?.filter((one) => fits.every((fit) => fit(entry, one)));
   return plan<ListedProduct, ProductDetails, Product>(listed, {
-    ways: [
-      ({ barcode }) => (barcode ? spellingsOf(barcode).flatMap((code) => byBarcode.get(code) ?? []) : []),
-      // A shop's own short codes, such as 12 and 012, may be two products.
+    finders: [
+      ({ barcode }) =>
+        barcode ? equivalentBarcodes(barcode).flatMap((code) => byBarcode.get(code) ?? []) : [],
+      // Leading zeros are ignored only in long barcodes: an owner's own codes, such as 12 and 012, may be two products.
       ({ barcode }) => (barcode && looksScanned(barcode) ? byExcelBarcode.get(barcode) : []),
       ...UNIT_FITS.flatMap((unitFits) =>
-        CLOSEST_FIRST.map((isClose) => namesakes([barcodeFits, unitFits, isClose])),
+        CLOSEST_MATCH_FIRST.map((isClose) => sameNamed([barcodeFits, unitFits, isClose])),
       ),
     ],
     merge: mergeProduct,
@@ -142,7 +144,7 @@ export function planProducts(listed: readonly ListedProduct[], known: readonly P
 export function planCustomers(listed: readonly ListedCustomer[], known: readonly Customer[]) {
   const byName = indexBy(known, (customer) => nameKey(customer.name));
   return plan<ListedCustomer, CustomerDetails, Customer>(listed, {
-    ways: [
+    finders: [
       ({ name, phone }) => byName.get(nameKey(name))?.filter((one) => one.phone === (phone ?? '')),
       ({ name, phone }) =>
         byName.get(nameKey(name))?.filter((one) => isSamePerson(one, { name, phone: phone ?? '' })),

@@ -8,7 +8,7 @@ import { AppLock } from './app-lock';
 import { PlaceholderScreen } from './placeholder-screen';
 import { SheetGuard } from './sheet-guard';
 
-export function OpenBooks() {
+export function AppNavigator() {
   useEffect(() => void keepAppOffline().catch(console.warn), []);
   const setup = useSetupQuery();
   if (!setup.data) return <PlaceholderScreen {...setup} />;

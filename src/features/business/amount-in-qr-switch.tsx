@@ -12,12 +12,15 @@ import { present, type Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import type { BusinessFields } from './types';
+import type { BusinessFields } from './business-fields';
 
 const QR_SIZE = 240;
 
-/** It turns on only once ₹1 has arrived, since some merchant accounts refuse a code that their bank did not sign. */
-export function AmountSwitch({ form }: BusinessFields) {
+/**
+ * The "Put the amount in the QR" switch. It turns on only once a ₹1 trial has arrived, since some merchant
+ * accounts refuse a code that their bank did not sign.
+ */
+export function AmountInQrSwitch({ form }: BusinessFields) {
   const [name, typed, scanned, tried] = useWatch({
     control: form.control,
     name: ['name', 'upiId', 'scanned', 'tried'],

@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 
 /** What went wrong, with `notes` in smaller type below it. */
-export function Trouble({ title, body, notes }: { title: string; body: string; notes: string[] }) {
+export function ProblemCard({ title, body, notes }: { title: string; body: string; notes: string[] }) {
   return (
     <Stack gap="l" style={styles.page}>
       <Stack gap="m" style={styles.card}>

@@ -1,0 +1,5 @@
+import type { SharedName } from '@/device/share/share-types';
+
+export interface PdfDocument extends SharedName {
+  html: string;
+}
