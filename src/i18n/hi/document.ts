@@ -16,7 +16,7 @@ export const document: Words['document'] = {
     duplicate: 'दूसरी प्रति, ट्रांसपोर्टर के लिए',
     triplicate: 'तीसरी प्रति, विक्रेता के लिए',
   },
-  // The rule prescribes these English words, so they stay beside the Hindi.
+  // The CGST Rules prescribe these English words, so they stay beside the Hindi.
   composition:
     'कंपोज़िशन करदाता, बिक्री पर टैक्स लेने का पात्र नहीं (Composition taxable person, not eligible to collect tax on supplies)',
   against: '{{date}} के बिल {{number}} पर',
