@@ -2,8 +2,8 @@ import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
-import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { AppError } from '@/domain/base/errors';
+import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { usePermission, type Permission } from './use-permission';
 
 export type { CameraHandle } from './camera-types';

@@ -1,9 +1,9 @@
 // Plain getUserMedia: expo-camera's browser code brings a barcode reader that loads from a CDN.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { AppError } from '@/domain/base/errors';
 import { watchForBarcodes } from './barcode-reader.web';
+import type { CameraAccess, CameraPreviewProps } from './camera-types';
 import { usePermission, type Permission } from './use-permission';
 
 export type { CameraHandle } from './camera-types';

@@ -1,10 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { whileOutsideApp } from '@/device/system/outside-app';
-import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 import { AppError, type ErrorCode } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
 import { clearCacheFolder, PICKED_COPIES } from './cached-copies';
+import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 import { newSharedFile, openShareSheet } from './shared-files';
 
 export async function saveFile(

@@ -1,7 +1,7 @@
-import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 import { AppError } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
 import { safeFileName } from './file-name';
+import type { FileToSave, ProduceChunks, SavedFile } from './file-types';
 
 // Long enough for the owner to answer a browser that asks where to save.
 const KEEP_DOWNLOAD_MS = 10 * 60 * 1000;

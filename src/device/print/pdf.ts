@@ -2,9 +2,9 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { hasCode, newSharedFile, openShareSheet } from '@/device/files/shared-files';
 import { whileOutsideApp } from '@/device/system/outside-app';
-import type { PdfDocument } from './pdf-document';
 import { AppError } from '@/domain/base/errors';
 import { PAGE_SIZES, type Paper } from '@/domain/sales/paper';
+import type { PdfDocument } from './pdf-document';
 
 function pageOptions(paper: Paper) {
   const { width, height, margin } = PAGE_SIZES[paper];

@@ -1,6 +1,6 @@
 import { safeFileName } from '@/device/files/file-name';
-import type { PdfDocument } from './pdf-document';
 import { AppError } from '@/domain/base/errors';
+import type { PdfDocument } from './pdf-document';
 
 let frame: HTMLIFrameElement | undefined;
 let printing: Promise<void> | undefined;

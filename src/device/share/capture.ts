@@ -2,8 +2,8 @@ import type { RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { newSharedFile, openShareSheet } from '@/device/files/shared-files';
-import type { SharedName } from './share-types';
 import { AppError } from '@/domain/base/errors';
+import type { SharedName } from './share-types';
 
 /** Shares all of a view as a PNG, even what is scrolled out of sight. It needs `collapsable={false}`. */
 export async function shareAsImage(

@@ -3,8 +3,8 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { safeFileName } from '@/device/files/file-name';
 import { download } from '@/device/files/files.web';
-import type { SharedName } from './share-types';
 import { AppError } from '@/domain/base/errors';
+import type { SharedName } from './share-types';
 import { webShare } from './share.web';
 
 /** The image's width in pixels, whatever the screen's, so that it stays sharp when zoomed. */

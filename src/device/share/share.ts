@@ -1,6 +1,6 @@
 import { Linking, Share } from 'react-native';
-import type { WhatsAppMessage } from './share-types';
 import { AppError } from '@/domain/base/errors';
+import type { WhatsAppMessage } from './share-types';
 import { appLink } from './whatsapp-links';
 
 const SHEET_OPENS_MS = 1000;

@@ -1,7 +1,7 @@
 import { safeFileName } from '@/device/files/file-name';
 import { download } from '@/device/files/files.web';
-import type { WhatsAppMessage } from './share-types';
 import { AppError } from '@/domain/base/errors';
+import type { WhatsAppMessage } from './share-types';
 import { webLink } from './whatsapp-links';
 
 // The owner closed the sheet, or it is open already.

@@ -1,5 +1,5 @@
-import type { WhatsAppMessage } from './share-types';
 import { encodeForLink } from '@/domain/base/text';
+import type { WhatsAppMessage } from './share-types';
 
 export function appLink({ text, phone }: WhatsAppMessage): string {
   return `whatsapp://send?${phone ? `phone=${withCountryCode(phone)}&` : ''}text=${encodeForLink(text)}`;

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import type { Driver } from '@/data/db/driver';
-import type { OpenDriverOptions } from './open-options';
 import { asideMark, currentGeneration, databaseName } from './database-files';
+import type { OpenDriverOptions } from './open-options';
 import { openSqliteDriver } from './sqlite-driver';
 
 const generation = () => currentGeneration((name) => new File(Paths.document, name).exists);

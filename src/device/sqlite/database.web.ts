@@ -1,7 +1,7 @@
 import type { Driver } from '@/data/db/driver';
-import type { OpenDriverOptions } from './open-options';
 import { AppError } from '@/domain/base/errors';
 import { asideMark, currentGeneration, databaseName } from './database-files';
+import type { OpenDriverOptions } from './open-options';
 import { openSqliteDriver } from './sqlite-driver';
 
 const LOCK = 'paperless-billing-database';

@@ -6,8 +6,8 @@ import {
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
 import { Platform } from 'react-native';
-import type { OwnerCheck } from './owner-check';
 import { whileOutsideApp } from './outside-app';
+import type { OwnerCheck } from './owner-check';
 
 const RESULT_BY_ERROR: Partial<Record<LocalAuthenticationError, OwnerCheck>> = {
   user_cancel: 'refused',

@@ -6,8 +6,8 @@ import { ChoiceField, SwitchField } from '@/ui/forms/choice';
 import { Field, TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { StateField } from '@/ui/forms/state-field';
-import { PictureRow } from './picture-row';
 import type { BusinessFields } from './business-fields';
+import { PictureRow } from './picture-row';
 import type { Pictures } from './use-pictures';
 
 type Props = BusinessFields & { pictures: Pictures };

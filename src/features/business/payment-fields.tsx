@@ -5,8 +5,8 @@ import { Banner } from '@/ui/controls/status';
 import { Field, TextField } from '@/ui/forms/field';
 import { layout, Row } from '@/ui/layout';
 import { AmountInQrSwitch } from './amount-in-qr-switch';
-import { PictureRow } from './picture-row';
 import type { BusinessFields } from './business-fields';
+import { PictureRow } from './picture-row';
 import type { Pictures } from './use-pictures';
 
 export function PaymentFields({
