@@ -10,7 +10,7 @@ export type Twins = [
   Twin<
     typeof import('@/device/files/cached-copies'),
     typeof import('@/device/files/cached-copies.web'),
-    'emptied' | 'PICKED_COPIES' | 'FOLDER_COPIES'
+    'clearCacheFolder' | 'PICKED_COPIES' | 'FOLDER_COPIES'
   >,
   Twin<
     typeof import('@/device/files/files'),
