@@ -1,0 +1,109 @@
+// What the app takes from code that cannot run in Node, beyond its documentation. Each test reads the library's
+// source, so a failure means "look again", and not always "broken". See docs/libraries.md.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { explain } from '@/data/db/sqlite-errors';
+import { linkedPackages, root } from './autolinking';
+
+const read = (file: string) => readFileSync(path.join(root, file), 'utf8');
+
+/** The passages that the file no longer has, however it is indented. */
+function lostFrom(file: string, ...passages: string[]): string[] {
+  const source = read(`node_modules/${file}`).replace(/\s+/g, ' ');
+  return passages.filter((passage) => !source.includes(passage));
+}
+
+const ANDROID = 'expo-sqlite/android/src/main/java/expo/modules/sqlite';
+
+describe('expo-sqlite', () => {
+  test('in a browser, its pool takes in every file of the folder that the app adds to', () => {
+    expect(read('src/device/sqlite/database.web.ts')).toContain("getDirectoryHandle('expo-sqlite'");
+    expect(
+      lostFrom(
+        'expo-sqlite/web/worker.ts',
+        "const VFS_NAME_PERSISTENT = 'expo-sqlite';",
+        'AccessHandlePoolVFS.create(VFS_NAME_PERSISTENT, module)',
+      ),
+    ).toEqual([]);
+    expect(
+      lostFrom(
+        'expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS.js',
+        'this.#directoryPath = name;',
+        "of this.#directoryHandle) { if (handle.kind === 'file') { files.push([name, handle]); }",
+        // An empty file has no header, and so counts as free.
+        "// Bad digest. Repair this header. console.warn('Disassociating file with bad digest.'); this.#setAssociatedPath(accessHandle, '', 0); return '';",
+        '} else { this.#availableAccessHandles.add(accessHandle); }',
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
+    ['database or disk is full', 'storageFull'],
+    ['disk I/O error', 'storageFailed'],
+    ['database disk image is malformed', 'databaseDamaged'],
+    ['malformed database schema (%s)', 'databaseDamaged'],
+    ['file is not a database', 'databaseDamaged'],
+  ])('its SQLite says "%s", which the app takes for %s', (words, code) => {
+    for (const build of ['vendor/sqlite3/sqlite3.c', 'web/wa-sqlite/wa-sqlite.wasm']) {
+      const has = readFileSync(path.join(root, 'node_modules/expo-sqlite', build)).includes(words);
+      expect({ build, has }).toEqual({ build, has: true });
+    }
+    expect(explain(new Error(`Call rejected: ${words}`))).toMatchObject({ code });
+  });
+
+  test.each([
+    ['android/src/main/cpp/NativeDatabaseBinding.cpp', 'exsqlite3_errmsg(db)'],
+    ['ios/SQLiteModule.swift', 'exsqlite3_errmsg(db)'],
+    ['web/wa-sqlite/sqlite-api.js', "'Error code ' + errcode + ': ' + errmsg"],
+  ])('%s passes on SQLite’s words', (file, passage) => {
+    expect(lostFrom(`expo-sqlite/${file}`, passage)).toEqual([]);
+  });
+
+  test('deleting a database that is not there says "not found"', () => {
+    expect(lostFrom(`${ANDROID}/SQLExceptions.kt`, `"Database '$name' not found"`)).toEqual([]);
+    expect(lostFrom('expo-sqlite/ios/Exceptions.swift', '"Database \\(param) not found"')).toEqual([]);
+  });
+});
+
+test('expo-document-picker keeps its copies in the folder that the app empties', () => {
+  const [, name] = /PICKED_COPIES = '(\w+)'/.exec(read('src/device/files/cached-copies.ts'))!;
+  for (const file of [
+    'android/src/main/java/expo/modules/documentpicker/DocumentPickerModule.kt',
+    'ios/DocumentPickerModule.swift',
+  ]) {
+    expect(lostFrom(`expo-document-picker/${file}`, `"${name}"`)).toEqual([]);
+  }
+});
+
+// Expo makes an error's code from the name of its class.
+test.each([
+  [
+    'ERR_PICKER_CANCELLED',
+    'PickerCancelled',
+    'expo-file-system/android/src/main/java/expo/modules/filesystem/FileSystemExceptions.kt',
+  ],
+  [
+    'ERR_SHARING_IN_PROGRESS',
+    'SharingInProgress',
+    'expo-sharing/android/src/main/java/expo/modules/sharing/SharingExceptions.kt',
+  ],
+  ['ERR_PRINT_INCOMPLETE', 'PrintIncomplete', 'expo-print/ios/ExpoPrintExceptions.swift'],
+])('%s is still the code of a library’s error', (_, name, file) => {
+  expect(lostFrom(file, `class ${name}Exception`)).toEqual([]);
+});
+
+test('expo-router hears the browser’s Back through a plain listener, which an earlier one can silence', () => {
+  const listener = "window.addEventListener('popstate', onPopState); return () =>";
+  expect(lostFrom('expo-router/build/fork/createMemoryHistory.js', listener)).toEqual([]);
+});
+
+test('react-native-web passes `inert` and `onKeyDownCapture` to the page', () => {
+  const file = 'react-native-web/dist/modules/forwardedProps/index.js';
+  expect(lostFrom(file, 'inert: true', 'onKeyDownCapture: true')).toEqual([]);
+});
+
+test.each(['android', 'ios'] as const)('gesture-handler is not built into the app for %s', (platform) => {
+  const names = linkedPackages(platform).map(({ name }) => name);
+  expect(names).toContain('react-native-screens');
+  expect(names).not.toContain('react-native-gesture-handler');
+});
