@@ -28,6 +28,7 @@ test('a next number that would repeat one is refused, under an old prefix too', 
   await shop.bill();
   const used = { code: 'nextNumberUsed', field: 'nextNumber', params: { number: 'TC-0041', next: 42 } };
   await expect(shop.changeBusiness({ nextNumber: 1 })).rejects.toMatchObject(used);
+  await expect(shop.changeBusiness({ nextNumber: 41 })).rejects.toMatchObject(used);
   await shop.changeBusiness({ billPrefix: 'AB', nextNumber: 1 });
   expect((await shop.bill()).number).toBe('AB-0001');
   await expect(shop.changeBusiness({ billPrefix: 'TC' })).rejects.toMatchObject(used);
