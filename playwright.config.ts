@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { cameraSwitches } from './e2e/support/camera';
 import { findChromium } from './scripts/lib/chromium.mjs';
@@ -7,9 +8,11 @@ const tour = { testMatch: '**/*.tour.ts', timeout: 400_000 };
 
 export default defineConfig<{ textPercent: number }>({
   testDir: 'e2e',
-  globalSetup: './e2e/support/serve-app.ts',
+  globalSetup: './e2e/support/global-setup.ts',
   outputDir: process.env.E2E_RESULTS ?? 'test-results',
   fullyParallel: true,
+  // A test uses about one core, since it spends some of its time waiting for the screen.
+  workers: availableParallelism(),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

@@ -1,4 +1,4 @@
-import { App } from './support/app';
+import { App, GST_SHOP } from './support/app';
 import { chooseBackup, clearAppData, exportBackup } from './support/backups';
 import { BISCUIT } from './support/label-picture';
 import { pdfPageQrs, pdfPageTexts } from './support/pdf';
@@ -14,7 +14,7 @@ test.beforeEach(({ page }) => {
 });
 
 test('check 1: first run', async ({ page }) => {
-  await app.start({ name: 'Tea Corner', prefix: 'TC' });
+  await app.firstRun({ name: 'Tea Corner', prefix: 'TC' });
   await app.sees('No bills yet. Tap + to create one.');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Tea Corner' })).toBeVisible();
@@ -44,8 +44,7 @@ test('check 3: camera entry', async ({ context }) => {
 });
 
 test('check 4: simple bill', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.bill('Masala Tea', 'Masala Tea');
   await app.sees('TC-0001');
   await app.seesFigures({
@@ -123,8 +122,7 @@ test('check 8: QR', async ({ page }) => {
 });
 
 test('check 9: WhatsApp', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.tap('New bill', 'Add Masala Tea', 'Customer');
   await app.type({ 'Customer phone': '9876543210' });
   await app.tap('Done', 'Save');
@@ -134,8 +132,7 @@ test('check 9: WhatsApp', async () => {
 });
 
 test('check 10: multiple businesses', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.bill('Masala Tea');
   await app.tap('Back', 'Tea Corner', 'Add company');
   await app.fillBusiness({ name: 'Pantry', prefix: 'P' });
@@ -155,8 +152,7 @@ test('check 10: multiple businesses', async () => {
 });
 
 test('check 11: edit lock', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.bill('Masala Tea');
   await app.tap('Next bill', 'Add Masala Tea', 'Save', 'More');
   await expect(app.button('Edit')).toBeEnabled();
@@ -168,8 +164,7 @@ test('check 11: edit lock', async () => {
 });
 
 test('check 12: backup', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.bill('Masala Tea');
   await app.tap('Back');
   await app.openTab('Settings');

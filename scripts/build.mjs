@@ -1,4 +1,7 @@
-import { buildPhone, buildWeb } from './lib/build.mjs';
+import { buildPhone, buildWeb, buildWebIfChanged } from './lib/build.mjs';
 import { main } from './lib/main.mjs';
 
-await main(process.argv[2] === 'phone' ? buildPhone : buildWeb);
+/** @type {Record<string, () => void | Promise<void>>} */
+const builds = { phone: buildPhone, web: buildWeb, 'web-if-changed': buildWebIfChanged };
+
+await main(builds[process.argv[2] ?? ''] ?? buildWeb);

@@ -12,7 +12,7 @@ test.beforeEach(({ page }) => {
 
 test('a name full of markup stays text everywhere', async () => {
   const name = `<b>&'%_`;
-  await app.start({ name });
+  await app.firstRun({ name });
   await app.addProducts({ name, price: '10' });
   await app.tap('New bill', `Add ${name}`, 'Customer');
   await app.type({ 'Customer name': name });
@@ -32,8 +32,7 @@ test('a name full of markup stays text everywhere', async () => {
 });
 
 test('typed work survives a reload, Back and a draft', async ({ page }) => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea', 'Back', 'Keep editing');
   // Its products are read after the bill has been kept, since one queue runs both.
   await app.tap('Add item');
@@ -50,8 +49,7 @@ test('typed work survives a reload, Back and a draft', async ({ page }) => {
 });
 
 test('a bill is edited, duplicated and cancelled', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.tap('New bill', 'Add Masala Tea', 'Customer');
   await app.type({ 'Customer name': 'किराना स्टोर' });
   await app.tap('Done', 'Save', 'More', 'Edit', 'Add Masala Tea', 'Save');
@@ -72,8 +70,7 @@ test('a bill is edited, duplicated and cancelled', async () => {
 });
 
 test('a registered buyer in another state gets IGST, once the law has its answers', async () => {
-  await app.start();
-  await app.addProducts({ name: 'Display', price: '1,000' });
+  await app.start(GST_SHOP, { name: 'Display', price: '1,000' });
   await app.tap('New bill', 'Add Display');
   await app.choose('18%');
   await app.tap('Customer');
@@ -123,8 +120,7 @@ test('the screens and sheets pass axe', async ({ page }) => {
   await page.goto('/');
   await app.sees('Create your business');
   await check();
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await check('New bill', 'Add Masala Tea');
   await check('New item');
   for (const sheet of ['Customer', 'Discount', 'GST, notes', 'Add item']) await check('Close', sheet);

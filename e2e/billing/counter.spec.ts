@@ -10,8 +10,7 @@ const MENU = [
 
 async function openCounter(page, menu = MENU) {
   const app = new App(page);
-  await app.start({ ...GST_SHOP, inclusive: true });
-  await app.addProducts(...menu);
+  await app.start({ ...GST_SHOP, inclusive: true }, ...menu);
   await app.openTab('Settings');
   await app.toggle('Counter mode');
   await app.openTab('Bills');
@@ -130,8 +129,7 @@ test('loose goods, and a line that is only an amount', async ({ page }) => {
 
 test('counter mode is offered once, after a busy day', async ({ page }) => {
   const app = new App(page);
-  await app.start({ name: 'Stall' });
-  await app.addProducts({ name: 'Tea', price: '10' });
+  await app.start({ name: 'Stall' }, { name: 'Tea', price: '10' });
   await app.bill('Tea');
   for (let count = 1; count < 19; count++) await app.tap('Next bill', 'Add Tea', 'Save');
   await app.sees('0019');

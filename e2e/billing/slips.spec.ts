@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expect, test } from '../support/test';
 
 /** Taps, and taps the same spot again once `next` is in view. The clock is held, so it is always "at once". */
@@ -42,8 +42,7 @@ test('the browser’s Back asks before a sheet loses its text', async ({ page })
 test('a double tap that opens a sheet does not record the payment on it', async ({ page }) => {
   await page.clock.install();
   const app = new App(page);
-  await app.start({ name: 'Tea Corner' });
-  await app.addProducts({ name: 'Tea', price: '15' });
+  await app.start({ name: 'Tea Corner' }, { name: 'Tea', price: '15' });
   await app.openTab('Settings');
   await app.toggle('Counter mode');
   await app.openTab('Bills');
@@ -84,8 +83,7 @@ test('a tap on an error dismisses it, and presses nothing underneath', async ({ 
 
 test('a name alone does not put a namesake’s GSTIN on a bill unasked', async ({ page }) => {
   const app = new App(page);
-  await app.start();
-  await app.addProducts({ name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
+  await app.start(GST_SHOP, { name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
   await app.tap('New bill', 'Add Tea', 'Customer');
   await app.type({
     'Customer name': 'Traders',
@@ -107,8 +105,7 @@ test('a name alone does not put a namesake’s GSTIN on a bill unasked', async (
 
 test('a namesake’s phone, typed over the first one’s, takes the bill off that GSTIN', async ({ page }) => {
   const app = new App(page);
-  await app.start();
-  await app.addProducts({ name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
+  await app.start(GST_SHOP, { name: 'Tea', price: '100', gst: '5%', hsn: '0902' });
   await app.tap('New bill', 'Add Tea', 'Customer');
   await app.type({ 'Customer name': 'Traders', 'Customer phone': '9876500001' });
   await app.tap('Done', 'Save', 'Next bill', 'Add Tea', 'Customer');
@@ -130,8 +127,7 @@ test('a namesake’s phone, typed over the first one’s, takes the bill off tha
 
 test('Enter adds the search’s only match, once, and Escape closes it', async ({ page }) => {
   const app = new App(page);
-  await app.start({ name: 'Tea Corner' });
-  await app.addProducts({ name: 'Tea', price: '15' }, { name: 'Toast', price: '20' });
+  await app.start({ name: 'Tea Corner' }, { name: 'Tea', price: '15' }, { name: 'Toast', price: '20' });
   await app.tap('New bill', 'Add item');
   const box = page.getByRole('textbox', { name: 'Add item' });
   await box.fill('toa');

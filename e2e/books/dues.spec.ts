@@ -5,8 +5,11 @@ import { expect, test } from '../support/test';
 
 async function openPantry(page) {
   const app = new App(page);
-  await app.start({ name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' });
-  await app.addProducts({ name: 'Lunch', price: '100' }, { name: 'Milk', price: '28.50' });
+  await app.start(
+    { name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' },
+    { name: 'Lunch', price: '100' },
+    { name: 'Milk', price: '28.50' },
+  );
   return app;
 }
 

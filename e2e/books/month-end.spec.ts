@@ -7,8 +7,8 @@ import { expect, test } from '../support/test';
 
 async function openShop(page, business?) {
   const app = new App(page);
-  await app.start(business);
-  await app.addProducts(
+  await app.start(
+    business,
     { name: 'Charger', price: '500', gst: '18%', hsn: '8504' },
     { name: 'Labour', price: '200', gst: '18%' },
   );

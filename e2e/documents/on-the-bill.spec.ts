@@ -106,8 +106,7 @@ test('a saved bill keeps its logo and signature, and the two switches shape the 
 
 test('printing remembers the paper, and gives the GST copies on request', async ({ page }) => {
   const app = new App(page);
-  await app.start();
-  await app.addProducts(LUNCH);
+  await app.start(GST_SHOP, LUNCH);
   await app.bill('Lunch');
   await app.tap('More', 'Print');
   await expectAccessible(page);
@@ -131,8 +130,7 @@ test('an image goes to Web Share where the browser has it', async ({ page }) => 
     }),
   );
   const app = new App(page);
-  await app.start();
-  await app.addProducts(LUNCH);
+  await app.start(GST_SHOP, LUNCH);
   await app.bill('Lunch');
   await app.tap('More', 'Share as image');
   await expect

@@ -1,4 +1,4 @@
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expectAccessible } from '../support/axe';
 import { putBeforeCamera } from '../support/camera';
 import { pickPriceList, rowsShown, untilRead } from '../support/price-list';
@@ -20,8 +20,7 @@ test('a photographed menu is corrected and saved, and a known name takes its new
   context,
 }) => {
   const app = new App(page);
-  await app.start();
-  await app.addProducts({ name: 'masala tea', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'masala tea', price: '15', gst: '5%' });
   await page.goto('/price-list');
   putBeforeCamera(priceListPhoto(MENU));
   await context.grantPermissions(['camera']);

@@ -1,4 +1,4 @@
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expectAccessible } from '../support/axe';
 import { chooseBackup, clearAppData, exportBackup } from '../support/backups';
 import { expect, test } from '../support/test';
@@ -8,8 +8,7 @@ let zip: Buffer;
 
 test.beforeEach(async ({ page }) => {
   app = new App(page);
-  await app.start();
-  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
   await billTea('TC-0001');
   zip = await exportBackup(app);
 });

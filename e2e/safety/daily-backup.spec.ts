@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { standInForPicker } from '../support/folder-picker';
 import { expect, test } from '../support/test';
 
@@ -16,8 +16,7 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
     await page.goto('/');
   }
   await page.addInitScript(standInForPicker);
-  await app.start();
-  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
   await app.bill('Masala Tea');
   await app.tap('Back', /^1 bill not backed.up$/, 'Daily backup', 'Choose folder');
   await app.sees('Backup written and checked');

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { damageTable } from '../../test/support/damage';
 import { examine } from '../../test/support/whole';
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expectAccessible } from '../support/axe';
 import { chooseBackup, exportBackup } from '../support/backups';
 import { copyDatabaseTo, replaceDatabase } from '../support/database-file';
@@ -15,8 +15,7 @@ let path: string;
 // Backed up at TC-0001, and then TC-0002 is made.
 test.beforeEach(async ({ page }, info) => {
   [app, path] = [new App(page), info.outputPath('shop.db')];
-  await app.start();
-  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
   await billTea('TC-0001');
   zip = await exportBackup(app);
   await billTea('TC-0002');

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { examine } from '../../test/support/whole';
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { copyDatabaseTo, replaceDatabase } from '../support/database-file';
 import { expect, test } from '../support/test';
 
@@ -14,8 +14,7 @@ for (const bytes of [1_500_000, 20_000_000]) {
     const context = await openProfile();
     const [page, path] = [context.pages()[0], info.outputPath('shop.db')];
     const app = new App(page);
-    await app.start();
-    await app.addProducts({ name: 'Tea', price: '15', gst: '5%' });
+    await app.start(GST_SHOP, { name: 'Tea', price: '15', gst: '5%' });
     await copyDatabaseTo(page, path);
     new Database(path)
       .exec(

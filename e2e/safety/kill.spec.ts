@@ -1,6 +1,6 @@
 import { seeded } from '../../test/support/random';
 import { examine } from '../../test/support/whole';
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { copyDatabaseTo } from '../support/database-file';
 import { expect, test } from '../support/test';
 
@@ -37,8 +37,7 @@ test(`a browser killed ${KILLS} times loses no acknowledged bill and skips no nu
     const app = new App(page);
     await page.exposeFunction('acknowledge', (number) => (acknowledged = number));
     if (kills === 0) {
-      await app.start();
-      await app.addProducts({ name: 'Tea', price: '10', gst: '5%' });
+      await app.start(GST_SHOP, { name: 'Tea', price: '10', gst: '5%' });
       await app.openTab('Settings');
       await app.toggle('Counter mode');
       await expect(page.getByRole('switch', { name: 'Counter mode' })).toBeChecked();

@@ -1,3 +1,4 @@
+import { GST_SHOP } from '../support/app';
 import { chooseBackup, clearAppData, exportBackup } from '../support/backups';
 import { standInForPicker } from '../support/folder-picker';
 import { test } from './tour';
@@ -9,8 +10,7 @@ test('a backup', async ({ app, page, shot, picture }) => {
     await app.tap('Back');
     await app.openTab('Settings');
   };
-  await app.start();
-  await app.addProducts({ name: 'Masala Tea', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
   await billTea();
   const zip = await exportBackup(app);
   await billTea();
@@ -49,8 +49,7 @@ test('a backup', async ({ app, page, shot, picture }) => {
 
 test('the daily backup', async ({ app, page, shot }) => {
   await page.addInitScript(standInForPicker);
-  await app.start({ name: 'Stall' });
-  await app.addProducts({ name: 'Tea', price: '10' });
+  await app.start({ name: 'Stall' }, { name: 'Tea', price: '10' });
   await app.bill('Tea');
   await app.tap('Back', /not backed.up$/, 'Daily backup');
   await shot('daily-1-explained');

@@ -4,8 +4,8 @@ import { logoPicture, qrPicture, signaturePicture } from '../support/qr-picture'
 import { test } from './tour';
 
 test('getting paid', async ({ app, shot, picture }) => {
-  await app.start({ ...GST_SHOP, inclusive: true, upiId: 'teacorner@examplebank' });
-  await app.addProducts(
+  await app.start(
+    { ...GST_SHOP, inclusive: true, upiId: 'teacorner@examplebank' },
     { name: 'Masala Tea', price: '15', gst: '5%' },
     { name: 'Lunch for ten', price: '1260', gst: '5%' },
   );
@@ -83,8 +83,10 @@ test('on the bill', async ({ app, page, shot, picture }) => {
 });
 
 test('a pantry’s customer', async ({ app, shot }) => {
-  await app.start({ name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' });
-  await app.addProducts({ name: 'Lunch', price: '100' });
+  await app.start(
+    { name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' },
+    { name: 'Lunch', price: '100' },
+  );
   await app.openTab('Settings');
   await app.tap('Customers', 'Add customer');
   await app.type({ 'Customer name': 'Accounts department', 'Opening balance': '500' });

@@ -2,8 +2,8 @@ import { GST_SHOP } from '../support/app';
 import { test } from './tour';
 
 test('a repair shop’s month', async ({ app, shot }) => {
-  await app.start({ ...GST_SHOP, name: 'Station Mobile Care', prefix: 'SMC' });
-  await app.addProducts(
+  await app.start(
+    { ...GST_SHOP, name: 'Station Mobile Care', prefix: 'SMC' },
     { name: 'Display assembly', price: '2400', gst: '18%', hsn: '8517' },
     { name: 'Repair labour', price: '250', gst: '18%' },
   );

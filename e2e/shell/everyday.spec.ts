@@ -1,4 +1,4 @@
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expect, test } from '../support/test';
 
 const TEA = { name: 'Masala Tea', price: '15', gst: '5%' };
@@ -9,8 +9,7 @@ test.beforeEach(({ page }) => {
 });
 
 test('the browser’s Back asks before typed work is lost', async ({ page }) => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.tap('New bill', 'Add Masala Tea');
   await page.goBack();
   await app.tap('Keep editing', 'Add Masala Tea', 'Save');
@@ -29,8 +28,7 @@ test('the browser’s Back asks before typed work is lost', async ({ page }) => 
 });
 
 test('a product is archived and brought back', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.openTab('Products');
   await app.tap(/^Masala Tea/, 'Delete product');
   await app.sees('Add products once and reuse them');
@@ -41,8 +39,7 @@ test('a product is archived and brought back', async () => {
 });
 
 test('a business with bills is archived, never the last, and one without is deleted', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.bill('Masala Tea');
   await app.tap('Back');
   await app.openTab('Settings');
@@ -100,8 +97,7 @@ test('a line is changed, a bill is backdated, and a draft is deleted', async ({ 
 });
 
 test('double taps open one editor and make one bill', async () => {
-  await app.start();
-  await app.addProducts(TEA);
+  await app.start(GST_SHOP, TEA);
   await app.button('New bill').dblclick();
   await app.tap('Add Masala Tea');
   await app.button('Save').dblclick();

@@ -1,4 +1,4 @@
-import { App } from '../support/app';
+import { App, GST_SHOP } from '../support/app';
 import { expectAccessible } from '../support/axe';
 import { expect, test } from '../support/test';
 
@@ -30,8 +30,7 @@ test.describe('on a phone set to Hindi', () => {
 
 test('a business’s bills can be in Hindi while the app is in English', async ({ page }) => {
   const app = new App(page);
-  await app.start();
-  await app.addProducts({ name: 'चाय', price: '15', gst: '5%' });
+  await app.start(GST_SHOP, { name: 'चाय', price: '15', gst: '5%' });
   await app.openTab('Settings');
   await app.tap('Edit Tea Corner', 'Logo, numbering and more');
   await app.choose('हिन्दी');

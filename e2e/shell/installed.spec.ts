@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { webFolder } from '../../scripts/lib/folders.mjs';
+import { builtUnderPath, webFolder } from '../../scripts/lib/folders.mjs';
 import { keepOffline } from '../../scripts/lib/installable.mjs';
 import { serve } from '../../scripts/lib/serve.mjs';
 import { App } from '../support/app';
@@ -28,7 +28,7 @@ const isKept = (page) =>
 
 hosted('after its first load it starts and works with no network, the camera too', async ({ page, host }) => {
   const app = new App(page);
-  await app.start();
+  await app.firstRun();
   await isKept(page);
   const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
   expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
@@ -49,7 +49,7 @@ hosted(
   'a new version waits for the next start, and keeps the data and the bill in progress',
   async ({ page, host }) => {
     const app = new App(page);
-    await app.start({ name: 'Stall' });
+    await app.firstRun({ name: 'Stall' });
     await app.addProducts({ name: 'Tea', price: '10' });
     await app.bill('Tea');
     await isKept(page);
@@ -75,9 +75,11 @@ hosted(
 );
 
 hosted('built with BASE_PATH, it lives under that path', async ({ page, host }) => {
+  // `npm test` has built it already. Playwright by itself may have to.
   hosted.setTimeout(400_000);
-  const env = { ...process.env, BASE_PATH: 'shop/bills/', WEB_DIR: path.join(host.folder, 'shop/bills') };
-  execFileSync('npm', ['run', '--silent', 'build:web'], { env });
+  const env = { ...process.env, ...builtUnderPath };
+  execFileSync('npm', ['exec', '--call', 'node scripts/build.mjs web-if-changed'], { env });
+  cpSync(builtUnderPath.WEB_DIR, path.join(host.folder, 'shop/bills'), { recursive: true });
   const outside = [];
   page
     .context()

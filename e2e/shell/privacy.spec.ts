@@ -25,7 +25,7 @@ test.afterEach(async () => {
 });
 
 test('the page cannot contact another origin', async ({ page }) => {
-  await new App(page).start();
+  await new App(page).firstRun();
   const outcomes = await page.evaluate(
     (url) =>
       Promise.allSettled([
@@ -48,7 +48,7 @@ test('the watch on every browser test sees a worker’s requests too', async ({ 
 
 test('once loaded, the app makes a bill with no network', async ({ context, page }) => {
   const app = new App(page);
-  await app.start({ name: 'Tea Corner' });
+  await app.firstRun({ name: 'Tea Corner' });
   await context.setOffline(true);
   await app.addProducts({ name: 'Masala Tea', price: '15' });
   await app.bill('Masala Tea');

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { FileChooser, Locator, Page } from '@playwright/test';
+import { installDatabase } from './database-file';
+import { seededDatabase, type Business, type Item } from './seed';
 import { expect } from './test';
 
 export const GST_SHOP = {
@@ -8,16 +10,6 @@ export const GST_SHOP = {
   gstin: '27AAAAA0000A1Z2',
   address: '12 Station Road, Pune',
 };
-
-type Business = {
-  name: string;
-  prefix?: string;
-  gstin?: string;
-  address?: string;
-  inclusive?: boolean;
-  upiId?: string;
-};
-type Item = { name: string; price: string; gst?: string; hsn?: string };
 
 /** The app as its owner uses it: by the names of its controls. */
 export class App {
@@ -83,8 +75,15 @@ export class App {
     return { name: download.suggestedFilename(), png: await readFile(await download.path()) };
   }
 
-  /** From a fresh install to the Bills tab. */
-  async start(business: Business = GST_SHOP) {
+  /** Opens the Bills tab of a business that already has these products. */
+  async start(business: Business = GST_SHOP, ...products: Item[]) {
+    await installDatabase(this.page, await seededDatabase(business, products));
+    await this.page.goto('/');
+    await expect(this.button('New bill')).toBeVisible();
+  }
+
+  /** From a fresh install to the Bills tab, through the first-run screens. */
+  async firstRun(business: Business = GST_SHOP) {
     await this.page.goto('/');
     await this.tap('Create your business');
     await this.fillBusiness(business);

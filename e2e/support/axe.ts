@@ -7,7 +7,8 @@ const wcagAA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 export async function expectAccessible(page: Page) {
   await expect
     .poll(async () => {
-      const { violations } = await new AxeBuilder({ page }).withTags(wcagAA).analyze();
+      // The usual mode opens a second page each time, for the sake of frames from other origins. The app has none.
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(wcagAA).analyze();
       return violations.flatMap(({ id, help, nodes }) => nodes.map(({ html }) => `${id}: ${help}: ${html}`));
     })
     .toEqual([]);

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 const NAME = '/paperless-billing.db';
 const HEADER_BYTES = 4096;
 
-/** Reads one of SQLite's files, after replacing its content if that is given. Null if there is none. */
+/** Reads one of SQLite's files with its header, after replacing its content if that is given. Null if there is none. */
 async function inStorage(page: Page, name: string, content?: Buffer): Promise<Buffer | null> {
   const base64 = await page.evaluate(
     async ([name, content, headerBytes]) => {
@@ -21,7 +21,7 @@ async function inStorage(page: Page, name: string, content?: Buffer): Promise<Bu
           await writer.close();
         }
         const reader = new FileReader();
-        reader.readAsDataURL((await handle.getFile()).slice(headerBytes));
+        reader.readAsDataURL(await handle.getFile());
         await new Promise((resolve) => (reader.onloadend = resolve));
         return reader.result.split(',')[1] ?? '';
       }
@@ -46,12 +46,31 @@ export async function closeApp(page: Page) {
 /** Closes the app and copies its database to `path`. True if a write was cut short, and left its journal. */
 export async function copyDatabaseTo(page: Page, path: string): Promise<boolean> {
   await closeApp(page);
-  writeFileSync(path, await inStorage(page, NAME));
+  writeFileSync(path, (await inStorage(page, NAME)).subarray(HEADER_BYTES));
   const journal = await inStorage(page, `${NAME}-journal`);
-  if (journal) writeFileSync(`${path}-journal`, journal);
+  if (journal) writeFileSync(`${path}-journal`, journal.subarray(HEADER_BYTES));
   else rmSync(`${path}-journal`, { force: true });
   return journal !== null;
 }
 
 /** The app must be closed. */
 export const replaceDatabase = (page: Page, bytes: Buffer) => inStorage(page, NAME, bytes);
+
+/** The header that expo-sqlite gives the database. The app must have started once. */
+export async function databaseHeader(page: Page): Promise<Buffer> {
+  await closeApp(page);
+  return (await inStorage(page, NAME)).subarray(0, HEADER_BYTES);
+}
+
+/** Gives a browser in which the app has never run this database. */
+export async function installDatabase(page: Page, bytes: Buffer) {
+  await closeApp(page);
+  const file = Buffer.concat([Buffer.from(process.env.DATABASE_HEADER, 'base64'), bytes]);
+  await page.evaluate(async (base64) => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    const writer = await (await pool.getFileHandle('seeded', { create: true })).createWritable();
+    await writer.write(Uint8Array.from(atob(base64), (char) => char.charCodeAt(0)));
+    await writer.close();
+  }, file.toString('base64'));
+}

@@ -7,3 +7,6 @@ export const basePath = (process.env.BASE_PATH ?? '')
   .filter(Boolean)
   .map((part) => `/${encodeURIComponent(part)}`)
   .join('');
+
+/** The settings of a second build, with which the tests try BASE_PATH. */
+export const builtUnderPath = { BASE_PATH: 'shop/bills/', WEB_DIR: 'dist/web-path' };
