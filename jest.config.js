@@ -1,3 +1,5 @@
+const { iosTests } = require('./scripts/lib/ios.js');
+
 /** Packages that are published only as ES modules, which Jest has to compile. */
 const esModules = ['qr', 'uuid', '@exodus/bytes', 'htmlparser2', 'dom[a-z-]+', 'entities'];
 
@@ -7,14 +9,17 @@ const shared = {
 };
 const setup = ['seed-properties', 'own-sqlite-errors'].map((name) => `<rootDir>/test/support/${name}.ts`);
 
-/** @param {'android' | 'ios'} platform */
-function phoneProject(platform) {
+/**
+ * @param {'android' | 'ios'} platform
+ * @param {string[]} screenTests
+ */
+function phoneProject(platform, screenTests) {
   const phonePackages = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
   return {
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}', '<rootDir>/src/device/**/*.test.{ts,tsx}'],
+    testMatch: [...screenTests, 'src/device/**/*.test.{ts,tsx}'].map((files) => `<rootDir>/${files}`),
     setupFilesAfterEnv: [...setup, '<rootDir>/test/fakes/setup.ts', '<rootDir>/test/fakes/text-decoding.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${phonePackages.join('|')}|(${esModules.join('|')})/)`,
@@ -39,7 +44,11 @@ const nodeProject = {
 };
 
 module.exports = {
-  projects: [nodeProject, phoneProject('android'), phoneProject('ios')],
-  // The first screen test in a fresh clone compiles React Native as it runs.
-  testTimeout: 120_000,
+  projects: [
+    nodeProject,
+    phoneProject('android', ['test/phone/**/*.test.{ts,tsx}']),
+    phoneProject('ios', iosTests(__dirname)),
+  ],
+  // The first screen test in a fresh clone compiles React Native as it runs, while other checks share the cores.
+  testTimeout: 400_000,
 };

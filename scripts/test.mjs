@@ -1,47 +1,41 @@
-import { buildPhone } from './lib/build.mjs';
+// Runs every check. `npm test -- lint types` runs those named, and what they need.
+import { availableParallelism } from 'node:os';
+import { allChecks, BROWSER_CHECKS, JEST_CHECKS } from './lib/checks.mjs';
 import { main } from './lib/main.mjs';
-import { runInBrowser } from './lib/playwright.mjs';
-import { run } from './lib/run.mjs';
+import { runSideBySide } from './lib/side-by-side.mjs';
 
-/** Every check, quickest first. `npm test -- lint types` runs only those named. */
-const checks = {
-  format: () => run('prettier --check --cache --cache-strategy content .'),
-  migrations: () => run('npm run --silent db:generate -- --check'),
-  types: () => run('tsc'),
-  imports: () => run('depcruise src'),
-  unused: () => run('knip'),
-  lint: () => run('eslint --max-warnings 0 .'),
-  node: () => run('jest --selectProjects node'),
-  android: () => run('jest --selectProjects android'),
-  ios: () => run('jest --selectProjects ios'),
-  bundles: buildPhone,
-  e2e: () => runInBrowser('e2e'),
-  screens: () => runInBrowser('large-text'),
-};
+const cores = availableParallelism();
+const named = process.argv.slice(2);
 
-/** @param {string[]} names */
-function checksNamed(names) {
-  const unknown = names.find((name) => !Object.hasOwn(checks, name));
+/** @param {string} name */
+const isNamed = (name) => named.length === 0 || named.includes(name);
+
+function chosenChecks() {
+  // With a cold cache, each of a project's workers compiles the same files. So projects share out the cores.
+  const projects = Math.max(1, JEST_CHECKS.filter(isNamed).length);
+  const checks = allChecks(Math.max(1, Math.floor(cores / projects)));
+  const unknown = named.find((name) => !Object.hasOwn(checks, name));
   if (unknown)
     throw new Error(`There is no check "${unknown}". Choose from: ${Object.keys(checks).join(' ')}`);
-  return Object.entries(checks).filter(([name]) => names.length === 0 || names.includes(name));
+  const needed = named.flatMap((name) => checks[name]?.needs ?? []);
+  return Object.entries(checks).filter(([name]) => isNamed(name) || needed.includes(name));
 }
 
 await main(async () => {
-  const summary = [];
-  const failed = [];
-  for (const [name, check] of checksNamed(process.argv.slice(2))) {
-    console.log(`\n── ${name} ──`);
-    const start = Date.now();
-    try {
-      await check();
-    } catch (error) {
-      console.error(String(error));
-      failed.push(name);
-    }
-    const seconds = Math.round((Date.now() - start) / 1000);
-    summary.push(`${failed.includes(name) ? 'FAILED' : 'passed'}  ${name.padEnd(11)}${seconds} s`);
-  }
-  console.log(`\n${summary.join('\n')}`);
+  const began = Date.now();
+  const checks = chosenChecks();
+  if (BROWSER_CHECKS.some(isNamed)) (await import('./lib/chromium.mjs')).ensureChromium();
+
+  const results = await runSideBySide(checks, {
+    cores,
+    shown: checks.find(([name, { commands }]) => named.join() === name && commands.length === 1)?.[0],
+    onStart: (name) => console.log(`Started ${name}.`),
+    onEnd: ({ name, outcome, output }) => console.log(`\n── ${name}: ${outcome} ──\n${output}`),
+  });
+
+  for (const { name, outcome, seconds } of results)
+    console.log(`${outcome.padEnd(9)}${name.padEnd(11)}${seconds} s`);
+  console.log(`\nIn all: ${Math.round((Date.now() - began) / 1000)} s on ${cores} cores`);
+  const failed = results.filter(({ outcome }) => outcome !== 'passed').map(({ name }) => name);
   if (failed.length > 0) throw new Error(`To run what failed again: npm test -- ${failed.join(' ')}`);
 });

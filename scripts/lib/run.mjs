@@ -1,4 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 
 /** Expo's tools need nothing from the network, and report nothing. */
 const quietExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -16,4 +18,24 @@ export function run(command, env = {}) {
     env: { ...process.env, ...quietExpo, ...env },
   });
   if (status !== 0) throw new Error(`"${command}" failed.`);
+}
+
+/**
+ * Runs a shell command while other work goes on. Its output is kept, unless it is `shown`.
+ *
+ * @param {string} command
+ * @param {{ env?: Record<string, string>, shown: boolean, lowPriority: boolean }} options
+ */
+export async function start(command, { env, shown, lowPriority }) {
+  const child = spawn(command, {
+    shell: true,
+    stdio: shown ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+    env: { ...process.env, ...quietExpo, ...env },
+  });
+  if (lowPriority && child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream?.setEncoding('utf8').on('data', (text) => (output += text));
+  const [status] = await once(child, 'close');
+  return { passed: status === 0, output: status === 0 ? output : `${output}"${command}" failed.\n` };
 }

@@ -1,3 +1,4 @@
+// @ios: the main flows run over each platform’s side of React Native and Expo.
 import { screen } from 'expo-router/testing-library';
 import { phone } from '@test/fakes/phone';
 import {

@@ -1,3 +1,4 @@
+// @ios: each platform has its own recogniser.
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { listProducts } from '@/data/products/products';

@@ -1,0 +1,58 @@
+import { readdirSync } from 'node:fs';
+import { builtUnderPath } from './folders.mjs';
+
+/**
+ * @typedef {object} Check
+ * @property {string[]} commands Each may run beside the others. The check passes if they all do.
+ * @property {Record<string, string>} [env]
+ * @property {string[]} [needs] Checks that have to pass first.
+ * @property {'all' | 'spare'} [cores] One, unless it takes them all or only what the others leave idle.
+ */
+
+/** One program for each way in which the twins resolve, and each with a cache of its own. */
+const typeChecks = () =>
+  readdirSync('.')
+    .filter((name) => /^tsconfig.*\.json$/.test(name))
+    .map((name) => `tsc -p ${name} --incremental --tsBuildInfoFile .cache/${name}.tsbuildinfo`);
+
+const buildWeb = 'node scripts/build.mjs web-if-changed';
+
+/**
+ * Every check, in the order of starting: the longest first, so that the cores finish together.
+ *
+ * @param {number} jestWorkers For each of Jest's projects.
+ * @returns {Record<string, Check>}
+ */
+export function allChecks(jestWorkers) {
+  const workers = `--maxWorkers ${jestWorkers}`;
+  return {
+    android: { commands: [`jest --selectProjects android ${workers}`] },
+    ios: { commands: [`node scripts/test-ios.mjs ${workers}`] },
+    web: { commands: [buildWeb] },
+    'web-path': { commands: [buildWeb], env: builtUnderPath },
+    node: { commands: [`jest --selectProjects node ${workers}`] },
+    lint: {
+      commands: ['eslint --max-warnings 0 --cache --cache-strategy content --cache-location .cache/eslint .'],
+    },
+    types: { commands: typeChecks() },
+    format: { commands: ['prettier --check --cache --cache-strategy content .'] },
+    imports: { commands: ['depcruise src'] },
+    unused: { commands: ['knip'] },
+    migrations: { commands: ['npm run --silent db:generate -- --check'] },
+    // Browser tests wait on a real clock, so nothing may compete with them. The bundles have no time limit.
+    screens: {
+      commands: ['playwright test --project large-text --output test-results/screens'],
+      needs: ['web'],
+      cores: 'all',
+    },
+    e2e: {
+      commands: ['playwright test --project e2e --output test-results/e2e'],
+      needs: ['web', 'web-path'],
+      cores: 'all',
+    },
+    bundles: { commands: ['node scripts/build.mjs phone'], cores: 'spare' },
+  };
+}
+
+export const JEST_CHECKS = ['node', 'android', 'ios'];
+export const BROWSER_CHECKS = ['e2e', 'screens'];
