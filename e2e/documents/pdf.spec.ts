@@ -186,7 +186,7 @@ function largestBill() {
 
 for (const [paper, millimetres] of Object.entries(MILLIMETRES) as [Paper, number][]) {
   test(`on ${paper}, a part-paid bill has its balance and a QR that asks for it`, async ({ page }) => {
-    const bill = { ...aBill(), paidCash: 1050, payLater: true, owed: 2150 };
+    const bill = { ...aBill(), paid: 1050, payLater: true, owed: 2150 };
     const { pdf, text } = await print(
       page,
       htmlOn(paper, bill, { ...PAYEE, name: 'Tea Corner', amountInQr: true }),

@@ -49,11 +49,12 @@ export function computeTotals(bill: PricedBill): Totals & { lines: TaxParts[] } 
   // Rounding the running share, not each share, makes the shares add up to the discount.
   let runningNet = 0;
   let shared = 0;
+  const taxOn = runningTax(bill.interState);
   const lines = priced.map(({ line, net }) => {
     runningNet += net;
     const share = netTotal === 0 ? 0 : scale(billDiscount, runningNet, netTotal) - shared;
     shared += share;
-    return splitTax(net - share, line, bill.interState);
+    return taxOn(net - share, line);
   });
 
   const exact = sumOf(lines, totalOf);
@@ -96,16 +97,28 @@ function discountOn(netTotal: number, discount: Discount): number {
 }
 
 /**
- * Each half is rounded by itself, so that CGST equals SGST. An inclusive line's taxable value is what
- * its tax leaves (CGST Rule 35), so that the parts add up to the shelf price.
+ * Lines of one rate are taxed together, and each takes the growth in their running tax. Rounded line by line, four
+ * ₹15 teas would print 1.52 as 2.5% of 60. Each half is rounded by itself, so that CGST equals SGST. An inclusive
+ * line's taxable value is what its tax leaves (CGST Rule 35), so that the parts add up to the shelf price.
  */
-function splitTax(value: number, line: PricedLine, interState: boolean): TaxParts {
-  const inclusive = line.inclusive || typeof line.worthPaise === 'number';
-  const rate = checkPercent(line.gstBp);
-  const base = inclusive ? HUNDRED_PERCENT + rate : HUNDRED_PERCENT;
-  const half = interState ? 0 : scale(value, rate, 2 * base);
-  const igst = interState ? scale(value, rate, base) : 0;
-  return { taxable: inclusive ? value - 2 * half - igst : value, cgst: half, sgst: half, igst };
+function runningTax(interState: boolean): (value: number, line: PricedLine) => TaxParts {
+  const heads = interState ? 1 : 2;
+  const groups = new Map<string, { value: number; taken: number }>();
+  return (value, line) => {
+    const inclusive = line.inclusive || typeof line.worthPaise === 'number';
+    const rate = checkPercent(line.gstBp);
+    const key = `${rate} ${inclusive}`;
+    const group = groups.get(key) ?? { value: 0, taken: 0 };
+    const base = inclusive ? HUNDRED_PERCENT + rate : HUNDRED_PERCENT;
+    const growth = scale(group.value + value, rate, heads * base) - group.taken;
+    // A paisa that would make the taxable value negative waits for the next line.
+    const head = inclusive ? Math.min(growth, Math.floor(value / heads)) : growth;
+    groups.set(key, { value: group.value + value, taken: group.taken + head });
+    const taxable = inclusive ? value - heads * head : value;
+    return interState
+      ? { taxable, cgst: 0, sgst: 0, igst: head }
+      : { taxable, cgst: head, sgst: head, igst: 0 };
+  };
 }
 
 function checkAmount(paise: number): number {

@@ -25,7 +25,7 @@ async function shopWithDue(driver) {
   const shop = await TestShop.open({}, driver);
   const lines = [aLine({ productId: await shop.addProduct(), qtyMilli: 3000 })];
   const bill = await shop.bill({ customerName: 'Ramesh', lines });
-  await shop.write((tx) => payBill(tx, bill.id, { cash: 1000 }, { receiptId: shop.newId(), now: shop.now }));
+  await shop.pay(bill.id, { cash: 1000 });
   return { shop, bill, lines };
 }
 
@@ -51,10 +51,12 @@ const OPERATIONS = {
   'cancelling a bill': ({ shop, bill }) =>
     writing(shop, (tx, moment) => cancelBill(tx, bill.id, moment, 'advance')),
   'paying a bill': ({ shop, bill }) =>
-    writing(shop, (tx, { now }) => payBill(tx, bill.id, { cash: 500, upi: 700 }, { receiptId: 'paid', now })),
+    writing(shop, (tx, moment) =>
+      payBill(tx, bill.id, { id: 'paid', tender: { cash: 500, upi: 700 } }, moment),
+    ),
   'receiving a payment': ({ shop, bill: { customerId } }) =>
-    writing(shop, (tx, { now }) =>
-      receivePayment(tx, { receiptId: 'paid', customerId, amount: 9000, now }, 'upi'),
+    writing(shop, (tx, moment) =>
+      receivePayment(tx, { id: 'paid', partyId: customerId, amount: 9000, method: 'upi' }, moment),
     ),
   'a credit note'({ shop, bill }) {
     const note = { id: 'note', credits: [{ ...NO_CREDIT, qtyMilli: 3000 }], notes: '' };

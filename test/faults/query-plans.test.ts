@@ -30,7 +30,7 @@ const real = openNodeDriver();
 const issued = new Map();
 const driver = { ...real, query: (sql, params) => (issued.set(sql, params), real.query(sql, params)) };
 
-const ON_BILLS = /^(SCAN|SEARCH) (bills|bill_lines|payments)\b/;
+const ON_BILLS = /^(SCAN|SEARCH) (bills|bill_lines|entries|allocations|open_items|settled_dues)\b/;
 /** One business has nearly every bill, so a key of these alone narrows nothing. */
 const WIDE_KEY = /\((companyId=\?)?( AND )?(kind=\?)?\)$/;
 
@@ -79,7 +79,7 @@ test('no write of a shop’s days scans: saving, editing, cancelling, payments, 
 
 const twoPages = async (db, filter) => {
   await listBills(db, { businessId, ...filter }, null);
-  await listBills(db, { businessId, ...filter }, { date: today, entry: 50 });
+  await listBills(db, { businessId, ...filter }, { date: today, serial: 50 });
 };
 
 const SCREENS = {
@@ -125,7 +125,7 @@ const SCREENS = {
   async 'a day’s report'(db) {
     const period = { from: today, to: today };
     await readReport(db, businessId, period);
-    await listTakings(db, { businessId, period, means: 'cash' }, null);
+    await listTakings(db, { businessId, period, method: 'cash' }, null);
     await twoPages(db, { period, line: { hsn: '0902', gstBp: 500 } });
   },
 };

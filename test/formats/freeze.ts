@@ -2,8 +2,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { SCHEMA_VERSION } from '@/data/backup/tables';
 import { changeSettings } from '@/data/business/settings';
-import { markBill, payBill, undoPayment } from '@/data/money/bill-payments';
-import { receivePayment, waive } from '@/data/money/receipts';
+import { markBill } from '@/data/money/bill-payments';
+import { correctEntry } from '@/data/money/correct-entry';
+import { listEntriesOn } from '@/data/money/entries';
+import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
 import { keepDraft } from '@/data/sales/drafts';
@@ -31,17 +33,19 @@ async function trade(shop: TestShop) {
 
   const paid = await shop.bill({ lines: [aLine({ productId, qtyMilli: 3000 })] });
   await write((tx) => markBill(tx, paid.id, 'upi', shop));
-  await write((tx) => undoPayment(tx, paid.id, shop));
-  await write((tx) => markBill(tx, paid.id, 'cash', shop));
+  const [mistapped] = await shop.read((db) => listEntriesOn(db, paid.id));
+  await write((tx) => correctEntry(tx, mistapped.id, { method: 'cheque', note: '004512' }, now));
   await shop.creditNote(paid.id, [{ qtyMilli: 1000 }], 'cash');
 
   const loose = aLine({ name: 'Toor Dal', unit: 'kg', ratePaise: 16_000, qtyMilli: 125, worthPaise: 2000 });
   const onTab = await shop.bill({ customerId, customerName: customer.name, lines: [loose] });
   const edited = { ...draftOf(onTab), lines: [loose, aLine({ discountBp: 1000 })], notes: "<b>&'%_" };
   await write((tx) => reviseBill(tx, { ...edited, discount: { type: 'amount', paise: 150 } }, shop));
-  await write((tx) => payBill(tx, onTab.id, { cash: 500, upi: 700 }, { receiptId: newId(), now }));
-  await write((tx) => receivePayment(tx, { receiptId: newId(), customerId, amount: 12_500, now }, 'upi'));
-  await write((tx) => waive(tx, { receiptId: newId(), customerId, amount: 100, now }));
+  await shop.pay(onTab.id, { cash: 500, upi: 700 });
+  await write((tx) =>
+    receivePayment(tx, { id: newId(), partyId: customerId, amount: 12_500, method: 'upi' }, shop),
+  );
+  await write((tx) => settleForLess(tx, { id: newId(), partyId: customerId, amount: 100 }, shop));
 
   const mistake = await shop.bill();
   await write((tx) => cancelBill(tx, mistake.id, shop));

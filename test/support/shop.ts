@@ -1,12 +1,15 @@
 import { getBusiness, getBusinessForEditing, saveBusiness } from '@/data/business/businesses';
 import { openDatabase, type Database, type Db, type Moment, type Tx } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
+import { payBill } from '@/data/money/bill-payments';
+import { getEntry } from '@/data/money/entries';
 import { saveProduct } from '@/data/products/products';
 import { getBill } from '@/data/sales/bills';
 import { saveCreditNote } from '@/data/sales/credit-notes';
 import { saveBill } from '@/data/sales/save-bill';
 import { NO_ARTWORK, type BusinessInput } from '@/domain/business/business';
-import type { GiveBack } from '@/domain/money/payments';
+import type { GiveBack } from '@/domain/money/overpayment';
+import type { Tender } from '@/domain/money/payments';
 import type { ProductInput } from '@/domain/products/product';
 import type { Draft } from '@/domain/sales/bill';
 import { NO_CREDIT, type Credit } from '@/domain/sales/credit-note';
@@ -79,6 +82,15 @@ export class TestShop implements Moment {
     };
     await this.write((tx) => saveCreditNote(tx, billId, given, this, giveBack));
     return this.get(given.id);
+  }
+
+  /** An empty tender is Pay later. */
+  pay(billId: string, tender: Tender) {
+    return this.write((tx) => payBill(tx, billId, { id: this.newId(), tender }, this));
+  }
+
+  entry(id: string) {
+    return this.read((db) => getEntry(db, id));
   }
 
   get(id: string) {

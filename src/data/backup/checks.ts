@@ -1,16 +1,17 @@
 // What the constraints of one row cannot see. Each check is one query, so it holds no rows in memory.
-import { and, eq, getTableName, gt, is, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
-import { alias, getTableConfig, SQLiteTable, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableName, gt, is, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { getSettings } from '@/data/business/settings';
 import type { Db } from '@/data/db/database';
-import { isPayable, isReturn, ofKinds } from '@/data/sales/kind-sql';
+import { findLedgerFault } from '@/data/money/rebuild';
+import { isReturn } from '@/data/sales/kind-sql';
 import * as schema from '@/data/schema';
 import { AppError } from '@/domain/base/errors';
-import type { Task } from '@/domain/base/long-work';
+import { partOf, type Task } from '@/domain/base/long-work';
 import { blankDraft } from '@/domain/sales/draft';
 import { invalid, quoted } from './tables';
 
-const { billLines, bills, businesses, customers, drafts, payments, receivables, series } = schema;
+const { billLines, bills, businesses, drafts, entries, series } = schema;
 const TABLES = Object.values<unknown>(schema)
   .filter((value) => is(value, SQLiteTable))
   .map((table) => getTableConfig(table));
@@ -22,17 +23,17 @@ export async function checkConsistent(db: Db, task: Task): Promise<void> {
     checkDates,
     checkLines,
     checkPricing,
+    checkTax,
     checkDrafts,
-    checkPayments,
-    checkOwed,
-    checkBalances,
+    checkRoundOff,
     checkSeries,
     checkActiveBusiness,
   ];
   for (const [index, check] of checks.entries()) {
-    await task.progress(index / checks.length);
+    await task.progress(index / checks.length / 2);
     await check(db);
   }
+  await checkLedger(db, partOf(task, 0.5, 1));
 }
 
 /** A column that the schema declares as JSON, as a flag or as one of a list must hold just that. */
@@ -59,7 +60,7 @@ async function refuseWhere(db: Db, table: SQLiteTable, fault: SQL) {
 
 /** Reports go by these, and would leave out a row whose date is no date. */
 async function checkDates(db: Db) {
-  for (const table of [bills, payments]) {
+  for (const table of [bills, entries]) {
     await refuseWhere(db, table, sql`date(${table.date}, '+0 days') is not ${table.date}`);
   }
 }
@@ -81,16 +82,24 @@ function checkLines(db: Db) {
   );
 }
 
-/** Each line multiplies out, and its tax is at its rate and under the bill's heads. A note's tax follows its bill's. */
+/** Each line multiplies out, and its tax is under the bill's heads. */
 function checkPricing(db: Db) {
-  const { qtyMilli, ratePaise, worthPaise, gross, gstBp, taxable, cgst, sgst, igst } = billLines;
-  const taxAmiss = sql`abs(${cgst} + ${sgst} + ${igst} - ${taxable} * ifnull(${gstBp}, 0) / 1e4) > 2`;
+  const { qtyMilli, ratePaise, worthPaise, gross, cgst, igst } = billLines;
   return refuseBillWhere(
     db,
     sql`exists (select 1 from ${billLines} where ${billLines.billId} = ${bills.id} and (
       abs(${gross} - ifnull(${worthPaise}, ${qtyMilli} * ${ratePaise} / 1e3)) > 1
-      or not ${isReturn} and ${taxAmiss}
       or iif(${bills.interState}, ${cgst}, ${igst}) <> 0))`,
+  );
+}
+
+/** The tax at each rate is that rate's, give or take each line's rounding. A note's tax follows its bill's. */
+function checkTax(db: Db) {
+  const { gstBp, taxable, cgst, sgst, igst } = billLines;
+  return refuseBillWhere(
+    db,
+    sql`not ${isReturn} and exists (select 1 from ${billLines} where ${billLines.billId} = ${bills.id} group by ${gstBp}
+      having abs(sum(${cgst} + ${sgst} + ${igst}) - sum(${taxable}) * ifnull(${gstBp}, 0) / 1e4) > 2 * count(*))`,
   );
 }
 
@@ -108,60 +117,21 @@ async function checkDrafts(db: Db) {
   }
 }
 
-function checkPayments(db: Db) {
-  const differs = (column: AnySQLiteColumn, means: typeof payments.$inferSelect.means) =>
-    sql`${column} <> total(${payments.amount}) filter (where ${payments.means} = ${means})`;
-  const fault = or(
-    differs(bills.paidCash, 'cash'),
-    differs(bills.paidUpi, 'upi'),
-    differs(bills.waived, 'waiver'),
-  );
-  return refuseBillWhere(db, sql`(select ${fault} from ${payments} where ${payments.billId} = ${bills.id})`);
-}
-
 /** A credit note's round-off also makes up for that of the notes before it, so it may pass half a rupee. */
-function checkOwed(db: Db) {
-  const { status, roundOff, grandTotal, credited, paidCash, paidUpi, waived, settled, owed } = bills;
-  const note = alias(bills, 'note');
-  const notes = db
-    .select({ total: sql`total(${note.grandTotal})` })
-    .from(note)
-    .where(
-      and(
-        eq(note.parentId, bills.id),
-        ofKinds((rules) => rules.isReturn, note.kind),
-        eq(note.status, 'final'),
-      ),
-    );
-  const payable = sql`(${isPayable} and ${status} = 'final') * (${grandTotal} - ${credited})`;
-  return refuseBillWhere(
-    db,
-    sql`not ${isReturn} and abs(${roundOff}) > 50
-      or ${isPayable} and ${owed} <> ${payable} - ${paidCash} - ${paidUpi} - ${waived} - ${settled}
-      or ${credited} <> ${notes}`,
-  );
+function checkRoundOff(db: Db) {
+  return refuseBillWhere(db, sql`not ${isReturn} and abs(${bills.roundOff}) > 50`);
 }
 
-/** Each customer's figures follow from their bills and payments, and the sum to collect from those. */
-async function checkBalances(db: Db) {
-  const { id, opening, account, balance } = customers;
-  const paid = sql`(select total(${payments.amount}) from ${payments} where ${payments.customerId} = ${id})`;
-  await refuseWhere(
-    db,
-    customers,
-    sql`(${paid} - ${opening} - ${account}, ${balance} + ${account}) is not
-      (select total(${bills.settled}), total(${bills.owed}) filter (where ${bills.payLater} and ${bills.owed} > 0)
-       from ${bills} where ${bills.customerId} = ${id})`,
-  );
-  const toCollect = sql`(select total(${receivables.total}) from ${receivables} where ${receivables.businessId} = ${businesses.id})`;
-  const dues = sql`(select total(max(${balance}, 0)) from ${customers} where ${customers.businessId} = ${businesses.id})`;
-  await refuseWhere(db, businesses, ne(toCollect, dues));
+async function checkLedger(db: Db, task: Task) {
+  const fault = await findLedgerFault(db, task);
+  if (fault && 'table' in fault) throw invalid(fault.table);
+  if (fault) await refuseBillWhere(db, eq(bills.id, fault.billId));
 }
 
 /** Otherwise the next bill would take a number that is in use. */
 async function checkSeries(db: Db) {
   const beyond = await db
-    .select({ entry: bills.entry })
+    .select({ serial: bills.serial })
     .from(bills)
     .leftJoin(series, and(eq(series.businessId, bills.businessId), eq(series.name, bills.series)))
     .where(or(isNull(series.highestUsed), gt(bills.seq, series.highestUsed)))

@@ -19,7 +19,7 @@ export async function summariseData(db: Db): Promise<DataSummary> {
     .select({ number: bills.number, date: bills.date })
     .from(bills)
     .where(isBill)
-    .orderBy(desc(bills.entry))
+    .orderBy(desc(bills.serial))
     .limit(1);
   return {
     businesses: names.map(({ name }) => name),
@@ -32,19 +32,19 @@ export async function summariseData(db: Db): Promise<DataSummary> {
 
 export async function lastEntryIn(db: Db): Promise<number> {
   const last = await db
-    .select({ entry: max(bills.entry) })
+    .select({ serial: max(bills.serial) })
     .from(bills)
     .get();
-  return last?.entry ?? 0;
+  return last?.serial ?? 0;
 }
 
-export async function billsAfter(db: Db, entry: number): Promise<LostBills> {
-  const after = gt(bills.entry, entry);
+export async function billsAfter(db: Db, serial: number): Promise<LostBills> {
+  const after = gt(bills.serial, serial);
   const newest = await db
     .select({ number: bills.number })
     .from(bills)
     .where(after)
-    .orderBy(desc(bills.entry))
+    .orderBy(desc(bills.serial))
     .limit(NUMBERS_SHOWN);
   return { count: await db.$count(bills, after), newest: newest.map(({ number }) => number) };
 }
@@ -56,10 +56,10 @@ export async function billsMissingFrom(others: Database[], phone: Database, task
   for (let before = end; ;) {
     const page = await phone.read((db) =>
       db
-        .select({ entry: bills.entry, id: bills.id, number: bills.number })
+        .select({ serial: bills.serial, id: bills.id, number: bills.number })
         .from(bills)
-        .where(lt(bills.entry, before))
-        .orderBy(desc(bills.entry))
+        .where(lt(bills.serial, before))
+        .orderBy(desc(bills.serial))
         .limit(IDS_AT_ONCE),
     );
     if (page.length === 0) return losses;
@@ -73,7 +73,7 @@ export async function billsMissingFrom(others: Database[], phone: Database, task
     for (const { id, number } of page) {
       if (!present.has(id) && ++losses.count <= NUMBERS_SHOWN) losses.newest.push(number);
     }
-    before = page.at(-1)!.entry;
+    before = page.at(-1)!.serial;
     await task.progress(1 - before / end);
   }
 }

@@ -182,7 +182,8 @@ async function activateAnother(tx: Tx, id: string): Promise<void> {
 
 async function hasBills(db: Db, id: string): Promise<boolean> {
   return (
-    (await db.select({ entry: bills.entry }).from(bills).where(eq(bills.businessId, id)).limit(1)).length > 0
+    (await db.select({ serial: bills.serial }).from(bills).where(eq(bills.businessId, id)).limit(1)).length >
+    0
   );
 }
 

@@ -1,235 +1,189 @@
-import { and, eq, ne } from 'drizzle-orm';
+// Noting how a bill was paid, and whose it is.
+import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
+import { found, param, prepared } from '@/data/db/statements';
+import { getCustomer } from '@/data/parties/customers';
 import { refreshSearch } from '@/data/sales/bill-search';
-import { bills, payments } from '@/data/schema';
-import { sumOf } from '@/domain/base/amounts';
-import { dayInIndia, type Day } from '@/domain/base/dates';
+import { isReturn } from '@/data/sales/kind-sql';
+import { bills, entries } from '@/data/schema';
+import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import {
   checkPayment,
   checkWithin,
+  likelyPaymentDay,
   METHODS,
   tenderFor,
-  type GiveBack,
   type Mark,
-  type Method,
   type Tender,
 } from '@/domain/money/payments';
+import { isLiveBill } from '@/domain/sales/bill';
 import {
-  actOf,
-  changePaymentStatus,
-  getPaymentStatus,
-  holdingsOf,
-  isPosted,
-  post,
-  rebalance,
-  release,
-  type Act,
-  type BillPaymentStatus,
-  type Entry,
-} from './ledger';
-import { reversalOf } from './receipts';
+  addEntries,
+  findEntry,
+  isLive,
+  listLiveEntries,
+  onBill,
+  reviseEntry,
+  type NewEntry,
+} from './entries';
+import { readItems } from './items';
+import { rebalance, replaceItem } from './ledger';
 
-async function getLiveBill(tx: Tx, billId: string): Promise<BillPaymentStatus> {
-  const bill = await getPaymentStatus(tx, billId);
-  if (bill.status === 'cancelled') throw new AppError('billCancelled');
+const { id, businessId, customerId, kind, status, date, issuedAt, paid, owed, payLater } = bills;
+
+const moneyById = prepared((db) =>
+  db
+    .select({ id, businessId, customerId, kind, status, date, issuedAt, paid, owed, payLater })
+    .from(bills)
+    .where(eq(id, param('id'))),
+);
+
+export type BillMoney = Awaited<ReturnType<typeof getBillMoney>>;
+
+/** What the ledger needs of a bill, without its lines. */
+export async function getBillMoney(db: Db, billId: string) {
+  return found(await moneyById(db).get({ id: billId }));
+}
+
+async function getLiveBill(tx: Tx, billId: string): Promise<BillMoney> {
+  const bill = await getBillMoney(tx, billId);
+  if (!isLiveBill(bill)) throw new AppError('billCancelled');
   return bill;
 }
 
-/** Takes money on a bill, where it stays. What is left becomes a due. A repeated `receiptId` changes nothing. */
-export async function payBill(
-  tx: Tx,
-  billId: string,
-  tender: Tender,
-  { receiptId, now, day }: Omit<Act, 'businessId'> & { day?: Day },
-): Promise<void> {
-  if (await isPosted(tx, receiptId)) return;
+export interface BillPayment {
+  /** Made when the form opens, so that a double tap records one payment. */
+  id: string;
+  tender: Tender;
+  /** Without it, the likely day, or else today. */
+  date?: Day;
+  note?: string;
+}
+
+/** Takes money on a bill, an entry for each method. What is left goes on the customer's tab. */
+export async function payBill(tx: Tx, billId: string, payment: BillPayment, moment: Moment): Promise<void> {
+  if (!(await findEntry(tx, payment.id))) await take(tx, await getLiveBill(tx, billId), payment, moment);
+}
+
+/** Marks all that is owed on the bill. A second time changes nothing. */
+export async function markBill(tx: Tx, billId: string, mark: Mark, moment: Moment, day?: Day): Promise<void> {
   const bill = await getLiveBill(tx, billId);
-  const entries: Entry[] = [];
+  await take(tx, bill, { id: moment.newId(), tender: tenderFor(mark, bill.owed), date: day }, moment);
+}
+
+/** Taps that were forgotten. The money is not in today's drawer, so each payment takes its bill's day. */
+export async function markForgottenBills(
+  tx: Tx,
+  marks: { id: string; mark: Mark }[],
+  moment: Moment,
+): Promise<void> {
+  for (const each of marks)
+    await markBill(tx, each.id, each.mark, moment, (await getBillMoney(tx, each.id)).date);
+}
+
+async function take(tx: Tx, bill: BillMoney, payment: BillPayment, { now, newId }: Moment): Promise<void> {
+  const today = dayInIndia(now);
+  const day = payment.date ?? likelyPaymentDay(bill, today) ?? today;
+  if (day !== bill.date) checkBookDay(day, today);
+  const taken: NewEntry[] = [];
   let rest = bill.owed;
-  for (const means of METHODS) {
-    const amount = tender[means];
+  for (const method of METHODS) {
+    const amount = payment.tender[method];
     if (amount === undefined) continue;
-    checkWithin(checkPayment(amount), rest, means);
-    entries.push({ billId, reason: 'payment', means, amount, date: day ?? dayInIndia(now) });
+    checkWithin(checkPayment(amount), rest, method);
     rest -= amount;
+    taken.push({
+      id: taken.length === 0 ? payment.id : newId(),
+      businessId: bill.businessId,
+      partyId: bill.customerId,
+      billId: bill.id,
+      date: day,
+      note: payment.note,
+      method,
+      amount,
+    });
   }
-  if (rest > 0) {
-    if (!bill.customerId) throw new AppError('dueNeedsCustomer');
-    await changePaymentStatus(tx, bill, { payLater: true });
-  }
-  await post(tx, { businessId: bill.businessId, receiptId, now }, entries);
-  await rebalance(tx, bill.customerId);
+  const goesOnTab = rest > 0 && !bill.payLater;
+  if (goesOnTab && !bill.customerId) throw new AppError('dueNeedsCustomer');
+  if (goesOnTab) await tx.update(bills).set({ payLater: true }).where(eq(id, bill.id));
+  await addEntries(tx, taken, now);
+  await rebalance(tx, [bill.id]);
+  if (goesOnTab) await noteTabBalance(tx, bill.id, today);
 }
 
-/** Marks all that is owed on the bill, as taken today unless `day` says otherwise. A second time changes nothing. */
-export async function markBill(
+/** Keeps the customer's balance as it now stands, for the bill to print. Without an earlier due there is none to print. */
+export async function noteTabBalance(tx: Tx, billId: string, today: Day): Promise<void> {
+  const bill = await getBillMoney(tx, billId);
+  if (!bill.payLater || !bill.customerId) return;
+  const totalDue = (await getCustomer(tx, bill.customerId)).balance;
+  const earlierDue = totalDue - bill.owed;
+  await tx
+    .update(bills)
+    .set({ tabBalance: earlierDue > 0 ? { date: today, earlierDue, totalDue } : null })
+    .where(eq(id, billId));
+}
+
+/** Takes back Pay later. Whatever the customer's account had paid of the bill returns to that account. */
+export async function undoPayLater(tx: Tx, billId: string): Promise<void> {
+  await getLiveBill(tx, billId);
+  await tx.update(bills).set({ payLater: false, tabBalance: null }).where(eq(id, billId));
+  await rebalance(tx, [billId]);
+}
+
+/** A correction can turn a full payment into a part payment, whose rest is a due like any other's. */
+export async function keepRestAsDue(tx: Tx, billId: string): Promise<void> {
+  const [item] = await readItems(tx, [billId]);
+  if (!item || item.payable <= item.ownMoney) return;
+  const hasMoney = exists(
+    tx
+      .select({ id: entries.id })
+      .from(entries)
+      .where(and(onBill(billId), isLive)),
+  );
+  await tx
+    .update(bills)
+    .set({ payLater: true })
+    .where(and(eq(id, billId), isNotNull(customerId), hasMoney));
+}
+
+/** The money that was noted on a bill is always that of the bill's customer. */
+export async function moveEntriesOn(tx: Tx, billId: string, partyId: string | null): Promise<void> {
+  await tx.update(entries).set({ partyId }).where(onBill(billId));
+}
+
+/**
+ * Puts the bill on a customer's page, or on nobody's, with its credit notes and the money noted on it. The buyer
+ * who is printed on it does not change. The earlier customer keeps their own payments and settlements.
+ */
+export async function moveBill(tx: Tx, billId: string, to: string | null): Promise<void> {
+  const bill = await getLiveBill(tx, billId);
+  if (to === bill.customerId) return;
+  if (bill.payLater && !to) throw new AppError('dueNeedsCustomer');
+  const these = or(eq(id, billId), and(eq(bills.parentId, billId), isReturn))!;
+  await tx.update(bills).set({ customerId: to, tabBalance: null }).where(these);
+  await refreshSearch(tx, these);
+  await moveEntriesOn(tx, billId, to);
+  await rebalance(tx, [billId]);
+}
+
+/** Money that was noted with the sale took the bill's day, so it follows when that day is put right. */
+export async function followBillDay(tx: Tx, bill: BillMoney, day: Day, now: number): Promise<void> {
+  if (day === bill.date) return;
+  for (const entry of await listLiveEntries(tx, onBill(bill.id))) {
+    if (entry.date === bill.date && entry.amount > 0) await reviseEntry(tx, entry, { date: day }, now);
+  }
+}
+
+/** A bill that replaces another takes over its entries, and is on the tab if that one was. */
+export async function takeOverPayments(
   tx: Tx,
-  billId: string,
-  mark: Mark,
-  { now, newId }: Moment,
-  day?: Day,
+  old: BillMoney,
+  replacement: Pick<BillMoney, 'id' | 'customerId'>,
 ): Promise<void> {
-  const { owed } = await getPaymentStatus(tx, billId);
-  await payBill(tx, billId, tenderFor(mark, owed), { receiptId: newId(), now, day });
-}
-
-/** One payment, or without a `receiptId` the sum of several entries. */
-interface Held {
-  receiptId?: string;
-  followsOthers?: boolean;
-  held: Pick<Entry, 'date' | 'means' | 'amount'>[];
-}
-
-/**
- * What a wrong tap put on the bill: its latest payment that stands. Once money has moved to or from the bill,
- * payments can no longer be told apart, and it is all the bill's money.
- */
-export async function latestPayment(db: Db, billId: string): Promise<Held> {
-  const rows = await db
-    .select()
-    .from(payments)
-    .where(and(eq(payments.billId, billId), ne(payments.means, 'waiver'), ne(payments.reason, 'refund')))
-    .orderBy(payments.entry);
-  const standing = new Set(rows.map((row) => row.receiptId));
-  for (const id of standing) if (standing.delete(reversalOf(id))) standing.delete(id);
-  const receiptId = [...standing].at(-1);
-  const held = rows.filter((row) => row.receiptId === receiptId);
-  return receiptId && held.every(({ reason }) => reason === 'payment')
-    ? { receiptId, held, followsOthers: amountOf(rows) > amountOf(held) }
-    : allMoney(db, billId);
-}
-
-const amountOf = (entries: Held['held']) => sumOf(entries, ({ amount }) => amount);
-
-async function allMoney(db: Db, billId: string): Promise<Held> {
-  const all = await holdingsOf(db, billId);
-  return { held: all.filter(({ means, amount }) => means !== 'waiver' && amount !== 0) };
-}
-
-/** Gives what it has taken off the bill. */
-async function reverse(
-  tx: Tx,
-  bill: BillPaymentStatus,
-  { receiptId, held }: Held,
-  { now, newId }: Moment,
-): Promise<Entry[]> {
-  const taken = held.map(({ date, means, amount }) => ({ date, means, amount, billId: bill.id }));
-  await post(
-    tx,
-    { businessId: bill.businessId, receiptId: receiptId ? reversalOf(receiptId) : newId(), now },
-    taken.map((entry) => ({ ...entry, reason: 'reversal', amount: -entry.amount })),
-  );
-  return taken.map((entry) => ({ ...entry, reason: 'payment' }));
-}
-
-/** The latest payment really came by `means`. It stays in the takings of the day on which it came. */
-export async function switchMeans(tx: Tx, billId: string, means: Method, moment: Moment): Promise<void> {
-  const bill = await getLiveBill(tx, billId);
-  const taken = await reverse(tx, bill, await latestPayment(tx, billId), moment);
-  await post(
-    tx,
-    actOf(bill.businessId, moment),
-    taken.map((entry) => ({ ...entry, means })),
-  );
-}
-
-/**
- * What Undo would do. Money that never came cannot have gone back, so its refund is undone too. After other
- * payments that is refused, since part of the refund may have been of real money.
- */
-export function undoOf({ paidCash, paidUpi }: Pick<BillPaymentStatus, 'paidCash' | 'paidUpi'>, latest: Held) {
-  const [taken, paid] = [amountOf(latest.held), paidCash + paidUpi];
-  const withRefund = taken > paid;
-  return {
-    paise: Math.min(taken, paid),
-    withRefund,
-    refused: withRefund && paid > 0 && latest.followsOthers,
-  };
-}
-
-/** One step back: the latest payment or, with none left, Pay later. */
-export async function undoPayment(tx: Tx, billId: string, moment: Moment): Promise<void> {
-  const bill = await getLiveBill(tx, billId);
-  if (bill.paidCash + bill.paidUpi === 0) return unmarkBill(tx, billId, moment);
-  const latest = await latestPayment(tx, billId);
-  const { withRefund, refused } = undoOf(bill, latest);
-  if (refused) throw new AppError('paymentRefunded');
-  await reverse(tx, bill, withRefund ? await allMoney(tx, billId) : latest, moment);
-  await rebalance(tx, bill.customerId);
-}
-
-/** Reverses all that was taken on the bill and leaves it unmarked. Receipts set against it return to the customer. */
-export async function unmarkBill(tx: Tx, billId: string, moment: Moment): Promise<void> {
-  const bill = await getLiveBill(tx, billId);
-  await release(tx, bill, bill.settled);
-  await reverse(tx, bill, { held: await holdingsOf(tx, billId) }, moment);
-  await changePaymentStatus(tx, await getPaymentStatus(tx, billId), { payLater: false });
-  await rebalance(tx, bill.customerId);
-}
-
-/** Puts the bill, with its credit notes, on a customer's page. What is printed on it does not change. */
-export async function attachCustomer(tx: Tx, billId: string, customerId: string): Promise<void> {
-  const bill = await getLiveBill(tx, billId);
-  await release(tx, bill, bill.settled);
-  for (const these of [eq(bills.id, billId), eq(bills.parentId, billId)]) {
-    await tx.update(bills).set({ customerId }).where(these);
-    await refreshSearch(tx, these);
-  }
-  await rebalance(tx, bill.customerId);
-  await rebalance(tx, customerId);
-}
-
-/** The money on a bill that is being replaced goes to the new one, and no day's takings change. */
-export async function movePayments(tx: Tx, from: BillPaymentStatus, toId: string, act: Act): Promise<void> {
-  const moves = (await holdingsOf(tx, from.id)).flatMap((held): Entry[] => [
-    { ...held, reason: 'move', billId: from.id, amount: -held.amount },
-    { ...held, reason: 'move', billId: toId },
-  ]);
-  await post(tx, act, moves);
-  const to = await getPaymentStatus(tx, toId);
-  if (from.payLater && !to.customerId) throw new AppError('dueNeedsCustomer');
-  // Later receipts are the customer's own, so they follow only to the same customer.
-  const settled = to.customerId === from.customerId ? from.settled : 0;
-  await changePaymentStatus(tx, to, { payLater: from.payLater, settled });
-  await changePaymentStatus(tx, await getPaymentStatus(tx, from.id), { settled: from.settled - settled });
-}
-
-/** Once a bill has been lowered, credited or cancelled, sends back whatever it holds beyond what it now comes to. */
-export async function giveBackExcess(tx: Tx, billId: string, how: GiveBack | null, act: Act): Promise<void> {
-  const bill = await getPaymentStatus(tx, billId);
-  const { customerId } = bill;
-  let excess = Math.max(0, -bill.owed);
-  function take(available: number): number {
-    const paise = Math.min(excess, Math.max(0, available));
-    excess -= paise;
-    return paise;
-  }
-
-  const entries: Entry[] = [{ billId, reason: 'reversal', means: 'waiver', amount: -take(bill.waived) }];
-  if (excess > 0) {
-    if (!how)
-      throw new AppError('refundUndecided', { params: { paise: excess, customerId: customerId ?? '' } });
-    if (how === 'advance' && !customerId) throw new AppError('dueNeedsCustomer');
-    const fromReceipts = take(bill.settled);
-    await release(tx, bill, fromReceipts);
-    if (how === 'advance') {
-      for (const [means, amount] of [
-        ['cash', take(bill.paidCash)],
-        ['upi', take(bill.paidUpi)],
-      ] as const) {
-        entries.push(
-          { billId, reason: 'move', means, amount: -amount },
-          { customerId, reason: 'move', means, amount },
-        );
-      }
-    } else {
-      entries.push(
-        { customerId, reason: 'refund', means: how, amount: -fromReceipts },
-        { billId, reason: 'refund', means: how, amount: -excess },
-      );
-    }
-  }
-  await post(tx, act, entries);
-  await rebalance(tx, customerId);
+  if (old.payLater && !replacement.customerId) throw new AppError('dueNeedsCustomer');
+  await tx.update(bills).set({ payLater: old.payLater }).where(eq(id, replacement.id));
+  await tx.update(entries).set({ billId: replacement.id }).where(eq(entries.billId, old.id));
+  await moveEntriesOn(tx, replacement.id, replacement.customerId);
+  await replaceItem(tx, old.id, replacement.id);
 }

@@ -1,180 +1,121 @@
-// The only code that writes payments or moves a balance. bill-payments.ts and receipts.ts build on it.
-import { and, asc, desc, eq, sql } from 'drizzle-orm';
-import type { Db, Moment, Tx } from '@/data/db/database';
-import { found, insertRows, param, prepared } from '@/data/db/statements';
-import { isDue } from '@/data/sales/bill-sql';
-import { bills, customers, payments, receivables } from '@/data/schema';
-import { sumOf } from '@/domain/base/amounts';
-import { dayInIndia, type Day } from '@/domain/base/dates';
-import { paidOn, paymentStatusOf, type PaymentStatus } from '@/domain/money/payments';
-import { isLiveBill } from '@/domain/sales/bill';
+// A command changes the facts, and then calls `rebalance` with the ids of what it has touched.
+import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
+import type { Db, Tx } from '@/data/db/database';
+import { insertRows, param, prepared } from '@/data/db/statements';
+import { allocations, customers, openItems, receivables, settledDues } from '@/data/schema';
+import type { Day } from '@/domain/base/dates';
+import { allocate, oldestFirst, release, type Allocation, type OpenItem } from '@/domain/money/allocation';
+import { cacheItems, readItems } from './items';
 
-type PaymentRow = typeof payments.$inferSelect;
-export type Entry = Pick<PaymentRow, 'reason' | 'means' | 'amount'> &
-  Partial<Pick<PaymentRow, 'billId' | 'customerId' | 'date'>>;
+const wanted = sql`(select value from json_each(${param('ids')}))`;
 
-/** One act of the owner's, whose entries share a receipt. */
-export interface Act {
-  businessId: string;
-  receiptId: string;
-  now: number;
-}
-
-export const actOf = (business: string, { now, newId }: Moment): Act => ({
-  businessId: business,
-  receiptId: newId(),
-  now,
-});
-
-const COLUMN_OF = { cash: 'paidCash', upi: 'paidUpi', waiver: 'waived' } as const;
-
-const { paidCash, paidUpi, waived, settled, credited, payLater, owed } = bills;
-export const paymentStatusColumns = { paidCash, paidUpi, waived, settled, credited, payLater, owed };
-
-const { id, businessId, customerId, kind, status, grandTotal } = bills;
-const ledgerColumns = { id, businessId, customerId, kind, status, grandTotal, ...paymentStatusColumns };
-
-export type BillPaymentStatus = Pick<typeof bills.$inferSelect, keyof typeof ledgerColumns>;
-
-const paymentStatusById = prepared((db) =>
+const allocationsOf = prepared((db) =>
   db
-    .select(ledgerColumns)
-    .from(bills)
-    .where(eq(id, param('id'))),
+    .select()
+    .from(allocations)
+    .where(or(sql`${allocations.fromId} in ${wanted}`, sql`${allocations.toId} in ${wanted}`))
+    .orderBy(sql`+${allocations.serial}`),
 );
 
-export async function getPaymentStatus(db: Db, billId: string): Promise<BillPaymentStatus> {
-  return found(await paymentStatusById(db).get({ id: billId }));
-}
+const endsOf = (changed: Allocation[]) => changed.flatMap(({ fromId, toId }) => [fromId, toId]);
 
-/** What is owed follows from the rest. */
-export function owedOn(bill: Omit<BillPaymentStatus, 'owed'>): number {
-  const payable = isLiveBill(bill) ? bill.grandTotal - bill.credited : 0;
-  return payable - paidOn(bill) - bill.waived;
-}
-
-export async function changePaymentStatus(
-  tx: Tx,
-  bill: BillPaymentStatus,
-  changes: Partial<Omit<PaymentStatus, 'owed'> & Pick<BillPaymentStatus, 'status'>>,
-): Promise<void> {
-  const after = { ...bill, ...changes };
-  await tx
-    .update(bills)
-    .set({ ...paymentStatusOf({ ...after, owed: owedOn(after) }), status: after.status })
-    .where(eq(id, bill.id));
-}
-
-export async function addToAccount(tx: Tx, customer: string, paise: number): Promise<void> {
-  await tx
-    .update(customers)
-    .set({ account: sql`${customers.account} + ${paise}` })
-    .where(eq(customers.id, customer));
-}
-
-/** Takes receipts off the bill and returns them to the customer's account. */
-export async function release(tx: Tx, bill: BillPaymentStatus, paise: number): Promise<void> {
-  if (paise === 0 || !bill.customerId) return;
-  await changePaymentStatus(tx, bill, { settled: bill.settled - paise });
-  await addToAccount(tx, bill.customerId, paise);
-}
-
-/** Records the entries on their bills and accounts. Call `rebalance` for the customer afterwards. */
-export async function post(tx: Tx, { now, ...act }: Act, entries: Entry[]): Promise<void> {
-  const rows = entries
-    .filter(({ amount }) => amount !== 0)
-    .map((entry) => ({ date: dayInIndia(now), ...entry, ...act, recordedAt: now }));
-  await insertRows(tx, payments, rows);
-  for (const { billId, customerId: account, means, amount } of rows) {
-    if (account) await addToAccount(tx, account, amount);
-    if (!billId) continue;
-    const bill = await getPaymentStatus(tx, billId);
-    await changePaymentStatus(tx, bill, { [COLUMN_OF[means]]: bill[COLUMN_OF[means]] + amount });
+/** Releases what the touched items can no longer give or take, and sets the free money against what is due. */
+export async function rebalance(tx: Tx, touched: (string | null)[]): Promise<void> {
+  const ids = touched.filter((id) => id !== null);
+  const items = await readItems(tx, ids);
+  const isAllocated = items.some(({ given, received }) => given + received > 0);
+  const released = isAllocated
+    ? release(items, await allocationsOf(tx).all({ ids: JSON.stringify(ids) }))
+    : [];
+  for (const { serial, amount } of released) {
+    const thisOne = eq(allocations.serial, serial);
+    await (amount > 0
+      ? tx.update(allocations).set({ amount }).where(thisOne)
+      : tx.delete(allocations).where(thisOne));
   }
+  const affected = released.length > 0 ? await readItems(tx, [...ids, ...endsOf(released)]) : items;
+  for (const partyId of await cacheItems(tx, affected)) await allocateFreeMoney(tx, partyId);
 }
 
-export async function isPosted(db: Db, receiptId: string): Promise<boolean> {
-  return (
-    (
-      await db
-        .select({ entry: payments.entry })
-        .from(payments)
-        .where(eq(payments.receiptId, receiptId))
-        .limit(1)
-    ).length > 0
+const { id, date, serial, amount } = openItems;
+const selectOpen = (side: typeof gt) =>
+  prepared((db) =>
+    db
+      .select({ id, date, serial, amount })
+      .from(openItems)
+      .where(and(eq(openItems.partyId, param('partyId')), side(amount, sql`0`))),
   );
-}
-
-/** What the bill holds, by the day on which it came in. */
-export function holdingsOf(
-  db: Db,
-  billId: string,
-): Promise<{ date: Day; means: PaymentRow['means']; amount: number }[]> {
-  return db
-    .select({ date: payments.date, means: payments.means, amount: sql<number>`sum(${payments.amount})` })
-    .from(payments)
-    .where(eq(payments.billId, billId))
-    .groupBy(payments.date, payments.means);
-}
+const [selectDues, selectFreeMoney] = [selectOpen(gt), selectOpen(lt)];
 
 /** Oldest first. */
-export function duesOf(db: Db, customer: string) {
-  return db
-    .select({ ...ledgerColumns, number: bills.number, date: bills.date })
-    .from(bills)
-    .where(and(eq(customerId, customer), isDue))
-    .orderBy(asc(bills.date), asc(bills.entry));
+export async function listDues(db: Db, partyId: string): Promise<OpenItem[]> {
+  return oldestFirst(await selectDues(db).all({ partyId }));
 }
 
-/**
- * Sets the money on a customer's account against their oldest dues, and brings their balance up to date.
- * An opening balance is a shortfall on the account, so it is met first.
- */
-export async function rebalance(tx: Tx, customer: string | null): Promise<void> {
-  if (!customer) return;
-  const before = found(await tx.select().from(customers).where(eq(customers.id, customer)).get());
-  let account = before.account < 0 ? await takeBackFromNewest(tx, customer, before.account) : before.account;
-
-  const stillDue = [];
-  for (const bill of await duesOf(tx, customer)) {
-    const paise = Math.min(Math.max(account, 0), bill.owed);
-    if (paise > 0) await changePaymentStatus(tx, bill, { settled: bill.settled + paise });
-    account -= paise;
-    if (paise < bill.owed) stillDue.push({ date: bill.date, owed: bill.owed - paise });
+async function allocateFreeMoney(tx: Tx, partyId: string): Promise<void> {
+  const free = await selectFreeMoney(tx).all({ partyId });
+  const made = free.length > 0 ? allocate(partyId, [...free, ...(await listDues(tx, partyId))]) : [];
+  if (made.length > 0) {
+    await insertRows(tx, allocations, made);
+    await cacheItems(tx, await readItems(tx, endsOf(made)));
   }
-
-  const balance = sumOf(stillDue, (bill) => bill.owed) - account;
-  const [dueSince = null] = [stillDue[0]?.date, account < 0 ? dayInIndia(before.createdAt) : undefined]
-    .filter(Boolean)
-    .sort();
-  await tx.update(customers).set({ account, balance, dueSince }).where(eq(customers.id, customer));
-  await addToReceivables(tx, before.businessId, Math.max(balance, 0) - Math.max(before.balance, 0));
+  await cacheBalance(tx, partyId);
 }
 
-/** After a receipt is reversed, the bills that it settled fall due again. Gives what the account then holds. */
-async function takeBackFromNewest(tx: Tx, customer: string, shortfall: number): Promise<number> {
-  let account = shortfall;
-  const settledBills = await tx
-    .select(ledgerColumns)
-    .from(bills)
-    .where(and(eq(customerId, customer), sql`${settled} > 0`))
-    .orderBy(desc(bills.date), desc(bills.entry));
-  for (const bill of settledBills) {
-    if (account === 0) break;
-    const paise = Math.min(-account, bill.settled);
-    await changePaymentStatus(tx, bill, { settled: bill.settled - paise });
-    account += paise;
-  }
-  return account;
-}
+/** A party's figures as their open items give them. */
+export const openBalance = sql<number>`(select total(amount) from open_items where partyId = customers.id)`;
+export const oldestDue = sql<Day | null>`(select min(date) from open_items where partyId = customers.id and amount > 0)`;
 
-export async function addToReceivables(tx: Tx, business: string, paise: number): Promise<void> {
-  if (paise === 0) return;
-  await tx
+const selectBalance = prepared((db) =>
+  db
+    .select({
+      businessId: customers.businessId,
+      before: customers.balance,
+      balance: openBalance,
+      dueSince: oldestDue,
+    })
+    .from(customers)
+    .where(eq(customers.id, param('partyId'))),
+);
+
+const setBalance = prepared((db) =>
+  db
+    .update(customers)
+    .set({ balance: sql`${param('balance')}`, dueSince: sql`${param('dueSince')}` })
+    .where(eq(customers.id, param('partyId'))),
+);
+
+const addToReceivables = prepared((db) =>
+  db
     .insert(receivables)
-    .values({ businessId: business, total: paise })
+    .values({ businessId: param('businessId'), total: param('paise') })
     .onConflictDoUpdate({
       target: receivables.businessId,
-      set: { total: sql`${receivables.total} + ${paise}` },
-    });
+      set: { total: sql`${receivables.total} + excluded.total` },
+    }),
+);
+
+async function cacheBalance(tx: Tx, partyId: string): Promise<void> {
+  const { businessId, before, balance, dueSince } = (await selectBalance(tx).get({ partyId }))!;
+  await setBalance(tx).run({ partyId, balance, dueSince });
+  const paise = Math.max(balance, 0) - Math.max(before, 0);
+  if (paise !== 0) await addToReceivables(tx).run({ businessId, paise });
+}
+
+/** What was set against one item now stands against another, which takes its place. */
+export async function replaceItem(tx: Tx, oldId: string, newId: string): Promise<void> {
+  await tx.update(allocations).set({ fromId: newId }).where(eq(allocations.fromId, oldId));
+  await tx.update(allocations).set({ toId: newId }).where(eq(allocations.toId, oldId));
+  await tx.update(settledDues).set({ itemId: newId }).where(eq(settledDues.itemId, oldId));
+}
+
+/** For a merge, once the bills, entries and opening balance have moved. Nothing is released, so paid bills stay paid. */
+export async function joinAccounts(tx: Tx, fromId: string, intoId: string): Promise<void> {
+  await replaceItem(tx, fromId, intoId);
+  await tx.delete(openItems).where(eq(openItems.id, fromId));
+  for (const table of [allocations, openItems])
+    await tx.update(table).set({ partyId: intoId }).where(eq(table.partyId, fromId));
+  await cacheBalance(tx, fromId);
+  await cacheItems(tx, await readItems(tx, [intoId]));
+  await allocateFreeMoney(tx, intoId);
 }

@@ -1,77 +1,75 @@
-// Money that is taken from, or given to, a customer rather than on one bill.
-import { eq } from 'drizzle-orm';
-import type { Tx } from '@/data/db/database';
+// Money that is taken from a customer or given to them on their account, rather than on one bill.
+import type { Moment, Tx } from '@/data/db/database';
 import { getCustomer } from '@/data/parties/customers';
-import { payments } from '@/data/schema';
+import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
 import { checkPayment, checkWithin, type Method } from '@/domain/money/payments';
-import { duesOf, getPaymentStatus, isPosted, post, rebalance, type Entry } from './ledger';
+import { addEntries, findEntry, type NewEntry } from './entries';
+import { rebalance } from './ledger';
+import { placeSettlement } from './settlements';
 
-export interface Receipt {
-  /** Made when the form opens, so that a double tap records one payment. */
-  receiptId: string;
-  customerId: string;
+export interface OnAccount {
+  /** Made when the form opens, so that a double tap records one entry. */
+  id: string;
+  partyId: string;
   amount: number;
-  now: number;
+  /** Today, unless it is given. */
+  date?: Day;
+  note?: string;
 }
 
-async function record(
+/** The entry to add, and the balance before it. Null if it has been recorded already. */
+async function prepare(tx: Tx, { id, partyId, amount, date, note }: OnAccount, now: number) {
+  if (await findEntry(tx, id)) return null;
+  const today = dayInIndia(now);
+  const { businessId, balance } = await getCustomer(tx, partyId);
+  const entry = {
+    id,
+    businessId,
+    partyId,
+    note,
+    amount: checkPayment(amount),
+    date: checkBookDay(date ?? today, today),
+  };
+  return { entry, balance };
+}
+
+/** It meets the oldest dues first, and the excess is an advance. `settleRest` lets go of all that is still due. */
+export async function receivePayment(
   tx: Tx,
-  receipt: Receipt,
-  entriesFor: (balance: number) => Entry[] | Promise<Entry[]>,
+  payment: OnAccount & { method: Method; settleRest?: boolean },
+  { now, newId }: Moment,
 ): Promise<void> {
-  const { receiptId, customerId, amount, now } = receipt;
-  if (await isPosted(tx, receiptId)) return;
-  checkPayment(amount);
-  const { businessId, balance } = await getCustomer(tx, customerId);
-  await post(tx, { businessId, receiptId, now }, await entriesFor(balance));
-  await rebalance(tx, customerId);
+  const prepared = await prepare(tx, payment, now);
+  if (!prepared) return;
+  const { entry, balance } = prepared;
+  await addEntries(tx, [{ ...entry, method: payment.method }], now);
+  await rebalance(tx, [entry.id]);
+  const rest = balance - entry.amount;
+  if (payment.settleRest && rest > 0)
+    await addSettlement(tx, { ...entry, id: newId(), amount: rest, note: '', madeWithId: entry.id }, now);
 }
 
-/** Settles the oldest dues first. The excess is an advance. */
-export function receivePayment(tx: Tx, receipt: Receipt, means: Method): Promise<void> {
-  return record(tx, receipt, () => [
-    { customerId: receipt.customerId, reason: 'payment', means, amount: receipt.amount },
-  ]);
+export async function refundAdvance(
+  tx: Tx,
+  refund: OnAccount & { method: Method },
+  { now }: Moment,
+): Promise<void> {
+  const prepared = await prepare(tx, refund, now);
+  if (!prepared) return;
+  const { entry, balance } = prepared;
+  checkWithin(entry.amount, -balance, 'amount');
+  await addEntries(tx, [{ ...entry, method: refund.method, amount: -entry.amount }], now);
+  await rebalance(tx, [entry.partyId]);
 }
 
-export function refundAdvance(tx: Tx, receipt: Receipt, means: Method): Promise<void> {
-  return record(tx, receipt, (balance) => {
-    checkWithin(receipt.amount, -balance, 'amount');
-    return [{ customerId: receipt.customerId, reason: 'refund', means, amount: -receipt.amount }];
-  });
+export async function settleForLess(tx: Tx, settlement: OnAccount, { now }: Moment): Promise<void> {
+  const prepared = await prepare(tx, settlement, now);
+  if (!prepared) return;
+  checkWithin(prepared.entry.amount, prepared.balance, 'amount');
+  await addSettlement(tx, prepared.entry, now);
 }
 
-/** It sits on the bills themselves, so that cancelling one cannot turn a waiver into money to refund. */
-export function waive(tx: Tx, receipt: Receipt): Promise<void> {
-  return record(tx, receipt, async (balance) => {
-    checkWithin(receipt.amount, balance, 'amount');
-    let rest = receipt.amount;
-    const entries = (await duesOf(tx, receipt.customerId)).map((bill): Entry => {
-      const amount = Math.min(rest, bill.owed);
-      rest -= amount;
-      return { billId: bill.id, reason: 'waiver', means: 'waiver', amount };
-    });
-    return [...entries, { customerId: receipt.customerId, reason: 'waiver', means: 'waiver', amount: rest }];
-  });
-}
-
-export const reversalOf = (receiptId: string): string => `undo-${receiptId}`;
-
-/** Undoes a receipt, a refund or a waiver by adding its opposite. A second time changes nothing. */
-export async function reverseReceipt(tx: Tx, receiptId: string, now: number): Promise<void> {
-  if (await isPosted(tx, reversalOf(receiptId))) return;
-  const affected = new Set<string | null>();
-  for (const { businessId, billId, customerId, means, amount, date } of await tx
-    .select()
-    .from(payments)
-    .where(eq(payments.receiptId, receiptId))) {
-    const bill = billId ? await getPaymentStatus(tx, billId) : null;
-    // Part of a waiver may have lapsed since, with its bill.
-    const standing = bill && means === 'waiver' ? Math.min(amount, bill.waived) : amount;
-    await post(tx, { businessId, receiptId: reversalOf(receiptId), now }, [
-      { billId, customerId, reason: 'reversal', means, amount: -standing, date },
-    ]);
-    affected.add(bill?.customerId ?? customerId);
-  }
-  for (const customerId of affected) await rebalance(tx, customerId);
+async function addSettlement(tx: Tx, entry: Omit<NewEntry, 'method'>, now: number): Promise<void> {
+  await addEntries(tx, [{ ...entry, method: 'settlement' }], now);
+  await placeSettlement(tx, entry);
 }

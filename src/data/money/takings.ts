@@ -1,69 +1,45 @@
+// A day's money, or a period's: the sum of its entries, whatever they have been set against.
 import { and, between, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
-import { bills, customers, payments } from '@/data/schema';
+import { entries } from '@/data/schema';
 import type { Day, Period } from '@/domain/base/dates';
-import type { Method } from '@/domain/money/payments';
+import { METHODS, type Method } from '@/domain/money/payments';
+import { isLive, selectNamedEntries, type NamedEntry } from './entries';
+
+const within = (businessId: string, { from, to }: Period) =>
+  and(eq(entries.businessId, businessId), between(entries.date, from, to));
 
 /** The money that came in during the period, less what went back. */
-export async function takingsIn(
-  db: Db,
-  businessId: string,
-  { from, to }: Period,
-): Promise<Record<Method, number>> {
-  const by = (means: Method) =>
-    sql<number>`coalesce(sum(${payments.amount}) filter (where ${payments.means} = ${means}), 0)`;
-  const row = await db
-    .select({ cash: by('cash'), upi: by('upi') })
-    .from(payments)
-    .where(and(eq(payments.businessId, businessId), between(payments.date, from, to)))
+export async function takingsIn(db: Db, businessId: string, period: Period): Promise<Record<Method, number>> {
+  const by = (method: Method) =>
+    [method, sql<number>`total(${entries.amount}) filter (where ${entries.method} = ${method})`] as const;
+  const sums = await db
+    .select(Object.fromEntries(METHODS.map(by)))
+    .from(entries)
+    .where(and(within(businessId, period), isLive))
     .get();
-  return row!;
+  return sums as Record<Method, number>;
 }
 
-export interface Taking extends Pick<
-  typeof payments.$inferSelect,
-  'entry' | 'date' | 'reason' | 'amount' | 'billId' | 'customerId'
-> {
-  id: string;
-  number: string | null;
-  customerName: string | null;
-}
+export type TakingCursor = { date: Day; serial: number };
 
-export type TakingCursor = { date: Day; entry: number };
-
-/** What `takingsIn` adds up, newest first. */
+/** What `takingsIn` adds up, newest first, with the voided entries that it leaves out. */
 export async function listTakings(
   db: Db,
-  { businessId, period, means }: { businessId: string; period: Period; means: Method },
+  { businessId, period, method }: { businessId: string; period: Period; method?: Method },
   after: TakingCursor | null,
-): Promise<Page<Taking, TakingCursor>> {
-  const { entry, date, reason, amount, billId, customerId } = payments;
-  const rows = await db
-    .select({
-      id: sql<string>`'' || ${entry}`,
-      entry,
-      date,
-      reason,
-      amount,
-      billId,
-      customerId,
-      number: bills.number,
-      customerName: customers.name,
-    })
-    .from(payments)
-    .leftJoin(bills, eq(bills.id, billId))
-    .leftJoin(customers, eq(customers.id, sql`coalesce(${customerId}, ${bills.customerId})`))
-    .where(
-      and(
-        eq(payments.businessId, businessId),
-        between(date, period.from, period.to),
-        eq(payments.means, means),
-        ne(reason, 'move'),
-        after ? sql`(${date}, ${entry}) < (${after.date}, ${after.entry})` : undefined,
-      ),
-    )
-    .orderBy(desc(date), desc(entry))
+): Promise<Page<NamedEntry, TakingCursor>> {
+  const { date, serial } = entries;
+  const rows = await selectNamedEntries(
+    db,
+    and(
+      within(businessId, period),
+      method ? eq(entries.method, method) : ne(entries.method, 'settlement'),
+      after ? sql`(${date}, ${serial}) < (${after.date}, ${after.serial})` : undefined,
+    ),
+  )
+    .orderBy(desc(date), desc(serial))
     .limit(PAGE_SIZE);
-  return pageOf(rows, (last) => ({ date: last.date, entry: last.entry }));
+  return pageOf(rows, (last) => ({ date: last.date, serial: last.serial }));
 }

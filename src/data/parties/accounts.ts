@@ -1,13 +1,15 @@
-import { and, asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, or, sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { reversalOf } from '@/data/money/receipts';
+import { selectNamedEntries } from '@/data/money/entries';
+import { settlementsInForce } from '@/data/money/settlements';
 import { isUnmarked } from '@/data/sales/bill-sql';
-import { ofKinds, signed } from '@/data/sales/kind-sql';
-import { billLines, bills, payments } from '@/data/schema';
-import { withBalances, type AccountEntry, type AccountRow } from '@/domain/parties/account';
+import { isReturn, ofKinds, signed } from '@/data/sales/kind-sql';
+import { billLines, bills, entries } from '@/data/schema';
+import { entryKindOf } from '@/domain/money/entry';
+import { withBalances, type AccountLine, type AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 
-const { id, number, date, kind, grandTotal, owed, payLater } = bills;
+const { id, number, date, grandTotal, owed, payLater } = bills;
 
 const ITEMS_NAMED = 3;
 // Drizzle leaves the table's name off a column here, so the outer one is written out.
@@ -18,92 +20,63 @@ const items = sql<string>`(
 
 /** Oldest first. It ends on the customer's balance. */
 export async function readAccount(db: Db, customer: Pick<Customer, 'id' | 'opening'>): Promise<AccountRow[]> {
-  const entries = [...(await charges(db, customer.id)), ...(await money(db, customer.id))];
-  return withBalances(
-    customer.opening,
-    entries.filter(({ what, amount }) => amount !== 0 || what === 'cancelled'),
-  );
+  const documents = await documentLines(db, customer.id);
+  return withBalances(customer.opening, [
+    ...documents.filter(({ what, amount }) => amount !== 0 || what === 'cancelled'),
+    ...(await entryLines(db, customer.id)),
+  ]);
 }
 
 /** A bill that was cancelled off their tab may be on a statement that they hold, so it is still named. */
 const cancelled = sql`${bills.status} = 'cancelled'`;
 
-/** The unmarked part of a bill is no due, so it is not charged. */
-function charges(db: Db, customerId: string): Promise<AccountEntry[]> {
+/** What is unpaid on a bill with no payment noted is no due, so it is not charged. */
+function documentLines(db: Db, customerId: string): Promise<AccountLine[]> {
   return db
     .select({
       id,
       date,
       at: bills.issuedAt,
-      what: sql<AccountEntry['what']>`iif(${cancelled}, 'cancelled', ${kind})`,
-      means: sql<null>`null`,
-      billId: id,
+      what: sql<
+        AccountLine['what']
+      >`case when ${cancelled} then 'cancelled' when ${isReturn} then 'creditNote' else 'bill' end`,
+      method: sql<null>`null`,
       number,
       items,
-      receiptId: sql<null>`null`,
-      amount: sql<number>`iif(${cancelled}, 0, ${signed('balance', grandTotal)} - iif(${payLater}, 0, ${owed}))`,
+      voided: sql`0`.mapWith(Boolean),
+      amount: sql<number>`iif(${cancelled}, 0, ${signed('balance', grandTotal)}) - iif(${payLater}, 0, ${owed})`,
     })
     .from(bills)
     .where(
       and(
         eq(bills.customerId, customerId),
         ofKinds(({ balance }) => balance !== 0),
-        sql`(${payLater} or not ${cancelled})`,
+        or(sql`not ${cancelled}`, sql`${payLater}`, sql`${owed} > 0`),
       ),
     )
-    .orderBy(date, bills.entry);
+    .orderBy(date, bills.serial);
 }
 
-async function money(db: Db, customerId: string): Promise<AccountEntry[]> {
-  const columns = { row: payments, number, waived: bills.waived };
-  const rows = [
-    ...(await db
-      .select(columns)
-      .from(payments)
-      .leftJoin(bills, eq(id, payments.billId))
-      .where(eq(payments.customerId, customerId))),
-    ...(await db
-      .select(columns)
-      .from(bills)
-      .innerJoin(payments, eq(id, payments.billId))
-      .where(eq(bills.customerId, customerId))),
-  ].sort((a, b) => a.row.entry - b.row.entry);
-  const reversible = reversibleAmong(rows);
-
-  const entries = new Map<string, AccountEntry>();
-  for (const { row, number: billNumber } of rows) {
-    const { billId, reason, means, receiptId } = row;
-    const tapOnBill =
-      billId !== null && means !== 'waiver' && (reason === 'payment' || reason === 'reversal');
-    // A wrong tap on a bill and its undoing cancel out here, as do the two sides of a move.
-    const key = `${tapOnBill ? billId : receiptId + reason} ${row.date} ${means}`;
-    const entry = entries.get(key) ?? {
-      id: key,
-      date: row.date,
-      at: row.recordedAt,
-      what: reason,
-      means,
-      billId: reason === 'waiver' ? null : billId,
-      number: reason === 'waiver' ? null : billNumber,
-      items: null,
-      receiptId: reversible.has(receiptId) ? receiptId : null,
-      amount: 0,
+async function entryLines(db: Db, customerId: string): Promise<AccountLine[]> {
+  const theirs = await selectNamedEntries(db, eq(entries.partyId, customerId)).orderBy(
+    sql`+${entries.serial}`,
+  );
+  const inForce = await settlementsInForce(db, customerId);
+  return theirs.map((entry) => {
+    const [what, voided] = [entryKindOf(entry), entry.voidedAt !== null];
+    const counted = what === 'settlement' ? (inForce.get(entry.id) ?? 0) : voided ? 0 : entry.amount;
+    return {
+      id: entry.id,
+      date: entry.date,
+      at: entry.recordedAt,
+      what,
+      method: entry.method,
+      number: entry.billNumber,
+      items: entry.note || null,
+      voided,
+      amount: 0 - counted,
     };
-    entries.set(key, { ...entry, amount: entry.amount - row.amount });
-  }
-  return [...entries.values()];
-}
-
-/** Receipts, refunds of an advance and waivers that still stand. Money on a bill is put right on that bill. */
-function reversibleAmong(rows: { row: typeof payments.$inferSelect; waived: number | null }[]): Set<string> {
-  const posted = new Set(rows.map(({ row }) => row.receiptId));
-  const standing = rows.filter(({ row, waived }) => waived !== 0 && !posted.has(reversalOf(row.receiptId)));
-  const receipts = new Set(standing.map(({ row }) => row.receiptId));
-  for (const { row } of rows) {
-    if (row.reason === 'reversal' || row.reason === 'move' || (row.billId && row.reason !== 'waiver'))
-      receipts.delete(row.receiptId);
-  }
-  return receipts;
+  });
 }
 
 export type UnmarkedBill = Awaited<ReturnType<typeof listUnmarked>>[number];
@@ -114,5 +87,5 @@ export function listUnmarked(db: Db, customerId: string) {
     .select({ id, number, date, owed })
     .from(bills)
     .where(and(eq(bills.customerId, customerId), isUnmarked))
-    .orderBy(asc(date), asc(bills.entry));
+    .orderBy(asc(date), asc(bills.serial));
 }

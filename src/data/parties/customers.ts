@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { found, matching, PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
-import { addToAccount, rebalance } from '@/data/money/ledger';
+import { rebalance } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { bills, customers, receivables } from '@/data/schema';
 import { searchKey } from '@/domain/base/text';
@@ -48,16 +48,12 @@ export async function saveCustomer(
       id: customer.id,
       businessId: customer.businessId,
       ...set,
-      account: 0,
       balance: 0,
       createdAt: now,
     })
     .onConflictDoUpdate({ target: id, set });
   if (before && before.name !== customer.name) await refreshSearch(tx, eq(bills.customerId, customer.id));
-  const openingBefore = before?.opening ?? 0;
-  if (customer.opening === openingBefore) return;
-  await addToAccount(tx, customer.id, openingBefore - customer.opening);
-  await rebalance(tx, customer.id);
+  if (customer.opening !== (before?.opening ?? 0)) await rebalance(tx, [customer.id]);
 }
 
 /** Nobody when it could be either of two, since a guess would put a due on the wrong one. */
@@ -174,7 +170,7 @@ export async function suggestCustomers(
     .select({ id: bills.customerId })
     .from(bills)
     .where(eq(bills.businessId, business))
-    .orderBy(desc(bills.date), desc(bills.entry))
+    .orderBy(desc(bills.date), desc(bills.serial))
     .limit(RECENT_BILLS);
   const owing = await listCustomers(db, { businessId: business, query, owing: true }, null);
   const ids = new Set([...recent, ...owing.rows].flatMap((row) => row.id ?? []));

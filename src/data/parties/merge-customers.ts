@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Tx } from '@/data/db/database';
 import { found } from '@/data/db/statements';
-import { addToAccount, addToReceivables, rebalance } from '@/data/money/ledger';
+import { joinAccounts } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
-import { bills, customers, drafts, payments } from '@/data/schema';
+import { bills, customers, drafts, entries } from '@/data/schema';
 import { withBlanksFilled } from '@/domain/parties/customer';
 import { getCustomer, saveCustomer } from './customers';
 
@@ -14,13 +14,11 @@ export async function mergeCustomers(tx: Tx, fromId: string, intoId: string, now
   const into = await getCustomer(tx, intoId);
   await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
   await refreshSearch(tx, eq(bills.customerId, intoId));
-  await tx.update(payments).set({ customerId: intoId }).where(eq(payments.customerId, fromId));
+  await tx.update(entries).set({ partyId: intoId }).where(eq(entries.partyId, fromId));
   await tx
     .update(drafts)
     .set({ draft: sql`json_set(${drafts.draft}, '$.customerId', ${intoId})` })
     .where(sql`${drafts.draft} ->> 'customerId' = ${fromId}`);
-  await tx.delete(customers).where(eq(customers.id, fromId));
-  await addToReceivables(tx, from.businessId, -Math.max(from.balance, 0));
 
   await tx
     .update(customers)
@@ -29,7 +27,7 @@ export async function mergeCustomers(tx: Tx, fromId: string, intoId: string, now
       createdAt: sql`min(${customers.createdAt}, ${from.createdAt})`,
     })
     .where(eq(customers.id, intoId));
-  await addToAccount(tx, intoId, from.account);
+  await joinAccounts(tx, fromId, intoId);
+  await tx.delete(customers).where(eq(customers.id, fromId));
   await saveCustomer(tx, withBlanksFilled(await getCustomer(tx, intoId), from), now);
-  await rebalance(tx, intoId);
 }

@@ -30,7 +30,7 @@ export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> 
     .select({ id, kind, number, date, grandTotal, customerName, customerGstin, placeOfSupply })
     .from(bills)
     .where(and(filed, inReturns, itemised))
-    .orderBy(date, bills.entry);
+    .orderBy(date, bills.serial);
 
   const { hsn, unit, gstBp } = billLines;
   const documentId = sql<string | null>`iif(${itemised}, ${id}, null)`;
@@ -99,7 +99,7 @@ async function listRejected(db: Db, filings: Filing[]) {
       .from(bills)
       .innerJoin(billLines, eq(billLines.billId, id))
       .where(and(await filedUnder(db, filing), inReturns, ne(customerGstin, ''), isNotNull(billLines.gstBp)))
-      .groupBy(date, bills.entry);
+      .groupBy(date, bills.serial);
     // Two businesses come to share numbers only when a mistyped GSTIN is put right.
     const lastWith = new Map(registered.map((document) => [document.number, document]));
     const checked = registered.map((document) => ({

@@ -36,6 +36,6 @@ export async function readRegister(db: Db, businessId: string, period: Period) {
     .innerJoin(sellers, ownSeller)
     .innerJoin(billLines, eq(billLines.billId, id))
     .where(and(await inRegisterOf(db, businessId, period), isFiled))
-    .groupBy(date, bills.entry, billLines.gstBp)
-    .orderBy(date, bills.entry, billLines.gstBp);
+    .groupBy(date, bills.serial, billLines.gstBp)
+    .orderBy(date, bills.serial, billLines.gstBp);
 }

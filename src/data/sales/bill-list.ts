@@ -9,7 +9,6 @@ import {
   searchWords,
   type Page,
 } from '@/data/db/statements';
-import { paymentStatusColumns } from '@/data/money/ledger';
 import { billLines, bills } from '@/data/schema';
 import type { Day, Period } from '@/domain/base/dates';
 import type { Kind } from '@/domain/sales/kinds';
@@ -17,7 +16,8 @@ import { shownName } from './bill-search';
 import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
 import { isPayable, ofKinds } from './kind-sql';
 
-const { entry, id, kind, status, number, date, issuedAt, grandTotal } = bills;
+const { serial, id, kind, status, number, date, issuedAt, grandTotal } = bills;
+const { paid, paidBy, settled, credited, owed, payLater } = bills;
 /** Whether an estimate has a bill that stands, which may have replaced the first one that was made of it. */
 const billed = sql`iif(not ${ofKinds((rules) => rules.becomesBill)}, 0, exists (
   with recursive made as (
@@ -26,7 +26,7 @@ const billed = sql`iif(not ${ofKinds((rules) => rules.becomesBill)}, 0, exists (
   ) select 1 from made where made.status = 'final'))`.mapWith(Boolean);
 
 const rowColumns = {
-  entry,
+  serial,
   id,
   kind,
   status,
@@ -35,11 +35,16 @@ const rowColumns = {
   issuedAt,
   customerName: shownName,
   grandTotal,
-  ...paymentStatusColumns,
+  paid,
+  paidBy,
+  settled,
+  credited,
+  owed,
+  payLater,
 };
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & { billed: boolean };
-export type BillCursor = { date: Day; entry: number };
+export type BillCursor = { date: Day; serial: number };
 
 // SQLite uses a partial index only where the query repeats its condition, with the same literals.
 const live = (other: Exclude<Kind, 'bill'>) =>
@@ -90,7 +95,7 @@ const page = preparedByShape((db, shape: { given: string[]; words: number; statu
     .where(
       and(
         eq(bills.businessId, param('businessId')),
-        when('entry', sql`(${date}, ${entry}) < (${param('date')}, ${param('entry')})`),
+        when('serial', sql`(${date}, ${serial}) < (${param('date')}, ${param('serial')})`),
         containsAll(
           bills.search,
           Array.from({ length: shape.words }, (_, index) => param(String(index))),
@@ -101,7 +106,7 @@ const page = preparedByShape((db, shape: { given: string[]; words: number; statu
         onLine && sql`exists (select 1 from ${billLines} where ${eq(billLines.billId, id)} and ${onLine})`,
       ),
     )
-    .orderBy(desc(date), desc(entry))
+    .orderBy(desc(date), desc(serial))
     .limit(ONE_PAGE);
 });
 
@@ -123,5 +128,5 @@ export async function listBills(
     ...values,
     ...words,
   });
-  return pageOf(rows, (last) => ({ date: last.date, entry: last.entry }));
+  return pageOf(rows, (last) => ({ date: last.date, serial: last.serial }));
 }

@@ -19,7 +19,8 @@ export const ofParent = (column: 'number' | 'grandTotal') =>
 /** What counts in sales. Drafts are in a table of their own. */
 export const counted = sql`${bills.status} = 'final' and ${ofKinds(({ sales }) => sales !== 0)}`;
 
-const isOwed = sql`${bills.owed} > 0`;
+/** A cancelled bill can be owed too, if it has refunded more than it took. */
+const isOwed = sql`${bills.owed} > 0 and ${bills.status} = 'final'`;
 export const isDue = and(isOwed, eq(bills.payLater, true));
 export const isUnmarked = and(isOwed, eq(bills.payLater, false));
 

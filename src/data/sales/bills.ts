@@ -57,7 +57,7 @@ export async function listDerivedDocuments(db: Db, parentId: string): Promise<De
     .select({ id, kind, number, grandTotal, roundOff, status })
     .from(bills)
     .where(eq(bills.parentId, parentId))
-    .orderBy(bills.entry);
+    .orderBy(bills.serial);
   const standing: DerivedDocument[] = [];
   for (const child of made) {
     if (child.status === 'final') standing.push(child);
@@ -76,7 +76,7 @@ const latest = prepared((db) =>
     .select({ id: bills.id, number: bills.number, date: bills.date, grandTotal: bills.grandTotal })
     .from(bills)
     .where(and(eq(bills.businessId, param('businessId')), eq(bills.kind, 'bill')))
-    .orderBy(desc(bills.entry))
+    .orderBy(desc(bills.serial))
     .limit(1),
 );
 

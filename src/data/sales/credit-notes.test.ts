@@ -1,4 +1,4 @@
-import { markBill, payBill } from '@/data/money/bill-payments';
+import { markBill } from '@/data/money/bill-payments';
 import { takingsIn } from '@/data/money/takings';
 import { getCustomer } from '@/data/parties/customers';
 import { salesOn } from '@/data/reports/reports';
@@ -21,7 +21,7 @@ const fourAtHundred = {
 test('a credit clears the due first, and only the rest is refunded', async () => {
   const shop = await TestShop.open();
   const { id, customerId } = await shop.bill(fourAtHundred);
-  await shop.write((tx) => payBill(tx, id, { cash: 25_000 }, { receiptId: 'part', now: shop.now }));
+  await shop.pay(id, { cash: 25_000 });
   const balance = async () => (await shop.read((db) => getCustomer(db, customerId))).balance;
 
   expect(await shop.creditNote(id, ONE)).toMatchObject({
@@ -50,8 +50,11 @@ test('a live note locks its bill, and only the latest note can be cancelled', as
 
   await expect(shop.write((tx) => cancelBill(tx, bill.id, shop))).rejects.toThrow('billHasCreditNote');
   await expect(shop.write((tx) => reviseBill(tx, draftOf(bill), shop))).rejects.toThrow('billHasCreditNote');
-  await expect(shop.write((tx) => cancelCreditNote(tx, first.id))).rejects.toThrow('notLatestNote');
-  for (const note of [second, first]) await shop.write((tx) => cancelCreditNote(tx, note.id));
+  await expect(
+    shop.write((tx) => cancelCreditNote(tx, first.id, { refundWentBack: true }, shop.now)),
+  ).rejects.toThrow('notLatestNote');
+  for (const note of [second, first])
+    await shop.write((tx) => cancelCreditNote(tx, note.id, { refundWentBack: true }, shop.now));
   expect(await shop.get(bill.id)).toMatchObject({ credited: 0, owed: 40_000 });
 });
 

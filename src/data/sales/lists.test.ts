@@ -1,4 +1,4 @@
-import { attachCustomer } from '@/data/money/bill-payments';
+import { moveBill } from '@/data/money/bill-payments';
 import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { changeProduct, listProducts, listTiles } from '@/data/products/products';
@@ -62,14 +62,14 @@ test('a bill that prints no name is found by the customer whom the list shows on
     return rows.map((row) => row.number);
   };
 
-  await shop.write((tx) => attachCustomer(tx, bill.id, suresh));
+  await shop.write((tx) => moveBill(tx, bill.id, suresh));
   expect(await numbersFor('suresh')).toEqual(['TC-0003', 'TC-0002']);
   const edited = { ...draftOf(await shop.get(bill.id)), notes: 'Edited' };
   await shop.write((tx) => reviseBill(tx, edited, shop));
   await shop.creditNote(bill.id, [{ paise: 100 }]);
   expect(await numbersFor('suresh')).toEqual(['TC-CN-0001', 'TC-0003', 'TC-0002']);
 
-  await shop.write((tx) => attachCustomer(tx, bill.id, ramesh));
+  await shop.write((tx) => moveBill(tx, bill.id, ramesh));
   expect(await numbersFor('suresh')).toEqual(['TC-0002']);
   expect(await numbersFor('ramesh')).toEqual(['TC-CN-0001', 'TC-0003', 'TC-0001']);
 

@@ -1,22 +1,30 @@
 import { getBusiness } from '@/data/business/businesses';
 import type { Moment, Tx } from '@/data/db/database';
-import { giveBackExcess, movePayments } from '@/data/money/bill-payments';
-import { actOf, changePaymentStatus, getPaymentStatus, owedOn, rebalance } from '@/data/money/ledger';
+import {
+  followBillDay,
+  getBillMoney,
+  markBill,
+  moveEntriesOn,
+  noteTabBalance,
+  takeOverPayments,
+} from '@/data/money/bill-payments';
+import { giveBackExcess } from '@/data/money/give-back';
 import { rememberCustomer } from '@/data/parties/customers';
 import { countSales } from '@/data/products/products';
-import { dayInIndia } from '@/domain/base/dates';
+import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
-import { paymentStatusOf, type GiveBack } from '@/domain/money/payments';
+import type { GiveBack } from '@/domain/money/overpayment';
+import { paymentStatusOf, type Mark } from '@/domain/money/payments';
 import { isLiveBill, type Draft, type DraftLine } from '@/domain/sales/bill';
 import type { Correction } from '@/domain/sales/bill-forms';
-import { checkBillDate, checkComplete, checkCorrectedGstin } from '@/domain/sales/bill-rules';
+import { checkComplete, checkCorrectedGstin, checkRevisedDay } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
 import { isPayable } from '@/domain/sales/kinds';
-import { findBill, getBill, getEditLock, latestBill, listLiveNotes, listDerivedDocuments } from './bills';
+import { findBill, getBill, getEditLock, listLiveNotes, listDerivedDocuments } from './bills';
 import { rememberCodes, rememberGstin } from './corrections';
 import { draftBillFor } from './derived-drafts';
 import { deleteDraft } from './drafts';
-import { issue, replaceBill } from './store-bill';
+import { issue, markCancelled, replaceBill } from './store-bill';
 
 /**
  * Numbers the draft and stores it as Final. Saving the same draft again changes nothing. If it takes the
@@ -32,7 +40,7 @@ export async function saveBill(
   if (await findBill(tx, draft.id)) return;
   const business = await getBusiness(tx, businessId);
   const today = dayInIndia(moment.now);
-  if (draft.date) checkBillDate(draft.date, today, (await latestBill(tx, businessId))?.date);
+  if (draft.date) checkBookDay(draft.date, today);
   const bill = priceDraft(draft, business, moment.now);
   checkComplete(bill);
 
@@ -42,13 +50,25 @@ export async function saveBill(
   if (!isPayable(bill)) return;
   await countSales(tx, bill.lines, today);
 
-  const replaced = bill.parentId ? await getPaymentStatus(tx, bill.parentId) : null;
-  if (replaced && isLiveBill(replaced)) {
-    const act = actOf(businessId, moment);
-    await movePayments(tx, replaced, bill.id, act);
-    await giveBackExcess(tx, bill.id, giveBack, act);
-    await cancelBill(tx, replaced.id, moment, 'advance');
-  }
+  const replaced = bill.parentId ? await getBillMoney(tx, bill.parentId) : null;
+  if (!replaced || !isLiveBill(replaced)) return;
+  await withdraw(tx, replaced.id);
+  await followBillDay(tx, replaced, bill.date, moment.now);
+  await takeOverPayments(tx, replaced, { id: bill.id, customerId });
+  await giveBackExcess(tx, bill.id, { before: replaced, how: giveBack }, moment);
+  await noteTabBalance(tx, bill.id, today);
+}
+
+/** A sale at the counter: one tap saves the bill and notes how it was paid. */
+export async function saveMarkedBill(
+  tx: Tx,
+  businessId: string,
+  draft: Draft,
+  mark: Mark,
+  moment: Moment,
+): Promise<void> {
+  await saveBill(tx, businessId, draft, moment);
+  await markBill(tx, draft.id, mark, moment);
 }
 
 /** Makes the estimate's bill, once, and gives that bill's id. `codes` are those that a bill needs, line by line. */
@@ -71,7 +91,7 @@ export async function billEstimate(
 const withCodes = <Line extends DraftLine>(lines: Line[], codes: Correction['codes']) =>
   lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
 
-/** Edits the latest bill. It keeps its number, its date and its payment, and the earlier version is kept. */
+/** Edits the latest bill. It keeps its number and its payments, and the earlier version is kept. */
 export async function reviseBill(
   tx: Tx,
   draft: Draft,
@@ -82,30 +102,21 @@ export async function reviseBill(
   const lock = await getEditLock(tx, before);
   if (lock) throw lock;
   const business = await getBusiness(tx, before.businessId);
+  const today = dayInIndia(moment.now);
   const priced = priceDraft(draft, business, moment.now);
+  checkRevisedDay(before, priced.date, today);
   checkComplete(priced);
   const customerId = await rememberCustomer(tx, business.id, draft, moment);
   if (before.payLater && !customerId) throw new AppError('dueNeedsCustomer');
 
-  const { status, number, date, issuedAt } = before;
-  const after = {
-    ...before,
-    ...priced,
-    ...paymentStatusOf(before),
-    status,
-    number,
-    date,
-    issuedAt,
-    customerId,
-  };
-  await replaceBill(
-    tx,
-    before,
-    { ...after, owed: owedOn(after), sellerVersion: business.sellerVersion },
-    moment.now,
-  );
-  await giveBackExcess(tx, before.id, giveBack, actOf(business.id, moment));
-  if (before.customerId !== customerId) await rebalance(tx, before.customerId);
+  const { status, number, issuedAt } = before;
+  const kept = { ...paymentStatusOf(before), status, number, issuedAt };
+  const after = { ...before, ...priced, ...kept, customerId, sellerVersion: business.sellerVersion };
+  await replaceBill(tx, before, after, moment.now);
+  await moveEntriesOn(tx, before.id, customerId);
+  await followBillDay(tx, before, after.date, moment.now);
+  await giveBackExcess(tx, before.id, { before, how: giveBack }, moment);
+  await noteTabBalance(tx, before.id, today);
   await deleteDraft(tx, draft.id);
 }
 
@@ -133,16 +144,20 @@ export async function correctBill(
   }
 }
 
-/** The bill keeps its number and its place in the list, and counts in no total. Its money goes as `giveBack` says. */
+/** The bill's money goes as `giveBack` says. A second time changes nothing. */
 export async function cancelBill(
   tx: Tx,
   id: string,
   moment: Moment,
   giveBack: GiveBack | null = null,
 ): Promise<void> {
-  const bill = await getPaymentStatus(tx, id);
+  const before = await getBillMoney(tx, id);
+  await withdraw(tx, id);
+  await giveBackExcess(tx, id, { before, how: giveBack }, moment);
+}
+
+async function withdraw(tx: Tx, id: string): Promise<void> {
   if ((await listLiveNotes(tx, id)).length > 0) throw new AppError('billHasCreditNote');
-  await changePaymentStatus(tx, bill, { status: 'cancelled' });
-  await giveBackExcess(tx, id, giveBack, actOf(bill.businessId, moment));
+  await markCancelled(tx, id);
   await deleteDraft(tx, id);
 }

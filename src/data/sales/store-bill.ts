@@ -18,8 +18,8 @@ export async function issue(
 ): Promise<void> {
   const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
   const search = searchTextOf(numbering.number, bill.customerName);
-  // A credit note is made from its bill, and must not bring that one's entry along.
-  await insertRows(tx, bills, [{ ...bill, ...numbering, entry: undefined, status: 'final', search }]);
+  // A credit note starts as a copy of its bill, so it must be given a serial of its own.
+  await insertRows(tx, bills, [{ ...bill, ...numbering, serial: undefined, status: 'final', search }]);
   await insertLines(tx, bill);
   await searchByAccount(tx, bill);
 }
@@ -29,7 +29,7 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
   await tx
     .insert(revisions)
     .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
-  const { id, entry: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
+  const { id, serial: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
   await tx
     .update(bills)
     .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after.customerName) })
@@ -37,6 +37,11 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
   await tx.delete(billLines).where(eq(billLines.billId, id));
   await insertLines(tx, after);
   await searchByAccount(tx, after);
+}
+
+/** It keeps its number and its place in the list, and counts in no total. */
+export async function markCancelled(tx: Tx, id: string): Promise<void> {
+  await tx.update(bills).set({ status: 'cancelled' }).where(eq(bills.id, id));
 }
 
 function insertLines(tx: Tx, bill: Bill): Promise<void> {

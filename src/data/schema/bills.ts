@@ -10,6 +10,7 @@ import {
   uniqueIndex,
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
+import type { Method, TabBalance } from '@/domain/money/payments';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { KINDS } from '@/domain/sales/kinds';
 import type { Discount } from '@/domain/totals';
@@ -24,7 +25,7 @@ export const bills = sqliteTable(
   'bills',
   {
     /** The order of saving, which a wrong clock cannot disturb. */
-    entry: integer().primaryKey(),
+    serial: integer('entry').primaryKey(),
     id: text().notNull().unique(),
     businessId: businessIdColumn(),
     sellerVersion: requiredInteger(),
@@ -56,12 +57,13 @@ export const bills = sqliteTable(
     igst: requiredInteger(),
     roundOff: requiredInteger(),
     grandTotal: requiredInteger(),
-    paidCash: requiredInteger(),
-    paidUpi: requiredInteger(),
-    waived: requiredInteger(),
+    payLater: flag(),
+    tabBalance: text({ mode: 'json' }).$type<TabBalance>(),
+    // These five are a cache, which the ledger keeps.
+    paid: requiredInteger().default(0),
+    paidBy: text({ mode: 'json' }).$type<Method[]>().notNull().default([]),
     settled: requiredInteger(),
     credited: requiredInteger(),
-    payLater: flag(),
     owed: requiredInteger(),
     search: requiredText(),
   },
@@ -72,17 +74,17 @@ export const bills = sqliteTable(
     }),
     uniqueIndex('bills_by_number').on(table.businessId, table.number),
     // Holds the search text too, so that a search reads this index and no bill.
-    index('bills_by_date').on(table.businessId, table.date, table.entry, table.search),
+    index('bills_by_date').on(table.businessId, table.date, table.serial, table.search),
     index('bills_by_kind').on(table.businessId, table.kind),
     // The filters of the Bills tab, each of which holds few of a shop's bills.
     index('bills_unpaid')
-      .on(table.businessId, table.payLater, table.date, table.entry)
+      .on(table.businessId, table.payLater, table.date, table.serial)
       .where(sql`${table.owed} > 0`),
     index('bills_cancelled')
-      .on(table.businessId, table.date, table.entry)
+      .on(table.businessId, table.date, table.serial)
       .where(sql`${table.status} = 'cancelled'`),
     index('bills_of_other_kinds')
-      .on(table.businessId, table.kind, table.date, table.entry)
+      .on(table.businessId, table.kind, table.date, table.serial)
       .where(sql`${table.kind} <> 'bill'`),
     index('bills_by_parent')
       .on(table.parentId)

@@ -1,51 +1,131 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { METHODS } from '@/domain/money/payments';
+import { check, index, integer, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { ENTRY_METHODS, PURPOSES, type Entry } from '@/domain/money/entry';
 import { bills } from './bills';
 import { ownedByBusiness } from './business';
 import { oneOf, requiredInteger, requiredText } from './columns';
 import { customers } from './parties';
 
-const MEANS = [...METHODS, 'waiver'] as const;
-/** A `move` takes money off one bill and puts it on another or on the account, so its rows add up to nothing. */
-const REASONS = ['payment', 'refund', 'waiver', 'reversal', 'move'] as const;
+const party = () => text().references(() => customers.id);
 
-/** Rows are only ever added. Each is on one bill, or else on a customer's account. */
-export const payments = sqliteTable(
-  'payments',
+/** No row is ever deleted. */
+export const entries = sqliteTable(
+  'entries',
   {
-    entry: integer().primaryKey(),
-    /** Shared by the rows of one act, such as the halves of a split payment. */
-    receiptId: requiredText(),
+    /** The order of saving. */
+    serial: integer().primaryKey(),
+    id: text().notNull().unique(),
     businessId: ownedByBusiness(),
-    billId: text().references(() => bills.id),
-    customerId: text().references(() => customers.id),
-    reason: text({ enum: REASONS }).notNull(),
-    means: text({ enum: MEANS }).notNull(),
-    /** Positive when money comes in. */
-    amount: requiredInteger(),
-    /** The day whose takings it belongs to. A reversal has the day of the mistake. */
     date: requiredText(),
+    amount: requiredInteger(),
+    method: text({ enum: ENTRY_METHODS }).notNull(),
+    note: requiredText(),
+    purpose: text({ enum: PURPOSES }).notNull(),
+    partyId: party(),
+    billId: text().references(() => bills.id),
+    creditNoteId: text().references(() => bills.id),
+    madeWithId: text().references((): AnySQLiteColumn => entries.id),
     recordedAt: requiredInteger(),
+    voidedAt: integer(),
   },
   (table) => [
-    index('payments_by_date').on(table.businessId, table.date, table.means, table.amount),
-    index('payments_by_receipt').on(table.receiptId),
-    index('payments_by_bill')
+    // Holds all that a day's sums need, so that they read no entry.
+    index('entries_by_date').on(
+      table.businessId,
+      table.date,
+      table.serial,
+      table.method,
+      table.amount,
+      table.voidedAt,
+    ),
+    index('entries_by_bill')
       .on(table.billId)
       .where(sql`${table.billId} is not null`),
-    index('payments_by_customer')
-      .on(table.customerId)
-      .where(sql`${table.customerId} is not null`),
-    check('payment_has_one_home', sql`(${table.billId} is null) <> (${table.customerId} is null)`),
+    index('entries_by_party')
+      .on(table.partyId, table.purpose, table.amount)
+      .where(sql`${table.partyId} is not null`),
+    index('entries_by_note')
+      .on(table.creditNoteId)
+      .where(sql`${table.creditNoteId} is not null`),
+    index('entries_by_payment')
+      .on(table.madeWithId)
+      .where(sql`${table.madeWithId} is not null`),
     check(
-      'payment_valid',
-      sql`${table.amount} <> 0 and ${oneOf(table.means, MEANS)} and ${oneOf(table.reason, REASONS)}`,
+      'entry_valid',
+      sql`${table.amount} <> 0 and ${oneOf(table.method, ENTRY_METHODS)} and ${oneOf(table.purpose, PURPOSES)}`,
+    ),
+    check(
+      'entry_has_home',
+      sql`iif(${table.purpose} = 'bill', ${table.billId}, ${table.partyId}) is not null`,
+    ),
+    check(
+      'settlement_valid',
+      sql`${table.method} <> 'settlement' or ${table.purpose} = 'account' and ${table.amount} > 0`,
     ),
   ],
 );
 
-/** The sum of all that customers owe, kept so that the Bills tab need not add it up. */
+const partOfEntry = () =>
+  text()
+    .notNull()
+    .references(() => entries.id);
+
+/** An entry as it was before each correction. */
+export const entryRevisions = sqliteTable(
+  'entry_revisions',
+  {
+    serial: integer().primaryKey(),
+    entryId: partOfEntry(),
+    replacedAt: requiredInteger(),
+    entry: text({ mode: 'json' }).$type<Entry>().notNull(),
+  },
+  (table) => [index('entry_revisions_by_entry').on(table.entryId)],
+);
+
+// Below, an item's id is that of a bill, of an entry, or of a party for their account. So it has no foreign key.
+
+/** The dues that a settlement was made on. It never moves on to another. */
+export const settledDues = sqliteTable(
+  'settled_dues',
+  { itemId: requiredText(), entryId: partOfEntry(), amount: requiredInteger() },
+  (table) => [
+    index('settled_dues_by_item').on(table.itemId),
+    index('settled_dues_by_entry').on(table.entryId),
+    check('settled_due_valid', sql`${table.amount} > 0`),
+  ],
+);
+
+export const allocations = sqliteTable(
+  'allocations',
+  {
+    serial: integer().primaryKey(),
+    partyId: party().notNull(),
+    fromId: requiredText(),
+    toId: requiredText(),
+    amount: requiredInteger(),
+  },
+  (table) => [
+    index('allocations_by_source').on(table.fromId),
+    index('allocations_by_target').on(table.toId),
+    index('allocations_by_party').on(table.partyId),
+    check('allocation_valid', sql`${table.amount} > 0`),
+  ],
+);
+
+/** A cache of what each party still owes or holds, so that a payment never reads their paid bills. */
+export const openItems = sqliteTable(
+  'open_items',
+  {
+    id: text().primaryKey(),
+    partyId: party().notNull(),
+    date: requiredText(),
+    serial: requiredInteger(),
+    amount: requiredInteger(),
+  },
+  (table) => [index('open_items_by_party').on(table.partyId, table.amount, table.date)],
+);
+
+/** A cache of the sum that customers owe, so that the Bills tab need not add it up. */
 export const receivables = sqliteTable('receivables', {
   businessId: ownedByBusiness().primaryKey(),
   total: requiredInteger(),

@@ -13,9 +13,7 @@ export const customers = sqliteTable(
     gstin: requiredText(),
     address: requiredText(),
     opening: requiredInteger(),
-    /** Their money that is set against no bill, less the opening balance. Above zero it is an advance. */
-    account: requiredInteger(),
-    /** Their dues less their account. */
+    /** With `dueSince`, a cache of their open items. */
     balance: requiredInteger(),
     dueSince: text(),
     nameKey: requiredText(),

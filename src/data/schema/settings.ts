@@ -14,7 +14,7 @@ export interface LastImport {
   keptIn: SideFile;
   /** False on a phone that had no business yet. */
   replacedData: boolean;
-  /** Bills with a higher `entry` were made afterwards. */
+  /** Bills with a higher `serial` were made afterwards. */
   lastEntry: number;
 }
 
@@ -40,7 +40,7 @@ export const settings = sqliteTable(
     paper: text({ enum: PAPERS }).notNull(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
     lastBackupAt: integer(),
-    /** The last backup lacks the bills with a higher `entry`. */
+    /** The last backup lacks the bills with a higher `serial`. */
     lastBackupEntry: integer(),
     backupFolder: text({ mode: 'json' }).$type<BackupFolder>(),
     appLock: flag(),

@@ -29,7 +29,7 @@ function scan({ side, path }) {
 
 test.each([
   [{}, '32.00', 'Scan to pay ₹32'],
-  [{ paidCash: 1050, payLater: true, owed: 2150 }, '21.50', 'Scan to pay ₹21.50'],
+  [{ paid: 1050, payLater: true, owed: 2150 }, '21.50', 'Scan to pay ₹21.50'],
 ])('the QR asks for what is still owed (%j)', (standing, amount, caption) => {
   const { payment } = viewOf(standing);
   expect(payment.caption).toBe(caption);
@@ -44,29 +44,22 @@ test('the owner’s own picture stands until the amount is turned on', () => {
 
 test.each([
   ['Pay later', { payLater: true }, ['*Balance due: ₹32.00*']],
-  [
-    'paid in full',
-    { paidCash: 1200, paidUpi: 2000, owed: 0 },
-    ['Amount paid: 32.00', '*Balance due: ₹0.00*'],
-  ],
+  ['paid in full', { paid: 3200, owed: 0 }, ['Amount paid: 32.00', '*Balance due: ₹0.00*']],
   [
     'settled in every way',
-    { paidUpi: 1000, settled: 500, credited: 1600, waived: 60, payLater: true, owed: 40 },
+    { paid: 1500, credited: 1600, settled: 60, payLater: true, owed: 40 },
     ['Amount paid: 15.00', 'Credit notes: 16.00', 'Waived: 0.60', '*Balance due: ₹0.40*'],
   ],
 ])('a bill that is %s runs from its total to its balance', (_, standing, rows) => {
   expect(billText(viewOf(standing))).toContain(`*Total: ₹32.00*\n\n${rows.join('\n')}`);
 });
 
-test.each([{}, { status: 'cancelled', paidCash: 3200, owed: 0 }])(
-  '%j says nothing of a balance',
-  (standing) => {
-    expect(viewOf(standing).balance).toBeNull();
-  },
-);
+test.each([{}, { status: 'cancelled', paid: 3200, owed: 0 }])('%j says nothing of a balance', (standing) => {
+  expect(viewOf(standing).balance).toBeNull();
+});
 
 test('a bill paid in full has no QR and no UPI ID', () => {
-  const view = viewOf({ paidCash: 3200, owed: 0 });
+  const view = viewOf({ paid: 3200, owed: 0 });
   expect(view.payment).toBeNull();
   expect(billText(view) + billHtml(view)).not.toContain('teacorner@');
 });

@@ -1,7 +1,7 @@
 import encodeQR from 'qr';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import type { Payee } from '@/domain/business/business';
-import { paidOn, type PaymentStatus } from '@/domain/money/payments';
+import { type PaymentStatus } from '@/domain/money/payments';
 import { upiLink, type UpiAccount } from '@/domain/money/upi';
 import { t as appLanguage, type Translate } from '@/i18n';
 import type { Balance, Payment, Qr } from './types';
@@ -42,7 +42,7 @@ export function paymentView(
 
 /** From the total down to what is left. Null while the bill is unmarked: the app never assumes a payment. */
 export function balanceView(bill: PaymentStatus, t: Translate): Balance | null {
-  const parts = { amountPaid: paidOn(bill), credited: bill.credited, waived: bill.waived };
+  const parts = { amountPaid: bill.paid, credited: bill.credited, waived: bill.settled };
   const steps = (['amountPaid', 'credited', 'waived'] as const)
     .filter((part) => parts[part] !== 0)
     .map((part) => ({ label: t(`document.${part}`), value: formatAmount(parts[part]) }));

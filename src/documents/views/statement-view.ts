@@ -2,7 +2,7 @@ import { sumOf } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import type { Business, Payee } from '@/domain/business/business';
-import type { AccountEntry, Statement } from '@/domain/parties/account';
+import type { AccountLine, Statement } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
@@ -15,11 +15,11 @@ const BRIEF_ENTRIES = 40;
 
 /** "Bill TC-0042", or "Payment, UPI". */
 export function entryWords(
-  { what, means, number }: Pick<AccountEntry, 'what' | 'means' | 'number'>,
+  { what, method, number }: Pick<AccountLine, 'what' | 'method' | 'number'>,
   t: Translate = appLanguage,
 ): string {
-  if (!means) return `${t(`account.what.${what}`)} ${number}`;
-  return [t(`account.what.${what}`), means !== 'waiver' && t(`pay.${means}`), number]
+  if (!method) return `${t(`account.what.${what}`)} ${number}`;
+  return [t(`account.what.${what}`), method !== 'settlement' && t(`pay.${method}`), number]
     .filter(Boolean)
     .join(', ');
 }

@@ -16,3 +16,17 @@ export function roundToRupee(paise: number): number {
 export function sumOf<T>(items: readonly T[], figure: (item: T) => number): number {
   return items.reduce((sum, item) => sum + figure(item), 0);
 }
+
+/** Shares `total` out in order, each taking as much as it has room for. Those that get nothing are left out. */
+export function fillInOrder<T>(
+  total: number,
+  items: readonly T[],
+  roomOf: (item: T) => number,
+): [T, number][] {
+  let rest = total;
+  return items.flatMap((item): [T, number][] => {
+    const share = Math.min(rest, roomOf(item));
+    rest -= share;
+    return share > 0 ? [[item, share]] : [];
+  });
+}

@@ -1,6 +1,7 @@
 import { mayBeFiled } from '@/domain/gst/tax';
 import { refusalOf } from '@test/support/refusal';
 import {
+  checkBookDay,
   addDays,
   clockInIndia,
   dayInIndia,
@@ -49,4 +50,13 @@ test('only a GST bill of an earlier month may be in a filed return', () => {
 
 test('a date whose end was typed over, on a keypad without a dash', () => {
   expect(parseDay('06-022027')).toBe('2027-02-06');
+});
+
+test.each([
+  ['2027-01-06', null],
+  ['2025-04-01', null],
+  ['2025-03-31', 'dateTooEarly'],
+  ['2027-01-07', 'dateInFuture'],
+])('on 6 January 2027, a bill or a payment dated %s', (day, code) => {
+  expect(refusalOf(() => checkBookDay(day, '2027-01-06'))).toBe(code);
 });

@@ -51,6 +51,15 @@ export function financialYearOf(day: Day): number {
   return month >= 4 ? year : year - 1;
 }
 
+/** A document or an entry may carry any past day of this financial year or the last. */
+export function checkBookDay(day: Day, today: Day): Day {
+  if (day > today) throw new AppError('dateInFuture', { field: 'date' });
+  const earliest = dayFrom(financialYearOf(today) - 1, 4, 1);
+  if (day < earliest)
+    throw new AppError('dateTooEarly', { field: 'date', params: { date: formatDayFirst(earliest) } });
+  return day;
+}
+
 /** 06-01-2027 */
 export function formatDayFirst(day: Day): string {
   return day.split('-').reverse().join('-');

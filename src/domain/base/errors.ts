@@ -42,6 +42,8 @@ type BillError =
   | 'buyerDetailsRequired'
   | 'dateInFuture'
   | 'dateTooEarly'
+  | 'dateOtherYear'
+  | 'dateBeforeBill'
   | 'notLatestBill'
   | 'sellerChanged'
   | 'notLatestNote'
@@ -51,7 +53,6 @@ type BillError =
   | 'returnTooLarge'
   | 'nothingToFile'
   | 'billCancelled'
-  | 'paymentRefunded'
   | 'gstinOtherState';
 
 type PaymentError =
@@ -61,7 +62,6 @@ type PaymentError =
   | 'customerKnown'
   | 'dueNeedsCustomer'
   | 'refundUndecided'
-  | 'billHasReceipt'
   | 'billHasCreditNote';
 
 /** Why a file is not imported. */

@@ -10,13 +10,18 @@ export function parsePrefix(text: string): string {
   return prefix;
 }
 
+const yearMark = (day: Day) => String(financialYearOf(day)).slice(2);
+
+/** Whether it is the series of that day's financial year, as `TC-27-` is. */
+export const namesYearOf = (series: string, day: Day): boolean => series.split('-').at(-2) === yearMark(day);
+
 /** A series is named by the text before its digits: `TC-`, `TC-27-`, `TC-CN-`, or nothing. */
 export function seriesOf(
   business: { billPrefix: string; restartEachApril: boolean },
   kind: Kind,
   day: Day,
 ): string {
-  const year = business.restartEachApril ? String(financialYearOf(day)).slice(2) : '';
+  const year = business.restartEachApril ? yearMark(day) : '';
   return [business.billPrefix, KIND_RULES[kind].seriesMark ?? year]
     .filter(Boolean)
     .map((part) => `${part}-`)

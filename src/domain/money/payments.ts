@@ -1,54 +1,69 @@
+import { dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 
-export const METHODS = ['cash', 'upi'] as const;
+export const METHODS = ['cash', 'upi', 'card', 'bank', 'cheque'] as const;
 export type Method = (typeof METHODS)[number];
 
-/** Where money goes when a bill has had more than it now comes to. */
-export type GiveBack = Method | 'advance';
+/** The methods that every shop takes, and so is always offered. */
+export const EVERYDAY_METHODS = ['cash', 'upi'] as const satisfies Method[];
 
 /** What is taken on a bill at one go. Whatever it leaves becomes a due, so nothing at all is Pay later. */
 export type Tender = Partial<Record<Method, number>>;
 
-/** How a bill stands. Each figure is net of refunds and reversals. */
+/** A customer's tab when a bill went on it. It is printed on that bill, and later payments do not change it. */
+export interface TabBalance {
+  date: Day;
+  earlierDue: number;
+  totalDue: number;
+}
+
+/** How much of a bill is paid. The figures are a cache of the ledger's entries and allocations. */
 export interface PaymentStatus {
-  paidCash: number;
-  paidUpi: number;
-  waived: number;
-  /** The customer's later receipts, or their advance, set against it. */
+  /** The money that the bill has used: what was taken on it, and what was allocated to it. */
+  paid: number;
+  /** How the money came, if all of it was taken on this bill. */
+  paidBy: Method[];
+  /** What "Settle for less" has taken off it. */
   settled: number;
-  /** Its live credit notes. */
+  /** The total of its credit notes that are not cancelled. */
   credited: number;
-  /** Whether what is owed is a due. If not, it is merely unmarked: the app never assumes a payment. */
-  payLater: boolean;
-  /** The total less all of the above. Nothing is owed on a cancelled bill, a credit note or an estimate. */
+  /** What is left to pay. A credit note or an estimate has none. */
   owed: number;
+  /** Whether what is owed is a due. If not, no payment has been noted: the app never assumes one. */
+  payLater: boolean;
+  tabBalance: TabBalance | null;
 }
 
 export function unpaid(owed: number): PaymentStatus {
-  return { paidCash: 0, paidUpi: 0, waived: 0, settled: 0, credited: 0, payLater: false, owed };
+  return { paid: 0, paidBy: [], settled: 0, credited: 0, owed, payLater: false, tabBalance: null };
 }
 
-export function paymentStatusOf({
-  paidCash,
-  paidUpi,
-  waived,
-  settled,
-  credited,
-  payLater,
-  owed,
-}: PaymentStatus): PaymentStatus {
-  return { paidCash, paidUpi, waived, settled, credited, payLater, owed };
+export function paymentStatusOf(bill: PaymentStatus): PaymentStatus {
+  const { paid, paidBy, settled, credited, owed, payLater, tabBalance } = bill;
+  return { paid, paidBy, settled, credited, owed, payLater, tabBalance };
 }
 
-export const paidOn = (bill: Omit<PaymentStatus, 'owed'>): number =>
-  bill.paidCash + bill.paidUpi + bill.settled;
-export const isMarked = (bill: PaymentStatus): boolean => bill.payLater || paidOn(bill) > 0;
+export const isMarked = (bill: PaymentStatus): boolean => bill.payLater || bill.paid > 0;
+
 /** How the owner marks all that is owed on a bill, with one tap. */
 export type Mark = Method | 'later';
 
 export function tenderFor(mark: Mark, owed: number): Tender {
   return mark === 'later' || owed === 0 ? {} : { [mark]: owed };
+}
+
+/**
+ * The day of money that is noted on a bill today. Null where only the owner can know: on an older bill with no
+ * payment noted, the tap may have been forgotten, or the customer may be paying now.
+ */
+export function likelyPaymentDay(
+  bill: { date: Day; issuedAt: number; payLater: boolean },
+  today: Day,
+): Day | null {
+  if (bill.date >= today) return today;
+  if (dayInIndia(bill.issuedAt) === today) return bill.date;
+  return bill.payLater ? today : null;
 }
 
 export function checkPayment(paise: number): number {

@@ -1,33 +1,33 @@
 // A customer's account: what was charged and paid, in order, with the balance after each.
 import { sumOf } from '@/domain/base/amounts';
 import type { Day, Period } from '@/domain/base/dates';
-import type { Method } from '@/domain/money/payments';
+import type { EntryKind, EntryMethod } from '@/domain/money/entry';
 
-export interface AccountEntry {
+/** A document or an entry, by its id. */
+export interface AccountLine {
   id: string;
   date: Day;
   at: number;
-  what: 'bill' | 'cancelled' | 'creditNote' | 'payment' | 'refund' | 'waiver' | 'reversal' | 'move';
-  means: Method | 'waiver' | null;
-  /** The bill or note that it is, or that it was taken on. */
-  billId: string | null;
+  what: 'bill' | 'cancelled' | 'creditNote' | EntryKind;
+  /** Null for a document. */
+  method: EntryMethod | null;
+  /** Of the document, or of the bill that the entry was noted on. */
   number: string | null;
-  /** The first few things on a bill or a note. */
+  /** The first few things on a document, or an entry's note. */
   items: string | null;
-  /** Set while it can be reversed. */
-  receiptId: string | null;
+  voided: boolean;
   /** Positive when the customer comes to owe more. */
   amount: number;
 }
 
-export type AccountRow = AccountEntry & { balance: number };
+export type AccountRow = AccountLine & { balance: number };
 
-/** Entries of one moment keep their order, so pass bills before their payments. */
-export function withBalances(opening: number, entries: AccountEntry[]): AccountRow[] {
+/** Lines of one moment keep their order, so pass bills before their payments. */
+export function withBalances(opening: number, lines: AccountLine[]): AccountRow[] {
   let balance = opening;
-  return [...entries]
+  return [...lines]
     .sort((a, b) => (a.date === b.date ? a.at - b.at : a.date < b.date ? -1 : 1))
-    .map((entry) => ({ ...entry, balance: (balance += entry.amount) }));
+    .map((line) => ({ ...line, balance: (balance += line.amount) }));
 }
 
 export interface Statement {
@@ -35,14 +35,16 @@ export interface Statement {
   broughtForward: number;
   rows: AccountRow[];
   charged: number;
-  /** All that lowered the balance, less reversals and refunds. */
+  /** All that lowered the balance, less refunds. */
   paid: number;
   closing: number;
 }
 
 export function statementOf(opening: number, account: AccountRow[], period: Period): Statement {
   const broughtForward = account.filter(({ date }) => date < period.from).at(-1)?.balance ?? opening;
-  const rows = account.filter(({ date }) => date >= period.from && date <= period.to);
+  // A voided entry or a lapsed settlement is the owner's own trail, and is not sent to the customer.
+  const counts = ({ method, amount }: AccountRow) => method === null || amount !== 0;
+  const rows = account.filter((row) => row.date >= period.from && row.date <= period.to && counts(row));
   const charged = sumOf(rows, ({ what, amount }) => (what === 'bill' ? amount : 0));
   const paid = sumOf(rows, ({ what, amount }) => (what === 'bill' ? 0 : -amount));
   return { period, broughtForward, rows, charged, paid, closing: broughtForward + charged - paid };

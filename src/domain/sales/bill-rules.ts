@@ -1,13 +1,13 @@
-import { formatDayFirst, type Day } from '@/domain/base/dates';
+import { checkBookDay, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { chargesGst, type Seller } from '@/domain/business/business';
+import { namesYearOf } from '@/domain/business/numbering';
 import { looksMistyped, stateOfGstin } from '@/domain/gst/gstin';
 import { isLiveBill, type Bill } from './bill';
 import { rulesOf } from './kinds';
 
 /** Rule 46(e): from this taxable value an unregistered buyer must be named too. */
 const NAMED_BUYER_FROM_PAISE = 5_000_000;
-const GST_BEGAN: Day = '2017-07-01';
 
 const isInvoice = (bill: Bill) => rulesOf(bill).filedAs === 'invoice';
 
@@ -40,16 +40,12 @@ export function checkComplete(bill: Bill): void {
   if (lacksBuyerDetails(bill)) throw new AppError('buyerDetailsRequired');
 }
 
-/**
- * Numbers and dates must rise together. Today itself is always allowed, so that one bill made while
- * the phone's clock was wrong cannot stop the shop.
- */
-export function checkBillDate(day: Day, today: Day, previousBill: Day | undefined): void {
-  if (day === today) return;
-  if (day > today) throw new AppError('dateInFuture', { field: 'date' });
-  const earliest = previousBill ?? GST_BEGAN;
-  if (day < earliest)
-    throw new AppError('dateTooEarly', { field: 'date', params: { date: formatDayFirst(earliest) } });
+/** An edited bill keeps its number, so its day must stay in the year that the number names. */
+export function checkRevisedDay(bill: Bill & { series: string }, day: Day, today: Day): void {
+  if (day === bill.date) return;
+  checkBookDay(day, today);
+  if (namesYearOf(bill.series, bill.date) && !namesYearOf(bill.series, day))
+    throw new AppError('dateOtherYear', { field: 'date' });
 }
 
 /** The state stays, unless that is what was mistyped and the bill was taxed for the right one. */
@@ -69,7 +65,6 @@ export function editLock(
   if (rulesOf(bill).isReturn) return new AppError('noteIsFinal');
   if (facts.hasDerived)
     return new AppError(rulesOf(bill).becomesBill ? 'estimateBilled' : 'billHasCreditNote');
-  if (bill.settled > 0) return new AppError('billHasReceipt');
   if (isLiveBill(bill) && !facts.isLatest) return new AppError('notLatestBill');
   // Editing prices the bill afresh, which must not move it to another return or change its tax.
   if (facts.sellerNow.gstin !== bill.seller.gstin || facts.sellerNow.scheme !== bill.seller.scheme)

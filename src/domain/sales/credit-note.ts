@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ONE_UNIT, roundToRupee, scale, sumOf } from '@/domain/base/amounts';
-import { dayInIndia, financialYearOf, type Day } from '@/domain/base/dates';
+import { checkBookDay, dayInIndia, financialYearOf, formatDayFirst, type Day } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
 import { linesField, refuse } from '@/domain/base/fields';
 import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
@@ -26,6 +26,8 @@ export interface Return {
   /** One for each line of the bill. */
   credits: Credit[];
   notes: string;
+  /** Today, unless it is given. */
+  date?: Day;
 }
 
 /** What the line comes to after discounts, on the same footing as its rate. */
@@ -126,10 +128,19 @@ function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts,
   return { qtyMilli, ratePaise, worthPaise, discountBp: repriced ? 0 : line.discountBp, gross };
 }
 
+/** A credit note is never dated before its bill. */
+function noteDay(bill: Bill, chosen: Day | undefined, today: Day): Day {
+  if (!chosen || chosen === today) return bill.date > today ? bill.date : today;
+  if (chosen < bill.date)
+    throw new AppError('dateBeforeBill', { field: 'date', params: { date: formatDayFirst(bill.date) } });
+  return checkBookDay(chosen, today);
+}
+
 /** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
-export function priceReturn(bill: Bill, soFar: Credited, { id, credits, notes }: Return, now: number): Bill {
+export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: number): Bill {
   if (!isLiveBill(bill)) throw new AppError('billCancelled');
-  const date = dayInIndia(now);
+  const { id, credits, notes } = given;
+  const date = noteDay(bill, given.date, dayInIndia(now));
   const late = isTooLateForTax(bill.date, date);
   const lines: BillLine[] = [];
   let exactSoFar = 0;

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { payBill } from '@/data/money/bill-payments';
 import { BACKUP_REFUSALS } from '@/domain/base/errors';
 import { openZip } from '@/exchange/zip/zip-reader';
 import { checked, dump, exported, fileOf, restore, rewritten, rezipped } from '@test/support/backups';
@@ -12,8 +11,8 @@ let phone: TestShop;
 beforeAll(async () => {
   const shop = await TestShop.open();
   const [{ id, owed }, due] = [await shop.bill(), await shop.bill({ customerName: 'Traders' })];
-  await shop.write((tx) => payBill(tx, due.id, {}, { receiptId: shop.newId(), now: shop.now }));
-  await shop.write((tx) => payBill(tx, id, { cash: owed }, { receiptId: shop.newId(), now: shop.now }));
+  await shop.pay(due.id, {});
+  await shop.pay(id, { cash: owed });
   zip = await exported(shop.database);
   phone = await TestShop.open({ name: 'Pantry' });
   await phone.bill();
@@ -83,7 +82,7 @@ test.each<[string, () => Uint8Array, string, object?]>([
   ],
   [
     'payments that do not add up',
-    () => withEach('payments', { amount: 1 }),
+    () => withEach('entries', { amount: 1 }),
     'backupTotals',
     { number: 'TC-0001' },
   ],
@@ -160,9 +159,9 @@ test.each<[string, () => Uint8Array, string, object?]>([
   ],
   [
     'a payment without a date',
-    () => withEach('payments', { date: '' }),
+    () => withEach('entries', { date: '' }),
     'backupInvalid',
-    { table: 'payments' },
+    { table: 'entries' },
   ],
   [
     'a number that its series will give again',

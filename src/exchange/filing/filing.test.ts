@@ -334,7 +334,7 @@ test.each([COMPOSITION, UNREGISTERED])(
 test.each([1, 2, 3])(
   'over random shop days the report, the register and GSTR-1 agree to the paisa (seed %i)',
   async (seed) => {
-    const { shop, model } = await liveShopDays(seed, 450);
+    const { shop } = await liveShopDays(seed, 450);
     const sections = new Set();
     const paise = (rupees) => Math.round(Number(rupees) * 100);
     const add = (rows, ...fields) => sumOf(rows, (row) => sumOf(fields, (field) => paise(row[field])));
@@ -375,18 +375,17 @@ test.each([1, 2, 3])(
         tax: add(coded, 'iamt', 'camt', 'samt') + sumOf(uncoded, taxOf),
       }).toEqual(expected);
 
-      const behind = [];
-      for (let page = { next: null, rows: null }; !page.rows || page.next; behind.push(...page.rows)) {
+      const listed = [];
+      for (let page = { next: null, rows: null }; !page.rows || page.next; listed.push(...page.rows)) {
         const { next } = page;
         page = await shop.read((db) =>
           listBills(db, { businessId: shop.businessId, period, status: 'sales' }, next),
         );
       }
-      expect(sumOf(behind, (row) => (row.kind === 'bill' ? 1 : -1) * row.grandTotal)).toBe(report.net);
-      const modelled = behind.flatMap(({ id }) => model.bills.get(id) ?? []);
-      const owed = (later) => sumOf(modelled, (bill) => (bill.later === later ? model.owedOn(bill) : 0));
+      expect(sumOf(listed, (row) => (row.kind === 'bill' ? 1 : -1) * row.grandTotal)).toBe(report.net);
+      const owed = (later) => sumOf(listed, (bill) => (bill.payLater === later ? bill.owed : 0));
       expect(report).toMatchObject({ due: owed(true), unmarked: owed(false) });
-      const saved = await Promise.all(behind.map(({ id }) => shop.get(id)));
+      const saved = await Promise.all(listed.map(({ id }) => shop.get(id)));
       for (const { id, amount } of report.customers) {
         const theirs = saved.filter((row) => row.customerId === id);
         expect(amount).toBe(sumOf(theirs, (row) => (row.kind === 'bill' ? 1 : -1) * row.grandTotal));

@@ -114,7 +114,7 @@ function EntryRow({ entry, stacked, onPress }: { entry: AccountRow; stacked: boo
     <ListRow
       title={entryWords(entry)}
       detail={joinWithDots(formatDay(entry.date), entry.items)}
-      disabled={!entry.billId && !entry.receiptId}
+      disabled={entry.voided}
       onPress={onPress}
       stacked={stacked}
       right={

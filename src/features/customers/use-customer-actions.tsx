@@ -1,5 +1,5 @@
 import { getPayee } from '@/data/business/businesses';
-import { reverseReceipt } from '@/data/money/receipts';
+import { voidEntries } from '@/data/money/correct-entry';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { reminderText } from '@/documents/text/reminder-text';
 import { entryWords } from '@/documents/views/statement-view';
@@ -52,9 +52,8 @@ export function useCustomerActions(page: CustomerPage) {
     openCustomer(into.id, 'replace');
   }
 
-  async function openEntry({ billId, receiptId, ...entry }: AccountRow) {
-    if (billId) return openBill(billId, 'push');
-    if (!receiptId) return;
+  async function openEntry(entry: AccountRow) {
+    if (!entry.method) return openBill(entry.id, 'push');
     const question = {
       title: t('customers.reverseTitle'),
       body: t('customers.reverseBody', {
@@ -63,7 +62,7 @@ export function useCustomerActions(page: CustomerPage) {
       }),
     };
     if (await confirm({ ...question, yes: t('customers.reverse'), no: t('common.keepIt'), danger: true })) {
-      await write((tx, { now }) => reverseReceipt(tx, receiptId, now));
+      await write((tx, { now }) => voidEntries(tx, [entry.id], now));
     }
   }
 

@@ -1,6 +1,5 @@
-import { AppError } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
-import type { GiveBack } from '@/domain/money/payments';
+import { Overpaid, type GiveBack } from '@/domain/money/overpayment';
 import { t } from '@/i18n';
 import { ask } from '@/ui/overlays/dialog';
 
@@ -13,14 +12,16 @@ export async function withGiveBack(write: (how: GiveBack | null) => Promise<unkn
     await write(null);
     return true;
   } catch (error) {
-    if (!(error instanceof AppError && error.code === 'refundUndecided')) throw error;
+    if (!(error instanceof Overpaid)) throw error;
     const how = await ask<GiveBack | 'back'>({
-      title: t('pay.giveBackTitle', { amount: formatMoneyShort(Number(error.params.paise)) }),
+      title: t('pay.giveBackTitle', { amount: formatMoneyShort(error.overpayment.paise) }),
       body: t('pay.giveBackBody'),
       choices: [
         { answer: 'cash', label: t('pay.backInCash'), kind: 'tinted' },
         { answer: 'upi', label: t('pay.backByUpi') },
-        ...(error.params.customerId ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const] : []),
+        ...(error.overpayment.customer
+          ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const]
+          : []),
         { answer: 'back', label: t('pay.notNow'), kind: 'plain' },
       ],
     });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { receivePayment, refundAdvance, waive } from '@/data/money/receipts';
+import { receivePayment, refundAdvance, settleForLess } from '@/data/money/receipts';
 import { newId } from '@/device/system/ids';
 import { formatForTyping, formatMoneyShort } from '@/domain/base/format';
 import { isSmallRest, receiptForm } from '@/domain/money/payment-forms';
-import { METHODS, type Method } from '@/domain/money/payments';
+import { EVERYDAY_METHODS, type Method } from '@/domain/money/payments';
 import type { Customer } from '@/domain/parties/customer';
 import { t } from '@/i18n';
 import { useWrite } from '@/state/use-write';
@@ -27,7 +27,7 @@ interface Props extends Answers<never> {
 /** Money taken from a customer, given back to them, or let go. */
 export function ReceiptSheet({ purpose, customer, onDone }: Props) {
   const write = useWrite();
-  const [[receiptId, waiverId]] = useState(() => [newId(), newId()] as const);
+  const [id] = useState(newId);
   const whole = purpose === 'refund' ? -customer.balance : customer.balance;
   const suggested = purpose === 'waive' ? isSmallRest(whole, whole) : whole > 0;
   const form = useSchemaForm(receiptForm, {
@@ -38,13 +38,12 @@ export function ReceiptSheet({ purpose, customer, onDone }: Props) {
   const rest = typed ? customer.balance - typed.amount : null;
   const mayWaiveRest = purpose === 'receive' && rest !== null && isSmallRest(rest, whole);
 
-  const submit = useSubmit(form, async ({ amount, waiveRest }, means?: Method) => {
-    await write(async (tx, { now }) => {
-      const receipt = { receiptId, customerId: customer.id, amount, now };
-      if (!means) return waive(tx, receipt);
-      if (purpose === 'refund') return refundAdvance(tx, receipt, means);
-      await receivePayment(tx, receipt, means);
-      if (waiveRest && mayWaiveRest) await waive(tx, { ...receipt, receiptId: waiverId, amount: rest });
+  const submit = useSubmit(form, async ({ amount, waiveRest }, method?: Method) => {
+    const entry = { id, partyId: customer.id, amount };
+    await write((tx, moment) => {
+      if (!method) return settleForLess(tx, entry, moment);
+      if (purpose === 'refund') return refundAdvance(tx, { ...entry, method }, moment);
+      return receivePayment(tx, { ...entry, method, settleRest: waiveRest && mayWaiveRest }, moment);
     });
     onDone(null);
   });
@@ -68,11 +67,11 @@ export function ReceiptSheet({ purpose, customer, onDone }: Props) {
             <Button label={t('customers.waiveIt')} onPress={() => submit()} />
           ) : (
             <Row wrap>
-              {METHODS.map((means) => (
+              {EVERYDAY_METHODS.map((method) => (
                 <Button
-                  key={means}
-                  label={t(`pay.${means}`)}
-                  onPress={() => submit(means)}
+                  key={method}
+                  label={t(`pay.${method}`)}
+                  onPress={() => submit(method)}
                   style={layout.fill}
                 />
               ))}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { newId } from '@/device/system/ids';
 import { formatMoneyShort } from '@/domain/base/format';
 import { tenderForm } from '@/domain/money/payment-forms';
-import { METHODS, type Tender } from '@/domain/money/payments';
+import { EVERYDAY_METHODS, type Tender } from '@/domain/money/payments';
 import { t } from '@/i18n';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
@@ -33,15 +33,15 @@ export function TenderSheet({ owed, onSubmit, onDone }: Props) {
       submitLabel={t('pay.record')}
     >
       <Row gap="m" style={layout.top}>
-        {METHODS.map((means) => (
+        {EVERYDAY_METHODS.map((method) => (
           <TextField
-            key={means}
+            key={method}
             control={form.control}
-            name={means}
-            label={t(`pay.${means}Part`)}
+            name={method}
+            label={t(`pay.${method}Part`)}
             keypad="number"
             placeholder="₹"
-            autoFocus={means === 'cash'}
+            autoFocus={method === 'cash'}
             onSubmitEditing={submit}
             style={layout.fill}
           />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { markBill } from '@/data/money/bill-payments';
+import { markForgottenBills } from '@/data/money/bill-payments';
 import type { UnmarkedBill } from '@/data/parties/accounts';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
@@ -26,13 +26,11 @@ export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } 
   const ways = (['later', 'cash', 'upi'] as const).map((value) => ({ value, label: t(`pay.${value}`) }));
 
   const finish = useAction(async (otherwise?: Mark) => {
-    await write(async (tx, moment) => {
-      for (const { id, date } of bills) {
-        const mark = marks[id] ?? otherwise;
-        // The tap was forgotten, not the money: today's drawer does not hold it.
-        if (mark) await markBill(tx, id, mark, moment, date);
-      }
+    const marked = bills.flatMap(({ id }) => {
+      const mark = marks[id] ?? otherwise;
+      return mark ? [{ id, mark }] : [];
     });
+    await write((tx, moment) => markForgottenBills(tx, marked, moment));
     onDone(true);
   });
 

@@ -1,15 +1,8 @@
-import {
-  attachCustomer,
-  latestPayment,
-  markBill,
-  payBill,
-  switchMeans,
-  undoOf,
-  undoPayment,
-} from '@/data/money/bill-payments';
-import { sumOf } from '@/domain/base/amounts';
+import { markBill, moveBill, payBill, undoPayLater } from '@/data/money/bill-payments';
+import { correctEntry, voidEntries } from '@/data/money/correct-entry';
+import { listLiveEntries, onBill } from '@/data/money/entries';
 import { formatMoneyShort } from '@/domain/base/format';
-import { isMarked, METHODS, type Mark, type Tender } from '@/domain/money/payments';
+import { isMarked, EVERYDAY_METHODS, type Mark, type Tender } from '@/domain/money/payments';
 import type { Bill } from '@/domain/sales/bill';
 import { pickCustomer } from '@/features/customers';
 import { openCustomer } from '@/features/shared/navigation';
@@ -31,7 +24,7 @@ export function usePayment(bill: Bill) {
 
   async function attach(title: string): Promise<boolean> {
     const picked = await pickCustomer(title, bill);
-    if (picked) await write((tx) => attachCustomer(tx, id, picked));
+    if (picked) await write((tx) => moveBill(tx, id, picked));
     return picked !== null;
   }
 
@@ -45,20 +38,20 @@ export function usePayment(bill: Bill) {
 
   async function takePart(tender: Tender, receiptId: string): Promise<boolean> {
     if ((tender.cash ?? 0) + (tender.upi ?? 0) < owed && !(await hasDebtor())) return false;
-    await write((tx, { now }) => payBill(tx, id, tender, { receiptId, now }));
+    await write((tx, moment) => payBill(tx, id, { id: receiptId, tender }, moment));
     return true;
   }
 
   async function menu() {
-    const latest = await database.read((db) => latestPayment(db, id));
-    const undo = undoOf(bill, latest);
+    const noted = await database.read((db) => listLiveEntries(db, onBill(id)));
+    const latest = noted.filter(({ amount }) => amount > 0).at(-1);
     await showMenu(t('pay.payment'), [
-      ...METHODS.map(
-        (means) =>
+      ...EVERYDAY_METHODS.map(
+        (method) =>
           owed > 0 &&
           bill.payLater && {
-            label: t('pay.restBy', { amount: formatMoneyShort(owed), means: t(`pay.${means}`) }),
-            run: () => mark(means),
+            label: t('pay.restBy', { amount: formatMoneyShort(owed), method: t(`pay.${method}`) }),
+            run: () => mark(method),
           },
       ),
       owed > 0 && {
@@ -66,12 +59,12 @@ export function usePayment(bill: Bill) {
         run: () => present((onDone) => <TenderSheet owed={owed} onSubmit={takePart} onDone={onDone} />),
       },
       owed > 0 && { label: t('pay.change'), run: async () => (await askForChange(owed)) && mark('cash') },
-      ...METHODS.map(
-        (means) =>
-          sumOf(latest.held, ({ amount }) => amount) > 0 &&
-          latest.held.every((part) => part.means !== means) && {
-            label: t(`pay.really.${means}`),
-            run: () => write((tx, moment) => switchMeans(tx, id, means, moment)),
+      ...EVERYDAY_METHODS.map(
+        (method) =>
+          latest !== undefined &&
+          latest.method !== method && {
+            label: t(`pay.really.${method}`),
+            run: () => write((tx, { now }) => correctEntry(tx, latest.id, { method }, now)),
           },
       ),
       customerId !== null && { label: t('customers.open'), run: () => openCustomer(customerId) },
@@ -81,13 +74,11 @@ export function usePayment(bill: Bill) {
         run: () => attach(t('editor.customer')),
       },
       isMarked(bill) && {
-        label: t(undo.paise > 0 ? 'pay.undo' : 'pay.undoLater'),
-        detail:
-          (undo.paise > 0 ? t('pay.undoTakes', { amount: formatMoneyShort(undo.paise) }) : t('pay.undoWhy')) +
-          (undo.withRefund ? ` ${t('pay.undoRefund')}` : ''),
-        refusal: undo.refused ? t('errors.paymentRefunded') : null,
+        label: t(latest ? 'pay.undo' : 'pay.undoLater'),
+        detail: latest ? t('pay.undoTakes', { amount: formatMoneyShort(latest.amount) }) : t('pay.undoWhy'),
         danger: true,
-        run: () => write((tx, moment) => undoPayment(tx, id, moment)),
+        run: () =>
+          write((tx, { now }) => (latest ? voidEntries(tx, [latest.id], now) : undoPayLater(tx, id))),
       },
     ]);
   }

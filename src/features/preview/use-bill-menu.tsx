@@ -72,7 +72,7 @@ export function useBillMenu(
     });
     if (answer === 'replace') await duplicate(bill.id);
     if (answer !== 'cancel') return;
-    if (isNote) await write((tx) => cancelCreditNote(tx, bill.id));
+    if (isNote) await write((tx, { now }) => cancelCreditNote(tx, bill.id, { refundWentBack: true }, now));
     else await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
   }
 

@@ -1,8 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { listTakings, type Taking, type TakingCursor } from '@/data/money/takings';
+import type { NamedEntry } from '@/data/money/entries';
+import { listTakings, type TakingCursor } from '@/data/money/takings';
 import { listBills, type BillCursor, type BillRow } from '@/data/sales/bill-list';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import { entryKindOf } from '@/domain/money/entry';
 import type { Method } from '@/domain/money/payments';
 import { BillList } from '@/features/bills';
 import { openBill, openCustomer } from '@/features/shared/navigation';
@@ -25,7 +27,7 @@ export function DrilldownScreen() {
       <Text variant="small" style={layout.gutter}>
         {formatPeriod(drilldown.period)}
       </Text>
-      {drilldown.means ? <Takings {...drilldown} means={drilldown.means} /> : <Bills {...drilldown} />}
+      {drilldown.method ? <Takings {...drilldown} method={drilldown.method} /> : <Bills {...drilldown} />}
     </Screen>
   );
 }
@@ -38,25 +40,25 @@ function Bills(drilldown: ReportDrilldown) {
   return <BillList paged={bills} header={null} empty={<Message text={t('filters.none')} />} />;
 }
 
-function Takings({ period, means }: ReportDrilldown & { means: Method }) {
-  const filter = { businessId: useBusiness().id, period, means };
-  const takings = usePagedRead<Taking, TakingCursor>(['takings', filter], (db, after) =>
+function Takings({ period, method }: ReportDrilldown & { method: Method }) {
+  const filter = { businessId: useBusiness().id, period, method };
+  const takings = usePagedRead<NamedEntry, TakingCursor>(['takings', filter], (db, after) =>
     listTakings(db, filter, after),
   );
   return (
     <PagedList
       paged={takings}
       empty={<Message text={t('reports.noPayments')} />}
-      renderItem={({ item: { billId, customerId, ...taking } }) => (
+      renderItem={({ item: { billId, partyId, ...taking } }) => (
         <ListRow
-          title={taking.customerName ?? t('common.cashCustomer')}
+          title={taking.partyName ?? t('common.cashCustomer')}
           detail={joinWithDots(
-            t(`account.what.${taking.reason}`),
-            taking.number,
+            t(`account.what.${entryKindOf(taking)}`),
+            taking.billNumber,
             formatDayShort(taking.date),
           )}
           right={<Text variant="strong">{formatMoneyShort(taking.amount)}</Text>}
-          onPress={() => (billId ? openBill(billId) : customerId && openCustomer(customerId))}
+          onPress={() => (billId ? openBill(billId) : partyId && openCustomer(partyId))}
         />
       )}
     />

@@ -3,11 +3,11 @@ import type { BillFilter } from '@/data/sales/bill-list';
 import type { Period } from '@/domain/base/dates';
 import type { Method } from '@/domain/money/payments';
 
-/** What a figure in a report is made of: some bills, or the payments by one means. */
+/** What a figure in a report is made of: some bills, or the payments by one method. */
 export interface ReportDrilldown extends Pick<BillFilter, 'status' | 'customerId' | 'line'> {
   title: string;
   period: Period;
-  means?: Method;
+  method?: Method;
 }
 
 // Kept here and not in the address, where a browser's history would hold customers' names.

@@ -11,7 +11,7 @@ import {
 import type { Business } from '@/domain/business/business';
 import { stateTaxName } from '@/domain/gst/states';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst/tax';
-import { METHODS } from '@/domain/money/payments';
+import { EVERYDAY_METHODS } from '@/domain/money/payments';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { ListRow, SectionHeading } from '@/ui/controls/list';
@@ -39,8 +39,12 @@ export function Figures({ report }: Props) {
         )}
       </Touchable>
       <Row wrap style={layout.stretch}>
-        {METHODS.map((means) => (
-          <Card key={means} paise={report[means]} drilldown={{ title: t(`pay.${means}`), period, means }} />
+        {EVERYDAY_METHODS.map((method) => (
+          <Card
+            key={method}
+            paise={report[method]}
+            drilldown={{ title: t(`pay.${method}`), period, method }}
+          />
         ))}
         <Card paise={report.due} drilldown={{ title: t('reports.credit'), period, status: 'due' }} />
         <Card

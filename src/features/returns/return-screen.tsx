@@ -43,9 +43,9 @@ export function ReturnScreen() {
 }
 
 /** Where the credit goes, when all of it goes one way. */
-function creditOutcome(credit: number, { owed, payLater, waived }: Bill) {
+function creditOutcome(credit: number, { owed, payLater, settled }: Bill) {
   if (payLater && owed > 0 && credit <= owed) return 'offDue';
-  return owed === 0 && waived === 0 ? 'toGiveBack' : 'credit';
+  return owed === 0 && settled === 0 ? 'toGiveBack' : 'credit';
 }
 
 function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {

@@ -1,25 +1,25 @@
 import { formatMoneyShort } from '@/domain/base/format';
-import { paidOn, type PaymentStatus } from '@/domain/money/payments';
+import { type PaymentStatus } from '@/domain/money/payments';
 import { t } from '@/i18n';
 import { Badge, type Tone } from '@/ui/controls/status';
 
+type Status = Omit<PaymentStatus, 'tabBalance'>;
+
 /** "Paid, UPI" or "₹760 due". Null while the bill is unmarked. */
-export function paymentStatusWords(bill: PaymentStatus): { label: string; tone: Tone } | null {
+export function paymentStatusWords(bill: Status): { label: string; tone: Tone } | null {
   const amount = formatMoneyShort(bill.owed);
   if (bill.owed > 0 && bill.payLater) return { label: t('pay.due', { amount }), tone: 'warning' };
   if (bill.owed > 0)
-    return paidOn(bill) > 0 ? { label: t('pay.morePayable', { amount }), tone: 'neutral' } : null;
-  if (paidOn(bill) > 0) {
-    const means = [bill.paidCash > 0 && t('pay.cash'), bill.paidUpi > 0 && t('pay.upi')]
-      .filter(Boolean)
-      .join(' + ');
-    return { label: bill.settled > 0 ? t('pay.paid') : t('pay.paidBy', { means }), tone: 'good' };
+    return bill.paid > 0 ? { label: t('pay.morePayable', { amount }), tone: 'neutral' } : null;
+  if (bill.paid > 0) {
+    const methods = bill.paidBy.map((method) => t(`pay.${method}`)).join(' + ');
+    return { label: methods ? t('pay.paidBy', { methods }) : t('pay.paid'), tone: 'good' };
   }
-  if (bill.waived > 0) return { label: t('pay.waived'), tone: 'neutral' };
+  if (bill.settled > 0) return { label: t('pay.waived'), tone: 'neutral' };
   return bill.credited > 0 ? { label: t('pay.returned'), tone: 'neutral' } : null;
 }
 
-export function PaymentBadge({ bill }: { bill: PaymentStatus }) {
+export function PaymentBadge({ bill }: { bill: Status }) {
   const words = paymentStatusWords(bill);
   return words && <Badge {...words} />;
 }

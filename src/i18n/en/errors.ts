@@ -42,7 +42,10 @@ export const errors: Record<ErrorCode, string> = {
   buyerDetailsRequired:
     'GST rules need the customer’s name, address and state when they have a GSTIN or the bill is ₹50,000 or more.',
   dateInFuture: 'The date cannot be after today.',
-  dateTooEarly: 'The date cannot be before {{date}}, to keep bills in order.',
+  dateTooEarly: 'The date cannot be before {{date}}, when the last financial year began.',
+  dateOtherYear:
+    'This bill’s number belongs to its financial year. For a day in another year, cancel it and duplicate it.',
+  dateBeforeBill: 'A credit note cannot be dated before its bill, {{date}}.',
   notLatestBill: 'Only the latest bill can be edited. Cancel this one and duplicate it.',
   sellerChanged: 'Your GST details have changed since. Cancel this one and duplicate it.',
   notLatestNote: 'The bill has a later credit note. Cancel that one first.',
@@ -52,7 +55,6 @@ export const errors: Record<ErrorCode, string> = {
   returnTooLarge: 'At most {{most}} is left to return.',
   nothingToFile: 'There are no bills in {{period}} to export.',
   billCancelled: 'This bill is cancelled.',
-  paymentRefunded: 'Money has been given back since this payment, so it cannot be undone.',
   gstinOtherState:
     'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
 
@@ -62,7 +64,6 @@ export const errors: Record<ErrorCode, string> = {
   customerKnown: '{{name}} is already a customer. For someone else, add to the name or give their phone.',
   dueNeedsCustomer: 'A due needs a customer. Add their name first.',
   refundUndecided: 'Say where the money already paid should go.',
-  billHasReceipt: 'A later payment is set against this bill. Cancel it and duplicate it instead.',
   billHasCreditNote: 'This bill has a credit note. Cancel the note first.',
 
   pdfFailed: 'Could not create PDF, free some space',

@@ -16,8 +16,8 @@ test('at the counter, one tap saves the bill and marks it', async () => {
   await tap('Add Masala Tea', 'Cash', 'Add Masala Tea', 'Add Masala Tea', 'UPI', 'Payment received');
   await button('TC-0002');
   expect(await bills()).toMatchObject([
-    { number: 'TC-0002', paidUpi: 3200, owed: 0 },
-    { number: 'TC-0001', paidCash: 1600, owed: 0 },
+    { number: 'TC-0002', paid: 3200, paidBy: ['upi'], owed: 0 },
+    { number: 'TC-0001', paid: 1600, paidBy: ['cash'], owed: 0 },
   ]);
 });
 
@@ -30,7 +30,7 @@ test('a sale that cannot be saved comes back, and uses no number', async () => {
   phone.diskFull = false;
   await tap('Cash');
   await button('TC-0001');
-  expect(await bills()).toMatchObject([{ paidCash: 3200 }]);
+  expect(await bills()).toMatchObject([{ paid: 3200, paidBy: ['cash'] }]);
 });
 
 test('the bill being typed at the counter survives the app being killed', async () => {

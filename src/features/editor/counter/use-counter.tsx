@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { markBill } from '@/data/money/bill-payments';
 import { keepDraft } from '@/data/sales/drafts';
-import { saveBill } from '@/data/sales/save-bill';
+import { saveMarkedBill } from '@/data/sales/save-bill';
 import { useWarnBeforeUnload } from '@/device/system/leave-guard';
 import type { Mark } from '@/domain/money/payments';
 import type { Draft } from '@/domain/sales/bill';
@@ -76,10 +75,9 @@ export function useCounter({ start, draft, complete, open }: Editor) {
 
     lastSale.current = Date.now();
     // Not awaited: the next bill may be finished before this one is written.
-    handOver(ready, async (tx, moment) => {
-      await saveBill(tx, business.id, ready, moment);
-      await markBill(tx, ready.id, how === 'change' ? 'cash' : how, moment);
-    })
+    handOver(ready, (tx, moment) =>
+      saveMarkedBill(tx, business.id, ready, how === 'change' ? 'cash' : how, moment),
+    )
       .then(() => (how === 'later' ? offerExactTotals(bill) : undefined))
       .catch(showError);
   });

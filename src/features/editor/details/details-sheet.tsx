@@ -1,13 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { latestBill } from '@/data/sales/bills';
-import { formatDayFirst } from '@/domain/base/dates';
+import { checkBookDay, formatDayFirst } from '@/domain/base/dates';
 import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
 import { detailsForm } from '@/domain/sales/bill-forms';
-import { checkBillDate } from '@/domain/sales/bill-rules';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
-import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Switch, SwitchField } from '@/ui/forms/choice';
 import { DayField } from '@/ui/forms/day-field';
@@ -26,7 +23,6 @@ export function DetailsSheet({
 }: { title: string; draft: Draft; revising: boolean } & Answers<Details>) {
   const business = useBusiness();
   const today = useToday();
-  const previous = useRead(['latestBill', business.id], (db) => latestBill(db, business.id)).data;
   const { gstInclusive, placeOfSupply, notes } = draft;
   const form = useSchemaForm(detailsForm, {
     isEstimate: draft.kind === 'estimate',
@@ -40,7 +36,7 @@ export function DetailsSheet({
   const elsewhere = place !== null && place !== business.stateCode;
 
   const submit = useSubmit(form, ({ isEstimate, ...details }) => {
-    if (!revising) checkBillDate(details.date, today, previous?.date);
+    if (!revising) checkBookDay(details.date, today);
     const date = revising ? draft.date : details.date === today ? null : details.date;
     onDone({
       ...details,

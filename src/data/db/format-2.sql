@@ -1,0 +1,190 @@
+-- Turns format 1's payments into entries and allocations. Format 1 corrected a payment by adding its opposite, and
+-- moved money in fragments. Every bill's figures, every balance and each day's money must come out as they were.
+
+create unique index old_bills_by_id on old_bills (id);
+create index old_payments_by_receipt on old_payments (receiptId, billId);
+
+-- A bill that was replaced gave all its money to its replacement, so its rows belong to the last bill of that line.
+create table old_heirs as
+with recursive replaced as (
+  select distinct child.parentId as id, child.id as heir
+  from old_payments as taken
+  join old_bills as child on child.id = taken.billId
+  where taken.reason = 'move' and exists (
+    select 1 from old_payments as given where given.receiptId = taken.receiptId and given.billId = child.parentId)
+), line (id, heir) as (
+  select id, heir from replaced
+  union select line.id, replaced.heir from line join replaced on replaced.id = line.heir
+)
+select id, heir from line where heir not in (select id from replaced);
+create index old_heirs_by_id on old_heirs (id);
+
+-- `act` joins a payment with the row that undid it. `movedFrom` is the bill from which an advance was kept.
+create table old_rows as
+select entry as serial, companyId, customerId, reason, means, amount, date, recordedAt, 0 as undone,
+  iif(receiptId like 'undo-%', substr(receiptId, 6), receiptId) as act,
+  ifnull((select heir from old_heirs where id = billId), billId) as billId,
+  iif(reason = 'move' and billId is null, (
+    select ifnull((select heir from old_heirs where id = other.billId), other.billId)
+    from old_payments as other where other.receiptId = old_payments.receiptId and other.billId is not null), null) as movedFrom
+from old_payments;
+create unique index old_rows_by_serial on old_rows (serial);
+create index old_rows_by_source on old_rows (movedFrom) where movedFrom is not null;
+
+-- A payment that was undone stays, as a voided entry.
+update old_rows set undone = pair.undoneAt
+from (
+  select act, billId, customerId, means, date, max(recordedAt) as undoneAt from old_rows where reason <> 'move'
+  group by act, billId, customerId, means, date having count(*) > 1 and sum(amount) = 0) as pair
+where reason <> 'move' and (old_rows.act, old_rows.means, old_rows.date) = (pair.act, pair.means, pair.date)
+  and old_rows.billId is pair.billId and old_rows.customerId is pair.customerId;
+delete from old_rows where undone and reason = 'reversal';
+
+-- An advance that was kept from a bill is now simply what that bill does not need. Where the bill has since grown
+-- or gone to another customer, that would change its figures, so there the two sides stay as entries.
+delete from old_rows where reason = 'move' and ifnull(billId, movedFrom) in (
+  select id from old_bills
+  where id in (select movedFrom from old_rows) and owed = 0 and waived = 0 and settled = 0 and not exists (
+    select 1 from old_rows as kept where kept.movedFrom = old_bills.id and kept.customerId is not old_bills.customerId));
+
+-- The fragments that are left cancel out within a bill, a day and a method. Those that do not are added up with
+-- the payments that they came from.
+delete from old_rows where reason = 'move' and billId is not null and (billId, date, means) in (
+  select billId, date, means from old_rows where reason = 'move' and billId is not null
+  group by billId, date, means having sum(amount) = 0);
+
+create table old_entries as
+select min(serial) as serial, companyId, billId, customerId, means, date, sum(amount) as amount,
+  min(recordedAt) as recordedAt, nullif(undone, 0) as voidedAt
+from (
+  select *, billId is not null and not undone
+    and max(reason in ('move', 'reversal')) over (partition by billId, date, means) as pooled
+  from old_rows where means <> 'waiver')
+group by billId, date, means, iif(pooled, 0, serial) having sum(amount) <> 0;
+
+insert into entries (serial, id, companyId, date, amount, method, note, purpose, partyId, billId, recordedAt, voidedAt)
+select old.serial, 'format-1-' || old.serial, old.companyId, old.date, old.amount, old.means, '',
+  iif(old.billId is null, 'account', 'bill'), iif(old.billId is null, old.customerId, bill.customerId), old.billId,
+  old.recordedAt, old.voidedAt
+from old_entries as old left join old_bills as bill on bill.id = old.billId order by old.serial;
+
+-- A refund was saved at the same instant as the credit note that caused it.
+update entries set creditNoteId = note.id
+from (select id, parentId, customerId, issuedAt from old_bills where kind = 'creditNote') as note
+where amount < 0 and recordedAt = note.issuedAt and iif(purpose = 'bill', billId = note.parentId, partyId = note.customerId);
+
+-- A waiver becomes a settlement on the same dues, less whatever of it had lapsed.
+create table old_waivers as
+select * from (
+  select waiver.serial, waiver.act, waiver.companyId, waiver.date, waiver.recordedAt,
+    ifnull(waiver.customerId, bill.customerId) as partyId, ifnull(waiver.billId, waiver.customerId) as itemId,
+    iif(waiver.billId is null, waiver.amount, min(waiver.amount,
+      bill.waived - sum(waiver.amount) over (partition by waiver.billId order by waiver.serial) + waiver.amount)) as amount
+  from old_rows as waiver left join old_bills as bill on bill.id = waiver.billId
+  where waiver.reason = 'waiver' and not waiver.undone)
+where amount > 0;
+
+-- A settlement cannot exceed its due. Where a waiver did, the opening balance takes it in, and the balance holds.
+create table old_excess as
+select customers.id, sum(amount) as amount from customers join old_waivers on itemId = customers.id
+group by customers.id having sum(amount) > opening;
+update customers set opening = opening - old_excess.amount from old_excess where old_excess.id = customers.id;
+delete from old_waivers where itemId in (select id from old_excess);
+
+insert into entries (serial, id, companyId, date, amount, method, note, purpose, partyId, recordedAt)
+select min(serial), 'format-1-' || min(serial), companyId, date, sum(amount), 'settlement', '', 'account', partyId, recordedAt
+from old_waivers group by act, partyId;
+insert into settled_dues (itemId, entryId, amount)
+select itemId, 'format-1-' || min(serial) over (partition by act, partyId), amount from old_waivers;
+
+-- "Waive the remaining" was saved at the same instant as its payment.
+update entries set madeWithId = (
+  select id from entries as payment
+  where payment.partyId = entries.partyId and payment.purpose = 'account' and payment.amount > 0
+    and payment.method <> 'settlement' and payment.recordedAt = entries.recordedAt and payment.serial < entries.serial)
+where method = 'settlement';
+
+-- Every item of the ledger. `rest` is what it charges less its own money, and `had` what receipts had paid of it.
+create table old_items as
+select id, customerId as partyId, date, entry as serial, payLater as isDue, settled as had, waived as settlements, payable,
+  payable - (select ifnull(sum(amount), 0) from entries where billId = bill.id and voidedAt is null) as rest
+from (select *, iif(kind = 'bill' and status = 'final', grandTotal - credited, 0) as payable from old_bills) as bill
+union all
+select id, partyId, date, serial, 0, 0, 0, 0, -amount from entries
+where purpose = 'account' and method <> 'settlement' and amount > 0 and voidedAt is null
+union all
+select id, id, date(createdAt / 1000, 'unixepoch', '+330 minutes'), 0, 1, 0,
+  (select ifnull(sum(amount), 0) from settled_dues where itemId = customers.id), opening,
+  opening - (select ifnull(sum(amount), 0) from entries
+    where partyId = customers.id and purpose = 'account' and amount < 0 and voidedAt is null)
+from customers;
+
+-- Free money went first to the opening balance, then to the bills that it had paid, then to whatever is still due.
+-- Both sides are laid end to end, and each overlap is an allocation.
+create table old_money as
+select id, partyId, -rest as amount, sum(-rest) over (partition by partyId order by serial > 0, date, serial, id) as reach
+from old_items where rest < 0 and partyId is not null;
+create index old_money_by_reach on old_money (partyId, reach);
+
+insert into allocations (partyId, fromId, toId, amount)
+select due.partyId, money.id, due.id, min(due.reach, money.reach) - max(due.reach - due.amount, money.reach - money.amount)
+from (
+  select id, partyId, amount, sum(amount) over (partition by partyId order by turn, date, serial) as reach
+  from (
+    select id, partyId, date, serial, 1 as turn, min(had, rest) as amount from old_items where isDue
+    union all
+    select id, partyId, date, serial, iif(serial = 0, 0, 2), rest - had - settlements from old_items where isDue)
+  where amount > 0) as due
+cross join old_money as money on money.partyId = due.partyId and money.reach > due.reach - due.amount
+  and money.reach <= ifnull((select min(reach) from old_money where partyId = due.partyId and reach >= due.reach), due.reach)
+order by due.partyId, due.reach, money.reach;
+
+-- The caches.
+create table old_positions as
+select id, partyId, date, serial, isDue, payable, received, rest, iif(isDue, min(settlements, max(rest, 0)), 0) as settled
+from (
+  select id, partyId, date, serial, isDue, payable, settlements, received,
+    rest - received + (select ifnull(sum(amount), 0) from allocations where fromId = item.id) as rest
+  from (select *, (select ifnull(sum(amount), 0) from allocations where toId = old_items.id) as received from old_items) as item);
+
+update bills set
+  paid = payable - max(rest, 0),
+  settled = item.settled,
+  owed = max(rest, 0) - item.settled,
+  paidBy = iif(received > 0 or payable <= max(rest, 0), '[]', (
+    select json_group_array(value) from json_each('["cash","upi"]')
+    where exists (select 1 from entries where billId = bills.id and method = value and amount > 0 and voidedAt is null)))
+from old_positions as item where item.id = bills.id;
+
+insert into open_items (id, partyId, date, serial, amount)
+select * from (select id, partyId, date, serial, iif(isDue, rest - settled, min(rest, 0)) as amount from old_positions)
+where partyId is not null and amount <> 0;
+
+update customers set
+  balance = (select ifnull(sum(amount), 0) from open_items where partyId = customers.id),
+  dueSince = (select min(date) from open_items where partyId = customers.id and amount > 0);
+delete from receivables;
+insert into receivables (companyId, total) select companyId, sum(max(balance, 0)) from customers group by companyId;
+
+-- Earlier versions of bills, and a form that was left open, are stored as JSON under the names of their day.
+update revisions set bill = json_remove(
+  json_set(bill,
+    '$.businessId', bill ->> 'companyId',
+    '$.serial', bill ->> 'entry',
+    '$.paid', (bill ->> 'paidCash') + (bill ->> 'paidUpi') + (bill ->> 'settled'),
+    '$.paidBy', json('[]'),
+    '$.settled', bill ->> 'waived',
+    '$.tabBalance', null),
+  '$.companyId', '$.entry', '$.paidCash', '$.paidUpi', '$.waived');
+update settings set interruptedForm = json_remove(
+  json_set(interruptedForm, '$.businessId', interruptedForm ->> 'companyId'), '$.companyId')
+where interruptedForm is not null;
+
+drop table old_heirs;
+drop table old_rows;
+drop table old_entries;
+drop table old_waivers;
+drop table old_excess;
+drop table old_items;
+drop table old_money;
+drop table old_positions;

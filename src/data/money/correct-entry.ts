@@ -1,0 +1,92 @@
+// Putting an entry right. It is changed where it stands, so the books read as if the mistake had never been made.
+import { eq } from 'drizzle-orm';
+import type { Db, Tx } from '@/data/db/database';
+import { found } from '@/data/db/statements';
+import { getCustomer } from '@/data/parties/customers';
+import { entries } from '@/data/schema';
+import { checkBookDay, dayInIndia } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { entryDetailsOf, entryKindOf, type Entry, type EntryDetails } from '@/domain/money/entry';
+import { checkPayment, checkWithin } from '@/domain/money/payments';
+import { getBillMoney, keepRestAsDue } from './bill-payments';
+import { findEntry, listLiveEntries, reviseEntry, type StoredEntry } from './entries';
+import { rebalance } from './ledger';
+import { liftSettlement, listSettledItems, placeSettlement } from './settlements';
+
+/** The ledger's items in which the entry counts. */
+async function itemsOf(db: Db, entry: Entry): Promise<(string | null)[]> {
+  if (entry.method === 'settlement') return listSettledItems(db, entry.id);
+  if (entry.purpose === 'bill') return [entry.billId];
+  return [entry.amount > 0 ? entry.id : entry.partyId];
+}
+
+async function change(tx: Tx, before: StoredEntry, changes: Partial<Entry>, now: number): Promise<void> {
+  await reviseEntry(tx, before, changes, now);
+  const after = { ...before, ...changes };
+  const movesMoney = (['amount', 'purpose', 'voidedAt'] as const).some(
+    (field) => after[field] !== before[field],
+  );
+  if (movesMoney && before.billId) await keepRestAsDue(tx, before.billId);
+  await rebalance(tx, [...(await itemsOf(tx, before)), ...(await itemsOf(tx, after))]);
+}
+
+/**
+ * The amount keeps its sign: a payment never becomes a refund. Money on a bill that is given to another party
+ * goes on that party's account, and returns to the bill if it is given back to the bill's customer.
+ */
+export async function correctEntry(
+  tx: Tx,
+  id: string,
+  typed: Partial<EntryDetails>,
+  now: number,
+): Promise<void> {
+  const before = found(await findEntry(tx, id));
+  const details = entryDetailsOf({ ...before, ...typed });
+  checkPayment(details.amount * Math.sign(before.amount));
+  if (entryKindOf(details) !== entryKindOf(before)) throw new Error('An entry keeps its kind');
+  if (details.date !== before.date) checkBookDay(details.date, dayInIndia(now));
+
+  const bill = before.billId ? await getBillMoney(tx, before.billId) : null;
+  const moves = details.partyId !== before.partyId;
+  const purpose = !moves ? before.purpose : bill?.customerId === details.partyId ? 'bill' : 'account';
+  if (moves && purpose === 'account') {
+    if (!details.partyId) throw new AppError('dueNeedsCustomer');
+    if ((await getCustomer(tx, details.partyId)).businessId !== before.businessId)
+      throw new AppError('notFound');
+  }
+
+  // A settlement covers what its payment left, so it goes where and when that payment goes.
+  const isSettlement = before.method === 'settlement';
+  const madeWith = await listLiveEntries(tx, eq(entries.madeWithId, id));
+  const toPlace = moves || details.amount !== before.amount ? (isSettlement ? [before] : madeWith) : [];
+  const lifted = [];
+  for (const settlement of toPlace) lifted.push(...(await liftSettlement(tx, settlement.id)));
+  await change(tx, before, { ...details, purpose }, now);
+  for (const settlement of madeWith)
+    await reviseEntry(tx, settlement, { date: details.date, partyId: details.partyId }, now);
+  await rebalance(tx, lifted);
+  for (const settlement of toPlace) {
+    const amount = isSettlement ? details.amount : settlement.amount;
+    const placed = await placeSettlement(tx, { id: settlement.id, partyId: details.partyId, amount });
+    if (isSettlement) checkWithin(amount, placed, 'amount');
+  }
+}
+
+/** "It never happened". A settlement that was made with a payment goes with it. A second time changes nothing. */
+export async function voidEntries(tx: Tx, ids: string[], now: number): Promise<void> {
+  for (const id of ids) await setVoided(tx, id, now, now);
+}
+
+/** Takes back "It never happened". */
+export function restoreEntry(tx: Tx, id: string, now: number): Promise<void> {
+  return setVoided(tx, id, null, now);
+}
+
+async function setVoided(tx: Tx, id: string, voidedAt: number | null, now: number): Promise<void> {
+  const entry = found(await findEntry(tx, id));
+  if ((entry.voidedAt === null) === (voidedAt === null)) return;
+  const madeWith = await tx.select().from(entries).where(eq(entries.madeWithId, id));
+  // The settlement first, or a payment that comes back would take its place on the bill.
+  for (const each of [...madeWith.filter((other) => other.voidedAt === entry.voidedAt), entry])
+    await change(tx, each, { voidedAt }, now);
+}
