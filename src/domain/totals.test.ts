@@ -111,3 +111,13 @@ test('a discount may be all that the line discounts leave, and no more', () => {
   expect(less(9000).grandTotal).toBe(0);
   expect(refusalOf(() => less(9001))).toBe('discountTooLarge');
 });
+
+test('four ₹15 lines at 5% are taxed as ₹60', () => {
+  const tea = { qtyMilli: 1000, ratePaise: 1500, discountBp: 0, gstBp: 500, inclusive: false };
+  const totals = computeTotals({
+    interState: false,
+    discount: { type: 'none' },
+    lines: [tea, tea, tea, tea],
+  });
+  expect(totals).toMatchObject({ cgst: 150, sgst: 150, grandTotal: 6300 });
+});

@@ -14,8 +14,8 @@ import { eachWithFile } from './support';
 
 const path = eachWithFile();
 const manyLines = Array.from({ length: 200 }, () => aLine());
-// SQLite raises a lower limit to the size that the file has.
-const [NO_ROOM, ROOM] = ['PRAGMA max_page_count = 1', 'PRAGMA max_page_count = 1000000'];
+// SQLite raises a lower limit to the size that the file has. The vacuum leaves it no unused pages.
+const [NO_ROOM, ROOM] = ['VACUUM; PRAGMA max_page_count = 1', 'PRAGMA max_page_count = 1000000'];
 
 test('a full database refuses a bill, keeps its draft, and spends no number on it', async () => {
   const driver = openNodeDriver(path());

@@ -2,8 +2,10 @@ import { saveCustomer } from '@/data/parties/customers';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { salesOn } from '@/data/reports/reports';
 import { cancelCreditNote } from '@/data/sales/credit-notes';
+import { beginDuplicate } from '@/data/sales/derived-drafts';
+import { findDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
-import { draftOf, duplicateOf } from '@/domain/sales/draft';
+import { draftOf } from '@/domain/sales/draft';
 import { costing, openLedger } from '@test/support/ledger';
 import { moveBill, undoPayLater } from './bill-payments';
 import { correctEntry, restoreEntry, voidEntries } from './correct-entry';
@@ -160,12 +162,8 @@ describe('a bill that shrinks', () => {
   test('is replaced on its own day, and the payment can have been for the lower amount', async () => {
     const bill = await shop.sell(250, { cash: 250 });
     shop.nextDay();
-    const copy = {
-      ...duplicateOf(bill, shop.newId()),
-      parentId: bill.id,
-      date: bill.date,
-      lines: costing(200),
-    };
+    const id = await shop.write((tx) => beginDuplicate(tx, bill, { replacing: true }, shop));
+    const copy = { ...(await shop.read((db) => findDraft(db, id))).draft, lines: costing(200) };
     await shop.write((tx) => saveBill(tx, shop.businessId, copy, shop, 'neverPaid'));
     expect(await shop.read((db) => salesOn(db, shop.businessId, '2027-01-06'))).toEqual({
       count: 1,

@@ -1,6 +1,5 @@
 import { getPayee } from '@/data/business/businesses';
 import { voidEntries } from '@/data/money/correct-entry';
-import { mergeCustomers } from '@/data/parties/merge-customers';
 import { reminderText } from '@/documents/text/reminder-text';
 import { entryWords } from '@/documents/views/statement-view';
 import { formatMoneyShort } from '@/domain/base/format';
@@ -8,7 +7,7 @@ import type { AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { ReceiptSheet, type Purpose } from '@/features/payments';
 import { UnmarkedSheet } from '@/features/payments';
-import { openBill, openCustomer } from '@/features/shared/navigation';
+import { openBill } from '@/features/shared/navigation';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -19,9 +18,9 @@ import { showMenu } from '@/ui/overlays/menu';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { editCustomer } from './details-sheet';
-import { MergeSheet } from './merge-sheet';
 import { readCustomerPage, type CustomerPage } from './read-page';
 import { StatementSheet } from './statement-sheet';
+import { useDetailsMenu } from './use-details-menu';
 
 export type CustomerActions = ReturnType<typeof useCustomerActions>;
 
@@ -30,6 +29,7 @@ export function useCustomerActions(page: CustomerPage) {
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
+  const detailsMenu = useDetailsMenu(customer);
 
   /** A forgotten tap must lose no money, so unmarked bills come first. Null if the owner backs out. */
   async function afterMarking(): Promise<CustomerPage | null> {
@@ -40,17 +40,6 @@ export function useCustomerActions(page: CustomerPage) {
 
   const record = (purpose: Purpose, latest: Customer = customer) =>
     present((onDone) => <ReceiptSheet purpose={purpose} customer={latest} onDone={onDone} />);
-
-  async function merge() {
-    const into = await present<Customer>((onDone) => <MergeSheet from={customer} onDone={onDone} />);
-    if (!into) return;
-    const names = { from: customer.name, into: into.name };
-    const question = { title: t('customers.mergeTitle', names), body: t('customers.mergeBody', names) };
-    if (!(await confirm({ ...question, yes: t('customers.mergeIt'), no: t('common.back'), danger: true })))
-      return;
-    await write((tx, { now }) => mergeCustomers(tx, customer.id, into.id, now), { quiet: true });
-    openCustomer(into.id, 'replace');
-  }
 
   async function openEntry(entry: AccountRow) {
     if (!entry.method) return openBill(entry.id, 'push');
@@ -83,12 +72,11 @@ export function useCustomerActions(page: CustomerPage) {
       const latest = await afterMarking();
       if (latest) await textToWhatsApp(reminderText(latest.customer, business), customer.phone);
     }),
-    showMore: useAction(() =>
+    showMore: useAction(async () =>
       showMenu(customer.name, [
-        { label: t('customers.edit'), run: () => editCustomer(customer) },
+        ...(await detailsMenu()),
         customer.balance > 0 && { label: t('customers.waive'), run: () => record('waive') },
         customer.balance < 0 && { label: t('customers.refund'), run: () => record('refund') },
-        { label: t('customers.merge'), run: merge },
       ]),
     ),
   };

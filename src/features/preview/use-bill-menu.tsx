@@ -1,7 +1,6 @@
 import type { DerivedDocument } from '@/data/sales/bills';
 import { cancelCreditNote } from '@/data/sales/credit-notes';
-import { draftLike, resumeDerivedDraft } from '@/data/sales/derived-drafts';
-import { keepDraft } from '@/data/sales/drafts';
+import { beginDuplicate } from '@/data/sales/derived-drafts';
 import { cancelBill } from '@/data/sales/save-bill';
 import type { AppError } from '@/domain/base/errors';
 import type { Bill } from '@/domain/sales/bill';
@@ -35,16 +34,8 @@ export function useBillMenu(
     if (await acceptsFiledMonth(bill, { noteWouldDo: true })) openEditor(bill.id, 'replace');
   }
 
-  /** With a `parentId`, saving the copy cancels this bill and takes over its payment. */
-  async function duplicate(parentId: string | null = null) {
-    const id = await write(async (tx, { now, newId }) => {
-      const begun = parentId && (await resumeDerivedDraft(tx, bill));
-      if (begun) return begun;
-      const copy = { ...(await draftLike(tx, bill, newId())), parentId };
-      await keepDraft(tx, bill.businessId, copy, { parked: false, now });
-      return copy.id;
-    });
-    openEditor(id, 'replace');
+  async function duplicate({ replacing = false } = {}) {
+    openEditor(await write((tx, moment) => beginDuplicate(tx, bill, { replacing }, moment)), 'replace');
   }
 
   async function correct() {
@@ -70,7 +61,7 @@ export function useBillMenu(
         { answer: 'keep', label: t(isBill ? 'preview.keep' : 'common.keepIt') },
       ],
     });
-    if (answer === 'replace') await duplicate(bill.id);
+    if (answer === 'replace') await duplicate({ replacing: true });
     if (answer !== 'cancel') return;
     if (isNote) await write((tx, { now }) => cancelCreditNote(tx, bill.id, { refundWentBack: true }, now));
     else await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
