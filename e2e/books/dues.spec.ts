@@ -128,7 +128,7 @@ test('money follows a bill that is edited, replaced or cancelled', async ({ page
   const app = await openPantry(page);
   await app.bill('Lunch', 'Lunch', 'Lunch');
   await app.tap('Cash', 'More', 'Edit', 'One less Lunch', 'Save');
-  await app.sees('₹100 goes back to the customer');
+  await app.sees('What happens to ₹100 paid on P-0001?');
   await expect(app.button('Keep as their advance')).toHaveCount(0);
   await app.tap('Give back in cash');
   await app.sees('Paid, Cash');

@@ -73,7 +73,7 @@ function Editor({ first }: { first: EditorStart }) {
   const save = useAction(async () => {
     const ready = await complete();
     if (!ready) return;
-    const saved = await withGiveBack((how) =>
+    const saved = await withGiveBack((revising ?? replacing)?.number ?? null, (how) =>
       autosave.finish((tx, moment) =>
         revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),
       ),

@@ -1,32 +1,40 @@
-import { formatMoneyShort } from '@/domain/base/format';
-import { Overpaid, type GiveBack } from '@/domain/money/overpayment';
-import { t } from '@/i18n';
+import type { Entry } from '@/domain/money/entry';
+import { Overpaid, type GiveBack, type Overpayment } from '@/domain/money/overpayment';
+import { anotherWayQuestion, overpaymentQuestion, wentBackQuestion } from '@/i18n/give-back-questions';
 import { ask } from '@/ui/overlays/dialog';
 
+async function askWhereItGoes(billNumber: string | null, overpayment: Overpayment): Promise<GiveBack | null> {
+  const answer = await ask(overpaymentQuestion(billNumber, overpayment));
+  if (answer !== 'anotherWay') return answer === 'back' ? null : answer;
+  const method = await ask(anotherWayQuestion(overpayment));
+  return method === null || method === 'back' ? askWhereItGoes(billNumber, overpayment) : method;
+}
+
 /**
- * Runs a write that may leave a bill overpaid. If it does, the write has rolled back and named the excess:
- * the owner says where that goes, and it runs again. False if they back out.
+ * Runs a write that may leave a bill overpaid. If it would, the write rolls back, the owner is asked where the
+ * excess goes, and the write runs again with the answer. False if they back out.
  */
-export async function withGiveBack(write: (how: GiveBack | null) => Promise<unknown>): Promise<boolean> {
+export async function withGiveBack(
+  billNumber: string | null,
+  write: (how: GiveBack | null) => Promise<unknown>,
+): Promise<boolean> {
   try {
     await write(null);
     return true;
   } catch (error) {
     if (!(error instanceof Overpaid)) throw error;
-    const how = await ask<GiveBack | 'back'>({
-      title: t('pay.giveBackTitle', { amount: formatMoneyShort(error.overpayment.paise) }),
-      body: t('pay.giveBackBody'),
-      choices: [
-        { answer: 'cash', label: t('pay.backInCash'), kind: 'tinted' },
-        { answer: 'upi', label: t('pay.backByUpi') },
-        ...(error.overpayment.customer
-          ? [{ answer: 'advance', label: t('pay.keepAsAdvance') } as const]
-          : []),
-        { answer: 'back', label: t('pay.notNow'), kind: 'plain' },
-      ],
-    });
-    if (how === null || how === 'back') return false;
-    await write(how);
-    return true;
+    const how = await askWhereItGoes(billNumber, error.overpayment);
+    if (how) await write(how);
+    return how !== null;
   }
+}
+
+/** Before a credit note is cancelled. Null if the owner backs out. */
+export async function askIfRefundWentBack(
+  noteNumber: string | null,
+  refunds: Entry[],
+): Promise<boolean | null> {
+  if (refunds.length === 0) return false;
+  const answer = await ask(wentBackQuestion(noteNumber, refunds));
+  return answer === null || answer === 'back' ? null : answer === 'yes';
 }

@@ -1,5 +1,5 @@
 export { askForChange } from './change-sheet';
-export { withGiveBack } from './give-back';
+export { askIfRefundWentBack, withGiveBack } from './give-back';
 export { PaymentBar } from './payment-bar';
 export { PaymentQr } from './payment-qr';
 export { ReceiptSheet, type Purpose } from './receipt-sheet';

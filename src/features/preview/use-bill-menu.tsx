@@ -1,16 +1,17 @@
 import type { DerivedDocument } from '@/data/sales/bills';
-import { cancelCreditNote } from '@/data/sales/credit-notes';
+import { cancelCreditNote, isLatestNote, listRefundsFor } from '@/data/sales/credit-notes';
 import { beginDuplicate } from '@/data/sales/derived-drafts';
 import { cancelBill } from '@/data/sales/save-bill';
-import type { AppError } from '@/domain/base/errors';
+import { AppError } from '@/domain/base/errors';
 import type { Bill } from '@/domain/sales/bill';
 import { isWhollyCredited } from '@/domain/sales/credit-note';
 import { isPayable, rulesOf } from '@/domain/sales/kinds';
 import { acceptsFiledMonth, useCorrection } from '@/features/bills';
-import { withGiveBack } from '@/features/payments';
+import { askIfRefundWentBack, withGiveBack } from '@/features/payments';
 import { openEditor, openReturn } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
+import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { ask } from '@/ui/overlays/dialog';
 import { showMenu, type MenuItem } from '@/ui/overlays/menu';
@@ -25,6 +26,7 @@ export function useBillMenu(
   derived: DerivedDocument[],
   sharing: MenuItem[],
 ) {
+  const database = useDatabase();
   const write = useWrite();
   const correctCodes = useCorrection();
   const live = bill.status === 'final';
@@ -63,11 +65,25 @@ export function useBillMenu(
     });
     if (answer === 'replace') await duplicate({ replacing: true });
     if (answer !== 'cancel') return;
-    if (isNote) await write((tx, { now }) => cancelCreditNote(tx, bill.id, { refundWentBack: true }, now));
-    else await withGiveBack((how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
+    if (isNote) await cancelNote();
+    else
+      await withGiveBack(bill.number, (how) => write((tx, moment) => cancelBill(tx, bill.id, moment, how)));
   }
 
-  return useAction(() =>
+  async function cancelNote() {
+    const refunds = await database.read((db) => listRefundsFor(db, bill.id));
+    const refundWentBack = await askIfRefundWentBack(bill.number, refunds);
+    if (refundWentBack !== null)
+      await write((tx, { now }) => cancelCreditNote(tx, bill.id, { refundWentBack }, now));
+  }
+
+  async function whyNotCancel(): Promise<string | null> {
+    if (isNote && !(await database.read((db) => isLatestNote(db, bill))))
+      return describeError(new AppError('notLatestNote'));
+    return lock?.code === 'billHasCreditNote' ? describeError(lock) : null;
+  }
+
+  return useAction(async () =>
     showMenu(bill.number ?? '', [
       ...sharing,
       live &&
@@ -85,7 +101,7 @@ export function useBillMenu(
       },
       live && {
         label: cancelLabel,
-        refusal: lock?.code === 'billHasCreditNote' ? describeError(lock) : null,
+        refusal: await whyNotCancel(),
         danger: true,
         run: cancel,
       },

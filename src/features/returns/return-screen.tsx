@@ -80,7 +80,7 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {
   }
 
   const submit = useSubmit(form, async (values) => {
-    const saved = await withGiveBack((how) =>
+    const saved = await withGiveBack(bill.number, (how) =>
       write((tx, moment) => saveCreditNote(tx, bill.id, { ...values, id }, moment, how), { quiet: true }),
     );
     if (!saved) return;

@@ -34,12 +34,6 @@ export const pay = {
   giveBack: 'Give back',
   short: 'Still short',
   paidInCash: 'Paid in cash',
-  giveBackTitle: '{{amount}} goes back to the customer',
-  giveBackBody: 'They have paid more than is now billed.',
-  backInCash: 'Give back in cash',
-  backByUpi: 'Give back by UPI',
-  notNow: 'Back',
-  keepAsAdvance: 'Keep as their advance',
   exactTitle: 'Bill to the paisa from now on?',
   exactBody:
     'This bill was rounded to the rupee by {{amount}}. On a monthly tab those roundings add up. You can change this later in your business’s details.',

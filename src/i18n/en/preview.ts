@@ -59,11 +59,32 @@ export const returns = {
   allReturned: 'Everything on this bill has been returned.',
   instead: 'Make a credit note instead',
   cancelNote: 'Cancel credit note',
-  cancelNoteBody: 'It keeps its number and counts in no total. Its amount is owed on the bill again.',
+  cancelNoteBody: 'It keeps its number and counts in no total. The bill is as it was before this note.',
   openBill: 'Open bill {{number}}',
   child: {
     bill: 'Billed as {{number}}',
     creditNote: 'Credit note {{number}}',
     estimate: 'Estimate {{number}}',
   },
+};
+
+export const giveBack = {
+  title: 'What happens to {{amount}} paid on {{number}}?',
+  by: { cash: 'in cash', upi: 'by UPI', card: 'by card', bank: 'by bank transfer', cheque: 'by cheque' },
+  and: ' and ',
+  paidBy: 'It was paid {{how}}.',
+  nowComesTo: 'The bill now comes to {{amount}}.',
+  owes: '{{name}} still owes {{amount}}.',
+  owesLess: '{{name}} still owes {{amount}}, which would leave an advance of {{rest}}.',
+  setAgainstDues: 'Set against their dues',
+  keepAsAdvance: 'Keep as their advance',
+  refund: 'Give back {{how}}',
+  anotherWay: 'Give back another way',
+  whichWay: 'How does {{amount}} go back?',
+  neverPaid: 'It was never paid',
+  onlyPaid: 'Only {{amount}} was paid',
+  wentBackTitle: 'Did {{amount}} really go back to the customer?',
+  wentBackBody: '{{number}} says that it was given back {{how}}.',
+  neverWentBack: 'No, remove that refund',
+  wentBack: 'Yes, they owe it again',
 };

@@ -11,7 +11,7 @@ import { counter, editor, estimates } from './editor';
 import { errors } from './errors';
 import { sheets } from './importing';
 import { pay } from './payments';
-import { preview, printing, returns } from './preview';
+import { giveBack, preview, printing, returns } from './preview';
 import { item, products } from './products';
 import { recovery } from './recovery';
 import { reports } from './reports';
@@ -34,6 +34,7 @@ const words: Words = {
   errors,
   estimates,
   filters,
+  giveBack,
   item,
   pay,
   periods,

@@ -36,12 +36,6 @@ export const pay: Words['pay'] = {
   giveBack: 'लौटाएँ',
   short: 'अभी कम हैं',
   paidInCash: 'नकद मिल गए',
-  giveBackTitle: 'ग्राहक को {{amount}} लौटाने हैं',
-  giveBackBody: 'अब जितना बिल है, वे उससे ज़्यादा दे चुके हैं।',
-  backInCash: 'नकद लौटाएँ',
-  backByUpi: 'UPI से लौटाएँ',
-  notNow: 'रहने दें',
-  keepAsAdvance: 'उनके एडवांस में रखें',
   exactTitle: 'अब से बिल में राउंड ऑफ़ बंद करें?',
   exactBody:
     'इस बिल में {{amount}} का राउंड ऑफ़ हुआ। महीने भर के खाते में यह फ़र्क जुड़ता जाता है। इसे बाद में दुकान की जानकारी में बदल सकते हैं।',
