@@ -51,6 +51,8 @@ export function dump(database: Database, leaveOut: string[] = []): Promise<Recor
       const columns = (await driver.query('select name from pragma_table_info(?)', [name!])).flat();
       const values = columns
         .filter((column) => !leaveOut.includes(String(column)))
+        // It is random, so two runs of the same acts differ there.
+        .filter((column) => `${name}.${column}` !== 'changes.id')
         .map((column) => `typeof("${column}") || ' ' || hex("${column}")`);
       tables[String(name)] = await driver.query(`select ${values.join()} from "${name}" order by rowid`, []);
     }

@@ -40,7 +40,7 @@ export class TestShop implements Moment {
 
   newId = (): string => `00000000-0000-7000-8000-${String(++this.ids).padStart(12, '0')}`;
   read = <T>(work: (db: Db) => Promise<T>): Promise<T> => this.database.read(work);
-  write = <T>(work: (tx: Tx) => Promise<T>): Promise<T> => this.database.write(work);
+  write = <T>(work: (tx: Tx) => Promise<T>): Promise<T> => this.database.write(work, this.now);
 
   async addBusiness(changes: Partial<BusinessInput> = {}): Promise<string> {
     const id = this.newId();

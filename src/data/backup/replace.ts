@@ -9,6 +9,7 @@ import { businesses, series, settings } from '@/data/schema';
 import type { LostBills, UsedNumber } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import type { Task } from '@/domain/base/long-work';
+import { countChanges } from './changes';
 import { billsMissingFrom, lastEntryIn } from './compare';
 
 /** Settings that are about one phone at one moment. A backup neither carries nor restores them. */
@@ -16,7 +17,7 @@ const DEVICE_SETTINGS = {
   lastImport: null,
   interruptedForm: null,
   lastBackupAt: null,
-  lastBackupEntry: null,
+  changesBackedUp: null,
   backupFolder: null,
   appLock: false,
 };
@@ -52,7 +53,7 @@ export function replaceAllData(
         ...DEVICE_SETTINGS,
         ...(await settingsThatSurviveRestore(db)),
         lastBackupAt: madeAt,
-        lastBackupEntry: lastEntry,
+        changesBackedUp: await countChanges(tx),
         lastImport: {
           at: now,
           keptIn,

@@ -92,6 +92,7 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
   await checkPrefixFree(tx, id, input, billSeries);
   await setNextNumber(tx, id, billSeries, nextNumber);
 
+  tx.nameChange('business', input.name);
   const before = await byId(tx).get({ id });
   const storePicture = (dataUri: string | null, currentId: string | null = null) =>
     storeImage(tx, { businessId: id, currentId, dataUri }, moment);
@@ -148,7 +149,8 @@ async function checkPrefixFree(db: Db, id: string, input: BusinessInput, billSer
 
 /** Makes the business the active one, and restores it if it was archived. */
 export async function switchBusiness(tx: Tx, id: string): Promise<void> {
-  await tx.update(businesses).set({ archived: false }).where(eq(businesses.id, id));
+  if ((await getBusiness(tx, id)).archived)
+    await tx.update(businesses).set({ archived: false }).where(eq(businesses.id, id));
   await changeSettings(tx, { activeBusinessId: id });
 }
 

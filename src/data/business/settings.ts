@@ -12,7 +12,7 @@ const DEFAULTS: Settings = {
   paper: 'a4',
   interruptedForm: null,
   lastBackupAt: null,
-  lastBackupEntry: null,
+  changesBackedUp: null,
   backupFolder: null,
   appLock: false,
   lastImport: null,

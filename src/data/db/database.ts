@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { AppError } from '@/domain/base/errors';
+import { newChangeLog, type ChangeLog } from './change-log';
 import type { Driver, SqlValue } from './driver';
 import { migrate } from './migrate';
 import { explain } from './sqlite-errors';
@@ -9,7 +10,11 @@ export type Db = SqliteRemoteDatabase & { driver: Driver };
 
 declare const inTransaction: unique symbol;
 /** Only `write` hands one out, so a function that takes it cannot run outside a transaction. */
-export type Tx = Db & { [inTransaction]: true };
+export type Tx = Db & {
+  [inTransaction]: true;
+  /** Says what this transaction does, for the list of what a restore would remove. */
+  nameChange: ChangeLog['name'];
+};
 
 /** The time and new ids are passed in, so that tests choose them. */
 export interface Moment {
@@ -21,7 +26,8 @@ export interface Moment {
 export interface Database {
   /** Work whose `signal` aborts while it waits, such as an outdated search, is dropped. */
   read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal): Promise<T>;
-  write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  /** One transaction. If it changes the books, that is logged as one change, made `now`. */
+  write<T>(work: (tx: Tx) => Promise<T>, now?: number): Promise<T>;
   /**
    * For long reads, such as an export. `work` gets a copy of the data as it stands. Only in a browser does
    * the queue wait while that is made. Snapshots run one at a time, so one must not start another.
@@ -38,6 +44,8 @@ export interface Database {
 export async function openDatabase(driver: Driver, onDamage?: (error: AppError) => void): Promise<Database> {
   await migrate(driver);
   const db = drizzleOver(driver);
+  const log = newChangeLog(driver);
+  const tx = Object.assign(drizzleOver(log.driver), { nameChange: log.name }) as Tx;
   const [inTurn, enqueueScratch] = [newQueue(), newQueue()];
   const enqueue = <T>(work: () => Promise<T>) => inTurn(() => finishRollback(driver).then(work));
 
@@ -65,7 +73,8 @@ export async function openDatabase(driver: Driver, onDamage?: (error: AppError) 
       enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))).catch(
         reportDamage,
       ),
-    write: (work) => enqueue(() => transaction(driver, () => work(db as Tx))).catch(reportDamage),
+    write: (work, now = Date.now()) =>
+      enqueue(() => transaction(driver, () => log.logging(now, () => work(tx)))).catch(reportDamage),
     snapshot: (work) =>
       withScratch(async (scratch) => {
         const { copyBeside } = driver;

@@ -180,6 +180,23 @@ update settings set interruptedForm = json_remove(
   json_set(interruptedForm, '$.businessId', interruptedForm ->> 'companyId'), '$.companyId')
 where interruptedForm is not null;
 
+-- Format 1 kept no log of changes. This one is made of the rows that it only ever added, so an older backup of the
+-- same books gives the same log, as far as it goes.
+insert into changes (id, at, act, subject, paise)
+select id, at, act, subject, paise from (
+  select id, createdAt as at, 0 as turn, 'business' as act, '' as subject, null as paise from companies
+  union all select id, issuedAt, 1, 'saved', number, null from old_bills
+  union all select billId || ' ' || revision, replacedAt, 2, 'edited', bill ->> 'number', null from revisions
+  union all
+  select receiptId, recordedAt, 3,
+    case reason when 'waiver' then 'settlement' when 'reversal' then 'entryCorrected' else reason end, '', abs(sum(amount))
+  from old_payments where reason <> 'move' group by receiptId)
+order by at, turn, id;
+update settings set changesBackedUp = (
+  select ifnull(min(serial) - 1, (select count(*) from changes)) from changes
+  where at > lastBackupAt or id in (select id from old_bills where entry > (select lastBackupEntry from old_settings)))
+where lastBackupAt is not null;
+
 drop table old_heirs;
 drop table old_rows;
 drop table old_entries;

@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { found, insertRows, param, prepared } from '@/data/db/statements';
 import { bills, customers, entries, entryRevisions } from '@/data/schema';
-import type { Entry } from '@/domain/money/entry';
+import { entryKindOf, type Entry } from '@/domain/money/entry';
 
 export type StoredEntry = typeof entries.$inferSelect;
 
@@ -60,6 +60,7 @@ export type NewEntry = Omit<Entry, Optional | 'purpose' | 'recordedAt' | 'voided
   Partial<Pick<Entry, Optional>>;
 
 export function addEntries(tx: Tx, added: NewEntry[], now: number): Promise<void> {
+  for (const entry of added) tx.nameChange(entryKindOf(entry), '', Math.abs(entry.amount));
   return insertRows(
     tx,
     entries,
@@ -80,6 +81,7 @@ export async function reviseEntry(
   now: number,
 ): Promise<void> {
   if (Object.entries(changes).every(([field, value]) => before[field as keyof Entry] === value)) return;
+  if (!before.madeWithId) tx.nameChange('entryCorrected', '', Math.abs(changes.amount ?? before.amount));
   await tx.insert(entryRevisions).values({ entryId: before.id, replacedAt: now, entry: before });
   await tx.update(entries).set(changes).where(eq(entries.serial, serial));
 }

@@ -33,6 +33,7 @@ export async function saveCustomer(
   now: number,
 ): Promise<void> {
   const before = await findCustomer(tx, customer.id);
+  tx.nameChange('customer', customer.name);
   const set = {
     name: customer.name,
     phone: customer.phone,

@@ -80,6 +80,7 @@ export async function saveProduct(
   const productWithBarcode = code ? await findByBarcode(tx, product.businessId, code) : undefined;
   if (productWithBarcode && productWithBarcode.id !== product.id)
     throw new AppError('barcodeTaken', { field: 'barcode', params: { name: productWithBarcode.name } });
+  tx.nameChange('product', product.name);
   const set = { ...itemOf(product), barcode: code, search: searchKey(product.name), updatedAt: now };
   const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
   await tx

@@ -17,6 +17,7 @@ export async function issue(
   business: Business,
 ): Promise<void> {
   const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
+  tx.nameChange('saved', numbering.number, bill.grandTotal);
   const search = searchTextOf(numbering.number, bill.customerName);
   // A credit note starts as a copy of its bill, so it must be given a serial of its own.
   await insertRows(tx, bills, [{ ...bill, ...numbering, serial: undefined, status: 'final', search }]);
@@ -26,6 +27,7 @@ export async function issue(
 
 /** The earlier version is kept. */
 export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: number): Promise<void> {
+  tx.nameChange('edited', before.number);
   await tx
     .insert(revisions)
     .values({ billId: before.id, revision: before.revision, replacedAt: now, bill: before });
@@ -41,7 +43,12 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
 
 /** It keeps its number and its place in the list, and counts in no total. */
 export async function markCancelled(tx: Tx, id: string): Promise<void> {
-  await tx.update(bills).set({ status: 'cancelled' }).where(eq(bills.id, id));
+  const [bill] = await tx
+    .update(bills)
+    .set({ status: 'cancelled' })
+    .where(eq(bills.id, id))
+    .returning({ number: bills.number });
+  tx.nameChange('cancelled', bill?.number);
 }
 
 function insertLines(tx: Tx, bill: Bill): Promise<void> {

@@ -1,5 +1,6 @@
 export * from './bills';
 export * from './business';
+export * from './changes';
 export * from './money';
 export * from './parties';
 export * from './products';

@@ -20,7 +20,7 @@ export interface LastImport {
 
 /** Where this installation writes its daily backup, and which files there are its own. */
 export interface BackupFolder extends PickedFolder {
-  /** Those that were read back requiredInteger, in the order of writing. */
+  /** Those that were read back whole, in the order of writing. */
   written: { id: string; at: number }[];
   /** The name of a file that was begun and not read back. */
   unfinished: string | null;
@@ -40,8 +40,8 @@ export const settings = sqliteTable(
     paper: text({ enum: PAPERS }).notNull(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
     lastBackupAt: integer(),
-    /** The last backup lacks the bills with a higher `serial`. */
-    lastBackupEntry: integer(),
+    /** How many of the changes the last backup holds. */
+    changesBackedUp: integer(),
     backupFolder: text({ mode: 'json' }).$type<BackupFolder>(),
     appLock: flag(),
     lastImport: text({ mode: 'json' }).$type<LastImport>(),

@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { billsNotBackedUp } from '@/data/backup/last-backup';
+import { countChangesNotBackedUp } from '@/data/backup/changes';
 import { undoImport } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import type { Folder } from '@/domain/backup/folder';
@@ -113,7 +113,7 @@ test('a file that reads back wrong is removed, and pushes out no older one', asy
     await expect(backUp(7, { reading })).rejects.toMatchObject({ code: 'backupDamaged' });
   }
   expect(days()).toEqual([0, 1, 2, 3, 4, 5, 6]);
-  expect(await shop.read(billsNotBackedUp)).toBe(1);
+  expect(await shop.read(countChangesNotBackedUp)).toBe(1);
 });
 
 test('what a killed run left, or what could not be deleted, goes with the next backup', async () => {
@@ -132,7 +132,7 @@ test('bills can be saved while it is written, and count as not backed up', async
   let meanwhile = 0;
   await backUp(0, {}, { ...unwatched, progress: async () => void (await shop.bill(), meanwhile++) });
   expect(meanwhile).toBeGreaterThan(5);
-  expect(await shop.read(billsNotBackedUp)).toBe(meanwhile);
+  expect(await shop.read(countChangesNotBackedUp)).toBe(meanwhile);
 });
 
 test('the folder and the lock stay with the phone, through an export, an import and Undo', async () => {
@@ -150,12 +150,12 @@ test('the folder and the lock stay with the phone, through an export, an import 
   const { backupFolder } = await shop.read(getSettings);
   await restore(shop.database, zip);
   expect(await shop.read(getSettings)).toMatchObject({ appLock: true, backupFolder });
-  expect(await shop.read(billsNotBackedUp)).toBe(0);
+  expect(await shop.read(countChangesNotBackedUp)).toBe(0);
 
   await shop.write((tx) => changeSettings(tx, { appLock: false, backupFolder: null }));
   await undoImport(shop.database, unwatched);
   expect(await shop.read(getSettings)).toMatchObject({ appLock: false, backupFolder: null });
-  expect(await shop.read(billsNotBackedUp)).toBe(1);
+  expect(await shop.read(countChangesNotBackedUp)).toBe(1);
 });
 
 test('counting what the backup lacks scans no bills', async () => {
@@ -163,7 +163,7 @@ test('counting what the backup lacks scans no bills', async () => {
   await shop.bill();
   const plans = await shop.read(async (db) => {
     const query = jest.spyOn(db.driver, 'query');
-    expect(await billsNotBackedUp(db)).toBe(1);
+    expect(await countChangesNotBackedUp(db)).toBe(2);
     const issued = [...query.mock.calls];
     return Promise.all(issued.map(([sql, params]) => db.driver.query(`EXPLAIN QUERY PLAN ${sql}`, params)));
   });

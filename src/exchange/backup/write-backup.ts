@@ -1,4 +1,4 @@
-import { lastEntryIn } from '@/data/backup/compare';
+import { countChanges } from '@/data/backup/changes';
 import { resetDeviceSettings } from '@/data/backup/replace';
 import { readTables, SCHEMA_VERSION } from '@/data/backup/tables';
 import type { Database } from '@/data/db/database';
@@ -14,7 +14,7 @@ const CHUNK_CHARACTERS = 128 * 1024;
 /** The settings to store once a backup is in the owner's hands. */
 export interface BackupCoverage {
   lastBackupAt: number;
-  lastBackupEntry: number;
+  changesBackedUp: number;
 }
 
 /** Writes all data as it stands now. Bills can be saved meanwhile. */
@@ -61,6 +61,6 @@ export function writeBackup(
     await task.progress(1);
     zip.add(MANIFEST, writeManifest(contents));
     zip.end();
-    return { lastBackupAt: now, lastBackupEntry: await lastEntryIn(copy) };
+    return { lastBackupAt: now, changesBackedUp: await countChanges(copy) };
   });
 }

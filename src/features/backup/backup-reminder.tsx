@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { billsNotBackedUp } from '@/data/backup/last-backup';
+import { countChangesNotBackedUp } from '@/data/backup/changes';
 import { canKeepFolder } from '@/device/files/folder';
 import { dayInIndia } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
@@ -32,7 +32,7 @@ export function BackupReminder() {
     notify(t('safety.daily.writing'));
     backUpNow();
   }
-  const count = useRead(['notBackedUp'], billsNotBackedUp).data ?? 0;
+  const count = useRead(['notBackedUp'], countChangesNotBackedUp).data ?? 0;
   const offer = useAction(() =>
     showMenu(t('backup.heading'), [
       backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },

@@ -3,6 +3,7 @@ import { STATES } from '@/domain/gst/states';
 import { backup, safety } from './backup';
 import { bills, filters } from './bills';
 import { business, settings, welcome } from './business';
+import { changes } from './changes';
 import { calendar, common, periods, progress, tabs } from './common';
 import { account, customers } from './customers';
 import { document } from './document';
@@ -25,6 +26,7 @@ export const words = {
   bills,
   calendar,
   camera,
+  changes,
   common,
   business,
   counter,

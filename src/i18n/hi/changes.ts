@@ -1,0 +1,20 @@
+import type { Words } from '../catalogue';
+
+export const changes: Words['changes'] = {
+  acts: {
+    saved: 'बनाया',
+    edited: 'बदला',
+    cancelled: 'रद्द किया',
+    payment: 'भुगतान',
+    refund: 'पैसे लौटाए',
+    settlement: 'माफ़ किया',
+    entryCorrected: 'भुगतान सुधारा',
+    draft: 'ड्राफ़्ट',
+    business: 'दुकान की जानकारी',
+    bill: 'बिल में बदलाव',
+    customer: 'ग्राहक',
+    product: 'सामान',
+    other: 'कोई और बदलाव',
+  },
+  more: 'और {{more}} बदलाव',
+};
