@@ -1,53 +1,25 @@
 import { router } from 'expo-router';
 import { billsAfter } from '@/data/backup/compare';
 import { undoImport } from '@/data/backup/replace';
-import { changeSettings, getSettings } from '@/data/business/settings';
+import { getSettings } from '@/data/business/settings';
 import { found } from '@/data/db/statements';
-import { pickFile, saveFile } from '@/device/files/files';
+import { pickFile } from '@/device/files/files';
 import type { UsedNumber } from '@/domain/backup/restore';
-import { dayInIndia } from '@/domain/base/dates';
 import { AppError, BACKUP_REFUSALS } from '@/domain/base/errors';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { withBackupImport } from '@/exchange/backup/import-backup';
-import { writeBackup, type BackupCoverage } from '@/exchange/backup/write-backup';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useDatabase } from '@/state/database';
-import { useRefresh, useWrite } from '@/state/use-write';
+import { useRefresh } from '@/state/use-write';
 import { ask, confirm } from '@/ui/overlays/dialog';
 import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { BackupSheet } from './backup-sheet';
 import { formatInstant, listLostBills } from './describe-backup';
-
-export function useExportBackup() {
-  const database = useDatabase();
-  const write = useWrite();
-  const { aside } = useDailyBackup();
-  return useAction(async () => {
-    const now = Date.now();
-    const zip = {
-      fileName: t('backup.fileName', { day: dayInIndia(now) }),
-      extension: 'zip',
-      mimeType: 'application/zip',
-      title: t('backup.keepIt'),
-    };
-    let covered: BackupCoverage;
-    const file = await withProgress(t('backup.exporting'), (task) =>
-      aside(() =>
-        saveFile(zip, async (append) => {
-          covered = await writeBackup(database, append, now, task);
-        }),
-      ),
-    );
-    if (!file) return;
-    await file.handOver();
-    await write((tx) => changeSettings(tx, covered));
-  });
-}
 
 /** If `afterwards` is given, it runs after the restore in place of the notice that offers Undo. */
 export function useImportBackup(afterwards?: () => Promise<void>) {

@@ -18,8 +18,8 @@ import { notify } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
-import { useExportBackup } from './backup-actions';
 import { describeDailyBackup, describeLastBackup } from './describe-backup';
+import { useExportBackup } from './use-export-backup';
 import { useManageDailyBackup, useBackUpNow } from './use-manage-daily-backup';
 
 /** How many bills are not backed up. It stands in the header's corner, so that nothing moves when it comes and goes. */

@@ -6,8 +6,9 @@ import { useSetup } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Icon } from '@/ui/controls/icon';
 import { ActionRow, SectionHeading } from '@/ui/controls/list';
-import { useExportBackup, useImportBackup, useUndoImport } from './backup-actions';
+import { useImportBackup, useUndoImport } from './backup-actions';
 import { describeDailyBackup, formatInstant, describeLastBackup } from './describe-backup';
+import { useExportBackup } from './use-export-backup';
 import { useManageDailyBackup } from './use-manage-daily-backup';
 
 export function BackupRows() {
