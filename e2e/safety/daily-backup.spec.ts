@@ -18,7 +18,7 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
   await page.addInitScript(standInForPicker);
   await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
   await app.bill('Masala Tea');
-  await app.tap('Back', /^1 bill not backed.up$/, 'Daily backup', 'Choose folder');
+  await app.tap('Back', /^\d changes not backed.up$/, 'Daily backup', 'Choose folder');
   await app.sees('Backup written and checked');
   await expect(app.button(/not backed/)).toBeHidden();
   await app.bill('Masala Tea');

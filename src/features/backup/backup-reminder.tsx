@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { countChangesNotBackedUp } from '@/data/backup/changes';
+import { countWorthReminding } from '@/data/backup/coverage';
 import { canKeepFolder } from '@/device/files/folder';
 import { dayInIndia } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
@@ -22,7 +22,7 @@ import { describeDailyBackup, describeLastBackup } from './describe-backup';
 import { useExportBackup } from './use-export-backup';
 import { useManageDailyBackup, useBackUpNow } from './use-manage-daily-backup';
 
-/** How many bills are not backed up. It stands in the header's corner, so that nothing moves when it comes and goes. */
+/** How many changes are not backed up. It is in the header's corner, so that nothing moves as it comes and goes. */
 export function BackupReminder() {
   const { lastBackupAt, backupFolder } = useSetup().settings;
   const { status } = useDailyBackup();
@@ -32,7 +32,7 @@ export function BackupReminder() {
     notify(t('safety.daily.writing'));
     backUpNow();
   }
-  const count = useRead(['notBackedUp'], countChangesNotBackedUp).data ?? 0;
+  const count = useRead(['notBackedUp'], countWorthReminding).data ?? 0;
   const offer = useAction(() =>
     showMenu(t('backup.heading'), [
       backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },
@@ -48,7 +48,7 @@ export function BackupReminder() {
   return (
     <Touchable onPress={offer} style={styles.corner}>
       <Text variant="small" color="primary" align="right">
-        {t('safety.lacks', { count, bills: formatCount(count) })}
+        {t('safety.lacks', { count, changes: formatCount(count) })}
       </Text>
     </Touchable>
   );

@@ -84,8 +84,8 @@ export const backup = {
   undone: 'Import undone',
 };
 export const safety = {
-  lacks_one: '{{bills}} bill not backed\u00a0up',
-  lacks_other: '{{bills}} bills not backed\u00a0up',
+  lacks_one: '{{changes}} change not backed\u00a0up',
+  lacks_other: '{{changes}} changes not backed\u00a0up',
   age: {
     today: 'today, {{time}}',
     yesterday: 'yesterday, {{time}}',

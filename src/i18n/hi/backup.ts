@@ -63,8 +63,8 @@ export const backup: Words['backup'] = {
 };
 
 export const safety: Words['safety'] = {
-  lacks_one: '{{bills}} बिल का बैकअप\u00a0बाकी',
-  lacks_other: '{{bills}} बिलों का बैकअप\u00a0बाकी',
+  lacks_one: '{{changes}} बदलाव का बैकअप\u00a0बाकी',
+  lacks_other: '{{changes}} बदलावों का बैकअप\u00a0बाकी',
   age: {
     today: 'आज, {{time}}',
     yesterday: 'कल, {{time}}',

@@ -22,10 +22,10 @@ async function turnOn() {
 
 test('the Bills tab counts what the last backup lacks, and Settings says how old that is', async () => {
   await launchShop(2);
-  await tap(/^2 bills not backed.up$/, 'Export all data');
+  await tap(/^4 changes not backed.up$/, 'Export all data');
   await misses(/not backed/);
   await tap('New bill', 'Add Masala Tea', 'Save', 'Back');
-  await sees(/^1 bill not backed.up$/);
+  await sees(/^1 change not backed.up$/);
   await press('tab', 'Settings');
   await sees(/^Last backup: today, /);
   await comeBackAfter(DAY);
@@ -33,6 +33,16 @@ test('the Bills tab counts what the last backup lacks, and Settings says how old
   await comeBackAfter(2 * DAY);
   await sees(/^Last backup: 3 days ago, /);
   expect(screen.queryAllByText('Daily backup')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('creating the business is no reason for a reminder', async () => {
+  await launch();
+  await tap('Create your business');
+  await type({ 'Business name': 'New start' });
+  await tap('Save');
+  await sees('New bill');
+  await pass(1500);
+  await misses(/not backed/);
 });
 
 test('starting clears the cache of picked backups, and of exports that have had their day', async () => {
