@@ -1,6 +1,6 @@
 // Runs every check. `npm test -- lint types` runs those named, and what they need.
 import { availableParallelism } from 'node:os';
-import { allChecks, BROWSER_CHECKS, JEST_CHECKS } from './lib/checks.mjs';
+import { allChecks, BROWSER_CHECKS, WITH_WORKERS } from './lib/checks.mjs';
 import { main } from './lib/main.mjs';
 import { runSideBySide } from './lib/side-by-side.mjs';
 
@@ -11,14 +11,14 @@ const named = process.argv.slice(2);
 const isNamed = (name) => named.length === 0 || named.includes(name);
 
 function chosenChecks() {
-  // With a cold cache, each of a project's workers compiles the same files. So projects share out the cores.
-  const projects = Math.max(1, JEST_CHECKS.filter(isNamed).length);
-  const checks = allChecks(Math.max(1, Math.floor(cores / projects)));
-  const unknown = named.find((name) => !Object.hasOwn(checks, name));
-  if (unknown)
-    throw new Error(`There is no check "${unknown}". Choose from: ${Object.keys(checks).join(' ')}`);
-  const needed = named.flatMap((name) => checks[name]?.needs ?? []);
-  return Object.entries(checks).filter(([name]) => isNamed(name) || needed.includes(name));
+  const all = allChecks(cores);
+  const unknown = named.find((name) => !Object.hasOwn(all, name));
+  if (unknown) throw new Error(`There is no check "${unknown}". Choose from: ${Object.keys(all).join(' ')}`);
+  const needed = named.flatMap((name) => all[name]?.needs ?? []);
+  const isChosen = (/** @type {string} */ name) => isNamed(name) || needed.includes(name);
+  // More workers than cores only add work: with a cold cache, each of Jest's compiles the same files.
+  const share = Math.floor(cores / Math.max(1, WITH_WORKERS.filter(isChosen).length));
+  return Object.entries(allChecks(Math.max(1, share))).filter(([name]) => isChosen(name));
 }
 
 await main(async () => {

@@ -42,7 +42,8 @@ export async function buildWeb() {
   // Taken first, so that a file edited during the build counts as changed.
   const hash = hashOfSources();
   checkCatalogues();
-  run(`expo export --platform web --output-dir "${webFolder}"`, { WEB_BASE_URL: basePath });
+  const workers = process.env.METRO_WORKERS ? `--max-workers ${process.env.METRO_WORKERS}` : '';
+  run(`expo export --platform web --output-dir "${webFolder}" ${workers}`, { WEB_BASE_URL: basePath });
   const page = path.join(webFolder, 'index.html');
   writeFileSync(page, withContentPolicy(withManifest(readFileSync(page, 'utf8'), basePath)));
   copyOcrFiles(webFolder);

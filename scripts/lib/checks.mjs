@@ -20,16 +20,17 @@ const buildWeb = 'node scripts/build.mjs web-if-changed';
 /**
  * Every check, in the order of starting: the longest first, so that the cores finish together.
  *
- * @param {number} jestWorkers For each of Jest's projects.
+ * @param {number} share How many workers each check in WITH_WORKERS may have.
  * @returns {Record<string, Check>}
  */
-export function allChecks(jestWorkers) {
-  const workers = `--maxWorkers ${jestWorkers}`;
+export function allChecks(share) {
+  const workers = `--maxWorkers ${share}`;
+  const metro = { METRO_WORKERS: String(share) };
   return {
     android: { commands: [`jest --selectProjects android ${workers}`] },
     ios: { commands: [`node scripts/test-ios.mjs ${workers}`] },
-    web: { commands: [buildWeb] },
-    'web-path': { commands: [buildWeb], env: builtUnderPath },
+    web: { commands: [buildWeb], env: metro },
+    'web-path': { commands: [buildWeb], env: { ...metro, ...builtUnderPath } },
     node: { commands: [`jest --selectProjects node ${workers}`] },
     lint: {
       commands: ['eslint --max-warnings 0 --cache --cache-strategy content --cache-location .cache/eslint .'],
@@ -54,5 +55,5 @@ export function allChecks(jestWorkers) {
   };
 }
 
-export const JEST_CHECKS = ['node', 'android', 'ios'];
+export const WITH_WORKERS = ['node', 'android', 'ios', 'web', 'web-path'];
 export const BROWSER_CHECKS = ['e2e', 'screens'];

@@ -1,6 +1,5 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
 
 /** Expo's tools need nothing from the network, and report nothing. */
 const quietExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -27,12 +26,13 @@ export function run(command, env = {}) {
  * @param {{ env?: Record<string, string>, shown: boolean, lowPriority: boolean }} options
  */
 export async function start(command, { env, shown, lowPriority }) {
-  const child = spawn(command, {
+  // os.setPriority would come too late: the shell has often started the program by then.
+  const nice = lowPriority && process.platform !== 'win32' ? 'nice ' : '';
+  const child = spawn(nice + command, {
     shell: true,
     stdio: shown ? 'inherit' : ['ignore', 'pipe', 'pipe'],
     env: { ...process.env, ...quietExpo, ...env },
   });
-  if (lowPriority && child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream?.setEncoding('utf8').on('data', (text) => (output += text));

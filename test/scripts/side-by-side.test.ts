@@ -1,5 +1,5 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { getPriority, tmpdir } from 'node:os';
 import path from 'node:path';
 import { runSideBySide } from '../../scripts/lib/side-by-side.mjs';
 
@@ -41,3 +41,12 @@ test('a check that takes all the cores runs alone', async () => {
   await run({ a: logs('a'), browser: { ...logs('b'), cores: 'all' }, c: logs('c') });
   expect(readFileSync(env.LOG, 'utf8')).toBe('aabbcc');
 });
+
+if (process.platform !== 'win32') {
+  test('a check on the spare cores gives way to the others', async () => {
+    const [{ output }] = await run({
+      bundles: { commands: ['node -p "String(os.getPriority())"'], cores: 'spare' },
+    });
+    expect(Number(output)).toBe(Math.min(getPriority() + 10, 19));
+  });
+}
