@@ -23,7 +23,7 @@ async function billFor(app, name, ...products) {
 test('a tab: part payment, a later receipt, an advance, a reversal and a waiver', async ({ page }) => {
   const app = await openPantry(page);
   await billFor(app, 'Second floor', 'Lunch', 'Lunch');
-  await app.tap('Part payment and change', 'Part or split payment');
+  await app.tap('Other', 'Part or split payment');
   await app.type({ 'Paid in cash': '0' });
   await app.tap('Record payment');
   await app.sees('A payment must be more than ₹0.');

@@ -11,7 +11,7 @@ test('getting paid', async ({ app, shot, picture }) => {
   );
   await app.tap('New bill', 'Add Lunch for ten', 'Customer');
   await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
-  await app.tap('Done', 'Save', 'Part payment and change', 'Part or split payment');
+  await app.tap('Done', 'Save', 'Other', 'Part or split payment');
   await app.type({ 'Paid in cash': '500' });
   await shot('paid-1-part');
   await app.tap('Record payment');
@@ -68,7 +68,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
   );
   await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea', /^Add Lunch/, /^Add पानी/, 'Customer');
   await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
-  await app.tap('Done', 'Save', 'Part payment and change', 'Part or split payment');
+  await app.tap('Done', 'Save', 'Other', 'Part or split payment');
   await app.type({ 'Paid in cash': '500' });
   await app.tap('Record payment');
   await shot('bill-5-preview');

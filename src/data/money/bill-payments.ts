@@ -9,8 +9,7 @@ import { bills, entries } from '@/data/schema';
 import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import {
-  checkPayment,
-  checkWithin,
+  checkTender,
   likelyPaymentDay,
   METHODS,
   tenderFor,
@@ -87,12 +86,10 @@ async function take(tx: Tx, bill: BillMoney, payment: BillPayment, { now, newId 
   const day = payment.date ?? likelyPaymentDay(bill, today) ?? today;
   if (day !== bill.date) checkBookDay(day, today);
   const taken: NewEntry[] = [];
-  let rest = bill.owed;
+  const rest = checkTender(payment.tender, bill.owed);
   for (const method of METHODS) {
     const amount = payment.tender[method];
     if (amount === undefined) continue;
-    checkWithin(checkPayment(amount), rest, method);
-    rest -= amount;
     taken.push({
       id: taken.length === 0 ? payment.id : newId(),
       businessId: bill.businessId,

@@ -50,6 +50,10 @@ export const entries = sqliteTable(
     index('entries_by_payment')
       .on(table.madeWithId)
       .where(sql`${table.madeWithId} is not null`),
+    // The counter asks after every sale whether a card has ever been taken.
+    index('entries_by_card')
+      .on(table.businessId, table.method, table.voidedAt)
+      .where(sql`${table.method} = 'card'`),
     check(
       'entry_valid',
       sql`${table.amount} <> 0 and ${oneOf(table.method, ENTRY_METHODS)} and ${oneOf(table.purpose, PURPOSES)}`,

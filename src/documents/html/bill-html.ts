@@ -1,10 +1,11 @@
-import type { BillView, Row } from '@/documents/views/types';
+import type { BillView } from '@/documents/views/types';
 import { joinWithDots } from '@/domain/base/format';
 import { isRoll, type Copy, type Paper } from '@/domain/sales/paper';
 import {
-  balanceHtml,
+  duesHtml,
   footerHtml,
-  logoHtml,
+  labelled,
+  letterheadHtml,
   noticesHtml,
   payToHtml,
   mutedLine,
@@ -45,17 +46,9 @@ function sheetHtml(view: BillView, copyLabel: string | null) {
     ${notes && html`<section class="notes">${labelled({ label: labels.notes, value: notes })} ${footerHtml(view)}</section>`}`;
 }
 
-const labelled = ({ label, value }: Row) => [html`<h3>${label}</h3>`, html`<p class="prose">${value}</p>`];
-
 function heading({ logo, seller, title, number, date, against }: BillView, copyLabel: string | null) {
   return html`<header class="split">
-    <div class="letterhead">
-      ${logoHtml(logo)}
-      <div>
-        <h1>${seller.name}</h1>
-        ${seller.details.map(mutedLine)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
-      </div>
-    </div>
+    ${letterheadHtml(seller, logo)}
     <div class="end">
       <h2>${title}</h2>
       ${copyLabel && html`<h3>${copyLabel}</h3>`}
@@ -77,7 +70,7 @@ function parties({ buyer, facts, labels }: BillView) {
 }
 
 /** The QR stands below the amount in words, so that a tall one shares its height with the totals and the signature. */
-function figures({ wide, total, balance, amountInWords, labels, payment, signatory }: BillView) {
+function figures({ wide, total, balance, tab, amountInWords, labels, payment, signatory }: BillView) {
   return html`<div class="split">
     <div class="column">
       <div>
@@ -87,8 +80,7 @@ function figures({ wide, total, balance, amountInWords, labels, payment, signato
       ${payment && html`<div class="payment">${payToHtml(payment)}</div>`}
     </div>
     <div class="column totals">
-      ${totalsHtml(wide.summary, total, balance && balanceHtml(balance))}
-      ${signatory && signatoryHtml(signatory)}
+      ${totalsHtml(wide.summary, total, duesHtml({ balance, tab }))} ${signatory && signatoryHtml(signatory)}
     </div>
   </div>`;
 }

@@ -1,10 +1,25 @@
-// The pieces of HTML that the A4 and A5 bill, the roll bill and the statement share.
-import type { Balance, BillView, Payment, Qr, Row } from '@/documents/views/types';
+// The pieces of HTML that the A4 and A5 bill, the roll bill, the statement and the receipt share.
+import type { Balance, BillView, Party, Payment, Qr, Row } from '@/documents/views/types';
 import { html, type Markup } from './html';
 
 export const mutedLine = (text: string) => html`<p class="quiet">${text}</p>`;
 
 export const logoHtml = (logo: string | null) => logo && html`<img class="logo" src="${logo}" alt="" />`;
+
+export function letterheadHtml(seller: Party, logo: string | null) {
+  return html`<div class="letterhead">
+    ${logoHtml(logo)}
+    <div>
+      <h1>${seller.name}</h1>
+      ${seller.details.map(mutedLine)} ${seller.gstin && html`<p class="strong">${seller.gstin}</p>`}
+    </div>
+  </div>`;
+}
+
+export const labelled = ({ label, value }: Row) => [
+  html`<h3>${label}</h3>`,
+  html`<p class="prose">${value}</p>`,
+];
 
 export const noticesHtml = ({ declaration, stamp }: BillView) => [
   declaration && html`<p class="declaration">${declaration}</p>`,
@@ -14,7 +29,7 @@ export const noticesHtml = ({ declaration, stamp }: BillView) => [
 export const footerHtml = ({ footer }: BillView) =>
   footer && html`<footer class="quiet prose">${footer}</footer>`;
 
-function stepsHtml(steps: Row[]) {
+export function stepsHtml(steps: Row[]) {
   const step = ({ label, value }: Row) =>
     html`<tr>
       <td class="label quiet">${label}</td>
@@ -32,7 +47,13 @@ export function totalsHtml(steps: Row[], total: Row, below?: Markup | null) {
   return html`<div class="totals">${stepsHtml(steps)} ${sumHtml('total', total)} ${below}</div>`;
 }
 
-export const balanceHtml = ({ steps, due }: Balance) => html`${stepsHtml(steps)} ${sumHtml('due', due)}`;
+const balanceHtml = ({ steps, due }: Balance) => html`${stepsHtml(steps)} ${sumHtml('due', due)}`;
+
+/** What is due on the bill, and then on the customer's whole account. */
+export function duesHtml({ balance, tab }: Pick<BillView, 'balance' | 'tab'>) {
+  return html`${balance && balanceHtml(balance)}
+  ${tab && html`<div class="tab"><small>${tab.caption}</small> ${balanceHtml(tab)}</div>`}`;
+}
 
 function qrHtml(qr: Qr) {
   if ('image' in qr) return html`<img class="qr" src="${qr.image}" alt="" />`;

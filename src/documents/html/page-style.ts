@@ -287,6 +287,17 @@ const BASE_STYLE = html`<style>
   .total + * {
     margin-top: 4pt;
   }
+  .tab {
+    margin-top: 4pt;
+    padding-top: 5pt;
+    border-top: 0.75pt solid var(--rule);
+  }
+  /* The caption wraps, and does not widen the totals. */
+  .tab small {
+    width: 0;
+    min-width: 100%;
+    padding: 0 6pt;
+  }
   .notes {
     margin-top: 14pt;
   }

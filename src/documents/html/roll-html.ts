@@ -1,7 +1,7 @@
 import { smallPrint } from '@/documents/text/message';
 import type { BillView, LineView } from '@/documents/views/types';
 import {
-  balanceHtml,
+  duesHtml,
   footerHtml,
   logoHtml,
   noticesHtml,
@@ -21,7 +21,7 @@ const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
 
 /** The bill in one column, for a receipt printer. */
 export function rollHtml(view: BillView, copyLabel: string | null) {
-  const { seller, buyer, facts, balance, payment, notes, signatory } = view;
+  const { seller, buyer, facts, payment, notes, signatory } = view;
   return html`${noticesHtml(view)}
     <header>
       ${logoHtml(view.logo)}
@@ -37,7 +37,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
       ${buyer.details.map(mutedLine)}
     </section>
     <section>${view.lines.map(lineHtml)}</section>
-    <section>${totalsHtml(view.summary, view.total, balance && balanceHtml(balance))}</section>
+    <section>${totalsHtml(view.summary, view.total, duesHtml(view))}</section>
     ${
       facts.length > 0 &&
       html`<section>${smallPrint(view).map((fact) => html`<small>${fact}</small>`)}</section>`

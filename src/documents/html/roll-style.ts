@@ -80,6 +80,7 @@ export const rollStyle = (paper: Paper): Markup =>
       margin-left: auto;
     }
     .totals td,
+    .tab small,
     .due {
       padding: 0.05em 0;
     }

@@ -1,7 +1,9 @@
-import type { BillView, LineView } from '@/documents/views/types';
+import type { Balance, BillView, LineView } from '@/documents/views/types';
 import { message, rowText } from './message';
 
 const lineText = ({ name, quantityAndRate, gross }: LineView) => `${name}, ${quantityAndRate} = ${gross}`;
+
+const balanceLines = ({ steps, due }: Balance) => [...steps.map(rowText), `*${rowText(due)}*`];
 
 /** The bill as a WhatsApp message. Its bold marks go only round the app's own words, never round a name. */
 export function billText(view: BillView): string {
@@ -16,7 +18,8 @@ export function billText(view: BillView): string {
     ],
     [...lines.map(lineText), rest && rowText(rest)],
     [...view.summary.map(rowText), `*${rowText(view.total)}*`],
-    view.balance ? [...view.balance.steps.map(rowText), `*${rowText(view.balance.due)}*`] : [],
+    view.balance ? balanceLines(view.balance) : [],
+    view.tab ? [view.tab.caption, ...balanceLines(view.tab)] : [],
     [view.payment?.upiLine],
     [view.notes, view.footer],
   );

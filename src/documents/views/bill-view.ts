@@ -6,7 +6,7 @@ import { billWords, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { briefLines, itemTable, lineViews } from './line-view';
 import { buyerView, sellerView, stateWithCode } from './party-view';
-import { balanceView, paymentView } from './payment-view';
+import { balanceView, paymentView, tabView } from './payment-view';
 import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
 import type { BillView, Row } from './types';
 
@@ -44,6 +44,7 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
     balance: isLiveBill(bill) ? balanceView(bill, t) : null,
+    tab: isLiveBill(bill) ? tabView(bill, t) : null,
     amountInWords: t.amountInWords(bill.grandTotal),
     notes: bill.notes || null,
     footer: seller.footer || null,

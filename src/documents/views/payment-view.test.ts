@@ -48,7 +48,7 @@ test.each([
   [
     'settled in every way',
     { paid: 1500, credited: 1600, settled: 60, payLater: true, owed: 40 },
-    ['Amount paid: 15.00', 'Credit notes: 16.00', 'Waived: 0.60', '*Balance due: ₹0.40*'],
+    ['Amount paid: 15.00', 'Credit notes: 16.00', 'Settled for less: 0.60', '*Balance due: ₹0.40*'],
   ],
 ])('a bill that is %s runs from its total to its balance', (_, standing, rows) => {
   expect(billText(viewOf(standing))).toContain(`*Total: ₹32.00*\n\n${rows.join('\n')}`);

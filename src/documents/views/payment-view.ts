@@ -4,7 +4,8 @@ import type { Payee } from '@/domain/business/business';
 import { type PaymentStatus } from '@/domain/money/payments';
 import { upiLink, type UpiAccount } from '@/domain/money/upi';
 import { t as appLanguage, type Translate } from '@/i18n';
-import type { Balance, Payment, Qr } from './types';
+import { formatDay } from '@/i18n/dates';
+import type { Balance, Payment, Qr, Tab } from './types';
 
 /** The blank squares that a scanner needs round a code. */
 const QUIET_ZONE = 4;
@@ -42,10 +43,25 @@ export function paymentView(
 
 /** From the total down to what is left. Null while the bill is unmarked: the app never assumes a payment. */
 export function balanceView(bill: PaymentStatus, t: Translate): Balance | null {
-  const parts = { amountPaid: bill.paid, credited: bill.credited, waived: bill.settled };
-  const steps = (['amountPaid', 'credited', 'waived'] as const)
+  const parts = { amountPaid: bill.paid, credited: bill.credited, settled: bill.settled };
+  const steps = (['amountPaid', 'credited', 'settled'] as const)
     .filter((part) => parts[part] !== 0)
     .map((part) => ({ label: t(`document.${part}`), value: formatAmount(parts[part]) }));
   if (steps.length === 0 && !bill.payLater) return null;
   return { steps, due: { label: t('document.balanceDue'), value: formatMoney(bill.owed) } };
+}
+
+/** Null unless the customer already owed something when the bill went on their tab. */
+export function tabView({ tabBalance, owed }: PaymentStatus, t: Translate): Tab | null {
+  if (!tabBalance) return null;
+  const { date, earlierDue, totalDue } = tabBalance;
+  const owedThen = totalDue - earlierDue;
+  return {
+    caption: t(owed === owedThen ? 'document.tabOn' : 'document.tabAsItStood', { day: formatDay(date, t) }),
+    steps: [
+      { label: t('document.earlierDue'), value: formatAmount(earlierDue) },
+      { label: t('document.thisBill'), value: formatAmount(owedThen) },
+    ],
+    due: { label: t('document.totalDue'), value: formatMoney(totalDue) },
+  };
 }

@@ -50,7 +50,13 @@ export interface Balance {
   due: Row;
 }
 
-/** A bill as ready-to-print text. Whatever draws it decides and computes nothing. */
+/** The customer's whole account when the bill went on it. Its `steps` add up to what was `due`. */
+export interface Tab extends Balance {
+  /** Names the day on which the figures stood. */
+  caption: string;
+}
+
+/** A bill as ready-to-print text. The preview, the page and the message only lay it out. */
 export interface BillView {
   language: string;
   /** Without an extension. */
@@ -80,6 +86,7 @@ export interface BillView {
   wide: { items: Table; taxes: Table | null; summary: Row[] };
   total: Row;
   balance: Balance | null;
+  tab: Tab | null;
   amountInWords: string;
   notes: string | null;
   footer: string | null;

@@ -58,7 +58,6 @@ type BillError =
 type PaymentError =
   | 'paymentNotPositive'
   | 'paymentTooLarge'
-  | 'cashShort'
   | 'customerKnown'
   | 'dueNeedsCustomer'
   | 'refundUndecided'

@@ -1,19 +1,31 @@
 import { z } from 'zod';
 import { RUPEE } from '@/domain/base/amounts';
-import { optionalField, refuse, requiredField } from '@/domain/base/fields';
+import { dayField, lineField, optionalField, refuse, requiredField } from '@/domain/base/fields';
 import { parseAmount } from '@/domain/base/typed-numbers';
-import { checkPayment } from './payments';
+import { ENTRY_METHODS } from './entry';
+import { checkPayment, METHODS } from './payments';
 
 const parsePayment = (text: string) => checkPayment(/^\s*[-−]/.test(text) ? 0 : parseAmount(text));
 const optionalPayment = optionalField<number | undefined>(parsePayment, undefined);
 
-export const receiptForm = z.object({ amount: requiredField(parsePayment), waiveRest: z.boolean() });
+const dayAndNote = { date: dayField, note: lineField(60) };
 
-export const tenderForm = z
-  .object({ cash: optionalPayment, upi: optionalPayment })
-  .superRefine((tender, context) => {
-    if (tender.cash === undefined && tender.upi === undefined) refuse(context, 'cash', 'paymentNotPositive');
-  });
+export const moneyForm = z.object({ amount: requiredField(parsePayment), ...dayAndNote });
+
+/** A refund's amount is typed without its sign. */
+export const entryForm = moneyForm.extend({ method: z.enum(ENTRY_METHODS) });
+
+export const tenderAmounts = z.object({
+  cash: optionalPayment,
+  upi: optionalPayment,
+  card: optionalPayment,
+  bank: optionalPayment,
+  cheque: optionalPayment,
+});
+
+export const tenderForm = tenderAmounts.extend(dayAndNote).superRefine((tender, context) => {
+  if (METHODS.every((method) => tender[method] === undefined)) refuse(context, 'cash', 'paymentNotPositive');
+});
 
 const NOTES = [10, 50, 100, 200, 500].map((rupees) => rupees * RUPEE);
 

@@ -8,6 +8,8 @@ export type Method = (typeof METHODS)[number];
 /** The methods that every shop takes, and so is always offered. */
 export const EVERYDAY_METHODS = ['cash', 'upi'] as const satisfies Method[];
 
+export const isEveryday = (method: Method): boolean => EVERYDAY_METHODS.some((each) => each === method);
+
 /** What is taken on a bill at one go. Whatever it leaves becomes a due, so nothing at all is Pay later. */
 export type Tender = Partial<Record<Method, number>>;
 
@@ -75,4 +77,16 @@ export function checkPayment(paise: number): number {
 export function checkWithin(paise: number, most: number, field: string): void {
   if (paise > most)
     throw new AppError('paymentTooLarge', { field, params: { most: formatMoneyShort(Math.max(0, most)) } });
+}
+
+/** Refuses the first part that takes the tender above what is owed. Gives what the tender leaves. */
+export function checkTender(tender: Tender, owed: number): number {
+  let rest = owed;
+  for (const method of METHODS) {
+    const amount = tender[method];
+    if (amount === undefined) continue;
+    checkWithin(checkPayment(amount), rest, method);
+    rest -= amount;
+  }
+  return rest;
 }

@@ -11,7 +11,7 @@ import { formatDay } from '@/i18n/dates';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ListRow } from '@/ui/controls/list';
-import { Banner, Message, Pending } from '@/ui/controls/status';
+import { Badge, Banner, Message, Pending } from '@/ui/controls/status';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -55,7 +55,7 @@ function Page({ page }: { page: CustomerPage }) {
           )
         }
         renderItem={({ item }) => (
-          <EntryRow entry={item} stacked={stacked} onPress={() => actions.openEntry(item)} />
+          <AccountListRow row={item} stacked={stacked} onPress={() => actions.openRow(item)} />
         )}
       />
     </Screen>
@@ -70,6 +70,7 @@ function Summary({
   actions: CustomerActions;
 }) {
   const { balance, dueSince, phone } = customer;
+  const { recorded } = actions;
   const heading =
     balance > 0 ? 'customers.owes' : balance < 0 ? 'customers.hasAdvance' : 'customers.nothingDue';
   const unmarkedTotal = formatMoneyShort(sumOf(unmarked, (bill) => bill.owed));
@@ -86,6 +87,18 @@ function Summary({
           {phone ? <Text variant="small">{formatPhone(phone)}</Text> : null}
         </Row>
       </Stack>
+      {recorded && (
+        <Banner
+          tone="neutral"
+          text={`${entryWords(recorded)}: ${formatMoneyShort(Math.abs(recorded.amount))}`}
+        >
+          <Button
+            kind="outlined"
+            label={t('entry.sendReceipt')}
+            onPress={() => actions.sendReceipt(recorded.id)}
+          />
+        </Banner>
+      )}
       {unmarked.length > 0 && (
         <Banner
           tone="neutral"
@@ -109,25 +122,31 @@ function Summary({
   );
 }
 
-function EntryRow({ entry, stacked, onPress }: { entry: AccountRow; stacked: boolean; onPress(): void }) {
+function AccountListRow({ row, stacked, onPress }: { row: AccountRow; stacked: boolean; onPress(): void }) {
+  const { amount, balance, voided } = row;
   return (
     <ListRow
-      title={entryWords(entry)}
-      detail={joinWithDots(formatDay(entry.date), entry.items)}
-      disabled={entry.voided}
+      title={entryWords(row)}
+      detail={joinWithDots(formatDay(row.date), row.items)}
       onPress={onPress}
       stacked={stacked}
       right={
-        <>
-          <Text variant="strong" color={entry.amount < 0 ? 'primary' : 'ink'}>
-            {formatMoneyShort(entry.amount)}
-          </Text>
-          <Text variant="small">
-            {entry.balance < 0
-              ? balanceWords(entry.balance)
-              : t('customers.running', { amount: formatMoneyShort(entry.balance) })}
-          </Text>
-        </>
+        voided ? (
+          <Badge tone="bad" label={t('entry.voided')} />
+        ) : row.what === 'settlement' && amount === 0 ? (
+          <Badge tone="neutral" label={t('customers.lapsed')} />
+        ) : (
+          <>
+            <Text variant="strong" color={amount < 0 ? 'primary' : 'ink'}>
+              {formatMoneyShort(amount)}
+            </Text>
+            <Text variant="small">
+              {balance < 0
+                ? balanceWords(balance)
+                : t('customers.running', { amount: formatMoneyShort(balance) })}
+            </Text>
+          </>
+        )
       }
     />
   );

@@ -32,7 +32,7 @@ export function StatementSheet({
     const billedIn = (month: Period) => statementOf(0, account, month).charged > 0;
     return !billedIn(thisMonth) && billedIn(lastMonth) ? lastMonth : thisMonth;
   });
-  // A statement cannot vouch for days that have not come.
+  // A period that is still running ends today, so that the statement names no day in the future.
   const upToToday = { from: period.from, to: period.to > today && period.from <= today ? today : period.to };
   const view = statementView(statementOf(customer.opening, account, upToToday), customer, business, payee);
   const sendText = useAction(() => textToWhatsApp(statementText(view), customer.phone));

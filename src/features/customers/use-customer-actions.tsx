@@ -1,19 +1,20 @@
+import { useState } from 'react';
 import { getPayee } from '@/data/business/businesses';
-import { voidEntries } from '@/data/money/correct-entry';
 import { reminderText } from '@/documents/text/reminder-text';
-import { entryWords } from '@/documents/views/statement-view';
-import { formatMoneyShort } from '@/domain/base/format';
 import type { AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
-import { ReceiptSheet, type Purpose } from '@/features/payments';
-import { UnmarkedSheet } from '@/features/payments';
+import {
+  openEntry,
+  recordOnAccount,
+  showReceipt,
+  UnmarkedSheet,
+  type AccountAction,
+} from '@/features/payments';
 import { openBill } from '@/features/shared/navigation';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
-import { useWrite } from '@/state/use-write';
-import { confirm } from '@/ui/overlays/dialog';
 import { showMenu } from '@/ui/overlays/menu';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
@@ -28,37 +29,28 @@ export function useCustomerActions(page: CustomerPage) {
   const { customer, unmarked } = page;
   const business = useBusiness();
   const database = useDatabase();
-  const write = useWrite();
+  const [recordedId, setRecordedId] = useState<string | null>(null);
   const detailsMenu = useDetailsMenu(customer);
 
-  /** A forgotten tap must lose no money, so unmarked bills come first. Null if the owner backs out. */
+  /** The balance leaves out unmarked bills, so the owner is asked about them first. Null if they back out. */
   async function afterMarking(): Promise<CustomerPage | null> {
     if (unmarked.length === 0) return page;
     const done = await present<true>((onDone) => <UnmarkedSheet bills={unmarked} onDone={onDone} />);
     return done && database.read((db) => readCustomerPage(db, customer.id));
   }
 
-  const record = (purpose: Purpose, latest: Customer = customer) =>
-    present((onDone) => <ReceiptSheet purpose={purpose} customer={latest} onDone={onDone} />);
-
-  async function openEntry(entry: AccountRow) {
-    if (!entry.method) return openBill(entry.id, 'push');
-    const question = {
-      title: t('customers.reverseTitle'),
-      body: t('customers.reverseBody', {
-        entry: entryWords(entry),
-        amount: formatMoneyShort(Math.abs(entry.amount)),
-      }),
-    };
-    if (await confirm({ ...question, yes: t('customers.reverse'), no: t('common.keepIt'), danger: true })) {
-      await write((tx, { now }) => voidEntries(tx, [entry.id], now));
-    }
+  async function record(action: AccountAction, latest: Customer = customer) {
+    const id = await recordOnAccount(action, latest);
+    if (id && action !== 'settle') setRecordedId(id);
   }
 
   return {
     edit: useAction(() => editCustomer(customer)),
     markBills: useAction(afterMarking),
-    openEntry: useAction(openEntry),
+    openRow: useAction(({ id, method }: AccountRow) => (method ? openEntry(id) : openBill(id, 'push'))),
+    /** The payment or refund that was just recorded here, whose receipt is offered. */
+    recorded: page.account.find(({ id, voided }) => id === recordedId && !voided),
+    sendReceipt: useAction(showReceipt),
     receive: useAction(async () => {
       const latest = await afterMarking();
       if (latest) await record('receive', latest.customer);
@@ -75,7 +67,7 @@ export function useCustomerActions(page: CustomerPage) {
     showMore: useAction(async () =>
       showMenu(customer.name, [
         ...(await detailsMenu()),
-        customer.balance > 0 && { label: t('customers.waive'), run: () => record('waive') },
+        customer.balance > 0 && { label: t('customers.settle'), run: () => record('settle') },
         customer.balance < 0 && { label: t('customers.refund'), run: () => record('refund') },
       ]),
     ),

@@ -13,12 +13,27 @@ import { present, type Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 
-/** Works out the change. True once the owner says that the bill was paid in cash. */
-export async function askForChange(owed: number): Promise<boolean> {
-  return (await present<true>((onDone) => <ChangeSheet owed={owed} onDone={onDone} />)) === true;
+/**
+ * Works out the change, and resolves to the cash that the business keeps: what is `owed`, or less as a part payment.
+ * With `otherWay`, the owner can leave for that instead, and it resolves to its `answer`.
+ */
+export function askForChange<const Other extends string = never>(
+  owed: number,
+  otherWay?: OtherWay<Other>,
+): Promise<number | Other | null> {
+  return present<number | Other>((onDone) => <ChangeSheet owed={owed} otherWay={otherWay} onDone={onDone} />);
 }
 
-function ChangeSheet({ owed, onDone }: { owed: number } & Answers<true>) {
+interface OtherWay<Other> {
+  answer: Other;
+  label: string;
+}
+
+function ChangeSheet<Other>({
+  owed,
+  otherWay,
+  onDone,
+}: { owed: number; otherWay?: OtherWay<Other> } & Answers<number | Other>) {
   const { control, setValue, setError, clearErrors } = useForm({ defaultValues: { given: '' } });
   const typed = useWatch({ control, name: 'given' });
   const given = attempt(() => (typed.trim() ? parseAmount(typed) : owed));
@@ -26,9 +41,10 @@ function ChangeSheet({ owed, onDone }: { owed: number } & Answers<true>) {
 
   function finish() {
     if (given instanceof AppError) return setError('given', { message: given.message });
-    if (change < 0) return setError('given', { message: new AppError('cashShort').message });
-    onDone(true);
+    onDone(Math.min(given, owed));
   }
+
+  const part = { taken: formatMoneyShort(owed + change), rest: formatMoneyShort(-change) };
 
   return (
     <Sheet
@@ -36,7 +52,7 @@ function ChangeSheet({ owed, onDone }: { owed: number } & Answers<true>) {
       onClose={() => onDone(null)}
       footer={
         <>
-          <Button label={t('pay.paidInCash')} onPress={finish} />
+          <Button label={change < 0 ? t('pay.takePart', part) : t('pay.paidInCash')} onPress={finish} />
           <DoubleTapShield />
         </>
       }
@@ -62,6 +78,7 @@ function ChangeSheet({ owed, onDone }: { owed: number } & Answers<true>) {
       {!(given instanceof AppError) && (
         <Figure large label={t(change < 0 ? 'pay.short' : 'pay.giveBack')} paise={Math.abs(change)} />
       )}
+      {otherWay && <Button kind="outlined" label={otherWay.label} onPress={() => onDone(otherWay.answer)} />}
     </Sheet>
   );
 }

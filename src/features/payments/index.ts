@@ -1,7 +1,11 @@
+export { recordOnAccount, type AccountAction } from './account-sheet';
 export { askForChange } from './change-sheet';
+export { EntryRow } from './entry-row';
+export { openEntry } from './entry-sheet';
 export { askIfRefundWentBack, withGiveBack } from './give-back';
 export { PaymentBar } from './payment-bar';
 export { PaymentQr } from './payment-qr';
-export { ReceiptSheet, type Purpose } from './receipt-sheet';
+export { showReceipt } from './receipt-sheet';
+export { askForTender } from './tender-sheet';
 export { UnmarkedSheet } from './unmarked-sheet';
 export { useExactTotalsOffer } from './use-exact-totals-offer';

@@ -1,39 +1,63 @@
 import { StyleSheet } from 'react-native';
-import { isMarked } from '@/domain/money/payments';
+import { listEntriesFor } from '@/data/money/entry-reads';
+import { sumOf } from '@/domain/base/amounts';
+import { formatMoneyShort } from '@/domain/base/format';
+import { latestPayment, unusedMoney } from '@/domain/money/bill-money';
+import type { Entry } from '@/domain/money/entry';
 import { isLiveBill, type Bill } from '@/domain/sales/bill';
+import { isPayable } from '@/domain/sales/kinds';
 import { AccountNote } from '@/features/customers';
 import { paymentStatusWords } from '@/features/shared/payment-status';
 import { t } from '@/i18n';
-import { Button, IconButton } from '@/ui/controls/button';
+import { formatDayShort } from '@/i18n/dates';
+import { useRead } from '@/state/use-read';
+import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
-import { Badge } from '@/ui/controls/status';
+import { Badge, Banner } from '@/ui/controls/status';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { usePayment } from './use-payment';
+import { useAction } from '@/ui/use-action';
+import { openEntry } from './entry-sheet';
+import { usePaymentMenu } from './use-payment-menu';
+import { useTakePayment } from './use-take-payment';
 
-/** How the bill stands, and one tap to mark whatever is unmarked. */
+/** How a document's money stands, the way to its entries, and one tap to mark a bill that is unmarked. */
 export function PaymentBar({ bill }: { bill: Bill }) {
-  const { mark, showMore } = usePayment(bill);
-  if (!isLiveBill(bill)) return null;
-  const standing = paymentStatusWords(bill);
-  const unmarked = bill.owed > 0 && !bill.payLater;
+  const entries = useRead(['entriesFor', bill.id], (db) => listEntriesFor(db, bill.id)).data ?? [];
+  const take = useTakePayment(bill);
+  const [mark, giveBack] = [useAction(take.mark), useAction(take.giveBack)];
+  const showMenu = usePaymentMenu(bill, entries);
+  const live = isLiveBill(bill);
+  const standing = live ? paymentStatusWords(bill) : refundWords(entries);
+  const unmarked = live && bill.owed > 0 && !bill.payLater;
+  // A customer's account shows any such difference, as an advance or a due.
+  const unused = isPayable(bill) && bill.customerId === null ? unusedMoney(bill, entries) : 0;
+  const amount = formatMoneyShort(Math.abs(unused));
+  const [latest] = live ? latestPayment(entries) : [];
   return (
     <>
-      <AccountNote bill={bill} />
-      {standing && (
-        <Touchable onPress={showMore}>
-          <Row wrap style={layout.between}>
-            <Badge {...standing} large />
+      {live && <AccountNote bill={bill} />}
+      {unused > 0 && (
+        <Banner tone="warning" text={t('pay.unused', { amount })}>
+          <Button kind="outlined" label={t('pay.giveUnused', { amount })} onPress={() => giveBack(unused)} />
+        </Banner>
+      )}
+      {unused < 0 && <Banner tone="warning" text={t('pay.overRefunded', { amount })} />}
+      {(standing || (entries.length > 0 && !unmarked)) && (
+        <Row wrap style={layout.between}>
+          {standing && <Badge {...standing} large />}
+          {latest && <PaidOn entry={latest} inFull={bill.owed === 0} />}
+          <Touchable onPress={showMenu}>
             <Row gap="xs">
               <Text variant="label" color="primary">
                 {t('pay.payment')}
               </Text>
               <Icon name="down" color="primary" size={20} />
             </Row>
-          </Row>
-        </Touchable>
+          </Touchable>
+        </Row>
       )}
       {unmarked && (
         <Row wrap style={layout.stretch}>
@@ -46,8 +70,8 @@ export function PaymentBar({ bill }: { bill: Bill }) {
               style={styles.way}
             />
           ))}
-          {!isMarked(bill) && (
-            <IconButton icon="calculator" color="primary" label={t('pay.otherWays')} onPress={showMore} />
+          {!standing && (
+            <Button kind="plain" label={t('pay.otherWays')} onPress={showMenu} style={styles.other} />
           )}
         </Row>
       )}
@@ -55,4 +79,31 @@ export function PaymentBar({ bill }: { bill: Bill }) {
   );
 }
 
-const styles = StyleSheet.create({ way: { flexGrow: 1, minWidth: 76, paddingHorizontal: space.s } });
+/** For a cancelled bill or a credit note, which has nothing to pay. */
+function refundWords(entries: Entry[]): ReturnType<typeof paymentStatusWords> {
+  const refunded = sumOf(entries, ({ amount, voidedAt }) => (amount < 0 && voidedAt === null ? -amount : 0));
+  return refunded > 0
+    ? { label: t('pay.refunded', { amount: formatMoneyShort(refunded) }), tone: 'neutral' }
+    : null;
+}
+
+/** The day in whose money the payment counts. A tap opens the payment, to change it. */
+function PaidOn({ entry, inFull }: { entry: Entry; inFull: boolean }) {
+  const open = useAction(() => openEntry(entry.id, entry.billId ?? undefined));
+  return (
+    <Touchable onPress={open}>
+      <Text variant="small">{t(inFull ? 'pay.paidOn' : 'pay.lastPaid')}</Text>
+      <Row gap="xs">
+        <Text variant="smallLabel" color="primary">
+          {formatDayShort(entry.date)}
+        </Text>
+        <Icon name="edit" color="primary" size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  way: { flexGrow: 1, minWidth: 56, paddingHorizontal: space.s },
+  other: { paddingHorizontal: space.xs },
+});

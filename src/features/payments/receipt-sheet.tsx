@@ -1,102 +1,98 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { receivePayment, refundAdvance, settleForLess } from '@/data/money/receipts';
-import { newId } from '@/device/system/ids';
-import { formatForTyping, formatMoneyShort } from '@/domain/base/format';
-import { isSmallRest, receiptForm } from '@/domain/money/payment-forms';
-import { EVERYDAY_METHODS, type Method } from '@/domain/money/payments';
-import type { Customer } from '@/domain/parties/customer';
+import { getArtwork } from '@/data/business/businesses';
+import { sharePdf } from '@/device/print/pdf';
+import { receiptHtml } from '@/documents/html/receipt-html';
+import { receiptText } from '@/documents/text/receipt-text';
+import { receiptView } from '@/documents/views/receipt-view';
+import type { Row as Figure } from '@/documents/views/types';
+import type { Artwork } from '@/domain/business/business';
+import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
-import { useWrite } from '@/state/use-write';
+import { useBusiness } from '@/state/setup';
+import { useReadOnce } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
-import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
-import { SwitchField } from '@/ui/forms/choice';
-import { TextField } from '@/ui/forms/field';
-import { useSchemaForm, useSubmit } from '@/ui/forms/form';
-import { layout, Row } from '@/ui/layout';
-import type { Answers } from '@/ui/overlays/present';
+import { Pending } from '@/ui/controls/status';
+import { layout, Row, Rule } from '@/ui/layout';
+import { present, type Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { readEntry, type EntryPage } from './read-entry';
 
-export type Purpose = 'receive' | 'refund' | 'waive';
-
-interface Props extends Answers<never> {
-  purpose: Purpose;
-  customer: Customer;
+/** Shows the receipt for a payment or a refund, with the ways to send it. */
+export async function showReceipt(entryId: string): Promise<void> {
+  await present((onDone) => <ReceiptSheet entryId={entryId} onDone={onDone} />);
 }
 
-/** Money taken from a customer, given back to them, or let go. */
-export function ReceiptSheet({ purpose, customer, onDone }: Props) {
-  const write = useWrite();
-  const [id] = useState(newId);
-  const whole = purpose === 'refund' ? -customer.balance : customer.balance;
-  const suggested = purpose === 'waive' ? isSmallRest(whole, whole) : whole > 0;
-  const form = useSchemaForm(receiptForm, {
-    amount: suggested ? formatForTyping(whole) : '',
-    waiveRest: false,
-  });
-  const typed = receiptForm.safeParse(useWatch({ control: form.control })).data;
-  const rest = typed ? customer.balance - typed.amount : null;
-  const mayWaiveRest = purpose === 'receive' && rest !== null && isSmallRest(rest, whole);
-
-  const submit = useSubmit(form, async ({ amount, waiveRest }, method?: Method) => {
-    const entry = { id, partyId: customer.id, amount };
-    await write((tx, moment) => {
-      if (!method) return settleForLess(tx, entry, moment);
-      if (purpose === 'refund') return refundAdvance(tx, { ...entry, method }, moment);
-      return receivePayment(tx, { ...entry, method, settleRest: waiveRest && mayWaiveRest }, moment);
-    });
-    onDone(null);
-  });
-
-  function outcome(): string | undefined {
-    if (purpose === 'waive') return t('customers.waiveWhy');
-    if (purpose === 'refund' || rest === null) return undefined;
-    if (rest === 0 || (mayWaiveRest && typed?.waiveRest)) return t('customers.allSettled');
-    return t(rest > 0 ? 'customers.stillDue' : 'customers.staysAsAdvance', {
-      amount: formatMoneyShort(Math.abs(rest)),
-    });
-  }
+function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>) {
+  const business = useBusiness();
+  const today = useToday();
+  const read = useReadOnce(async (db) => ({
+    page: await readEntry(db, entryId),
+    artwork: await getArtwork(db, business),
+  }));
+  const receipt = read.data && receiptOf(read.data.page);
+  const view = receipt && receiptView(receipt, business, today);
+  const phone = receipt?.customer?.phone ?? receipt?.bill?.customerPhone ?? '';
+  const sendText = useAction(() => view && textToWhatsApp(receiptText(view), phone));
+  const sendPdf = useAction(
+    (artwork: Artwork) =>
+      view && sharePdf({ html: receiptHtml(view, artwork), fileName: view.fileName, title: view.title }),
+  );
+  const artwork = read.data?.artwork;
 
   return (
     <Sheet
-      title={t(`customers.${purpose}`)}
+      title={t('entry.sendReceipt')}
       onClose={() => onDone(null)}
       footer={
-        <>
-          {purpose === 'waive' ? (
-            <Button label={t('customers.waiveIt')} onPress={() => submit()} />
-          ) : (
-            <Row wrap>
-              {EVERYDAY_METHODS.map((method) => (
-                <Button
-                  key={method}
-                  label={t(`pay.${method}`)}
-                  onPress={() => submit(method)}
-                  style={layout.fill}
-                />
-              ))}
-            </Row>
-          )}
-          <DoubleTapShield />
-        </>
+        artwork && (
+          <Row wrap style={layout.stretch}>
+            <Button
+              kind="outlined"
+              label={t('preview.pdf')}
+              onPress={() => sendPdf(artwork)}
+              style={layout.grow}
+            />
+            <Button label={t('customers.asText')} onPress={sendText} style={layout.grow} />
+          </Row>
+        )
       }
     >
-      <TextField
-        control={form.control}
-        name="amount"
-        label={t('customers.amount')}
-        hint={outcome()}
-        keypad="number"
-        placeholder="₹"
-        autoFocus
-      />
-      {mayWaiveRest && (
-        <SwitchField
-          control={form.control}
-          name="waiveRest"
-          label={t('customers.waiveRest', { amount: formatMoneyShort(rest) })}
-        />
+      {view ? (
+        <>
+          <Line label={view.title} value={view.date} />
+          <Line label={view.customer.label} value={view.customer.name} />
+          {view.facts.map((fact) => (
+            <Line key={fact.label} {...fact} />
+          ))}
+          <Rule />
+          <Line {...view.total} large />
+          {view.balance && <Line {...view.balance} />}
+        </>
+      ) : (
+        <Pending {...read} />
       )}
     </Sheet>
+  );
+}
+
+/** A settlement is not money, so it has no receipt. */
+function receiptOf({ entry, bill, customer }: EntryPage) {
+  const { method, purpose } = entry;
+  if (method === 'settlement') return null;
+  return { entry: { ...entry, method }, bill: purpose === 'bill' ? bill : null, customer };
+}
+
+function Line({ label, value, large }: Figure & { large?: boolean }) {
+  return (
+    <Row wrap style={layout.between}>
+      <Text variant={large ? 'strong' : 'body'} color={large ? 'ink' : 'secondary'}>
+        {label}
+      </Text>
+      <Text variant={large ? 'title' : 'label'} style={layout.shrink}>
+        {value}
+      </Text>
+    </Row>
   );
 }

@@ -3,7 +3,7 @@ import { markForgottenBills } from '@/data/money/bill-payments';
 import type { UnmarkedBill } from '@/data/parties/accounts';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
-import type { Mark } from '@/domain/money/payments';
+import { METHODS, type Mark } from '@/domain/money/payments';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useWrite } from '@/state/use-write';
@@ -15,15 +15,15 @@ import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 
-/** A month of a daily tab. The rest are offered the next time. */
+/** More than a month of daily bills. Any beyond these are offered the next time. */
 const AT_ONE_GO = 40;
 
-/** Whatever is given no mark stays unmarked. */
+/** Asks how each of a customer's unmarked bills was paid. One that gets no answer stays unmarked. */
 export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } & Answers<true>) {
   const write = useWrite();
   const bills = all.slice(0, AT_ONE_GO);
   const [marks, setMarks] = useState<Record<string, Mark>>({});
-  const ways = (['later', 'cash', 'upi'] as const).map((value) => ({ value, label: t(`pay.${value}`) }));
+  const ways = (['later', ...METHODS] as const).map((value) => ({ value, label: t(`pay.${value}`) }));
 
   const finish = useAction(async (otherwise?: Mark) => {
     const marked = bills.flatMap(({ id }) => {

@@ -7,7 +7,7 @@ import { useSetup } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { confirm } from '@/ui/overlays/dialog';
 
-/** Call it with a bill that went on a tab. The first that was rounded brings the offer to stop rounding. */
+/** Call it when a bill goes on a tab. The first time that such a bill was rounded, it offers to stop rounding. */
 export function useExactTotalsOffer(): (bill: Pick<Bill, 'businessId' | 'roundOff'>) => Promise<void> {
   const { settings, business } = useSetup();
   const write = useWrite();

@@ -51,6 +51,13 @@ function Contents({ view }: { view: BillView }) {
       <Rule />
       <Figures steps={view.summary} sum={view.total} variant="title" />
       {view.balance && <Figures steps={view.balance.steps} sum={view.balance.due} variant="strong" />}
+      {view.tab && (
+        <>
+          <Rule />
+          <Text variant="smallLabel">{view.tab.caption}</Text>
+          <Figures steps={view.tab.steps} sum={view.tab.due} variant="strong" />
+        </>
+      )}
       {view.notes && <Text>{view.notes}</Text>}
       {view.payment && <PayTo payment={view.payment} size={QR_SIZE} />}
       {view.facts.length > 0 && (

@@ -15,7 +15,7 @@ export function paymentStatusWords(bill: Status): { label: string; tone: Tone } 
     const methods = bill.paidBy.map((method) => t(`pay.${method}`)).join(' + ');
     return { label: methods ? t('pay.paidBy', { methods }) : t('pay.paid'), tone: 'good' };
   }
-  if (bill.settled > 0) return { label: t('pay.waived'), tone: 'neutral' };
+  if (bill.settled > 0) return { label: t('pay.settled'), tone: 'neutral' };
   return bill.credited > 0 ? { label: t('pay.returned'), tone: 'neutral' } : null;
 }
 

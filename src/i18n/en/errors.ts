@@ -60,7 +60,6 @@ export const errors: Record<ErrorCode, string> = {
 
   paymentNotPositive: 'A payment must be more than ₹0.',
   paymentTooLarge: 'This can be at most {{most}}.',
-  cashShort: 'That is less than the bill. Record it as a part payment instead.',
   customerKnown: '{{name}} is already a customer. For someone else, add to the name or give their phone.',
   dueNeedsCustomer: 'A due needs a customer. Add their name first.',
   refundUndecided: 'Say where the money already paid should go.',

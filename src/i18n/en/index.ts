@@ -10,7 +10,7 @@ import { document } from './document';
 import { counter, editor, estimates } from './editor';
 import { errors } from './errors';
 import { sheets } from './importing';
-import { pay } from './payments';
+import { entry, pay, receipt } from './payments';
 import { giveBack, preview, printing, returns } from './preview';
 import { item, products } from './products';
 import { recovery } from './recovery';
@@ -39,6 +39,8 @@ export const words = {
   giveBack,
   item,
   pay,
+  entry,
+  receipt,
   periods,
   preview,
   printing,

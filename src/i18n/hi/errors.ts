@@ -52,7 +52,6 @@ export const errors: Words['errors'] = {
   gstinOtherState: 'यहाँ उसी राज्य का GSTIN लग सकता है। बिल रद्द करके उसकी कॉपी बनाएँ।',
   paymentNotPositive: 'भुगतान ₹0 से ज़्यादा होना चाहिए।',
   paymentTooLarge: 'यह {{most}} तक ही हो सकता है।',
-  cashShort: 'यह बिल से कम है। इसे “थोड़ा भुगतान” में दर्ज करें।',
   customerKnown: '{{name}} पहले से ग्राहक हैं। कोई और हों तो नाम में कुछ जोड़ें या उनका फ़ोन लिखें।',
   dueNeedsCustomer: 'उधार के लिए ग्राहक चाहिए। पहले उनका नाम लिखें।',
   refundUndecided: 'बताएँ कि मिल चुके पैसों का क्या करना है।',

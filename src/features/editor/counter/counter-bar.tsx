@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { hasTakenCard } from '@/data/money/counter-sale';
 import { getBill, latestBill } from '@/data/sales/bills';
 import { AppError } from '@/domain/base/errors';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
@@ -18,6 +19,8 @@ import type { Counter } from './use-counter';
 
 export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError; counter: Counter }) {
   const wide = useWide();
+  const { id } = useBusiness();
+  const takesCards = useRead(['takesCards', id], (db) => hasTakenCard(db, id)).data;
   return (
     <Row wrap>
       <Touchable
@@ -28,8 +31,9 @@ export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError;
       >
         <Total bill={bill} icon="calculator" />
       </Touchable>
-      <Row wrap style={[styles.ways, wide && styles.underBill]}>
+      <Row wrap style={[styles.ways, takesCards && styles.withCard, wide && styles.underBill]}>
         <Button kind="outlined" label={t('pay.later')} onPress={() => sell('later')} style={styles.way} />
+        {takesCards && <Button label={t('pay.card')} onPress={() => sell('card')} style={styles.way} />}
         <Button label={t('pay.upi')} onPress={() => sell('upi')} style={styles.way} />
         <Button label={t('pay.cash')} onPress={() => sell('cash')} style={styles.way} />
       </Row>
@@ -37,7 +41,7 @@ export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError;
   );
 }
 
-/** It names a bill only once that is safely written. */
+/** Opens the latest bill. While one is being saved it says so, and names none. */
 export function LastBill({ saving, onOpen }: { saving: boolean; onOpen(id: string): void }) {
   const { id } = useBusiness();
   const last = useRead(['latestBill', id], (db) => latestBill(db, id)).data;
@@ -53,7 +57,7 @@ export function LastBill({ saving, onOpen }: { saving: boolean; onOpen(id: strin
   );
 }
 
-/** On the empty counter, what the last tap recorded: the owner is still taking the money, and may have slipped. */
+/** Shows the last sale on the empty counter, so that the owner can take the right amount and notice a wrong tap. */
 export function LastSale({ saving }: { saving: boolean }) {
   const { id } = useBusiness();
   const today = useToday();
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   total: { flexGrow: 1, flexShrink: 1 },
   // The buttons keep their places while the total grows, so that a thumb can learn them.
   ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },
+  withCard: { flexBasis: 288, flexGrow: 1 },
   underBill: { flexBasis: 388 },
   way: { flexGrow: 1, paddingHorizontal: space.s },
 });

@@ -1,11 +1,16 @@
 import { useRef, useState } from 'react';
+import type { BillPayment } from '@/data/money/bill-payments';
+import { saveBillWithPayment } from '@/data/money/counter-sale';
 import { keepDraft } from '@/data/sales/drafts';
 import { saveMarkedBill } from '@/data/sales/save-bill';
+import { newId } from '@/device/system/ids';
 import { useWarnBeforeUnload } from '@/device/system/leave-guard';
-import type { Mark } from '@/domain/money/payments';
-import type { Draft } from '@/domain/sales/bill';
+import type { Day } from '@/domain/base/dates';
+import { totalOf } from '@/domain/money/bill-money';
+import { tenderFor, type Mark } from '@/domain/money/payments';
+import type { Bill, Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
-import { askForChange, useExactTotalsOffer } from '@/features/payments';
+import { askForChange, askForTender, useExactTotalsOffer } from '@/features/payments';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useWrite, type WriteWork } from '@/state/use-write';
@@ -16,7 +21,7 @@ import { freshStart, type EditorStart } from '../editor-start';
 import type { DraftActions } from '../use-draft';
 import { showUpiQr } from './upi-sheet';
 
-/** A second tap this soon after a sale is the same tap, and needs no telling off. */
+/** A second tap this soon after a sale is part of a double tap, so the empty bill shows no error. */
 const DOUBLE_TAP_MS = 1000;
 
 interface Editor {
@@ -55,7 +60,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
     }
   }
 
-  /** The customer may turn out to have a GSTIN, so they are asked for before the rest. */
+  /** A due needs a customer. Ask before `complete`, since their GSTIN changes what the bill must hold. */
   async function hasDebtor() {
     const { customerName, lines } = draft.current();
     if (customerName || lines.length === 0) return true;
@@ -64,22 +69,61 @@ export function useCounter({ start, draft, complete, open }: Editor) {
     return buyer !== null;
   }
 
+  /** The draft, checked and priced. Null if the owner must first put something right. */
+  async function finish(): Promise<{ ready: Draft; bill: Bill } | null> {
+    const ready = await complete();
+    return ready && { ready, bill: priceDraft(ready, business, Date.now()) };
+  }
+
+  /** The write is not awaited, since the next bill may be finished before it ends. */
+  function save(ready: Draft, onTab: Bill | null, work: WriteWork) {
+    lastSale.current = Date.now();
+    handOver(ready, work)
+      .then(() => onTab && offerExactTotals(onTab))
+      .catch(showError);
+  }
+
+  async function sellMarked(mark: Mark) {
+    if (mark === 'later' && !(await hasDebtor())) return;
+    const sale = await finish();
+    if (!sale) return;
+    const { ready, bill } = sale;
+    if (mark === 'upi' && !(await showUpiQr(bill))) return;
+    save(ready, mark === 'later' ? bill : null, (tx, moment) =>
+      saveMarkedBill(tx, business.id, ready, mark, moment),
+    );
+  }
+
+  /** Cash with change, a part payment whose rest goes on a tab, or a split between methods. */
+  async function sellCounted() {
+    const sale = await finish();
+    if (!sale) return;
+    const { ready, bill } = sale;
+    const owed = bill.grandTotal;
+    const isPart = ({ tender }: BillPayment) => totalOf(tender) < owed;
+    const accept = async (payment: BillPayment) => !isPart(payment) || hasDebtor();
+
+    async function askForPayment(day: Day): Promise<BillPayment | null> {
+      const cash = await askForChange(owed, { answer: 'tender', label: t('pay.atCounter') });
+      if (cash === null) return null;
+      if (cash === 'tender') return askForTender({ owed, day, accept });
+      const payment = { id: newId(), tender: tenderFor('cash', cash) };
+      return (await accept(payment)) ? payment : null;
+    }
+
+    const payment = await askForPayment(bill.date);
+    if (!payment) return;
+    // A part payment may have named a customer, and so changed the draft.
+    const final = ready.customerName || !isPart(payment) ? ready : await complete();
+    if (!final) return;
+    save(final, isPart(payment) ? bill : null, (tx, moment) =>
+      saveBillWithPayment(tx, business.id, final, payment, moment),
+    );
+  }
+
   const sell = useAction(async (how: Mark | 'change') => {
     if (isBlank(draft.current()) && Date.now() - lastSale.current < DOUBLE_TAP_MS) return;
-    if (how === 'later' && !(await hasDebtor())) return;
-    const ready = await complete();
-    if (!ready) return;
-    const bill = priceDraft(ready, business, Date.now());
-    if (how === 'change' && !(await askForChange(bill.grandTotal))) return;
-    if (how === 'upi' && !(await showUpiQr(bill))) return;
-
-    lastSale.current = Date.now();
-    // Not awaited: the next bill may be finished before this one is written.
-    handOver(ready, (tx, moment) =>
-      saveMarkedBill(tx, business.id, ready, how === 'change' ? 'cash' : how, moment),
-    )
-      .then(() => (how === 'later' ? offerExactTotals(bill) : undefined))
-      .catch(showError);
+    await (how === 'change' ? sellCounted() : sellMarked(how));
   });
 
   async function park() {

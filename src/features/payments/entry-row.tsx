@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import type { NamedEntry } from '@/data/money/entries';
+import { entryWords } from '@/documents/views/statement-view';
+import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
+import { entryKindOf } from '@/domain/money/entry';
+import { useLargeText } from '@/features/shared/use-large-text';
+import { t } from '@/i18n';
+import { formatDay } from '@/i18n/dates';
+import { ListRow } from '@/ui/controls/list';
+import { Badge } from '@/ui/controls/status';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { openEntry } from './entry-sheet';
+
+/** A payment, a refund or a settlement in a list. A tap opens it. */
+export function EntryRow({ entry }: { entry: NamedEntry }) {
+  const stacked = useLargeText();
+  const open = useAction(() => openEntry(entry.id));
+  const voided = entry.voidedAt !== null;
+  return (
+    <ListRow
+      title={entryWords({ what: entryKindOf(entry), method: entry.method, number: entry.billNumber })}
+      detail={joinWithDots(entry.partyName ?? t('common.cashCustomer'), formatDay(entry.date), entry.note)}
+      stacked={stacked}
+      onPress={open}
+      right={
+        <>
+          <Text variant="strong" color={voided ? 'secondary' : 'ink'} style={voided && styles.struck}>
+            {formatMoneyShort(entry.amount)}
+          </Text>
+          {voided && <Badge tone="bad" label={t('entry.voided')} />}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,167 @@
+import { useState } from 'react';
+import { correctEntry, restoreEntry } from '@/data/money/correct-entry';
+import { formatDayFirst } from '@/domain/base/dates';
+import { formatForTyping, formatMoneyShort, joinWithDots } from '@/domain/base/format';
+import { entryKindOf, type EntryMethod } from '@/domain/money/entry';
+import { entryForm } from '@/domain/money/payment-forms';
+import { METHODS } from '@/domain/money/payments';
+import { openBill } from '@/features/shared/navigation';
+import { t } from '@/i18n';
+import { useReadOnce } from '@/state/use-read';
+import { useWrite } from '@/state/use-write';
+import { Button } from '@/ui/controls/button';
+import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
+import { Banner, Pending } from '@/ui/controls/status';
+import { ChoiceField } from '@/ui/forms/choice';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { layout, Row } from '@/ui/layout';
+import { notify } from '@/ui/overlays/notice';
+import { present, type Answers } from '@/ui/overlays/present';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { EarlierVersions } from './earlier-versions';
+import { EntryCustomer } from './entry-customer';
+import { entrySummary } from './entry-summary';
+import { AmountField, NoteField, PaymentDayField } from './money-fields';
+import { readEntry, type EntryPage } from './read-entry';
+import { showReceipt } from './receipt-sheet';
+import { useVoidEntries } from './use-void-entries';
+
+/** Where the owner goes once the sheet has closed. */
+type Next = 'receipt' | { billId: string };
+
+/** Opens a payment, a refund or a settlement, to be put right. `billInView` needs no button to open it. */
+export async function openEntry(id: string, billInView?: string): Promise<void> {
+  const next = await present<Next>((onDone) => (
+    <EntrySheet id={id} billInView={billInView} onDone={onDone} />
+  ));
+  if (next === 'receipt') await showReceipt(id);
+  else if (next) openBill(next.billId, 'push');
+}
+
+function EntrySheet({ id, billInView, onDone }: { id: string; billInView?: string } & Answers<Next>) {
+  const read = useReadOnce((db) => readEntry(db, id));
+  if (!read.data) {
+    return read.error ? (
+      <Sheet title={t('pay.payment')} onClose={() => onDone(null)}>
+        <Pending {...read} />
+      </Sheet>
+    ) : null;
+  }
+  const Contents = read.data.entry.voidedAt === null ? LiveEntry : VoidedEntry;
+  return <Contents page={read.data} billInView={billInView} onDone={onDone} />;
+}
+
+interface Props extends Answers<Next> {
+  page: EntryPage;
+  billInView?: string;
+}
+
+function LiveEntry({ page, billInView, onDone }: Props) {
+  const { entry } = page;
+  const [write, voidEntries] = [useWrite(), useVoidEntries()];
+  const kind = entryKindOf(entry);
+  const [customer, setCustomer] = useState(page.customer);
+  const partyId = customer?.id ?? null;
+  const form = useSchemaForm(entryForm, {
+    amount: formatForTyping(Math.abs(entry.amount)),
+    date: formatDayFirst(entry.date),
+    method: entry.method,
+    note: entry.note,
+  });
+  const { control } = form;
+  const dirty = form.formState.isDirty || partyId !== entry.partyId;
+
+  const save = useSubmit(form, async (typed, next?: Next) => {
+    const details = { ...typed, amount: typed.amount * Math.sign(entry.amount), partyId };
+    if (dirty) await write((tx, { now }) => correctEntry(tx, entry.id, details, now));
+    onDone(next ?? null);
+  });
+
+  const neverHappened = useAction(async () => {
+    if (!(await voidEntries([entry]))) return;
+    onDone(null);
+    notify(t('entry.nowVoided', { amount: formatMoneyShort(Math.abs(entry.amount)) }));
+  });
+
+  return (
+    <FormSheet
+      title={t(`account.what.${kind}`)}
+      dirty={dirty}
+      onClose={() => onDone(null)}
+      onSubmit={() => save()}
+      submitLabel={t('common.save')}
+      secondary={
+        <Row style={[layout.grow, layout.stretch]}>
+          <Button kind="danger" label={t('entry.void')} onPress={neverHappened} style={layout.grow} />
+          <DoubleTapShield />
+        </Row>
+      }
+    >
+      <AmountField control={control} name="amount" />
+      <PaymentDayField control={control} name="date" />
+      {kind !== 'settlement' && (
+        <ChoiceField
+          control={control}
+          name="method"
+          label={t('receipt.method')}
+          options={METHODS.map((value) => ({ value: value as EntryMethod, label: t(`pay.${value}`) }))}
+        />
+      )}
+      <EntryCustomer page={page} value={customer} onChange={setCustomer} />
+      <NoteField control={control} name="note" />
+      <Row wrap style={layout.stretch}>
+        {kind !== 'settlement' && (
+          <Button
+            kind="tinted"
+            label={t('entry.sendReceipt')}
+            onPress={() => save('receipt')}
+            style={layout.grow}
+          />
+        )}
+        <BillButton page={page} billInView={billInView} onDone={(next) => next && save(next)} />
+      </Row>
+      <EarlierVersions versions={page.versions} />
+    </FormSheet>
+  );
+}
+
+function VoidedEntry({ page, billInView, onDone }: Props) {
+  const { entry } = page;
+  const write = useWrite();
+  const { label, detail } = entrySummary({ ...entry, voidedAt: null });
+  const restore = useAction(async () => {
+    await write((tx, { now }) => restoreEntry(tx, entry.id, now));
+    onDone(null);
+  });
+  return (
+    <Sheet
+      title={label}
+      onClose={() => onDone(null)}
+      footer={
+        <>
+          <Button label={t('entry.restore')} onPress={restore} />
+          <DoubleTapShield />
+        </>
+      }
+    >
+      <Text color="secondary">{joinWithDots(entry.partyName ?? t('common.cashCustomer'), detail)}</Text>
+      <Banner tone="bad" text={t('entry.voidedWhy')} />
+      <BillButton page={page} billInView={billInView} onDone={onDone} />
+      <EarlierVersions versions={page.versions} />
+    </Sheet>
+  );
+}
+
+function BillButton({ page: { entry, bill }, billInView, onDone }: Props) {
+  if (!bill || entry.purpose !== 'bill' || bill.id === billInView) return null;
+  return (
+    <Button
+      kind="tinted"
+      label={t('returns.openBill', { number: bill.number })}
+      onPress={() => onDone({ billId: bill.id })}
+      style={layout.grow}
+    />
+  );
+}

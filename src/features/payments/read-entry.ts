@@ -1,0 +1,18 @@
+import type { Db } from '@/data/db/database';
+import { getEntry } from '@/data/money/entries';
+import { listEarlierVersions } from '@/data/money/entry-reads';
+import { getCustomer } from '@/data/parties/customers';
+import { getBill } from '@/data/sales/bills';
+
+export type EntryPage = Awaited<ReturnType<typeof readEntry>>;
+
+export async function readEntry(db: Db, id: string) {
+  const entry = await getEntry(db, id);
+  return {
+    entry,
+    /** The bill that it was noted on, even if it has since gone to another customer's account. */
+    bill: entry.billId ? await getBill(db, entry.billId) : null,
+    customer: entry.partyId ? await getCustomer(db, entry.partyId) : null,
+    versions: await listEarlierVersions(db, id),
+  };
+}
