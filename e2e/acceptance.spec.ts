@@ -74,7 +74,7 @@ test('check 6: inclusive mode', async () => {
   await app.start();
   await app.tap('New bill');
   await app.addNewItem({ name: 'Cable', price: '118', gst: '18%' });
-  await app.tap('GST, notes');
+  await app.tap('Date and more');
   await app.toggle('Prices include GST');
   await app.tap('Done');
   await app.sees('Total with ₹18.00 GST');

@@ -123,7 +123,7 @@ test('the screens and sheets pass axe', async ({ page }) => {
   await app.start(GST_SHOP, TEA);
   await check('New bill', 'Add Masala Tea');
   await check('New item');
-  for (const sheet of ['Customer', 'Discount', 'GST, notes', 'Add item']) await check('Close', sheet);
+  for (const sheet of ['Customer', 'Discount', 'Date and more', 'Add item']) await check('Close', sheet);
   await check('Done', 'Save');
   await check('More');
   await check('Close', 'Back');

@@ -34,7 +34,7 @@ test('a return makes a credit note that names its bill, and refunds', async ({ p
   await app.sees('At most 2 is left to return.');
   await app.tap('Return one less Charger', 'Return one less Charger');
   await app.choose('Lower the price');
-  await app.sees('₹0');
+  await expect(app.field('Amount off Charger')).toHaveValue('590');
   await app.choose('Items came back');
   await app.sees('To give back', '₹590');
   await expectAccessible(page);

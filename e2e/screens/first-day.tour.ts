@@ -38,7 +38,7 @@ test('a first day', async ({ app, page, shot, picture }) => {
   await shot('07-new-item');
   await app.tap('Close', 'Add item');
   await shot('08-search');
-  await app.tap('Done', 'GST, notes');
+  await app.tap('Done', 'Date and more');
   await shot('09-details');
   await app.tap('Close', 'Customer');
   await shot('10-customer');

@@ -83,7 +83,7 @@ test('a line is changed, a bill is backdated, and a draft is deleted', async ({ 
   await app.tap('Done');
   await app.sees('The discount is more than the bill.');
   await app.type({ 'Discount in ₹': '10' });
-  await app.tap('Done', 'GST, notes');
+  await app.tap('Done', 'Date and more');
   await app.toggle('Customer in another state');
   await app.tap('Goa', 'Day before', 'Done', 'Save');
   await app.sees('This changes Jan 2027');

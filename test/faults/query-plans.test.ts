@@ -11,7 +11,7 @@ import {
 } from '@/data/parties/customers';
 import { findByBarcode, listProducts, listTiles } from '@/data/products/products';
 import { readReport, salesOn } from '@/data/reports/reports';
-import { listBills } from '@/data/sales/bill-list';
+import { listBills, totalOfBills } from '@/data/sales/bill-list';
 import {
   getEditLock,
   latestBill,
@@ -126,7 +126,10 @@ const SCREENS = {
     const period = { from: today, to: today };
     await readReport(db, businessId, period);
     await listTakings(db, { businessId, period, method: 'cash' }, null);
-    await twoPages(db, { period, line: { hsn: '0902', gstBp: 500 } });
+    await listTakings(db, { businessId, period }, null);
+    const behindTax = { period, line: { hsn: '0902', gstBp: 500 }, figure: 'lineTax' };
+    await twoPages(db, behindTax);
+    await totalOfBills(db, { businessId, ...behindTax });
   },
 };
 

@@ -81,7 +81,7 @@ test('check 6: inclusive mode', async () => {
   await launchShop();
   await tap('New bill');
   await addNewItem('Cable', '118', '18%');
-  await tap('GST, notes');
+  await tap('Date and more');
   await press('switch', 'Prices include GST');
   await tap('Done');
   await sees('Total with ₹18.00 GST');

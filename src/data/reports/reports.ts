@@ -1,7 +1,7 @@
 // Sums of the figures stored on bills, less those on credit notes.
 import { and, between, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { takingsIn } from '@/data/money/takings';
+import { hasTakings, takingsIn } from '@/data/money/takings';
 import { counted, netSum, netTaxColumns, soldItem } from '@/data/sales/bill-sql';
 import { ofKinds } from '@/data/sales/kind-sql';
 import { billLines, bills, customers } from '@/data/schema';
@@ -103,6 +103,7 @@ export async function readReport(db: Db, businessId: string, period: Period) {
     due: total('due'),
     unmarked: total('unmarked'),
     ...(await takingsIn(db, businessId, period)),
+    hasTakings: await hasTakings(db, { businessId, period }),
     products: await bestSellers(db, businessId, period),
     customers: await topCustomers(db, businessId, period),
     taxes: await taxByCode(db, businessId, period),

@@ -14,11 +14,11 @@ import type { Day, Period } from '@/domain/base/dates';
 import type { Kind } from '@/domain/sales/kinds';
 import { shownName } from './bill-search';
 import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
-import { isPayable, ofKinds } from './kind-sql';
+import { isPayable, ofKinds, signed } from './kind-sql';
 
 const { serial, id, kind, status, number, date, issuedAt, grandTotal } = bills;
 const { paid, paidBy, settled, credited, owed, payLater } = bills;
-/** Whether an estimate has a bill that stands, which may have replaced the first one that was made of it. */
+/** Whether an estimate has a bill that is not cancelled: the one made from it, or that one's replacement. */
 const billed = sql`iif(not ${ofKinds((rules) => rules.becomesBill)}, 0, exists (
   with recursive made as (
     select id, status from bills as child where child.parentId = bills.id
@@ -43,7 +43,11 @@ const rowColumns = {
   payLater,
 };
 
-export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & { billed: boolean };
+export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & {
+  billed: boolean;
+  /** What it adds to the filter's `figure`. Null without one. */
+  share: number | null;
+};
 export type BillCursor = { date: Day; serial: number };
 
 // SQLite uses a partial index only where the query repeats its condition, with the same literals.
@@ -66,9 +70,13 @@ export type BillStatus = keyof typeof STATUS_CONDITIONS;
 /** What a line of the bill must have. */
 export interface LineFilter {
   product?: string;
+  unit?: string;
   hsn?: string;
   gstBp?: number | null;
 }
+
+/** What a report adds up: whole bills, what is owed on them, or the amount or the GST of their matching lines. */
+export type BillFigure = 'sales' | 'owed' | 'lineAmount' | 'lineTax';
 
 export interface BillFilter {
   businessId: string;
@@ -77,35 +85,64 @@ export interface BillFilter {
   status?: BillStatus;
   customerId?: string;
   line?: LineFilter;
+  figure?: BillFigure;
 }
 
-const given = (values: object) =>
-  Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
+/** Which parts a filter has. Filters of one shape share a prepared statement. */
+interface Shape {
+  given: string[];
+  words: number;
+  status?: BillStatus;
+  figure?: BillFigure;
+}
 
-const page = preparedByShape((db, shape: { given: string[]; words: number; status?: BillStatus }) => {
+function bind(filter: BillFilter, after: BillCursor | null) {
+  const { businessId, customerId, period, line, status, figure } = filter;
+  const words = searchWords(filter.query ?? '');
+  const values = { businessId, customerId, ...period, ...line, ...after };
+  const given = Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
+  return { shape: { given, words: words.length, status, figure }, values: { ...values, ...words } };
+}
+
+function sqlFor(shape: Shape) {
   const when = (name: string, condition: SQL) => (shape.given.includes(name) ? condition : undefined);
   const onLine = and(
     when('product', eq(soldItem, param('product'))),
+    when('unit', eq(billLines.unit, param('unit'))),
     when('hsn', eq(billLines.hsn, param('hsn'))),
     when('gstBp', sql`${billLines.gstBp} is ${param('gstBp')}`),
   );
-  return db
-    .select({ ...rowColumns, billed })
-    .from(bills)
-    .where(
-      and(
-        eq(bills.businessId, param('businessId')),
-        when('serial', sql`(${date}, ${serial}) < (${param('date')}, ${param('serial')})`),
-        containsAll(
-          bills.search,
-          Array.from({ length: shape.words }, (_, index) => param(String(index))),
-        ),
-        when('from', between(date, param('from'), param('to'))),
-        shape.status && STATUS_CONDITIONS[shape.status],
-        when('customerId', eq(bills.customerId, param('customerId'))),
-        onLine && sql`exists (select 1 from ${billLines} where ${eq(billLines.billId, id)} and ${onLine})`,
+  const lines = sql`${billLines} where ${and(eq(billLines.billId, id), onLine)}`;
+  const tax = sql`${billLines.cgst} + ${billLines.sgst} + ${billLines.igst}`;
+  const shares: Record<BillFigure, SQL> = {
+    sales: signed('sales', grandTotal),
+    owed: sql`${owed}`,
+    lineAmount: signed('sales', sql`select sum(${billLines.taxable} + ${tax}) from ${lines}`),
+    lineTax: signed('sales', sql`select sum(${tax}) from ${lines}`),
+  };
+  return {
+    share: sql<number | null>`${shape.figure ? shares[shape.figure] : sql`null`}`,
+    matches: and(
+      eq(bills.businessId, param('businessId')),
+      when('serial', sql`(${date}, ${serial}) < (${param('date')}, ${param('serial')})`),
+      containsAll(
+        bills.search,
+        Array.from({ length: shape.words }, (_, index) => param(String(index))),
       ),
-    )
+      when('from', between(date, param('from'), param('to'))),
+      shape.status && STATUS_CONDITIONS[shape.status],
+      when('customerId', eq(bills.customerId, param('customerId'))),
+      onLine && sql`exists (select 1 from ${lines})`,
+    ),
+  };
+}
+
+const page = preparedByShape((db, shape: Shape) => {
+  const { share, matches } = sqlFor(shape);
+  return db
+    .select({ ...rowColumns, billed, share })
+    .from(bills)
+    .where(matches)
     .orderBy(desc(date), desc(serial))
     .limit(ONE_PAGE);
 });
@@ -116,17 +153,20 @@ export async function listBills(
   filter: BillFilter,
   after: BillCursor | null,
 ): Promise<Page<BillRow, BillCursor>> {
-  const words = searchWords(filter.query ?? '');
-  const values = {
-    businessId: filter.businessId,
-    customerId: filter.customerId,
-    ...filter.period,
-    ...filter.line,
-    ...after,
-  };
-  const rows = await page(db, { given: given(values), words: words.length, status: filter.status }).all({
-    ...values,
-    ...words,
-  });
-  return pageOf(rows, (last) => ({ date: last.date, serial: last.serial }));
+  const { shape, values } = bind(filter, after);
+  return pageOf(await page(db, shape).all(values), (last) => ({ date: last.date, serial: last.serial }));
+}
+
+const sum = preparedByShape((db, shape: Shape) => {
+  const { share, matches } = sqlFor(shape);
+  return db
+    .select({ total: sql<number>`total(${share})` })
+    .from(bills)
+    .where(matches);
+});
+
+/** The sum of the shares on every page of the list. */
+export async function totalOfBills(db: Db, filter: BillFilter & { figure: BillFigure }): Promise<number> {
+  const { shape, values } = bind(filter, null);
+  return (await sum(db, shape).get(values))?.total ?? 0;
 }

@@ -1,6 +1,7 @@
 import { sumOf } from '@/domain/base/amounts';
 import { addDays, monthOf, partsOf, type Day, type Period } from '@/domain/base/dates';
 import { monthsFrom } from '@/domain/base/periods';
+import { EVERYDAY_METHODS, METHODS, type Method } from '@/domain/money/payments';
 
 export interface DaySales {
   date: Day;
@@ -45,4 +46,10 @@ export function barsOf(days: DaySales[], period: Period, today: Day): Bar[] {
     from = addDays(whole.to, 1);
   }
   return bars;
+}
+
+/** Cash and UPI always have a figure in a report. Another method has one once it is not zero. */
+export function reportedMethods(takings: Record<Method, number>): Method[] {
+  const everyday: readonly Method[] = EVERYDAY_METHODS;
+  return METHODS.filter((method) => everyday.includes(method) || takings[method] !== 0);
 }

@@ -4,14 +4,8 @@ import { totalOf } from '@/domain/gst/tax';
 import { aBill, aLine, anyBill } from '@test/support/bills';
 import { fieldErrors } from '@test/support/refusal';
 import { noonOn } from '@test/support/shop';
-import {
-  creditedSoFar,
-  isWhollyCredited,
-  NO_CREDIT,
-  priceReturn,
-  remainderOf,
-  returnForm,
-} from './credit-note';
+import { creditedSoFar, isWhollyCredited, NO_CREDIT, priceReturn, remainderOf } from './credit-note';
+import { returnForm } from './return-form';
 
 /** Makes one note after another, each from what is left. */
 function returnInParts(bill, steps, now = noonOn('2027-01-07')) {
@@ -150,7 +144,7 @@ test('no more than remains can be returned', () => {
   expect(() => returnInParts(threeAtTen, [one, () => ({ paise: 2001 })])).toThrow(
     'returnTooLarge {"most":"₹20"}',
   );
-  const typed = (text) => ({ byAmount: false, lines: [{ typed: text }], notes: '' });
+  const typed = (text) => ({ byAmount: false, lines: [{ typed: text }], notes: '', date: '06-01-2027' });
   expect(fieldErrors(returnForm(threeAtTen, []), typed('4'))).toEqual({
     'lines.0.typed': 'returnTooLarge',
   });
@@ -160,7 +154,7 @@ test('no more than remains can be returned', () => {
 });
 
 test('rupees in the quantity box are refused, and not taken as a price cut', () => {
-  const typed = { byAmount: false, lines: [{ typed: '₹20' }], notes: '' };
+  const typed = { byAmount: false, lines: [{ typed: '₹20' }], notes: '', date: '06-01-2027' };
   const kilo = aBill({ lines: [aLine({ unit: 'kg', ratePaise: 10_000, gstBp: 0 })] });
   expect(fieldErrors(returnForm(kilo, []), typed)).toEqual({ 'lines.0.typed': 'quantityInvalid' });
 });

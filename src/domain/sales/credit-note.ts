@@ -1,14 +1,9 @@
-import { z } from 'zod';
 import { ONE_UNIT, roundToRupee, scale, sumOf } from '@/domain/base/amounts';
 import { checkBookDay, dayInIndia, financialYearOf, formatDayFirst, type Day } from '@/domain/base/dates';
-import { AppError, attempt } from '@/domain/base/errors';
-import { linesField, refuse } from '@/domain/base/fields';
+import { AppError } from '@/domain/base/errors';
 import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
-import { MAX_LENGTH } from '@/domain/base/limits';
-import { parseAmount } from '@/domain/base/typed-numbers';
 import { addTax, lessTax, taxOf, totalOf, type TaxParts } from '@/domain/gst/tax';
 import { unpaid } from '@/domain/money/payments';
-import { parseMeasure } from '@/domain/products/measure';
 import { taxTotals } from '@/domain/totals';
 import { isLiveBill, type Bill, type BillLine } from './bill';
 
@@ -30,7 +25,7 @@ export interface Return {
   date?: Day;
 }
 
-/** What the line comes to after discounts, on the same footing as its rate. */
+/** What the line comes to after discounts. It includes GST only if the line's rate does. */
 const valueOf = (line: BillLine) => (line.inclusive ? totalOf(line) : line.taxable);
 
 const isNothing = ({ qtyMilli, paise }: Credit) => qtyMilli === 0 && paise === 0;
@@ -55,8 +50,8 @@ function shareOf(line: BillLine, taken: number, whole: number): TaxParts {
 }
 
 /**
- * All that is credited of the line. A note takes the growth in this, and never rounds a share of its own,
- * so a line that is returned in parts nets to exactly zero.
+ * All that `credits` take off the line together. Each note is worth the difference between this with it and
+ * without it. Rounding therefore never adds up, and a line that is returned in parts nets to exactly zero.
  */
 function creditedPart(line: BillLine, credits: Credit[]): TaxParts {
   if (!credits[0]) return addTax([]);
@@ -86,7 +81,7 @@ export function remainderOf(line: BillLine, soFar: Credit[] = []): Credit {
   };
 }
 
-function checkCredit({ qtyMilli, paise }: Credit, left: Credit): void {
+export function checkCredit({ qtyMilli, paise }: Credit, left: Credit): void {
   if (
     ![qtyMilli, paise].every((figure) => Number.isSafeInteger(figure) && figure >= 0) ||
     (qtyMilli && paise)
@@ -100,7 +95,7 @@ function checkCredit({ qtyMilli, paise }: Credit, left: Credit): void {
 
 type Rounded = Pick<Bill, 'grandTotal' | 'roundOff'>;
 
-/** Before rounding: notes that reach a rounded total can still leave some paise, and their tax, on the bill. */
+/** Compares totals before rounding, since notes that equal a rounded total can still leave some paise to return. */
 export function isWhollyCredited(bill: Rounded, notes: Rounded[]): boolean {
   const exact = ({ grandTotal, roundOff }: Rounded) => grandTotal - roundOff;
   return exact(bill) > 0 && sumOf(notes, exact) === exact(bill);
@@ -112,8 +107,8 @@ export function isTooLateForTax(sale: Day, today: Day): boolean {
 }
 
 /**
- * How a credit is printed. A quantity stands at its full price, and whatever came off that, on the bill
- * or on an earlier note, is its discount. Where quantity × rate would miss the figure, it is a "worth".
+ * How a credit is printed. A quantity is shown at its full price, less any discount from the bill or an earlier
+ * note. Where quantity × rate is not that price, the line is printed as an amount, like "₹20 worth".
  */
 function printedAs(line: BillLine, { qtyMilli, paise }: Credit, parts: TaxParts, late: boolean) {
   const total = totalOf(parts);
@@ -185,36 +180,9 @@ export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: num
   };
 }
 
-function parseCredit(text: string, byAmount: boolean, line: BillLine): Credit {
-  if (/^[\s0.]*$/.test(text)) return NO_CREDIT;
-  if (byAmount) return { qtyMilli: 0, paise: parseAmount(text) };
-  const { qtyMilli, worthPaise } = parseMeasure(text, { ...line, extraGstBp: 0 });
-  // Rupees here could be goods of that worth, which no whole number of grams comes to, or a price cut.
-  if (worthPaise !== null) throw new AppError('quantityInvalid');
-  return { qtyMilli, paise: 0 };
+/** The parts of a credit: off what the bill still owes, off what was settled for less, and money already paid. */
+export function splitCredit(credit: number, { owed, settled }: Pick<Bill, 'owed' | 'settled'>) {
+  const offDue = Math.min(credit, owed);
+  const offSettled = Math.min(credit - offDue, settled);
+  return { offDue, offSettled, overpaid: credit - offDue - offSettled };
 }
-
-/** A box for each line of the bill, which holds a quantity or, `byAmount`, rupees. */
-export function returnForm(bill: Bill, soFar: Credited) {
-  return z
-    .object({
-      byAmount: z.boolean(),
-      lines: z.array(z.object({ typed: z.string() })),
-      notes: linesField(MAX_LENGTH.notes),
-    })
-    .transform(({ byAmount, lines, notes }, context) => {
-      const credits = bill.lines.map((line, position) => {
-        const credit = attempt(() => {
-          const typed = parseCredit(lines[position]?.typed ?? '', byAmount, line);
-          checkCredit(typed, remainderOf(line, soFar[position]));
-          return typed;
-        });
-        if (!(credit instanceof AppError)) return credit;
-        refuse(context, `lines.${position}.typed`, credit.code, credit.params);
-        return NO_CREDIT;
-      });
-      return { credits, notes };
-    });
-}
-
-export type ReturnForm = z.input<ReturnType<typeof returnForm>>;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BillRow } from '@/data/sales/bill-list';
-import { addDays, type Day } from '@/domain/base/dates';
+import { addDays, dayInIndia, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import { rulesOf } from '@/domain/sales/kinds';
 import { openBill } from '@/features/shared/navigation';
@@ -47,10 +47,14 @@ function dayHeading(day: Day, today: Day): string {
 
 const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { stacked: boolean }) {
   const cancelled = bill.status === 'cancelled';
+  const total = rulesOf(bill).sales < 0 ? 0 - bill.grandTotal : bill.grandTotal;
+  const amount = bill.share ?? total;
+  // A back-dated bill was saved on another day, so the time of saving says nothing about the sale.
+  const time = dayInIndia(bill.issuedAt) === bill.date ? `, ${formatTime(bill.issuedAt)}` : '';
   return (
     <ListRow
       title={bill.customerName || t('common.cashCustomer')}
-      detail={joinWithDots(bill.number, `${formatDayShort(bill.date)}, ${formatTime(bill.issuedAt)}`)}
+      detail={joinWithDots(bill.number, formatDayShort(bill.date) + time)}
       onPress={() => openBill(bill.id)}
       stacked={stacked}
       right={
@@ -60,8 +64,11 @@ const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { 
             color={cancelled ? 'secondary' : 'ink'}
             style={cancelled && styles.struck}
           >
-            {formatMoneyShort(rulesOf(bill).sales < 0 ? 0 - bill.grandTotal : bill.grandTotal)}
+            {formatMoneyShort(amount)}
           </Text>
+          {amount !== total && (
+            <Text variant="small">{t('bills.shareOf', { total: formatMoneyShort(total) })}</Text>
+          )}
           {cancelled ? (
             <Badge tone="bad" label={t('document.stamp.cancelled')} />
           ) : bill.kind !== 'bill' ? (

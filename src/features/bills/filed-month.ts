@@ -1,29 +1,36 @@
-import { dayInIndia, partsOf } from '@/domain/base/dates';
-import { mayBeFiled } from '@/domain/gst/tax';
+// Warnings before a change to a month whose GST return may have been filed.
+import { dayInIndia, partsOf, type Day } from '@/domain/base/dates';
+import { filedMonthsMoved, isInFiledMonth } from '@/domain/reports/filed-months';
 import type { Bill } from '@/domain/sales/bill';
-import { isPayable, rulesOf } from '@/domain/sales/kinds';
+import { isPayable } from '@/domain/sales/kinds';
 import { openReturn } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { monthName } from '@/i18n/dates';
 import { ask } from '@/ui/overlays/dialog';
 
-/**
- * Says so before a change to a month whose GST return may have been filed. False if the owner backs out,
- * or takes the credit note that is offered where one would do.
- */
-export async function acceptsFiledMonth(bill: Bill, { noteWouldDo = false } = {}): Promise<boolean> {
-  if (!rulesOf(bill).filedAs || !mayBeFiled(bill.seller.scheme, bill.date, dayInIndia(Date.now())))
-    return true;
-  const { year, month } = partsOf(bill.date);
-  const answer = await ask({
-    title: t('bills.filedTitle', { month: `${monthName(month)} ${year}` }),
+function warn(days: Day[], { offersNote = false } = {}) {
+  const months = days.map(partsOf).map(({ year, month }) => `${monthName(month)} ${year}`);
+  return ask({
+    title: t('bills.filedTitle', { month: months.join(', ') }),
     body: t('bills.filedBody'),
     choices: [
-      ...(noteWouldDo && isPayable(bill) ? [{ answer: 'note', label: t('returns.instead') } as const] : []),
+      ...(offersNote ? [{ answer: 'note', label: t('returns.instead') } as const] : []),
       { answer: 'yes', label: t('bills.goOn') },
       { answer: 'no', label: t('common.back') },
     ],
   });
+}
+
+/** False if the owner backs out, or chooses the credit note that `noteWouldDo` offers. */
+export async function acceptsFiledMonth(bill: Bill, { noteWouldDo = false } = {}): Promise<boolean> {
+  if (!isInFiledMonth(bill, dayInIndia(Date.now()))) return true;
+  const answer = await warn([bill.date], { offersNote: noteWouldDo && isPayable(bill) });
   if (answer === 'note') openReturn(bill.id);
   return answer === 'yes';
+}
+
+/** For a bill that is edited or replaced, and so may have another date. False if the owner backs out. */
+export async function acceptsMovedMonth(before: Bill, after: Bill): Promise<boolean> {
+  const days = filedMonthsMoved(before, after, dayInIndia(Date.now()));
+  return days.length === 0 || (await warn(days)) === 'yes';
 }

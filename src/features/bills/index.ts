@@ -1,5 +1,5 @@
 export { BillList } from './bill-list';
 export { askForCodes } from './codes-sheet';
 export { draftWords } from './draft-words';
-export { acceptsFiledMonth } from './filed-month';
+export { acceptsFiledMonth, acceptsMovedMonth } from './filed-month';
 export { useCorrection } from './use-correction';

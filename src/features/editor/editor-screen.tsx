@@ -6,6 +6,7 @@ import { AppError, attempt } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { isPayable, type Kind } from '@/domain/sales/kinds';
+import { acceptsMovedMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
@@ -51,11 +52,12 @@ function Editor({ first }: { first: EditorStart }) {
   const business = useBusiness();
   const [start, setStart] = useState(first);
   const { revising, replacing } = start;
+  const corrected = revising ?? replacing;
   const [draft, actions, details] = useDraft(first.draft);
   const lineActions = useLineActions(actions);
   const autosave = useDraftAutosave(start, draft, actions);
-  const complete = useCompletion(actions, revising !== null);
-  // Only the figures are shown, and the time does not move them.
+  const complete = useCompletion(actions, corrected !== null);
+  // Only the totals are shown here, and they do not depend on the time.
   const bill = attempt(() => priceDraft(draft, business, 0));
 
   // Undo must not put a line on the next bill, or on one that has been saved.
@@ -68,12 +70,13 @@ function Editor({ first }: { first: EditorStart }) {
 
   const counter = useCounter({ start, draft: actions, complete, open });
   // A bill that is being put right has its payment already.
-  const atCounter = useSetup().settings.counterMode && isPayable(draft) && !revising && !replacing;
+  const atCounter = useSetup().settings.counterMode && isPayable(draft) && !corrected;
 
   const save = useAction(async () => {
     const ready = await complete();
     if (!ready) return;
-    const saved = await withGiveBack((revising ?? replacing)?.number ?? null, (how) =>
+    if (corrected && !(await acceptsMovedMonth(corrected, priceDraft(ready, business, Date.now())))) return;
+    const saved = await withGiveBack(corrected?.number ?? null, (how) =>
       autosave.finish((tx, moment) =>
         revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),
       ),
@@ -134,7 +137,7 @@ function Editor({ first }: { first: EditorStart }) {
           </>
         }
       >
-        <DetailChips draft={details} actions={actions} revising={revising !== null} />
+        <DetailChips draft={details} actions={actions} revising={revising} />
       </Workspace>
     </Screen>
   );

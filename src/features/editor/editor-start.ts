@@ -1,6 +1,6 @@
 import type { Db } from '@/data/db/database';
 import { found } from '@/data/db/statements';
-import { findBill, getEditLock } from '@/data/sales/bills';
+import { findBill, getEditLock, type SavedBill } from '@/data/sales/bills';
 import { findDraft, listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { newId } from '@/device/system/ids';
 import type { Business } from '@/domain/business/business';
@@ -12,7 +12,7 @@ export interface EditorStart {
   /** The draft as the owner last parked it, which Discard returns to. */
   parked: Draft | null;
   /** The saved bill that is being edited. */
-  revising: Bill | null;
+  revising: SavedBill | null;
   /** The saved bill that saving this one cancels. */
   replacing: Bill | null;
 }

@@ -1,14 +1,24 @@
 import { router } from 'expo-router';
-import type { BillFilter } from '@/data/sales/bill-list';
+import type { BillFigure, BillFilter } from '@/data/sales/bill-list';
 import type { Period } from '@/domain/base/dates';
 import type { Method } from '@/domain/money/payments';
 
-/** What a figure in a report is made of: some bills, or the payments by one method. */
-export interface ReportDrilldown extends Pick<BillFilter, 'status' | 'customerId' | 'line'> {
+interface Titled {
   title: string;
   period: Period;
+}
+
+export interface BillsDrilldown extends Titled, Pick<BillFilter, 'status' | 'customerId' | 'line'> {
+  figure: BillFigure;
+}
+
+export interface MoneyDrilldown extends Titled {
+  figure: 'money';
   method?: Method;
 }
+
+/** The list behind a figure in a report. */
+export type ReportDrilldown = BillsDrilldown | MoneyDrilldown;
 
 // Kept here and not in the address, where a browser's history would hold customers' names.
 let opened: ReportDrilldown | null = null;
@@ -16,6 +26,6 @@ let opened: ReportDrilldown | null = null;
 export const lastOpened = (): ReportDrilldown | null => opened;
 
 export function openDrilldown(drilldown: ReportDrilldown): void {
-  opened = { status: 'sales', ...drilldown };
+  opened = drilldown;
   router.navigate('/drilldown');
 }

@@ -28,7 +28,7 @@ export function ReportsScreen() {
   const wide = useWide();
   const [period, setPeriod] = useState(() => NAMED_PERIODS.today(today));
   const report = useRead(['report', business.id, period], (db) => readReport(db, business.id, period));
-  // The figures of the period before must not stand under this one's name.
+  // While a new period is being read, the last one's figures are still in `report.data`.
   const shown = report.data && samePeriod(report.data.period, period) ? report.data : null;
   // A seller who has left the regular scheme still files for the months before.
   const filesGstr1 = chargesGst(business) || shown?.taxes.some(({ gstBp }) => gstBp !== null) === true;
@@ -50,8 +50,7 @@ export function ReportsScreen() {
 }
 
 function Sections({ report, wide }: { report: Report; wide: boolean }) {
-  if (report.days.length === 0 && report.cash === 0 && report.upi === 0)
-    return <Message text={t('reports.empty')} />;
+  if (report.days.length === 0 && !report.hasTakings) return <Message text={t('reports.empty')} />;
   return (
     <Stack style={wide && [layout.row, layout.top]}>
       <Stack style={wide && styles.pane}>

@@ -52,7 +52,13 @@ export function SalesChart({ report }: { report: Report }) {
       </Stack>
       <Fold label={t('reports.everyBar')} style={layout.gutter}>
         {bars.map(({ period, net }) => (
-          <FigureRow key={period.from} title={nameOf(period)} value={formatMoneyShort(net)} period={period} />
+          <FigureRow
+            key={period.from}
+            title={nameOf(period)}
+            value={formatMoneyShort(net)}
+            period={period}
+            figure="sales"
+          />
         ))}
       </Fold>
     </>

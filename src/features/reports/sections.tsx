@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Report } from '@/data/reports/reports';
 import { quantityWithUnit } from '@/documents/views/line-view';
+import { sumOf } from '@/domain/base/amounts';
 import {
   joinWithDots,
   formatMoney,
@@ -11,16 +13,18 @@ import {
 import type { Business } from '@/domain/business/business';
 import { stateTaxName } from '@/domain/gst/states';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst/tax';
-import { EVERYDAY_METHODS } from '@/domain/money/payments';
+import { METHODS } from '@/domain/money/payments';
+import { reportedMethods } from '@/domain/reports/report';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
+import { Icon } from '@/ui/controls/icon';
 import { ListRow, SectionHeading } from '@/ui/controls/list';
 import { Touchable } from '@/ui/controls/touchable';
 import { Fold } from '@/ui/forms/fold';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
-import { openDrilldown, type ReportDrilldown } from './drilldown';
+import { openDrilldown, type BillsDrilldown, type ReportDrilldown } from './drilldown';
 
 type Props = { report: Report };
 
@@ -28,41 +32,64 @@ export function Figures({ report }: Props) {
   const { period, bills, returned } = report;
   return (
     <Stack gap="s" style={styles.figures}>
-      <Touchable
-        onPress={() => openDrilldown({ title: t('reports.sales'), period })}
-        style={[styles.card, styles.sales]}
-      >
+      <Card drilldown={{ title: t('reports.sales'), period, figure: 'sales' }} style={styles.sales}>
         <Text variant="small">{joinWithDots(t('reports.sales'), t('reports.bills', { count: bills }))}</Text>
         <Text variant="total">{formatMoneyShort(report.net)}</Text>
         {returned > 0 && (
           <Text variant="small">{t('reports.afterReturns', { amount: formatMoneyShort(returned) })}</Text>
         )}
-      </Touchable>
+      </Card>
+      <Card drilldown={{ title: t('reports.moneyIn'), period, figure: 'money' }} style={styles.money}>
+        <Text variant="small">{t('reports.moneyIn')}</Text>
+        <Text variant="title">{formatMoneyShort(sumOf(METHODS, (method) => report[method]))}</Text>
+        <Text variant="small">{t('reports.moneyInHint')}</Text>
+      </Card>
       <Row wrap style={layout.stretch}>
-        {EVERYDAY_METHODS.map((method) => (
-          <Card
+        {reportedMethods(report).map((method) => (
+          <SmallCard
             key={method}
             paise={report[method]}
-            drilldown={{ title: t(`pay.${method}`), period, method }}
+            drilldown={{ title: t(`pay.${method}`), period, figure: 'money', method }}
           />
         ))}
-        <Card paise={report.due} drilldown={{ title: t('reports.credit'), period, status: 'due' }} />
-        <Card
+      </Row>
+      <Row wrap style={layout.stretch}>
+        <SmallCard
+          paise={report.due}
+          drilldown={{ title: t('reports.credit'), period, figure: 'owed', status: 'due' }}
+        />
+        <SmallCard
           paise={report.unmarked}
-          drilldown={{ title: t('reports.unmarked'), period, status: 'unmarked' }}
+          drilldown={{ title: t('reports.unmarked'), period, figure: 'owed', status: 'unmarked' }}
         />
       </Row>
-      <Text variant="small">{t('reports.moneyInHint')}</Text>
     </Stack>
   );
 }
 
-function Card({ paise, drilldown }: { paise: number; drilldown: ReportDrilldown }) {
+function Card({
+  drilldown,
+  style,
+  children,
+}: {
+  drilldown: ReportDrilldown;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}) {
   return (
-    <Touchable onPress={() => openDrilldown(drilldown)} style={[styles.card, styles.part]}>
+    <Touchable onPress={() => openDrilldown(drilldown)} style={[styles.card, style]}>
+      <Stack style={[layout.grow, layout.shrink]}>{children}</Stack>
+      <Icon name="right" color="secondary" size={20} />
+    </Touchable>
+  );
+}
+
+function SmallCard({ paise, drilldown }: { paise: number; drilldown: ReportDrilldown }) {
+  return (
+    <Card drilldown={drilldown} style={styles.part}>
       <Text variant="small">{drilldown.title}</Text>
       <Text variant="title">{formatMoneyShort(paise)}</Text>
-    </Touchable>
+    </Card>
   );
 }
 
@@ -70,7 +97,7 @@ export function FigureRow({
   detail,
   value,
   ...drilldown
-}: ReportDrilldown & { detail?: string; value: string }) {
+}: BillsDrilldown & { detail?: string; value: string }) {
   return (
     <ListRow
       title={drilldown.title}
@@ -92,7 +119,8 @@ export function Rankings({ report: { period, products, customers } }: Props) {
           detail={qtyMilli > 0 ? quantityWithUnit({ qtyMilli, unit }, t) : undefined}
           value={formatMoneyShort(amount)}
           period={period}
-          line={{ product: key }}
+          figure="lineAmount"
+          line={{ product: key, unit }}
         />
       ))}
       {customers.length > 0 && <SectionHeading>{t('reports.customers')}</SectionHeading>}
@@ -103,6 +131,7 @@ export function Rankings({ report: { period, products, customers } }: Props) {
           detail={formatPhone(phone)}
           value={formatMoneyShort(amount)}
           period={period}
+          figure="sales"
           customerId={id}
         />
       ))}
@@ -120,7 +149,11 @@ function taxFigures({ taxable, ...tax }: TaxParts, { stateCode }: Business) {
     tax.cgst !== 0 && t('reports.halves', { stateTax, amount: formatMoney(tax.cgst) }),
     tax.igst !== 0 && `${t('document.head.IGST')} ${formatMoney(tax.igst)}`,
   ];
-  return { detail: detail.filter(Boolean).join('\n'), value: formatMoney(taxOf(tax)) };
+  return {
+    detail: detail.filter(Boolean).join('\n'),
+    value: formatMoney(taxOf(tax)),
+    figure: 'lineTax' as const,
+  };
 }
 
 export function Taxes({ report: { period, taxes } }: Props) {
@@ -159,7 +192,15 @@ export function Taxes({ report: { period, taxes } }: Props) {
 
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: space.l },
-  card: { paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.control },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.m,
+    paddingRight: space.xs,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+  },
+  money: { backgroundColor: colors.ground },
   sales: { backgroundColor: colors.tint },
   part: { flexGrow: 1, minWidth: '48.5%', backgroundColor: colors.ground },
 });

@@ -1,12 +1,10 @@
 import { useController, type Control } from 'react-hook-form';
 import { quantityWithUnit } from '@/documents/views/line-view';
-import { ONE_UNIT } from '@/domain/base/amounts';
-import { AppError, attempt } from '@/domain/base/errors';
-import { joinWithDots, formatMoneyShort, formatQuantity } from '@/domain/base/format';
-import { parseQuantity } from '@/domain/base/typed-numbers';
+import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import { taxOf } from '@/domain/gst/tax';
 import type { BillLine } from '@/domain/sales/bill';
-import type { Credit, ReturnForm } from '@/domain/sales/credit-note';
+import type { Credit } from '@/domain/sales/credit-note';
+import { stepQuantity, type ReturnForm } from '@/domain/sales/return-form';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/field';
@@ -22,12 +20,8 @@ interface Props {
 export function ReturnLine({ control, position, line, left, byAmount }: Props) {
   const name = `lines.${position}.typed` as const;
   const { field } = useController({ control, name });
-
-  function step(units: number) {
-    const typed = attempt(() => parseQuantity(field.value));
-    const qtyMilli = Math.min((typed instanceof AppError ? 0 : typed) + units * ONE_UNIT, left.qtyMilli);
-    field.onChange(qtyMilli > 0 ? formatQuantity(qtyMilli) : '');
-  }
+  const step = (direction: 1 | -1) =>
+    field.onChange(stepQuantity(field.value, direction, line, left.qtyMilli));
 
   if ((byAmount ? left.paise : left.qtyMilli) === 0) return null;
   const most = byAmount ? formatMoneyShort(left.paise) : quantityWithUnit({ ...line, ...left }, t);

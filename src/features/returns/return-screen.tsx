@@ -1,19 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { Db } from '@/data/db/database';
+import { getCustomer } from '@/data/parties/customers';
 import { getReturnable, saveCreditNote } from '@/data/sales/credit-notes';
 import { newId } from '@/device/system/ids';
+import { formatDayFirst, parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
-import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
-import type { Bill } from '@/domain/sales/bill';
-import {
-  isTooLateForTax,
-  NO_CREDIT,
-  priceReturn,
-  remainderOf,
-  returnForm,
-  type Credited,
-} from '@/domain/sales/credit-note';
+import { formatQuantity } from '@/domain/base/format';
+import { isTooLateForTax, NO_CREDIT, priceReturn, remainderOf } from '@/domain/sales/credit-note';
+import { amountForQuantity, isBlankCredit, returnForm } from '@/domain/sales/return-form';
+import { acceptsFiledMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { openBill } from '@/features/shared/navigation';
 import { useFormGuard } from '@/features/shared/use-form-guard';
@@ -24,16 +21,24 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Banner, Pending } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
+import { DayField } from '@/ui/forms/day-field';
 import { TextField } from '@/ui/forms/field';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
-import { layout, Row, Stack } from '@/ui/layout';
+import { confirm } from '@/ui/overlays/dialog';
 import { FormScreen, Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { CreditTotal } from './credit-total';
 import { ReturnLine } from './return-line';
+
+async function readSale(db: Db, billId: string) {
+  const { bill, soFar } = await getReturnable(db, billId);
+  const balance = bill.customerId ? (await getCustomer(db, bill.customerId)).balance : 0;
+  return { bill, soFar, otherDues: Math.max(0, balance - (bill.payLater ? bill.owed : 0)) };
+}
 
 export function ReturnScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const sale = useReadOnce((db) => getReturnable(db, id));
+  const sale = useReadOnce((db) => readSale(db, id));
   if (sale.data) return <ReturnForm {...sale.data} />;
   return (
     <Screen title={t('returns.items')}>
@@ -42,13 +47,7 @@ export function ReturnScreen() {
   );
 }
 
-/** Where the credit goes, when all of it goes one way. */
-function creditOutcome(credit: number, { owed, payLater, settled }: Bill) {
-  if (payLater && owed > 0 && credit <= owed) return 'offDue';
-  return owed === 0 && settled === 0 ? 'toGiveBack' : 'credit';
-}
-
-function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {
+function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSale>>) {
   const write = useWrite();
   const today = useToday();
   const [{ id, schema, openedAt }] = useState(() => ({
@@ -56,54 +55,64 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {
     schema: returnForm(bill, soFar),
     openedAt: Date.now(),
   }));
-  const blank = bill.lines.map(() => ({ typed: '' }));
-  const form = useSchemaForm(schema, { byAmount: false, lines: blank, notes: '' });
+  const blank = { byAmount: false, lines: bill.lines.map(() => ({ typed: '' })), notes: '' };
+  const form = useSchemaForm(schema, { ...blank, date: formatDayFirst(today) });
   const { control } = form;
   const release = useFormGuard(form.formState.isDirty);
   const typed = useWatch({ control });
   const byAmount = typed.byAmount === true;
-  const given = schema.safeParse(typed).data;
-  const note = given && attempt(() => priceReturn(bill, soFar, { ...given, id }, openedAt));
+  const day = attempt(() => parseDay(typed.date ?? ''));
+  // The total does not depend on the date, so it stays in view while one is half typed.
+  const credits = schema.safeParse({ ...typed, date: formatDayFirst(today) }).data?.credits;
+  const note = credits && attempt(() => priceReturn(bill, soFar, { id, credits, notes: '' }, openedAt));
   const left = bill.lines.map((line, position) => remainderOf(line, soFar[position]));
-  const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
 
-  const fill = (lines: { typed: string }[], amounts: boolean) =>
-    form.reset({ ...form.getValues(), lines, byAmount: amounts }, { keepDefaultValues: true });
-  const everything = left.map(({ qtyMilli }) => ({ typed: formatQuantity(qtyMilli) }));
+  const fill = (texts: string[], amounts: boolean) =>
+    form.reset(
+      { ...form.getValues(), lines: texts.map((text) => ({ typed: text })), byAmount: amounts },
+      { keepDefaultValues: true },
+    );
+  const everything = left.map(({ qtyMilli }) => formatQuantity(qtyMilli));
 
-  // What was typed the other way waits here, so that a look at the other choice loses nothing.
-  const [setAside, putAside] = useState(blank);
-  function switchTo(amounts: boolean) {
+  // A quantity carries over as its amount, and comes back if that amount is left alone.
+  const [quantities, keepQuantities] = useState<string[]>([]);
+  const switchTo = useAction(async (amounts: boolean) => {
     if (amounts === byAmount) return;
-    putAside(form.getValues().lines.map((line) => ({ ...line })));
-    fill(setAside, amounts);
-  }
+    const texts = form.getValues().lines.map((line) => line.typed);
+    const carried = bill.lines.map((line, position) => {
+      const quantity = (amounts ? texts : quantities)[position] ?? '';
+      const amount = amountForQuantity(quantity, line, soFar[position]);
+      return amounts ? amount : amount !== '' && amount === texts[position] ? quantity : '';
+    });
+    const lost = bill.lines.filter(
+      (_, position) => !carried[position] && !isBlankCredit(texts[position] ?? ''),
+    );
+    if (lost.length > 0 && !(await confirmClearing(lost.map(({ name }) => name)))) return;
+    if (amounts) keepQuantities(texts);
+    fill(carried, amounts);
+  });
 
   const submit = useSubmit(form, async (values) => {
+    const given = { ...values, id };
+    if (!(await acceptsFiledMonth(priceReturn(bill, soFar, given, Date.now())))) return;
     const saved = await withGiveBack(bill.number, (how) =>
-      write((tx, moment) => saveCreditNote(tx, bill.id, { ...values, id }, moment, how), { quiet: true }),
+      write((tx, moment) => saveCreditNote(tx, bill.id, given, moment, how), { quiet: true }),
     );
     if (!saved) return;
     release();
     openBill(id, 'dismissTo');
   });
 
+  const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
   return (
     <FormScreen
       title={t('returns.title', { number: bill.number })}
-      footer={
-        <Row wrap>
-          <Stack aria-live="polite" style={layout.grow}>
-            <Text variant="small">{t(`returns.${creditOutcome(credit, bill)}`)}</Text>
-            <Text variant="total">{formatMoneyShort(credit)}</Text>
-          </Stack>
-          <Button label={t('returns.save')} onPress={submit} style={layout.grow} />
-        </Row>
-      }
+      footer={<CreditTotal bill={bill} credit={credit} otherDues={otherDues} onSave={submit} />}
     >
-      {bill.seller.scheme === 'regular' && isTooLateForTax(bill.date, today) && (
-        <Banner tone="warning" text={t('returns.late')} />
-      )}
+      {bill.seller.scheme === 'regular' &&
+        isTooLateForTax(bill.date, day instanceof AppError ? today : day) && (
+          <Banner tone="warning" text={t('returns.late')} />
+        )}
       <Choices
         label={t('returns.what')}
         options={[
@@ -126,7 +135,18 @@ function ReturnForm({ bill, soFar }: { bill: Bill; soFar: Credited }) {
           byAmount={byAmount}
         />
       ))}
+      <DayField control={control} name="date" label={t('returns.date')} />
       <TextField control={control} name="notes" label={t('returns.reason')} keypad="lines" optional />
     </FormScreen>
   );
+}
+
+function confirmClearing(names: string[]): Promise<boolean> {
+  return confirm({
+    title: t('returns.clearTitle', { names: names.join(', ') }),
+    body: t('returns.clearBody'),
+    yes: t('returns.clear'),
+    no: t('common.keepIt'),
+    danger: true,
+  });
 }

@@ -8,6 +8,7 @@ export const bills = {
   drafts: 'Drafts',
   draft: 'Draft',
   unfinished: 'Unfinished',
+  shareOf: 'of {{total}}',
   filedTitle: 'This changes {{month}}',
   filedBody:
     'That month may be in a GST return that is already filed. If it is, tell your accountant about this change.',

@@ -10,6 +10,7 @@ export const bills: Words['bills'] = {
   drafts: 'ड्राफ़्ट',
   draft: 'ड्राफ़्ट',
   unfinished: 'अधूरा',
+  shareOf: '{{total}} में से',
   filedTitle: 'इससे {{month}} का हिसाब बदलेगा',
   filedBody: 'हो सकता है उस महीने का GST रिटर्न भरा जा चुका हो। ऐसा है तो अपने अकाउंटेंट को यह बदलाव बताएँ।',
   goOn: 'आगे बढ़ें',

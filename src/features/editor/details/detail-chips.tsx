@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import type { SavedBill } from '@/data/sales/bills';
+import { partsOf, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort, formatPercent, formatPhone } from '@/domain/base/format';
-import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
 import type { Discount } from '@/domain/totals';
 import { AccountNote } from '@/features/customers';
 import { t } from '@/i18n';
-import { formatDayShort } from '@/i18n/dates';
-import { useBusiness } from '@/state/setup';
+import { formatDay, formatDayShort } from '@/i18n/dates';
+import { useToday } from '@/state/use-today';
 import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout';
 import { present } from '@/ui/overlays/present';
@@ -23,20 +24,19 @@ interface Props {
   /** Without its lines, so that a tap on a tile does not redraw these. */
   draft: DraftDetails;
   actions: DraftActions;
-  /** An edited bill keeps its date. */
-  revising: boolean;
+  /** The saved bill that is being edited. */
+  revising: SavedBill | null;
 }
 
 /** What the simplest bill does not need, each one tap away. */
 export const DetailChips = memo(function DetailChips({ draft, actions, revising }: Props) {
-  const business = useBusiness();
+  const today = useToday();
   const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
     actions.change((await question()) ?? {}),
   );
   const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
   const customer = name && joinWithDots(name, draft.placeOfSupply && t(`states.${draft.placeOfSupply}`));
-  const detailsLabel = t(chargesGst(business) ? 'editor.gstAndNotes' : 'editor.notesAndDate');
-  const backdated = !revising && draft.date !== null && formatDayShort(draft.date);
+  const detailsLabel = t('editor.dateAndMore');
 
   return (
     <Row wrap style={styles.chips}>
@@ -60,7 +60,7 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
       />
       <Chip
         label={detailsLabel}
-        value={backdated || (draft.notes || draft.placeOfSupply ? detailsLabel : '')}
+        value={dayWords(draft.date, today) || (draft.notes || draft.placeOfSupply ? detailsLabel : '')}
         onPress={() =>
           open(() =>
             present<Details>((onDone) => (
@@ -78,6 +78,12 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
     </Row>
   );
 });
+
+/** Blank for today. */
+function dayWords(day: Day | null, today: Day): string {
+  if (day === null || day === today) return '';
+  return partsOf(day).year === partsOf(today).year ? formatDayShort(day) : formatDay(day);
+}
 
 function discountWords(discount: Discount): string {
   if (discount.type === 'none') return '';

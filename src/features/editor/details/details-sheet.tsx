@@ -1,8 +1,10 @@
 import { useWatch } from 'react-hook-form';
+import type { SavedBill } from '@/data/sales/bills';
 import { checkBookDay, formatDayFirst } from '@/domain/base/dates';
 import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
 import { detailsForm } from '@/domain/sales/bill-forms';
+import { checkRevisedDay } from '@/domain/sales/bill-rules';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
@@ -20,7 +22,7 @@ export function DetailsSheet({
   draft,
   revising,
   onDone,
-}: { title: string; draft: Draft; revising: boolean } & Answers<Details>) {
+}: { title: string; draft: Draft; revising: SavedBill | null } & Answers<Details>) {
   const business = useBusiness();
   const today = useToday();
   const { gstInclusive, placeOfSupply, notes } = draft;
@@ -36,8 +38,10 @@ export function DetailsSheet({
   const elsewhere = place !== null && place !== business.stateCode;
 
   const submit = useSubmit(form, ({ isEstimate, ...details }) => {
-    if (!revising) checkBookDay(details.date, today);
-    const date = revising ? draft.date : details.date === today ? null : details.date;
+    if (revising) checkRevisedDay(revising, details.date, today);
+    else checkBookDay(details.date, today);
+    // A new bill for today is left undated, so that a draft that is saved tomorrow is tomorrow's bill.
+    const date = details.date === today && !revising && draft.date !== today ? null : details.date;
     onDone({
       ...details,
       kind: isEstimate ? 'estimate' : 'bill',
@@ -48,6 +52,7 @@ export function DetailsSheet({
 
   return (
     <FormSheet title={title} dirty={form.formState.isDirty} onClose={() => onDone(null)} onSubmit={submit}>
+      <DayField control={control} name="date" label={t('editor.date')} />
       {chargesGst(business) && (
         <SwitchField control={control} name="gstInclusive" label={t('business.pricesInclude')} />
       )}
@@ -64,7 +69,6 @@ export function DetailsSheet({
         <StateField control={control} name="placeOfSupply" label={t('document.placeOfSupply')} />
       )}
       <TextField control={control} name="notes" label={t('editor.notes')} keypad="lines" optional />
-      {!revising && <DayField control={control} name="date" label={t('editor.date')} />}
       {!revising && draft.parentId === null && (
         <SwitchField
           control={control}
