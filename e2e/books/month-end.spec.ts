@@ -148,7 +148,7 @@ test('what the portal would reject is listed and mended before the export', asyn
   await app.tap('Back', /^Today, 1/, 'Send to accountant');
   await app.sees('HSN/SAC code missing · GSTIN looks mistyped');
   await expectAccessible(page);
-  await app.tap(/^TC-0001/);
+  await app.tap('Correct TC-0001');
   await app.type({ 'Customer GSTIN': '29ABCDE1234F1ZW', 'HSN/SAC code of Labour': '9987' });
   await app.tap('Save');
 
@@ -170,7 +170,7 @@ test('the seller’s own mistyped GSTIN is mended before the export', async ({ p
   await app.addNewItem({ name: 'Labour', price: '200', gst: '18%' });
   await app.tap('Save');
   await app.sees('TC-0001');
-  await app.tap('Back', /^Today, 1/, 'Export GSTR-1 JSON', /Your own GSTIN looks mistyped/);
+  await app.tap('Back', /^Today, 1/, 'Export GSTR-1 JSON', 'Correct your GSTIN');
   await app.type({ GSTIN: GST_SHOP.gstin });
   await app.tap('Save');
   const { bytes } = await download(app, 'Export GSTR-1 JSON');

@@ -1,5 +1,5 @@
 // Whose documents go into a return or a register. A return belongs to a GSTIN, across businesses.
-import { and, between, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { isFiled } from '@/data/sales/kind-sql';
 import { bills, sellers } from '@/data/schema';
@@ -7,10 +7,13 @@ import type { Period } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
 import { returnPeriods } from '@/domain/base/periods';
 import { isGstinCorrection, type Filing } from '@/domain/gst/gst-return';
+import { looksMistyped } from '@/domain/gst/gstin';
 
 type SellerVersion = typeof sellers.$inferSelect;
 
-/** By the seller frozen onto each document. */
+export const inReturns = and(isFiled, eq(bills.status, 'final'));
+
+/** Documents of the period that were saved under one of these versions of a business's details. */
 function madeBy(versions: SellerVersion[], period: Period) {
   const ofBusiness = (group: [SellerVersion, ...SellerVersion[]]) =>
     and(
@@ -23,6 +26,9 @@ function madeBy(versions: SellerVersion[], period: Period) {
     );
   return or(...groupsOf(versions, (seller) => seller.businessId).map(ofBusiness)) ?? sql`false`;
 }
+
+const anyBill = async (db: Db, such: SQL | undefined) =>
+  (await db.select({ id: bills.id }).from(bills).where(such).limit(1).get()) !== undefined;
 
 /** Oldest first. A GSTIN that was mistyped, and later put right in the business's details, is given as put right. */
 async function listSellers(db: Db): Promise<SellerVersion[]> {
@@ -38,7 +44,7 @@ async function listSellers(db: Db): Promise<SellerVersion[]> {
   });
 }
 
-/** Nothing from before registration is filed. */
+/** The documents of a return. Those made before the business registered are left out. */
 export async function filedUnder(db: Db, { gstin, period }: Filing) {
   const filers = (await listSellers(db)).filter(
     (seller) => seller.gstin === gstin && seller.scheme === 'regular',
@@ -47,15 +53,14 @@ export async function filedUnder(db: Db, { gstin, period }: Filing) {
 }
 
 /**
- * Whose documents the business's accountant gets: its own, and other businesses' under a GSTIN that it has
- * now or used in the period. One that it held by mistake and never billed under brings in nothing.
+ * Whose documents the business's accountant gets: its own, and those of other businesses with a GSTIN that it has
+ * now or billed under in the period.
  */
 async function sellersIn(db: Db, businessId: string, period: Period): Promise<SellerVersion[]> {
   async function withDocuments(versions: SellerVersion[]) {
     const used = [];
     for (const seller of versions) {
-      const made = and(madeBy([seller], period), isFiled);
-      if (await db.select({ id: bills.id }).from(bills).where(made).limit(1).get()) used.push(seller);
+      if (await anyBill(db, and(madeBy([seller], period), isFiled))) used.push(seller);
     }
     return used;
   }
@@ -72,14 +77,20 @@ export async function inRegisterOf(db: Db, businessId: string, period: Period) {
   return madeBy(await sellersIn(db, businessId, period), period);
 }
 
+/** A mistyped GSTIN is nobody's, so once its bills are cancelled it has no return. */
+async function mustFile(db: Db, seller: SellerVersion, period: Period): Promise<boolean> {
+  if (seller.scheme !== 'regular') return false;
+  return !looksMistyped(seller.gstin) || anyBill(db, and(madeBy([seller], period), inReturns));
+}
+
 /** Each return period around `period` in which there are bills or notes, with the GSTINs that must file for it. */
 export async function listFilings(db: Db, businessId: string, period: Period) {
   const found: { period: Period; gstins: string[] }[] = [];
   for (const part of returnPeriods(period)) {
     const used = await sellersIn(db, businessId, part);
-    const filers = used.filter(({ scheme }) => scheme === 'regular');
-    if (used.length > 0)
-      found.push({ period: part, gstins: [...new Set(filers.map((seller) => seller.gstin))] });
+    const gstins = new Set<string>();
+    for (const seller of used) if (await mustFile(db, seller, part)) gstins.add(seller.gstin);
+    if (used.length > 0) found.push({ period: part, gstins: [...gstins] });
   }
   return found;
 }

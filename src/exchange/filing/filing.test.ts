@@ -1,7 +1,8 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { listFilings } from '@/data/reports/filers';
-import { listProblems, readGstReturn } from '@/data/reports/filings';
+import { readGstReturn } from '@/data/reports/filings';
+import { listProblems } from '@/data/reports/problems';
 import { readReport } from '@/data/reports/reports';
 import { listBills } from '@/data/sales/bill-list';
 import { cancelBill, correctBill } from '@/data/sales/save-bill';
@@ -229,8 +230,10 @@ test('a number that two businesses gave out under one GSTIN is found', async () 
   shop.businessId = await shop.addBusiness({ gstin: '27AAAAA0000A1Z5' });
   await shop.bill(sale);
   await shop.changeBusiness({ gstin: GSTIN, billPrefix: 'B' });
-  const { bills } = await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]));
-  expect(bills).toMatchObject([{ number: 'TC-0001', repeated: true }]);
+  const { documents } = await shop.read((db) =>
+    listProblems(db, shop.businessId, [{ gstin: GSTIN, period: JANUARY }]),
+  );
+  expect(documents).toMatchObject([{ number: 'TC-0001', businessId: shop.businessId, remake: 'repeated' }]);
 });
 
 test('a bill wholly at 0% and its note are only nil supplies', async () => {
@@ -285,12 +288,14 @@ test('what the portal would reject is found', async () => {
   await shop.creditNote(uncoded.id, [{}, { qtyMilli: 1000 }]);
   await shop.bill({ ...NAMED, customerGstin: '22AAAAA0000A1Z5', lines: [line(1, 10, 5, '0902')] });
   await shop.bill({ ...NAMED, customerGstin: GSTIN, lines: [line(1, 10, 5, '0902')] });
-  expect(await shop.read((db) => listProblems(db, [{ gstin: GSTIN, period: JANUARY }]))).toMatchObject({
-    ownGstins: [],
-    bills: [
+  expect(
+    await shop.read((db) => listProblems(db, shop.businessId, [{ gstin: GSTIN, period: JANUARY }])),
+  ).toMatchObject({
+    ownGstin: null,
+    documents: [
       { number: 'TC-0003', lacksHsn: true, mistyped: false },
       { number: 'TC-0004', lacksHsn: false, mistyped: true },
-      { number: 'TC-0005', lacksHsn: false, mistyped: true },
+      { number: 'TC-0005', lacksHsn: false, ownAsBuyer: true },
     ],
   });
 });
@@ -299,8 +304,8 @@ test('the seller’s own mistyped GSTIN is found, and once it is put right its b
   const gstin = '27AAAAA0000A1Z5';
   const shop = await TestShop.open({ gstin });
   await shop.bill();
-  const problems = await shop.read((db) => listProblems(db, [{ gstin, period: JANUARY }]));
-  expect(problems).toEqual({ ownGstins: [gstin], bills: [], none: false });
+  const problems = await shop.read((db) => listProblems(db, shop.businessId, [{ gstin, period: JANUARY }]));
+  expect(problems).toEqual({ ownGstin: gstin, documents: [], none: false });
 
   await shop.changeBusiness({ gstin: GSTIN });
   await shop.bill();

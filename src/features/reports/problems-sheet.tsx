@@ -1,34 +1,60 @@
 import { router } from 'expo-router';
-import { listProblems } from '@/data/reports/filings';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { switchBusiness } from '@/data/business/businesses';
+import { listProblems, type RejectedDocument } from '@/data/reports/problems';
 import { getBill } from '@/data/sales/bills';
 import { joinWithDots } from '@/domain/base/format';
 import type { Filing } from '@/domain/gst/gst-return';
+import { rulesOf } from '@/domain/sales/kinds';
 import { useCorrection } from '@/features/bills';
+import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
+import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
-import { Icon } from '@/ui/controls/icon';
-import { ListRow } from '@/ui/controls/list';
 import { Pending } from '@/ui/controls/status';
-import { layout } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
+import { notify } from '@/ui/overlays/notice';
 import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
+import { colors, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 
 /** The next ones appear as these are mended. */
 const AT_ONE_GO = 50;
-const FAULTS = ['lacksHsn', 'mistyped', 'repeated'] as const;
+const FAULTS = ['lacksHsn', 'mistyped', 'ownAsBuyer'] as const;
+
+function whatToDo(document: RejectedDocument): string {
+  if (!document.remake)
+    return joinWithDots(...FAULTS.map((fault) => document[fault] && t(`reports.${fault}`)));
+  const remedy = rulesOf(document).isReturn ? 'note' : document.credited > 0 ? 'billWithNotes' : 'bill';
+  return `${t(`reports.${document.remake}`)} ${t(`reports.remake.${remedy}`)}`;
+}
 
 export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answers<true>) {
   const database = useDatabase();
+  const write = useWrite();
   const business = useBusiness();
   const correct = useCorrection();
-  const problems = useRead(['problems', filings], (db) => listProblems(db, filings));
+  const problems = useRead(['problems', business.id, filings], (db) =>
+    listProblems(db, business.id, filings),
+  );
   const mend = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
   const mended = problems.data?.none;
+
+  /** A return spans businesses, and a bill's copy is made in the one that is open. */
+  const open = useAction(async (document: RejectedDocument) => {
+    if (document.businessId !== business.id) {
+      await write((tx) => switchBusiness(tx, document.businessId));
+      notify(t('reports.switched', { name: document.business.name }));
+    }
+    onDone(null);
+    openBill(document.remake ? document.id : document.billId);
+  });
 
   function fixOwnGstin() {
     onDone(null);
@@ -51,29 +77,56 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
       <Text color="secondary" style={layout.gutter}>
         {t(mended ? 'reports.allFixed' : 'reports.problemsBody')}
       </Text>
-      {problems.data?.ownGstins.map((gstin) =>
-        gstin === business.gstin ? (
-          <Problem key={gstin} title={gstin} detail={t('reports.ownMistyped')} onFix={fixOwnGstin} />
-        ) : (
-          <Problem key={gstin} title={gstin} detail={t('reports.onEarlierBills')} />
-        ),
+      {problems.data?.ownGstin && (
+        <Problem title={problems.data.ownGstin} detail={t('reports.ownMistyped')}>
+          <Button kind="tinted" label={t('reports.correctOwn')} onPress={fixOwnGstin} />
+        </Problem>
       )}
-      {problems.data?.bills
-        .slice(0, AT_ONE_GO)
-        .map((bill) => (
-          <Problem
-            key={bill.id}
-            title={joinWithDots(bill.number, bill.customerName)}
-            detail={joinWithDots(...FAULTS.map((fault) => bill[fault] && t(`reports.${fault}`)))}
-            onFix={bill.repeated ? undefined : () => mend(bill.billId)}
+      {problems.data?.documents.slice(0, AT_ONE_GO).map((document) => (
+        <Problem
+          key={document.id}
+          title={joinWithDots(
+            document.number,
+            document.customerName,
+            document.businessId !== business.id && document.business.name,
+          )}
+          detail={whatToDo(document)}
+        >
+          {!document.remake && (
+            <Button
+              kind="tinted"
+              label={t('reports.correct', { number: document.billNumber })}
+              onPress={() => mend(document.billId)}
+            />
+          )}
+          <Button
+            kind={document.remake ? 'tinted' : 'plain'}
+            label={t('reports.open', { number: document.remake ? document.number : document.billNumber })}
+            onPress={() => open(document)}
           />
-        )) ?? <Pending {...problems} />}
+        </Problem>
+      )) ?? <Pending {...problems} />}
     </Sheet>
   );
 }
 
-/** Without `onFix`, its detail says what to do. */
-function Problem({ onFix, ...words }: { title: string; detail: string; onFix?(): void }) {
-  const right = onFix && <Icon name="edit" color="primary" />;
-  return <ListRow {...words} right={right} disabled={!onFix} onPress={() => onFix?.()} />;
+function Problem({ title, detail, children }: { title: string; detail: string; children: ReactNode }) {
+  return (
+    <Stack gap="s" style={styles.problem}>
+      <Stack>
+        <Text variant="label">{title}</Text>
+        <Text variant="small">{detail}</Text>
+      </Stack>
+      <Row wrap>{children}</Row>
+    </Stack>
+  );
 }
+
+const styles = StyleSheet.create({
+  problem: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+});

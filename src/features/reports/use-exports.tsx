@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { listFilings } from '@/data/reports/filers';
-import { listProblems, readGstReturn } from '@/data/reports/filings';
+import { readGstReturn } from '@/data/reports/filings';
+import { listProblems } from '@/data/reports/problems';
 import { saveFile } from '@/device/files/files';
 import type { Period } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
@@ -40,7 +41,7 @@ export function useExports(period: Period) {
 
   /** Whatever the portal would reject is put to the owner first. False if they back out. */
   async function mayExport(filings: Filing[]): Promise<boolean> {
-    if ((await database.read((db) => listProblems(db, filings))).none) return true;
+    if ((await database.read((db) => listProblems(db, business.id, filings))).none) return true;
     return (await present<true>((onDone) => <ProblemsSheet filings={filings} onDone={onDone} />)) === true;
   }
 

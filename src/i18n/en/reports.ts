@@ -32,7 +32,8 @@ export const reports = {
   whichReturn: 'Which return?',
   withoutHsn: 'Lines of {{amount}} have no HSN/SAC code, and are left out of the HSN summary.',
   problemsTitle: 'Mend these first',
-  problemsBody: 'The GST portal would reject these. Tap one to put it right. No amount changes.',
+  problemsBody:
+    'The GST portal would reject these. If a buyer has no GSTIN, or one of another state, open the bill, then cancel and duplicate it.',
   readyTitle: 'Ready to export',
   allFixed: 'Everything is in order now.',
   lacksHsn: 'HSN/SAC code missing',
@@ -40,7 +41,16 @@ export const reports = {
   ownMistyped: 'Your own GSTIN looks mistyped',
   export: 'Export',
   exportAnyway: 'Export anyway',
-  onEarlierBills:
-    'Some bills were made under this mistyped GSTIN, as if from another state. Cancel and duplicate them, or tell your accountant.',
-  repeated: 'Another of your businesses gave out this number too. Cancel one of the two and duplicate it.',
+  ownAsBuyer: 'Your own GSTIN is given as the buyer’s',
+  correctOwn: 'Correct your GSTIN',
+  correct: 'Correct {{number}}',
+  open: 'Open {{number}}',
+  switched: 'You are now in {{name}}.',
+  wrongSeller: 'It was made while your own GSTIN was mistyped.',
+  repeated: 'Another of your businesses gave out this number too.',
+  remake: {
+    bill: 'Open it, then tap More, Cancel bill, Cancel and duplicate.',
+    billWithNotes: 'Cancel its credit notes, cancel and duplicate it, then make the notes again.',
+    note: 'Cancel this credit note, and make it again once its bill is right.',
+  },
 };
