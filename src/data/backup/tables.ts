@@ -5,6 +5,7 @@ import migrations from '@/data/db/migrations.json';
 import { transaction } from '@/data/db/transaction';
 import { AppError } from '@/domain/base/errors';
 import { groupsOf } from '@/domain/base/groups';
+import { findFormat1Fault } from './format-1-checks';
 
 export const SCHEMA_VERSION = migrations.length;
 
@@ -86,9 +87,7 @@ export async function loadTables(
     // The rows go as one JSON parameter, because each parameter costs a trip to the database's thread.
     const values = columns.map((_, at) => `value ->> ${at}`).join();
     const insert = `insert into ${quoted(table)} (${columns.map(quoted).join()}) select ${values} from json_each(?)`;
-    await empty.query(insert, [JSON.stringify(rows)]).catch((cause: unknown) => {
-      throw /constraint failed|datatype mismatch/.test(String(cause)) ? invalid(table, cause) : cause;
-    });
+    await empty.query(insert, [JSON.stringify(rows)]).catch(refusingBadRows(table));
   }
 
   await empty.execute('PRAGMA foreign_keys = OFF');
@@ -100,8 +99,17 @@ export async function loadTables(
     });
   }
   await empty.execute('PRAGMA foreign_keys = ON');
-  await migrate(empty, known);
+  const atFault = known === migrations && saved.schema === 1 && (await findFormat1Fault(empty));
+  if (atFault) throw invalid(atFault);
+  await migrate(empty, known).catch(refusingBadRows('records'));
 }
+
+/** Any other failure, such as a full disk, is not the backup's fault. */
+const refusingBadRows = (table: string) => (cause: unknown) => {
+  throw /constraint failed|datatype mismatch|integer overflow/.test(String(cause))
+    ? invalid(table, cause)
+    : cause;
+};
 
 /** Refuses tables or columns other than exactly the database's, so that nothing is dropped or made up. */
 async function columnTypes(driver: Driver, tables: TableShape[]): Promise<Map<string, string[]>> {

@@ -87,7 +87,9 @@ where amount > 0;
 -- A settlement cannot exceed its due. Where a waiver did, the opening balance takes it in, and the balance holds.
 create table old_excess as
 select customers.id, sum(amount) as amount from customers join old_waivers on itemId = customers.id
-group by customers.id having sum(amount) > opening;
+group by customers.id having sum(amount) > opening - (
+  select total(amount) from entries
+  where partyId = customers.id and purpose = 'account' and amount < 0 and voidedAt is null);
 update customers set opening = opening - old_excess.amount from old_excess where old_excess.id = customers.id;
 delete from old_waivers where itemId in (select id from old_excess);
 
@@ -98,11 +100,12 @@ insert into settled_dues (itemId, entryId, amount)
 select itemId, 'format-1-' || min(serial) over (partition by act, partyId), amount from old_waivers;
 
 -- "Waive the remaining" was saved at the same instant as its payment.
-update entries set madeWithId = (
-  select id from entries as payment
-  where payment.partyId = entries.partyId and payment.purpose = 'account' and payment.amount > 0
-    and payment.method <> 'settlement' and payment.recordedAt = entries.recordedAt and payment.serial < entries.serial)
-where method = 'settlement';
+update entries set madeWithId = earlier.id
+from (
+  select serial, lag(iif(method <> 'settlement' and amount > 0, id, null))
+    over (partition by partyId, recordedAt order by serial) as id
+  from entries where purpose = 'account') as earlier
+where method = 'settlement' and earlier.serial = entries.serial;
 
 -- Every item of the ledger. `rest` is what it charges less its own money, and `had` what receipts had paid of it.
 create table old_items as
