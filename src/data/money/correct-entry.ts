@@ -9,9 +9,9 @@ import { AppError } from '@/domain/base/errors';
 import { entryDetailsOf, entryKindOf, type Entry, type EntryDetails } from '@/domain/money/entry';
 import { checkPayment, checkWithin } from '@/domain/money/payments';
 import { getBillMoney, keepRestAsDue } from './bill-payments';
-import { findEntry, listLiveEntries, reviseEntry, type StoredEntry } from './entries';
+import { findEntry, listEntryRevisions, listLiveEntries, reviseEntry, type StoredEntry } from './entries';
 import { rebalance } from './ledger';
-import { liftSettlement, listSettledItems, placeSettlement } from './settlements';
+import { listSettledItems, reinstateSettlements, replaceSettlement } from './settlements';
 
 /** The ledger's items in which the entry counts. */
 async function itemsOf(db: Db, entry: Entry): Promise<(string | null)[]> {
@@ -27,7 +27,11 @@ async function change(tx: Tx, before: StoredEntry, changes: Partial<Entry>, now:
     (field) => after[field] !== before[field],
   );
   if (movesMoney && before.billId) await keepRestAsDue(tx, before.billId);
-  await rebalance(tx, [...(await itemsOf(tx, before)), ...(await itemsOf(tx, after))]);
+  const items = [...(await itemsOf(tx, before)), ...(await itemsOf(tx, after))];
+  await rebalance(tx, items);
+  const isRestored = before.voidedAt !== null && after.voidedAt === null;
+  if (before.amount < 0 || (isRestored && before.method === 'settlement'))
+    await reinstateSettlements(tx, items);
 }
 
 /**
@@ -55,21 +59,24 @@ export async function correctEntry(
       throw new AppError('notFound');
   }
 
-  // A settlement covers what its payment left, so it goes where and when that payment goes.
-  const isSettlement = before.method === 'settlement';
-  const madeWith = await listLiveEntries(tx, eq(entries.madeWithId, id));
-  const toPlace = moves || details.amount !== before.amount ? (isSettlement ? [before] : madeWith) : [];
-  const lifted = [];
-  for (const settlement of toPlace) lifted.push(...(await liftSettlement(tx, settlement.id)));
   await change(tx, before, { ...details, purpose }, now);
-  for (const settlement of madeWith)
-    await reviseEntry(tx, settlement, { date: details.date, partyId: details.partyId }, now);
-  await rebalance(tx, lifted);
-  for (const settlement of toPlace) {
-    const amount = isSettlement ? details.amount : settlement.amount;
-    const placed = await placeSettlement(tx, { id: settlement.id, partyId: details.partyId, amount });
-    if (isSettlement) checkWithin(amount, placed, 'amount');
+  const { date, partyId, amount } = details;
+  const needsPlacing = moves || amount !== before.amount;
+  if (needsPlacing && before.method === 'settlement')
+    checkWithin(amount, await replaceSettlement(tx, { ...before, partyId, amount }), 'amount');
+
+  // A settlement covers what its payment left, so it goes where and when that payment goes, and yields as it grows.
+  for (const settlement of await listLiveEntries(tx, eq(entries.madeWithId, id))) {
+    await reviseEntry(tx, settlement, { date, partyId }, now);
+    if (!needsPlacing) continue;
+    const grown = amount - (await firstAmountOf(tx, before));
+    const left = Math.max(0, settlement.amount - Math.max(0, grown));
+    await replaceSettlement(tx, { ...settlement, partyId, amount: left });
   }
+}
+
+async function firstAmountOf(db: Db, entry: Entry): Promise<number> {
+  return ((await listEntryRevisions(db, entry.id)).at(-1)?.entry ?? entry).amount;
 }
 
 /** "It never happened". A settlement that was made with a payment goes with it. A second time changes nothing. */

@@ -17,7 +17,17 @@ const allocationsOf = prepared((db) =>
     .orderBy(sql`+${allocations.serial}`),
 );
 
-const endsOf = (changed: Allocation[]) => changed.flatMap(({ fromId, toId }) => [fromId, toId]);
+export const endsOf = (changed: Allocation[]) => changed.flatMap(({ fromId, toId }) => [fromId, toId]);
+
+/** Stores their new amounts. Those that have nothing left are deleted. */
+export async function lowerAllocations(tx: Tx, lowered: { serial: number; amount: number }[]): Promise<void> {
+  for (const { serial, amount } of lowered) {
+    const thisOne = eq(allocations.serial, serial);
+    await (amount > 0
+      ? tx.update(allocations).set({ amount }).where(thisOne)
+      : tx.delete(allocations).where(thisOne));
+  }
+}
 
 /** Releases what the touched items can no longer give or take, and sets the free money against what is due. */
 export async function rebalance(tx: Tx, touched: (string | null)[]): Promise<void> {
@@ -27,12 +37,7 @@ export async function rebalance(tx: Tx, touched: (string | null)[]): Promise<voi
   const released = isAllocated
     ? release(items, await allocationsOf(tx).all({ ids: JSON.stringify(ids) }))
     : [];
-  for (const { serial, amount } of released) {
-    const thisOne = eq(allocations.serial, serial);
-    await (amount > 0
-      ? tx.update(allocations).set({ amount }).where(thisOne)
-      : tx.delete(allocations).where(thisOne));
-  }
+  await lowerAllocations(tx, released);
   const affected = released.length > 0 ? await readItems(tx, [...ids, ...endsOf(released)]) : items;
   for (const partyId of await cacheItems(tx, affected)) await allocateFreeMoney(tx, partyId);
 }
@@ -52,7 +57,7 @@ export async function listDues(db: Db, partyId: string): Promise<OpenItem[]> {
   return oldestFirst(await selectDues(db).all({ partyId }));
 }
 
-async function allocateFreeMoney(tx: Tx, partyId: string): Promise<void> {
+export async function allocateFreeMoney(tx: Tx, partyId: string): Promise<void> {
   const free = await selectFreeMoney(tx).all({ partyId });
   const made = free.length > 0 ? allocate(partyId, [...free, ...(await listDues(tx, partyId))]) : [];
   if (made.length > 0) {

@@ -1,14 +1,14 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
-import { entries, settledDues } from '@/data/schema';
+import { allocations, entries, settledDues } from '@/data/schema';
 import { fillInOrder, sumOf } from '@/domain/base/amounts';
 import { groupsOf } from '@/domain/base/groups';
 import { positionOf } from '@/domain/money/allocation';
 import type { Entry } from '@/domain/money/entry';
-import { isLive } from './entries';
-import { readItems } from './items';
-import { listDues, rebalance } from './ledger';
+import { isLive, type StoredEntry } from './entries';
+import { cacheItems, readItems } from './items';
+import { allocateFreeMoney, endsOf, listDues, lowerAllocations, rebalance } from './ledger';
 
 /** Sets a settlement against its party's oldest dues. Gives how much of it they had room for. */
 export async function placeSettlement(
@@ -36,11 +36,53 @@ export async function listSettledItems(db: Db, entryId: string): Promise<string[
   );
 }
 
-/** Takes it off its dues, and gives their ids. */
-export async function liftSettlement(tx: Tx, entryId: string): Promise<string[]> {
-  const itemIds = await listSettledItems(tx, entryId);
-  await tx.delete(settledDues).where(eq(settledDues.entryId, entryId));
-  return itemIds;
+/**
+ * Places a settlement afresh, as though it had been right from the start: so it comes before any money that was
+ * noted after it. Gives how much of it the dues had room for.
+ */
+export async function replaceSettlement(
+  tx: Tx,
+  settlement: Pick<StoredEntry, 'id' | 'serial' | 'partyId' | 'amount'>,
+): Promise<number> {
+  const lifted = await listSettledItems(tx, settlement.id);
+  await tx.delete(settledDues).where(eq(settledDues.entryId, settlement.id));
+  // Not `rebalance`, which would let an advance take these dues before the settlement is back on them.
+  const parties = await cacheItems(tx, await readItems(tx, lifted));
+  const { partyId } = settlement;
+  if (partyId) {
+    const lacking = settlement.amount - sumOf(await listDues(tx, partyId), (due) => due.amount);
+    const isLater = sql`${allocations.fromId} <> ${partyId} and not exists (
+      select 1 from entries where id = allocations.fromId and serial < ${settlement.serial})`;
+    if (lacking > 0) await releaseNewest(tx, and(eq(allocations.partyId, partyId), isLater), lacking);
+    parties.add(partyId);
+  }
+  const placed = await placeSettlement(tx, settlement);
+  for (const party of parties) await allocateFreeMoney(tx, party);
+  return placed;
+}
+
+/** Gives the settlements on these dues the room that other money took while an entry was wrong. */
+export async function reinstateSettlements(tx: Tx, itemIds: (string | null)[]): Promise<void> {
+  for (const item of await readItems(
+    tx,
+    itemIds.filter((id) => id !== null),
+  )) {
+    const lacking = item.settlements - positionOf(item).settled;
+    if (lacking === 0 || item.received === 0) continue;
+    await releaseNewest(tx, eq(allocations.toId, item.id), lacking);
+    await allocateFreeMoney(tx, item.partyId!);
+  }
+}
+
+/** Frees up to `paise` of these allocations. Call `allocateFreeMoney` afterwards. */
+async function releaseNewest(tx: Tx, these: SQL | undefined, paise: number): Promise<void> {
+  const newestFirst = await tx.select().from(allocations).where(these).orderBy(desc(allocations.serial));
+  const lowered = fillInOrder(paise, newestFirst, (held) => held.amount).map(([held, less]) => ({
+    ...held,
+    amount: held.amount - less,
+  }));
+  await lowerAllocations(tx, lowered);
+  await cacheItems(tx, await readItems(tx, endsOf(lowered)));
 }
 
 /** What each of a party's settlements still takes off their balance, by its id. The newest on a bill lapses first. */
