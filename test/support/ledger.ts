@@ -1,4 +1,4 @@
-// A shop without GST, spoken of in rupees.
+// A shop that is spoken of in rupees. Unless it is given one, it has no GSTIN.
 import { listEntriesOn } from '@/data/money/entries';
 import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { takingsIn } from '@/data/money/takings';
@@ -10,8 +10,8 @@ import { noonOn, TestShop } from './shop';
 
 export const costing = (rupees, count = 1) => [aLine({ ratePaise: rupees * 100, qtyMilli: count * 1000 })];
 
-export async function openLedger() {
-  const shop = await TestShop.open(UNREGISTERED);
+export async function openLedger(business = UNREGISTERED) {
+  const shop = await TestShop.open(business);
   const customerOf = (id) => shop.read((db) => getCustomer(db, id));
 
   async function onAccount(command, partyId, rupees, more) {

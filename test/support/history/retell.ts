@@ -1,0 +1,103 @@
+// One history of a shop, kept in two sets of books: as it happened, and with slips that are put right days later.
+import { totalToCollect } from '@/data/parties/customers';
+import { readGstReturn } from '@/data/reports/filings';
+import { readReport } from '@/data/reports/reports';
+import { addDays, dayInIndia } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { aBusiness } from '../bills';
+import { openLedger } from '../ledger';
+import { seeded } from '../random';
+import { noonOn } from '../shop';
+import { ACTS, ALL, type Books, type Scene } from './acts';
+
+const FIRST_DAY = '2027-01-06';
+const DAYS = 8;
+/** A slip may name a day before the first, and be put right after the last. */
+const EVERY_DAY = Array.from({ length: DAYS + 8 }, (_, at) => addDays(FIRST_DAY, at - 3));
+const OFTEN = ['sale', 'sale', 'sale', 'payment', ...Object.keys(ACTS)];
+
+async function openBooks() {
+  const books: Books = Object.assign(await openLedger(aBusiness()), { billOf: new Map() });
+  const customers = [await books.customer('Asha'), await books.customer('Babu', 120)];
+  return { books, customers: [...customers, await books.customer('Charu', -50)] };
+}
+
+/** All that the owner can read off the books, but for the trail and for which of a customer's bills holds their due. */
+async function figuresOf(books: Books, customers: string[]) {
+  const whole = { from: EVERY_DAY[0], to: EVERY_DAY.at(-1)! };
+  const withoutDues = (key, value) => (key === 'due' ? undefined : value);
+  const balances = await Promise.all(customers.map(books.balanceOf));
+  return books.read(async (db) => {
+    const reports = {};
+    for (const period of [whole, ...EVERY_DAY.map((day) => ({ from: day, to: day }))])
+      reports[`${period.from} ${period.to}`] = await readReport(db, books.businessId, period);
+    const { series: _numbers, ...gst } = await readGstReturn(db, { gstin: aBusiness().gstin, period: whole });
+    const toCollect = await totalToCollect(db, books.businessId);
+    return JSON.parse(JSON.stringify({ balances, toCollect, reports, gst }, withoutDues));
+  });
+}
+
+export async function retell(
+  seed: number,
+  afterEachStep: (books: Books, step: string) => unknown = () => {},
+) {
+  const random = seeded(seed);
+  const [{ books: truth, customers }, { books: told }] = [await openBooks(), await openBooks()];
+  const world = { random, truth, customers, sales: [], letOff: new Set<string>() };
+  const steps: string[] = [];
+  let mistakes: { name: string; subject: string; foundOn: string; putRight(): Promise<unknown> }[] = [];
+
+  async function step(name: string) {
+    steps.push(name);
+    await afterEachStep(told, `seed ${seed}, step ${steps.length}: ${name}`);
+  }
+  /** One that is refused waits for the others, as a settlement does for the due that it was made on. */
+  async function putRight(isFound: (mistake: (typeof mistakes)[number]) => boolean) {
+    for (const mistake of mistakes.filter(isFound)) {
+      if (!mistakes.includes(mistake)) continue;
+      mistakes = mistakes.filter((each) => each !== mistake);
+      await orAfterPuttingRight(mistake.putRight);
+      await step(`put right ${mistake.name}`);
+    }
+  }
+  /** When the app refuses, the owner goes through the books and tries again. A second refusal fails the history. */
+  async function orAfterPuttingRight(work: () => Promise<unknown>, retry = work) {
+    try {
+      await work();
+    } catch (refusal) {
+      if (!(refusal instanceof AppError)) throw refusal;
+      await putRight(() => true);
+      await retry();
+    }
+  }
+
+  for (let at = 0; at < DAYS * 4; at++) {
+    truth.now = told.now = noonOn(addDays(FIRST_DAY, Math.floor(at / 4))) + (at % 4) * 60_000;
+    const [today, kind, id] = [dayInIndia(told.now), random.pick(OFTEN), `act ${at}`];
+    await putRight(({ foundOn }) => foundOn <= today);
+    const act = await ACTS[kind]({ ...world, id, today } satisfies Scene);
+    if (!act) continue;
+    await act.note?.(truth);
+    await putRight(({ subject }) => act.looksAt === ALL || act.looksAt === subject);
+
+    const slip =
+      act.note && random.chance(50) ? undefined : random.pick([undefined, ...Object.keys(act.slips)]);
+    const name = slip ? `${kind}: ${slip}` : kind;
+    const rightly = async () => act.note?.(told);
+    async function wrongly() {
+      const foundOn = addDays(today, random.between(1, 4));
+      const subject = act.looksAt && act.looksAt !== ALL ? act.looksAt : id;
+      mistakes.push({ name, subject, foundOn, putRight: await act.slips[slip](told) });
+    }
+    await orAfterPuttingRight(slip ? wrongly : rightly, rightly);
+    await step(name);
+  }
+  told.now = noonOn(EVERY_DAY.at(-1)!);
+  await putRight(() => true);
+  return {
+    steps,
+    books: { truth, told },
+    truth: await figuresOf(truth, customers),
+    told: await figuresOf(told, customers),
+  };
+}
