@@ -77,7 +77,9 @@ export class App {
 
   /** Opens the Bills tab of a business that already has these products. */
   async start(business: Business = GST_SHOP, ...products: Item[]) {
-    await installDatabase(this.page, await seededDatabase(business, products));
+    // By the page's clock, which a test may have moved.
+    const now = await this.page.evaluate(() => Date.now());
+    await installDatabase(this.page, await seededDatabase(business, products, now));
     await this.page.goto('/');
     await expect(this.button('New bill')).toBeVisible();
   }

@@ -38,10 +38,14 @@ function productInput({ name, price, gst, hsn = '' }: Item) {
 }
 
 /** The file of a database that holds this business and its products. */
-export async function seededDatabase(business: Business, products: Item[]): Promise<Buffer> {
+export async function seededDatabase(
+  business: Business,
+  products: Item[],
+  now = Date.now(),
+): Promise<Buffer> {
   const driver = openNodeDriver();
   const shop = new TestShop(await openDatabase(driver));
-  shop.now = Date.now();
+  shop.now = now;
   shop.businessId = await shop.addBusiness(businessInput(business));
   for (const product of products) await shop.addProduct(productInput(product));
   const file = test.info().outputPath('seeded.db');

@@ -1,7 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { use, useCallback } from 'react';
 import type { Moment, Tx } from '@/data/db/database';
 import { newId } from '@/device/system/ids';
+import { dayInIndia } from '@/domain/base/dates';
+import { ClockContext } from './clock';
 import { useDatabase } from './database';
 
 export type WriteWork<T = unknown> = (tx: Tx, moment: Moment) => Promise<T>;
@@ -12,17 +14,25 @@ type Write = <T>(
   options?: { quiet: boolean },
 ) => Promise<T>;
 
-/** Runs one transaction, and resolves once the screen in view has read its result. */
+/** Runs one transaction, and resolves once the screen in view has read its result. A doubtful date is asked about first. */
 export function useWrite(): Write {
   const database = useDatabase();
   const client = useQueryClient();
+  const clock = use(ClockContext);
   return useCallback(
     async (work, options) => {
-      const result = await database.write((tx) => work(tx, { now: Date.now(), newId }));
+      const result = await clock.askingOnDoubt(() => {
+        const now = Date.now();
+        return database.write(async (tx) => {
+          const done = await work(tx, { now, newId });
+          if (tx.hasChanges()) await clock.check(tx, dayInIndia(now));
+          return done;
+        }, now);
+      });
       await client.invalidateQueries({ refetchType: options?.quiet ? 'none' : 'active' });
       return result;
     },
-    [database, client],
+    [database, client, clock],
   );
 }
 

@@ -41,7 +41,12 @@ export function newChangeLog(driver: Driver) {
     return result;
   }
 
-  return { driver: Object.assign(Object.create(driver) as Driver, { query }), name, logging };
+  return {
+    driver: Object.assign(Object.create(driver) as Driver, { query }),
+    name,
+    hasChanges: () => seen.length > 0,
+    logging,
+  };
 }
 
 function summaryOf(seen: Change[]): Change | null {

@@ -14,6 +14,8 @@ export type Tx = Db & {
   [inTransaction]: true;
   /** Says what this transaction does, for the list of what a restore would remove. */
   nameChange: ChangeLog['name'];
+  /** Whether it has written to the books so far. */
+  hasChanges(): boolean;
 };
 
 /** The time and new ids are passed in, so that tests choose them. */
@@ -45,7 +47,10 @@ export async function openDatabase(driver: Driver, onDamage?: (error: AppError) 
   await migrate(driver);
   const db = drizzleOver(driver);
   const log = newChangeLog(driver);
-  const tx = Object.assign(drizzleOver(log.driver), { nameChange: log.name }) as Tx;
+  const tx = Object.assign(drizzleOver(log.driver), {
+    nameChange: log.name,
+    hasChanges: log.hasChanges,
+  }) as Tx;
   const [inTurn, enqueueScratch] = [newQueue(), newQueue()];
   const enqueue = <T>(work: () => Promise<T>) => inTurn(() => finishRollback(driver).then(work));
 

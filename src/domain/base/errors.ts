@@ -40,6 +40,7 @@ type BillError =
   | 'billTooLarge'
   | 'discountTooLarge'
   | 'buyerDetailsRequired'
+  | 'clockWrong'
   | 'dateInFuture'
   | 'dateTooEarly'
   | 'dateOtherYear'

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { listBills, type BillCursor, type BillRow } from '@/data/sales/bill-list';
 import { BackupReminder, BackupStopped } from '@/features/backup';
 import { BusinessSwitcher } from '@/features/business';
+import { FutureDaysBanner } from '@/features/clock';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead } from '@/state/use-read';
@@ -56,6 +57,7 @@ function Bills({ businessId }: { businessId: string }) {
         <>
           <Stack gap="s" style={styles.top}>
             <SummaryCards />
+            <FutureDaysBanner />
             <BackupStopped />
             <CounterOffer />
             <ListSearch

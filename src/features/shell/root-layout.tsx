@@ -1,4 +1,5 @@
 import { listenForBrowserBack } from '@/device/system/leave-guard';
+import { ClockProvider } from '@/features/clock';
 import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
 import { applyLanguage } from '@/state/language';
@@ -16,7 +17,9 @@ export function RootLayout() {
   if (startup.stage === 'open') {
     return (
       <DatabaseProvider database={startup.database}>
-        <AppNavigator />
+        <ClockProvider>
+          <AppNavigator />
+        </ClockProvider>
       </DatabaseProvider>
     );
   }

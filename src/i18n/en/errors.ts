@@ -41,6 +41,7 @@ export const errors: Record<ErrorCode, string> = {
   discountTooLarge: 'The discount is more than the bill.',
   buyerDetailsRequired:
     'GST rules need the customer’s name, address and state when they have a GSTIN or the bill is ₹50,000 or more.',
+  clockWrong: 'Nothing was saved. Set the right date in the phone’s settings, and try again.',
   dateInFuture: 'The date cannot be after today.',
   dateTooEarly: 'The date cannot be before {{date}}, when the last financial year began.',
   dateOtherYear:

@@ -4,6 +4,7 @@ import { backup, safety } from './backup';
 import { bills, filters } from './bills';
 import { business, settings, welcome } from './business';
 import { changes } from './changes';
+import { clock } from './clock';
 import { calendar, common, periods, progress, tabs } from './common';
 import { account, customers } from './customers';
 import { document } from './document';
@@ -27,6 +28,7 @@ export const words = {
   calendar,
   camera,
   changes,
+  clock,
   common,
   business,
   counter,

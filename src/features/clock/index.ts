@@ -1,0 +1,2 @@
+export { ClockProvider } from './clock-provider';
+export { FutureDaysBanner } from './future-days';
