@@ -20,6 +20,14 @@ const iteratorHelper =
   'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|find|some|every|take|drop|toArray)$/]' +
   ' > MemberExpression > CallExpression.object[callee.object.name!="Object"]' +
   '[callee.property.name=/^(keys|values|entries|matchAll)$/]';
+const missingSyntax = [
+  { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${notInHermes}` },
+  { selector: iteratorHelper, message: `Spread the iterator into an array first. ${notInHermes}` },
+];
+
+const ledgerWrite =
+  'CallExpression:matches([callee.property.name=/^(insert|update|delete)$/], [callee.name="insertRows"])' +
+  ' > Identifier.arguments[name=/^(entries|entryRevisions|settledDues|allocations|openItems|receivables)$/]';
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', '.expo', '.cache', 'test-results', 'playwright-report']),
@@ -69,10 +77,21 @@ module.exports = defineConfig([
         'error',
         ...missingProperties.map((property) => ({ ...property, message: notInHermes })),
       ],
+      'no-restricted-syntax': ['error', ...missingSyntax],
+    },
+  },
+  {
+    // Only data imports Drizzle. The import rules cannot tell a write to a table from a read.
+    files: ['src/data/**'],
+    ignores: [...tests, 'src/data/money/**', 'src/data/parties/merge-customers.ts'],
+    rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${notInHermes}` },
-        { selector: iteratorHelper, message: `Spread the iterator into an array first. ${notInHermes}` },
+        ...missingSyntax,
+        {
+          selector: ledgerWrite,
+          message: 'Only src/data/money writes to the ledger. Call one of its functions.',
+        },
       ],
     },
   },
