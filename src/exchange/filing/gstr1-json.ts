@@ -3,9 +3,11 @@ import { formatDayFirst } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
 import type { GstReturn } from '@/domain/gst/gst-return';
 import type { TaxParts } from '@/domain/gst/tax';
+import { rulesOf, type KindRules } from '@/domain/sales/kinds';
 import { description, percent, quantity, returnMonth, type Document } from './portal-values';
 
-const DOCUMENT_NUMBERS = { bill: 1, creditNote: 5 };
+/** The portal's number for each nature of document. */
+const DOCUMENT_NUMBERS: Record<NonNullable<KindRules['filedAs']>, number> = { invoice: 1, creditNote: 5 };
 
 const rupees = (paise: number) => paise / RUPEE;
 
@@ -61,10 +63,10 @@ export function gstr1Json(gst: GstReturn): string {
   );
   const issued = unlessEmpty(
     Object.entries(DOCUMENT_NUMBERS)
-      .map(([kind, doc_num]) => ({
+      .map(([filedAs, doc_num]) => ({
         doc_num,
         docs: gst.series
-          .filter((series) => series.kind === kind)
+          .filter((series) => rulesOf(series).filedAs === filedAs)
           .map(({ first, last, count, cancelled }, index) => ({
             num: index + 1,
             from: first,
