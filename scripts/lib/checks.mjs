@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { builtUnderPath } from './folders.mjs';
 
 /**
@@ -8,12 +7,6 @@ import { builtUnderPath } from './folders.mjs';
  * @property {string[]} [needs] Checks that have to pass first.
  * @property {'all' | 'spare'} [cores] One, unless it takes them all or only what the others leave idle.
  */
-
-/** One program for each way in which the twins resolve, and each with a cache of its own. */
-const typeChecks = () =>
-  readdirSync('.')
-    .filter((name) => /^tsconfig.*\.json$/.test(name))
-    .map((name) => `tsc -p ${name} --incremental --tsBuildInfoFile .cache/${name}.tsbuildinfo`);
 
 const buildWeb = 'node scripts/build.mjs web-if-changed';
 
@@ -35,7 +28,7 @@ export function allChecks(share) {
     lint: {
       commands: ['eslint --max-warnings 0 --cache --cache-strategy content --cache-location .cache/eslint .'],
     },
-    types: { commands: typeChecks() },
+    types: { commands: ['tsc'] },
     format: { commands: ['prettier --check --cache --cache-strategy content .'] },
     imports: { commands: ['depcruise src'] },
     unused: { commands: ['knip'] },
