@@ -135,7 +135,7 @@ test('reports show the figures, and each opens the bills behind it', async ({ pa
   expect(JSON.parse(bytes.toString()).b2cs).toMatchObject([{ rt: 18, txval: 700, camt: 63 }]);
 });
 
-test('what the portal would reject is listed and mended before the export', async ({ page }) => {
+test('what the portal would reject is listed and corrected before the export', async ({ page }) => {
   const app = await openShop(page);
   await app.tap('New bill', 'Add Labour', 'Customer');
   await app.type({
@@ -161,7 +161,7 @@ test('what the portal would reject is listed and mended before the export', asyn
   expect(text('sales-register.csv')).toContain('शर्मा ट्रेडर्स,29ABCDE1234F1ZW,29-Karnataka,18,200.00,36.00');
 });
 
-test('the seller’s own mistyped GSTIN is mended before the export', async ({ page }) => {
+test('the seller’s own mistyped GSTIN is corrected before the export', async ({ page }) => {
   const app = new App(page);
   await page.goto('/');
   await app.tap('Create your business');

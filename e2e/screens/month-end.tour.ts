@@ -31,7 +31,7 @@ test('a repair shop’s month', async ({ app, shot }) => {
   await app.choose('This month');
   await shot('month-6-reports');
   await app.tap(/^Sales/);
-  await shot('month-7-behind');
+  await shot('month-7-drilldown');
   await app.tap('Back', 'Send to accountant');
-  await shot('month-8-to-mend');
+  await shot('month-8-to-correct');
 });

@@ -7,7 +7,7 @@ import { readRows } from '@/exchange/sheets/read-rows';
 import { readSheets } from '@/exchange/sheets/read-sheets';
 import { fileOf, unwatched } from './backups';
 
-async function readListText<Entry>(
+async function readList<Entry>(
   kind: ListKind<string, Entry>,
   content: string | Uint8Array,
   task = unwatched,
@@ -21,8 +21,8 @@ async function readListText<Entry>(
 }
 
 export const readProducts = (content: string | Uint8Array, task = unwatched) =>
-  readListText(productList, content, task);
-export const readCustomers = (content: string | Uint8Array) => readListText(customerList, content);
+  readList(productList, content, task);
+export const readCustomers = (content: string | Uint8Array) => readList(customerList, content);
 
 /** A string, a number, nothing, or the attributes and content of a cell as Excel writes it. */
 type Value = string | number | null | { attributes: string; content: string };

@@ -213,7 +213,7 @@ test('a refund that is too late to lower the tax has its own column, and the tur
   ]);
 });
 
-test('a buyer’s GSTIN that was mistyped in its state is mended, if the place of supply was right', async () => {
+test('a buyer’s GSTIN that was mistyped in its state is corrected, if the place of supply was right', async () => {
   const shop = await TestShop.open();
   const { id } = await shop.bill({ ...IN_KARNATAKA, customerGstin: '24ABCDE1234F1ZW' });
   const correct = (customerGstin) =>

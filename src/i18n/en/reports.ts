@@ -31,7 +31,7 @@ export const reports = {
   preparing: 'Preparing the files',
   whichReturn: 'Which return?',
   withoutHsn: 'Lines of {{amount}} have no HSN/SAC code, and are left out of the HSN summary.',
-  problemsTitle: 'Mend these first',
+  problemsTitle: 'Correct these first',
   problemsBody:
     'The GST portal would reject these. If a buyer has no GSTIN, or one of another state, open the bill, then cancel and duplicate it.',
   readyTitle: 'Ready to export',

@@ -134,7 +134,7 @@ describe('an update', () => {
     expect(notesIn('paperless-billing-before-update.db')).toEqual(['', '']);
   });
 
-  test('whose migration fails leaves the data for the update that mends it', async () => {
+  test('whose migration fails leaves the data for the update that fixes it', async () => {
     await restartAfter(() => migrations.push(['update bills set grandTotal = -1;']));
     await sees('Your bills could not be opened');
     migrations.splice(-1, 1, ['select 1;']);
