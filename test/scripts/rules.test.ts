@@ -86,3 +86,15 @@ test('the linter refuses what would fail only on a phone or only in a browser, a
   );
   expect(refused.sort()).toEqual(breaches.flatMap(([name, , rule]) => (rule ? [[name, rule]] : [])).sort());
 });
+
+test('the linter lets only data/money write to the ledger', () => {
+  const files = {
+    'src/data/sales/updates.ts': 'tx.update(entries);',
+    'src/data/sales/inserts.ts': 'insertRows(tx, allocations, []);',
+    'src/data/sales/reads.ts': 'tx.select().from(entries);',
+    'src/data/money/writes.ts': 'tx.update(entries);',
+  };
+  const report = check(files, 'eslint/bin/eslint.js', '--quiet', '--format', 'json');
+  const refused = report.flatMap(({ filePath, messages }) => messages.map(() => path.basename(filePath)));
+  expect(refused.sort()).toEqual(['inserts.ts', 'updates.ts']);
+});
