@@ -3,15 +3,14 @@ import { useState, type ReactNode } from 'react';
 import type { NamedEntry } from '@/data/money/entries';
 import { listTakings, totalOfTakings, type TakingCursor } from '@/data/money/takings';
 import { listBills, totalOfBills, type BillCursor, type BillRow } from '@/data/sales/bill-list';
-import { joinWithDots, formatMoney, formatMoneyShort } from '@/domain/base/format';
-import { entryKindOf } from '@/domain/money/entry';
+import { formatMoney, formatMoneyShort } from '@/domain/base/format';
 import { BillList } from '@/features/bills';
-import { openBill, openCustomer } from '@/features/shared/navigation';
+import { EntryRow } from '@/features/payments';
 import { t } from '@/i18n';
-import { formatDayShort, formatPeriod } from '@/i18n/dates';
+import { formatPeriod } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
-import { ListRow, PagedList } from '@/ui/controls/list';
+import { PagedList } from '@/ui/controls/list';
 import { Message } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -75,18 +74,7 @@ function Takings(drilldown: MoneyDrilldown) {
       <PagedList
         paged={takings}
         empty={<Message text={t('reports.noPayments')} />}
-        renderItem={({ item: { billId, partyId, ...taking } }) => (
-          <ListRow
-            title={taking.partyName ?? t('common.cashCustomer')}
-            detail={joinWithDots(
-              t(`account.what.${entryKindOf(taking)}`),
-              taking.billNumber,
-              formatDayShort(taking.date),
-            )}
-            right={<Text variant="strong">{formatMoneyShort(taking.amount)}</Text>}
-            onPress={() => (billId ? openBill(billId) : partyId && openCustomer(partyId))}
-          />
-        )}
+        renderItem={({ item }) => <EntryRow entry={item} />}
       />
     </TotalledScreen>
   );

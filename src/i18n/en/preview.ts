@@ -54,7 +54,7 @@ export const returns = {
   credit: 'Credit',
   offDue: 'Off the due',
   offBill: 'Off this bill',
-  offSettled: 'Already let off',
+  offSettled: 'Settled for less',
   offOtherDues: 'Off their other dues',
   backOrAdvance: 'Advance or refund',
   date: 'Return date',

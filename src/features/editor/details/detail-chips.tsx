@@ -122,7 +122,12 @@ function Chip({
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: space.m, paddingBottom: space.s },
-  chip: { paddingHorizontal: 10, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+  chip: {
+    paddingHorizontal: space.s,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
   grow: { flexGrow: 1, flexBasis: 110 },
   set: { borderColor: colors.primary, backgroundColor: colors.tint },
 });
