@@ -208,3 +208,18 @@ drop table old_excess;
 drop table old_items;
 drop table old_money;
 drop table old_positions;
+
+-- A draft without a place of supply meant the seller's state, and now means that of the buyer's GSTIN. Where those
+-- differ, the owner chose the seller's, unless the business has since moved from the buyer's state.
+update drafts set draft = json_set(draft, '$.placeOfSupply', seller.stateCode)
+from companies join sellers as seller on seller.companyId = companies.id and seller.version = companies.sellerVersion
+where companies.id = drafts.companyId and seller.gstin <> '' and iif(json_valid(draft),
+  draft ->> 'placeOfSupply' is null and draft ->> 'customerGstin' <> '' and not exists (
+    select 1 from sellers where companyId = companies.id and stateCode = substr(draft ->> 'customerGstin', 1, 2)), 0);
+
+-- A draft that bills an estimate or replaces a bill now names the version that it copied. Its id starts with the
+-- time when it was begun.
+update drafts set draft = json_set(draft, '$.parentRevision', (
+  select count(*) from revisions
+  where billId = draft ->> 'parentId' and printf('%012x', replacedAt) <= replace(substr(drafts.id, 1, 13), '-', '')))
+where iif(json_valid(draft), draft ->> 'parentId' is not null, 0) and id not in (select id from bills);

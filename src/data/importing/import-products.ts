@@ -1,5 +1,5 @@
 import type { Db, Moment, Tx } from '@/data/db/database';
-import { allProducts } from '@/data/products/products';
+import { allProducts, FORMER_ON_UPSERT } from '@/data/products/products';
 import type { Task } from '@/domain/base/long-work';
 import { searchKey } from '@/domain/base/text';
 import {
@@ -26,7 +26,7 @@ const UPDATED_COLUMNS = [
 const UPSERT = `
   insert into products (id, ${UPDATED_COLUMNS.join()}, companyId, createdAt, updatedAt, sold, lastSoldOn, soldOnLastDay)
   select ${['id', ...UPDATED_COLUMNS].map((column) => `value ->> '${column}'`).join()}, ?, ?, ?, 0, '', 0 from json_each(?) where true
-  on conflict (id) do update set ${[...UPDATED_COLUMNS, 'updatedAt'].map((column) => `${column} = excluded.${column}`).join()}`;
+  on conflict (id) do update set former = ${FORMER_ON_UPSERT}, ${[...UPDATED_COLUMNS, 'updatedAt'].map((column) => `${column} = excluded.${column}`).join()}`;
 
 export async function previewProducts(
   db: Db,

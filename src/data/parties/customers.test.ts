@@ -44,7 +44,8 @@ test('customers with a tab are offered by name before anything is typed, however
 });
 
 test('customers are remembered once, however the name is spaced or cased', async () => {
-  await shop.bill({ customerName: 'R. K. Stores' });
+  await shop.bill({ customerName: 'R. K. Stores', customerPhone: '9876543210' });
+  await shop.bill({ customerName: 'R K Stores' });
   await shop.bill({ customerName: 'rk stores', customerPhone: '9876543210' });
   await shop.bill({ customerName: 'RK Stores', customerPhone: '9876500000' });
   expect(await everyone()).toMatchObject([

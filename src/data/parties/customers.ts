@@ -5,21 +5,40 @@ import { rebalance } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { bills, customers, receivables } from '@/data/schema';
 import { searchKey } from '@/domain/base/text';
-import {
-  isSamePerson,
-  mayBeTypo,
-  nameKey,
-  withBlanksFilled,
-  type Customer,
-  type CustomerDetails,
-} from '@/domain/parties/customer';
+import { mayBeTypo, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
+import { replacedBetween } from '@/domain/parties/former-details';
 import type { Draft } from '@/domain/sales/bill';
+import { printedDetails } from '@/domain/sales/detail-changes';
 
 const { id, businessId, name, phone, gstin, address, opening, balance, dueSince } = customers;
 const customerColumns = { id, businessId, name, phone, gstin, address, opening, balance, dueSince };
 
 function findCustomer(db: Db, customerId: string): Promise<Customer | undefined> {
   return db.select(customerColumns).from(customers).where(eq(id, customerId)).get();
+}
+
+/** With the details that they had before each correction. */
+export async function findCustomerWithHistory(db: Db, customerId: string) {
+  const row = await db
+    .select({ ...customerColumns, former: customers.former })
+    .from(customers)
+    .where(eq(id, customerId))
+    .get();
+  return row && { ...row, former: row.former ?? {} };
+}
+
+const hasNamesake = sql`exists (select 1 from customers as other where other.companyId = customers.companyId
+  and other.nameKey = customers.nameKey and other.id <> customers.id)`.mapWith(Boolean);
+
+/** One who shares their name with another customer is shown with their phone. */
+export type ShownCustomer = Customer & { hasNamesake?: boolean };
+
+export function findShownCustomer(db: Db, customerId: string): Promise<ShownCustomer | undefined> {
+  return db
+    .select({ ...customerColumns, hasNamesake })
+    .from(customers)
+    .where(eq(id, customerId))
+    .get();
 }
 
 export async function getCustomer(db: Db, customerId: string): Promise<Customer> {
@@ -32,7 +51,7 @@ export async function saveCustomer(
   customer: CustomerDetails & Pick<Customer, 'id' | 'businessId'>,
   now: number,
 ): Promise<void> {
-  const before = await findCustomer(tx, customer.id);
+  const before = await findCustomerWithHistory(tx, customer.id);
   tx.nameChange('customer', customer.name);
   const set = {
     name: customer.name,
@@ -42,6 +61,7 @@ export async function saveCustomer(
     opening: customer.opening,
     nameKey: nameKey(customer.name),
     search: searchKey(`${customer.name} ${customer.phone}`),
+    former: before ? { ...before.former, ...replacedBetween(before, customer, now) } : null,
   };
   await tx
     .insert(customers)
@@ -57,7 +77,10 @@ export async function saveCustomer(
   if (customer.opening !== (before?.opening ?? 0)) await rebalance(tx, [customer.id]);
 }
 
-/** Nobody when it could be either of two, since a guess would put a due on the wrong one. */
+/**
+ * The customer whom this name and phone surely mean. A guess would put a due on the wrong tab, so there is none if
+ * two fit, or if a phone is given and the customer of that name has none.
+ */
 export async function findSamePerson(
   db: Db,
   business: string,
@@ -67,12 +90,11 @@ export async function findSamePerson(
     .select(customerColumns)
     .from(customers)
     .where(and(eq(businessId, business), eq(customers.nameKey, nameKey(person.name))));
-  const possible = namesakes.filter((known) => isSamePerson(known, person));
-  if (possible.length === 1) return possible[0];
-  return possible.find((known) => person.phone !== '' && known.phone === person.phone);
+  if (person.phone) return namesakes.find((known) => known.phone === person.phone);
+  return namesakes.length === 1 ? namesakes[0] : undefined;
 }
 
-/** The id of the draft's customer, who is remembered now if new. Null when the draft names nobody. */
+/** The id of the draft's customer, who is added now unless surely known. Null when the draft names nobody. */
 export async function rememberCustomer(
   tx: Tx,
   business: string,
@@ -80,21 +102,13 @@ export async function rememberCustomer(
   moment: Moment,
 ): Promise<string | null> {
   if (!draft.customerName) return draft.customerId;
-  const typed = {
-    name: draft.customerName,
-    phone: draft.customerPhone,
-    gstin: draft.customerGstin,
-    address: draft.customerAddress,
-  };
+  const typed = printedDetails(draft);
   const known = draft.customerId
     ? await findCustomer(tx, draft.customerId)
     : await findSamePerson(tx, business, typed);
-  // The bill was moved to them, and what is printed on it is someone else's.
-  if (known && nameKey(known.name) !== nameKey(typed.name)) return known.id;
-  const customer = known
-    ? withBlanksFilled(known, typed)
-    : { ...typed, id: moment.newId(), businessId: business, opening: 0 };
-  if (JSON.stringify(customer) !== JSON.stringify(known)) await saveCustomer(tx, customer, moment.now);
+  if (known) return known.id;
+  const customer = { ...typed, id: moment.newId(), businessId: business, opening: 0 };
+  await saveCustomer(tx, customer, moment.now);
   return customer.id;
 }
 
@@ -161,7 +175,7 @@ export async function suggestCustomers(
   business: string,
   query: string,
   regulars = MAX_SUGGESTIONS,
-): Promise<Customer[]> {
+): Promise<ShownCustomer[]> {
   if (query.trim()) {
     const { rows } = await listCustomers(db, { businessId: business, query }, null);
     const startsSo = ({ name: whole }: Customer) => Number(searchKey(whole).startsWith(searchKey(query)));
@@ -176,7 +190,7 @@ export async function suggestCustomers(
   const owing = await listCustomers(db, { businessId: business, query, owing: true }, null);
   const ids = new Set([...recent, ...owing.rows].flatMap((row) => row.id ?? []));
   return db
-    .select(customerColumns)
+    .select({ ...customerColumns, hasNamesake })
     .from(customers)
     .where(inArray(id, [...ids].slice(0, regulars)))
     .orderBy(customers.search);

@@ -17,6 +17,7 @@ import { ONE_UNIT } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { searchKey } from '@/domain/base/text';
+import { detailKey, type FormerDetails } from '@/domain/parties/former-details';
 import { equivalentBarcodes } from '@/domain/products/barcode';
 import { itemOf, type Item, type Product } from '@/domain/products/product';
 import type { DraftLine } from '@/domain/sales/bill';
@@ -44,6 +45,16 @@ const unindexedBusinessFilter = (ofBusiness: string) => sql`+${businessId} = ${o
 export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
 }
+
+export async function getFormerCodes(db: Db, productId: string): Promise<FormerDetails> {
+  return (
+    (await db.select({ former: products.former }).from(products).where(eq(id, productId)).get())?.former ?? {}
+  );
+}
+
+/** SQL for `former` in an upsert, which notes the code that is being replaced. */
+export const FORMER_ON_UPSERT = `iif(products.hsn in ('', excluded.hsn), products.former,
+  json_patch(ifnull(products.former, '{}'), json_object('${detailKey('hsn', '')}' || products.hsn, excluded.updatedAt)))`;
 
 /** All of a business's products, archived ones included, oldest first. */
 export function allProducts(db: Db, ofBusiness: string): Promise<Product[]> {
@@ -93,19 +104,23 @@ export async function saveProduct(
       archived: false,
       createdAt: now,
     })
-    .onConflictDoUpdate({ target: id, set });
+    .onConflictDoUpdate({ target: id, set: { ...set, former: sql.raw(FORMER_ON_UPSERT) } });
 }
 
 export async function changeProduct(
   tx: Tx,
   productId: string,
-  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'hsn' | 'barcode'>>,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'barcode'>>,
   now: number,
 ): Promise<void> {
   await tx
     .update(products)
     .set({ ...changes, updatedAt: now })
     .where(eq(id, productId));
+}
+
+export async function changeCode(tx: Tx, productId: string, code: string, now: number): Promise<void> {
+  await saveProduct(tx, { ...(await getProduct(tx, productId)), hsn: code }, now);
 }
 
 export interface ProductFilter {

@@ -48,8 +48,8 @@ export async function getBill(db: Db, id: string): Promise<SavedBill> {
 export type DerivedDocument = Pick<SavedBill, 'id' | 'kind' | 'number' | 'grandTotal' | 'roundOff'>;
 
 /**
- * What stands and was made from it, oldest first: a bill's credit notes, an estimate's bill, a cancelled
- * bill's replacement. A bill that was itself replaced gives way to the one that replaced it.
+ * The documents that were made from this one and are not cancelled, oldest first: a bill's credit notes, an
+ * estimate's bill, a cancelled bill's replacement. If such a bill was replaced in turn, its replacement is listed.
  */
 export async function listDerivedDocuments(db: Db, parentId: string): Promise<DerivedDocument[]> {
   const { id, kind, number, grandTotal, roundOff, status } = bills;

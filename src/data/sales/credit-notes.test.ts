@@ -93,7 +93,7 @@ test('an estimate counts in no total, and becomes one bill', async () => {
   await expect(shop.write((tx) => reviseBill(tx, draftOf(estimate), shop))).rejects.toThrow('estimateBilled');
 });
 
-test('the draft of an estimate’s bill is taken up again, unless the estimate has changed since', async () => {
+test('the draft of an estimate’s bill is taken up again, and follows an edit of the estimate', async () => {
   const shop = await TestShop.open();
   const estimate = await shop.bill({ kind: 'estimate' });
   const resume = () => shop.write((tx) => resumeDerivedDraft(tx, estimate));
@@ -104,8 +104,9 @@ test('the draft of an estimate’s bill is taken up again, unless the estimate h
 
   shop.now += 60_000;
   await shop.write((tx) => reviseBill(tx, { ...draftOf(estimate), notes: 'Fitting is free' }, shop));
-  expect(await resume()).toBeNull();
-  expect(await shop.read((db) => listDrafts(db, shop.businessId))).toEqual([]);
+  expect(await resume()).toBe('begun');
+  const [kept] = await shop.read((db) => listDrafts(db, shop.businessId));
+  expect(kept.draft.notes).toBe('Fitting is free');
 });
 
 test('an estimate stays billed when its bill is replaced, and is free again when that is cancelled', async () => {

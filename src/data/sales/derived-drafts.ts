@@ -1,40 +1,52 @@
+// Drafts that start as a copy of a saved document: a duplicate, a replacement, or an estimate's bill.
 import { getBusiness } from '@/data/business/businesses';
 import type { Db, Moment, Tx } from '@/data/db/database';
+import { AppError } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import type { Bill, Draft } from '@/domain/sales/bill';
+import { nothingToRemember } from '@/domain/sales/detail-changes';
 import { duplicateOf } from '@/domain/sales/draft';
-import { listRevisions } from './bills';
-import { withKnownDetails } from './corrections';
-import { deleteDraft, keepDraft, listDrafts } from './drafts';
+import { rulesOf } from '@/domain/sales/kinds';
+import { getBill, listDerivedDocuments } from './bills';
+import { withCorrections } from './corrections';
+import { deleteDraft, keepDraft, listDraftsFrom } from './drafts';
 
-/**
- * The id of the draft that was begun to bill this estimate or to replace this bill, since a second such
- * draft could be saved as a second bill. One from before the latest edit is out of date, and is dropped.
- */
-export async function resumeDerivedDraft(tx: Tx, { id, businessId }: Bill): Promise<string | null> {
-  const begun = (await listDrafts(tx, businessId)).find(({ draft }) => draft.parentId === id);
-  if (!begun) return null;
-  const [edit] = await listRevisions(tx, id);
-  if (!edit || edit.replacedAt <= begun.updatedAt) return begun.id;
-  await deleteDraft(tx, begun.id);
-  return null;
-}
-
-/** A new draft like the bill. One made without GST says nothing of it, so the shop's present ways fill that in. */
+/** A new draft like the bill. If that was made without GST, the business's present setting says whether prices include it. */
 export async function draftLike(db: Db, bill: Bill, id: string): Promise<Draft> {
-  const copy = duplicateOf(bill, id);
+  const copy = await withCorrections(db, duplicateOf(bill, id), bill.issuedAt);
   const { gstInclusiveDefault } = await getBusiness(db, bill.businessId);
   return {
     ...copy,
     gstInclusive: chargesGst(bill.seller) ? copy.gstInclusive : gstInclusiveDefault,
-    lines: await withKnownDetails(db, copy.lines),
+    remember: nothingToRemember(copy),
   };
 }
 
-/**
- * Keeps a draft like the bill, and gives its id. Saving one that is `replacing` the bill cancels that bill and takes
- * over its payments. The sale is the same sale, so it keeps its day.
- */
+/** The draft that bills an estimate or replaces a bill. A replacement is the same sale, so it keeps the day. */
+export async function draftBillFor(db: Db, source: Bill, id: string): Promise<Draft> {
+  return {
+    ...(await draftLike(db, source, id)),
+    kind: 'bill',
+    parentId: source.id,
+    parentRevision: source.revision,
+    date: rulesOf(source).becomesBill ? null : source.date,
+  };
+}
+
+const isCurrent = ({ parentRevision }: Draft, source: Bill) =>
+  (parentRevision ?? source.revision) === source.revision;
+
+/** The id of the draft that was begun from this document, since a second such draft could become a second bill. */
+export async function resumeDerivedDraft(tx: Tx, { id }: Bill): Promise<string | null> {
+  const source = await getBill(tx, id);
+  for (const { draft } of await listDraftsFrom(tx, id)) {
+    if (isCurrent(draft, source)) return draft.id;
+    await deleteDraft(tx, draft.id);
+  }
+  return null;
+}
+
+/** Keeps a draft like the bill, and gives its id. Saving one that is `replacing` the bill cancels that bill. */
 export async function beginDuplicate(
   tx: Tx,
   bill: Bill,
@@ -43,14 +55,36 @@ export async function beginDuplicate(
 ): Promise<string> {
   const begun = replacing && (await resumeDerivedDraft(tx, bill));
   if (begun) return begun;
-  const copy = {
-    ...(await draftLike(tx, bill, newId())),
-    ...(replacing && { parentId: bill.id, date: bill.date }),
-  };
+  const copy = await (replacing ? draftBillFor : draftLike)(tx, bill, newId());
   await keepDraft(tx, bill.businessId, copy, { parked: false, now });
   return copy.id;
 }
 
-export async function draftBillFor(db: Db, estimate: Bill, id: string): Promise<Draft> {
-  return { ...(await draftLike(db, estimate, id)), kind: 'bill', parentId: estimate.id };
+/** After an edit, a draft that was begun from the document starts again from its new version. */
+export async function restartDraftsFrom(tx: Tx, id: string, now: number): Promise<void> {
+  for (const { draft, businessId, parked } of await listDraftsFrom(tx, id)) {
+    const fresh = await draftBillFor(tx, await getBill(tx, id), draft.id);
+    await keepDraft(tx, businessId, fresh, { parked, now });
+  }
+}
+
+/** Correcting codes or a GSTIN moves no amount, so a draft takes the correction and keeps the rest of its changes. */
+export async function correctDraftsFrom(tx: Tx, before: Bill, after: Bill): Promise<void> {
+  for (const { draft, businessId, parked, updatedAt } of await listDraftsFrom(tx, before.id)) {
+    if (!isCurrent(draft, before)) continue;
+    const lines = draft.lines.map((line) => {
+      const position = before.lines.findIndex(({ name, hsn }) => name === line.name && hsn === line.hsn);
+      return { ...line, hsn: after.lines[position]?.hsn ?? line.hsn };
+    });
+    const { customerGstin } = draft.customerGstin === before.customerGstin ? after : draft;
+    const corrected = { ...draft, lines, customerGstin, parentRevision: before.revision + 1 };
+    await keepDraft(tx, businessId, corrected, { parked, now: updatedAt });
+  }
+}
+
+/** Refuses a draft whose source has been edited, cancelled or billed since the draft was begun. */
+export async function checkSourceStands(db: Db, draft: Draft, source: Bill): Promise<void> {
+  const billed = rulesOf(source).becomesBill && (await listDerivedDocuments(db, source.id)).length > 0;
+  if (billed || source.status !== 'final' || !isCurrent(draft, source))
+    throw new AppError('draftOutdated', { params: { number: source.number ?? '' } });
 }

@@ -35,6 +35,28 @@ export function listDrafts(db: Db, businessId: string): Promise<StoredDraft[]> {
     .orderBy(desc(drafts.updatedAt));
 }
 
+const begunFrom = (sourceId: string) => sql`${drafts.draft} ->> 'parentId' = ${sourceId}`;
+
+/** The drafts that would bill this estimate or replace this bill. */
+export function listDraftsFrom(db: Db, sourceId: string): Promise<StoredDraft[]> {
+  return db
+    .select()
+    .from(drafts)
+    .where(and(begunFrom(sourceId), isNewBill(db)));
+}
+
+export async function deleteDraftsFrom(tx: Tx, sourceId: string): Promise<void> {
+  await tx.delete(drafts).where(and(begunFrom(sourceId), isNewBill(tx)));
+}
+
+/** Gives one customer's drafts to another, or to nobody. */
+export async function repointDrafts(tx: Tx, fromId: string, toId: string | null): Promise<void> {
+  await tx
+    .update(drafts)
+    .set({ draft: sql`json_set(${drafts.draft}, '$.customerId', ${toId})` })
+    .where(sql`${drafts.draft} ->> 'customerId' = ${fromId}`);
+}
+
 /** Turns each bill that was being typed into a saved draft. False if there was none. */
 export async function parkUnfinished(tx: Tx): Promise<boolean> {
   const parked = await tx
@@ -45,7 +67,7 @@ export async function parkUnfinished(tx: Tx): Promise<boolean> {
   return parked.length > 0;
 }
 
-/** For drafts begun before the business charged GST, on which the owner had no say in this. */
+/** Drafts begun before the business charged GST never showed this switch, so they take the business's answer. */
 export async function setDraftsInclusive(tx: Tx, businessId: string, inclusive: boolean): Promise<void> {
   await tx
     .update(drafts)

@@ -15,15 +15,15 @@ import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import type { GiveBack } from '@/domain/money/overpayment';
 import { paymentStatusOf, type Mark } from '@/domain/money/payments';
-import { isLiveBill, type Draft, type DraftLine } from '@/domain/sales/bill';
-import type { Correction } from '@/domain/sales/bill-forms';
+import { isLiveBill, type Draft } from '@/domain/sales/bill';
+import { withCodes, type Correction } from '@/domain/sales/bill-forms';
 import { checkComplete, checkCorrectedGstin, checkRevisedDay } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
 import { isPayable } from '@/domain/sales/kinds';
 import { findBill, getBill, getEditLock, listLiveNotes, listDerivedDocuments } from './bills';
-import { rememberCodes, rememberGstin } from './corrections';
-import { draftBillFor } from './derived-drafts';
-import { deleteDraft } from './drafts';
+import { rememberDetails } from './corrections';
+import { checkSourceStands, correctDraftsFrom, draftBillFor, restartDraftsFrom } from './derived-drafts';
+import { deleteDraft, deleteDraftsFrom } from './drafts';
 import { issue, markCancelled, replaceBill } from './store-bill';
 
 /**
@@ -43,15 +43,19 @@ export async function saveBill(
   if (draft.date) checkBookDay(draft.date, today);
   const bill = priceDraft(draft, business, moment.now);
   checkComplete(bill);
+  const source = draft.parentId ? await getBill(tx, draft.parentId) : undefined;
+  if (source) await checkSourceStands(tx, draft, source);
 
   const customerId = await rememberCustomer(tx, businessId, draft, moment);
+  await rememberDetails(tx, { ...draft, customerId }, source, moment.now);
   await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business);
   await deleteDraft(tx, draft.id);
+  if (source) await deleteDraftsFrom(tx, source.id);
   if (!isPayable(bill)) return;
   await countSales(tx, bill.lines, today);
 
-  const replaced = bill.parentId ? await getBillMoney(tx, bill.parentId) : null;
-  if (!replaced || !isLiveBill(replaced)) return;
+  if (!source || !isLiveBill(source)) return;
+  const replaced = await getBillMoney(tx, source.id);
   await withdraw(tx, replaced.id);
   await followBillDay(tx, replaced, bill.date, moment.now);
   await takeOverPayments(tx, replaced, { id: bill.id, customerId });
@@ -84,12 +88,8 @@ export async function billEstimate(
   const draft = await draftBillFor(tx, estimate, moment.newId());
   const lines = withCodes(draft.lines, codes);
   await saveBill(tx, estimate.businessId, { ...draft, lines }, moment);
-  await rememberCodes(tx, lines, moment.now);
   return draft.id;
 }
-
-const withCodes = <Line extends DraftLine>(lines: Line[], codes: Correction['codes']) =>
-  lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
 
 /** Edits the latest bill. It keeps its number and its payments, and the earlier version is kept. */
 export async function reviseBill(
@@ -113,6 +113,8 @@ export async function reviseBill(
   const kept = { ...paymentStatusOf(before), status, number, issuedAt };
   const after = { ...before, ...priced, ...kept, customerId, sellerVersion: business.sellerVersion };
   await replaceBill(tx, before, after, moment.now);
+  await rememberDetails(tx, { ...draft, customerId }, before, moment.now);
+  await restartDraftsFrom(tx, before.id, moment.now);
   await moveEntriesOn(tx, before.id, customerId);
   await followBillDay(tx, before, after.date, moment.now);
   await giveBackExcess(tx, before.id, { before, how: giveBack }, moment);
@@ -124,16 +126,19 @@ export async function reviseBill(
 export async function correctBill(
   tx: Tx,
   id: string,
-  { customerGstin, codes }: Correction,
+  { customerGstin, codes, remember }: Correction & Pick<Draft, 'remember'>,
   now: number,
 ): Promise<void> {
   const before = await getBill(tx, id);
   if (before.status === 'cancelled') throw new AppError('billCancelled');
   checkCorrectedGstin(before, customerGstin);
   const lines = withCodes(before.lines, codes);
-  await replaceBill(tx, before, { ...before, customerGstin, lines }, now);
-  await rememberCodes(tx, lines, now);
-  await rememberGstin(tx, before, customerGstin, now);
+  const after = { ...before, customerGstin, lines };
+  await replaceBill(tx, before, after, now);
+  await rememberDetails(tx, { ...after, remember }, before, now);
+  await correctDraftsFrom(tx, before, after);
+  // Unsaved changes from an interrupted Edit would bring the mistake back.
+  await deleteDraft(tx, id);
   // Its notes are filed under the same GSTIN and codes.
   for (const note of await listLiveNotes(tx, id)) {
     const returned = note.lines.map((line) => ({
@@ -144,7 +149,7 @@ export async function correctBill(
   }
 }
 
-/** The bill's money goes as `giveBack` says. A second time changes nothing. */
+/** The bill's money goes as `giveBack` says. Cancelling it again changes nothing. */
 export async function cancelBill(
   tx: Tx,
   id: string,
@@ -159,5 +164,6 @@ export async function cancelBill(
 async function withdraw(tx: Tx, id: string): Promise<void> {
   if ((await listLiveNotes(tx, id)).length > 0) throw new AppError('billHasCreditNote');
   await markCancelled(tx, id);
+  await deleteDraftsFrom(tx, id);
   await deleteDraft(tx, id);
 }

@@ -10,7 +10,7 @@ import type { Bill } from '@/domain/sales/bill';
 import { refreshSearch, searchTextOf } from './bill-search';
 import type { SavedBill } from './bills';
 
-/** Gives it the next number of its series, and stores it. */
+/** Gives the document the next number of its series, and stores it. */
 export async function issue(
   tx: Tx,
   bill: Bill & { sellerVersion: number },
@@ -25,7 +25,7 @@ export async function issue(
   await searchByAccount(tx, bill);
 }
 
-/** The earlier version is kept. */
+/** Stores `after` under the same number, and keeps `before` as a revision. */
 export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, now: number): Promise<void> {
   tx.nameChange('edited', before.number);
   await tx
@@ -59,6 +59,7 @@ function insertLines(tx: Tx, bill: Bill): Promise<void> {
   );
 }
 
+/** A bill that prints no name is found by the name of the account that it is on. */
 async function searchByAccount(tx: Tx, { id, customerId, customerName }: Bill): Promise<void> {
   if (customerId && !customerName) await refreshSearch(tx, eq(bills.id, id));
 }

@@ -2,6 +2,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import { integer, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { StateCode } from '@/domain/gst/states';
 import { SCHEMES } from '@/domain/gst/tax';
+import type { FormerDetails } from '@/domain/parties/former-details';
+
+/** Details that have been replaced, so that a copy of an older document can take the present ones. */
+export const formerDetails = () => text({ mode: 'json' }).$type<FormerDetails>();
 
 export const flag = () => integer({ mode: 'boolean' }).notNull();
 export const requiredInteger = () => integer().notNull();

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ownedByBusiness } from './business';
-import { requiredInteger, requiredText } from './columns';
+import { formerDetails, requiredInteger, requiredText } from './columns';
 
 export const customers = sqliteTable(
   'customers',
@@ -19,6 +19,7 @@ export const customers = sqliteTable(
     nameKey: requiredText(),
     search: requiredText(),
     createdAt: requiredInteger(),
+    former: formerDetails(),
   },
   (table) => [
     index('customers_by_name').on(table.businessId, table.search, table.id),

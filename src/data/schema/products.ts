@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { ownedByBusiness } from './business';
-import { flag, itemColumns, requiredInteger, requiredText } from './columns';
+import { flag, formerDetails, itemColumns, requiredInteger, requiredText } from './columns';
 
 export const products = sqliteTable(
   'products',
@@ -18,6 +18,7 @@ export const products = sqliteTable(
     soldOnLastDay: requiredInteger(),
     createdAt: requiredInteger(),
     updatedAt: requiredInteger(),
+    former: formerDetails(),
   },
   (table) => [
     index('products_by_name').on(table.businessId, table.archived, table.search, table.id),

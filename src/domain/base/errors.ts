@@ -47,6 +47,7 @@ type BillError =
   | 'dateBeforeBill'
   | 'notLatestBill'
   | 'sellerChanged'
+  | 'draftOutdated'
   | 'notLatestNote'
   | 'noteIsFinal'
   | 'estimateBilled'
@@ -60,6 +61,7 @@ type PaymentError =
   | 'paymentNotPositive'
   | 'paymentTooLarge'
   | 'customerKnown'
+  | 'customerInUse'
   | 'dueNeedsCustomer'
   | 'refundUndecided'
   | 'billHasCreditNote';

@@ -7,7 +7,6 @@ import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey } from '@/domain/base/text';
 import { parseAmount } from '@/domain/base/typed-numbers';
 import { gstinField } from '@/domain/gst/fields';
-import { stateOfGstin } from '@/domain/gst/gstin';
 import type { Buyer, Draft } from '@/domain/sales/bill';
 
 export interface CustomerDetails {
@@ -60,10 +59,7 @@ export function customerFormOf({
   };
 }
 
-export function withBlanksFilled(
-  known: Customer,
-  more: Pick<Customer, 'phone' | 'gstin' | 'address'>,
-): Customer {
+export function withBlanksFilled(known: Customer, more: Pick<Customer, ContactDetail>): Customer {
   return {
     ...known,
     phone: known.phone || more.phone,
@@ -74,30 +70,55 @@ export function withBlanksFilled(
 
 export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply'>;
 
-export type ChosenBuyer = TypedBuyer & Pick<Draft, 'customerId'>;
+export type ChosenBuyer = TypedBuyer & Pick<Draft, 'customerId' | 'remember'>;
 
-/** A known customer as a bill's buyer. What was `typed` wins, unless it is left over from the buyer `before`. */
+/**
+ * A known customer as a bill's buyer. What was `typed` wins, unless it is left over from a different buyer `before`.
+ * Each `placeOfSupply` is a state that the owner chose, or null.
+ */
 export function buyerFor(customer: Customer, before: ChosenBuyer, typed?: TypedBuyer): TypedBuyer {
   const replacing =
     (before.customerId !== null && before.customerId !== customer.id) || namesAnother(before, customer);
-  const fresh = (field: keyof Buyer) => (replacing && typed?.[field] === before[field] ? '' : typed?.[field]);
-  const customerGstin = fresh('customerGstin') || customer.gstin;
-  const place = typed ? typed.placeOfSupply : before.placeOfSupply;
-  const chosen = place === stateOfGstin(before.customerGstin) ? null : place;
-  const theirs = stateOfGstin(customerGstin);
-  const withNewGstin = typed ? (chosen ?? theirs) : (theirs ?? chosen);
+  const fresh = typed && (replacing ? withoutLeftovers(typed, before) : typed);
+  const customerGstin = fresh?.customerGstin || customer.gstin;
+  const place = fresh ? fresh.placeOfSupply : replacing ? null : before.placeOfSupply;
+  // A state that was chosen before their GSTIN was known gives way to it.
+  const newGstin = customerGstin !== (fresh ?? before).customerGstin && customerGstin !== '';
   return {
     customerName: customer.name,
-    customerPhone: fresh('customerPhone') || customer.phone,
+    customerPhone: fresh?.customerPhone || customer.phone,
     customerGstin,
-    customerAddress: fresh('customerAddress') || customer.address,
-    placeOfSupply: customerGstin === before.customerGstin ? place : withNewGstin,
+    customerAddress: fresh?.customerAddress || customer.address,
+    placeOfSupply: newGstin && place === before.placeOfSupply ? null : place,
   };
 }
 
-/** Where to send a bill that is on this customer's account. If it was moved there, its print names someone else. */
+/** What was typed for someone else, less the details that still stand in the form from the buyer `before`. */
+export function withoutLeftovers(typed: TypedBuyer, before: TypedBuyer): TypedBuyer {
+  const fresh = (field: keyof Buyer) => (typed[field] === before[field] ? '' : typed[field]);
+  return {
+    customerName: typed.customerName,
+    customerPhone: fresh('customerPhone'),
+    customerGstin: fresh('customerGstin'),
+    customerAddress: fresh('customerAddress'),
+    placeOfSupply: typed.placeOfSupply === before.placeOfSupply ? null : typed.placeOfSupply,
+  };
+}
+
+/**
+ * Where to send a bill that is on this customer's account. The printed number may be out of date or someone else's,
+ * so it serves only on a bill that names nobody, for a customer who has none.
+ */
 export function phoneFor(buyer: Buyer, customer: Customer): string {
-  return namesAnother(buyer, customer) ? customer.phone : buyer.customerPhone || customer.phone;
+  return customer.phone || (buyer.customerName ? '' : buyer.customerPhone);
+}
+
+export const CONTACT_DETAILS = ['phone', 'gstin', 'address'] as const;
+export type ContactDetail = (typeof CONTACT_DETAILS)[number];
+
+/** The details of which a merge can keep only one. */
+export function mergeConflicts(one: CustomerDetails, other: CustomerDetails): ContactDetail[] {
+  return CONTACT_DETAILS.filter((field) => one[field] && other[field] && one[field] !== other[field]);
 }
 
 const namesAnother = ({ customerName }: Buyer, { name }: Customer) =>
@@ -110,7 +131,7 @@ export function nameKey(name: string): string {
 
 type Named = Pick<CustomerDetails, 'name' | 'phone'>;
 
-/** The same name, and no phone number that says otherwise. */
+/** They have the same name, and do not have two different phone numbers. */
 export function isSamePerson(one: Named, other: Named): boolean {
   return (
     nameKey(one.name) === nameKey(other.name) && (!one.phone || !other.phone || one.phone === other.phone)

@@ -100,3 +100,7 @@ export const correctionForm = z.object({
 });
 
 export type Correction = z.output<typeof correctionForm>;
+
+export function withCodes<Line extends DraftLine>(lines: Line[], codes: Correction['codes']): Line[] {
+  return lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
+}

@@ -48,7 +48,7 @@ export function checkRevisedDay(bill: Bill & { series: string }, day: Day, today
     throw new AppError('dateOtherYear', { field: 'date' });
 }
 
-/** The state stays, unless that is what was mistyped and the bill was taxed for the right one. */
+/** A correction must not change the tax. So the GSTIN keeps its state, unless it was mistyped and takes the place of supply's. */
 export function checkCorrectedGstin({ customerGstin, placeOfSupply }: Bill, gstin: string): void {
   const state = stateOfGstin(gstin);
   const correctsState = customerGstin !== '' && looksMistyped(customerGstin) && state === placeOfSupply;

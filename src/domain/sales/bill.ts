@@ -38,16 +38,20 @@ export interface Draft extends Buyer {
   kind: Kind;
   /** A credit note's bill, or the estimate or the mistaken bill that this one takes the place of. */
   parentId: string | null;
-  /** Whose page it is on. Null on a draft leaves that to the name. */
+  /** The version of that estimate or bill which was copied. Once there is a later one, the draft cannot be saved. */
+  parentRevision?: number;
+  /** Whose account it is on. If a draft has none, saving finds or adds the customer by name and phone. */
   customerId: string | null;
   /** Null for the day on which it is saved. */
   date: Day | null;
-  /** Null for the seller's own state. */
+  /** On a draft, only a state that the owner chose. Null leaves it to `placeOfSupplyOf`. */
   placeOfSupply: StateCode | null;
   gstInclusive: boolean;
   discount: Discount;
   notes: string;
   lines: DraftLine[];
+  /** The owner's answers, by `changeKey`: whether the customer or the product takes a detail that was typed here. */
+  remember?: Record<string, boolean>;
 }
 
 /** A line with its figures. Its `gstBp` is null when the seller charges no GST. */
@@ -59,7 +63,8 @@ export interface BillLine extends DraftLine, TaxParts {
 }
 
 /** One model for bills, credit notes and estimates. Its figures are stored and never recomputed. */
-export interface Bill extends Omit<Draft, 'date' | 'lines'>, Totals, PaymentStatus {
+export interface Bill
+  extends Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember'>, Totals, PaymentStatus {
   businessId: string;
   status: 'draft' | 'final' | 'cancelled';
   /** Null on a draft. */

@@ -7,6 +7,7 @@ import { itemOf, type Item } from '@/domain/products/product';
 import { computeTotals, grossOf } from '@/domain/totals';
 import { buyerOf, NO_BUYER, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
 import { isPayable, type Kind } from './kinds';
+import { chosenPlace, placeOfSupplyOf } from './place-of-supply';
 
 export function blankDraft(id: string, business: Business, kind: Kind = 'bill'): Draft {
   return {
@@ -36,7 +37,7 @@ function draftLineOf(line: DraftLine): DraftLine {
 /** The bill back in the editor, to be revised. */
 export function draftOf(bill: Bill): Draft {
   const { id, kind, parentId, customerId, date, gstInclusive, discount, notes } = bill;
-  const placeOfSupply = bill.interState ? bill.placeOfSupply : null;
+  const placeOfSupply = chosenPlace(bill, bill.seller);
   return {
     id,
     kind,
@@ -71,7 +72,7 @@ export function measuredItemOf(item: Item, { taxed, gstInclusive }: TaxMode): Me
 /** The draft with its figures and its seller: what a preview shows, and what saving stores. */
 export function priceDraft(draft: Draft, business: Business, now: number): Bill {
   const taxed = chargesGst(business);
-  const placeOfSupply = business.gstin ? (draft.placeOfSupply ?? business.stateCode) : null;
+  const placeOfSupply = placeOfSupplyOf(draft, business);
   const interState = placeOfSupply !== null && placeOfSupply !== business.stateCode;
   const rounded = business.roundToRupee;
   const lines = draft.lines.map((line) => ({
@@ -109,7 +110,7 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
   };
 }
 
-/** Nothing has been entered that would be missed. */
+/** It has no line, no note and no buyer, so discarding it loses nothing. */
 export function isBlank(draft: Draft): boolean {
   return draft.lines.length === 0 && !draft.notes && !Object.values(buyerOf(draft)).some(Boolean);
 }

@@ -1,9 +1,11 @@
 import type { Draft } from '@/domain/sales/bill';
 import { correctionForm, type Correction } from '@/domain/sales/bill-forms';
+import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
 import { t } from '@/i18n';
+import { useBusiness } from '@/state/setup';
 import { Banner } from '@/ui/controls/status';
 import { TextField } from '@/ui/forms/field';
-import { FormSheet, confirmGstin, useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { present, type Answers } from '@/ui/overlays/present';
 
 interface Props extends Answers<Correction> {
@@ -13,12 +15,13 @@ interface Props extends Answers<Correction> {
   bill: Pick<Draft, 'customerGstin' | 'lines'>;
   /** Asks only for the codes that are missing, and leaves the GSTIN out. */
   missingOnly?: boolean;
-  /** If it fails, the sheet stays open with all that was typed. */
-  onSubmit?(correction: Correction): Promise<unknown>;
+  /** If it fails or gives false, the sheet stays open with all that was typed. */
+  onSubmit?(correction: Correction): Promise<boolean>;
 }
 
 /** The HSN/SAC codes of a bill's lines, and its buyer's GSTIN. */
 export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly, onSubmit, onDone }: Props) {
+  const business = useBusiness();
   const form = useSchemaForm(correctionForm, {
     customerGstin: bill.customerGstin,
     codes: bill.lines.map(({ hsn }) => ({ hsn })),
@@ -26,10 +29,9 @@ export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly,
   const { control } = form;
 
   const submit = useSubmit(form, async (correction) => {
-    if (!(await confirmGstin(correction.customerGstin, bill.customerGstin)))
+    if (!(await confirmBuyerGstin(correction.customerGstin, bill.customerGstin, business)))
       return form.setFocus('customerGstin');
-    await onSubmit?.(correction);
-    onDone(correction);
+    if ((await onSubmit?.(correction)) !== false) onDone(correction);
   });
 
   return (

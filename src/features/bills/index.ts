@@ -1,3 +1,4 @@
+export { askToRemember } from './ask-to-remember';
 export { BillList } from './bill-list';
 export { askForCodes } from './codes-sheet';
 export { draftWords } from './draft-words';

@@ -1,8 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findLookalikes, findSamePerson, suggestCustomers } from '@/data/parties/customers';
+import {
+  findLookalikes,
+  findSamePerson,
+  suggestCustomers,
+  type ShownCustomer,
+} from '@/data/parties/customers';
 import { joinWithDots, formatPhone } from '@/domain/base/format';
-import type { Customer } from '@/domain/parties/customer';
+import { nameKey, type Customer } from '@/domain/parties/customer';
 import { balanceWords } from '@/features/shared/payment-status';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -12,8 +17,9 @@ import { Touchable } from '@/ui/controls/touchable';
 import { ask } from '@/ui/overlays/dialog';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
+import { nameWithPhone, phoneOrNone } from './customer-words';
 
-/** A pantry's worth of tabs, each one tap away. */
+/** Enough for an office pantry to find each of its tabs without typing. */
 const TABS_OFFERED = 30;
 const FEW = 4;
 
@@ -21,7 +27,7 @@ const FEW = 4;
  * Who to offer for part of a name or of a phone number. For a due the regulars come first, and `startTyping`
  * is called only if there are none, since the keyboard would hide them.
  */
-export function useSuggestions(query: string, forDue: boolean, startTyping: () => void): Customer[] {
+export function useSuggestions(query: string, forDue: boolean, startTyping: () => void): ShownCustomer[] {
   const { id } = useBusiness();
   const regulars = useRead(['regulars', id, forDue], (db) =>
     suggestCustomers(db, id, '', forDue ? TABS_OFFERED : undefined),
@@ -39,7 +45,7 @@ export function useSuggestions(query: string, forDue: boolean, startTyping: () =
 }
 
 interface Props {
-  customers: Customer[];
+  customers: ShownCustomer[];
   /** One who should not be offered. */
   except?: string | null;
   onPick(customer: Customer): void;
@@ -52,10 +58,13 @@ export function CustomerChips({ customers, except, onPick }: Props) {
     <View style={styles.chips}>
       {offered.map((customer) => {
         // Among many, a phone number is shown only to tell namesakes apart, so that more fit in a row.
-        const withPhone =
-          offered.length <= FEW ||
-          offered.some((other) => other !== customer && other.name === customer.name);
-        const detail = joinWithDots(withPhone && formatPhone(customer.phone), balanceWords(customer.balance));
+        const hasNamesake =
+          customer.hasNamesake ||
+          customers.some((other) => other !== customer && nameKey(other.name) === nameKey(customer.name));
+        const phone = hasNamesake
+          ? phoneOrNone(customer.phone)
+          : offered.length <= FEW && formatPhone(customer.phone);
+        const detail = joinWithDots(phone, balanceWords(customer.balance));
         return (
           <Touchable
             key={customer.id}
@@ -75,14 +84,22 @@ export function CustomerChips({ customers, except, onPick }: Props) {
   );
 }
 
-/** Who a typed name is: someone known, or `new`. A near miss is put to the owner, and null if they back out. */
+/**
+ * Who a typed name is: someone known, or `new`. The owner is asked about lookalikes, apart from one whom they have
+ * `ruledOut`. Null if they back out.
+ */
 export function useWhoIs() {
   const database = useDatabase();
   const { id } = useBusiness();
-  return async (person: Pick<Customer, 'name' | 'phone'>): Promise<Customer | 'new' | null> => {
+  return async (
+    person: Pick<Customer, 'name' | 'phone'>,
+    ruledOut: string | null = null,
+  ): Promise<Customer | 'new' | null> => {
     const same = await database.read((db) => findSamePerson(db, id, person));
     if (same) return same;
-    const alike = await database.read((db) => findLookalikes(db, id, person));
+    const alike = (await database.read((db) => findLookalikes(db, id, person))).filter(
+      (known) => known.id !== ruledOut,
+    );
     if (alike.length === 0) return 'new';
     const answer = await ask({
       title: t('customers.sameTitle'),
@@ -90,7 +107,10 @@ export function useWhoIs() {
       choices: [
         ...alike.map((known) => ({
           answer: known.id,
-          label: joinWithDots(known.name, formatPhone(known.phone)),
+          label:
+            nameKey(known.name) === nameKey(person.name)
+              ? nameWithPhone(known)
+              : joinWithDots(known.name, formatPhone(known.phone)),
         })),
         { answer: 'new', label: t('customers.someoneNew'), kind: 'outlined' },
       ],

@@ -76,7 +76,10 @@ function CustomerRow({ id, name, phone, balance, dueSince, stacked }: Customer &
     <ListRow
       title={name}
       stacked={stacked}
-      detail={dueSince ? t('customers.since', { day: formatDay(dueSince) }) : formatPhone(phone)}
+      detail={joinWithDots(
+        formatPhone(phone),
+        dueSince && t('customers.since', { day: formatDay(dueSince) }),
+      )}
       right={balance !== 0 && <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />}
       onPress={() => openCustomer(id)}
     />

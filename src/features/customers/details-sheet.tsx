@@ -7,16 +7,19 @@ import {
   BLANK_CUSTOMER,
   customerForm,
   customerFormOf,
+  mergeConflicts,
+  withBlanksFilled,
   type Customer,
   type CustomerDetails,
 } from '@/domain/parties/customer';
+import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { SwitchField } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
-import { FormSheet, confirmGstin, useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { present, type Answers } from '@/ui/overlays/present';
 import { useWhoIs } from './customer-suggestions';
 
@@ -24,6 +27,10 @@ import { useWhoIs } from './customer-suggestions';
 export function editCustomer(customer: Customer | null): Promise<string | null> {
   return present<string>((onDone) => <DetailsSheet customer={customer} onDone={onDone} />);
 }
+
+/** The known customer lacks the phone that was typed, and can take it without anything typed being lost. */
+const onlyAddsPhone = (typed: CustomerDetails, known: Customer) =>
+  typed.phone !== '' && !known.phone && typed.opening === 0 && mergeConflicts(typed, known).length === 0;
 
 function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answers<string>) {
   const business = useBusiness();
@@ -40,9 +47,14 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
   }
 
   const submit = useSubmit(form, async (details) => {
-    if (!(await confirmGstin(details.gstin, customer?.gstin ?? ''))) return form.setFocus('gstin');
+    if (!(await confirmBuyerGstin(details.gstin, customer?.gstin ?? '', business)))
+      return form.setFocus('gstin');
     const person = customer ? await namesakeAfterRenaming(details) : await whoIs(details);
     if (person === null) return;
+    if (person !== 'new' && !customer && onlyAddsPhone(details, person)) {
+      await write((tx, { now }) => saveCustomer(tx, withBlanksFilled(person, details), now));
+      return onDone(person.id);
+    }
     if (person !== 'new')
       throw new AppError('customerKnown', { field: 'name', params: { name: person.name } });
     await write((tx, { now }) => saveCustomer(tx, { ...details, id, businessId: business.id }, now));

@@ -20,7 +20,8 @@ export function MergeSheet({ from, onDone }: Props) {
   );
 }
 
-// Typed text is kept inside the sheet. From outside it arrives a draw late, and a phone puts the old text back.
+// The query's state lives below the sheet. Passed through the sheet it would arrive one render late, and a phone's
+// text box would jump back to the older text.
 function Candidates({ from, onDone }: Props) {
   const [query, setQuery] = useState('');
   const { data = [] } = useRead(['mergeInto', from.id, query], (db) =>

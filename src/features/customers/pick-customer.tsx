@@ -12,7 +12,7 @@ import { CustomerChips, useSuggestions, useWhoIs } from './customer-suggestions'
 
 const personForm = debtorForm.pick({ customerName: true, customerPhone: true });
 
-/** The id of a known customer, or of one who is added now. */
+/** The id of a known customer, or of one who is added now. A known one without a phone takes the one typed. */
 export function pickCustomer(title: string, bill: Bill): Promise<string | null> {
   return present<string>((onDone) => <PickSheet title={title} bill={bill} onDone={onDone} />);
 }
@@ -27,10 +27,12 @@ function PickSheet({ title, bill, onDone }: { title: string; bill: Bill } & Answ
 
   const submit = useSubmit(form, async ({ customerName: name, customerPhone: phone }) => {
     const person = await whoIs({ name, phone });
-    if (person !== 'new') return person && onDone(person.id);
+    if (person === null) return;
+    if (person !== 'new' && (person.phone || !phone)) return onDone(person.id);
     const id = await write(async (tx, { now, newId }) => {
-      const customer = { ...BLANK_CUSTOMER, name, phone, id: newId(), businessId: bill.businessId };
-      await saveCustomer(tx, customer, now);
+      const customer =
+        person === 'new' ? { ...BLANK_CUSTOMER, name, id: newId(), businessId: bill.businessId } : person;
+      await saveCustomer(tx, { ...customer, phone }, now);
       return customer.id;
     });
     onDone(id);

@@ -1,6 +1,7 @@
 import type { Db } from '@/data/db/database';
 import { found } from '@/data/db/statements';
 import { findBill, getEditLock, type SavedBill } from '@/data/sales/bills';
+import { withCorrections } from '@/data/sales/corrections';
 import { findDraft, listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { newId } from '@/device/system/ids';
 import type { Business } from '@/domain/business/business';
@@ -21,10 +22,11 @@ const plain = (draft: Draft): EditorStart => ({ draft, parked: null, revising: n
 
 export const freshStart = (business: Business): EditorStart => plain(blankDraft(newId(), business));
 
-export async function startFrom(db: Db, { draft, parked }: StoredDraft): Promise<EditorStart> {
+export async function startFrom(db: Db, stored: StoredDraft): Promise<EditorStart> {
+  const draft = await withCorrections(db, stored.draft, stored.updatedAt);
   const parent = draft.parentId ? await findBill(db, draft.parentId) : undefined;
   const replacing = parent && isLiveBill(parent) ? parent : null;
-  return { ...plain(draft), parked: parked ? draft : null, replacing };
+  return { ...plain(draft), parked: stored.parked ? draft : null, replacing };
 }
 
 /** Without an id it is the bill that was being typed when the app last closed, or else a new one. */

@@ -20,7 +20,7 @@ interface Props {
 /** Until a bill has a line, its place offers the drafts that were parked. */
 export function EmptyBill({ except, onPickUp, children }: Props) {
   const business = useBusiness();
-  // Read ahead, so that a tile tapped right after a draft lands on that draft.
+  // Each draft is made ready beforehand, so that it opens at once and the next tap on a tile adds to it.
   const { data = [] } = useRead(['parked', business.id], async (db) => {
     const parked = (await listDrafts(db, business.id)).filter((stored) => stored.parked);
     return Promise.all(parked.map(async (stored) => ({ stored, start: await startFrom(db, stored) })));

@@ -1,9 +1,10 @@
-import { rememberTaxDetail, type TaxDetail } from '@/data/sales/corrections';
+import { findDetailChanges, findSource, rememberTaxDetail, type TaxDetail } from '@/data/sales/corrections';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
-import { askForCodes, acceptsFiledMonth } from '@/features/bills';
+import { askForCodes, askToRemember, acceptsFiledMonth } from '@/features/bills';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { notify } from '@/ui/overlays/notice';
@@ -14,6 +15,7 @@ import type { DraftActions } from './use-draft';
 /** Asks for whatever the law needs and the draft lacks. Gives the draft to save, or null if the owner backs out. */
 export function useCompletion(draft: DraftActions, revising: boolean): () => Promise<Draft | null> {
   const business = useBusiness();
+  const database = useDatabase();
   const write = useWrite();
   const priced = (): Bill => priceDraft(draft.current(), business, Date.now());
 
@@ -24,7 +26,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
     if (productId) await write((tx, { now }) => rememberTaxDetail(tx, productId, answer, now));
   }
 
-  /** A total that the owner has not seen is not saved. */
+  /** If the rates change the total, saving stops so that the owner sees it first. */
   async function askForRates() {
     const shown = priced().grandTotal;
     for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
@@ -54,9 +56,26 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
     return answer !== null;
   }
 
+  async function askAboutChangedDetails() {
+    const typed = draft.current();
+    // An everyday sale to a walk-in changes no record, and must not wait for the sale before it to be written.
+    const { parentId, customerId } = typed;
+    if (!revising && !parentId && !customerId) return true;
+    const changes = await database.read(async (db) =>
+      findDetailChanges(db, typed, await findSource(db, typed)),
+    );
+    const answers = await askToRemember(changes, typed);
+    if (answers && changes.length > 0) draft.change(answers);
+    return answers !== null;
+  }
+
   return async () => {
-    const complete = (await askForRates()) && (await askForBuyerDetails()) && (await askForMissingCodes());
-    // Edit has already said this of a saved bill.
+    const complete =
+      (await askForRates()) &&
+      (await askForBuyerDetails()) &&
+      (await askForMissingCodes()) &&
+      (await askAboutChangedDetails());
+    // For a saved bill, the warning about a filed month was given when Edit was tapped.
     return complete && (revising || (await acceptsFiledMonth(priced()))) ? draft.current() : null;
   };
 }

@@ -34,7 +34,7 @@ export function useDraftAutosave(
   const saved = revising ? draftOf(revising) : parked;
   const isUnsaved = (candidate: Draft) => (saved ? !sameDraft(candidate, saved) : !isBlank(candidate));
 
-  // One waiting write serves any number of taps, because it takes the draft when its turn comes.
+  // At most one write is queued. It reads the draft when it runs, so it includes every tap made while it waited.
   const autosave = useEffectEvent(() => {
     if (waiting.current === draft.id) return;
     waiting.current = draft.id;

@@ -14,7 +14,10 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { useAction } from '@/ui/use-action';
 
-/** One tap, unless a bill needs something that an estimate did not: missing codes are asked here, the rest in the editor. */
+/**
+ * Makes the bill in one tap, after asking for any missing codes. The editor opens instead if the buyer's details are
+ * incomplete, or if a change to the business means that the owner has not seen this tax or total.
+ */
 export function MakeBill({ estimate }: { estimate: Bill }) {
   const business = useBusiness();
   const database = useDatabase();
@@ -25,7 +28,11 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
 
     const draft = await database.read((db) => draftBillFor(db, estimate, newId()));
     const bill = priceDraft(draft, business, Date.now());
-    if (estimate.seller.scheme !== business.scheme || lacksBuyerDetails(bill)) {
+    const asQuoted =
+      estimate.seller.scheme === business.scheme &&
+      estimate.interState === bill.interState &&
+      estimate.grandTotal === bill.grandTotal;
+    if (!asQuoted || lacksBuyerDetails(bill)) {
       await write((tx, { now }) => keepDraft(tx, business.id, draft, { parked: false, now }), {
         quiet: true,
       });

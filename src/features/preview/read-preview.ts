@@ -3,6 +3,7 @@ import type { Db } from '@/data/db/database';
 import { found } from '@/data/db/statements';
 import { getCustomer } from '@/data/parties/customers';
 import { findBill, getEditLock, listDerivedDocuments } from '@/data/sales/bills';
+import { withCorrections } from '@/data/sales/corrections';
 import { findDraft } from '@/data/sales/drafts';
 import { attempt } from '@/domain/base/errors';
 import { phoneFor } from '@/domain/parties/customer';
@@ -20,7 +21,8 @@ export async function readPreview(db: Db, id: string) {
       derived: await listDerivedDocuments(db, id),
       phone: bill.customerId ? phoneFor(bill, await getCustomer(db, bill.customerId)) : bill.customerPhone,
     };
-  const { draft, businessId } = found(await findDraft(db, id));
+  const { draft: stored, businessId, updatedAt } = found(await findDraft(db, id));
+  const draft = await withCorrections(db, stored, updatedAt);
   const business = await getBusiness(db, businessId);
   return {
     bill: attempt(() => priceDraft(draft, business, Date.now())),

@@ -49,6 +49,8 @@ export const errors: Record<ErrorCode, string> = {
   dateBeforeBill: 'A credit note cannot be dated before its bill, {{date}}.',
   notLatestBill: 'Only the latest bill can be edited. Cancel this one and duplicate it.',
   sellerChanged: 'Your GST details have changed since. Cancel this one and duplicate it.',
+  draftOutdated:
+    '{{number}} was changed, cancelled or billed after this draft was begun. Open {{number}} and start again from there.',
   notLatestNote: 'The bill has a later credit note. Cancel that one first.',
   noteIsFinal: 'A credit note cannot be edited. Cancel it and make another.',
   estimateBilled: 'This estimate has become a bill.',
@@ -62,6 +64,7 @@ export const errors: Record<ErrorCode, string> = {
   paymentNotPositive: 'A payment must be more than ₹0.',
   paymentTooLarge: 'This can be at most {{most}}.',
   customerKnown: '{{name}} is already a customer. For someone else, add to the name or give their phone.',
+  customerInUse: 'A customer with a bill, a payment or an opening balance can only be merged into another.',
   dueNeedsCustomer: 'A due needs a customer. Add their name first.',
   refundUndecided: 'Say where the money already paid should go.',
   billHasCreditNote: 'This bill has a credit note. Cancel the note first.',
