@@ -68,7 +68,9 @@ function BillPreview({ bill, payee, artwork, lock, derived, phone }: Props) {
       footer={
         <>
           <PaymentBar bill={bill} />
-          {rulesOf(bill).becomesBill && !lock && <MakeBill estimate={bill} />}
+          {rulesOf(bill).becomesBill && bill.status === 'final' && derived.length === 0 && (
+            <MakeBill estimate={bill} />
+          )}
           <Button label={t('preview.whatsApp')} onPress={share} />
         </>
       }

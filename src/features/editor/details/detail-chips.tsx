@@ -4,11 +4,13 @@ import type { SavedBill } from '@/data/sales/bills';
 import { partsOf, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort, formatPercent, formatPhone } from '@/domain/base/format';
 import type { Draft } from '@/domain/sales/bill';
+import { placeOfSupplyOf } from '@/domain/sales/place-of-supply';
 import type { Discount } from '@/domain/totals';
 import { AccountNote } from '@/features/customers';
 import { t } from '@/i18n';
 import { formatDay, formatDayShort } from '@/i18n/dates';
 import { useToday } from '@/state/use-today';
+import { useBusiness } from '@/state/setup';
 import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout';
 import { present } from '@/ui/overlays/present';
@@ -31,11 +33,14 @@ interface Props {
 /** What the simplest bill does not need, each one tap away. */
 export const DetailChips = memo(function DetailChips({ draft, actions, revising }: Props) {
   const today = useToday();
+  const business = useBusiness();
   const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
     actions.change((await question()) ?? {}),
   );
   const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
-  const customer = name && joinWithDots(name, draft.placeOfSupply && t(`states.${draft.placeOfSupply}`));
+  const place = placeOfSupplyOf(draft, business);
+  const notablePlace = place !== business.stateCode || draft.placeOfSupply ? place : null;
+  const customer = name && joinWithDots(name, notablePlace && t(`states.${notablePlace}`));
   const detailsLabel = t('editor.dateAndMore');
 
   return (
@@ -60,7 +65,7 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
       />
       <Chip
         label={detailsLabel}
-        value={dayWords(draft.date, today) || (draft.notes || draft.placeOfSupply ? detailsLabel : '')}
+        value={dayWords(draft.date, today) || (draft.notes || notablePlace ? detailsLabel : '')}
         onPress={() =>
           open(() =>
             present<Details>((onDone) => (

@@ -5,6 +5,7 @@ import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
 import { detailsForm } from '@/domain/sales/bill-forms';
 import { checkRevisedDay } from '@/domain/sales/bill-rules';
+import { chosenPlace, placeOfSupplyOf } from '@/domain/sales/place-of-supply';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
@@ -25,11 +26,11 @@ export function DetailsSheet({
 }: { title: string; draft: Draft; revising: SavedBill | null } & Answers<Details>) {
   const business = useBusiness();
   const today = useToday();
-  const { gstInclusive, placeOfSupply, notes } = draft;
+  const { gstInclusive, notes } = draft;
   const form = useSchemaForm(detailsForm, {
     isEstimate: draft.kind === 'estimate',
     gstInclusive,
-    placeOfSupply,
+    placeOfSupply: placeOfSupplyOf(draft, business),
     notes,
     date: formatDayFirst(draft.date ?? today),
   });
@@ -46,7 +47,9 @@ export function DetailsSheet({
       ...details,
       kind: isEstimate ? 'estimate' : 'bill',
       date,
-      placeOfSupply: elsewhere ? place : null,
+      placeOfSupply: business.gstin
+        ? chosenPlace({ ...draft, placeOfSupply: place ?? business.stateCode }, business)
+        : null,
     });
   });
 
