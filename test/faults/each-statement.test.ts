@@ -4,8 +4,10 @@ import { migrate, snapshotBeforeMigrating } from '@/data/db/migrate';
 import shipped from '@/data/db/migrations.json';
 import { importCustomers } from '@/data/importing/import-customers';
 import { importProducts } from '@/data/importing/import-products';
-import { payBill } from '@/data/money/bill-payments';
-import { receivePayment } from '@/data/money/receipts';
+import { moveBill, payBill } from '@/data/money/bill-payments';
+import { correctEntry, restoreEntry, voidEntries } from '@/data/money/correct-entry';
+import { receivePayment, settleForLess } from '@/data/money/receipts';
+import { mergeCustomers } from '@/data/parties/merge-customers';
 import { saveCreditNote } from '@/data/sales/credit-notes';
 import { keepDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
@@ -37,6 +39,15 @@ function writing(shop: TestShop, work) {
   };
 }
 
+/** Ramesh pays ₹20 more, and is let off the rest. Gives the id of Sita, who has a bill on her tab. */
+async function settledBesideSita({ shop, bill }) {
+  const payment = { id: 'paid', partyId: bill.customerId, amount: 2000, method: 'upi', settleRest: true };
+  await shop.write((tx) => receivePayment(tx, payment, shop));
+  const hers = await shop.bill({ customerName: 'Sita' });
+  await shop.pay(hers.id, {});
+  return hers.customerId;
+}
+
 /** Each gets the shop ready, and gives the step that is made to fail. */
 const OPERATIONS = {
   async 'saving a bill'({ shop, lines }) {
@@ -58,6 +69,31 @@ const OPERATIONS = {
     writing(shop, (tx, moment) =>
       receivePayment(tx, { id: 'paid', partyId: customerId, amount: 9000, method: 'upi' }, moment),
     ),
+  'settling for less': ({ shop, bill: { customerId } }) =>
+    writing(shop, (tx, moment) =>
+      settleForLess(tx, { id: 'less', partyId: customerId, amount: 700 }, moment),
+    ),
+  async 'correcting a payment'(given) {
+    const details = { partyId: await settledBesideSita(given), amount: 1000, method: 'cash' };
+    return writing(given.shop, (tx, { now }) => correctEntry(tx, 'paid', details, now));
+  },
+  async 'voiding a payment'(given) {
+    await settledBesideSita(given);
+    return writing(given.shop, (tx, { now }) => voidEntries(tx, ['paid'], now));
+  },
+  async 'restoring a payment'(given) {
+    await settledBesideSita(given);
+    await given.shop.write((tx) => voidEntries(tx, ['paid'], given.shop.now));
+    return writing(given.shop, (tx, { now }) => restoreEntry(tx, 'paid', now));
+  },
+  async 'moving a bill'(given) {
+    const sita = await settledBesideSita(given);
+    return writing(given.shop, (tx) => moveBill(tx, given.bill.id, sita));
+  },
+  async 'merging customers'(given) {
+    const sita = await settledBesideSita(given);
+    return writing(given.shop, (tx, { now }) => mergeCustomers(tx, given.bill.customerId, sita, now));
+  },
   'a credit note'({ shop, bill }) {
     const note = { id: 'note', credits: [{ ...NO_CREDIT, qtyMilli: 3000 }], notes: '' };
     return writing(shop, (tx, moment) => saveCreditNote(tx, bill.id, note, moment, 'advance'));

@@ -46,3 +46,14 @@ export function failable(real: Driver) {
   }
   return { driver: wrap(real), failInTurn };
 }
+
+/** A migration is one script with a statement on each line. This runs them singly, so a fault can come between any two. */
+export function statementByStatement(driver: Driver): Driver {
+  const statementsOf = (script: string) => script.split(/(?<=;)\n/);
+  return {
+    ...driver,
+    async execute(script) {
+      for (const statement of statementsOf(script)) await driver.execute(statement);
+    },
+  };
+}
