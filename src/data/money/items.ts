@@ -7,6 +7,7 @@ import { bills, openItems } from '@/data/schema';
 import type { Day } from '@/domain/base/dates';
 import { positionOf, type Item } from '@/domain/money/allocation';
 import { METHODS } from '@/domain/money/payments';
+import { addToBalance } from './balances';
 
 const wanted = sql`(select value from json_each(${param('ids')}))`;
 const onBill = sql.raw(`entries where billId = bills.id and +purpose = 'bill' and voidedAt is null`);
@@ -95,7 +96,7 @@ const closeItem = prepared((db) =>
   db
     .delete(openItems)
     .where(eq(openItems.id, param('id')))
-    .returning({ partyId: openItems.partyId }),
+    .returning({ partyId: openItems.partyId, amount: openItems.amount }),
 );
 
 const openItem = prepared((db) =>
@@ -108,19 +109,22 @@ const openItem = prepared((db) =>
   }),
 );
 
-/** Brings the items' caches up to date. Gives the parties whose open items have changed. */
+/** Brings the items' caches up to date, and their parties'. Gives the parties whose open items have changed. */
 export async function cacheItems(tx: Tx, items: StoredItem[]): Promise<Set<string>> {
-  const parties = new Set<string>();
+  const changes = new Map<string, number>();
+  const add = (partyId: string, paise: number) => changes.set(partyId, (changes.get(partyId) ?? 0) + paise);
   for (const item of items) {
     const { id } = item;
     const { status, statusIsStale, open, openIsStale } = cachesOf(item);
     if (statusIsStale) await setStatus(tx).run({ ...status, paidBy: JSON.stringify(status.paidBy), id });
     if (!openIsStale) continue;
-    if (item.cachedOpen !== null) parties.add((await closeItem(tx).get({ id }))!.partyId);
+    const closed = item.cachedOpen === null ? undefined : await closeItem(tx).get({ id });
+    if (closed) add(closed.partyId, -closed.amount);
     if (open) {
       await openItem(tx).run(open);
-      parties.add(open.partyId);
+      add(open.partyId, open.amount);
     }
   }
-  return parties;
+  for (const [partyId, paise] of changes) await addToBalance(tx, partyId, paise);
+  return new Set(changes.keys());
 }

@@ -1,10 +1,11 @@
 // A command changes the facts, and then calls `rebalance` with the ids of what it has touched.
-import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { insertRows, param, prepared } from '@/data/db/statements';
-import { allocations, customers, openItems, receivables, settledDues } from '@/data/schema';
-import type { Day } from '@/domain/base/dates';
-import { allocate, oldestFirst, release, type Allocation, type OpenItem } from '@/domain/money/allocation';
+import { insertRows, ONE_PAGE, PAGE_SIZE, param, prepared } from '@/data/db/statements';
+import { allocations, openItems, settledDues } from '@/data/schema';
+import { sumOf } from '@/domain/base/amounts';
+import { allocate, release, type Allocation, type OpenItem } from '@/domain/money/allocation';
+import { recountBalance } from './balances';
 import { cacheItems, readItems } from './items';
 
 const wanted = sql`(select value from json_each(${param('ids')}))`;
@@ -43,68 +44,44 @@ export async function rebalance(tx: Tx, touched: (string | null)[]): Promise<voi
 }
 
 const { id, date, serial, amount } = openItems;
-const selectOpen = (side: typeof gt) =>
-  prepared((db) =>
-    db
-      .select({ id, date, serial, amount })
-      .from(openItems)
-      .where(and(eq(openItems.partyId, param('partyId')), side(amount, sql`0`))),
-  );
-const [selectDues, selectFreeMoney] = [selectOpen(gt), selectOpen(lt)];
+const selectOpen = (db: Db, these: SQL) =>
+  db
+    .select({ id, date, serial, amount })
+    .from(openItems)
+    .where(and(eq(openItems.partyId, param('partyId')), these));
 
-/** Oldest first. */
-export async function listDues(db: Db, partyId: string): Promise<OpenItem[]> {
-  return oldestFirst(await selectDues(db).all({ partyId }));
+const isOwed = sql`${amount} > 0`;
+const selectFreeMoney = prepared((db) => selectOpen(db, sql`${amount} < 0`));
+const selectOpeningDue = prepared((db) => selectOpen(db, sql`${id} = ${param('partyId')} and ${isOwed}`));
+const selectDuesAfter = prepared((db) =>
+  selectOpen(
+    db,
+    sql`${isOwed} and ${serial} > 0 and (${date}, ${serial}) > (${param('date')}, ${param('serial')})`,
+  )
+    .orderBy(date, serial)
+    .limit(ONE_PAGE),
+);
+
+/** Oldest first, and enough of them to take `paise` if there are. So a small payment does not read a long tab. */
+export async function listOldestDues(db: Db, partyId: string, paise: number): Promise<OpenItem[]> {
+  const dues = await selectOpeningDue(db).all({ partyId });
+  let [after, rest] = [{ date: '', serial: 0 }, paise - sumOf(dues, (due) => due.amount)];
+  while (rest > 0) {
+    const page = await selectDuesAfter(db).all({ partyId, ...after });
+    dues.push(...page);
+    if (page.length < PAGE_SIZE) break;
+    [after, rest] = [page.at(-1)!, rest - sumOf(page, (due) => due.amount)];
+  }
+  return dues;
 }
 
 export async function allocateFreeMoney(tx: Tx, partyId: string): Promise<void> {
   const free = await selectFreeMoney(tx).all({ partyId });
-  const made = free.length > 0 ? allocate(partyId, [...free, ...(await listDues(tx, partyId))]) : [];
-  if (made.length > 0) {
-    await insertRows(tx, allocations, made);
-    await cacheItems(tx, await readItems(tx, endsOf(made)));
-  }
-  await cacheBalance(tx, partyId);
-}
-
-/** A party's figures as their open items give them. */
-export const openBalance = sql<number>`(select total(amount) from open_items where partyId = customers.id)`;
-export const oldestDue = sql<Day | null>`(select min(date) from open_items where partyId = customers.id and amount > 0)`;
-
-const selectBalance = prepared((db) =>
-  db
-    .select({
-      businessId: customers.businessId,
-      before: customers.balance,
-      balance: openBalance,
-      dueSince: oldestDue,
-    })
-    .from(customers)
-    .where(eq(customers.id, param('partyId'))),
-);
-
-const setBalance = prepared((db) =>
-  db
-    .update(customers)
-    .set({ balance: sql`${param('balance')}`, dueSince: sql`${param('dueSince')}` })
-    .where(eq(customers.id, param('partyId'))),
-);
-
-const addToReceivables = prepared((db) =>
-  db
-    .insert(receivables)
-    .values({ businessId: param('businessId'), total: param('paise') })
-    .onConflictDoUpdate({
-      target: receivables.businessId,
-      set: { total: sql`${receivables.total} + excluded.total` },
-    }),
-);
-
-async function cacheBalance(tx: Tx, partyId: string): Promise<void> {
-  const { businessId, before, balance, dueSince } = (await selectBalance(tx).get({ partyId }))!;
-  await setBalance(tx).run({ partyId, balance, dueSince });
-  const paise = Math.max(balance, 0) - Math.max(before, 0);
-  if (paise !== 0) await addToReceivables(tx).run({ businessId, paise });
+  const paise = -sumOf(free, (money) => money.amount);
+  const made = paise > 0 ? allocate(partyId, [...free, ...(await listOldestDues(tx, partyId, paise))]) : [];
+  if (made.length === 0) return;
+  await insertRows(tx, allocations, made);
+  await cacheItems(tx, await readItems(tx, endsOf(made)));
 }
 
 /** What was set against one item now stands against another, which takes its place. */
@@ -120,7 +97,7 @@ export async function joinAccounts(tx: Tx, fromId: string, intoId: string): Prom
   await tx.delete(openItems).where(eq(openItems.id, fromId));
   for (const table of [allocations, openItems])
     await tx.update(table).set({ partyId: intoId }).where(eq(table.partyId, fromId));
-  await cacheBalance(tx, fromId);
+  for (const partyId of [fromId, intoId]) await recountBalance(tx, partyId);
   await cacheItems(tx, await readItems(tx, [intoId]));
   await allocateFreeMoney(tx, intoId);
 }

@@ -124,3 +124,12 @@ describe('a customer’s account', () => {
     ]);
   });
 });
+
+test('one payment meets the opening balance and then a long tab, oldest first', async () => {
+  const shop = await openLedger();
+  const customerId = await shop.customer('Asha', 7);
+  const bills = [];
+  for (let count = 0; count < 90; count++) bills.push(await shop.sell(10, {}, { customerId }));
+  await shop.receive(customerId, 861);
+  expect(await shop.owedOn(...bills)).toEqual([...Array(85).fill(0), 6, 10, 10, 10, 10]);
+});

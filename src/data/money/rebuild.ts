@@ -3,8 +3,8 @@ import { eq, gt, ne, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { allocations, bills, businesses, customers, entries, openItems, receivables } from '@/data/schema';
 import { partOf, type Task } from '@/domain/base/long-work';
+import { oldestDue, openBalance } from './balances';
 import { cacheItems, cachesOf, readItems, type StoredItem } from './items';
-import { oldestDue, openBalance } from './ledger';
 
 const ITEMS_AT_ONCE = 500;
 

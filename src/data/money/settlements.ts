@@ -8,14 +8,14 @@ import { positionOf } from '@/domain/money/allocation';
 import type { Entry } from '@/domain/money/entry';
 import { isLive, type StoredEntry } from './entries';
 import { cacheItems, readItems } from './items';
-import { allocateFreeMoney, endsOf, listDues, lowerAllocations, rebalance } from './ledger';
+import { allocateFreeMoney, endsOf, listOldestDues, lowerAllocations, rebalance } from './ledger';
 
 /** Sets a settlement against its party's oldest dues. Gives how much of it they had room for. */
 export async function placeSettlement(
   tx: Tx,
   { id, partyId, amount }: Pick<Entry, 'id' | 'partyId' | 'amount'>,
 ): Promise<number> {
-  const dues = partyId ? await listDues(tx, partyId) : [];
+  const dues = partyId ? await listOldestDues(tx, partyId, amount) : [];
   const placed = fillInOrder(amount, dues, (due) => due.amount).map(([due, share]) => ({
     entryId: id,
     itemId: due.id,
@@ -50,7 +50,8 @@ export async function replaceSettlement(
   const parties = await cacheItems(tx, await readItems(tx, lifted));
   const { partyId } = settlement;
   if (partyId) {
-    const lacking = settlement.amount - sumOf(await listDues(tx, partyId), (due) => due.amount);
+    const dues = await listOldestDues(tx, partyId, settlement.amount);
+    const lacking = settlement.amount - sumOf(dues, (due) => due.amount);
     const isLater = sql`${allocations.fromId} <> ${partyId} and not exists (
       select 1 from entries where id = allocations.fromId and serial < ${settlement.serial})`;
     if (lacking > 0) await releaseNewest(tx, and(eq(allocations.partyId, partyId), isLater), lacking);

@@ -126,7 +126,12 @@ export const openItems = sqliteTable(
     serial: requiredInteger(),
     amount: requiredInteger(),
   },
-  (table) => [index('open_items_by_party').on(table.partyId, table.amount, table.date)],
+  (table) => [
+    index('open_items_by_party').on(table.partyId, table.amount),
+    index('open_dues_by_age')
+      .on(table.partyId, table.date, table.serial)
+      .where(sql`${table.amount} > 0`),
+  ],
 );
 
 /** A cache of the sum that customers owe, so that the Bills tab need not add it up. */

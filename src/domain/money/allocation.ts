@@ -68,7 +68,7 @@ export function release<Held extends Allocation>(changed: Item[], oldestFirst: H
   });
 }
 
-export function oldestFirst<Open extends OpenItem>(items: Open[]): Open[] {
+function oldestFirst<Open extends OpenItem>(items: Open[]): Open[] {
   const dayOf = ({ date, serial }: OpenItem) => (serial === 0 ? '' : date);
   return [...items].sort((a, b) =>
     dayOf(a) === dayOf(b) ? a.serial - b.serial : dayOf(a) < dayOf(b) ? -1 : 1,

@@ -25,7 +25,8 @@ async function openBooks() {
 /** All that the owner can read off the books, but for the trail and for which of a customer's bills holds their due. */
 async function figuresOf(books: Books, customers: string[]) {
   const whole = { from: EVERY_DAY[0], to: EVERY_DAY.at(-1)! };
-  const withoutDues = (key, value) => (key === 'due' ? undefined : value);
+  // `hasTakings` leads to the day's list, where a voided entry is still shown.
+  const compared = (key, value) => (['due', 'hasTakings'].includes(key) ? undefined : value);
   const balances = await Promise.all(customers.map(books.balanceOf));
   return books.read(async (db) => {
     const reports = {};
@@ -33,7 +34,7 @@ async function figuresOf(books: Books, customers: string[]) {
       reports[`${period.from} ${period.to}`] = await readReport(db, books.businessId, period);
     const { series: _numbers, ...gst } = await readGstReturn(db, { gstin: aBusiness().gstin, period: whole });
     const toCollect = await totalToCollect(db, books.businessId);
-    return JSON.parse(JSON.stringify({ balances, toCollect, reports, gst }, withoutDues));
+    return JSON.parse(JSON.stringify({ balances, toCollect, reports, gst }, compared));
   });
 }
 
