@@ -82,12 +82,37 @@ test('the change calculator', async ({ page }) => {
   await app.seesFigures({ 'Give back': '₹65' });
   await expectAccessible(page);
   await app.type({ 'Cash given': '30' });
-  await app.tap('Paid in cash');
-  await app.sees('That is less than the bill. Record it as a part payment instead.');
+  await app.seesFigures({ 'Still short': '₹5' });
   await app.type({ 'Cash given': '2,000' });
   await app.seesFigures({ 'Give back': '₹1,965' });
   await app.tap('Paid in cash', /^Last bill/);
   await app.sees('₹35.00', 'Paid, Cash');
+});
+
+test('a part payment leaves its rest on a tab, and Card joins the bar once one is taken', async ({
+  page,
+}) => {
+  const app = await openCounter(page);
+  await app.tap('Add Bun Maska', 'Change calculator');
+  await app.type({ 'Cash given': '30' });
+  await app.tap('Take ₹30, and ₹5 later');
+  await app.type({ 'Customer name': 'Clinic' });
+  await app.tap('Done');
+  await app.sees('Last sale ₹35 · Clinic', '₹5 due');
+  await expect(app.button('Card')).toHaveCount(0);
+
+  await app.tap(
+    'Add Samosa',
+    'Change calculator',
+    'Part payment, card, bank or cheque',
+    'Card, bank or cheque',
+  );
+  await app.type({ 'Paid by card': '25' });
+  await app.tap('Record payment');
+  await app.sees('This can be at most ₹20.');
+  await app.type({ 'Paid by card': '20' });
+  await app.tap('Record payment', 'Add Masala Tea', 'Card');
+  await app.sees('Last sale ₹15', 'Paid, Card');
 });
 
 test('a bill is parked and picked up, and the one being typed survives a reload', async ({ page }) => {

@@ -20,7 +20,9 @@ async function billFor(app, name, ...products) {
   await app.tap('Done', 'Save');
 }
 
-test('a tab: part payment, a later receipt, an advance, a reversal and a waiver', async ({ page }) => {
+test('a tab: part payment, a later receipt, an advance, a payment that never happened and settling for less', async ({
+  page,
+}) => {
   const app = await openPantry(page);
   await billFor(app, 'Second floor', 'Lunch', 'Lunch');
   await app.tap('Other', 'Part or split payment');
@@ -49,13 +51,13 @@ test('a tab: part payment, a later receipt, an advance, a reversal and a waiver'
   await app.sees('Advance with you', '₹30');
   await expectAccessible(page);
 
-  await app.tap(/^Payment, UPI\s*\d.*−₹150/, 'Reverse it');
-  await app.sees('₹120', 'Reversed, UPI');
+  await app.tap(/^Payment, UPI\s*\d.*−₹150/, 'It never happened');
+  await app.sees('₹120', 'Never happened');
   await app.tap('Receive payment');
   await app.type({ Amount: '115' });
-  await app.toggle('Waive the remaining ₹5');
+  await app.toggle('Settle for less: let ₹5 go');
   await app.tap('Cash');
-  await app.sees('Nothing due', 'Waived');
+  await app.sees('Nothing due', 'Settled for less');
   await app.tap('Back', 'Back');
   await app.sees('Paid');
   await expect(app.button(/^To collect\s*₹0$/)).toBeVisible();

@@ -17,7 +17,9 @@ test('getting paid', async ({ app, shot, picture }) => {
   await app.tap('Record payment');
   await app.sees('₹760 due');
   await shot('paid-2-due');
-  await app.tap('Back');
+  await app.tap('Payment');
+  await shot('paid-2-menu');
+  await app.tap('Close', 'Back');
   await app.openTab('Settings');
   await app.toggle('Counter mode');
   await app.openTab('Bills');
@@ -26,8 +28,12 @@ test('getting paid', async ({ app, shot, picture }) => {
   await app.tap('Change calculator');
   await app.choose('₹100');
   await shot('paid-4-change');
-  await app.tap('Paid in cash');
+  await app.tap('Part payment, card, bank or cheque', 'Card, bank or cheque');
+  await app.type({ 'Paid by card': '30' });
+  await shot('paid-4-split');
+  await app.tap('Record payment');
   await app.sees('TC-0002');
+  await shot('paid-4-card');
   await app.tap('Back');
   await shot('paid-5-bills');
   await app.tap(/^To collect/);
@@ -82,7 +88,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
   }
 });
 
-test('a pantry’s customer', async ({ app, shot }) => {
+test('a pantry’s customer', async ({ app, shot, picture }) => {
   await app.start(
     { name: 'Pantry', prefix: 'P', upiId: 'pantry@examplebank' },
     { name: 'Lunch', price: '100' },
@@ -107,7 +113,32 @@ test('a pantry’s customer', async ({ app, shot }) => {
   await app.tap('Close', 'Receive payment');
   await app.type({ Amount: '695' });
   await shot('customer-3-receive');
-  await app.tap('Cash', 'More');
+  await app.tap('Cheque');
+  await shot('customer-3-received');
+  await app.tap(/^Payment, Cheque/);
+  await app.type({ Note: 'No. 004512' });
+  await shot('entry-1-sheet');
+  await app.tap('Send receipt');
+  await app.sees('Received from');
+  await shot('entry-2-receipt');
+  await picture('pdf-receipt', (await pdfPagePngs(await app.pdf(['Share as PDF'])))[0]);
+  await app.tap(
+    'Close',
+    /^Payment, Cheque/,
+    'It never happened',
+    'Dismiss',
+    /^Payment, Cheque/,
+    'Earlier versions',
+  );
+  await shot('entry-3-voided');
+  await app.tap('Bring it back', /^Bill P-0002/);
+  await shot('entry-4-tab');
+  for (const paper of ['A4', '58 mm']) {
+    await app.tap('More', 'Print');
+    await app.choose(paper);
+    await picture(`print-tab-${paper.replace(' ', '')}`, (await pdfPagePngs(await app.pdf(['Print'])))[0]);
+  }
+  await app.tap('Back', 'More');
   await shot('customer-4-more');
   await app.tap('Merge into another customer');
   await shot('customer-5-merge');

@@ -1,5 +1,7 @@
 // The statements are those that the data functions issue as they run, so a changed query is checked as it is.
 import { getBusinessForEditing, getPayee, getSetup, listBusinesses } from '@/data/business/businesses';
+import { hasTakenCard } from '@/data/money/counter-sale';
+import { listEntriesFor, listRefundsOn } from '@/data/money/entry-reads';
 import { listTakings } from '@/data/money/takings';
 import { listUnmarked, readAccount } from '@/data/parties/accounts';
 import {
@@ -108,12 +110,15 @@ const SCREENS = {
     await suggestCustomers(db, businessId, 'ram');
     await findLookalikes(db, businessId, { name: 'Rmesh', phone: '9876543210' });
     await latestBill(db, businessId);
+    await hasTakenCard(db, businessId);
     await nextBillNumber(db, (await getSetup(db)).business, today);
   },
   async 'a bill'(db) {
     await getEditLock(db, bill);
     await listDerivedDocuments(db, bill.id);
     await listRevisions(db, bill.id);
+    await listEntriesFor(db, bill.id);
+    await listRefundsOn(db, bill.id);
     await getPayee(db, businessId);
     await getBusinessForEditing(db, businessId, shop.now);
   },

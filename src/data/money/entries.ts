@@ -1,5 +1,5 @@
 // Reading and storing entries. The commands that use these call `rebalance` afterwards.
-import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { found, insertRows, param, prepared } from '@/data/db/statements';
 import { bills, customers, entries, entryRevisions } from '@/data/schema';
@@ -46,11 +46,12 @@ export function listLiveEntries(db: Db, these: SQL | undefined): Promise<StoredE
   return db.select().from(entries).where(and(these, isLive)).orderBy(entries.serial);
 }
 
-/** Newest first. */
+/** Newest first. A customer who has since been merged or deleted has no name. */
 export function listEntryRevisions(db: Db, entryId: string) {
   return db
-    .select()
+    .select({ ...getTableColumns(entryRevisions), partyName: customers.name })
     .from(entryRevisions)
+    .leftJoin(customers, eq(customers.id, sql`json_extract(${entryRevisions.entry}, '$.partyId')`))
     .where(eq(entryRevisions.entryId, entryId))
     .orderBy(desc(entryRevisions.serial));
 }

@@ -1,7 +1,7 @@
 // What the screens read about entries, beside the lists of a day and of a customer.
-import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { allocations, customers, entries, entryRevisions, settledDues } from '@/data/schema';
+import { allocations, entries, settledDues } from '@/data/schema';
 import { listLiveEntries, onBill, selectNamedEntries, type NamedEntry } from './entries';
 
 /**
@@ -27,14 +27,3 @@ export function listEntriesFor(db: Db, id: string): Promise<NamedEntry[]> {
 
 export const listRefundsOn = (db: Db, billId: string) =>
   listLiveEntries(db, and(onBill(billId), sql`+${entries.amount} < 0`));
-
-/** Newest first. A customer who has since been merged or deleted has no name. */
-export function listEarlierVersions(db: Db, entryId: string) {
-  const { serial, replacedAt, entry } = entryRevisions;
-  return db
-    .select({ serial, replacedAt, entry, partyName: customers.name })
-    .from(entryRevisions)
-    .leftJoin(customers, eq(customers.id, sql`json_extract(${entry}, '$.partyId')`))
-    .where(eq(entryRevisions.entryId, entryId))
-    .orderBy(desc(serial));
-}

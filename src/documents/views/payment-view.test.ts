@@ -58,6 +58,26 @@ test.each([{}, { status: 'cancelled', paid: 3200, owed: 0 }])('%j says nothing o
   expect(viewOf(standing).balance).toBeNull();
 });
 
+describe('a bill on a tab', () => {
+  const onTab = { payLater: true, tabBalance: { date: '2027-01-06', earlierDue: 50_000, totalDue: 53_200 } };
+  const figures = 'Earlier due: 500.00\nDue on this bill: 32.00\n*Total due: ₹532.00*';
+
+  test('keeps the account as it stood, and says so once it has been paid', () => {
+    expect(billText(viewOf(onTab))).toContain(`Your account on 6 Jan 2027\n${figures}`);
+    expect(billText(viewOf({ ...onTab, paid: 3200, owed: 0 }))).toContain(
+      `Your account as it stood on 6 Jan 2027. It has changed since.\n${figures}`,
+    );
+  });
+
+  test.each(['a4', 'a5', 'roll80', 'roll58'])('prints it on %s', (paper) => {
+    expect(billHtml(viewOf(onTab), { paper })).toMatch(/Earlier due[^]*500.00[^]*Total due[^]*₹532.00/);
+  });
+
+  test('asks for nothing once it is cancelled', () => {
+    expect(viewOf({ ...onTab, status: 'cancelled' }).tab).toBeNull();
+  });
+});
+
 test('a bill paid in full has no QR and no UPI ID', () => {
   const view = viewOf({ paid: 3200, owed: 0 });
   expect(view.payment).toBeNull();

@@ -1,6 +1,5 @@
 import type { Db } from '@/data/db/database';
-import { getEntry } from '@/data/money/entries';
-import { listEarlierVersions } from '@/data/money/entry-reads';
+import { getEntry, listEntryRevisions } from '@/data/money/entries';
 import { getCustomer } from '@/data/parties/customers';
 import { getBill } from '@/data/sales/bills';
 
@@ -13,6 +12,6 @@ export async function readEntry(db: Db, id: string) {
     /** The bill that it was noted on, even if it has since gone to another customer's account. */
     bill: entry.billId ? await getBill(db, entry.billId) : null,
     customer: entry.partyId ? await getCustomer(db, entry.partyId) : null,
-    versions: await listEarlierVersions(db, id),
+    versions: await listEntryRevisions(db, id),
   };
 }
