@@ -51,7 +51,11 @@ test('a tab: part payment, a later receipt, an advance, a payment that never hap
   await app.sees('Advance with you', '₹30');
   await expectAccessible(page);
 
-  await app.tap(/^Payment, UPI\s*\d.*−₹150/, 'It never happened');
+  expect((await pdfPageTexts(await app.pdf(['Send receipt', 'Share as PDF']))).join(' ')).toMatch(
+    /Receipt[^]*Second floor[^]*UPI[^]*Amount received ₹150.00[^]*Advance on .* ₹30.00/,
+  );
+
+  await app.tap('Close', /^Payment, UPI\s*\d.*−₹150/, 'It never happened');
   await app.sees('₹120', 'Never happened');
   await app.tap('Receive payment');
   await app.type({ Amount: '115' });

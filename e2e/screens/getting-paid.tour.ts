@@ -11,7 +11,10 @@ test('getting paid', async ({ app, shot, picture }) => {
   );
   await app.tap('New bill', 'Add Lunch for ten', 'Customer');
   await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
-  await app.tap('Done', 'Save', 'Other', 'Part or split payment');
+  await app.tap('Done', 'Save');
+  await app.sees('TC-0001');
+  await shot('paid-0-unmarked');
+  await app.tap('Other', 'Part or split payment');
   await app.type({ 'Paid in cash': '500' });
   await shot('paid-1-part');
   await app.tap('Record payment');

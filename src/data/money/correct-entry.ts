@@ -20,8 +20,13 @@ async function itemsOf(db: Db, entry: Entry): Promise<(string | null)[]> {
   return [entry.amount > 0 ? entry.id : entry.partyId];
 }
 
-async function change(tx: Tx, before: StoredEntry, changes: Partial<Entry>, now: number): Promise<void> {
-  await reviseEntry(tx, before, changes, now);
+/** All are revised before any takes effect. Otherwise voiding a split would pass for a part payment, and leave a due. */
+async function change(tx: Tx, these: StoredEntry[], changes: Partial<Entry>, now: number): Promise<void> {
+  for (const before of these) await reviseEntry(tx, before, changes, now);
+  for (const before of these) await takeEffect(tx, before, changes);
+}
+
+async function takeEffect(tx: Tx, before: StoredEntry, changes: Partial<Entry>): Promise<void> {
   const after = { ...before, ...changes };
   const movesMoney = (['amount', 'purpose', 'voidedAt'] as const).some(
     (field) => after[field] !== before[field],
@@ -59,7 +64,7 @@ export async function correctEntry(
       throw new AppError('notFound');
   }
 
-  await change(tx, before, { ...details, purpose }, now);
+  await change(tx, [before], { ...details, purpose }, now);
   const { date, partyId, amount } = details;
   const needsPlacing = moves || amount !== before.amount;
   if (needsPlacing && before.method === 'settlement')
@@ -81,19 +86,21 @@ async function firstAmountOf(db: Db, entry: Entry): Promise<number> {
 
 /** "It never happened". A settlement that was made with a payment goes with it. A second time changes nothing. */
 export async function voidEntries(tx: Tx, ids: string[], now: number): Promise<void> {
-  for (const id of ids) await setVoided(tx, id, now, now);
+  const these = [];
+  for (const id of ids) these.push(...(await withSettlement(tx, id, 'live')));
+  await change(tx, these, { voidedAt: now }, now);
 }
 
 /** Takes back "It never happened". */
-export function restoreEntry(tx: Tx, id: string, now: number): Promise<void> {
-  return setVoided(tx, id, null, now);
+export async function restoreEntry(tx: Tx, id: string, now: number): Promise<void> {
+  await change(tx, await withSettlement(tx, id, 'voided'), { voidedAt: null }, now);
 }
 
-async function setVoided(tx: Tx, id: string, voidedAt: number | null, now: number): Promise<void> {
-  const entry = found(await findEntry(tx, id));
-  if ((entry.voidedAt === null) === (voidedAt === null)) return;
-  const madeWith = await tx.select().from(entries).where(eq(entries.madeWithId, id));
+/** The entry, if it is in that state, and the settlement that shares its fate. */
+async function withSettlement(db: Db, id: string, state: 'live' | 'voided'): Promise<StoredEntry[]> {
+  const entry = found(await findEntry(db, id));
+  if ((entry.voidedAt === null) !== (state === 'live')) return [];
+  const madeWith = await db.select().from(entries).where(eq(entries.madeWithId, id));
   // The settlement first, or a payment that comes back would take its place on the bill.
-  for (const each of [...madeWith.filter((other) => other.voidedAt === entry.voidedAt), entry])
-    await change(tx, each, { voidedAt }, now);
+  return [...madeWith.filter((other) => other.voidedAt === entry.voidedAt), entry];
 }

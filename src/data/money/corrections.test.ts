@@ -83,6 +83,13 @@ describe('an entry', () => {
     expect(await shop.owedOn(...bills)).toEqual([0, 150, 0]);
   });
 
+  test('that is voided with the other half of its split leaves the bill unmarked, not due', async () => {
+    const bill = await shop.sell(300, { cash: 100, card: 200 }, { customerName: 'Asha' });
+    const ids = (await shop.entriesOn(bill)).map(({ id }) => id);
+    await shop.write((tx) => voidEntries(tx, ids, shop.now));
+    expect([await shop.balanceOf(bill.customerId), (await shop.get(bill.id)).payLater]).toEqual([0, false]);
+  });
+
   test('that was voided by mistake comes back, with the settlement made with it', async () => {
     const { customerId } = await shop.onTab(505);
     const id = await shop.receive(customerId, 500, { settleRest: true });

@@ -41,7 +41,7 @@ test('the bill being typed at the counter survives the app being killed', async 
   await button('Quantity of Masala Tea: 2');
 });
 
-test('a due, its statement as a PDF, a reminder, and the payment', async () => {
+test('a due, its statement as a PDF, a reminder, the payment and its receipt', async () => {
   await launchShop(1);
   await tap(/TC-0001/, 'Pay later');
   await type({ 'Customer name': 'Second floor' });
@@ -51,4 +51,6 @@ test('a due, its statement as a PDF, a reminder, and the payment', async () => {
   expect(decodeURIComponent(phone.openedLinks[0])).toMatch(/919876543210.*Namaste Second floor/);
   await tap('Receive payment', 'Cash');
   await sees('Nothing due');
+  await tap('Send receipt', 'Share as PDF');
+  await until(() => expect(phone.sharedFiles[1]?.name).toMatch(/^Receipt Second floor .*\.pdf$/));
 });
