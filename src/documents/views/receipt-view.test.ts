@@ -1,7 +1,7 @@
 import { receiptHtml } from '@/documents/html/receipt-html';
 import { receiptText } from '@/documents/text/receipt-text';
 import { NO_ARTWORK } from '@/domain/business/business';
-import { aBill, UNREGISTERED } from '@test/support/bills';
+import { aBusiness, UNREGISTERED } from '@test/support/bills';
 import { receiptView } from './receipt-view';
 
 const ASHA = { name: 'Asha <b>', address: '', phone: '', gstin: '', balance: -5000 };
@@ -9,7 +9,7 @@ const CHEQUE = { date: '2027-01-05', amount: 2_974_700, method: 'cheque', note: 
 const viewOf = (receipt, business = {}) =>
   receiptView(
     { entry: CHEQUE, bill: null, customer: ASHA, ...receipt },
-    { ...aBill({}, UNREGISTERED).seller, ...business },
+    aBusiness({ ...UNREGISTERED, ...business }),
     '2027-01-06',
   );
 

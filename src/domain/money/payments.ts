@@ -46,8 +46,6 @@ export function paymentStatusOf(bill: PaymentStatus): PaymentStatus {
   return { paid, paidBy, settled, credited, owed, payLater, tabBalance };
 }
 
-export const isMarked = (bill: PaymentStatus): boolean => bill.payLater || bill.paid > 0;
-
 /** How the owner marks all that is owed on a bill, with one tap. */
 export type Mark = Method | 'later';
 

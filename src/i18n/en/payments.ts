@@ -61,7 +61,7 @@ export const pay = {
 export const entry = {
   date: 'Payment date',
   note: 'Note',
-  noteExample: 'Such as a cheque number',
+  noteExample: 'e.g. cheque no.',
   whose: 'Whose is it?',
   nobodyElse: 'No other customer was found. Add them under Customers first.',
   leavesBill:
