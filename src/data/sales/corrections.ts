@@ -1,5 +1,6 @@
 // A detail that is put right on one bill reaches its customer or product, and from there every later bill.
 import type { Db, Tx } from '@/data/db/database';
+import { found } from '@/data/db/statements';
 import { findCustomerWithHistory, getCustomer, saveCustomer } from '@/data/parties/customers';
 import { changeCode, changeProduct, getFormerCodes, getProduct } from '@/data/products/products';
 import { stateOfGstin } from '@/domain/gst/gstin';
@@ -46,7 +47,7 @@ export async function findSource(db: Db, { id, parentId }: Draft): Promise<Bill 
 async function findCustomerChanges(db: Db, draft: Details, source?: Bill): Promise<DetailChange[]> {
   if (!draft.customerId || !draft.customerName) return [];
   const earlier = source?.customerId === draft.customerId ? source : null;
-  return customerChanges(await getCustomer(db, draft.customerId), draft, earlier);
+  return customerChanges(found(await findCustomerWithHistory(db, draft.customerId)), draft, earlier);
 }
 
 async function findProductChanges(db: Db, { lines }: Details, source?: Bill): Promise<DetailChange[]> {

@@ -4,7 +4,7 @@ import { getCustomer, listCustomers, saveCustomer } from '@/data/parties/custome
 import { deleteCustomer } from '@/data/parties/delete-customer';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { getProduct } from '@/data/products/products';
-import { changeKey, isOpenQuestion } from '@/domain/sales/detail-changes';
+import { changeKey, isOpenQuestion, withRespelling } from '@/domain/sales/detail-changes';
 import { draftOf } from '@/domain/sales/draft';
 import { aLine, UNREGISTERED } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
@@ -170,6 +170,29 @@ test('what is corrected in a customer’s or a product’s own form reaches esti
   const [{ draft, updatedAt }] = await drafts();
   expect(await shop.read((db) => withCorrections(db, draft, updatedAt))).toMatchObject(right);
   expect(await makeBill(estimate)).toMatchObject({ ...right, igst: 0 });
+});
+
+test('a correction on an old bill reaches a customer who has been renamed since', async () => {
+  const bill = await shop.bill({ ...SHARMA, customerGstin: '29ABCDE1234F1ZA' });
+  await editCustomer(bill.customerId, { name: 'Mysuru Traders' });
+  await shop.write((tx) => correctBill(tx, bill.id, { customerGstin: IN_MYSURU, codes: [] }, shop.now));
+  expect(await customer(bill.customerId)).toMatchObject({ name: 'Mysuru Traders', gstin: IN_MYSURU });
+});
+
+test('a respelled name reaches the customer, but not one to whom the bill was only moved', async () => {
+  const [rahul, bill] = [
+    await shop.bill({ customerName: 'Rahul' }),
+    await shop.bill({ customerName: 'Anta' }),
+  ];
+  async function respell(customerName) {
+    const saved = await shop.get(bill.id);
+    const remember = withRespelling(saved, await customer(saved.customerId), customerName);
+    await edit(saved, { customerName, remember });
+    return (await customer(saved.customerId)).name;
+  }
+  expect(await respell('Anita')).toBe('Anita');
+  await shop.write((tx) => moveBill(tx, bill.id, rahul.customerId));
+  expect(await respell('Aneeta')).toBe('Rahul');
 });
 
 test('a former GSTIN that is used again on purpose stays on that estimate’s bill', async () => {

@@ -52,9 +52,22 @@ export function nothingToRemember(draft: Draft): Draft['remember'] {
   );
 }
 
+/** The answers once the owner has said that `name` is the right spelling of the buyer's. */
+export function withRespelling(
+  { customerName, remember }: Pick<Draft, 'customerName' | 'remember'>,
+  customer: Customer,
+  name: string,
+): Draft['remember'] {
+  const keyOf = (to: string) => changeKey({ subject: customer, field: 'name', to });
+  // On a bill that was moved to this customer, the name is someone else's.
+  const isTheirs =
+    nameKey(customerName) === nameKey(customer.name) || remember?.[keyOf(customerName)] === true;
+  return { ...remember, [keyOf(name)]: isTheirs };
+}
+
 /** `earlier` is the same customer on the document that is being put right, if there is one. */
 export function customerChanges(
-  customer: Customer,
+  customer: Customer & { former: FormerDetails },
   draft: Buyer & Pick<Draft, 'remember'>,
   earlier: Buyer | null,
 ): DetailChange[] {
@@ -67,7 +80,9 @@ export function customerChanges(
   };
   const renamed = typed.name !== customer.name && isAgreed(change('name'), draft);
   // A bill that was moved to this customer still prints someone else's details.
-  if (!renamed && nameKey(typed.name) !== nameKey(customer.name)) return [];
+  const namesThem =
+    nameKey(typed.name) === nameKey(customer.name) || detailKey('name', typed.name) in customer.former;
+  if (!renamed && !namesThem) return [];
   return PRINTED_DETAILS.filter((field) => {
     if (field === 'name') return renamed;
     if (typed[field] === customer[field] || typed[field] === was?.[field]) return false;

@@ -71,11 +71,12 @@ async function askWhichToKeep(from: Customer, into: Customer): Promise<ContactDe
 
 function confirmMerge(from: Customer, into: Customer): Promise<boolean> {
   const namesakes = nameKey(from.name) === nameKey(into.name);
-  const shown = ({ name, phone }: Customer) => (namesakes ? `${name} (${phoneOrNone(phone)})` : name);
+  const unbroken = (phone: string) => phoneOrNone(phone).replaceAll(' ', '\u00a0');
+  const shown = ({ name, phone }: Customer) => (namesakes ? `${name} (${unbroken(phone)})` : name);
   const names = { from: shown(from), into: shown(into) };
   return confirm({
     title: t('customers.mergeTitle', names),
-    body: t('customers.mergeBody', names),
+    body: t('customers.mergeBody', { into: into.name }),
     yes: t('customers.mergeIt'),
     no: t('common.back'),
     danger: true,

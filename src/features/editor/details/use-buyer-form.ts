@@ -1,5 +1,6 @@
 // The Customer sheet's form, and how what is typed in it becomes a known customer or a new one.
 import { useRef, useState } from 'react';
+import { getCustomer } from '@/data/parties/customers';
 import { AppError } from '@/domain/base/errors';
 import { stateOfGstin } from '@/domain/gst/gstin';
 import {
@@ -13,11 +14,12 @@ import {
 } from '@/domain/parties/customer';
 import { buyerOf, NO_BUYER, type Draft } from '@/domain/sales/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/sales/bill-forms';
-import { changeKey } from '@/domain/sales/detail-changes';
+import { withRespelling } from '@/domain/sales/detail-changes';
 import { chosenPlace } from '@/domain/sales/place-of-supply';
 import { useWhoIs } from '@/features/customers';
 import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { ask } from '@/ui/overlays/dialog';
@@ -31,6 +33,7 @@ const CARRIED = ['customerPhone', 'customerGstin', 'customerAddress', 'placeOfSu
 
 export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuyer) => void) {
   const business = useBusiness();
+  const database = useDatabase();
   const whoIs = useWhoIs();
   const form = useSchemaForm(FORMS[need], { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply });
   /** Whose details were last put in the form. They stay the buyer for as long as the name and phone stay theirs. */
@@ -99,11 +102,10 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuy
     const nearMiss = before !== '' && !sameName && !emptied.current && hasDetails;
     const answer = nearMiss && (await askIfRespelled(before, name));
     if (answer === null) return;
-    if (answer === 'same' && id)
-      return finish(typed, id, {
-        ...draft.remember,
-        [changeKey({ subject: { id }, field: 'name', to: name })]: true,
-      });
+    if (answer === 'same' && id) {
+      const customer = await database.read((db) => getCustomer(db, id));
+      return finish(typed, id, withRespelling(loaded, customer, name));
+    }
 
     const buyer = answer === 'other' ? withoutLeftovers(typed, loaded) : typed;
     const phone = buyer.customerPhone;
