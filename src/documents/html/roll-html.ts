@@ -21,7 +21,7 @@ const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
 
 /** The bill in one column, for a receipt printer. */
 export function rollHtml(view: BillView, copyLabel: string | null) {
-  const { seller, buyer, facts, payment, notes, signatory } = view;
+  const { seller, buyer, facts, payment, notes, signatory, slip } = view;
   return html`${noticesHtml(view)}
     <header>
       ${logoHtml(view.logo)}
@@ -32,12 +32,16 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     </header>
     <section>
       <p class="ends strong"><span>${view.number}</span> <span>${view.date}</span></p>
-      ${view.against && html`<p>${view.against}</p>`}
+      ${slip.time && html`<p class="end">${slip.time}</p>`} ${view.against && html`<p>${view.against}</p>`}
       <p>${buyer.name}</p>
       ${buyer.details.map(mutedLine)}
     </section>
     <section>${view.lines.map(lineHtml)}</section>
-    <section>${totalsHtml(view.summary, view.total, duesHtml(view))}</section>
+    <section>
+      <small>${slip.itemCount}</small>
+      ${totalsHtml(view.summary, view.total, duesHtml(view))}
+      ${slip.saved && html`<p class="saved strong">${slip.saved}</p>`}
+    </section>
     ${
       facts.length > 0 &&
       html`<section>${smallPrint(view).map((fact) => html`<small>${fact}</small>`)}</section>`

@@ -100,6 +100,12 @@ export const rollStyle = (paper: Paper): Markup =>
     .due {
       font-size: 1.15em;
     }
+    .saved {
+      margin-top: 0.4em;
+      padding: 0.2em;
+      border: 1pt solid;
+      text-align: center;
+    }
     .payment {
       flex-direction: column;
       gap: 0;

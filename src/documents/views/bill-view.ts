@@ -7,6 +7,7 @@ import { formatDay } from '@/i18n/dates';
 import { briefLines, itemTable, lineViews } from './line-view';
 import { buyerView, sellerView, stateWithCode } from './party-view';
 import { balanceView, paymentView, tabView } from './payment-view';
+import { slipView } from './slip-view';
 import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
 import type { BillView, Row } from './types';
 
@@ -42,6 +43,7 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     summary: narrowSummary(bill, t),
     brief: briefLines(lines, bill, t),
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
+    slip: slipView(bill, t),
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
     balance: isLiveBill(bill) ? balanceView(bill, t) : null,
     tab: isLiveBill(bill) ? tabView(bill, t) : null,

@@ -84,6 +84,8 @@ export interface BillView {
   brief: { lines: LineView[]; rest: Row | null };
   /** For a page: these stand in place of `lines` and `summary`. */
   wide: { items: Table; taxes: Table | null; summary: Row[] };
+  /** For a roll: these are added to the narrow layout. */
+  slip: { time: string | null; itemCount: string; saved: string | null };
   total: Row;
   balance: Balance | null;
   tab: Tab | null;

@@ -25,17 +25,6 @@ export const preview = {
   total: 'Total {{amount}}',
 };
 
-export const printing = {
-  asImage: 'Share as image',
-  tooLongForImage: 'Too long to read as an image. Share it as a PDF.',
-  print: 'Print',
-  title: 'Print {{number}}',
-  paper: 'Paper size',
-  paperHint: 'The 80 mm and 58 mm rolls are for receipt printers.',
-  papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
-  copy: 'GST copy',
-  copies: { original: 'Original', duplicate: 'Duplicate', triplicate: 'Triplicate', all: 'All three' },
-};
 export const returns = {
   items: 'Return items',
   title: 'Return on {{number}}',

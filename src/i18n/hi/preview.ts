@@ -27,18 +27,6 @@ export const preview: Words['preview'] = {
   total: 'कुल {{amount}}',
 };
 
-export const printing: Words['printing'] = {
-  asImage: 'फ़ोटो भेजें',
-  tooLongForImage: 'फ़ोटो में पढ़ने के लिए बहुत लंबा है। PDF भेजें।',
-  print: 'प्रिंट',
-  title: '{{number}} प्रिंट करें',
-  paper: 'कागज़ का साइज़',
-  paperHint: '80 mm और 58 mm के रोल रसीद वाले प्रिंटर के लिए हैं।',
-  papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
-  copy: 'GST प्रति',
-  copies: { original: 'मूल', duplicate: 'दूसरी', triplicate: 'तीसरी', all: 'तीनों' },
-};
-
 export const returns: Words['returns'] = {
   items: 'सामान वापसी',
   title: '{{number}} पर वापसी',
