@@ -20,12 +20,13 @@ const DEVICE_SETTINGS = {
   changesBackedUp: null,
   backupFolder: null,
   appLock: false,
+  printer: null,
 };
 
 /** Device settings that survive a restore. */
 async function settingsThatSurviveRestore(phone: Db) {
-  const { backupFolder, appLock, language } = await getSettings(phone);
-  return { backupFolder, appLock, ...(language !== null && { language }) };
+  const { backupFolder, appLock, printer, language } = await getSettings(phone);
+  return { backupFolder, appLock, printer, ...(language !== null && { language }) };
 }
 
 /** Resets the device settings in a snapshot that is about to be backed up. */

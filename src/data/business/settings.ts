@@ -10,6 +10,7 @@ const DEFAULTS: Settings = {
   counterModeOffered: false,
   exactTotalsOffered: false,
   paper: 'a4',
+  printer: null,
   interruptedForm: null,
   lastBackupAt: null,
   changesBackedUp: null,

@@ -4,6 +4,7 @@ import type { SideFile } from '@/data/db/driver';
 import type { PickedFolder } from '@/domain/backup/folder';
 import type { InterruptedForm } from '@/domain/business/business';
 import { PAPERS } from '@/domain/sales/paper';
+import type { Printer } from '@/domain/sales/printer';
 import { businesses } from './business';
 import { flag } from './columns';
 
@@ -38,6 +39,7 @@ export const settings = sqliteTable(
     counterModeOffered: flag(),
     exactTotalsOffered: flag(),
     paper: text({ enum: PAPERS }).notNull(),
+    printer: text({ mode: 'json' }).$type<Printer>(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
     lastBackupAt: integer(),
     /** How many of the changes the last backup holds. */

@@ -84,6 +84,13 @@ export type BackupRefusal = (typeof BACKUP_REFUSALS)[number];
 type DeviceError =
   | 'pdfFailed'
   | 'printFailed'
+  | 'bluetoothOff'
+  | 'bluetoothRefused'
+  | 'bluetoothMissing'
+  | 'printerUnreachable'
+  | 'printerUnsuitable'
+  | 'printerNeedsTap'
+  | 'slipFailed'
   | 'imageFailed'
   | 'shareFailed'
   | 'fileNotWritten'

@@ -135,21 +135,23 @@ test('bills can be saved while it is written, and count as not backed up', async
   expect(await shop.read(countChangesNotBackedUp)).toBe(meanwhile);
 });
 
-test('the folder and the lock stay with the phone, through an export, an import and Undo', async () => {
+test('the folder, the lock and the printer stay with the phone, through an export, an import and Undo', async () => {
   const { shop, files, backUp } = await shopWithFolder();
   await shop.bill();
-  await shop.write((tx) => changeSettings(tx, { appLock: true }));
+  const found = { link: 'bluetooth', id: '66:22:B3:01:02:03', name: 'MPT-II' } as const;
+  const printer = { ...found, roll: 'roll58', everyBill: true, slow: false } as const;
+  await shop.write((tx) => changeSettings(tx, { appLock: true, printer }));
   await backUp(0);
   const [zip] = files.values();
-  expect(strFromU8(unzipSync(zip)['tables/settings/00001.json'])).not.toContain('Backups');
+  expect(strFromU8(unzipSync(zip)['tables/settings/00001.json'])).not.toMatch(/Backups|MPT-II/);
   const other = await newPhone();
   await restore(other, zip);
-  expect(await other.read(getSettings)).toMatchObject({ appLock: false, backupFolder: null });
+  expect(await other.read(getSettings)).toMatchObject({ appLock: false, backupFolder: null, printer: null });
 
   await shop.bill();
   const { backupFolder } = await shop.read(getSettings);
   await restore(shop.database, zip);
-  expect(await shop.read(getSettings)).toMatchObject({ appLock: true, backupFolder });
+  expect(await shop.read(getSettings)).toMatchObject({ appLock: true, backupFolder, printer });
   expect(await shop.read(countChangesNotBackedUp)).toBe(0);
 
   await shop.write((tx) => changeSettings(tx, { appLock: false, backupFolder: null }));

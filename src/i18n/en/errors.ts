@@ -71,6 +71,13 @@ export const errors: Record<ErrorCode, string> = {
 
   pdfFailed: 'Could not create PDF, free some space',
   printFailed: 'Could not open printing. Try again, or share the bill as a PDF.',
+  bluetoothOff: 'Bluetooth is off. Turn it on and try again.',
+  bluetoothRefused: 'The app may not use Bluetooth. Allow it in the phone’s settings.',
+  bluetoothMissing: 'This device has no Bluetooth that a printer can use.',
+  printerUnreachable: 'The printer is off or out of range.',
+  printerUnsuitable: 'The app cannot print to that device. Choose a 58 mm or 80 mm receipt printer.',
+  printerNeedsTap: 'The browser needs you to choose the printer again. Tap Try again, and pick it.',
+  slipFailed: 'The slip could not be drawn.',
   imageFailed: 'Could not create the image. Free some space, or share the bill as a PDF.',
   shareFailed: 'Could not open sharing. Try again.',
   fileNotWritten: 'The file could not be made. Please free some space and try again.',
