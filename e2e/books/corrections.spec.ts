@@ -150,7 +150,7 @@ test('moving a bill into a filed month warns, and the list before an export lead
   await app.tap('Done', 'Save', 'Done');
   await app.sees('This changes Dec 2026');
   await app.tap('Go on');
-  await app.sees('31 Dec 2026');
+  await app.sees('Tax Invoice', '31 Dec 2026');
   await app.tap('Back', /^Today, 0/);
   await app.choose('Last month');
   await app.tap(/^Sweet/);

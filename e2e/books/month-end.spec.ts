@@ -146,7 +146,7 @@ test('what the portal would reject is listed and corrected before the export', a
   await app.tap('Done', 'Keep it', 'Save', 'Done');
   await app.sees('TC-0001');
   await app.tap('Back', /^Today, 1/, 'Send to accountant');
-  await app.sees('HSN/SAC code missing · GSTIN looks mistyped');
+  await app.sees(/^HSN\/SAC code missing · GSTIN looks mistyped/);
   await expectAccessible(page);
   await app.tap('Correct TC-0001');
   await app.type({ 'Customer GSTIN': '29ABCDE1234F1ZW', 'HSN/SAC code of Labour': '9987' });

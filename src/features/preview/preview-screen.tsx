@@ -26,7 +26,7 @@ import { useBillMenu } from './use-bill-menu';
 export function PreviewScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const preview = useRead(['preview', id], async (db) => ({ id, ...(await readPreview(db, id)) }));
-  // A credit note takes its bill's place on this screen, and the bill must not be shared in its stead.
+  // When the id changes, the last document's data stays until the new one is read. It must not be shown or shared.
   if (preview.data?.id !== id) {
     return (
       <Screen title={null}>

@@ -5,7 +5,7 @@ import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 
-/** The ways from a bill to its credit notes and back, and from an estimate to its bill. */
+/** Links from a bill to its credit notes and back, and from an estimate or a cancelled bill to the bill made from it. */
 export function Related({
   bill: { against, parentId },
   derived,

@@ -29,8 +29,10 @@ const AT_ONE_GO = 50;
 const FAULTS = ['lacksHsn', 'mistyped', 'ownAsBuyer'] as const;
 
 function whatToDo(document: RejectedDocument): string {
-  if (!document.remake)
-    return joinWithDots(...FAULTS.map((fault) => document[fault] && t(`reports.${fault}`)));
+  if (!document.remake) {
+    const faults = joinWithDots(...FAULTS.map((fault) => document[fault] && t(`reports.${fault}`)));
+    return document.mistyped || document.ownAsBuyer ? `${faults}\n${t('reports.otherGstin')}` : faults;
+  }
   const remedy = rulesOf(document).isReturn ? 'note' : document.credited > 0 ? 'billWithNotes' : 'bill';
   return `${t(`reports.${document.remake}`)} ${t(`reports.remake.${remedy}`)}`;
 }

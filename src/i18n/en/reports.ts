@@ -32,8 +32,7 @@ export const reports = {
   whichReturn: 'Which return?',
   withoutHsn: 'Lines of {{amount}} have no HSN/SAC code, and are left out of the HSN summary.',
   problemsTitle: 'Correct these first',
-  problemsBody:
-    'The GST portal would reject these. If a buyer has no GSTIN, or one of another state, open the bill, then cancel and duplicate it.',
+  problemsBody: 'The GST portal would reject these.',
   readyTitle: 'Ready to export',
   allFixed: 'Everything is in order now.',
   lacksHsn: 'HSN/SAC code missing',
@@ -42,6 +41,7 @@ export const reports = {
   export: 'Export',
   exportAnyway: 'Export anyway',
   ownAsBuyer: 'Your own GSTIN is given as the buyer’s',
+  otherGstin: 'If they have no GSTIN, or one of another state, open the bill, then cancel and duplicate it.',
   correctOwn: 'Correct your GSTIN',
   correct: 'Correct {{number}}',
   open: 'Open {{number}}',

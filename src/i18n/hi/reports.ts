@@ -34,8 +34,7 @@ export const reports: Words['reports'] = {
   whichReturn: 'कौन-सा रिटर्न?',
   withoutHsn: '{{amount}} के सामान का HSN/SAC कोड नहीं है, इसलिए वह HSN सारांश में नहीं है।',
   problemsTitle: 'पहले इन्हें ठीक करें',
-  problemsBody:
-    'GST पोर्टल इन्हें नहीं लेगा। ग्राहक का GSTIN न हो, या दूसरे राज्य का हो, तो बिल खोलें और रद्द करके कॉपी बनाएँ।',
+  problemsBody: 'GST पोर्टल इन्हें नहीं लेगा।',
   readyTitle: 'एक्सपोर्ट तैयार है',
   allFixed: 'अब सब ठीक है।',
   lacksHsn: 'HSN/SAC कोड नहीं है',
@@ -44,6 +43,7 @@ export const reports: Words['reports'] = {
   export: 'एक्सपोर्ट करें',
   exportAnyway: 'फिर भी एक्सपोर्ट करें',
   ownAsBuyer: 'ग्राहक की जगह आपका अपना GSTIN लिखा है',
+  otherGstin: 'ग्राहक का GSTIN न हो, या दूसरे राज्य का हो, तो बिल खोलें और रद्द करके कॉपी बनाएँ।',
   correctOwn: 'अपना GSTIN ठीक करें',
   correct: '{{number}} ठीक करें',
   open: '{{number}} खोलें',
