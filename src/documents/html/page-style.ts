@@ -66,8 +66,12 @@ const BASE_STYLE = html`<style>
     margin: 0;
   }
   body {
-    font:
-      9.75pt/1.45 Roboto,
+    /* A last Hindi letter reaches past its line, and would be cut off at the page's margin. */
+    padding: 0 2pt;
+    font-size: 9.75pt;
+    line-height: 1.45;
+    font-family:
+      Roboto,
       system-ui,
       -apple-system,
       'Noto Sans',
@@ -132,6 +136,7 @@ const BASE_STYLE = html`<style>
     min-width: 0;
   }
   .end {
+    flex: none;
     max-width: 45%;
     text-align: right;
   }
@@ -150,8 +155,10 @@ const BASE_STYLE = html`<style>
   }
   .logo {
     flex: none;
+    height: 60pt;
     max-width: 90pt;
-    max-height: 60pt;
+    object-fit: contain;
+    object-position: left top;
   }
   .declaration,
   .stamp {
@@ -179,7 +186,9 @@ const BASE_STYLE = html`<style>
     width: 100%;
     border-spacing: 0;
   }
-  tr {
+  /* The browser's PDF engine keeps only cells whole, and the others only rows. */
+  tr,
+  td {
     break-inside: avoid;
     page-break-inside: avoid;
   }
@@ -198,12 +207,12 @@ const BASE_STYLE = html`<style>
   .label,
   .figure {
     white-space: nowrap;
+    overflow-wrap: normal;
   }
   .figure {
     text-align: right;
   }
   .name {
-    width: 38%;
     overflow-wrap: anywhere;
   }
   td.name {
@@ -225,13 +234,11 @@ const BASE_STYLE = html`<style>
   .dense td {
     padding: 5pt 3pt;
   }
-  .dense .name {
-    width: 100%;
-  }
-  /* Room for the largest amount. A long unit breaks, and leaves its room to the name. */
-  .dense .figure {
-    max-width: 17ch;
+  /* A long unit breaks, and leaves its room to the name. */
+  .figure.long {
+    min-width: 8em;
     white-space: normal;
+    overflow-wrap: anywhere;
   }
   .headings-again {
     display: none;
@@ -340,8 +347,10 @@ const BASE_STYLE = html`<style>
     height: 40pt;
   }
   .autograph img {
-    max-width: 130pt;
-    max-height: 38pt;
+    width: 130pt;
+    height: 38pt;
+    object-fit: contain;
+    object-position: right bottom;
   }
   footer {
     margin-top: 10pt;

@@ -23,7 +23,7 @@ export function pageHtml({ language, fileName, runningFoot, paper = 'a4' }: Page
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
-        ${POLICY}
+        ${POLICY} ${runningFoot !== null && html`<meta name="running-foot" content="${runningFoot}" />`}
         <title>${fileName}</title>
         ${pageStyle(paper, runningFoot)} ${isRoll(paper) && rollStyle(paper)}
       </head>

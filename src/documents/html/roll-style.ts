@@ -15,6 +15,7 @@ export const rollStyle = (paper: Paper): Markup =>
     body {
       max-width: ${paper === 'roll80' ? '72mm' : '48mm'};
       margin: 0 auto;
+      padding: 0;
       font-size: ${paper === 'roll80' ? '9.5pt' : '8.25pt'};
       line-height: 1.3;
       overflow-wrap: anywhere;
@@ -45,6 +46,7 @@ export const rollStyle = (paper: Paper): Markup =>
     }
     .logo {
       max-width: 60%;
+      height: auto;
       max-height: 16mm;
       filter: grayscale(1);
     }

@@ -6,6 +6,7 @@ import { html, type Markup } from './html';
 const ROWS_IN_GROUP = 10;
 /** With more characters than this across its figures, a table needs smaller type to leave room for names. */
 const ROOMY_CHARACTERS = 52;
+const LONG_UNIT = /\p{L}{9}/u;
 
 function isDense({ columns, rows }: Table, share: number): boolean {
   const widths = columns.map(({ kind }, index) =>
@@ -19,7 +20,9 @@ export function tableHtml(table: Table, share = 1): Markup {
   const { columns, rows } = table;
   const headings = columns.map(({ heading, kind }) => html`<th class="${kind}">${heading}</th>`);
   const cell = ({ text, note }: Cell, index: number) =>
-    html`<td class="${columns[index]?.kind}">${text}${note && html`<small>${note}</small>`}</td>`;
+    html`<td class="${columns[index]?.kind} ${LONG_UNIT.test(text) && 'long'}">
+      ${text}${note && html`<small>${note}</small>`}
+    </td>`;
   const groups = Array.from({ length: Math.ceil(rows.length / ROWS_IN_GROUP) }, (_, group) =>
     rows.slice(group * ROWS_IN_GROUP, (group + 1) * ROWS_IN_GROUP),
   );
