@@ -179,7 +179,7 @@ test('check 12: backup', async () => {
   await clearAppData(app);
   await app.sees('Create your business');
   await chooseBackup(app, zip);
-  await app.tap('Replace all data');
+  await app.tap('Replace all data', 'No, that was the last');
   await app.sees('Backup restored');
   await app.openTab('Products');
   await app.sees('Samosa');

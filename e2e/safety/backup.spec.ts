@@ -27,7 +27,7 @@ test('imports one after another, an export and an Undo after a reload never repe
     await billTea(number);
     await app.openTab('Settings');
     await chooseBackup(app, zip);
-    await app.sees(new RegExp(`will be removed.*\\s${number}$`));
+    await app.sees(new RegExp(`will be removed.*\\sSaved · ${number}`));
     await app.tap('Replace all data');
     await app.sees('Backup restored');
   }
@@ -35,24 +35,67 @@ test('imports one after another, an export and an Undo after a reload never repe
   await exportBackup(app);
   await page.reload();
   await app.tap('Undo import');
-  await app.sees(/These newer bills will be removed.*\sTC-0005$/);
+  await app.sees(/will be removed.*\sSaved · TC-0005/);
   await page.getByRole('dialog').getByRole('button', { name: 'Undo import' }).click();
   await app.sees('Import undone');
   await billTea('TC-0006');
   await expect(app.button(/TC-000\d/)).toHaveText([/TC-0006/, /TC-0004/, /TC-0001/]);
+
+  await app.openTab('Settings');
+  await app
+    .button(/^Bring back the data of/)
+    .filter({ hasText: 'TC-0005' })
+    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Bring back earlier data' }).click();
+  await app.sees('The data is back');
+  await billTea('TC-0007');
+  await expect(app.button(/TC-000\d/)).toHaveText([/TC-0007/, /TC-0005/, /TC-0001/]);
 });
 
-test('a new browser is asked for the last number', async ({ page }) => {
+test('a new browser asks for the last number until it is answered, and a slip can be put right', async ({
+  page,
+}) => {
+  const question = /^Did you make bills after TC-0001, on \d+ \w+\?$/;
   await clearAppData(app);
   await chooseBackup(app, zip);
-  await app.sees(/^Did you make bills after TC-0001, on \d+ \w+\?$/);
+  await app.tap('Replace all data');
+  await app.sees(question);
   await expectAccessible(page);
+  await page.reload();
+  await app.sees(question);
+  await page.keyboard.press('Escape');
+
+  await app.tap('Answer now', 'Yes, I made more');
   await app.type({ 'Last number used': '0' });
+  await app.tap('Done');
+  await app.sees(/2 or higher/);
+  await app.type({ 'Last number used': '4000' });
+  await app.tap('Done', 'Yes, TC-4000 was the last');
+  await app.sees('Backup restored');
+
+  await app.openTab('Settings');
+  await app.tap('Change the last number', 'Yes, I made more');
+  await app.type({ 'Last number used': '4' });
+  await app.sees('The next will be TC-0005.');
+  await app.tap('Done');
+  await billTea('TC-0005');
+  await app.openTab('Settings');
+  await expect(app.button('Change the last number')).toBeHidden();
+});
+
+test('a sale at the counter waits for the last number, and is not lost', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Counter mode' }).click();
+  const atCounter = await exportBackup(app);
+  await clearAppData(app);
+  await chooseBackup(app, atCounter);
   await app.tap('Replace all data');
-  await app.sees('Type a number, 1 or higher.');
-  await app.type({ 'Last number used': '41' });
-  await app.tap('Replace all data');
-  await billTea('TC-0042');
+  await app.sees('Yes, I made more');
+  await page.keyboard.press('Escape');
+  await app.tap('New bill', 'Add Masala Tea', 'Cash');
+  await app.sees('Yes, I made more');
+  await page.keyboard.press('Escape');
+  await app.tap('Cash', 'No, that was the last');
+  await app.sees(/TC-0002/);
 });
 
 test('a foreign or cut-off file is refused, and the bills stay', async ({ page }) => {

@@ -53,8 +53,9 @@ test('a file that is no database is explained, and stays as it is through a rest
   await app.sees('Start with no bills?');
   await app.tap('Not now', 'Try again', 'Repair');
   await chooseBackup(app, zip);
+  await app.tap('Replace all data', 'Yes, I made more');
   await app.type({ 'Last number used': '2' });
-  await app.tap('Replace all data');
+  await app.tap('Done');
   await billTea('TC-0003');
   await page.reload();
   await expect(app.button(/TC-000\d/)).toHaveText([/TC-0003/, /TC-0001/]);

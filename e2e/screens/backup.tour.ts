@@ -25,14 +25,31 @@ test('a backup', async ({ app, page, shot, picture }) => {
   await shot('backup-3-restored');
   await billTea();
   await app.tap('Undo import');
+  await app.sees('Undo the import?');
   await shot('backup-4-undo');
+  await app.tap('Keep as it is');
+  await chooseBackup(app, zip);
+  await app.tap('Replace all data');
+  await app.button(/^Bring back the data of/).scrollIntoViewIfNeeded();
+  await shot('backup-4-set-aside');
   await clearAppData(app);
   await app.sees('Import backup');
   await shot('backup-5-first-run');
   await chooseBackup(app, zip);
   await app.sees('Replace all data');
   await shot('backup-6-new-phone');
-  await app.tap('Close');
+  await app.tap('Replace all data');
+  await app.sees('Yes, I made more');
+  await shot('backup-6-question');
+  await page.keyboard.press('Escape');
+  await shot('backup-6-put-off');
+  await app.tap('Answer now', 'Yes, I made more');
+  await app.type({ 'Last number used': '4000' });
+  await shot('backup-6-last-number');
+  await app.tap('Done');
+  await shot('backup-6-large-jump');
+  await app.tap('Yes, TC-4000 was the last');
+  await app.openTab('Settings');
   // A disk that stalls, so that the sheet stays for its picture.
   await page.evaluate(() => {
     const read = Blob.prototype.arrayBuffer;

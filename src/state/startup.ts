@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { copyKeptCopies, copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
 import { explain, lacksRoom } from '@/data/db/sqlite-errors';
 import { clearCachedCopies } from '@/device/files/cached-copies';
 import { openDriver, openNextDriver, setDatabaseAside } from '@/device/sqlite/database';
+import type { Unread } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import type { Task } from '@/domain/base/long-work';
 import { applyLanguage } from './language';
@@ -17,8 +18,8 @@ export interface UnusableDatabase {
   next: Database;
   /** Where the daily backups went, if that is known. */
   backupPlace: string | undefined;
-  /** Fills `next` from the damaged file. */
-  repair(task: Task): Promise<void>;
+  /** Fills `next` from the damaged file, and says what could not be read. */
+  repair(task: Task): Promise<Unread[]>;
   /** Makes `next` the app's database. The old file stays as it is. */
   switchToNext(): Promise<void>;
   retry(): void;
@@ -59,11 +60,15 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
 
   function recoverFrom(error: AppError) {
     if (next) return;
-    const switchToNext = () => setDatabaseAside().then(retry);
     next = openNext(driver);
     Promise.all([next, rescueSettings(driver)]).then(
       ([opened, kept]) => {
-        const repair = (task: Task) => (driver ? rebuild(driver, opened, task) : Promise.reject(error));
+        const repair = (task: Task) =>
+          driver ? rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
+        async function switchToNext() {
+          if (driver) await copyKeptCopies(driver, opened);
+          await setDatabaseAside().then(retry);
+        }
         const backupPlace = kept?.backupFolder?.place;
         show({ stage: 'unusable', error, next: opened, backupPlace, repair, switchToNext, retry });
       },

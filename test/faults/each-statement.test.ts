@@ -1,4 +1,3 @@
-import { undoImport } from '@/data/backup/replace';
 import { openDatabase } from '@/data/db/database';
 import { migrate, snapshotBeforeMigrating } from '@/data/db/migrate';
 import shipped from '@/data/db/migrations.json';
@@ -13,7 +12,7 @@ import { keepDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
 import { NO_CREDIT } from '@/domain/sales/credit-note';
 import { draftOf } from '@/domain/sales/draft';
-import { dump, exported, restore, unwatched } from '@test/support/backups';
+import { dump, exported, replaceWith, restore, undo, unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { openNodeDriver } from '@test/support/node-driver';
 import { readCustomers, readProducts } from '@test/support/sheets';
@@ -101,14 +100,14 @@ const OPERATIONS = {
   async 'a restore'({ shop }) {
     const zip = await exported(shop.database);
     await shop.bill();
-    return () => restore(shop.database, zip);
+    return () => replaceWith(shop.database, zip);
   },
   async 'undoing a restore'({ shop }) {
     const zip = await exported(shop.database);
     await shop.bill();
     await restore(shop.database, zip);
     await shop.bill();
-    return () => undoImport(shop.database, unwatched);
+    return () => undo(shop.database);
   },
   'a product import': async ({ shop }) => {
     const rows = Array.from({ length: 1200 }, (_, at) => `Item ${at},5`);

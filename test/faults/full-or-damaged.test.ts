@@ -1,11 +1,12 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { listAskedSeries } from '@/data/backup/last-numbers';
 import { copyNumbersAndSettings } from '@/data/backup/recovery';
 import { openDatabase } from '@/data/db/database';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
 import shipped from '@/data/db/migrations.json';
 import { findDraft, keepDraft } from '@/data/sales/drafts';
 import { saveBill } from '@/data/sales/save-bill';
-import { checked, dump, exported, newPhone, restore } from '@test/support/backups';
+import { dump, exported, newPhone, replaceWith, restore } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
@@ -94,5 +95,9 @@ test('when the numbers cannot be read, the owner is asked for the last one', asy
   const next = await newPhone();
   damageTable(path(), 'series');
   await copyNumbersAndSettings(openNodeDriver(path()), next);
-  expect((await checked(next, zip)).openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 1 });
+  await replaceWith(next, zip);
+  expect((await next.read((db) => listAskedSeries(db, '2027-01-06')))[0]).toMatchObject({
+    name: 'TC-',
+    last: 1,
+  });
 });

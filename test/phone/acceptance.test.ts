@@ -192,9 +192,9 @@ test('check 12: backup', async () => {
   await clearAppData();
   await button('Create your business');
   phone.document = { name, bytes };
-  await tap('Import backup');
+  await tap('Import backup', 'Replace all data');
   await sees(/^Did you make bills after TC-0001, on /);
-  await tap('Replace all data');
+  await tap('No, that was the last');
   await sees('Backup restored', 'Pantry');
   await press('tab', 'Settings');
   await press('radio', /^Tea Corner/);

@@ -1,6 +1,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { answerLastNumbers } from '@/data/backup/last-numbers';
+import { bringBack, planBringBack } from '@/data/backup/replace';
+import { getSetup } from '@/data/business/businesses';
+import { getSettings } from '@/data/business/settings';
 import { openDatabase, type Database } from '@/data/db/database';
-import type { UsedNumber } from '@/domain/backup/restore';
+import { dayInIndia } from '@/domain/base/dates';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { chunkName, MANIFEST, writeManifest, type Contents } from '@/exchange/backup/format';
 import { withBackupImport } from '@/exchange/backup/import-backup';
@@ -34,12 +38,28 @@ export function checked(database: Database, zip: Uint8Array) {
   );
 }
 
-export function restore(database: Database, zip: Uint8Array, used: UsedNumber[] = [], task = unwatched) {
+/** "Replace all data", with the question about the last number left open. */
+export function replaceWith(database: Database, zip: Uint8Array, task = unwatched) {
   return withBackupImport(
     database,
     () => NOW,
-    async (check) => (await check(fileOf(zip), task)).replace(used, task),
+    async (check) => (await check(fileOf(zip), task)).replace(task),
   );
+}
+
+/** The same, and then "No, that was the last" if the owner is asked. */
+export async function restore(database: Database, zip: Uint8Array) {
+  await replaceWith(database, zip);
+  if ((await database.read(getSetup)).awaitsLastNumber)
+    await database.write((tx) => answerLastNumbers(tx, [], dayInIndia(NOW)), NOW);
+}
+
+/** Brings back data that was set aside, the newest unless `index` says otherwise. Gives what the owner was told. */
+export async function undo(database: Database, index = 0, task = unwatched) {
+  const { file } = (await database.read(getSettings)).keptCopies[index]!;
+  const plan = await planBringBack(database, file);
+  await bringBack(database, { file, plan, now: NOW }, task);
+  return plan;
 }
 
 /** Every row of every table that SQLite has, each value as SQL would write it, so that 1 is not '1'. */
@@ -54,7 +74,9 @@ export function dump(database: Database, leaveOut: string[] = []): Promise<Recor
         // It is random, so two runs of the same acts differ there.
         .filter((column) => `${name}.${column}` !== 'changes.id')
         .map((column) => `typeof("${column}") || ' ' || hex("${column}")`);
-      tables[String(name)] = await driver.query(`select ${values.join()} from "${name}" order by rowid`, []);
+      // A series that was only ever asked about is the same as none.
+      const rows = name === 'series' ? 'series where next > 1 or lastSaid > 0' : `"${name}"`;
+      tables[String(name)] = await driver.query(`select ${values.join()} from ${rows} order by rowid`, []);
     }
     return tables;
   });

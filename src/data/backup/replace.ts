@@ -1,20 +1,26 @@
 // Replacing all data, and undoing that. Each ends in one copy of a whole database, which is one transaction.
-import { markUsed } from '@/data/business/series';
-import { changeSettings, getSettings } from '@/data/business/settings';
-import { openDatabase, type Database, type Db, type Tx } from '@/data/db/database';
-import type { Driver } from '@/data/db/driver';
-import { versionOf } from '@/data/db/migrate';
-import { isDamage } from '@/data/db/sqlite-errors';
-import { businesses, series, settings } from '@/data/schema';
-import type { LostBills, UsedNumber } from '@/domain/backup/restore';
-import { AppError } from '@/domain/base/errors';
+import { changeSettings, getSettings, type Settings } from '@/data/business/settings';
+import type { Database, Db, Tx } from '@/data/db/database';
+import type { SideFile } from '@/data/db/driver';
+import { settings, type KeptCopy } from '@/data/schema';
+import { dayInIndia } from '@/domain/base/dates';
 import type { Task } from '@/domain/base/long-work';
-import { countChanges } from './changes';
-import { billsMissingFrom, lastEntryIn } from './compare';
+import { countChanges, countSharedChanges, listChangesAfter } from './changes';
+import {
+  copyToSide,
+  filesNotIn,
+  planReplacing,
+  readerOf,
+  takeCopy,
+  withCopies,
+  type Plan,
+} from './kept-copies';
+import { copyUsedNumbers, forgetAnswers, listBilledElsewhere, openLastNumberQuestion } from './last-numbers';
 
 /** Settings that are about one phone at one moment. A backup neither carries nor restores them. */
 const DEVICE_SETTINGS = {
   lastImport: null,
+  keptCopies: [],
   interruptedForm: null,
   lastBackupAt: null,
   changesBackedUp: null,
@@ -34,132 +40,126 @@ export async function resetDeviceSettings(copy: Db): Promise<void> {
   await copy.update(settings).set(DEVICE_SETTINGS);
 }
 
-/** Replaces the phone's data with the checked `incoming` data, and keeps a copy of the old data for Undo. */
-export function replaceAllData(
+export function planImport(phone: Database, incoming: Database): Promise<Plan> {
+  return phone.exclusive((db) =>
+    withCopies(db, async (earlier) => planReplacing(db, await readerOf(incoming), earlier, 'import')),
+  );
+}
+
+/** Replaces the phone's data with the checked `incoming` backup, as the owner was told in the `plan`. */
+export function importAllData(
   phone: Database,
   incoming: Database,
-  { used, madeAt, now }: { used: UsedNumber[]; madeAt: number; now: number },
+  { plan, madeAt, now }: { plan: Plan; madeAt: number; now: number },
   task: Task,
 ): Promise<void> {
   return phone.exclusive(async (db) => {
-    const { lastImport, activeBusinessId } = await getSettings(db);
-    // Two files take turns, so that the earlier import can still be undone until this one has succeeded.
-    const [keptIn, earlier] =
-      lastImport?.keptIn === 'kept-a' ? (['kept-b', 'kept-a'] as const) : (['kept-a', 'kept-b'] as const);
-    await incoming.write(async (tx) => {
+    async function prepare(tx: Tx) {
+      const billedElsewhere = await listBilledElsewhere(db, tx);
       await copyUsedNumbers(db, tx);
-      for (const number of used) await markUsed(tx, number);
-      const lastEntry = await lastEntryIn(tx);
-      await changeSettings(tx, {
-        ...DEVICE_SETTINGS,
-        ...(await settingsThatSurviveRestore(db)),
-        lastBackupAt: madeAt,
-        changesBackedUp: await countChanges(tx),
-        lastImport: {
-          at: now,
-          keptIn,
-          replacedData: activeBusinessId !== null,
-          lastEntry,
-        },
-      });
-    });
+      for (const id of billedElsewhere)
+        await openLastNumberQuestion(tx, id, { from: dayInIndia(madeAt), to: dayInIndia(now) });
 
-    try {
-      await task.progress(0.1);
-      await db.driver.deleteSide(keptIn);
-      await closeAfter(await db.driver.openSide(keptIn), (kept) => db.driver.copyTo(kept));
-      await task.progress(1);
-      await incoming.exclusive(({ driver }) => driver.copyTo(db.driver));
-    } catch (error) {
-      await Promise.allSettled([db.driver.deleteSide(keptIn)]);
-      throw error;
+      const { lastBackupAt } = await getSettings(db);
+      const isNewest =
+        lastBackupAt === null || madeAt === lastBackupAt || (madeAt > lastBackupAt && madeAt <= now);
+      return {
+        ...(isNewest
+          ? { lastBackupAt: madeAt, changesBackedUp: await countChanges(tx) }
+          : await coverageOf(tx, db)),
+        lastImport: { at: now, madeAt, replacedData: plan.setsAside },
+      };
     }
-    await Promise.allSettled([db.driver.deleteSide(earlier), truncateLog(db)]);
+    await replace(db, incoming, { plan, by: 'import', now, prepare }, task);
+    await tidyUp(db);
   });
 }
 
-/** Brings back the data that the last import replaced. */
-export function undoImport(phone: Database, task: Task): Promise<void> {
+/** What bringing back the data that was set aside in `file` would remove. */
+export function planBringBack(phone: Database, file: SideFile): Promise<Plan> {
+  return phone.exclusive((db) =>
+    withCopies(db, async (open) => {
+      const { taken, rest } = takeCopy(open, file);
+      return planReplacing(db, await readerOf(taken.database), rest, 'undo');
+    }),
+  );
+}
+
+/** Brings back data that was set aside. For the newest copy, that undoes the import which replaced it. */
+export function bringBack(
+  phone: Database,
+  { file, plan, now }: { file: SideFile; plan: Plan; now: number },
+  task: Task,
+): Promise<void> {
   return phone.exclusive(async (db) => {
-    const { lastImport } = await getSettings(db);
-    if (!lastImport) throw new AppError('notFound');
-    await withUndoCopy(await db.driver.openSide(lastImport.keptIn), async (kept) => {
-      if (!kept) throw new AppError('notFound');
-      await kept.write(async (tx) => {
-        await copyUsedNumbers(db, tx);
-        await changeSettings(tx, {
-          ...(await settingsThatSurviveRestore(db)),
-          lastImport: null,
-          interruptedForm: null,
-        });
-      });
-      await task.progress(1);
-      await kept.exclusive(({ driver }) => driver.copyTo(db.driver));
-    });
-    await Promise.allSettled([db.driver.deleteSide(lastImport.keptIn), truncateLog(db)]);
+    async function prepare(tx: Tx) {
+      await forgetAnswers(tx);
+      await copyUsedNumbers(db, tx);
+
+      const [own, { lastBackupAt, lastImport, keptCopies }] = [await getSettings(tx), await getSettings(db)];
+      // The file of an import that is undone is no backup of these books.
+      const undoesLastBackup =
+        lastImport?.replacedData && lastImport.madeAt === lastBackupAt && keptCopies[0]?.file === file;
+      return undoesLastBackup || own.lastBackupAt === lastBackupAt
+        ? { lastBackupAt: own.lastBackupAt, changesBackedUp: own.changesBackedUp }
+        : coverageOf(tx, db);
+    }
+    await withCopies(db, (open) =>
+      replace(db, takeCopy(open, file).taken.database, { plan, by: 'undo', now, prepare }, task),
+    );
+    await tidyUp(db);
   });
 }
 
 /**
- * The bills that exist only in the copy kept for Undo. Another import replaces that copy, and so loses them for
- * good.
+ * How much of the `incoming` books the phone's last backup holds, when it was made of other books. Never all: it has
+ * changes that these lack, or lacks some of theirs, so a new backup is needed either way.
  */
-export async function billsOnlyInUndoCopy(
-  phone: Database,
-  incoming: Database,
-  task: Task,
-): Promise<LostBills | null> {
-  const { lastImport } = await phone.read(getSettings);
-  if (!lastImport) return null;
+async function coverageOf(incoming: Db, phone: Db) {
+  const { lastBackupAt, changesBackedUp } = await getSettings(phone);
+  const held = Math.min(changesBackedUp ?? 0, await countSharedChanges(incoming, phone));
+  return { lastBackupAt, changesBackedUp: Math.min(held, (await countChanges(incoming)) - 1) };
+}
+
+interface Replacing {
+  plan: Plan;
+  by: KeptCopy['by'];
+  now: number;
+  /** Fits the incoming data to this phone, and gives the settings that this way of replacing needs. */
+  prepare(tx: Tx): Promise<Partial<Settings>>;
+}
+
+/** Until the last copy, the phone's data and every file that its settings list are whole. So a kill loses nothing. */
+async function replace(phone: Db, incoming: Database, { plan, by, now, prepare }: Replacing, task: Task) {
+  const file = filesNotIn((await getSettings(phone)).keptCopies)[0]!;
+  const [last] = (await listChangesAfter(phone, 0)).newest;
+  const lastChange = last ? { act: last.act, subject: last.subject, paise: last.paise } : null;
+  const keptCopies = plan.setsAside ? [{ file, at: now, by, lastChange }, ...plan.staying] : plan.staying;
   try {
-    const file = await phone.read(({ driver }) => driver.openSide(lastImport.keptIn));
-    return await withUndoCopy(file, async (kept) => kept && billsMissingFrom([phone, incoming], kept, task));
-  } catch (failure) {
-    // That copy may be damaged, which may be why it was replaced. It must not block another import.
-    if (isDamage(failure)) return null;
-    throw failure;
-  }
-}
-
-/** Opens the data that an import replaced, and migrates it if the app was updated since. Null if it has gone. */
-function withUndoCopy<T>(file: Driver, work: (kept: Database | null) => Promise<T>): Promise<T> {
-  // SQLite opens a missing file as an empty database, whose version is 0.
-  return closeAfter(file, async (driver) =>
-    work((await versionOf(driver)) === 0 ? null : await openDatabase(driver)),
-  );
-}
-
-/** Makes every number that was used in `from` count as used in `into`. */
-export async function copyUsedNumbers(from: Db, into: Tx): Promise<void> {
-  const [sourceBusinesses, targetBusinesses] = [
-    await from.select().from(businesses),
-    await into.select().from(businesses),
-  ];
-  const targetSeries = await into.select().from(series);
-  for (const used of await from.select().from(series)) {
-    await markUsed(into, used);
-    // An owner with a new phone may set the business up again, and bill with it, before finding the backup.
-    const recreated = sourceBusinesses.find(
-      ({ id }) => id === used.businessId && !targetBusinesses.some((other) => other.id === id),
+    await task.progress(0.1);
+    if (plan.setsAside) await copyToSide(phone.driver, phone.driver, file);
+    await incoming.write(async (tx) =>
+      changeSettings(tx, {
+        ...DEVICE_SETTINGS,
+        ...(await settingsThatSurviveRestore(phone)),
+        ...(await prepare(tx)),
+        keptCopies,
+      }),
     );
-    for (const { id, name, gstin } of recreated ? targetBusinesses : []) {
-      const isSame =
-        gstin && recreated!.gstin
-          ? gstin === recreated!.gstin
-          : name.toLowerCase() === recreated!.name.toLowerCase();
-      const hasSeries = targetSeries.some((other) => other.businessId === id && other.name === used.name);
-      if (isSame && hasSeries) await markUsed(into, { ...used, businessId: id });
-    }
+    await task.progress(1);
+    await incoming.exclusive(({ driver }) => driver.copyTo(phone.driver));
+  } catch (error) {
+    await Promise.allSettled([phone.driver.deleteSide(file)]);
+    throw error;
   }
 }
 
-/** Replacing the data goes through the write-ahead log, which would otherwise stay as large as the data. */
-const truncateLog = (db: Db) => db.driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
-
-async function closeAfter<T>(driver: Driver, work: (driver: Driver) => Promise<T>): Promise<T> {
-  try {
-    return await work(driver);
-  } finally {
-    await Promise.allSettled([driver.close()]);
+/** The data has been replaced, so a failure here is no failure of that. The next replacing tries again. */
+async function tidyUp(phone: Db): Promise<void> {
+  async function deleteUnlisted() {
+    for (const file of filesNotIn((await getSettings(phone)).keptCopies)) await phone.driver.deleteSide(file);
   }
+  await Promise.allSettled([deleteUnlisted()]);
+  // Replacing goes through the write-ahead log, which would otherwise stay as large as the data.
+  await Promise.allSettled([phone.driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')]);
 }

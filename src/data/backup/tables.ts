@@ -35,11 +35,18 @@ async function columnsByTable(driver: Driver) {
   return new Map(groupsOf(columns, ({ table }) => table).map((own) => [own[0].table, own]));
 }
 
-/** Every table, with its rows in the order of saving. It reads no index, so a damaged one does not stop it. */
-export async function readTables(driver: Driver) {
+/**
+ * Every table, with its rows in the order of saving. It reads no index, so a damaged one does not stop it. A table in
+ * `leaveEmpty` is not read.
+ */
+export async function readTables(driver: Driver, leaveEmpty: readonly string[] = []) {
   const tables = [];
   for (const [name, definitions] of await columnsByTable(driver)) {
     const columns = definitions.map((column) => column.name);
+    if (leaveEmpty.includes(name)) {
+      tables.push({ name, columns, count: 0, nextPage: async () => [] });
+      continue;
+    }
     const texts = definitions.filter((column) => column.type === 'text');
     const width = ['1', ...texts.map((column) => `ifnull(length(${quoted(column.name)}), 0)`)].join('+');
     const [count, widest] = (

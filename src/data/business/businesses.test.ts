@@ -1,10 +1,14 @@
-import { images } from '@/data/schema';
+import { reviseBill } from '@/data/sales/save-bill';
+import { images, sellers } from '@/data/schema';
+import { draftOf } from '@/domain/sales/draft';
 import { UNREGISTERED } from '@test/support/bills';
+import { openLedger } from '@test/support/ledger';
 import { TestShop } from '@test/support/shop';
 import {
   archiveBusiness,
   deleteBusiness,
   getArtwork,
+  getBusinessForEditing,
   getPayee,
   getSetup,
   listBusinesses,
@@ -49,7 +53,7 @@ test('a business with bills is archived, not deleted, and never the last', async
   const first = shop.businessId;
   await shop.bill();
   await expect(shop.write((tx) => deleteBusiness(tx, first))).rejects.toMatchObject({
-    code: 'businessHasBills',
+    code: 'businessHasBooks',
   });
   await expect(shop.write((tx) => archiveBusiness(tx, first))).rejects.toMatchObject({
     code: 'lastBusiness',
@@ -105,4 +109,31 @@ test('a bill keeps the logo and signature of its day, and each picture is stored
     { logo: other, signature: null },
   ]);
   expect(await shop.read((db) => db.$count(images))).toBe(3);
+});
+
+test('fifty logos and signatures with no bills leave only the last of each', async () => {
+  const shop = await TestShop.open({ qrImage: PIXEL });
+  for (let round = 10; round < 60; round++) {
+    const picture = PIXEL.replace('AAAA', `AA${round}`);
+    await shop.changeBusiness({ logo: picture, signature: picture });
+  }
+  expect(await shop.read(async (db) => [await db.$count(images), await db.$count(sellers)])).toEqual([3, 1]);
+});
+
+test('an earlier version of an edited bill keeps its logo', async () => {
+  const shop = await TestShop.open({ logo: PIXEL });
+  const bill = await shop.bill();
+  await shop.changeBusiness({ logo: PIXEL.replace('AAAA', 'AAAB') });
+  await shop.write((tx) => reviseBill(tx, { ...draftOf(bill), notes: 'Edited' }, shop));
+  await shop.changeBusiness({ logo: null });
+  expect((await shop.read((db) => getArtwork(db, bill.seller))).logo).toBe(PIXEL);
+});
+
+test('a business with a customer and no bills can only be archived', async () => {
+  const shop = await openLedger();
+  await shop.receive(await shop.customer('Asha'), 50);
+  await expect(shop.write((tx) => deleteBusiness(tx, shop.businessId))).rejects.toMatchObject({
+    code: 'businessHasBooks',
+  });
+  expect((await shop.read((db) => getBusinessForEditing(db, shop.businessId, shop.now))).hasBooks).toBe(true);
 });

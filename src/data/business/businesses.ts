@@ -2,7 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { found, param, prepared } from '@/data/db/statements';
 import { setDraftsInclusive } from '@/data/sales/drafts';
-import { bills, businesses, sellers } from '@/data/schema';
+import { bills, businesses, customers, drafts, entries, products, sellers } from '@/data/schema';
 import { dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import {
@@ -15,8 +15,9 @@ import {
   type Seller,
 } from '@/domain/business/business';
 import { seriesOf } from '@/domain/business/numbering';
-import { deleteImage, readImage, storeImage } from './images';
-import { readSeries, setNextNumber } from './series';
+import { readImage, storeImage } from './images';
+import { deleteUnused } from './leftovers';
+import { awaitsLastNumber, readSeries, setNextNumber } from './series';
 import { changeSettings, getSettings, type Settings } from './settings';
 
 const byId = prepared((db) =>
@@ -34,13 +35,17 @@ export interface Setup {
   settings: Settings;
   /** Null until the first business is created. */
   business: Business | null;
+  /** Whether that business can number nothing until the owner has said what its last number was. */
+  awaitsLastNumber: boolean;
 }
 
 export async function getSetup(db: Db): Promise<Setup> {
   const settings = await getSettings(db);
+  const id = settings.activeBusinessId;
   return {
     settings,
-    business: settings.activeBusinessId ? await getBusiness(db, settings.activeBusinessId) : null,
+    business: id ? await getBusiness(db, id) : null,
+    awaitsLastNumber: id !== null && (await awaitsLastNumber(db, id)),
   };
 }
 
@@ -80,7 +85,7 @@ export async function getBusinessForEditing(db: Db, id: string, now: number) {
     input,
     archived: business.archived,
     qrLost: business.qrImageId !== null && !qrImage,
-    hasBills: await hasBills(db, id),
+    hasBooks: await hasBooks(db, id),
   };
 }
 
@@ -99,8 +104,6 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
   // A picture refers to its business's row, which for a new business is inserted only further down.
   if (!before) await tx.run(sql`pragma defer_foreign_keys = on`);
   const qrImageId = await storePicture(input.qrImage, before?.qrImageId);
-  if (before?.qrImageId && before.qrImageId !== qrImageId) await deleteImage(tx, before.qrImageId);
-  // An earlier logo or signature is not deleted, because saved bills still print it.
   const seller = sellerOf({
     ...input,
     logoImageId: await storePicture(input.logo, before?.logoImageId),
@@ -126,8 +129,9 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
     .values({ id, ...set, archived: false, createdAt: moment.now })
     .onConflictDoUpdate({ target: businesses.id, set });
   if (sellerChanged) await tx.insert(sellers).values({ businessId: id, version: sellerVersion, ...seller });
-  if (!before) await changeSettings(tx, { activeBusinessId: id });
-  else if (!chargesGst(before)) await setDraftsInclusive(tx, id, gstInclusiveDefault);
+  if (!before) return changeSettings(tx, { activeBusinessId: id });
+  await deleteUnused(tx, id, sellerChanged ? before.sellerVersion : null);
+  if (!chargesGst(before)) await setDraftsInclusive(tx, id, gstInclusiveDefault);
 }
 
 /** Under one GSTIN no number may repeat, so a prefix that another business has or has billed with is taken. */
@@ -159,12 +163,21 @@ export async function archiveBusiness(tx: Tx, id: string): Promise<void> {
   await tx.update(businesses).set({ archived: true }).where(eq(businesses.id, id));
 }
 
+/** What deleting the business would take with it. */
+export async function countBelongings(db: Db, id: string) {
+  return {
+    products: await db.$count(products, eq(products.businessId, id)),
+    drafts: await db.$count(drafts, eq(drafts.businessId, id)),
+  };
+}
+
 /**
- * Deletes a business that has no bills, with its products and drafts. Deleting the only one returns the app to
+ * Deletes a business that has no books, with its products and drafts. Deleting the only one returns the app to
  * its first run.
  */
 export async function deleteBusiness(tx: Tx, id: string): Promise<void> {
-  if (await hasBills(tx, id)) throw new AppError('businessHasBills');
+  if (await hasBooks(tx, id)) throw new AppError('businessHasBooks');
+  tx.nameChange('businessDeleted', (await getBusiness(tx, id)).name);
   if ((await tx.$count(businesses)) > 1) await activateAnother(tx, id);
   await tx.delete(businesses).where(eq(businesses.id, id));
 }
@@ -182,11 +195,13 @@ async function activateAnother(tx: Tx, id: string): Promise<void> {
   await changeSettings(tx, { activeBusinessId: other.id });
 }
 
-async function hasBills(db: Db, id: string): Promise<boolean> {
-  return (
-    (await db.select({ serial: bills.serial }).from(bills).where(eq(bills.businessId, id)).limit(1)).length >
-    0
-  );
+/** Whether it has any document, customer or payment. */
+async function hasBooks(db: Db, id: string): Promise<boolean> {
+  for (const table of [bills, customers, entries]) {
+    if (await db.select({ id: table.id }).from(table).where(eq(table.businessId, id)).limit(1).get())
+      return true;
+  }
+  return false;
 }
 
 export async function stopRounding(tx: Tx, id: string): Promise<void> {

@@ -25,7 +25,3 @@ export async function storeImage(
   await tx.insert(images).values({ id, businessId, dataUri });
   return id;
 }
-
-export async function deleteImage(tx: Tx, id: string): Promise<void> {
-  await tx.delete(images).where(eq(images.id, id));
-}

@@ -17,6 +17,7 @@ const DEFAULTS: Settings = {
   backupFolder: null,
   appLock: false,
   lastImport: null,
+  keptCopies: [],
 };
 
 export async function getSettings(db: Db): Promise<Settings> {

@@ -1,10 +1,13 @@
 export type SqlValue = string | number | null;
 
+/** For data that an import or an Undo replaced. One is always free, so that none is overwritten too early. */
+export const KEPT_FILES = ['kept-a', 'kept-b', 'kept-c', 'kept-d'] as const;
+
 /**
- * The database files beside the shop's own. `scratch` is temporary. The data that an import replaced is
- * in one of the two `kept`, which take turns. `before-update` is the data before its last migration.
+ * The database files beside the business's own. `scratch` is temporary, and `before-update` is the data before its
+ * last migration.
  */
-export type SideFile = 'scratch' | 'kept-a' | 'kept-b' | 'before-update';
+export type SideFile = 'scratch' | 'before-update' | (typeof KEPT_FILES)[number];
 
 /** One SQLite connection. The app puts expo-sqlite under it; tests and benchmarks put better-sqlite3. */
 export interface Driver {

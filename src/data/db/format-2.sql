@@ -200,6 +200,25 @@ update settings set changesBackedUp = (
   where at > lastBackupAt or id in (select id from old_bills where entry > (select lastBackupEntry from old_settings)))
 where lastBackupAt is not null;
 
+-- Format 1 kept one file for Undo.
+update settings set
+  keptCopies = iif(lastImport ->> 'replacedData', json_array(json_object(
+    'file', lastImport ->> 'keptIn', 'at', lastImport ->> 'at', 'by', 'import', 'lastChange', null)), '[]'),
+  lastImport = json_set(json_remove(lastImport, '$.keptIn', '$.lastEntry'), '$.madeAt', null)
+where lastImport is not null;
+
+-- It also kept every logo and signature, even those that no document prints.
+delete from sellers where (companyId, version) in (
+  select companyId, version from sellers
+  except select id, sellerVersion from companies
+  except select companyId, sellerVersion from bills
+  except select bill ->> 'businessId', bill ->> 'sellerVersion' from revisions);
+delete from images where id in (
+  select id from images
+  except select logoImageId from sellers
+  except select signatureImageId from sellers
+  except select qrImageId from companies);
+
 drop table old_heirs;
 drop table old_rows;
 drop table old_entries;

@@ -60,8 +60,16 @@ type Optional = 'note' | 'billId' | 'creditNoteId' | 'madeWithId';
 export type NewEntry = Omit<Entry, Optional | 'purpose' | 'recordedAt' | 'voidedAt'> &
   Partial<Pick<Entry, Optional>>;
 
-export function addEntries(tx: Tx, added: NewEntry[], now: number): Promise<void> {
-  for (const entry of added) tx.nameChange(entryKindOf(entry), '', Math.abs(entry.amount));
+async function nameOfParty(db: Db, id: string | null): Promise<string> {
+  const party = id
+    ? await db.select({ name: customers.name }).from(customers).where(eq(customers.id, id)).get()
+    : null;
+  return party?.name ?? '';
+}
+
+export async function addEntries(tx: Tx, added: NewEntry[], now: number): Promise<void> {
+  for (const entry of added)
+    tx.nameChange(entryKindOf(entry), await nameOfParty(tx, entry.partyId), Math.abs(entry.amount));
   return insertRows(
     tx,
     entries,
@@ -82,7 +90,12 @@ export async function reviseEntry(
   now: number,
 ): Promise<void> {
   if (Object.entries(changes).every(([field, value]) => before[field as keyof Entry] === value)) return;
-  if (!before.madeWithId) tx.nameChange('entryCorrected', '', Math.abs(changes.amount ?? before.amount));
+  if (!before.madeWithId)
+    tx.nameChange(
+      'entryCorrected',
+      await nameOfParty(tx, before.partyId),
+      Math.abs(changes.amount ?? before.amount),
+    );
   await tx.insert(entryRevisions).values({ entryId: before.id, replacedAt: now, entry: before });
   await tx.update(entries).set(changes).where(eq(entries.serial, serial));
 }

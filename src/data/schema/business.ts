@@ -34,7 +34,7 @@ export const businesses = sqliteTable(
 export const ownedByBusiness = () =>
   businessIdColumn().references(() => businesses.id, { onDelete: 'cascade' });
 
-/** A business's printed details, once for each time they changed. Bills point here, and no row is ever updated. */
+/** A business's printed details, once for each time they changed. Bills point here, so no row is ever updated. */
 export const sellers = sqliteTable(
   'sellers',
   { businessId: ownedByBusiness(), version: requiredInteger(), ...sellerColumns() },
@@ -56,6 +56,10 @@ export const series = sqliteTable(
     name: requiredText(),
     next: requiredInteger(),
     highestUsed: requiredInteger(),
+    /** Whether the owner has said how far it went after a restored backup. Null again once a number is taken. */
+    question: text({ enum: ['open', 'answered'] }),
+    /** Their answer. It is kept apart from `next` until a number is taken, so that a slip can be put right. */
+    lastSaid: requiredInteger().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.businessId, table.name] }),

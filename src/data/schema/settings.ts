@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { SideFile } from '@/data/db/driver';
+import type { Change } from '@/domain/backup/change';
 import type { PickedFolder } from '@/domain/backup/folder';
 import type { InterruptedForm } from '@/domain/business/business';
 import { PAPERS } from '@/domain/sales/paper';
@@ -8,15 +9,23 @@ import type { Printer } from '@/domain/sales/printer';
 import { businesses } from './business';
 import { flag } from './columns';
 
-/** What Undo needs. It is about this phone's files, so no backup carries it. */
+/** The import that the books came from, until they are replaced again. */
 export interface LastImport {
   at: number;
-  /** Holds the data that was replaced. */
-  keptIn: SideFile;
+  /** When its file was made. */
+  madeAt: number | null;
   /** False on a phone that had no business yet. */
   replacedData: boolean;
-  /** Bills with a higher `serial` were made afterwards. */
-  lastEntry: number;
+}
+
+/** All the data as it was before an import or an Undo replaced it. */
+export interface KeptCopy {
+  file: SideFile;
+  /** When it was set aside. */
+  at: number;
+  by: 'import' | 'undo';
+  /** For the owner to know it by. Null if format 1 set it aside. */
+  lastChange: Change | null;
 }
 
 /** Where this installation writes its daily backup, and which files there are its own. */
@@ -47,6 +56,8 @@ export const settings = sqliteTable(
     backupFolder: text({ mode: 'json' }).$type<BackupFolder>(),
     appLock: flag(),
     lastImport: text({ mode: 'json' }).$type<LastImport>(),
+    /** Newest first. */
+    keptCopies: text({ mode: 'json' }).$type<KeptCopy[]>().notNull().default([]),
   },
   (table) => [check('settings_one_row', sql`${table.id} = 1`)],
 );

@@ -1,4 +1,4 @@
-import type { Driver } from '@/data/db/driver';
+import { KEPT_FILES, type Driver } from '@/data/db/driver';
 import { AppError } from '@/domain/base/errors';
 import { asideMark, currentGeneration, databaseName } from './database-files';
 import type { OpenDriverOptions } from './open-options';
@@ -6,7 +6,7 @@ import { openSqliteDriver } from './sqlite-driver';
 
 const LOCK = 'paperless-billing-database';
 /** How many files one database needs: itself, its side files and their journals. */
-const FILES_PER_DATABASE = 8;
+const FILES_PER_DATABASE = 2 * (3 + KEPT_FILES.length);
 
 let lockHeld: Promise<void> | undefined;
 

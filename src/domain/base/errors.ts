@@ -31,7 +31,8 @@ type BusinessError =
   | 'nextNumberInvalid'
   | 'nextNumberUsed'
   | 'numberTooLong'
-  | 'businessHasBills'
+  | 'lastNumberUnanswered'
+  | 'businessHasBooks'
   | 'lastBusiness';
 
 type BillError =
@@ -101,6 +102,7 @@ type DeviceError =
   | 'databaseUnavailable'
   | 'databaseNewer'
   | 'databaseDamaged'
+  | 'copyUnreadable'
   | 'noRoomToOpen'
   | 'storageFull'
   | 'storageFailed'

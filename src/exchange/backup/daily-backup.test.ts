@@ -1,9 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { countChangesNotBackedUp } from '@/data/backup/changes';
-import { undoImport } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import type { Folder } from '@/domain/backup/folder';
-import { exported, fileOf, newPhone, NOW, restore, unwatched } from '@test/support/backups';
+import { exported, fileOf, newPhone, NOW, restore, undo, unwatched } from '@test/support/backups';
 import { TestShop } from '@test/support/shop';
 import { findBackups, setBackupFolder, writeDailyBackup } from './daily-backup';
 
@@ -155,7 +154,7 @@ test('the folder, the lock and the printer stay with the phone, through an expor
   expect(await shop.read(countChangesNotBackedUp)).toBe(0);
 
   await shop.write((tx) => changeSettings(tx, { appLock: false, backupFolder: null }));
-  await undoImport(shop.database, unwatched);
+  await undo(shop.database);
   expect(await shop.read(getSettings)).toMatchObject({ appLock: false, backupFolder: null });
   expect(await shop.read(countChangesNotBackedUp)).toBe(1);
 });

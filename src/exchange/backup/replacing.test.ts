@@ -1,18 +1,28 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { billsAfter } from '@/data/backup/compare';
-import { undoImport } from '@/data/backup/replace';
+import { countChangesNotBackedUp } from '@/data/backup/changes';
+import { deleteCopy, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { changeSettings, getSettings } from '@/data/business/settings';
-import { openDatabase } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
-import { lastNumbersForm } from '@/domain/backup/restore';
-import { checked, dump, exported, fileOf, newPhone, restore, unwatched } from '@test/support/backups';
+import { keepDraft } from '@/data/sales/drafts';
+import { cancelBill, reviseBill } from '@/data/sales/save-bill';
+import { draftOf } from '@/domain/sales/draft';
+import {
+  checked,
+  dump,
+  exported,
+  newPhone,
+  replaceWith,
+  restore,
+  undo,
+  unwatched,
+} from '@test/support/backups';
 import { damageTable } from '@test/support/damage';
+import { costing, openLedger } from '@test/support/ledger';
 import { openNodeDriver } from '@test/support/node-driver';
-import { fieldErrors } from '@test/support/refusal';
 import { noonOn, TestShop } from '@test/support/shop';
-import { withBackupImport } from './import-backup';
+import { writeBackup } from './write-backup';
 
 let folder: string;
 beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'restore-'))));
@@ -37,85 +47,154 @@ test('the owner is told what the file holds and which bills would go', async () 
   expect(await checked(shop.database, zip)).toMatchObject({
     inFile: { businesses: ['Tea Corner'], bills: 2, latest: { number: 'TC-0002', date: '2027-01-03' } },
     onPhone: { bills: 4 },
-    losses: { count: 2, newest: ['TC-0004', 'TC-0003'] },
-    openSeries: [],
+    losses: {
+      removed: { count: 2, newest: [{ subject: 'TC-0004' }, { subject: 'TC-0003' }] },
+      forGood: null,
+    },
   });
   expect(sideFiles()).toEqual([]);
 });
+
+const books = (shop: TestShop) => dump(shop.database, ['series', 'settings']);
+const copiesOf = async (shop: TestShop) => (await shop.read(getSettings)).keptCopies;
 
 test('neither an import nor its Undo hands out a number again', async () => {
   const { shop, zip } = await shopWithOlderBackup();
-  const before = await dump(shop.database, ['series']);
+  const before = await books(shop);
   await restore(shop.database, zip);
   expect((await shop.bill()).number).toBe('TC-0005');
-
-  const { lastImport } = await shop.read(getSettings);
-  expect(await shop.read((db) => billsAfter(db, lastImport.lastEntry))).toEqual({
-    count: 1,
-    newest: ['TC-0005'],
-  });
-  await undoImport(shop.database, unwatched);
-  expect(await dump(shop.database, ['series'])).toEqual(before);
+  expect((await undo(shop.database)).removed).toMatchObject({ count: 1, newest: [{ subject: 'TC-0005' }] });
+  expect(await books(shop)).toEqual(before);
   expect((await shop.bill()).number).toBe('TC-0006');
-  expect(sideFiles()).toEqual([]);
-  await expect(undoImport(shop.database, unwatched)).rejects.toMatchObject({ code: 'notFound' });
 });
 
-test("a business's numbers are remembered while another shop's backup is in its place", async () => {
-  const { shop, zip } = await shopWithOlderBackup();
-  const other = new TestShop(await newPhone());
-  other.newId();
-  await other.addBusiness({ name: 'Pantry', gstin: '29ABCDE1234F1ZW', stateCode: '29' });
-  await restore(shop.database, await exported(other.database));
-  expect((await checked(shop.database, zip)).openSeries[0]).toMatchObject({ highestUsed: 4 });
-  await restore(shop.database, zip);
-  expect((await shop.bill()).number).toBe('TC-0005');
-  expect(sideFiles()).toHaveLength(1);
-});
+test('this morning’s file, then yesterday’s, then Undo: each names what it removes, and all can be had back', async () => {
+  const shop = await openLedger();
+  const first = await shop.onTab(700, 'Asha');
+  const yesterday = await exported(shop.database);
+  const [second, third] = [await shop.bill(), await shop.bill()];
+  const [morning, asInMorning] = [await exported(shop.database), await books(shop)];
+  await shop.receive(first.customerId, 500);
+  await shop.write((tx) => reviseBill(tx, { ...draftOf(third), lines: costing(45) }, shop));
+  await shop.write((tx) => cancelBill(tx, second.id, shop));
+  const draft = await shop.draft({ customerName: 'Ravi' });
+  await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: true, now: shop.now }));
+  const asInEvening = await books(shop);
 
-test('on a new phone the owner is asked for the last number, and billing goes on after it', async () => {
-  const { shop, zip } = await shopWithOlderBackup();
-  const moved = Object.assign(new TestShop(await newPhone()), {
-    businessId: shop.businessId,
-    newId: shop.newId,
+  expect((await checked(shop.database, morning)).losses.removed).toMatchObject({
+    count: 4,
+    newest: [
+      { act: 'cancelled', subject: 'TC-0002' },
+      { act: 'edited', subject: 'TC-0003' },
+      { act: 'payment', subject: 'Asha', paise: 50_000 },
+      { act: 'draft', subject: 'Ravi' },
+    ],
   });
-  const { openSeries } = await checked(moved.database, zip);
-  expect(openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 2, date: '2027-01-03' });
-
-  const form = lastNumbersForm(openSeries.slice(0, 1));
-  for (const last0 of ['1', '4.5', 'XY-0004'])
-    expect(fieldErrors(form, { last0 })).toEqual({ last0: 'lastNumberInvalid' });
-  for (const last0 of ['4', ' ४ ', 'tc-0004']) expect(form.parse({ last0 }).last0.highestUsed).toBe(4);
-  await restore(moved.database, zip, Object.values(form.parse({ last0: '4' })));
-  expect((await moved.bill()).number).toBe('TC-0005');
+  await restore(shop.database, morning);
+  expect((await checked(shop.database, yesterday)).losses).toMatchObject({
+    removed: { count: 2 },
+    forGood: null,
+  });
+  await restore(shop.database, yesterday);
+  expect((await undo(shop.database)).removed.count).toBe(0);
+  expect(await books(shop)).toEqual(asInMorning);
+  await undo(shop.database);
+  expect(await books(shop)).toEqual(asInEvening);
+  expect(await copiesOf(shop)).toEqual([]);
 });
 
-test('a new phone asks about every series that can have been used since, in the old year and the new', async () => {
-  const shop = await TestShop.open({ restartEachApril: true });
-  await shop.bill();
-  const file = fileOf(await exported(shop.database));
-  const { openSeries } = await withBackupImport(
-    await newPhone(),
-    () => noonOn('2027-04-01'),
-    (check) => check(file, unwatched),
-  );
-  expect(openSeries.map(({ name, highestUsed }) => name + highestUsed)).toEqual([
-    'TC-26-1',
-    'TC-27-0',
-    'TC-CN-0',
-    'TC-ES-0',
-  ]);
+test('Undo names a payment that came after the import, and sets it aside in turn', async () => {
+  const shop = await openLedger();
+  const { customerId } = await shop.onTab(700, 'Asha');
+  await restore(shop.database, await exported(shop.database));
+  await shop.receive(customerId, 31);
+  const paid = await books(shop);
+  const payment = { act: 'payment', subject: 'Asha', paise: 3100 };
+  expect((await undo(shop.database)).removed).toMatchObject({ count: 1, newest: [payment] });
+  expect(await copiesOf(shop)).toMatchObject([{ by: 'undo', lastChange: payment }]);
+  await undo(shop.database);
+  expect(await books(shop)).toEqual(paid);
 });
 
-test('a second import names the bills that only the first one’s Undo could bring back', async () => {
+test('a draft that became a bill in the file is no loss, and an unfinished Edit is one', async () => {
+  const shop = await openLedger();
+  const [bill, draft] = [await shop.bill(), await shop.draft()];
+  const keep = (kept) =>
+    shop.write((tx) => keepDraft(tx, shop.businessId, kept, { parked: false, now: shop.now }));
+  await keep(draft);
+  const early = await exported(shop.database);
+  await shop.bill(draft);
+  const late = await exported(shop.database);
+  await restore(shop.database, early);
+  expect((await checked(shop.database, late)).losses.removed.count).toBe(0);
+  await keep({ ...draftOf(bill), lines: costing(9) });
+  expect((await checked(shop.database, late)).losses.removed.count).toBe(1);
+});
+
+test('three copies are kept, and the oldest makes room only once its changes are named', async () => {
   const { shop, zip } = await shopWithOlderBackup();
-  const whole = await exported(shop.database);
-  await restore(shop.database, zip);
-  expect((await checked(shop.database, zip)).lostForGood).toEqual({
+  for (let round = 0; round < 3; round++) {
+    expect((await checked(shop.database, zip)).losses.forGood).toBeNull();
+    await restore(shop.database, zip);
+    await shop.bill();
+  }
+  expect((await checked(shop.database, zip)).losses.forGood.changes).toMatchObject({
     count: 2,
-    newest: ['TC-0004', 'TC-0003'],
+    newest: [{ subject: 'TC-0004' }, { subject: 'TC-0003' }],
   });
-  expect((await checked(shop.database, whole)).lostForGood.count).toBe(0);
+  await restore(shop.database, zip);
+  expect((await copiesOf(shop)).map(({ lastChange }) => lastChange.subject)).toEqual([
+    'TC-0007',
+    'TC-0006',
+    'TC-0005',
+  ]);
+  expect(sideFiles()).toHaveLength(3);
+});
+
+test('a copy that holds nothing of its own goes, and never pushes out one that does', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  for (let round = 0; round < 5; round++) await restore(shop.database, zip);
+  expect((await copiesOf(shop)).map(({ lastChange }) => lastChange.subject)).toEqual(['TC-0002', 'TC-0004']);
+  expect(sideFiles()).toHaveLength(2);
+});
+
+test('a copy can be deleted for its room, once the owner is told what only it holds', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  await restore(shop.database, zip);
+  const [{ file }] = await copiesOf(shop);
+  expect((await listOnlyInCopy(shop.database, file)).count).toBe(2);
+  await deleteCopy(shop.database, file);
+  expect([await copiesOf(shop), sideFiles()]).toEqual([[], []]);
+});
+
+test('the books count as backed up only while the newest backup is of these very books', async () => {
+  const shop = await openLedger();
+  async function backUp() {
+    const parts = [];
+    const covered = await writeBackup(
+      shop.database,
+      (bytes) => parts.push(Buffer.from(bytes)),
+      shop.now++,
+      unwatched,
+    );
+    await shop.write((tx) => changeSettings(tx, covered));
+    return Buffer.concat(parts);
+  }
+  const lacking = () => shop.read(countChangesNotBackedUp);
+  const older = await backUp();
+  await shop.bill();
+  const newest = await backUp();
+
+  await restore(shop.database, older);
+  expect(await lacking()).toBe(1);
+  await undo(shop.database);
+  expect(await lacking()).toBe(0);
+  await restore(shop.database, newest);
+  expect(await lacking()).toBe(0);
+  await restore(shop.database, older);
+  await backUp();
+  await undo(shop.database);
+  expect(await lacking()).toBe(1);
 });
 
 test('damage in the data that an earlier import replaced does not stop the next import', async () => {
@@ -134,38 +213,15 @@ test('the language that was chosen on this phone outlasts an import', async () =
   expect((await phone.read(getSettings)).language).toBe('hi');
 });
 
-test('a spare phone that holds the shop from an earlier backup asks for the last number too', async () => {
-  const { shop, zip } = await shopWithOlderBackup();
-  const spare = await newPhone();
-  await restore(spare, zip);
-  const { openSeries } = await checked(spare, await exported(shop.database));
-  expect(openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 4 });
-});
-
-test('after an Undo on a new phone, the owner can answer again', async () => {
-  const { zip } = await shopWithOlderBackup();
-  const phone = await openDatabase(openNodeDriver(join(folder, 'new')));
-  await restore(phone, zip);
-  await undoImport(phone, unwatched);
-  expect((await checked(phone, zip)).openSeries[0]).toMatchObject({ name: 'TC-', highestUsed: 2 });
-});
-
-test('numbers used by the same business, set up again before the import, are not used twice', async () => {
-  const { shop, zip } = await shopWithOlderBackup();
-  const again = Object.assign(new TestShop(await newPhone()), { newId: shop.newId });
-  again.businessId = await again.addBusiness({ nextNumber: 7 });
-  await again.bill();
-  await restore(again.database, zip);
-  again.businessId = shop.businessId;
-  expect((await again.bill()).number).toBe('TC-0008');
-});
-
-test('Undo refuses, and keeps the data, if the kept file has gone', async () => {
+test.each([
+  ['has gone', (path: string) => rmSync(path)],
+  ['is damaged', (path: string) => damageTable(path, 'bill_lines')],
+])('Undo refuses, and keeps the data, if the copy %s', async (_, spoil) => {
   const { shop, zip } = await shopWithOlderBackup();
   await restore(shop.database, zip);
   const before = await dump(shop.database);
-  rmSync(join(folder, sideFiles()[0]));
-  await expect(undoImport(shop.database, unwatched)).rejects.toMatchObject({ code: 'notFound' });
+  spoil(join(folder, sideFiles()[0]));
+  await expect(undo(shop.database)).rejects.toMatchObject({ code: 'copyUnreadable' });
   expect(await dump(shop.database)).toEqual(before);
 });
 
@@ -188,7 +244,7 @@ test('a failure or a Cancel at any step leaves the data, and the earlier Undo, a
   let failures = 0;
   for (; ; failures++) {
     stepsLeft = failures;
-    const error = await restore(shop.database, zip, [], { ...unwatched, progress: step }).catch(
+    const error = await replaceWith(shop.database, zip, { ...unwatched, progress: step }).catch(
       (error) => error,
     );
     stepsLeft = Infinity;
@@ -198,6 +254,6 @@ test('a failure or a Cancel at any step leaves the data, and the earlier Undo, a
   }
   expect(failures).toBeGreaterThan(50);
   expect((await dump(shop.database)).bills).toHaveLength(2);
-  await undoImport(shop.database, unwatched);
+  await undo(shop.database);
   expect((await dump(shop.database)).bills).toEqual(before.bills);
 });

@@ -11,7 +11,7 @@ import { liveShopDays } from '@test/support/shop-days';
 
 const PNG =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-const ABOUT_THE_PHONE = ['lastBackupAt', 'changesBackedUp', 'lastImport'];
+const ABOUT_THE_PHONE = ['lastBackupAt', 'changesBackedUp', 'lastImport', 'question'];
 
 async function expectRestored(shop: TestShop, zip: Uint8Array) {
   const phone = await newPhone();

@@ -6,17 +6,18 @@ import { useSetup } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Icon } from '@/ui/controls/icon';
 import { ActionRow, SectionHeading } from '@/ui/controls/list';
-import { useImportBackup, useUndoImport } from './backup-actions';
-import { describeDailyBackup, formatInstant, describeLastBackup } from './describe-backup';
+import { useImportBackup } from './backup-actions';
+import { describeDailyBackup, describeLastBackup } from './describe-backup';
+import { KeptCopyRows } from './kept-copies';
+import { LastNumberRow } from './last-number-question';
 import { useExportBackup } from './use-export-backup';
 import { useManageDailyBackup } from './use-manage-daily-backup';
 
 export function BackupRows() {
-  const { lastBackupAt, lastImport } = useSetup().settings;
+  const { lastBackupAt } = useSetup().settings;
   const today = useToday();
   const exportBackup = useExportBackup();
   const importBackup = useImportBackup();
-  const undoImport = useUndoImport();
   return (
     <>
       <SectionHeading>{t('backup.heading')}</SectionHeading>
@@ -27,13 +28,8 @@ export function BackupRows() {
       />
       {canKeepFolder && <DailyBackupRow />}
       <ActionRow title={t('backup.import')} detail={t('backup.importHint')} onPress={importBackup} />
-      {lastImport?.replacedData && (
-        <ActionRow
-          title={t('backup.undo')}
-          detail={t('backup.undoHint', { when: formatInstant(lastImport.at) })}
-          onPress={undoImport}
-        />
-      )}
+      <LastNumberRow />
+      <KeptCopyRows />
     </>
   );
 }

@@ -1,38 +1,38 @@
-import { lastNumberField, lastNumbersForm, type DataSummary, type UsedNumber } from '@/domain/backup/restore';
+import type { DataSummary } from '@/domain/backup/restore';
 import { formatCount } from '@/domain/base/format';
 import type { CheckedBackup } from '@/exchange/backup/import-backup';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
+import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
-import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { Stack } from '@/ui/layout';
 import type { Answers } from '@/ui/overlays/present';
+import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { formatInstant, listLostBills } from './describe-backup';
-import { LastNumbers } from './last-numbers';
+import { formatInstant } from './describe-backup';
+import { describeChanges } from './describe-changes';
 
-/** Shows what a backup holds and what it will replace. Its result is the last numbers that the owner used. */
-export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answers<UsedNumber[]>) {
-  const { madeAt, inFile, onPhone, losses, lostForGood, openSeries } = backup;
-  const form = useSchemaForm(
-    lastNumbersForm(openSeries),
-    Object.fromEntries(openSeries.map(({ highestUsed }, at) => [lastNumberField(at), String(highestUsed)])),
-  );
-  const submit = useSubmit(form, (used) => onDone(Object.values(used)));
-
+/** Shows what a backup holds and what it will replace. */
+export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answers<true>) {
+  const { madeAt, inFile, onPhone } = backup;
+  const { removed, forGood } = backup.losses;
   return (
-    <FormSheet
+    <Sheet
       title={t('backup.confirmTitle')}
-      dirty={form.formState.isDirty}
       onClose={() => onDone(null)}
-      onSubmit={submit}
-      submitLabel={t('backup.replace')}
+      footer={<Button label={t('backup.replace')} onPress={() => onDone(true)} />}
     >
-      {losses.count > 0 && (
-        <Banner tone="warning" text={t('backup.lost', { bills: listLostBills(losses) })} />
+      {forGood && (
+        <Banner
+          tone="bad"
+          text={t('backup.lostForGood', {
+            when: formatInstant(forGood.setAsideAt),
+            changes: describeChanges(forGood.changes),
+          })}
+        />
       )}
-      {lostForGood && lostForGood.count > 0 && (
-        <Banner tone="bad" text={t('backup.lostForGood', { bills: listLostBills(lostForGood) })} />
+      {removed.count > 0 && (
+        <Banner tone="warning" text={t('backup.lost', { changes: describeChanges(removed) })} />
       )}
       <DataSummaryView heading={t('backup.inFile', { when: formatInstant(madeAt) })} summary={inFile} />
       {onPhone.businesses.length > 0 ? (
@@ -40,8 +40,7 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
       ) : (
         <Text variant="small">{t('backup.nothingOnPhone')}</Text>
       )}
-      <LastNumbers form={form} asked={openSeries} madeAt={madeAt} />
-    </FormSheet>
+    </Sheet>
   );
 }
 

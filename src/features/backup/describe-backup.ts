@@ -1,5 +1,4 @@
 import type { BackupFolder } from '@/data/schema';
-import type { LostBills } from '@/domain/backup/restore';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
 import { t } from '@/i18n';
@@ -8,13 +7,6 @@ import type { BackupStatus } from '@/state/backup-runner';
 
 /** 6 Jan 2027, 11:42 am */
 export const formatInstant = (instant: number) => `${formatDay(dayInIndia(instant))}, ${formatTime(instant)}`;
-
-/** TC-0105, TC-0104, TC-0103 and 2 more */
-export function listLostBills({ count, newest }: LostBills): string {
-  const numbers = newest.join(', ');
-  const more = count - newest.length;
-  return more > 0 ? t('backup.andMore', { numbers, more: formatCount(more) }) : numbers;
-}
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

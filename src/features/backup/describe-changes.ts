@@ -1,16 +1,19 @@
 import type { Change, ChangeList } from '@/domain/backup/change';
+import { dayInIndia } from '@/domain/base/dates';
 import { formatCount, formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { t } from '@/i18n';
+import { formatDayShort } from '@/i18n/dates';
 
-function describeChange({ act, subject, paise }: Change): string {
+/** Payment · Asha · ₹31 */
+export function describeChange({ act, subject, paise }: Change): string {
   return joinWithDots(t(`changes.acts.${act}`), subject, paise !== null && formatMoneyShort(paise));
 }
 
-/** A line for each of the newest changes, such as "Payment · Asha · ₹31", and then how many more there are. */
+/** A line for each of the newest changes, with its day, and then how many more there are. */
 export function describeChanges({ count, newest }: ChangeList): string {
   const more = count - newest.length;
   return [
-    ...newest.map(describeChange),
+    ...newest.map((change) => joinWithDots(describeChange(change), formatDayShort(dayInIndia(change.at)))),
     ...(more > 0 ? [t('changes.more', { more: formatCount(more) })] : []),
   ].join('\n');
 }

@@ -1,4 +1,5 @@
 export { useImportBackup } from './backup-actions';
 export { BackupReminder, BackupStopped } from './backup-reminder';
 export { BackupRows } from './backup-rows';
+export { LastNumberBanner, useAskLastNumberAfterRestore, useMayNumber } from './last-number-question';
 export { useFolderRestore } from './use-folder-restore';

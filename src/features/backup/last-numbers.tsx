@@ -1,53 +1,64 @@
-import { useFormState, useWatch } from 'react-hook-form';
-import { lastNumberField, parseLastNumber, type OpenSeries, type UsedNumber } from '@/domain/backup/restore';
-import { dayInIndia } from '@/domain/base/dates';
+import { useWatch } from 'react-hook-form';
+import {
+  largeJumpOf,
+  lastNumberField,
+  lastNumbersForm,
+  nextAfter,
+  parseLastNumber,
+  saidOf,
+  type AskedSeries,
+  type LastNumbers,
+} from '@/domain/backup/last-number';
 import { attempt } from '@/domain/base/errors';
-import { joinWithDots } from '@/domain/base/format';
+import { formatCount, joinWithDots } from '@/domain/base/format';
 import { formatNumber } from '@/domain/business/numbering';
 import { t } from '@/i18n';
-import { formatDayShort } from '@/i18n/dates';
 import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
-import type { Form } from '@/ui/forms/form';
+import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { Stack } from '@/ui/layout';
+import { ask } from '@/ui/overlays/dialog';
+import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 
-interface Props {
-  form: Form<Record<string, string>, Record<string, UsedNumber>>;
-  asked: OpenSeries[];
-  madeAt: number;
-}
-
-const isInUse = ({ kind, highestUsed }: OpenSeries) => kind === 'bill' || highestUsed > 0;
+const isInUse = ({ kind, last, lastSaid }: AskedSeries) => kind === 'bill' || last > 0 || lastSaid > 0;
 
 /** Asks how far each series went after the backup. Those that the backup never used are folded away. */
-export function LastNumbers({ form: { control }, asked, madeAt }: Props) {
+export function LastNumbersSheet({ asked, onDone }: { asked: AskedSeries[] } & Answers<LastNumbers>) {
+  const form = useSchemaForm(
+    lastNumbersForm(asked),
+    Object.fromEntries(asked.map(({ lastSaid }, at) => [lastNumberField(at), String(lastSaid || '')])),
+  );
+  const { control, formState } = form;
   const typed = useWatch({ control });
-  const { errors } = useFormState({ control });
-  const fieldOf = (series: OpenSeries) => lastNumberField(asked.indexOf(series));
+  const submit = useSubmit(form, async (said) => (await confirmLargeJumps(asked, said)) && onDone(said));
+  const fieldOf = (series: AskedSeries) => lastNumberField(asked.indexOf(series));
   const [inUse, unused] = [asked.filter(isInUse), asked.filter((series) => !isInUse(series))];
+  const hasOneBillSeries = asked.filter(({ kind }) => kind === 'bill').length === 1;
 
-  function question(series: OpenSeries) {
-    const field = fieldOf(series);
-    const last = attempt(() => parseLastNumber(typed[field] ?? '', series));
-    const name = joinWithDots(series.businessName, series.name.slice(0, -1));
+  function field(series: AskedSeries) {
+    const { businessName, name, kind } = series;
+    const text = typed[fieldOf(series)]?.trim();
+    const said = text ? attempt(() => parseLastNumber(text, series)) : null;
     return (
-      <Stack key={field} gap="xs">
-        <Text variant="strong">{questionAbout(series, madeAt)}</Text>
+      <Stack key={fieldOf(series)} gap="xs">
         <TextField
           control={control}
-          name={field}
+          name={fieldOf(series)}
           label={
-            inUse.length === 1 && isInUse(series)
-              ? t('backup.lastNumber')
-              : t('backup.lastNumberOf', { name })
+            kind === 'bill' && hasOneBillSeries
+              ? t('backup.lastNumber.label')
+              : t(`backup.lastNumber.labelOf.${kind}`, {
+                  series: joinWithDots(businessName, name.slice(0, -1)),
+                })
           }
-          hint={t('backup.lastNumberHint')}
           keypad="digits"
+          autoFocus={series === asked[0]}
+          onSubmitEditing={() => submit()}
         />
-        {typeof last === 'number' && (
+        {!(said instanceof Error) && (
           <Text aria-live="polite" variant="label" color="primary">
-            {t('backup.nextNumber', { number: formatNumber(series.name, last + 1) })}
+            {t('backup.lastNumber.next', { number: formatNumber(name, nextAfter(series, said)) })}
           </Text>
         )}
       </Stack>
@@ -55,21 +66,44 @@ export function LastNumbers({ form: { control }, asked, madeAt }: Props) {
   }
 
   return (
-    <>
-      {inUse.map(question)}
+    <FormSheet
+      title={t('backup.lastNumber.title')}
+      dirty={formState.isDirty}
+      onClose={() => onDone(null)}
+      onSubmit={submit}
+    >
+      <Text color="secondary">{t('backup.lastNumber.whereToLook')}</Text>
+      {inUse.map(field)}
       {unused.length > 0 && (
-        <Fold label={t('backup.otherSeries')} forceOpen={unused.some((series) => errors[fieldOf(series)])}>
-          {unused.map(question)}
+        <Fold
+          label={t('backup.lastNumber.otherSeries')}
+          forceOpen={unused.some((series) => formState.errors[fieldOf(series)])}
+        >
+          {unused.map(field)}
         </Fold>
       )}
-    </>
+    </FormSheet>
   );
 }
 
-function questionAbout({ kind, name, highestUsed, date }: OpenSeries, madeAt: number): string {
-  if (!date) return t(`backup.madeAny.${kind}`, { day: formatDayShort(dayInIndia(madeAt)) });
-  return t(`backup.madeAfter.${kind}`, {
-    number: formatNumber(name, highestUsed),
-    day: formatDayShort(date),
-  });
+async function confirmLargeJumps(asked: AskedSeries[], said: LastNumbers): Promise<boolean> {
+  for (const series of asked) {
+    const last = saidOf(said, series);
+    const jump = largeJumpOf(series, last);
+    if (last === null || jump === null) continue;
+    const [number, first] = [
+      formatNumber(series.name, last),
+      formatNumber(series.name, nextAfter(series, null)),
+    ];
+    const answer = await ask({
+      title: t('backup.lastNumber.jumpTitle', { many: formatCount(jump) }),
+      body: t('backup.lastNumber.jumpBody', { first, number }),
+      choices: [
+        { answer: 'correct', label: t('common.correctIt') },
+        { answer: 'keep', label: t('backup.lastNumber.jumpYes', { number }) },
+      ],
+    });
+    if (answer !== 'keep') return false;
+  }
+  return true;
 }

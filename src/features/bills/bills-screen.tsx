@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listBills, type BillCursor, type BillRow } from '@/data/sales/bill-list';
-import { BackupReminder, BackupStopped } from '@/features/backup';
+import { BackupReminder, BackupStopped, LastNumberBanner } from '@/features/backup';
 import { BusinessSwitcher } from '@/features/business';
 import { FutureDaysBanner } from '@/features/clock';
 import { t } from '@/i18n';
@@ -58,6 +58,7 @@ function Bills({ businessId }: { businessId: string }) {
           <Stack gap="s" style={styles.top}>
             <SummaryCards />
             <FutureDaysBanner />
+            <LastNumberBanner />
             <BackupStopped />
             <CounterOffer />
             <ListSearch

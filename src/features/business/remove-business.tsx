@@ -1,6 +1,8 @@
-import { archiveBusiness, deleteBusiness, listBusinesses } from '@/data/business/businesses';
+import { archiveBusiness, countBelongings, deleteBusiness, listBusinesses } from '@/data/business/businesses';
 import { AppError } from '@/domain/base/errors';
+import { formatCount } from '@/domain/base/format';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useRead } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
@@ -12,35 +14,46 @@ interface Props {
   id: string;
   name: string;
   archived: boolean;
-  hasBills: boolean;
+  hasBooks: boolean;
   onRemoving(): void;
 }
 
-/** A business with bills can only be archived. */
-export function RemoveBusiness({ id, name, archived, hasBills, onRemoving }: Props) {
-  const write = useWrite();
+function describeDeleting(belongings: { products: number; drafts: number }): string {
+  const lines = (['products', 'drafts'] as const)
+    .filter((what) => belongings[what] > 0)
+    .map((what) =>
+      t(`business.deletes.${what}`, { count: belongings[what], many: formatCount(belongings[what]) }),
+    );
+  return [...lines, t('business.deleteBody')].join('\n');
+}
+
+/** A business with bills, customers or payments can only be archived. */
+export function RemoveBusiness({ id, name, archived, hasBooks, onRemoving }: Props) {
+  const [database, write] = [useDatabase(), useWrite()];
   const all = useRead(['businesses'], listBusinesses).data;
   const isOnly = all?.length === 1;
-  const words = hasBills ? 'archive' : 'delete';
+  const words = hasBooks ? 'archive' : 'delete';
 
   const remove = useAction(async () => {
-    if (hasBills && all?.every((other) => other.archived || other.id === id))
+    if (hasBooks && all?.every((other) => other.archived || other.id === id))
       throw new AppError('lastBusiness');
     const title = t(`business.${words}Title`, { name });
     const question = {
       title,
-      body: t(`business.${words}Body`),
+      body: hasBooks
+        ? t('business.archiveBody')
+        : describeDeleting(await database.read((db) => countBelongings(db, id))),
       yes: t(`business.${words}`),
       no: t('business.keep'),
     };
     if (!(await confirm({ ...question, danger: true }))) return;
-    await write((tx) => (hasBills ? archiveBusiness(tx, id) : deleteBusiness(tx, id)));
+    await write((tx) => (hasBooks ? archiveBusiness(tx, id) : deleteBusiness(tx, id)));
     onRemoving();
     // Without a business the app returns to its first run by itself.
     if (!isOnly) goBack();
   });
 
-  return archived && hasBills ? null : (
+  return archived && hasBooks ? null : (
     <Button kind="danger" label={t(`business.${words}`)} onPress={remove} />
   );
 }

@@ -2,6 +2,7 @@ import { findDetailChanges, findSource, rememberTaxDetail, type TaxDetail } from
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
+import { useMayNumber } from '@/features/backup';
 import { askForCodes, askToRemember, acceptsFiledMonth } from '@/features/bills';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -17,6 +18,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
+  const mayNumber = useMayNumber();
   const priced = (): Bill => priceDraft(draft.current(), business, Date.now());
 
   /** The product learns the answer too, if it had none, so that it is asked once. */
@@ -70,6 +72,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
   }
 
   return async () => {
+    if (!revising && !(await mayNumber())) return null;
     const complete =
       (await askForRates()) &&
       (await askForBuyerDetails()) &&

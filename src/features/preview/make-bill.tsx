@@ -5,6 +5,7 @@ import { newId } from '@/device/system/ids';
 import type { Bill } from '@/domain/sales/bill';
 import { lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
+import { useMayNumber } from '@/features/backup';
 import { askForCodes } from '@/features/bills';
 import { openBill, openEditor } from '@/features/shared/navigation';
 import { t } from '@/i18n';
@@ -22,6 +23,7 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
+  const mayNumber = useMayNumber();
   const make = useAction(async () => {
     const begun = await write((tx) => resumeDerivedDraft(tx, estimate), { quiet: true });
     if (begun) return openEditor(begun, 'replace');
@@ -39,7 +41,7 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
       return openEditor(draft.id, 'replace');
     }
     const codes = lacksHsn(bill) ? (await askForCodes(bill))?.codes : [];
-    if (!codes) return;
+    if (!codes || !(await mayNumber())) return;
     const id = await write((tx, moment) => billEstimate(tx, estimate.id, moment, codes), { quiet: true });
     openBill(id, 'replace');
   });

@@ -10,6 +10,7 @@ import { AppError, attempt } from '@/domain/base/errors';
 import { formatQuantity } from '@/domain/base/format';
 import { isTooLateForTax, NO_CREDIT, priceReturn, remainderOf } from '@/domain/sales/credit-note';
 import { amountForQuantity, isBlankCredit, returnForm } from '@/domain/sales/return-form';
+import { useMayNumber } from '@/features/backup';
 import { acceptsFiledMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { openBill } from '@/features/shared/navigation';
@@ -92,7 +93,9 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
     fill(carried, amounts);
   });
 
+  const mayNumber = useMayNumber();
   const submit = useSubmit(form, async (values) => {
+    if (!(await mayNumber())) return;
     const given = { ...values, id };
     if (!(await acceptsFiledMonth(priceReturn(bill, soFar, given, Date.now())))) return;
     const saved = await withGiveBack(bill.number, (how) =>

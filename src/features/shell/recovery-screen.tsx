@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { lacksRoom } from '@/data/db/sqlite-errors';
 import { requestFolderAccess } from '@/device/files/folder';
+import type { Unread } from '@/domain/backup/restore';
 import type { ErrorCode } from '@/domain/base/errors';
 import { useImportBackup, useFolderRestore } from '@/features/backup';
 import { withProgress } from '@/features/shared/progress';
@@ -9,7 +10,7 @@ import { DatabaseProvider } from '@/state/database';
 import type { UnusableDatabase } from '@/state/startup';
 import { Button } from '@/ui/controls/button';
 import { Stack } from '@/ui/layout';
-import { confirm } from '@/ui/overlays/dialog';
+import { ask, confirm } from '@/ui/overlays/dialog';
 import { UiProvider } from '@/ui/provider';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
@@ -44,6 +45,14 @@ export function RecoveryScreen(unusable: UnusableDatabase) {
   );
 }
 
+function tellUnread(unread: Unread[]) {
+  return ask({
+    title: t('recovery.repaired'),
+    body: unread.map((part) => t(`recovery.unread.${part}`)).join('\n\n'),
+    choices: [{ answer: 'open', label: t('recovery.openBills') }],
+  });
+}
+
 function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: UnusableDatabase) {
   const [problem, setProblem] = useState<Problem>(PROBLEM_BY_ERROR[error.code] ?? 'unavailable');
   const importBackup = useImportBackup(switchToNext);
@@ -54,7 +63,9 @@ function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: Un
   });
   const tryRepair = useAction(async () => {
     try {
-      if ((await withProgress(t('recovery.repairing'), repair)) === null) return;
+      const unread = await withProgress(t('recovery.repairing'), repair);
+      if (unread === null) return;
+      if (unread.length > 0) await tellUnread(unread);
     } catch (failure) {
       if (lacksRoom(failure)) throw failure;
       return setProblem('beyondRepair');

@@ -1,10 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useAskLastNumberAfterRestore } from '@/features/backup';
 import { useResumeBusinessForm } from '@/features/business';
 import { TabBar, TABS } from '@/ui/controls/tab-bar';
 import { useWide } from '@/ui/layout';
 
 export function TabsLayout() {
   useResumeBusinessForm('/business');
+  useAskLastNumberAfterRestore();
   const wide = useWide();
   return (
     <Tabs

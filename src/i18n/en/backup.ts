@@ -14,7 +14,10 @@ const refusals: Record<BackupRefusal, string> = {
 
 export const backupErrors = {
   ...refusals,
-  lastNumberInvalid: 'Type a number, {{least}} or higher.',
+  lastNumberInvalid:
+    'The first one after the backup was {{first}}. Type the number on the last one: {{least}} or higher.',
+  lastNumberUnanswered: 'Before your next bill, say which number you used last, so that none is given twice.',
+  copyUnreadable: 'This earlier data is damaged or missing, and cannot be brought back.',
 };
 
 const causes: Record<BackupRefusal, string> = {
@@ -50,38 +53,66 @@ export const backup = {
   nothingOnPhone: 'Nothing on this phone will be deleted.',
   counts: 'Bills:\u00a0{{bills}} · Products:\u00a0{{products}} · Customers:\u00a0{{customers}}',
   latest: 'Latest bill: {{number}}, on {{day}}',
-  lost: 'These bills are not in the backup, and will be removed. You can undo this.\n{{bills}}',
-  andMore: '{{numbers}} and {{more}} more',
-  madeAfter: {
-    bill: 'Did you make bills after {{number}}, on {{day}}?',
-    creditNote: 'Did you make credit notes after {{number}}, on {{day}}?',
-    estimate: 'Did you make estimates after {{number}}, on {{day}}?',
-  },
-  madeAny: {
-    bill: 'Did you make bills after this backup, on {{day}}?',
-    creditNote: 'Did you make credit notes after this backup, on {{day}}?',
-    estimate: 'Did you make estimates after this backup, on {{day}}?',
-  },
-  otherSeries: 'I made credit notes or estimates too',
-  nextNumber: 'The next will be {{number}}.',
+  lost: 'These changes are not in the backup, and will be removed. You can bring them back from Settings.\n{{changes}}',
   lostForGood:
-    'Your last import removed these bills, and after this one they cannot be brought back. To keep them, close this and use “Undo import” first.\n{{bills}}',
-  lastNumber: 'Last number used',
-  lastNumberOf: 'Last number used by {{name}}',
-  lastNumberHint: 'If so, raise this, so that no number is given twice.',
+    'To make room, the data set aside on {{when}} will be deleted, and these changes lost for good. To keep them, first bring that data back from Settings and export it.\n{{changes}}',
   replace: 'Replace all data',
   replacing: 'Restoring the backup',
   restored: 'Backup restored',
-
-  undo: 'Undo import',
-  undoHint: 'Goes back to {{when}}',
-  undoTitle: 'Undo the import?',
-  undoBody: 'This phone goes back to how it was on {{when}}. Every change since then is lost.',
-  undoRemoves: 'These newer bills will be removed, and their numbers not used again:\n{{bills}}',
-  undoRemovesNone: 'You have made no bills since.',
   keepData: 'Keep as it is',
-  undoing: 'Undoing the import',
-  undone: 'Import undone',
+
+  lastNumber: {
+    madeAfterOn: 'Did you make bills after {{number}}, on {{day}}?',
+    madeAfter: 'Did you make bills after {{number}}?',
+    madeAny: 'Did you make any bills after this backup?',
+    why: 'If not, your next bill will be {{next}}. Credit notes and estimates count too: no number may be given twice.',
+    no: 'No, that was the last',
+    yes: 'Yes, I made more',
+    answer: 'Answer now',
+    title: 'Your last number',
+    whereToLook: 'Look at the last bill that you printed or sent on WhatsApp.',
+    label: 'Last number used',
+    labelOf: {
+      bill: 'Last bill number: {{series}}',
+      creditNote: 'Last credit note number: {{series}}',
+      estimate: 'Last estimate number: {{series}}',
+    },
+    otherSeries: 'I made credit notes or estimates too',
+    next: 'The next will be {{number}}.',
+    jumpTitle: 'Did you make {{many}} more?',
+    jumpBody:
+      'All the numbers from {{first}} to {{number}} will be left out. After your next bill, that cannot be changed.',
+    jumpYes: 'Yes, {{number}} was the last',
+    change: 'Change the last number',
+    changeHint: 'The next bill will be {{next}}. You can change this until you save it.',
+  },
+
+  undo: {
+    action: 'Undo import',
+    title: 'Undo the import?',
+    doing: 'Undoing the import',
+    done: 'Import undone',
+  },
+  bringBack: {
+    action: 'Bring back earlier data',
+    title: 'Bring back this data?',
+    doing: 'Bringing the data back',
+    done: 'The data is back',
+  },
+  copy: {
+    row: 'Bring back the data of {{when}}',
+    hint: 'Goes back to {{when}}',
+    lastChange: 'Last change: {{change}}',
+    checking: 'Checking the earlier data',
+    goesBack: 'This phone goes back to how it was on {{when}}.',
+    removes: 'These changes will be removed. You can bring them back from Settings.\n{{changes}}',
+    removesNone: 'Nothing that is on the phone now will be lost.',
+    delete: 'Delete the earlier data',
+    deleteTitle: 'Delete the data set aside on {{when}}?',
+    deleteLoses: 'These changes are nowhere else on this phone, and will be lost for good.\n{{changes}}',
+    deleteLosesNone: 'Its bills and payments are all elsewhere on this phone too.',
+    deleteForGood: 'Delete for good',
+  },
 };
 export const safety = {
   lacks_one: '{{changes}} change not backed\u00a0up',

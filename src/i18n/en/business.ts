@@ -78,11 +78,18 @@ export const business = {
   keep: 'Keep it',
   archive: 'Archive business',
   archiveTitle: 'Archive {{name}}?',
-  archiveBody: 'It has bills, so it cannot be deleted. You can bring it back from Settings.',
+  archiveBody:
+    'It has bills or customers, so it cannot be deleted. Their dues and payments are kept. You can bring it back from Settings.',
   archivedTapToRestore: 'Archived. Tap to bring back',
   delete: 'Delete business',
   deleteTitle: 'Delete {{name}}?',
-  deleteBody: 'Its products and drafts are deleted too. This cannot be undone.',
+  deletes: {
+    products_one: 'Its {{many}} product is deleted too.',
+    products_other: 'Its {{many}} products are deleted too.',
+    drafts_one: 'Its {{many}} draft is deleted too.',
+    drafts_other: 'Its {{many}} drafts are deleted too.',
+  },
+  deleteBody: 'This cannot be undone.',
 };
 
 export const settings = {

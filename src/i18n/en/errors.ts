@@ -32,7 +32,7 @@ export const errors: Record<ErrorCode, string> = {
   nextNumberInvalid: 'Type a whole number, 1 or more.',
   nextNumberUsed: '{{number}} is already used. Start from {{next}} or higher.',
   numberTooLong: 'A bill number can have at most 16 characters. Shorten the prefix or the number.',
-  businessHasBills: 'This business has bills, so it can only be archived.',
+  businessHasBooks: 'This business has bills or customers, so it can only be archived.',
   lastBusiness: 'This is your only business. Add another one first.',
 
   noLines: 'Add at least one item.',

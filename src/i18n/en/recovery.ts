@@ -5,6 +5,18 @@ export const recovery = {
   },
   repair: 'Repair',
   repairing: 'Repairing your data',
+  repaired: 'Every bill and payment is back',
+  unread: {
+    drafts: 'Your drafts could not be read, and are gone.',
+    settings:
+      'Your settings could not be read. Turn on Daily backup and App lock again, if you used them. Earlier imports can no longer be undone.',
+    changes: 'The list of what was backed up could not be read. Make a backup now.',
+    series: 'The next bill number could not be read. The app will ask which number you used last.',
+    images:
+      'Your logo, signature and QR pictures could not be read. Add them again in your business details.',
+    balances: 'The list of dues could not be read, so it was worked out again from your bills and payments.',
+  },
+  openBills: 'Open my bills',
   beyondRepair: {
     title: 'It could not be repaired',
     body: 'Import your latest backup to go on billing. Bills made after that backup will be missing.',

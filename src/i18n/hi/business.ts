@@ -72,11 +72,18 @@ export const business: Words['business'] = {
   keep: 'रहने दें',
   archive: 'दुकान आर्काइव करें',
   archiveTitle: '{{name}} को आर्काइव करें?',
-  archiveBody: 'इसके बिल हैं, इसलिए यह मिट नहीं सकती। आप इसे सेटिंग से वापस ला सकते हैं।',
+  archiveBody:
+    'इसके बिल या ग्राहक हैं, इसलिए यह मिट नहीं सकती। उनका उधार और भुगतान बना रहेगा। आप इसे सेटिंग से वापस ला सकते हैं।',
   archivedTapToRestore: 'आर्काइव में है। वापस लाने के लिए दबाएँ',
   delete: 'दुकान मिटाएँ',
   deleteTitle: '{{name}} को मिटाएँ?',
-  deleteBody: 'इसका सामान और ड्राफ़्ट भी मिट जाएँगे। इसे पलटा नहीं जा सकेगा।',
+  deletes: {
+    products_one: 'इसका {{many}} सामान भी मिट जाएगा।',
+    products_other: 'इसके {{many}} सामान भी मिट जाएँगे।',
+    drafts_one: 'इसका {{many}} ड्राफ़्ट भी मिट जाएगा।',
+    drafts_other: 'इसके {{many}} ड्राफ़्ट भी मिट जाएँगे।',
+  },
+  deleteBody: 'इसे पलटा नहीं जा सकेगा।',
 };
 
 export const settings: Words['settings'] = {

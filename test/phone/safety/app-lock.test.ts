@@ -132,7 +132,7 @@ test('a backup from a locked phone opens freely on another', async () => {
   await sees(/^Last backup: /);
   phone.document = phone.sharedFiles[0];
   await clearAppData();
-  await tap('Import backup', 'Replace all data');
+  await tap('Import backup', 'Replace all data', 'No, that was the last');
   await sees('Backup restored');
   await relaunch();
   await sees(/TC-0001/);

@@ -16,9 +16,9 @@ test('an import says what it replaces, and Undo brings that back', async () => {
   await shop.bill();
   phone.document = { name, bytes };
   await tap('Import backup');
-  await sees(/will be removed.*\sTC-0002$/);
+  await sees(/will be removed.*\sSaved · TC-0002 · ₹15 · \d+ \w+$/);
   await tap('Replace all data', 'Undo');
-  await sees(/You have made no bills since/);
+  await sees(/Nothing that is on the phone now will be lost/);
   await tap('Undo import');
   await sees('Import undone');
   await press('tab', 'Bills');

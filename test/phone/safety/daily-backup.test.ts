@@ -96,7 +96,7 @@ if (Platform.OS === 'android') {
     await tap('Save');
     await turnOn();
     await sees('This folder already has a backup');
-    await tap('Choose one to restore', /\d{4}, \d+:\d\d/, 'Replace all data');
+    await tap('Choose one to restore', /\d{4}, \d+:\d\d/, 'Replace all data', 'No, that was the last');
     await sees(/^On, in “Backups”/);
     await press('tab', 'Bills');
     await sees(/TC-0002/);
@@ -110,7 +110,7 @@ if (Platform.OS === 'android') {
     await sees('Backup written and checked');
     phone.document = { name: 'backup.zip', bytes: phone.files.get(inFolder()[0]).bytes };
     await clearAppData();
-    await tap('Import backup', 'Replace all data', 'Turn it on', 'Not now');
+    await tap('Import backup', 'Replace all data', 'No, that was the last', 'Turn it on', 'Not now');
     await sees(/not on yet/);
     await comeBackAfter(DAY);
     await misses(/not on yet/);

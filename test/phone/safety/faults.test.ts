@@ -70,9 +70,9 @@ test('a full database says so, and the bill on the screen is saved once there is
 test('a file that is no database is explained, and stays as it is through a restore', async () => {
   const damaged = await restartAfter(spoilHeader);
   await sees('Your data is damaged');
-  await tap('Try again', 'Repair', 'Import backup');
+  await tap('Try again', 'Repair', 'Import backup', 'Replace all data', 'Yes, I made more');
   await type({ 'Last number used': '2' });
-  await tap('Replace all data');
+  await tap('Done');
   await billTea('TC-0003');
   await relaunch();
   await sees(/TC-0003/, /TC-0001/);
@@ -183,4 +183,12 @@ describe('a crash', () => {
     await press('tab', 'Bills');
     await billTea('TC-0002');
   });
+});
+
+test('when only the drafts are damaged, Repair brings every bill back and says what is gone', async () => {
+  await restartAfter(() => damageTable(path(), 'drafts'));
+  await tap('Repair');
+  await sees('Your drafts could not be read, and are gone.');
+  await tap('Open my bills');
+  await sees(/TC-0002/, /TC-0001/);
 });

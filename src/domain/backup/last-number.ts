@@ -1,0 +1,73 @@
+// After a restore, only the owner knows which numbers were given after the backup was made.
+import { z } from 'zod';
+import type { Day } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import { optionalField, refuse } from '@/domain/base/fields';
+import { latinDigits } from '@/domain/base/text';
+import { formatNumber } from '@/domain/business/numbering';
+import type { Kind } from '@/domain/sales/kinds';
+
+export interface AskedSeries {
+  businessId: string;
+  businessName: string;
+  name: string;
+  kind: Kind;
+  /** The last number that the app knows to be used, or 0. */
+  last: number;
+  /** The date of the document with that number, if the books have it. */
+  date: Day | null;
+  /** The number that the books had next. It is not `last` + 1 where the owner had set it. */
+  next: number;
+  /** What "No, that was the last" keeps of an answer that came with the backup. */
+  known: number;
+  /** The owner's answer so far, or 0. */
+  lastSaid: number;
+}
+
+/** The last number used, in each series that the owner says went further. */
+export type LastNumbers = { businessId: string; name: string; last: number }[];
+
+export const saidOf = (said: LastNumbers, series: AskedSeries): number | null =>
+  said.find(({ businessId, name }) => businessId === series.businessId && name === series.name)?.last ?? null;
+
+/** More than a busy day's bills. A slip of the thumb adds a digit or more. */
+const LARGE_JUMP = 200;
+
+/** The number that the series gives next, if the owner says `said`, or says that there were no more. */
+export const nextAfter = ({ next, known }: AskedSeries, said: number | null): number =>
+  Math.max(next, (said ?? known) + 1);
+
+/** How many numbers the answer passes over, if that is enough to be queried. */
+export function largeJumpOf(series: AskedSeries, said: number | null): number | null {
+  const jump = nextAfter(series, said) - nextAfter(series, null);
+  return jump > LARGE_JUMP ? jump : null;
+}
+
+/** Reads the last number that the owner used, typed as `105`, `0105` or `TC-0105`. */
+export function parseLastNumber(text: string, { name, next }: AskedSeries): number {
+  const typed = latinDigits(text).toUpperCase().replace(/[\s,]/g, '');
+  const digits = typed.startsWith(name) ? typed.slice(name.length) : typed;
+  // A lower one is most likely how many bills were made, and would let their numbers be given again.
+  if (!/^\d{1,9}$/.test(digits) || Number(digits) < next - 1)
+    throw new AppError('lastNumberInvalid', { params: { first: formatNumber(name, next), least: next } });
+  formatNumber(name, Number(digits) + 1);
+  return Number(digits);
+}
+
+export const lastNumberField = (index: number) => `last${index}`;
+
+/** One field for each series, named by `lastNumberField`. At least one must be filled in. */
+export function lastNumbersForm(asked: AskedSeries[]) {
+  const field = (series: AskedSeries) =>
+    optionalField<number | null>((text) => parseLastNumber(text, series), null);
+  return z
+    .object(Object.fromEntries(asked.map((series, index) => [lastNumberField(index), field(series)])))
+    .transform((typed, context) => {
+      const said: LastNumbers = asked.flatMap(({ businessId, name }, index) => {
+        const last = typed[lastNumberField(index)];
+        return typeof last === 'number' ? { businessId, name, last } : [];
+      });
+      if (said.length === 0) refuse(context, lastNumberField(0), 'required');
+      return said;
+    });
+}

@@ -1,0 +1,91 @@
+import Sqlite from 'better-sqlite3';
+import { listChangesAfter } from '@/data/backup/changes';
+import { answerLastNumbers } from '@/data/backup/last-numbers';
+import { copyKeptCopies, rebuild } from '@/data/backup/recovery';
+import { getSetup } from '@/data/business/businesses';
+import { openDatabase } from '@/data/db/database';
+import { keepDraft } from '@/data/sales/drafts';
+import { checked, dump, exported, newPhone, NOW, restore, undo, unwatched } from '@test/support/backups';
+import { damageTable } from '@test/support/damage';
+import { openNodeDriver } from '@test/support/node-driver';
+import { TestShop } from '@test/support/shop';
+import { liveShopDays } from '@test/support/shop-days';
+import { eachWithFile } from './support';
+
+const path = eachWithFile();
+const NOT_THE_BOOKS = ['drafts', 'settings', 'changes', 'series', 'open_items', 'receivables'];
+
+async function closedShop() {
+  const { shop } = await liveShopDays(1, 30, undefined, openNodeDriver(path()));
+  const zip = await exported(shop.database);
+  const draft = await shop.draft();
+  await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: true, now: shop.now }));
+  const last = await shop.bill();
+  const books = await dump(shop.database, NOT_THE_BOOKS);
+  await shop.database.close();
+  return { shop, books, last, zip };
+}
+
+async function repair() {
+  const next = await newPhone();
+  return { next, unread: await rebuild(openNodeDriver(path()), next, NOW, unwatched) };
+}
+
+test.each([
+  [['bills_by_date'], []],
+  [['drafts'], ['drafts']],
+  [['settings'], ['settings']],
+  [['changes'], ['changes']],
+  [['series'], ['series']],
+  [['images'], ['images']],
+  [['open_items'], ['balances']],
+  [NOT_THE_BOOKS, ['drafts', 'settings', 'changes', 'series', 'balances']],
+])(
+  'with %j damaged, Repair brings back all the books, and says what it could not read',
+  async (tables, told) => {
+    const { shop, books, last, zip } = await closedShop();
+    for (const table of tables) damageTable(path(), table);
+    const { next, unread } = await repair();
+    expect(unread).toEqual(told);
+    expect(await dump(next, NOT_THE_BOOKS)).toEqual(books);
+    expect((await checked(next, zip)).losses.removed.newest).toContainEqual(
+      expect.objectContaining({ subject: last.number }),
+    );
+    expect((await next.read((db) => listChangesAfter(db, 0))).newest[0].act).toBe(
+      told.length > 0 ? 'repaired' : 'saved',
+    );
+
+    expect((await next.read(getSetup)).awaitsLastNumber).toBe(tables.includes('series'));
+    await next.write((tx) => answerLastNumbers(tx, [], '2027-01-06'));
+    expect((await Object.assign(shop, { database: next }).bill()).seq).toBe(last.seq + 1);
+  },
+);
+
+test('a draft that can be read and is nonsense does not stop the repair', async () => {
+  await closedShop();
+  new Sqlite(path()).exec(`update drafts set draft = 'UUUU'`).close();
+  expect((await repair()).unread).toEqual(['drafts']);
+});
+
+test.each(['bill_lines', 'entries', 'allocations', 'customers'])(
+  'without its %s, it keeps no part of the books',
+  async (table) => {
+    await closedShop();
+    damageTable(path(), table);
+    await expect(repair()).rejects.toMatchObject({ code: 'databaseDamaged' });
+  },
+);
+
+test('an import can still be undone after a repair', async () => {
+  const shop = await TestShop.open({}, openNodeDriver(path()));
+  const zip = await exported(shop.database);
+  const { id } = await shop.bill();
+  await restore(shop.database, zip);
+  await shop.database.close();
+  damageTable(path(), 'drafts');
+  const [old, next] = [openNodeDriver(path()), await openDatabase(openNodeDriver(`${path()}-next`))];
+  await rebuild(old, next, NOW, unwatched);
+  await copyKeptCopies(old, next);
+  await undo(next);
+  expect((await new TestShop(next).get(id)).number).toBe('TC-0001');
+});
