@@ -37,7 +37,9 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
   expect(written).toHaveLength(3);
 
   await app.openTab('Settings');
-  await app.tap('Daily backup', 'Turn off');
+  await app.tap('Daily backup', 'Stop daily backups');
+  await app.sees('Stop making daily backups?');
+  await app.tap('Stop daily backups');
   await app.sees(/^Daily backup is off/);
   await app.tap('Daily backup', 'Choose folder');
   await app.sees('This folder already has 3 backups');
@@ -57,6 +59,27 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
   );
   await page.reload();
   await app.sees('The daily backup has lost access to its folder.');
+});
+
+test('an emptied folder gets a new backup, and one that hangs blocks no export', async ({ page }) => {
+  const app = new App(page);
+  await page.addInitScript(standInForPicker);
+  await app.start(GST_SHOP, { name: 'Masala Tea', price: '15', gst: '5%' });
+  await app.tap(/not backed.up$/, 'Daily backup', 'Choose folder');
+  await app.sees('Backup written and checked');
+  const [first] = await inFolder(page);
+  await page.evaluate(async (name) => (await showDirectoryPicker()).removeEntry(name), first);
+  await page.goto('/settings');
+  await expect.poll(() => inFolder(page)).toHaveLength(1);
+  await app.sees(/^Last backup: today/, /^On, in/);
+
+  await page.evaluate(() => (FileSystemFileHandle.prototype.createWritable = () => new Promise(() => {})));
+  await app.tap('Daily backup', 'Back up now');
+  await expect.poll(() => inFolder(page)).toHaveLength(2);
+  const download = page.waitForEvent('download');
+  await app.tap('Export all data');
+  await download;
+  await app.sees(/^On, in/);
 });
 
 test('a browser is offered no lock, and no daily backup unless it has a folder picker', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { GST_SHOP } from '../support/app';
 import { chooseBackup, clearAppData, exportBackup } from '../support/backups';
 import { standInForPicker } from '../support/folder-picker';
+import { poseAsIphone } from '../support/storage';
 import { test } from './tour';
 
 test('a backup', async ({ app, page, shot, picture }) => {
@@ -75,7 +76,10 @@ test('the daily backup', async ({ app, page, shot }) => {
   await app.openTab('Settings');
   await app.tap('Daily backup');
   await shot('daily-2-on');
-  await app.tap('Restore from this folder');
+  await app.tap('Stop daily backups');
+  await app.sees('Stop making daily backups?');
+  await shot('daily-5-stop');
+  await app.tap('Keep making them', 'Daily backup', 'Restore from this folder');
   await app.sees('Restore which backup?');
   await shot('daily-3-which');
   await page.evaluate(() => (sessionStorage.lapsed = 'yes'));
@@ -83,4 +87,26 @@ test('the daily backup', async ({ app, page, shot }) => {
   await page.goto('/');
   await app.sees('Fix it');
   await shot('daily-4-lost');
+});
+
+test.describe(() => {
+  test.use({ clearableStorage: true, hasTouch: true });
+
+  test('a browser that may clear the books', async ({ app, page, shot }) => {
+    await page.addInitScript(poseAsIphone);
+    await app.start({ name: 'Stall' }, { name: 'Tea', price: '10' });
+    await app.bill('Tea');
+    await app.tap('Back');
+    await app.sees('Install');
+    await shot('browser-1-install');
+    await app.tap('Install');
+    await shot('browser-2-steps');
+    await page.clock.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+    await app.tap('Close');
+    await app.sees(/^A backup was saved/);
+    await shot('browser-3-downloaded');
+    await app.openTab('Settings');
+    await app.text('Backup to Downloads').scrollIntoViewIfNeeded();
+    await shot('browser-4-switch');
+  });
 });

@@ -1,9 +1,15 @@
 import { test as base, chromium, expect, type BrowserContext } from '@playwright/test';
 import { watchForeignRequests } from './foreign-requests';
+import { promiseToKeepStorage } from './storage';
 
 interface Fixtures {
   expectedError: RegExp | undefined;
   failOnErrors: void;
+  /**
+   * Chromium does not promise to keep a test's storage, so the app would download a backup whenever a test moves
+   * the clock. It is told that the storage is kept, unless a test sets this.
+   */
+  clearableStorage: boolean;
   /** A browser of its own, whose files are on disk. Those of a test's usual browser are in memory. */
   openProfile(): Promise<BrowserContext>;
 }
@@ -15,6 +21,11 @@ interface Fixtures {
  */
 export const test = base.extend<Fixtures>({
   expectedError: [undefined, { option: true }],
+  clearableStorage: [false, { option: true }],
+  async context({ context, clearableStorage }, runTest) {
+    if (!clearableStorage) await context.addInitScript(promiseToKeepStorage);
+    await runTest(context);
+  },
   failOnErrors: [
     async ({ context, baseURL, expectedError }, runTest) => {
       const foreign = watchForeignRequests(context, baseURL!);
@@ -37,6 +48,7 @@ export const test = base.extend<Fixtures>({
     await runTest(async () => {
       const options = { ...launchOptions, viewport, serviceWorkers, baseURL };
       const context = await chromium.launchPersistentContext(info.outputPath('profile'), options);
+      await context.addInitScript(promiseToKeepStorage);
       foreign.push(watchForeignRequests(context, baseURL!));
       return context;
     });

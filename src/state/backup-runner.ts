@@ -1,11 +1,12 @@
 import { getSettings } from '@/data/business/settings';
 import type { Database } from '@/data/db/database';
 import { isDamage } from '@/data/db/sqlite-errors';
-import { openFolder } from '@/device/files/folder';
+import { awaitsPermission, openFolder } from '@/device/files/folder';
 import { newId } from '@/device/system/ids';
-import { dayInIndia } from '@/domain/base/dates';
 import type { Task } from '@/domain/base/long-work';
-import { isBackupDue, writeDailyBackup } from '@/exchange/backup/daily-backup';
+import { writeDailyBackup } from '@/exchange/backup/daily-backup';
+import { inspectFolder, isBackupDue, type Occasion } from '@/exchange/backup/folder-standing';
+import { openWatched, waitForFolder } from '@/exchange/backup/watched-folder';
 import { yieldToScreen } from './yield-to-screen';
 
 type Stopped = 'lost' | 'failed' | 'damaged';
@@ -26,56 +27,75 @@ export function newBackupRunner(
   report: (status: BackupStatus) => void,
   refresh: () => Promise<void>,
 ) {
-  let run: { stop: AbortController; done: Promise<Outcome> } | null = null;
-  let pauses = 0;
-  let failedAt = -Infinity;
+  let run: { control: AbortController; done: Promise<Outcome> } | null = null;
+  let [pauses, stops] = [0, 0];
+  let failure: { at: number; outcome: Stopped } | null = null;
 
-  async function attempt(evenIfDone: boolean, signal: AbortSignal): Promise<Outcome> {
+  async function attempt(occasion: Occasion, signal: AbortSignal): Promise<Outcome> {
     const now = Date.now();
     try {
-      const { backupFolder } = await database.read(getSettings);
-      if (!backupFolder) return 'idle';
-      const folder = await openFolder(backupFolder.place);
+      const before = await database.read(getSettings);
+      if (!before.backupFolder) return 'idle';
+      const { place, written } = before.backupFolder;
+      const folder = await openWatched(() => openFolder(place), signal);
+      if (!folder && (await waitForFolder(() => awaitsPermission(place), signal))) return 'lost';
+      const standing = await inspectFolder(database, folder);
+      if ((await database.read(getSettings)).lastBackupAt !== before.lastBackupAt) await refresh();
       if (!folder) return 'lost';
-      if (!evenIfDone && !isBackupDue(backupFolder, dayInIndia(now))) return 'idle';
+      if (failure && Math.abs(now - failure.at) < RETRY_AFTER_MS) return failure.outcome;
+      if (!isBackupDue(standing, written.at(-1), occasion, now)) return 'idle';
       report('writing');
       await writeDailyBackup(database, folder, { now, newId }, backgroundTask(signal));
       await refresh();
       return 'written';
     } catch (error) {
       if (signal.aborted) return 'idle';
-      failedAt = now;
       // A backup reads every bill, so it is often the first to find that the database is damaged.
-      return isDamage(error) ? 'damaged' : 'failed';
+      failure = { at: now, outcome: isDamage(error) ? 'damaged' : 'failed' };
+      return failure.outcome;
     }
   }
 
-  function finish(outcome: Outcome) {
-    run = null;
-    report(outcome === 'written' ? 'idle' : outcome);
-    return outcome;
+  /** Starts `job` once the run under way has ended, unless the backup was paused or stopped meanwhile. */
+  async function start(job: (signal: AbortSignal) => Promise<Outcome>): Promise<Outcome> {
+    const stopsBefore = stops;
+    while (run) await run.done;
+    if (pauses > 0 || stops !== stopsBefore) return 'idle';
+    const control = new AbortController();
+    const done = job(control.signal).then((outcome) => {
+      run = null;
+      report(outcome === 'written' ? 'idle' : outcome);
+      return outcome;
+    });
+    run = { control, done };
+    return done;
   }
 
-  function start(evenIfDone: boolean): Promise<Outcome> {
-    if (pauses > 0) return Promise.resolve('idle');
-    const stop = new AbortController();
-    run ??= { stop, done: attempt(evenIfDone, stop.signal).then(finish) };
-    return run.done;
+  function stop() {
+    stops++;
+    run?.control.abort();
   }
 
-  function check() {
-    if (Math.abs(Date.now() - failedAt) >= RETRY_AFTER_MS) void start(false);
+  /** Checks on the folder, and writes a backup if the occasion calls for one. */
+  function check(occasion: Exclude<Occasion, 'asked'>) {
+    // Idleness comes round again by itself, and would pile up behind a folder that hangs.
+    if (occasion !== 'idle' || !run) void start((signal) => attempt(occasion, signal));
   }
 
   return {
-    /** Checks that the folder can be opened, and writes today's backup if there is none yet. */
     check,
-    async backUpNow(): Promise<Outcome> {
-      failedAt = -Infinity;
-      // A run that is under way may only be a check, which writes nothing.
-      return run && (await run.done) === 'written' ? 'written' : start(true);
-    },
-    stop: () => run?.stop.abort(),
+    stop,
+    backUpNow: () =>
+      start((signal) => {
+        failure = null;
+        return attempt('asked', signal);
+      }),
+    /** Runs other work as a backup is run: unseen, and stopped by `aside`. If it fails, the reminder still stands. */
+    inBackground: (work: (task: Task) => Promise<void>) =>
+      start(async (signal) => {
+        await work(backgroundTask(signal)).catch(console.warn);
+        return 'idle';
+      }),
     /**
      * Runs `work` with the daily backup paused, for work that needs the scratch file, the folder or the settings to
      * itself.
@@ -83,15 +103,15 @@ export function newBackupRunner(
     async aside<T>(work: () => Promise<T>): Promise<T> {
       pauses++;
       try {
-        run?.stop.abort();
+        stop();
         await run?.done;
         return await work();
       } finally {
         pauses--;
         // The work may have fixed why the backup failed, as a restore does, so it is tried again at once.
-        failedAt = -Infinity;
+        failure = null;
         // Deferred, so that the caller can start a backup of its own first.
-        setTimeout(check);
+        setTimeout(() => check('opening'));
       }
     },
   };

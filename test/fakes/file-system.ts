@@ -92,6 +92,7 @@ class FileSystemFile extends FileSystemPath {
   }
 
   async copy(destination: FileSystemPath) {
+    if (phone.folderAnswers && [this.uri, destination.uri].some(isContentUri)) await phone.folderAnswers;
     const [from, target] = [pathOf(this.uri), pathOf(destination.uri)];
     const to = destination instanceof FileSystemDirectory ? `${target}/${basename(from)}` : target;
     const bytes = phone.files.get(from)?.bytes;

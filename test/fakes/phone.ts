@@ -63,6 +63,8 @@ const freshPhone = () => ({
   folderFault: null as 'cut' | 'garbled' | null,
   /** How many of the next listings of a picked folder fail. */
   failingListings: 0,
+  /** A copy to or from a picked folder lasts until this resolves. */
+  folderAnswers: null as Promise<void> | null,
   screenLock: 'fingerprint' as 'none' | 'pin' | 'fingerprint',
   /** How the phone's own prompt ends. `stuck` never answers. */
   ownerCheck: 'passes' as 'passes' | 'cancels' | 'lockout' | 'broken' | 'throws' | 'stuck',
@@ -75,6 +77,8 @@ const freshPhone = () => ({
   settingsOpened: 0,
   cameraPrompts: 0,
   ownerPrompts: 0,
+  /** Android shows such a window blank among the recent apps. */
+  secureWindow: false,
   shutterSounds: 0,
   haptics: [] as string[],
   /** Prepared statements that have not been finalized. */
@@ -108,6 +112,8 @@ export const phone = {
   closeShareSheet() {
     phone.openSheets.splice(0).forEach((close) => close());
   },
+  /** An iPhone shows its recent apps. */
+  showRecentApps: () => enter('inactive'),
   leaveApp: () => enter('background'),
   /** The owner leaves the app and comes back. Wrap it in `act`. */
   returnToApp(afterMs = 0) {

@@ -66,6 +66,9 @@ jest.mock(
 );
 
 Object.assign(NativeModules, { TextRecognition: mlKit });
+Object.assign(globalThis.expo.modules, {
+  SecureWindow: { setSecure: async (secure: boolean) => void (phone.secureWindow = secure) },
+});
 Object.assign(Linking, linking);
 Object.assign(Share, { share });
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });

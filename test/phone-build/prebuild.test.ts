@@ -89,6 +89,10 @@ describe('Android', () => {
     expect(recognisersOn('android')).toEqual(['@react-native-ml-kit/text-recognition']);
   });
 
+  test('it links the module that keeps the books out of the recent apps', () => {
+    expect(linked.android.map(({ name }) => name)).toContain('secure-window');
+  });
+
   test('it starts on the green splash', async () => {
     const { application } = await appManifest('main');
     expect(application[0].activity[0].$['android:theme']).toBe('@style/Theme.App.SplashScreen');

@@ -24,6 +24,10 @@ export type Twins = [
   Twin<typeof import('@/device/share/capture'), typeof import('@/device/share/capture.web')>,
   Twin<typeof import('@/device/share/share'), typeof import('@/device/share/share.web')>,
   Twin<typeof import('@/device/sqlite/database'), typeof import('@/device/sqlite/database.web')>,
+  Twin<
+    typeof import('@/device/system/browser-storage'),
+    typeof import('@/device/system/browser-storage.web')
+  >,
   Twin<typeof import('@/device/system/font-scale'), typeof import('@/device/system/font-scale.web')>,
   Twin<typeof import('@/device/system/haptics'), typeof import('@/device/system/haptics.web')>,
   Twin<typeof import('@/device/system/language'), typeof import('@/device/system/language.web')>,

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { SideFile } from '@/data/db/driver';
 import type { Change } from '@/domain/backup/change';
-import type { PickedFolder } from '@/domain/backup/folder';
+import type { PickedFolder, WrittenBackup } from '@/domain/backup/folder';
 import type { InterruptedForm } from '@/domain/business/business';
 import { PAPERS } from '@/domain/sales/paper';
 import type { Printer } from '@/domain/sales/printer';
@@ -31,7 +31,7 @@ export interface KeptCopy {
 /** Where this installation writes its daily backup, and which files there are its own. */
 export interface BackupFolder extends PickedFolder {
   /** Those that were read back whole, in the order of writing. */
-  written: { id: string; at: number }[];
+  written: WrittenBackup[];
   /** The name of a file that was begun and not read back. */
   unfinished: string | null;
 }

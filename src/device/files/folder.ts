@@ -1,12 +1,13 @@
 // The backup folder, through Android's Storage Access Framework. Files are copied in and out whole: expo-file-system
 // does that off the UI thread and with every provider, whereas an open handle loses its descriptor to garbage
 // collection.
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { newId } from '@/device/system/ids';
 import { whileOutsideApp } from '@/device/system/outside-app';
 import type { Folder, PickedFolder } from '@/domain/backup/folder';
 import { AppError } from '@/domain/base/errors';
-import { clearCacheFolder, FOLDER_COPIES } from './cached-copies';
+import { FOLDER_COPIES } from './cached-copies';
 import { fillFile, readable } from './files';
 import { hasCode } from './shared-files';
 
@@ -29,11 +30,15 @@ export async function requestFolderAccess(place: string): Promise<boolean> {
   return (await openFolder(place)) !== null;
 }
 
+/** Whether the folder is closed only until the owner allows it again. On Android that looks like a deleted folder. */
+export const awaitsPermission: (place: string) => Promise<boolean> = async () => false;
+
 /** Null when the folder is deleted, on a card that was taken out, or no longer allowed. */
 export async function openFolder(place: string): Promise<Folder | null> {
   const directory = new Directory(place);
   if (!directory.exists) return null;
   return {
+    has: async (id) => new File(id).exists,
     listZips: async () =>
       directory
         .list()
@@ -68,13 +73,13 @@ function nameOf({ uri, name }: File | Directory): string {
   return uri.startsWith('content://com.android.externalstorage.') ? name.replace(/^[^:]*:/, '') : '';
 }
 
-/** Runs `work` with a temporary file in the cache. Only one caller may use it at a time. */
+/** Runs `work` with a temporary file in the cache. Each has its own folder, since a copy that hung may end at any time. */
 async function withCopy<T>(name: string, work: (copy: File) => Promise<T>): Promise<T> {
-  const copies = clearCacheFolder(FOLDER_COPIES);
-  copies.create();
+  const copies = new Directory(Paths.cache, FOLDER_COPIES, newId());
+  copies.create({ intermediates: true });
   try {
     return await work(new File(copies, name));
   } finally {
-    clearCacheFolder(FOLDER_COPIES);
+    if (copies.exists) copies.delete();
   }
 }

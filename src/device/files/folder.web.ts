@@ -34,6 +34,12 @@ export async function requestFolderAccess(place: string): Promise<boolean> {
   return (await openFolder(place)) !== null;
 }
 
+/** Whether the folder is closed only until the owner allows it again, as it may be on each visit. */
+export async function awaitsPermission(place: string): Promise<boolean> {
+  const directory = await handleAt(place);
+  return directory !== undefined && (await directory.queryPermission(ACCESS)) !== 'granted';
+}
+
 /** Null when the folder is deleted or no longer allowed. */
 export async function openFolder(place: string): Promise<Folder | null> {
   const directory = await handleAt(place);
@@ -45,6 +51,11 @@ export async function openFolder(place: string): Promise<Folder | null> {
     return null;
   }
   return {
+    has: (id) =>
+      directory.getFileHandle(id).then(
+        () => true,
+        () => false,
+      ),
     async listZips() {
       const zips = [];
       for await (const { kind, name } of directory.values()) {

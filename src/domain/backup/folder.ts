@@ -14,7 +14,23 @@ export interface FolderFile {
   name: string;
 }
 
+/** A place in the log of changes. Books that have this id at this serial have every change before it too. */
+export interface ChangeMark {
+  serial: number;
+  id: string;
+}
+
+/** A backup that this installation wrote and read back. Format 1 recorded only `id` and `at`. */
+export interface WrittenBackup {
+  id: string;
+  at: number;
+  lastChange?: ChangeMark;
+  tookMs?: number;
+}
+
 export interface Folder {
+  /** Android also says no when it fails to look. */
+  has(id: string): Promise<boolean>;
   listZips(): Promise<FolderFile[]>;
   /** Makes a new file of what `produce` gives, and resolves to its id. */
   add(name: string, produce: (write: WriteChunk) => Promise<void>): Promise<string>;

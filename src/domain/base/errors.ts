@@ -96,6 +96,7 @@ type DeviceError =
   | 'shareFailed'
   | 'fileNotWritten'
   | 'fileNotRead'
+  | 'folderSilent'
   | 'imageTooLarge'
   | 'imageUnreadable'
   | 'readerNotLoaded'

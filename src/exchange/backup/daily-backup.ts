@@ -1,29 +1,23 @@
 // Backups in the owner's folder. A file is deleted only if the settings record that this installation wrote it.
+import { booksReach, markAt } from '@/data/backup/coverage';
 import { changeSettings, getSettings } from '@/data/business/settings';
-import type { Database, Moment, Tx } from '@/data/db/database';
+import type { Database, Db, Moment, Tx } from '@/data/db/database';
 import { found } from '@/data/db/statements';
 import type { BackupFolder } from '@/data/schema';
-import type { Folder, FolderFile, PickedFolder } from '@/domain/backup/folder';
+import type { Folder, PickedFolder, WrittenBackup } from '@/domain/backup/folder';
 import { clockInIndia, dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
 import { openBackup } from './read-backup';
 import { writeBackup, type BackupCoverage } from './write-backup';
 
-const BACKUPS_KEPT = 7;
-/** A daily backup's name, or an export's. */
-const BACKUP_NAME = /^paperless.billing.backup/i;
+const DAYS_KEPT = 7;
 
 /** Backups in an earlier folder stay there, and the app never deletes them afterwards. */
 export async function setBackupFolder(tx: Tx, picked: PickedFolder): Promise<void> {
   const { backupFolder } = await getSettings(tx);
   if (backupFolder?.place === picked.place) return;
   await changeSettings(tx, { backupFolder: { ...picked, written: [], unfinished: null } });
-}
-
-export function isBackupDue({ written }: BackupFolder, today: Day): boolean {
-  const last = written.at(-1);
-  return !last || dayInIndia(last.at) !== today;
 }
 
 /**
@@ -36,7 +30,8 @@ export async function writeDailyBackup(
   moment: Moment,
   task: Task,
 ): Promise<void> {
-  const { backupFolder, lastImport } = await database.read(getSettings);
+  const began = performance.now();
+  const { backupFolder } = await database.read(getSettings);
   let record = found(backupFolder ?? undefined);
   async function updateRecord(changes: Partial<BackupFolder>, coverage?: BackupCoverage) {
     record = { ...record, ...changes };
@@ -64,13 +59,16 @@ export async function writeDailyBackup(
     throw error;
   }
 
-  const present = new Set((await folder.listZips()).map((file) => file.id));
+  const tookMs = Math.round(performance.now() - began);
+  const lastChange = await database.read((db) => markAt(db, coverage!.changesBackedUp));
+  // The backup is good, and goes on record even if the folder has stopped answering.
+  const present = new Set((await folder.listZips().catch(() => [])).map((file) => file.id));
   // Android reports a failed listing as an empty one, so the listing is trusted only if it has the new file.
   const earlier = present.has(id) ? record.written.filter((file) => present.has(file.id)) : record.written;
-  const written = [...earlier, { id, at: moment.now }];
+  const written = [...earlier, { id, at: moment.now, lastChange, tookMs }];
   await updateRecord({ written, unfinished: null }, coverage);
   // A backup that cannot be deleted stays on record, and is tried again after the next backup.
-  for (const old of backupsToDelete(written, lastImport?.at ?? 0))
+  for (const old of await database.read((db) => backupsToDelete(db, written)))
     await Promise.allSettled([folder.remove(old.id)]);
 }
 
@@ -89,41 +87,20 @@ async function verifyBackup(file: ReadableFile, madeAt: number, task: Task) {
 }
 
 /**
- * The backups to delete. The latest of each day is kept, so that backing up often does not push out the week. On
- * the day of an import, the last one from before it is kept too. "Latest" goes by the order of writing, since a
- * phone's clock can be wrong.
+ * The backups to delete: those from before the last seven days that have one, and those that a later one of the
+ * same day holds in full. So neither backing up often nor a mistaken restore pushes out the week, and a file with
+ * changes that a restore removed stays. It goes by the order of writing, since a phone's clock can be wrong.
  */
-function backupsToDelete(written: BackupFolder['written'], importedAt: number) {
-  const slotOf = (at: number) => `${dayInIndia(at)} ${at < importedAt}`;
-  const kept = new Map<string, string>();
-  for (const { id, at } of [...written].reverse()) {
-    if (kept.size < BACKUPS_KEPT && !kept.has(slotOf(at))) kept.set(slotOf(at), id);
+async function backupsToDelete(db: Db, written: WrittenBackup[]): Promise<WrittenBackup[]> {
+  const changesKeptByDay = new Map<Day, number>();
+  const spare: WrittenBackup[] = [];
+  for (const file of [...written].reverse()) {
+    const day = dayInIndia(file.at);
+    if (!changesKeptByDay.has(day) && changesKeptByDay.size < DAYS_KEPT) changesKeptByDay.set(day, -1);
+    const kept = changesKeptByDay.get(day);
+    const holds = (await booksReach(db, file.lastChange)) ? file.lastChange!.serial : null;
+    if (kept === undefined || (holds !== null && holds <= kept)) spare.push(file);
+    else if (holds !== null) changesKeptByDay.set(day, holds);
   }
-  return written.filter(({ id, at }) => kept.get(slotOf(at)) !== id);
+  return spare;
 }
-
-export interface FoundBackup extends FolderFile {
-  /** Null for an unreadable file that is named like a backup. Importing it then tells the owner what is wrong. */
-  madeAt: number | null;
-  /** Written by this installation. */
-  own: boolean;
-}
-
-/**
- * The backups in a folder, newest first. Files that this installation did not write are opened, so renamed ones
- * are found.
- */
-export async function findBackups(database: Database, folder: Folder, task: Task): Promise<FoundBackup[]> {
-  const { backupFolder } = await database.read(getSettings);
-  const files = (await folder.listZips()).filter(({ name }) => name !== backupFolder?.unfinished);
-  const backups: FoundBackup[] = [];
-  for (const [index, file] of files.entries()) {
-    await task.progress(index / files.length);
-    const own = backupFolder?.written.find(({ id }) => id === file.id);
-    const madeAt = own?.at ?? (await folder.reading(file.id, whenMade).catch(() => null));
-    if (madeAt !== null || BACKUP_NAME.test(file.name)) backups.push({ ...file, madeAt, own: !!own });
-  }
-  return backups.sort((one, other) => (other.madeAt ?? 0) - (one.madeAt ?? 0));
-}
-
-const whenMade = async (file: ReadableFile) => Date.parse((await openBackup(file)).contents.createdAt);

@@ -3,7 +3,6 @@ import { countWorthReminding } from '@/data/backup/coverage';
 import { canKeepFolder } from '@/device/files/folder';
 import { dayInIndia } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
-import { isBackupDue } from '@/exchange/backup/daily-backup';
 import { t } from '@/i18n';
 import { isStopped } from '@/state/backup-runner';
 import { useDailyBackup } from '@/state/daily-backup';
@@ -24,7 +23,8 @@ import { useManageDailyBackup, useBackUpNow } from './use-manage-daily-backup';
 
 /** How many changes are not backed up. It is in the header's corner, so that nothing moves as it comes and goes. */
 export function BackupReminder() {
-  const { lastBackupAt, backupFolder } = useSetup().settings;
+  const { settings } = useSetup();
+  const { backupFolder } = settings;
   const { status } = useDailyBackup();
   const [today, exportBackup, manage] = [useToday(), useExportBackup(), useManageDailyBackup()];
   const backUpNow = useBackUpNow();
@@ -36,7 +36,7 @@ export function BackupReminder() {
   const offer = useAction(() =>
     showMenu(t('backup.heading'), [
       backupFolder !== null && status === 'idle' && { label: t('safety.daily.now'), run: backUp },
-      { label: t('backup.export'), detail: describeLastBackup(lastBackupAt, today), run: exportBackup },
+      { label: t('backup.export'), detail: describeLastBackup(settings, today), run: exportBackup },
       canKeepFolder && {
         label: t('safety.daily.title'),
         detail: describeDailyBackup(backupFolder, status),
@@ -55,7 +55,7 @@ export function BackupReminder() {
 }
 
 export function BackupStopped() {
-  const { backupFolder, lastImport } = useSetup().settings;
+  const { backupFolder, lastBackupAt, lastImport } = useSetup().settings;
   const { status } = useDailyBackup();
   const [today, manage] = [useToday(), useManageDailyBackup()];
   const banner = (text: string, label: string) => (
@@ -64,9 +64,10 @@ export function BackupStopped() {
     </Banner>
   );
   if (backupFolder) {
-    // Warns only while today's backup is missing, since a browser may withdraw its permission at every reload.
-    const stopped = isStopped(status) && isBackupDue(backupFolder, today);
-    return stopped && banner(t(`safety.daily.${status}`), t('safety.daily.fix'));
+    // A browser may withdraw its permission at every reload. That is no news while the day's backup stands.
+    const at = backupFolder.written.at(-1)?.at;
+    const harmless = status === 'lost' && at === lastBackupAt && dayInIndia(at) === today;
+    return isStopped(status) && !harmless && banner(t(`safety.daily.${status}`), t('safety.daily.fix'));
   }
   // A restore on a new phone brings back everything but the daily backup, which the owner would assume is on too.
   const restoredOnNewPhoneToday = lastImport?.replacedData === false && dayInIndia(lastImport.at) === today;

@@ -11,13 +11,16 @@ export const formatInstant = (instant: number) => `${formatDay(dayInIndia(instan
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Last backup: 3 days ago, 3 Jan 2027 */
-export function describeLastBackup(at: number | null, today: Day): string {
-  if (at === null) return t('backup.never');
+export function describeLastBackup(
+  { lastBackupAt: at, backupFolder }: { lastBackupAt: number | null; backupFolder: BackupFolder | null },
+  today: Day,
+): string {
+  if (at === null) return t(backupFolder?.written.length ? 'safety.gone' : 'backup.never');
   const day = dayInIndia(at);
   const days = (Date.parse(today) - Date.parse(day)) / DAY_MS;
   const when =
     days < 0
-      ? formatInstant(at)
+      ? t('safety.age.postdated', { when: formatInstant(at) })
       : days > 1
         ? t('safety.age.daysAgo', { days: formatCount(days), day: formatDay(day) })
         : t(days === 0 ? 'safety.age.today' : 'safety.age.yesterday', { time: formatTime(at) });

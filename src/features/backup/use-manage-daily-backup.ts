@@ -1,6 +1,7 @@
 import { changeSettings } from '@/data/business/settings';
 import { requestFolderAccess, pickFolder } from '@/device/files/folder';
 import { setBackupFolder } from '@/exchange/backup/daily-backup';
+import { waitForFolder } from '@/exchange/backup/watched-folder';
 import { t } from '@/i18n';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useSetup } from '@/state/setup';
@@ -44,7 +45,15 @@ export function useManageDailyBackup() {
   }
 
   async function turnOff() {
-    await write((tx) => changeSettings(tx, { backupFolder: null }));
+    const sure = await confirm({
+      title: t('safety.daily.turnOffTitle'),
+      body: t('safety.daily.turnOffBody'),
+      yes: t('safety.daily.turnOff'),
+      no: t('safety.daily.keepOn'),
+      danger: true,
+    });
+    if (!sure) return;
+    await daily.aside(() => write((tx) => changeSettings(tx, { backupFolder: null })));
     notify(t('safety.daily.turnedOff'));
   }
 
@@ -56,12 +65,12 @@ export function useManageDailyBackup() {
       lost
         ? {
             label: t('safety.daily.reconnect'),
-            run: async () => ((await requestFolderAccess(place)) ? backUp() : choose()),
+            run: async () => ((await waitForFolder(() => requestFolderAccess(place))) ? backUp() : choose()),
           }
         : daily.status !== 'damaged' && { label: t('safety.daily.now'), run: backUp },
       !lost && { label: t('safety.daily.restore'), run: () => daily.aside(() => offerAll(place)) },
       { label: t('safety.daily.change'), run: choose },
-      { label: t('safety.daily.turnOff'), danger: true, run: () => daily.aside(turnOff) },
+      { label: t('safety.daily.turnOff'), danger: true, run: turnOff },
     ]);
   }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listBills, type BillCursor, type BillRow } from '@/data/sales/bill-list';
-import { BackupReminder, BackupStopped, LastNumberBanner } from '@/features/backup';
+import { BackupReminder, BackupStopped, LastNumberBanner, StorageWarning } from '@/features/backup';
 import { BusinessSwitcher } from '@/features/business';
 import { FutureDaysBanner } from '@/features/clock';
 import { t } from '@/i18n';
@@ -60,6 +60,7 @@ function Bills({ businessId }: { businessId: string }) {
             <FutureDaysBanner />
             <LastNumberBanner />
             <BackupStopped />
+            <StorageWarning />
             <CounterOffer />
             <ListSearch
               label={t('bills.search')}

@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useHiddenFromRecentApps } from '@/device/system/recent-apps';
 import { t } from '@/i18n';
+import { useSetup } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
 import { Banner, Message } from '@/ui/controls/status';
 import { layout, Stack } from '@/ui/layout';
@@ -14,10 +16,16 @@ import { useAppLock, type LockProblem } from './use-app-lock';
 /** Covers the app and does not close it, so a bill being typed is still there afterwards. */
 export function AppLock({ children }: { children: ReactNode }) {
   const { locked, problem, unlock } = useAppLock();
+  const away = useHiddenFromRecentApps(useSetup().settings.appLock);
   return (
     <View style={layout.fill}>
       <Hideable hidden={locked}>{children}</Hideable>
       {locked && <LockScreen problem={problem} onUnlock={unlock} />}
+      {away && !locked && (
+        <View style={[styles.cover, layout.centred]}>
+          <Message icon="lock" text={t('safety.lock.title')} />
+        </View>
+      )}
     </View>
   );
 }

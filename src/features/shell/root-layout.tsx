@@ -1,3 +1,4 @@
+import { watchBrowserStorage } from '@/device/system/browser-storage';
 import { listenForBrowserBack } from '@/device/system/leave-guard';
 import { ClockProvider } from '@/features/clock';
 import { t } from '@/i18n';
@@ -9,6 +10,7 @@ import { PlaceholderScreen } from './placeholder-screen';
 import { RecoveryScreen } from './recovery-screen';
 
 listenForBrowserBack();
+watchBrowserStorage();
 // Uses the phone's language until the owner's own choice has been read.
 applyLanguage(null);
 

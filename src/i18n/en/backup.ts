@@ -117,7 +117,9 @@ export const backup = {
 export const safety = {
   lacks_one: '{{changes}} change not backed\u00a0up',
   lacks_other: '{{changes}} changes not backed\u00a0up',
+  gone: 'The last backup cannot be found in its folder.',
   age: {
+    postdated: 'dated {{when}}, which has not come yet',
     today: 'today, {{time}}',
     yesterday: 'yesterday, {{time}}',
     daysAgo: '{{days}} days ago, {{day}}',
@@ -125,8 +127,8 @@ export const safety = {
   daily: {
     title: 'Daily backup',
     off: 'Off. Choose a folder once, and it is made each day.',
-    on: 'On. The last 7 are kept.',
-    onIn: 'On, in “{{name}}”. The last 7 are kept.',
+    on: 'On. The last 7 days are kept.',
+    onIn: 'On, in “{{name}}”. The last 7 days are kept.',
     writing: 'Backing up. You can go on billing.',
     lost: 'The daily backup has lost access to its folder.',
     failed: 'The daily backup could not be written. Free some space, or choose another folder.',
@@ -134,7 +136,7 @@ export const safety = {
     notCarried: 'Daily backup is not on yet on this phone.',
     turnOn: 'Turn it on',
     explain:
-      'Each day that you open the app, it puts a backup in your folder. The last 7 are kept.\n\nA folder on this phone is lost with the phone. Choose one that is copied elsewhere, such as to your Drive. A memory card helps if the phone breaks.',
+      'Each day that you open the app, it puts a backup in your folder, and renews it as you work. The last 7 days are kept.\n\nA folder on this phone is lost with the phone. Choose one that is copied elsewhere, such as to your Drive. A memory card helps if the phone breaks.',
     choose: 'Choose folder',
     written: 'Backup written and checked',
     fix: 'Fix it',
@@ -142,7 +144,11 @@ export const safety = {
     now: 'Back up now',
     restore: 'Restore from this folder',
     change: 'Choose another folder',
-    turnOff: 'Turn off',
+    turnOff: 'Stop daily backups',
+    turnOffTitle: 'Stop making daily backups?',
+    turnOffBody:
+      'New bills and payments will be in no backup until you make one. The files in the folder stay.',
+    keepOn: 'Keep making them',
     turnedOff: 'Daily backup is off. Its files stay in the folder.',
     searching: 'Looking for backups',
     found_one: 'This folder already has a backup',
@@ -152,7 +158,22 @@ export const safety = {
     which: 'Restore which backup?',
     own: 'Daily backup of this phone',
     other: 'Found in the folder',
+    postdated: 'Made while the phone’s date was wrong',
+    fetching: 'Fetching the backup',
     noneFound: 'There is no backup in this folder.',
+  },
+  browser: {
+    risk: 'This browser may delete your bills. Install the app to protect them.',
+    install: 'Install',
+    stepsTitle: 'Install on this iPhone or iPad',
+    steps:
+      'The installed app starts empty, so take your books along.\n\n1. Tap “{{export}}” below, and keep the file.\n2. In the browser, tap Share, then “Add to Home Screen”.\n3. Open the app from the Home Screen, tap “{{import}}”, and choose that file.\n\nFrom then on, make bills only there.',
+    downloaded:
+      'A backup was saved to Downloads, because this browser may delete your bills. One is saved after each day of work.',
+    keepSaving: 'Keep saving them',
+    stopSaving: 'Turn off',
+    download: 'Backup to Downloads',
+    downloadHint: 'Saved with a day’s first tap, if earlier days’ work is in no backup.',
   },
   lock: {
     title: 'App lock',

@@ -81,6 +81,7 @@ export const errors: Record<ErrorCode, string> = {
   imageFailed: 'Could not create the image. Free some space, or share the bill as a PDF.',
   shareFailed: 'Could not open sharing. Try again.',
   fileNotWritten: 'The file could not be made. Please free some space and try again.',
+  folderSilent: 'The folder is not answering. Try again, or choose another folder.',
   fileNotRead:
     'That file could not be opened. Save it on this phone, check that there is space, and try again.',
   imageTooLarge: 'That picture is larger than 5 MB. Choose a smaller one.',

@@ -138,3 +138,20 @@ test('a backup from a locked phone opens freely on another', async () => {
   await sees(/TC-0001/);
   expect(phone.ownerPrompts).toBe(1);
 });
+
+test('the list of recent apps shows no books while it is on', async () => {
+  const android = Platform.OS === 'android';
+  async function isHiddenThere() {
+    await act(async () => (android ? phone.leaveApp() : phone.showRecentApps()));
+    // On iOS the cover repeats the words of the switch under it.
+    const hidden = android ? phone.secureWindow : screen.queryAllByText('App lock').length === 2;
+    await away(0);
+    return hidden;
+  }
+  await launchWithLock();
+  expect(await isHiddenThere()).toBe(true);
+  expect(screen.queryAllByText('App lock')).toHaveLength(1);
+  phone.ownerCheck = 'passes';
+  await press('switch', 'App lock');
+  expect(await isHiddenThere()).toBe(false);
+});

@@ -5,7 +5,8 @@ import { databasePath } from '@test/fakes/sqlite';
 import { damageTable } from '@test/support/damage';
 import { clearAppData, launch, launchShop, misses, press, relaunch, sees, tap, type, until } from '../app';
 
-const DAY = 24 * 60 * 60 * 1000;
+const MINUTE = 60 * 1000;
+const DAY = 24 * 60 * MINUTE;
 
 const inFolder = () => [...phone.files.keys()].filter((path) => /^\/(card|cloud)\//.test(path));
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -126,7 +127,7 @@ if (Platform.OS === 'android') {
     phone.files.clear();
     theirs.forEach((path, at) => phone.files.set(path, { bytes: Buffer.alloc(length - 20 + at) }));
     phone.failingListings = 1;
-    await comeBackAfter(DAY);
+    await comeBackAfter(1000);
     expect(inFolder()).toEqual([...theirs, expect.stringContaining('paperless')]);
   });
 
@@ -241,6 +242,77 @@ if (Platform.OS === 'android') {
     expect(inFolder()).toHaveLength(2);
   });
 
+  async function launchBackedUp() {
+    await launchShop(1);
+    await turnOn();
+    await sees('Backup written and checked');
+    await pass(1500);
+  }
+
+  test('the day’s file is renewed once the app is idle, and as it is left', async () => {
+    await launchBackedUp();
+    const [morning] = inFolder();
+    await press('tab', 'Bills');
+    await tap('New bill', 'Add Masala Tea');
+    await pass(1.5 * MINUTE);
+    await tap('Save', 'Back');
+    await pass(1.5 * MINUTE);
+    await sees(/^1 change not backed.up$/);
+    await pass(MINUTE);
+    await misses(/not backed/);
+    const [noon] = inFolder();
+    await pass(10 * MINUTE);
+    expect(inFolder()).toEqual([noon]);
+
+    await tap('New bill', 'Add Masala Tea', 'Save', 'Back');
+    await act(async () => phone.leaveApp());
+    await misses(/not backed/);
+    expect(new Set([morning, noon, ...inFolder()]).size).toBe(3);
+    expect(inFolder()).toHaveLength(1);
+  });
+
+  test('a renewal that fails leaves the last good file, and says so', async () => {
+    await launchBackedUp();
+    const good = inFolder();
+    await press('tab', 'Bills');
+    await tap('New bill', 'Add Masala Tea', 'Save', 'Back');
+    phone.folderFault = 'garbled';
+    await comeBackAfter(1000);
+    await sees(/could not be written/, /^1 change not backed.up$/);
+    expect(inFolder()).toEqual(good);
+  });
+
+  test('an emptied folder gets a new backup, and until then none is claimed', async () => {
+    await launchBackedUp();
+    phone.files.clear();
+    await comeBackAfter(1000);
+    expect(inFolder()).toHaveLength(1);
+    phone.files.clear();
+    phone.folderFault = 'cut';
+    await comeBackAfter(1000);
+    await sees('The last backup cannot be found in its folder.');
+    await press('tab', 'Bills');
+    await sees(/^3 changes not backed.up$/, /could not be written/);
+  });
+
+  test('a folder that hangs blocks neither an export nor Cancel, and is reported', async () => {
+    await launchBackedUp();
+    phone.folderAnswers = new Promise(() => {});
+    await comeBackAfter(DAY);
+    await sees(/^Backing up/);
+    await tap('Export all data');
+    await until(() => expect(phone.sharedFiles).toHaveLength(1));
+    await tap('Daily backup', 'Restore from this folder', /\d{4}, \d+:\d\d/);
+    await sees('Fetching the backup');
+    await tap('Cancel');
+    await misses('Fetching the backup');
+    await pass(4 * MINUTE);
+    await sees(/could not be written/);
+    phone.folderAnswers = null;
+    await tap('Daily backup', 'Back up now');
+    await sees('Backup written and checked');
+  });
+
   test('a cancelled picker changes nothing, and turning it off leaves the files', async () => {
     await launchShop();
     phone.pickedFolder = null;
@@ -250,7 +322,9 @@ if (Platform.OS === 'android') {
     phone.pickedFolder = 'दुकान 100%';
     await turnOn();
     await sees('Backup written and checked', /^On, in “दुकान 100%”/);
-    await tap('Daily backup', 'Turn off');
+    await tap('Daily backup', 'Stop daily backups', 'Keep making them');
+    await sees(/^On, in/);
+    await tap('Daily backup', 'Stop daily backups', 'Stop daily backups');
     await comeBackAfter(DAY);
     await sees(/^Off\. /);
     expect(inFolder()).toHaveLength(1);
