@@ -83,7 +83,7 @@ module.exports = defineConfig([
   {
     // Only data imports Drizzle. The import rules cannot tell a write to a table from a read.
     files: ['src/data/**'],
-    ignores: [...tests, 'src/data/money/**', 'src/data/parties/merge-customers.ts'],
+    ignores: [...tests, 'src/data/money/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

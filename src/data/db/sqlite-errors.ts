@@ -18,10 +18,10 @@ export function explain(error: unknown): unknown {
   return code ? new AppError(code, { cause }) : plain;
 }
 
-function means(failure: unknown, ...codes: ErrorCode[]): boolean {
+function hasCode(failure: unknown, ...codes: ErrorCode[]): boolean {
   const error = explain(failure);
   return error instanceof AppError && codes.includes(error.code);
 }
 
-export const lacksRoom = (failure: unknown) => means(failure, 'storageFull', 'storageFailed');
-export const isDamage = (failure: unknown) => means(failure, 'databaseDamaged');
+export const lacksRoom = (failure: unknown) => hasCode(failure, 'storageFull', 'storageFailed');
+export const isDamage = (failure: unknown) => hasCode(failure, 'databaseDamaged');

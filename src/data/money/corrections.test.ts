@@ -139,6 +139,13 @@ describe('a bill that shrinks', () => {
     expect([await shop.moneyOn(), await shop.balanceOf(bill.customerId)]).toEqual([{}, 0]);
   });
 
+  test('twice, and was only ever paid the last amount, leaves no advance', async () => {
+    const bill = await shop.sell(300, { cash: 300 }, { customerName: 'Asha' });
+    await edit(bill, { lines: costing(200) }, 'advance');
+    await edit(bill, { lines: costing(150) }, 'neverPaid');
+    expect([await shop.moneyOn(), await shop.balanceOf(bill.customerId)]).toEqual([{ cash: 150 }, 0]);
+  });
+
   test('says how it was paid, and what else the customer owes', async () => {
     await shop.onTab(2000, 'Asha');
     const bill = await shop.sell(500, { upi: 500 }, { customerName: 'Asha' });

@@ -50,7 +50,7 @@ export async function giveBackExcess(
     if (how === 'advance') {
       if (!partyId) throw new AppError('dueNeedsCustomer');
     } else if (how === 'neverPaid') {
-      await lowerPayments(tx, billId, payable === 0 ? null : Math.min(paise, ownMoney - payable), moment.now);
+      await lowerPayments(tx, billId, payable === 0 ? null : ownMoney - payable, moment.now);
     } else {
       const { businessId } = before;
       const date = creditNote?.date ?? dayInIndia(moment.now);

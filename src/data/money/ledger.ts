@@ -2,7 +2,7 @@
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { insertRows, ONE_PAGE, PAGE_SIZE, param, prepared } from '@/data/db/statements';
-import { allocations, openItems, settledDues } from '@/data/schema';
+import { allocations, entries, openItems, settledDues } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import { allocate, release, type Allocation, type OpenItem } from '@/domain/money/allocation';
 import { recountBalance } from './balances';
@@ -91,11 +91,11 @@ export async function replaceItem(tx: Tx, oldId: string, newId: string): Promise
   await tx.update(settledDues).set({ itemId: newId }).where(eq(settledDues.itemId, oldId));
 }
 
-/** For a merge, once the bills, entries and opening balance have moved. Nothing is released, so paid bills stay paid. */
+/** For a merge, once the bills and the opening balance have moved. Nothing is released, so paid bills stay paid. */
 export async function joinAccounts(tx: Tx, fromId: string, intoId: string): Promise<void> {
   await replaceItem(tx, fromId, intoId);
   await tx.delete(openItems).where(eq(openItems.id, fromId));
-  for (const table of [allocations, openItems])
+  for (const table of [entries, allocations, openItems])
     await tx.update(table).set({ partyId: intoId }).where(eq(table.partyId, fromId));
   for (const partyId of [fromId, intoId]) await recountBalance(tx, partyId);
   await cacheItems(tx, await readItems(tx, [intoId]));

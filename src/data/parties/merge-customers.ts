@@ -4,7 +4,7 @@ import { found } from '@/data/db/statements';
 import { joinAccounts } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { repointDrafts } from '@/data/sales/drafts';
-import { bills, customers, entries } from '@/data/schema';
+import { bills, customers } from '@/data/schema';
 import { withBlanksFilled, type ContactDetail } from '@/domain/parties/customer';
 import { replacedBetween } from '@/domain/parties/former-details';
 import { findCustomerWithHistory, saveCustomer } from './customers';
@@ -27,7 +27,6 @@ export async function mergeCustomers(
   for (const field of taken) merged[field] = from[field];
   await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
   await refreshSearch(tx, eq(bills.customerId, intoId));
-  await tx.update(entries).set({ partyId: intoId }).where(eq(entries.partyId, fromId));
   await repointDrafts(tx, fromId, intoId);
 
   await tx

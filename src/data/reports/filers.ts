@@ -34,13 +34,13 @@ const anyBill = async (db: Db, such: SQL | undefined) =>
 async function listSellers(db: Db): Promise<SellerVersion[]> {
   const all = await db.select().from(sellers).orderBy(sellers.version);
   return all.map((seller) => {
-    const mended = all.find(
+    const corrected = all.find(
       (later) =>
         later.businessId === seller.businessId &&
         later.version > seller.version &&
         isGstinCorrection(seller.gstin, later.gstin),
     );
-    return { ...seller, gstin: (mended ?? seller).gstin };
+    return { ...seller, gstin: (corrected ?? seller).gstin };
   });
 }
 

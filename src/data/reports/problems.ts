@@ -79,7 +79,7 @@ async function listRejected(db: Db, filing: Filing, wrongSeller: boolean): Promi
 }
 
 /**
- * `ownGstin` is the business's GSTIN, if correcting it would mend these returns. That reaches earlier bills only
+ * `ownGstin` is the business's GSTIN, if correcting it would put right these returns. That reaches earlier bills only
  * within one state: those made under another state's code have the wrong tax, and are listed one by one.
  */
 export async function listProblems(db: Db, ownId: string, filings: Filing[]) {

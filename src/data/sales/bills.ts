@@ -58,12 +58,12 @@ export async function listDerivedDocuments(db: Db, parentId: string): Promise<De
     .from(bills)
     .where(eq(bills.parentId, parentId))
     .orderBy(bills.serial);
-  const standing: DerivedDocument[] = [];
+  const live: DerivedDocument[] = [];
   for (const child of made) {
-    if (child.status === 'final') standing.push(child);
-    else if (!rulesOf(child).isReturn) standing.push(...(await listDerivedDocuments(db, child.id)));
+    if (child.status === 'final') live.push(child);
+    else if (!rulesOf(child).isReturn) live.push(...(await listDerivedDocuments(db, child.id)));
   }
-  return standing;
+  return live;
 }
 
 export async function listLiveNotes(db: Db, billId: string): Promise<SavedBill[]> {

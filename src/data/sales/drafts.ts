@@ -3,6 +3,7 @@ import type { Db, Tx } from '@/data/db/database';
 import { param, prepared } from '@/data/db/statements';
 import { bills, drafts } from '@/data/schema';
 import type { Draft } from '@/domain/sales/bill';
+import type { OpenSheet } from '@/domain/sales/draft';
 
 export type StoredDraft = typeof drafts.$inferSelect;
 
@@ -10,9 +11,9 @@ export async function keepDraft(
   tx: Tx,
   businessId: string,
   draft: Draft,
-  { parked, now }: { parked: boolean; now: number },
+  { parked, now, openSheet = null }: { parked: boolean; now: number; openSheet?: OpenSheet | null },
 ): Promise<void> {
-  const set = { draft, parked, updatedAt: now };
+  const set = { draft, parked, openSheet, updatedAt: now };
   await tx
     .insert(drafts)
     .values({ id: draft.id, businessId, ...set })

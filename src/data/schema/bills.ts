@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 import type { Method, TabBalance } from '@/domain/money/payments';
 import type { Bill, Draft } from '@/domain/sales/bill';
+import type { OpenSheet } from '@/domain/sales/draft';
 import { KINDS } from '@/domain/sales/kinds';
 import type { Discount } from '@/domain/totals';
 import { ownedByBusiness, sellers } from './business';
@@ -156,5 +157,6 @@ export const drafts = sqliteTable('drafts', {
   /** False for the bill being typed, which is kept here in case the app is killed. */
   parked: flag(),
   draft: text({ mode: 'json' }).$type<Draft>().notNull(),
+  openSheet: text({ mode: 'json' }).$type<OpenSheet>(),
   updatedAt: requiredInteger(),
 });

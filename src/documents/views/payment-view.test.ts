@@ -13,7 +13,7 @@ const PAYEE = {
   amountInQr: true,
 };
 /** Of a bill for ₹32. */
-const viewOf = (standing = {}, payee = PAYEE) => billView({ ...aBill(), ...standing }, payee);
+const viewOf = (status = {}, payee = PAYEE) => billView({ ...aBill(), ...status }, payee);
 
 function scan({ side, path }) {
   const width = side * 4;
@@ -30,8 +30,8 @@ function scan({ side, path }) {
 test.each([
   [{}, '32.00', 'Scan to pay ₹32'],
   [{ paid: 1050, payLater: true, owed: 2150 }, '21.50', 'Scan to pay ₹21.50'],
-])('the QR asks for what is still owed (%j)', (standing, amount, caption) => {
-  const { payment } = viewOf(standing);
+])('the QR asks for what is still owed (%j)', (status, amount, caption) => {
+  const { payment } = viewOf(status);
   expect(payment.caption).toBe(caption);
   expect(scan(payment.qr)).toBe(
     `upi://pay?pa=teacorner@examplebank&pn=Tea%20Corner&am=${amount}&cu=INR&tn=TC-0001`,
@@ -50,12 +50,12 @@ test.each([
     { paid: 1500, credited: 1600, settled: 60, payLater: true, owed: 40 },
     ['Amount paid: 15.00', 'Credit notes: 16.00', 'Settled for less: 0.60', '*Balance due: ₹0.40*'],
   ],
-])('a bill that is %s runs from its total to its balance', (_, standing, rows) => {
-  expect(billText(viewOf(standing))).toContain(`*Total: ₹32.00*\n\n${rows.join('\n')}`);
+])('a bill that is %s runs from its total to its balance', (_, status, rows) => {
+  expect(billText(viewOf(status))).toContain(`*Total: ₹32.00*\n\n${rows.join('\n')}`);
 });
 
-test.each([{}, { status: 'cancelled', paid: 3200, owed: 0 }])('%j says nothing of a balance', (standing) => {
-  expect(viewOf(standing).balance).toBeNull();
+test.each([{}, { status: 'cancelled', paid: 3200, owed: 0 }])('%j says nothing of a balance', (status) => {
+  expect(viewOf(status).balance).toBeNull();
 });
 
 describe('a bill on a tab', () => {

@@ -132,3 +132,13 @@ export function sameDraft(one: Draft, other: Draft): boolean {
   };
   return essence(one) === essence(other);
 }
+
+/** A sheet of the editor, with what has been typed in it and is not on the draft yet. */
+export interface OpenSheet {
+  name: 'customer' | 'discount' | 'details' | 'newItem' | 'line';
+  /** For a line, its position. */
+  index?: number;
+  /** For a new item that was scanned. */
+  barcode?: string;
+  typed: Record<string, unknown>;
+}

@@ -21,10 +21,12 @@ import { useAction } from '@/ui/use-action';
 import { CounterBar, LastBill, LastSale } from './counter/counter-bar';
 import { useCounter } from './counter/use-counter';
 import { DetailChips } from './details/detail-chips';
+import { useReopenSheet } from './draft-sheets';
 import { readStart, type EditorStart } from './editor-start';
 import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
 import { Total } from './total';
+import { UnfinishedEdit } from './unfinished-edit';
 import { useCompletion } from './use-completion';
 import { useDraft } from './use-draft';
 import { useDraftAutosave } from './use-draft-autosave';
@@ -53,12 +55,17 @@ function Editor({ first }: { first: EditorStart }) {
   const [start, setStart] = useState(first);
   const { revising, replacing } = start;
   const corrected = revising ?? replacing;
-  const [draft, actions, details] = useDraft(first.draft);
+  const [draft, actions, details] = useDraft(first.draft, first.openSheet);
   const lineActions = useLineActions(actions);
   const autosave = useDraftAutosave(start, draft, actions);
   const complete = useCompletion(actions, corrected !== null);
   // Only the totals are shown here, and they do not depend on the time.
   const bill = attempt(() => priceDraft(draft, business, 0));
+
+  useReopenSheet(actions.sheets, {
+    newItem: ({ barcode }) => lineActions.addNew('', barcode),
+    line: ({ index = 0 }) => lineActions.edit(index),
+  });
 
   // Undo must not put a line on the next bill, or on one that has been saved.
   useEffect(() => withdrawUndo, [draft.id]);
@@ -118,6 +125,7 @@ function Editor({ first }: { first: EditorStart }) {
         )
       }
     >
+      <UnfinishedEdit start={first} actions={actions} />
       <Workspace
         draft={draft}
         taxed={chargesGst(business)}

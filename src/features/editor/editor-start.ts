@@ -6,7 +6,7 @@ import { findDraft, listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { newId } from '@/device/system/ids';
 import type { Business } from '@/domain/business/business';
 import { isLiveBill, type Bill, type Draft } from '@/domain/sales/bill';
-import { blankDraft, draftOf } from '@/domain/sales/draft';
+import { blankDraft, draftOf, type OpenSheet } from '@/domain/sales/draft';
 
 export interface EditorStart {
   draft: Draft;
@@ -16,9 +16,17 @@ export interface EditorStart {
   revising: SavedBill | null;
   /** The saved bill that saving this one cancels. */
   replacing: Bill | null;
+  /** The sheet that held typing when the app closed. */
+  openSheet: OpenSheet | null;
 }
 
-const plain = (draft: Draft): EditorStart => ({ draft, parked: null, revising: null, replacing: null });
+const plain = (draft: Draft): EditorStart => ({
+  draft,
+  parked: null,
+  revising: null,
+  replacing: null,
+  openSheet: null,
+});
 
 export const freshStart = (business: Business): EditorStart => plain(blankDraft(newId(), business));
 
@@ -26,7 +34,7 @@ export async function startFrom(db: Db, stored: StoredDraft): Promise<EditorStar
   const draft = await withCorrections(db, stored.draft, stored.updatedAt);
   const parent = draft.parentId ? await findBill(db, draft.parentId) : undefined;
   const replacing = parent && isLiveBill(parent) ? parent : null;
-  return { ...plain(draft), parked: stored.parked ? draft : null, replacing };
+  return { ...plain(draft), parked: stored.parked ? draft : null, replacing, openSheet: stored.openSheet };
 }
 
 /** Without an id it is the bill that was being typed when the app last closed, or else a new one. */
@@ -40,5 +48,5 @@ export async function readStart(db: Db, business: Business, id: string | undefin
   if (!bill) return startFrom(db, found(stored));
   const lock = await getEditLock(db, bill);
   if (lock) throw lock;
-  return { ...plain(stored?.draft ?? draftOf(bill)), revising: bill };
+  return { ...plain(stored?.draft ?? draftOf(bill)), revising: bill, openSheet: stored?.openSheet ?? null };
 }

@@ -43,7 +43,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
 
   async function askForBuyerDetails() {
     if (!lacksBuyerDetails(priced())) return true;
-    const buyer = await askForBuyer(draft.current(), 'byLaw');
+    const buyer = await askForBuyer(draft, 'byLaw');
     if (buyer) draft.change(buyer);
     return buyer !== null;
   }

@@ -24,7 +24,7 @@ export interface DraftAutosave {
 export function useDraftAutosave(
   { parked, revising, replacing }: EditorStart,
   draft: Draft,
-  { current }: DraftActions,
+  { current, sheets }: DraftActions,
 ): DraftAutosave {
   const business = useBusiness();
   const write = useWrite();
@@ -45,11 +45,13 @@ export function useDraftAutosave(
         const latest = current();
         // The editor has moved on to another bill, which has a write of its own coming.
         if (latest.id !== draft.id) return;
+        const openSheet = sheets.open.get();
         // Emptying a parked draft does not lose it: that takes Delete draft.
-        if (parked || isUnsaved(latest))
+        if (parked || openSheet || isUnsaved(latest))
           await keepDraft(tx, business.id, parked && isBlank(latest) ? parked : latest, {
             parked: parked !== null,
             now,
+            openSheet,
           });
         else await deleteDraft(tx, latest.id);
       },
@@ -60,6 +62,7 @@ export function useDraftAutosave(
     });
   });
   useEffect(() => autosave(), [draft]);
+  useEffect(() => sheets.open.subscribe(() => autosave()), [sheets]);
 
   async function finish(work: WriteWork) {
     finished.current = true;

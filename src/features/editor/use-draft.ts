@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useController, useFieldArray, useForm } from 'react-hook-form';
 import { AppError } from '@/domain/base/errors';
 import { MAX_LINES } from '@/domain/base/limits';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
+import type { OpenSheet } from '@/domain/sales/draft';
+import { newDraftSheets, type DraftSheets } from './draft-sheets';
 
 export type DraftDetails = Omit<Draft, 'lines'>;
 
@@ -14,13 +16,15 @@ export interface DraftActions {
   changeLine(index: number, changes: Partial<DraftLine>): void;
   removeLine(index: number): void;
   replace(draft: Draft): void;
+  sheets: DraftSheets;
 }
 
 const split = ({ lines, ...details }: Draft) => ({ details, lines });
 
 /** The bill being typed. It holds only parsed values: typed text is checked in the sheets. */
-export function useDraft(initial: Draft): [Draft, DraftActions, DraftDetails] {
+export function useDraft(initial: Draft, interrupted: OpenSheet | null): [Draft, DraftActions, DraftDetails] {
   const { control, getValues, setValue, reset } = useForm({ defaultValues: split(initial) });
+  const [sheets] = useState(() => newDraftSheets(interrupted));
   const details = useController({ control, name: 'details' }).field.value;
   const { fields, insert, update, remove } = useFieldArray({ control, name: 'lines' });
 
@@ -36,8 +40,9 @@ export function useDraft(initial: Draft): [Draft, DraftActions, DraftDetails] {
       changeLine: (index, changes) => update(index, { ...getValues(`lines.${index}`), ...changes }),
       removeLine: remove,
       replace: (draft) => reset(split(draft)),
+      sheets,
     }),
-    [getValues, setValue, reset, insert, update, remove],
+    [getValues, setValue, reset, insert, update, remove, sheets],
   );
 
   return [useMemo(() => ({ ...details, lines: fields }), [details, fields]), actions, details];

@@ -30,7 +30,7 @@ export function PaymentBar({ bill }: { bill: Bill }) {
   const [mark, giveBack] = [useAction(take.mark), useAction(take.giveBack)];
   const showMenu = usePaymentMenu(bill, entries);
   const live = isLiveBill(bill);
-  const standing = live ? paymentStatusWords(bill) : refundWords(entries);
+  const status = live ? paymentStatusWords(bill) : refundWords(entries);
   const unmarked = live && bill.owed > 0 && !bill.payLater;
   // A customer's account shows any such difference, as an advance or a due.
   const unused = isPayable(bill) && bill.customerId === null ? unusedMoney(bill, entries) : 0;
@@ -45,9 +45,9 @@ export function PaymentBar({ bill }: { bill: Bill }) {
         </Banner>
       )}
       {unused < 0 && <Banner tone="warning" text={t('pay.overRefunded', { amount })} />}
-      {(standing || (entries.length > 0 && !unmarked)) && (
+      {(status || (entries.length > 0 && !unmarked)) && (
         <Row wrap style={layout.between}>
-          {standing && <Badge {...standing} large />}
+          {status && <Badge {...status} large />}
           {latest && <PaidOn entry={latest} inFull={bill.owed === 0} />}
           <Touchable onPress={showMenu}>
             <Row gap="xs">
@@ -70,7 +70,7 @@ export function PaymentBar({ bill }: { bill: Bill }) {
               style={styles.way}
             />
           ))}
-          {!standing && (
+          {!status && (
             <Button kind="plain" label={t('pay.otherWays')} onPress={showMenu} style={styles.other} />
           )}
         </Row>

@@ -11,7 +11,7 @@ import { openEditor } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/controls/button';
-import { Pending } from '@/ui/controls/status';
+import { Banner, Pending } from '@/ui/controls/status';
 import { layout, Stack } from '@/ui/layout';
 import { Screen, ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
@@ -46,10 +46,11 @@ interface Props {
   artwork: Artwork;
   lock: AppError | null;
   derived: DerivedDocument[];
+  hasUnsavedEdit: boolean;
   phone: string;
 }
 
-function BillPreview({ bill, payee, artwork, lock, derived, phone }: Props) {
+function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phone }: Props) {
   const view = billView(bill, payee, artwork);
   const { paperRef, ways } = useSharing(view, phone);
   const showMenu = useBillMenu(bill, lock, derived, ways);
@@ -76,6 +77,15 @@ function BillPreview({ bill, payee, artwork, lock, derived, phone }: Props) {
       }
     >
       <Stack gap="s" style={layout.inset}>
+        {hasUnsavedEdit && !lock && (
+          <Banner tone="warning" text={t('editor.editNotSaved')}>
+            <Button
+              kind="outlined"
+              label={t('editor.finishEditing')}
+              onPress={() => openEditor(bill.id, 'replace')}
+            />
+          </Banner>
+        )}
         <Related bill={bill} derived={derived} />
         <BillPaper ref={paperRef} view={view} />
       </Stack>

@@ -19,6 +19,7 @@ export async function readPreview(db: Db, id: string) {
       artwork: await getArtwork(db, bill.seller),
       lock: await getEditLock(db, bill),
       derived: await listDerivedDocuments(db, id),
+      hasUnsavedEdit: (await findDraft(db, id)) !== undefined,
       phone: bill.customerId ? phoneFor(bill, await getCustomer(db, bill.customerId)) : bill.customerPhone,
     };
   const { draft: stored, businessId, updatedAt } = found(await findDraft(db, id));
@@ -30,6 +31,7 @@ export async function readPreview(db: Db, id: string) {
     artwork: await getArtwork(db, business),
     lock: null,
     derived: [],
+    hasUnsavedEdit: false,
     phone: '',
   };
 }

@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 
-/** The next ones appear as these are mended. */
+/** The next ones appear as these are corrected. */
 const AT_ONE_GO = 50;
 const FAULTS = ['lacksHsn', 'mistyped', 'ownAsBuyer'] as const;
 
@@ -45,8 +45,8 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
   const problems = useRead(['problems', business.id, filings], (db) =>
     listProblems(db, business.id, filings),
   );
-  const mend = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
-  const mended = problems.data?.none;
+  const correctBill = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
+  const allCorrected = problems.data?.none;
 
   /** A return spans businesses, and a bill's copy is made in the one that is open. */
   const open = useAction(async (document: RejectedDocument) => {
@@ -66,18 +66,18 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
   return (
     <Sheet
       flush
-      title={t(mended ? 'reports.readyTitle' : 'reports.problemsTitle')}
+      title={t(allCorrected ? 'reports.readyTitle' : 'reports.problemsTitle')}
       onClose={() => onDone(null)}
       footer={
         <Button
-          kind={mended ? 'main' : 'outlined'}
-          label={t(mended ? 'reports.export' : 'reports.exportAnyway')}
+          kind={allCorrected ? 'main' : 'outlined'}
+          label={t(allCorrected ? 'reports.export' : 'reports.exportAnyway')}
           onPress={() => onDone(true)}
         />
       }
     >
       <Text color="secondary" style={layout.gutter}>
-        {t(mended ? 'reports.allFixed' : 'reports.problemsBody')}
+        {t(allCorrected ? 'reports.allFixed' : 'reports.problemsBody')}
       </Text>
       {problems.data?.ownGstin && (
         <Problem title={problems.data.ownGstin} detail={t('reports.ownMistyped')}>
@@ -98,7 +98,7 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
             <Button
               kind="tinted"
               label={t('reports.correct', { number: document.billNumber })}
-              onPress={() => mend(document.billId)}
+              onPress={() => correctBill(document.billId)}
             />
           )}
           <Button

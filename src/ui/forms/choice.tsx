@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   choice: {
     flexGrow: 1,
-    minWidth: 58,
+    minWidth: 48,
     maxWidth: '100%',
     paddingHorizontal: space.s,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -20,12 +20,25 @@ import { useAction } from '@/ui/use-action';
 
 export type Form<Typed extends FieldValues, Value> = UseFormReturn<Typed, unknown, Value>;
 
+/** A form below this starts with what was `typed` before, and hands over each change to be kept. */
+export const KeptTyping = createContext<{ typed: FieldValues | null; keep(typed: FieldValues): void } | null>(
+  null,
+);
+
 /** A form that holds what is `Typed` and submits the `Value` that the schema makes of it. */
 export function useSchemaForm<Typed extends FieldValues, Value>(
   schema: ZodType<Value, Typed>,
   initial: NoInfer<Typed>,
 ): Form<Typed, Value> {
-  return useForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
+  const kept = use(KeptTyping);
+  const { reset, getValues, subscribe } = form;
+  useEffect(() => {
+    if (!kept) return;
+    if (kept.typed) reset({ ...getValues(), ...kept.typed }, { keepDefaultValues: true });
+    return subscribe({ formState: { values: true }, callback: ({ values }) => kept.keep(values) });
+  }, [kept, reset, getValues, subscribe]);
+  return form;
 }
 
 /** Submits a form. If `submit` throws an `AppError` that names a field, the error is shown beside that field. */

@@ -64,7 +64,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
   async function hasDebtor() {
     const { customerName, lines } = draft.current();
     if (customerName || lines.length === 0) return true;
-    const buyer = await askForBuyer(draft.current(), 'forDue');
+    const buyer = await askForBuyer(draft, 'forDue');
     if (buyer) draft.change(buyer);
     return buyer !== null;
   }

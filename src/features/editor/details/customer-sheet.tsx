@@ -11,11 +11,17 @@ import { Banner } from '@/ui/controls/status';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet } from '@/ui/forms/form';
 import { StateField } from '@/ui/forms/state-field';
-import { present, type Answers } from '@/ui/overlays/present';
+import type { Answers } from '@/ui/overlays/present';
+import type { DraftActions } from '../use-draft';
 import { useBuyerForm, type Need } from './use-buyer-form';
 
-export function askForBuyer(draft: Draft, need: Need = 'optional'): Promise<ChosenBuyer | null> {
-  return present<ChosenBuyer>((onDone) => <CustomerSheet draft={draft} need={need} onDone={onDone} />);
+export function askForBuyer(
+  { sheets, current }: DraftActions,
+  need: Need = 'optional',
+): Promise<ChosenBuyer | null> {
+  return sheets.present<ChosenBuyer>({ name: 'customer' }, (onDone) => (
+    <CustomerSheet draft={current()} need={need} onDone={onDone} />
+  ));
 }
 
 function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<ChosenBuyer>) {

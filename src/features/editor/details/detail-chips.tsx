@@ -13,10 +13,10 @@ import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Touchable } from '@/ui/controls/touchable';
 import { Row } from '@/ui/layout';
-import { present } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
+import { useReopenSheet } from '../draft-sheets';
 import type { DraftActions, DraftDetails } from '../use-draft';
 import { askForBuyer } from './customer-sheet';
 import { DetailsSheet, type Details } from './details-sheet';
@@ -42,6 +42,23 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
   const notablePlace = place !== business.stateCode || draft.placeOfSupply ? place : null;
   const customer = name && joinWithDots(name, notablePlace && t(`states.${notablePlace}`));
   const detailsLabel = t('editor.dateAndMore');
+  const { sheets, current } = actions;
+  const openers = {
+    customer: () => open(() => askForBuyer(actions)),
+    discount: () =>
+      open(() =>
+        sheets.present<Pick<Draft, 'discount'>>({ name: 'discount' }, (onDone) => (
+          <DiscountSheet draft={current()} onDone={onDone} />
+        )),
+      ),
+    details: () =>
+      open(() =>
+        sheets.present<Details>({ name: 'details' }, (onDone) => (
+          <DetailsSheet title={detailsLabel} draft={current()} revising={revising} onDone={onDone} />
+        )),
+      ),
+  };
+  useReopenSheet(sheets, openers);
 
   return (
     <Row wrap style={styles.chips}>
@@ -50,34 +67,13 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
         label={t('editor.customer')}
         blank={t('common.cashCustomer')}
         value={customer}
-        onPress={() => open(() => askForBuyer(actions.current()))}
+        onPress={openers.customer}
       />
-      <Chip
-        label={t('editor.discount')}
-        value={discountWords(draft.discount)}
-        onPress={() =>
-          open(() =>
-            present<Pick<Draft, 'discount'>>((onDone) => (
-              <DiscountSheet draft={actions.current()} onDone={onDone} />
-            )),
-          )
-        }
-      />
+      <Chip label={t('editor.discount')} value={discountWords(draft.discount)} onPress={openers.discount} />
       <Chip
         label={detailsLabel}
         value={dayWords(draft.date, today) || (draft.notes || notablePlace ? detailsLabel : '')}
-        onPress={() =>
-          open(() =>
-            present<Details>((onDone) => (
-              <DetailsSheet
-                title={detailsLabel}
-                draft={actions.current()}
-                revising={revising}
-                onDone={onDone}
-              />
-            )),
-          )
-        }
+        onPress={openers.details}
       />
       <AccountNote bill={draft} />
     </Row>

@@ -81,7 +81,7 @@ export function useLineActions(draft: DraftActions) {
     }
 
     async function addNew(name = '', barcode?: string) {
-      const answer = await present<LineAnswer>((onDone) => (
+      const answer = await draft.sheets.present<LineAnswer>({ name: 'newItem', barcode }, (onDone) => (
         <LineSheet
           line={name}
           asProduct={barcode !== undefined}
@@ -124,7 +124,7 @@ export function useLineActions(draft: DraftActions) {
     async function edit(index: number, focus?: 'measure') {
       const line = draft.current().lines[index];
       if (!line) return;
-      const answer = await present<LineAnswer>((onDone) => (
+      const answer = await draft.sheets.present<LineAnswer>({ name: 'line', index }, (onDone) => (
         <LineSheet
           line={line}
           taxMode={taxMode()}
