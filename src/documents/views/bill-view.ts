@@ -38,6 +38,7 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
       { address: bill.customerAddress, phone: bill.customerPhone, gstin: bill.customerGstin },
       t,
     ),
+    shipTo: null,
     facts: facts(bill, t),
     lines,
     summary: narrowSummary(bill, t),
@@ -51,6 +52,8 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     notes: bill.notes || null,
     footer: seller.footer || null,
     payment: isLiveBill(bill) && bill.owed > 0 ? paymentView(payee, bill.owed, number, t) : null,
+    bank: null,
+    terms: null,
     signatory:
       seller.gstin || signature
         ? {

@@ -17,7 +17,7 @@ export interface LineView {
   name: string;
   /** 2 × ₹15 */
   quantityAndRate: string;
-  /** The HSN, the GST rate and the line's own discount. */
+  /** The line's note or serial number, its HSN, its GST rate and its own discount. */
   detail: string | null;
   gross: string;
 }
@@ -70,12 +70,15 @@ export interface BillView {
   /** The bill that a credit note names. */
   against: string | null;
   stamp: string | null;
-  /** The composition scheme's heading. */
+  /** What the law has a bill headed with: the composition scheme's words, or the endorsement for an SEZ. */
   declaration: string | null;
   logo: string | null;
   seller: Party;
   /** Its `details` end with its GSTIN. */
   buyer: Omit<Party, 'gstin'>;
+  /** Where the goods go, if not to the buyer's address. */
+  shipTo: { label: string; details: string[] } | null;
+  /** The PO number, the due date, the place of supply and the like. */
   facts: Row[];
   lines: LineView[];
   /** The rows between `lines` and `total`, with each tax head by rate. */
@@ -93,6 +96,10 @@ export interface BillView {
   notes: string | null;
   footer: string | null;
   payment: Payment | null;
+  /** The account for a transfer. Left off wherever `payment` is, but it can stand without one. */
+  bank: { label: string; rows: Row[] } | null;
+  /** The seller's standing terms. */
+  terms: { label: string; lines: string[] } | null;
   signatory: { signedFor: string; signature: string | null; caption: string } | null;
   labels: { buyer: string; amountInWords: string; notes: string };
 }
