@@ -25,7 +25,7 @@ export interface Plan extends Losses {
   staying: KeptCopy[];
 }
 
-/** Opens the copies until `work` ends. One that is missing or damaged is left out, and so blocks nothing. */
+/** Opens the copies until `work` ends. One that cannot be used is left out, and so blocks nothing. */
 export async function withCopies<T>(phone: Db, work: (open: OpenCopy[]) => Promise<T>): Promise<T> {
   const [drivers, open]: [Driver[], OpenCopy[]] = [[], []];
   try {
@@ -36,7 +36,8 @@ export async function withCopies<T>(phone: Db, work: (open: OpenCopy[]) => Promi
         // Opening migrates it, if the app was updated since.
         if (await isWhole(driver)) open.push({ copy, database: await openDatabase(driver) });
       } catch (failure) {
-        if (!isDamage(failure)) throw failure;
+        const isNewer = failure instanceof AppError && failure.code === 'databaseNewer';
+        if (!isDamage(failure) && !isNewer) throw failure;
       }
     }
     return await work(open);

@@ -132,7 +132,7 @@ async function makeGood(tx: Tx, lost: string[], now: number, task: Task): Promis
   const all = await tx.select().from(businesses).orderBy(eq(businesses.archived, true), businesses.createdAt);
   const activeBusinessId = (await getSettings(tx)).activeBusinessId ?? all[0]?.id ?? null;
   // The copies' files are beside the old database, and are listed again as each is copied.
-  await changeSettings(tx, { activeBusinessId, keptCopies: [] });
+  await changeSettings(tx, { activeBusinessId, keptCopies: [], lastImport: null });
   if (lost.length > 0) tx.nameChange('repaired');
   if (lost.some((table) => EXPENDABLE[table] === 'balances')) await rebuildBalances(tx, task);
   if (lost.includes('series')) {

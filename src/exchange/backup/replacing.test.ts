@@ -1,6 +1,7 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { countChangesNotBackedUp } from '@/data/backup/changes';
 import { deleteCopy, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { changeSettings, getSettings } from '@/data/business/settings';
@@ -201,6 +202,14 @@ test('damage in the data that an earlier import replaced does not stop the next 
   const { shop, zip } = await shopWithOlderBackup();
   await restore(shop.database, zip);
   damageTable(join(folder, sideFiles()[0]), 'bills');
+  await restore(shop.database, zip);
+  expect((await shop.bill()).number).toBe('TC-0005');
+});
+
+test('nor does a copy that a newer app set aside', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  await restore(shop.database, zip);
+  new Sqlite(join(folder, sideFiles()[0])).exec('PRAGMA user_version = 999').close();
   await restore(shop.database, zip);
   expect((await shop.bill()).number).toBe('TC-0005');
 });

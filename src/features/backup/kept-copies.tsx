@@ -46,7 +46,10 @@ export function KeptCopyRows() {
 export function useAnnounceRestore() {
   const [database, offer] = [useDatabase(), useOfferCopy()];
   return async () => {
-    const copy = undoCopyOf(await database.read(getSettings));
+    const settings = await database.read(getSettings);
+    // The last number is also asked for after a repair.
+    if (!settings.lastImport) return;
+    const copy = undoCopyOf(settings);
     notify(t('backup.restored'), copy && { label: t('common.undo'), onPress: () => offer(copy, 'undo') });
   };
 }
