@@ -27,7 +27,7 @@ test('imports one after another, an export and an Undo after a reload never repe
     await billTea(number);
     await app.openTab('Settings');
     await chooseBackup(app, zip);
-    await app.sees(new RegExp(`will be removed.*\\sSaved · ${number}`));
+    await app.sees(new RegExp(`will be removed.*\\s+Saved · ${number}`));
     await app.tap('Replace all data');
     await app.sees('Backup restored');
   }
@@ -35,7 +35,7 @@ test('imports one after another, an export and an Undo after a reload never repe
   await exportBackup(app);
   await page.reload();
   await app.tap('Undo import');
-  await app.sees(/will be removed.*\sSaved · TC-0005/);
+  await app.sees(/will be removed.*\s+Saved · TC-0005/);
   await page.getByRole('dialog').getByRole('button', { name: 'Undo import' }).click();
   await app.sees('Import undone');
   await billTea('TC-0006');

@@ -48,7 +48,7 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
     .button(/\d{4}, \d+:\d\d/)
     .last()
     .click();
-  await app.sees(/will be removed.*\sSaved · TC-0002/);
+  await app.sees(/will be removed.*\s+Saved · TC-0002/);
   await app.tap('Replace all data');
   await expect.poll(() => inFolder(page)).toHaveLength(4);
   await app.sees(/^On, in “Backups”/);

@@ -1,12 +1,12 @@
-import { KEPT_FILES, type Driver } from '@/data/db/driver';
+import type { Driver } from '@/data/db/driver';
 import { AppError } from '@/domain/base/errors';
 import { asideMark, currentGeneration, databaseName } from './database-files';
 import type { OpenDriverOptions } from './open-options';
 import { openSqliteDriver } from './sqlite-driver';
 
 const LOCK = 'paperless-billing-database';
-/** How many files one database needs: itself, its side files and their journals. */
-const FILES_PER_DATABASE = 2 * (3 + KEPT_FILES.length);
+/** How many files one database needs: itself, its six side files, and a journal for each. */
+const FILES_PER_DATABASE = 14;
 
 let lockHeld: Promise<void> | undefined;
 
