@@ -57,9 +57,11 @@ test('a business with bills is archived, never the last, and one without is dele
 });
 
 test('deleting the only business returns to the first run', async () => {
-  await app.start();
+  await app.start({ name: 'Tea Corner' }, { name: 'Tea', price: '10' });
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Delete business', 'Delete business', 'Create your business');
+  await app.tap('Edit Tea Corner', 'Delete business');
+  await app.sees(/^Its 1 product is deleted too/);
+  await app.tap('Delete business', 'Create your business');
   await app.fillBusiness({ name: 'Pantry' });
   await app.tap('Save');
   await app.sees('Pantry', 'No bills yet. Tap + to create one.');

@@ -86,6 +86,7 @@ export async function getBusinessForEditing(db: Db, id: string, now: number) {
     archived: business.archived,
     qrLost: business.qrImageId !== null && !qrImage,
     hasBooks: await hasBooks(db, id),
+    belongings: await countBelongings(db, id),
   };
 }
 
@@ -164,7 +165,7 @@ export async function archiveBusiness(tx: Tx, id: string): Promise<void> {
 }
 
 /** What deleting the business would take with it. */
-export async function countBelongings(db: Db, id: string) {
+async function countBelongings(db: Db, id: string) {
   return {
     products: await db.$count(products, eq(products.businessId, id)),
     drafts: await db.$count(drafts, eq(drafts.businessId, id)),

@@ -1,8 +1,7 @@
-import { archiveBusiness, countBelongings, deleteBusiness, listBusinesses } from '@/data/business/businesses';
+import { archiveBusiness, deleteBusiness, listBusinesses } from '@/data/business/businesses';
 import { AppError } from '@/domain/base/errors';
 import { formatCount } from '@/domain/base/format';
 import { t } from '@/i18n';
-import { useDatabase } from '@/state/database';
 import { useRead } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
@@ -15,10 +14,11 @@ interface Props {
   name: string;
   archived: boolean;
   hasBooks: boolean;
+  belongings: { products: number; drafts: number };
   onRemoving(): void;
 }
 
-function describeDeleting(belongings: { products: number; drafts: number }): string {
+function describeDeleting(belongings: Props['belongings']): string {
   const lines = (['products', 'drafts'] as const)
     .filter((what) => belongings[what] > 0)
     .map((what) =>
@@ -28,8 +28,8 @@ function describeDeleting(belongings: { products: number; drafts: number }): str
 }
 
 /** A business with bills, customers or payments can only be archived. */
-export function RemoveBusiness({ id, name, archived, hasBooks, onRemoving }: Props) {
-  const [database, write] = [useDatabase(), useWrite()];
+export function RemoveBusiness({ id, name, archived, hasBooks, belongings, onRemoving }: Props) {
+  const write = useWrite();
   const all = useRead(['businesses'], listBusinesses).data;
   const isOnly = all?.length === 1;
   const words = hasBooks ? 'archive' : 'delete';
@@ -40,9 +40,7 @@ export function RemoveBusiness({ id, name, archived, hasBooks, onRemoving }: Pro
     const title = t(`business.${words}Title`, { name });
     const question = {
       title,
-      body: hasBooks
-        ? t('business.archiveBody')
-        : describeDeleting(await database.read((db) => countBelongings(db, id))),
+      body: hasBooks ? t('business.archiveBody') : describeDeleting(belongings),
       yes: t(`business.${words}`),
       no: t('business.keep'),
     };

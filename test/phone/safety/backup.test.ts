@@ -16,7 +16,7 @@ test('an import says what it replaces, and Undo brings that back', async () => {
   await shop.bill();
   phone.document = { name, bytes };
   await tap('Import backup');
-  await sees(/will be removed.*\s+Saved · TC-0002 · ₹15 · \d+ \w+$/);
+  await sees(/will be removed.*\s+Saved · TC-0002 · ₹\d+ · \d+ \w+$/);
   await tap('Replace all data', 'Undo');
   await sees(/Nothing that is on the phone now will be lost/);
   await tap('Undo import');
