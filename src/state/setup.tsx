@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useState } from 'react';
 import { getSetup, type Setup } from '@/data/business/businesses';
+import { keepLanguageOfOldBills } from '@/data/business/look';
 import type { Business } from '@/domain/business/business';
 import { useDatabase } from './database';
 import { applyLanguage } from './language';
@@ -13,7 +14,10 @@ export function useSetupQuery() {
     queryKey: ['setup'],
     queryFn: async () => {
       const setup = await database.read(getSetup);
-      return { ...setup, language: applyLanguage(setup.settings.language) };
+      const language = applyLanguage(setup.settings.language);
+      // On a full disk this fails, and the books must still open. The next reading tries again.
+      await Promise.allSettled([database.exclusive((db) => keepLanguageOfOldBills(db, language))]);
+      return { ...setup, language };
     },
   });
   return { data, error, refetch };

@@ -3,6 +3,7 @@ import { use, useCallback } from 'react';
 import type { Moment, Tx } from '@/data/db/database';
 import { newId } from '@/device/system/ids';
 import { dayInIndia } from '@/domain/base/dates';
+import { t } from '@/i18n';
 import { ClockContext } from './clock';
 import { useDatabase } from './database';
 
@@ -24,7 +25,7 @@ export function useWrite(): Write {
       const result = await clock.askingOnDoubt(() => {
         const now = Date.now();
         return database.write(async (tx) => {
-          const done = await work(tx, { now, newId });
+          const done = await work(tx, { now, newId, language: t.tag() });
           if (tx.hasChanges()) await clock.check(tx, dayInIndia(now));
           return done;
         }, now);

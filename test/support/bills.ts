@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { sumOf } from '@/domain/base/amounts';
 import type { Business } from '@/domain/business/business';
+import { DEFAULT_LOOK } from '@/domain/business/look';
 import { GST_RATES } from '@/domain/gst/tax';
 import type { Bill, Draft, DraftLine } from '@/domain/sales/bill';
 import { blankDraft, lineFor, priceDraft } from '@/domain/sales/draft';
@@ -37,6 +38,7 @@ export function aBusiness(changes: Partial<Business> = {}): Business {
     gstInclusiveDefault: false,
     roundToRupee: true,
     billLanguage: null,
+    ...DEFAULT_LOOK,
     upiId: '',
     merchantCode: '',
     amountInQr: false,

@@ -22,6 +22,8 @@ export type Tx = Db & {
 export interface Moment {
   now: number;
   newId(): string;
+  /** The app's language, for a document whose business has chosen none. */
+  language?: string;
 }
 
 /** One queue runs every read and write. Nesting them deadlocks, so pass `db` or `tx` down. */

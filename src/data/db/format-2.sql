@@ -200,6 +200,13 @@ update settings set changesBackedUp = (
   where at > lastBackupAt or id in (select id from old_bills where entry > (select lastBackupEntry from old_settings)))
 where lastBackupAt is not null;
 
+-- A bill now keeps its look and its language. Format 1 had one look, and printed in the business's language, or else
+-- the app's. Where that was the phone's, which is not stored, the app fills it in.
+update bills set language = ifnull(
+  (select billLanguage from companies where id = bills.companyId), (select language from settings));
+update revisions set bill = json_set(bill, '$.layout', 'standard', '$.colour', 'green',
+  '$.language', (select language from bills where id = revisions.billId));
+
 -- Format 1 kept one file for Undo.
 update settings set
   keptCopies = iif(lastImport ->> 'replacedData', json_array(json_object(

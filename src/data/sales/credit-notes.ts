@@ -29,7 +29,12 @@ export async function saveCreditNote(
   if (await findBill(tx, given.id)) return;
   const { bill, soFar } = await getReturnable(tx, billId);
   const note = priceReturn(bill, soFar, given, moment.now);
-  await issue(tx, { ...note, sellerVersion: bill.sellerVersion }, await getBusiness(tx, bill.businessId));
+  await issue(
+    tx,
+    { ...note, sellerVersion: bill.sellerVersion },
+    await getBusiness(tx, bill.businessId),
+    moment,
+  );
   await giveBackExcess(tx, billId, { before: bill, how: giveBack, creditNote: note }, moment);
 }
 

@@ -13,6 +13,7 @@ import { rememberCustomer } from '@/data/parties/customers';
 import { countSales } from '@/data/products/products';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
+import { appearanceOf } from '@/domain/business/business';
 import type { GiveBack } from '@/domain/money/overpayment';
 import { paymentStatusOf, type Mark } from '@/domain/money/payments';
 import { isLiveBill, type Draft } from '@/domain/sales/bill';
@@ -48,7 +49,7 @@ export async function saveBill(
 
   const customerId = await rememberCustomer(tx, businessId, draft, moment);
   await rememberDetails(tx, { ...draft, customerId }, source, moment.now);
-  await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business);
+  await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business, moment);
   await deleteDraft(tx, draft.id);
   if (source) await deleteDraftsFrom(tx, source.id);
   if (!isPayable(bill)) return;
@@ -111,7 +112,14 @@ export async function reviseBill(
 
   const { status, number, issuedAt } = before;
   const kept = { ...paymentStatusOf(before), status, number, issuedAt };
-  const after = { ...before, ...priced, ...kept, customerId, sellerVersion: business.sellerVersion };
+  const after = {
+    ...before,
+    ...priced,
+    ...kept,
+    ...appearanceOf(business, moment.language),
+    customerId,
+    sellerVersion: business.sellerVersion,
+  };
   await replaceBill(tx, before, after, moment.now);
   await rememberDetails(tx, { ...draft, customerId }, before, moment.now);
   await restartDraftsFrom(tx, before.id, moment.now);

@@ -1,10 +1,10 @@
 // Writes a priced bill's rows. Whether it may be saved or changed has been decided by then.
 import { eq } from 'drizzle-orm';
 import { takeNumber } from '@/data/business/series';
-import type { Tx } from '@/data/db/database';
+import type { Moment, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
 import { billLines, bills, revisions } from '@/data/schema';
-import type { Business } from '@/domain/business/business';
+import { appearanceOf, type Business } from '@/domain/business/business';
 import { seriesOf } from '@/domain/business/numbering';
 import type { Bill } from '@/domain/sales/bill';
 import { refreshSearch, searchTextOf } from './bill-search';
@@ -15,12 +15,22 @@ export async function issue(
   tx: Tx,
   bill: Bill & { sellerVersion: number },
   business: Business,
+  { language }: Moment,
 ): Promise<void> {
   const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
   tx.nameChange('saved', numbering.number, bill.grandTotal);
   const search = searchTextOf(numbering.number, bill.customerName);
   // A credit note starts as a copy of its bill, so it must be given a serial of its own.
-  await insertRows(tx, bills, [{ ...bill, ...numbering, serial: undefined, status: 'final', search }]);
+  await insertRows(tx, bills, [
+    {
+      ...bill,
+      ...appearanceOf(business, language),
+      ...numbering,
+      serial: undefined,
+      status: 'final',
+      search,
+    },
+  ]);
   await insertLines(tx, bill);
   await searchByAccount(tx, bill);
 }

@@ -16,7 +16,17 @@ import type { OpenSheet } from '@/domain/sales/draft';
 import { KINDS } from '@/domain/sales/kinds';
 import type { Discount } from '@/domain/totals';
 import { ownedByBusiness, sellers } from './business';
-import { businessIdColumn, flag, itemColumns, oneOf, state, requiredInteger, requiredText } from './columns';
+import {
+  businessIdColumn,
+  flag,
+  itemColumns,
+  knownLook,
+  lookColumns,
+  oneOf,
+  state,
+  requiredInteger,
+  requiredText,
+} from './columns';
 import { customers } from './parties';
 
 const STATUSES = ['final', 'cancelled'] as const;
@@ -30,6 +40,9 @@ export const bills = sqliteTable(
     id: text().notNull().unique(),
     businessId: businessIdColumn(),
     sellerVersion: requiredInteger(),
+    ...lookColumns(),
+    /** Null only until `keepLanguageOfOldBills` has run. */
+    language: text(),
     kind: text({ enum: KINDS }).notNull(),
     status: text({ enum: STATUSES }).notNull(),
     series: requiredText(),
@@ -96,6 +109,10 @@ export const bills = sqliteTable(
     index('bills_owed')
       .on(table.customerId, table.date)
       .where(sql`${table.customerId} is not null and ${table.owed} > 0`),
+    index('bills_without_language')
+      .on(table.language)
+      .where(sql`${table.language} is null`),
+    check('bill_look', knownLook(table)),
     check('due_has_customer', sql`not ${table.payLater} or ${table.customerId} is not null`),
     check('bill_kind', sql`${oneOf(table.kind, KINDS)} and ${oneOf(table.status, STATUSES)}`),
     check('bill_halves_equal', sql`${table.cgst} = ${table.sgst}`),

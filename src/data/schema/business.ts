@@ -1,7 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { check, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { SCHEMES } from '@/domain/gst/tax';
-import { businessIdColumn, flag, oneOf, requiredInteger, requiredText, sellerColumns } from './columns';
+import {
+  businessIdColumn,
+  flag,
+  knownLook,
+  lookColumns,
+  oneOf,
+  requiredInteger,
+  requiredText,
+  sellerColumns,
+} from './columns';
 
 export const businesses = sqliteTable(
   'companies',
@@ -14,6 +23,7 @@ export const businesses = sqliteTable(
     gstInclusiveDefault: flag(),
     roundToRupee: flag(),
     billLanguage: text(),
+    ...lookColumns(),
     upiId: requiredText(),
     merchantCode: requiredText(),
     amountInQr: flag(),
@@ -23,6 +33,7 @@ export const businesses = sqliteTable(
     createdAt: requiredInteger(),
   },
   (table) => [
+    check('company_look', knownLook(table)),
     check('company_named', sql`length(${table.name}) > 0`),
     check(
       'company_scheme',

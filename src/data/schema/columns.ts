@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { integer, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { COLOURS, DEFAULT_LOOK, LAYOUTS } from '@/domain/business/look';
 import type { StateCode } from '@/domain/gst/states';
 import { SCHEMES } from '@/domain/gst/tax';
 import type { FormerDetails } from '@/domain/parties/former-details';
@@ -27,6 +28,14 @@ export const sellerColumns = () => ({
   logoImageId: text(),
   signatureImageId: text(),
 });
+
+export const lookColumns = () => ({
+  layout: text({ enum: LAYOUTS }).notNull().default(DEFAULT_LOOK.layout),
+  colour: text({ enum: COLOURS }).notNull().default(DEFAULT_LOOK.colour),
+});
+
+export const knownLook = ({ layout, colour }: Record<'layout' | 'colour', AnySQLiteColumn>): SQL =>
+  sql`${oneOf(layout, LAYOUTS)} and ${oneOf(colour, COLOURS)}`;
 
 export const itemColumns = () => ({
   name: requiredText(),

@@ -2,6 +2,7 @@ import type { BillView } from '@/documents/views/types';
 import { joinWithDots } from '@/domain/base/format';
 import { isRoll, type Copy, type Paper } from '@/domain/sales/paper';
 import {
+  breakUpHtml,
   duesHtml,
   footerHtml,
   labelled,
@@ -80,7 +81,8 @@ function figures({ wide, total, balance, tab, amountInWords, labels, payment, si
       ${payment && html`<div class="payment">${payToHtml(payment)}</div>`}
     </div>
     <div class="column totals">
-      ${totalsHtml(wide.summary, total, duesHtml({ balance, tab }))} ${signatory && signatoryHtml(signatory)}
+      ${totalsHtml(wide.summary, total, html`${breakUpHtml(wide.breakUp)} ${duesHtml({ balance, tab })}`)}
+      ${signatory && signatoryHtml(signatory)}
     </div>
   </div>`;
 }

@@ -1,5 +1,5 @@
 // The pieces of HTML that the A4 and A5 bill, the roll bill, the statement and the receipt share.
-import type { Balance, BillView, Party, Payment, Qr, Row } from '@/documents/views/types';
+import type { Balance, BillView, BreakUp, Party, Payment, Qr, Row } from '@/documents/views/types';
 import { html, type Markup } from './html';
 
 export const mutedLine = (text: string) => html`<p class="quiet">${text}</p>`;
@@ -46,6 +46,9 @@ const sumHtml = (kind: 'total' | 'due', { label, value }: Row) =>
 export function totalsHtml(steps: Row[], total: Row, below?: Markup | null) {
   return html`<div class="totals">${stepsHtml(steps)} ${sumHtml('total', total)} ${below}</div>`;
 }
+
+export const breakUpHtml = (breakUp: BreakUp | null) =>
+  breakUp && html`<div class="break-up"><small>${breakUp.caption}</small> ${stepsHtml(breakUp.rows)}</div>`;
 
 const balanceHtml = ({ steps, due }: Balance) => html`${stepsHtml(steps)} ${sumHtml('due', due)}`;
 

@@ -1,6 +1,7 @@
 import { smallPrint } from '@/documents/text/message';
 import type { BillView, LineView } from '@/documents/views/types';
 import {
+  breakUpHtml,
   duesHtml,
   footerHtml,
   logoHtml,
@@ -39,7 +40,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     <section>${view.lines.map(lineHtml)}</section>
     <section>
       <small>${slip.itemCount}</small>
-      ${totalsHtml(view.summary, view.total, duesHtml(view))}
+      ${totalsHtml(view.summary, view.total, html`${breakUpHtml(view.breakUp)} ${duesHtml(view)}`)}
       ${slip.saved && html`<p class="saved strong">${slip.saved}</p>`}
     </section>
     ${

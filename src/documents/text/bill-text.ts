@@ -18,6 +18,7 @@ export function billText(view: BillView): string {
     ],
     [...lines.map(lineText), rest && rowText(rest)],
     [...view.summary.map(rowText), `*${rowText(view.total)}*`],
+    view.breakUp ? [view.breakUp.caption, ...view.breakUp.rows.map(rowText)] : [],
     view.balance ? balanceLines(view.balance) : [],
     view.tab ? [view.tab.caption, ...balanceLines(view.tab)] : [],
     [view.payment?.upiLine],

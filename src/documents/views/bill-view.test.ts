@@ -31,19 +31,14 @@ describe('the view', () => {
     ]);
   });
 
-  test('takes the GST out of an inclusive price before adding its heads', () => {
+  test('gives the GST inside a price below the total, and takes nothing off', () => {
     const view = viewOf({
       gstInclusive: true,
       lines: [aLine({ ratePaise: 11_800, gstBp: 1800, hsn: '8544' })],
     });
     expect(view.lines[0].detail).toBe('HSN/SAC 8544');
-    expect(printed(view.summary)).toEqual([
-      'Subtotal 118.00',
-      'GST included in prices −18.00',
-      'Taxable value 100.00',
-      'CGST 9% 9.00',
-      'SGST 9% 9.00',
-    ]);
+    expect(view.summary).toEqual([]);
+    expect(printed(view.breakUp.rows)).toEqual(['Taxable value 100.00', 'CGST 9% 9.00', 'SGST 9% 9.00']);
   });
 
   test('shows stored figures, even where today’s rules would give others', () => {
@@ -53,6 +48,13 @@ describe('the view', () => {
     expect(printed([...summary, ...wide.summary, total])).toEqual(
       expect.arrayContaining(['CGST 2.5% 0.76', 'CGST 0.76', 'Total ₹33.00']),
     );
+  });
+
+  test('is in the language that the bill was saved in, whatever the app’s', () => {
+    expect(billView({ ...aBill(), language: 'hi' }, NO_PAYEE)).toMatchObject({
+      language: 'hi',
+      labels: { number: 'इनवॉइस नं.' },
+    });
   });
 
   test('says UTGST in a union territory', () => {

@@ -1,6 +1,7 @@
 import { formatMoney } from '@/domain/base/format';
 import { NO_ARTWORK, type Artwork, type Payee } from '@/domain/business/business';
-import { isLiveBill, titleOf, type Bill } from '@/domain/sales/bill';
+import { lookOf } from '@/domain/business/look';
+import { isLiveBill, titleOf, type Bill, type Title } from '@/domain/sales/bill';
 import { isPayable, KIND_RULES } from '@/domain/sales/kinds';
 import { billWords, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
@@ -13,14 +14,22 @@ import type { BillView, Row } from './types';
 
 export type { BillView };
 
+const NUMBER_LABELS: Partial<Record<Title, 'bill' | 'invoice'>> = {
+  bill: 'bill',
+  billOfSupply: 'bill',
+  taxInvoice: 'invoice',
+  invoiceCumBillOfSupply: 'invoice',
+};
+
 /** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
 export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork = NO_ARTWORK): BillView {
-  const t = billWords(payee);
+  const t = billWords({ billLanguage: bill.language });
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
   const lines = lineViews(bill, t);
   return {
     language: t.tag(),
+    look: lookOf(bill),
     fileName: `${number} ${seller.name}`,
     title: t(`document.title.${titleOf(bill)}`),
     copyLabels: isLiveBill(bill) && showsGst(bill) ? copyLabels(t) : null,
@@ -41,9 +50,9 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     shipTo: null,
     facts: facts(bill, t),
     lines,
-    summary: narrowSummary(bill, t),
+    ...narrowSummary(bill, t),
     brief: briefLines(lines, bill, t),
-    wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), summary: wideSummary(bill, t) },
+    wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), ...wideSummary(bill, t) },
     slip: slipView(bill, t),
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },
     balance: isLiveBill(bill) ? balanceView(bill, t) : null,
@@ -63,6 +72,8 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
           }
         : null,
     labels: {
+      number: t(`document.number.${NUMBER_LABELS[titleOf(bill)] ?? 'other'}`),
+      date: t('document.date'),
       buyer: t(isPayable(bill) ? 'document.billedTo' : 'document.issuedTo'),
       amountInWords: t('document.amountInWords'),
       notes: t('document.notes'),

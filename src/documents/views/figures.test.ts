@@ -25,11 +25,16 @@ function expectRunningSum(start: number, rows, total) {
   for (const { label, value } of rows) {
     const percent = /^Discount (.+)%$/.exec(label);
     if (percent) expectNear(-paise(value), (running * Number(percent[1])) / 100, 0.5);
+    if (paise(value) < 0) expect(label).toMatch(/discount|Round-off/i);
     if (label === 'Subtotal' || label === 'Taxable value') expect(paise(value)).toBe(running);
     else running += paise(value);
   }
   expect(paise(total.value)).toBe(running);
 }
+
+/** The taxable value and each tax, which are printed either above the total or below it. */
+const taxRowsOf = ({ summary, breakUp }) =>
+  [...summary, ...(breakUp?.rows ?? [])].filter(({ label }) => /^([CSI]GST|Taxable value)/.test(label));
 
 const forAnyView = (check) =>
   fc.assert(
@@ -47,12 +52,33 @@ test('in the narrow layout, lines multiply out and run down to the total', () =>
   }));
 
 test('in the narrow layout, each tax is its rate of its taxable value, within a paisa or two however long the bill', () =>
-  forAnyView(({ summary }) => {
-    for (const { label, value } of summary.filter((row) => /^[CSI]GST/.test(row.label))) {
+  forAnyView((view) => {
+    const rows = taxRowsOf(view);
+    for (const { label, value } of rows.filter((row) => /^[CSI]GST/.test(row.label))) {
       const [, rate, base] = /^\w+ (.+)%(?: on (.+))?$/.exec(label);
-      const taxable = base ? paise(base) : valueAt(summary, 'Taxable value');
+      const taxable = base ? paise(base) : valueAt(rows, 'Taxable value');
       expectNear(paise(value), (taxable * Number(rate)) / 100, 1.2);
     }
+  }));
+
+test('in every layout, the taxable value, the taxes and the round-off make the total', () =>
+  forAnyView((view) => {
+    if (!view.wide.taxes) return;
+    for (const printed of [view, view.wide]) {
+      const parts = sum(taxRowsOf(printed).map((row) => row.value));
+      expect(parts + valueAt(printed.summary, 'Round-off')).toBe(paise(view.total.value));
+    }
+  }));
+
+test('where only some prices include GST, what is added is the tax of the other rows', () =>
+  forAnyView(({ wide: { items, summary, breakUp } }) => {
+    if (!breakUp) return;
+    const extra = records(items).filter(({ Rate, GST }) => !Rate.note && GST.text !== '0%');
+    const total = (heading: string) => sum(extra.map((record) => record[heading].text));
+    const added = summary.filter(({ label }) => label.startsWith('GST extra on '));
+    expect(added.map(({ label, value }) => [paise(label.split(' on ')[1]), paise(value)])).toEqual(
+      extra.length > 0 ? [[total('Taxable'), total('Amount') - total('Taxable')]] : [],
+    );
   }));
 
 test('on the page, each row works out, and the rows run down to the total', () =>
@@ -73,13 +99,14 @@ test('on the page, each row works out, and the rows run down to the total', () =
   }));
 
 test('on the page, the columns, the tax table and the summary agree', () =>
-  forAnyView(({ wide: { items, taxes, summary }, total }) => {
+  forAnyView(({ wide, total }) => {
+    const { items, taxes, summary } = wide;
     if (!taxes) return;
     expect(sum(column(items, 'Amount')) + valueAt(summary, 'Round-off')).toBe(paise(total.value));
     expect(
       sum(column(items, 'Discount')) + valueAt(summary, 'Discount') + valueAt(summary, 'Item discounts'),
     ).toBe(0);
-    expect(sum(column(items, 'Taxable'))).toBe(valueAt(summary, 'Taxable value'));
+    expect(sum(column(items, 'Taxable'))).toBe(valueAt(taxRowsOf(wide), 'Taxable value'));
     for (const head of ['Taxable', 'CGST', 'SGST', 'IGST'])
-      expect(sum(column(taxes, head))).toBe(valueAt(summary, head));
+      expect(sum(column(taxes, head))).toBe(valueAt(taxRowsOf(wide), head));
   }));

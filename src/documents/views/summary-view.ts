@@ -7,7 +7,7 @@ import type { Bill, BillLine } from '@/domain/sales/bill';
 import { KIND_RULES } from '@/domain/sales/kinds';
 import { afterDiscount } from '@/domain/totals';
 import type { Translate } from '@/i18n';
-import type { Row, Table } from './types';
+import type { BillView, Row, Table } from './types';
 
 /** A Bill of Supply shows no tax, even from a regular seller. */
 export const showsGst = (bill: Bill): boolean =>
@@ -46,22 +46,34 @@ function discountRows({ kind, discount, discountTotal, lines }: Bill, t: Transla
   ];
 }
 
-/**
- * One running sum in every mode: down to the taxable value, and from there up to the total. So tax
- * inside the prices comes off before each head goes on.
- */
-function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Row[] {
-  const included = sumOf(bill.lines, includedTax);
-  const steps = [
-    ...discountRows(bill, t),
-    ...(included ? [row(t('document.gstInPrices'), -included)] : []),
-    ...(showsGst(bill) ? [row(t('document.taxableValue'), bill.taxableTotal), ...taxRows] : []),
-    ...(bill.roundOff ? [{ label: t('document.roundOff'), value: formatSigned(bill.roundOff) }] : []),
-  ];
-  return steps.length === 0 ? [] : [row(t('document.subtotal'), bill.subtotal), ...steps];
+/** The tax on the lines whose prices lack it, on a bill where other prices have it. */
+function addedTaxRows({ lines }: Bill, t: Translate): Row[] {
+  const extra = lines.filter(({ inclusive, gstBp }) => !inclusive && gstBp);
+  const taxable = formatAmount(sumOf(extra, (line) => line.taxable));
+  return extra.length > 0 ? [row(t('document.gstAdded', { taxable }), sumOf(extra, taxOf))] : [];
 }
 
-export function narrowSummary(bill: Bill, t: Translate): Row[] {
+type Summary = Pick<BillView, 'summary' | 'breakUp'>;
+
+/**
+ * One running sum in every mode, in which only discounts come off. Tax that is inside the prices would read as a
+ * discount there, so such a bill gives its taxable value and its taxes below the total.
+ */
+function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Summary {
+  const taxes = showsGst(bill) ? [row(t('document.taxableValue'), bill.taxableTotal), ...taxRows] : [];
+  const included = bill.lines.some((line) => includedTax(line) > 0);
+  const steps = [
+    ...discountRows(bill, t),
+    ...(included ? addedTaxRows(bill, t) : taxes),
+    ...(bill.roundOff ? [{ label: t('document.roundOff'), value: formatSigned(bill.roundOff) }] : []),
+  ];
+  return {
+    summary: steps.length === 0 ? [] : [row(t('document.subtotal'), bill.subtotal), ...steps],
+    breakUp: included ? { caption: t('document.inTotal'), rows: taxes } : null,
+  };
+}
+
+export function narrowSummary(bill: Bill, t: Translate): Summary {
   const rates = byRate(bill);
   const taxRows = rates
     .filter(({ gstBp }) => gstBp > 0)
@@ -77,7 +89,7 @@ export function narrowSummary(bill: Bill, t: Translate): Row[] {
 }
 
 /** One row for each head, since `taxTable` has the rates. */
-export function wideSummary(bill: Bill, t: Translate): Row[] {
+export function wideSummary(bill: Bill, t: Translate): Summary {
   const taxRows = taxHeads(bill, t).map(({ name, part }) => row(name, bill[part]));
   return summaryAround(taxRows, bill, t);
 }

@@ -1,3 +1,4 @@
+import type { Look } from '@/domain/business/look';
 import type { Copy } from '@/domain/sales/paper';
 
 export interface Row {
@@ -56,9 +57,16 @@ export interface Tab extends Balance {
   caption: string;
 }
 
+/** Stands below a total whose prices had GST in them. With the round-off, its rows add up to that total. */
+export interface BreakUp {
+  caption: string;
+  rows: Row[];
+}
+
 /** A bill as ready-to-print text. The preview, the page and the message only lay it out. */
 export interface BillView {
   language: string;
+  look: Look;
   /** Without an extension. */
   fileName: string;
   title: string;
@@ -81,12 +89,13 @@ export interface BillView {
   /** The PO number, the due date, the place of supply and the like. */
   facts: Row[];
   lines: LineView[];
-  /** The rows between `lines` and `total`, with each tax head by rate. */
+  /** The rows between `lines` and `total`. Each tax head is given by rate, here or in `breakUp`. */
   summary: Row[];
+  breakUp: BreakUp | null;
   /** For a message: the first lines of a long bill, and one row for the rest. */
   brief: { lines: LineView[]; rest: Row | null };
-  /** For a page: these stand in place of `lines` and `summary`. */
-  wide: { items: Table; taxes: Table | null; summary: Row[] };
+  /** For a page: these stand in place of `lines`, `summary` and `breakUp`. */
+  wide: { items: Table; taxes: Table | null; summary: Row[]; breakUp: BreakUp | null };
   /** For a roll: these are added to the narrow layout. */
   slip: { time: string | null; itemCount: string; saved: string | null };
   total: Row;
@@ -101,5 +110,5 @@ export interface BillView {
   /** The seller's standing terms. */
   terms: { label: string; lines: string[] } | null;
   signatory: { signedFor: string; signature: string | null; caption: string } | null;
-  labels: { buyer: string; amountInWords: string; notes: string };
+  labels: { number: string; date: string; buyer: string; amountInWords: string; notes: string };
 }

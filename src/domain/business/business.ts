@@ -15,6 +15,7 @@ import { stateOfGstin } from '@/domain/gst/gstin';
 import type { StateCode } from '@/domain/gst/states';
 import type { Scheme } from '@/domain/gst/tax';
 import { sameUpiId, type UpiAccount } from '@/domain/money/upi';
+import { lookOf, type Look } from './look';
 import { parsePrefix } from './numbering';
 
 /** A business's details as a bill prints them. Each bill keeps them as they were when it was saved. */
@@ -49,7 +50,7 @@ export interface BusinessSettings extends Seller, UpiAccount {
   billLanguage: string | null;
 }
 
-export interface Business extends BusinessSettings {
+export interface Business extends BusinessSettings, Look {
   id: string;
   archived: boolean;
   /** The version of the seller details that new bills print. It goes up whenever they are edited. */
@@ -185,6 +186,11 @@ function schemeOf(gstin: string, composition: boolean): Scheme {
 export function sellerOf(seller: Seller): Seller {
   const { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId } = seller;
   return { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId };
+}
+
+/** The look and the language that a document takes from its business, and keeps once it is saved. */
+export function appearanceOf(business: Business, appLanguage?: string): Look & { language: string | null } {
+  return { ...lookOf(business), language: business.billLanguage ?? appLanguage ?? null };
 }
 
 export const chargesGst = (seller: Pick<Seller, 'scheme'>): boolean => seller.scheme === 'regular';

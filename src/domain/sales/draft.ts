@@ -1,6 +1,6 @@
 import { ONE_UNIT } from '@/domain/base/amounts';
 import { dayInIndia } from '@/domain/base/dates';
-import { chargesGst, sellerOf, type Business } from '@/domain/business/business';
+import { appearanceOf, chargesGst, sellerOf, type Business } from '@/domain/business/business';
 import { unpaid } from '@/domain/money/payments';
 import type { MeasuredItem } from '@/domain/products/measure';
 import { itemOf, type Item } from '@/domain/products/product';
@@ -96,6 +96,7 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
     date: draft.date ?? dayInIndia(now),
     issuedAt: now,
     seller: sellerOf(business),
+    ...appearanceOf(business),
     placeOfSupply,
     interState,
     rounded,

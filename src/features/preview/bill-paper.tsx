@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { smallPrint } from '@/documents/text/message';
+import { rowText, smallPrint } from '@/documents/text/message';
 import type { BillView } from '@/documents/views/bill-view';
 import type { Row as Figure } from '@/documents/views/types';
 import { PayTo } from '@/features/shared/qr-code';
@@ -50,6 +50,7 @@ function Contents({ view }: { view: BillView }) {
       ))}
       <Rule />
       <Figures steps={view.summary} sum={view.total} variant="title" />
+      {view.breakUp && <SmallLines lines={[view.breakUp.caption, ...view.breakUp.rows.map(rowText)]} />}
       {view.balance && <Figures steps={view.balance.steps} sum={view.balance.due} variant="strong" />}
       {view.tab && (
         <>

@@ -7,6 +7,8 @@ export const document = {
     creditNote: 'Credit Note',
     estimate: 'Estimate',
   },
+  number: { bill: 'Bill no.', invoice: 'Invoice no.', other: 'Number' },
+  date: 'Date',
   draft: 'Draft',
   stamp: { draft: 'DRAFT', cancelled: 'CANCELLED' },
   copy: {
@@ -51,7 +53,8 @@ export const document = {
   itemDiscounts: 'Item discounts',
   discount: 'Discount',
   discountPercent: 'Discount {{percent}}',
-  gstInPrices: 'GST included in prices',
+  gstAdded: 'GST extra on {{taxable}}',
+  inTotal: 'Included in the total',
   taxableValue: 'Taxable value',
   head: { CGST: 'CGST', SGST: 'SGST', UTGST: 'UTGST', IGST: 'IGST' },
   atRate: 'at {{rate}}',

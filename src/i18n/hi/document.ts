@@ -9,6 +9,8 @@ export const document: Words['document'] = {
     creditNote: 'क्रेडिट नोट',
     estimate: 'एस्टिमेट',
   },
+  number: { bill: 'बिल नं.', invoice: 'इनवॉइस नं.', other: 'नंबर' },
+  date: 'तारीख़',
   draft: 'ड्राफ़्ट',
   stamp: { draft: 'ड्राफ़्ट', cancelled: 'रद्द' },
   copy: {
@@ -52,7 +54,8 @@ export const document: Words['document'] = {
   itemDiscounts: 'सामान पर छूट',
   discount: 'छूट',
   discountPercent: 'छूट {{percent}}',
-  gstInPrices: 'दाम में शामिल GST',
+  gstAdded: '{{taxable}} पर अलग से GST',
+  inTotal: 'कुल में शामिल',
   taxableValue: 'कर योग्य मूल्य',
   head: { CGST: 'CGST', SGST: 'SGST', UTGST: 'UTGST', IGST: 'IGST' },
   atRate: '{{rate}} पर',
