@@ -126,7 +126,9 @@ test('check 9: WhatsApp', async () => {
   await app.tap('New bill', 'Add Masala Tea', 'Customer');
   await app.type({ 'Customer phone': '9876543210' });
   await app.tap('Done', 'Save');
+  const file = app.page.waitForEvent('download');
   const link = await app.whatsAppLink('Share to WhatsApp');
+  expect((await file).suggestedFilename()).toBe('TC-0001 Tea Corner.pdf');
   expect(link.pathname).toBe('/919876543210');
   expect(link.searchParams.get('text')).toMatch(/TC-0001[^]*Masala Tea[^]*₹16\.00/);
 });

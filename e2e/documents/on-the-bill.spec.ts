@@ -112,13 +112,13 @@ test('printing remembers the paper, and gives the GST copies on request', async 
   await expectAccessible(page);
   await app.choose('80 mm');
   await app.choose('All three');
-  const copies = await pdfPageTexts(await app.pdf(['Print']));
+  const copies = await pdfPageTexts(await app.printed('Print'));
   expect(
     copies.map((text) => /\w+FOR(RECIPIENT|TRANSPORTER|SUPPLIER)/.exec(text.replace(/ /g, ''))?.[0]),
   ).toEqual(['ORIGINALFORRECIPIENT', 'DUPLICATEFORTRANSPORTER', 'TRIPLICATEFORSUPPLIER']);
 
   await page.reload();
-  expect(await pdfPageWidths(await app.pdf(['More', 'Print', 'Print']))).toEqual([80]);
+  expect(await pdfPageWidths(await app.printed('More', 'Print', 'Print'))).toEqual([80]);
   expect(await pdfPageWidths(await app.pdf())).toEqual([210]);
 });
 

@@ -86,7 +86,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
     await app.tap('More', 'Print');
     await app.choose(paper);
     if (paper === 'A4') await shot('bill-6-print');
-    const [png] = await pdfPagePngs(await app.pdf(['Print']));
+    const [png] = await pdfPagePngs(await app.printed('Print'));
     await picture(`print-${paper.replace(' ', '')}`, png);
   }
 });
@@ -139,7 +139,7 @@ test('a pantry’s customer', async ({ app, shot, picture }) => {
   for (const paper of ['A4', '58 mm']) {
     await app.tap('More', 'Print');
     await app.choose(paper);
-    await picture(`print-tab-${paper.replace(' ', '')}`, (await pdfPagePngs(await app.pdf(['Print'])))[0]);
+    await picture(`print-tab-${paper.replace(' ', '')}`, (await pdfPagePngs(await app.printed('Print')))[0]);
   }
   await app.tap('Back', 'More');
   await shot('customer-4-more');

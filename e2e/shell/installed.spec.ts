@@ -6,6 +6,7 @@ import { keepOffline } from '../../scripts/lib/installable.mjs';
 import { serve } from '../../scripts/lib/serve.mjs';
 import { App } from '../support/app';
 import { BISCUIT } from '../support/label-picture';
+import { pdfPageTexts } from '../support/pdf';
 import { scan } from '../support/scan';
 import { expect, test } from '../support/test';
 
@@ -26,24 +27,28 @@ hosted.use({ serviceWorkers: 'allow' });
 const isKept = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
 
-hosted('after its first load it starts and works with no network, the camera too', async ({ page, host }) => {
-  const app = new App(page);
-  await app.firstRun();
-  await isKept(page);
-  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
-  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
-  host.close();
+hosted(
+  'after its first load it starts and works with no network, camera and PDF too',
+  async ({ page, host }) => {
+    const app = new App(page);
+    await app.firstRun();
+    await isKept(page);
+    const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+    expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+    host.close();
 
-  await page.goto('/product');
-  await scan(app, BISCUIT);
-  await app.tap('Butter Biscuit');
-  await app.type({ Price: '20' });
-  await app.choose('5%');
-  await app.tap('Save');
-  await app.bill('Butter Biscuit');
-  await page.reload();
-  await app.sees('TC-0001', '₹21.00');
-});
+    await page.goto('/product');
+    await scan(app, BISCUIT);
+    await app.tap('Butter Biscuit');
+    await app.type({ Price: '20' });
+    await app.choose('5%');
+    await app.tap('Save');
+    await app.bill('Butter Biscuit');
+    await page.reload();
+    await app.sees('TC-0001', '₹21.00');
+    expect((await pdfPageTexts(await app.pdf()))[0]).toContain('Butter Biscuit');
+  },
+);
 
 hosted(
   'a new version waits for the next start, and keeps the data and the bill in progress',

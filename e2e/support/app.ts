@@ -67,12 +67,18 @@ export class App {
     await expect(this.button('Remove')).toBeVisible();
   }
 
+  /** The file that the taps download. */
+  async download(...taps: string[]): Promise<{ name: string; bytes: Buffer }> {
+    const started = this.page.waitForEvent('download');
+    await this.tap(...taps);
+    const download = await started;
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
   /** The picture that "Share as image" downloads. */
   async sharedImage(): Promise<{ name: string; png: Buffer }> {
-    const started = this.page.waitForEvent('download');
-    await this.tap('More', 'Share as image');
-    const download = await started;
-    return { name: download.suggestedFilename(), png: await readFile(await download.path()) };
+    const { name, bytes } = await this.download('More', 'Share as image');
+    return { name, png: bytes };
   }
 
   /** Opens the Bills tab of a business that already has these products. */
@@ -119,8 +125,12 @@ export class App {
     await expect(this.button('Share to WhatsApp')).toBeVisible();
   }
 
-  /** Prints the page that the taps hand to the print dialog. */
   async pdf(taps = ['More', 'Share as PDF']): Promise<Buffer> {
+    return (await this.download(...taps)).bytes;
+  }
+
+  /** Prints the page that the taps hand to the print dialog. */
+  async printed(...taps: string[]): Promise<Buffer> {
     const frame = this.page.locator('iframe');
     await frame.evaluateAll((earlier) => earlier.forEach((element) => element.remove()));
     await this.tap(...taps);

@@ -39,3 +39,20 @@ export function signaturePicture(): string {
   );
   return canvas.toDataURL('image/png');
 }
+
+/** A phone's whole screen, with the code on a card in its upper half. */
+export function screenshotPicture(): string {
+  const canvas = createCanvas(1080, 2400);
+  const context = canvas.getContext('2d');
+  context.fillStyle = '#3b1a78';
+  context.fillRect(0, 0, 1080, 2400);
+  context.fillStyle = 'white';
+  context.fillRect(140, 380, 800, 1100);
+  context.fillStyle = 'black';
+  encodeQR(UPI_LINK, 'raw').forEach((row, y) =>
+    row.forEach((dark, x) => dark && context.fillRect(260 + x * 15, 500 + y * 15, 15, 15)),
+  );
+  context.font = '48px sans-serif';
+  context.fillText('teacorner@examplebank', 270, 1300);
+  return canvas.toDataURL('image/png');
+}

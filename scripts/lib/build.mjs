@@ -5,6 +5,7 @@ import { withContentPolicy } from './content-policy.mjs';
 import { basePath, webFolder } from './folders.mjs';
 import { keepOffline, withManifest } from './installable.mjs';
 import { copyOcrFiles } from './ocr-files.mjs';
+import { copyPdfFiles } from './pdf-files.mjs';
 import { run } from './run.mjs';
 
 const sourceFolders = ['src', 'public', 'assets'];
@@ -17,6 +18,7 @@ const settings = [
   'scripts/lib/content-policy.mjs',
   'scripts/lib/installable.mjs',
   'scripts/lib/ocr-files.mjs',
+  'scripts/lib/pdf-files.mjs',
   'tsconfig.json',
 ];
 const builtFrom = path.join(webFolder, '.built-from');
@@ -47,6 +49,7 @@ export async function buildWeb() {
   const page = path.join(webFolder, 'index.html');
   writeFileSync(page, withContentPolicy(withManifest(readFileSync(page, 'utf8'), basePath)));
   copyOcrFiles(webFolder);
+  copyPdfFiles(webFolder);
   await keepOffline(webFolder);
   writeFileSync(builtFrom, hash);
 }

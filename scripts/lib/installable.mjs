@@ -14,7 +14,7 @@ export function withManifest(html, basePath) {
 }
 
 /**
- * Adds the service worker that keeps every file of the build, the recognisers too, for use without a network.
+ * Adds the service worker that keeps every file of the build, the recognisers and the PDF engine too, for use without a network.
  *
  * @param {string} folder
  */

@@ -12,6 +12,8 @@ export function pdfFiles() {
   const fonts = JSON.parse(readFileSync('src/device/print/pdf-fonts.json', 'utf8'));
   return Object.fromEntries([
     ['engine.wasm', inPackages('takumi-pdf/pkg/takumi_pdf_wasm_bg.wasm')],
+    // The engine's package has no licence file.
+    ['engine.LICENSE.txt', path.resolve('scripts/lib/takumi.LICENSE.txt')],
     ...fonts.flatMap(({ family, subset }) => [
       [`${family}.LICENSE.txt`, inPackages(`@fontsource/${family}/LICENSE`)],
       ...[400, 500, 700]

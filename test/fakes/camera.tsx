@@ -1,7 +1,8 @@
 import { Component } from 'react';
 import { Platform, View } from 'react-native';
 import { writeToCache } from './file-system';
-import { codedError, phone } from './phone';
+import { pathOf } from './file-system';
+import { codedError, phone, type FakeImage } from './phone';
 
 const permission = () => ({ status: phone.cameraPermission, granted: phone.cameraPermission === 'granted' });
 
@@ -41,12 +42,21 @@ class CameraView extends Component<{
   }
 }
 
-async function scanFromURLAsync() {
+/** In the picture's pixels. Core Image measures from the bottom. */
+function cornersIn({ code, width = 0, height = 0 }: FakeImage) {
+  if (!code) return [];
+  return [code.top, code.bottom].flatMap((y) =>
+    [code.left, code.right].map((x) => ({ x: x * width, y: (Platform.OS === 'ios' ? 1 - y : y) * height })),
+  );
+}
+
+async function scanFromURLAsync(uri: string) {
   if (Platform.OS === 'android' && !phone.playStoreInstalled) {
     throw codedError('ERR_ML_KIT_UNAVAILABLE', 'MLKit is not available on this device');
   }
   const data = phone.qrInPictures;
-  return data === null ? [] : [Platform.OS === 'android' ? { data, raw: data } : { data }];
+  const cornerPoints = cornersIn((uri.startsWith('file:') && phone.files.get(pathOf(uri))?.image) || {});
+  return data === null ? [] : [{ data, cornerPoints, ...(Platform.OS === 'android' && { raw: data }) }];
 }
 
 export const expoCamera = { Camera, CameraView, scanFromURLAsync };

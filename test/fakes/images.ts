@@ -33,7 +33,7 @@ function png(width: number, height: number) {
   ]);
 }
 
-function imageRef(width: number, height: number) {
+function imageRef(width: number, height: number, code: FakeImage['code']) {
   let released = false;
   return {
     width,
@@ -42,7 +42,7 @@ function imageRef(width: number, height: number) {
     async saveAsync({ format = 'jpeg', base64 = false } = {}) {
       if (released) throw new Error('Cannot use shared object that was already released');
       const bytes = format === 'png' ? png(width, height) : Buffer.from('ffd8ff', 'hex');
-      const uri = writeToCache(format, { image: { width, height } });
+      const uri = writeToCache(format, { image: { width, height, code } });
       return { uri, width, height, base64: base64 ? bytes.toString('base64') : null };
     },
   };
@@ -51,7 +51,17 @@ function imageRef(width: number, height: number) {
 function manipulate(uri: string) {
   const source = phone.files.get(pathOf(uri))?.image;
   let size = source;
+  let code = source?.code;
   const context = {
+    crop({ originX, originY, width, height }: Record<'originX' | 'originY' | 'width' | 'height', number>) {
+      const [right, bottom] = [originX + width, originY + height];
+      if (Math.min(originX, originY) < 0 || right > size.width || bottom > size.height)
+        throw new Error('x + width must be <= bitmap.width()');
+      phone.crops.push([originX, originY, right, bottom]);
+      size = { width, height };
+      code = undefined;
+      return context;
+    },
     resize(target: { width: number; height: number }) {
       size = target;
       return context;
@@ -59,7 +69,7 @@ function manipulate(uri: string) {
     async renderAsync() {
       if (!source?.width) throw codedError('ERR_IMAGE_LOADING_FAILED', `Could not load the image: ${uri}`);
       if (!size?.width || !size.height) throw new Error('width and height must be > 0');
-      return imageRef(size.width, size.height);
+      return imageRef(size.width, size.height, code);
     },
     release() {},
   };

@@ -3,6 +3,8 @@ export interface FakeImage {
   width?: number;
   height?: number;
   fileSize?: number;
+  /** Where its QR is, as fractions of its width and height from the top left. Without it, the scanner gives no corners. */
+  code?: { left: number; top: number; right: number; bottom: number };
 }
 
 export interface FakeFile {
@@ -73,6 +75,8 @@ const freshPhone = () => ({
   sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],
   printed: [] as { html: string; width: number; height: number }[],
   sharedTexts: [] as string[],
+  /** The left, top, right and bottom of each crop. */
+  crops: [] as number[][],
   openedLinks: [] as string[],
   settingsOpened: 0,
   cameraPrompts: 0,

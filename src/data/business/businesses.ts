@@ -64,7 +64,9 @@ export async function getPayee(db: Db, businessId: string): Promise<Payee> {
     db,
     businessId,
   );
-  return { name, upiId, merchantCode, amountInQr, billLanguage, qrImage: await readImage(db, qrImageId) };
+  const qrImage = await readImage(db, qrImageId);
+  const qrLost = qrImageId !== null && !qrImage;
+  return { name, upiId, merchantCode, amountInQr, billLanguage, qrImage, qrLost };
 }
 
 export async function getArtwork(db: Db, { logoImageId, signatureImageId }: Seller): Promise<Artwork> {

@@ -23,6 +23,16 @@ test.each([
   expect(pngSize(await pickImage())).toBe(size);
 });
 
+test.each([
+  [{ left: 0.25, right: 0.75, top: 0.2, bottom: 0.425 }, [194, 404, 886, 1096], '692x692'],
+  [{ left: 0, right: 1, top: 0.55, bottom: 1 }, [0, 1169, 1080, 2400], '702x800'],
+])('a screenshot with a code at %j is cropped to it, with a margin', async (code, crop, size) => {
+  phone.galleryImage = { width: 1080, height: 2400, code };
+  expect(pngSize(await pickImage())).toBe(size);
+  expect(pngSize(await pickImage('artwork'))).toBe('180x400');
+  expect(phone.crops).toEqual([crop]);
+});
+
 test('cancelling gives null', async () => {
   phone.galleryImage = null;
   expect(await pickImage()).toBeNull();

@@ -1,21 +1,22 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { whileOutsideApp } from '@/device/system/outside-app';
 import { AppError } from '@/domain/base/errors';
+import { cropAround } from './found-qr';
+import { findQr } from './qr';
 
 const MAX_BYTES = 5 * 1024 * 1024;
 /** A logo or a signature is printed small, and every PDF carries it. */
 const MAX_SIDE = { qr: 800, artwork: 400 };
+/** A code is looked for at this size, at which one in a phone's whole screenshot is still sharp. */
+const SEARCH_SIDE = 1600;
 
 type Purpose = keyof typeof MAX_SIDE;
 
-/** A gallery image as a PNG data URI, or null when cancelled. The browser has no crop step. */
+/** A gallery image as a PNG data URI, or null when cancelled. A QR is cropped to its code. */
 export async function pickImage(purpose: Purpose = 'qr'): Promise<string | null> {
-  // iOS crops only to a square, which would cut the ends off a signature.
-  const allowsEditing = purpose === 'qr' || Platform.OS !== 'ios';
-  // The crop is saved at this quality, and at 1 a photo within the limit can grow past it.
-  const options = { mediaTypes: 'images', allowsEditing, quality: 0.9 } as const;
+  // Without `allowsEditing`: when its crop fails, Android crashes.
+  const options = { mediaTypes: 'images' } as const;
   return imageFromPick(
     await whileOutsideApp(() => launchImageLibraryAsync(options)).catch(throwUnreadable),
     purpose,
@@ -31,7 +32,7 @@ export async function pendingPickedImage(purpose: Purpose = 'qr'): Promise<strin
 
 /** A camera shot as a PNG data URI. */
 export function imageFromPhoto(uri: string, purpose: Purpose = 'qr'): Promise<string> {
-  return shrinkToPng(uri, MAX_SIDE[purpose]).catch(throwUnreadable);
+  return toPng(uri, purpose).catch(throwUnreadable);
 }
 
 async function imageFromPick(result: ImagePickerResult, purpose: Purpose) {
@@ -41,8 +42,31 @@ async function imageFromPick(result: ImagePickerResult, purpose: Purpose) {
   return imageFromPhoto(asset.uri, purpose);
 }
 
-async function shrinkToPng(uri: string, maxSide: number) {
+async function toPng(uri: string, purpose: Purpose) {
+  const crop = purpose === 'qr' ? await placeOfCode(uri) : null;
+  const { base64 } = (await shrink(uri, MAX_SIDE[purpose], { crop, base64: true })).saved;
+  if (!base64) throw new Error('The image was saved without its data');
+  return `data:image/png;base64,${base64}`;
+}
+
+/** The scanner is given a copy, because iOS would report corners that ignore the photo's rotation. */
+async function placeOfCode(uri: string) {
+  const { saved, whole } = await shrink(uri, SEARCH_SIDE);
+  const scale = whole.width / saved.width;
+  const corners = (await findQr(saved))?.corners ?? [];
+  return cropAround(
+    corners.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
+    whole,
+  );
+}
+
+async function shrink(
+  uri: string,
+  maxSide: number,
+  { crop, base64 = false }: { crop?: ReturnType<typeof cropAround>; base64?: boolean } = {},
+) {
   const context = ImageManipulator.manipulate(uri);
+  if (crop) context.crop(crop);
   // Measured after decoding, because the picker's own size can be 0 or ignore the photo's rotation.
   let image = await context.renderAsync();
   try {
@@ -54,9 +78,7 @@ async function shrinkToPng(uri: string, maxSide: number) {
       image = await context.resize({ width: scaled(width), height: scaled(height) }).renderAsync();
       original.release();
     }
-    const { base64 } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
-    if (!base64) throw new Error('The image was saved without its data');
-    return `data:image/png;base64,${base64}`;
+    return { saved: await image.saveAsync({ format: SaveFormat.PNG, base64 }), whole: { width, height } };
   } finally {
     // Released at once, because a decoded photo takes tens of megabytes.
     image.release();

@@ -1,12 +1,13 @@
 import decodeQR from 'qr/decode.js';
+import type { FoundQr, Point } from './found-qr';
 
 /**
- * The text of the QR in a picture, or null. expo-camera's reader is not used, because it loads code from another
+ * The QR in a picture, or null. expo-camera's reader is not used, because it loads code from another
  * site.
  */
-export async function readQr(dataUri: string): Promise<string | null> {
+export async function findQr({ uri }: { uri: string }): Promise<FoundQr | null> {
   try {
-    const image = Object.assign(new Image(), { src: dataUri });
+    const image = Object.assign(new Image(), { src: uri });
     await image.decode();
     const { width, height } = image;
     const context = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
@@ -15,7 +16,13 @@ export async function readQr(dataUri: string): Promise<string | null> {
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
     context.drawImage(image, 0, 0);
-    return decodeQR(context.getImageData(0, 0, width, height), { effort: Infinity, timeLimit: 2000 });
+    let corners: Point[] = [];
+    const text = decodeQR(context.getImageData(0, 0, width, height), {
+      effort: Infinity,
+      timeLimit: 2000,
+      pointsOnDetect: ({ bounds }) => (corners = bounds),
+    });
+    return { text, corners };
   } catch {
     return null;
   }

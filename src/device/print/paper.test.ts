@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { readQr } from '@/device/camera/qr';
+import { findQr } from '@/device/camera/qr';
 import { shareAsImage } from '@/device/share/capture';
 import { phone } from '@test/fakes/phone';
 import { printPage } from './pdf';
@@ -42,7 +42,9 @@ test('an image that cannot be drawn or written is reported', async () => {
 
 test('a QR is read where the phone can, and is null elsewhere', async () => {
   phone.qrInPictures = 'text';
-  expect(await readQr('data:image/png;base64,AAAA')).toBe('text');
+  expect((await findQr({ uri: 'data:image/png;base64,AAAA' }))?.text).toBe('text');
   phone.playStoreInstalled = false;
-  expect(await readQr('data:image/png;base64,AAAA')).toBe(Platform.OS === 'ios' ? 'text' : null);
+  expect((await findQr({ uri: 'data:image/png;base64,AAAA' }))?.text).toBe(
+    Platform.OS === 'ios' ? 'text' : undefined,
+  );
 });

@@ -23,6 +23,9 @@ export const PRINT_TIMEOUT_MS = 30_000;
 let lastPrint: Promise<unknown> = Promise.resolve();
 const sharesByHtml = new Map<string, Promise<void>>();
 
+/** A phone's share sheet can open at any time, so its PDF is made only at the tap. */
+export function preparePdf(_pdfOf: () => PdfDocument): void {}
+
 /** Resolves when the share sheet closes, which says nothing about whether the file was sent. */
 export function sharePdf(document: PdfDocument): Promise<void> {
   // A second tap gets the promise of the first, so the PDF is made once.

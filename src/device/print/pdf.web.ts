@@ -1,17 +1,26 @@
 import { safeFileName } from '@/device/files/file-name';
+import { shareFile } from '@/device/share/share.web';
 import { AppError } from '@/domain/base/errors';
 import type { PdfDocument } from './pdf-document';
+import { pdfFile } from './pdf-file.web';
 
 let frame: HTMLIFrameElement | undefined;
 let printing: Promise<void> | undefined;
 
-/** Opens the print dialog, whose "Save as PDF" makes the file. A second tap gets the promise of the first. */
-export function sharePdf(pdf: PdfDocument): Promise<void> {
-  return (printing ??= print(pdf).finally(() => (printing = undefined)));
+/** Starts on the file ahead of a tap. If that fails, the tap tries again and says why. */
+export function preparePdf(pdfOf: () => PdfDocument): void {
+  pdfFile(pdfOf()).catch(() => undefined);
 }
 
-/** The paper size is in the page's own CSS, which the browser's print dialog starts from. */
-export const printPage = (page: PdfDocument) => sharePdf(page);
+/** Opens the share sheet with the file, or downloads it. */
+export async function sharePdf(pdf: PdfDocument): Promise<void> {
+  await shareFile(await pdfFile(pdf), pdf.title);
+}
+
+/** Opens the print dialog, which starts from the paper size in the page's CSS. A second tap gets the promise of the first. */
+export function printPage(page: PdfDocument): Promise<void> {
+  return (printing ??= print(page).finally(() => (printing = undefined)));
+}
 
 async function print({ html, fileName }: PdfDocument) {
   const appTitle = document.title;
@@ -21,7 +30,7 @@ async function print({ html, fileName }: PdfDocument) {
     document.title = page.document.title = safeFileName(fileName);
     page.print();
   } catch (cause) {
-    throw new AppError('pdfFailed', { cause });
+    throw new AppError('printFailed', { cause });
   } finally {
     document.title = appTitle;
   }

@@ -2,10 +2,9 @@ import { domToBlob } from 'modern-screenshot';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { safeFileName } from '@/device/files/file-name';
-import { download } from '@/device/files/files.web';
 import { AppError } from '@/domain/base/errors';
 import type { SharedName } from './share-types';
-import { webShare } from './share.web';
+import { shareFile } from './share.web';
 
 /** The image's width in pixels, whatever the screen's, so that it stays sharp when zoomed. */
 const WIDTH = 1080;
@@ -15,9 +14,7 @@ export async function shareAsImage(
   { fileName, title }: SharedName,
 ): Promise<void> {
   const file = new File([await draw(view.current)], `${safeFileName(fileName)}.png`, { type: 'image/png' });
-  if (!navigator.canShare?.({ files: [file] })) return download(file, file.name);
-  // A browser refuses to share when drawing has taken too long since the tap.
-  await webShare({ files: [file], title }).catch(() => download(file, file.name));
+  await shareFile(file, title);
 }
 
 async function draw(element: unknown): Promise<Blob> {

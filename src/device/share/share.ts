@@ -1,11 +1,12 @@
 import { Linking, Share } from 'react-native';
 import { AppError } from '@/domain/base/errors';
 import type { WhatsAppMessage } from './share-types';
-import { appLink } from './whatsapp-links';
+import { appLink, fitsAppLink } from './whatsapp-links';
 
 const SHEET_OPENS_MS = 1000;
 
-export const sendsFilesToWhatsApp: boolean = true;
+export const sharesPdfs = (): boolean => true;
+export const fitsWhatsApp = fitsAppLink;
 
 export function hasWhatsApp(): Promise<boolean> {
   return Linking.canOpenURL('whatsapp://send').catch(() => false);

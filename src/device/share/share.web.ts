@@ -2,23 +2,55 @@ import { safeFileName } from '@/device/files/file-name';
 import { download } from '@/device/files/files.web';
 import { AppError } from '@/domain/base/errors';
 import type { WhatsAppMessage } from './share-types';
-import { webLink } from './whatsapp-links';
+import { appLink, fitsAppLink, fitsWebLink, webLink } from './whatsapp-links';
 
 // The owner closed the sheet, or it is open already.
 const NOT_FAILURES = ['AbortError', 'InvalidStateError'];
 
-export const sendsFilesToWhatsApp: boolean = false;
+/** How long Android may take to bring another app in front of the page. */
+const APP_OPENS_MS = 3000;
 
-/** Always true: a browser cannot tell whether WhatsApp is installed, and wa.me works either way. */
+const onAndroid = () => /Android/.test(navigator.userAgent);
+// An iPad calls itself a Macintosh.
+const onIos = () => /iPhone|iPad|Macintosh/.test(navigator.userAgent) && navigator.maxTouchPoints > 0;
+/** On a phone the app's own link keeps the text out of any web address. A computer may have only WhatsApp Web. */
+const hasAppLink = () => onAndroid() || onIos();
+
+const canShare = (file: File) => navigator.canShare?.({ files: [file] }) ?? false;
+export const sharesPdfs = (): boolean => canShare(new File([], 'bill.pdf', { type: 'application/pdf' }));
+
+/** Always true: a browser cannot tell whether WhatsApp is installed. */
 export async function hasWhatsApp(): Promise<boolean> {
   return true;
 }
 
+export const fitsWhatsApp = (message: WhatsAppMessage): boolean =>
+  hasAppLink() ? fitsAppLink(message) : fitsWebLink(message);
+
 /** Call it from the tap, with no slow work before it: popup blockers allow only a few seconds. */
 export async function openWhatsApp(message: WhatsAppMessage): Promise<boolean> {
-  const link = { href: webLink(message), target: '_blank', rel: 'noopener noreferrer' };
+  const link = hasAppLink()
+    ? { href: appLink(message) }
+    : { href: webLink(message), target: '_blank', rel: 'noopener noreferrer' };
   Object.assign(document.createElement('a'), link).click();
-  return true;
+  // Safari says so itself when no app takes a link. Android does nothing.
+  return !onAndroid() || pageIsLeft();
+}
+
+function pageIsLeft(): Promise<boolean> {
+  const watching = new AbortController();
+  return new Promise<boolean>((resolve) => {
+    for (const event of ['blur', 'visibilitychange'])
+      window.addEventListener(event, () => resolve(true), { signal: watching.signal });
+    setTimeout(resolve, APP_OPENS_MS, false);
+  }).finally(() => watching.abort());
+}
+
+/** Opens the share sheet with a file, or downloads it. */
+export async function shareFile(file: File, title: string): Promise<void> {
+  if (!canShare(file)) return download(file, file.name);
+  // A browser refuses to share when making the file has taken too long since the tap.
+  await webShare({ files: [file], title }).catch(() => download(file, file.name));
 }
 
 export async function shareText(text: string): Promise<void> {
@@ -29,7 +61,7 @@ export async function shareText(text: string): Promise<void> {
   );
 }
 
-export async function webShare(data: ShareData): Promise<void> {
+async function webShare(data: ShareData): Promise<void> {
   try {
     await navigator.share(data);
   } catch (cause) {

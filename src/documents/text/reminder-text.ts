@@ -1,5 +1,6 @@
 import { upiLineOf } from '@/documents/views/payment-view';
 import { formatMoneyShort } from '@/domain/base/format';
+import { isolate } from '@/domain/base/text';
 import type { Business } from '@/domain/business/business';
 import type { Customer } from '@/domain/parties/customer';
 import { billWords } from '@/i18n';
@@ -10,8 +11,8 @@ export function reminderText(customer: Customer, business: Business): string {
   const t = billWords(business);
   const { name, balance, dueSince } = customer;
   const words = {
-    name,
-    shop: business.name,
+    name: isolate(name),
+    shop: isolate(business.name),
     amount: formatMoneyShort(balance),
     day: dueSince && formatDay(dueSince, t),
   };

@@ -1,10 +1,11 @@
 import type { StatementView } from '@/documents/views/statement-view';
+import { isolate } from '@/domain/base/text';
 import { message, rowText } from './message';
 
 export function statementText(view: StatementView): string {
   return message(
-    [view.seller.name, `${view.title}: ${view.customer.name}`, view.period],
-    view.brief,
+    [isolate(view.seller.name), rowText({ label: view.title, value: view.customer.name }), view.period],
+    view.entries.map(rowText),
     [...view.summary.map(rowText), `*${rowText(view.closing)}*`],
     [view.today, view.payment?.upiLine],
   );

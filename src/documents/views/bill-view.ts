@@ -5,7 +5,7 @@ import { isLiveBill, titleOf, type Bill, type Title } from '@/domain/sales/bill'
 import { isPayable, KIND_RULES } from '@/domain/sales/kinds';
 import { billWords, type Translate } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
-import { briefLines, itemTable, lineViews } from './line-view';
+import { itemTable, lineViews } from './line-view';
 import { buyerView, sellerView, stateWithCode } from './party-view';
 import { balanceView, paymentView, tabView } from './payment-view';
 import { slipView } from './slip-view';
@@ -51,7 +51,6 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     facts: facts(bill, t),
     lines,
     ...narrowSummary(bill, t),
-    brief: briefLines(lines, bill, t),
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), ...wideSummary(bill, t) },
     slip: slipView(bill, t),
     total: { label: t('document.total'), value: formatMoney(bill.grandTotal) },

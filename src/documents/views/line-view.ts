@@ -1,4 +1,3 @@
-import { sumOf } from '@/domain/base/amounts';
 import {
   joinWithDots,
   formatAmount,
@@ -6,18 +5,16 @@ import {
   formatPercent,
   formatQuantity,
 } from '@/domain/base/format';
+import { isolate } from '@/domain/base/text';
 import { totalOf } from '@/domain/gst/tax';
 import { DEFAULT_UNIT } from '@/domain/products/product';
 import type { Bill, BillLine } from '@/domain/sales/bill';
 import type { Translate } from '@/i18n';
 import { includedTax, showsGst } from './summary-view';
-import type { BillView, Cell, LineView, Table } from './types';
-
-/** A message travels in a link, and is read on a small screen. */
-const BRIEF_LINES = 30;
+import type { Cell, LineView, Table } from './types';
 
 export const quantityWithUnit = ({ qtyMilli, unit }: Pick<BillLine, 'qtyMilli' | 'unit'>, t: Translate) =>
-  `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : unit}`;
+  `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : isolate(unit)}`;
 
 function percentOff(line: BillLine, t: Translate): string | false {
   return line.discountBp > 0 && t('document.percentOff', { percent: formatPercent(line.discountBp) });
@@ -48,16 +45,6 @@ export function lineViews(bill: Bill, t: Translate): LineView[] {
       joinWithDots(line.hsn && t('document.hsn', { code: line.hsn }), gst(line), percentOff(line, t)) || null,
     gross: formatAmount(line.gross),
   }));
-}
-
-export function briefLines(lines: LineView[], bill: Bill, t: Translate): BillView['brief'] {
-  const rest = bill.lines.slice(BRIEF_LINES);
-  if (rest.length <= 1) return { lines, rest: null };
-  const value = formatAmount(sumOf(rest, (line) => line.gross));
-  return {
-    lines: lines.slice(0, BRIEF_LINES),
-    rest: { label: t('document.moreItems', { items: rest.length }), value },
-  };
 }
 
 /**

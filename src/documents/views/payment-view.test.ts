@@ -42,6 +42,12 @@ test('the owner’s own picture stands until the amount is turned on', () => {
   expect(viewOf({}, { ...PAYEE, amountInQr: false }).payment.qr).toEqual({ image: PICTURE });
 });
 
+test('a UPI ID with no picture is drawn without an amount', () => {
+  const { payment } = viewOf({}, { ...PAYEE, qrImage: null, amountInQr: false });
+  expect(payment.caption).toBe('Scan to pay');
+  expect(scan(payment.qr)).toBe('upi://pay?pa=teacorner@examplebank&pn=Tea%20Corner&cu=INR');
+});
+
 test.each([
   ['Pay later', { payLater: true }, ['*Balance due: ₹32.00*']],
   ['paid in full', { paid: 3200, owed: 0 }, ['Amount paid: 32.00', '*Balance due: ₹0.00*']],

@@ -31,14 +31,17 @@ export function paymentView(
   billNumber?: string,
   t: Translate = appLanguage,
 ): Payment | null {
-  const { upiId, qrImage, amountInQr } = payee;
+  const { upiId, qrImage, qrLost, amountInQr } = payee;
   const upiLine = upiLineOf(payee, t);
   if (amountInQr && upiId && owed > 0) {
     const caption = t('document.scanToPayAmount', { amount: formatMoneyShort(owed) });
     return { caption, qr: drawQr(upiLink(payee, owed, billNumber)), upiLine };
   }
   if (qrImage) return { caption: t('document.scanToPay'), qr: { image: qrImage }, upiLine };
-  return upiLine ? { caption: null, qr: null, upiLine } : null;
+  if (!upiLine) return null;
+  // A lost picture is not redrawn, since it may have said more than the UPI ID.
+  if (qrLost) return { caption: null, qr: null, upiLine };
+  return { caption: t('document.scanToPay'), qr: drawQr(upiLink(payee, null)), upiLine };
 }
 
 /** From the total down to what is left. Null while the bill is unmarked: the app never assumes a payment. */

@@ -1,4 +1,3 @@
-import { sumOf } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import type { Business, Payee } from '@/domain/business/business';
@@ -9,9 +8,6 @@ import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
 import { buyerView, sellerView } from './party-view';
 import { paymentView } from './payment-view';
 import type { Table } from './types';
-
-/** A message travels in a link, and is read on a small screen. */
-const BRIEF_ENTRIES = 40;
 
 /** "Bill TC-0042", or "Payment, UPI". */
 export function entryWords(
@@ -59,8 +55,6 @@ export function statementView(statement: Statement, customer: Customer, business
       ]),
     ],
   };
-  const earlier = rows.length > BRIEF_ENTRIES + 1 ? rows.slice(0, -BRIEF_ENTRIES) : [];
-  const amount = formatMoneyShort(sumOf(earlier, (row) => row.amount));
   return {
     language: t.tag(),
     title,
@@ -69,14 +63,11 @@ export function statementView(statement: Statement, customer: Customer, business
     seller: sellerView(business, t),
     customer: buyerView(customer.name, customer, t),
     table,
-    brief: [
-      ...(earlier.length > 0 ? [t('account.earlier', { entries: earlier.length, amount })] : []),
-      ...rows
-        .slice(earlier.length)
-        .map(
-          (row) => `${formatDayShort(row.date, t)}, ${entryWords(row, t)}: ${formatMoneyShort(row.amount)}`,
-        ),
-    ],
+    /** For a message, in place of the table. */
+    entries: rows.map((row) => ({
+      label: `${formatDayShort(row.date, t)}, ${entryWords(row, t)}`,
+      value: formatMoneyShort(row.amount),
+    })),
     summary: (['broughtForward', 'charged', 'paid'] as const).map((name) => ({
       label: t(`account.${name}`),
       value: formatMoney(statement[name]),

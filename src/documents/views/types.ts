@@ -92,8 +92,6 @@ export interface BillView {
   /** The rows between `lines` and `total`. Each tax head is given by rate, here or in `breakUp`. */
   summary: Row[];
   breakUp: BreakUp | null;
-  /** For a message: the first lines of a long bill, and one row for the rest. */
-  brief: { lines: LineView[]; rest: Row | null };
   /** For a page: these stand in place of `lines`, `summary` and `breakUp`. */
   wide: { items: Table; taxes: Table | null; summary: Row[]; breakUp: BreakUp | null };
   /** For a roll: these are added to the narrow layout. */

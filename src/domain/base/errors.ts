@@ -84,6 +84,7 @@ export type BackupRefusal = (typeof BACKUP_REFUSALS)[number];
 
 type DeviceError =
   | 'pdfFailed'
+  | 'pdfNotMade'
   | 'printFailed'
   | 'bluetoothOff'
   | 'bluetoothRefused'

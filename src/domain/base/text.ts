@@ -33,3 +33,18 @@ export function searchKey(text: string): string {
   const bare = text.normalize('NFKD').replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d/g, '');
   return tidyLine(latinDigits(bare).toLowerCase());
 }
+
+const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+export const hasRightToLeft = (text: string): boolean =>
+  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(text);
+
+/**
+ * Someone's own words, made safe to stand beside figures: Urdu is fenced in, so that it draws no number into its own
+ * direction, and pasted direction controls are dropped. Other text stays as it is.
+ */
+export function isolate(text: string): string {
+  return text
+    .replace(DIRECTION_CONTROLS, '')
+    .replace(/.+/g, (line) => (hasRightToLeft(line) ? `\u2068${line}\u2069` : line));
+}

@@ -66,6 +66,8 @@ export interface Payee extends UpiAccount, Pick<BusinessSettings, 'billLanguage'
   amountInQr: boolean;
   /** A PNG data URI. Null when there is none, or when it cannot be read. */
   qrImage: string | null;
+  /** There is a picture, but it cannot be read. */
+  qrLost: boolean;
 }
 
 export const NO_PAYEE: Payee = {
@@ -74,6 +76,7 @@ export const NO_PAYEE: Payee = {
   merchantCode: '',
   amountInQr: false,
   qrImage: null,
+  qrLost: false,
   billLanguage: null,
 };
 

@@ -13,6 +13,8 @@ export interface UpiAccount {
 export interface UpiCode extends UpiAccount {
   /** Such a code was made for one payment, and would ask every customer for that sum. */
   hasAmount: boolean;
+  /** A bank may give many shops one UPI ID, and tell them apart by this reference, which only their own QR carries. */
+  hasReference: boolean;
 }
 
 export const TRIAL_PAISE = 100;
@@ -25,13 +27,18 @@ export const sameUpiId = (a: string, b: string): boolean => a.trim().toLowerCase
 
 /** What a `upi://pay` link or a Bharat QR says. Null for any other text, or when it names no one account. */
 export function parseUpiCode(text: string): UpiCode | null {
-  const { pa = '', mc = '', am = '' } = linkFields(text.trim()) ?? bharatFields(text.trim()) ?? {};
+  const { pa = '', mc = '', am = '', reference } = linkFields(text.trim()) ?? bharatFields(text.trim()) ?? {};
   const upiId = attempt(() => parseUpiId(pa));
   if (typeof upiId !== 'string') return null;
-  return { upiId, merchantCode: /^\d{4}$/.test(mc) ? mc : '', hasAmount: /[1-9]/.test(am) };
+  return {
+    upiId,
+    merchantCode: /^\d{4}$/.test(mc) ? mc : '',
+    hasAmount: /[1-9]/.test(am),
+    hasReference: Boolean(reference),
+  };
 }
 
-type Fields = Partial<Record<'pa' | 'mc' | 'am', string>>;
+type Fields = Partial<Record<'pa' | 'mc' | 'am' | 'reference', string>>;
 
 function linkFields(text: string): Fields | null {
   const query = /^upi:\/\/pay\/?\?(.*)$/is.exec(text)?.[1];
@@ -51,7 +58,12 @@ function bharatFields(text: string): Fields | null {
   const tags = readTags(text);
   const account = readTags(tags.get('26') ?? '');
   if (!account.get('00')?.startsWith(NPCI)) return null;
-  return { pa: account.get('01'), mc: tags.get('52'), am: tags.get('54') };
+  const [upi, more] = [readTags(tags.get('27') ?? ''), readTags(tags.get('62') ?? '')];
+  // UPI's own reference, or else the label of a store, a reference or a terminal. `***` leaves one to the payer.
+  const reference = [upi.get('01'), ...['03', '05', '07'].map((tag) => more.get(tag))].find(
+    (value) => value && value !== '***',
+  );
+  return { pa: account.get('01'), mc: tags.get('52'), am: tags.get('54'), reference };
 }
 
 /** Each value follows two digits of tag and two of length. Reading stops at the first that is broken. */
@@ -67,13 +79,13 @@ function readTags(text: string): Map<string, string> {
 }
 
 /** Written out, since payment apps want `@` bare and spaces as `%20`, and `URLSearchParams` gives neither. */
-export function upiLink(payee: UpiAccount & { name: string }, paise: number, billNumber = ''): string {
+export function upiLink(payee: UpiAccount & { name: string }, paise: number | null, billNumber = ''): string {
   const { upiId, merchantCode, name } = payee;
   const fields = {
     pn: firstCharacters(name, NAME_CHARACTERS).trim(),
     mc: merchantCode,
     tr: merchantCode && billNumber,
-    am: formatAmount(paise).replaceAll(',', ''),
+    am: paise === null ? '' : formatAmount(paise).replaceAll(',', ''),
     cu: 'INR',
     tn: billNumber,
   };

@@ -12,6 +12,7 @@ import { present, type Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
+import { codeForUpiId } from './apply-payment-qr';
 import type { BusinessFields } from './business-fields';
 
 const QR_SIZE = 240;
@@ -31,6 +32,8 @@ export function AmountInQrSwitch({ form }: BusinessFields) {
   const change = useAction(async (on: boolean) => {
     if (!on) return form.setValue('tried', null, { shouldDirty: true });
     if (!(await form.trigger('upiId', { shouldFocus: true }))) return;
+    const code = await codeForUpiId(form.getValues('qrImage'), upiId);
+    if (code?.hasReference) return notify(t('business.qrAsItIs'));
     const arrived = await runTrial({ name, upiId, merchantCode });
     if (arrived) form.setValue('tried', { upiId, merchantCode }, { shouldDirty: true });
     if (arrived === false) notify(t('business.trial.leftOff'));

@@ -9,7 +9,7 @@ import { useWrite } from '@/state/use-write';
 import { showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
-import { applyPaymentQr } from './apply-payment-qr';
+import { applyPaymentQr, removePaymentQr } from './apply-payment-qr';
 import type { BusinessFields } from './business-fields';
 
 export type Pictures = ReturnType<typeof usePictures>;
@@ -55,7 +55,9 @@ export function usePictures(form: BusinessFields['form'], businessId: string | n
     await take('qrImage', image);
   });
 
-  const remove = (field: PictureField) => form.setValue(field, null, { shouldDirty: true });
+  const remove = useAction((field: PictureField) =>
+    field === 'qrImage' ? removePaymentQr(form) : form.setValue(field, null, { shouldDirty: true }),
+  );
 
   const pickingArtwork = interruptedForm !== null && purposeOf(interruptedForm.picking) === 'artwork';
 

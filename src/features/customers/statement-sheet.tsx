@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { sharePdf } from '@/device/print/pdf';
 import { statementHtml } from '@/documents/html/statement-html';
 import { statementText } from '@/documents/text/statement-text';
 import { statementView } from '@/documents/views/statement-view';
@@ -8,7 +7,8 @@ import { NAMED_PERIODS } from '@/domain/base/periods';
 import type { Payee } from '@/domain/business/business';
 import { statementOf } from '@/domain/parties/account';
 import { PeriodPicker } from '@/features/shared/period-picker';
-import { textToWhatsApp } from '@/features/shared/whatsapp';
+import { usePdf } from '@/features/shared/use-pdf';
+import { wholeTextToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
@@ -35,10 +35,9 @@ export function StatementSheet({
   // A period that is still running ends today, so that the statement names no day in the future.
   const upToToday = { from: period.from, to: period.to > today && period.from <= today ? today : period.to };
   const view = statementView(statementOf(customer.opening, account, upToToday), customer, business, payee);
-  const sendText = useAction(() => textToWhatsApp(statementText(view), customer.phone));
-  const sendPdf = useAction(() =>
-    sharePdf({ html: statementHtml(view), fileName: view.fileName, title: view.title }),
-  );
+  const sharePdf = usePdf(() => ({ html: statementHtml(view), fileName: view.fileName, title: view.title }));
+  const sendText = useAction(() => wholeTextToWhatsApp(statementText(view), customer.phone, sharePdf));
+  const sendPdf = useAction(sharePdf);
 
   return (
     <Sheet

@@ -1,10 +1,10 @@
 import { getArtwork } from '@/data/business/businesses';
-import { sharePdf } from '@/device/print/pdf';
 import { receiptHtml } from '@/documents/html/receipt-html';
 import { receiptText } from '@/documents/text/receipt-text';
-import { receiptView } from '@/documents/views/receipt-view';
+import { receiptView, type ReceiptView } from '@/documents/views/receipt-view';
 import type { Row as Figure } from '@/documents/views/types';
 import type { Artwork } from '@/domain/business/business';
+import { usePdf } from '@/features/shared/use-pdf';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
@@ -35,10 +35,6 @@ function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>)
   const view = receipt && receiptView(receipt, business, today);
   const phone = receipt?.customer?.phone ?? receipt?.bill?.customerPhone ?? '';
   const sendText = useAction(() => view && textToWhatsApp(receiptText(view), phone));
-  const sendPdf = useAction(
-    (artwork: Artwork) =>
-      view && sharePdf({ html: receiptHtml(view, artwork), fileName: view.fileName, title: view.title }),
-  );
   const artwork = read.data?.artwork;
 
   return (
@@ -46,14 +42,10 @@ function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>)
       title={t('entry.sendReceipt')}
       onClose={() => onDone(null)}
       footer={
+        view &&
         artwork && (
           <Row wrap style={layout.stretch}>
-            <Button
-              kind="outlined"
-              label={t('preview.pdf')}
-              onPress={() => sendPdf(artwork)}
-              style={layout.grow}
-            />
+            <PdfButton view={view} artwork={artwork} />
             <Button label={t('customers.asText')} onPress={sendText} style={layout.grow} />
           </Row>
         )
@@ -75,6 +67,13 @@ function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>)
       )}
     </Sheet>
   );
+}
+
+function PdfButton({ view, artwork }: { view: ReceiptView; artwork: Artwork }) {
+  const share = useAction(
+    usePdf(() => ({ html: receiptHtml(view, artwork), fileName: view.fileName, title: view.title })),
+  );
+  return <Button kind="outlined" label={t('preview.pdf')} onPress={share} style={layout.grow} />;
 }
 
 /** A settlement is not money, so it has no receipt. */

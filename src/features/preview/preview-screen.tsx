@@ -20,7 +20,7 @@ import { DraftPreview } from './draft-preview';
 import { MakeBill } from './make-bill';
 import { readPreview } from './read-preview';
 import { Related } from './related';
-import { shareToWhatsApp, useSharing } from './sharing';
+import { useSharing } from './sharing';
 import { useBillMenu } from './use-bill-menu';
 
 export function PreviewScreen() {
@@ -52,9 +52,9 @@ interface Props {
 
 function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phone }: Props) {
   const view = billView(bill, payee, artwork);
-  const { paperRef, ways } = useSharing(view, phone);
+  const { paperRef, ways, shareToWhatsApp } = useSharing(view, phone);
   const showMenu = useBillMenu(bill, lock, derived, ways);
-  const share = useAction(() => shareToWhatsApp(view, phone));
+  const share = useAction(shareToWhatsApp);
   return (
     <ScrollScreen
       grey

@@ -1,4 +1,4 @@
-import { openWhatsApp, shareText } from '@/device/share/share';
+import { fitsWhatsApp, openWhatsApp, shareText } from '@/device/share/share';
 import { t } from '@/i18n';
 import { confirm } from '@/ui/overlays/dialog';
 
@@ -16,4 +16,20 @@ export function offerOtherApp(): Promise<boolean> {
 export async function textToWhatsApp(text: string, phone: string): Promise<void> {
   if (await openWhatsApp({ text, phone: phone || null })) return;
   if (await offerOtherApp()) await shareText(text);
+}
+
+/** For a text that can grow long. It is never cut: where a link cannot carry all of it, the PDF is offered. */
+export async function wholeTextToWhatsApp(
+  text: string,
+  phone: string,
+  sharePdf: () => Promise<void>,
+): Promise<void> {
+  if (fitsWhatsApp({ text, phone })) return textToWhatsApp(text, phone);
+  const asPdf = await confirm({
+    title: t('preview.tooLongForText'),
+    body: t('preview.tooLongForTextBody'),
+    yes: t('preview.pdf'),
+    no: t('common.close'),
+  });
+  if (asPdf) await sharePdf();
 }

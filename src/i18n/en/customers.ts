@@ -101,7 +101,6 @@ export const account = {
   advance: 'Advance',
   dueToday: 'Due as of today: {{amount}}',
   advanceToday: 'Advance as of today: {{amount}}',
-  earlier: '{{entries}} earlier entries: {{amount}}',
   what: {
     bill: 'Bill',
     cancelled: 'Cancelled bill',

@@ -47,7 +47,6 @@ export const document = {
   percentOff: '{{percent}} off',
   worth: '{{amount}} worth',
   worthAt: '{{amount}} worth, {{quantity}} at {{rate}}',
-  moreItems: '{{items}} more items',
 
   subtotal: 'Subtotal',
   itemDiscounts: 'Item discounts',

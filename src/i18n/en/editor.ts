@@ -63,7 +63,7 @@ export const counter = {
   saving: 'Saving…',
   upiTitle: 'Pay {{amount}} by UPI',
   received: 'Payment received',
-  noQr: 'To show a QR here, add your payment QR to your business’s details, or turn on “Put the amount in the QR” there.',
+  noQr: 'To show a QR here, add your payment QR or your UPI ID to your business’s details.',
   parked: 'Pick up a draft',
 };
 

@@ -70,6 +70,7 @@ export const errors: Record<ErrorCode, string> = {
   billHasCreditNote: 'This bill has a credit note. Cancel the note first.',
 
   pdfFailed: 'Could not create PDF, free some space',
+  pdfNotMade: 'Could not create the PDF. Try again, or choose Print and save it as a PDF.',
   printFailed: 'Could not open printing. Try again, or share the bill as a PDF.',
   bluetoothOff: 'Bluetooth is off. Turn it on and try again.',
   bluetoothRefused: 'The app may not use Bluetooth. Allow it in the phone’s settings.',

@@ -21,6 +21,9 @@ export const preview = {
   keepDraft: 'Keep draft',
   noWhatsApp: 'WhatsApp not found',
   noWhatsAppBody: 'You can send this with another app.',
+  tooLongForText: 'Too long for one message',
+  tooLongForTextBody: 'WhatsApp may cut it short. The PDF has every line.',
+  pdfDownloaded: 'The PDF is in your downloads. Attach it in the chat.',
   otherApp: 'Share another way',
   total: 'Total {{amount}}',
 };

@@ -12,7 +12,6 @@ export const account: Words['account'] = {
   advance: 'एडवांस',
   dueToday: 'आज तक बाकी: {{amount}}',
   advanceToday: 'आज तक एडवांस: {{amount}}',
-  earlier: 'पहले की {{entries}} एंट्री: {{amount}}',
   what: {
     bill: 'बिल',
     creditNote: 'क्रेडिट नोट',

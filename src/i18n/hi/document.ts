@@ -49,7 +49,6 @@ export const document: Words['document'] = {
   percentOff: '{{percent}} छूट',
   worth: '{{amount}} का',
   worthAt: '{{amount}} का, {{rate}} के भाव से {{quantity}}',
-  moreItems: '{{items}} और सामान',
   subtotal: 'जोड़',
   itemDiscounts: 'सामान पर छूट',
   discount: 'छूट',

@@ -23,6 +23,9 @@ export const preview: Words['preview'] = {
   keepDraft: 'ड्राफ़्ट रहने दें',
   noWhatsApp: 'WhatsApp नहीं मिला',
   noWhatsAppBody: 'आप इसे किसी और ऐप से भेज सकते हैं।',
+  tooLongForText: 'एक मैसेज के लिए बहुत लंबा है',
+  tooLongForTextBody: 'WhatsApp इसे बीच में काट सकता है। PDF में हर लाइन है।',
+  pdfDownloaded: 'PDF डाउनलोड हो गई है। उसे चैट में जोड़ें।',
   otherApp: 'दूसरे तरीके से भेजें',
   total: 'कुल {{amount}}',
 };

@@ -56,6 +56,49 @@ test.each([
   expect(screen.getByLabelText('UPI ID').props.value).toBe(upiId);
 });
 
+test.each([
+  ['takes the UPI ID in the picture', 'TeaCorner@examplebank', /were removed/, ''],
+  ['leaves another UPI ID, and says so', 'other@examplebank', /^Bills will show a QR/, 'other@examplebank'],
+])('Remove %s', async (_, upiId, notice, left) => {
+  const shop = await launchShop();
+  await editBusiness();
+  await tap('From gallery');
+  await sees(/was read from the QR/);
+  await type({ 'UPI ID': upiId });
+  await tap('Save', 'Edit Tea Corner', 'Remove');
+  await sees(notice);
+  await tap('Save');
+  expect(await shop.read((db) => getBusiness(db, shop.businessId))).toMatchObject({
+    upiId: left,
+    qrImageId: null,
+  });
+});
+
+test('a Bharat QR with a reference gives no UPI ID, and takes no amount', async () => {
+  await launchShop();
+  phone.qrInPictures = '00020126390010A0000005240121teacorner@examplebank27250010A0000005240107STQ0042';
+  await editBusiness();
+  await tap('From gallery');
+  await sees(/^Your bank knows your business by this QR/);
+  expect(screen.getByLabelText('UPI ID').props.value).toBe('');
+  await type({ 'UPI ID': 'teacorner@examplebank' });
+  await press('switch', 'Put the amount in the QR');
+  await misses('Scan to pay ₹1');
+});
+
+test('a text goes whole, or not at all and with the PDF offered', async () => {
+  const shop = await launchShop();
+  const line = aLine({ name: 'चाय'.repeat(30) });
+  await shop.bill({ lines: Array(60).fill(line) });
+  await shop.bill({ lines: Array(80).fill(line) });
+  await relaunch();
+  await tap(/TC-0001/, 'More', 'Text only', 'Back', /TC-0002/, 'More', 'Text only');
+  await sees('Too long for one message');
+  await tap('Share as PDF');
+  await until(() => expect(phone.sharedFiles).toMatchObject([{ name: 'TC-0002 Tea Corner.pdf' }]));
+  expect(phone.openedLinks.map((link) => decodeURIComponent(link).split(line.name).length - 1)).toEqual([60]);
+});
+
 test('a bill prints with its copies, and the paper is remembered', async () => {
   await launchShop(1);
   await tap(/TC-0001/, 'More', 'Print');
