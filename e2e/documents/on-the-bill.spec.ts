@@ -100,7 +100,7 @@ test('a saved bill keeps its logo and signature, and the two switches shape the 
   await app.tap('Back', /TC-0001/);
   await app.sees('₹29.00');
   await expect(pictures).toHaveCount(2);
-  await app.tap('More', 'Share as PDF');
+  await app.tap('More', 'Print', 'Print');
   expect((await page.locator('iframe').getAttribute('srcdoc')).match(/<img /g)).toHaveLength(2);
 });
 

@@ -40,6 +40,18 @@ test('a cancelled bill of supply says both', () => {
   expect(text).toContain('*CANCELLED*\nComposition taxable person, not eligible to collect tax on supplies');
 });
 
+test('a line’s details, where to ship, the bank and the terms are not left out', () => {
+  const text = billText({
+    ...billView(aBill({ lines: [aLine({ hsn: '0902' })] }), PAYEE),
+    shipTo: { label: 'Ship to', details: ['Gate 2'] },
+    bank: { label: 'Bank', rows: [{ label: 'IFSC', value: 'EXMP0000001' }] },
+    terms: { label: 'Terms', lines: ['No returns'] },
+  });
+  expect(text).toMatch(
+    /Ship to:\nGate 2\n\nMasala Tea.*\n.*0902\n[^]*Bank\nIFSC: EXMP0000001\n\nTerms\nNo returns$/,
+  );
+});
+
 test('the longest bill has every line, and its covering text only the total', () => {
   const view = billView(aBill({ lines: Array(500).fill(aLine()) }, UNREGISTERED), PAYEE);
   expect(billText(view).match(/Masala Tea/g)).toHaveLength(500);

@@ -22,7 +22,7 @@ export const coveringText = (view: BillView): string =>
 
 /** The whole bill as a WhatsApp message. Its bold marks go only round the app's own words, never round a name. */
 export function billText(view: BillView): string {
-  const { seller, buyer } = view;
+  const { seller, buyer, shipTo, bank, terms } = view;
   return message(
     [...[seller.name, ...seller.details].map(isolate), seller.gstin],
     [...titleLines(view), view.declaration],
@@ -31,12 +31,15 @@ export function billText(view: BillView): string {
       ...buyer.details.map(isolate),
       ...view.facts.map(rowText),
     ],
-    view.lines.map(lineText),
+    shipTo ? [`${shipTo.label}:`, ...shipTo.details.map(isolate)] : [],
+    view.lines.flatMap((line) => [lineText(line), line.detail && isolate(line.detail)]),
     [...view.summary.map(rowText), totalLine(view)],
     view.breakUp ? [view.breakUp.caption, ...view.breakUp.rows.map(rowText)] : [],
     view.balance ? balanceLines(view.balance) : [],
     view.tab ? [view.tab.caption, ...balanceLines(view.tab)] : [],
     [view.payment?.upiLine],
+    bank ? [bank.label, ...bank.rows.map(rowText)] : [],
+    terms ? [terms.label, ...terms.lines.map(isolate)] : [],
     [view.notes, view.footer].map((words) => words && isolate(words)),
   );
 }
