@@ -75,7 +75,7 @@ export function dump(database: Database, leaveOut: string[] = []): Promise<Recor
         .filter((column) => `${name}.${column}` !== 'changes.id')
         .map((column) => `typeof("${column}") || ' ' || hex("${column}")`);
       // A series that was only ever asked about is the same as none.
-      const rows = name === 'series' ? 'series where next > 1 or lastSaid > 0' : `"${name}"`;
+      const rows = columns.includes('lastSaid') ? 'series where next > 1 or lastSaid > 0' : `"${name}"`;
       tables[String(name)] = await driver.query(`select ${values.join()} from ${rows} order by rowid`, []);
     }
     return tables;
