@@ -1,7 +1,6 @@
 import { Component } from 'react';
 import { Platform, View } from 'react-native';
-import { writeToCache } from './file-system';
-import { pathOf } from './file-system';
+import { pathOf, writeToCache } from './file-system';
 import { codedError, phone, type FakeImage } from './phone';
 
 const permission = () => ({ status: phone.cameraPermission, granted: phone.cameraPermission === 'granted' });

@@ -15,6 +15,20 @@ function lostFrom(file: string, ...passages: string[]): string[] {
 
 const ANDROID = 'expo-sqlite/android/src/main/java/expo/modules/sqlite';
 
+test('expo-camera gives a picture’s QR corners in pixels, on iOS as Core Image has them', () => {
+  expect([
+    ...lostFrom(
+      'expo-camera/android/src/main/java/expo/modules/camera/CameraViewModule.kt',
+      'BarCodeScannerResultSerializer.toBundle(it, 1.0f)',
+    ),
+    ...lostFrom('expo-camera/ios/CameraViewModule.swift', 'detector.features(in: ciImage)'),
+    ...lostFrom(
+      'expo-camera/ios/Common/BarcodeUtils.swift',
+      'codeFeature.bottomLeft ].map { point in [ "x": point.x, "y": point.y ]',
+    ),
+  ]).toEqual([]);
+});
+
 describe('expo-sqlite', () => {
   test('in a browser, its pool takes in every file of the folder that the app adds to', () => {
     expect(read('src/device/sqlite/database.web.ts')).toContain("getDirectoryHandle('expo-sqlite'");
