@@ -36,7 +36,7 @@ function footOf(html: string): string | false {
 }
 
 const BLOCK_TAG =
-  /[ \n]*(<\/?(?:article|section|header|footer|div|p|h\d|table|thead|tbody|tr)\b[^>]*>)[ \n]*/g;
+  /[ \n]*(<\/?(?:article|section|header|footer|div|p|h\d|table|thead|tbody|tr|th|td)\b[^>]*>)[ \n]*/g;
 
 /** The engine counts the space between two blocks as an element, which would defeat `+` and `:first-child`. */
 const withoutGaps = (html: string) => html.replace(BLOCK_TAG, '$1');
