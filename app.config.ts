@@ -9,6 +9,7 @@ const cameraPermission =
 const photosPermission =
   'Paperless Billing uses the photo you choose as your payment QR, logo or signature, or to read a price list.';
 const faceIDPermission = 'Paperless Billing uses Face ID to unlock the app, if you turn on App lock.';
+const bluetoothPermission = 'Paperless Billing uses Bluetooth to print on your receipt printer.';
 
 const config: ExpoConfig = {
   name: 'Paperless Billing',
@@ -33,7 +34,10 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: appId,
-    infoPlist: { LSApplicationQueriesSchemes: ['whatsapp'] },
+    infoPlist: {
+      LSApplicationQueriesSchemes: ['whatsapp'],
+      NSBluetoothAlwaysUsageDescription: bluetoothPermission,
+    },
   },
   web: { output: 'single', lang: 'en-IN' },
   // Set by the browser's build alone.
@@ -61,6 +65,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-offline-release',
+    './plugins/with-printer-search',
   ],
 };
 

@@ -121,3 +121,14 @@ test.each(['android', 'ios'] as const)('gesture-handler is not built into the ap
   expect(names).toContain('react-native-screens');
   expect(names).not.toContain('react-native-gesture-handler');
 });
+
+test.each(['android', 'ios'] as const)('Bluetooth is built into the app for %s', (platform) => {
+  expect(linkedPackages(platform).map(({ name }) => name)).toContain('react-native-ble-manager');
+});
+
+test('view-shot’s raw picture on Android is its size and then the bitmap’s own bytes', () => {
+  const file = 'react-native-view-shot/android/src/main/java/fr/greweb/reactnativeviewshot/ViewShot.java';
+  expect(
+    lostFrom(file, '"%d:%d|", size.x, size.y', 'bitmap.copyPixelsToBuffer(', 'Config.ARGB_8888'),
+  ).toEqual([]);
+});

@@ -71,6 +71,22 @@ describe('Android', () => {
     expect(allowed).not.toContain('INTERNET');
   });
 
+  test('location is asked for only up to Android 11, and a Bluetooth search never tells it', async () => {
+    const own = (await appManifest('main'))['uses-permission'];
+    expect(own.filter((each) => /LOCATION/.test(nameOf(each))).map(({ $ }) => $)).toEqual(
+      ['COARSE', 'FINE'].map((kind) => ({
+        'android:name': `android.permission.ACCESS_${kind}_LOCATION`,
+        'android:maxSdkVersion': '30',
+        'tools:node': 'replace',
+      })),
+    );
+    const libraries = await Promise.all(libraryManifests('release'));
+    const scans = [...own, ...libraries.flatMap((manifest) => manifest['uses-permission'] ?? [])].filter(
+      (each) => nameOf(each) === 'BLUETOOTH_SCAN',
+    );
+    expect(scans.map(({ $ }) => $['android:usesPermissionFlags'])).toEqual(['neverForLocation']);
+  });
+
   test('a development build can still reach Metro', async () => {
     expect(await permissionsOf('debug')).toContain('INTERNET');
   });
@@ -128,8 +144,9 @@ describe('Android', () => {
 describe('iOS', () => {
   const infoPlist = () => generated('ios/PaperlessBilling/Info.plist');
 
-  test('it asks for the camera, Face ID, photos and the local network, and nothing else', () => {
+  test('it asks for Bluetooth, the camera, Face ID, photos and the local network, and nothing else', () => {
     expect(infoPlist().match(/NS\w+UsageDescription/g)).toEqual([
+      'NSBluetoothAlwaysUsageDescription',
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
