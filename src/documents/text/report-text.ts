@@ -1,24 +1,13 @@
-import type { Period } from '@/domain/base/dates';
-import { formatMoneyShort } from '@/domain/base/format';
-import type { Method } from '@/domain/money/payments';
-import { reportedMethods } from '@/domain/reports/report';
-import { t } from '@/i18n';
-import { formatPeriod } from '@/i18n/dates';
+import { closingView, type ClosingFigures } from '@/documents/views/closing-view';
 import { message, rowText } from './message';
 
-type Figures = Record<'bills' | 'net' | 'returned' | Method | 'due' | 'unmarked', number>;
-
 /** The day's closing summary, or that of any period, as a message. */
-export function summaryText(report: Figures & { period: Period }, businessName: string): string {
-  const row = (label: string, paise: number) => rowText({ label, value: formatMoneyShort(paise) });
+export function summaryText(report: ClosingFigures, businessName: string): string {
+  const { period, sales, salesDetails, takings, outstanding } = closingView(report, businessName);
   return message(
-    [businessName, formatPeriod(report.period)],
-    [
-      `*${row(t('reports.sales'), report.net)}*`,
-      t('reports.bills', { count: report.bills }),
-      report.returned > 0 && t('reports.afterReturns', { amount: formatMoneyShort(report.returned) }),
-    ],
-    reportedMethods(report).map((method) => row(t(`pay.${method}`), report[method])),
-    [row(t('reports.credit'), report.due), row(t('reports.unmarked'), report.unmarked)],
+    [businessName, period],
+    [`*${rowText(sales)}*`, ...salesDetails],
+    takings.map(rowText),
+    outstanding.map(rowText),
   );
 }

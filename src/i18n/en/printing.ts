@@ -15,6 +15,7 @@ export const printing = {
     items_other: '{{count}} items',
     saved: 'You saved {{amount}}',
     closing: 'Day’s closing',
+    summary: 'Sales summary',
     printedAt: 'Printed {{day}}, {{time}}',
     test: 'Test slip',
     frame: 'This frame should fill the paper, with all four sides showing.',
@@ -34,7 +35,6 @@ export const printing = {
     noneFound:
       'No printer was found. Check that it is on and that no other phone is using it. On Android 11 or older, turn Location on too.',
     connecting: 'Connecting to {{name}}…',
-    openSettings: 'Open settings',
     everyBill: 'Print every bill',
     everyBillHint: 'Each new bill prints as soon as it is saved.',
     slow: 'Print slowly',

@@ -17,6 +17,7 @@ export const printing: Words['printing'] = {
     items_other: '{{count}} सामान',
     saved: 'आपने {{amount}} बचाए',
     closing: 'दिन का हिसाब',
+    summary: 'बिक्री का हिसाब',
     printedAt: '{{day}}, {{time}} पर छपा',
     test: 'टेस्ट पर्ची',
     frame: 'यह चौखटा पूरे कागज़ पर आना चाहिए, और इसके चारों किनारे दिखने चाहिए।',
@@ -35,7 +36,6 @@ export const printing: Words['printing'] = {
     noneFound:
       'कोई प्रिंटर नहीं मिला। देखें कि वह चालू है और किसी दूसरे फ़ोन से नहीं जुड़ा है। Android 11 या उससे पुराने फ़ोन में लोकेशन भी चालू करें।',
     connecting: '{{name}} से जुड़ रहे हैं…',
-    openSettings: 'सेटिंग खोलें',
     everyBill: 'हर बिल छापें',
     everyBillHint: 'हर नया बिल सेव होते ही छप जाएगा।',
     slow: 'धीरे छापें',
