@@ -53,7 +53,18 @@ const rules = [
   {
     name: 'device-apis-only-in-device',
     from: { pathNot: '^src/device/' },
-    to: { path: packages('expo-[^/]+', 'react-native-view-shot'), pathNot: packages(...drawingOnly) },
+    to: {
+      path: packages('expo-[^/]+', 'react-native-view-shot', 'react-native-ble-manager'),
+      pathNot: packages(...drawingOnly),
+    },
+  },
+  {
+    name: 'printer-loads-when-wanted',
+    from: { pathNot: '^src/(features/printing/receipt-printer|documents/escpos|device/print)/' },
+    to: {
+      path: '^src/(features/printing/receipt-printer/|documents/escpos/|device/print/(printer|shades))',
+      dynamic: false,
+    },
   },
   {
     name: 'sql-only-in-data',

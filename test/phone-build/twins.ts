@@ -21,6 +21,8 @@ export type Twins = [
   Twin<typeof import('@/device/ocr/ocr'), typeof import('@/device/ocr/ocr.ios')>,
   Twin<typeof import('@/device/ocr/ocr'), typeof import('@/device/ocr/ocr.web')>,
   Twin<typeof import('@/device/print/pdf'), typeof import('@/device/print/pdf.web'), 'PRINT_TIMEOUT_MS'>,
+  Twin<typeof import('@/device/print/printer'), typeof import('@/device/print/printer.web')>,
+  Twin<typeof import('@/device/print/shades'), typeof import('@/device/print/shades.web')>,
   Twin<typeof import('@/device/share/capture'), typeof import('@/device/share/capture.web')>,
   Twin<typeof import('@/device/share/share'), typeof import('@/device/share/share.web')>,
   Twin<typeof import('@/device/sqlite/database'), typeof import('@/device/sqlite/database.web')>,

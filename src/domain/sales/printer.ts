@@ -23,3 +23,10 @@ export interface Printer extends FoundPrinter {
   /** For a printer that prints rubbish at the usual pace. */
   slow: boolean;
 }
+
+/** A picture as rows of levels, from 0 for black to 255 for white. */
+export interface Shades {
+  width: number;
+  height: number;
+  levels: Uint8Array;
+}

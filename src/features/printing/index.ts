@@ -1,1 +1,5 @@
 export { PrintSheet } from './print-sheet';
+export { PrintButton } from './print-button';
+export { PrintStage } from './print-state';
+export { PrinterRow } from './printer-row';
+export { usePrintNewBill } from './use-printer';

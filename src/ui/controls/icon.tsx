@@ -26,6 +26,7 @@ const PATHS = {
   more: 'M11.5 5h1v1h-1zm0 6.5h1v1h-1zm0 6.5h1v1h-1z',
   picture: 'M4 5h16v14H4zM4 16l5-5 4 4 2-2 5 5M15 9h.01',
   plus: 'M12 6v12M6 12h12',
+  printer: 'M7 9V4h10v5M7 17H4V9h16v8h-3M7 14h10v6H7z',
   right: 'm9 6 6 6-6 6',
   search: 'M4 10.5a6.5 6.5 0 1 0 13 0 6.5 6.5 0 1 0-13 0M15.5 15.5 20 20',
   sliders: 'M4 8h7m4 0h5M15 5v6M4 16h5m4 0h7M9 13v6',

@@ -1,0 +1,28 @@
+import { getBill } from '@/data/sales/bills';
+import { isLiveBill } from '@/domain/sales/bill';
+import { useDatabase } from '@/state/database';
+import { useSetup } from '@/state/setup';
+import { showError } from '@/ui/overlays/notice';
+import type { Printable } from './printable';
+
+/** The printer's code, and Bluetooth with it, is loaded only when it is first wanted. */
+export const loadPrinting = () => import('./receipt-printer');
+
+/** Prints in the background, and reports its own failures. Null while no receipt printer is set up. */
+export function usePrint(): ((what: Printable) => void) | null {
+  const database = useDatabase();
+  const { printer } = useSetup().settings;
+  if (!printer) return null;
+  return (what) => void loadPrinting().then(({ print }) => print(database, what, { byTap: true }), showError);
+}
+
+/** To be called with each newly saved document. It prints a bill if "Print every bill" is on. */
+export function usePrintNewBill(): (id: string) => void {
+  const database = useDatabase();
+  const { printer } = useSetup().settings;
+  async function printNew(id: string) {
+    const [bill, { print }] = await Promise.all([database.read((db) => getBill(db, id)), loadPrinting()]);
+    if (isLiveBill(bill)) print(database, { bill }, { byTap: false });
+  }
+  return (id) => void (printer?.everyBill && printNew(id).catch(showError));
+}
