@@ -8,6 +8,7 @@ import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { isPayable, type Kind } from '@/domain/sales/kinds';
 import { acceptsMovedMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
+import { usePrintNewBill } from '@/features/printing';
 import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { useBusiness, useSetup } from '@/state/setup';
@@ -79,6 +80,7 @@ function Editor({ first }: { first: EditorStart }) {
   // A bill that is being put right has its payment already.
   const atCounter = useSetup().settings.counterMode && isPayable(draft) && !corrected;
 
+  const printNewBill = usePrintNewBill();
   const save = useAction(async () => {
     const ready = await complete();
     if (!ready) return;
@@ -88,6 +90,7 @@ function Editor({ first }: { first: EditorStart }) {
         revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),
       ),
     );
+    if (saved && !revising) printNewBill(ready.id);
     if (saved) openBill(ready.id, 'replace');
   });
 

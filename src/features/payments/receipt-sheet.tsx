@@ -4,6 +4,7 @@ import { receiptText } from '@/documents/text/receipt-text';
 import { receiptView, type ReceiptView } from '@/documents/views/receipt-view';
 import type { Row as Figure } from '@/documents/views/types';
 import type { Artwork } from '@/domain/business/business';
+import { PrintButton } from '@/features/printing';
 import { usePdf } from '@/features/shared/use-pdf';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
@@ -45,6 +46,7 @@ function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>)
         view &&
         artwork && (
           <Row wrap style={layout.stretch}>
+            <PrintButton what={{ receipt: view, entryId, artwork }} style={layout.grow} />
             <PdfButton view={view} artwork={artwork} />
             <Button label={t('customers.asText')} onPress={sendText} style={layout.grow} />
           </Row>

@@ -3,6 +3,7 @@ import { billView } from '@/documents/views/bill-view';
 import { AppError } from '@/domain/base/errors';
 import type { Artwork, Payee } from '@/domain/business/business';
 import type { Bill } from '@/domain/sales/bill';
+import { PrintButton } from '@/features/printing';
 import { openEditor } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -40,6 +41,7 @@ export function DraftPreview({ id, bill, payee, artwork }: Props) {
     <ScrollScreen
       grey
       title={t('bills.draft')}
+      actions={!(bill instanceof AppError) && <PrintButton what={{ bill }} kind="plain" />}
       footer={
         <Row wrap style={layout.stretch}>
           <Button kind="danger" label={t('preview.deleteDraft')} onPress={remove} />

@@ -7,12 +7,13 @@ import type { Artwork, Payee } from '@/domain/business/business';
 import type { Bill } from '@/domain/sales/bill';
 import { rulesOf } from '@/domain/sales/kinds';
 import { PaymentBar } from '@/features/payments';
+import { PrintButton } from '@/features/printing';
 import { openEditor } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Banner, Pending } from '@/ui/controls/status';
-import { layout, Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Screen, ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BillPaper } from './bill-paper';
@@ -72,7 +73,10 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
           {rulesOf(bill).becomesBill && bill.status === 'final' && derived.length === 0 && (
             <MakeBill estimate={bill} />
           )}
-          <Button label={t('preview.whatsApp')} onPress={share} />
+          <Row wrap style={layout.stretch}>
+            <PrintButton what={{ bill }} />
+            <Button label={t('preview.whatsApp')} onPress={share} style={layout.grow} />
+          </Row>
         </>
       }
     >

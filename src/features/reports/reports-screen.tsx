@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { readReport, type Report } from '@/data/reports/reports';
 import { shareText } from '@/device/share/share';
 import { summaryText } from '@/documents/text/report-text';
+import { closingView } from '@/documents/views/closing-view';
 import type { Period } from '@/domain/base/dates';
 import { NAMED_PERIODS, samePeriod, wholeMonths } from '@/domain/base/periods';
 import { chargesGst } from '@/domain/business/business';
+import { PrintButton } from '@/features/printing';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
@@ -38,7 +40,14 @@ export function ReportsScreen() {
     <ScrollScreen
       wide={wide}
       title={t('reports.title')}
-      actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
+      actions={
+        shown && (
+          <>
+            <PrintButton what={{ closing: closingView(shown, business.name) }} kind="plain" />
+            <Button kind="plain" label={t('reports.share')} onPress={share} />
+          </>
+        )
+      }
       footer={<Exports period={period} filesGstr1={filesGstr1} />}
     >
       <Stack style={[layout.gutter, wide && styles.pane]}>

@@ -1,5 +1,6 @@
 import { BackupRows } from '@/features/backup';
 import { BusinessList } from '@/features/business';
+import { PrinterRow } from '@/features/printing';
 import { t } from '@/i18n';
 import { SectionHeading } from '@/ui/controls/list';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen tab title={t('tabs.settings')}>
       <BillingRows />
+      <PrinterRow />
 
       <SectionHeading>{t('settings.businesses')}</SectionHeading>
       <BusinessList withArchived />

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { keepAppOffline } from '@/device/system/offline';
+import { PrintStage } from '@/features/printing';
 import { DailyBackupProvider } from '@/state/daily-backup';
 import { SetupContext, useSetupQuery } from '@/state/setup';
 import { UiProvider } from '@/ui/provider';
@@ -42,6 +43,7 @@ export function AppNavigator() {
           </UiProvider>
         </AppLock>
       </DailyBackupProvider>
+      <PrintStage />
     </SetupContext>
   );
 }

@@ -4,6 +4,7 @@ import { getBill, latestBill } from '@/data/sales/bills';
 import { AppError } from '@/domain/base/errors';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import type { Bill } from '@/domain/sales/bill';
+import { PrintButton } from '@/features/printing';
 import { PaymentBadge } from '@/features/shared/payment-status';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
@@ -76,13 +77,14 @@ export function LastSale({ saving }: { saving: boolean }) {
         )}
       </Text>
       <PaymentBadge bill={sale} />
+      <PrintButton what={{ bill: sale }} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   sale: { ...layout.between, paddingHorizontal: space.l, paddingTop: space.m },
-  unseen: { opacity: 0 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   total: { flexGrow: 1, flexShrink: 1 },
   // The buttons keep their places while the total grows, so that a thumb can learn them.
   ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },

@@ -11,6 +11,7 @@ import { tenderFor, type Mark } from '@/domain/money/payments';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { askForChange, askForTender, useExactTotalsOffer } from '@/features/payments';
+import { usePrintNewBill } from '@/features/printing';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useWrite, type WriteWork } from '@/state/use-write';
@@ -38,6 +39,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
   const business = useBusiness();
   const write = useWrite();
   const offerExactTotals = useExactTotalsOffer();
+  const printNewBill = usePrintNewBill();
   const [writes, setWrites] = useState(0);
   useWarnBeforeUnload(writes > 0);
   const lastSale = useRef(0);
@@ -79,6 +81,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
   function save(ready: Draft, onTab: Bill | null, work: WriteWork) {
     lastSale.current = Date.now();
     handOver(ready, work)
+      .then(() => printNewBill(ready.id))
       .then(() => onTab && offerExactTotals(onTab))
       .catch(showError);
   }
