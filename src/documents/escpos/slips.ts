@@ -145,7 +145,10 @@ export function closingSlip(view: ClosingView, now: number): Slip {
 }
 
 /** Scripts that a printer's own letters lack, as proof that they come out. */
-const SCRIPTS = ['हिंदी', 'বাংলা', 'தமிழ்', 'తెలుగు', 'ગુજરાતી', 'اردو'];
+const SCRIPTS = [
+  ['₹', 'हिंदी', 'বাংলা', 'தமிழ்'],
+  ['తెలుగు', 'ગુજરાતી', 'اردو'],
+];
 
 export function testSlip(businessName: string, roll: Roll): Slip {
   return ruled(
@@ -154,7 +157,7 @@ export function testSlip(businessName: string, roll: Roll): Slip {
       heading(joinWithDots(t('printing.slip.test'), t(`printing.papers.${roll}`))),
       framed(t('printing.slip.frame'), 'body'),
       GAP,
-      text(joinWithDots('₹', ...SCRIPTS), 'body', 'center'),
+      ...SCRIPTS.map((row) => text(joinWithDots(...row), 'body', 'center')),
     ],
     [text(t('printing.slip.scan'), 'small', 'center'), code(drawQr(t('printing.slip.scanned')))],
   );

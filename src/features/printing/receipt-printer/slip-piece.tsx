@@ -58,7 +58,7 @@ export function SlipPiece({ blocks, across, onReady }: Props) {
 function Block({ block, across, onLoaded }: { block: DrawnBlock; across: number; onLoaded(): void }) {
   switch (block.kind) {
     case 'gap':
-      return <View style={{ height: dots(8) }} />;
+      return <View style={{ height: dots(10) }} />;
     case 'rule':
       return <Rule dashes={block.solid ? 0 : across / DASH.every} />;
     case 'text':
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   ink: { backgroundColor: 'black' },
   dashes: { flexDirection: 'row' },
   words: { color: 'black', fontVariant: ['tabular-nums'] },
-  pair: { flexDirection: 'row', flexWrap: 'wrap' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   label: { maxWidth: '100%' },
   value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });
