@@ -63,6 +63,11 @@ const party = ({ name, details }: Omit<Party, 'gstin'>): Slip => [
   ...details.flatMap((detail) => typed(detail, 'small')),
 ];
 
+const labelled = (label: Words, lines: string[] = []): Slip[] => [
+  text(label, 'strong'),
+  ...lines.map((words) => typed(words, 'small')),
+];
+
 const line = ({ name, quantityAndRate, detail, gross }: LineView, index: number): Slip => [
   ...(index > 0 ? GAP : []),
   ...typed(name, 'strong'),
@@ -83,7 +88,7 @@ const signatory = (signed: BillView['signatory']): Slip =>
     : [];
 
 export function billSlip(view: BillView): Slip {
-  const { slip, payment, tab } = view;
+  const { slip, shipTo, payment, bank, terms, tab } = view;
   return ruled(
     [
       text(view.declaration, 'small', 'center'),
@@ -98,6 +103,7 @@ export function billSlip(view: BillView): Slip {
       text(view.against, 'body'),
       party(view.buyer),
     ],
+    labelled(shipTo?.label, shipTo?.details),
     view.lines.map(line),
     [
       text(slip.itemCount, 'small'),
@@ -115,6 +121,8 @@ export function billSlip(view: BillView): Slip {
       payment?.qr ? code(payment.qr) : [],
       text(payment?.upiLine, 'small', 'center'),
     ],
+    [text(bank?.label, 'strong'), pairs(bank?.rows ?? [])],
+    labelled(terms?.label, terms?.lines),
     [signatory(view.signatory)],
     [typed(view.footer, 'small', 'center')],
   );

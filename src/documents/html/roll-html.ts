@@ -1,4 +1,4 @@
-import { smallPrint } from '@/documents/text/message';
+import { rowText, smallPrint } from '@/documents/text/message';
 import type { BillView, LineView } from '@/documents/views/types';
 import {
   breakUpHtml,
@@ -20,9 +20,15 @@ const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
     ${detail && html`<small>${detail}</small>`}
   </div>`;
 
+const labelledHtml = (label: string, lines: string[]) =>
+  html`<section>
+    <p class="strong">${label}</p>
+    ${lines.map(mutedLine)}
+  </section>`;
+
 /** The bill in one column, for a receipt printer. */
 export function rollHtml(view: BillView, copyLabel: string | null) {
-  const { seller, buyer, facts, payment, notes, signatory, slip } = view;
+  const { seller, buyer, shipTo, facts, payment, bank, terms, notes, signatory, slip } = view;
   return html`${noticesHtml(view)}
     <header>
       ${logoHtml(view.logo)}
@@ -37,6 +43,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
       <p>${buyer.name}</p>
       ${buyer.details.map(mutedLine)}
     </section>
+    ${shipTo && labelledHtml(shipTo.label, shipTo.details)}
     <section>${view.lines.map(lineHtml)}</section>
     <section>
       <small>${slip.itemCount}</small>
@@ -49,5 +56,7 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
     }
     ${notes && html`<section class="prose">${notes}</section>`}
     ${payment && html`<section class="payment">${payToHtml(payment)}</section>`}
+    ${bank && labelledHtml(bank.label, bank.rows.map(rowText))}
+    ${terms && labelledHtml(terms.label, terms.lines)}
     ${signatory && html`<section>${signatoryHtml(signatory)}</section>`} ${footerHtml(view)}`;
 }
