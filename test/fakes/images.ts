@@ -1,5 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { pathOf, writeToCache } from './file-system';
 import { codedError, phone, type FakeImage } from './phone';
 
@@ -83,12 +83,17 @@ export const expoImageManipulator = {
 
 export const viewShot = {
   async captureRef(
-    { current }: { current: { props: { collapsable?: boolean } } | null },
-    { result = 'tmpfile' },
+    { current }: { current: { props: { collapsable?: boolean; style?: object } } | null },
+    { result = 'tmpfile', format = 'png' },
   ) {
     // Android leaves a view that may be collapsed out of its tree.
     if (current?.props.collapsable !== false) throw new Error('No view found with that tag');
-    const bytes = png(1080, 1600);
+    // A view is captured at the screen's density. Nothing is laid out here, so its height is made up.
+    const { width: units } = StyleSheet.flatten<{ width?: number }>(current.props.style ?? {});
+    const [width, height] = units ? [Math.round(units * PixelRatio.get()), 80] : [1080, 1600];
+    if (format === 'raw' && Platform.OS === 'android')
+      return `${width}:${height}|${Buffer.alloc(width * height * 4, '000000ff', 'hex').toString('base64')}`;
+    const bytes = png(width, height);
     return result === 'base64' ? bytes.toString('base64') : writeToCache('png', { bytes });
   },
 };

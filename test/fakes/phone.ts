@@ -70,6 +70,20 @@ const freshPhone = () => ({
   screenLock: 'fingerprint' as 'none' | 'pin' | 'fingerprint',
   /** How the phone's own prompt ends. `stuck` never answers. */
   ownerCheck: 'passes' as 'passes' | 'cancels' | 'lockout' | 'broken' | 'throws' | 'stuck',
+  bluetooth: {
+    on: true,
+    /** The owner's answer to the permission prompt. */
+    allowed: true,
+    prompts: 0,
+    granted: new Set<string>(),
+    started: false,
+    settled: true,
+    scanning: false,
+    connected: null as string | null,
+    mtu: 23,
+  },
+  /** The receipt printer. The link drops once it has received `outOfRangeAt` bytes. */
+  printer: { on: true, mtu: 185, outOfRangeAt: Infinity, received: [] as number[] },
 
   // What a test reads afterwards.
   sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],

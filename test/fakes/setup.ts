@@ -1,6 +1,7 @@
 // Stands in for the native modules, and for nothing of the app's own. Tests steer them through `phone`.
 import { format } from 'node:util';
-import { AppState, Linking, NativeModules, Share } from 'react-native';
+import { AppState, Linking, NativeModules, PermissionsAndroid, Share } from 'react-native';
+import { nativeBleManager, permissionsAndroid } from './bluetooth';
 import { mlKit } from './ocr';
 import { phone, resetPhone } from './phone';
 import { linking, share } from './sharing';
@@ -65,7 +66,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-Object.assign(NativeModules, { TextRecognition: mlKit });
+Object.assign(NativeModules, { TextRecognition: mlKit, BleManager: nativeBleManager });
+Object.assign(PermissionsAndroid, permissionsAndroid);
 Object.assign(globalThis.expo.modules, {
   SecureWindow: { setSecure: async (secure: boolean) => void (phone.secureWindow = secure) },
 });
