@@ -40,18 +40,14 @@ export function ReportsScreen() {
     <ScrollScreen
       wide={wide}
       title={t('reports.title')}
-      actions={
-        shown && (
-          <>
-            <PrintButton what={{ closing: closingView(shown, business.name) }} kind="plain" />
-            <Button kind="plain" label={t('reports.share')} onPress={share} />
-          </>
-        )
-      }
+      actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
       footer={<Exports period={period} filesGstr1={filesGstr1} />}
     >
       <Stack style={[layout.gutter, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
+        {shown && (
+          <PrintButton what={{ closing: closingView(shown, business.name) }} label={t('printing.summary')} />
+        )}
       </Stack>
       {shown ? <Sections report={shown} wide={wide} /> : <Pending {...report} />}
     </ScrollScreen>

@@ -8,6 +8,7 @@ export const printing = {
   papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
   copy: 'GST copy',
   copies: { original: 'Original', duplicate: 'Duplicate', triplicate: 'Triplicate', all: 'All three' },
+  summary: 'Print summary',
   printing: 'Printing…',
   notPrinted: 'Not printed: {{names}}. {{why}}',
   slip: {

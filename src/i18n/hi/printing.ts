@@ -10,6 +10,7 @@ export const printing: Words['printing'] = {
   papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
   copy: 'GST प्रति',
   copies: { original: 'मूल', duplicate: 'दूसरी', triplicate: 'तीसरी', all: 'तीनों' },
+  summary: 'हिसाब छापें',
   printing: 'छप रहा है…',
   notPrinted: 'नहीं छपा: {{names}}। {{why}}',
   slip: {
