@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { openDatabase } from '@/data/db/database';
 import type { BusinessInput } from '@/domain/business/business';
-import { findChromium } from '../../scripts/lib/chromium.mjs';
 import { aLine } from '@test/support/bills';
 import { qrOn, widthsOf } from '@test/support/escpos';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
+import { findChromium } from '../../scripts/lib/chromium.mjs';
 import { App } from '../support/app';
 import { expectAccessible } from '../support/axe';
 import { installDatabase } from '../support/database-file';
@@ -103,7 +103,7 @@ test('at the counter, a printer that is off or forgotten says so, and the next s
   await app.tap('Add Masala Tea', 'Cash');
   await app.sees('Not printed: TC-0004. The printer is off or out of range.');
   await picture(page, 'screen-counter-off');
-  printer.on = true;
+  await printer.switchOn();
   await app.tap('Add Masala Tea', 'Cash');
   await printer.nextSlip('after-off');
 
@@ -147,7 +147,7 @@ test('a serial printer outlasts a reload, and prints a picked QR, a receipt, a d
   await app.tap('New bill', 'Add Masala Tea', 'Save draft', /Draft/, 'Print');
   await printer.nextSlip('draft');
   await picture(page, 'screen-draft');
-  await app.tap('Back', /^Today/, 'Print');
+  await app.tap('Back', /^Today/, 'Print summary');
   await printer.nextSlip('closing');
   await picture(page, 'screen-reports');
   expect([printer.slips().map(widthsOf), printer.choices]).toEqual([Array(4).fill([384]), 1]);

@@ -40,15 +40,20 @@ export async function bluetoothPrinter(page: Page) {
     manufacturerData: [],
     knownServiceUuids: [uuid('18f0')],
   });
-  const { serviceId } = await radio.send('BluetoothEmulation.addService', {
-    address,
-    serviceUuid: uuid('18f0'),
-  });
-  await radio.send('BluetoothEmulation.addCharacteristic', {
-    serviceId,
-    characteristicUuid: uuid('2af1'),
-    properties: { write: true },
-  });
+  // The emulator forgets a device's services when its link drops.
+  async function switchOn() {
+    const { serviceId } = await radio.send('BluetoothEmulation.addService', {
+      address,
+      serviceUuid: uuid('18f0'),
+    });
+    await radio.send('BluetoothEmulation.addCharacteristic', {
+      serviceId,
+      characteristicUuid: uuid('2af1'),
+      properties: { write: true },
+    });
+    printer.on = true;
+  }
+  await switchOn();
   radio.on('BluetoothEmulation.gattOperationReceived', ({ type }) =>
     answer('BluetoothEmulation.simulateGATTOperationResponse', {
       address,
@@ -78,7 +83,7 @@ export async function bluetoothPrinter(page: Page) {
     printer.on = false;
     await radio.send('BluetoothEmulation.simulateGATTDisconnection', { address });
   }
-  return Object.assign(printer, { switchOff });
+  return Object.assign(printer, { switchOn, switchOff });
 }
 
 /** Chromium emulates no serial port, so this stands in for Web Serial. Leave to use it outlasts a reload. */

@@ -1,5 +1,5 @@
 // @ios, since its pictures and its Bluetooth differ.
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { EARBUDS, nativeBleManager, PRINTER } from '@test/fakes/bluetooth';
 import { phone } from '@test/fakes/phone';
@@ -24,13 +24,14 @@ test('a printer is set up once, prints each sale, and never holds up the counter
   await sees(/cannot print to that device/);
   await tap(PRINTER.name);
   await press('radio', '80 mm');
-  await sees('MPT-II · 80 mm');
+  await until(() => screen.getByRole('radio', { name: '80 mm', checked: true }));
   await tap('Print test slip');
   await printed(1);
   expect([widthsOf(slips()[0]), qrOn(slips()[0])]).toEqual([[576], 'Your printer is ready']);
   expect(slips()[0][0]).toBe('1'.repeat(576));
   await press('switch', 'Print every bill');
   await tap('Close');
+  await sees('MPT-II · 80 mm');
 
   phone.printer.on = false;
   await press('tab', /Bills/);

@@ -2,6 +2,7 @@ import { changeSettings } from '@/data/business/settings';
 import { ROLLS, type Printer } from '@/domain/sales/printer';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
+import { useDatabase } from '@/state/database';
 import { useBusiness, useSetup } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
@@ -10,16 +11,17 @@ import { Choices, Switch } from '@/ui/forms/choice';
 import { Field } from '@/ui/forms/field';
 import { Sheet } from '@/ui/overlays/sheet';
 import { useAction } from '@/ui/use-action';
-import { PrintButton } from '../print-button';
 import { printStates } from '../print-state';
 import { identify } from '../printable';
 import { FindSheet } from './find-sheet';
+import { print } from './queue';
 
 /** Finds a receipt printer, or shows the settings of the one that is set up. */
 export function PrinterSheet({ onClose }: { onClose(): void }) {
   const { printer } = useSetup().settings;
   const test = { testFor: useBusiness().name };
   const testState = printStates.useValue()[identify(test).key];
+  const database = useDatabase();
   const write = useWrite();
   const keep = useAction((next: Printer | null) => write((tx) => changeSettings(tx, { printer: next })));
   if (!printer) return <FindSheet onFound={keep} onClose={onClose} />;
@@ -29,7 +31,13 @@ export function PrinterSheet({ onClose }: { onClose(): void }) {
     <Sheet
       title={printer.name || t('printing.printer.title')}
       onClose={onClose}
-      footer={<PrintButton what={test} kind="main" label={t('printing.printer.test')} />}
+      footer={
+        <Button
+          icon="printer"
+          label={t(testState === 'printing' ? 'printing.printing' : 'printing.printer.test')}
+          onPress={() => print(database, test, { byTap: true })}
+        />
+      }
     >
       {typeof testState === 'object' && <Banner tone="warning" text={describeError(testState.error)} />}
       <Field label={t('printing.paper')}>
