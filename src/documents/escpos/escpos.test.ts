@@ -103,11 +103,12 @@ test('a slip and the dialog’s roll carry every row that a view can have', () =
     ...plain,
     lines: [{ ...plain.lines[0], detail: 'IMEI 3569' }],
     facts: [{ label: 'PO number', value: 'PO-77' }],
+    breakUp: { caption: 'In the total', rows: [{ label: 'IGST', value: '1.43' }] },
     shipTo: { label: 'Ship to', details: ['Gate 4'] },
     bank: { label: 'Bank details', rows: [{ label: 'IFSC', value: 'SBIN0001' }] },
     terms: { label: 'Terms', lines: ['No returns'] },
   };
-  const rows = ['IMEI 3569', 'PO-77', 'Gate 4', 'SBIN0001', 'No returns'];
+  const rows = ['IMEI 3569', 'PO-77', '1.43', 'Gate 4', 'SBIN0001', 'No returns'];
   for (const printed of [
     JSON.stringify(billSlip(view)),
     billHtml(view, { paper: 'roll80', copies: ['original'] }),

@@ -35,7 +35,7 @@ const pair = ({ label, value }: Row, type: SlipType = 'body'): Slip => [
   { kind: 'pair', label: leftToRight(label), value: leftToRight(value), type },
 ];
 
-const pairs = (rows: Row[]): Slip => rows.flatMap((row) => pair(row));
+const pairs = (rows: Row[], type?: SlipType): Slip => rows.flatMap((row) => pair(row, type));
 
 const picture = (uri: Words, role: SlipPicture['role']): Slip =>
   uri ? [{ kind: 'picture', uri, role }] : [];
@@ -88,7 +88,7 @@ const signatory = (signed: BillView['signatory']): Slip =>
     : [];
 
 export function billSlip(view: BillView): Slip {
-  const { slip, shipTo, payment, bank, terms, tab } = view;
+  const { slip, shipTo, breakUp, payment, bank, terms, tab } = view;
   return ruled(
     [
       text(view.declaration, 'small', 'center'),
@@ -110,6 +110,8 @@ export function billSlip(view: BillView): Slip {
       pairs(view.summary),
       [{ kind: 'rule', solid: true }],
       pair(view.total, 'large'),
+      text(breakUp?.caption, 'small'),
+      pairs(breakUp?.rows ?? [], 'small'),
       dues(view.balance),
       framed(slip.saved, 'strong'),
     ],
