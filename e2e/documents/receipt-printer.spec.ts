@@ -111,7 +111,7 @@ test('at the counter, a printer that is off or forgotten says so, and the next s
   await app.tap('Add Masala Tea', 'Cash');
   await app.sees(/^Not printed: TC-0006\. The browser needs you to choose the printer again/);
   expect(printer.choices).toBe(1);
-  await printer.switchOn();
+  await printer.emulate();
   await page.getByRole('status').getByRole('button', { name: 'Try again' }).click();
   await printer.nextSlip('after-reload');
   await expect(app.button('Print')).toBeVisible();

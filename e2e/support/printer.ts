@@ -33,13 +33,17 @@ export async function bluetoothPrinter(page: Page) {
   const answer: CDPSession['send'] = (...call) => radio.send(...call).catch(() => undefined);
   // The emulation is the whole browser's, so it must end before the next test.
   page.once('close', () => void answer('BluetoothEmulation.disable'));
-  await radio.send('BluetoothEmulation.enable', { state: 'powered-on', leSupported: true });
-  await radio.send('BluetoothEmulation.simulatePreconnectedPeripheral', {
-    address,
-    name: 'MPT-II',
-    manufacturerData: [],
-    knownServiceUuids: [uuid('18f0')],
-  });
+  // A reload ends it too.
+  async function emulate() {
+    await radio.send('BluetoothEmulation.enable', { state: 'powered-on', leSupported: true });
+    await radio.send('BluetoothEmulation.simulatePreconnectedPeripheral', {
+      address,
+      name: 'MPT-II',
+      manufacturerData: [],
+      knownServiceUuids: [uuid('18f0')],
+    });
+    await switchOn();
+  }
   // The emulator forgets a device's services when its link drops.
   async function switchOn() {
     const { serviceId } = await radio.send('BluetoothEmulation.addService', {
@@ -53,7 +57,7 @@ export async function bluetoothPrinter(page: Page) {
     });
     printer.on = true;
   }
-  await switchOn();
+  await emulate();
   radio.on('BluetoothEmulation.gattOperationReceived', ({ type }) =>
     answer('BluetoothEmulation.simulateGATTOperationResponse', {
       address,
@@ -83,7 +87,7 @@ export async function bluetoothPrinter(page: Page) {
     printer.on = false;
     await radio.send('BluetoothEmulation.simulateGATTDisconnection', { address });
   }
-  return Object.assign(printer, { switchOn, switchOff });
+  return Object.assign(printer, { emulate, switchOn, switchOff });
 }
 
 /** Chromium emulates no serial port, so this stands in for Web Serial. Leave to use it outlasts a reload. */
