@@ -33,8 +33,9 @@ export async function bluetoothPrinter(page: Page) {
   const answer: CDPSession['send'] = (...call) => radio.send(...call).catch(() => undefined);
   // The emulation is the whole browser's, so it must end before the next test.
   page.once('close', () => void answer('BluetoothEmulation.disable'));
-  // A reload ends it too.
+  // A reload breaks it, so it must be started afresh.
   async function emulate() {
+    await answer('BluetoothEmulation.disable');
     await radio.send('BluetoothEmulation.enable', { state: 'powered-on', leSupported: true });
     await radio.send('BluetoothEmulation.simulatePreconnectedPeripheral', {
       address,

@@ -1,10 +1,9 @@
+import { isolate } from '@/domain/base/text';
+
 const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const RIGHT_TO_LEFT = '[\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC]';
-const BEGINS_RIGHT_TO_LEFT = new RegExp(`^\\P{L}*${RIGHT_TO_LEFT}`, 'u');
 /** Urdu words with what stands between them, short of the signs that part one figure from the next. */
 const RIGHT_TO_LEFT_RUN = new RegExp(`${RIGHT_TO_LEFT}(?:[^A-Za-z×₹·:]*${RIGHT_TO_LEFT})?`, 'g');
-
-const isolate = (text: string) => `\u2068${text}\u2069`;
 
 /** A line that reads from the left, in which neither Urdu words nor a pasted control can move a figure. */
 export function leftToRight(text: string): string {
@@ -12,7 +11,4 @@ export function leftToRight(text: string): string {
 }
 
 /** A line that is all the owner's own words, such as a name. It reads the way that its first letter does. */
-export function ownDirection(text: string): string {
-  const plain = text.replace(DIRECTION_CONTROLS, '');
-  return BEGINS_RIGHT_TO_LEFT.test(plain) ? `\u200E${isolate(plain)}` : leftToRight(plain);
-}
+export const ownDirection = (text: string): string => `\u200E${isolate(text)}`;
