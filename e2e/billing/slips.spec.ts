@@ -146,7 +146,7 @@ test('Enter adds the search’s only match, once, and Escape closes it', async (
 test('“₹ worth” can be tapped before the amount is typed', async ({ page }) => {
   const app = new App(page);
   await app.start({ name: 'Kirana' });
-  await app.tap('New bill', 'New item', 'Discount, unit');
+  await app.tap('New bill', 'New item', 'Note, discount, unit');
   await app.type({ Name: 'Sugar', Price: '40', Unit: 'kg' });
   await app.tap('₹ worth');
   await expect(app.field('Quantity')).toBeFocused();

@@ -76,7 +76,7 @@ test('a picture with no QR in it is questioned', async ({ page }) => {
 test('a saved bill keeps its logo and signature, and the two switches shape the next', async ({ page }) => {
   const app = await startOnForm(page);
   const pictures = page.getByRole('img', { name: /^(Logo|Signature)$/ });
-  await app.tap('Logo, numbering and more');
+  await app.tap('Logo, bank, numbering and more');
   await app.pickPicture('Add logo', logoPicture());
   await app.button('Remove logo').waitFor();
   await app.pickPicture('Add signature', signaturePicture());
@@ -88,7 +88,7 @@ test('a saved bill keeps its logo and signature, and the two switches shape the 
   await app.tap('Back');
 
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Logo, numbering and more', 'Remove logo', 'Remove signature');
+  await app.tap('Edit Tea Corner', 'Logo, bank, numbering and more', 'Remove logo', 'Remove signature');
   await app.toggle('Round to the rupee');
   await app.toggle('Restart each April');
   await app.tap('Save');

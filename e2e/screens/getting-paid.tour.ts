@@ -59,7 +59,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
   await app.pickQr(qrPicture(600, 600));
   await app.toggle('Put the amount in the QR');
   await shot('bill-2-trial');
-  await app.tap('₹1 arrived', 'Logo, numbering and more');
+  await app.tap('₹1 arrived', 'Logo, bank, numbering and more');
   await shot('bill-3-amount');
   await app.pickPicture('Add logo', logoPicture());
   await app.button('Remove logo').waitFor();

@@ -74,7 +74,7 @@ test('a line is changed, a bill is backdated, and a draft is deleted', async ({ 
   await app.type({ Name: 'Toor Dal', Price: '200' });
   await app.choose('5%');
   await app.toggle('Save to Products');
-  await app.tap('Add to bill', /^Quantity of Toor Dal/, 'Discount, unit, HSN');
+  await app.tap('Add to bill', /^Quantity of Toor Dal/, 'Note, discount, unit, HSN');
   await app.type({ Quantity: '0', 'Discount %': '10' });
   await app.tap('Done');
   await app.sees(/Type a quantity above 0/);

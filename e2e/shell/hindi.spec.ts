@@ -32,7 +32,7 @@ test('a business’s bills can be in Hindi while the app is in English', async (
   const app = new App(page);
   await app.start(GST_SHOP, { name: 'चाय', price: '15', gst: '5%' });
   await app.openTab('Settings');
-  await app.tap('Edit Tea Corner', 'Logo, numbering and more');
+  await app.tap('Edit Tea Corner', 'Logo, bank, numbering and more');
   await app.choose('हिन्दी');
   await app.tap('Save');
   await app.openTab('Bills');

@@ -15,6 +15,8 @@ export interface PricedLine {
   inclusive: boolean;
   /** "₹20 worth": fixes the gross, GST included. The quantity is then only shown. */
   worthPaise?: number | null;
+  /** Rupees off the whole line, after its percent. */
+  discountPaise?: number;
 }
 
 export interface PricedBill {
@@ -81,11 +83,16 @@ export function grossOf(line: Pick<PricedLine, 'qtyMilli' | 'ratePaise' | 'worth
 
 /** The gross less the line's own discount. */
 export function netOf(line: Omit<PricedLine, 'gstBp' | 'inclusive'>): number {
-  return afterDiscount(grossOf(line), line.discountBp);
+  return afterDiscount(grossOf(line), line);
 }
 
-export function afterDiscount(gross: number, discountBp: number): number {
-  return scale(gross, HUNDRED_PERCENT - checkPercent(discountBp), HUNDRED_PERCENT);
+export function afterDiscount(
+  gross: number,
+  { discountBp, discountPaise = 0 }: Pick<PricedLine, 'discountBp' | 'discountPaise'>,
+): number {
+  const afterPercent = scale(gross, HUNDRED_PERCENT - checkPercent(discountBp), HUNDRED_PERCENT);
+  if (checkAmount(discountPaise) > afterPercent) throw new AppError('lineDiscountTooLarge');
+  return afterPercent - discountPaise;
 }
 
 function discountOn(netTotal: number, discount: Discount): number {

@@ -21,7 +21,11 @@ const PARSERS = [
   [parseAmount, ['1,12,480.50', 'Rs. 15/-', '.5', '1000000000'], wholeUpTo(MAX_PAISE)],
   [parsePercent, ['12.5 %', '100'], wholeUpTo(10_000)],
   [parseNextNumber, ['0042', '9007199254740991'], (value) => Number.isSafeInteger(value) && value > 0],
-  [parsePhone, ['+91 98765-43210', '09876543210'], like(/^\d{10}$/)],
+  [
+    parsePhone,
+    ['+91 98765-43210', '09876543210', '+971501234567'],
+    like(/^([1-9]\d{9}|1800\d+|\+\d{7,15})$/),
+  ],
   [parseHsn, ['0902', '0902 10 20'], like(/^\d{4}(\d\d){0,2}$/)],
   [parseUpiId, ['tea.corner@examplebank'], like(/^[\w.-]+@[\w.-]+$/)],
   [parseGstin, ['27AAAAA0000A1Z2'], like(/^\d\d[0-9A-Z]{13}$/)],

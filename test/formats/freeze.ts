@@ -10,7 +10,7 @@ import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
 import { keepDraft } from '@/data/sales/drafts';
 import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
-import { draftOf } from '@/domain/sales/draft';
+import { chargeFor, draftOf } from '@/domain/sales/draft';
 import { exported } from '../support/backups';
 import { aLine, UNREGISTERED } from '../support/bills';
 import { openNodeDriver } from '../support/node-driver';
@@ -28,7 +28,15 @@ async function trade(shop: TestShop) {
   const old = await shop.addProduct({ name: 'Old stock', gstBp: 1200 });
   await write((tx) => changeProduct(tx, old, { archived: true }, now));
   const customerId = newId();
-  const customer = { name: 'Café upstairs', phone: '9876543210', gstin: '', address: '', opening: 12_000 };
+  const customer = {
+    name: 'Café upstairs',
+    phone: '9876543210',
+    gstin: '',
+    address: '',
+    opening: 12_000,
+    creditDays: 15,
+    sez: false,
+  };
   await write((tx) => saveCustomer(tx, { ...customer, id: customerId, businessId }, now));
 
   const paid = await shop.bill({ lines: [aLine({ productId, qtyMilli: 3000 })] });
@@ -60,6 +68,27 @@ async function trade(shop: TestShop) {
     lines: [aLine({ hsn: '8517', gstBp: 1800, ratePaise: 240_000 })],
   });
   await write((tx) => billEstimate(tx, estimate.id, shop));
+  const challan = await shop.bill({
+    kind: 'challan',
+    customerName: 'Example Exports',
+    customerGstin: '27ABCDE1234F1Z0',
+    customerAddress: 'SEEPZ, Mumbai',
+    sez: true,
+    poNumber: 'PO/27/114',
+    creditDays: 30,
+    shipTo: 'Gate 2\nSEEPZ, Mumbai',
+    lines: [
+      aLine({
+        hsn: '8517',
+        gstBp: 1800,
+        ratePaise: 900_000,
+        discountPaise: 25_000,
+        note: 'IMEI 356938035643809',
+      }),
+      chargeFor({ name: 'Delivery', ratePaise: 10_000 }),
+    ],
+  });
+  await write((tx) => billEstimate(tx, challan.id, shop));
   const inclusive = await shop.bill({
     customerName: 'Second floor',
     customerPhone: '9876500000',
@@ -96,6 +125,11 @@ async function main() {
     amountInQr: true,
     phone: '9876511111',
     footer: 'Visit again',
+    terms: 'Returns within 7 days',
+    accountNumber: '001234567890',
+    ifsc: 'EXMP0001234',
+    bankName: 'Example Bank, Pune',
+    accountHolder: 'A. Joshi',
     billLanguage: 'hi',
     gstInclusiveDefault: true,
   };

@@ -44,12 +44,12 @@ describe.each(formats)('format %s', (format) => {
       }
     }
 
-    const [{ business, nextNumber, drafts }] = holds.businesses;
+    const [{ business, nextNumber }] = holds.businesses;
     const shop = Object.assign(new TestShop(database), {
       businessId: business.id,
       now: noonOn('2027-03-31'),
     });
-    const next = await shop.bill(drafts[0].draft);
+    const next = await shop.bill(now.businesses[0].drafts[0].draft);
     await shop.write((tx) => markBill(tx, next.id, 'cash', { now: shop.now, newId: () => 'receipt' }));
     expect(await shop.get(next.id)).toMatchObject({ number: nextNumber, owed: 0 });
     await database.close();

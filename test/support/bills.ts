@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { sumOf } from '@/domain/base/amounts';
+import { NO_BANK_ACCOUNT } from '@/domain/business/bank-account';
 import type { Business } from '@/domain/business/business';
 import { DEFAULT_LOOK } from '@/domain/business/look';
 import { GST_RATES } from '@/domain/gst/tax';
@@ -33,6 +34,8 @@ export function aBusiness(changes: Partial<Business> = {}): Business {
     stateCode: '27',
     scheme: 'regular',
     footer: '',
+    terms: '',
+    ...NO_BANK_ACCOUNT,
     billPrefix: 'TC',
     restartEachApril: false,
     gstInclusiveDefault: false,
@@ -76,7 +79,10 @@ const anyLine: fc.Arbitrary<DraftLine> = fc
       { arbitrary: upTo(50_000, 1), weight: 1 },
     ),
   })
-  .map(aLine);
+  .map(aLine)
+  .chain((line) =>
+    fc.oneof(fc.constant(0), upTo(netOf(line))).map((discountPaise) => ({ ...line, discountPaise })),
+  );
 
 function anyDiscountOn(lines: DraftLine[]): fc.Arbitrary<Discount> {
   return fc.oneof(

@@ -112,7 +112,11 @@ async function checkDrafts(db: Db) {
   } of stored) {
     const isWhole =
       Object.keys(blankDraft(id, business)).every((key) => key in draft) && Array.isArray(draft.lines);
-    if (!isWhole || draft.id !== id || !draft.lines.every((line) => typeof line?.name === 'string'))
+    if (
+      !isWhole ||
+      draft.id !== id ||
+      !draft.lines.every((line) => typeof line?.name === 'string' && typeof line.note === 'string')
+    )
       throw invalid('drafts');
   }
 }

@@ -131,9 +131,11 @@ test('one question covers every business, and every series that can have been us
     'bill TC-27-0',
     'creditNote TC-CN-0',
     'estimate TC-ES-0',
+    'challan TC-DC-0',
     'bill P-0',
     'creditNote P-CN-0',
     'estimate P-ES-0',
+    'challan P-DC-0',
   ]);
 });
 

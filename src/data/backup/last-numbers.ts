@@ -78,8 +78,11 @@ export async function openLastNumberQuestion(tx: Tx, businessId: string, since: 
     await storeSeries(tx, { ...(await readStoredSeries(tx, businessId, name)), question: 'open' });
 }
 
-const kindOf = (name: string) =>
-  KINDS.find((kind) => `-${name}`.endsWith(`-${KIND_RULES[kind].seriesMark}-`)) ?? 'bill';
+/** A business may have had a kind's mark as its prefix before that kind existed. */
+const kindOf = (name: string, billPrefix: string) =>
+  KINDS.find(
+    (kind) => name !== `${billPrefix}-` && `-${name}`.endsWith(`-${KIND_RULES[kind].seriesMark}-`),
+  ) ?? 'bill';
 
 /**
  * The series to ask the owner about: those of every business in use that awaits an answer, or else those whose answer
@@ -104,7 +107,7 @@ export async function listAskedSeries(db: Db, today: Day): Promise<AskedSeries[]
 
 async function listQuestioned(
   db: Db,
-  { id: businessId, name: businessName }: Business,
+  { id: businessId, name: businessName, billPrefix }: Business,
 ): Promise<AskedSeries[]> {
   const rows = await db
     .select()
@@ -125,7 +128,7 @@ async function listQuestioned(
       businessId,
       businessName,
       name,
-      kind: kindOf(name),
+      kind: kindOf(name, billPrefix),
       last,
       date: bill?.date ?? null,
       next,

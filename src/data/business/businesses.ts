@@ -5,6 +5,7 @@ import { setDraftsInclusive } from '@/data/sales/drafts';
 import { bills, businesses, customers, drafts, entries, products, sellers } from '@/data/schema';
 import { dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
+import { bankAccountOf } from '@/domain/business/bank-account';
 import {
   chargesGst,
   sellerOf,
@@ -14,7 +15,7 @@ import {
   type Payee,
   type Seller,
 } from '@/domain/business/business';
-import { seriesOf } from '@/domain/business/numbering';
+import { checkPrefixChange, seriesOf } from '@/domain/business/numbering';
 import { readImage, storeImage } from './images';
 import { deleteUnused } from './leftovers';
 import { awaitsLastNumber, readSeries, setNextNumber } from './series';
@@ -60,13 +61,11 @@ export async function listBusinesses(db: Db): Promise<(Business & { qrLost: bool
 }
 
 export async function getPayee(db: Db, businessId: string): Promise<Payee> {
-  const { name, upiId, merchantCode, amountInQr, billLanguage, qrImageId } = await getBusiness(
-    db,
-    businessId,
-  );
+  const business = await getBusiness(db, businessId);
+  const { name, upiId, merchantCode, amountInQr, billLanguage, qrImageId } = business;
   const qrImage = await readImage(db, qrImageId);
   const qrLost = qrImageId !== null && !qrImage;
-  return { name, upiId, merchantCode, amountInQr, billLanguage, qrImage, qrLost };
+  return { ...bankAccountOf(business), name, upiId, merchantCode, amountInQr, billLanguage, qrImage, qrLost };
 }
 
 export async function getArtwork(db: Db, { logoImageId, signatureImageId }: Seller): Promise<Artwork> {
@@ -97,11 +96,12 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
   const { nextNumber, billPrefix, restartEachApril, gstInclusiveDefault, roundToRupee } = input;
   const { upiId, merchantCode, amountInQr, billLanguage } = input;
   const billSeries = seriesOf(input, 'bill', dayInIndia(moment.now));
+  const before = await byId(tx).get({ id });
+  checkPrefixChange(before?.billPrefix, billPrefix);
   await checkPrefixFree(tx, id, input, billSeries);
   await setNextNumber(tx, id, billSeries, nextNumber);
 
   tx.nameChange('business', input.name);
-  const before = await byId(tx).get({ id });
   const storePicture = (dataUri: string | null, currentId: string | null = null) =>
     storeImage(tx, { businessId: id, currentId, dataUri }, moment);
   // A picture refers to its business's row, which for a new business is inserted only further down.
@@ -116,6 +116,7 @@ export async function saveBusiness(tx: Tx, id: string, input: BusinessInput, mom
   const sellerVersion = (before?.sellerVersion ?? 0) + (sellerChanged ? 1 : 0);
   const set = {
     ...seller,
+    ...bankAccountOf(input),
     sellerVersion,
     billPrefix,
     restartEachApril,

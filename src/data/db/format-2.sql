@@ -249,3 +249,17 @@ update drafts set draft = json_set(draft, '$.parentRevision', (
   select count(*) from revisions
   where billId = draft ->> 'parentId' and printf('%012x', replacedAt) <= replace(substr(drafts.id, 1, 13), '-', '')))
 where iif(json_valid(draft), draft ->> 'parentId' is not null, 0) and id not in (select id from bills);
+
+-- Drafts and earlier versions gain an order, an SEZ buyer, the seller's terms, and a line's note and rupee discount.
+update drafts set draft = json_set(draft,
+  '$.poNumber', '', '$.creditDays', null, '$.shipTo', '', '$.sez', json('false'), '$.lines', json((
+    select json_group_array(json(iif(type = 'object',
+      json_set(value, '$.discountPaise', 0, '$.note', '', '$.isCharge', json('false')), 'null')))
+    from json_each(draft, '$.lines'))))
+where iif(json_valid(draft), json_type(draft, '$.lines') = 'array', 0);
+update revisions set bill = json_set(bill,
+  '$.poNumber', '', '$.creditDays', null, '$.shipTo', '', '$.sez', json('false'), '$.seller.terms', '', '$.lines', json((
+    select json_group_array(json(iif(type = 'object',
+      json_set(value, '$.discountPaise', 0, '$.note', '', '$.isCharge', json('false')), 'null')))
+    from json_each(bill, '$.lines'))))
+where iif(json_valid(bill), json_type(bill, '$.lines') = 'array', 0);

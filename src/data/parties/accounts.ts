@@ -15,7 +15,7 @@ const ITEMS_NAMED = 3;
 // Drizzle leaves the table's name off a column here, so the outer one is written out.
 const items = sql<string>`(
   select group_concat(iif(position < ${ITEMS_NAMED}, iif(position = 0, '', ', ') || name, '…'), '')
-  from (select position, name from ${billLines} where billId = bills.id and position <= ${ITEMS_NAMED} order by position)
+  from (select position, name from ${billLines} where billId = bills.id and not isCharge and position <= ${ITEMS_NAMED} order by position)
 )`;
 
 /** Oldest first. It ends on the customer's balance. */

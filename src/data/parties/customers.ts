@@ -4,14 +4,29 @@ import { found, matching, PAGE_SIZE, pageOf, type Page } from '@/data/db/stateme
 import { rebalance } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { bills, customers, receivables } from '@/data/schema';
+import type { Day } from '@/domain/base/dates';
 import { searchKey } from '@/domain/base/text';
 import { mayBeTypo, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
 import { replacedBetween } from '@/domain/parties/former-details';
 import type { Draft } from '@/domain/sales/bill';
 import { printedDetails } from '@/domain/sales/detail-changes';
+import { firstDueDate } from './due-dates';
 
-const { id, businessId, name, phone, gstin, address, opening, balance, dueSince } = customers;
-const customerColumns = { id, businessId, name, phone, gstin, address, opening, balance, dueSince };
+const { id, businessId, name, phone, gstin, address, opening, creditDays, sez, balance, dueSince } =
+  customers;
+const customerColumns = {
+  id,
+  businessId,
+  name,
+  phone,
+  gstin,
+  address,
+  opening,
+  creditDays,
+  sez,
+  balance,
+  dueSince,
+};
 
 function findCustomer(db: Db, customerId: string): Promise<Customer | undefined> {
   return db.select(customerColumns).from(customers).where(eq(id, customerId)).get();
@@ -59,6 +74,8 @@ export async function saveCustomer(
     gstin: customer.gstin,
     address: customer.address,
     opening: customer.opening,
+    creditDays: customer.creditDays,
+    sez: customer.sez,
     nameKey: nameKey(customer.name),
     search: searchKey(`${customer.name} ${customer.phone}`),
     former: before ? { ...before.former, ...replacedBetween(before, customer, now) } : null,
@@ -107,7 +124,14 @@ export async function rememberCustomer(
     ? await findCustomer(tx, draft.customerId)
     : await findSamePerson(tx, business, typed);
   if (known) return known.id;
-  const customer = { ...typed, id: moment.newId(), businessId: business, opening: 0 };
+  const customer = {
+    ...typed,
+    creditDays: draft.creditDays,
+    sez: draft.sez && typed.gstin !== '',
+    id: moment.newId(),
+    businessId: business,
+    opening: 0,
+  };
   await saveCustomer(tx, customer, moment.now);
   return customer.id;
 }
@@ -133,6 +157,7 @@ export async function findLookalikes(
   return Promise.all(alike.slice(0, MAX_LOOKALIKES).map((other) => getCustomer(db, other.id)));
 }
 
+export type ListedCustomer = Customer & { firstDueDate: Day | null };
 export type CustomerCursor = Pick<Customer, 'id' | 'balance'> & { search: string };
 
 /** By name, or with `owing` only those who owe, the largest due first. */
@@ -140,7 +165,7 @@ export async function listCustomers(
   db: Db,
   filter: { businessId: string; query: string; owing?: boolean },
   after: CustomerCursor | null,
-): Promise<Page<Customer, CustomerCursor>> {
+): Promise<Page<ListedCustomer, CustomerCursor>> {
   const { search } = customers;
   const past =
     after &&
@@ -148,7 +173,7 @@ export async function listCustomers(
       ? sql`(${balance}, ${id}) < (${after.balance}, ${after.id})`
       : sql`(${search}, ${id}) > (${after.search}, ${after.id})`);
   const rows = await db
-    .select({ ...customerColumns, search })
+    .select({ ...customerColumns, search, firstDueDate })
     .from(customers)
     .where(
       and(

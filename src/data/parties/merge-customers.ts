@@ -25,6 +25,7 @@ export async function mergeCustomers(
   const into = found(await findCustomerWithHistory(tx, intoId));
   const merged = { ...withBlanksFilled(into, from), opening: into.opening + from.opening };
   for (const field of taken) merged[field] = from[field];
+  if (taken.includes('gstin')) merged.sez = from.sez;
   await tx.update(bills).set({ customerId: intoId }).where(eq(bills.customerId, fromId));
   await refreshSearch(tx, eq(bills.customerId, intoId));
   await repointDrafts(tx, fromId, intoId);

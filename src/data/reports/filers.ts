@@ -1,7 +1,7 @@
 // Whose documents go into a return or a register. A return belongs to a GSTIN, across businesses.
 import { and, between, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { isFiled } from '@/data/sales/kind-sql';
+import { isFiled, isIssued } from '@/data/sales/kind-sql';
 import { bills, sellers } from '@/data/schema';
 import type { Period } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
@@ -60,7 +60,7 @@ async function sellersIn(db: Db, businessId: string, period: Period): Promise<Se
   async function withDocuments(versions: SellerVersion[]) {
     const used = [];
     for (const seller of versions) {
-      if (await anyBill(db, and(madeBy([seller], period), isFiled))) used.push(seller);
+      if (await anyBill(db, and(madeBy([seller], period), isIssued))) used.push(seller);
     }
     return used;
   }
@@ -83,7 +83,7 @@ async function mustFile(db: Db, seller: SellerVersion, period: Period): Promise<
   return !looksMistyped(seller.gstin) || anyBill(db, and(madeBy([seller], period), inReturns));
 }
 
-/** Each return period around `period` in which there are bills or notes, with the GSTINs that must file for it. */
+/** Each return period around `period` in which there are bills, notes or challans, with the GSTINs that must file for it. */
 export async function listFilings(db: Db, businessId: string, period: Period) {
   const found: { period: Period; gstins: string[] }[] = [];
   for (const part of returnPeriods(period)) {

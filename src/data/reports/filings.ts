@@ -2,7 +2,7 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { netSum, netTaxColumns, ofParent } from '@/data/sales/bill-sql';
-import { isFiled, isReturn } from '@/data/sales/kind-sql';
+import { isIssued, isReturn } from '@/data/sales/kind-sql';
 import { billLines, bills } from '@/data/schema';
 import { formatNumber } from '@/domain/business/numbering';
 import {
@@ -23,12 +23,22 @@ const itemised = sql`(${customerGstin} <> '' or ${interState} and ${saleTotal} >
 export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> {
   const filed = await filedUnder(db, filing);
   const documents = await db
-    .select({ id, kind, number, date, grandTotal, customerName, customerGstin, placeOfSupply })
+    .select({
+      id,
+      kind,
+      number,
+      date,
+      grandTotal,
+      customerName,
+      customerGstin,
+      placeOfSupply,
+      sez: bills.sez,
+    })
     .from(bills)
     .where(and(filed, inReturns, itemised))
     .orderBy(date, bills.serial);
 
-  const { hsn, unit, gstBp } = billLines;
+  const { hsn, unit, gstBp, isCharge } = billLines;
   const documentId = sql<string | null>`iif(${itemised}, ${id}, null)`;
   const supplies = await db
     .select({
@@ -39,8 +49,9 @@ export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> 
       hsn,
       unit,
       gstBp: sql<number>`${gstBp}`,
-      name: sql<string>`min(${billLines.name})`,
-      qtyMilli: netSum(billLines.qtyMilli),
+      // A charge adds to its main item's value, and not to its quantity.
+      name: sql<string>`ifnull(min(iif(${isCharge}, null, ${billLines.name})), min(${billLines.name}))`,
+      qtyMilli: netSum(sql`iif(${isCharge}, 0, ${billLines.qtyMilli})`),
       ...netTaxColumns,
     })
     .from(bills)
@@ -55,11 +66,11 @@ export async function readGstReturn(db: Db, filing: Filing): Promise<GstReturn> 
 /** One row for each unbroken run of numbers. A series can have gaps, since the owner can raise the next number. */
 async function issuedSeries(db: Db, filed: SQL): Promise<IssuedSeries[]> {
   const { series, seq, status } = bills;
-  const run = sql`${seq} - dense_rank() over (partition by ${series} order by ${seq})`.as('run');
+  const run = sql`${seq} - dense_rank() over (partition by ${series}, ${kind} order by ${seq})`.as('run');
   const issued = db
     .select({ kind, series, seq, status, run })
     .from(bills)
-    .where(and(filed, isFiled))
+    .where(and(filed, isIssued))
     .as('issued');
   const runs = await db
     .select({
@@ -71,7 +82,7 @@ async function issuedSeries(db: Db, filed: SQL): Promise<IssuedSeries[]> {
       cancelled: sql<number>`sum(${issued.status} = 'cancelled')`,
     })
     .from(issued)
-    .groupBy(issued.series, sql`run`);
+    .groupBy(issued.series, issued.kind, sql`run`);
   return runs.map((row) => ({
     ...row,
     first: formatNumber(row.name, row.first),

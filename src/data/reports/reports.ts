@@ -50,7 +50,7 @@ function bestSellers(db: Db, businessId: string, period: Period) {
     .select({ key: soldItem, name, unit, qtyMilli: netSum(qtyMilli), amount })
     .from(bills)
     .innerJoin(billLines, eq(billLines.billId, bills.id))
-    .where(countedIn(businessId, period))
+    .where(and(countedIn(businessId, period), eq(billLines.isCharge, false)))
     .groupBy(soldItem, unit)
     .having(sql`amount > 0`)
     .orderBy(desc(amount), name)

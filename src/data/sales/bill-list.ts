@@ -18,7 +18,7 @@ import { isPayable, ofKinds, signed } from './kind-sql';
 
 const { serial, id, kind, status, number, date, issuedAt, grandTotal } = bills;
 const { paid, paidBy, settled, credited, owed, payLater } = bills;
-/** Whether an estimate has a bill that is not cancelled: the one made from it, or that one's replacement. */
+/** Whether an estimate or a challan has a bill that is not cancelled: the one made from it, or that one's replacement. */
 const billed = sql`iif(not ${ofKinds((rules) => rules.becomesBill)}, 0, exists (
   with recursive made as (
     select id, status from bills as child where child.parentId = bills.id
@@ -41,6 +41,7 @@ const rowColumns = {
   credited,
   owed,
   payLater,
+  creditDays: bills.creditDays,
 };
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & {
@@ -63,7 +64,8 @@ const STATUS_CONDITIONS = {
   cancelled: sql`${status} = 'cancelled'`,
   creditNote: live('creditNote'),
   estimate: live('estimate'),
-};
+  challan: live('challan'),
+} satisfies Record<Exclude<Kind, 'bill'>, unknown> & Record<string, unknown>;
 
 export type BillStatus = keyof typeof STATUS_CONDITIONS;
 
@@ -107,7 +109,7 @@ function bind(filter: BillFilter, after: BillCursor | null) {
 function sqlFor(shape: Shape) {
   const when = (name: string, condition: SQL) => (shape.given.includes(name) ? condition : undefined);
   const onLine = and(
-    when('product', eq(soldItem, param('product'))),
+    when('product', sql`${soldItem} = ${param('product')} and not ${billLines.isCharge}`),
     when('unit', eq(billLines.unit, param('unit'))),
     when('hsn', eq(billLines.hsn, param('hsn'))),
     when('gstBp', sql`${billLines.gstBp} is ${param('gstBp')}`),

@@ -5,6 +5,7 @@ import { findCustomerWithHistory, getCustomer, saveCustomer } from '@/data/parti
 import { changeCode, changeProduct, getFormerCodes, getProduct } from '@/data/products/products';
 import { stateOfGstin } from '@/domain/gst/gstin';
 import { wasReplaced } from '@/domain/parties/former-details';
+import { termsAfter } from '@/domain/parties/terms';
 import type { Item } from '@/domain/products/product';
 import type { Bill, Buyer, Draft, DraftLine } from '@/domain/sales/bill';
 import {
@@ -16,7 +17,8 @@ import {
 } from '@/domain/sales/detail-changes';
 import { findBill } from './bills';
 
-type Details = Buyer & Pick<Draft, 'customerId' | 'placeOfSupply' | 'lines' | 'remember'>;
+type Details = Buyer &
+  Pick<Draft, 'customerId' | 'placeOfSupply' | 'sez' | 'creditDays' | 'lines' | 'remember'>;
 
 /** Takes in the details that were corrected from the time `since`, and the codes and rates that were missing. */
 export async function withCorrections<Copy extends Details>(
@@ -84,6 +86,15 @@ export async function rememberDetails(
     else if (field === 'gstBp') await changeProduct(tx, subject.id, { gstBp: Number(to) }, now);
     else await saveCustomer(tx, { ...(await getCustomer(tx, subject.id)), [field]: to }, now);
   }
+  await rememberTerms(tx, draft, source, now);
+}
+
+async function rememberTerms(tx: Tx, draft: Details, source: Bill | undefined, now: number): Promise<void> {
+  if (!draft.customerId || (draft.creditDays === null && !draft.customerGstin)) return;
+  const customer = await getCustomer(tx, draft.customerId);
+  const terms = termsAfter(customer, draft, source?.customerId === customer.id ? source : null);
+  if (terms.creditDays !== customer.creditDays || terms.sez !== customer.sez)
+    await saveCustomer(tx, { ...customer, ...terms }, now);
 }
 
 export type TaxDetail = Pick<Item, 'gstBp'> | Pick<Item, 'hsn'>;

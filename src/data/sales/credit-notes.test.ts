@@ -90,7 +90,7 @@ test('an estimate counts in no total, and becomes one bill', async () => {
     owed: 40_000,
   });
   expect(await sales()).toEqual({ count: 1, total: 40_000 });
-  await expect(shop.write((tx) => reviseBill(tx, draftOf(estimate), shop))).rejects.toThrow('estimateBilled');
+  await expect(shop.write((tx) => reviseBill(tx, draftOf(estimate), shop))).rejects.toThrow('alreadyBilled');
 });
 
 test('the draft of an estimate’s bill is taken up again, and follows an edit of the estimate', async () => {

@@ -20,5 +20,6 @@ export function signed(total: 'sales' | 'balance', figure: SQLWrapper): SQL<numb
 }
 
 export const isFiled = ofKinds(({ filedAs }) => filedAs !== null);
+export const isIssued = ofKinds(({ issuedAs }) => issuedAs !== null);
 export const isReturn = ofKinds((rules) => rules.isReturn);
 export const isPayable = ofKinds(({ balance }) => balance > 0);

@@ -19,7 +19,7 @@ export async function issue(
 ): Promise<void> {
   const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
   tx.nameChange('saved', numbering.number, bill.grandTotal);
-  const search = searchTextOf(numbering.number, bill.customerName);
+  const search = searchTextOf(numbering.number, bill);
   // A credit note starts as a copy of its bill, so it must be given a serial of its own.
   await insertRows(tx, bills, [
     {
@@ -44,7 +44,7 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
   const { id, serial: _entry, seller: _seller, against: _against, lines: _lines, ...header } = after;
   await tx
     .update(bills)
-    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after.customerName) })
+    .set({ ...header, revision: before.revision + 1, search: searchTextOf(after.number, after) })
     .where(eq(bills.id, id));
   await tx.delete(billLines).where(eq(billLines.billId, id));
   await insertLines(tx, after);

@@ -23,15 +23,16 @@ import {
   knownLook,
   lookColumns,
   oneOf,
-  state,
   requiredInteger,
   requiredText,
+  state,
+  withinCreditDays,
 } from './columns';
 import { customers } from './parties';
 
 const STATUSES = ['final', 'cancelled'] as const;
 
-/** Everything that has a number: bills, credit notes and estimates. No row is ever deleted. */
+/** Everything that has a number: bills, credit notes, estimates and challans. No row is ever deleted. */
 export const bills = sqliteTable(
   'bills',
   {
@@ -57,7 +58,11 @@ export const bills = sqliteTable(
     customerPhone: requiredText(),
     customerGstin: requiredText(),
     customerAddress: requiredText(),
+    poNumber: requiredText().default(''),
+    creditDays: integer(),
+    shipTo: requiredText().default(''),
     placeOfSupply: state(),
+    sez: flag().default(false),
     interState: flag(),
     gstInclusive: flag(),
     rounded: flag(),
@@ -113,6 +118,12 @@ export const bills = sqliteTable(
       .on(table.language)
       .where(sql`${table.language} is null`),
     check('bill_look', knownLook(table)),
+    // So that finding what is overdue reads none of a long tab's other dues.
+    index('bills_with_due_date')
+      .on(table.customerId)
+      .where(sql`${table.owed} > 0 and ${table.creditDays} is not null`),
+    check('bill_terms', withinCreditDays(table.creditDays)),
+    check('sez_pays_igst', sql`not ${table.sez} or ${table.interState} and ${table.customerGstin} <> ''`),
     check('due_has_customer', sql`not ${table.payLater} or ${table.customerId} is not null`),
     check('bill_kind', sql`${oneOf(table.kind, KINDS)} and ${oneOf(table.status, STATUSES)}`),
     check('bill_halves_equal', sql`${table.cgst} = ${table.sgst}`),
@@ -138,7 +149,10 @@ export const billLines = sqliteTable(
     ...itemColumns(),
     qtyMilli: requiredInteger(),
     discountBp: requiredInteger(),
+    discountPaise: requiredInteger().default(0),
     worthPaise: integer(),
+    note: requiredText().default(''),
+    isCharge: flag().default(false),
     returnOf: integer(),
     inclusive: flag(),
     gross: requiredInteger(),
@@ -149,6 +163,10 @@ export const billLines = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.billId, table.position] }),
+    check(
+      'line_discount',
+      sql`${table.discountPaise} = 0 or ${table.discountPaise} between 0 and ${table.gross} - ${table.taxable}`,
+    ),
     check(
       'line_valid',
       sql`(${table.qtyMilli} > 0 or ${table.qtyMilli} = 0 and ${table.returnOf} is not null) and ${table.ratePaise} >= 0 and ${table.cgst} = ${table.sgst}`,

@@ -27,6 +27,10 @@ export const businesses = sqliteTable(
     upiId: requiredText(),
     merchantCode: requiredText(),
     amountInQr: flag(),
+    accountNumber: requiredText().default(''),
+    ifsc: requiredText().default(''),
+    bankName: requiredText().default(''),
+    accountHolder: requiredText().default(''),
     /** No foreign key: a lost picture earns a warning, and must not stop a restore. */
     qrImageId: text(),
     archived: flag(),

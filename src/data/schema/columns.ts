@@ -4,6 +4,7 @@ import { COLOURS, DEFAULT_LOOK, LAYOUTS } from '@/domain/business/look';
 import type { StateCode } from '@/domain/gst/states';
 import { SCHEMES } from '@/domain/gst/tax';
 import type { FormerDetails } from '@/domain/parties/former-details';
+import { MAX_CREDIT_DAYS } from '@/domain/sales/due-date';
 
 /** Details that have been replaced, so that a copy of an older document can take the present ones. */
 export const formerDetails = () => text({ mode: 'json' }).$type<FormerDetails>();
@@ -24,6 +25,7 @@ export const sellerColumns = () => ({
   stateCode: state(),
   scheme: text({ enum: SCHEMES }).notNull(),
   footer: requiredText(),
+  terms: requiredText().default(''),
   /** No foreign keys: a lost picture is left off the bill, and must not stop a restore. */
   logoImageId: text(),
   signatureImageId: text(),
@@ -54,3 +56,6 @@ export function oneOf(column: AnySQLiteColumn, values: readonly (string | number
     sql` or `,
   )})`;
 }
+
+export const withinCreditDays = (column: AnySQLiteColumn): SQL =>
+  sql`${column} between 0 and ${sql.raw(String(MAX_CREDIT_DAYS))}`;

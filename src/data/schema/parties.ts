@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { check, index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ownedByBusiness } from './business';
-import { formerDetails, requiredInteger, requiredText } from './columns';
+import { flag, formerDetails, requiredInteger, requiredText, withinCreditDays } from './columns';
 
 export const customers = sqliteTable(
   'customers',
@@ -13,6 +13,8 @@ export const customers = sqliteTable(
     gstin: requiredText(),
     address: requiredText(),
     opening: requiredInteger(),
+    creditDays: integer(),
+    sez: flag().default(false),
     /** With `dueSince`, a cache of their open items. */
     balance: requiredInteger(),
     dueSince: text(),
@@ -26,5 +28,6 @@ export const customers = sqliteTable(
     index('customers_by_key').on(table.businessId, table.nameKey),
     index('customers_by_balance').on(table.businessId, table.balance, table.id),
     check('customer_named', sql`length(${table.name}) > 0`),
+    check('customer_terms', withinCreditDays(table.creditDays)),
   ],
 );

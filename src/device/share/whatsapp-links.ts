@@ -17,6 +17,7 @@ export function webLink({ text, phone }: WhatsAppMessage): string {
   return `https://wa.me/${phone ? withCountryCode(phone) : ''}?text=${encodeForLink(text)}`;
 }
 
+/** A foreign number is stored with its own, after a plus. */
 function withCountryCode(phone: string) {
-  return `91${phone.replace(/\D/g, '').slice(-10)}`;
+  return (phone.startsWith('+') ? '' : '91') + phone.replace(/\D/g, '');
 }

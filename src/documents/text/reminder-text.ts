@@ -3,11 +3,12 @@ import { formatMoneyShort } from '@/domain/base/format';
 import { isolate } from '@/domain/base/text';
 import type { Business } from '@/domain/business/business';
 import type { Customer } from '@/domain/parties/customer';
+import type { Overdue } from '@/domain/sales/due-date';
 import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { message } from './message';
 
-export function reminderText(customer: Customer, business: Business): string {
+export function reminderText(customer: Customer, business: Business, overdue: Overdue | null = null): string {
   const t = billWords(business);
   const { name, balance, dueSince } = customer;
   const words = {
@@ -16,5 +17,8 @@ export function reminderText(customer: Customer, business: Business): string {
     amount: formatMoneyShort(balance),
     day: dueSince && formatDay(dueSince, t),
   };
-  return message([t('account.reminder', words)], [upiLineOf(business, t), t('account.thanks')]);
+  const late =
+    overdue &&
+    t('account.overdue', { amount: formatMoneyShort(overdue.paise), day: formatDay(overdue.since, t) });
+  return message([t('account.reminder', words), late], [upiLineOf(business, t), t('account.thanks')]);
 }

@@ -2,15 +2,16 @@ import { formatMoney } from '@/domain/base/format';
 import { NO_ARTWORK, type Artwork, type Payee } from '@/domain/business/business';
 import { lookOf } from '@/domain/business/look';
 import { isLiveBill, titleOf, type Bill, type Title } from '@/domain/sales/bill';
-import { isPayable, KIND_RULES } from '@/domain/sales/kinds';
-import { billWords, type Translate } from '@/i18n';
+import { isPayable } from '@/domain/sales/kinds';
+import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { itemTable, lineViews } from './line-view';
-import { buyerView, sellerView, stateWithCode } from './party-view';
+import { buyerView, sellerView } from './party-view';
 import { balanceView, paymentView, tabView } from './payment-view';
 import { slipView } from './slip-view';
-import { narrowSummary, showsGst, taxTable, wideSummary } from './summary-view';
-import type { BillView, Row } from './types';
+import { narrowSummary, taxTable, wideSummary } from './summary-view';
+import { bankView, copyLabelsOf, declarationOf, factsOf, shipToView, termsView } from './trade-view';
+import type { BillView } from './types';
 
 export type { BillView };
 
@@ -27,19 +28,20 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
   const lines = lineViews(bill, t);
+  const asksForMoney = isLiveBill(bill) && bill.owed > 0;
   return {
     language: t.tag(),
     look: lookOf(bill),
     fileName: `${number} ${seller.name}`,
     title: t(`document.title.${titleOf(bill)}`),
-    copyLabels: isLiveBill(bill) && showsGst(bill) ? copyLabels(t) : null,
+    copyLabels: copyLabelsOf(bill, t),
     number,
     date: formatDay(bill.date, t),
     against:
       bill.against &&
       t('document.against', { number: bill.against.number, date: formatDay(bill.against.date, t) }),
     stamp: status === 'final' ? null : t(`document.stamp.${status}`),
-    declaration: seller.scheme === 'composition' ? t('document.composition') : null,
+    declaration: declarationOf(bill, t),
     logo,
     seller: sellerView(seller, t),
     buyer: buyerView(
@@ -47,8 +49,8 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
       { address: bill.customerAddress, phone: bill.customerPhone, gstin: bill.customerGstin },
       t,
     ),
-    shipTo: null,
-    facts: facts(bill, t),
+    shipTo: shipToView(bill, t),
+    facts: factsOf(bill, t),
     lines,
     ...narrowSummary(bill, t),
     wide: { items: itemTable(bill, t), taxes: taxTable(bill, t), ...wideSummary(bill, t) },
@@ -59,9 +61,9 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
     amountInWords: t.amountInWords(bill.grandTotal),
     notes: bill.notes || null,
     footer: seller.footer || null,
-    payment: isLiveBill(bill) && bill.owed > 0 ? paymentView(payee, bill.owed, number, t) : null,
-    bank: null,
-    terms: null,
+    payment: asksForMoney ? paymentView(payee, bill.owed, number, t) : null,
+    bank: asksForMoney ? bankView(payee, t) : null,
+    terms: termsView(bill, t),
     signatory:
       seller.gstin || signature
         ? {
@@ -78,19 +80,4 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
       notes: t('document.notes'),
     },
   };
-}
-
-const copyLabels = (t: Translate) => ({
-  original: t('document.copy.original'),
-  duplicate: t('document.copy.duplicate'),
-  triplicate: t('document.copy.triplicate'),
-});
-
-/** Only a seller with a GSTIN has a place of supply. */
-function facts({ placeOfSupply, kind }: Bill, t: Translate): Row[] {
-  if (!placeOfSupply || !KIND_RULES[kind].filedAs) return [];
-  return [
-    { label: t('document.placeOfSupply'), value: stateWithCode(placeOfSupply, t) },
-    { label: t('document.reverseCharge'), value: t('document.no') },
-  ];
 }

@@ -16,12 +16,21 @@ import type { Cell, LineView, Table } from './types';
 export const quantityWithUnit = ({ qtyMilli, unit }: Pick<BillLine, 'qtyMilli' | 'unit'>, t: Translate) =>
   `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : isolate(unit)}`;
 
-function percentOff(line: BillLine, t: Translate): string | false {
-  return line.discountBp > 0 && t('document.percentOff', { percent: formatPercent(line.discountBp) });
+/** The line's own discounts, in the order in which they come off. */
+export function lineDiscounts(
+  { discountBp, discountPaise }: Pick<BillLine, 'discountBp' | 'discountPaise'>,
+  t: Translate,
+): string {
+  const off = (discount: string) => t('document.off', { discount });
+  return joinWithDots(
+    discountBp > 0 && off(formatPercent(discountBp)),
+    discountPaise > 0 && off(formatMoneyShort(discountPaise)),
+  );
 }
 
 function quantityAndRate(line: BillLine, t: Translate): string {
   if (line.qtyMilli === 0) return t('document.priceLowered');
+  if (line.isCharge) return formatMoneyShort(line.gross);
   const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line, t);
   const rate = formatMoneyShort(line.ratePaise);
   // No "×" where the amount was fixed first, since the product would miss it.
@@ -42,7 +51,12 @@ export function lineViews(bill: Bill, t: Translate): LineView[] {
     name: line.name,
     quantityAndRate: quantityAndRate(line, t),
     detail:
-      joinWithDots(line.hsn && t('document.hsn', { code: line.hsn }), gst(line), percentOff(line, t)) || null,
+      joinWithDots(
+        line.note,
+        line.hsn && t('document.hsn', { code: line.hsn }),
+        gst(line),
+        lineDiscounts(line, t),
+      ) || null,
     gross: formatAmount(line.gross),
   }));
 }
@@ -69,11 +83,13 @@ export function itemTable(bill: Bill, t: Translate): Table {
     column('position', (_, index) => ({ text: String(index + 1) }), 'label'),
     column(
       'item',
-      (line) => ({ text: line.name, note: joinWithDots(worth(line), percentOff(line, t)) }),
+      (line) => ({ text: line.name, note: joinWithDots(line.note, worth(line), lineDiscounts(line, t)) }),
       'name',
     ),
     bill.lines.some((line) => line.hsn) && column('hsn', (line) => ({ text: line.hsn })),
-    column('quantity', (line) => ({ text: line.qtyMilli > 0 ? quantityWithUnit(line, t) : '' })),
+    column('quantity', (line) => ({
+      text: line.qtyMilli > 0 && !line.isCharge ? quantityWithUnit(line, t) : '',
+    })),
     column('rate', (line) => ({
       ...figure(line.qtyMilli > 0 ? line.ratePaise : line.gross),
       note: line.inclusive && line.gstBp ? t('document.rateIncludesGst') : '',

@@ -2,12 +2,14 @@
 import { formatPhone } from '@/domain/base/format';
 import { searchKey } from '@/domain/base/text';
 import type { Seller } from '@/domain/business/business';
+import { isUin } from '@/domain/gst/gstin';
 import type { StateCode } from '@/domain/gst/states';
 import type { Translate } from '@/i18n';
 import type { BillView, Party } from './types';
 
 export const stateWithCode = (code: StateCode, t: Translate) => `${t(`states.${code}`)} (${code})`;
-const gstinLine = (gstin: string, t: Translate) => gstin && t('document.gstin', { gstin });
+const gstinLine = (gstin: string, t: Translate) =>
+  gstin && t(isUin(gstin) ? 'document.uin' : 'document.gstin', { gstin });
 
 function contactLines(address: string, phone: string, t: Translate): string[] {
   return [...address.split('\n'), phone && t('document.phone', { phone: formatPhone(phone) })].filter(

@@ -34,7 +34,7 @@ function discountRows({ kind, discount, discountTotal, lines }: Bill, t: Transla
   const onItems =
     discount.type === 'none'
       ? discountTotal
-      : sumOf(lines, ({ gross, discountBp }) => gross - afterDiscount(gross, discountBp));
+      : sumOf(lines, (line) => line.gross - afterDiscount(line.gross, line));
   const onBill = discountTotal - onItems;
   const label =
     discount.type === 'percent'

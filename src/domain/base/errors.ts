@@ -19,6 +19,9 @@ type FieldError =
   | 'barcodeInvalid'
   | 'barcodeTaken'
   | 'upiIdInvalid'
+  | 'ifscInvalid'
+  | 'accountNumberInvalid'
+  | 'creditDaysInvalid'
   | 'gstRateRequired'
   | 'lastNumberInvalid';
 
@@ -40,6 +43,7 @@ type BillError =
   | 'tooManyLines'
   | 'billTooLarge'
   | 'discountTooLarge'
+  | 'lineDiscountTooLarge'
   | 'buyerDetailsRequired'
   | 'clockWrong'
   | 'dateInFuture'
@@ -51,7 +55,7 @@ type BillError =
   | 'draftOutdated'
   | 'notLatestNote'
   | 'noteIsFinal'
-  | 'estimateBilled'
+  | 'alreadyBilled'
   | 'nothingReturned'
   | 'returnTooLarge'
   | 'nothingToFile'

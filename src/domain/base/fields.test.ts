@@ -1,6 +1,7 @@
 import { parseHsn } from '@/domain/gst/fields';
 import { refusalOf } from '@test/support/refusal';
 import { parsePhone, parseUpiId } from './fields';
+import { formatPhone } from './format';
 
 test.each([
   '9876543210',
@@ -27,7 +28,9 @@ test.each([
   [parsePhone, '987654321', 'phoneInvalid'],
   [parsePhone, '98765432101', 'phoneInvalid'],
   [parsePhone, '+9198765432', 'phoneInvalid'],
-  [parsePhone, '+44 9876543210', 'phoneInvalid'],
+  [parsePhone, '0987654321', 'phoneInvalid'],
+  [parsePhone, '+44 20', 'phoneInvalid'],
+  [parsePhone, '447700900123', 'phoneInvalid'],
   [parseHsn, '09', 'hsnInvalid'],
   [parseHsn, '09021', 'hsnInvalid'],
   [parseHsn, '0902102030', 'hsnInvalid'],
@@ -35,4 +38,15 @@ test.each([
   [parseUpiId, 'tea@bank&am=1', 'upiIdInvalid'],
 ])('%p refuses %p', (parse, typed, code) => {
   expect(refusalOf(() => parse(typed))).toBe(code);
+});
+
+test.each([
+  ['0091 98765 43210', '9876543210', '98765 43210'],
+  ['+971 50-123 4567', '+971501234567', '+971501234567'],
+  ['+65 6123 4567', '+6561234567', '+6561234567'],
+  ['1800-123-4567', '18001234567', '1800 123 4567'],
+  ['1800 11 2211', '1800112211', '1800 112 211'],
+  ['1800 1234', '18001234', '1800 1234'],
+])('the phone number %s is stored as %s, and can be typed as it is shown', (typed, stored, shown) => {
+  expect([parsePhone(typed), formatPhone(stored), parsePhone(shown)]).toEqual([stored, shown, stored]);
 });

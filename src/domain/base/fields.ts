@@ -32,10 +32,16 @@ export function checkLength(max: number, text: string): string {
   return text;
 }
 
+const INDIAN_PHONE = /^(?:\+91|0091|91|0)?([1-9]\d{9})$/;
+const TOLL_FREE_PHONE = /^(?:\+91)?(1800\d{4,9})$/;
+const FOREIGN_PHONE = /^(\+(?!91)[1-9]\d{6,14})$/;
+
+/** Ten digits, a business's 1800 number, or a foreign number with its plus. */
 export function parsePhone(text: string): string {
-  const match = /^(?:\+91|91|0)?(\d{10})$/.exec(latinDigits(text).replace(/[\s\p{Pd}\p{Cf}()]/gu, ''));
-  if (!match?.[1]) throw new AppError('phoneInvalid');
-  return match[1];
+  const bare = latinDigits(text).replace(/[\s\p{Pd}\p{Cf}()]/gu, '');
+  const [, phone] = INDIAN_PHONE.exec(bare) ?? TOLL_FREE_PHONE.exec(bare) ?? FOREIGN_PHONE.exec(bare) ?? [];
+  if (!phone) throw new AppError('phoneInvalid');
+  return phone;
 }
 
 export function parseUpiId(text: string): string {

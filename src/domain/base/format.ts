@@ -55,9 +55,10 @@ export function formatForTyping(hundredths: number): string {
 
 /**
  * 98765 43210. No mobile number starts with a digit below 6, so such a number is a landline, and gets its
- * leading zero.
+ * leading zero, unless it is toll-free.
  */
 export function formatPhone(phone: string): string {
+  if (phone.startsWith('1800')) return phone.replace(/^1800(\d{3}(?=\d{3}))?/, '1800 $1 ').replace('  ', ' ');
   return /^[1-5]/.test(phone) ? `0${phone}` : phone.replace(/^(\d{5})(\d{5})$/, '$1 $2');
 }
 

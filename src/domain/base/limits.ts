@@ -12,6 +12,10 @@ export const MAX_LENGTH = {
   address: 300,
   footer: 300,
   notes: 1000,
+  terms: 1000,
+  lineNote: 200,
+  poNumber: 40,
+  bankName: 80,
   /** The limit in rule 46(b) of the CGST Rules. */
   billNumber: 16,
 } as const;

@@ -15,6 +15,7 @@ import { stateOfGstin } from '@/domain/gst/gstin';
 import type { StateCode } from '@/domain/gst/states';
 import type { Scheme } from '@/domain/gst/tax';
 import { sameUpiId, type UpiAccount } from '@/domain/money/upi';
+import { bankAccountFields, NO_BANK_ACCOUNT, refuseHalfAnAccount, type BankAccount } from './bank-account';
 import { lookOf, type Look } from './look';
 import { parsePrefix } from './numbering';
 
@@ -27,6 +28,8 @@ export interface Seller {
   stateCode: StateCode | null;
   scheme: Scheme;
   footer: string;
+  /** Its standing terms of sale. */
+  terms: string;
   logoImageId: string | null;
   signatureImageId: string | null;
 }
@@ -40,7 +43,7 @@ export interface Artwork {
 export const NO_ARTWORK: Artwork = { logo: null, signature: null };
 
 /** Everything about a business that the owner can edit. */
-export interface BusinessSettings extends Seller, UpiAccount {
+export interface BusinessSettings extends Seller, UpiAccount, BankAccount {
   billPrefix: string;
   restartEachApril: boolean;
   gstInclusiveDefault: boolean;
@@ -61,7 +64,7 @@ export interface Business extends BusinessSettings, Look {
  * The details that even saved bills take from the business as it is today: where to pay, so that money reaches
  * the current account, and the language.
  */
-export interface Payee extends UpiAccount, Pick<BusinessSettings, 'billLanguage'> {
+export interface Payee extends UpiAccount, BankAccount, Pick<BusinessSettings, 'billLanguage'> {
   name: string;
   amountInQr: boolean;
   /** A PNG data URI. Null when there is none, or when it cannot be read. */
@@ -71,6 +74,7 @@ export interface Payee extends UpiAccount, Pick<BusinessSettings, 'billLanguage'
 }
 
 export const NO_PAYEE: Payee = {
+  ...NO_BANK_ACCOUNT,
   name: '',
   upiId: '',
   merchantCode: '',
@@ -105,6 +109,8 @@ export const businessForm = z
     roundToRupee: z.boolean(),
     billLanguage: z.string().nullable(),
     footer: linesField(MAX_LENGTH.footer),
+    terms: linesField(MAX_LENGTH.terms),
+    ...bankAccountFields,
     upiId: upiIdField,
     /** The UPI account that was read from the owner's QR. */
     scanned: upiAccount,
@@ -115,6 +121,7 @@ export const businessForm = z
     signature: picture,
   })
   .superRefine((form, context) => {
+    refuseHalfAnAccount(form, context);
     if (!form.gstin) return;
     if (!form.address) refuse(context, 'address', 'addressRequired');
     if (!form.composition && form.gstInclusiveDefault === null)
@@ -145,6 +152,8 @@ export const BLANK_BUSINESS_FORM: BusinessForm = {
   roundToRupee: true,
   billLanguage: null,
   footer: '',
+  terms: '',
+  ...NO_BANK_ACCOUNT,
   upiId: '',
   scanned: null,
   tried: null,
@@ -187,8 +196,9 @@ function schemeOf(gstin: string, composition: boolean): Scheme {
 }
 
 export function sellerOf(seller: Seller): Seller {
-  const { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId } = seller;
-  return { name, address, phone, gstin, stateCode, scheme, footer, logoImageId, signatureImageId };
+  const { name, address, phone, gstin, stateCode, scheme, footer, terms, logoImageId, signatureImageId } =
+    seller;
+  return { name, address, phone, gstin, stateCode, scheme, footer, terms, logoImageId, signatureImageId };
 }
 
 /** The look and the language that a document takes from its business, and keeps once it is saved. */

@@ -1,5 +1,5 @@
 import { refusalOf } from '@test/support/refusal';
-import { formatNumber, parsePrefix, seriesOf } from './numbering';
+import { checkPrefixChange, formatNumber, parsePrefix, seriesOf } from './numbering';
 
 test.each([
   ['TC', false, 'bill', '2027-04-01', 'TC-0001'],
@@ -29,8 +29,11 @@ test.each([
   ['ABCDEFG', 'prefixInvalid'],
   ['T-C', 'prefixInvalid'],
   ['चाय', 'prefixInvalid'],
-  ['cn', 'prefixReserved'],
-  ['ES', 'prefixReserved'],
 ])('the prefix %p is refused', (typed, code) => {
   expect(refusalOf(() => parsePrefix(typed))).toBe(code);
+});
+
+test.each(['CN', 'ES', 'DC'])('the mark %s cannot become a prefix', (mark) => {
+  expect(refusalOf(() => checkPrefixChange('TC', mark))).toBe('prefixReserved');
+  expect(refusalOf(() => checkPrefixChange(undefined, mark))).toBe('prefixReserved');
 });

@@ -6,8 +6,13 @@ import { KIND_RULES, kindsWhere, type Kind } from '@/domain/sales/kinds';
 export function parsePrefix(text: string): string {
   const prefix = text.trim().toUpperCase();
   if (!/^[A-Z0-9]{0,6}$/.test(prefix)) throw new AppError('prefixInvalid');
-  if (kindsWhere(({ seriesMark }) => seriesMark === prefix).length > 0) throw new AppError('prefixReserved');
   return prefix;
+}
+
+/** The mark of a kind of document cannot become a prefix. A business that had it before that kind existed keeps it. */
+export function checkPrefixChange(before: string | undefined, prefix: string): void {
+  if (prefix !== before && kindsWhere(({ seriesMark }) => seriesMark === prefix).length > 0)
+    throw new AppError('prefixReserved', { field: 'billPrefix' });
 }
 
 const yearMark = (day: Day) => String(financialYearOf(day)).slice(2);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError, problem } from '@/domain/base/errors';
 import { optionalField } from '@/domain/base/fields';
 import { latinDigits } from '@/domain/base/text';
-import { parseGstin } from './gstin';
+import { parseBuyerGstin, parseGstin } from './gstin';
 import { STATE_CODES } from './states';
 import { GST_RATES } from './tax';
 
@@ -13,6 +13,7 @@ export function parseHsn(text: string): string {
 }
 
 export const gstinField = optionalField(parseGstin, '');
+export const buyerGstinField = optionalField(parseBuyerGstin, '');
 export const hsnField = optionalField(parseHsn, '');
 export const stateField = z.enum(STATE_CODES).nullable();
 /** Null is "not chosen", which is not 0%. */

@@ -36,6 +36,7 @@ export interface ListedDocument {
   customerName: string;
   customerGstin: string;
   placeOfSupply: StateCode | null;
+  sez: boolean;
 }
 
 /** The sum of a group of bill lines, less credit notes. */

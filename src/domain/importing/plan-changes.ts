@@ -155,6 +155,8 @@ export function planCustomers(listed: readonly ListedCustomer[], known: readonly
       gstin: entry.gstin ?? one?.gstin ?? '',
       address: entry.address ?? one?.address ?? '',
       opening: entry.opening ?? one?.opening ?? 0,
+      creditDays: one?.creditDays ?? null,
+      sez: one?.sez ?? false,
     }),
   });
 }

@@ -13,7 +13,7 @@ const forTraders = {
   customerAddress: 'Mysuru',
   placeOfSupply: '29',
 };
-const clinicAlone = { ...buyerOf(blank), customerName: 'Clinic', placeOfSupply: null };
+const clinicAlone = { ...buyerOf(blank), customerName: 'Clinic', placeOfSupply: null, sez: false };
 
 test('a customer who is picked, or typed over another, keeps nothing of the other’s, nor their IGST', () => {
   expect(buyerFor(local, forTraders)).toEqual(clinicAlone);

@@ -6,10 +6,14 @@ import { formatForTyping } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey } from '@/domain/base/text';
 import { parseAmount } from '@/domain/base/typed-numbers';
-import { gstinField } from '@/domain/gst/fields';
-import type { Buyer, Draft } from '@/domain/sales/bill';
+import { buyerGstinField } from '@/domain/gst/fields';
+import { NO_BUYER, type Buyer, type Draft } from '@/domain/sales/bill';
+import { creditDaysField } from '@/domain/sales/due-date';
 
-export interface CustomerDetails {
+/** What each new bill of theirs starts with. */
+export type CustomerTerms = Pick<Draft, 'creditDays' | 'sez'>;
+
+export interface CustomerDetails extends CustomerTerms {
   name: string;
   phone: string;
   gstin: string;
@@ -30,17 +34,28 @@ export const customerForm = z
   .object({
     name: nameField(MAX_LENGTH.customerName),
     phone: phoneField,
-    gstin: gstinField,
+    gstin: buyerGstinField,
+    sez: z.boolean(),
+    creditDays: creditDaysField,
     address: linesField(MAX_LENGTH.address),
     opening: optionalField(parseAmount, 0),
     openingIsAdvance: z.boolean(),
   })
   .transform(({ opening, openingIsAdvance, ...rest }): CustomerDetails => ({
     ...rest,
+    sez: rest.sez && rest.gstin !== '',
     opening: openingIsAdvance ? 0 - opening : opening,
   }));
 
-export const BLANK_CUSTOMER: CustomerDetails = { name: '', phone: '', gstin: '', address: '', opening: 0 };
+export const BLANK_CUSTOMER: CustomerDetails = {
+  name: '',
+  phone: '',
+  gstin: '',
+  address: '',
+  opening: 0,
+  creditDays: null,
+  sez: false,
+};
 
 export function customerFormOf({
   name,
@@ -48,6 +63,8 @@ export function customerFormOf({
   gstin,
   address,
   opening,
+  creditDays,
+  sez,
 }: CustomerDetails): z.input<typeof customerForm> {
   return {
     name,
@@ -56,19 +73,28 @@ export function customerFormOf({
     address,
     opening: opening ? formatForTyping(opening) : '',
     openingIsAdvance: opening < 0,
+    creditDays: String(creditDays ?? ''),
+    sez,
   };
 }
 
-export function withBlanksFilled(known: Customer, more: Pick<Customer, ContactDetail>): Customer {
+export function withBlanksFilled(
+  known: Customer,
+  more: Pick<Customer, ContactDetail> & CustomerTerms,
+): Customer {
   return {
     ...known,
     phone: known.phone || more.phone,
     gstin: known.gstin || more.gstin,
     address: known.address || more.address,
+    creditDays: known.creditDays ?? more.creditDays,
+    sez: known.gstin ? known.sez : more.sez,
   };
 }
 
-export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply'>;
+export type TypedBuyer = Buyer & Pick<Draft, 'placeOfSupply' | 'sez'>;
+
+export const NOBODY: TypedBuyer = { ...NO_BUYER, placeOfSupply: null, sez: false };
 
 export type ChosenBuyer = TypedBuyer & Pick<Draft, 'customerId' | 'remember'>;
 
@@ -90,6 +116,7 @@ export function buyerFor(customer: Customer, before: ChosenBuyer, typed?: TypedB
     customerGstin,
     customerAddress: fresh?.customerAddress || customer.address,
     placeOfSupply: newGstin && place === before.placeOfSupply ? null : place,
+    sez: fresh?.sez || (customerGstin === customer.gstin && customer.sez),
   };
 }
 
@@ -102,6 +129,7 @@ export function withoutLeftovers(typed: TypedBuyer, before: TypedBuyer): TypedBu
     customerGstin: fresh('customerGstin'),
     customerAddress: fresh('customerAddress'),
     placeOfSupply: typed.placeOfSupply === before.placeOfSupply ? null : typed.placeOfSupply,
+    sez: typed.sez && fresh('customerGstin') !== '',
   };
 }
 

@@ -15,10 +15,10 @@ export function wasReplaced(former: FormerDetails, field: string, value: string,
 }
 
 export function replacedBetween(
-  before: Record<PrintedDetail, string>,
-  after: Record<PrintedDetail, string>,
+  before: Record<PrintedDetail, string> & { sez: boolean },
+  after: Record<PrintedDetail, string> & { sez: boolean },
   now: number,
 ): FormerDetails {
-  const changed = PRINTED_DETAILS.filter((field) => before[field] !== after[field]);
-  return Object.fromEntries(changed.map((field) => [detailKey(field, before[field]), now]));
+  const changed = ([...PRINTED_DETAILS, 'sez'] as const).filter((field) => before[field] !== after[field]);
+  return Object.fromEntries(changed.map((field) => [detailKey(field, String(before[field])), now]));
 }

@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { RUPEE } from '@/domain/base/amounts';
 import { AppError, attempt } from '@/domain/base/errors';
 import {
+  amountField,
   dayField,
   lineField,
   linesField,
   nameField,
+  optionalField,
   percentField,
   phoneField,
   refuse,
@@ -13,19 +15,23 @@ import {
 import { formatForTyping } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { parseAmount, parsePercent } from '@/domain/base/typed-numbers';
-import { gstinField, hsnField, stateField } from '@/domain/gst/fields';
+import { buyerGstinField, hsnField, stateField } from '@/domain/gst/fields';
 import { formatMeasure, parseMeasure } from '@/domain/products/measure';
-import { itemForm, itemFormOf } from '@/domain/products/product';
-import type { Discount } from '@/domain/totals';
+import { BLANK_ITEM_FORM, itemForm, itemFormOf } from '@/domain/products/product';
+import { netOf, type Discount } from '@/domain/totals';
 import type { DraftLine } from './bill';
+import { withChargesTaxed } from './charges';
 import { measuredItemOf, type TaxMode } from './draft';
+import { creditDaysField } from './due-date';
+import { KINDS } from './kinds';
 
 export const buyerForm = z.object({
   customerName: lineField(MAX_LENGTH.customerName),
   customerPhone: phoneField,
-  customerGstin: gstinField,
+  customerGstin: buyerGstinField,
   customerAddress: linesField(MAX_LENGTH.address),
   placeOfSupply: stateField,
+  sez: z.boolean(),
 });
 
 export const debtorForm = buyerForm.extend({ customerName: nameField(MAX_LENGTH.customerName) });
@@ -36,12 +42,19 @@ export const namedBuyerForm = buyerForm.superRefine((buyer, context) => {
 });
 
 export const detailsForm = z.object({
-  isEstimate: z.boolean(),
+  kind: z.enum(KINDS),
   gstInclusive: z.boolean(),
   placeOfSupply: stateField,
   notes: linesField(MAX_LENGTH.notes),
   date: dayField,
+  poNumber: lineField(MAX_LENGTH.poNumber),
+  creditDays: creditDaysField,
+  shipTo: linesField(MAX_LENGTH.address),
 });
+
+export type DetailsForm = z.input<typeof detailsForm>;
+
+export const chargeForm = z.object({ name: nameField(MAX_LENGTH.itemName), ratePaise: amountField });
 
 export const discountForm = z
   .object({ type: z.enum(['percent', 'amount']), value: z.string() })
@@ -72,6 +85,8 @@ export function lineForm(bill: TaxMode) {
       name: lineField(MAX_LENGTH.itemName),
       measure: z.string(),
       discountBp: percentField,
+      discountPaise: optionalField(parseAmount, 0),
+      note: lineField(MAX_LENGTH.lineNote),
     })
     .superRefine(({ measure, ...line }, context) => {
       // A price or a unit that was refused has its own message.
@@ -80,27 +95,39 @@ export function lineForm(bill: TaxMode) {
       const refusal = attempt(() => parseMeasure(measure, measuredItemOf(item, bill)));
       if (refusal instanceof AppError) refuse(context, 'measure', refusal.code, refusal.params);
     })
-    .transform(({ measure, ...line }) => ({ ...line, ...parseMeasure(measure, measuredItemOf(line, bill)) }));
+    .transform(({ measure, ...typed }, context) => {
+      const line = { ...typed, ...parseMeasure(measure, measuredItemOf(typed, bill)) };
+      const net = attempt(() => netOf(line));
+      if (net instanceof AppError && net.code === 'lineDiscountTooLarge')
+        refuse(context, 'discountPaise', net.code);
+      return line;
+    });
 }
 
 export type LineForm = z.input<ReturnType<typeof lineForm>>;
+
+export function blankLineForm(name: string): LineForm {
+  return { ...BLANK_ITEM_FORM, name, measure: '1', discountBp: '', discountPaise: '', note: '' };
+}
 
 export function lineFormOf(line: DraftLine): LineForm {
   return {
     ...itemFormOf(line),
     measure: formatMeasure(line),
     discountBp: line.discountBp ? formatForTyping(line.discountBp) : '',
+    discountPaise: line.discountPaise ? formatForTyping(line.discountPaise) : '',
+    note: line.note,
   };
 }
 
 /** What may be put right on any bill, since no amount moves. There is one code for each line. */
 export const correctionForm = z.object({
-  customerGstin: gstinField,
+  customerGstin: buyerGstinField,
   codes: z.array(z.object({ hsn: hsnField })),
 });
 
 export type Correction = z.output<typeof correctionForm>;
 
 export function withCodes<Line extends DraftLine>(lines: Line[], codes: Correction['codes']): Line[] {
-  return lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn }));
+  return withChargesTaxed(lines.map((line, index) => ({ ...line, hsn: codes[index]?.hsn ?? line.hsn })));
 }

@@ -31,7 +31,7 @@ export function lacksHsn(bill: Bill): boolean {
 }
 
 export function firstLineWithoutRate(bill: Bill): number {
-  return chargesGst(bill.seller) ? bill.lines.findIndex((line) => line.gstBp === null) : -1;
+  return chargesGst(bill.seller) ? bill.lines.findIndex((line) => line.gstBp === null && !line.isCharge) : -1;
 }
 
 /** Refuses a bill that would be unlawful to hand over. */
@@ -64,7 +64,7 @@ export function editLock(
   if (bill.status === 'cancelled') return new AppError('billCancelled');
   if (rulesOf(bill).isReturn) return new AppError('noteIsFinal');
   if (facts.hasDerived)
-    return new AppError(rulesOf(bill).becomesBill ? 'estimateBilled' : 'billHasCreditNote');
+    return new AppError(rulesOf(bill).becomesBill ? 'alreadyBilled' : 'billHasCreditNote');
   if (isLiveBill(bill) && !facts.isLatest) return new AppError('notLatestBill');
   // Editing prices the bill afresh, which must not move it to another return or change its tax.
   if (facts.sellerNow.gstin !== bill.seller.gstin || facts.sellerNow.scheme !== bill.seller.scheme)

@@ -30,16 +30,38 @@ export interface DraftLine extends Item {
   discountBp: number;
   /** "₹20 worth": the exact amount, GST included. The quantity is then only shown. */
   worthPaise: number | null;
+  /** Rupees off the whole line, after its percent. */
+  discountPaise: number;
+  /** Printed under the name: a serial number, a warranty or a size. */
+  note: string;
+  /** Delivery or packing. It is no item, and is taxed as the main item is. */
+  isCharge: boolean;
 }
 
+/** What a business that buys expects to find on its bill. */
+export interface Order {
+  poNumber: string;
+  /** The due date, in days from the bill's own, so that it follows a copy or a changed date. Null for none. */
+  creditDays: number | null;
+  /** Blank when the goods go to the buyer's address. */
+  shipTo: string;
+}
+
+export const NO_ORDER: Order = { poNumber: '', creditDays: null, shipTo: '' };
+
+export const hasOrder = ({ poNumber, creditDays, shipTo }: Order): boolean =>
+  poNumber !== '' || creditDays !== null || shipTo !== '';
+
+export const orderOf = ({ poNumber, creditDays, shipTo }: Order): Order => ({ poNumber, creditDays, shipTo });
+
 /** What the owner has entered in the editor. It has no number and no figures yet. */
-export interface Draft extends Buyer {
+export interface Draft extends Buyer, Order {
   /** Becomes the bill's id, so that saving one draft twice makes one bill. */
   id: string;
   kind: Kind;
-  /** A credit note's bill, or the estimate or the mistaken bill that this one takes the place of. */
+  /** A credit note's bill, or the estimate, the challan or the mistaken bill that this one takes the place of. */
   parentId: string | null;
-  /** The version of that estimate or bill which was copied. Once there is a later one, the draft cannot be saved. */
+  /** The version of that document which was copied. Once there is a later one, the draft cannot be saved. */
   parentRevision?: number;
   /** Whose account it is on. If a draft has none, saving finds or adds the customer by name and phone. */
   customerId: string | null;
@@ -47,6 +69,8 @@ export interface Draft extends Buyer {
   date: Day | null;
   /** On a draft, only a state that the owner chose. Null leaves it to `placeOfSupplyOf`. */
   placeOfSupply: StateCode | null;
+  /** The buyer is a unit in a Special Economic Zone, which pays IGST in any state. */
+  sez: boolean;
   gstInclusive: boolean;
   discount: Discount;
   notes: string;
@@ -63,7 +87,7 @@ export interface BillLine extends DraftLine, TaxParts {
   returnOf: number | null;
 }
 
-/** One model for bills, credit notes and estimates. Its figures are stored and never recomputed. */
+/** One model for every kind of document. Its figures are stored and never recomputed. */
 export interface Bill
   extends Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember'>, Totals, PaymentStatus, Look {
   businessId: string;
@@ -85,12 +109,11 @@ export interface Bill
   lines: BillLine[];
 }
 
-/** A sale that stands: not a draft, an estimate or a credit note, and not cancelled. Only it can be owed. */
+/** A sale that stands: not a draft or another kind of document, and not cancelled. Only it can be owed. */
 export const isLiveBill = (bill: Pick<Bill, 'kind' | 'status'>): boolean =>
   isPayable(bill) && bill.status === 'final';
 
-export type Title =
-  'bill' | 'billOfSupply' | 'invoiceCumBillOfSupply' | 'taxInvoice' | 'creditNote' | 'estimate';
+export type Title = 'bill' | 'billOfSupply' | 'invoiceCumBillOfSupply' | 'taxInvoice' | Exclude<Kind, 'bill'>;
 
 export function titleOf(bill: Bill): Title {
   if (bill.kind !== 'bill') return bill.kind;

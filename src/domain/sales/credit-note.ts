@@ -151,7 +151,9 @@ export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: num
     exactSoFar += totalOf(taxed);
     const parts = late ? { taxable: totalOf(taxed), cgst: 0, sgst: 0, igst: 0 } : taxed;
     const gstBp = late ? null : line.gstBp;
-    lines.push({ ...line, ...parts, ...printedAs(line, credit, parts, late), returnOf: position, gstBp });
+    // Rupees off a whole line are not those off a part of it. The note's own discount row has that share.
+    const printed = { ...printedAs(line, credit, parts, late), discountPaise: 0 };
+    lines.push({ ...line, ...parts, ...printed, returnOf: position, gstBp });
   }
   if (lines.length === 0) throw new AppError('nothingReturned');
 
@@ -170,6 +172,7 @@ export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: num
     issuedAt: now,
     revision: 0,
     discount: { type: 'none' },
+    creditDays: null,
     notes,
     lines,
     subtotal,

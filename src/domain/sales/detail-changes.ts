@@ -2,7 +2,7 @@
 // corrected in that record since the bill was written.
 import { isGstinCorrection } from '@/domain/gst/gst-return';
 import { looksMistyped, stateOfGstin } from '@/domain/gst/gstin';
-import { nameKey, type Customer } from '@/domain/parties/customer';
+import { nameKey, type Customer, type CustomerTerms, type TypedBuyer } from '@/domain/parties/customer';
 import {
   detailKey,
   PRINTED_DETAILS,
@@ -28,8 +28,11 @@ export const changeKey = ({
   subject,
   field,
   to,
-}: Pick<DetailChange, 'field' | 'to'> & { subject: { id: string } }) =>
-  `${subject.id}:${detailKey(field, to)}`;
+}: {
+  subject: { id: string };
+  field: DetailChange['field'] | keyof CustomerTerms;
+  to: string;
+}) => `${subject.id}:${detailKey(field, to)}`;
 
 export const isAgreed = (change: DetailChange, { remember }: Pick<Draft, 'remember'>): boolean =>
   remember?.[changeKey(change)] ?? change.plain;
@@ -46,9 +49,12 @@ export function printedDetails(buyer: Buyer): Record<PrintedDetail, string> {
 export function nothingToRemember(draft: Draft): Draft['remember'] {
   const { customerId: id } = draft;
   if (!id) return undefined;
-  const printed = printedDetails(draft);
+  const copied = { ...printedDetails(draft), creditDays: String(draft.creditDays), sez: String(draft.sez) };
   return Object.fromEntries(
-    PRINTED_DETAILS.map((field) => [changeKey({ subject: { id }, field, to: printed[field] }), false]),
+    ([...PRINTED_DETAILS, 'creditDays', 'sez'] as const).map((field) => [
+      changeKey({ subject: { id }, field, to: copied[field] }),
+      false,
+    ]),
   );
 }
 
@@ -103,22 +109,24 @@ export function productChanges(product: Product, line: DraftLine, earlier: Draft
 
 /** The draft's buyer, with whatever has been corrected in the customer's record from the time `since`. */
 export function correctedBuyer(
-  draft: Buyer & Pick<Draft, 'placeOfSupply'>,
+  draft: TypedBuyer,
   customer: Customer & { former: FormerDetails },
   since: number,
-): Buyer & Pick<Draft, 'placeOfSupply'> {
+): TypedBuyer {
   const printed = printedDetails(draft);
   const present = (field: PrintedDetail) =>
     wasReplaced(customer.former, field, printed[field], since) ? customer[field] : printed[field];
   if (nameKey(present('name')) !== nameKey(customer.name))
-    return { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply };
+    return { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply, sez: draft.sez };
   const gstin = isGstinCorrection(printed.gstin, customer.gstin) ? customer.gstin : present('gstin');
   const followedGstin = gstin !== printed.gstin && draft.placeOfSupply === stateOfGstin(printed.gstin);
+  const sezChanged = gstin !== printed.gstin || wasReplaced(customer.former, 'sez', String(draft.sez), since);
   return {
     customerName: present('name'),
     customerPhone: present('phone'),
     customerGstin: gstin,
     customerAddress: present('address'),
     placeOfSupply: followedGstin ? null : draft.placeOfSupply,
+    sez: gstin === customer.gstin && sezChanged ? customer.sez : draft.sez,
   };
 }

@@ -1,11 +1,23 @@
 import { ONE_UNIT } from '@/domain/base/amounts';
 import { dayInIndia } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
 import { appearanceOf, chargesGst, sellerOf, type Business } from '@/domain/business/business';
 import { unpaid } from '@/domain/money/payments';
 import type { MeasuredItem } from '@/domain/products/measure';
-import { itemOf, type Item } from '@/domain/products/product';
+import { DEFAULT_UNIT, itemOf, type Item } from '@/domain/products/product';
 import { computeTotals, grossOf } from '@/domain/totals';
-import { buyerOf, NO_BUYER, type Bill, type BillLine, type Draft, type DraftLine } from './bill';
+import {
+  buyerOf,
+  hasOrder,
+  NO_BUYER,
+  NO_ORDER,
+  orderOf,
+  type Bill,
+  type BillLine,
+  type Draft,
+  type DraftLine,
+} from './bill';
+import { isItem, withChargesTaxed } from './charges';
 import { isPayable, type Kind } from './kinds';
 import { chosenPlace, placeOfSupplyOf } from './place-of-supply';
 
@@ -17,7 +29,9 @@ export function blankDraft(id: string, business: Business, kind: Kind = 'bill'):
     customerId: null,
     date: null,
     ...NO_BUYER,
+    ...NO_ORDER,
     placeOfSupply: null,
+    sez: false,
     gstInclusive: business.gstInclusiveDefault,
     discount: { type: 'none' },
     notes: '',
@@ -26,12 +40,27 @@ export function blankDraft(id: string, business: Business, kind: Kind = 'bill'):
 }
 
 export function lineFor(item: Item, productId: string | null): DraftLine {
-  return { ...itemOf(item), productId, qtyMilli: ONE_UNIT, discountBp: 0, worthPaise: null };
+  return {
+    ...itemOf(item),
+    productId,
+    qtyMilli: ONE_UNIT,
+    discountBp: 0,
+    discountPaise: 0,
+    worthPaise: null,
+    note: '',
+    isCharge: false,
+  };
+}
+
+/** Pricing gives it the main item's GST rate and code. */
+export function chargeFor(charge: Pick<Item, 'name' | 'ratePaise'>): DraftLine {
+  const item = { ...charge, unit: DEFAULT_UNIT, gstBp: null, hsn: '', fixedInclusive: null };
+  return { ...lineFor(item, null), isCharge: true };
 }
 
 function draftLineOf(line: DraftLine): DraftLine {
-  const { productId, qtyMilli, discountBp, worthPaise } = line;
-  return { ...itemOf(line), productId, qtyMilli, discountBp, worthPaise };
+  const { productId, qtyMilli, discountBp, discountPaise, worthPaise, note, isCharge } = line;
+  return { ...itemOf(line), productId, qtyMilli, discountBp, discountPaise, worthPaise, note, isCharge };
 }
 
 /** The bill back in the editor, to be revised. */
@@ -45,7 +74,9 @@ export function draftOf(bill: Bill): Draft {
     customerId,
     date,
     ...buyerOf(bill),
+    ...orderOf(bill),
     placeOfSupply,
+    sez: bill.sez,
     gstInclusive,
     discount,
     notes,
@@ -73,9 +104,11 @@ export function measuredItemOf(item: Item, { taxed, gstInclusive }: TaxMode): Me
 export function priceDraft(draft: Draft, business: Business, now: number): Bill {
   const taxed = chargesGst(business);
   const placeOfSupply = placeOfSupplyOf(draft, business);
-  const interState = placeOfSupply !== null && placeOfSupply !== business.stateCode;
+  const sez = draft.sez && taxed && draft.customerGstin !== '';
+  const interState = sez || (placeOfSupply !== null && placeOfSupply !== business.stateCode);
   const rounded = business.roundToRupee;
-  const lines = draft.lines.map((line) => ({
+  if (!draft.lines.some(isItem)) throw new AppError('noLines');
+  const lines = withChargesTaxed(draft.lines).map((line) => ({
     ...draftLineOf(line),
     gstBp: taxed ? line.gstBp : null,
     inclusive: isInclusive(line, draft),
@@ -98,6 +131,7 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
     seller: sellerOf(business),
     ...appearanceOf(business),
     placeOfSupply,
+    sez,
     interState,
     rounded,
     against: null,
@@ -111,9 +145,14 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
   };
 }
 
-/** It has no line, no note and no buyer, so discarding it loses nothing. */
+/** It has no line, no note, no buyer and no order, so discarding it loses nothing. */
 export function isBlank(draft: Draft): boolean {
-  return draft.lines.length === 0 && !draft.notes && !Object.values(buyerOf(draft)).some(Boolean);
+  return (
+    draft.lines.length === 0 &&
+    !draft.notes &&
+    !hasOrder(draft) &&
+    !Object.values(buyerOf(draft)).some(Boolean)
+  );
 }
 
 export function sameDraft(one: Draft, other: Draft): boolean {
@@ -123,6 +162,8 @@ export function sameDraft(one: Draft, other: Draft): boolean {
       kind,
       draft.customerId,
       buyerOf(draft),
+      orderOf(draft),
+      draft.sez,
       date,
       placeOfSupply,
       gstInclusive,
@@ -136,7 +177,7 @@ export function sameDraft(one: Draft, other: Draft): boolean {
 
 /** A sheet of the editor, with what has been typed in it and is not on the draft yet. */
 export interface OpenSheet {
-  name: 'customer' | 'discount' | 'details' | 'newItem' | 'line';
+  name: 'customer' | 'discount' | 'details' | 'newItem' | 'line' | 'charge';
   /** For a line, its position. */
   index?: number;
   /** For a new item that was scanned. */

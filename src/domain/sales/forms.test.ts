@@ -3,7 +3,7 @@ import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/busi
 import { BLANK_ITEM_FORM, itemForm } from '@/domain/products/product';
 import { aLine } from '@test/support/bills';
 import { fieldErrors } from '@test/support/refusal';
-import { buyerForm, correctionForm, lineForm, lineFormOf } from './bill-forms';
+import { blankLineForm, buyerForm, correctionForm, lineForm, lineFormOf } from './bill-forms';
 
 describe('the business form', () => {
   const named = { ...BLANK_BUSINESS_FORM, name: 'Tea Corner' };
@@ -24,7 +24,7 @@ describe('the business form', () => {
       name: ' ',
       address: '',
       phone: '12',
-      billPrefix: 'CN',
+      billPrefix: 'T-C',
       nextNumber: '0',
       upiId: 'x',
     };
@@ -33,7 +33,7 @@ describe('the business form', () => {
       address: 'addressRequired',
       phone: 'phoneInvalid',
       gstInclusiveDefault: 'gstModeRequired',
-      billPrefix: 'prefixReserved',
+      billPrefix: 'prefixInvalid',
       nextNumber: 'nextNumberInvalid',
       upiId: 'upiIdInvalid',
     });
@@ -90,7 +90,7 @@ describe('the item and line forms', () => {
       name: 'required',
       gstBp: 'gstRateRequired',
     });
-    const typed = { ...BLANK_ITEM_FORM, hsn: '1', measure: '0', discountBp: '101' };
+    const typed = { ...blankLineForm(''), hsn: '1', measure: '0', discountBp: '101' };
     expect(fieldErrors(lineForm({ taxed: true, gstInclusive: false }), typed)).toEqual({
       ratePaise: 'required',
       hsn: 'hsnInvalid',
@@ -104,12 +104,15 @@ describe('the item and line forms', () => {
       qtyMilli: 1005,
       ratePaise: 125_050,
       discountBp: 1250,
+      discountPaise: 550,
+      note: 'IMEI 356938035643809',
       hsn: '0902',
       fixedInclusive: true,
     });
     expect({
       ...lineForm({ taxed: true, gstInclusive: false }).parse(lineFormOf(line)),
       productId: null,
+      isCharge: false,
     }).toEqual(line);
   });
 });
@@ -121,6 +124,7 @@ test('every detail of a buyer is optional, and checked when given', () => {
     customerGstin: '',
     customerAddress: '',
     placeOfSupply: null,
+    sez: false,
   };
   expect(buyerForm.parse(blank)).toEqual(blank);
   expect(fieldErrors(buyerForm, { ...blank, customerPhone: '12', customerGstin: '27' })).toEqual({

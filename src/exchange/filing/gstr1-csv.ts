@@ -1,9 +1,18 @@
 // The files that GSTN's offline tool imports. Its headings and spellings are its own, in any language.
 import type { GstReturn, UnitCode } from '@/domain/gst/gst-return';
 import { totalOf } from '@/domain/gst/tax';
-import { KIND_RULES } from '@/domain/sales/kinds';
+import { KIND_RULES, type Kind } from '@/domain/sales/kinds';
 import { csvRupees as rupees, csvText, type CsvCell } from '@/exchange/sheets/csv';
-import { csvDate, csvPlace, description, percent, quantity, type Document } from './portal-values';
+import {
+  csvDate,
+  csvPlace,
+  description,
+  NATURES,
+  percent,
+  quantity,
+  supplyType,
+  type Document,
+} from './portal-values';
 
 const UNITS: Record<UnitCode, string> = {
   PCS: 'PCS-PIECES',
@@ -57,6 +66,11 @@ const byRate = (documents: Document[], before: (document: Document) => Fields, a
     document.rates.map((rate) => ({ ...before(document), ...rateAndValue(rate), ...after })),
   );
 
+function natureOf(kind: Kind): string | null {
+  const { issuedAs } = KIND_RULES[kind];
+  return issuedAs && NATURES[issuedAs].name;
+}
+
 const hsnRow = (row: GstReturn['hsnB2b'][number]) => ({
   HSN: row.hsn,
   Description: description(row.name),
@@ -79,7 +93,7 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
       ...invoice(bill),
       'Reverse Charge': 'N',
       ...NO_SPECIAL_RATE,
-      'Invoice Type': 'Regular B2B',
+      'Invoice Type': supplyType(bill).name,
       ...NO_MARKETPLACE,
     })),
     b2cl: byRate(gst.b2cl, (bill) => ({ ...invoice(bill), ...NO_SPECIAL_RATE }), NO_MARKETPLACE),
@@ -94,7 +108,7 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
       ...buyer(credit),
       ...note(credit),
       'Reverse Charge': 'N',
-      'Note Supply Type': 'Regular B2B',
+      'Note Supply Type': supplyType(credit).name,
       'Note Value': rupees(credit.grandTotal),
       ...NO_SPECIAL_RATE,
     })),
@@ -113,8 +127,7 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
     'hsn(b2b)': gst.hsnB2b.map(hsnRow),
     'hsn(b2c)': gst.hsnB2c.map(hsnRow),
     docs: gst.series.map(({ kind, first, last, count, cancelled }) => ({
-      'Nature of Document':
-        KIND_RULES[kind].filedAs === 'invoice' ? 'Invoices for outward supply' : 'Credit Note',
+      'Nature of Document': natureOf(kind),
       'Sr. No. From': first,
       'Sr. No. To': last,
       'Total Number': count,

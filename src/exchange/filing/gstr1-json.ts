@@ -3,11 +3,16 @@ import { formatDayFirst } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
 import type { GstReturn } from '@/domain/gst/gst-return';
 import type { TaxParts } from '@/domain/gst/tax';
-import { rulesOf, type KindRules } from '@/domain/sales/kinds';
-import { description, percent, quantity, returnMonth, type Document } from './portal-values';
-
-/** The portal's number for each nature of document. */
-const DOCUMENT_NUMBERS: Record<NonNullable<KindRules['filedAs']>, number> = { invoice: 1, creditNote: 5 };
+import { rulesOf } from '@/domain/sales/kinds';
+import {
+  description,
+  NATURES,
+  percent,
+  quantity,
+  returnMonth,
+  supplyType,
+  type Document,
+} from './portal-values';
 
 const rupees = (paise: number) => paise / RUPEE;
 
@@ -32,7 +37,7 @@ const note = (credit: Document) => ({
   pos: credit.placeOfSupply,
   ...figures(credit),
 });
-const REGULAR = { rchrg: 'N', inv_typ: 'R' };
+const supply = (document: Document) => ({ rchrg: 'N', inv_typ: supplyType(document).code });
 
 const byBuyer = (documents: Document[]) => groupsOf(documents, (document) => document.customerGstin);
 const unlessEmpty = <Row>(rows: Row[]) => (rows.length > 0 ? rows : undefined);
@@ -62,11 +67,11 @@ export function gstr1Json(gst: GstReturn): string {
     })),
   );
   const issued = unlessEmpty(
-    Object.entries(DOCUMENT_NUMBERS)
-      .map(([filedAs, doc_num]) => ({
-        doc_num,
+    Object.entries(NATURES)
+      .map(([issuedAs, { number }]) => ({
+        doc_num: number,
         docs: gst.series
-          .filter((series) => rulesOf(series).filedAs === filedAs)
+          .filter((series) => rulesOf(series).issuedAs === issuedAs)
           .map(({ first, last, count, cancelled }, index) => ({
             num: index + 1,
             from: first,
@@ -85,7 +90,7 @@ export function gstr1Json(gst: GstReturn): string {
     b2b: unlessEmpty(
       byBuyer(gst.b2b).map((bills) => ({
         ctin: bills[0].customerGstin,
-        inv: bills.map((bill) => ({ ...invoice(bill), pos: bill.placeOfSupply, ...REGULAR })),
+        inv: bills.map((bill) => ({ ...invoice(bill), pos: bill.placeOfSupply, ...supply(bill) })),
       })),
     ),
     b2cl: unlessEmpty(
@@ -106,7 +111,7 @@ export function gstr1Json(gst: GstReturn): string {
     cdnr: unlessEmpty(
       byBuyer(gst.cdnr).map((notes) => ({
         ctin: notes[0].customerGstin,
-        nt: notes.map((credit) => ({ ...note(credit), ...REGULAR })),
+        nt: notes.map((credit) => ({ ...note(credit), ...supply(credit) })),
       })),
     ),
     cdnur: unlessEmpty(gst.cdnur.map((credit) => ({ typ: 'B2CL', ...note(credit) }))),

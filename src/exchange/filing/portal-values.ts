@@ -4,6 +4,7 @@ import type { Day } from '@/domain/base/dates';
 import { firstCharacters } from '@/domain/base/text';
 import type { GstReturn } from '@/domain/gst/gst-return';
 import { STATES, type StateCode } from '@/domain/gst/states';
+import type { KindRules } from '@/domain/sales/kinds';
 
 /** A bill or a credit note that a return lists individually. */
 export type Document = GstReturn['b2b'][number];
@@ -25,3 +26,16 @@ export const returnMonth = ({ period: { to } }: Pick<GstReturn, 'period'>) => to
 export const csvDate = (day: Day) =>
   `${day.slice(8)}-${MONTHS[Number(day.slice(5, 7)) - 1]}-${day.slice(2, 4)}`;
 export const csvPlace = (code: StateCode | null) => code && `${code}-${STATES[code]}`;
+
+/**
+ * The portal's number and the offline tool's name for each nature of document. Of its four kinds of challan, this is
+ * the one for goods that are billed later.
+ */
+export const NATURES: Record<NonNullable<KindRules['issuedAs']>, { number: number; name: string }> = {
+  invoice: { number: 1, name: 'Invoices for outward supply' },
+  creditNote: { number: 5, name: 'Credit Note' },
+  challan: { number: 10, name: 'Delivery Challan for supply on approval' },
+};
+
+export const supplyType = ({ sez }: Document) =>
+  sez ? { code: 'SEWP', name: 'SEZ supplies with payment' } : { code: 'R', name: 'Regular B2B' };

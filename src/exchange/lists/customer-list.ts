@@ -2,7 +2,7 @@ import { AppError } from '@/domain/base/errors';
 import { parsePhone, checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey, tidyLine, tidyLines } from '@/domain/base/text';
-import { parseGstin } from '@/domain/gst/gstin';
+import { parseBuyerGstin } from '@/domain/gst/gstin';
 import { changedFields, type ListedCustomer } from '@/domain/importing/plan-changes';
 import { isSamePerson, nameKey } from '@/domain/parties/customer';
 import { anyHeading, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
@@ -195,7 +195,9 @@ export const customerList: ListKind<CustomerRole, ListedCustomer> = {
         row: row.number,
         name,
         phone: given('phone', firstPhone),
-        gstin: given('gstin', (text) => (/^(urp|urd|un-?registered)$/i.test(text) ? null : parseGstin(text))),
+        gstin: given('gstin', (text) =>
+          /^(urp|urd|un-?registered)$/i.test(text) ? null : parseBuyerGstin(text),
+        ),
         address: given('address', (text) => checkLength(MAX_LENGTH.address, tidyLines(text))),
         opening: openingBalance(row, threeDecimals, someRowHasBoth),
       };

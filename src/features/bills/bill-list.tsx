@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { BillRow } from '@/data/sales/bill-list';
 import { addDays, dayInIndia, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
-import { rulesOf } from '@/domain/sales/kinds';
+import { becomesBill, rulesOf } from '@/domain/sales/kinds';
 import { openBill } from '@/features/shared/navigation';
 import { PaymentBadge } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
@@ -74,7 +74,11 @@ const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { 
           ) : bill.kind !== 'bill' ? (
             <Badge
               tone="neutral"
-              label={t(bill.billed ? 'estimates.billed' : `document.title.${bill.kind}`)}
+              label={t(
+                bill.billed && becomesBill(bill.kind)
+                  ? `kinds.billed.${bill.kind}`
+                  : `document.title.${bill.kind}`,
+              )}
             />
           ) : (
             <PaymentBadge bill={bill} />

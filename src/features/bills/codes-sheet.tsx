@@ -47,7 +47,8 @@ export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly,
         <TextField control={control} name="customerGstin" label={t('editor.customerGstin')} keypad="code" />
       )}
       {bill.lines.map(
-        ({ name, hsn }, index) =>
+        ({ name, hsn, isCharge }, index) =>
+          !isCharge &&
           !(missingOnly && hsn) && (
             <TextField
               key={index}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { BillFilter, BillStatus } from '@/data/sales/bill-list';
 import { joinWithDots } from '@/domain/base/format';
 import { NAMED_PERIODS } from '@/domain/base/periods';
+import { KINDS } from '@/domain/sales/kinds';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
@@ -19,8 +20,7 @@ const OFFERED: (BillStatus | undefined)[] = [
   'due',
   'unmarked',
   'cancelled',
-  'creditNote',
-  'estimate',
+  ...KINDS.filter((kind) => kind !== 'bill'),
 ];
 
 /** Blank when nothing is filtered. */

@@ -6,6 +6,7 @@ import { ChoiceField, SwitchField } from '@/ui/forms/choice';
 import { Field, TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { StateField } from '@/ui/forms/state-field';
+import { BankFields } from './bank-fields';
 import type { BusinessFields } from './business-fields';
 import { PictureRow } from './picture-row';
 import type { Pictures } from './use-pictures';
@@ -16,13 +17,17 @@ export function MoreFields({ form, pictures }: Props) {
   const { control } = form;
   const { errors } = useFormState({ control });
   const gstin = useWatch({ control, name: 'gstin' }).trim();
+  const bankError = errors.accountNumber ?? errors.ifsc ?? errors.bankName ?? errors.accountHolder;
   return (
     <Fold
       label={t('business.more')}
-      forceOpen={pictures.pickingArtwork || Boolean(errors.nextNumber ?? errors.footer)}
+      forceOpen={
+        pictures.pickingArtwork || Boolean(errors.nextNumber ?? errors.footer ?? errors.terms ?? bankError)
+      }
     >
       <ArtworkField form={form} pictures={pictures} name="logo" />
       <ArtworkField form={form} pictures={pictures} name="signature" />
+      <BankFields form={form} />
       <ChoiceField
         control={control}
         name="billLanguage"
@@ -43,6 +48,14 @@ export function MoreFields({ form, pictures }: Props) {
         hint={t('business.roundHint')}
       />
       {gstin === '' && <StateField control={control} name="stateCode" label={t('business.state')} optional />}
+      <TextField
+        control={control}
+        name="terms"
+        label={t('business.terms')}
+        placeholder={t('business.termsExample')}
+        keypad="lines"
+        optional
+      />
       <TextField
         control={control}
         name="footer"

@@ -32,7 +32,8 @@ export function usePictures(form: BusinessFields['form'], businessId: string | n
   const resume = useEffectEvent(async () => {
     if (interruptedForm?.businessId !== businessId) return;
     const { values, picking } = interruptedForm;
-    form.reset(values, { keepDefaultValues: true });
+    // An earlier release may have stored the form, with fewer fields.
+    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
     await store(null);
     await take(picking, await pendingPickedImage(purposeOf(picking)));
   });

@@ -4,11 +4,13 @@ import { entryWords } from '@/documents/views/statement-view';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
 import type { AccountRow } from '@/domain/parties/account';
+import { overdueOf } from '@/domain/sales/due-date';
 import { balanceWords } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ListRow } from '@/ui/controls/list';
 import { Badge, Banner, Message, Pending } from '@/ui/controls/status';
@@ -63,7 +65,7 @@ function Page({ page }: { page: CustomerPage }) {
 }
 
 function Summary({
-  page: { customer, unmarked },
+  page: { customer, unmarked, datedDues },
   actions,
 }: {
   page: CustomerPage;
@@ -71,6 +73,7 @@ function Summary({
 }) {
   const { balance, dueSince, phone } = customer;
   const { recorded } = actions;
+  const overdue = overdueOf(datedDues, useToday());
   const heading =
     balance > 0 ? 'customers.owes' : balance < 0 ? 'customers.hasAdvance' : 'customers.nothingDue';
   const unmarkedTotal = formatMoneyShort(sumOf(unmarked, (bill) => bill.owed));
@@ -86,6 +89,14 @@ function Summary({
           </Text>
           {phone ? <Text variant="small">{formatPhone(phone)}</Text> : null}
         </Row>
+        {overdue && (
+          <Text variant="smallLabel" color="error">
+            {t('customers.overdue', {
+              amount: formatMoneyShort(overdue.paise),
+              day: formatDay(overdue.since),
+            })}
+          </Text>
+        )}
       </Stack>
       {recorded && (
         <Banner

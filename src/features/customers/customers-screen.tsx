@@ -1,9 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { listCustomers, totalToCollect, type CustomerCursor } from '@/data/parties/customers';
+import {
+  listCustomers,
+  totalToCollect,
+  type CustomerCursor,
+  type ListedCustomer,
+} from '@/data/parties/customers';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
-import type { Customer } from '@/domain/parties/customer';
+import { hasPassed } from '@/domain/sales/due-date';
 import { importFile } from '@/features/importing';
 import { openCustomer } from '@/features/shared/navigation';
 import { balanceWords } from '@/features/shared/payment-status';
@@ -12,6 +17,7 @@ import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { Button, FloatingButton, IconButton } from '@/ui/controls/button';
 import { ListRow, PagedList } from '@/ui/controls/list';
 import { Badge, Message } from '@/ui/controls/status';
@@ -29,7 +35,7 @@ export function CustomersScreen() {
   const [owing, setOwing] = useState(show === 'owing');
   const [query, setQuery] = useState('');
   const filter = { businessId, query, owing };
-  const customers = usePagedRead<Customer, CustomerCursor>(['customers', filter], (db, after) =>
+  const customers = usePagedRead<ListedCustomer, CustomerCursor>(['customers', filter], (db, after) =>
     listCustomers(db, filter, after),
   );
   const total = useRead(['toCollect', businessId], (db) => totalToCollect(db, businessId)).data ?? 0;
@@ -71,7 +77,16 @@ export function CustomersScreen() {
   );
 }
 
-function CustomerRow({ id, name, phone, balance, dueSince, stacked }: Customer & { stacked: boolean }) {
+function CustomerRow({
+  id,
+  name,
+  phone,
+  balance,
+  dueSince,
+  firstDueDate,
+  stacked,
+}: ListedCustomer & { stacked: boolean }) {
+  const late = hasPassed(firstDueDate, useToday());
   return (
     <ListRow
       title={name}
@@ -80,7 +95,14 @@ function CustomerRow({ id, name, phone, balance, dueSince, stacked }: Customer &
         formatPhone(phone),
         dueSince && t('customers.since', { day: formatDay(dueSince) }),
       )}
-      right={balance !== 0 && <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />}
+      right={
+        balance !== 0 && (
+          <>
+            <Badge tone={balance > 0 ? 'warning' : 'good'} label={balanceWords(balance)} />
+            {late && <Badge tone="bad" label={t('pay.overdue')} />}
+          </>
+        )
+      }
       onPress={() => openCustomer(id)}
     />
   );

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { findSamePerson, saveCustomer } from '@/data/parties/customers';
 import { newId } from '@/device/system/ids';
 import { AppError } from '@/domain/base/errors';
+import { chargesGst } from '@/domain/business/business';
 import {
   BLANK_CUSTOMER,
   customerForm,
@@ -39,6 +40,7 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
   const [id] = useState(() => customer?.id ?? newId());
   const form = useSchemaForm(customerForm, customerFormOf(customer ?? BLANK_CUSTOMER));
   const { control } = form;
+  const hasGstin = useWatch({ control, name: 'gstin' }).trim() !== '';
   const hasOpening = useWatch({ control, name: 'opening' }).trim() !== '';
 
   async function namesakeAfterRenaming(details: CustomerDetails) {
@@ -84,11 +86,22 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
         <SwitchField control={control} name="openingIsAdvance" label={t('customers.openingIsAdvance')} />
       )}
       <TextField control={control} name="gstin" label={t('editor.customerGstin')} keypad="code" optional />
+      {hasGstin && chargesGst(business) && (
+        <SwitchField control={control} name="sez" label={t('editor.sez')} hint={t('editor.sezHint')} />
+      )}
       <TextField
         control={control}
         name="address"
         label={t('editor.customerAddress')}
         keypad="lines"
+        optional
+      />
+      <TextField
+        control={control}
+        name="creditDays"
+        label={t('document.creditDays')}
+        hint={t('customers.creditDaysHint')}
+        keypad="digits"
         optional
       />
     </FormSheet>

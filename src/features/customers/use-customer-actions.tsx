@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { getPayee } from '@/data/business/businesses';
 import { reminderText } from '@/documents/text/reminder-text';
+import { dayInIndia } from '@/domain/base/dates';
 import type { AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
+import { overdueOf } from '@/domain/sales/due-date';
 import {
   openEntry,
   recordOnAccount,
@@ -62,7 +64,9 @@ export function useCustomerActions(page: CustomerPage) {
     }),
     remind: useAction(async () => {
       const latest = await afterMarking();
-      if (latest) await textToWhatsApp(reminderText(latest.customer, business), customer.phone);
+      if (!latest) return;
+      const overdue = overdueOf(latest.datedDues, dayInIndia(Date.now()));
+      await textToWhatsApp(reminderText(latest.customer, business, overdue), customer.phone);
     }),
     showMore: useAction(async () =>
       showMenu(customer.name, [

@@ -5,7 +5,7 @@ import { reviseBill, saveBill } from '@/data/sales/save-bill';
 import { AppError, attempt } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
-import { isPayable, type Kind } from '@/domain/sales/kinds';
+import { isPayable, isTyped, type Kind } from '@/domain/sales/kinds';
 import { acceptsMovedMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
@@ -47,8 +47,8 @@ export function EditorScreen() {
 
 function titleOf({ revising, replacing }: EditorStart, kind: Kind): string {
   if (revising) return t('editor.editNumber', { number: revising.number });
-  if (kind === 'estimate') return t('estimates.new');
-  return replacing ? t('editor.replaceNumber', { number: replacing.number }) : t('bills.new');
+  if (replacing) return t('editor.replaceNumber', { number: replacing.number });
+  return isTyped(kind) ? t(`kinds.new.${kind}`) : t(`document.title.${kind}`);
 }
 
 function Editor({ first }: { first: EditorStart }) {
@@ -66,6 +66,7 @@ function Editor({ first }: { first: EditorStart }) {
   useReopenSheet(actions.sheets, {
     newItem: ({ barcode }) => lineActions.addNew('', barcode),
     line: ({ index = 0 }) => lineActions.edit(index),
+    charge: () => lineActions.addCharge(),
   });
 
   // Undo must not put a line on the next bill, or on one that has been saved.
@@ -140,7 +141,7 @@ function Editor({ first }: { first: EditorStart }) {
               {draft.kind === 'bill' && !revising && !draft.parentId && (
                 <Button
                   kind="plain"
-                  label={t('estimates.instead')}
+                  label={t('kinds.estimateInstead')}
                   onPress={() => actions.change({ kind: 'estimate' })}
                 />
               )}
@@ -148,7 +149,12 @@ function Editor({ first }: { first: EditorStart }) {
           </>
         }
       >
-        <DetailChips draft={details} actions={actions} revising={revising} />
+        <DetailChips
+          draft={details}
+          actions={actions}
+          revising={revising}
+          onAddCharge={lineActions.addCharge}
+        />
       </Workspace>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useController, useFieldArray, useForm } from 'react-hook-form';
 import { AppError } from '@/domain/base/errors';
 import { MAX_LINES } from '@/domain/base/limits';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
+import { isItem } from '@/domain/sales/charges';
 import type { OpenSheet } from '@/domain/sales/draft';
 import { newDraftSheets, type DraftSheets } from './draft-sheets';
 
@@ -33,9 +34,12 @@ export function useDraft(initial: Draft, interrupted: OpenSheet | null): [Draft,
       current: () => ({ ...getValues('details'), lines: [...getValues('lines')] }),
       change: (changes) => setValue('details', { ...getValues('details'), ...changes }),
       addLine(line, index) {
-        const count = getValues('lines').length;
+        const lines = getValues('lines');
+        const count = lines.length;
+        // Charges stay below the items.
+        const end = line.isCharge ? count : lines.filter(isItem).length;
         if (count >= MAX_LINES) throw new AppError('tooManyLines');
-        insert(Math.min(index ?? count, count), line, { shouldFocus: false });
+        insert(Math.min(index ?? end, end), line, { shouldFocus: false });
       },
       changeLine: (index, changes) => update(index, { ...getValues(`lines.${index}`), ...changes }),
       removeLine: remove,

@@ -11,6 +11,7 @@ import { paymentStatusWords } from '@/features/shared/payment-status';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
 import { useRead } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
 import { Badge, Banner } from '@/ui/controls/status';
@@ -30,7 +31,8 @@ export function PaymentBar({ bill }: { bill: Bill }) {
   const [mark, giveBack] = [useAction(take.mark), useAction(take.giveBack)];
   const showMenu = usePaymentMenu(bill, entries);
   const live = isLiveBill(bill);
-  const status = live ? paymentStatusWords(bill) : refundWords(entries);
+  const today = useToday();
+  const status = live ? paymentStatusWords(bill, today) : refundWords(entries);
   const unmarked = live && bill.owed > 0 && !bill.payLater;
   // A customer's account shows any such difference, as an advance or a due.
   const unused = isPayable(bill) && bill.customerId === null ? unusedMoney(bill, entries) : 0;

@@ -45,5 +45,5 @@ export function MakeBill({ estimate }: { estimate: Bill }) {
     const id = await write((tx, moment) => billEstimate(tx, estimate.id, moment, codes), { quiet: true });
     openBill(id, 'replace');
   });
-  return <Button kind="tinted" label={t('estimates.makeBill')} onPress={make} />;
+  return <Button kind="tinted" label={t('kinds.makeBill')} onPress={make} />;
 }

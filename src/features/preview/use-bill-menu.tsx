@@ -45,9 +45,14 @@ export function useBillMenu(
   }
 
   const cancelLabel = t(
-    ({ bill: 'preview.cancel', creditNote: 'returns.cancelNote', estimate: 'estimates.cancel' } as const)[
-      bill.kind
-    ],
+    (
+      {
+        bill: 'preview.cancel',
+        creditNote: 'returns.cancelNote',
+        estimate: 'kinds.cancel.estimate',
+        challan: 'kinds.cancel.challan',
+      } as const
+    )[bill.kind],
   );
 
   async function cancel() {

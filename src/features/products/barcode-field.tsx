@@ -1,22 +1,14 @@
 import type { ProductForm, ProductInput } from '@/domain/products/product';
-import { CameraSheet } from '@/features/scanning';
+import { scanOneBarcode } from '@/features/scanning';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/field';
 import type { Form } from '@/ui/forms/form';
-import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 
 export function BarcodeField({ form }: { form: Form<ProductForm, ProductInput> }) {
   const scan = useAction(async () => {
-    const code = await present<string>((onDone) => (
-      <CameraSheet
-        title={t('barcode.scan')}
-        hint={t('barcode.hint')}
-        onBarcode={onDone}
-        onClose={() => onDone(null)}
-      />
-    ));
+    const code = await scanOneBarcode(t('barcode.scan'));
     if (code) form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true });
   });
   return (

@@ -1,6 +1,6 @@
 import { useController, type Control } from 'react-hook-form';
 import { quantityWithUnit } from '@/documents/views/line-view';
-import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import { formatMoneyShort, formatQuantity, joinWithDots } from '@/domain/base/format';
 import { taxOf } from '@/domain/gst/tax';
 import type { BillLine } from '@/domain/sales/bill';
 import type { Credit } from '@/domain/sales/credit-note';
@@ -24,14 +24,22 @@ export function ReturnLine({ control, position, line, left, byAmount }: Props) {
     field.onChange(stepQuantity(field.value, direction, line, left.qtyMilli));
 
   if ((byAmount ? left.paise : left.qtyMilli) === 0) return null;
-  const most = byAmount ? formatMoneyShort(left.paise) : quantityWithUnit({ ...line, ...left }, t);
+  const most = byAmount
+    ? formatMoneyShort(left.paise)
+    : line.isCharge
+      ? formatQuantity(left.qtyMilli)
+      : quantityWithUnit({ ...line, ...left }, t);
   const limit = t(byAmount && taxOf(line) > 0 ? 'returns.leftWithGst' : 'returns.left', { most });
   return (
     <TextField
       control={control}
       name={name}
       label={t(byAmount ? 'returns.amountOf' : 'returns.quantityOf', { name: line.name })}
-      hint={joinWithDots(limit, !byAmount && t('returns.soldAt', { rate: formatMoneyShort(line.ratePaise) }))}
+      hint={joinWithDots(
+        line.note,
+        limit,
+        !byAmount && t('returns.soldAt', { rate: formatMoneyShort(line.ratePaise) }),
+      )}
       keypad="number"
       placeholder={byAmount ? '₹' : '0'}
       right={

@@ -1,2 +1,3 @@
 export { CameraSheet } from './camera-sheet';
 export { LabelScanner, type Scan } from './label-scanner';
+export { scanOneBarcode } from './scan-one-barcode';

@@ -1,13 +1,17 @@
+import type { Day } from '@/domain/base/dates';
 import { formatMoneyShort } from '@/domain/base/format';
 import { type PaymentStatus } from '@/domain/money/payments';
+import { isOverdue, type Due } from '@/domain/sales/due-date';
 import { t } from '@/i18n';
+import { useToday } from '@/state/use-today';
 import { Badge, type Tone } from '@/ui/controls/status';
 
-type Status = Omit<PaymentStatus, 'tabBalance'>;
+type Status = Omit<PaymentStatus, 'tabBalance'> & Due;
 
-/** "Paid, UPI" or "₹760 due". Null while the bill is unmarked. */
-export function paymentStatusWords(bill: Status): { label: string; tone: Tone } | null {
+/** "Paid, UPI", "₹760 due" or "Overdue, ₹760". Null while the bill is unmarked. */
+export function paymentStatusWords(bill: Status, today: Day): { label: string; tone: Tone } | null {
   const amount = formatMoneyShort(bill.owed);
+  if (isOverdue(bill, today)) return { label: t('pay.overdueBy', { amount }), tone: 'bad' };
   if (bill.owed > 0 && bill.payLater) return { label: t('pay.due', { amount }), tone: 'warning' };
   if (bill.owed > 0)
     return bill.paid > 0 ? { label: t('pay.morePayable', { amount }), tone: 'neutral' } : null;
@@ -20,7 +24,7 @@ export function paymentStatusWords(bill: Status): { label: string; tone: Tone } 
 }
 
 export function PaymentBadge({ bill }: { bill: Status }) {
-  const words = paymentStatusWords(bill);
+  const words = paymentStatusWords(bill, useToday());
   return words && <Badge {...words} />;
 }
 

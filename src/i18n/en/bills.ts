@@ -30,6 +30,7 @@ export const filters = {
     unmarked: 'Unmarked',
     cancelled: 'Cancelled',
     creditNote: 'Credit notes',
+    challan: 'Challans',
     estimate: 'Estimates',
   },
 };

@@ -9,6 +9,8 @@ export const customers = {
   nobodyOwes: 'Nobody owes you anything. Mark a bill Pay later, and it shows here.',
   since: 'since {{day}}',
   opening: 'Opening balance',
+  creditDaysHint: 'Their new bills get a due date this many days ahead.',
+  overdue: 'Overdue: {{amount}}, from {{day}}',
   openingHint: 'What they owed before their first bill here.',
   openingIsAdvance: 'This is an advance that they paid',
   use: 'Use {{name}}',
@@ -109,6 +111,7 @@ export const account = {
     refund: 'Refund',
     settlement: 'Settled for less',
   },
+  overdue: '{{amount}} is overdue. The due date was {{day}}.',
   reminder: 'Namaste {{name}}. A reminder from {{shop}}: {{amount}} is due, since {{day}}.',
   thanks: 'Thank you.',
 };

@@ -7,6 +7,8 @@ export const pay = {
   later: 'Pay later',
   paid: 'Paid',
   paidBy: 'Paid, {{methods}}',
+  overdue: 'Overdue',
+  overdueBy: 'Overdue, {{amount}}',
   due: '{{amount}} due',
   advance: '{{amount}} advance',
   morePayable: '{{amount}} more to pay',

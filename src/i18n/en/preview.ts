@@ -66,6 +66,7 @@ export const returns = {
     bill: 'Billed as {{number}}',
     creditNote: 'Credit note {{number}}',
     estimate: 'Estimate {{number}}',
+    challan: 'Challan {{number}}',
   },
 };
 

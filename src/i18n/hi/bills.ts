@@ -31,6 +31,7 @@ export const filters: Words['filters'] = {
     unmarked: 'दर्ज नहीं',
     cancelled: 'रद्द',
     creditNote: 'क्रेडिट नोट',
+    challan: 'चालान',
     estimate: 'एस्टिमेट',
   },
 };

@@ -20,6 +20,7 @@ export const account: Words['account'] = {
     refund: 'पैसे लौटाए',
     settlement: 'कम में निपटाया',
   },
+  overdue: '{{amount}} के भुगतान की तारीख निकल चुकी है। तारीख {{day}} थी।',
   reminder: 'नमस्ते {{name}}। {{shop}} की ओर से याद दिला रहे हैं: {{day}} से {{amount}} बाकी हैं।',
   thanks: 'धन्यवाद।',
 };
@@ -35,6 +36,8 @@ export const customers: Words['customers'] = {
   nobodyOwes: 'किसी पर कुछ बाकी नहीं है। बिल पर उधार दबाएँगे तो वह यहाँ दिखेगा।',
   since: '{{day}} से',
   opening: 'पुराना बाकी',
+  creditDaysHint: 'इनके नए बिलों पर इतने दिन बाद की भुगतान की तारीख आएगी।',
+  overdue: 'तारीख निकली: {{amount}}, {{day}} से',
   openingHint: 'यहाँ पहला बिल बनने से पहले जो बाकी था।',
   openingIsAdvance: 'यह उनका दिया एडवांस है',
   use: '{{name}} को चुनें',

@@ -9,7 +9,7 @@ import { clock } from './clock';
 import { calendar, common, periods, progress, tabs } from './common';
 import { account, customers } from './customers';
 import { document } from './document';
-import { counter, editor, estimates } from './editor';
+import { counter, editor, kinds } from './editor';
 import { errors } from './errors';
 import { sheets } from './importing';
 import { entry, pay, receipt } from './payments';
@@ -37,7 +37,7 @@ const words: Words = {
   document,
   editor,
   errors,
-  estimates,
+  kinds,
   filters,
   giveBack,
   item,

@@ -9,6 +9,8 @@ export const pay: Words['pay'] = {
   later: 'उधार',
   paid: 'चुकता',
   paidBy: 'चुकता, {{methods}}',
+  overdue: 'तारीख निकली',
+  overdueBy: 'तारीख निकली, {{amount}}',
   due: '{{amount}} बाकी',
   advance: '{{amount}} एडवांस',
   morePayable: '{{amount}} और लेने हैं',

@@ -63,7 +63,12 @@ export const returns: Words['returns'] = {
   cancelNote: 'क्रेडिट नोट रद्द करें',
   cancelNoteBody: 'इसका नंबर बना रहेगा और यह किसी जोड़ में नहीं गिना जाएगा। बिल वैसा हो जाएगा जैसा इस नोट से पहले था।',
   openBill: 'बिल {{number}} खोलें',
-  child: { bill: 'बिल {{number}} बना', creditNote: 'क्रेडिट नोट {{number}}', estimate: 'एस्टिमेट {{number}}' },
+  child: {
+    bill: 'बिल {{number}} बना',
+    creditNote: 'क्रेडिट नोट {{number}}',
+    estimate: 'एस्टिमेट {{number}}',
+    challan: 'चालान {{number}}',
+  },
 };
 
 export const giveBack: Words['giveBack'] = {

@@ -8,16 +8,18 @@ import { Text } from '@/ui/text';
 /** A collapsed section for rarely needed fields. Pass `forceOpen` while a field inside has an error. */
 export function Fold({
   label,
+  startOpen = false,
   forceOpen = false,
   style,
   children,
 }: {
   label: string;
+  startOpen?: boolean;
   forceOpen?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }) {
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startOpen);
   if (forceOpen && !open) setOpen(true);
   return (
     <>

@@ -33,7 +33,7 @@ test('the first business comes back as typed, and on Android with the QR that wa
 
 test('a signature that was being picked comes back as the signature, in view', async () => {
   await launch();
-  await tap('Create your business', 'Logo, numbering and more');
+  await tap('Create your business', 'Logo, bank, numbering and more');
   await killInGallery(phone.galleryImage, 'Add signature');
   await button(Platform.OS === 'android' ? 'Remove signature' : 'Add signature');
   await button('From gallery');

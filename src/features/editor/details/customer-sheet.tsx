@@ -1,30 +1,31 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { chargesGst } from '@/domain/business/business';
 import { stateOfGstin } from '@/domain/gst/gstin';
-import type { ChosenBuyer } from '@/domain/parties/customer';
 import type { Draft } from '@/domain/sales/bill';
 import { CustomerChips, useSuggestions } from '@/features/customers';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
+import { SwitchField } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet } from '@/ui/forms/form';
 import { StateField } from '@/ui/forms/state-field';
 import type { Answers } from '@/ui/overlays/present';
 import type { DraftActions } from '../use-draft';
-import { useBuyerForm, type Need } from './use-buyer-form';
+import { useBuyerForm, type BuyerAnswer, type Need } from './use-buyer-form';
 
 export function askForBuyer(
   { sheets, current }: DraftActions,
   need: Need = 'optional',
-): Promise<ChosenBuyer | null> {
-  return sheets.present<ChosenBuyer>({ name: 'customer' }, (onDone) => (
+): Promise<BuyerAnswer | null> {
+  return sheets.present<BuyerAnswer>({ name: 'customer' }, (onDone) => (
     <CustomerSheet draft={current()} need={need} onDone={onDone} />
   ));
 }
 
-function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<ChosenBuyer>) {
+function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<BuyerAnswer>) {
   const business = useBusiness();
   const { form, loadedId, followName, followGstin, pick, submit, remove } = useBuyerForm(draft, need, onDone);
   const byLaw = need === 'byLaw';
@@ -91,6 +92,9 @@ function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & A
           label={t('document.placeOfSupply')}
           whenBlank={stateOfGstin(gstin) ?? business.stateCode}
         />
+      )}
+      {registered && chargesGst(business) && (
+        <SwitchField control={control} name="sez" label={t('editor.sez')} hint={t('editor.sezHint')} />
       )}
     </FormSheet>
   );

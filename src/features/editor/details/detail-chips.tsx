@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { SavedBill } from '@/data/sales/bills';
 import { partsOf, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort, formatPercent, formatPhone } from '@/domain/base/format';
-import type { Draft } from '@/domain/sales/bill';
+import { hasOrder, type Draft } from '@/domain/sales/bill';
 import { placeOfSupplyOf } from '@/domain/sales/place-of-supply';
 import type { Discount } from '@/domain/totals';
 import { AccountNote } from '@/features/customers';
@@ -19,7 +19,7 @@ import { useAction } from '@/ui/use-action';
 import { useReopenSheet } from '../draft-sheets';
 import type { DraftActions, DraftDetails } from '../use-draft';
 import { askForBuyer } from './customer-sheet';
-import { DetailsSheet, type Details } from './details-sheet';
+import { DetailsSheet, type DetailsAnswer } from './details-sheet';
 import { DiscountSheet } from './discount-sheet';
 
 interface Props {
@@ -28,10 +28,11 @@ interface Props {
   actions: DraftActions;
   /** The saved bill that is being edited. */
   revising: SavedBill | null;
+  onAddCharge(): void;
 }
 
 /** What the simplest bill does not need, each one tap away. */
-export const DetailChips = memo(function DetailChips({ draft, actions, revising }: Props) {
+export const DetailChips = memo(function DetailChips({ draft, actions, revising, onAddCharge }: Props) {
   const today = useToday();
   const business = useBusiness();
   const open = useAction(async (question: () => Promise<Partial<Draft> | null>) =>
@@ -40,7 +41,9 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
   const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
   const place = placeOfSupplyOf(draft, business);
   const notablePlace = place !== business.stateCode || draft.placeOfSupply ? place : null;
-  const customer = name && joinWithDots(name, notablePlace && t(`states.${notablePlace}`));
+  const customer =
+    name &&
+    joinWithDots(name, draft.sez && t('editor.sezShort'), notablePlace && t(`states.${notablePlace}`));
   const detailsLabel = t('editor.dateAndMore');
   const { sheets, current } = actions;
   const openers = {
@@ -52,11 +55,13 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
         )),
       ),
     details: () =>
-      open(() =>
-        sheets.present<Details>({ name: 'details' }, (onDone) => (
+      open(async () => {
+        const answer = await sheets.present<DetailsAnswer>({ name: 'details' }, (onDone) => (
           <DetailsSheet title={detailsLabel} draft={current()} revising={revising} onDone={onDone} />
-        )),
-      ),
+        ));
+        if (answer?.addCharge) onAddCharge();
+        return answer?.details ?? null;
+      }),
   };
   useReopenSheet(sheets, openers);
 
@@ -72,7 +77,9 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising 
       <Chip label={t('editor.discount')} value={discountWords(draft.discount)} onPress={openers.discount} />
       <Chip
         label={detailsLabel}
-        value={dayWords(draft.date, today) || (draft.notes || notablePlace ? detailsLabel : '')}
+        value={
+          dayWords(draft.date, today) || (draft.notes || notablePlace || hasOrder(draft) ? detailsLabel : '')
+        }
         onPress={openers.details}
       />
       <AccountNote bill={draft} />

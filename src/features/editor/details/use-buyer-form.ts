@@ -7,12 +7,14 @@ import {
   buyerFor,
   mayBeTypo,
   nameKey,
+  NOBODY,
   withoutLeftovers,
   type ChosenBuyer,
   type Customer,
   type TypedBuyer,
 } from '@/domain/parties/customer';
-import { buyerOf, NO_BUYER, type Draft } from '@/domain/sales/bill';
+import { orderFor } from '@/domain/parties/terms';
+import { buyerOf, type Draft, type Order } from '@/domain/sales/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/sales/bill-forms';
 import { withRespelling } from '@/domain/sales/detail-changes';
 import { chosenPlace } from '@/domain/sales/place-of-supply';
@@ -29,13 +31,20 @@ import { useAction } from '@/ui/use-action';
 const FORMS = { optional: buyerForm, forDue: debtorForm, byLaw: namedBuyerForm };
 export type Need = keyof typeof FORMS;
 
-const CARRIED = ['customerPhone', 'customerGstin', 'customerAddress', 'placeOfSupply'] as const;
+const CARRIED = ['customerPhone', 'customerGstin', 'customerAddress', 'placeOfSupply', 'sez'] as const;
 
-export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuyer) => void) {
+/** The buyer, and the order as it stands for them. */
+export type BuyerAnswer = ChosenBuyer & Order;
+
+export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: BuyerAnswer) => void) {
   const business = useBusiness();
   const database = useDatabase();
   const whoIs = useWhoIs();
-  const form = useSchemaForm(FORMS[need], { ...buyerOf(draft), placeOfSupply: draft.placeOfSupply });
+  const form = useSchemaForm(FORMS[need], {
+    ...buyerOf(draft),
+    placeOfSupply: draft.placeOfSupply,
+    sez: draft.sez,
+  });
   /** Whose details were last put in the form. They stay the buyer for as long as the name and phone stay theirs. */
   const [loaded, setLoaded] = useState<ChosenBuyer>(draft);
   /** Whether those details have been emptied from the form, because another name was typed. */
@@ -45,8 +54,7 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuy
   function setEmptied(empty: boolean) {
     if (emptied.current === empty) return;
     emptied.current = empty;
-    const nobody = { ...NO_BUYER, placeOfSupply: null };
-    const [from, to] = empty ? [loaded, nobody] : [nobody, loaded];
+    const [from, to] = empty ? [loaded, NOBODY] : [NOBODY, loaded];
     for (const field of CARRIED) if (form.getValues(field) === from[field]) form.setValue(field, to[field]);
     gstinState.current = stateOfGstin(form.getValues('customerGstin'));
   }
@@ -63,8 +71,10 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuy
     gstinState.current = state;
   }
 
-  function finish(buyer: TypedBuyer, customerId: string | null, remember = draft.remember) {
-    onDone({ ...buyer, customerId, remember, placeOfSupply: chosenPlace(buyer, business) });
+  async function finish(buyer: TypedBuyer, customerId: string | null, remember = draft.remember) {
+    const customer = customerId ? await database.read((db) => getCustomer(db, customerId)) : null;
+    const [placeOfSupply, sez] = [chosenPlace(buyer, business), buyer.sez && buyer.customerGstin !== ''];
+    onDone({ ...buyer, ...orderFor(draft, customer), customerId, remember, placeOfSupply, sez });
   }
 
   /** Finishes, unless the buyer needs an address or their GSTIN is to be corrected. Then the form takes them. */
@@ -81,7 +91,7 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuy
 
   /** Whatever is in a form that was emptied has been typed for the new name. */
   const earlier = (): ChosenBuyer =>
-    emptied.current ? { ...NO_BUYER, placeOfSupply: null, customerId: loaded.customerId } : loaded;
+    emptied.current ? { ...NOBODY, customerId: loaded.customerId } : loaded;
 
   const pick = useAction((customer: Customer) => {
     const typed = buyerForm.safeParse(form.getValues()).data;
@@ -118,7 +128,7 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: ChosenBuy
       await settleOn(buyerFor(person, earlier(), buyer), person.id, customerGstin);
   });
 
-  const remove = () => finish({ ...NO_BUYER, placeOfSupply: null }, null);
+  const remove = () => finish(NOBODY, null);
   return { form, loadedId: loaded.customerId, followName, followGstin, pick, submit, remove };
 }
 

@@ -1,7 +1,8 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { lineDiscounts } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
-import { joinWithDots, formatMoney, formatMoneyShort, formatPercent } from '@/domain/base/format';
+import { joinWithDots, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import { formatMeasure } from '@/domain/products/measure';
 import { isPieces } from '@/domain/products/product';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
@@ -70,41 +71,50 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
   const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
   const gst = taxed && gstWords(line.gstBp, inclusive).replace(/ (?=\d)/, '\u00a0');
   const net = attempt(() => netOf(line));
-  const discount = line.discountBp > 0 && t('editor.off', { percent: formatPercent(line.discountBp) });
+  const detail = line.isCharge
+    ? taxed && t(inclusive ? 'editor.chargeIncludesGst' : 'editor.chargePlusGst')
+    : joinWithDots(rate, lineDiscounts(line, t), gst);
   return (
     <Row wrap style={styles.row}>
       <Touchable
-        accessibilityHint={t('editor.editItem')}
+        accessibilityHint={t(line.isCharge ? 'editor.editCharge' : 'editor.editItem')}
         onPress={() => actions.edit(index)}
         style={[styles.item, stacked && styles.wholeWidth]}
       >
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small">{joinWithDots(rate, discount, gst)}</Text>
+        {line.note ? (
+          <Text variant="small" numberOfLines={2}>
+            {line.note}
+          </Text>
+        ) : null}
+        {detail ? <Text variant="small">{detail}</Text> : null}
       </Touchable>
-      <View style={styles.stepper}>
-        <View style={styles.pill} />
-        <IconButton
-          icon="minus"
-          color="primary"
-          label={t('editor.less', { name })}
-          onPress={() => actions.step(index, -1)}
-        />
-        <Touchable
-          aria-label={t('editor.quantityOf', { name, quantity })}
-          onPress={() => actions.edit(index, 'measure')}
-          style={styles.quantity}
-        >
-          <Text variant="strong">{quantity}</Text>
-        </Touchable>
-        <IconButton
-          icon="plus"
-          color="primary"
-          label={t('editor.more', { name })}
-          onPress={() => actions.step(index, 1)}
-        />
-      </View>
+      {!line.isCharge && (
+        <View style={styles.stepper}>
+          <View style={styles.pill} />
+          <IconButton
+            icon="minus"
+            color="primary"
+            label={t('editor.less', { name })}
+            onPress={() => actions.step(index, -1)}
+          />
+          <Touchable
+            aria-label={t('editor.quantityOf', { name, quantity })}
+            onPress={() => actions.edit(index, 'measure')}
+            style={styles.quantity}
+          >
+            <Text variant="strong">{quantity}</Text>
+          </Touchable>
+          <IconButton
+            icon="plus"
+            color="primary"
+            label={t('editor.more', { name })}
+            onPress={() => actions.step(index, 1)}
+          />
+        </View>
+      )}
       <Text variant="strong" align="right" style={styles.amount}>
         {net instanceof AppError ? '' : formatMoney(net)}
       </Text>

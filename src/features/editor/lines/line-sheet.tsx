@@ -3,10 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { quantityWithUnit } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoney } from '@/domain/base/format';
-import { BLANK_ITEM_FORM } from '@/domain/products/product';
 import { measureOf } from '@/domain/products/units';
 import type { DraftLine } from '@/domain/sales/bill';
-import { lineForm, lineFormOf } from '@/domain/sales/bill-forms';
+import { blankLineForm, lineForm, lineFormOf } from '@/domain/sales/bill-forms';
 import type { TaxMode } from '@/domain/sales/draft';
 import { grossOf } from '@/domain/totals';
 import { priceModeOptions, RATE_OPTIONS } from '@/features/products';
@@ -21,8 +20,11 @@ import { layout, Row } from '@/ui/layout';
 import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { MeasureKeys } from './measure-keys';
+import { NoteField } from './note-field';
 
 export type LineAnswer = 'done' | 'remove';
+
+type TypedLine = Omit<DraftLine, 'productId' | 'isCharge'>;
 
 interface Props extends Answers<LineAnswer> {
   /** The line to change, or the name that a new one starts with. */
@@ -32,7 +34,7 @@ interface Props extends Answers<LineAnswer> {
   asProduct?: boolean;
   focus?: 'measure';
   /** If it fails, the sheet stays open with all that was typed. */
-  onSubmit(line: Omit<DraftLine, 'productId'>, keepAsProduct: boolean): unknown;
+  onSubmit(line: TypedLine, keepAsProduct: boolean): unknown;
 }
 
 export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, onDone }: Props) {
@@ -40,12 +42,10 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
   const { taxed } = taxMode;
   const isNew = typeof line === 'string';
   const [schema] = useState(() => lineForm(taxMode));
-  const form = useSchemaForm(
-    schema,
-    isNew ? { ...BLANK_ITEM_FORM, name: line, measure: '1', discountBp: '' } : lineFormOf(line),
-  );
+  const form = useSchemaForm(schema, isNew ? blankLineForm(line) : lineFormOf(line));
   const [keep, setKeep] = useState(asProduct);
   const { control, formState } = form;
+  const { errors } = formState;
   const typed = useWatch({ control });
   const understood = schema.safeParse(typed).data;
 
@@ -117,9 +117,10 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
         label={t(business.gstin ? 'editor.moreOfLineGst' : 'editor.moreOfLine')}
         forceOpen={
           (!isNew && focus !== 'measure') ||
-          Boolean(formState.errors.discountBp ?? formState.errors.unit ?? formState.errors.hsn)
+          Boolean(errors.note ?? errors.discountBp ?? errors.discountPaise ?? errors.unit ?? errors.hsn)
         }
       >
+        <NoteField control={control} />
         <Row gap="m" style={layout.top}>
           <TextField
             control={control}
@@ -131,15 +132,31 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
           />
           <TextField
             control={control}
+            name="discountPaise"
+            label={t('editor.lineDiscountAmount')}
+            keypad="number"
+            onSubmitEditing={submit}
+            style={layout.fill}
+          />
+        </Row>
+        <Row gap="m" style={layout.top}>
+          <TextField
+            control={control}
             name="unit"
             label={t('item.unit')}
             keypad="plain"
             style={layout.fill}
           />
+          {business.gstin !== '' && (
+            <TextField
+              control={control}
+              name="hsn"
+              label={t('item.hsn')}
+              keypad="digits"
+              style={layout.fill}
+            />
+          )}
         </Row>
-        {business.gstin !== '' && (
-          <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
-        )}
         {taxed && (
           <ChoiceField
             control={control}
@@ -154,7 +171,7 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
 }
 
 /** Reads "250 g" back, so that a slip is seen before it is billed. */
-function Understood({ line }: { line: Omit<DraftLine, 'productId'> }) {
+function Understood({ line }: { line: TypedLine }) {
   const gross = attempt(() => grossOf(line));
   if (gross instanceof AppError) return null;
 

@@ -7,7 +7,10 @@ import { checkQuantity } from '@/domain/base/typed-numbers';
 import { chargesGst } from '@/domain/business/business';
 import { worthOf } from '@/domain/products/measure';
 import type { Product } from '@/domain/products/product';
-import { lineFor, measuredItemOf } from '@/domain/sales/draft';
+import type { DraftLine } from '@/domain/sales/bill';
+import { isItem } from '@/domain/sales/charges';
+import { chargeFor, lineFor, measuredItemOf } from '@/domain/sales/draft';
+import { serialsIn } from '@/domain/sales/serials';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
@@ -17,6 +20,7 @@ import { notify, showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { ScanSheet } from '../shelf/scan-sheet';
 import type { DraftActions } from '../use-draft';
+import { ChargeSheet, type ChargeAnswer } from './charge-sheet';
 import { LineSheet, type LineAnswer } from './line-sheet';
 import { askForRate } from './rate-question';
 
@@ -42,7 +46,13 @@ export function useLineActions(draft: DraftActions) {
       if (!line) return;
       draft.removeLine(index);
       // One of a product comes back with a tap on its tile. Anything typed does not.
-      if (!line.productId || line.qtyMilli !== ONE_UNIT || line.discountBp > 0)
+      if (
+        !line.productId ||
+        line.qtyMilli !== ONE_UNIT ||
+        line.discountBp > 0 ||
+        line.discountPaise > 0 ||
+        line.note
+      )
         notify(t('editor.removed', { name: line.name }), {
           label: t('common.undo'),
           onPress: () => draft.addLine(line, index),
@@ -53,6 +63,9 @@ export function useLineActions(draft: DraftActions) {
       const line = draft.current().lines[index];
       if (!line) return;
       tapFeedback();
+      // A serial number names one piece, so the next piece needs a line for its own.
+      if (units > 0 && serialsIn(line.note).length > 0)
+        return draft.addLine(lineFor(line, line.productId), index + 1);
       const next =
         line.worthPaise === null ? line.qtyMilli + units * ONE_UNIT : line.worthPaise + units * WORTH_STEP;
       if (next <= 0) return remove(index);
@@ -65,7 +78,9 @@ export function useLineActions(draft: DraftActions) {
     }
 
     const indexOf = (product: Product) =>
-      draft.current().lines.findIndex((line) => line.productId === product.id && line.worthPaise === null);
+      draft
+        .current()
+        .lines.findIndex((line) => line.productId === product.id && line.worthPaise === null && !line.note);
 
     async function addProduct(product: Product) {
       const index = indexOf(product);
@@ -91,11 +106,11 @@ export function useLineActions(draft: DraftActions) {
             const productId = keep
               ? await write((tx, moment) => keepAsProduct(tx, business.id, { ...line, barcode }, moment))
               : null;
-            draft.addLine({ ...line, productId });
+            draft.addLine({ ...line, productId, isCharge: false });
           }}
         />
       ));
-      return answer && (draft.current().lines.at(-1) ?? null);
+      return answer && (draft.current().lines.filter(isItem).at(-1) ?? null);
     }
 
     async function addByBarcode(code: string) {
@@ -121,9 +136,25 @@ export function useLineActions(draft: DraftActions) {
       if (await confirm(question)) await addNew('', code);
     }
 
+    async function addCharge() {
+      const charge = await draft.sheets.present<ChargeAnswer>({ name: 'charge' }, (onDone) => (
+        <ChargeSheet onDone={onDone} />
+      ));
+      if (charge && charge !== 'remove') draft.addLine(chargeFor(charge));
+    }
+
+    async function editCharge(index: number, charge: DraftLine) {
+      const answer = await draft.sheets.present<ChargeAnswer>({ name: 'line', index }, (onDone) => (
+        <ChargeSheet charge={charge} onDone={onDone} />
+      ));
+      if (answer === 'remove') remove(index);
+      else if (answer) draft.changeLine(index, answer);
+    }
+
     async function edit(index: number, focus?: 'measure') {
       const line = draft.current().lines[index];
       if (!line) return;
+      if (line.isCharge) return editCharge(index, line);
       const answer = await draft.sheets.present<LineAnswer>({ name: 'line', index }, (onDone) => (
         <LineSheet
           line={line}
@@ -140,6 +171,7 @@ export function useLineActions(draft: DraftActions) {
       step: showingErrors(step),
       addProduct: showingErrors(addProduct),
       addNew: showingErrors(addNew),
+      addCharge: showingErrors(addCharge),
       edit: showingErrors(edit),
       scan: showingErrors(scan),
       addScanned: showingErrors(addScanned),
