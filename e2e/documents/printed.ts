@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { billHtml } from '@/documents/html/bill-html';
 import { billView } from '@/documents/views/bill-view';
 import { MAX_LENGTH } from '@/domain/base/limits';
+import type { Look } from '@/domain/business/look';
 import { GST_RATES } from '@/domain/gst/tax';
 import type { Bill } from '@/domain/sales/bill';
 import type { Paper } from '@/domain/sales/paper';
@@ -59,3 +60,26 @@ export function largestBill() {
     { name: longest('businessName'), address: longest('address'), footer: longest('footer') },
   );
 }
+
+const NAMES = ['बासमती चावल', 'துவரம் பருப்பு', 'مونگ کی دال', 'Sunflower oil, 1 litre pouch'];
+
+/** A grocer's bill in four scripts. Line 7 costs ₹107, so that each line can be found by its rate. */
+export const billInScripts = (count: number, look: Look) =>
+  aBill(
+    {
+      customerName: count > 2 ? 'முருகன் ஸ்டோர்ஸ்' : 'محمد علی اینڈ سنز',
+      customerAddress: '4 Market Yard, Pune 411037',
+      customerGstin: '27ABCDE1234F1Z0',
+      gstInclusive: count === 2,
+      lines: Array.from({ length: count }, (_, index) =>
+        aLine({
+          name: NAMES[(index + 1) % NAMES.length],
+          hsn: '1006',
+          qtyMilli: 2000,
+          ratePaise: 10_100 + index * 100,
+          gstBp: index % 5 === 4 ? 1800 : 500,
+        }),
+      ),
+    },
+    { ...look, name: 'श्री गणेश किराना', phone: '9876543210', footer: 'Thank you. Visit again.' },
+  );

@@ -10,3 +10,10 @@ export interface WhatsAppMessage {
   /** An Indian mobile number, or null to let the owner choose the chat. */
   phone: string | null;
 }
+
+/** A PNG. */
+export interface CapturedImage {
+  /** Without an extension. */
+  fileName: string;
+  base64: string;
+}

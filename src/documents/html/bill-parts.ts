@@ -63,10 +63,12 @@ function qrHtml(qr: Qr) {
   return html`<svg class="qr" viewBox="${`0 0 ${qr.side} ${qr.side}`}"><path d="${qr.path}" /></svg>`;
 }
 
-export function payToHtml({ qr, caption, upiLine }: Payment) {
+export function payToHtml({ qr, caption, upiLine }: Payment, below?: Markup | null) {
   return [
     qr && qrHtml(qr),
-    html`<div>${caption && html`<p class="lead">${caption}</p>`} ${upiLine && html`<p>${upiLine}</p>`}</div>`,
+    html`<div>
+      ${caption && html`<p class="lead">${caption}</p>`} ${upiLine && html`<p>${upiLine}</p>`} ${below}
+    </div>`,
   ];
 }
 

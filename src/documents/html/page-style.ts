@@ -1,13 +1,19 @@
+import { PALETTES } from '@/documents/views/palette';
+import type { Colour } from '@/domain/business/look';
 import { isRoll, PAGE_SIZES, type Paper } from '@/domain/sales/paper';
 import { cssString, html, type Markup } from './html';
 
 /** `runningFoot` is printed beside each page's number, where the print engine supports text in the margins. */
-export function pageStyle(paper: Paper, runningFoot: string | null): Markup {
+export function pageStyle(paper: Paper, colour: Colour, runningFoot: string | null): Markup {
   const { width, height, margin } = PAGE_SIZES[paper];
   return html`<style>
       @page {
         size: ${`${width}pt ${height}pt`};
         margin: ${`${margin}pt`};
+      }
+      :root {
+        --primary: ${PALETTES[colour].primary};
+        --tint: ${PALETTES[colour].tint};
       }
     </style>
     ${runningFoot !== null && !isRoll(paper) && footStyle(runningFoot)} ${BASE_STYLE}
@@ -56,8 +62,6 @@ const BASE_STYLE = html`<style>
   :root {
     --ink: #14181b;
     --secondary: #444b52;
-    --primary: #0b5d3b;
-    --tint: #e7f3ec;
     --error: #a31515;
     --rule: #d9dee2;
   }
@@ -109,7 +113,7 @@ const BASE_STYLE = html`<style>
     color: var(--secondary);
   }
   p + h3,
-  table + h3 {
+  table + .in-words {
     margin-top: 8pt;
   }
   .quiet {
@@ -293,6 +297,21 @@ const BASE_STYLE = html`<style>
   }
   .total + * {
     margin-top: 4pt;
+  }
+  .break-up {
+    margin-top: 4pt;
+  }
+  .break-up small {
+    padding: 0 6pt;
+    font-weight: 500;
+  }
+  .totals .break-up td {
+    padding-top: 0;
+    padding-bottom: 0;
+    font-size: 0.9em;
+  }
+  * + .bank {
+    margin-top: 8pt;
   }
   .tab {
     margin-top: 4pt;

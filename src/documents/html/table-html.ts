@@ -18,10 +18,14 @@ function isDense({ columns, rows }: Table, share: number): boolean {
 /** `share` is the fraction of the page's width that the table has. */
 export function tableHtml(table: Table, share = 1): Markup {
   const { columns, rows } = table;
-  const headings = columns.map(({ heading, kind }) => html`<th class="${kind}">${heading}</th>`);
+  // Named here, since the browser's PDF engine counts the spaces between cells as children.
+  const classes = columns.map(({ kind }, index) =>
+    index === 0 ? `${kind} first` : index === columns.length - 1 ? `${kind} last` : kind,
+  );
+  const headings = columns.map(({ heading }, index) => html`<th class="${classes[index]}">${heading}</th>`);
   const cell = ({ text, note }: Cell, index: number) =>
-    html`<td class="${columns[index]?.kind} ${LONG_UNIT.test(text) && 'long'}">
-      ${text}${note && html`<small>${note}</small>`}
+    html`<td class="${classes[index]} ${LONG_UNIT.test(text) && 'long'}">
+      ${text} ${note && html`<small>${note}</small>`}
     </td>`;
   const groups = Array.from({ length: Math.ceil(rows.length / ROWS_IN_GROUP) }, (_, group) =>
     rows.slice(group * ROWS_IN_GROUP, (group + 1) * ROWS_IN_GROUP),
@@ -43,7 +47,7 @@ export function tableHtml(table: Table, share = 1): Markup {
           }
           ${group.map(
             (row) =>
-              html`<tr>
+              html`<tr class="${row === rows.at(-1) && 'final'}">
                 ${row.map(cell)}
               </tr>`,
           )}

@@ -5,6 +5,7 @@ import { isLiveBill, titleOf, type Bill, type Title } from '@/domain/sales/bill'
 import { isPayable } from '@/domain/sales/kinds';
 import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { isolated } from './isolated';
 import { itemTable, lineViews } from './line-view';
 import { buyerView, sellerView } from './party-view';
 import { balanceView, paymentView, tabView } from './payment-view';
@@ -23,7 +24,8 @@ const NUMBER_LABELS: Partial<Record<Title, 'bill' | 'invoice'>> = {
 };
 
 /** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
-export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork = NO_ARTWORK): BillView {
+export function billView(stored: Bill, payee: Payee, { logo, signature }: Artwork = NO_ARTWORK): BillView {
+  const bill = isolated(stored);
   const t = billWords({ billLanguage: bill.language });
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
@@ -32,7 +34,7 @@ export function billView(bill: Bill, payee: Payee, { logo, signature }: Artwork 
   return {
     language: t.tag(),
     look: lookOf(bill),
-    fileName: `${number} ${seller.name}`,
+    fileName: `${number} ${stored.seller.name}`,
     title: t(`document.title.${titleOf(bill)}`),
     copyLabels: copyLabelsOf(bill, t),
     number,

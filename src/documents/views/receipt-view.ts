@@ -7,6 +7,7 @@ import type { Customer } from '@/domain/parties/customer';
 import type { Bill } from '@/domain/sales/bill';
 import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { isolated } from './isolated';
 import { buyerView, sellerView } from './party-view';
 import type { Row } from './types';
 
@@ -31,7 +32,7 @@ export function receiptView({ entry, bill, customer }: Receipt, business: Busine
   const name = customer?.name ?? t('common.cashCustomer');
   const facts: Row[] = [
     { label: t('receipt.method'), value: t(`pay.${entry.method}`) },
-    { label: t('receipt.note'), value: entry.note },
+    { label: t('receipt.note'), value: isolated(entry.note) },
     {
       label: t('receipt.bill'),
       value: bill ? t('receipt.billOf', { number: bill.number, date: formatDay(bill.date, t) }) : '',
@@ -39,11 +40,15 @@ export function receiptView({ entry, bill, customer }: Receipt, business: Busine
   ];
   return {
     language: t.tag(),
+    colour: business.colour,
     title,
     date,
     fileName: `${title} ${name} ${date}`,
-    seller: sellerView(business, t),
-    customer: { label: t(`receipt.party.${kind}`), ...buyerView(name, customer ?? NO_CONTACT, t) },
+    seller: sellerView(isolated(business), t),
+    customer: {
+      label: t(`receipt.party.${kind}`),
+      ...buyerView(isolated(name), isolated(customer ?? NO_CONTACT), t),
+    },
     facts: facts.filter(({ value }) => value !== ''),
     total: { label: t(`receipt.amount.${kind}`), value: formatMoney(paise) },
     inWords: { label: t('document.amountInWords'), value: t.amountInWords(paise) },
@@ -52,7 +57,7 @@ export function receiptView({ entry, bill, customer }: Receipt, business: Busine
       value: formatMoney(Math.abs(customer.balance)),
     },
     signatory: {
-      signedFor: t('document.signedFor', { name: business.name }),
+      signedFor: t('document.signedFor', { name: isolated(business.name) }),
       caption: t('document.signatory'),
     },
     thanks: t('account.thanks'),

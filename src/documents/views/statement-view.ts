@@ -5,6 +5,7 @@ import type { AccountLine, Statement } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
+import { isolated } from './isolated';
 import { buyerView, sellerView } from './party-view';
 import { paymentView } from './payment-view';
 import type { Table } from './types';
@@ -24,7 +25,7 @@ export type StatementView = ReturnType<typeof statementView>;
 
 export function statementView(statement: Statement, customer: Customer, business: Business, payee: Payee) {
   const t = billWords(business);
-  const { rows, closing } = statement;
+  const { rows, closing } = isolated(statement);
   const { balance } = customer;
   const title = t('account.statement');
   const figure = (paise: number) => ({ text: paise === 0 ? '' : formatAmount(paise) });
@@ -57,11 +58,12 @@ export function statementView(statement: Statement, customer: Customer, business
   };
   return {
     language: t.tag(),
+    colour: business.colour,
     title,
     fileName: `${title} ${customer.name} ${formatDay(statement.period.to, t)}`,
     period: formatPeriod(statement.period, t),
-    seller: sellerView(business, t),
-    customer: buyerView(customer.name, customer, t),
+    seller: sellerView(isolated(business), t),
+    customer: buyerView(isolated(customer.name), isolated(customer), t),
     table,
     /** For a message, in place of the table. */
     entries: rows.map((row) => ({

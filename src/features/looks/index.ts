@@ -1,0 +1,2 @@
+export { LookRow } from './look-row';
+export { shareAsImage } from './share-as-image';

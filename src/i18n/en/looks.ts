@@ -1,0 +1,22 @@
+export const looks = {
+  title: 'Look of your bills',
+  layout: 'Layout',
+  layouts: { standard: 'Standard', boxed: 'Boxed', compact: 'Compact' },
+  about: {
+    standard: 'Open and easy to read.',
+    boxed: 'Ruled boxes, as in Tally.',
+    compact: 'Saves paper and ink.',
+  },
+  colour: 'Colour',
+  colours: { green: 'Green', blue: 'Blue', maroon: 'Maroon', purple: 'Purple', orange: 'Orange', black: 'Black' },
+  latest: 'This is your latest bill.',
+  sample: 'This is a sample with your details.',
+  sampleItem: 'Sample item {{number}}',
+  picture: 'Your bill in this look',
+  use: 'Use for new bills',
+  chosen: 'New bills will have this look. Saved bills keep theirs.',
+  nextPicture: 'Share picture {{number}} of {{total}}?',
+  manyPictures: 'This bill is too long for one picture. The total is on the last one.',
+  sharePicture: 'Share picture {{number}}',
+  stop: 'Stop sharing',
+};
