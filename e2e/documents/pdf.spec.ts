@@ -1,6 +1,7 @@
 import { billHtml } from '@/documents/html/bill-html';
 import { billView, type BillView } from '@/documents/views/bill-view';
 import { MAX_LENGTH } from '@/domain/base/limits';
+import { LAYOUTS } from '@/domain/business/look';
 import type { Bill } from '@/domain/sales/bill';
 import { aBill, aLine, AWKWARD_NAMES, COMPOSITION, UNREGISTERED } from '@test/support/bills';
 import { pdfPageQrs, pdfPageWidths } from '../support/pdf';
@@ -9,11 +10,10 @@ import { expect, test } from '../support/test';
 import { ARTWORK, ENGINES, largestBill, longBill, PAYEE } from './printed';
 
 /** Each layout goes through every test below, in both engines. */
-const LAYOUTS: Record<string, (view: BillView) => string> = { standard: billHtml };
-
-for (const [layout, draw] of Object.entries(LAYOUTS))
+for (const layout of LAYOUTS)
   for (const [engine, print] of Object.entries(ENGINES))
-    test.describe(`the ${layout} layout in ${engine}`, () => testA4(draw, print));
+    test.describe(`the ${layout} layout in ${engine}`, () =>
+      testA4((view) => billHtml({ ...view, look: { ...view.look, layout } }), print));
 
 function testA4(draw: (view: BillView) => string, print: typeof ENGINES.Chromium) {
   const htmlOf = (bill: Bill, payee = PAYEE, artwork?: typeof ARTWORK) =>

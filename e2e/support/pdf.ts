@@ -19,10 +19,10 @@ export async function pdfPageWidths(pdf: Uint8Array): Promise<number[]> {
 }
 
 /** Each page as a PNG. At scale 1, a point is a pixel. */
-export async function pdfPagePngs(pdf: Uint8Array, scale = 2): Promise<Buffer[]> {
+export async function pdfPagePngs(pdf: Uint8Array, scale = 2, firstPage = 1): Promise<Buffer[]> {
   const { numPages } = await getDocumentProxy(copyOf(pdf));
   const pages = [];
-  for (let page = 1; page <= numPages; page++) {
+  for (let page = firstPage; page <= numPages; page++) {
     const png = await renderPageAsImage(copyOf(pdf), page, {
       scale,
       canvasImport: () => import('@napi-rs/canvas'),

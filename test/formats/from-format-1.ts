@@ -13,6 +13,8 @@ export function fromFormat1(key: string, value) {
   const renamed = Object.fromEntries(
     Object.entries(value).map(([name, each]) => [RENAMED[name] ?? name, each]),
   );
+  // The language is now read from the business, or from the bill.
+  if (key === 'payee') delete renamed.billLanguage;
   if (!('paidCash' in renamed)) return renamed;
   const { paidCash, paidUpi, settled, waived, ...bill } = renamed;
   return { ...bill, paid: paidCash + paidUpi + settled, settled: waived };

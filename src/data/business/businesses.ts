@@ -62,10 +62,10 @@ export async function listBusinesses(db: Db): Promise<(Business & { qrLost: bool
 
 export async function getPayee(db: Db, businessId: string): Promise<Payee> {
   const business = await getBusiness(db, businessId);
-  const { name, upiId, merchantCode, amountInQr, billLanguage, qrImageId } = business;
+  const { name, upiId, merchantCode, amountInQr, qrImageId } = business;
   const qrImage = await readImage(db, qrImageId);
   const qrLost = qrImageId !== null && !qrImage;
-  return { ...bankAccountOf(business), name, upiId, merchantCode, amountInQr, billLanguage, qrImage, qrLost };
+  return { ...bankAccountOf(business), name, upiId, merchantCode, amountInQr, qrImage, qrLost };
 }
 
 export async function getArtwork(db: Db, { logoImageId, signatureImageId }: Seller): Promise<Artwork> {

@@ -1,5 +1,5 @@
 import { safeFileName } from '@/device/files/file-name';
-import { shareFile } from '@/device/share/share.web';
+import { shareFiles } from '@/device/share/share.web';
 import { AppError } from '@/domain/base/errors';
 import type { PdfDocument } from './pdf-document';
 import { pdfFile } from './pdf-file.web';
@@ -14,7 +14,7 @@ export function preparePdf(pdfOf: () => PdfDocument): void {
 
 /** Opens the share sheet with the file, or downloads it. */
 export async function sharePdf(pdf: PdfDocument): Promise<void> {
-  await shareFile(await pdfFile(pdf), pdf.title);
+  await shareFiles([await pdfFile(pdf)], pdf.title);
 }
 
 /** Opens the print dialog, which starts from the paper size in the page's CSS. A second tap gets the promise of the first. */

@@ -9,7 +9,10 @@ export async function captureImage(view: View, fileName: string): Promise<Captur
   try {
     // iOS's usual way of drawing leaves a tall view blank.
     const useRenderInContext = Platform.OS === 'ios';
-    const base64 = await captureRef({ current: view }, { format: 'png', result: 'base64', useRenderInContext });
+    const base64 = await captureRef(
+      { current: view },
+      { format: 'png', result: 'base64', useRenderInContext },
+    );
     return { fileName, base64 };
   } catch (cause) {
     throw new AppError('imageFailed', { cause });

@@ -1,27 +1,26 @@
-import { domToBlob } from 'modern-screenshot';
-import type { RefObject } from 'react';
+import { domToPng } from 'modern-screenshot';
 import type { View } from 'react-native';
 import { safeFileName } from '@/device/files/file-name';
 import { AppError } from '@/domain/base/errors';
-import type { SharedName } from './share-types';
-import { shareFile } from './share.web';
+import type { CapturedImage } from './share-types';
+import { shareFiles } from './share.web';
 
-/** The image's width in pixels, whatever the screen's, so that it stays sharp when zoomed. */
-const WIDTH = 1080;
-
-export async function shareAsImage(
-  view: RefObject<View | null>,
-  { fileName, title }: SharedName,
-): Promise<void> {
-  const file = new File([await draw(view.current)], `${safeFileName(fileName)}.png`, { type: 'image/png' });
-  await shareFile(file, title);
-}
-
-async function draw(element: unknown): Promise<Blob> {
+export async function captureImage(view: View, fileName: string): Promise<CapturedImage> {
   try {
-    if (!(element instanceof HTMLElement)) throw new Error('The view is not on the page');
-    return await domToBlob(element, { scale: WIDTH / element.offsetWidth, font: false });
+    if (!(view instanceof HTMLElement)) throw new Error('The view is not on the page');
+    const dataUri = await domToPng(view, { scale: devicePixelRatio, font: false });
+    return { fileName, base64: dataUri.slice(dataUri.indexOf(',') + 1) };
   } catch (cause) {
     throw new AppError('imageFailed', { cause });
   }
+}
+
+/** A browser's share sheet takes them all at once. */
+export function shareImages(images: CapturedImage[], title: string): Promise<void> {
+  return shareFiles(images.map(fileOf), title);
+}
+
+function fileOf({ fileName, base64 }: CapturedImage): File {
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return new File([bytes], `${safeFileName(fileName)}.png`, { type: 'image/png' });
 }

@@ -46,11 +46,12 @@ function pageIsLeft(): Promise<boolean> {
   }).finally(() => watching.abort());
 }
 
-/** Opens the share sheet with a file, or downloads it. */
-export async function shareFile(file: File, title: string): Promise<void> {
-  if (!canShare(file)) return download(file, file.name);
+/** Opens the share sheet with files, or downloads them. */
+export async function shareFiles(files: File[], title: string): Promise<void> {
+  const downloadAll = () => files.forEach((file) => download(file, file.name));
+  if (!files.every(canShare)) return downloadAll();
   // A browser refuses to share when making the file has taken too long since the tap.
-  await webShare({ files: [file], title }).catch(() => download(file, file.name));
+  await webShare({ files, title }).catch(downloadAll);
 }
 
 export async function shareText(text: string): Promise<void> {

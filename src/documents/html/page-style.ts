@@ -220,6 +220,8 @@ const BASE_STYLE = html`<style>
     overflow-wrap: anywhere;
   }
   td.name {
+    /* Marks that are stacked on a letter stay within their row. */
+    overflow: hidden;
     font-weight: 700;
   }
   .grid th {

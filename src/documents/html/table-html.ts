@@ -23,10 +23,10 @@ export function tableHtml(table: Table, share = 1): Markup {
     index === 0 ? `${kind} first` : index === columns.length - 1 ? `${kind} last` : kind,
   );
   const headings = columns.map(({ heading }, index) => html`<th class="${classes[index]}">${heading}</th>`);
-  const cell = ({ text, note }: Cell, index: number) =>
-    html`<td class="${classes[index]} ${LONG_UNIT.test(text) && 'long'}">
-      ${text} ${note && html`<small>${note}</small>`}
-    </td>`;
+  const cell = ({ text, note }: Cell, index: number) => {
+    const words = [text, note && [' ', html`<small>${note}</small>`]];
+    return html`<td class="${classes[index]} ${LONG_UNIT.test(text) && 'long'}">${words}</td>`;
+  };
   const groups = Array.from({ length: Math.ceil(rows.length / ROWS_IN_GROUP) }, (_, group) =>
     rows.slice(group * ROWS_IN_GROUP, (group + 1) * ROWS_IN_GROUP),
   );

@@ -62,9 +62,9 @@ export interface Business extends BusinessSettings, Look {
 
 /**
  * The details that even saved bills take from the business as it is today: where to pay, so that money reaches
- * the current account, and the language.
+ * the current account.
  */
-export interface Payee extends UpiAccount, BankAccount, Pick<BusinessSettings, 'billLanguage'> {
+export interface Payee extends UpiAccount, BankAccount {
   name: string;
   amountInQr: boolean;
   /** A PNG data URI. Null when there is none, or when it cannot be read. */
@@ -81,7 +81,6 @@ export const NO_PAYEE: Payee = {
   amountInQr: false,
   qrImage: null,
   qrLost: false,
-  billLanguage: null,
 };
 
 const upiAccount = z.object({ upiId: z.string(), merchantCode: z.string() }).nullable();

@@ -14,7 +14,10 @@ const SAMPLE_RATES = [25_000, 12_000, 8000];
 async function sampleBill(db: Db, business: Business, now: number): Promise<Bill> {
   const item = { unit: DEFAULT_UNIT, gstBp: 500, hsn: '', fixedInclusive: null };
   const lines = SAMPLE_RATES.map((ratePaise, index) =>
-    lineFor({ ...item, ratePaise, name: billWords(business)('looks.sampleItem', { number: index + 1 }) }, null),
+    lineFor(
+      { ...item, ratePaise, name: billWords(business)('looks.sampleItem', { number: index + 1 }) },
+      null,
+    ),
   );
   const bill = priceDraft({ ...blankDraft('', business), lines }, business, now);
   return { ...bill, status: 'final', number: await nextBillNumber(db, business, dayInIndia(now)) };

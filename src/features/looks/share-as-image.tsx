@@ -54,7 +54,15 @@ function countArt({ logo, signatory, payment }: BillView, { isLast }: BillPictur
 const scaleFor = (width: number, height: number) =>
   Math.min(2, LONGEST_SIDE / Math.max(width, height)) / PixelRatio.get();
 
-function Stage({ view, picture, onReady }: { view: BillView; picture: BillPicture; onReady(paper: View): void }) {
+function Stage({
+  view,
+  picture,
+  onReady,
+}: {
+  view: BillView;
+  picture: BillPicture;
+  onReady(paper: View): void;
+}) {
   const paper = useRef<View>(null);
   const [measured, setMeasured] = useState(false);
   const [loaded, setLoaded] = useState(0);
@@ -80,6 +88,14 @@ function Stage({ view, picture, onReady }: { view: BillView; picture: BillPictur
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', top: 0, left: -LONGEST_SIDE, width: LONGEST_SIDE, pointerEvents: 'none', height: 1, overflow: 'hidden' },
+  stage: {
+    position: 'absolute',
+    top: 0,
+    left: -LONGEST_SIDE,
+    width: LONGEST_SIDE,
+    pointerEvents: 'none',
+    height: 1,
+    overflow: 'hidden',
+  },
   paper: { position: 'absolute', backgroundColor: colors.white },
 });

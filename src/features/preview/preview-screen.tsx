@@ -53,7 +53,7 @@ interface Props {
 
 function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phone }: Props) {
   const view = billView(bill, payee, artwork);
-  const { paperRef, ways, shareToWhatsApp } = useSharing(view, phone);
+  const { ways, shareToWhatsApp } = useSharing(view, phone);
   const showMenu = useBillMenu(bill, lock, derived, ways);
   const share = useAction(shareToWhatsApp);
   return (
@@ -91,7 +91,7 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
           </Banner>
         )}
         <Related bill={bill} derived={derived} />
-        <BillPaper ref={paperRef} view={view} />
+        <BillPaper view={view} />
       </Stack>
     </ScrollScreen>
   );

@@ -1,12 +1,10 @@
-import { useRef } from 'react';
-import type { View } from 'react-native';
 import { changeSettings } from '@/data/business/settings';
 import { printPage } from '@/device/print/pdf';
-import { shareAsImage } from '@/device/share/capture';
 import { fitsWhatsApp, hasWhatsApp, sharesPdfs } from '@/device/share/share';
 import { billHtml, type PrintChoice } from '@/documents/html/bill-html';
 import { billText, coveringText } from '@/documents/text/bill-text';
 import type { BillView } from '@/documents/views/bill-view';
+import { shareAsImage } from '@/features/looks';
 import { PrintSheet } from '@/features/printing';
 import { usePdf } from '@/features/shared/use-pdf';
 import { offerOtherApp, textToWhatsApp, wholeTextToWhatsApp } from '@/features/shared/whatsapp';
@@ -17,14 +15,10 @@ import type { MenuItem } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 
-/** WhatsApp shrinks a picture to fit its longer side, so a taller bill could not be read. */
-const MOST_LINES_IN_IMAGE = 20;
-
 const nameOf = (view: BillView) => ({ fileName: view.fileName, title: `${view.title} ${view.number}` });
 
-/** The ways to hand a bill over, for a menu. `paperRef` goes on the `BillPaper` that becomes the image. */
+/** The ways to hand a bill over, for a menu. */
 export function useSharing(view: BillView, phone: string) {
-  const paperRef = useRef<View>(null);
   const lastPaper = useSetup().settings.paper;
   const write = useWrite();
   const shareAsPdf = usePdf(() => ({ ...nameOf(view), html: billHtml(view) }));
@@ -54,12 +48,8 @@ export function useSharing(view: BillView, phone: string) {
   const ways: MenuItem[] = [
     { label: t('preview.textOnly'), run: () => wholeTextToWhatsApp(billText(view), phone, shareAsPdf) },
     { label: t('preview.pdf'), run: shareAsPdf },
-    {
-      label: t('printing.asImage'),
-      refusal: view.lines.length > MOST_LINES_IN_IMAGE ? t('printing.tooLongForImage') : null,
-      run: () => shareAsImage(paperRef, nameOf(view)),
-    },
+    { label: t('printing.asImage'), run: () => shareAsImage(view, nameOf(view).title) },
     { label: t('printing.print'), run: print },
   ];
-  return { paperRef, ways, shareToWhatsApp };
+  return { ways, shareToWhatsApp };
 }

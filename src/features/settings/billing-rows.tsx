@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { changeSettings } from '@/data/business/settings';
+import { LookRow } from '@/features/looks';
 import { t } from '@/i18n';
 import { useSetup } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
@@ -26,6 +27,7 @@ export function BillingRows() {
         style={layout.padded}
       />
       <Rule />
+      <LookRow />
       <ActionRow title={t('reports.title')} right={chevron} onPress={() => router.navigate('/reports')} />
       <ActionRow title={t('customers.title')} right={chevron} onPress={() => router.navigate('/customers')} />
     </>

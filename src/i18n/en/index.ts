@@ -11,6 +11,7 @@ import { document } from './document';
 import { counter, editor, kinds } from './editor';
 import { errors } from './errors';
 import { sheets } from './importing';
+import { looks } from './looks';
 import { entry, pay, receipt } from './payments';
 import { giveBack, preview, returns } from './preview';
 import { printing } from './printing';
@@ -41,6 +42,7 @@ export const words = {
   filters,
   giveBack,
   item,
+  looks,
   pay,
   entry,
   receipt,

@@ -1,6 +1,5 @@
 export const printing = {
   asImage: 'Share as image',
-  tooLongForImage: 'Too long to read as an image. Share it as a PDF.',
   print: 'Print',
   title: 'Print {{number}}',
   paper: 'Paper size',

@@ -2,7 +2,6 @@ import type { Words } from '../catalogue';
 
 export const printing: Words['printing'] = {
   asImage: 'फ़ोटो भेजें',
-  tooLongForImage: 'फ़ोटो में पढ़ने के लिए बहुत लंबा है। PDF भेजें।',
   print: 'प्रिंट',
   title: '{{number}} प्रिंट करें',
   paper: 'कागज़ का साइज़',

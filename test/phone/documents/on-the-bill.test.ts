@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { getBusiness } from '@/data/business/businesses';
 import { phone } from '@test/fakes/phone';
 import { aLine } from '@test/support/bills';
@@ -114,13 +114,29 @@ test('a bill prints with its copies, and the paper is remembered', async () => {
   ]);
 });
 
-test('a bill is shared as an image, unless it is too long to be read', async () => {
-  const shop = await launchShop(1);
-  await tap(/TC-0001/, 'More', 'Share as image');
-  await until(() => expect(phone.sharedFiles).toMatchObject([{ name: 'TC-0001 Tea Corner.png' }]));
+/** Nothing is laid out here, so the sheet is told its size. */
+async function drawPicture() {
+  const sheet = await screen.findByTestId('bill-sheet', { includeHiddenElements: true });
+  fireEvent(sheet, 'layout', { nativeEvent: { layout: { height: 1500 } } });
+  await until(() => expect(sheet).not.toBeOnTheScreen());
+}
 
-  await shop.bill({ lines: Array(21).fill(aLine()) });
+test('a bill is shared as an image, and a very long one as several, one at a time', async () => {
+  const shop = await launchShop(1);
+  const shared = () => phone.sharedFiles.map(({ name }) => name);
+  await tap(/TC-0001/, 'More', 'Share as image');
+  await drawPicture();
+  await until(() => expect(shared()).toEqual(['TC-0001 Tea Corner.png']));
+
+  await shop.bill({ lines: Array(100).fill(aLine()) });
   await relaunch();
-  await tap(/TC-0002/, 'More');
-  await sees('Too long to read as an image. Share it as a PDF.');
+  await tap(/TC-0002/, 'More', 'Share as image');
+  await drawPicture();
+  await drawPicture();
+  await sees('Share picture 2 of 2?');
+  expect(shared()).toHaveLength(2);
+  await tap('Share picture 2');
+  await until(() =>
+    expect(shared().slice(1)).toEqual(['1 TC-0002 Tea Corner.png', '2 TC-0002 Tea Corner.png']),
+  );
 });

@@ -89,7 +89,7 @@ export const boxed: SheetLayout = {
     }
     .items .final td,
     .figures .grid .final td {
-      border-bottom-color: var(--primary);
+      border-bottom: 0.75pt solid var(--primary);
     }
     .figures .grid .last {
       border-right: 0;

@@ -19,7 +19,7 @@ export const compact: SheetLayout = {
         <div class="end">
           <h2>${view.title}</h2>
           ${copyLabel && html`<h3>${copyLabel}</h3>`}
-          <div class="along">${referenceOf(view).map(inlineRow)}</div>
+          <div class="along reference">${referenceOf(view).map(inlineRow)}</div>
           ${againstHtml(view)}
         </div>
       </header>
@@ -64,8 +64,15 @@ export const compact: SheetLayout = {
       flex-wrap: wrap;
       gap: 0 10pt;
     }
-    .end .along {
+    .reference {
+      flex-wrap: nowrap;
       justify-content: flex-end;
+    }
+    .reference p {
+      white-space: nowrap;
+    }
+    header .end {
+      max-width: 60%;
     }
     .parties,
     .declaration,

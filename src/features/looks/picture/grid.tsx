@@ -23,7 +23,12 @@ export function Grid({ table: { columns, rows }, widths }: Props) {
       return (
         <View
           key={index}
-          style={[styles.cell, compact && styles.close, width ? { width } : box.fill, index > 0 && rule('Left')]}
+          style={[
+            styles.cell,
+            compact && styles.close,
+            width ? { width } : box.fill,
+            index > 0 && rule('Left'),
+          ]}
         >
           <Words type={type} align={align} color={isHeading ? primary : undefined}>
             {text}

@@ -142,7 +142,11 @@ function Compact({ view }: Props) {
   );
 }
 
-export const HEADS: Record<Layout, ComponentType<Props>> = { standard: Standard, boxed: Boxed, compact: Compact };
+export const HEADS: Record<Layout, ComponentType<Props>> = {
+  standard: Standard,
+  boxed: Boxed,
+  compact: Compact,
+};
 
 const styles = StyleSheet.create({
   letterhead: { flexDirection: 'row', gap: 14 },

@@ -32,7 +32,10 @@ interface WordsProps {
 export function Words({ children, type = 'body', align = 'left', color }: WordsProps) {
   if (!children) return null;
   return (
-    <Text allowFontScaling={false} style={[styles.words, TYPES[type], { textAlign: align }, !!color && { color }]}>
+    <Text
+      allowFontScaling={false}
+      style={[styles.words, TYPES[type], { textAlign: align }, !!color && { color }]}
+    >
       {children}
     </Text>
   );
