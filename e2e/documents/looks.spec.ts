@@ -78,6 +78,7 @@ async function openShop(page: Page) {
   const file = test.info().outputPath('shop.db');
   await driver.query('vacuum into ?', [file]);
   await installDatabase(page, readFileSync(file));
+  await page.goto('/');
   return numbers;
 }
 
