@@ -99,7 +99,12 @@ test('the image of each bill is whole, and can be read and scanned once WhatsApp
   await page.addInitScript(() =>
     new MutationObserver(() => {
       const sheet = document.querySelector<HTMLElement>('[data-testid=bill-sheet]');
-      if (sheet) window.drawn = { text: sheet.textContent, width: sheet.offsetWidth };
+      if (!sheet) return;
+      const figures = [...sheet.querySelectorAll<HTMLElement>('[dir]')].filter((words) =>
+        /^[\d,.%]+$/.test(words.textContent),
+      );
+      const tallest = Math.max(...figures.map((figure) => figure.offsetHeight));
+      window.drawn = { text: sheet.textContent, width: sheet.offsetWidth, tallest };
     }).observe(document, { childList: true, subtree: true }),
   );
   for (const [index, number] of (await openShop(page)).entries()) {
@@ -109,6 +114,8 @@ test('the image of each bill is whole, and can be read and scanned once WhatsApp
     const drawn = await page.evaluate(() => window.drawn);
     for (let line = 1; line <= COUNTS[index % 2]; line++)
       expect(drawn.text).toContain(`2 pcs${100 + line}.00`);
+    // No figure wraps onto a second line.
+    expect(drawn.tallest).toBe(20);
     // The items' type of 14, in pixels.
     expect((14 * width) / drawn.width).toBeGreaterThan(12);
     expect(await qrInPng(jpeg)).toBe(UPI_LINK);

@@ -3,12 +3,14 @@
 import { sumOf } from '@/domain/base/amounts';
 import type { BillView, Cell, Table } from './types';
 
-const CHARACTER = 7.9;
-const CELL_PADDING = 13;
+/** A digit in the widest of the phones' typefaces, so that no figure wraps. The padding leaves room for a % sign. */
+const DIGIT = 8.8;
+const CELL_PADDING = 18;
+const LETTER = 7.6;
 const ROW = { line: 20, note: 15, padding: 9 };
 /** A figure or a unit that is longer than this wraps. */
 const LONGEST_FIGURE = 18;
-const NARROWEST = { table: 660, name: 190 };
+const NARROWEST = { table: 700, name: 210 };
 /** Above this the items go into two columns, and above twice `MOST` into another picture. */
 const COLUMN_HEIGHT = { alone: 640, most: 1360 };
 
@@ -26,14 +28,14 @@ export interface BillPicture {
 export function columnWidths({ columns, rows }: Table): (number | null)[] {
   const length = ({ text = '', note = '' }: Partial<Cell> = {}) => Math.max(text.length, note.length * 0.75);
   return columns.map(({ heading, kind }, index) => {
-    const longest = Math.max(heading.length, ...rows.map((row) => length(row[index])));
-    return kind === 'name' ? null : Math.ceil(Math.min(longest, LONGEST_FIGURE) * CHARACTER + CELL_PADDING);
+    const longest = Math.max(heading.length * 0.85, ...rows.map((row) => length(row[index])));
+    return kind === 'name' ? null : Math.ceil(Math.min(longest, LONGEST_FIGURE) * DIGIT + CELL_PADDING);
   });
 }
 
 /** An estimate, which only decides where a column ends. */
 function rowHeight(row: Cell[], widths: number[]): number {
-  const lines = (text: string, index: number) => Math.ceil((text.length * CHARACTER) / widths[index]!);
+  const lines = (text: string, index: number) => Math.ceil((text.length * LETTER) / widths[index]!);
   const heights = row.map(
     ({ text, note = '' }, index) => lines(text, index) * ROW.line + lines(note, index) * ROW.note,
   );

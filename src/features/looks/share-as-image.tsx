@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { captureImage, shareImages } from '@/device/share/capture';
+import type { CapturedImage } from '@/device/share/share-types';
 import { billPictures, type BillPicture } from '@/documents/views/picture-view';
 import type { BillView } from '@/documents/views/types';
+import { AppError } from '@/domain/base/errors';
 import { t } from '@/i18n';
 import { confirm } from '@/ui/overlays/dialog';
 import { present } from '@/ui/overlays/present';
@@ -13,26 +15,30 @@ import { BillSheet } from './picture/bill-sheet';
 const LONGEST_SIDE = 2400;
 /** A phone puts views on the screen a frame or two after React has made them. */
 const SETTLE_MS = 100;
+/** A logo or a QR that has not been drawn by then never will be. */
+const GIVE_UP_MS = 20_000;
 
-/** Draws the bill out of sight, a picture at a time, and hands the pictures over. */
+/** Draws the picture out of sight. Null if the owner left the screen first. */
+async function draw(view: BillView, picture: BillPicture, fileName: string) {
+  const drawn = await present<{ image: Promise<CapturedImage> }>((onDone) => {
+    function capture(paper: View | null) {
+      const image = paper ? captureImage(paper, fileName) : Promise.reject(new AppError('imageFailed'));
+      // The view must stay until it has been captured.
+      void Promise.allSettled([image]).then(() => onDone({ image }));
+    }
+    return <Stage view={view} picture={picture} onReady={capture} />;
+  });
+  return drawn && drawn.image;
+}
+
 export async function shareAsImage(view: BillView, title: string): Promise<void> {
   const pictures = billPictures(view);
   const images = [];
   for (const [index, picture] of pictures.entries()) {
-    const name = picture.place ? `${index + 1} ${view.fileName}` : view.fileName;
-    const drawn = await present<{ image: ReturnType<typeof captureImage> }>((onDone) => (
-      <Stage
-        view={view}
-        picture={picture}
-        onReady={(paper) => {
-          const image = captureImage(paper, name);
-          // The view must stay until it has been captured.
-          void Promise.allSettled([image]).then(() => onDone({ image }));
-        }}
-      />
-    ));
-    if (!drawn) return;
-    images.push(await drawn.image);
+    // The number comes first, since a long name is cut at its end.
+    const image = await draw(view, picture, picture.place ? `${index + 1} ${view.fileName}` : view.fileName);
+    if (!image) return;
+    images.push(image);
   }
   await shareImages(images, title, (number) =>
     confirm({
@@ -54,22 +60,20 @@ function countArt({ logo, signatory, payment }: BillView, { isLast }: BillPictur
 const scaleFor = (width: number, height: number) =>
   Math.min(2, LONGEST_SIDE / Math.max(width, height)) / PixelRatio.get();
 
-function Stage({
-  view,
-  picture,
-  onReady,
-}: {
+interface StageProps {
   view: BillView;
   picture: BillPicture;
-  onReady(paper: View): void;
-}) {
+  /** With null if it could not be drawn. */
+  onReady(paper: View | null): void;
+}
+
+function Stage({ view, picture, onReady }: StageProps) {
   const paper = useRef<View>(null);
   const [measured, setMeasured] = useState(false);
   const [loaded, setLoaded] = useState(0);
   const ready = measured && loaded >= countArt(view, picture);
   useEffect(() => {
-    if (!ready) return;
-    const timer = setTimeout(() => paper.current && onReady(paper.current), SETTLE_MS);
+    const timer = setTimeout(() => onReady(ready ? paper.current : null), ready ? SETTLE_MS : GIVE_UP_MS);
     return () => clearTimeout(timer);
   }, [ready, onReady]);
   return (

@@ -35,7 +35,7 @@ export function Closing({ view, wide }: { view: BillView; wide: boolean }) {
         </View>
         {(view.payment || view.bank) && (
           <View style={[styles.payment, inset, rule('Top')]}>
-            <Paying view={view} size={wide ? 250 : 180} />
+            <Paying view={view} size={wide ? 260 : 200} />
           </View>
         )}
       </View>
