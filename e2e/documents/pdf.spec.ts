@@ -46,7 +46,6 @@ function testA4(draw: (view: BillView) => string, print: typeof ENGINES.Chromium
     for (const printed of [
       'Station Mobile Care 12 Station Road, Pune, Maharashtra (27) Phone 98765 43210 GSTIN 27AAAAA0000A1Z2',
       'Tax Invoice',
-      'SMC-0001 6 Jan 2027',
       'Example Traders 4 Market Yard, Pune 411037 GSTIN 27ABCDE1234F1Z0',
       '1 Display assembly 8517 1 pcs 2,400.00 240.00 2,160.00 18% 2,548.80',
       'Subtotal 2,950.00 Discount 10% −295.00 Taxable value 2,655.00 CGST 238.95 SGST 238.95 Round-off +0.10',
@@ -56,8 +55,9 @@ function testA4(draw: (view: BillView) => string, print: typeof ENGINES.Chromium
       'For Station Mobile Care Authorised signatory',
       'Thank you. Visit again.',
     ]) {
-      expect(text).toContain(printed);
+      expect(text.replaceAll(' · ', ' ')).toContain(printed);
     }
+    expect(text).toMatch(/Invoice no\. SMC-0001 Date 6 Jan 2027/i);
     expect(text).toMatch(/\p{Script=Devanagari}/u);
     expect(await pdfPageQrs(pdf)).toEqual([UPI_LINK]);
     expect(pdf.length).toBeLessThan(100_000);

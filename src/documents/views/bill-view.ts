@@ -64,7 +64,7 @@ export function billView(stored: Bill, payee: Payee, { logo, signature }: Artwor
     notes: bill.notes || null,
     footer: seller.footer || null,
     payment: asksForMoney ? paymentView(payee, bill.owed, number, t) : null,
-    bank: asksForMoney ? bankView(payee, t) : null,
+    bank: asksForMoney ? isolated(bankView(payee, t)) : null,
     terms: termsView(bill, t),
     signatory:
       seller.gstin || signature

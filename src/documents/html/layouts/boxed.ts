@@ -22,6 +22,9 @@ export const boxed: SheetLayout = {
         <div class="band">${partiesHtml(view)}</div>
       </section>`,
   style: html`<style>
+    body {
+      line-height: 1.4;
+    }
     .title {
       margin-bottom: 6pt;
       text-align: center;
@@ -80,6 +83,11 @@ export const boxed: SheetLayout = {
     }
     .items {
       margin-top: 6pt;
+    }
+    .items th,
+    .items td {
+      padding-top: 3pt;
+      padding-bottom: 3pt;
     }
     .items th {
       border-top: 0.75pt solid var(--primary);
