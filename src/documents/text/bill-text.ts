@@ -32,7 +32,7 @@ export function billText(view: BillView): string {
       ...view.facts.map(rowText),
     ],
     shipTo ? [`${shipTo.label}:`, ...shipTo.details.map(isolate)] : [],
-    view.lines.flatMap((line) => [lineText(line), line.detail && isolate(line.detail)]),
+    view.lines.flatMap((line) => [lineText(line), line.detail]),
     [...view.summary.map(rowText), totalLine(view)],
     view.breakUp ? [view.breakUp.caption, ...view.breakUp.rows.map(rowText)] : [],
     view.balance ? balanceLines(view.balance) : [],
