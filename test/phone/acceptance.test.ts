@@ -74,7 +74,9 @@ test('check 5: bill discount', async () => {
   await sees('Total with ₹64.80 GST');
   await tap('Save', 'More', 'Share as PDF');
   await sees('360.00', '₹425.00');
-  await until(() => expect(phone.sharedFiles[0]?.html).toMatch(/Cable[^]*>90\.00[^]*Charger[^]*>270\.00/));
+  await until(() =>
+    expect(phone.sharedFiles[0]?.html).toMatch(/Cable[^]*>\s*90\.00[^]*Charger[^]*>\s*270\.00/),
+  );
 });
 
 test('check 6: inclusive mode', async () => {
