@@ -141,13 +141,24 @@ export function planProducts(listed: readonly ListedProduct[], known: readonly P
   });
 }
 
+/**
+ * For a row whose phone is no namesake's. A wrong guess would send one person another's dues, while a customer who is
+ * added twice can be merged. So one without a phone takes the row's only if they have no dues that it could misplace,
+ * or the row shows the same opening balance.
+ */
+function onlyLikelyMatch({ name, phone, opening }: ListedCustomer, namesakes: Customer[]): Customer[] {
+  const [one, ...others] = namesakes.filter((known) => isSamePerson(known, { name, phone: phone ?? '' }));
+  if (!one || others.length > 0) return [];
+  const isUnused = one.balance === 0 && one.opening === 0;
+  return !phone || isUnused || (one.opening !== 0 && opening === one.opening) ? [one] : [];
+}
+
 export function planCustomers(listed: readonly ListedCustomer[], known: readonly Customer[]) {
   const byName = indexBy(known, (customer) => nameKey(customer.name));
   return plan<ListedCustomer, CustomerDetails, Customer>(listed, {
     finders: [
       ({ name, phone }) => byName.get(nameKey(name))?.filter((one) => one.phone === (phone ?? '')),
-      ({ name, phone }) =>
-        byName.get(nameKey(name))?.filter((one) => isSamePerson(one, { name, phone: phone ?? '' })),
+      (entry) => onlyLikelyMatch(entry, byName.get(nameKey(entry.name)) ?? []),
     ],
     merge: (entry, one) => ({
       name: entry.name,
