@@ -83,3 +83,21 @@ test('customers can be edited, or attached later, without changing a bill’s pr
   const { rows } = await shop.read((db) => listBills(db, { businessId: shop.businessId }, null));
   expect(rows.map((row) => row.customerName)).toEqual(['Third floor', 'Office']);
 });
+
+test('a list of bills gives the phone of namesakes alone', async () => {
+  await shop.bill({ customerName: 'Ramesh' });
+  await shop.bill({ customerName: 'Ramesh', customerPhone: '9876500001' });
+  await shop.bill({ customerName: 'Asha', customerPhone: '9876500002' });
+  await shop.bill();
+  const { rows } = await shop.read((db) => listBills(db, { businessId: shop.businessId }, null));
+  expect(rows.map(({ namesakePhone }) => namesakePhone)).toEqual([null, null, '9876500001', '']);
+});
+
+test('a customer whose only bill was moved away is still offered while they have an advance', async () => {
+  const bill = await shop.onTab(500, 'Asha');
+  await shop.receive(bill.customerId, 480);
+  const ravi = await shop.customer('Ravi');
+  await shop.write((tx) => moveBill(tx, bill.id, ravi));
+  const offered = await shop.read((db) => suggestCustomers(db, shop.businessId, ''));
+  expect(offered.map(({ name }) => name)).toEqual(['Asha', 'Ravi']);
+});

@@ -42,7 +42,8 @@ export async function findCustomerWithHistory(db: Db, customerId: string) {
   return row && { ...row, former: row.former ?? {} };
 }
 
-const hasNamesake = sql`exists (select 1 from customers as other where other.companyId = customers.companyId
+export const hasNamesake =
+  sql`exists (select 1 from customers as other where other.companyId = customers.companyId
   and other.nameKey = customers.nameKey and other.id <> customers.id)`.mapWith(Boolean);
 
 /** One who shares their name with another customer is shown with their phone. */
@@ -193,7 +194,7 @@ const RECENT_BILLS = 200;
 
 /**
  * Those whose name or phone holds what was typed. Before anything is typed, up to `regulars` of those who were
- * billed lately or owe, by name, so that each is found in the same place every day.
+ * billed lately, owe or have an advance, by name, so that each is found in the same place every day.
  */
 export async function suggestCustomers(
   db: Db,
@@ -213,7 +214,12 @@ export async function suggestCustomers(
     .orderBy(desc(bills.date), desc(bills.serial))
     .limit(RECENT_BILLS);
   const owing = await listCustomers(db, { businessId: business, query, owing: true }, null);
-  const ids = new Set([...recent, ...owing.rows].flatMap((row) => row.id ?? []));
+  const paidAhead = await db
+    .select({ id })
+    .from(customers)
+    .where(and(eq(businessId, business), sql`${balance} < 0`))
+    .limit(regulars);
+  const ids = new Set([...recent, ...owing.rows, ...paidAhead].flatMap((row) => row.id ?? []));
   return db
     .select({ ...customerColumns, hasNamesake })
     .from(customers)

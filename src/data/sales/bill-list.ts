@@ -9,6 +9,7 @@ import {
   searchWords,
   type Page,
 } from '@/data/db/statements';
+import { hasNamesake } from '@/data/parties/customers';
 import { billLines, bills } from '@/data/schema';
 import type { Day, Period } from '@/domain/base/dates';
 import type { Kind } from '@/domain/sales/kinds';
@@ -24,6 +25,9 @@ const billed = sql`iif(not ${ofKinds((rules) => rules.becomesBill)}, 0, exists (
     select id, status from bills as child where child.parentId = bills.id
     union all select child.id, child.status from made join bills as child on child.parentId = made.id
   ) select 1 from made where made.status = 'final'))`.mapWith(Boolean);
+
+const namesakePhone = sql<string | null>`(
+  select phone from customers where customers.id = bills.customerId and ${hasNamesake})`;
 
 const rowColumns = {
   serial,
@@ -46,6 +50,8 @@ const rowColumns = {
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & {
   billed: boolean;
+  /** The phone of a customer who shares their name with another. Null for anyone else. */
+  namesakePhone: string | null;
   /** What it adds to the filter's `figure`. Null without one. */
   share: number | null;
 };
@@ -142,7 +148,7 @@ function sqlFor(shape: Shape) {
 const page = preparedByShape((db, shape: Shape) => {
   const { share, matches } = sqlFor(shape);
   return db
-    .select({ ...rowColumns, billed, share })
+    .select({ ...rowColumns, billed, namesakePhone, share })
     .from(bills)
     .where(matches)
     .orderBy(desc(date), desc(serial))

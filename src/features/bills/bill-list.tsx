@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BillRow } from '@/data/sales/bill-list';
 import { addDays, dayInIndia, type Day } from '@/domain/base/dates';
-import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
+import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
 import { becomesBill, rulesOf } from '@/domain/sales/kinds';
 import { openBill } from '@/features/shared/navigation';
 import { PaymentBadge } from '@/features/shared/payment-status';
@@ -53,7 +53,10 @@ const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { 
   const time = dayInIndia(bill.issuedAt) === bill.date ? `, ${formatTime(bill.issuedAt)}` : '';
   return (
     <ListRow
-      title={bill.customerName || t('common.cashCustomer')}
+      title={joinWithDots(
+        bill.customerName || t('common.cashCustomer'),
+        formatPhone(bill.namesakePhone ?? ''),
+      )}
       detail={joinWithDots(bill.number, formatDayShort(bill.date) + time)}
       onPress={() => openBill(bill.id)}
       stacked={stacked}
