@@ -48,8 +48,12 @@ export function checkRevisedDay(bill: Bill & { series: string }, day: Day, today
     throw new AppError('dateOtherYear', { field: 'date' });
 }
 
-/** A correction must not change the tax. So the GSTIN keeps its state, unless it was mistyped and takes the place of supply's. */
-export function checkCorrectedGstin({ customerGstin, placeOfSupply }: Bill, gstin: string): void {
+/**
+ * A correction must not change the tax. So the GSTIN keeps its state, unless it was mistyped and takes the place of
+ * supply's. It can be taken off a sale within the seller's state, which is taxed the same without it.
+ */
+export function checkCorrectedGstin({ customerGstin, placeOfSupply, seller }: Bill, gstin: string): void {
+  if (gstin === '' && (placeOfSupply === null || placeOfSupply === seller.stateCode)) return;
   const state = stateOfGstin(gstin);
   const correctsState = customerGstin !== '' && looksMistyped(customerGstin) && state === placeOfSupply;
   if (state !== stateOfGstin(customerGstin) && !correctsState)

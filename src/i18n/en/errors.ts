@@ -63,7 +63,7 @@ export const errors: Record<ErrorCode, string> = {
   nothingToFile: 'There are no bills in {{period}} to export.',
   billCancelled: 'This bill is cancelled.',
   gstinOtherState:
-    'Only a GSTIN of the same state can be put here. Cancel the bill and duplicate it instead.',
+    'That would change the bill’s state, and its tax. Cancel the bill and duplicate it instead.',
 
   paymentNotPositive: 'A payment must be more than ₹0.',
   paymentTooLarge: 'This can be at most {{most}}.',

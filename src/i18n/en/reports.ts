@@ -41,7 +41,8 @@ export const reports = {
   export: 'Export',
   exportAnyway: 'Export anyway',
   ownAsBuyer: 'Your own GSTIN is given as the buyer’s',
-  otherGstin: 'If they have no GSTIN, or one of another state, open the bill, then cancel and duplicate it.',
+  otherGstin:
+    'If they have no GSTIN, clear it. If that or the right GSTIN changes the state, open the bill, then cancel and duplicate it.',
   correctOwn: 'Correct your GSTIN',
   correct: 'Correct {{number}}',
   open: 'Open {{number}}',

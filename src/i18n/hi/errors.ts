@@ -56,7 +56,7 @@ export const errors: Words['errors'] = {
   returnTooLarge: 'वापसी के लिए {{most}} ही बचा है।',
   nothingToFile: '{{period}} में एक्सपोर्ट करने के लिए कोई बिल नहीं है।',
   billCancelled: 'यह बिल रद्द है।',
-  gstinOtherState: 'यहाँ उसी राज्य का GSTIN लग सकता है। बिल रद्द करके उसकी कॉपी बनाएँ।',
+  gstinOtherState: 'इससे बिल का राज्य और टैक्स बदल जाएगा। बिल रद्द करके उसकी कॉपी बनाएँ।',
   paymentNotPositive: 'भुगतान ₹0 से ज़्यादा होना चाहिए।',
   paymentTooLarge: 'यह {{most}} तक ही हो सकता है।',
   customerKnown: '{{name}} पहले से ग्राहक हैं। कोई और हों तो नाम में कुछ जोड़ें या उनका फ़ोन लिखें।',

@@ -43,7 +43,8 @@ export const reports: Words['reports'] = {
   export: 'एक्सपोर्ट करें',
   exportAnyway: 'फिर भी एक्सपोर्ट करें',
   ownAsBuyer: 'ग्राहक की जगह आपका अपना GSTIN लिखा है',
-  otherGstin: 'ग्राहक का GSTIN न हो, या दूसरे राज्य का हो, तो बिल खोलें और रद्द करके कॉपी बनाएँ।',
+  otherGstin:
+    'ग्राहक का GSTIN न हो, तो उसे मिटा दें। इससे या सही GSTIN से राज्य बदलता हो, तो बिल खोलें और रद्द करके कॉपी बनाएँ।',
   correctOwn: 'अपना GSTIN ठीक करें',
   correct: '{{number}} ठीक करें',
   open: '{{number}} खोलें',
