@@ -4,6 +4,7 @@ import type { Db, Moment, Tx } from '@/data/db/database';
 import { found, param, prepared } from '@/data/db/statements';
 import { getCustomer } from '@/data/parties/customers';
 import { refreshSearch } from '@/data/sales/bill-search';
+import { repointDrafts } from '@/data/sales/drafts';
 import { isReturn } from '@/data/sales/kind-sql';
 import { bills, entries } from '@/data/schema';
 import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
@@ -160,6 +161,7 @@ export async function moveBill(tx: Tx, billId: string, to: string | null): Promi
   const these = or(eq(id, billId), and(eq(bills.parentId, billId), isReturn))!;
   await tx.update(bills).set({ customerId: to, tabBalance: null }).where(these);
   await refreshSearch(tx, these);
+  await repointDrafts(tx, bill.customerId, to, billId);
   await moveEntriesOn(tx, billId, to);
   await rebalance(tx, [billId]);
 }

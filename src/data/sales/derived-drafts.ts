@@ -5,7 +5,7 @@ import { AppError } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { nothingToRemember } from '@/domain/sales/detail-changes';
-import { duplicateOf } from '@/domain/sales/draft';
+import { duplicateOf, sameDraft } from '@/domain/sales/draft';
 import { rulesOf } from '@/domain/sales/kinds';
 import { getBill, listDerivedDocuments } from './bills';
 import { withCorrections } from './corrections';
@@ -58,6 +58,15 @@ export async function beginDuplicate(
   const copy = await (replacing ? draftBillFor : draftLike)(tx, bill, newId());
   await keepDraft(tx, bill.businessId, copy, { parked: false, now });
   return copy.id;
+}
+
+/** Whether a draft that was begun from the document has changes of its own, which an edit would drop. */
+export async function hasChangedDraft(db: Db, source: Bill): Promise<boolean> {
+  for (const { draft, updatedAt } of await listDraftsFrom(db, source.id)) {
+    const own = await withCorrections(db, draft, updatedAt);
+    if (!sameDraft(own, await draftBillFor(db, source, draft.id))) return true;
+  }
+  return false;
 }
 
 /** After an edit, a draft that was begun from the document starts again from its new version. */

@@ -9,7 +9,7 @@ import { draftOf } from '@/domain/sales/draft';
 import { aLine, UNREGISTERED } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { findDetailChanges, findSource, withCorrections } from './corrections';
-import { beginDuplicate, draftBillFor, draftLike } from './derived-drafts';
+import { beginDuplicate, draftBillFor, draftLike, hasChangedDraft } from './derived-drafts';
 import { findDraft, keepDraft, listDrafts } from './drafts';
 import { billEstimate, cancelBill, correctBill, reviseBill } from './save-bill';
 
@@ -255,6 +255,14 @@ describe.each([
     expect((await shop.bill(draft)).grandTotal).toBe(6_372_000);
   });
 
+  test('is asked about before an edit only if it has changes of its own', async () => {
+    const isChanged = () => shop.read((db) => hasChangedDraft(db, source));
+    await editCustomer(source.customerId, { address: 'Palace Road' });
+    expect(await isChanged()).toBe(false);
+    await park({ ...begun, lines: fitting(100) });
+    expect(await isChanged()).toBe(true);
+  });
+
   test('takes a corrected code, and keeps its own changes', async () => {
     await park({ ...begun, lines: fitting(100) });
     const correction = { customerGstin: IN_MYSURU, codes: [{ hsn: '9954' }] };
@@ -272,6 +280,31 @@ describe.each([
     expect(await drafts()).toEqual([]);
     await expect(shop.bill(begun)).rejects.toThrow('draftOutdated');
   });
+});
+
+test.each([
+  ['a customer', { customerName: 'Sunl' }],
+  ['nobody', {}],
+])('a parked replacement follows its bill from %s to another, and other drafts stay', async (_, buyer) => {
+  const [bill, other] = [await shop.bill(buyer), await shop.bill({ customerName: 'Sunil' })];
+  const [replacement, copy] = [await beginReplacing(bill), await copyOf(bill)];
+  await park(copy);
+  await shop.write((tx) => moveBill(tx, bill.id, other.customerId));
+  const saved = async ({ id }) => shop.bill((await shop.read((db) => findDraft(db, id))).draft);
+  expect((await saved(replacement)).customerId).toBe(other.customerId);
+  expect((await saved(copy)).customerId).toBe(bill.customerId);
+});
+
+test('a GSTIN that was never the buyer’s comes off a bill and its customer, unless it decided the tax', async () => {
+  async function takeOff(bill) {
+    const { remember } = await answered({ ...draftOf(bill), customerGstin: '' }, true);
+    await shop.write((tx) => correctBill(tx, bill.id, { customerGstin: '', codes: [], remember }, shop.now));
+  }
+  const local = await shop.bill({ ...SHARMA, customerName: 'Gupta', customerGstin: IN_PUNE });
+  await takeOff(local);
+  expect(await shop.get(local.id)).toEqual({ ...local, customerGstin: '', revision: 1 });
+  expect((await customer(local.customerId)).gstin).toBe('');
+  await expect(takeOff(await shop.bill(SHARMA))).rejects.toThrow('gstinOtherState');
 });
 
 test('a Ramesh with a phone is not put on the tab of a Ramesh without one, unless the owner says so', async () => {

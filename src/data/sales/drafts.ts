@@ -1,4 +1,4 @@
-import { and, desc, eq, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, notExists, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { param, prepared } from '@/data/db/statements';
 import { bills, drafts } from '@/data/schema';
@@ -50,12 +50,22 @@ export async function deleteDraftsFrom(tx: Tx, sourceId: string): Promise<void> 
   await tx.delete(drafts).where(and(begunFrom(sourceId), isNewBill(tx)));
 }
 
-/** Gives one customer's drafts to another, or to nobody. */
-export async function repointDrafts(tx: Tx, fromId: string, toId: string | null): Promise<void> {
+/** Gives one customer's drafts to another, or to nobody. With `billId`, only those that edit or replace that bill. */
+export async function repointDrafts(
+  tx: Tx,
+  fromId: string | null,
+  toId: string | null,
+  billId?: string,
+): Promise<void> {
+  const ofBill = billId ? or(eq(drafts.id, billId), and(begunFrom(billId), isNewBill(tx))) : undefined;
+  // A draft that names a buyer without an id is for someone else: a new customer.
+  const theirs = fromId
+    ? sql`${drafts.draft} ->> 'customerId' = ${fromId}`
+    : sql`${drafts.draft} ->> 'customerId' is null and ${drafts.draft} ->> 'customerName' = ''`;
   await tx
     .update(drafts)
     .set({ draft: sql`json_set(${drafts.draft}, '$.customerId', ${toId})` })
-    .where(sql`${drafts.draft} ->> 'customerId' = ${fromId}`);
+    .where(and(theirs, ofBill));
 }
 
 /** Turns each bill that was being typed into a saved draft. False if there was none. */

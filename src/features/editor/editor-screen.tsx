@@ -28,6 +28,7 @@ import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
 import { Total } from './total';
 import { UnfinishedEdit } from './unfinished-edit';
+import { useAcceptsRestart } from './use-accepts-restart';
 import { useCompletion } from './use-completion';
 import { useDraft } from './use-draft';
 import { useDraftAutosave } from './use-draft-autosave';
@@ -60,6 +61,7 @@ function Editor({ first }: { first: EditorStart }) {
   const lineActions = useLineActions(actions);
   const autosave = useDraftAutosave(start, draft, actions);
   const complete = useCompletion(actions, corrected !== null);
+  const acceptsRestart = useAcceptsRestart();
   // Only the totals are shown here, and they do not depend on the time.
   const bill = attempt(() => priceDraft(draft, business, 0));
 
@@ -86,6 +88,7 @@ function Editor({ first }: { first: EditorStart }) {
     const ready = await complete();
     if (!ready) return;
     if (corrected && !(await acceptsMovedMonth(corrected, priceDraft(ready, business, Date.now())))) return;
+    if (revising && !(await acceptsRestart(revising))) return;
     const saved = await withGiveBack(corrected?.number ?? null, (how) =>
       autosave.finish((tx, moment) =>
         revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),

@@ -14,7 +14,7 @@ import { askForRate } from './lines/rate-question';
 import type { DraftActions } from './use-draft';
 
 /** Asks for whatever the law needs and the draft lacks. Gives the draft to save, or null if the owner backs out. */
-export function useCompletion(draft: DraftActions, revising: boolean): () => Promise<Draft | null> {
+export function useCompletion(draft: DraftActions, correcting: boolean): () => Promise<Draft | null> {
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
@@ -62,7 +62,7 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
     const typed = draft.current();
     // An everyday sale to a walk-in changes no record, and must not wait for the sale before it to be written.
     const { parentId, customerId } = typed;
-    if (!revising && !parentId && !customerId) return true;
+    if (!correcting && !parentId && !customerId) return true;
     const changes = await database.read(async (db) =>
       findDetailChanges(db, typed, await findSource(db, typed)),
     );
@@ -72,13 +72,13 @@ export function useCompletion(draft: DraftActions, revising: boolean): () => Pro
   }
 
   return async () => {
-    if (!revising && !(await mayNumber())) return null;
+    if (!correcting && !(await mayNumber())) return null;
     const complete =
       (await askForRates()) &&
       (await askForBuyerDetails()) &&
       (await askForMissingCodes()) &&
       (await askAboutChangedDetails());
-    // For a saved bill, the warning about a filed month was given when Edit was tapped.
-    return complete && (revising || (await acceptsFiledMonth(priced()))) ? draft.current() : null;
+    // For a saved bill, the warning about a filed month was given when Edit or Cancel was tapped.
+    return complete && (correcting || (await acceptsFiledMonth(priced()))) ? draft.current() : null;
   };
 }

@@ -2,6 +2,10 @@ export const editor = {
   editNumber: 'Edit {{number}}',
   replaceNumber: 'Replace {{number}}',
   saveDraft: 'Save draft',
+  restartTitle: 'Start the draft from {{number}} again?',
+  restartBody:
+    'You have a draft made from {{number}}. It will become a copy of the new {{number}}, and lose what you changed in it.',
+  restartYes: 'Save, and start the draft again',
   draftSaved: 'Draft saved',
   editNotSaved: 'You began to edit this, and did not save. It is still as you see it here.',
   finishEditing: 'Finish editing',

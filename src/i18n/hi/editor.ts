@@ -19,6 +19,10 @@ export const editor: Words['editor'] = {
   editNumber: '{{number}} बदलें',
   replaceNumber: '{{number}} की जगह',
   saveDraft: 'ड्राफ़्ट रखें',
+  restartTitle: '{{number}} से बना ड्राफ़्ट फिर से शुरू करें?',
+  restartBody:
+    '{{number}} से बना एक ड्राफ़्ट रखा है। वह नए {{number}} की कॉपी बन जाएगा, और उसमें किए आपके बदलाव हट जाएँगे।',
+  restartYes: 'सेव करें, ड्राफ़्ट फिर से बने',
   draftSaved: 'ड्राफ़्ट सेव हो गया',
   editNotSaved: 'आपने इसे बदलना शुरू किया था, पर सेव नहीं किया। यह अब भी वैसा ही है जैसा यहाँ दिख रहा है।',
   finishEditing: 'बदलाव पूरा करें',
