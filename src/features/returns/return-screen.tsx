@@ -15,6 +15,7 @@ import { acceptsFiledMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { openBill } from '@/features/shared/navigation';
 import { useFormGuard } from '@/features/shared/use-form-guard';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
@@ -107,6 +108,7 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
   });
 
   const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
+  const stacked = useLargeText();
   return (
     <FormScreen
       title={t('returns.title', { number: bill.number })}
@@ -138,7 +140,7 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
           byAmount={byAmount}
         />
       ))}
-      <DayField control={control} name="date" label={t('returns.date')} />
+      <DayField stacked={stacked} control={control} name="date" label={t('returns.date')} />
       <TextField control={control} name="notes" label={t('returns.reason')} keypad="lines" optional />
     </FormScreen>
   );

@@ -3,10 +3,19 @@ import { addDays, formatDayFirst, parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
+import { Row } from '@/ui/layout';
 import { TextField, type BoundField, type LabelProps } from './field';
 
+interface Props extends LabelProps {
+  /** Puts the buttons under the date. Beside large text they would cut its year off. */
+  stacked?: boolean;
+}
+
 /** A date field. The date is typed day first, or stepped a day at a time. */
-export function DayField<Values extends FieldValues>(props: BoundField<Values, string> & LabelProps) {
+export function DayField<Values extends FieldValues>({
+  stacked,
+  ...props
+}: BoundField<Values, string> & Props) {
   const { field } = useController({ control: props.control, name: props.name });
 
   function step(days: number) {
@@ -14,16 +23,16 @@ export function DayField<Values extends FieldValues>(props: BoundField<Values, s
     if (!(day instanceof AppError)) field.onChange(formatDayFirst(addDays(day, days)));
   }
 
+  const steps = (
+    <>
+      <IconButton icon="left" label={t('common.dayBefore')} onPress={() => step(-1)} />
+      <IconButton icon="right" label={t('common.dayAfter')} onPress={() => step(1)} />
+    </>
+  );
   return (
-    <TextField
-      {...props}
-      keypad="digits"
-      right={
-        <>
-          <IconButton icon="left" label={t('common.dayBefore')} onPress={() => step(-1)} />
-          <IconButton icon="right" label={t('common.dayAfter')} onPress={() => step(1)} />
-        </>
-      }
-    />
+    <>
+      <TextField {...props} keypad="digits" right={stacked ? undefined : steps} />
+      {stacked && <Row>{steps}</Row>}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { detailsForm } from '@/domain/sales/bill-forms';
 import { checkRevisedDay } from '@/domain/sales/bill-rules';
 import { becomesBill, TYPED_KINDS, type Kind } from '@/domain/sales/kinds';
 import { chosenPlace, placeOfSupplyOf } from '@/domain/sales/place-of-supply';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
@@ -59,6 +60,7 @@ export function DetailsSheet({
     onDone({ details: { ...details, date, placeOfSupply }, addCharge: then === 'addCharge' });
   });
 
+  const stacked = useLargeText();
   return (
     <FormSheet
       title={title}
@@ -67,7 +69,7 @@ export function DetailsSheet({
       onSubmit={() => submit()}
       secondary={<Button kind="outlined" label={t('editor.addCharge')} onPress={() => submit('addCharge')} />}
     >
-      <DayField control={control} name="date" label={t('editor.date')} />
+      <DayField stacked={stacked} control={control} name="date" label={t('editor.date')} />
       {chargesGst(business) && (
         <SwitchField control={control} name="gstInclusive" label={t('business.pricesInclude')} />
       )}
