@@ -72,7 +72,9 @@ test('Undo takes back the whole payment: one that left an advance, and both halv
   const app = await openPantry(page);
   await billFor(app, 'Asha', 3);
   await app.tap('Cash', 'More', 'Edit', 'One less Lunch', 'Save', 'Keep as their advance');
-  await app.tap('Payment', 'It was UPI, not cash', 'Payment');
+  await app.tap('Payment', 'It was UPI, not cash');
+  await app.sees('Paid, UPI');
+  await app.tap('Payment');
   await app.sees('Payment, UPI: ₹300');
   await app.tap('Undo payment', 'Other', 'Part or split payment', 'Card, bank or cheque');
   await app.type({ 'Paid in cash': '50', 'Paid by card': '150' });
@@ -140,4 +142,48 @@ test('a bill on a tab prints the earlier and the total due as they stood, and ca
   await app.tap('Payment', 'Take off this customer’s account');
   await expect(app.text('On the account of Asha')).toHaveCount(0);
   await app.sees('Paid, Cash');
+});
+
+test('a bounced cheque becomes a due, a split moves as one, and an advance is pointed out', async ({
+  page,
+}) => {
+  const app = await openPantry(page);
+  await billFor(app, 'Asha', 5);
+  await app.tap('Other', 'Card, bank or cheque', 'Cheque', 'Next bill', 'Add Lunch', 'Save');
+  await app.tap('Other', 'Part or split payment');
+  await app.type({ 'Paid in cash': '40', 'Paid by UPI': '60' });
+  await app.tap('Record payment');
+  await app.sees('Paid, Cash + UPI');
+
+  await nextDay(app);
+  await app.tap(/^Paid on/);
+  await app.type({ 'Payment date': '7/1/27' });
+  await app.tap('Save');
+  await app.sees('Was the other ₹60 paid on 7 Jan too?');
+  await app.tap('Move it all to 7 Jan', 'Payment');
+  await expect(app.button(/^Payment, (Cash|UPI).*/).filter({ hasText: '7 Jan 2027' })).toHaveCount(2);
+
+  await app.tap('Close', 'Back', /P-0001/, /^Paid on/, 'It never happened');
+  await app.sees('Does Asha still owe ₹500 for bill P-0001?');
+  await app.tap('Yes, add it to their dues');
+  await app.sees('₹500 due');
+
+  await app.tap('Payment', 'Open customer', 'Receive payment');
+  await app.type({ Amount: '550' });
+  await app.tap('Bank');
+  await app.sees('Advance with you');
+  await page.goto('/');
+  await billFor(app, 'Asha', 1);
+  await app.sees('Pay later uses their ₹50 advance.');
+  await app.tap('Pay later');
+  await app.sees('₹50 due');
+  await app.tap('Payment');
+  await app.sees(/Payments on this customer’s account stay with them/);
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await app.tap('Payment', /^Payment, Bank/);
+  const cutOff = await app.field('Payment date').evaluate((box) => box.scrollWidth - box.clientWidth);
+  expect(cutOff).toBe(0);
 });

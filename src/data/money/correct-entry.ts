@@ -1,6 +1,6 @@
 // Putting an entry right. It is changed where it stands, so the books read as if the mistake had never been made.
 import { eq } from 'drizzle-orm';
-import type { Db, Tx } from '@/data/db/database';
+import type { Db, Moment, Tx } from '@/data/db/database';
 import { found } from '@/data/db/statements';
 import { getCustomer } from '@/data/parties/customers';
 import { entries } from '@/data/schema';
@@ -8,7 +8,7 @@ import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { entryDetailsOf, entryKindOf, type Entry, type EntryDetails } from '@/domain/money/entry';
 import { checkPayment, checkWithin } from '@/domain/money/payments';
-import { getBillMoney, keepRestAsDue } from './bill-payments';
+import { getBillMoney, keepRestAsDue, markBill } from './bill-payments';
 import { findEntry, listEntryRevisions, listLiveEntries, reviseEntry, type StoredEntry } from './entries';
 import { rebalance } from './ledger';
 import { listSettledItems, reinstateSettlements, replaceSettlement } from './settlements';
@@ -80,6 +80,18 @@ export async function correctEntry(
   }
 }
 
+/** Corrects one part of a split payment, and gives its day to the `others`. */
+export async function correctSplit(
+  tx: Tx,
+  id: string,
+  typed: EntryDetails,
+  others: string[],
+  now: number,
+): Promise<void> {
+  await correctEntry(tx, id, typed, now);
+  for (const other of others) await correctEntry(tx, other, { date: typed.date }, now);
+}
+
 async function firstAmountOf(db: Db, entry: Entry): Promise<number> {
   return ((await listEntryRevisions(db, entry.id)).at(-1)?.entry ?? entry).amount;
 }
@@ -89,6 +101,12 @@ export async function voidEntries(tx: Tx, ids: string[], now: number): Promise<v
   const these = [];
   for (const id of ids) these.push(...(await withSettlement(tx, id, 'live')));
   await change(tx, these, { voidedAt: now }, now);
+}
+
+/** Voids a payment that failed, such as a cheque that bounced. What it had paid of its bill is now a due. */
+export async function voidAsDue(tx: Tx, ids: string[], billId: string, moment: Moment): Promise<void> {
+  await voidEntries(tx, ids, moment.now);
+  await markBill(tx, billId, 'later', moment);
 }
 
 /** Takes back "It never happened". */

@@ -5,10 +5,11 @@ import { cancelCreditNote } from '@/data/sales/credit-notes';
 import { beginDuplicate } from '@/data/sales/derived-drafts';
 import { findDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
+import { leavesUnmarked, restOfSplit } from '@/domain/money/bill-money';
 import { draftOf } from '@/domain/sales/draft';
 import { costing, openLedger } from '@test/support/ledger';
 import { moveBill, undoPayLater } from './bill-payments';
-import { correctEntry, restoreEntry, voidEntries } from './correct-entry';
+import { correctEntry, correctSplit, restoreEntry, voidAsDue, voidEntries } from './correct-entry';
 import { listEntryRevisions } from './entries';
 
 let shop;
@@ -308,4 +309,46 @@ test('undoing Pay later gives the account its money back', async () => {
   await shop.receive(bill.customerId, 60);
   await shop.write((tx) => undoPayLater(tx, bill.id));
   expect([await shop.owedOn(bill), await shop.balanceOf(bill.customerId)]).toEqual([[100], -60]);
+});
+
+test('a split payment moves to another day as one, and leaves a later payment behind', async () => {
+  const bill = await shop.sell(600, { cash: 200, upi: 300 }, { customerName: 'Asha' });
+  shop.now += 60_000;
+  await shop.pay(bill.id, { card: 10_000 });
+  shop.nextDay();
+  const noted = await shop.entriesOn(bill);
+  const [cash] = noted;
+  const others = restOfSplit(cash, noted).map(({ id }) => id);
+  await shop.write((tx) => correctSplit(tx, cash.id, { ...cash, date: '2027-01-07' }, others, shop.now));
+  expect(await bothDays()).toEqual([{ card: 100 }, { cash: 200, upi: 300 }]);
+});
+
+describe('a cheque that bounces', () => {
+  const wouldUnmark = async (bill) => {
+    const noted = await shop.entriesOn(bill);
+    return leavesUnmarked(
+      bill,
+      noted,
+      noted.filter(({ method }) => method === 'cheque'),
+    );
+  };
+
+  test('leaves its bill as a due, and no money on either day', async () => {
+    const bill = await shop.sell(500, { cheque: 500 }, { customerName: 'Asha' });
+    expect(await wouldUnmark(bill)).toBe(true);
+    shop.nextDay();
+    const [cheque] = await shop.entriesOn(bill);
+    await shop.write((tx) => voidAsDue(tx, [cheque.id], bill.id, shop));
+    expect([await shop.balanceOf(bill.customerId), ...(await bothDays())]).toEqual([500, {}, {}]);
+    await shop.write((tx) => restoreEntry(tx, cheque.id, shop.now));
+    expect([await shop.balanceOf(bill.customerId), ...(await bothDays())]).toEqual([0, { cheque: 500 }, {}]);
+  });
+
+  test.each([
+    ['is on a tab', { cheque: 300 }, { customerName: 'Asha' }],
+    ['keeps another payment', { cash: 200, cheque: 300 }, { customerName: 'Asha' }],
+    ['has no customer', { cheque: 500 }, {}],
+  ])('needs no question if the bill %s', async (_, tender, buyer) => {
+    expect(await wouldUnmark(await shop.sell(500, tender, buyer))).toBe(false);
+  });
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { correctEntry, restoreEntry } from '@/data/money/correct-entry';
+import { correctSplit, restoreEntry } from '@/data/money/correct-entry';
 import { formatDayFirst } from '@/domain/base/dates';
 import { formatForTyping, formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { entryKindOf, type EntryMethod } from '@/domain/money/entry';
@@ -24,6 +24,7 @@ import { EarlierVersions } from './earlier-versions';
 import { EntryCustomer } from './entry-customer';
 import { entrySummary } from './entry-summary';
 import { AmountField, NoteField, PaymentDayField } from './money-fields';
+import { askWhichPartsMove } from './payment-day';
 import { readEntry, type EntryPage } from './read-entry';
 import { showReceipt } from './receipt-sheet';
 import { useVoidEntries } from './use-void-entries';
@@ -75,7 +76,9 @@ function LiveEntry({ page, billInView, onDone }: Props) {
 
   const save = useSubmit(form, async (typed, next?: Next) => {
     const details = { ...typed, amount: typed.amount * Math.sign(entry.amount), partyId };
-    if (dirty) await write((tx, { now }) => correctEntry(tx, entry.id, details, now));
+    const others = await askWhichPartsMove(page, typed.date);
+    if (!others) return;
+    if (dirty) await write((tx, { now }) => correctSplit(tx, entry.id, details, others, now));
     onDone(next ?? null);
   });
 
@@ -134,6 +137,7 @@ function VoidedEntry({ page, billInView, onDone }: Props) {
   const restore = useAction(async () => {
     await write((tx, { now }) => restoreEntry(tx, entry.id, now));
     onDone(null);
+    notify(t('entry.nowRestored', { amount: formatMoneyShort(Math.abs(entry.amount)) }));
   });
   return (
     <Sheet

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { listEntriesFor } from '@/data/money/entry-reads';
+import { getCustomer } from '@/data/parties/customers';
 import { sumOf } from '@/domain/base/amounts';
 import { formatMoneyShort } from '@/domain/base/format';
 import { latestPayment, unusedMoney } from '@/domain/money/bill-money';
@@ -61,6 +62,7 @@ export function PaymentBar({ bill }: { bill: Bill }) {
           </Touchable>
         </Row>
       )}
+      {unmarked && bill.customerId && <AdvanceNote customerId={bill.customerId} />}
       {unmarked && (
         <Row wrap style={layout.stretch}>
           {(['cash', 'upi', 'later'] as const).map((way) => (
@@ -79,6 +81,14 @@ export function PaymentBar({ bill }: { bill: Bill }) {
       )}
     </>
   );
+}
+
+/** Cash and UPI note the whole bill as money taken now, which is wrong for a customer who has paid ahead. */
+function AdvanceNote({ customerId }: { customerId: string }) {
+  const customer = useRead(['advanceOf', customerId], (db) => getCustomer(db, customerId)).data;
+  if (customer?.id !== customerId || customer.balance >= 0) return null;
+  const amount = formatMoneyShort(-customer.balance);
+  return <Text variant="small">{t('pay.useAdvance', { amount })}</Text>;
 }
 
 /** For a cancelled bill or a credit note, which has nothing to pay. */

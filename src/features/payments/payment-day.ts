@@ -1,3 +1,4 @@
+import { sumOf } from '@/domain/base/amounts';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { formatMoneyShort } from '@/domain/base/format';
 import { likelyPaymentDay } from '@/domain/money/payments';
@@ -5,6 +6,7 @@ import type { Bill } from '@/domain/sales/bill';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
 import { ask } from '@/ui/overlays/dialog';
+import type { EntryPage } from './read-entry';
 
 /** The day of money that is noted on the bill now. It asks only where it cannot tell. Null if the owner backs out. */
 export async function askPaymentDay(bill: Bill): Promise<Day | null> {
@@ -21,4 +23,23 @@ export async function askPaymentDay(bill: Bill): Promise<Day | null> {
       ],
     })
   );
+}
+
+/** The ids of the other parts of a split payment that take this part's new day. Null if the owner backs out. */
+export async function askWhichPartsMove(
+  { entry, restOfSplit }: EntryPage,
+  to: Day,
+): Promise<string[] | null> {
+  if (to === entry.date || restOfSplit.length === 0) return [];
+  const amount = formatMoneyShort(sumOf(restOfSplit, (part) => part.amount));
+  const [day, before] = [formatDayShort(to), formatDayShort(entry.date)];
+  const answer = await ask({
+    title: t('entry.splitTitle', { amount, day }),
+    body: t('entry.splitBody'),
+    choices: [
+      { answer: 'all', label: t('entry.splitAll', { day }) },
+      { answer: 'one', label: t('entry.splitOne', { amount, day: before }) },
+    ],
+  });
+  return answer && (answer === 'all' ? restOfSplit.map(({ id }) => id) : []);
 }

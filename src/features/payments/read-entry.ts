@@ -1,7 +1,8 @@
 import type { Db } from '@/data/db/database';
-import { getEntry, listEntryRevisions } from '@/data/money/entries';
+import { getEntry, listEntriesOn, listEntryRevisions } from '@/data/money/entries';
 import { getCustomer } from '@/data/parties/customers';
 import { getBill } from '@/data/sales/bills';
+import { restOfSplit } from '@/domain/money/bill-money';
 
 export type EntryPage = Awaited<ReturnType<typeof readEntry>>;
 
@@ -12,6 +13,7 @@ export async function readEntry(db: Db, id: string) {
     /** The bill that it was noted on, even if it has since gone to another customer's account. */
     bill: entry.billId ? await getBill(db, entry.billId) : null,
     customer: entry.partyId ? await getCustomer(db, entry.partyId) : null,
+    restOfSplit: entry.billId ? restOfSplit(entry, await listEntriesOn(db, entry.billId)) : [],
     versions: await listEntryRevisions(db, id),
   };
 }

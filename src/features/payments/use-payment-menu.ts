@@ -18,6 +18,8 @@ import { useVoidEntries } from './use-void-entries';
 
 type Items = (MenuItem | false)[];
 
+const isFromAccount = ({ purpose, voidedAt }: Entry) => purpose === 'account' && voidedAt === null;
+
 /** Shows a document's entries, each of which opens, and all that can be done about a live bill's money. */
 export function usePaymentMenu(bill: Bill, entries: Entry[]): () => Promise<void> {
   const [write, take, voidEntries] = [useWrite(), useTakePayment(bill), useVoidEntries()];
@@ -65,7 +67,7 @@ export function usePaymentMenu(bill: Bill, entries: Entry[]): () => Promise<void
   const whoseBill = (): Items => [
     {
       label: t(customerId ? 'customers.move' : 'customers.attach'),
-      detail: t('customers.attachWhy'),
+      detail: t(entries.some(isFromAccount) ? 'pay.moveLeaves' : 'customers.attachWhy'),
       run: () => take.attach(t('editor.customer')),
     },
     customerId !== null && {
