@@ -39,8 +39,6 @@ export const editor = {
   editCharge: 'Change charge',
   chargeFor: 'Charge for',
   chargeGstHint: 'Its GST is at the rate of the bill’s costliest item.',
-  chargePlusGst: '+ GST of the costliest item',
-  chargeIncludesGst: 'incl. GST of the costliest item',
   order: 'PO number, due date, ship to',
   dueOn: 'Due date: {{day}}',
   shipTo: 'Ship-to address',

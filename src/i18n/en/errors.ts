@@ -38,7 +38,7 @@ export const errors: Record<ErrorCode, string> = {
   noLines: 'Add at least one item.',
   tooManyLines: 'A bill can have at most 500 items. Start another bill.',
   billTooLarge: 'A bill can be at most ₹100 crore.',
-  lineDiscountTooLarge: 'The discount on an item is more than the item comes to.',
+  lineDiscountTooLarge: 'An item’s discount is more than its price.',
   creditDaysInvalid: 'Type a number of days, from 0 to 365.',
   accountNumberInvalid: 'An account number has 6 to 20 digits.',
   ifscInvalid: 'An IFSC has 11 characters, like SBIN0001234. The fifth is a zero.',

@@ -56,8 +56,6 @@ export const editor: Words['editor'] = {
   editCharge: 'चार्ज बदलें',
   chargeFor: 'किसका चार्ज',
   chargeGstHint: 'इस पर बिल के सबसे महँगे सामान की दर से GST लगता है।',
-  chargePlusGst: '+ सबसे महँगे सामान वाला GST',
-  chargeIncludesGst: 'सबसे महँगे सामान वाले GST सहित',
   order: 'PO नंबर, भुगतान की तारीख, डिलीवरी का पता',
   dueOn: 'भुगतान की तारीख: {{day}}',
   shipTo: 'डिलीवरी का पता',

@@ -6,6 +6,7 @@ import { joinWithDots, formatMoney, formatMoneyShort } from '@/domain/base/forma
 import { formatMeasure } from '@/domain/products/measure';
 import { isPieces } from '@/domain/products/product';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
+import { withChargesTaxed } from '@/domain/sales/charges';
 import { isInclusive } from '@/domain/sales/draft';
 import { netOf } from '@/domain/totals';
 import { gstWords } from '@/features/products';
@@ -30,6 +31,9 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
   const scroll = useRef<ScrollView>(null);
   const height = useRef(0);
   const stacked = useLargeText();
+  // While a line is refused there is no main item, and the total says why.
+  const withRates = attempt(() => withChargesTaxed(draft.lines));
+  const lines = withRates instanceof AppError ? draft.lines : withRates;
 
   function showNewLine(_width: number, newHeight: number) {
     if (newHeight > height.current && draft.lines.length > 0)
@@ -40,7 +44,7 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
   return (
     <ScrollView ref={scroll} onContentSizeChange={showNewLine} style={styles.list}>
       {draft.lines.length === 0 && empty}
-      {draft.lines.map((line, index) => (
+      {lines.map((line, index) => (
         <LineRow
           key={index}
           {...line}
@@ -71,9 +75,7 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
   const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
   const gst = taxed && gstWords(line.gstBp, inclusive).replace(/ (?=\d)/, '\u00a0');
   const net = attempt(() => netOf(line));
-  const detail = line.isCharge
-    ? taxed && t(inclusive ? 'editor.chargeIncludesGst' : 'editor.chargePlusGst')
-    : joinWithDots(rate, lineDiscounts(line, t), gst);
+  const detail = line.isCharge ? line.gstBp !== null && gst : joinWithDots(rate, lineDiscounts(line, t), gst);
   return (
     <Row wrap style={styles.row}>
       <Touchable
