@@ -3,7 +3,7 @@ import { isolate } from '@/domain/base/text';
 import { message, rowText } from './message';
 
 const lineText = ({ name, quantityAndRate, gross }: LineView) =>
-  `${isolate(name)}, ${quantityAndRate} = ${gross}`;
+  `${isolate(name)}${quantityAndRate && `, ${quantityAndRate}`} = ${gross}`;
 
 const balanceLines = ({ steps, due }: Balance) => [...steps.map(rowText), `*${rowText(due)}*`];
 

@@ -30,7 +30,7 @@ export function lineDiscounts(
 
 function quantityAndRate(line: BillLine, t: Translate): string {
   if (line.qtyMilli === 0) return t('document.priceLowered');
-  if (line.isCharge) return formatMoneyShort(line.gross);
+  if (line.isCharge) return '';
   const quantity = line.unit === DEFAULT_UNIT ? formatQuantity(line.qtyMilli) : quantityWithUnit(line, t);
   const rate = formatMoneyShort(line.ratePaise);
   // No "×" where the amount was fixed first, since the product would miss it.

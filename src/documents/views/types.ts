@@ -16,7 +16,7 @@ export interface Party {
 /** A line for a narrow layout. The lines' `gross` figures add up to the subtotal. */
 export interface LineView {
   name: string;
-  /** 2 × ₹15 */
+  /** 2 × ₹15. Blank for a charge. */
   quantityAndRate: string;
   /** The line's note or serial number, its HSN, its GST rate and its own discount. */
   detail: string | null;
