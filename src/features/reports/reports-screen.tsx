@@ -19,6 +19,7 @@ import { Message, Pending } from '@/ui/controls/status';
 import { layout, Row, Stack, useWide } from '@/ui/layout';
 import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { SalesChart } from './sales-chart';
 import { Figures, Rankings, Taxes } from './sections';
@@ -46,7 +47,11 @@ export function ReportsScreen() {
       <Stack style={[layout.gutter, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
         {shown && (
-          <PrintButton what={{ closing: closingView(shown, business.name) }} label={t('printing.summary')} />
+          <PrintButton
+            what={{ closing: closingView(shown, business.name) }}
+            label={t('printing.summary')}
+            style={styles.print}
+          />
         )}
       </Stack>
       {shown ? <Sections report={shown} wide={wide} /> : <Pending {...report} />}
@@ -88,4 +93,4 @@ function Exports({ period, filesGstr1 }: { period: Period; filesGstr1: boolean }
   );
 }
 
-const styles = StyleSheet.create({ pane: { width: '50%' } });
+const styles = StyleSheet.create({ pane: { width: '50%' }, print: { marginBottom: space.s } });
