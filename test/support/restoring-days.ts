@@ -2,7 +2,7 @@
 import { deleteCopy, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { bringBack, planBringBack } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
-import { keepDraft } from '@/data/sales/drafts';
+import { parkDraft } from '@/data/sales/drafts';
 import { cancelBill } from '@/data/sales/save-bill';
 import type { Folder } from '@/domain/backup/folder';
 import { setBackupFolder, writeDailyBackup } from '@/exchange/backup/daily-backup';
@@ -63,7 +63,7 @@ export async function liveRestoringDays(seed, steps, check) {
     },
     async park() {
       const draft = await shop.draft();
-      await shop.write((tx) => keepDraft(tx, shop.businessId, draft, { parked: true, now: shop.now }));
+      await shop.write((tx) => parkDraft(tx, shop.businessId, draft, shop.now));
     },
     async export() {
       let covered;

@@ -1,10 +1,10 @@
 import { changeSettings } from '@/data/business/settings';
 import { moveBill } from '@/data/money/bill-payments';
 import { correctEntry } from '@/data/money/correct-entry';
-import { keepDraft } from '@/data/sales/drafts';
+import { deleteParkedDraft, keepDraft, parkDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill } from '@/data/sales/save-bill';
 import { draftOf } from '@/domain/sales/draft';
-import { dump, exported, newPhone, restore } from '@test/support/backups';
+import { checked, dump, exported, newPhone, restore } from '@test/support/backups';
 import { costing, openLedger } from '@test/support/ledger';
 import { liveShopDays } from '@test/support/shop-days';
 import { countChanges, listChangesAfter, listChangesMissingFrom } from './changes';
@@ -41,6 +41,21 @@ test('typing, a preference, a repeated tap and a refused act are no changes', as
   await expect(shop.write((tx) => cancelBill(tx, bill.id, shop))).rejects.toThrow('refundUndecided');
   await shop.write((tx) => moveBill(tx, bill.id, bill.customerId));
   expect(await shop.read(countChanges)).toBe(before);
+});
+
+test('saving a draft and deleting it are changes, and a restore names the draft once', async () => {
+  const shop = await openLedger();
+  const [zip, before] = [await exported(shop.database), await shop.read(countChanges)];
+  const draft = await shop.draft({ customerName: 'Asha' });
+  await shop.write((tx) => parkDraft(tx, shop.businessId, draft, shop.now));
+  expect(await shop.read(countChanges)).toBe(before + 1);
+  expect((await checked(shop.database, zip)).losses.removed).toMatchObject({
+    count: 1,
+    newest: [{ act: 'draft', subject: 'Asha' }],
+  });
+  await shop.write((tx) => deleteParkedDraft(tx, draft.id));
+  expect(await shop.read(countChanges)).toBe(before + 2);
+  expect((await checked(shop.database, zip)).losses.removed.count).toBe(0);
 });
 
 test('the books never change without a change being counted', async () => {

@@ -1,5 +1,5 @@
 // Reading the log of changes: what a backup lacks, and what replacing the books would remove.
-import { desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, ne } from 'drizzle-orm';
 import { getSettings } from '@/data/business/settings';
 import type { Db } from '@/data/db/database';
 import { changes } from '@/data/schema';
@@ -18,15 +18,17 @@ export async function countChangesNotBackedUp(db: Db): Promise<number> {
   return (await countChanges(db)) - ((await getSettings(db)).changesBackedUp ?? 0);
 }
 
+/** Drafts are left out. They change as they are typed, so they are compared by what they hold. */
 export async function listChangesAfter(db: Db, serial: number): Promise<ChangeList> {
   const { at, act, subject, paise } = changes;
+  const isAfter = and(gt(changes.serial, serial), ne(act, 'draft'));
   const newest = await db
     .select({ at, act, subject, paise })
     .from(changes)
-    .where(gt(changes.serial, serial))
+    .where(isAfter)
     .orderBy(desc(changes.serial))
     .limit(CHANGES_SHOWN);
-  return { count: (await countChanges(db)) - serial, newest };
+  return { count: await db.$count(changes, isAfter), newest };
 }
 
 /** Two sets of books agree up to some change and never again after it, so halving finds the place. */

@@ -1,7 +1,7 @@
 // What the owner is shown before one set of data replaces another.
 import { desc, eq } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { findDraft, type StoredDraft } from '@/data/sales/drafts';
+import { findDraft, nameOfDraft, type StoredDraft } from '@/data/sales/drafts';
 import { bills, businesses, customers, drafts, products } from '@/data/schema';
 import type { ChangeList } from '@/domain/backup/change';
 import type { DataSummary } from '@/domain/backup/restore';
@@ -35,8 +35,7 @@ export async function listMissingFrom(others: Db[], books: Db): Promise<ChangeLi
   for (const stored of await books.select().from(drafts).orderBy(desc(drafts.updatedAt))) {
     const { draft, updatedAt } = stored;
     if (isBlank(draft) || (await isDraftIn(others, stored, books))) continue;
-    const subject = draft.customerName || (draft.lines[0]?.name ?? '');
-    missing.push({ act: 'draft', subject, paise: null, at: updatedAt });
+    missing.push({ act: 'draft', subject: nameOfDraft(draft), paise: null, at: updatedAt });
   }
   return { count: count + missing.length, newest: [...newest, ...missing.slice(0, DRAFTS_SHOWN)] };
 }

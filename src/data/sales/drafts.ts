@@ -20,6 +20,21 @@ export async function keepDraft(
     .onConflictDoUpdate({ target: drafts.id, set });
 }
 
+/** "Save draft". Unlike typing, it is a change that a backup should have. */
+export async function parkDraft(tx: Tx, businessId: string, draft: Draft, now: number): Promise<void> {
+  await keepDraft(tx, businessId, draft, { parked: true, now });
+  tx.nameChange('draft', nameOfDraft(draft));
+}
+
+/** "Delete draft", which is a change too. */
+export async function deleteParkedDraft(tx: Tx, id: string): Promise<void> {
+  const stored = await findDraft(tx, id);
+  if (stored) tx.nameChange('draft', nameOfDraft(stored.draft));
+  await deleteDraft(tx, id);
+}
+
+export const nameOfDraft = ({ customerName, lines }: Draft): string => customerName || (lines[0]?.name ?? '');
+
 export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> {
   return db.select().from(drafts).where(eq(drafts.id, id)).get();
 }
@@ -75,6 +90,7 @@ export async function parkUnfinished(tx: Tx): Promise<boolean> {
     .set({ parked: true })
     .where(and(eq(drafts.parked, false), isNewBill(tx)))
     .returning({ id: drafts.id });
+  if (parked.length > 0) tx.nameChange('draft');
   return parked.length > 0;
 }
 

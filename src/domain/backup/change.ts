@@ -12,13 +12,13 @@ export const ACTS = [
   'entryCorrected',
   'lastNumber',
   'repaired',
-  'draft',
   'businessDeleted',
   'business',
   'bill',
   'customer',
   'product',
   'other',
+  'draft',
 ] as const;
 
 export type Act = (typeof ACTS)[number];

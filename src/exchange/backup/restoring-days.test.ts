@@ -11,7 +11,7 @@ const DEEDS = `select 'bill ' || number from bills
   union all select 'draft ' || id from drafts`;
 
 const deedsIn = async (driver) => (await driver.query(DEEDS, [])).flat();
-const booksOf = (database) => dump(database, ['settings', 'drafts', 'series']);
+const booksOf = (database) => dump(database, ['settings', 'series']);
 
 const restored = new WeakMap();
 async function booksIn(zip) {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { deleteDraft, keepDraft } from '@/data/sales/drafts';
+import { deleteDraft, keepDraft, parkDraft } from '@/data/sales/drafts';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { draftOf, isBlank, sameDraft } from '@/domain/sales/draft';
 import { useLeaveGuard } from '@/features/shared/use-leave-guard';
@@ -74,22 +74,24 @@ export function useDraftAutosave(
     }
   }
 
-  const parkAs = (kept: Draft) =>
-    finish((tx, { now }) => keepDraft(tx, business.id, kept, { parked: true, now }));
-  const discard = () => (parked ? parkAs(parked) : finish((tx) => deleteDraft(tx, current().id)));
+  const park = () => finish((tx, { now }) => parkDraft(tx, business.id, current(), now));
+  const discard = () =>
+    finish((tx, { now }) =>
+      parked ? keepDraft(tx, business.id, parked, { parked: true, now }) : deleteDraft(tx, current().id),
+    );
 
   const release = useLeaveGuard(isUnsaved(draft), async () => {
     // It is being saved, and the save decides where to go next.
     if (finished.current) return false;
     const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(replacing);
-    if (answer === 'park') await parkAs(current());
+    if (answer === 'park') await park();
     if (answer === 'discard') await discard();
     return finished.current;
   });
 
   return {
     finish: (work) => finish(work).then(release),
-    park: () => parkAs(current()).then(release),
+    park: () => park().then(release),
     setAside: release,
   };
 }

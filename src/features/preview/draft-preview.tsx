@@ -1,4 +1,4 @@
-import { deleteDraft } from '@/data/sales/drafts';
+import { deleteParkedDraft } from '@/data/sales/drafts';
 import { billView } from '@/documents/views/bill-view';
 import { AppError } from '@/domain/base/errors';
 import type { Artwork, Payee } from '@/domain/business/business';
@@ -33,7 +33,7 @@ export function DraftPreview({ id, bill, payee, artwork }: Props) {
       no: t('preview.keepDraft'),
     };
     if (!(await confirm({ ...question, danger: true }))) return;
-    await write((tx) => deleteDraft(tx, id), { quiet: true });
+    await write((tx) => deleteParkedDraft(tx, id), { quiet: true });
     goBack();
   });
 

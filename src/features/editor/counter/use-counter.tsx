@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { BillPayment } from '@/data/money/bill-payments';
 import { saveBillWithPayment } from '@/data/money/counter-sale';
-import { keepDraft } from '@/data/sales/drafts';
+import { parkDraft } from '@/data/sales/drafts';
 import { saveMarkedBill } from '@/data/sales/save-bill';
 import { newId } from '@/device/system/ids';
 import { useWarnBeforeUnload } from '@/device/system/leave-guard';
@@ -131,7 +131,7 @@ export function useCounter({ start, draft, complete, open }: Editor) {
 
   async function park() {
     const kept = draft.current();
-    await handOver(kept, (tx, { now }) => keepDraft(tx, business.id, kept, { parked: true, now }));
+    await handOver(kept, (tx, { now }) => parkDraft(tx, business.id, kept, now));
     notify(t('editor.draftSaved'));
   }
 
