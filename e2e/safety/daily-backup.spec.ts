@@ -43,7 +43,7 @@ test('a backup goes to the folder each day, says when it cannot, and restores', 
   await app.sees(/^Daily backup is off/);
   await app.tap('Daily backup', 'Choose folder');
   await app.sees('This folder already has 3 backups');
-  await app.tap('Choose one to restore');
+  await app.tap('Choose one to import');
   await app
     .button(/\d{4}, \d+:\d\d/)
     .last()

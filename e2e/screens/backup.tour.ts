@@ -79,8 +79,8 @@ test('the daily backup', async ({ app, page, shot }) => {
   await app.tap('Stop daily backups');
   await app.sees('Stop making daily backups?');
   await shot('daily-5-stop');
-  await app.tap('Keep making them', 'Daily backup', 'Restore from this folder');
-  await app.sees('Restore which backup?');
+  await app.tap('Keep making them', 'Daily backup', 'Import from this folder');
+  await app.sees('Import which backup?');
   await shot('daily-3-which');
   await page.evaluate(() => (sessionStorage.lapsed = 'yes'));
   await page.clock.setFixedTime(Date.now() + 24 * 60 * 60 * 1000);

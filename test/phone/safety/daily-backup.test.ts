@@ -97,7 +97,7 @@ if (Platform.OS === 'android') {
     await tap('Save');
     await turnOn();
     await sees('This folder already has a backup');
-    await tap('Choose one to restore', /\d{4}, \d+:\d\d/, 'Replace all data', 'No, that was the last');
+    await tap('Choose one to import', /\d{4}, \d+:\d\d/, 'Replace all data', 'No, that was the last');
     await sees(/^On, in “Backups”/);
     await press('tab', 'Bills');
     await sees(/TC-0002/);
@@ -157,7 +157,7 @@ if (Platform.OS === 'android') {
     await comeBackAfter(DAY);
     await sees(/^No backup can be made/);
     expect(inFolder()).toHaveLength(1);
-    await tap('Fix it', 'Restore from this folder', /\d{4}, \d+:\d\d/, 'Replace all data');
+    await tap('Fix it', 'Import from this folder', /\d{4}, \d+:\d\d/, 'Replace all data');
     await sees('Backup restored');
     await until(() => expect(inFolder()).toHaveLength(2));
     await misses(/^No backup can be made/);
@@ -302,7 +302,7 @@ if (Platform.OS === 'android') {
     await sees(/^Backing up/);
     await tap('Export all data');
     await until(() => expect(phone.sharedFiles).toHaveLength(1));
-    await tap('Daily backup', 'Restore from this folder', /\d{4}, \d+:\d\d/);
+    await tap('Daily backup', 'Import from this folder', /\d{4}, \d+:\d\d/);
     await sees('Fetching the backup');
     await tap('Cancel');
     await misses('Fetching the backup');
