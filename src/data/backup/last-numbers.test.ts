@@ -1,5 +1,6 @@
 import { getSetup } from '@/data/business/businesses';
-import { largeJumpOf, lastNumbersForm, nextAfter } from '@/domain/backup/last-number';
+import { largeJumpOf, lastNumbersForm, nextAfter, parseLastNumber } from '@/domain/backup/last-number';
+import { attempt } from '@/domain/base/errors';
 import { dayInIndia } from '@/domain/base/dates';
 import { withBackupImport } from '@/exchange/backup/import-backup';
 import { exported, fileOf, newPhone, replaceWith, restore, undo, unwatched } from '@test/support/backups';
@@ -48,7 +49,7 @@ test('a new phone numbers nothing until the owner has answered, and goes on afte
   expect(series[0]).toMatchObject({ name: 'TC-', last: 2, date: '2027-01-03' });
 
   const form = lastNumbersForm(series.slice(0, 1));
-  for (const last0 of ['1', '4.5', 'XY-0004'])
+  for (const last0 of ['0', '4.5', 'XY-0004'])
     expect(fieldErrors(form, { last0 })).toEqual({ last0: 'lastNumberInvalid' });
   expect(fieldErrors(form, { last0: '' })).toEqual({ last0: 'required' });
   for (const last0 of ['4', ' ४ ', 'tc-0004']) expect(form.parse({ last0 })).toMatchObject([{ last: 4 }]);
@@ -57,12 +58,15 @@ test('a new phone numbers nothing until the owner has answered, and goes on afte
   expect(await asked(moved)).toEqual([]);
 });
 
-test('where the next number was set to 501, the question and the promise use it, and 3 is refused', async () => {
+test('where the next number was set to 501, the question and the promise use it, and 3 leads to 503', async () => {
   const shop = await TestShop.open({ nextNumber: 501 });
   const moved = await onNewPhone(shop, await exported(shop.database));
   const [bills] = await asked(moved);
   expect([bills.last, nextAfter(bills, null), nextAfter(bills, 503)]).toEqual([0, 501, 504]);
-  expect(fieldErrors(lastNumbersForm([bills]), { last0: '3' })).toEqual({ last0: 'lastNumberInvalid' });
+  expect(attempt(() => parseLastNumber('3', bills))).toMatchObject({
+    code: 'lastNumberTooLow',
+    params: { first: 'TC-0501', lastNumber: 'TC-0503', last: 503 },
+  });
   expect([largeJumpOf(bills, 503), largeJumpOf(bills, 5003)]).toEqual([null, 4503]);
   await answer(moved, 5003);
   await answer(moved, null);

@@ -47,11 +47,18 @@ export function largeJumpOf(series: AskedSeries, said: number | null): number | 
 export function parseLastNumber(text: string, { name, next }: AskedSeries): number {
   const typed = latinDigits(text).toUpperCase().replace(/[\s,]/g, '');
   const digits = typed.startsWith(name) ? typed.slice(name.length) : typed;
-  // A lower one is most likely how many bills were made, and would let their numbers be given again.
-  if (!/^\d{1,9}$/.test(digits) || Number(digits) < next - 1)
-    throw new AppError('lastNumberInvalid', { params: { first: formatNumber(name, next), least: next } });
-  formatNumber(name, Number(digits) + 1);
-  return Number(digits);
+  const [said, first] = [Number(digits), formatNumber(name, next)];
+  if (!/^\d{1,9}$/.test(digits) || (said === 0 && next > 1))
+    throw new AppError('lastNumberInvalid', { params: { first, least: next } });
+  // A lower one is most likely how many were made, and would let their numbers be given again.
+  if (said < next - 1) {
+    const last = next - 1 + said;
+    const params = { first, said, last, lastNumber: formatNumber(name, last) };
+    throw new AppError('lastNumberTooLow', { params });
+  }
+  // Throws if the next number would be too long.
+  formatNumber(name, said + 1);
+  return said;
 }
 
 export const lastNumberField = (index: number) => `last${index}`;

@@ -23,7 +23,8 @@ type FieldError =
   | 'accountNumberInvalid'
   | 'creditDaysInvalid'
   | 'gstRateRequired'
-  | 'lastNumberInvalid';
+  | 'lastNumberInvalid'
+  | 'lastNumberTooLow';
 
 type BusinessError =
   | 'addressRequired'

@@ -16,6 +16,8 @@ export const backupErrors = {
   ...refusals,
   lastNumberInvalid:
     'The first one after the backup was {{first}}. Type the number on the last one: {{least}} or higher.',
+  lastNumberTooLow:
+    'The first one after the backup was {{first}}. If you made {{said}}, the last was {{lastNumber}}: type {{last}}.',
   lastNumberUnanswered: 'Before your next bill, say which number you used last, so that none is given twice.',
   copyUnreadable: 'This earlier data is damaged or missing, and cannot be brought back.',
 };
@@ -70,7 +72,8 @@ export const backup = {
     yes: 'Yes, I made more',
     answer: 'Answer now',
     title: 'Your last number',
-    whereToLook: 'Look at the last bill that you printed or sent on WhatsApp.',
+    whereToLook:
+      'Look at the last bill that you printed or sent on WhatsApp. Type its number, not how many you made.',
     label: 'Last number used',
     labelOf: {
       bill: 'Last bill number: {{series}}',

@@ -45,7 +45,7 @@ export const backup: Words['backup'] = {
     yes: 'हाँ, और बनाए थे',
     answer: 'अभी बताएँ',
     title: 'आपका आखिरी नंबर',
-    whereToLook: 'जो आखिरी बिल आपने छापा या WhatsApp पर भेजा था, उसे देखें।',
+    whereToLook: 'जो आखिरी बिल आपने छापा या WhatsApp पर भेजा था, उसे देखें। उसका नंबर लिखें, बिलों की गिनती नहीं।',
     label: 'आखिरी दिया नंबर',
     labelOf: {
       bill: 'आखिरी बिल का नंबर: {{series}}',

@@ -98,6 +98,8 @@ export const errors: Words['errors'] = {
   backupTotals: 'इस बैकअप में गड़बड़ है',
   backupInvalid: 'इस बैकअप में गड़बड़ है',
   lastNumberInvalid: 'बैकअप के बाद पहला नंबर {{first}} था। आखिरी वाले पर लिखा नंबर डालें: {{least}} या उससे बड़ा।',
+  lastNumberTooLow:
+    'बैकअप के बाद पहला नंबर {{first}} था। अगर आपने {{said}} बनाए थे, तो आखिरी {{lastNumber}} था: {{last}} लिखें।',
   lastNumberUnanswered: 'अगले बिल से पहले बताएँ कि आखिरी नंबर कौन-सा दिया था, ताकि कोई नंबर दो बार न जाए।',
   copyUnreadable: 'यह अलग रखा डेटा खराब या गायब है, और लौटाया नहीं जा सकता।',
   notFound: 'यह अब यहाँ नहीं है।',
