@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { copyKeptCopies, copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { copyKeptCopies } from '@/data/backup/rescue-copies';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
@@ -20,6 +21,8 @@ export interface UnusableDatabase {
   backupPlace: string | undefined;
   /** Fills `next` from the damaged file, and says what could not be read. */
   repair(task: Task): Promise<Unread[]>;
+  /** Gives `next` the data that imports had set aside, and says how many copies it could not take. */
+  takeCopiesAlong(): Promise<number>;
   /** Makes `next` the app's database. The old file stays as it is. */
   switchToNext(): Promise<void>;
   retry(): void;
@@ -65,12 +68,19 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
       ([opened, kept]) => {
         const repair = (task: Task) =>
           driver ? rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
-        async function switchToNext() {
-          if (driver) await copyKeptCopies(driver, opened);
-          await setDatabaseAside().then(retry);
-        }
+        const takeCopiesAlong = async () => (driver ? copyKeptCopies(driver, opened) : 0);
+        const switchToNext = () => setDatabaseAside().then(retry);
         const backupPlace = kept?.backupFolder?.place;
-        show({ stage: 'unusable', error, next: opened, backupPlace, repair, switchToNext, retry });
+        show({
+          stage: 'unusable',
+          error,
+          next: opened,
+          backupPlace,
+          repair,
+          takeCopiesAlong,
+          switchToNext,
+          retry,
+        });
       },
       (failure: unknown) => show({ stage: 'failed', error: lacksRoom(failure) ? noRoom() : error, retry }),
     );

@@ -1,8 +1,12 @@
+import { copyFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { listChangesAfter } from '@/data/backup/changes';
+import { summariseData } from '@/data/backup/compare';
 import { answerLastNumbers } from '@/data/backup/last-numbers';
-import { copyKeptCopies, rebuild } from '@/data/backup/recovery';
+import { rebuild } from '@/data/backup/recovery';
+import { copyKeptCopies } from '@/data/backup/rescue-copies';
 import { getSetup } from '@/data/business/businesses';
+import { getSettings } from '@/data/business/settings';
 import { openDatabase } from '@/data/db/database';
 import { keepDraft } from '@/data/sales/drafts';
 import { checked, dump, exported, newPhone, NOW, restore, undo, unwatched } from '@test/support/backups';
@@ -76,16 +80,51 @@ test.each(['bill_lines', 'entries', 'allocations', 'customers'])(
   },
 );
 
-test('an import can still be undone after a repair', async () => {
+/** TC-0001 is only in the data that an import set aside. */
+async function damagedAfterImport(table: string) {
   const shop = await TestShop.open({}, openNodeDriver(path()));
   const zip = await exported(shop.database);
   const { id } = await shop.bill();
   await restore(shop.database, zip);
   await shop.database.close();
-  damageTable(path(), 'drafts');
-  const [old, next] = [openNodeDriver(path()), await openDatabase(openNodeDriver(`${path()}-next`))];
+  damageTable(path(), table);
+  return { id, zip, old: openNodeDriver(path()), nextDriver: openNodeDriver(`${path()}-next`) };
+}
+
+test.each([
+  ['a repair', 'drafts'],
+  ['a repair', 'settings'],
+  ['a restore', 'settings'],
+])('an import can still be undone after %s, with the %s damaged', async (way, table) => {
+  const { id, zip, old, nextDriver } = await damagedAfterImport(table);
+  const next = await openDatabase(nextDriver);
+  await (way === 'a repair' ? rebuild(old, next, NOW, unwatched) : restore(next, zip));
+  expect(await copyKeptCopies(old, next)).toBe(0);
+  expect((await next.read(getSettings)).keptCopies).toHaveLength(1);
+  await undo(next);
+  expect((await new TestShop(next).get(id)).number).toBe('TC-0001');
+});
+
+test('what format 1 set aside is taken along from a database that was never migrated', async () => {
+  for (const file of [path(), `${path()}-kept-b`]) copyFileSync('test/formats/1/shop.db', file);
+  const next = await openDatabase(openNodeDriver(`${path()}-next`));
+  expect(await copyKeptCopies(openNodeDriver(path()), next)).toBe(0);
+  await undo(next);
+  expect((await next.read(summariseData)).businesses).toEqual(['Tea Corner', 'Pantry']);
+});
+
+test('a copy for which there is no room is reported, and is taken along once there is', async () => {
+  const { id, old, nextDriver } = await damagedAfterImport('drafts');
+  let isFull = true;
+  const openSide = (name) =>
+    isFull && name !== 'scratch'
+      ? Promise.reject(new Error('database or disk is full'))
+      : nextDriver.openSide(name);
+  const next = await openDatabase({ ...nextDriver, openSide });
   await rebuild(old, next, NOW, unwatched);
-  await copyKeptCopies(old, next);
+  expect(await copyKeptCopies(old, next)).toBe(1);
+  isFull = false;
+  expect(await copyKeptCopies(old, next)).toBe(0);
   await undo(next);
   expect((await new TestShop(next).get(id)).number).toBe('TC-0001');
 });

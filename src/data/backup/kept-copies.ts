@@ -10,7 +10,7 @@ import type { Losses } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import { listMissingFrom } from './compare';
 
-const COPIES_KEPT = KEPT_FILES.length - 1;
+export const COPIES_KEPT = KEPT_FILES.length - 1;
 
 export interface OpenCopy {
   copy: KeptCopy;

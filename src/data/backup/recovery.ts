@@ -6,14 +6,13 @@ import type { Driver } from '@/data/db/driver';
 import { versionOf } from '@/data/db/migrate';
 import { isDamage } from '@/data/db/sqlite-errors';
 import { rebuildBalances } from '@/data/money/rebuild';
-import { businesses, settings, type KeptCopy } from '@/data/schema';
+import { businesses, settings } from '@/data/schema';
 import type { Unread } from '@/domain/backup/restore';
 import { sumOf } from '@/domain/base/amounts';
 import { dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { checkConsistent } from './checks';
-import { copyToSide } from './kept-copies';
 import { copyUsedNumbers, openLastNumberQuestion } from './last-numbers';
 import { loadTables, quoted, readTables } from './tables';
 
@@ -45,25 +44,6 @@ export async function copyNumbersAndSettings(old: Driver, next: Database): Promi
     next.write((tx) => copyUsedNumbers(drizzleOver(old), tx)),
     kept && next.write((tx) => changeSettings(tx, { ...kept, backupFolder })),
   ]);
-}
-
-/** Gives the new database the data that imports had set aside beside the old one, as far as it can be copied. */
-export async function copyKeptCopies(old: Driver, next: Database): Promise<void> {
-  async function copyAll() {
-    const listed = await drizzleOver(old).select({ copies: settings.keptCopies }).from(settings).get();
-    const keptCopies: KeptCopy[] = [];
-    for (const copy of listed?.copies ?? []) {
-      const source = await old.openSide(copy.file);
-      const [copied] = await Promise.allSettled([
-        next.exclusive(({ driver }) => copyToSide(source, driver, copy.file)),
-      ]);
-      await source.close();
-      if (copied.status === 'fulfilled') keptCopies.push(copy);
-    }
-    await next.write((tx) => changeSettings(tx, { keptCopies }));
-  }
-  // Billing must be able to go on without them.
-  await Promise.allSettled([copyAll()]);
 }
 
 /**

@@ -24,7 +24,7 @@ export interface KeptCopy {
   /** When it was set aside. */
   at: number;
   by: 'import' | 'undo';
-  /** For the owner to know it by. Null if format 1 set it aside. */
+  /** For the owner to know it by. Null if format 1 set it aside, or if it was found without its list. */
   lastChange: Change | null;
 }
 

@@ -53,10 +53,29 @@ function tellUnread(unread: Unread[]) {
   });
 }
 
-function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: UnusableDatabase) {
+/** Switches to the new database. Data that was set aside is left behind only if the owner says so. */
+async function finishRecovery({ takeCopiesAlong, switchToNext }: UnusableDatabase): Promise<void> {
+  while ((await takeCopiesAlong()) > 0) {
+    const answer = await ask({
+      title: t('recovery.copiesLeft.title'),
+      body: t('recovery.copiesLeft.body'),
+      choices: [
+        { answer: 'retry', label: t('common.tryAgain') },
+        { answer: 'leave', label: t('recovery.copiesLeft.leave'), kind: 'danger' },
+      ],
+    });
+    if (answer === null) return;
+    if (answer === 'leave') break;
+  }
+  await switchToNext();
+}
+
+function RecoveryChoices(unusable: UnusableDatabase) {
+  const { error, backupPlace, repair, retry } = unusable;
+  const finish = () => finishRecovery(unusable);
   const [problem, setProblem] = useState<Problem>(PROBLEM_BY_ERROR[error.code] ?? 'unavailable');
-  const importBackup = useImportBackup(switchToNext);
-  const { offerAll } = useFolderRestore(switchToNext);
+  const importBackup = useImportBackup(finish);
+  const { offerAll } = useFolderRestore(finish);
   const restoreDaily = useAction(async (place: string) => {
     await requestFolderAccess(place);
     await offerAll(place);
@@ -70,7 +89,7 @@ function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: Un
       if (lacksRoom(failure)) throw failure;
       return setProblem('beyondRepair');
     }
-    await switchToNext();
+    await finish();
   });
   const startAgain = useAction(async () => {
     const sure = await confirm({
@@ -80,7 +99,7 @@ function RecoveryChoices({ error, backupPlace, repair, switchToNext, retry }: Un
       no: t('recovery.notNow'),
       danger: true,
     });
-    if (sure) await switchToNext();
+    if (sure) await finish();
   });
   const actions = {
     repair: { label: t('recovery.repair'), onPress: tryRepair },

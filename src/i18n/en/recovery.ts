@@ -8,13 +8,17 @@ export const recovery = {
   repaired: 'Every bill and payment is back',
   unread: {
     drafts: 'Your drafts could not be read, and are gone.',
-    settings:
-      'Your settings could not be read. Turn on Daily backup and App lock again, if you used them. Earlier imports can no longer be undone.',
+    settings: 'Your settings could not be read. Turn on Daily backup and App lock again, if you used them.',
     changes: 'The list of what was backed up could not be read. Make a backup now.',
     series: 'The next bill number could not be read. The app will ask which number you used last.',
     images:
       'Your logo, signature and QR pictures could not be read. Add them again in your business details.',
     balances: 'The list of dues could not be read, so it was worked out again from your bills and payments.',
+  },
+  copiesLeft: {
+    title: 'Go on without your earlier data?',
+    body: 'The data from before an earlier import could not be copied, so you could never bring it back. If the phone is full, free some space and try again.',
+    leave: 'Go on without it',
   },
   openBills: 'Open my bills',
   beyondRepair: {
