@@ -22,3 +22,14 @@ test('a bill made with the clock at 2031 is asked about, and can be given its re
   await app.tap(/^Today, 1/);
   await expect(app.button(/^Cash ₹15/)).toBeVisible();
 });
+
+test('a clock that has fallen years behind is named before any bill is moved', async ({ page }) => {
+  const app = new App(page);
+  await app.start({ name: 'Tea Corner', prefix: 'TC' }, { name: 'Masala Tea', price: '15' });
+  await app.bill('Masala Tea');
+  await page.clock.setSystemTime('2020-01-01T12:00:00+05:30');
+  await page.goto('/');
+  await app.sees(/^This phone says that today is 1 Jan 2020,/);
+  await app.tap('Correct the dates', 'Yes, today is 1 Jan 2020');
+  await app.sees(/^Go on only if today is 1 Jan 2020\./);
+});

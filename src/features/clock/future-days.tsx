@@ -38,7 +38,10 @@ export function FutureDaysBanner() {
   });
   if (!days[0]) return null;
   return (
-    <Banner tone="warning" text={t('clock.future', { day: formatDay(days[0].date) })}>
+    <Banner
+      tone="warning"
+      text={t('clock.future', { day: formatDay(days[0].date), today: formatDay(today) })}
+    >
       <Button kind="outlined" label={t('clock.fix')} onPress={fix} />
     </Banner>
   );
@@ -82,7 +85,7 @@ function FutureDaysSheet({ days, today, onDone }: { days: FutureDay[]; today: Da
       onSubmit={submit}
       submitLabel={t('clock.move')}
     >
-      <Text color="secondary">{t('clock.explain')}</Text>
+      <Text color="secondary">{t('clock.explain', { today: formatDay(today) })}</Text>
       {days.map((day, index) => (
         <DayField
           key={day.date}

@@ -4,10 +4,10 @@ export const clock = {
   yes: 'Yes, today is {{day}}',
   no: 'No, the phone is wrong',
   future:
-    'Some bills or payments are dated {{day}}, which has not come. They are missing from today’s reports.',
+    'This phone says that today is {{today}}, but some bills or payments are dated {{day}}. If the phone is wrong, set its date. If it is right, they are missing from your reports.',
   fix: 'Correct the dates',
   explain:
-    'These were saved while the phone’s date was wrong. Say on which day they really happened. Their numbers stay the same.',
+    'Go on only if today is {{today}}. Then these were saved while the phone’s date was wrong: say on which day they really happened. Their numbers stay the same.',
   realDay: 'Real date for {{day}}',
   payments_one: '{{count}} payment',
   payments_other: '{{count}} payments',
