@@ -1,5 +1,5 @@
 import { changeSettings } from '@/data/business/settings';
-import { moveBill } from '@/data/money/bill-payments';
+import { markBill, moveBill } from '@/data/money/bill-payments';
 import { correctEntry } from '@/data/money/correct-entry';
 import { deleteParkedDraft, keepDraft, parkDraft } from '@/data/sales/drafts';
 import { cancelBill, reviseBill } from '@/data/sales/save-bill';
@@ -28,6 +28,14 @@ test('each act is one change, named by what matters most in it', async () => {
       { act: 'payment', paise: 50_000 },
     ],
   });
+});
+
+test('a payment from no named customer is known by its bill', async () => {
+  const shop = await openLedger();
+  const { id } = await shop.bill({ lines: costing(40) });
+  await shop.write((tx) => markBill(tx, id, 'cash', shop));
+  const { newest } = await shop.read((db) => listChangesAfter(db, 0));
+  expect(newest[0]).toMatchObject({ act: 'payment', subject: 'TC-0001', paise: 4000 });
 });
 
 test('typing, a preference, a repeated tap and a refused act are no changes', async () => {

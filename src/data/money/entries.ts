@@ -60,16 +60,19 @@ type Optional = 'note' | 'billId' | 'creditNoteId' | 'madeWithId';
 export type NewEntry = Omit<Entry, Optional | 'purpose' | 'recordedAt' | 'voidedAt'> &
   Partial<Pick<Entry, Optional>>;
 
-async function nameOfParty(db: Db, id: string | null): Promise<string> {
-  const party = id
-    ? await db.select({ name: customers.name }).from(customers).where(eq(customers.id, id)).get()
-    : null;
-  return party?.name ?? '';
+/** What the owner knows an entry by: its party's name, or else its bill's number. */
+async function subjectOf(db: Db, { partyId, billId }: Pick<NewEntry, 'partyId' | 'billId'>): Promise<string> {
+  const named = partyId
+    ? await db.select({ name: customers.name }).from(customers).where(eq(customers.id, partyId)).get()
+    : billId
+      ? await db.select({ name: bills.number }).from(bills).where(eq(bills.id, billId)).get()
+      : null;
+  return named?.name ?? '';
 }
 
 export async function addEntries(tx: Tx, added: NewEntry[], now: number): Promise<void> {
   for (const entry of added)
-    tx.nameChange(entryKindOf(entry), await nameOfParty(tx, entry.partyId), Math.abs(entry.amount));
+    tx.nameChange(entryKindOf(entry), await subjectOf(tx, entry), Math.abs(entry.amount));
   return insertRows(
     tx,
     entries,
@@ -91,11 +94,7 @@ export async function reviseEntry(
 ): Promise<void> {
   if (Object.entries(changes).every(([field, value]) => before[field as keyof Entry] === value)) return;
   if (!before.madeWithId)
-    tx.nameChange(
-      'entryCorrected',
-      await nameOfParty(tx, before.partyId),
-      Math.abs(changes.amount ?? before.amount),
-    );
+    tx.nameChange('entryCorrected', await subjectOf(tx, before), Math.abs(changes.amount ?? before.amount));
   await tx.insert(entryRevisions).values({ entryId: before.id, replacedAt: now, entry: before });
   await tx.update(entries).set(changes).where(eq(entries.serial, serial));
 }
