@@ -1,5 +1,6 @@
 // Writes the fixtures of a new format: a database, its backup, and what the app reads from them.
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { answerLastNumbers, listAskedSeries, openLastNumberQuestion } from '@/data/backup/last-numbers';
 import { SCHEMA_VERSION } from '@/data/backup/tables';
 import { changeSettings } from '@/data/business/settings';
 import { markBill } from '@/data/money/bill-payments';
@@ -10,8 +11,9 @@ import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
 import { keepDraft } from '@/data/sales/drafts';
 import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
+import { dayInIndia } from '@/domain/base/dates';
 import { chargeFor, draftOf } from '@/domain/sales/draft';
-import { exported } from '../support/backups';
+import { exported, restore } from '../support/backups';
 import { aLine, UNREGISTERED } from '../support/bills';
 import { openNodeDriver } from '../support/node-driver';
 import { TestShop } from '../support/shop';
@@ -98,7 +100,8 @@ async function trade(shop: TestShop) {
   await write((tx) => markBill(tx, inclusive.id, 'cash', shop));
   await shop.creditNote(inclusive.id, [{}, { qtyMilli: 1000 }], 'advance');
   const draft = await shop.draft({ notes: 'Parked' });
-  await write((tx) => keepDraft(tx, businessId, draft, { parked: true, now }));
+  const openSheet = { name: 'customer' as const, typed: { customerName: 'Half a na' } };
+  await write((tx) => keepDraft(tx, businessId, draft, { parked: true, now, openSheet }));
 
   shop.businessId = await shop.addBusiness({
     ...UNREGISTERED,
@@ -110,6 +113,19 @@ async function trade(shop: TestShop) {
   await write((tx) =>
     changeSettings(tx, { activeBusinessId: businessId, language: 'hi', counterMode: true, paper: 'roll58' }),
   );
+}
+
+/** Leaves data set aside, and an answer about the last number of the business that `trade` added last. */
+async function restoreAndAnswer(shop: TestShop) {
+  const zip = await exported(shop.database);
+  await shop.addProduct({ name: 'Only in the data set aside' });
+  await restore(shop.database, zip);
+  const today = dayInIndia(shop.now);
+  await shop.write(async (tx) => {
+    await openLastNumberQuestion(tx, shop.businessId, { from: today, to: today });
+    const [{ businessId, name }] = await listAskedSeries(tx, today);
+    await answerLastNumbers(tx, [{ businessId, name, last: 7 }], today);
+  });
 }
 
 async function main() {
@@ -135,6 +151,7 @@ async function main() {
   };
   const shop = await TestShop.open(business, openNodeDriver(`${folder}/shop.db`));
   await trade(shop);
+  await restoreAndAnswer(shop);
   writeFileSync(`${folder}/backup.zip`, await exported(shop.database));
   writeFileSync(`${folder}/holds.json`, `${JSON.stringify(await whatItHolds(shop.database), null, 1)}\n`);
   await shop.database.close();
