@@ -57,7 +57,7 @@ export const backup = {
   latest: 'Latest bill: {{number}}, on {{day}}',
   lost: 'These changes are not in the backup, and will be removed. You can bring them back from Settings.\n\n{{changes}}',
   lostForGood:
-    'To make room, the data set aside on {{when}} will be deleted, and these changes lost for good. To keep them, first bring that data back from Settings and export it.\n\n{{changes}}',
+    'These changes will be lost for good.\n\n{{changes}}\n\nThey are in the data of {{when}}, which must go to make room. To keep them, first bring that data back from Settings and export it.',
   replace: 'Replace all data',
   replacing: 'Importing the backup',
   restored: 'Backup restored',
