@@ -192,3 +192,14 @@ test('when only the drafts are damaged, Repair brings every bill back and says w
   await tap('Open my bills');
   await sees(/TC-0002/, /TC-0001/);
 });
+
+test('a repair leaves data that was set aside behind only when the owner says so', async () => {
+  await restartAfter(() => {
+    damageTable(path(), 'settings');
+    writeFileSync(databasePath('paperless-billing-kept-a.db'), Buffer.alloc(4096, 7));
+  });
+  await tap('Repair', 'Open my bills');
+  await sees('Go on without your earlier data?');
+  await tap('Try again', 'Go on without it');
+  await sees(/TC-0002/, /TC-0001/);
+});
