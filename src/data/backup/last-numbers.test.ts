@@ -1,7 +1,7 @@
 import { getSetup } from '@/data/business/businesses';
 import { largeJumpOf, lastNumbersForm, nextAfter, parseLastNumber } from '@/domain/backup/last-number';
-import { attempt } from '@/domain/base/errors';
 import { dayInIndia } from '@/domain/base/dates';
+import { attempt } from '@/domain/base/errors';
 import { withBackupImport } from '@/exchange/backup/import-backup';
 import { exported, fileOf, newPhone, replaceWith, restore, undo, unwatched } from '@test/support/backups';
 import { fieldErrors } from '@test/support/refusal';
