@@ -28,7 +28,8 @@ const path = () => databasePath('paperless-billing.db');
 async function restartAfter(change: () => unknown): Promise<Buffer> {
   const shop = await launchShop(1);
   phone.document = { name: 'backup.zip', bytes: await exported(shop.database) };
-  await shop.bill();
+  // A bill without a language is given one at the next start, which would change the file.
+  await Object.assign(shop, { language: 'en' }).bill();
   screen.unmount();
   await act(() => jest.advanceTimersByTimeAsync(100));
   await shop.database.close();
