@@ -52,6 +52,11 @@ test.each([
   ['Pay later', { payLater: true }, ['*Balance due: ₹32.00*']],
   ['paid in full', { paid: 3200, owed: 0 }, ['Amount paid: 32.00', '*Balance due: ₹0.00*']],
   [
+    'refunded beyond its own payments',
+    { paid: -1000, credited: 3200, payLater: true, owed: 1000 },
+    ['Given back, more than was paid: 10.00', 'Credit notes: 32.00', '*Balance due: ₹10.00*'],
+  ],
+  [
     'settled in every way',
     { paid: 1500, credited: 1600, settled: 60, payLater: true, owed: 40 },
     ['Amount paid: 15.00', 'Credit notes: 16.00', 'Settled for less: 0.60', '*Balance due: ₹0.40*'],

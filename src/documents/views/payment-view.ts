@@ -46,8 +46,10 @@ export function paymentView(
 
 /** From the total down to what is left. Null while the bill is unmarked: the app never assumes a payment. */
 export function balanceView(bill: PaymentStatus, t: Translate): Balance | null {
-  const parts = { amountPaid: bill.paid, credited: bill.credited, settled: bill.settled };
-  const steps = (['amountPaid', 'credited', 'settled'] as const)
+  // More can have gone back on a bill than was taken on it, once it has left the account that paid it.
+  const money = { amountPaid: Math.max(0, bill.paid), givenBack: Math.max(0, -bill.paid) };
+  const parts = { ...money, credited: bill.credited, settled: bill.settled };
+  const steps = (['amountPaid', 'givenBack', 'credited', 'settled'] as const)
     .filter((part) => parts[part] !== 0)
     .map((part) => ({ label: t(`document.${part}`), value: formatAmount(parts[part]) }));
   if (steps.length === 0 && !bill.payLater) return null;

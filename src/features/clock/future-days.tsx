@@ -4,6 +4,7 @@ import { listFutureDays, moveFutureDays, type FutureDay } from '@/data/clock/fut
 import { checkBookDay, dayInIndia, formatDayFirst, parseDay, type Day } from '@/domain/base/dates';
 import { requiredField } from '@/domain/base/fields';
 import { joinWithDots } from '@/domain/base/format';
+import { DayField } from '@/features/shared/day-field';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { ClockContext } from '@/state/clock';
@@ -14,7 +15,6 @@ import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
-import { DayField } from '@/ui/forms/day-field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { ask } from '@/ui/overlays/dialog';
 import { notify } from '@/ui/overlays/notice';

@@ -1,8 +1,7 @@
 // The fields that every form of money shares.
 import type { FieldValues } from 'react-hook-form';
-import { useLargeText } from '@/features/shared/use-large-text';
+import { DayField } from '@/features/shared/day-field';
 import { t } from '@/i18n';
-import { DayField } from '@/ui/forms/day-field';
 import { TextField, type BoundField, type TextFieldProps } from '@/ui/forms/field';
 
 export function AmountField<Values extends FieldValues>(props: Omit<TextFieldProps<Values>, 'label'>) {
@@ -10,8 +9,7 @@ export function AmountField<Values extends FieldValues>(props: Omit<TextFieldPro
 }
 
 export function PaymentDayField<Values extends FieldValues>(props: BoundField<Values, string>) {
-  const stacked = useLargeText();
-  return <DayField stacked={stacked} {...props} label={t('entry.date')} />;
+  return <DayField {...props} label={t('entry.date')} />;
 }
 
 export function NoteField<Values extends FieldValues>(props: BoundField<Values, string>) {

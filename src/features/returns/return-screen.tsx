@@ -13,9 +13,9 @@ import { amountForQuantity, isBlankCredit, returnForm } from '@/domain/sales/ret
 import { useMayNumber } from '@/features/backup';
 import { acceptsFiledMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
+import { DayField } from '@/features/shared/day-field';
 import { openBill } from '@/features/shared/navigation';
 import { useFormGuard } from '@/features/shared/use-form-guard';
-import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
@@ -23,7 +23,6 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Banner, Pending } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
-import { DayField } from '@/ui/forms/day-field';
 import { TextField } from '@/ui/forms/field';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { confirm } from '@/ui/overlays/dialog';
@@ -108,7 +107,6 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
   });
 
   const credit = !note || note instanceof AppError ? 0 : note.grandTotal;
-  const stacked = useLargeText();
   return (
     <FormScreen
       title={t('returns.title', { number: bill.number })}
@@ -140,7 +138,7 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
           byAmount={byAmount}
         />
       ))}
-      <DayField stacked={stacked} control={control} name="date" label={t('returns.date')} />
+      <DayField control={control} name="date" label={t('returns.date')} />
       <TextField control={control} name="notes" label={t('returns.reason')} keypad="lines" optional />
     </FormScreen>
   );

@@ -6,13 +6,13 @@ import { useToday } from '@/state/use-today';
 import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
 import { Choices } from '@/ui/forms/choice';
-import { DayField } from '@/ui/forms/day-field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row, Stack } from '@/ui/layout';
 import { showMenu } from '@/ui/overlays/menu';
 import { present, type Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
+import { DayField } from './day-field';
 
 interface Props {
   /** The periods that are one tap away. The rest open from the dates. */

@@ -68,6 +68,7 @@ export const document = {
   taxOn: '{{tax}} on {{taxable}}',
   roundOff: 'Round-off',
   total: 'Total',
+  givenBack: 'Given back, more than was paid',
   amountPaid: 'Amount paid',
   credited: 'Credit notes',
   settled: 'Settled for less',

@@ -69,6 +69,7 @@ export const document: Words['document'] = {
   taxOn: '{{taxable}} पर {{tax}}',
   roundOff: 'राउंड ऑफ़',
   total: 'कुल',
+  givenBack: 'जमा से ज़्यादा लौटाए',
   amountPaid: 'जमा रकम',
   credited: 'क्रेडिट नोट',
   settled: 'कम में निपटाया',

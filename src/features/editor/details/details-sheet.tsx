@@ -7,13 +7,12 @@ import { detailsForm } from '@/domain/sales/bill-forms';
 import { checkRevisedDay } from '@/domain/sales/bill-rules';
 import { becomesBill, TYPED_KINDS, type Kind } from '@/domain/sales/kinds';
 import { chosenPlace, placeOfSupplyOf } from '@/domain/sales/place-of-supply';
-import { useLargeText } from '@/features/shared/use-large-text';
+import { DayField } from '@/features/shared/day-field';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
 import { ChoiceField, Switch, SwitchField, type Option } from '@/ui/forms/choice';
-import { DayField } from '@/ui/forms/day-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { pickState, StateField } from '@/ui/forms/state-field';
@@ -60,7 +59,6 @@ export function DetailsSheet({
     onDone({ details: { ...details, date, placeOfSupply }, addCharge: then === 'addCharge' });
   });
 
-  const stacked = useLargeText();
   return (
     <FormSheet
       title={title}
@@ -69,7 +67,7 @@ export function DetailsSheet({
       onSubmit={() => submit()}
       secondary={<Button kind="outlined" label={t('editor.addCharge')} onPress={() => submit('addCharge')} />}
     >
-      <DayField stacked={stacked} control={control} name="date" label={t('editor.date')} />
+      <DayField control={control} name="date" label={t('editor.date')} />
       {chargesGst(business) && (
         <SwitchField control={control} name="gstInclusive" label={t('business.pricesInclude')} />
       )}

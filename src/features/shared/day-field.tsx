@@ -3,19 +3,14 @@ import { addDays, formatDayFirst, parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
+import { TextField, type BoundField, type LabelProps } from '@/ui/forms/field';
 import { Row } from '@/ui/layout';
-import { TextField, type BoundField, type LabelProps } from './field';
-
-interface Props extends LabelProps {
-  /** Puts the buttons under the date. Beside large text they would cut its year off. */
-  stacked?: boolean;
-}
+import { useLargeText } from './use-large-text';
 
 /** A date field. The date is typed day first, or stepped a day at a time. */
-export function DayField<Values extends FieldValues>({
-  stacked,
-  ...props
-}: BoundField<Values, string> & Props) {
+export function DayField<Values extends FieldValues>(props: BoundField<Values, string> & LabelProps) {
+  // Beside large text, the buttons would cut the year off.
+  const stacked = useLargeText();
   const { field } = useController({ control: props.control, name: props.name });
 
   function step(days: number) {
