@@ -303,6 +303,10 @@ const BASE_STYLE = html`<style>
   .break-up {
     margin-top: 4pt;
   }
+  .break-up + table {
+    margin-top: 4pt;
+    border-top: 0.75pt solid var(--rule);
+  }
   .break-up small {
     padding: 0 6pt;
     font-weight: 500;

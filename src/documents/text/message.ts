@@ -11,7 +11,7 @@ export const smallPrint = ({ total, amountInWords, facts }: BillView): string[] 
   [{ label: total.label, value: amountInWords }, ...facts].map(rowText);
 
 /** WhatsApp lays a line out from the right if its first letter is Urdu, so such a line starts with a mark. */
-const fromTheLeft = (line: string) => (hasRightToLeft(line) ? `\u200E${line}` : line);
+export const fromTheLeft = (line: string) => (hasRightToLeft(line) ? `\u200E${line}` : line);
 
 /** Paragraphs of lines, leaving out whatever is blank. Whatever a user typed must have been through `isolate`. */
 export function message(...paragraphs: (string | false | null | undefined)[][]): string {

@@ -17,8 +17,8 @@ import { layout as flex } from '@/ui/layout';
 import { notify } from '@/ui/overlays/notice';
 import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
-import { Text } from '@/ui/text';
-import { colors, radius, size, space } from '@/ui/theme';
+import { Text, TextGrowth } from '@/ui/text';
+import { colors, growth, radius, size, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { BillSheet } from './picture/bill-sheet';
 import { readExample } from './read-example';
@@ -40,7 +40,9 @@ export function LookSheet({ business, onDone }: { business: Business } & Answers
     >
       {example.data ? (
         <>
-          <Layouts view={example.data.view} look={look} onChange={setLook} />
+          <TextGrowth value={growth.bar}>
+            <Layouts view={example.data.view} look={look} onChange={setLook} />
+          </TextGrowth>
           <Colours look={look} onChange={setLook} />
           <Text variant="small">
             {t(`looks.about.${look.layout}`)} {t(example.data.isSample ? 'looks.sample' : 'looks.latest')}

@@ -56,6 +56,7 @@ export function BillPaper({ view }: { view: BillView }) {
           <Steps steps={breakUp.rows} />
         </View>
       )}
+      {breakUp && balance && rule}
       {balance && <Figures steps={balance.steps} sum={balance.due} variant="strong" />}
       {tab && (
         <>

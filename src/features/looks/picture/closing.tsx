@@ -94,6 +94,7 @@ function Totals({ view: { wide, total, balance, tab } }: { view: BillView }) {
         <Figure {...total} type="title" color={compact ? primary : colors.white} />
       </View>
       {wide.breakUp && <Steps caption={wide.breakUp.caption} rows={wide.breakUp.rows} />}
+      {wide.breakUp && balance && <View style={styles.hairline} />}
       {balance && <Due {...balance} />}
       {tab && <Due {...tab} />}
     </View>
@@ -148,6 +149,7 @@ const styles = StyleSheet.create({
   payment: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   roomy: { gap: 6, paddingVertical: 5 },
   figure: { flexDirection: 'row', gap: 12, paddingHorizontal: 8 },
+  hairline: { height: 1, marginTop: 6, backgroundColor: colors.softOutline },
   caption: { paddingHorizontal: 8, paddingTop: 6 },
   total: { paddingVertical: 7, marginBottom: 2 },
   rounded: { borderRadius: 7 },

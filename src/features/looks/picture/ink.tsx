@@ -1,6 +1,7 @@
 // What a bill's picture is drawn with. It stands for paper, so nothing in it follows the owner's text size.
 import { createContext, use } from 'react';
 import { Image, StyleSheet, Text, type ImageStyle, type StyleProp, type TextStyle } from 'react-native';
+import { fromTheLeft } from '@/documents/text/message';
 import { PALETTES, type Palette } from '@/documents/views/palette';
 import type { Row } from '@/documents/views/types';
 import type { Layout } from '@/domain/business/look';
@@ -36,7 +37,7 @@ export function Words({ children, type = 'body', align = 'left', color }: WordsP
       allowFontScaling={false}
       style={[styles.words, TYPES[type], { textAlign: align }, !!color && { color }]}
     >
-      {children}
+      {fromTheLeft(children)}
     </Text>
   );
 }
@@ -93,5 +94,5 @@ export const box = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  words: { ...font, fontSize: 14, lineHeight: 20, color: colors.ink, writingDirection: 'ltr' },
+  words: { ...font, fontSize: 14, lineHeight: 20, color: colors.ink },
 });
