@@ -1,5 +1,6 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { openDriver } from '@/device/sqlite/database';
+import { phone } from '@test/fakes/phone';
 import { eraseDatabases } from '@test/fakes/sqlite';
 import { TestShop } from '@test/support/shop';
 
@@ -58,6 +59,7 @@ export async function clearAppData() {
 export async function launchShop(bills = 0) {
   const shop = await TestShop.open({}, await openDriver({ onWaiting() {} }));
   shop.now = Date.now();
+  shop.language = phone.languages[0];
   await shop.addProduct();
   for (let count = 0; count < bills; count++) await shop.bill({ customerPhone: '9876543210' });
   await launch();

@@ -23,6 +23,7 @@ export const noonOn = (day: string): number => Date.parse(`${day}T12:00:00+05:30
 /** A shop on real SQLite, with a clock that the test sets and ids that count up. */
 export class TestShop implements Moment {
   now = noonOn('2027-01-06');
+  language = 'en';
   businessId = '';
   private ids = 0;
 

@@ -18,12 +18,12 @@ export type Tx = Db & {
   hasChanges(): boolean;
 };
 
-/** The time and new ids are passed in, so that tests choose them. */
+/** The time, new ids and the language are passed in, so that tests choose them. */
 export interface Moment {
   now: number;
   newId(): string;
   /** The app's language, for a document whose business has chosen none. */
-  language?: string;
+  language: string;
 }
 
 /** One queue runs every read and write. Nesting them deadlocks, so pass `db` or `tx` down. */

@@ -27,7 +27,7 @@ export async function setBackupFolder(tx: Tx, picked: PickedFolder): Promise<voi
 export async function writeDailyBackup(
   database: Database,
   folder: Folder,
-  moment: Moment,
+  moment: Omit<Moment, 'language'>,
   task: Task,
 ): Promise<void> {
   const began = performance.now();
@@ -73,7 +73,7 @@ export async function writeDailyBackup(
 }
 
 /** The random ending keeps the name unique. It has no spaces, with which Android would not recognise a zip. */
-function fileName({ now, newId }: Moment): string {
+function fileName({ now, newId }: Omit<Moment, 'language'>): string {
   const { hour, minute } = clockInIndia(now);
   const time = String(hour * 100 + minute).padStart(4, '0');
   return `paperless-billing-backup-${dayInIndia(now)}-${time}-${newId().slice(-6)}.zip`;
