@@ -33,3 +33,6 @@ export function useFocusReturn(covered: boolean): object {
     ? { onFocus: (event: FocusEvent) => (last.current = event.target as HTMLElement) }
     : {};
 }
+
+/** Props for a list under a text box. A click in it leaves the focus in the box, as a tap does on a phone. */
+export const LEAVES_FOCUS: object = { onMouseDown: (event: KeyEvent) => event.preventDefault() };

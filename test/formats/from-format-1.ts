@@ -16,6 +16,8 @@ export function fromFormat1(key: string, value) {
   // The language is now read from the business, or from the bill.
   if (key === 'payee') delete renamed.billLanguage;
   if (!('paidCash' in renamed)) return renamed;
+  // A bill's search text has grown. What it finds is tested instead.
+  delete renamed.search;
   const { paidCash, paidUpi, settled, waived, ...bill } = renamed;
   return { ...bill, paid: paidCash + paidUpi + settled, settled: waived };
 }

@@ -263,3 +263,16 @@ update revisions set bill = json_set(bill,
       json_set(value, '$.discountPaise', 0, '$.note', '', '$.isCharge', json('false')), 'null')))
     from json_each(bill, '$.lines'))))
 where iif(json_valid(bill), json_type(bill, '$.lines') = 'array', 0);
+
+-- A bill is now also found by its customer's name without punctuation, its phone and its items. SQLite cannot make a
+-- search key of other than ASCII, so an item takes its product's key, or failing that loses its case and its nuktas.
+update bills set search = search
+  || iif(named.key glob '*[''’.-]*', ' ' || replace(replace(replace(replace(named.key, '''', ''), '’', ''), '.', ''), '-', ''), '')
+  || char(10) || customerPhone || ' ' || replace(replace(replace(replace(replace((
+    select ifnull(group_concat(ifnull(product.search, replace(lower(line.name), char(2364), '')), ' '), '')
+    from bill_lines as line left join products as product on product.id = line.productId and product.name = line.name
+    where line.billId = bills.id), '''', ''), '’', ''), '-', ' '), '(', ' '), '/', ' ')
+from (
+  select bill.id, lower(coalesce(nullif(bill.customerName, ''), customer.name, '')) as key
+  from bills as bill left join customers as customer on customer.id = bill.customerId) as named
+where named.id = bills.id;

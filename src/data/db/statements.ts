@@ -1,7 +1,6 @@
-import { and, getTableColumns, getTableName, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, getTableName, sql, type Placeholder } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/base/errors';
-import { searchKey } from '@/domain/base/text';
 import type { Db, Tx } from './database';
 import type { SqlValue } from './driver';
 
@@ -56,21 +55,6 @@ export async function insertRows<Table extends SQLiteTable>(
     await tx.driver.query(into + batch.map(() => slots).join(), values);
   }
 }
-
-const MAX_SEARCH_WORDS = 8;
-
-export const searchWords = (query: string): string[] =>
-  searchKey(query).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
-
-/** Every word, anywhere in a `searchKey` column. `instr` has no wildcards, so `%` and `_` are text. */
-export function containsAll(
-  column: AnySQLiteColumn,
-  words: readonly (string | Placeholder)[],
-): SQL | undefined {
-  return and(...words.map((word) => sql`instr(${column}, ${word}) > 0`));
-}
-
-export const matching = (column: AnySQLiteColumn, query: string) => containsAll(column, searchWords(query));
 
 export const PAGE_SIZE = 40;
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
-import { found, matching, PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
+import { searchNames, type NameList } from '@/data/db/name-search';
+import { found, PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
 import { rebalance } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { bills, customers, receivables } from '@/data/schema';
@@ -10,6 +11,7 @@ import { mayBeTypo, nameKey, type Customer, type CustomerDetails } from '@/domai
 import { replacedBetween } from '@/domain/parties/former-details';
 import type { Draft } from '@/domain/sales/bill';
 import { printedDetails } from '@/domain/sales/detail-changes';
+import { isSure } from '@/domain/search/name-index';
 import { firstDueDate } from './due-dates';
 
 const { id, businessId, name, phone, gstin, address, opening, creditDays, sez, balance, dueSince } =
@@ -159,16 +161,47 @@ export async function findLookalikes(
 }
 
 export type ListedCustomer = Customer & { firstDueDate: Day | null };
-export type CustomerCursor = Pick<Customer, 'id' | 'balance'> & { search: string };
+/** The last customer of a page, or for a search, how many have been shown. */
+export type CustomerCursor = (Pick<Customer, 'id' | 'balance'> & { search: string }) | number;
 
-/** By name, or with `owing` only those who owe, the largest due first. */
+interface CustomerFilter {
+  businessId: string;
+  query: string;
+  owing?: boolean;
+}
+
+async function searchCustomers(db: Db, filter: CustomerFilter, shown: number) {
+  const list: NameList = {
+    of: 'people',
+    key: `${filter.businessId} ${filter.owing ?? false}`,
+    rows: () => sql`select rowid, ${name} || ' ' || ${phone} as name, ${filter.owing ? balance : 0} as sales
+      from ${customers} where ${and(eq(businessId, filter.businessId), filter.owing ? sql`${balance} > 0` : undefined)}
+      order by rowid`,
+  };
+  const matches = await searchNames(db, list, filter.query, shown + PAGE_SIZE);
+  // Beside Ramesh, Rajesh would only invite a tap on the wrong tab.
+  const offered = (matches[0] && isSure(matches[0]) ? matches.filter(isSure) : matches).slice(shown);
+  const rows = await db
+    .select({ ...customerColumns, firstDueDate })
+    .from(customers)
+    .innerJoin(
+      sql`json_each(${JSON.stringify(offered.map(({ rowid }) => rowid))}) as wanted`,
+      sql`customers.rowid = wanted.value`,
+    )
+    .orderBy(sql`wanted.key`);
+  return pageOf(rows, () => shown + PAGE_SIZE);
+}
+
+/** By name, or with `owing` only those who owe, the largest due first. For a search, best first. */
 export async function listCustomers(
   db: Db,
-  filter: { businessId: string; query: string; owing?: boolean },
+  filter: CustomerFilter,
   after: CustomerCursor | null,
 ): Promise<Page<ListedCustomer, CustomerCursor>> {
+  if (filter.query.trim()) return searchCustomers(db, filter, typeof after === 'number' ? after : 0);
   const { search } = customers;
   const past =
+    typeof after === 'object' &&
     after &&
     (filter.owing
       ? sql`(${balance}, ${id}) < (${after.balance}, ${after.id})`
@@ -180,8 +213,7 @@ export async function listCustomers(
       and(
         eq(businessId, filter.businessId),
         filter.owing ? sql`${balance} > 0` : undefined,
-        past ?? undefined,
-        matching(search, filter.query),
+        past || undefined,
       ),
     )
     .orderBy(...(filter.owing ? [desc(balance), desc(id)] : [search, id]))
@@ -193,7 +225,7 @@ const MAX_SUGGESTIONS = 4;
 const RECENT_BILLS = 200;
 
 /**
- * Those whose name or phone holds what was typed. Before anything is typed, up to `regulars` of those who were
+ * Those whose name or phone fits what was typed. Before anything is typed, up to `regulars` of those who were
  * billed lately, owe or have an advance, by name, so that each is found in the same place every day.
  */
 export async function suggestCustomers(
@@ -204,8 +236,7 @@ export async function suggestCustomers(
 ): Promise<ShownCustomer[]> {
   if (query.trim()) {
     const { rows } = await listCustomers(db, { businessId: business, query }, null);
-    const startsSo = ({ name: whole }: Customer) => Number(searchKey(whole).startsWith(searchKey(query)));
-    return rows.sort((a, b) => startsSo(b) - startsSo(a)).slice(0, MAX_SUGGESTIONS);
+    return rows.slice(0, MAX_SUGGESTIONS);
   }
   const recent = await db
     .select({ id: bills.customerId })

@@ -1,15 +1,14 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
+import { searchNames, type NameList } from '@/data/db/name-search';
 import {
   found,
-  containsAll,
   ONE_PAGE,
   PAGE_SIZE,
   pageOf,
   param,
   prepared,
   preparedByShape,
-  searchWords,
   type Page,
 } from '@/data/db/statements';
 import { products } from '@/data/schema';
@@ -21,6 +20,7 @@ import { detailKey, type FormerDetails } from '@/domain/parties/former-details';
 import { equivalentBarcodes } from '@/domain/products/barcode';
 import { itemOf, type Item, type Product } from '@/domain/products/product';
 import type { DraftLine } from '@/domain/sales/bill';
+import type { FoundProduct } from '@/domain/search/order';
 
 const { id, businessId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
 const productColumns = {
@@ -129,9 +129,10 @@ export interface ProductFilter {
   archived: boolean;
 }
 
-export type ProductCursor = { search: string; id: string };
+/** The last product of a page by name, or for a search, how many have been shown. */
+export type ProductCursor = { search: string; id: string } | number;
 
-const selectPage = preparedByShape((db, shape: { archived: boolean; words: number; after: boolean }) =>
+const selectPage = preparedByShape((db, shape: { archived: boolean; after: boolean }) =>
   db
     .select({ ...productColumns, search: products.search })
     .from(products)
@@ -140,28 +141,60 @@ const selectPage = preparedByShape((db, shape: { archived: boolean; words: numbe
         eq(businessId, param('ofBusiness')),
         eq(archived, shape.archived),
         shape.after ? sql`(${products.search}, ${id}) > (${param('search')}, ${param('id')})` : undefined,
-        containsAll(
-          products.search,
-          Array.from({ length: shape.words }, (_, at) => param(String(at))),
-        ),
       ),
     )
     .orderBy(products.search, id)
     .limit(ONE_PAGE),
 );
 
+const selectRows = prepared((db) =>
+  db
+    .select(productColumns)
+    .from(products)
+    .innerJoin(sql`json_each(${param('rowids')}) as wanted`, sql`products.rowid = wanted.value`)
+    .orderBy(sql`wanted.key`),
+);
+
+/** The products that fit the search, best first, from `start` to before `end`. */
+export async function findProducts(
+  db: Db,
+  filter: ProductFilter,
+  end: number,
+  start = 0,
+): Promise<FoundProduct[]> {
+  const list: NameList = {
+    of: 'goods',
+    key: `${filter.businessId} ${filter.archived}`,
+    rows: () => sql`select rowid, name, sold as sales from ${products}
+      where ${unindexedBusinessFilter(filter.businessId)} and ${archived} = ${Number(filter.archived)} order by rowid`,
+  };
+  const matches = (await searchNames(db, list, filter.query, end)).slice(start);
+  if (matches.length === 0) return [];
+  const rows = await selectRows(db).all({ rowids: JSON.stringify(matches.map(({ rowid }) => rowid)) });
+  return matches.map(({ distance, worst }, at) => ({ product: rows[at]!, distance, worst }));
+}
+
+/** By name, or for a search, best first. */
 export async function listProducts(
   db: Db,
   filter: ProductFilter,
   after: ProductCursor | null,
 ): Promise<Page<Product, ProductCursor>> {
-  const scanned =
-    filter.query && !after ? await findByBarcode(db, filter.businessId, filter.query.trim()) : undefined;
+  const typed = filter.query.trim();
+  if (!typed) {
+    const last = typeof after === 'object' ? after : null;
+    const shape = { archived: filter.archived, after: last !== null };
+    const rows = await selectPage(db, shape).all({ ...last, ofBusiness: filter.businessId });
+    return pageOf(rows, (row) => ({ search: row.search, id: row.id }));
+  }
+  const shown = typeof after === 'number' ? after : 0;
+  const scanned = shown === 0 ? await findByBarcode(db, filter.businessId, typed) : undefined;
   if (scanned?.archived === filter.archived) return { rows: [scanned], next: null };
-  const words = searchWords(filter.query);
-  const shape = { archived: filter.archived, words: words.length, after: after !== null };
-  const rows = await selectPage(db, shape).all({ ...words, ...after, ofBusiness: filter.businessId });
-  return pageOf(rows, (last) => ({ search: last.search, id: last.id }));
+  const matches = await findProducts(db, filter, shown + PAGE_SIZE, shown);
+  return pageOf(
+    matches.map(({ product }) => product),
+    () => shown + PAGE_SIZE,
+  );
 }
 
 export async function hasArchivedProducts(db: Db, ofBusiness: string): Promise<boolean> {

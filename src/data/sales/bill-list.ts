@@ -1,19 +1,11 @@
 import { and, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import {
-  containsAll,
-  ONE_PAGE,
-  pageOf,
-  param,
-  preparedByShape,
-  searchWords,
-  type Page,
-} from '@/data/db/statements';
+import { ONE_PAGE, pageOf, param, preparedByShape, type Page } from '@/data/db/statements';
 import { hasNamesake } from '@/data/parties/customers';
 import { billLines, bills } from '@/data/schema';
 import type { Day, Period } from '@/domain/base/dates';
 import type { Kind } from '@/domain/sales/kinds';
-import { shownName } from './bill-search';
+import { bindWords, holdsWords, shownName } from './bill-search';
 import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
 import { isPayable, ofKinds, signed } from './kind-sql';
 
@@ -106,10 +98,10 @@ interface Shape {
 
 function bind(filter: BillFilter, after: BillCursor | null) {
   const { businessId, customerId, period, line, status, figure } = filter;
-  const words = searchWords(filter.query ?? '');
+  const words = bindWords(filter.query ?? '');
   const values = { businessId, customerId, ...period, ...line, ...after };
   const given = Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
-  return { shape: { given, words: words.length, status, figure }, values: { ...values, ...words } };
+  return { shape: { given, words: words.count, status, figure }, values: { ...values, ...words.values } };
 }
 
 function sqlFor(shape: Shape) {
@@ -133,10 +125,7 @@ function sqlFor(shape: Shape) {
     matches: and(
       eq(bills.businessId, param('businessId')),
       when('serial', sql`(${date}, ${serial}) < (${param('date')}, ${param('serial')})`),
-      containsAll(
-        bills.search,
-        Array.from({ length: shape.words }, (_, index) => param(String(index))),
-      ),
+      holdsWords(shape.words),
       when('from', between(date, param('from'), param('to'))),
       shape.status && STATUS_CONDITIONS[shape.status],
       when('customerId', eq(bills.customerId, param('customerId'))),

@@ -24,6 +24,25 @@ export const looksScanned = (typed: string): boolean => /^\d{8,}$/.test(typed.tr
 /** Whether a search could be a barcode with letters, such as XYZ-999. It could as well be part of a name. */
 export const mayBeCode = (typed: string): boolean => /^(?=.*\d)[!-~]{5,}$/.test(typed);
 
+const SHORTEST_JOINED_CODE = 5;
+
+/**
+ * A keyboard scanner types after whatever is in the box, so its code is some ending of the text. `possible` has the
+ * endings to look up, longest first. `likely` is the one to take for a code even if no product has it.
+ */
+export function codesAtEnd(typed: string): { possible: string[]; likely?: string } {
+  const digits = /\d{8,}$/.exec(typed)?.[0];
+  const likely = digits && isEan(digits.slice(-13)) ? digits.slice(-13) : digits;
+  // The end of a whole code must not be taken for another product's shorter one.
+  if ((likely && isEan(likely)) || /^\d+$/.test(typed)) return { possible: [typed], likely };
+  const last = typed.split(' ').at(-1)!;
+  const endings = [...last].map((_, start) => last.slice(start));
+  return {
+    possible: [typed, ...endings.filter((code) => code.length >= SHORTEST_JOINED_CODE && mayBeCode(code))],
+    likely,
+  };
+}
+
 /** A camera reports a code on every frame, and can lose it for a few. */
 const GONE_AFTER_MS = 1500;
 

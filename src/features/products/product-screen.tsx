@@ -20,6 +20,7 @@ import { useAction } from '@/ui/use-action';
 import { BarcodeField } from './barcode-field';
 import { priceModeOptions, RATE_OPTIONS } from './item-options';
 import { NameAndPrice } from './name-and-price';
+import { TaxSuggestion } from './tax-suggestion';
 
 export function ProductScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -80,6 +81,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
         optional={!chargesGst(business)}
       />
       <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
+      <TaxSuggestion form={form} />
       {chargesGst(business) && (
         <ChoiceField
           control={control}

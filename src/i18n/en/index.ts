@@ -19,6 +19,7 @@ import { item, products } from './products';
 import { recovery } from './recovery';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
+import { order, taxHint } from './search';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
@@ -60,6 +61,8 @@ export const words = {
   settings,
   states,
   tabs,
+  order,
+  taxHint,
   welcome,
 };
 

@@ -20,6 +20,7 @@ import { item, products } from './products';
 import { recovery } from './recovery';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
+import { order, taxHint } from './search';
 import { states } from './states';
 
 const words: Words = {
@@ -60,6 +61,8 @@ const words: Words = {
   sheets,
   states,
   tabs,
+  order,
+  taxHint,
   welcome,
 };
 

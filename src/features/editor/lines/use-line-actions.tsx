@@ -11,6 +11,7 @@ import type { DraftLine } from '@/domain/sales/bill';
 import { isItem } from '@/domain/sales/charges';
 import { chargeFor, lineFor, measuredItemOf } from '@/domain/sales/draft';
 import { serialsIn } from '@/domain/sales/serials';
+import type { OrderLine } from '@/domain/search/order';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
@@ -82,17 +83,41 @@ export function useLineActions(draft: DraftActions) {
         .current()
         .lines.findIndex((line) => line.productId === product.id && line.worthPaise === null && !line.note);
 
+    /** Asks for the GST rate that the product lacks, and keeps it. Null if the owner gives none. */
+    async function withRate(product: Product): Promise<Product | null> {
+      const gstBp = await askForRate(product.name);
+      if (gstBp === null) return null;
+      await write((tx, { now }) => changeProduct(tx, product.id, { gstBp }, now));
+      return { ...product, gstBp };
+    }
+
+    const lacksRate = (product: Product) => product.gstBp === null && chargesGst(business);
+
     async function addProduct(product: Product) {
       const index = indexOf(product);
       if (index >= 0) return step(index, 1);
-      let { gstBp } = product;
-      if (gstBp === null && chargesGst(business)) {
-        gstBp = await askForRate(product.name);
-        if (gstBp === null) return;
-        await write((tx, { now }) => changeProduct(tx, product.id, { gstBp }, now));
+      const rated = lacksRate(product) ? await withRate(product) : product;
+      if (!rated) return;
+      tapFeedback();
+      draft.addLine(lineFor(rated, product.id));
+    }
+
+    /** Adds every line, or none if a question about one is left unanswered. Says which it did. */
+    async function addOrder(lines: OrderLine[]): Promise<boolean> {
+      const rated = new Map<string, Product>();
+      for (const { product } of lines) {
+        const ready = rated.get(product.id) ?? (lacksRate(product) ? await withRate(product) : product);
+        if (!ready) return false;
+        rated.set(product.id, ready);
+      }
+      for (const { product, ...measure } of lines) {
+        const index = measure.worthPaise === null ? indexOf(product) : -1;
+        const onBill = draft.current().lines[index];
+        if (onBill) draft.changeLine(index, { qtyMilli: checkQuantity(onBill.qtyMilli + measure.qtyMilli) });
+        else draft.addLine({ ...lineFor(rated.get(product.id)!, product.id), ...measure });
       }
       tapFeedback();
-      draft.addLine(lineFor({ ...product, gstBp }, product.id));
+      return true;
     }
 
     async function addNew(name = '', barcode?: string) {
@@ -170,6 +195,8 @@ export function useLineActions(draft: DraftActions) {
     return {
       step: showingErrors(step),
       addProduct: showingErrors(addProduct),
+      addOrder,
+      taxMode,
       addNew: showingErrors(addNew),
       addCharge: showingErrors(addCharge),
       edit: showingErrors(edit),

@@ -1,24 +1,30 @@
 import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { findByBarcode, listProducts, type ProductCursor } from '@/data/products/products';
+import { PAGE_SIZE } from '@/data/db/statements';
+import { findOrder, findScannedCode } from '@/data/products/find-order';
+import { findProducts, listProducts, type ProductCursor } from '@/data/products/products';
 import { formatMoneyShort } from '@/domain/base/format';
-import { looksScanned, mayBeCode } from '@/domain/products/barcode';
+import { codesAtEnd, mayBeCode } from '@/domain/products/barcode';
 import type { Product } from '@/domain/products/product';
+import { isSure } from '@/domain/search/name-index';
+import type { Order } from '@/domain/search/order';
 import { productDetail } from '@/features/products';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
-import { usePagedRead } from '@/state/use-read';
+import { usePagedRead, useRead } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
 import { ListRow, PagedList } from '@/ui/controls/list';
 import { Message } from '@/ui/controls/status';
 import { SearchBox } from '@/ui/forms/search-box';
-import { onKey } from '@/ui/keys';
+import { LEAVES_FOCUS, onKey } from '@/ui/keys';
 import { layout, Row } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
+import { useAction } from '@/ui/use-action';
 import type { LineActions } from '../lines/use-line-actions';
+import { OrderCard } from './order-card';
 import { OnBill, QuantityBadge } from './quantity-badge';
 
 interface Props {
@@ -37,6 +43,18 @@ export function ProductSearch({ actions, onClose }: Props) {
     listProducts(db, filter, after),
   );
 
+  const taxMode = actions.taxMode();
+  const { data: order } = useRead(['order', filter, taxMode], (db) =>
+    findOrder(db, business.id, query, taxMode),
+  );
+
+  /** What was not understood stays in the box, to be put right. */
+  const addOrder = useAction(async ({ lines, notUnderstood }: Order) => {
+    if (!(await actions.addOrder(lines))) return;
+    setQuery(notUnderstood.join(', '));
+    if (notUnderstood.length === 0) onClose();
+  });
+
   /** A scanner that works as a keyboard types the code and then Enter. The box empties at once, for the next. */
   function takeScan(code: string) {
     setQuery('');
@@ -44,16 +62,21 @@ export function ProductSearch({ actions, onClose }: Props) {
   }
 
   async function submit(typed: string) {
-    if (looksScanned(typed) || (await database.read((db) => findByBarcode(db, business.id, typed))))
-      return takeScan(typed);
-    const [only, ...others] = (
-      await database.read((db) => listProducts(db, { ...filter, query: typed }, null))
-    ).rows;
-    if (!only && mayBeCode(typed)) return takeScan(typed);
+    if (!typed) return;
+    // The next code may start before the database answers.
+    const isScan = codesAtEnd(typed).likely !== undefined;
+    if (isScan) setQuery('');
+    const code = await database.read((db) => findScannedCode(db, business.id, typed));
+    if (code) return isScan ? actions.addScanned(code) : takeScan(code);
+    const said = await database.read((db) => findOrder(db, business.id, typed, taxMode));
+    if (said) return said.notUnderstood.length === 0 ? addOrder(said) : undefined;
+    const matches = await database.read((db) => findProducts(db, { ...filter, query: typed }, PAGE_SIZE));
+    if (matches.length === 0 && mayBeCode(typed)) return takeScan(typed);
+    const [only, ...others] = matches.filter(isSure);
     // On a phone the key is also pressed just after tapping the match, which must not add it again.
-    if (!typed || !only || others.length > 0 || quantities.has(only.id)) return;
+    if (!only || others.length > 0 || quantities.has(only.product.id)) return;
     setQuery('');
-    actions.addProduct(only);
+    actions.addProduct(only.product);
   }
 
   return (
@@ -76,13 +99,19 @@ export function ProductSearch({ actions, onClose }: Props) {
         extraData={quantities}
         style={styles.results}
         contentContainerStyle={null}
-        empty={<Message text={query ? t('common.nothingMatches', { query }) : t('products.empty')} />}
+        {...LEAVES_FOCUS}
+        ListHeaderComponent={order ? <OrderCard order={order} onAdd={() => addOrder(order)} /> : null}
+        empty={
+          order ? null : (
+            <Message text={query ? t('common.nothingMatches', { query }) : t('products.empty')} />
+          )
+        }
         ListFooterComponent={
           <Button
             kind="plain"
             icon="plus"
             label={t('editor.newItem')}
-            onPress={() => actions.addNew(query.trim())}
+            onPress={() => actions.addNew(order ? '' : query.trim())}
           />
         }
         renderItem={({ item }) => (
