@@ -18,3 +18,16 @@ test('the camera adds a product for each sighting, and offers an unknown one', a
   await tap('Done');
   await button('Quantity of Soap: 2');
 });
+
+test('a serial number is scanned onto its line, and the next piece gets a line of its own', async () => {
+  const shop = await launchShop();
+  await shop.addProduct({ name: 'Handset', ratePaise: 900_000 });
+  await tap('New bill', 'Add Handset');
+  await tap('Quantity of Handset: 1', 'Note, discount, unit, HSN', 'Scan serial number');
+  await screen.findByTestId('camera-preview');
+  await show('356938035643809', 500);
+  await tap('Done');
+  await sees('356938035643809');
+  await tap('Add Handset');
+  expect(await screen.findAllByRole('button', { name: 'Quantity of Handset: 1' })).toHaveLength(2);
+});
