@@ -95,7 +95,7 @@ test('unmarked bills are offered before a statement or a reminder', async ({ pag
   );
   const pdf = await app.pdf(['Share as PDF']);
   expect((await pdfPageTexts(pdf)).join(' ')).toMatch(
-    /Accounts <b>&[^]*Bill P-0001\s+Lunch\s+100.00 600.00[^]*Balance due ₹600.00/,
+    /Accounts <b>&[^]*Lunch 1 100.00 100.00[^]*Bill P-0001\s+Lunch\s+100.00 600.00[^]*Balance due ₹600.00/,
   );
   await app.choose('Last month');
   await app.seesFigures({ 'Balance due': '₹500.00' });

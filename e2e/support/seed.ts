@@ -37,17 +37,19 @@ function productInput({ name, price, gst, hsn = '' }: Item) {
   return productForm.parse({ ...BLANK_ITEM_FORM, name, ratePaise: price, gstBp, hsn, barcode: '' });
 }
 
-/** The file of a database that holds this business and its products. */
+/** The file of a database that holds this business and its products, and whatever `trade` adds. */
 export async function seededDatabase(
   business: Business,
   products: Item[],
   now = Date.now(),
+  trade?: (shop: TestShop) => Promise<void>,
 ): Promise<Buffer> {
   const driver = openNodeDriver();
   const shop = new TestShop(await openDatabase(driver));
   shop.now = now;
   shop.businessId = await shop.addBusiness(businessInput(business));
   for (const product of products) await shop.addProduct(productInput(product));
+  await trade?.(shop);
   const file = test.info().outputPath('seeded.db');
   rmSync(file, { force: true });
   await driver.query('vacuum into ?', [file]);

@@ -27,3 +27,9 @@ export function formatTime(instant: number, translate: Translate = t): string {
   const time = `${hour % 12 || 12}:${String(minute).padStart(2, '0')}`;
   return translate(hour < 12 ? 'calendar.am' : 'calendar.pm', { time });
 }
+
+/** Jan 2027, from a day or from `2027-01`. */
+export function formatMonth(dayOrMonth: string, translate: Translate = t): string {
+  const { year, month } = partsOf(dayOrMonth);
+  return `${monthName(month, translate)} ${year}`;
+}

@@ -9,6 +9,8 @@ import { listEntriesOn } from '@/data/money/entries';
 import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
+import { makeMonthlyBills } from '@/data/regulars/make-monthly-bills';
+import { changeRepeat, startRepeat } from '@/data/regulars/repeats';
 import { keepDraft } from '@/data/sales/drafts';
 import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
 import { dayInIndia } from '@/domain/base/dates';
@@ -99,6 +101,16 @@ async function trade(shop: TestShop) {
   });
   await write((tx) => markBill(tx, inclusive.id, 'cash', shop));
   await shop.creditNote(inclusive.id, [{}, { qtyMilli: 1000 }], 'advance');
+  const fee = await shop.bill({
+    customerName: 'Asha',
+    date: '2026-12-01',
+    lines: [aLine({ name: 'Tiffin, Dec 2026' })],
+  });
+  const repeatId = await write((tx) => startRepeat(tx, fee.id, shop));
+  await write((tx) => changeRepeat(tx, repeatId, [{ qtyMilli: 26_000, ratePaise: 6000 }]));
+  await write((tx) =>
+    makeMonthlyBills(tx, businessId, { bill: [{ repeatId, month: '2027-01' }], skip: [] }, shop),
+  );
   const draft = await shop.draft({ notes: 'Parked' });
   const openSheet = { name: 'customer' as const, typed: { customerName: 'Half a na' } };
   await write((tx) => keepDraft(tx, businessId, draft, { parked: true, now, openSheet }));

@@ -4,6 +4,8 @@ import { takingsIn } from '@/data/money/takings';
 import { readAccount } from '@/data/parties/accounts';
 import { findSamePerson, listCustomers, totalToCollect } from '@/data/parties/customers';
 import { allProducts, listProducts } from '@/data/products/products';
+import { listRepeats } from '@/data/regulars/repeats';
+import { listTurns } from '@/data/regulars/rounds';
 import { listBills } from '@/data/sales/bill-list';
 import { getBill, listRevisions, nextBillNumber } from '@/data/sales/bills';
 import { listDrafts } from '@/data/sales/drafts';
@@ -37,6 +39,8 @@ async function ofBusiness(db: Db, business) {
       revisions: await listRevisions(db, id),
     })),
     drafts: await listDrafts(db, businessId),
+    repeats: await listRepeats(db, businessId),
+    billsToSend: await listTurns(db, businessId, { what: 'bills' }, '2027-03-31'),
     takings: await takingsIn(db, businessId, EVER),
     toCollect: await totalToCollect(db, businessId),
     // Search keys are stored too, so a change to how they are made needs a migration.

@@ -25,6 +25,7 @@ const EXPENDABLE: Record<string, Unread> = {
   images: 'images',
   open_items: 'balances',
   receivables: 'balances',
+  ticks: 'ticks',
 };
 
 /** The device settings in an unusable database, or undefined if they cannot be read. */

@@ -3,8 +3,8 @@
 import { ACTS, type Act, type Change } from '@/domain/backup/change';
 import type { Driver } from './driver';
 
-/** Preferences, the bill being typed and the numbers that a restore carries over. Any other table is the books. */
-const NOT_BOOKS = ['settings', 'drafts', 'series'];
+/** Preferences, the bill being typed, Send to all's ticks and the numbers that a restore carries over. Any other table is the books. */
+const NOT_BOOKS = ['settings', 'drafts', 'ticks', 'series'];
 
 /** For a transaction whose command does not say what it did. */
 const ACT_OF_TABLE: Partial<Record<string, Act>> = {

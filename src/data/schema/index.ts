@@ -4,4 +4,5 @@ export * from './changes';
 export * from './money';
 export * from './parties';
 export * from './products';
+export * from './regulars';
 export * from './settings';

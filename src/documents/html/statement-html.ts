@@ -25,10 +25,20 @@ export function statementHtml({ seller, customer, ...view }: StatementView): str
         </div>
         <p class="end lead">${rowText(view.closing)}</p>
       </section>
+      ${
+        view.had &&
+        html`${tableHtml(view.had.table)}
+          <section class="notes"><h3>${view.entriesHeading}</h3></section>`
+      }
       ${tableHtml(view.table)}
       <section class="closing split">
         <div>
           <p class="lead">${view.today}</p>
+          ${
+            view.unmarked &&
+            html`<h3>${view.unmarked.caption}</h3>
+              ${view.unmarked.rows.map((row) => mutedLine(rowText(row)))}`
+          }
           ${view.payment && html`<div class="payment">${payToHtml(view.payment)}</div>`}
         </div>
         ${totalsHtml(view.summary, view.closing)}

@@ -1,10 +1,11 @@
 import type { Day } from '@/domain/base/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import type { Business, Payee } from '@/domain/business/business';
-import type { AccountLine, Statement } from '@/domain/parties/account';
+import type { AccountLine, FullStatement } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
+import { hadView } from './had-view';
 import { isolated } from './isolated';
 import { buyerView, sellerView } from './party-view';
 import { paymentView } from './payment-view';
@@ -23,9 +24,14 @@ export function entryWords(
 
 export type StatementView = ReturnType<typeof statementView>;
 
-export function statementView(statement: Statement, customer: Customer, business: Business, payee: Payee) {
+export function statementView(
+  statement: FullStatement,
+  customer: Customer,
+  business: Business,
+  payee: Payee,
+) {
   const t = billWords(business);
-  const { rows, closing } = isolated(statement);
+  const { rows, closing, had, hadTotal, unmarked } = isolated(statement);
   const { balance } = customer;
   const title = t('account.statement');
   const figure = (paise: number) => ({ text: paise === 0 ? '' : formatAmount(paise) });
@@ -64,7 +70,16 @@ export function statementView(statement: Statement, customer: Customer, business
     period: formatPeriod(statement.period, t),
     seller: sellerView(isolated(business), t),
     customer: buyerView(isolated(customer.name), isolated(customer), t),
+    had: hadView({ had, hadTotal }, t),
+    entriesHeading: t('account.entries'),
     table,
+    unmarked: unmarked.length > 0 && {
+      caption: t('account.unmarked'),
+      rows: unmarked.map(({ date, number, owed }) => ({
+        label: `${formatDayShort(date, t)}, ${entryWords({ what: 'bill', method: null, number }, t)}`,
+        value: formatMoneyShort(owed),
+      })),
+    },
     /** For a message, in place of the table. */
     entries: rows.map((row) => ({
       label: `${formatDayShort(row.date, t)}, ${entryWords(row, t)}`,

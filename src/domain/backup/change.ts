@@ -12,6 +12,7 @@ export const ACTS = [
   'entryCorrected',
   'lastNumber',
   'repaired',
+  'repeat',
   'businessDeleted',
   'business',
   'bill',

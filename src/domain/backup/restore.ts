@@ -19,4 +19,4 @@ export interface Losses {
 }
 
 /** A part of a damaged database that Repair had to do without. */
-export type Unread = 'drafts' | 'settings' | 'changes' | 'series' | 'images' | 'balances';
+export type Unread = 'drafts' | 'settings' | 'changes' | 'series' | 'images' | 'balances' | 'ticks';

@@ -49,3 +49,26 @@ export function statementOf(opening: number, account: AccountRow[], period: Peri
   const paid = sumOf(rows, ({ what, amount }) => (what === 'bill' ? 0 : -amount));
   return { period, broughtForward, rows, charged, paid, closing: broughtForward + charged - paid };
 }
+
+/** One thing at one price, less what was returned of it. */
+export interface Had {
+  name: string;
+  unit: string;
+  ratePaise: number;
+  qtyMilli: number;
+  /** Before discounts, and before GST that is extra. */
+  gross: number;
+}
+
+export interface FullStatement extends Statement {
+  had: Had[];
+  /** The period's bills, less its credit notes. */
+  hadTotal: number;
+  /** The bills with no payment noted, which the balance leaves out. */
+  unmarked: { number: string; date: Day; owed: number }[];
+}
+
+/** A period that is still running ends today, so that a statement names no day in the future. */
+export function upToToday({ from, to }: Period, today: Day): Period {
+  return { from, to: to > today && from <= today ? today : to };
+}

@@ -20,6 +20,7 @@ import { BillList } from './bill-list';
 import { CounterOffer } from './counter-offer';
 import { DraftRows, useDrafts } from './draft-rows';
 import { askForFilter, filterWords, type ListFilter } from './filter-sheet';
+import { MonthlyCards } from './monthly-cards';
 import { SummaryCards } from './summary-cards';
 
 export function BillsScreen() {
@@ -59,6 +60,7 @@ function Bills({ businessId }: { businessId: string }) {
             <SummaryCards />
             <FutureDaysBanner />
             <LastNumberBanner />
+            <MonthlyCards />
             <BackupStopped />
             <StorageWarning />
             <CounterOffer />

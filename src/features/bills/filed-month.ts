@@ -1,15 +1,15 @@
 // Warnings before a change to a month whose GST return may have been filed.
-import { dayInIndia, partsOf, type Day } from '@/domain/base/dates';
+import { dayInIndia, type Day } from '@/domain/base/dates';
 import { filedMonthsMoved, isInFiledMonth } from '@/domain/reports/filed-months';
 import type { Bill } from '@/domain/sales/bill';
 import { isPayable } from '@/domain/sales/kinds';
 import { openReturn } from '@/features/shared/navigation';
 import { t } from '@/i18n';
-import { monthName } from '@/i18n/dates';
+import { formatMonth } from '@/i18n/dates';
 import { ask } from '@/ui/overlays/dialog';
 
 function warn(days: Day[], { offersNote = false } = {}) {
-  const months = days.map(partsOf).map(({ year, month }) => `${monthName(month)} ${year}`);
+  const months = [...new Set(days.map((day) => formatMonth(day)))];
   return ask({
     title: t('bills.filedTitle', { month: months.join(', ') }),
     body: t('bills.filedBody'),
@@ -33,4 +33,10 @@ export async function acceptsFiledMonth(bill: Bill, { noteWouldDo = false } = {}
 export async function acceptsMovedMonth(before: Bill, after: Bill): Promise<boolean> {
   const days = filedMonthsMoved(before, after, dayInIndia(Date.now()));
   return days.length === 0 || (await warn(days)) === 'yes';
+}
+
+/** One warning for several new bills. False if the owner backs out. */
+export async function acceptsFiledMonths(bills: Bill[]): Promise<boolean> {
+  const filed = bills.filter((bill) => isInFiledMonth(bill, dayInIndia(Date.now())));
+  return filed.length === 0 || (await warn(filed.map(({ date }) => date))) === 'yes';
 }

@@ -2,5 +2,5 @@ export { askToRemember } from './ask-to-remember';
 export { BillList } from './bill-list';
 export { askForCodes } from './codes-sheet';
 export { draftWords } from './draft-words';
-export { acceptsFiledMonth, acceptsMovedMonth } from './filed-month';
+export { acceptsFiledMonth, acceptsFiledMonths, acceptsMovedMonth } from './filed-month';
 export { useCorrection } from './use-correction';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { entryWords } from '@/documents/views/statement-view';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
@@ -12,14 +12,17 @@ import { formatDay } from '@/i18n/dates';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button, IconButton } from '@/ui/controls/button';
+import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
 import { ListRow } from '@/ui/controls/list';
 import { Badge, Banner, Message, Pending } from '@/ui/controls/status';
+import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { readCustomerPage, type CustomerPage } from './read-page';
 import { useCustomerActions, type CustomerActions } from './use-customer-actions';
+import { useNewBill } from './use-new-bill';
 
 export function CustomerScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
@@ -35,17 +38,23 @@ export function CustomerScreen() {
 function Page({ page }: { page: CustomerPage }) {
   const { customer, account } = page;
   const actions = useCustomerActions(page);
+  const newBill = useNewBill(page);
   const stacked = useLargeText();
   return (
     <Screen
       title={customer.name}
       actions={<IconButton icon="more" label={t('common.more')} onPress={actions.showMore} />}
-      footer={<Button label={t('customers.receive')} onPress={actions.receive} />}
+      footer={
+        <Row wrap style={layout.stretch}>
+          <Button kind="tinted" icon="plus" label={t('bills.new')} onPress={newBill.begin} />
+          <Button label={t('customers.receive')} onPress={actions.receive} style={layout.grow} />
+        </Row>
+      }
     >
       <FlatList
         data={[...account].reverse()}
         initialNumToRender={12}
-        ListHeaderComponent={<Summary page={page} actions={actions} />}
+        ListHeaderComponent={<Summary page={page} actions={actions} usual={newBill.usual} />}
         ListEmptyComponent={customer.opening === 0 ? <Message text={t('customers.noEntries')} /> : null}
         ListFooterComponent={
           customer.opening === 0 ? null : (
@@ -65,11 +74,13 @@ function Page({ page }: { page: CustomerPage }) {
 }
 
 function Summary({
-  page: { customer, unmarked, datedDues },
+  page: { customer, account, unmarked, datedDues },
   actions,
+  usual,
 }: {
   page: CustomerPage;
   actions: CustomerActions;
+  usual: ReturnType<typeof useNewBill>['usual'];
 }) {
   const { balance, dueSince, phone } = customer;
   const { recorded } = actions;
@@ -87,7 +98,12 @@ function Summary({
           <Text variant="total" color={balance > 0 ? 'warning' : 'primary'}>
             {formatMoneyShort(Math.abs(balance))}
           </Text>
-          {phone ? <Text variant="small">{formatPhone(phone)}</Text> : null}
+          {phone ? (
+            <Row>
+              <Text variant="small">{formatPhone(phone)}</Text>
+              <Button kind="outlined" label={t('usual.call')} onPress={actions.call} />
+            </Row>
+          ) : null}
         </Row>
         {overdue && (
           <Text variant="smallLabel" color="error">
@@ -98,6 +114,24 @@ function Summary({
           </Text>
         )}
       </Stack>
+      {usual && (
+        <View>
+          <Touchable
+            aria-label={usual.label}
+            accessibilityHint={usual.items}
+            onPress={usual.run}
+            style={styles.usual}
+          >
+            <Text variant="strong" color="primary">
+              {usual.label}
+            </Text>
+            <Text variant="small" numberOfLines={2}>
+              {usual.items}
+            </Text>
+          </Touchable>
+          <DoubleTapShield key={account.length} />
+        </View>
+      )}
       {recorded && (
         <Banner
           tone="neutral"
@@ -165,5 +199,12 @@ function AccountListRow({ row, stacked, onPress }: { row: AccountRow; stacked: b
 
 const styles = StyleSheet.create({
   balance: { padding: space.m, borderRadius: radius.control, backgroundColor: colors.tint },
+  usual: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.primary,
+  },
   owed: { backgroundColor: colors.warningTint },
 });

@@ -7,10 +7,11 @@ import {
   type CustomerCursor,
   type ListedCustomer,
 } from '@/data/parties/customers';
+import { listRepeats } from '@/data/regulars/repeats';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
 import { hasPassed } from '@/domain/sales/due-date';
 import { importFile } from '@/features/importing';
-import { openCustomer } from '@/features/shared/navigation';
+import { openCustomer, openMonthlyBills, openSending } from '@/features/shared/navigation';
 import { balanceWords } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
@@ -23,7 +24,7 @@ import { ListRow, PagedList } from '@/ui/controls/list';
 import { Badge, Message } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
 import { ListSearch } from '@/ui/forms/search-box';
-import { Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
@@ -39,6 +40,7 @@ export function CustomersScreen() {
     listCustomers(db, filter, after),
   );
   const total = useRead(['toCollect', businessId], (db) => totalToCollect(db, businessId)).data ?? 0;
+  const repeats = useRead(['repeats', businessId], (db) => listRepeats(db, businessId)).data ?? [];
   const stacked = useLargeText();
   const add = useAction(async () => {
     const id = await editCustomer(null);
@@ -61,6 +63,26 @@ export function CustomersScreen() {
       </Stack>
       <PagedList
         paged={customers}
+        ListHeaderComponent={
+          !query && customers.rows?.length ? (
+            <Row wrap style={[layout.stretch, styles.filters]}>
+              <Button
+                kind="tinted"
+                label={t('sending.title')}
+                onPress={() => openSending('accounts')}
+                style={layout.grow}
+              />
+              {repeats.length > 0 && (
+                <Button
+                  kind="tinted"
+                  label={t('monthly.title')}
+                  onPress={() => openMonthlyBills()}
+                  style={layout.grow}
+                />
+              )}
+            </Row>
+          ) : null
+        }
         empty={
           query ? (
             <Message text={t('common.nothingMatches', { query })} />

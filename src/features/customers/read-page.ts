@@ -2,6 +2,7 @@ import type { Db } from '@/data/db/database';
 import { listUnmarked, readAccount } from '@/data/parties/accounts';
 import { getCustomer } from '@/data/parties/customers';
 import { listDatedDues } from '@/data/parties/due-dates';
+import { findUsualOrder } from '@/data/regulars/usual-order';
 
 export type CustomerPage = Awaited<ReturnType<typeof readCustomerPage>>;
 
@@ -11,6 +12,7 @@ export async function readCustomerPage(db: Db, id: string) {
     customer,
     account: await readAccount(db, customer),
     unmarked: await listUnmarked(db, id),
+    usual: await findUsualOrder(db, customer),
     datedDues: await listDatedDues(db, id),
   };
 }

@@ -1,18 +1,21 @@
 import { useState } from 'react';
+import { readStatement } from '@/data/parties/statement';
 import { statementHtml } from '@/documents/html/statement-html';
 import { statementText } from '@/documents/text/statement-text';
-import { statementView } from '@/documents/views/statement-view';
+import { statementView, type StatementView } from '@/documents/views/statement-view';
 import type { Period } from '@/domain/base/dates';
 import { NAMED_PERIODS } from '@/domain/base/periods';
 import type { Payee } from '@/domain/business/business';
-import { statementOf } from '@/domain/parties/account';
+import { statementOf, upToToday } from '@/domain/parties/account';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { usePdf } from '@/features/shared/use-pdf';
 import { wholeTextToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
+import { Pending } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
 import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
@@ -32,25 +35,31 @@ export function StatementSheet({
     const billedIn = (month: Period) => statementOf(0, account, month).charged > 0;
     return !billedIn(thisMonth) && billedIn(lastMonth) ? lastMonth : thisMonth;
   });
-  // A period that is still running ends today, so that the statement names no day in the future.
-  const upToToday = { from: period.from, to: period.to > today && period.from <= today ? today : period.to };
-  const view = statementView(statementOf(customer.opening, account, upToToday), customer, business, payee);
-  const sharePdf = usePdf(() => ({ html: statementHtml(view), fileName: view.fileName, title: view.title }));
-  const sendText = useAction(() => wholeTextToWhatsApp(statementText(view), customer.phone, sharePdf));
-  const sendPdf = useAction(sharePdf);
+  const read = useRead(['statement', customer, period, today], (db) =>
+    readStatement(db, customer, upToToday(period, today)),
+  );
+  const view = read.data && statementView(read.data, customer, business, payee);
 
   return (
     <Sheet
       title={t('customers.statement')}
       onClose={() => onDone(null)}
-      footer={
-        <Row wrap style={layout.stretch}>
-          <Button kind="outlined" label={t('customers.asText')} onPress={sendText} style={layout.grow} />
-          <Button label={t('preview.pdf')} onPress={sendPdf} style={layout.grow} />
-        </Row>
-      }
+      footer={view && <Sharing view={view} phone={customer.phone} />}
     >
       <PeriodPicker first={['thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
+      {view ? <Figures view={view} /> : <Pending {...read} />}
+    </Sheet>
+  );
+}
+
+function Figures({ view }: { view: StatementView }) {
+  return (
+    <>
+      {view.had && (
+        <Text variant="small" numberOfLines={6}>
+          {view.had.lines.join('\n')}
+        </Text>
+      )}
       {[...view.summary, view.closing].map((row) => (
         <Row key={row.label} wrap style={layout.between}>
           <Text variant={row === view.closing ? 'strong' : 'body'}>{row.label}</Text>
@@ -58,6 +67,18 @@ export function StatementSheet({
         </Row>
       ))}
       {view.today && <Text color="secondary">{view.today}</Text>}
-    </Sheet>
+    </>
+  );
+}
+
+function Sharing({ view, phone }: { view: StatementView; phone: string }) {
+  const sharePdf = usePdf(() => ({ html: statementHtml(view), fileName: view.fileName, title: view.title }));
+  const sendText = useAction(() => wholeTextToWhatsApp(statementText(view), phone, sharePdf));
+  const sendPdf = useAction(sharePdf);
+  return (
+    <Row wrap style={layout.stretch}>
+      <Button kind="outlined" label={t('customers.asText')} onPress={sendText} style={layout.grow} />
+      <Button label={t('preview.pdf')} onPress={sendPdf} style={layout.grow} />
+    </Row>
   );
 }

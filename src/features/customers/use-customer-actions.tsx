@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { getPayee } from '@/data/business/businesses';
+import { listRepeats } from '@/data/regulars/repeats';
+import { dial } from '@/device/system/dialler';
 import { reminderText } from '@/documents/text/reminder-text';
 import { dayInIndia } from '@/domain/base/dates';
+import { formatPhone } from '@/domain/base/format';
 import type { AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { overdueOf } from '@/domain/sales/due-date';
@@ -12,12 +15,13 @@ import {
   UnmarkedSheet,
   type AccountAction,
 } from '@/features/payments';
-import { openBill } from '@/features/shared/navigation';
+import { openBill, openMonthlyBills } from '@/features/shared/navigation';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { showMenu } from '@/ui/overlays/menu';
+import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { editCustomer } from './details-sheet';
@@ -46,7 +50,16 @@ export function useCustomerActions(page: CustomerPage) {
     if (id && action !== 'settle') setRecordedId(id);
   }
 
+  async function hasMonthlyBill() {
+    const repeats = await database.read((db) => listRepeats(db, business.id));
+    return repeats.some(({ customerId }) => customerId === customer.id);
+  }
+
   return {
+    call: useAction(async () => {
+      if (!(await dial(customer.phone)))
+        notify(t('usual.cannotCall', { phone: formatPhone(customer.phone) }));
+    }),
     edit: useAction(() => editCustomer(customer)),
     markBills: useAction(afterMarking),
     openRow: useAction(({ id, method }: AccountRow) => (method ? openEntry(id) : openBill(id, 'push'))),
@@ -71,6 +84,7 @@ export function useCustomerActions(page: CustomerPage) {
     showMore: useAction(async () =>
       showMenu(customer.name, [
         ...(await detailsMenu()),
+        (await hasMonthlyBill()) && { label: t('monthly.change'), run: () => openMonthlyBills(customer.id) },
         customer.balance > 0 && { label: t('customers.settle'), run: () => record('settle') },
         customer.balance < 0 && { label: t('customers.refund'), run: () => record('refund') },
       ]),

@@ -8,6 +8,7 @@ import { isWhollyCredited } from '@/domain/sales/credit-note';
 import { isPayable, rulesOf } from '@/domain/sales/kinds';
 import { acceptsFiledMonth, useCorrection } from '@/features/bills';
 import { askIfRefundWentBack, withGiveBack } from '@/features/payments';
+import { useRepeatItem } from '@/features/regulars';
 import { openEditor, openReturn } from '@/features/shared/navigation';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -29,6 +30,7 @@ export function useBillMenu(
   const database = useDatabase();
   const write = useWrite();
   const correctCodes = useCorrection();
+  const repeatItem = useRepeatItem(bill);
   const live = bill.status === 'final';
   const [isBill, isNote] = [isPayable(bill), rulesOf(bill).isReturn];
 
@@ -99,6 +101,7 @@ export function useBillMenu(
         },
       !isNote && { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
       !isNote && { label: t('preview.duplicate'), run: () => duplicate() },
+      await repeatItem(),
       live && isBill && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
       bill.revision > 0 && {
         label: t('preview.revisions'),

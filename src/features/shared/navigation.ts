@@ -19,3 +19,13 @@ export function openCustomer(id: string, how: How = 'navigate'): void {
 export function openReturn(billId: string): void {
   router.navigate({ pathname: '/return', params: { id: billId } });
 }
+
+/** Every bill that repeats monthly, or one customer's. */
+export function openMonthlyBills(customerId: string | null = null): void {
+  router.push({ pathname: '/monthly', params: customerId ? { customer: customerId } : {} });
+}
+
+/** Send to all, for the customers' accounts or for the monthly bills that have been made. */
+export function openSending(what: 'accounts' | 'bills', how: How = 'navigate'): void {
+  router[how]({ pathname: '/sending', params: { what } });
+}

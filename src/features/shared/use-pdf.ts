@@ -10,9 +10,12 @@ const SETTLED_MS = 200;
  * there the file is made as soon as the screen is still.
  */
 export function usePdf(pdfOf: () => PdfDocument): () => Promise<void> {
-  useEffect(() => {
-    const timer = setTimeout(() => preparePdf(pdfOf), SETTLED_MS);
-    return () => clearTimeout(timer);
-  });
+  useEffect(() => prepareWhenStill(pdfOf));
   return () => sharePdf(pdfOf());
+}
+
+/** For an effect: it gives the function that calls this off. */
+export function prepareWhenStill(pdfOf: () => PdfDocument): () => void {
+  const timer = setTimeout(() => preparePdf(pdfOf), SETTLED_MS);
+  return () => clearTimeout(timer);
 }

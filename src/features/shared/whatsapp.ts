@@ -12,10 +12,12 @@ export function offerOtherApp(): Promise<boolean> {
   });
 }
 
-/** Opens WhatsApp with the text ready. The owner sends it; nothing is ever sent by itself. */
-export async function textToWhatsApp(text: string, phone: string): Promise<void> {
-  if (await openWhatsApp({ text, phone: phone || null })) return;
-  if (await offerOtherApp()) await shareText(text);
+/** Opens WhatsApp with the text ready. The owner sends it; nothing is ever sent by itself. False if no app was opened. */
+export async function textToWhatsApp(text: string, phone: string): Promise<boolean> {
+  if (await openWhatsApp({ text, phone: phone || null })) return true;
+  const elsewhere = await offerOtherApp();
+  if (elsewhere) await shareText(text);
+  return elsewhere;
 }
 
 /** For a text that can grow long. It is never cut: where a link cannot carry all of it, the PDF is offered. */
@@ -23,7 +25,7 @@ export async function wholeTextToWhatsApp(
   text: string,
   phone: string,
   sharePdf: () => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   if (fitsWhatsApp({ text, phone })) return textToWhatsApp(text, phone);
   const asPdf = await confirm({
     title: t('preview.tooLongForText'),
@@ -32,4 +34,5 @@ export async function wholeTextToWhatsApp(
     no: t('common.close'),
   });
   if (asPdf) await sharePdf();
+  return asPdf;
 }

@@ -30,6 +30,8 @@ export function AppNavigator() {
                 <Stack.Screen name="business" />
                 <Stack.Screen name="customers" />
                 <Stack.Screen name="customer" />
+                <Stack.Screen name="sending" />
+                <Stack.Screen name="monthly" />
                 <Stack.Screen name="reports" />
                 <Stack.Screen name="drilldown" />
                 <Stack.Screen name="return" />

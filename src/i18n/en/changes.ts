@@ -10,6 +10,7 @@ export const changes = {
     lastNumber: 'Last number',
     repaired: 'Data repaired',
     businessDeleted: 'Business deleted',
+    repeat: 'Monthly bill',
     draft: 'Draft',
     business: 'Business details',
     bill: 'Change to a bill',

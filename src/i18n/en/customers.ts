@@ -103,6 +103,12 @@ export const account = {
   advance: 'Advance',
   dueToday: 'Due as of today: {{amount}}',
   advanceToday: 'Advance as of today: {{amount}}',
+  returned: '{{name}} (returned)',
+  priceLowered: '{{name}} (price lowered)',
+  adjustments: 'GST, discounts and round-off',
+  entries: 'Bills and payments',
+  hadTotal: 'Total',
+  unmarked: 'Not in this balance, as no payment is noted',
   what: {
     bill: 'Bill',
     cancelled: 'Cancelled bill',

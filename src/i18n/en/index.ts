@@ -17,6 +17,7 @@ import { giveBack, preview, returns } from './preview';
 import { printing } from './printing';
 import { item, products } from './products';
 import { recovery } from './recovery';
+import { monthly, sending, usual } from './regulars';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
@@ -44,6 +45,7 @@ export const words = {
   giveBack,
   item,
   looks,
+  monthly,
   pay,
   entry,
   receipt,
@@ -58,11 +60,13 @@ export const words = {
   recovery,
   safety,
   sheets,
+  sending,
   settings,
   states,
   tabs,
   order,
   taxHint,
+  usual,
   welcome,
 };
 

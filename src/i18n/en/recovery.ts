@@ -13,6 +13,7 @@ export const recovery = {
     series: 'The next bill number could not be read. The app will ask which number you used last.',
     images:
       'Your logo, signature and QR pictures could not be read. Add them again in your business details.',
+    ticks: 'The ticks of Send to all could not be read. WhatsApp shows who has had their message.',
     balances: 'The list of dues could not be read, so it was worked out again from your bills and payments.',
   },
   copiesLeft: {

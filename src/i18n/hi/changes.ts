@@ -12,6 +12,7 @@ export const changes: Words['changes'] = {
     lastNumber: 'आखिरी नंबर',
     repaired: 'डेटा की मरम्मत',
     businessDeleted: 'दुकान मिटाई',
+    repeat: 'महीने का बिल',
     draft: 'ड्राफ़्ट',
     business: 'दुकान की जानकारी',
     bill: 'बिल में बदलाव',

@@ -12,6 +12,12 @@ export const account: Words['account'] = {
   advance: 'एडवांस',
   dueToday: 'आज तक बाकी: {{amount}}',
   advanceToday: 'आज तक एडवांस: {{amount}}',
+  returned: '{{name}} (वापस)',
+  priceLowered: '{{name}} (दाम घटाया)',
+  adjustments: 'GST, छूट और राउंड-ऑफ़',
+  entries: 'बिल और भुगतान',
+  hadTotal: 'कुल',
+  unmarked: 'इस बाकी में नहीं जुड़े, क्योंकि भुगतान दर्ज नहीं है',
   what: {
     bill: 'बिल',
     creditNote: 'क्रेडिट नोट',

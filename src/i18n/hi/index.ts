@@ -18,6 +18,7 @@ import { giveBack, preview, returns } from './preview';
 import { printing } from './printing';
 import { item, products } from './products';
 import { recovery } from './recovery';
+import { monthly, sending, usual } from './regulars';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
@@ -44,6 +45,7 @@ const words: Words = {
   giveBack,
   item,
   looks,
+  monthly,
   pay,
   entry,
   receipt,
@@ -57,12 +59,14 @@ const words: Words = {
   reports,
   returns,
   safety,
+  sending,
   settings,
   sheets,
   states,
   tabs,
   order,
   taxHint,
+  usual,
   welcome,
 };
 

@@ -1,0 +1,1 @@
+export { MonthlyScreen as default } from '@/features/regulars/monthly-screen';

@@ -1,0 +1,1 @@
+export { SendingScreen as default } from '@/features/regulars/sending-screen';

@@ -1,0 +1,66 @@
+import type { Moment, Tx } from '@/data/db/database';
+import { saveMarkedBill } from '@/data/sales/save-bill';
+import { dayInIndia, type Day } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
+import type { Month } from '@/domain/regulars/months';
+import { draftForMonth, withFigures, type Figures } from '@/domain/regulars/repeat';
+import { monthsOwed, patternOf } from './ready-bills';
+import { getRepeat, recordMonth } from './repeats';
+import { queueBills } from './rounds';
+
+interface RepeatMonth {
+  repeatId: string;
+  month: Month;
+}
+
+export interface MonthlyAnswer {
+  bill: (RepeatMonth & {
+    /** For this month alone. */
+    figures?: Figures[];
+    /** Without it, today. */
+    date?: Day;
+    /** Goes above the pattern's notes. */
+    note?: string;
+  })[];
+  skip: RepeatMonth[];
+}
+
+/**
+ * Numbers the bills, puts each on its customer's tab and in the round of bills to send, and gives their ids. A month
+ * that has been billed or skipped meanwhile is left alone, so answering twice changes nothing.
+ */
+export async function makeMonthlyBills(
+  tx: Tx,
+  businessId: string,
+  answer: MonthlyAnswer,
+  moment: Moment,
+): Promise<string[]> {
+  const today = dayInIndia(moment.now);
+  async function findOwing({ repeatId, month }: RepeatMonth) {
+    const repeat = await getRepeat(tx, repeatId);
+    return !repeat.stopped && monthsOwed(repeat, today).includes(month) ? repeat : undefined;
+  }
+
+  const made: string[] = [];
+  for (const { figures, date = null, note, ...which } of answer.bill) {
+    const repeat = await findOwing(which);
+    if (!repeat) continue;
+    if (!repeat.customerId) throw new AppError('dueNeedsCustomer');
+    const draft = draftForMonth(await patternOf(tx, repeat), repeat.patternMonth, which.month);
+    const [id, notes] = [moment.newId(), [note, draft.notes].filter(Boolean).join('\n')];
+    await saveMarkedBill(
+      tx,
+      businessId,
+      { ...withFigures(draft, figures), id, date, notes },
+      'later',
+      moment,
+    );
+    await recordMonth(tx, repeat.id, which.month, id);
+    made.push(id);
+  }
+  for (const which of answer.skip) {
+    if (await findOwing(which)) await recordMonth(tx, which.repeatId, which.month, null);
+  }
+  if (made.length > 0) await queueBills(tx, businessId, made, today);
+  return made;
+}

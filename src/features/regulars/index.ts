@@ -1,0 +1,1 @@
+export { useRepeatItem } from './use-repeat-item';
