@@ -13,8 +13,11 @@ import type { Translate } from '@/i18n';
 import { includedTax, showsGst } from './summary-view';
 import type { Cell, LineView, Table } from './types';
 
-export const quantityWithUnit = ({ qtyMilli, unit }: Pick<BillLine, 'qtyMilli' | 'unit'>, t: Translate) =>
-  `${formatQuantity(qtyMilli)} ${unit === DEFAULT_UNIT ? t('document.pieces') : isolate(unit)}`;
+export function quantityWithUnit({ qtyMilli, unit }: Pick<BillLine, 'qtyMilli' | 'unit'>, t: Translate) {
+  // Two figures side by side, as in "2.5 100 g", would read as one.
+  const times = /^\p{Nd}/u.test(unit) ? '× ' : '';
+  return `${formatQuantity(qtyMilli)} ${times}${unit === DEFAULT_UNIT ? t('document.pieces') : isolate(unit)}`;
+}
 
 /** The line's own discounts, in the order in which they come off. */
 export function lineDiscounts(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { AppError, attempt } from '@/domain/base/errors';
 import { computeTotals } from '@/domain/totals';
-import { formatMeasure, parseMeasure } from './measure';
+import { figureIn, formatMeasure, parseMeasure } from './measure';
 
 const dal = { unit: 'kg', ratePaise: 12_000, extraGstBp: 0 };
 const read = (text, item = {}) => {
@@ -38,14 +38,44 @@ test.each([
   ['1.5 kg', 'g', 1_500_000],
   ['3 pcs', 'pcs', 3000],
   ['½', 'plate', 500],
+  ['250 g', '100 g', 2500],
+  ['100 g', '100g', 1000],
+  ['½ kg', '250 GM', 2000],
+  ['1 litre', '५०० मिली', 2000],
+  ['3', '100 g', 3000],
 ])('%s of something sold by the %s', (text, unit, qtyMilli) => {
   expect(read(text, { unit })).toEqual({ qtyMilli, worthPaise: null });
 });
 
-test.each(['₹20 worth', '₹20', '₹ 20', '20 worth', 'Rs. 20', '20 rs', '20/-', '20 ₹', '२० रुपये का'])(
-  '%s fixes the amount',
-  (text) => expect(read(text)).toEqual({ qtyMilli: 167, worthPaise: 2000 }),
-);
+test.each([
+  '₹20 worth',
+  '₹20',
+  '₹ 20',
+  '20 worth',
+  'Rs. 20',
+  '20 rs',
+  '20/-',
+  '20 ₹',
+  '२० रुपये का',
+  '20 rupees',
+  '20 Rupee',
+  'rupees 20',
+  '20 rupees worth',
+  '20 rupaye ka',
+  '20 रुपए',
+  'रुपये 20',
+])('%s fixes the amount', (text) => expect(read(text)).toEqual({ qtyMilli: 167, worthPaise: 2000 }));
+
+test.each([
+  ['½', 500],
+  ['1½', 1500],
+  ['1 ¼ kg', 1250],
+  ['2 1/2', 2500],
+  ['₹2', 2000],
+  ['2.5 ml', 2500],
+])('the figure in %s is kept whole when another unit is tapped', (typed, qtyMilli) => {
+  expect(read(`${figureIn(typed)} litre`, { unit: 'litre' })).toEqual({ qtyMilli, worthPaise: null });
+});
 
 test('where GST is extra, the same money buys less', () => {
   expect(read('₹63', { extraGstBp: 500 })).toEqual({ qtyMilli: 500, worthPaise: 6300 });
@@ -54,6 +84,8 @@ test('where GST is extra, the same money buys less', () => {
 test.each([
   ['250 ml', {}, 'unitMismatch'],
   ['250 g', { unit: 'pcs' }, 'unitMismatch'],
+  ['250 ml', { unit: '100 g' }, 'unitMismatch'],
+  ['250 g', { unit: '0 g' }, 'unitMismatch'],
   ['₹20', { ratePaise: 0 }, 'worthNeedsPrice'],
   ['₹0', {}, 'quantityInvalid'],
   ['0 g', {}, 'quantityInvalid'],

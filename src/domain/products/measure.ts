@@ -4,7 +4,7 @@ import { AppError } from '@/domain/base/errors';
 import { formatForTyping, formatQuantity } from '@/domain/base/format';
 import { searchKey } from '@/domain/base/text';
 import { checkQuantity, parseAmount, parseQuantity } from '@/domain/base/typed-numbers';
-import { measureOf, unitKey } from './units';
+import { sizeOf, unitKey } from './units';
 
 export interface Measure {
   qtyMilli: number;
@@ -20,15 +20,16 @@ export interface MeasuredItem {
 }
 
 const MAX_TYPED_LENGTH = 40;
-const MONEY = /^(₹|rs|inr|रु)|(₹|rs\.?|\/-|worth|रु\.?|रुपये|का|की)$/;
-const MONEY_WORDS = /(₹|rs\.?|worth|रु\.?|रुपये|का|की|\s)+$/;
+const RUPEES = '₹|rs\\.?|inr|rupees?|rupa?(?:ye?|iya|ya)|रुप(?:ये|ए|या)|रु\\.?';
+const MONEY_WORDS = new RegExp(`^(?:${RUPEES})|(?: ?(?:${RUPEES}|/-|worth|k[ai]|का|की))+$`, 'g');
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 
 export function parseMeasure(typed: string, item: MeasuredItem): Measure {
   if (typed.length > MAX_TYPED_LENGTH) throw new AppError('quantityInvalid');
   // The space keeps 1½ from becoming 11/2.
   const text = searchKey(typed.replace(/[¼-¾⅛-⅞]/g, ' $&')).replace(/⁄/g, '/');
-  if (MONEY.test(text)) return worthOf(parseAmount(text.replace(MONEY_WORDS, '')), item);
+  const amount = text.replace(MONEY_WORDS, '');
+  if (amount !== text) return worthOf(parseAmount(amount), item);
 
   // "1 kg 250 g" has two parts.
   const parts = [...text.matchAll(/([\d.,/][\d.,/ ]*)([\p{L}\p{M}][\p{L}\p{M}. ]*|$)/gu)];
@@ -41,6 +42,10 @@ export function parseMeasure(typed: string, item: MeasuredItem): Measure {
   return { qtyMilli: checkQuantity(qtyMilli), worthPaise: null };
 }
 
+/** The first figure of what was typed, without its unit: "1½" of "1½ kg". */
+export const figureIn = (typed: string): string =>
+  /[\d०-९.,¼-¾⅛-⅞][\d०-९.,¼-¾⅛-⅞/ ]*/.exec(typed.replace(/rs\.|रु\.|\/-/gi, ''))?.[0].trim() ?? '';
+
 function parseFigure(text: string): number {
   const [, whole = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
   if (!numerator) return / /.test(text) ? checkQuantity(null) : parseQuantity(text);
@@ -49,9 +54,9 @@ function parseFigure(text: string): number {
   return checkQuantity(Number(whole) * ONE_UNIT + (Number(numerator) * ONE_UNIT) / Number(denominator));
 }
 
-function convertUnit(qtyMilli: number, typedUnit: string, itemUnit: string): number {
+export function convertUnit(qtyMilli: number, typedUnit: string, itemUnit: string): number {
   if (!typedUnit || unitKey(typedUnit) === unitKey(itemUnit)) return qtyMilli;
-  const [from, to] = [measureOf(typedUnit), measureOf(itemUnit)];
+  const [from, to] = [sizeOf(typedUnit), sizeOf(itemUnit)];
   if (!from || !to || from.small !== to.small)
     throw new AppError('unitMismatch', { params: { unit: itemUnit } });
   return (qtyMilli * from.size) / to.size;

@@ -51,3 +51,11 @@ export function measureOf(unit: string): Unit['measure'] {
   const code = findUnitCode(unit);
   return code && (UNITS[code] as Unit).measure;
 }
+
+/** As `measureOf`, and also for a unit with a figure, as when saffron is priced per "10 g". */
+export function sizeOf(unit: string): Unit['measure'] {
+  const [, figure = '1', name = ''] = /^(\d+(?:\.\d+)?)? ?(.*)$/.exec(unitKey(unit)) ?? [];
+  const measure = measureOf(name);
+  const size = Math.round(Number(figure) * (measure?.size ?? 0));
+  return measure && size > 0 ? { small: measure.small, size } : undefined;
+}

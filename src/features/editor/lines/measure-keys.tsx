@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { measureOf } from '@/domain/products/units';
+import { figureIn } from '@/domain/products/measure';
+import { measureOf, sizeOf } from '@/domain/products/units';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { layout, Row } from '@/ui/layout';
@@ -15,14 +16,16 @@ interface Props {
 
 /** What the number keypad lacks for loose goods. Each key keeps the figure and changes what it means. */
 export function MeasureKeys({ unit, typed, untouched, onType }: Props) {
-  const small = measureOf(unit)?.small;
+  const small = sizeOf(unit)?.small;
   if (!small) return null;
-  const figure = /[\d०-९.,]+/.exec(typed)?.[0] ?? '';
+  const figure = figureIn(typed);
+  const units = measureOf(unit) ? [small, unit] : [small];
+  const isFraction = /[¼-¾⅛-⅞/]/.test(figure);
   const keys = [
     ['¼', '¼'],
     ['½', '½'],
-    ...[...new Set([small, unit])].map((name) => [name, `${figure} ${name}`] as const),
-    [t('editor.worth'), untouched ? '₹' : `₹${figure}`],
+    ...[...new Set(units)].map((name) => [name, `${figure} ${name}`] as const),
+    [t('editor.worth'), untouched || isFraction ? '₹' : `₹${figure}`],
   ] as const;
   return (
     <Row wrap style={layout.stretch}>

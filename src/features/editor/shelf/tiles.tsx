@@ -4,7 +4,7 @@ import { listTiles } from '@/data/products/products';
 import { useFontScale } from '@/device/system/font-scale';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
-import { measureOf } from '@/domain/products/units';
+import { sizeOf } from '@/domain/products/units';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead } from '@/state/use-read';
@@ -61,7 +61,7 @@ function CountedTile(props: TileProps) {
 
 const Tile = memo(function Tile({ product, qtyMilli, columns, onAdd }: TileProps & { qtyMilli?: number }) {
   const amount = formatMoneyShort(product.ratePaise);
-  const price = amount + (measureOf(product.unit) ? `/${product.unit}` : '');
+  const price = amount + (sizeOf(product.unit) ? `/${product.unit}` : '');
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
