@@ -2,8 +2,7 @@ import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { lineDiscounts } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
-import { joinWithDots, formatMoney, formatMoneyShort } from '@/domain/base/format';
-import { formatMeasure } from '@/domain/products/measure';
+import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import { isPieces } from '@/domain/products/product';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
 import { withChargesTaxed } from '@/domain/sales/charges';
@@ -12,11 +11,11 @@ import { netOf } from '@/domain/totals';
 import { gstWords } from '@/features/products';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
-import { IconButton } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, space } from '@/ui/theme';
+import { Stepper, STEPPER_WIDTH } from './stepper';
 import type { LineActions } from './use-line-actions';
 
 export interface LineListProps {
@@ -71,7 +70,6 @@ interface RowProps extends DraftLine {
 // It takes the line as plain values, so that a tap redraws only the row that it changed.
 const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, actions, ...line }: RowProps) {
   const { name } = line;
-  const quantity = formatMeasure(line);
   const rate = formatMoneyShort(line.ratePaise) + (isPieces(line.unit) ? '' : `/${line.unit}`);
   const gst = taxed && gstWords(line.gstBp, inclusive).replace(/ (?=\d)/, '\u00a0');
   const net = attempt(() => netOf(line));
@@ -91,35 +89,22 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
             {line.note}
           </Text>
         ) : null}
-        {detail ? <Text variant="small">{detail}</Text> : null}
+        <Row gap="xs" style={styles.figures}>
+          <Text variant="small" style={layout.fill}>
+            {detail}
+          </Text>
+          <Text variant="strong">{net instanceof AppError ? '' : formatMoneyShort(net)}</Text>
+        </Row>
       </Touchable>
-      {!line.isCharge && (
-        <View style={styles.stepper}>
-          <View style={styles.pill} />
-          <IconButton
-            icon="minus"
-            color="primary"
-            label={t('editor.less', { name })}
-            onPress={() => actions.step(index, -1)}
-          />
-          <Touchable
-            aria-label={t('editor.quantityOf', { name, quantity })}
-            onPress={() => actions.edit(index, 'measure')}
-            style={styles.quantity}
-          >
-            <Text variant="strong">{quantity}</Text>
-          </Touchable>
-          <IconButton
-            icon="plus"
-            color="primary"
-            label={t('editor.more', { name })}
-            onPress={() => actions.step(index, 1)}
-          />
-        </View>
+      {line.isCharge ? (
+        <View style={styles.noStepper} />
+      ) : (
+        <Stepper
+          line={line}
+          onStep={(units) => actions.step(index, units)}
+          onType={() => actions.edit(index, 'measure')}
+        />
       )}
-      <Text variant="strong" align="right" style={styles.amount}>
-        {net instanceof AppError ? '' : formatMoney(net)}
-      </Text>
     </Row>
   );
 });
@@ -127,26 +112,15 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
 const styles = StyleSheet.create({
   list: { flex: 1, borderTopWidth: 1, borderTopColor: colors.rule },
   row: {
-    gap: space.xs,
+    rowGap: 0,
+    columnGap: space.s,
     justifyContent: 'flex-end',
     paddingHorizontal: space.m,
-    paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  item: { flexGrow: 1, flexBasis: 96 },
+  item: { flexGrow: 1, flexBasis: 96, paddingVertical: 1 },
   wholeWidth: { flexBasis: '100%' },
-  // Its buttons reach past the pill that is drawn, which leaves the name more room.
-  stepper: { ...layout.row, marginHorizontal: -space.s },
-  pill: {
-    position: 'absolute',
-    top: 2,
-    bottom: 2,
-    left: space.s,
-    right: space.s,
-    borderRadius: radius.control,
-    backgroundColor: colors.ground,
-  },
-  quantity: { alignItems: 'center' },
-  amount: { minWidth: 74, pointerEvents: 'none' },
+  figures: { alignItems: 'baseline' },
+  noStepper: { width: STEPPER_WIDTH },
 });
