@@ -33,6 +33,8 @@ test('check 2: add a product', async () => {
   await sees('Add products once and reuse them');
   await tap('Add product');
   await type({ Name: 'Masala Tea', Price: '15' });
+  await misses('5%');
+  await tap('GST rate and HSN');
   await press('radio', '5%');
   await tap('Save');
   await sees('Masala Tea', '₹15', 'GST 5%');

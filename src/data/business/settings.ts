@@ -9,6 +9,7 @@ const DEFAULTS: Settings = {
   counterMode: false,
   counterModeOffered: false,
   exactTotalsOffered: false,
+  savesToProducts: null,
   paper: 'a4',
   printer: null,
   interruptedForm: null,

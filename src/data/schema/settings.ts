@@ -47,6 +47,8 @@ export const settings = sqliteTable(
     /** Each offer is made once. */
     counterModeOffered: flag(),
     exactTotalsOffered: flag(),
+    /** How Save to Products was last left, by business id. */
+    savesToProducts: text({ mode: 'json' }).$type<Record<string, boolean>>(),
     paper: text({ enum: PAPERS }).notNull(),
     printer: text({ mode: 'json' }).$type<Printer>(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),

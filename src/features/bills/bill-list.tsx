@@ -84,7 +84,7 @@ const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { 
               )}
             />
           ) : (
-            <PaymentBadge bill={bill} />
+            <PaymentBadge bill={bill} named={bill.customerName !== ''} />
           )}
         </>
       }

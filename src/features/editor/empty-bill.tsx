@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { hasProducts } from '@/data/products/keep-as-product';
 import { listDrafts } from '@/data/sales/drafts';
 import { draftWords } from '@/features/bills';
 import { t } from '@/i18n';
@@ -14,6 +15,7 @@ interface Props {
   except: string;
   /** Null when opening another draft would lose something typed. */
   onPickUp: ((start: EditorStart) => void) | null;
+  /** Other things to make. They wait until there is a product, so that the first bill has one way to start. */
   children: ReactNode;
 }
 
@@ -27,7 +29,13 @@ export function EmptyBill({ except, onPickUp, children }: Props) {
   });
   const drafts = data.filter(({ stored }) => stored.id !== except);
 
-  if (!onPickUp || drafts.length === 0) return <Message text={t('editor.empty')}>{children}</Message>;
+  const stocked = useRead(['hasProducts', business.id], (db) => hasProducts(db, business.id)).data;
+
+  if (stocked === undefined) return null;
+  if (!onPickUp || drafts.length === 0)
+    return (
+      <Message text={t(stocked ? 'editor.empty' : 'editor.emptyNoProducts')}>{stocked && children}</Message>
+    );
   return (
     <>
       <SectionHeading>{t('counter.parked')}</SectionHeading>
@@ -43,7 +51,7 @@ export function EmptyBill({ except, onPickUp, children }: Props) {
           />
         );
       })}
-      {children}
+      {stocked && children}
     </>
   );
 }

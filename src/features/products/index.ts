@@ -1,2 +1,2 @@
 export { RATE_OPTIONS, priceModeOptions } from './item-options';
-export { gstWords, productDetail } from './item-words';
+export { gstWords, namesakeTitle, productDetail } from './item-words';

@@ -1,4 +1,4 @@
-import { joinWithDots, formatPercent } from '@/domain/base/format';
+import { joinWithDots, formatMoneyShort, formatPercent } from '@/domain/base/format';
 import { chargesGst, type Business } from '@/domain/business/business';
 import { isPieces, type Item } from '@/domain/products/product';
 import { t } from '@/i18n';
@@ -15,3 +15,6 @@ export function productDetail(item: Item, business: Business): string {
     (chargesGst(business) || item.gstBp !== null) && gstWords(item.gstBp, inclusive),
   );
 }
+
+export const namesakeTitle = ({ name, ratePaise }: Item): string =>
+  t('namesake.title', { name, price: formatMoneyShort(ratePaise) });

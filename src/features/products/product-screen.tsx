@@ -1,11 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { findNamesake } from '@/data/products/keep-as-product';
 import { changeProduct, getProduct, saveProduct } from '@/data/products/products';
 import { newId } from '@/device/system/ids';
 import { chargesGst } from '@/domain/business/business';
-import { BLANK_ITEM_FORM, itemFormOf, productForm, type Product } from '@/domain/products/product';
+import {
+  BLANK_ITEM_FORM,
+  itemFormOf,
+  productForm,
+  productKey,
+  type Product,
+} from '@/domain/products/product';
 import { useFormGuard } from '@/features/shared/use-form-guard';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
@@ -13,12 +21,15 @@ import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { ChoiceField } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
+import { Fold } from '@/ui/forms/fold';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { confirm } from '@/ui/overlays/dialog';
 import { notify, showError } from '@/ui/overlays/notice';
 import { FormScreen, goBack, Screen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BarcodeField } from './barcode-field';
 import { priceModeOptions, RATE_OPTIONS } from './item-options';
+import { namesakeTitle } from './item-words';
 import { NameAndPrice } from './name-and-price';
 import { TaxSuggestion } from './tax-suggestion';
 
@@ -36,12 +47,14 @@ export function ProductScreen() {
 function ProductEditor({ existing }: { existing: Product | null }) {
   const business = useBusiness();
   const [id] = useState(() => existing?.id ?? newId());
+  const businessId = existing?.businessId ?? business.id;
   const form = useSchemaForm(productForm, {
     ...(existing ? itemFormOf(existing) : BLANK_ITEM_FORM),
     barcode: existing?.barcode ?? '',
   });
   const release = useFormGuard(form.formState.isDirty);
   const write = useWrite();
+  const database = useDatabase();
   const { control } = form;
 
   function leave() {
@@ -49,9 +62,19 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     goBack();
   }
 
+  async function acceptsName(name: string) {
+    const namesake = await database.read((db) => findNamesake(db, businessId, name));
+    return (
+      !namesake ||
+      confirm({ title: namesakeTitle(namesake), yes: t('namesake.second'), no: t('common.keepEditing') })
+    );
+  }
+
   const save = useSubmit(form, async (item, also?: 'bringBack') => {
+    const sameName = existing && productKey(existing.name) === productKey(item.name);
+    if ((!sameName || also === 'bringBack') && !(await acceptsName(item.name))) return;
     await write(async (tx, { now }) => {
-      await saveProduct(tx, { ...item, id, businessId: existing?.businessId ?? business.id }, now);
+      await saveProduct(tx, { ...item, id, businessId }, now);
       if (also === 'bringBack') await changeProduct(tx, id, { archived: false }, now);
     });
     leave();
@@ -67,12 +90,8 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     leave();
   });
 
-  return (
-    <FormScreen
-      title={t(existing ? 'products.edit' : 'products.new')}
-      footer={<Button label={t('common.save')} onPress={save} />}
-    >
-      <NameAndPrice form={form} autoFocus={!existing} />
+  const taxFields = (
+    <>
       <ChoiceField
         control={control}
         name="gstBp"
@@ -82,6 +101,22 @@ function ProductEditor({ existing }: { existing: Product | null }) {
       />
       <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
       <TaxSuggestion form={form} />
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={t(existing ? 'products.edit' : 'products.new')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <NameAndPrice form={form} autoFocus={!existing} />
+      {business.gstin ? (
+        taxFields
+      ) : (
+        <Fold label={t('item.taxFields')} forceOpen={Boolean(form.formState.errors.hsn)}>
+          {taxFields}
+        </Fold>
+      )}
       {chargesGst(business) && (
         <ChoiceField
           control={control}

@@ -23,9 +23,11 @@ export function paymentStatusWords(bill: Status, today: Day): { label: string; t
   return bill.credited > 0 ? { label: t('pay.returned'), tone: 'neutral' } : null;
 }
 
-export function PaymentBadge({ bill }: { bill: Status }) {
+/** Only a `named` bill says that nothing is noted, since many businesses never mark a walk-in's. */
+export function PaymentBadge({ bill, named }: { bill: Status; named?: boolean }) {
   const words = paymentStatusWords(bill, useToday());
-  return words && <Badge {...words} />;
+  if (words) return <Badge {...words} />;
+  return named && bill.owed > 0 ? <Badge tone="neutral" label={t('pay.notNoted')} /> : null;
 }
 
 /** A customer's balance. Blank when it is nothing. */

@@ -13,6 +13,7 @@ export const editor = {
   startAgain: 'Drop these changes',
   leaveTitle: 'Keep this bill as a draft?',
   empty: 'Tap a product, or New item.',
+  emptyNoProducts: 'Tap New item below, and type what you are selling.',
   addItem: 'Add item',
   addNamed: 'Add {{name}}',
   newItem: 'New item',

@@ -8,6 +8,7 @@ export const pay = {
   paid: 'Paid',
   paidBy: 'Paid, {{methods}}',
   overdue: 'Overdue',
+  notNoted: 'Payment not noted',
   overdueBy: 'Overdue, {{amount}}',
   due: '{{amount}} due',
   advance: '{{amount}} advance',

@@ -4,6 +4,7 @@ export const item = {
   unit: 'Unit',
   gstRate: 'GST rate',
   hsn: 'HSN/SAC code',
+  taxFields: 'GST rate and HSN',
   priceMode: 'GST on this price',
   followsBill: 'As the bill says',
   mrp: 'MRP, includes GST',
@@ -13,6 +14,14 @@ export const item = {
   gstNotChosen: 'GST not chosen',
   per: 'per {{unit}}',
   hsnOf: 'HSN/SAC code of {{name}}',
+};
+
+export const namesake = {
+  title: 'You already have {{name}}, at {{price}}',
+  use: 'Bill that one, at {{price}}',
+  giveCode: 'Give it this barcode, and bill {{price}}',
+  once: 'Only on this bill, at {{price}}',
+  second: 'Save a second product',
 };
 
 export const products = {

@@ -23,6 +23,13 @@ export const barcode = {
   scan: 'Scan barcode',
   hint: 'Hold the barcode in front of the camera.',
   unknown: 'No product has the barcode {{code}}.',
+  deleted: '{{name}} was deleted from Products, and is not on the bill.',
+  noRate: '{{name}} needs a GST rate before it goes on the bill.',
+  chooseRate: 'Choose GST rate',
+  times: 'Scanned {{times}} times.',
+  waiting_one: '{{count}} more barcode is waiting.',
+  waiting_other: '{{count}} more barcodes are waiting.',
+  leaveOut: 'Leave it out',
 };
 export const priceList = {
   open: 'Photograph a price list',

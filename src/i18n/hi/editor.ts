@@ -30,6 +30,7 @@ export const editor: Words['editor'] = {
   startAgain: 'ये बदलाव हटाएँ',
   leaveTitle: 'यह बिल ड्राफ़्ट में रखें?',
   empty: 'किसी सामान पर या “नया सामान” पर दबाएँ।',
+  emptyNoProducts: 'नीचे “नया सामान” दबाएँ और लिखें कि क्या बेच रहे हैं।',
   addItem: 'सामान खोजें',
   addNamed: '{{name}} जोड़ें',
   newItem: 'नया सामान',

@@ -16,7 +16,7 @@ import { looks } from './looks';
 import { entry, pay, receipt } from './payments';
 import { giveBack, preview, returns } from './preview';
 import { printing } from './printing';
-import { item, products } from './products';
+import { item, namesake, products } from './products';
 import { recovery } from './recovery';
 import { monthly, sending, usual } from './regulars';
 import { reports } from './reports';
@@ -45,6 +45,7 @@ const words: Words = {
   giveBack,
   item,
   looks,
+  namesake,
   monthly,
   pay,
   entry,

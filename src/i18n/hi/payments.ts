@@ -10,6 +10,7 @@ export const pay: Words['pay'] = {
   paid: 'चुकता',
   paidBy: 'चुकता, {{methods}}',
   overdue: 'तारीख निकली',
+  notNoted: 'भुगतान दर्ज नहीं',
   overdueBy: 'तारीख निकली, {{amount}}',
   due: '{{amount}} बाकी',
   advance: '{{amount}} एडवांस',

@@ -6,6 +6,7 @@ export const item: Words['item'] = {
   unit: 'इकाई',
   gstRate: 'GST दर',
   hsn: 'HSN/SAC कोड',
+  taxFields: 'GST दर और HSN',
   priceMode: 'इस दाम पर GST',
   followsBill: 'जैसा बिल में हो',
   mrp: 'MRP, GST सहित',
@@ -15,6 +16,14 @@ export const item: Words['item'] = {
   gstNotChosen: 'GST नहीं चुना',
   per: 'प्रति {{unit}}',
   hsnOf: '{{name}} का HSN/SAC कोड',
+};
+
+export const namesake: Words['namesake'] = {
+  title: '{{name}} पहले से है, {{price}} का',
+  use: 'वही {{price}} में बिल में जोड़ें',
+  giveCode: 'उसे यह बारकोड दें और {{price}} में जोड़ें',
+  once: 'सिर्फ़ इस बिल में, {{price}} में',
+  second: 'इसी नाम का दूसरा सामान रखें',
 };
 
 export const products: Words['products'] = {

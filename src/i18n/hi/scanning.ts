@@ -5,6 +5,13 @@ export const barcode: Words['barcode'] = {
   scan: 'बारकोड स्कैन करें',
   hint: 'बारकोड कैमरे के सामने रखें।',
   unknown: 'बारकोड {{code}} किसी सामान का नहीं है।',
+  deleted: '{{name}} सामान की लिस्ट से हटाया जा चुका है, और बिल में नहीं जुड़ा।',
+  noRate: 'बिल में जोड़ने से पहले {{name}} की GST दर चाहिए।',
+  chooseRate: 'GST दर चुनें',
+  times: '{{times}} बार स्कैन हुआ।',
+  waiting_one: '{{count}} और बारकोड बाकी है।',
+  waiting_other: '{{count}} और बारकोड बाकी हैं।',
+  leaveOut: 'रहने दें',
 };
 
 export const camera: Words['camera'] = {
