@@ -90,8 +90,10 @@ test('check 6: inclusive mode', async () => {
 test('check 7: custom line', async () => {
   await app.start({ name: 'Station Mobile Care' });
   await app.tap('New bill');
-  await app.addNewItem({ name: 'Repair labour', price: '250' });
-  await app.tap('Save');
+  await app.tap('New item');
+  await app.type({ Name: 'Repair labour', Price: '250' });
+  await app.toggle('Save to Products');
+  await app.tap('Add to bill', 'Save');
   await app.sees('0001', '₹250.00');
   await app.tap('Back');
   await app.openTab('Products');

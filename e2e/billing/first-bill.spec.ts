@@ -49,3 +49,23 @@ test('a bill is made and marked by keyboard alone, and a closed sheet gives the 
   await press('Save', 'Cash');
   await app.sees('₹15.00', 'Paid, Cash');
 });
+
+test('five lines show on a small phone, with their steppers in one column', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const app = new App(page);
+  const prices = { Tea: '5', 'Aashirvaad Atta 10 kg': '12500', Bun: '20', Soap: '140', Salt: '28' };
+  const others = [...'ABCDEFG'].map((name) => ({ name, price: '1' }));
+  const names = Object.keys(prices);
+  await app.start(
+    { name: 'Kirana' },
+    ...Object.entries(prices).map(([name, price]) => ({ name, price })),
+    ...others,
+  );
+  await app.tap('New bill', ...names.map((name) => `Add ${name}`));
+  const columns = new Set();
+  for (const name of names) {
+    await expect(app.button(`One less ${name}`)).toBeInViewport({ ratio: 0.9 });
+    columns.add((await app.button(`One less ${name}`).boundingBox())!.x);
+  }
+  expect(columns.size).toBe(1);
+});

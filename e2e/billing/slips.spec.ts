@@ -61,7 +61,7 @@ test('a double tap that opens a sheet does not record the payment on it', async 
 test('a double tap on a minus takes off one line, and its Undo ends with the bill', async ({ page }) => {
   await page.clock.install();
   const app = new App(page);
-  await app.start({ name: 'Tea Corner' });
+  await app.start({ name: 'Tea Corner' }, { name: 'Tea', price: '15' });
   await app.tap('New bill');
   await app.addNewItem({ name: 'Soap', price: '30' });
   await app.addNewItem({ name: 'Rice', price: '60' });

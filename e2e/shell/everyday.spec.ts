@@ -73,7 +73,6 @@ test('a line is changed, a bill is backdated, and a draft is deleted', async ({ 
   await app.tap('New bill', 'New item');
   await app.type({ Name: 'Toor Dal', Price: '200' });
   await app.choose('5%');
-  await app.toggle('Save to Products');
   await app.tap('Add to bill', /^Quantity of Toor Dal/, 'Note, discount, unit, HSN');
   await app.type({ Quantity: '0', 'Discount %': '10' });
   await app.tap('Done');

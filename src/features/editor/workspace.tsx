@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBackCloses } from '@/features/shared/use-back-closes';
 import { t } from '@/i18n';
@@ -10,11 +10,14 @@ import { useCovered } from '@/ui/overlays/overlay';
 import { TextGrowth } from '@/ui/text';
 import { colors, growth, space } from '@/ui/theme';
 import { LineList, type LineListProps } from './lines/line-list';
+import { HeldScans } from './shelf/held-scans';
 import { ProductSearch } from './shelf/product-search';
 import { OnBill, quantitiesOf } from './shelf/quantity-badge';
 import { Tiles } from './shelf/tiles';
 
 const BILL_PANE_WIDTH = 420;
+/** Below this height the tiles give up a row to the bill's lines. */
+const TALL_PHONE = 720;
 
 interface Props extends LineListProps {
   /** What stands above the lines. */
@@ -24,10 +27,27 @@ interface Props extends LineListProps {
 /** The bill's lines and the products to add: one above the other on a phone, side by side in a wide window. */
 export function Workspace({ children, ...list }: Props) {
   const { draft, actions } = list;
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
   useBackCloses(searching, () => setSearching(false));
   const [wide, covered] = [useWide(), useCovered()];
+
+  const { held } = actions;
+  // One customer's packets must not reach the next one's bill.
+  useEffect(() => () => held.set([]), [held, draft.id]);
+  // Answering a held scan takes the focus, so the search then starts afresh, ready for a scanner's next code.
+  const heldCount = held.useValue().length;
+  const [search, setSearch] = useState({ key: 0, heldCount });
+  if (!covered && search.heldCount !== heldCount)
+    setSearch({ key: search.key + Number(heldCount < search.heldCount), heldCount });
+  const heldScans = !covered && (
+    <View style={styles.held}>
+      <TextGrowth value={growth.bar}>
+        <HeldScans held={held} onResolve={actions.resolveScan} />
+      </TextGrowth>
+    </View>
+  );
+  const lowShelf = { maxHeight: height < TALL_PHONE ? '41%' : '48%' } as const;
 
   return (
     <View style={[layout.fill, wide && styles.panes]}>
@@ -38,10 +58,12 @@ export function Workspace({ children, ...list }: Props) {
           <ShieldAfterLoss count={draft.lines.length} />
         </View>
       )}
-      <View style={[styles.shelf, wide || searching ? layout.fill : styles.lowShelf]}>
+      {!wide && heldScans}
+      <View style={[styles.shelf, wide || searching ? layout.fill : lowShelf]}>
+        {wide && heldScans}
         <OnBill value={quantitiesOf(draft.lines)}>
           {searching ? (
-            <ProductSearch actions={actions} onClose={() => setSearching(false)} />
+            <ProductSearch key={search.key} actions={actions} onClose={() => setSearching(false)} />
           ) : (
             <Shelf
               width={wide ? width - BILL_PANE_WIDTH : width}
@@ -80,6 +102,6 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row-reverse' },
   billPane: { width: BILL_PANE_WIDTH },
   shelf: { backgroundColor: colors.ground },
-  lowShelf: { maxHeight: '48%' },
+  held: { paddingHorizontal: space.m },
   bar: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.xs },
 });

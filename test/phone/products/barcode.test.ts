@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { button, launchShop, sees, tap } from '../app';
+import { changeProduct } from '@/data/products/products';
+import { button, launchShop, misses, press, sees, tap, type } from '../app';
 
 const show = (data, thenWait) =>
   act(async () => {
@@ -13,10 +14,46 @@ test('the camera adds a product for each sighting, and offers an unknown one', a
   await tap('New bill', 'Scan barcode');
   for (const wait of [500, 500, 500, 2000, 100]) await show('8901234567890', wait);
   await sees('2 × ₹40');
-  await show('8909876543210', 100);
-  await button('New product');
+  await tap('One more Soap');
+  await sees('3 × ₹40');
+  await show('8909876543210', 2000);
+  await show('8901234567890', 100);
+  await sees('4 × ₹40', /No product has the barcode 8909876543210/);
   await tap('Done');
-  await button('Quantity of Soap: 2');
+  await button('Quantity of Soap: 4');
+  await tap('Leave it out');
+  await misses(/No product has/);
+});
+
+test('a product that is given a code is billed at its own price, rate and HSN', async () => {
+  const shop = await launchShop();
+  await shop.addProduct({ name: 'Salt', ratePaise: 2800, gstBp: 500, hsn: '2501' });
+  await tap('New bill', 'Scan barcode');
+  await show('8909876543210', 100);
+  await tap('New product');
+  await type({ Name: 'salt', Price: '1' });
+  await press('radio', '18%');
+  await tap('Add to bill', 'Give it this barcode, and bill ₹28');
+  await sees('1 × ₹28');
+  await misses(/No product has/);
+  await tap('Done');
+  await sees(/₹28 .*GST.5%/);
+  await tap('Save');
+  await sees(/2501/);
+});
+
+test('a deleted product is billed only once it is brought back', async () => {
+  const shop = await launchShop();
+  const soap = await shop.addProduct({ name: 'Soap', ratePaise: 4000, barcode: '8901234567890' });
+  await shop.write((tx) => changeProduct(tx, soap, { archived: true }, shop.now));
+  await tap('New bill', 'Scan barcode');
+  for (const wait of [2000, 100]) await show('8901234567890', wait);
+  await sees(/Soap was deleted from Products.*Scanned 2 times/);
+  await misses(/× ₹40/);
+  await tap('Bring back');
+  await sees('2 × ₹40');
+  await tap('Done');
+  await button('Add Soap');
 });
 
 test('a serial number is scanned onto its line, and the next piece gets a line of its own', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { savesToProducts } from '@/data/products/keep-as-product';
 import { quantityWithUnit } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoney } from '@/domain/base/format';
@@ -11,6 +12,7 @@ import { grossOf } from '@/domain/totals';
 import { priceModeOptions, RATE_OPTIONS } from '@/features/products';
 import { billWords, t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
+import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
 import { ChoiceField, Switch } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
@@ -24,26 +26,36 @@ import { NoteField } from './note-field';
 
 export type LineAnswer = 'done' | 'remove';
 
+/** Save to Products. It is `turnedOff` when it started on. */
+export type Keeping = 'on' | 'off' | 'turnedOff';
+
 type TypedLine = Omit<DraftLine, 'productId' | 'isCharge'>;
 
 interface Props extends Answers<LineAnswer> {
   /** The line to change, or the name that a new one starts with. */
   line: DraftLine | string;
   taxMode: TaxMode;
-  /** A new line that is to be a product too. */
-  asProduct?: boolean;
+  /** For a new line whose barcode was scanned, how many times. It is to be a product too. */
+  scanned?: number;
   focus?: 'measure';
-  /** If it fails, the sheet stays open with all that was typed. */
-  onSubmit(line: TypedLine, keepAsProduct: boolean): unknown;
+  /** If it fails or gives false, the sheet stays open with all that was typed. */
+  onSubmit(line: TypedLine, keeping: Keeping): Promise<boolean> | void;
 }
 
-export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, onDone }: Props) {
+export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: Props) {
   const business = useBusiness();
   const { taxed } = taxMode;
   const isNew = typeof line === 'string';
   const [schema] = useState(() => lineForm(taxMode));
-  const form = useSchemaForm(schema, isNew ? blankLineForm(line) : lineFormOf(line));
-  const [keep, setKeep] = useState(asProduct);
+  const form = useSchemaForm(
+    schema,
+    isNew ? { ...blankLineForm(line), measure: String(scanned ?? 1) } : lineFormOf(line),
+  );
+  const usual = useReadOnce(async (db) => isNew && !scanned && savesToProducts(db, business.id)).data;
+  const [chosen, setKeep] = useState(scanned ? true : undefined);
+  const keep = chosen ?? usual ?? false;
+  // When the switch is only on from habit, a bare amount still goes on the bill.
+  const needsName = chosen === true;
   const { control, formState } = form;
   const { errors } = formState;
   const typed = useWatch({ control });
@@ -52,10 +64,11 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
   const isPlainCount = /^\d+$/.test(typed.measure ?? '') && !measureOf(typed.unit ?? '');
 
   const submit = useSubmit(form, async (values) => {
-    if (keep && !values.name) throw new AppError('required', { field: 'name' });
+    if (needsName && !values.name) throw new AppError('required', { field: 'name' });
     if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
-    await onSubmit({ ...values, name: values.name || billWords(business)('editor.unnamed') }, keep);
-    onDone('done');
+    const keeping = keep && values.name ? 'on' : usual && !keep ? 'turnedOff' : 'off';
+    const name = values.name || billWords(business)('editor.unnamed');
+    if ((await onSubmit({ ...values, name }, keeping)) !== false) onDone('done');
   });
 
   return (
@@ -73,7 +86,7 @@ export function LineSheet({ line, taxMode, asProduct = false, focus, onSubmit, o
         control={control}
         name="name"
         label={t('item.name')}
-        optional={!keep}
+        optional={!needsName}
         autoFocus={line === ''}
         onSubmitEditing={() => form.setFocus('ratePaise')}
       />

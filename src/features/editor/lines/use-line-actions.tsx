@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { keepAsProduct } from '@/data/products/keep-as-product';
+import { useMemo, useState } from 'react';
 import { changeProduct, findByBarcode } from '@/data/products/products';
 import { tapFeedback } from '@/device/system/haptics';
 import { ONE_UNIT, RUPEE } from '@/domain/base/amounts';
@@ -16,14 +15,15 @@ import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
-import { confirm } from '@/ui/overlays/dialog';
 import { notify, showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
-import { ScanSheet } from '../shelf/scan-sheet';
+import { newHeldScans, type HeldScan } from '../shelf/held-scans';
+import { ScanSheet, type Scanned } from '../shelf/scan-sheet';
 import type { DraftActions } from '../use-draft';
 import { ChargeSheet, type ChargeAnswer } from './charge-sheet';
 import { LineSheet, type LineAnswer } from './line-sheet';
 import { askForRate } from './rate-question';
+import { useKeeping } from './use-keeping';
 
 export type LineActions = ReturnType<typeof useLineActions>;
 
@@ -38,6 +38,8 @@ export function useLineActions(draft: DraftActions) {
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
+  const keep = useKeeping();
+  const [held] = useState(newHeldScans);
 
   return useMemo(() => {
     const taxMode = () => ({ taxed: chargesGst(business), gstInclusive: draft.current().gstInclusive });
@@ -120,46 +122,79 @@ export function useLineActions(draft: DraftActions) {
       return true;
     }
 
-    async function addNew(name = '', barcode?: string) {
+    function lineAt(index: number): Scanned | null {
+      const line = draft.current().lines[index];
+      return line ? { index, line } : null;
+    }
+
+    async function addNew(name = '', barcode?: string, count = 1) {
       const answer = await draft.sheets.present<LineAnswer>({ name: 'newItem', barcode }, (onDone) => (
         <LineSheet
           line={name}
-          asProduct={barcode !== undefined}
+          scanned={barcode === undefined ? undefined : count}
           taxMode={taxMode()}
           onDone={onDone}
-          onSubmit={async (line, keep) => {
-            const productId = keep
-              ? await write((tx, moment) => keepAsProduct(tx, business.id, { ...line, barcode }, moment))
-              : null;
-            draft.addLine({ ...line, productId, isCharge: false });
+          onSubmit={async (typed, keeping) => {
+            const line = await keep(
+              { ...typed, productId: null, isCharge: false },
+              keeping,
+              taxMode(),
+              barcode,
+            );
+            if (line) draft.addLine(line);
+            return line !== null;
           }}
         />
       ));
-      return answer && (draft.current().lines.filter(isItem).at(-1) ?? null);
+      return answer && lineAt(draft.current().lines.filter(isItem).length - 1);
     }
 
-    async function addByBarcode(code: string) {
+    /** From the camera, or from a scanner that works as a keyboard. It never asks, since more codes may follow. */
+    async function addScanned(code: string) {
       const product = await database.read((db) => findByBarcode(db, business.id, code));
-      if (!product) return 'unknown';
+      if (!product || product.archived || lacksRate(product)) {
+        held.hold(code, product);
+        return null;
+      }
       await addProduct(product);
-      return draft.current().lines[indexOf(product)] ?? null;
+      return lineAt(indexOf(product));
+    }
+
+    async function addHeld({ code, count }: HeldScan) {
+      // Read again, as the product may have been given its rate or its code since.
+      const product = await database.read((db) => findByBarcode(db, business.id, code));
+      if (!product) return addNew('', code, count);
+      if (product.archived)
+        await write((tx, { now }) => changeProduct(tx, product.id, { archived: false }, now));
+      await addProduct(product);
+      const index = indexOf(product);
+      for (let added = 1; added < count; added++) await step(index, 1);
+      return lineAt(index);
+    }
+
+    async function resolveScan(scan: HeldScan) {
+      const added = await addHeld(scan);
+      if (added) held.drop(scan.code);
+      return added;
+    }
+
+    async function stepScanned(index: number, units: 1 | -1) {
+      const before = draft.current().lines.length;
+      await step(index, units);
+      const gained = draft.current().lines.length - before;
+      return gained < 0 ? null : lineAt(index + gained);
     }
 
     const scan = () =>
       present((onDone) => (
-        <ScanSheet addKnown={addByBarcode} addNew={(code) => addNew('', code)} onClose={() => onDone(null)} />
+        <ScanSheet
+          held={held}
+          add={addScanned}
+          resolve={resolveScan}
+          step={stepScanned}
+          onClose={() => onDone(null)}
+        />
       ));
-
-    /** What a scanner that works as a keyboard has typed. */
-    async function addScanned(code: string) {
-      if ((await addByBarcode(code)) !== 'unknown') return;
-      const question = {
-        title: t('barcode.unknown', { code }),
-        yes: t('products.new'),
-        no: t('common.close'),
-      };
-      if (await confirm(question)) await addNew('', code);
-    }
 
     async function addCharge() {
       const charge = await draft.sheets.present<ChargeAnswer>({ name: 'charge' }, (onDone) => (
@@ -202,6 +237,8 @@ export function useLineActions(draft: DraftActions) {
       edit: showingErrors(edit),
       scan: showingErrors(scan),
       addScanned: showingErrors(addScanned),
+      held,
+      resolveScan,
     };
-  }, [draft, business, database, write]);
+  }, [draft, business, database, write, keep, held]);
 }

@@ -1,71 +1,68 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
 import { newSightings } from '@/domain/products/barcode';
 import type { DraftLine } from '@/domain/sales/bill';
 import { CameraSheet } from '@/features/scanning';
 import { t } from '@/i18n';
-import { Button } from '@/ui/controls/button';
-import { Banner } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
-import { useAction } from '@/ui/use-action';
+import { size } from '@/ui/theme';
+import { Stepper } from '../lines/stepper';
+import { HeldScans, type HeldScan, type HeldScanStore } from './held-scans';
+
+/** A line as it stands on the bill, and its place there. */
+export interface Scanned {
+  index: number;
+  line: DraftLine;
+}
 
 interface Props {
-  /** Each gives the line as it then stands on the bill. */
-  addKnown(code: string): Promise<DraftLine | 'unknown' | null>;
-  addNew(code: string): Promise<DraftLine | null>;
+  held: HeldScanStore;
+  /** Each gives null if it leaves no line to show. */
+  add(code: string): Promise<Scanned | null>;
+  resolve(scan: HeldScan): Promise<Scanned | null>;
+  step(index: number, units: 1 | -1): Promise<Scanned | null>;
   onClose(): void;
 }
 
-/** Adds each product that it sees, and keeps scanning. */
-export function ScanSheet({ addKnown, addNew, onClose }: Props) {
+/** Adds each product that it sees, and keeps scanning. It cannot tell like packets apart, so + counts those. */
+export function ScanSheet({ held, add, resolve, step, onClose }: Props) {
   const [isNew] = useState(newSightings);
-  const [last, setLast] = useState<DraftLine | null>(null);
-  const [unknown, setUnknown] = useState<string | null>(null);
-  const typing = useRef(false);
-  const queue = useRef(Promise.resolve());
+  const [last, setLast] = useState<Scanned | null>(null);
+  const answering = useRef(false);
+  const show = (scanned: Scanned | null) => void (scanned && setLast(scanned));
 
   function see(code: string) {
     // What passes the camera behind a form is not being sold.
-    if (!isNew(code, Date.now()) || typing.current) return;
-    queue.current = queue.current
-      .then(async () => {
-        const line = await addKnown(code);
-        setUnknown(line === 'unknown' ? code : null);
-        if (line !== 'unknown') setLast(line);
-      })
-      .catch(showError);
+    if (isNew(code, Date.now()) && !answering.current) add(code).then(show, showError);
   }
 
-  const create = useAction(async (code: string) => {
-    typing.current = true;
-    const line = await addNew(code).finally(() => (typing.current = false));
-    if (!line) return;
-    setUnknown(null);
-    setLast(line);
-  });
+  async function answer(scan: HeldScan) {
+    answering.current = true;
+    show(await resolve(scan).finally(() => (answering.current = false)));
+  }
 
   return (
     <CameraSheet title={t('barcode.scan')} hint={t('barcode.hint')} onBarcode={see} onClose={onClose}>
-      {unknown ? (
-        <Banner tone="warning" text={t('barcode.unknown', { code: unknown })}>
-          <Button kind="outlined" label={t('products.new')} onPress={() => create(unknown)} />
-        </Banner>
-      ) : (
-        <Row role="status" style={styles.last}>
-          <Text variant="label" numberOfLines={2} style={layout.fill}>
-            {last?.name}
-          </Text>
-          {last && (
-            <Text variant="strong">{`${formatQuantity(last.qtyMilli)} × ${formatMoneyShort(last.ratePaise)}`}</Text>
-          )}
-        </Row>
-      )}
+      <View style={styles.results}>
+        {last && (
+          <Row>
+            <View role="status" style={layout.fill}>
+              <Text variant="label" numberOfLines={1}>
+                {last.line.name}
+              </Text>
+              <Text variant="small">{`${formatQuantity(last.line.qtyMilli)} × ${formatMoneyShort(last.line.ratePaise)}`}</Text>
+            </View>
+            <Stepper line={last.line} onStep={(units) => step(last.index, units).then(setLast, showError)} />
+          </Row>
+        )}
+        <HeldScans held={held} onResolve={answer} />
+      </View>
     </CameraSheet>
   );
 }
 
 // The camera must not move under the owner's hand when the first product appears.
-const styles = StyleSheet.create({ last: { minHeight: 100 } });
+const styles = StyleSheet.create({ results: { minHeight: 2 * size.mainAction } });
