@@ -85,6 +85,7 @@ describe('in a kirana', () => {
     ['dedh kilo tur dal ek pav chini', '1.5 Toor Dal | 0.25 Sugar'],
     ['sadhe teen kilo chini, do sau gram dhaniya', '3.5 Sugar | 0.2 Dhaniya'],
     ['1½ kg chini 2 kg 250 g dal', '1.5 Sugar | 2.25 Toor Dal'],
+    ['Rs.20 dhaniya .5 kg chini', '₹20 Dhaniya | 0.5 Sugar'],
     ['ek darjan ande', '12 Eggs'],
     ['5 kilo atta', '1 Atta 5kg'],
     ['25 ka parle g', '1 Parle-G 250g'],

@@ -37,7 +37,7 @@ const PENALTY = { item: 3, quantityLast: 1, noQuantity: 4, unknownWord: 20 };
 /** The words as typed, with a figure parted from what is joined to it: "2kg", "₹20", "1½". */
 const cut = (text: string) =>
   text.match(
-    /[¼-¾]|\p{Nd}+\/\p{Nd}+|\p{Nd}+(?:,\p{Nd}{3})+|\p{Nd}*\.?\p{Nd}+|[,;+।₹×]|[\p{L}\p{M}][\p{L}\p{M}\p{Nd}\u200c\u200d'’-]*/gu,
+    /[¼-¾]|\p{Nd}+\/\p{Nd}+|\p{Nd}+(?:,\p{Nd}{3})+|\p{Nd}+(?:\.\p{Nd}+)?|(?<!\S)\.\p{Nd}+|[,;+।₹×]|[\p{L}\p{M}][\p{L}\p{M}\p{Nd}\u200c\u200d'’-]*/gu,
   ) ?? [];
 
 /** Null when the text is a search for one product, and no order. */
@@ -51,11 +51,16 @@ export async function readOrder(text: string, shelf: Shelf): Promise<Order | nul
   if (!hasParts || !/[\s,]/.test(text.trim())) return null;
 
   const searches = new Map<string, FoundProduct[]>();
-  async function named(start: number, end: number, size = '') {
+  async function search(start: number, end: number, size = '') {
     const query = `${words.slice(start, end).join(' ')} ${size}`;
     if (!searches.has(query)) searches.set(query, await shelf.find(query));
+    return searches.get(query)!;
+  }
+
+  /** The products that these words surely name. */
+  async function named(start: number, end: number, size = '') {
     const opening = quantities[start]?.length ? wordsOf(words.slice(start, end).join(' ')) : null;
-    return searches.get(query)!.filter(({ product, worst }) => {
+    return (await search(start, end, size)).filter(({ product, worst }) => {
       if (size ? worst >= DISTANCE.start : worst > DISTANCE.slip) return false;
       return !opening || opensName(opening, quantities[start]!, product.name);
     });
@@ -110,6 +115,8 @@ export async function readOrder(text: string, shelf: Shelf): Promise<Order | nul
       for (let end = first + 1; end <= Math.min(words.length, first + MAX_NAME_WORDS); end++) {
         if (/^[,;+।]$/.test(words[end - 1]!) || separates(first)) break;
         if (!endsItem(end)) continue;
+        // More words can only match fewer products.
+        if ((await search(first, end)).length === 0) break;
         for (const after of quantity ? [null] : [null, ...(quantities[end] ?? [])]) {
           const found = await lineOf(first, end, quantity ?? after);
           const order = quantity ? 0 : after ? PENALTY.quantityLast : PENALTY.noQuantity;

@@ -27,6 +27,9 @@ import type { LineActions } from '../lines/use-line-actions';
 import { OrderCard } from './order-card';
 import { OnBill, QuantityBadge } from './quantity-badge';
 
+/** Room for some fifty dictated items. */
+const LONGEST_ORDER = 1000;
+
 interface Props {
   actions: LineActions;
   onClose(): void;
@@ -88,6 +91,7 @@ export function ProductSearch({ actions, onClose }: Props) {
           label={t('editor.addItem')}
           value={query}
           onChangeText={setQuery}
+          maxLength={LONGEST_ORDER}
           blurOnSubmit={false}
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text.trim()).catch(showError)}
           style={layout.fill}
