@@ -93,15 +93,17 @@ export function MonthlyScreen() {
           read.data ? <Message icon="bill" text={t('monthly.none')} /> : <Pending {...read} />
         }
         renderSectionHeader={({ section: { key, isReady, data } }) => {
-          const tickAll = data.some((offer) => !offer.ticked && !offer.problem);
+          // One that may have been billed already is ticked only by a tap of its own. A restore doubts them all alike.
+          const plain = data.filter(({ problem, doubt }) => !problem && (!doubt || doubt.why === 'restored'));
+          const tickAll = plain.some((offer) => !offer.ticked);
           return (
             <Row wrap style={styles.section}>
               <SectionHeading>{isReady ? formatMonth(key) : t('monthly.coming')}</SectionHeading>
-              {isReady && data.length > 1 && (
+              {isReady && plain.length > 1 && (
                 <Button
                   kind="plain"
                   label={t(tickAll ? 'monthly.tickAll' : 'monthly.untickAll')}
-                  onPress={() => say([...data], { ticked: tickAll })}
+                  onPress={() => say(tickAll ? plain : [...data], { ticked: tickAll })}
                 />
               )}
             </Row>

@@ -24,7 +24,7 @@ export function OfferRow({ offer, onTick, onChange }: Props) {
   const words = (
     <View style={layout.fill}>
       <Row wrap gap="xs" style={layout.between}>
-        <Text variant="label" numberOfLines={2} style={layout.shrink}>
+        <Text variant="label" numberOfLines={2} style={layout.half}>
           {name}
         </Text>
         {bill && <Text variant="strong">{formatMoneyShort(bill.grandTotal)}</Text>}

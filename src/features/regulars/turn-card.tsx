@@ -41,19 +41,19 @@ export function TurnCard({ turn, position, amount, message: { phone, gist, pdf, 
         {position}
       </Text>
       <Row wrap style={layout.between}>
-        <Text variant="title" style={layout.shrink}>
+        <Text variant="title" style={layout.half}>
           {turn.name}
         </Text>
         <Text variant="strong">{amount}</Text>
       </Row>
-      <Text variant="small" numberOfLines={4}>
-        {gist.join('\n')}
-      </Text>
       {unmarked.length > 0 && (
         <Banner tone="warning" text={t('customers.unmarked', { count: unmarked.length, amount: owed })}>
           <Button kind="outlined" label={t('customers.markThem')} onPress={mark} />
         </Banner>
       )}
+      <Text variant="small" numberOfLines={4}>
+        {gist.join('\n')}
+      </Text>
       <Row wrap style={layout.between}>
         <Text variant="small" color={phone ? 'secondary' : 'warning'} style={layout.half}>
           {phone ? formatPhone(phone) : t('sending.noPhone')}
