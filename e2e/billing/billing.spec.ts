@@ -94,7 +94,7 @@ test('bad input gets its message at the field, and nothing typed is lost', async
   await app.type({ 'Business name': 'Tea Corner', 'Bill number prefix': 'CN', GSTIN: GST_SHOP.gstin });
   await app.tap('Save');
   await app.sees(
-    /CN and ES are kept/,
+    /CN, ES and DC are kept/,
     'Choose whether your prices include GST.',
     'A GST bill must show your address.',
   );

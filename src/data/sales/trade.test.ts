@@ -2,8 +2,8 @@
 import { getPayee } from '@/data/business/businesses';
 import { getCustomer, listCustomers } from '@/data/parties/customers';
 import { listDatedDues } from '@/data/parties/due-dates';
-import { readGstReturn } from '@/data/reports/filings';
 import { listFilings } from '@/data/reports/filers';
+import { readGstReturn } from '@/data/reports/filings';
 import { readRegister } from '@/data/reports/register';
 import { readReport } from '@/data/reports/reports';
 import { billView } from '@/documents/views/bill-view';

@@ -1,12 +1,14 @@
 import { Platform } from 'react-native';
 import { findQr } from '@/device/camera/qr';
-import { shareAsImage } from '@/device/share/capture';
+import { captureImage, shareImages } from '@/device/share/capture';
 import { phone } from '@test/fakes/phone';
 import { printPage } from './pdf';
 
 const NAME = { fileName: 'TC/0001', title: 'Bill TC/0001' };
 const BILL = { ...NAME, html: '<p>Bill</p>' };
-const view = { current: { props: { collapsable: false } } };
+const view = { props: { collapsable: false } };
+const shareAsImage = async (drawn) =>
+  shareImages([await captureImage(drawn, NAME.fileName)], NAME.title, async () => true);
 
 test.each([
   ['a4', 210, 297],
@@ -28,15 +30,15 @@ test('closing the print dialog is no error, but a failure is', async () => {
 });
 
 test('an image is shared as a PNG under a readable name', async () => {
-  await shareAsImage(view, NAME);
+  await shareAsImage(view);
   expect(phone.sharedFiles).toMatchObject([{ name: 'TC-0001.png', mimeType: 'image/png' }]);
   expect(phone.sharedFiles[0].bytes.subarray(1, 4).toString()).toBe('PNG');
 });
 
 test('an image that cannot be drawn or written is reported', async () => {
-  await expect(shareAsImage({ current: null }, NAME)).rejects.toMatchObject({ code: 'imageFailed' });
+  await expect(shareAsImage(null)).rejects.toMatchObject({ code: 'imageFailed' });
   phone.diskFull = true;
-  await expect(shareAsImage(view, NAME)).rejects.toMatchObject({ code: 'imageFailed' });
+  await expect(shareAsImage(view)).rejects.toMatchObject({ code: 'imageFailed' });
   expect(phone.sharedFiles).toEqual([]);
 });
 
