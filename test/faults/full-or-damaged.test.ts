@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { listAskedSeries } from '@/data/backup/last-numbers';
 import { copyNumbersAndSettings } from '@/data/backup/recovery';
+import { changeSettings, getSettings } from '@/data/business/settings';
 import { openDatabase } from '@/data/db/database';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
 import shipped from '@/data/db/migrations.json';
@@ -88,6 +89,26 @@ test('a restore goes on after the numbers that a damaged database gave out', asy
   await copyNumbersAndSettings(openNodeDriver(path()), next);
   await restore(next, zip);
   expect((await Object.assign(shop, { database: next }).bill()).number).toBe('TC-0004');
+});
+
+test('the receipt printer is still set up after a damaged database is replaced by a backup', async () => {
+  const printer = {
+    link: 'bluetooth',
+    id: '66:22',
+    name: 'MPT-II',
+    roll: 'roll80',
+    everyBill: true,
+    slow: false,
+  } as const;
+  const { zip } = await closedShop();
+  const old = await openDatabase(openNodeDriver(path()));
+  await old.write((tx) => changeSettings(tx, { printer }));
+  await old.exclusive(({ driver }) => driver.close());
+  damageTable(path(), 'bills');
+  const next = await newPhone();
+  await copyNumbersAndSettings(openNodeDriver(path()), next);
+  await restore(next, zip);
+  expect((await next.read(getSettings)).printer).toEqual(printer);
 });
 
 test('when the numbers cannot be read, the owner is asked for the last one', async () => {

@@ -44,7 +44,14 @@ export async function copyNumbersAndSettings(old: Driver, next: Database): Promi
   await Promise.allSettled([
     next.write((tx) => copyUsedNumbers(drizzleOver(old), tx)),
     kept && next.write((tx) => changeSettings(tx, { ...kept, backupFolder })),
+    copyPrinter(old, next),
   ]);
+}
+
+/** Apart from the other settings, since format 1 has those and no printer. */
+async function copyPrinter(old: Driver, next: Database): Promise<void> {
+  const kept = await drizzleOver(old).select({ printer: settings.printer }).from(settings).get();
+  if (kept) await next.write((tx) => changeSettings(tx, kept));
 }
 
 /**
