@@ -52,6 +52,19 @@ test('a QR is cropped from a screenshot, and its bill reaches the share sheet as
   expect(page.context().pages()).toHaveLength(1);
 });
 
+test('the owner is told once what the PDF cannot show, and can print it instead', async ({ page }) => {
+  const app = new App(page);
+  await app.start(GST_SHOP, { ...TEA, name: 'Green 茶 🙂' });
+  await app.bill('Green 茶 🙂');
+  await app.tap('Share to WhatsApp');
+  await app.sees('The PDF cannot show 茶 🙂');
+  await app.tap('Print instead');
+  await expect(page.locator('iframe')).toHaveAttribute('srcdoc', /Green 茶 🙂/);
+  await app.pdf(['More', 'Share as PDF', 'Share without them']);
+  expect((await pdfPageTexts(await app.pdf()))[0]).toContain('Green');
+  expect(page.context().pages()).toHaveLength(1);
+});
+
 test.describe(() => {
   test.use({ expectedError: /503/ });
 

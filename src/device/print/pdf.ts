@@ -26,6 +26,9 @@ const sharesByHtml = new Map<string, Promise<void>>();
 /** A phone's share sheet can open at any time, so its PDF is made only at the tap. */
 export function preparePdf(_pdfOf: () => PdfDocument): void {}
 
+/** A phone's PDF has the phone's own fonts, so it shows whatever the screen does. */
+export const missingFromPdf = (_pdf: PdfDocument): string[] => [];
+
 /** Resolves when the share sheet closes, which says nothing about whether the file was sent. */
 export function sharePdf(document: PdfDocument): Promise<void> {
   // A second tap gets the promise of the first, so the PDF is made once.

@@ -1,6 +1,7 @@
 import { safeFileName } from '@/device/files/file-name';
 import { shareFiles } from '@/device/share/share.web';
 import { AppError } from '@/domain/base/errors';
+import { charactersWithoutFont } from './pdf-characters';
 import type { PdfDocument } from './pdf-document';
 import { pdfFile } from './pdf-file.web';
 
@@ -11,6 +12,9 @@ let printing: Promise<void> | undefined;
 export function preparePdf(pdfOf: () => PdfDocument): void {
   pdfFile(pdfOf()).catch(() => undefined);
 }
+
+/** The characters that the file would not show. */
+export const missingFromPdf = ({ html }: PdfDocument): string[] => charactersWithoutFont(html);
 
 /** Opens the share sheet with the file, or downloads it. */
 export async function sharePdf(pdf: PdfDocument): Promise<void> {

@@ -1,5 +1,6 @@
 import { render, type FontLoader } from 'takumi-pdf/no-init';
 import { PAGE_SIZES } from '@/domain/sales/paper';
+import { markMissingLetters } from './pdf-characters';
 import FONTS from './pdf-fonts.json';
 
 /** Gives a font's bytes, by the name of its file. */
@@ -19,11 +20,6 @@ function fontsFor(html: string, read: ReadFont): FontLoader[] {
       })),
   );
 }
-
-const NO_FONT = new RegExp(`(?![${FONTS.map(({ characters }) => characters).join('')}])\\p{L}`, 'gu');
-
-/** The engine would draw nothing for a letter that has no font, and nobody would see that it is missing. */
-const markMissingLetters = (html: string) => html.replace(NO_FONT, '\uFFFD');
 
 /** The engine ignores `@page`, so a page also gives its running foot in a meta tag. The text stays escaped. */
 function footOf(html: string): string | false {

@@ -26,8 +26,7 @@ export function useSharing(view: BillView, phone: string) {
   /** A share sheet cannot be aimed at one app, so the owner picks WhatsApp in it. */
   async function shareToWhatsApp() {
     if (!(await hasWhatsApp()) && !(await offerOtherApp())) return;
-    await shareAsPdf();
-    if (sharesPdfs()) return;
+    if (!(await shareAsPdf()) || sharesPdfs()) return;
     notify(t('preview.pdfDownloaded'));
     const text = billText(view);
     await textToWhatsApp(fitsWhatsApp({ text, phone }) ? text : coveringText(view), phone);

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { listTurns, tick, untick } from '@/data/regulars/rounds';
-import { sharePdf } from '@/device/print/pdf';
 import type { Round, TurnState } from '@/domain/regulars/round';
-import { prepareWhenStill } from '@/features/shared/use-pdf';
+import { prepareWhenStill, sendPdf } from '@/features/shared/use-pdf';
 import { textToWhatsApp, wholeTextToWhatsApp } from '@/features/shared/whatsapp';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
@@ -32,13 +31,13 @@ export function useRound(round: Round) {
   const finishTurn = useAction(async (how: 'text' | 'pdf' | 'skip') => {
     if (!shown?.inHand) return;
     const { turn, message } = shown.inHand;
-    const asPdf = async () => void (pdf && (await sharePdf(pdf())));
+    const asPdf = async () => !pdf || sendPdf(pdf());
     const asText = () =>
       pdf
         ? wholeTextToWhatsApp(message.text, message.phone, asPdf)
         : textToWhatsApp(message.text, message.phone);
     if (how !== 'skip') setSendsTexts(how === 'text');
-    if (how === 'pdf') await asPdf();
+    if (how === 'pdf' && !(await asPdf())) return;
     if (how === 'text' && !(await asText())) return;
     const state = how === 'skip' && turn.state !== 'opened' ? 'skipped' : 'opened';
     await write((tx) => tick(tx, business.id, shown.round, { id: turn.id, state }, today));

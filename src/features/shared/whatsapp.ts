@@ -24,7 +24,7 @@ export async function textToWhatsApp(text: string, phone: string): Promise<boole
 export async function wholeTextToWhatsApp(
   text: string,
   phone: string,
-  sharePdf: () => Promise<void>,
+  sharePdf: () => Promise<boolean>,
 ): Promise<boolean> {
   if (fitsWhatsApp({ text, phone })) return textToWhatsApp(text, phone);
   const asPdf = await confirm({
@@ -33,6 +33,5 @@ export async function wholeTextToWhatsApp(
     yes: t('preview.pdf'),
     no: t('common.close'),
   });
-  if (asPdf) await sharePdf();
-  return asPdf;
+  return asPdf && sharePdf();
 }
