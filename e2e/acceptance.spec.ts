@@ -79,6 +79,7 @@ test('check 6: inclusive mode', async () => {
   await app.tap('Done');
   await app.sees('Total with ₹18.00 GST');
   await app.tap('Save');
+  await app.sees('Includes ₹18.00 GST');
   await app.seesFigures({
     'Taxable value': '100.00',
     'CGST 9%': '9.00',

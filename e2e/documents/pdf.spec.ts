@@ -71,7 +71,7 @@ function testA4(draw: (view: BillView) => string, print: typeof ENGINES.Chromium
     const { text } = await print(page, htmlOf(aBill({ lines, placeOfSupply: '29' })));
     expect(text).toContain('Karnataka (29)');
     expect(text).toContain(
-      'Subtotal 318.00 Item discounts −20.00 GST extra on 180.00 9.00 Total ₹307.00 Included in the total Taxable value 280.00 IGST 27.00',
+      'Subtotal 318.00 Item discounts −20.00 GST extra on 180.00 9.00 Total ₹307.00 Includes ₹27.00 GST Taxable value 280.00 IGST 27.00',
     );
   });
 

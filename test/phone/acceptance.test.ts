@@ -90,7 +90,7 @@ test('check 6: inclusive mode', async () => {
   await tap('Done');
   await sees('Total with ₹18.00 GST');
   await tap('Save');
-  await sees('100.00', '9.00', '₹118.00');
+  await sees('100.00', 'Includes ₹18.00 GST', '9.00', '₹118.00');
 });
 
 test('check 7: custom line', async () => {

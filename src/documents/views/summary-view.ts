@@ -1,5 +1,5 @@
 import { sumOf } from '@/domain/base/amounts';
-import { formatAmount, formatPercent, formatSigned } from '@/domain/base/format';
+import { formatAmount, formatMoney, formatPercent, formatSigned } from '@/domain/base/format';
 import { chargesGst } from '@/domain/business/business';
 import { stateTaxName } from '@/domain/gst/states';
 import { taxByRate, taxOf } from '@/domain/gst/tax';
@@ -62,6 +62,7 @@ type Summary = Pick<BillView, 'summary' | 'breakUp'>;
 function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Summary {
   const taxes = showsGst(bill) ? [row(t('document.taxableValue'), bill.taxableTotal), ...taxRows] : [];
   const included = bill.lines.some((line) => includedTax(line) > 0);
+  const tax = formatMoney(taxOf(bill));
   const steps = [
     ...discountRows(bill, t),
     ...(included ? addedTaxRows(bill, t) : taxes),
@@ -69,7 +70,7 @@ function summaryAround(taxRows: Row[], bill: Bill, t: Translate): Summary {
   ];
   return {
     summary: steps.length === 0 ? [] : [row(t('document.subtotal'), bill.subtotal), ...steps],
-    breakUp: included ? { caption: t('document.inTotal'), rows: taxes } : null,
+    breakUp: included ? { caption: t('document.inTotal', { tax }), rows: taxes } : null,
   };
 }
 

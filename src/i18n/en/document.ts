@@ -61,7 +61,7 @@ export const document = {
   discount: 'Discount',
   discountPercent: 'Discount {{percent}}',
   gstAdded: 'GST extra on {{taxable}}',
-  inTotal: 'Included in the total',
+  inTotal: 'Includes {{tax}} GST',
   taxableValue: 'Taxable value',
   head: { CGST: 'CGST', SGST: 'SGST', UTGST: 'UTGST', IGST: 'IGST' },
   atRate: 'at {{rate}}',

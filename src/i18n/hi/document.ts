@@ -62,7 +62,7 @@ export const document: Words['document'] = {
   discount: 'छूट',
   discountPercent: 'छूट {{percent}}',
   gstAdded: '{{taxable}} पर अलग से GST',
-  inTotal: 'कुल में शामिल',
+  inTotal: 'कुल में {{tax}} GST शामिल है',
   taxableValue: 'कर योग्य मूल्य',
   head: { CGST: 'CGST', SGST: 'SGST', UTGST: 'UTGST', IGST: 'IGST' },
   atRate: '{{rate}} पर',
