@@ -68,6 +68,15 @@ test('Urdu and pasted controls cannot reach the figures', () => {
   expect(ownDirection('Tea \u202E250')).toBe('\u200ETea 250');
 });
 
+test('a charge stands on one row with its amount', () => {
+  const lines = [aLine(), aLine({ name: 'Delivery', isCharge: true, ratePaise: 4000 })];
+  const view = billView(aBill({ lines }), NO_PAYEE);
+  expect(billSlip(view)).toContainEqual(
+    expect.objectContaining({ label: '\u200EDelivery', value: '\u200E40.00' }),
+  );
+  expect(billHtml(view, { paper: 'roll58' })).toMatch(/Delivery<\/span>\s*<span>40\.00/);
+});
+
 describe('what a slip adds', () => {
   const sale = {
     ...aBill({
@@ -78,7 +87,7 @@ describe('what a slip adds', () => {
     issuedAt: Date.parse('2027-01-06T18:42:00+05:30'),
   };
 
-  test.each(['6:42 pm', '2 items · 4 pcs', 'You saved ₹6.00'])(
+  test.each(['Invoice no.', 'Date', '6 Jan 2027 · 6:42 pm', '2 items · 4 pcs', 'You saved ₹6.00'])(
     '%s is on it, and on the dialog’s roll',
     (words) => {
       expect(wordsOn(sale)).toContain(words);

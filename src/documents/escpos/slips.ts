@@ -70,8 +70,9 @@ const labelled = (label: Words, lines: string[] = []): Slip[] => [
 
 const line = ({ name, quantityAndRate, detail, gross }: LineView, index: number): Slip => [
   ...(index > 0 ? GAP : []),
-  ...typed(name, 'strong'),
-  ...pair({ label: quantityAndRate, value: gross }),
+  ...(quantityAndRate
+    ? [...typed(name, 'strong'), ...pair({ label: quantityAndRate, value: gross })]
+    : pair({ label: name, value: gross })),
   ...text(detail, 'small'),
 ];
 
@@ -98,8 +99,8 @@ export function billSlip(view: BillView): Slip {
       framed(view.stamp, 'title'),
     ],
     [
-      pair({ label: view.number, value: view.date }, 'strong'),
-      text(slip.time, 'small', 'right'),
+      pair({ label: view.labels.number, value: view.number }, 'strong'),
+      pair({ label: view.labels.date, value: joinWithDots(view.date, slip.time) }),
       text(view.against, 'body'),
       party(view.buyer),
     ],

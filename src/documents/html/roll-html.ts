@@ -1,5 +1,6 @@
 import { rowText, smallPrint } from '@/documents/text/message';
 import type { BillView, LineView } from '@/documents/views/types';
+import { joinWithDots } from '@/domain/base/format';
 import {
   breakUpHtml,
   duesHtml,
@@ -15,8 +16,8 @@ import { html } from './html';
 
 const lineHtml = ({ name, quantityAndRate, detail, gross }: LineView) =>
   html`<div class="line">
-    <p class="strong">${name}</p>
-    <p class="ends"><span>${quantityAndRate}</span> <span>${gross}</span></p>
+    ${quantityAndRate && html`<p class="strong">${name}</p>`}
+    <p class="ends"><span>${quantityAndRate || name}</span> <span>${gross}</span></p>
     ${detail && html`<small>${detail}</small>`}
   </div>`;
 
@@ -38,8 +39,9 @@ export function rollHtml(view: BillView, copyLabel: string | null) {
       ${copyLabel && html`<h3>${copyLabel}</h3>`}
     </header>
     <section>
-      <p class="ends strong"><span>${view.number}</span> <span>${view.date}</span></p>
-      ${slip.time && html`<p class="end">${slip.time}</p>`} ${view.against && html`<p>${view.against}</p>`}
+      <p class="ends strong"><span>${view.labels.number}</span> <span>${view.number}</span></p>
+      <p class="ends"><span>${view.labels.date}</span> <span>${joinWithDots(view.date, slip.time)}</span></p>
+      ${view.against && html`<p>${view.against}</p>`}
       <p>${buyer.name}</p>
       ${buyer.details.map(mutedLine)}
     </section>

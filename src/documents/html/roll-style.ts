@@ -83,6 +83,7 @@ export const rollStyle = (paper: Paper): Markup =>
     }
     .totals td,
     .tab small,
+    .break-up small,
     .due {
       padding: 0.05em 0;
     }
