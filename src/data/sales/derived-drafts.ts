@@ -7,6 +7,7 @@ import type { Bill, Draft } from '@/domain/sales/bill';
 import { nothingToRemember } from '@/domain/sales/detail-changes';
 import { duplicateOf, sameDraft } from '@/domain/sales/draft';
 import { rulesOf } from '@/domain/sales/kinds';
+import { withoutSerials } from '@/domain/sales/serials';
 import { getBill, listDerivedDocuments } from './bills';
 import { withCorrections } from './corrections';
 import { deleteDraft, keepDraft, listDraftsFrom } from './drafts';
@@ -33,6 +34,13 @@ export async function draftBillFor(db: Db, source: Bill, id: string): Promise<Dr
   };
 }
 
+/** A piece is sold once, so its serial number stays behind, unless its bill was cancelled. */
+async function draftOfAnotherSale(db: Db, bill: Bill, id: string): Promise<Draft> {
+  const copy = await draftLike(db, bill, id);
+  if (bill.status === 'cancelled') return copy;
+  return { ...copy, lines: copy.lines.map((line) => ({ ...line, note: withoutSerials(line.note) })) };
+}
+
 const isCurrent = ({ parentRevision }: Draft, source: Bill) =>
   (parentRevision ?? source.revision) === source.revision;
 
@@ -55,7 +63,7 @@ export async function beginDuplicate(
 ): Promise<string> {
   const begun = replacing && (await resumeDerivedDraft(tx, bill));
   if (begun) return begun;
-  const copy = await (replacing ? draftBillFor : draftLike)(tx, bill, newId());
+  const copy = await (replacing ? draftBillFor : draftOfAnotherSale)(tx, bill, newId());
   await keepDraft(tx, bill.businessId, copy, { parked: false, now });
   return copy.id;
 }

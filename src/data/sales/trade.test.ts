@@ -16,7 +16,8 @@ import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { listBills } from './bill-list';
 import { getBill } from './bills';
-import { draftBillFor, draftLike } from './derived-drafts';
+import { beginDuplicate, draftBillFor, draftLike } from './derived-drafts';
+import { findDraft } from './drafts';
 import { billEstimate, cancelBill, correctBill, reviseBill } from './save-bill';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
@@ -149,6 +150,18 @@ test('a bill is found by its serial number and its PO number', async () => {
   await shop.bill();
   await shop.bill(ORDER);
   for (const query of ['643809', 'po/114']) expect(await found({ query })).toEqual(['TC-0002']);
+});
+
+test('a duplicate is another sale, so only a replacement or a cancelled bill’s copy has the serial number', async () => {
+  const { id } = await shop.bill(ORDER);
+  async function noteOfCopy(replacing: boolean) {
+    const bill = await shop.get(id);
+    const copy = await shop.write((tx) => beginDuplicate(tx, bill, { replacing }, shop));
+    return (await shop.read((db) => findDraft(db, copy))).draft.lines[1].note;
+  }
+  expect([await noteOfCopy(false), await noteOfCopy(true)]).toEqual(['', phone.note]);
+  await shop.write((tx) => cancelBill(tx, id, shop));
+  expect(await noteOfCopy(false)).toBe(phone.note);
 });
 
 test('a customer keeps their latest terms, which a copy of an older bill does not undo', async () => {

@@ -11,6 +11,16 @@ export function serialsIn(note: string): string[] {
   );
 }
 
+/** The note for another piece of the same thing: its size or warranty, without the serial numbers. */
+export function withoutSerials(note: string): string {
+  if (serialsIn(note).length === 0) return note;
+  // Each goes with the words that lead up to it, such as "IMEI".
+  return note
+    .split(/[,;]\s+/)
+    .filter((part) => serialsIn(part).length === 0)
+    .join(', ');
+}
+
 /** A scan adds to what is there, since a phone has two IMEIs. */
 export function withSerial(note: string, serial: string): string {
   return note.includes(serial) ? note : [note.trim(), serial].filter(Boolean).join(', ');

@@ -6,7 +6,7 @@ import { aBill, aLine, COMPOSITION } from '@test/support/bills';
 import { fieldErrors, refusalOf } from '@test/support/refusal';
 import { NO_ORDER } from './bill';
 import { blankLineForm, lineForm } from './bill-forms';
-import { serialsIn, withSerial } from './serials';
+import { serialsIn, withoutSerials, withSerial } from './serials';
 
 test('rupees come off a line after its percent, and before its tax', () => {
   const line = aLine({
@@ -47,6 +47,13 @@ test.each([
   ['IMEI 356938035643809, SN:R58M-12AB34', ['356938035643809', 'R58M-12AB34']],
   ['Size 42, warranty until 06/01/2028', []],
 ])('the serial numbers in %p are %p', (note, serials) => expect(serialsIn(note)).toEqual(serials));
+
+test.each([
+  ['IMEI 356938035643809, 356938035643817', ''],
+  ['Blue, SN:R58M-12AB34, warranty 1 year', 'Blue, warranty 1 year'],
+  ['Size 42;1,500 W', 'Size 42;1,500 W'],
+  ['1,500 W; SN 12345678', '1,500 W'],
+])('without its serial numbers, %p is %p', (note, rest) => expect(withoutSerials(note)).toBe(rest));
 
 test('a second scan adds to the first, unless it is the same', () => {
   expect(['111111', '222222', '111111'].reduce(withSerial, '')).toBe('111111, 222222');
