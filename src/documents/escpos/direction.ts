@@ -1,9 +1,10 @@
-import { isolate } from '@/domain/base/text';
+import { DIRECTION_CONTROLS, isolate, RIGHT_TO_LEFT } from '@/domain/base/text';
 
-const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
-const RIGHT_TO_LEFT = '[\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC]';
 /** Urdu words with what stands between them, short of the signs that part one figure from the next. */
-const RIGHT_TO_LEFT_RUN = new RegExp(`${RIGHT_TO_LEFT}(?:[^A-Za-z×₹·:]*${RIGHT_TO_LEFT})?`, 'g');
+const RIGHT_TO_LEFT_RUN = new RegExp(
+  `${RIGHT_TO_LEFT.source}(?:[^A-Za-z×₹·:]*${RIGHT_TO_LEFT.source})?`,
+  'g',
+);
 
 /** A line that reads from the left, in which neither Urdu words nor a pasted control can move a figure. */
 export function leftToRight(text: string): string {

@@ -34,10 +34,10 @@ export function searchKey(text: string): string {
   return tidyLine(latinDigits(bare).toLowerCase());
 }
 
-const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+export const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+export const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-export const hasRightToLeft = (text: string): boolean =>
-  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(text);
+export const hasRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text);
 
 /**
  * Someone's own words, made safe to stand beside figures: Urdu is fenced in, so that it draws no number into its own
