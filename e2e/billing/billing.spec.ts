@@ -91,10 +91,10 @@ test('a registered buyer in another state gets IGST, once the law has its answer
 test('bad input gets its message at the field, and nothing typed is lost', async ({ page }) => {
   await page.goto('/');
   await app.tap('Create your business');
-  await app.type({ 'Business name': 'Tea Corner', 'Bill number prefix': 'CN', GSTIN: GST_SHOP.gstin });
+  await app.type({ 'Business name': 'Tea Corner', 'Bill number prefix': 'T-C', GSTIN: GST_SHOP.gstin });
   await app.tap('Save');
   await app.sees(
-    /CN, ES and DC are kept/,
+    /^Use up to 6 English letters or digits/,
     'Choose whether your prices include GST.',
     'A GST bill must show your address.',
   );

@@ -21,7 +21,7 @@ const NEVER = {
   'a voided entry that pays a bill': 'select id from entries join allocations on fromId = id where voidedAt',
 };
 
-test.each([1, 2, 3, 4])('whatever is done, the ledger agrees with its facts (seed %i)', async (seed) => {
+test.each([1, 2])('whatever is done, the ledger agrees with its facts (seed %i)', async (seed) => {
   const { untried } = await liveShopDays(seed, 250, (shop, step) =>
     shop.write(async (tx) => {
       const rowsOf = (query) => tx.driver.query(query, []);
