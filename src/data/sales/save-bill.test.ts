@@ -107,7 +107,7 @@ describe('a saved bill', () => {
         const lines = draftOf(any).lines.map((line) => ({ ...line, gstBp: line.gstBp ?? 0 }));
         const draft = { ...draftOf(any), ...named, kind: 'bill', lines, id: shop.newId(), date: null };
         const { status, number, customerId, ...priced } = priceDraft(draft, business, shop.now);
-        expect(await shop.bill(draft)).toMatchObject(priced);
+        expect(await shop.bill(draft)).toMatchObject({ ...priced, language: shop.language });
       }),
       { numRuns: 50 },
     );
