@@ -41,7 +41,7 @@ test('getting paid', async ({ app, shot, picture }) => {
   await shot('paid-5-bills');
   await app.tap(/^To collect/);
   await shot('paid-6-to-collect');
-  await app.tap(/^Second floor office\s*since/);
+  await app.tap(/^Second floor office.*since/);
   await shot('paid-7-customer');
   await app.tap('Statement');
   await shot('paid-8-statement');

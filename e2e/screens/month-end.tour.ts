@@ -22,7 +22,7 @@ test('a repair shop’s month', async ({ app, shot }) => {
   await app.sees('SMC-0002');
   await app.tap('Back', /SMC-0001/, 'More', 'Return items', 'Return one more Repair labour');
   await shot('month-3-return');
-  await app.tap('Make credit note', 'Give back in cash');
+  await app.tap('Make credit note', 'Give back by UPI');
   await app.sees('Credit Note');
   await shot('month-4-credit-note');
   await app.tap('Back', 'Filter bills');
