@@ -27,7 +27,7 @@ import { NoteField } from './note-field';
 export type LineAnswer = 'done' | 'remove';
 
 /** Save to Products. It is `turnedOff` when it started on. */
-export type Keeping = 'on' | 'off' | 'turnedOff';
+export type SaveToProducts = 'on' | 'off' | 'turnedOff';
 
 type TypedLine = Omit<DraftLine, 'productId' | 'isCharge'>;
 
@@ -39,7 +39,7 @@ interface Props extends Answers<LineAnswer> {
   scanned?: number;
   focus?: 'measure';
   /** If it fails or gives false, the sheet stays open with all that was typed. */
-  onSubmit(line: TypedLine, keeping: Keeping): Promise<boolean> | void;
+  onSubmit(line: TypedLine, saveToProducts: SaveToProducts): Promise<boolean> | void;
 }
 
 export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: Props) {
@@ -66,9 +66,9 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
   const submit = useSubmit(form, async (values) => {
     if (needsName && !values.name) throw new AppError('required', { field: 'name' });
     if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
-    const keeping = keep && values.name ? 'on' : usual && !keep ? 'turnedOff' : 'off';
+    const saveToProducts = keep && values.name ? 'on' : usual && !keep ? 'turnedOff' : 'off';
     const name = values.name || billWords(business)('editor.unnamed');
-    if ((await onSubmit({ ...values, name }, keeping)) !== false) onDone('done');
+    if ((await onSubmit({ ...values, name }, saveToProducts)) !== false) onDone('done');
   });
 
   return (

@@ -23,7 +23,7 @@ import type { DraftActions } from '../use-draft';
 import { ChargeSheet, type ChargeAnswer } from './charge-sheet';
 import { LineSheet, type LineAnswer } from './line-sheet';
 import { askForRate } from './rate-question';
-import { useKeeping } from './use-keeping';
+import { useSaveToProducts } from './use-save-to-products';
 
 export type LineActions = ReturnType<typeof useLineActions>;
 
@@ -38,7 +38,7 @@ export function useLineActions(draft: DraftActions) {
   const business = useBusiness();
   const database = useDatabase();
   const write = useWrite();
-  const keep = useKeeping();
+  const keep = useSaveToProducts();
   const [held] = useState(newHeldScans);
 
   return useMemo(() => {
@@ -134,10 +134,10 @@ export function useLineActions(draft: DraftActions) {
           scanned={barcode === undefined ? undefined : count}
           taxMode={taxMode()}
           onDone={onDone}
-          onSubmit={async (typed, keeping) => {
+          onSubmit={async (typed, saveToProducts) => {
             const line = await keep(
               { ...typed, productId: null, isCharge: false },
-              keeping,
+              saveToProducts,
               taxMode(),
               barcode,
             );

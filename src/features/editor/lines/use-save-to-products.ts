@@ -15,18 +15,23 @@ import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { ask } from '@/ui/overlays/dialog';
-import type { Keeping } from './line-sheet';
+import type { SaveToProducts } from './line-sheet';
 
 /** Does what Save to Products says with a typed line. Gives the line to bill, or null if the owner backs out. */
-export function useKeeping() {
+export function useSaveToProducts() {
   const { id: businessId } = useBusiness();
   const database = useDatabase();
   const write = useWrite();
 
   return useCallback(
-    async (line: DraftLine, keeping: Keeping, mode: TaxMode, barcode?: string): Promise<DraftLine | null> => {
-      if (keeping === 'turnedOff') await write((tx) => rememberSavesToProducts(tx, businessId, false));
-      if (keeping !== 'on') return line;
+    async (
+      line: DraftLine,
+      saveToProducts: SaveToProducts,
+      mode: TaxMode,
+      barcode?: string,
+    ): Promise<DraftLine | null> => {
+      if (saveToProducts === 'turnedOff') await write((tx) => rememberSavesToProducts(tx, businessId, false));
+      if (saveToProducts !== 'on') return line;
 
       const item = { ...line, barcode };
       const namesake = await database.read((db) => findNamesake(db, businessId, line.name));
