@@ -79,12 +79,12 @@ test('the change calculator', async ({ page }) => {
   const app = await openCounter(page);
   await app.tap('Add Bun Maska', 'Change calculator');
   await app.choose('₹100');
-  await app.seesFigures({ 'Give back': '₹65' });
+  await app.seesFigures({ 'Cash to return': '₹65' });
   await expectAccessible(page);
   await app.type({ 'Cash given': '30' });
   await app.seesFigures({ 'Still short': '₹5' });
   await app.type({ 'Cash given': '2,000' });
-  await app.seesFigures({ 'Give back': '₹1,965' });
+  await app.seesFigures({ 'Cash to return': '₹1,965' });
   await app.tap('Paid in cash', /^Last bill/);
   await app.sees('₹35.00', 'Paid, Cash');
 });

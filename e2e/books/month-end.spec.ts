@@ -111,7 +111,7 @@ test('reports show the figures, and each opens the bills behind it', async ({ pa
   for (const figure of [
     /^Sales · 2 bills\s*₹826$/,
     /^UPI\s*₹590$/,
-    /^Unmarked\s*₹236$/,
+    /^Payment not noted\s*₹236$/,
     /^GST 18%\s*on ₹700.00[^]*₹126.00$/,
   ]) {
     await expect(app.button(figure)).toBeVisible();
@@ -120,7 +120,7 @@ test('reports show the figures, and each opens the bills behind it', async ({ pa
 
   for (const [figure, behind] of [
     [/^UPI/, 'TC-0001'],
-    [/^Unmarked/, 'TC-0002'],
+    [/^Payment not noted/, 'TC-0002'],
     [/^Charger/, 'TC-0001'],
   ]) {
     await app.tap(figure);

@@ -13,7 +13,7 @@ export function reminderText(customer: Customer, business: Business, overdue: Ov
   const { name, balance, dueSince } = customer;
   const words = {
     name: isolate(name),
-    shop: isolate(business.name),
+    business: isolate(business.name),
     amount: formatMoneyShort(balance),
     day: dueSince && formatDay(dueSince, t),
   };

@@ -76,7 +76,7 @@ function ChangeSheet<Other>({
         onChangeText={() => clearErrors()}
       />
       {!(given instanceof AppError) && (
-        <Figure large label={t(change < 0 ? 'pay.short' : 'pay.giveBack')} paise={Math.abs(change)} />
+        <Figure large label={t(change < 0 ? 'pay.short' : 'pay.cashToReturn')} paise={Math.abs(change)} />
       )}
       {otherWay && <Button kind="outlined" label={otherWay.label} onPress={() => onDone(otherWay.answer)} />}
     </Sheet>

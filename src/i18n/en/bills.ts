@@ -27,7 +27,7 @@ export const filters = {
     sales: 'Sales',
     paid: 'Paid',
     due: 'Due',
-    unmarked: 'Unmarked',
+    unmarked: 'Payment not noted',
     cancelled: 'Cancelled',
     creditNote: 'Credit notes',
     challan: 'Challans',

@@ -79,7 +79,7 @@ export const customers = {
   unmarked_one: '{{count}} bill of {{amount}} is not marked paid or Pay later.',
   unmarked_other: '{{count}} bills, {{amount}} in all, are not marked paid or Pay later.',
   unmarkedHow: 'A payment counts on the day of the bill. If they are paying now, choose Pay later.',
-  unmarkedTitle: 'Unmarked bills',
+  unmarkedTitle: 'Payment not noted',
   markThem: 'Mark them',
   skip: 'Skip',
   restLater: 'The rest are Pay later',
@@ -118,6 +118,6 @@ export const account = {
     settlement: 'Settled for less',
   },
   overdue: '{{amount}} is overdue. The due date was {{day}}.',
-  reminder: 'Namaste {{name}}. A reminder from {{shop}}: {{amount}} is due, since {{day}}.',
+  reminder: 'Namaste {{name}}. A reminder from {{business}}: {{amount}} is due, since {{day}}.',
   thanks: 'Thank you.',
 };

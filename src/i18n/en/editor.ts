@@ -48,6 +48,7 @@ export const editor = {
   sezShort: 'SEZ',
   whichRate: 'What is the GST rate of {{name}}? You are asked only once.',
   customer: 'Customer',
+  addCustomer: '+ Customer',
   customerName: 'Customer name',
   customerPhone: 'Customer phone',
   customerGstin: 'Customer GSTIN',
@@ -91,8 +92,8 @@ export const kinds = {
   name: { bill: 'Bill', estimate: 'Estimate', challan: 'Delivery challan' },
   new: { bill: 'New bill', estimate: 'New estimate', challan: 'New challan' },
   hint: {
-    estimate: 'It counts in no total, and can become a bill later.',
-    challan: 'It goes with goods that you bill later. Until then it counts in no total.',
+    estimate: 'It is not counted in sales, and can become a bill later.',
+    challan: 'It goes with goods that you bill later. Until then it is not counted in sales.',
   },
   billed: { estimate: 'Estimate, billed', challan: 'Challan, billed' },
   cancel: { estimate: 'Cancel estimate', challan: 'Cancel challan' },

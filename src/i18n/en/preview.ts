@@ -11,7 +11,7 @@ export const preview = {
   replaced: 'Replaced on {{day}}, {{time}}',
   cancel: 'Cancel bill',
   cancelTitle: 'Cancel {{number}}?',
-  cancelBody: 'It keeps its number, is marked CANCELLED and counts in no total. This cannot be undone.',
+  cancelBody: 'It keeps its number, is marked CANCELLED and is not counted in sales. This cannot be undone.',
   replaceWhy:
     'To put a mistake right, duplicate it too: it is then cancelled when you save the copy, and any payment moves there.',
   cancelAndDuplicate: 'Cancel and duplicate',
@@ -64,7 +64,8 @@ export const returns = {
   allReturned: 'Everything on this bill has been returned.',
   instead: 'Make a credit note instead',
   cancelNote: 'Cancel credit note',
-  cancelNoteBody: 'It keeps its number and counts in no total. The bill is as it was before this note.',
+  cancelNoteBody:
+    'It keeps its number and no longer lowers your sales. The bill is as it was before this note.',
   openBill: 'Open bill {{number}}',
   child: {
     bill: 'Billed as {{number}}',

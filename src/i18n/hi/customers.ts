@@ -27,7 +27,7 @@ export const account: Words['account'] = {
     settlement: 'कम में निपटाया',
   },
   overdue: '{{amount}} के भुगतान की तारीख निकल चुकी है। तारीख {{day}} थी।',
-  reminder: 'नमस्ते {{name}}। {{shop}} की ओर से याद दिला रहे हैं: {{day}} से {{amount}} बाकी हैं।',
+  reminder: 'नमस्ते {{name}}। {{business}} की ओर से याद दिला रहे हैं: {{day}} से {{amount}} बाकी हैं।',
   thanks: 'धन्यवाद।',
 };
 

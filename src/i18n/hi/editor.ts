@@ -65,6 +65,7 @@ export const editor: Words['editor'] = {
   sezShort: 'SEZ',
   whichRate: '{{name}} पर GST की दर क्या है? यह एक ही बार पूछा जाएगा।',
   customer: 'ग्राहक',
+  addCustomer: '+ ग्राहक',
   customerName: 'ग्राहक का नाम',
   customerPhone: 'ग्राहक का फ़ोन',
   customerGstin: 'ग्राहक का GSTIN',

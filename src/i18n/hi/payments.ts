@@ -53,6 +53,7 @@ export const pay: Words['pay'] = {
   cashGiven: 'ग्राहक ने दिए',
   toPay: 'लेने हैं',
   giveBack: 'लौटाएँ',
+  cashToReturn: 'नकद लौटाएँ',
   short: 'अभी कम हैं',
   takePart: '{{taken}} लें, {{rest}} उधार',
   atCounter: 'थोड़ा भुगतान, कार्ड, बैंक या चेक',

@@ -70,7 +70,7 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising,
       <Chip
         grow
         label={t('editor.customer')}
-        blank={t('common.cashCustomer')}
+        blank={t('editor.addCustomer')}
         value={customer}
         onPress={openers.customer}
       />
