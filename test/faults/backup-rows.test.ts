@@ -43,3 +43,11 @@ test('with any value of any row replaced, a backup is refused with a cause, or r
   );
   expect([...outcomes]).toEqual(expect.arrayContaining(['restored', 'backupInvalid']));
 }, 120_000);
+
+test.each(['2027-02-30', 'tc', 'A B'])('a backup with the prefix %s is refused', async (billPrefix) => {
+  const { shop } = await liveShopDays(1, 2);
+  const changed = rewritten(await exported(shop.database), 'companies', (rows) =>
+    rows.map((row) => ({ ...row, billPrefix })),
+  );
+  await expect(restore(await newPhone(), changed)).rejects.toMatchObject({ code: 'backupInvalid' });
+});

@@ -6,8 +6,9 @@ import type { Db } from '@/data/db/database';
 import { findLedgerFault } from '@/data/money/rebuild';
 import { isReturn } from '@/data/sales/kind-sql';
 import * as schema from '@/data/schema';
-import { AppError } from '@/domain/base/errors';
+import { AppError, attempt } from '@/domain/base/errors';
 import { partOf, type Task } from '@/domain/base/long-work';
+import { parsePrefix } from '@/domain/business/numbering';
 import { blankDraft } from '@/domain/sales/draft';
 import { invalid, quoted } from './tables';
 
@@ -26,6 +27,7 @@ export async function checkConsistent(db: Db, task: Task): Promise<void> {
     checkTax,
     checkDrafts,
     checkRoundOff,
+    checkPrefixes,
     checkSeries,
     checkActiveBusiness,
   ];
@@ -130,6 +132,13 @@ async function checkLedger(db: Db, task: Task) {
   const fault = await findLedgerFault(db, task);
   if (fault && 'table' in fault) throw invalid(fault.table);
   if (fault) await refuseBillWhere(db, eq(bills.id, fault.billId));
+}
+
+/** A prefix that the form refuses could make a number that the law does. */
+async function checkPrefixes(db: Db) {
+  for (const { billPrefix } of await db.select().from(businesses)) {
+    if (attempt(() => parsePrefix(billPrefix)) !== billPrefix) throw invalid(getTableName(businesses));
+  }
 }
 
 /** Otherwise the next bill would take a number that is in use. */

@@ -12,7 +12,12 @@ test('a statement has every entry, and fences in an Urdu name', () => {
     amount: 1000,
     balance: 1000 * (index + 1),
   }));
-  const statement = statementOf(0, rows, { from: '2027-01-01', to: '2027-01-31' });
+  const statement = {
+    ...statementOf(0, rows, { from: '2027-01-01', to: '2027-01-31' }),
+    had: [],
+    hadTotal: 0,
+    unmarked: [],
+  };
   const customer = { name: '\u202Eعمران', address: '', phone: '', gstin: '', balance: 90_000 };
   const text = statementText(statementView(statement, customer, aBusiness(), NO_PAYEE));
   expect(text.match(/Bill TC-\d+: ₹10$/gm)).toHaveLength(90);
