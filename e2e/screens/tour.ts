@@ -11,7 +11,11 @@ function faults() {
     if (box.width === 0 && box.height === 0) continue;
     const name = element.ariaLabel ?? element.textContent;
     const isText = [...element.childNodes].some((node) => node instanceof Text && node.data.trim());
-    if (isText && (box.left < -1 || box.right > innerWidth + 1)) found.push(`off the screen: ${name}`);
+    // A row of chips scrolls sideways.
+    const scrolls = element.closest('[role=radiogroup]')?.firstElementChild;
+    const canScroll = scrolls && getComputedStyle(scrolls).overflowX === 'auto';
+    if (isText && !canScroll && (box.left < -1 || box.right > innerWidth + 1))
+      found.push(`off the screen: ${name}`);
     const letter = parseFloat(getComputedStyle(element).fontSize);
     if (isText && box.width < 2 * letter && element.scrollHeight > 3.5 * letter)
       found.push(`squeezed: ${name}`);

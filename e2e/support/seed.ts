@@ -25,6 +25,7 @@ export interface Item {
   price: string;
   gst?: string;
   hsn?: string;
+  category?: string;
 }
 
 function businessInput({ prefix = '', inclusive = false, ...typed }: Business) {
@@ -32,9 +33,9 @@ function businessInput({ prefix = '', inclusive = false, ...typed }: Business) {
   return businessForm.parse({ ...BLANK_BUSINESS_FORM, ...typed, billPrefix: prefix, gstInclusiveDefault });
 }
 
-function productInput({ name, price, gst, hsn = '' }: Item) {
+function productInput({ name, price, gst, hsn = '', category = '' }: Item) {
   const gstBp = gst ? GST_RATES.find((rate) => formatPercent(rate) === gst) : null;
-  return productForm.parse({ ...BLANK_ITEM_FORM, name, ratePaise: price, gstBp, hsn, barcode: '' });
+  return productForm.parse({ ...BLANK_ITEM_FORM, name, ratePaise: price, gstBp, hsn, barcode: '', category });
 }
 
 /** The file of a database that holds this business and its products, and whatever `trade` adds. */

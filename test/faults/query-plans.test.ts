@@ -11,7 +11,8 @@ import {
   suggestCustomers,
   totalToCollect,
 } from '@/data/parties/customers';
-import { findByBarcode, listProducts, listTiles } from '@/data/products/products';
+import { findByBarcode, listProducts } from '@/data/products/products';
+import { listCategories, listTiles } from '@/data/products/tiles';
 import { readReport, salesOn } from '@/data/reports/reports';
 import { listBills, totalOfBills } from '@/data/sales/bill-list';
 import {
@@ -104,6 +105,8 @@ const SCREENS = {
     await keepDraft(db, businessId, { ...bill, id: 'typed' }, { parked: false, now: shop.now });
     await findDraft(db, 'typed');
     await listTiles(db, businessId, today, null);
+    await listTiles(db, businessId, today, null, 'Drinks');
+    await listCategories(db, businessId);
     await listProducts(db, { businessId, query: 'tea', archived: false }, null);
     await findByBarcode(db, businessId, '8901030865275');
     await suggestCustomers(db, businessId, '');

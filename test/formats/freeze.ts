@@ -11,6 +11,8 @@ import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
 import { makeMonthlyBills } from '@/data/regulars/make-monthly-bills';
 import { changeRepeat, startRepeat } from '@/data/regulars/repeats';
+import { setTables } from '@/data/business/businesses';
+import { dishesOf } from '@/domain/sales/tables';
 import { keepDraft } from '@/data/sales/drafts';
 import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
 import { dayInIndia } from '@/domain/base/dates';
@@ -27,7 +29,7 @@ const PNG =
 /** Something in every table, and of every kind. */
 async function trade(shop: TestShop) {
   const { businessId, now, newId, write } = shop;
-  const productId = await shop.addProduct({ barcode: '8901030865278', hsn: '9963' });
+  const productId = await shop.addProduct({ barcode: '8901030865278', hsn: '9963', category: 'Drinks' });
   await shop.addProduct({ name: 'क़ुल्फ़ी', gstBp: null, fixedInclusive: true });
   const old = await shop.addProduct({ name: 'Old stock', gstBp: 1200 });
   await write((tx) => changeProduct(tx, old, { archived: true }, now));
@@ -114,6 +116,9 @@ async function trade(shop: TestShop) {
   const draft = await shop.draft({ notes: 'Parked' });
   const openSheet = { name: 'customer' as const, typed: { customerName: 'Half a na' } };
   await write((tx) => keepDraft(tx, businessId, draft, { parked: true, now, openSheet }));
+  await write((tx) => setTables(tx, businessId, 4));
+  const running = await shop.draft({ table: 2, sentToKitchen: dishesOf(draft) });
+  await write((tx) => keepDraft(tx, businessId, running, { parked: false, now: now + 1 }));
 
   shop.businessId = await shop.addBusiness({
     ...UNREGISTERED,

@@ -26,6 +26,7 @@ export function aBusiness(changes: Partial<Business> = {}): Business {
   return {
     id: 'business',
     archived: false,
+    tables: 0,
     sellerVersion: 1,
     name: 'Tea Corner',
     address: '12 Station Road, Pune',

@@ -211,3 +211,7 @@ async function hasBooks(db: Db, id: string): Promise<boolean> {
 export async function stopRounding(tx: Tx, id: string): Promise<void> {
   await tx.update(businesses).set({ roundToRupee: false }).where(eq(businesses.id, id));
 }
+
+export async function setTables(tx: Tx, id: string, tables: number): Promise<void> {
+  await tx.update(businesses).set({ tables }).where(eq(businesses.id, id));
+}

@@ -18,6 +18,7 @@ const UPDATED_COLUMNS = [
   'hsn',
   'fixedInclusive',
   'barcode',
+  'category',
   'archived',
   'search',
 ];

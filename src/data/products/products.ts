@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { searchNames, type NameList } from '@/data/db/name-search';
 import {
@@ -23,7 +23,7 @@ import type { DraftLine } from '@/domain/sales/bill';
 import type { FoundProduct } from '@/domain/search/order';
 
 const { id, businessId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
-const productColumns = {
+export const productColumns = {
   id,
   businessId,
   name,
@@ -33,6 +33,7 @@ const productColumns = {
   hsn,
   fixedInclusive,
   barcode,
+  category: products.category,
   archived,
 };
 
@@ -85,14 +86,24 @@ export function findByBarcode(db: Db, ofBusiness: string, code: string): Promise
 
 export async function saveProduct(
   tx: Tx,
-  { barcode: code = '', ...product }: Item & Pick<Product, 'id' | 'businessId'> & { barcode?: string },
+  {
+    barcode: code = '',
+    category = '',
+    ...product
+  }: Item & Pick<Product, 'id' | 'businessId'> & Partial<Pick<Product, 'barcode' | 'category'>>,
   now: number,
 ): Promise<void> {
   const productWithBarcode = code ? await findByBarcode(tx, product.businessId, code) : undefined;
   if (productWithBarcode && productWithBarcode.id !== product.id)
     throw new AppError('barcodeTaken', { field: 'barcode', params: { name: productWithBarcode.name } });
   tx.nameChange('product', product.name);
-  const set = { ...itemOf(product), barcode: code, search: searchKey(product.name), updatedAt: now };
+  const set = {
+    ...itemOf(product),
+    barcode: code,
+    category,
+    search: searchKey(product.name),
+    updatedAt: now,
+  };
   const unsold = { sold: 0, lastSoldOn: '', soldOnLastDay: 0 };
   await tx
     .insert(products)
@@ -204,33 +215,6 @@ export async function hasArchivedProducts(db: Db, ofBusiness: string): Promise<b
     .where(and(eq(businessId, ofBusiness), eq(archived, true)))
     .limit(1);
   return rows.length > 0;
-}
-
-/**
- * The products for the editor's tiles, by sales before today and then by age, so that they keep their places all
- * day.
- */
-export async function listTiles(
-  db: Db,
-  ofBusiness: string,
-  today: Day,
-  offset: number | null,
-): Promise<Page<Product, number>> {
-  const soldBeforeToday = sql`${products.sold} - iif(${products.lastSoldOn} = ${today}, ${products.soldOnLastDay}, 0)`;
-  // The index orders by all sales, today's included. So the page is picked from the products sold today and the first
-  // of the rest in that index, which avoids sorting every product.
-  const inUse = sql`select rowid from ${products} where ${businessId} = ${ofBusiness} and ${archived} = 0`;
-  const candidates = sql`${inUse} and ${products.sold} > 0 and ${products.lastSoldOn} = ${today}
-    union all select * from (${inUse} and (${products.sold} <= 0 or ${products.lastSoldOn} <> ${today})
-      order by ${products.sold} desc, ${products.createdAt}, ${id} limit ${(offset ?? 0) + PAGE_SIZE})`;
-  const rows = await db
-    .select(productColumns)
-    .from(products)
-    .where(sql`rowid in (${candidates})`)
-    .orderBy(desc(soldBeforeToday), products.createdAt, id)
-    .limit(PAGE_SIZE)
-    .offset(offset ?? 0);
-  return pageOf(rows, () => (offset ?? 0) + PAGE_SIZE);
 }
 
 const addSales = prepared((db) =>

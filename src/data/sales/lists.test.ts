@@ -1,7 +1,8 @@
 import { moveBill } from '@/data/money/bill-payments';
 import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { mergeCustomers } from '@/data/parties/merge-customers';
-import { changeProduct, listProducts, listTiles } from '@/data/products/products';
+import { changeProduct, listProducts } from '@/data/products/products';
+import { listTiles } from '@/data/products/tiles';
 import { draftOf } from '@/domain/sales/draft';
 import { aLine } from '@test/support/bills';
 import { openNodeDriver } from '@test/support/node-driver';

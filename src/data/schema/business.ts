@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { MAX_TABLES } from '@/domain/base/limits';
 import { SCHEMES } from '@/domain/gst/tax';
 import {
   businessIdColumn,
@@ -22,6 +23,7 @@ export const businesses = sqliteTable(
     restartEachApril: flag(),
     gstInclusiveDefault: flag(),
     roundToRupee: flag(),
+    tables: requiredInteger().default(0),
     billLanguage: text(),
     ...lookColumns(),
     upiId: requiredText(),
@@ -38,6 +40,7 @@ export const businesses = sqliteTable(
   },
   (table) => [
     check('company_look', knownLook(table)),
+    check('company_tables', sql`${table.tables} between 0 and ${sql.raw(String(MAX_TABLES))}`),
     check('company_named', sql`length(${table.name}) > 0`),
     check(
       'company_scheme',

@@ -10,6 +10,7 @@ export const products = sqliteTable(
     businessId: ownedByBusiness(),
     ...itemColumns(),
     barcode: requiredText(),
+    category: requiredText().default(''),
     search: requiredText(),
     archived: flag(),
     /** With the next two, gives the sales before today without reading any bill. */
@@ -30,6 +31,9 @@ export const products = sqliteTable(
       table.id,
       table.lastSoldOn,
     ),
+    index('products_by_category')
+      .on(table.businessId, table.archived, sql`${table.category} collate nocase`)
+      .where(sql`${table.category} <> ''`),
     uniqueIndex('products_by_barcode')
       .on(table.businessId, table.barcode)
       .where(sql`${table.barcode} <> ''`),

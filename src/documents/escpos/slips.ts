@@ -1,11 +1,13 @@
 // The one design of a slip, for each thing that is printed.
 import { smallPrint } from '@/documents/text/message';
 import type { ClosingView } from '@/documents/views/closing-view';
+import type { DishView, KitchenView } from '@/documents/views/kitchen-view';
 import { drawQr } from '@/documents/views/payment-view';
 import type { ReceiptView } from '@/documents/views/receipt-view';
 import type { Balance, BillView, LineView, Party, Qr, Row } from '@/documents/views/types';
 import { dayInIndia } from '@/domain/base/dates';
 import { joinWithDots } from '@/domain/base/format';
+import { isolate } from '@/domain/base/text';
 import type { Artwork } from '@/domain/business/business';
 import type { Roll } from '@/domain/sales/printer';
 import { t } from '@/i18n';
@@ -152,6 +154,22 @@ export function closingSlip(view: ClosingView, now: number): Slip {
     [pairs(view.takings)],
     [pairs(view.outstanding)],
     [text(printedAt, 'small', 'center')],
+  );
+}
+
+const dish = ({ name, quantity, note }: DishView): Slip => [
+  ...pair({ label: isolate(name), value: quantity }, 'title'),
+  ...typed(note, 'body'),
+];
+
+export function kitchenSlip({ table, cook, cancel }: KitchenView, now: number): Slip {
+  return ruled(
+    [
+      text(table, 'large', 'center'),
+      text(joinWithDots(t('kitchen.title'), formatTime(now)), 'body', 'center'),
+    ],
+    cook.map(dish),
+    cancel.length > 0 ? [framed(t('kitchen.cancel'), 'strong'), GAP, ...cancel.map(dish)] : [],
   );
 }
 

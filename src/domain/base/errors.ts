@@ -22,6 +22,7 @@ type FieldError =
   | 'ifscInvalid'
   | 'accountNumberInvalid'
   | 'creditDaysInvalid'
+  | 'tablesInvalid'
   | 'gstRateRequired'
   | 'lastNumberInvalid'
   | 'lastNumberTooLow';

@@ -1,4 +1,5 @@
 export const MAX_LINES = 500;
+export const MAX_TABLES = 60;
 /** 10 lakh, in thousandths. */
 export const MAX_QTY_MILLI = 1_000_000_000;
 /** ₹100 crore, in paise. */
@@ -9,6 +10,7 @@ export const MAX_LENGTH = {
   customerName: 80,
   itemName: 100,
   unit: 12,
+  category: 40,
   address: 300,
   footer: 300,
   notes: 1000,

@@ -58,6 +58,12 @@ export function parsePercent(text: string): number {
   return checkPercent(readDecimal(compact(text).replace(/%$/, ''), 2));
 }
 
+/** A whole number from 0 to `most`, or else null. */
+export function readCount(text: string, most: number): number | null {
+  const digits = latinDigits(text).trim();
+  return /^\d+$/.test(digits) && Number(digits) <= most ? Number(digits) : null;
+}
+
 export function parseNextNumber(text: string): number {
   const next = readDecimal(compact(text), 0);
   if (!next || !Number.isSafeInteger(next)) throw new AppError('nextNumberInvalid');

@@ -56,6 +56,8 @@ export interface BusinessSettings extends Seller, UpiAccount, BankAccount {
 export interface Business extends BusinessSettings, Look {
   id: string;
   archived: boolean;
+  /** How many tables it serves. Most have none. */
+  tables: number;
   /** The version of the seller details that new bills print. It goes up whenever they are edited. */
   sellerVersion: number;
 }

@@ -17,6 +17,7 @@ export interface ListedProduct {
   inclusive: boolean | null;
   unit: string | null;
   barcode: string | null;
+  category: string | null;
   archived: boolean;
 }
 
@@ -98,6 +99,7 @@ function mergeProduct(entry: ListedProduct, known: Product | undefined): Product
     fixedInclusive: entry.inclusive ?? (leavesNoRoomForGst(entry, gstBp) || (known?.fixedInclusive ?? null)),
     barcode:
       entry.barcode && entry.barcode !== withoutLeadingZeros(knownBarcode) ? entry.barcode : knownBarcode,
+    category: entry.category ?? known?.category ?? '',
     archived: entry.archived,
   };
 }

@@ -29,6 +29,8 @@ export interface Product extends Item {
   businessId: string;
   /** Blank when it has none. */
   barcode: string;
+  /** Blank when it has none. Spellings that differ only in case are one category. */
+  category: string;
   archived: boolean;
 }
 
@@ -46,7 +48,10 @@ export const itemForm = z.object({
 
 export type ItemForm = z.input<typeof itemForm>;
 
-export const productForm = itemForm.extend({ barcode: optionalField(parseBarcode, '') });
+export const productForm = itemForm.extend({
+  barcode: optionalField(parseBarcode, ''),
+  category: lineField(MAX_LENGTH.category),
+});
 
 export type ProductForm = z.input<typeof productForm>;
 export type ProductInput = z.output<typeof productForm>;

@@ -77,7 +77,14 @@ export interface Draft extends Buyer, Order {
   lines: DraftLine[];
   /** The owner's answers, by `changeKey`: whether the customer or the product takes a detail that was typed here. */
   remember?: Record<string, boolean>;
+  /** The table whose running bill this is, from 1. */
+  table?: number;
+  /** The order as the kitchen last heard it. */
+  sentToKitchen?: Dish[];
 }
+
+/** As much of a line as a cook needs. */
+export type Dish = Pick<DraftLine, 'name' | 'unit' | 'note' | 'qtyMilli'>;
 
 /** A line with its figures. Its `gstBp` is null when the seller charges no GST. */
 export interface BillLine extends DraftLine, TaxParts {
@@ -89,7 +96,11 @@ export interface BillLine extends DraftLine, TaxParts {
 
 /** One model for every kind of document. Its figures are stored and never recomputed. */
 export interface Bill
-  extends Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember'>, Totals, PaymentStatus, Look {
+  extends
+    Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember' | 'table' | 'sentToKitchen'>,
+    Totals,
+    PaymentStatus,
+    Look {
   businessId: string;
   status: 'draft' | 'final' | 'cancelled';
   /** Null on a draft. */

@@ -2,7 +2,7 @@ import { sumOf } from '@/domain/base/amounts';
 import { addDays, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { optionalField } from '@/domain/base/fields';
-import { latinDigits } from '@/domain/base/text';
+import { readCount } from '@/domain/base/typed-numbers';
 import type { Bill } from './bill';
 
 type Dated = Pick<Bill, 'date' | 'creditDays'>;
@@ -11,9 +11,9 @@ export type Due = Dated & Pick<Bill, 'owed' | 'payLater'>;
 export const MAX_CREDIT_DAYS = 365;
 
 function parseCreditDays(text: string): number {
-  const digits = latinDigits(text).trim();
-  if (!/^\d+$/.test(digits) || Number(digits) > MAX_CREDIT_DAYS) throw new AppError('creditDaysInvalid');
-  return Number(digits);
+  const days = readCount(text, MAX_CREDIT_DAYS);
+  if (days === null) throw new AppError('creditDaysInvalid');
+  return days;
 }
 
 export const creditDaysField = optionalField<number | null>(parseCreditDays, null);

@@ -12,6 +12,7 @@ const HEADINGS = [
   'HSN/SAC',
   'Barcode',
   'Status',
+  'Category',
 ];
 
 /** The item code is just the row's number. It keeps two products of one name apart when the file is imported again. */
@@ -26,6 +27,7 @@ export function productsCsv(products: readonly Product[]): string {
     product.hsn,
     product.barcode,
     product.archived ? 'Archived' : 'Active',
+    product.category,
   ]);
   return csvForExcel([HEADINGS, ...rows]);
 }

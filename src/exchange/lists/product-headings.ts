@@ -77,6 +77,7 @@ export const PRODUCT_HEADINGS = {
       'gtin upc ean or isbn',
     ),
   ],
+  category: [anyHeading('((item|product|menu) )?categor(y|ies)( name)?', 'श्रेणी', 'कैटेगरी')],
   variant: [
     anyHeading('option ?1 value', 'variants?( name)?', 'variation( name)?'),
     anyHeading(

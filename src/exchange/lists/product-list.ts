@@ -1,4 +1,6 @@
 import { AppError } from '@/domain/base/errors';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { firstCharacters, tidyLine } from '@/domain/base/text';
 import { changedFields, type ListedProduct } from '@/domain/importing/plan-changes';
 import { isEan, equivalentBarcodes } from '@/domain/products/barcode';
 import { productKey } from '@/domain/products/product';
@@ -55,6 +57,7 @@ export const productList: ListKind<ProductRole, ListedProduct> = {
         inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
         unit: price.unit ?? unitSold(row, basis),
         barcode: row.read('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
+        category: row.read('category', readCategory),
         archived: /^(inactive|archived|deleted)$/i.test(row.read('status', String) ?? ''),
       };
       return isFirst(product, code) ? product : null;
@@ -83,6 +86,13 @@ function unitSold(row: Row, basis: PriceBasis): string | null {
   return written ?? readUnit(basis.unit ?? '');
 }
 
+/** A web shop writes a path, as in "Food > Snacks". Only tiles depend on it, so a long one is cut and stops no row. */
+function readCategory(cell: Cell): string | null {
+  const name = tidyLine(String(cell).split('>').at(-1)!);
+  if (meansEmpty(name) || /^uncategori[sz]ed$/i.test(name)) return null;
+  return firstCharacters(name, MAX_LENGTH.category).trim();
+}
+
 /** A web shop gives each further picture of a product a row with only its handle. */
 const isExtraPictureRow = (row: Row): boolean =>
   row.read('handle', String) !== null &&
@@ -104,13 +114,14 @@ function isInclusive(row: Row, pricePaise: number): boolean | null {
 function newDuplicateCheck() {
   const seen = new Map<string, ListedProduct>();
   return (product: ListedProduct, code: string | null): boolean => {
-    const { name, unit, barcode, row, mrpPaise } = product;
+    // A menu lists a dish under two headings, and the first stands.
+    const { name, unit, barcode, row, mrpPaise, category } = product;
     const key = barcode
       ? equivalentBarcodes(barcode).sort()[0]!
       : JSON.stringify([productKey(name), unit, code]);
     const earlier = seen.get(key);
     if (!earlier) seen.set(key, product);
-    else if (changedFields({ ...earlier, row, mrpPaise }, product).length > 0) {
+    else if (changedFields({ ...earlier, row, mrpPaise, category }, product).length > 0) {
       throw new AppError(barcode ? 'rowSameBarcode' : 'rowSameName', { params: { name, row: earlier.row } });
     }
     return !earlier;

@@ -1,6 +1,6 @@
 import type { StoredDraft } from '@/data/sales/drafts';
 import { AppError, attempt } from '@/domain/base/errors';
-import { formatMoneyShort } from '@/domain/base/format';
+import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { firstCharacters } from '@/domain/base/text';
 import type { Business } from '@/domain/business/business';
 import { priceDraft } from '@/domain/sales/draft';
@@ -19,7 +19,9 @@ export function draftWords({ draft, updatedAt }: StoredDraft, business: Business
   const bill = attempt(() => priceDraft(draft, business, updatedAt));
   const names = draft.lines.slice(0, NAMES_SHOWN).map(({ name }) => shortened(name));
   return {
-    customer: draft.customerName || t('common.cashCustomer'),
+    customer:
+      joinWithDots(draft.table ? t('tables.name', { table: draft.table }) : '', draft.customerName) ||
+      t('common.cashCustomer'),
     items: names.join(', ') + (draft.lines.length > NAMES_SHOWN ? '…' : ''),
     total: bill instanceof AppError ? '' : formatMoneyShort(bill.grandTotal),
   };

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
 import { AppError, attempt } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
+import type { Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
-import { isPayable, isTyped, type Kind } from '@/domain/sales/kinds';
+import { isPayable, isTyped } from '@/domain/sales/kinds';
 import { acceptsMovedMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
@@ -23,9 +24,12 @@ import { CounterBar, LastBill, LastSale } from './counter/counter-bar';
 import { useCounter } from './counter/use-counter';
 import { DetailChips } from './details/detail-chips';
 import { useReopenSheet } from './draft-sheets';
-import { readStart, type EditorStart } from './editor-start';
+import { readStart, type EditorStart, type RunningBills } from './editor-start';
 import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
+import { KitchenButton } from './tables/kitchen-button';
+import { TableRow } from './tables/table-row';
+import { useTables } from './tables/use-tables';
 import { Total } from './total';
 import { UnfinishedEdit } from './unfinished-edit';
 import { useAcceptsRestart } from './use-accepts-restart';
@@ -38,7 +42,7 @@ export function EditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const business = useBusiness();
   const start = useReadOnce((db) => readStart(db, business, id));
-  if (start.data) return <Editor first={start.data} />;
+  if (start.data) return <Editor {...start.data} />;
   return (
     <Screen title={t('bills.new')}>
       <Pending {...start} />
@@ -46,13 +50,14 @@ export function EditorScreen() {
   );
 }
 
-function titleOf({ revising, replacing }: EditorStart, kind: Kind): string {
+function titleOf({ revising, replacing }: EditorStart, { kind, table }: Draft): string {
+  if (table) return t('tables.name', { table });
   if (revising) return t('editor.editNumber', { number: revising.number });
   if (replacing) return t('editor.replaceNumber', { number: replacing.number });
   return isTyped(kind) ? t(`kinds.new.${kind}`) : t(`document.title.${kind}`);
 }
 
-function Editor({ first }: { first: EditorStart }) {
+function Editor({ first, running }: { first: EditorStart; running: RunningBills }) {
   const business = useBusiness();
   const [start, setStart] = useState(first);
   const { revising, replacing } = start;
@@ -74,10 +79,16 @@ function Editor({ first }: { first: EditorStart }) {
   // Undo must not put a line on the next bill, or on one that has been saved.
   useEffect(() => withdrawUndo, [draft.id]);
 
-  function open(next: EditorStart) {
+  function show(next: EditorStart) {
     setStart(next);
     actions.replace(next.draft);
   }
+
+  const tables = useTables({ start, actions, running, keep: autosave.keep, show });
+  const { open } = tables;
+  // A saved draft that is given a table becomes that table's running bill.
+  const moveToTable = (table: number) =>
+    show({ ...start, parked: null, draft: { ...actions.current(), table } });
 
   const counter = useCounter({ start, draft: actions, complete, open });
   // A bill that is being put right has its payment already.
@@ -114,11 +125,15 @@ function Editor({ first }: { first: EditorStart }) {
   return (
     <Screen
       wide
-      title={titleOf(start, draft.kind)}
+      title={titleOf(start, draft)}
       actions={
         <>
           {atCounter && <LastBill saving={counter.saving} onOpen={openLastBill} />}
-          {!revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />}
+          {draft.table ? (
+            <KitchenButton draft={draft} actions={actions} />
+          ) : (
+            !revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />
+          )}
         </>
       }
       footer={
@@ -140,8 +155,8 @@ function Editor({ first }: { first: EditorStart }) {
         empty={
           <>
             {atCounter && <LastSale saving={counter.saving} />}
-            <EmptyBill onPickUp={!revising && isBlank(draft) ? open : null} except={draft.id}>
-              {draft.kind === 'bill' && !revising && !draft.parentId && (
+            <EmptyBill onPickUp={!revising && !draft.table && isBlank(draft) ? open : null} except={draft.id}>
+              {draft.kind === 'bill' && !revising && !draft.parentId && !draft.table && (
                 <Button
                   kind="plain"
                   label={t('kinds.estimateInstead')}
@@ -152,6 +167,7 @@ function Editor({ first }: { first: EditorStart }) {
           </>
         }
       >
+        {!revising && !draft.parentId && <TableRow draft={draft} tables={tables} onMove={moveToTable} />}
         <DetailChips
           draft={details}
           actions={actions}

@@ -6,7 +6,8 @@ import { findDraft, listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { newId } from '@/device/system/ids';
 import type { Business } from '@/domain/business/business';
 import { isLiveBill, type Bill, type Draft } from '@/domain/sales/bill';
-import { blankDraft, draftOf, type OpenSheet } from '@/domain/sales/draft';
+import { blankDraft, draftOf, isBlank, type OpenSheet } from '@/domain/sales/draft';
+import { tableOf, TAKEAWAY } from '@/domain/sales/tables';
 
 export interface EditorStart {
   draft: Draft;
@@ -28,21 +29,34 @@ const plain = (draft: Draft): EditorStart => ({
   openSheet: null,
 });
 
-export const freshStart = (business: Business): EditorStart => plain(blankDraft(newId(), business));
+export const freshStart = (business: Business, table = TAKEAWAY): EditorStart =>
+  plain({ ...blankDraft(newId(), business), ...(table !== TAKEAWAY && { table }) });
 
 export async function startFrom(db: Db, stored: StoredDraft): Promise<EditorStart> {
-  const draft = await withCorrections(db, stored.draft, stored.updatedAt);
+  const corrected = await withCorrections(db, stored.draft, stored.updatedAt);
+  // A saved draft holds no table, since other guests may be sitting there by now.
+  const draft = stored.parked ? { ...corrected, table: undefined } : corrected;
   const parent = draft.parentId ? await findBill(db, draft.parentId) : undefined;
   const replacing = parent && isLiveBill(parent) ? parent : null;
   return { ...plain(draft), parked: stored.parked ? draft : null, replacing, openSheet: stored.openSheet };
 }
 
-/** Without an id it is the bill that was being typed when the app last closed, or else a new one. */
-export async function readStart(db: Db, business: Business, id: string | undefined): Promise<EditorStart> {
-  if (!id) {
-    const unfinished = (await listDrafts(db, business.id)).find(({ parked }) => !parked);
-    return unfinished ? startFrom(db, unfinished) : freshStart(business);
+/** The unfinished bills, by table. */
+export type RunningBills = ReadonlyMap<number, EditorStart>;
+
+/** Without an id, `first` is the takeaway bill that was being typed when the app last closed, or else a new one. */
+export async function readStart(db: Db, business: Business, id: string | undefined) {
+  const unfinished = new Map<number, EditorStart>();
+  for (const stored of await listDrafts(db, business.id)) {
+    const table = tableOf(stored.draft);
+    if (!stored.parked && !unfinished.has(table)) unfinished.set(table, await startFrom(db, stored));
   }
+  const first = id ? await readById(db, id) : (unfinished.get(TAKEAWAY) ?? freshStart(business));
+  const running: RunningBills = new Map([...unfinished].filter(([, { draft }]) => !isBlank(draft)));
+  return { first, running };
+}
+
+async function readById(db: Db, id: string): Promise<EditorStart> {
   const stored = await findDraft(db, id);
   const bill = await findBill(db, id);
   if (!bill) return startFrom(db, found(stored));

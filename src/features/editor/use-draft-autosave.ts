@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { deleteDraft, keepDraft, parkDraft } from '@/data/sales/drafts';
 import type { Bill, Draft } from '@/domain/sales/bill';
-import { draftOf, isBlank, sameDraft } from '@/domain/sales/draft';
+import { draftOf, isBlank, sameDraft, type OpenSheet } from '@/domain/sales/draft';
 import { useLeaveGuard } from '@/features/shared/use-leave-guard';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
@@ -16,6 +16,8 @@ export interface DraftAutosave {
   /** The write that ends this draft. Once it has succeeded, the editor may be left without a question. */
   finish(work: WriteWork): Promise<void>;
   park(): Promise<void>;
+  /** Stores the draft as it stands, before the editor turns to another. */
+  keep(): void;
   /** Lets the editor be left without a question. The draft comes back with the next new bill. */
   setAside(): void;
 }
@@ -34,26 +36,25 @@ export function useDraftAutosave(
   const saved = revising ? draftOf(revising) : parked;
   const isUnsaved = (candidate: Draft) => (saved ? !sameDraft(candidate, saved) : !isBlank(candidate));
 
+  function store(latest: Draft, openSheet: OpenSheet | null): WriteWork {
+    if (!parked && !openSheet && !isUnsaved(latest)) return (tx) => deleteDraft(tx, latest.id);
+    // Emptying a parked draft does not lose it: that takes Delete draft.
+    const kept = parked && isBlank(latest) ? parked : latest;
+    return (tx, { now }) => keepDraft(tx, business.id, kept, { parked: parked !== null, now, openSheet });
+  }
+
   // At most one write is queued. It reads the draft when it runs, so it includes every tap made while it waited.
   const autosave = useEffectEvent(() => {
     if (waiting.current === draft.id) return;
     waiting.current = draft.id;
     write(
-      async (tx, { now }) => {
+      async (tx, moment) => {
         waiting.current = null;
         if (finished.current) return;
         const latest = current();
         // The editor has moved on to another bill, which has a write of its own coming.
         if (latest.id !== draft.id) return;
-        const openSheet = sheets.open.get();
-        // Emptying a parked draft does not lose it: that takes Delete draft.
-        if (parked || openSheet || isUnsaved(latest))
-          await keepDraft(tx, business.id, parked && isBlank(latest) ? parked : latest, {
-            parked: parked !== null,
-            now,
-            openSheet,
-          });
-        else await deleteDraft(tx, latest.id);
+        await store(latest, sheets.open.get())(tx, moment);
       },
       { quiet: true },
     ).catch((error: unknown) => {
@@ -80,7 +81,8 @@ export function useDraftAutosave(
       parked ? keepDraft(tx, business.id, parked, { parked: true, now }) : deleteDraft(tx, current().id),
     );
 
-  const release = useLeaveGuard(isUnsaved(draft), async () => {
+  // A table's bill simply waits on its table.
+  const release = useLeaveGuard(isUnsaved(draft) && !draft.table, async () => {
     // It is being saved, and the save decides where to go next.
     if (finished.current) return false;
     const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(replacing);
@@ -92,6 +94,7 @@ export function useDraftAutosave(
   return {
     finish: (work) => finish(work).then(release),
     park: () => park().then(release),
+    keep: () => void write(store(current(), null), { quiet: true }).catch(showError),
     setAside: release,
   };
 }

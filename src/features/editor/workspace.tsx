@@ -1,11 +1,10 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCategories } from '@/features/products';
 import { useBackCloses } from '@/features/shared/use-back-closes';
-import { t } from '@/i18n';
-import { Button, IconButton } from '@/ui/controls/button';
+import { useBusiness } from '@/state/setup';
 import { ShieldAfterLoss } from '@/ui/controls/double-tap-shield';
-import { SearchButton } from '@/ui/forms/search-box';
-import { layout, Row, useWide } from '@/ui/layout';
+import { layout, useWide } from '@/ui/layout';
 import { useCovered } from '@/ui/overlays/overlay';
 import { TextGrowth } from '@/ui/text';
 import { colors, growth, space } from '@/ui/theme';
@@ -13,7 +12,7 @@ import { LineList, type LineListProps } from './lines/line-list';
 import { HeldScans } from './shelf/held-scans';
 import { ProductSearch } from './shelf/product-search';
 import { OnBill, quantitiesOf } from './shelf/quantity-badge';
-import { Tiles } from './shelf/tiles';
+import { Shelf } from './shelf/shelf';
 
 const BILL_PANE_WIDTH = 420;
 /** Below this height the tiles give up a row to the bill's lines. */
@@ -47,7 +46,10 @@ export function Workspace({ children, ...list }: Props) {
       </TextGrowth>
     </View>
   );
-  const lowShelf = { maxHeight: height < TALL_PHONE ? '41%' : '48%' } as const;
+  const categories = useCategories(useBusiness().id);
+  // With categories it has one height, so that their chips stay under the thumb however many tiles each has.
+  const lowShelf =
+    categories.length > 0 ? styles.menu : ({ maxHeight: height < TALL_PHONE ? '41%' : '48%' } as const);
 
   return (
     <View style={[layout.fill, wide && styles.panes]}>
@@ -67,6 +69,7 @@ export function Workspace({ children, ...list }: Props) {
           ) : (
             <Shelf
               width={wide ? width - BILL_PANE_WIDTH : width}
+              categories={categories}
               actions={actions}
               setSearching={setSearching}
             />
@@ -78,30 +81,10 @@ export function Workspace({ children, ...list }: Props) {
   );
 }
 
-interface ShelfProps extends Pick<Props, 'actions'> {
-  width: number;
-  setSearching(searching: boolean): void;
-}
-
-const Shelf = memo(function Shelf({ width, actions, setSearching }: ShelfProps) {
-  return (
-    <>
-      <TextGrowth value={growth.bar}>
-        <Row gap="xs" style={styles.bar}>
-          <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
-          <IconButton icon="barcode" color="primary" label={t('barcode.scan')} onPress={actions.scan} />
-          <Button kind="outlined" label={t('editor.newItem')} onPress={() => actions.addNew()} />
-        </Row>
-      </TextGrowth>
-      <Tiles width={width} onAdd={actions.addProduct} />
-    </>
-  );
-});
-
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row-reverse' },
   billPane: { width: BILL_PANE_WIDTH },
   shelf: { backgroundColor: colors.ground },
+  menu: { height: '48%' },
   held: { paddingHorizontal: space.m },
-  bar: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.xs },
 });

@@ -42,6 +42,7 @@ export const PRODUCTS: Importer<ListedProduct, ProductDetails> = {
     'hsn',
     'unit',
     'barcode',
+    'category',
     'brand',
     'variant',
     'variantPrice',
@@ -50,13 +51,14 @@ export const PRODUCTS: Importer<ListedProduct, ProductDetails> = {
   ],
   preview: previewProducts,
   save: importProducts,
-  facts: ({ ratePaise, unit, gstBp, fixedInclusive, hsn, barcode, archived }) => [
+  facts: ({ ratePaise, unit, gstBp, fixedInclusive, hsn, barcode, category, archived }) => [
     formatMoneyShort(ratePaise),
     isPieces(unit) ? '' : t('item.per', { unit }),
     gstBp === null ? '' : gstWords(gstBp, false),
     fixedInclusive === null ? '' : t(fixedInclusive ? 'item.mrp' : 'item.gstExtra'),
     hsn && `HSN ${hsn}`,
     barcode,
+    category,
     archived ? t('products.archived') : '',
   ],
 };

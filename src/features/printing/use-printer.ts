@@ -1,9 +1,11 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { getBill } from '@/data/sales/bills';
 import { isLiveBill } from '@/domain/sales/bill';
 import { useDatabase } from '@/state/database';
 import { useSetup } from '@/state/setup';
 import { showError } from '@/ui/overlays/notice';
-import type { Printable } from './printable';
+import { printStates } from './print-state';
+import { identify, type Printable } from './printable';
 
 /** The printer's code, and Bluetooth with it, is loaded only when it is first wanted. */
 export const loadPrinting = () => import('./receipt-printer');
@@ -14,6 +16,18 @@ export function usePrint(): ((what: Printable) => void) | null {
   const { printer } = useSetup().settings;
   if (!printer) return null;
   return (what) => void loadPrinting().then(({ print }) => print(database, what, { byTap: true }), showError);
+}
+
+/** Calls `onPrinted` once the whole slip has gone to the printer. True while it is on its way. */
+export function useWhenPrinted(what: Printable, onPrinted: () => void): boolean {
+  const state = printStates.useValue()[identify(what).key];
+  const began = useRef(false);
+  const printed = useEffectEvent(onPrinted);
+  useEffect(() => {
+    if (state === 'printing') began.current = true;
+    else if (began.current && state === undefined) printed();
+  }, [state]);
+  return state === 'printing';
 }
 
 /** To be called with each newly saved document. It prints a bill if "Print every bill" is on. */

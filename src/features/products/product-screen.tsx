@@ -28,6 +28,7 @@ import { notify, showError } from '@/ui/overlays/notice';
 import { FormScreen, goBack, Screen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BarcodeField } from './barcode-field';
+import { CategoryField } from './category-field';
 import { priceModeOptions, RATE_OPTIONS } from './item-options';
 import { namesakeTitle } from './item-words';
 import { NameAndPrice } from './name-and-price';
@@ -51,6 +52,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
   const form = useSchemaForm(productForm, {
     ...(existing ? itemFormOf(existing) : BLANK_ITEM_FORM),
     barcode: existing?.barcode ?? '',
+    category: existing?.category ?? '',
   });
   const release = useFormGuard(form.formState.isDirty);
   const write = useWrite();
@@ -127,6 +129,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
         />
       )}
       <BarcodeField form={form} />
+      <CategoryField businessId={businessId} form={form} />
       {existing && (
         <Button
           kind={existing.archived ? 'tinted' : 'danger'}

@@ -9,6 +9,7 @@ import { ActionRow } from '@/ui/controls/list';
 import { Switch } from '@/ui/forms/choice';
 import { layout, Rule } from '@/ui/layout';
 import { useAction } from '@/ui/use-action';
+import { TablesRow } from './tables-row';
 
 export function BillingRows() {
   const { settings } = useSetup();
@@ -30,6 +31,7 @@ export function BillingRows() {
       <LookRow />
       <ActionRow title={t('reports.title')} right={chevron} onPress={() => router.navigate('/reports')} />
       <ActionRow title={t('customers.title')} right={chevron} onPress={() => router.navigate('/customers')} />
+      <TablesRow />
     </>
   );
 }

@@ -39,6 +39,7 @@ export const errors: Record<ErrorCode, string> = {
   tooManyLines: 'A bill can have at most 500 items. Start another bill.',
   billTooLarge: 'A bill can be at most ₹100 crore.',
   lineDiscountTooLarge: 'An item’s discount is more than its price.',
+  tablesInvalid: 'Type a number of tables, from 0 to 60.',
   creditDaysInvalid: 'Type a number of days, from 0 to 365.',
   accountNumberInvalid: 'An account number has 6 to 20 digits.',
   ifscInvalid: 'An IFSC has 11 characters, like SBIN0001234. The fifth is a zero.',

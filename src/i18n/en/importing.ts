@@ -82,6 +82,7 @@ export const sheets = {
     hsn: 'HSN/SAC code',
     unit: 'Unit',
     barcode: 'Barcode',
+    category: 'Category',
     variant: 'Size or variant',
     brand: 'Brand, where names repeat',
     total: 'Total, if GST is in rupees',

@@ -21,6 +21,7 @@ import { monthly, sending, usual } from './regulars';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
+import { kitchen, tables } from './tables';
 
 const states: Record<keyof typeof STATES, string> = STATES;
 
@@ -41,6 +42,7 @@ export const words = {
   editor,
   errors,
   kinds,
+  kitchen,
   filters,
   giveBack,
   item,
@@ -64,6 +66,7 @@ export const words = {
   sending,
   settings,
   states,
+  tables,
   tabs,
   order,
   taxHint,

@@ -34,6 +34,7 @@ export const errors: Words['errors'] = {
   tooManyLines: 'एक बिल में 500 सामान तक ही आ सकते हैं। दूसरा बिल बनाएँ।',
   billTooLarge: 'बिल ₹100 करोड़ तक ही हो सकता है।',
   lineDiscountTooLarge: 'एक सामान की छूट उसकी रकम से ज़्यादा है।',
+  tablesInvalid: 'टेबलों की संख्या लिखें, 0 से 60 तक।',
   creditDaysInvalid: 'दिनों की संख्या लिखें, 0 से 365 तक।',
   accountNumberInvalid: 'खाता नंबर 6 से 20 अंकों का होता है।',
   ifscInvalid: 'IFSC में 11 अक्षर होते हैं, जैसे SBIN0001234। पाँचवाँ शून्य होता है।',

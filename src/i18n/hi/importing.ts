@@ -39,6 +39,7 @@ export const sheets: Words['sheets'] = {
     hsn: 'HSN/SAC कोड',
     unit: 'इकाई',
     barcode: 'बारकोड',
+    category: 'श्रेणी',
     variant: 'साइज़ या किस्म',
     brand: 'ब्रांड, जहाँ नाम एक जैसे हों',
     total: 'कुल, अगर GST रुपयों में हो',

@@ -23,6 +23,7 @@ import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
 import { states } from './states';
+import { kitchen, tables } from './tables';
 
 const words: Words = {
   account,
@@ -41,6 +42,7 @@ const words: Words = {
   editor,
   errors,
   kinds,
+  kitchen,
   filters,
   giveBack,
   item,
@@ -64,6 +66,7 @@ const words: Words = {
   settings,
   sheets,
   states,
+  tables,
   tabs,
   order,
   taxHint,

@@ -10,6 +10,7 @@ import { totalOf } from '@/domain/money/bill-money';
 import { tenderFor, type Mark } from '@/domain/money/payments';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
+import { tableOf } from '@/domain/sales/tables';
 import { askForChange, askForTender, useExactTotalsOffer } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
 import { t } from '@/i18n';
@@ -48,13 +49,18 @@ export function useCounter({ start, draft, complete, open }: Editor) {
 
   /** The editor empties before the write, so that a tap made during it belongs to the next bill. */
   async function handOver(finished: Draft, work: WriteWork) {
-    open(waiting.current.pop() ?? freshStart(business));
+    const table = tableOf(finished);
+    const next = waiting.current.filter((begun) => tableOf(begun.draft) === table).at(-1);
+    waiting.current = waiting.current.filter((begun) => begun !== next);
+    open(next ?? freshStart(business, table));
     setWrites((count) => count + 1);
     try {
       await write(work);
     } catch (error) {
       const begun = draft.current();
-      if (!isBlank(begun)) waiting.current.push({ ...freshStart(business), draft: begun });
+      // A bill on another table waits there.
+      if (!isBlank(begun) && tableOf(begun) === table)
+        waiting.current.push({ ...freshStart(business), draft: begun });
       open({ ...start, draft: finished });
       throw error;
     } finally {

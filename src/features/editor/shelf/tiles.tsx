@@ -1,6 +1,6 @@
 import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listTiles } from '@/data/products/products';
+import { listTiles } from '@/data/products/tiles';
 import { useFontScale } from '@/device/system/font-scale';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
@@ -22,21 +22,23 @@ const MOST_COLUMNS = 5;
 interface Props {
   /** The width that the grid has. */
   width: number;
+  /** Blank for every product. */
+  category: string;
   onAdd(product: Product): void;
 }
 
-export function Tiles({ width, onAdd }: Props) {
+export function Tiles({ width, category, onAdd }: Props) {
   const { id } = useBusiness();
   const today = useToday();
   const fontScale = useFontScale();
-  const tiles = usePagedRead<Product, number>(['tiles', id, today], (db, offset) =>
-    listTiles(db, id, today, offset),
+  const tiles = usePagedRead<Product, number>(['tiles', id, today, category], (db, offset) =>
+    listTiles(db, id, today, offset, category),
   );
   const fitting = Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s));
   const columns = Math.min(Math.max(2, fitting), MOST_COLUMNS);
   return (
     <PagedList
-      key={columns}
+      key={`${columns} ${category}`}
       paged={tiles}
       empty={null}
       numColumns={columns}

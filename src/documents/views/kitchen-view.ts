@@ -1,0 +1,32 @@
+import { formatQuantity } from '@/domain/base/format';
+import { isPieces } from '@/domain/products/product';
+import type { Dish } from '@/domain/sales/bill';
+import { TAKEAWAY, type KitchenOrder } from '@/domain/sales/tables';
+import { t } from '@/i18n';
+import { quantityWithUnit } from './line-view';
+
+export interface DishView {
+  name: string;
+  quantity: string;
+  note: string;
+}
+
+/** It has no prices, and is in the app's language, since no customer reads it. */
+export interface KitchenView {
+  table: string;
+  cook: DishView[];
+  cancel: DishView[];
+}
+
+export const tableName = (table: number): string =>
+  table === TAKEAWAY ? t('tables.takeaway') : t('tables.name', { table });
+
+const dishView = (dish: Dish): DishView => ({
+  name: dish.name,
+  quantity: isPieces(dish.unit) ? formatQuantity(dish.qtyMilli) : quantityWithUnit(dish, t),
+  note: dish.note,
+});
+
+export function kitchenView({ table, cook, cancel }: KitchenOrder): KitchenView {
+  return { table: tableName(table), cook: cook.map(dishView), cancel: cancel.map(dishView) };
+}

@@ -1,0 +1,20 @@
+export const tables = {
+  title: 'Tables',
+  hint: 'Keep a running bill for each table, and send orders to the kitchen',
+  count_one: '{{count}} table',
+  count_other: '{{count}} tables',
+  howMany: 'Number of tables',
+  howManyHint: 'Leave it blank for none.',
+  name: 'Table {{table}}',
+  takeaway: 'Takeaway',
+  moveTitle: 'Move this bill to',
+  noneFree: 'Every other table has a bill.',
+};
+
+export const kitchen = {
+  button: 'Kitchen',
+  title: 'Kitchen order',
+  cancel: 'Cancelled: do not make',
+  told: 'The kitchen has this',
+  nothingNew: 'Nothing is new for the kitchen.',
+};
