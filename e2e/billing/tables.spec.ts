@@ -34,7 +34,7 @@ test('an evening: orders go to the kitchen once, guests move, and each table pay
   await expect(kitchenOrder.getByRole('radio', { name: 'Table 2' })).toHaveCount(0);
   await kitchenOrder.getByRole('radio', { name: 'Table 3' }).click();
   await expect(page.getByRole('radio')).toContainText(['Takeaway₹50', /^1$/, '2₹180', '3₹315']);
-  await app.tap('Cash');
+  await app.tap('Cash', 'The kitchen has this');
   await app.sees('Last sale ₹315');
   await expect(page.getByRole('radio')).toContainText(['Takeaway₹50', /^1$/, '2₹180', /^3$/]);
   await app.choose('Takeaway');
@@ -62,4 +62,37 @@ test('with a receipt printer, Kitchen is one tap and prints only what is new', a
   await app.tap('Kitchen');
   await app.sees('Nothing is new for the kitchen.');
   expect(printer.slips()).toHaveLength(3);
+});
+
+test('the kitchen hears of a takeaway, an emptied table and a dish added while paying', async ({ page }) => {
+  const app = new App(page);
+  const kitchenOrder = page.getByRole('dialog');
+  await openRestaurant(app);
+  await app.tap('New bill');
+  await app.choose('Table 1');
+  await app.tap('Add Roti', 'Kitchen', 'The kitchen has this', 'One less Roti');
+  await app.choose('Table 2');
+  await app.tap('Add Dal Fry');
+  await app.choose('Table 2');
+  await kitchenOrder.getByRole('radio', { name: 'Takeaway' }).click();
+  await app.tap('Kitchen', 'The kitchen has this', 'Add Lassi', 'Cash');
+  await expect(kitchenOrder).toContainText('TakeawayLassi1');
+  await app.tap('The kitchen has this');
+  await app.sees('Last sale ₹170');
+  await app.choose('Table 1');
+  await app.tap('Kitchen');
+  await expect(kitchenOrder).toContainText('Table 1Cancelled: do not makeRoti1');
+});
+
+test('a reload does not go back to a bill that was opened from the list and then paid', async ({ page }) => {
+  const app = new App(page);
+  await openRestaurant(app);
+  await app.tap('New bill');
+  await app.choose('Table 1');
+  await app.tap('Add Roti', 'Back', /^Table 1/, 'Cash');
+  await app.sees('Last sale ₹15');
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Takeaway' })).toBeChecked();
+  await app.tap('Back');
+  await expect(app.button(/HD-0001/)).toBeVisible();
 });

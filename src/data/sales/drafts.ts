@@ -83,12 +83,14 @@ export async function repointDrafts(
     .where(and(theirs, ofBill));
 }
 
-/** Turns each bill that was being typed into a saved draft. False if there was none. */
+/** Turns each bill that was being typed into a saved draft. Other tables keep theirs. False if there was none. */
 export async function parkUnfinished(tx: Tx): Promise<boolean> {
+  const wasOpen = sql`(ifnull(${drafts.draft} ->> 'table', 0) = 0
+    or ${drafts.updatedAt} = (select max(updatedAt) from ${drafts} where not parked))`;
   const parked = await tx
     .update(drafts)
     .set({ parked: true })
-    .where(and(eq(drafts.parked, false), isNewBill(tx)))
+    .where(and(eq(drafts.parked, false), isNewBill(tx), wasOpen))
     .returning({ id: drafts.id });
   if (parked.length > 0) tx.nameChange('draft');
   return parked.length > 0;

@@ -145,10 +145,11 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
   };
 }
 
-/** It has no line, no note, no buyer and no order, so discarding it loses nothing. */
+/** It has no line, note, buyer or order, and nothing is cooking for it, so discarding it loses nothing. */
 export function isBlank(draft: Draft): boolean {
   return (
     draft.lines.length === 0 &&
+    !draft.sentToKitchen?.length &&
     !draft.notes &&
     !hasOrder(draft) &&
     !Object.values(buyerOf(draft)).some(Boolean)

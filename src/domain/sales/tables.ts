@@ -56,3 +56,7 @@ export function newForKitchen(draft: Draft): KitchenOrder | null {
     cancel: changes.filter(({ qtyMilli }) => qtyMilli < 0).map(takenBack),
   };
 }
+
+/** Whether a bill whose orders go to the kitchen has a dish that did not. */
+export const hasForgottenDish = (draft: Draft): boolean =>
+  draft.sentToKitchen !== undefined && Boolean(newForKitchen(draft)?.cook.length);

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
@@ -7,6 +7,7 @@ import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { isPayable, isTyped } from '@/domain/sales/kinds';
+import { newForKitchen } from '@/domain/sales/tables';
 import { acceptsMovedMonth } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
@@ -27,8 +28,8 @@ import { useReopenSheet } from './draft-sheets';
 import { readStart, type EditorStart, type RunningBills } from './editor-start';
 import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
-import { KitchenButton } from './tables/kitchen-button';
 import { TableRow } from './tables/table-row';
+import { useKitchen } from './tables/use-kitchen';
 import { useTables } from './tables/use-tables';
 import { Total } from './total';
 import { UnfinishedEdit } from './unfinished-edit';
@@ -65,7 +66,9 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
   const [draft, actions, details] = useDraft(first.draft, first.openSheet);
   const lineActions = useLineActions(actions);
   const autosave = useDraftAutosave(start, draft, actions);
-  const complete = useCompletion(actions, corrected !== null);
+  const kitchen = useKitchen(actions);
+  const completeDraft = useCompletion(actions, corrected !== null);
+  const complete = async () => ((await kitchen.beforeSaving()) ? completeDraft() : null);
   const acceptsRestart = useAcceptsRestart();
   // Only the totals are shown here, and they do not depend on the time.
   const bill = attempt(() => priceDraft(draft, business, 0));
@@ -78,6 +81,12 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
 
   // Undo must not put a line on the next bill, or on one that has been saved.
   useEffect(() => withdrawUndo, [draft.id]);
+
+  // The address names the bill that the editor opened with. A reload must not go back to it once it is paid.
+  const { id: addressed } = useLocalSearchParams<{ id?: string }>();
+  useEffect(() => {
+    if (addressed && addressed !== draft.id) router.setParams({ id: undefined });
+  }, [addressed, draft.id]);
 
   function show(next: EditorStart) {
     setStart(next);
@@ -93,6 +102,10 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
   const counter = useCounter({ start, draft: actions, complete, open });
   // A bill that is being put right has its payment already.
   const atCounter = useSetup().settings.counterMode && isPayable(draft) && !corrected;
+
+  const servesTables = !revising && !draft.parentId;
+  const hasKitchen = servesTables && (business.tables > 0 || Boolean(draft.table)) && isPayable(draft);
+  const unsent = hasKitchen && newForKitchen(draft) !== null;
 
   const printNewBill = usePrintNewBill();
   const save = useAction(async () => {
@@ -129,8 +142,8 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
       actions={
         <>
           {atCounter && <LastBill saving={counter.saving} onOpen={openLastBill} />}
-          {draft.table ? (
-            <KitchenButton draft={draft} actions={actions} />
+          {draft.table || unsent ? (
+            <Button kind={unsent ? 'tinted' : 'plain'} label={t('kitchen.button')} onPress={kitchen.send} />
           ) : (
             !revising && <Button kind="plain" label={t('editor.saveDraft')} onPress={park} />
           )}
@@ -167,7 +180,7 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
           </>
         }
       >
-        {!revising && !draft.parentId && <TableRow draft={draft} tables={tables} onMove={moveToTable} />}
+        {servesTables && <TableRow draft={draft} tables={tables} onMove={moveToTable} />}
         <DetailChips
           draft={details}
           actions={actions}

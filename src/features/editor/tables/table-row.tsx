@@ -29,7 +29,7 @@ export function TableRow({ draft, tables: { others, switchTo }, onMove }: Props)
   const shown = tablesShown(business.tables, [here, ...others.keys()]);
 
   const move = useAction(async () => {
-    const free = shown.filter((table) => table !== here && !others.has(table));
+    const free = [TAKEAWAY, ...shown].filter((table) => table !== here && !others.has(table));
     const options = free.map((table) => ({ value: table, label: tableName(table) }));
     const to = await present<number>((onDone) => (
       <Sheet title={t('tables.moveTitle')} onClose={() => onDone(null)}>

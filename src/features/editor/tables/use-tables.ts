@@ -19,7 +19,9 @@ export type Tables = ReturnType<typeof useTables>;
 /** Every table's bill is held in memory, so that a tile tapped right after a table adds to that table. */
 export function useTables({ start, actions, running, keep, show }: Editor) {
   const business = useBusiness();
-  const [others, setOthers] = useState(() => without(running, tableOf(start.draft)));
+  const [others, setOthers] = useState(
+    () => new Map([...running].filter(([, { draft }]) => draft.id !== start.draft.id)),
+  );
 
   // A sale that fails to save comes back late, when another table may be open.
   const latest = useRef({ start, keep });

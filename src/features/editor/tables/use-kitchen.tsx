@@ -1,7 +1,6 @@
 import { kitchenView, type DishView, type KitchenView } from '@/documents/views/kitchen-view';
 import { joinWithDots } from '@/domain/base/format';
-import type { Draft } from '@/domain/sales/bill';
-import { dishesOf, newForKitchen } from '@/domain/sales/tables';
+import { dishesOf, hasForgottenDish, newForKitchen } from '@/domain/sales/tables';
 import { PrintButton, usePrint, useWhenPrinted } from '@/features/printing';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
@@ -13,23 +12,35 @@ import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import type { DraftActions } from '../use-draft';
 
-/** An order counts as sent only once it has printed or the owner says so, so a printer that is off loses none. */
-export function KitchenButton({ draft, actions }: { draft: Draft; actions: DraftActions }) {
+/**
+ * Sends what is new, and says whether it went. An order counts as sent only once it has printed or the owner says
+ * so, so a printer that is off loses none.
+ */
+export function useKitchen(actions: DraftActions) {
   const print = usePrint();
-  const send = useAction(async () => {
+
+  async function send(): Promise<boolean> {
     const ordered = actions.current();
     const order = newForKitchen(ordered);
-    if (!order) return notify(t('kitchen.nothingNew'));
+    if (!order) {
+      notify(t('kitchen.nothingNew'));
+      return true;
+    }
     const kitchen = kitchenView(order);
     print?.({ kitchen });
     const sent = await present<true>((onDone) => <KitchenSheet kitchen={kitchen} onDone={onDone} />);
     // A "Try again" left from a failed print would send the order without this bill knowing.
     withdrawUndo();
-    if (sent && actions.current().id === ordered.id) actions.change({ sentToKitchen: dishesOf(ordered) });
-  });
-  return (
-    <Button kind={newForKitchen(draft) ? 'tinted' : 'plain'} label={t('kitchen.button')} onPress={send} />
-  );
+    if (!sent || actions.current().id !== ordered.id) return false;
+    actions.change({ sentToKitchen: dishesOf(ordered) });
+    return true;
+  }
+
+  return {
+    send: useAction(send),
+    /** Once a bill is saved, a dish that was added after its last slip could reach the kitchen no more. */
+    beforeSaving: async () => !hasForgottenDish(actions.current()) || send(),
+  };
 }
 
 function KitchenSheet({ kitchen, onDone }: { kitchen: KitchenView } & Answers<true>) {
