@@ -22,7 +22,7 @@ test('a workbook is previewed, imported once, exported and billed from', async (
   await app.sees(
     'New 3',
     'Leaf Tea 250 g',
-    /^₹135 · .*5% · MRP, includes GST · HSN 0902$/,
+    /^₹135 · .*5% · MRP, includes GST · HSN 0902 · Tea$/,
     /^Item name\* · Sale price/,
   );
   await expectAccessible(page);
