@@ -417,3 +417,12 @@ test('each section’s price is for the unit in its own heading', async () => {
   );
   expect(entries.map(({ unit }) => unit)).toEqual(['kg', 'kg', 'dozen']);
 });
+
+test.each([
+  ['#N/A', null],
+  ['#DIV/0!', null],
+  ['????', null],
+  ['#1 sellers', '#1 sellers'],
+])('the category %s reads as %s, and stops no row', async (Category, category) => {
+  expect(await read({ Item: 'Tea', Price: '10', Category })).toMatchObject({ name: 'Tea', category });
+});

@@ -86,10 +86,13 @@ function unitSold(row: Row, basis: PriceBasis): string | null {
   return written ?? readUnit(basis.unit ?? '');
 }
 
+/** A web shop's word for none, a formula's error, or letters that Excel's plain CSV lost. */
+const NO_CATEGORY = /^uncategori[sz]ed$|^#(n\/a|[a-z\d/]+[!?])$|\?\?/i;
+
 /** A web shop writes a path, as in "Food > Snacks". Only tiles depend on it, so a long one is cut and stops no row. */
 function readCategory(cell: Cell): string | null {
   const name = tidyLine(String(cell).split('>').at(-1)!);
-  if (meansEmpty(name) || /^uncategori[sz]ed$/i.test(name)) return null;
+  if (meansEmpty(name) || NO_CATEGORY.test(name)) return null;
   return firstCharacters(name, MAX_LENGTH.category).trim();
 }
 
