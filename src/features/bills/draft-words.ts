@@ -1,4 +1,5 @@
 import type { StoredDraft } from '@/data/sales/drafts';
+import { tableName } from '@/documents/views/kitchen-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { firstCharacters } from '@/domain/base/text';
@@ -20,8 +21,7 @@ export function draftWords({ draft, updatedAt }: StoredDraft, business: Business
   const names = draft.lines.slice(0, NAMES_SHOWN).map(({ name }) => shortened(name));
   return {
     customer:
-      joinWithDots(draft.table ? t('tables.name', { table: draft.table }) : '', draft.customerName) ||
-      t('common.cashCustomer'),
+      joinWithDots(draft.table ? tableName(draft.table) : '', draft.customerName) || t('common.cashCustomer'),
     items: names.join(', ') + (draft.lines.length > NAMES_SHOWN ? '…' : ''),
     total: bill instanceof AppError ? '' : formatMoneyShort(bill.grandTotal),
   };

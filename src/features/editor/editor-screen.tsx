@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
+import { tableName } from '@/documents/views/kitchen-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
@@ -52,7 +53,7 @@ export function EditorScreen() {
 }
 
 function titleOf({ revising, replacing }: EditorStart, { kind, table }: Draft): string {
-  if (table) return t('tables.name', { table });
+  if (table) return tableName(table);
   if (revising) return t('editor.editNumber', { number: revising.number });
   if (replacing) return t('editor.replaceNumber', { number: replacing.number });
   return isTyped(kind) ? t(`kinds.new.${kind}`) : t(`document.title.${kind}`);
@@ -180,7 +181,7 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
           </>
         }
       >
-        {servesTables && <TableRow draft={draft} tables={tables} onMove={moveToTable} />}
+        {servesTables && <TableRow draft={draft} bill={bill} tables={tables} onMove={moveToTable} />}
         <DetailChips
           draft={details}
           actions={actions}

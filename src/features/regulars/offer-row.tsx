@@ -4,7 +4,7 @@ import { orderWords } from '@/features/shared/order-words';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
 import { IconButton } from '@/ui/controls/button';
-import { Icon } from '@/ui/controls/icon';
+import { TickBox } from '@/ui/controls/tick-box';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -44,9 +44,7 @@ export function OfferRow({ offer, onTick, onChange }: Props) {
       {onTick && !problem ? (
         <Touchable role="checkbox" aria-checked={ticked} onPress={() => onTick(!ticked)} style={layout.fill}>
           <Row gap="m">
-            <View style={[styles.box, ticked && styles.ticked]}>
-              {ticked && <Icon name="check" color="white" size={18} />}
-            </View>
+            <TickBox ticked={ticked} />
             {words}
           </Row>
         </Touchable>
@@ -66,13 +64,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  box: {
-    ...layout.centred,
-    width: 24,
-    height: 24,
-    borderWidth: 2,
-    borderRadius: space.xs,
-    borderColor: colors.outline,
-  },
-  ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

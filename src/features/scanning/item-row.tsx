@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { KnownProduct } from '@/data/scanning/price-list';
 import { attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
@@ -8,13 +8,13 @@ import { parseAmount } from '@/domain/base/typed-numbers';
 import type { ListedItem } from '@/domain/scanning/price-list';
 import { unitAfterImport, type PriceListForm, type TickedItem } from '@/domain/scanning/price-list-form';
 import { t } from '@/i18n';
-import { Icon } from '@/ui/controls/icon';
+import { TickBox } from '@/ui/controls/tick-box';
 import { Touchable } from '@/ui/controls/touchable';
 import { TextField } from '@/ui/forms/field';
 import type { Form } from '@/ui/forms/form';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, size, space, type } from '@/ui/theme';
+import { size, space, type } from '@/ui/theme';
 
 interface Props extends Pick<Form<PriceListForm, TickedItem[]>, 'control' | 'setValue'> {
   index: number;
@@ -52,9 +52,7 @@ export const ItemRow = memo(function ItemRow({ control, setValue, index, read, k
           onPress={() => setTicked(!ticked)}
           style={styles.tick}
         >
-          <View style={[styles.box, ticked && styles.ticked]}>
-            {ticked && <Icon name="check" color="white" size={20} />}
-          </View>
+          <TickBox ticked={ticked} />
         </Touchable>
         <TextField
           control={control}
@@ -101,15 +99,6 @@ const styles = StyleSheet.create({
     marginLeft: -space.m,
     marginRight: -space.s,
   },
-  box: {
-    ...layout.centred,
-    width: 24,
-    height: 24,
-    borderWidth: 2,
-    borderRadius: space.xs,
-    borderColor: colors.outline,
-  },
-  ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
   name: { flex: 2.3 },
   note: { marginLeft: size.touch - space.m },
 });

@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
 import { tableName } from '@/documents/views/kitchen-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
-import type { Draft } from '@/domain/sales/bill';
+import type { Bill, Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { tableOf, tablesShown, TAKEAWAY } from '@/domain/sales/tables';
 import { t } from '@/i18n';
@@ -16,14 +17,18 @@ import type { Tables } from './use-tables';
 
 interface Props {
   draft: Draft;
+  /** The draft, priced. */
+  bill: Bill | AppError;
   tables: Tables;
   onMove(table: number): void;
 }
 
 const shortName = (table: number) => (table === TAKEAWAY ? tableName(table) : String(table));
+const totalWords = (bill: Bill | AppError) =>
+  bill instanceof AppError ? '…' : formatMoneyShort(bill.grandTotal);
 
 /** One tap opens another table's bill. A tap on the open one moves its bill. */
-export function TableRow({ draft, tables: { others, switchTo }, onMove }: Props) {
+export function TableRow({ draft, bill, tables: { others, switchTo }, onMove }: Props) {
   const business = useBusiness();
   const here = tableOf(draft);
   const shown = tablesShown(business.tables, [here, ...others.keys()]);
@@ -43,12 +48,18 @@ export function TableRow({ draft, tables: { others, switchTo }, onMove }: Props)
     if (to !== null) onMove(to);
   });
 
-  function totalOn(table: number): string {
-    const running = table === here ? draft : others.get(table)?.draft;
-    if (!running || isBlank(running)) return '';
-    const bill = attempt(() => priceDraft(running, business, 0));
-    return bill instanceof AppError ? '…' : formatMoneyShort(bill.grandTotal);
-  }
+  // A tap on a tile changes no other table, so it prices none.
+  const otherTotals = useMemo(
+    () =>
+      new Map(
+        [...others].map(([table, other]) => [
+          table,
+          totalWords(attempt(() => priceDraft(other.draft, business, 0))),
+        ]),
+      ),
+    [others, business],
+  );
+  const ownTotal = isBlank(draft) ? '' : totalWords(bill);
 
   function choose(table: number) {
     if (table !== here) switchTo(table);
@@ -60,7 +71,7 @@ export function TableRow({ draft, tables: { others, switchTo }, onMove }: Props)
     value: table,
     label: shortName(table),
     name: tableName(table),
-    detail: totalOn(table),
+    detail: table === here ? ownTotal : otherTotals.get(table),
   }));
   return <ChipRow label={t('tables.title')} options={options} value={here} onChange={choose} />;
 }
