@@ -1,3 +1,4 @@
+import { sumOf } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 import { formatAmount, formatMoney, formatMoneyShort } from '@/domain/base/format';
 import type { Business, Payee } from '@/domain/business/business';
@@ -20,6 +21,18 @@ export function entryWords(
   return [t(`account.what.${what}`), method !== 'settlement' && t(`pay.${method}`), number]
     .filter(Boolean)
     .join(', ');
+}
+
+/** From the earlier balance to the closing one. What was billed is the total of what was had, so that the two agree. */
+function summaryOf({ broughtForward, charged, paid, rows, hadTotal }: FullStatement, t: Translate) {
+  const returned = sumOf(rows, ({ what, amount }) => (what === 'creditNote' ? -amount : 0));
+  const notNoted = hadTotal - (charged - returned);
+  return [
+    { label: t('account.broughtForward'), paise: broughtForward },
+    { label: t(returned === 0 ? 'account.charged' : 'account.chargedLessReturns'), paise: hadTotal },
+    ...(notNoted === 0 ? [] : [{ label: t('account.notNoted'), paise: notNoted }]),
+    { label: t(returned === 0 ? 'account.paid' : 'account.paidOrSettled'), paise: paid - returned },
+  ].map(({ label, paise }) => ({ label, value: formatMoney(paise) }));
 }
 
 export type StatementView = ReturnType<typeof statementView>;
@@ -85,10 +98,7 @@ export function statementView(
       label: `${formatDayShort(row.date, t)}, ${entryWords(row, t)}`,
       value: formatMoneyShort(row.amount),
     })),
-    summary: (['broughtForward', 'charged', 'paid'] as const).map((name) => ({
-      label: t(`account.${name}`),
-      value: formatMoney(statement[name]),
-    })),
+    summary: summaryOf(statement, t),
     closing: {
       label: t(closing < 0 ? 'account.advance' : 'account.due'),
       value: formatMoney(Math.abs(closing)),
