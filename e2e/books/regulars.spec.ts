@@ -60,7 +60,7 @@ test('a pantry sends 25 statements at one tap each, across a restart', async ({ 
 
   await page.goto('/customers');
   await app.tap(/^Asha Bose/, 'Put the usual on their tab, ₹20');
-  await app.sees('P-0070 is on the tab of Asha Bose.', '₹440');
+  await app.sees('P-0070 is on Asha Bose’s tab.', '₹440');
   await expect(app.button('Call')).toBeVisible();
   await app.tap('New bill');
   await app.addNewItem({ name: 'Samosa', price: '15' });
@@ -101,17 +101,20 @@ test('a teacher bills 30 pupils in four taps, and catches up on a missed month',
   await page.clock.setSystemTime(noonOn('2027-03-01'));
   await page.goto('/');
   await app.tap('60 bills ready');
-  await app.button('Change Asha Bose').first().click();
+  await app.button('Change Asha Bose').last().click();
   await app.type({ Price: '1800' });
-  await app.toggle('Every month from now on');
+  await app.toggle('Every month from Mar 2027');
   await app.tap('Done');
   await app.button('Change Asha Iyer').first().click();
   await app.type({ Quantity: '0.5' });
   await app.tap('Done');
-  await app.button('Change Asha Das').first().click();
-  await app.tap('Stop repeating', 'Stop repeating');
-  await app.tap('Make 58 bills, ₹86,850', 'The 1st of each bill’s month');
+  await app.button('Change Asha Das').last().click();
+  await app.tap('Stop repeating', 'Bill ₹1,500 for Feb 2027, then stop', 'Today, 1 Mar');
+  await app.tap('Make 58 bills, ₹86,550', 'The 1st of each bill’s month');
   await expect(page.getByRole('heading', { name: /Feb 2027/ })).toHaveCount(1);
   await app.tap('Go on');
-  await app.sees('1 of 86');
+  await app.sees('1 of 87');
+  await app.tap('Do not send these 87', 'Done');
+  await app.sees('₹1,31,550');
+  await expect(app.button(/ready$|to send$/)).toHaveCount(0);
 });

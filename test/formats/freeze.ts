@@ -109,7 +109,7 @@ async function trade(shop: TestShop) {
     lines: [aLine({ name: 'Tiffin, Dec 2026' })],
   });
   const repeatId = await write((tx) => startRepeat(tx, fee.id, shop));
-  await write((tx) => changeRepeat(tx, repeatId, [{ qtyMilli: 26_000, ratePaise: 6000 }]));
+  await write((tx) => changeRepeat(tx, repeatId, '2027-01', [{ qtyMilli: 26_000, ratePaise: 6000 }]));
   await write((tx) =>
     makeMonthlyBills(tx, businessId, { bill: [{ repeatId, month: '2027-01' }], skip: [] }, shop),
   );

@@ -2,10 +2,11 @@ import type { Moment, Tx } from '@/data/db/database';
 import { saveMarkedBill } from '@/data/sales/save-bill';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
+import { monthNamedOn } from '@/domain/regulars/billed-month';
 import type { Month } from '@/domain/regulars/months';
 import { draftForMonth, withFigures, type Figures } from '@/domain/regulars/repeat';
 import { monthsOwed, patternOf } from './ready-bills';
-import { getRepeat, recordMonth } from './repeats';
+import { getRepeat, recordMonth, stopRepeat } from './repeats';
 import { queueBills } from './rounds';
 
 interface RepeatMonth {
@@ -19,10 +20,12 @@ export interface MonthlyAnswer {
     figures?: Figures[];
     /** Without it, today. */
     date?: Day;
-    /** Goes above the pattern's notes. */
-    note?: string;
+    /** Says which month a late bill is for. It goes above the notes, unless the bill names a month itself. */
+    monthNote?: string;
   })[];
   skip: RepeatMonth[];
+  /** The repeat whose last bills these are. */
+  stop?: string;
 }
 
 /**
@@ -42,11 +45,12 @@ export async function makeMonthlyBills(
   }
 
   const made: string[] = [];
-  for (const { figures, date = null, note, ...which } of answer.bill) {
+  for (const { figures, date = null, monthNote, ...which } of answer.bill) {
     const repeat = await findOwing(which);
     if (!repeat) continue;
     if (!repeat.customerId) throw new AppError('dueNeedsCustomer');
-    const draft = draftForMonth(await patternOf(tx, repeat), repeat.patternMonth, which.month);
+    const draft = draftForMonth(await patternOf(tx, repeat), repeat, which.month);
+    const note = !monthNamedOn(draft, which.month) && monthNote;
     const [id, notes] = [moment.newId(), [note, draft.notes].filter(Boolean).join('\n')];
     await saveMarkedBill(
       tx,
@@ -61,6 +65,7 @@ export async function makeMonthlyBills(
   for (const which of answer.skip) {
     if (await findOwing(which)) await recordMonth(tx, which.repeatId, which.month, null);
   }
+  if (answer.stop) await stopRepeat(tx, answer.stop);
   if (made.length > 0) await queueBills(tx, businessId, made, today);
   return made;
 }

@@ -70,6 +70,18 @@ describe('a statement', () => {
     ]);
   });
 
+  test('bills the total of what was had, and gets from there to the balance', async () => {
+    const { id, customerId } = await onTab('Asha', chai(10));
+    await shop.creditNote(id, [{ qtyMilli: 1000 }]);
+    await shop.pay(id, { cash: 4000 });
+    await shop.bill({ customerName: 'Asha', lines: [chai(2)] });
+    const text = statementText(await viewOf(customerId));
+    expect(text).toContain('Chai 11 × ₹10 = ₹110\nTotal: ₹110');
+    expect(text).toContain(
+      'Billed, less returns: ₹110.00\nLeft out, payment not noted: ₹20.00\nPaid or settled: ₹40.00\n*Balance due: ₹50.00*',
+    );
+  });
+
   test('names the bills with no payment noted, which its balance leaves out', async () => {
     const { customerId } = await onTab('Asha', chai(2));
     await shop.bill({ customerName: 'Asha', lines: [chai(3)] });
@@ -105,6 +117,14 @@ describe('Send to all', () => {
       'Unmarked waiting',
     ]);
     expect(await turns(REMINDERS, '2027-01-01')).toEqual(['New waiting', 'Owes waiting']);
+  });
+
+  test('goes on with the round that was last in hand, though it was gone through before', async () => {
+    const [asha, ravi] = [await onTab('Asha', chai(1)), await onTab('Ravi', chai(1))];
+    await open(REMINDERS, asha.customerId, '2026-12-15');
+    for (const { customerId } of [asha, ravi]) await open(STATEMENTS, customerId, '2027-01-01');
+    await open(REMINDERS, asha.customerId, '2027-01-01');
+    expect(await likely('2027-01-01')).toEqual(REMINDERS);
   });
 
   test('goes on where it stopped, and only the ticks of a finished month last', async () => {

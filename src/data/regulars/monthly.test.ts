@@ -135,7 +135,7 @@ test('a change holds for its month or from now on, and another bill can take the
   expect(await shop.get(once)).toMatchObject({ grandTotal: 75_000 });
   goTo('2027-01-01');
   expect(await confirmAll()).toMatchObject([{ grandTotal: 150_000 }]);
-  await shop.write((tx) => changeRepeat(tx, repeatId, [{ qtyMilli: 1000, ratePaise: 180_000 }]));
+  await shop.write((tx) => changeRepeat(tx, repeatId, '2027-02', [{ qtyMilli: 1000, ratePaise: 180_000 }]));
   goTo('2027-02-01');
   expect(await confirmAll()).toMatchObject([{ grandTotal: 180_000 }]);
 
@@ -143,6 +143,87 @@ test('a change holds for its month or from now on, and another bill can take the
   await repeat((await fee('Asha', 'Maths, April')).id, repeatId);
   goTo('2027-05-01');
   expect((await ready()).map(({ draft }) => draft.lines[0].name)).toEqual(['Maths, March', 'Maths, May']);
+});
+
+test('a new fee does not reach back to a month that was missed', async () => {
+  goTo('2027-03-01');
+  const change = (from: string, ratePaise: number) =>
+    shop.write((tx) => changeRepeat(tx, repeatId, from, [{ qtyMilli: 1000, ratePaise }]));
+  const fees = async () => (await ready()).map(({ draft }) => draft.lines[0].ratePaise / 100);
+  await change('2027-01', 160_000);
+  await change('2027-03', 180_000);
+  expect(await fees()).toEqual([1500, 1600, 1600, 1800]);
+  await change('2027-02', 170_000);
+  expect((await confirmAll()).map(({ grandTotal }) => grandTotal / 100)).toEqual([1500, 1600, 1700, 1700]);
+});
+
+test('a bill by hand is found with more on it, and however late it was made', async () => {
+  goTo('2027-03-05');
+  const lines = [aLine({ name: 'Books' }), aLine({ name: 'tuition December', ratePaise: 140_000 })];
+  await shop.bill({ customerName: 'Asha', lines });
+  expect(await offered()).toEqual([
+    'Asha 2026-12 billedByHand',
+    'Asha 2027-01',
+    'Asha 2027-02',
+    'Asha 2027-03',
+  ]);
+});
+
+test('a duplicate that still names last month is this month’s bill', async () => {
+  goTo('2026-12-02');
+  const duplicate = await fee('Asha');
+  expect(await offered()).toEqual(['Asha 2026-12 billedByHand']);
+  await repeat(duplicate.id, repeatId);
+  expect(await offered()).toEqual([]);
+});
+
+test('one child’s bill casts no doubt on the other’s', async () => {
+  await repeat((await fee('Asha', 'Tuition for Aman, Nov 2026')).id);
+  goTo('2026-12-01');
+  await confirm([(await ready())[0]]);
+  expect(await offered()).toEqual(['Asha 2026-12']);
+});
+
+test('a pattern that was cancelled is doubted until the owner bills from it', async () => {
+  await shop.write((tx) => cancelBill(tx, asha.id, shop));
+  goTo('2026-12-01');
+  expect(await ready()).toMatchObject([{ doubt: { why: 'patternCancelled', number: asha.number } }]);
+  await confirmAll();
+  goTo('2027-01-01');
+  expect(await offered()).toEqual(['Asha 2027-01']);
+});
+
+test('a new pattern for a missed month is that month’s bill, and no month is named twice', async () => {
+  goTo('2027-01-04');
+  await repeat((await fee('Asha', 'Maths, Dec 2026')).id, repeatId);
+  expect(await confirmAll()).toMatchObject([{ lines: [{ name: 'Maths, Jan 2027' }] }]);
+});
+
+test('a month that is older than its pattern is doubted, since the price may be new', async () => {
+  goTo('2027-01-04');
+  await repeat((await fee('Asha', 'Maths, Jan 2027')).id, repeatId);
+  expect(await offered()).toEqual(['Asha 2026-12 newerPattern']);
+});
+
+test('a first bill that was made a few days early is not followed by the next at once', async () => {
+  goTo('2026-11-29');
+  await repeat((await fee('Ravi', 'Tuition, Dec 2026')).id);
+  goTo('2027-01-01');
+  expect(await offered()).toEqual(['Asha 2026-12', 'Asha 2027-01', 'Ravi 2027-01']);
+  expect((await ready())[2].draft.lines[0].name).toBe('Tuition, Jan 2027');
+});
+
+test('a late bill is given its month only if it names none', async () => {
+  await repeat((await fee('Ravi', 'Tiffin, Oct 2026')).id);
+  await repeat((await fee('Zoya', 'Maths')).id);
+  goTo('2027-01-01');
+  const december = (await ready()).slice(0, 3).map((bill) => ({ ...bill, monthNote: 'For Dec 2026' }));
+  const made = await Promise.all((await confirm(december)).map((id) => shop.get(id)));
+  expect(made.map(({ lines, notes }) => [lines[0].name, notes])).toEqual([
+    ['Tuition, Dec 2026', ''],
+    ['Tiffin, Nov 2026', ''],
+    ['Maths', 'For Dec 2026'],
+  ]);
 });
 
 test('a repeat that is stopped and started again remembers what it billed', async () => {

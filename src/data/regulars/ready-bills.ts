@@ -1,5 +1,5 @@
 // The monthly bills that wait for the owner's word. They are worked out when asked for, and nothing of them is stored.
-import { and, between, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, gte, lte } from 'drizzle-orm';
 import { getBusiness } from '@/data/business/businesses';
 import { awaitsLastNumber, readSeries } from '@/data/business/series';
 import { getSettings } from '@/data/business/settings';
@@ -8,20 +8,14 @@ import { getCustomer } from '@/data/parties/customers';
 import { getBill } from '@/data/sales/bills';
 import { draftLike } from '@/data/sales/derived-drafts';
 import { isPayable } from '@/data/sales/kind-sql';
-import { bills } from '@/data/schema';
+import { billLines, bills } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import { dayInIndia, monthOf, type Day } from '@/domain/base/dates';
-import { NAMED_PERIODS } from '@/domain/base/periods';
+import { groupsOf } from '@/domain/base/groups';
 import { formatNumber, seriesOf } from '@/domain/business/numbering';
+import { chargesFor, contentsOf } from '@/domain/regulars/billed-month';
 import { addMonths, firstDayOf, type Month } from '@/domain/regulars/months';
-import {
-  contentsOf,
-  draftForMonth,
-  nextMonth,
-  openMonths,
-  withFigures,
-  type Doubt,
-} from '@/domain/regulars/repeat';
+import { draftForMonth, nextMonth, openMonths, type Doubt } from '@/domain/regulars/repeat';
 import type { Draft } from '@/domain/sales/bill';
 import { hasBill, listRepeats, type Repeat } from './repeats';
 
@@ -44,19 +38,17 @@ export async function countReadyBills(db: Db, businessId: string, today: Day): P
   return sumOf(await listRepeats(db, businessId), (repeat) => monthsOwed(repeat, today).length);
 }
 
-/** The pattern as a draft, with the changes that were made to it and to its customer since. */
-export async function patternOf(db: Db, { id, billId, figures }: Repeat): Promise<Draft> {
-  const draft = await draftLike(db, await getBill(db, billId), id);
-  const own = draft.lines.map((line, at) => (figures?.[at]?.name === line.name ? figures[at] : line));
-  return withFigures(draft, own);
-}
+/** The pattern as a draft that has the repeat's id, and its customer's details as they are now. */
+export const patternOf = async (db: Db, { id, billId }: Repeat): Promise<Draft> =>
+  draftLike(db, await getBill(db, billId), id);
 
 /** Those that are `ready`, oldest month first, and the `coming` bill of each repeat that has none ready. */
 export async function listMonthlyBills(db: Db, businessId: string, today: Day) {
   const [ready, coming]: [MonthlyBill[], MonthlyBill[]] = [[], []];
   const lostUntil = await lastMonthWithLostBills(db, businessId, today);
   const offered = new Set<string>();
-  for (const repeat of await listRepeats(db, businessId)) {
+  const all = await listRepeats(db, businessId);
+  for (const repeat of all) {
     const pattern = await patternOf(db, repeat);
     const name = repeat.customerId ? (await getCustomer(db, repeat.customerId)).name : pattern.customerName;
     const skipped = repeat.months.flatMap((row) => (row.billId ? [] : row.month)).sort();
@@ -64,18 +56,30 @@ export async function listMonthlyBills(db: Db, businessId: string, today: Day) {
       repeatId: repeat.id,
       month,
       name,
-      draft: { ...draftForMonth(pattern, repeat.patternMonth, month), id: `${repeat.id} ${month}` },
+      draft: { ...draftForMonth(pattern, repeat, month), id: `${repeat.id} ${month}` },
       doubt: null,
       skipped: skipped.filter((each) => each >= repeat.firstMonth).at(-1) ?? null,
     });
     const owed = monthsOwed(repeat, today).map(billFor);
     if (owed.length === 0) coming.push(billFor(nextMonth(repeat.firstMonth, today, repeat.done)));
+    const others = owed[0] ? await listOtherBills(db, repeat, owed[0].month) : [];
     for (const bill of owed) {
+      const contents = contentsOf(bill.draft);
+      // Another repeat's bill is for something else, such as a second child, unless its words are the very same.
+      const byHand = others.find(
+        (other) =>
+          chargesFor(other, bill.draft, bill.month, repeat.billed) &&
+          (contentsOf(other) === contents || !all.some((each) => hasBill(each, other.id))),
+      );
       // Two that are alike are what a merge leaves, if each of the customer's two pages had one.
-      const likeness = [repeat.customerId, bill.month, contentsOf(bill.draft)].join();
-      const why = offered.has(likeness) ? 'twin' : bill.month <= lostUntil ? 'restored' : null;
+      const likeness = [repeat.customerId, bill.month, contents].join();
+      const found = {
+        byHand: byHand?.number,
+        isTwin: offered.has(likeness),
+        mayBeLost: bill.month <= lostUntil,
+      };
       offered.add(likeness);
-      ready.push({ ...bill, doubt: (await findEarlierBill(db, repeat, pattern, bill)) ?? (why && { why }) });
+      ready.push({ ...bill, doubt: doubtAbout(repeat, bill.month, found) });
     }
   }
   const byName = (a: MonthlyBill, b: MonthlyBill) => a.name.localeCompare(b.name);
@@ -85,32 +89,42 @@ export async function listMonthlyBills(db: Db, businessId: string, today: Day) {
   };
 }
 
-async function findEarlierBill(
-  db: Db,
-  repeat: Repeat,
-  pattern: Draft,
-  { month, draft }: MonthlyBill,
-): Promise<Doubt | undefined> {
-  const contents = contentsOf(draft);
-  // A bill that names its month is known by that, even if it was made a little early or late.
-  const slack = Number(contents !== contentsOf(pattern));
-  const { to } = NAMED_PERIODS.thisMonth(firstDayOf(addMonths(month, slack)));
-  const theirs = await db
-    .select({ id: bills.id, number: bills.number })
+/** The gravest reason to look twice at that month's bill. */
+function doubtAbout(
+  { months, billed, cancelledPattern, patternMonth }: Repeat,
+  month: Month,
+  { byHand, isTwin, mayBeLost }: { byHand: string | undefined; isTwin: boolean; mayBeLost: boolean },
+): Doubt | null {
+  if (byHand) return { why: 'billedByHand', number: byHand };
+  const cancelled = months.find((row) => row.month === month)?.number;
+  if (cancelled) return { why: 'cancelled', number: cancelled };
+  const wasBilledSince = billed.some((each) => each > patternMonth);
+  if (cancelledPattern && !wasBilledSince) return { why: 'patternCancelled', number: cancelledPattern };
+  if (isTwin) return { why: 'twin' };
+  if (mayBeLost) return { why: 'restored' };
+  return month < patternMonth ? { why: 'newerPattern' } : null;
+}
+
+/** The customer's bills that the repeat did not make, and that could be for the month `first` or a later one. */
+async function listOtherBills(db: Db, repeat: Repeat, first: Month) {
+  const { id, number, date, notes } = bills;
+  const { name, note, qtyMilli, ratePaise } = billLines;
+  const rows = await db
+    .select({ bill: { id, number, date, notes }, line: { name, note, qtyMilli, ratePaise } })
     .from(bills)
+    .innerJoin(billLines, eq(billLines.billId, id))
     .where(
       and(
         eq(bills.customerId, repeat.customerId ?? ''),
-        between(bills.date, firstDayOf(addMonths(month, -slack)), to),
+        gte(date, firstDayOf(addMonths(first, -1))),
         eq(bills.status, 'final'),
         isPayable,
       ),
-    );
-  for (const { id, number } of theirs.filter((bill) => !hasBill(repeat, bill.id))) {
-    if (contentsOf(await getBill(db, id)) === contents) return { why: 'billedByHand', number };
-  }
-  const cancelled = repeat.months.find((row) => row.month === month)?.number;
-  return cancelled ? { why: 'cancelled', number: cancelled } : undefined;
+    )
+    .orderBy(date, bills.serial, billLines.position);
+  return groupsOf(rows, ({ bill }) => bill.id)
+    .map((own) => ({ ...own[0].bill, lines: own.map(({ line }) => line) }))
+    .filter((bill) => !hasBill(repeat, bill.id));
 }
 
 /** The month of a restore that left out bills which customers may hold. Blank if there was none. */

@@ -6,8 +6,9 @@ import { getBill, listDerivedDocuments } from '@/data/sales/bills';
 import { bills, repeatMonths, repeats } from '@/data/schema';
 import { dayInIndia, monthOf } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
+import { patternMonthOf } from '@/domain/regulars/billed-month';
 import { addMonths, type Month } from '@/domain/regulars/months';
-import { firstMonthFor, type Figures } from '@/domain/regulars/repeat';
+import { changeFrom, firstMonthFor, type Figures } from '@/domain/regulars/repeat';
 import { isLiveBill } from '@/domain/sales/bill';
 import { isPayable } from '@/domain/sales/kinds';
 
@@ -17,9 +18,15 @@ export type Repeat = Awaited<ReturnType<typeof readRepeats>>[number];
 const replacementOf = async (db: Db, id: string) => (await listDerivedDocuments(db, id)).find(isPayable);
 
 /** Each with the months that it has dealt with. A bill that was replaced is read as its replacement. */
-export async function readRepeats(db: Db, which: SQL | undefined) {
+async function readRepeats(db: Db, which: SQL | undefined) {
   const rows = await db
-    .select({ repeat: repeats, date: bills.date, status: bills.status, customerId: bills.customerId })
+    .select({
+      repeat: repeats,
+      date: bills.date,
+      status: bills.status,
+      number: bills.number,
+      customerId: bills.customerId,
+    })
     .from(repeats)
     .innerJoin(bills, eq(bills.id, repeats.billId))
     .where(which);
@@ -42,6 +49,8 @@ export async function readRepeats(db: Db, which: SQL | undefined) {
     const patternMonth = repeat.patternMonth ?? monthOf(date);
     const months = recorded.filter((row) => row.repeatId === repeat.id);
     const own = months.filter(({ status }) => status !== 'cancelled').map((row) => row.month);
+    const billed = months.filter(({ status }) => status === 'final').map((row) => row.month);
+    const cancelledPattern = stored.status === 'cancelled' && !replacement ? stored.number : null;
     read.push({
       ...repeat,
       billId: replacement ? replacement.id : repeat.billId,
@@ -49,6 +58,10 @@ export async function readRepeats(db: Db, which: SQL | undefined) {
       patternMonth,
       firstMonth: repeat.firstMonth ?? addMonths(patternMonth, 1),
       months,
+      /** The pattern's number, if it was cancelled and nothing took its place. */
+      cancelledPattern,
+      /** The months whose bills stand. */
+      billed: cancelledPattern ? billed : [patternMonth, ...billed],
       /** Billed, or skipped by the owner. */
       done: months.some((row) => row.month === patternMonth) ? own : [patternMonth, ...own],
     });
@@ -81,11 +94,18 @@ export async function startRepeat(
   if (before?.billId === billId && !before.stopped) return before.id;
 
   tx.nameChange('repeat', bill.number);
-  const patternMonth = before?.months.find((row) => row.billId === billId)?.month ?? null;
-  const firstMonth =
-    before && !before.stopped
-      ? before.firstMonth
-      : firstMonthFor(patternMonth ?? monthOf(bill.date), dayInIndia(now));
+  const billedAs =
+    before?.billId === billId
+      ? before.patternMonth
+      : before?.months.find((row) => row.billId === billId)?.month;
+  const replacing = before && {
+    pattern: await getBill(tx, before.billId),
+    month: before.patternMonth,
+    billed: before.billed,
+  };
+  const patternMonth = billedAs ?? patternMonthOf(bill, replacing ?? null);
+  const month = patternMonth ?? monthOf(bill.date);
+  const firstMonth = before && !before.stopped ? before.firstMonth : firstMonthFor(month, dayInIndia(now));
   const [id, set] = [
     before?.id ?? newId(),
     { billId, patternMonth, firstMonth, figures: null, stopped: false },
@@ -101,11 +121,8 @@ export async function startRepeat(
       .onConflictDoNothing();
   }
   // A bill that was made by hand in place of a cancelled one is that month's bill.
-  if (
-    before?.months.some((row) => row.month === monthOf(bill.date) && row.status !== 'final') &&
-    !patternMonth
-  )
-    await recordMonth(tx, id, monthOf(bill.date), billId);
+  if (before?.months.some((row) => row.month === month && row.status !== 'final'))
+    await recordMonth(tx, id, month, billId);
   return id;
 }
 
@@ -128,15 +145,15 @@ export async function undoSkip(tx: Tx, repeatId: string, month: Month): Promise<
     );
 }
 
-/** For every bill that is made from now on. There is one of `figures` for each line. */
-export async function changeRepeat(tx: Tx, id: string, figures: Figures[]): Promise<void> {
-  const { lines, number } = await getBill(tx, (await getRepeat(tx, id)).billId);
+/** For the bills of the month `from` and after. There is one of `figures` for each line. */
+export async function changeRepeat(tx: Tx, id: string, from: Month, figures: Figures[]): Promise<void> {
+  const repeat = await getRepeat(tx, id);
+  const { lines, number } = await getBill(tx, repeat.billId);
   tx.nameChange('repeat', number);
-  const named = lines.map((line, position) => {
-    const { qtyMilli, ratePaise } = figures[position] ?? line;
-    return { name: line.name, qtyMilli, ratePaise };
-  });
-  await tx.update(repeats).set({ figures: named }).where(eq(repeats.id, id));
+  await tx
+    .update(repeats)
+    .set({ figures: changeFrom(from, figures, lines, repeat.figures) })
+    .where(eq(repeats.id, id));
 }
 
 export async function stopRepeat(tx: Tx, id: string): Promise<void> {

@@ -21,7 +21,7 @@ function roundOf(key: string): Round {
 const inRound = (businessId: string, round: Round) =>
   and(eq(ticks.businessId, businessId), eq(ticks.round, keyOf(round)));
 
-const hasBill = (db: Db, which: SQL | undefined) =>
+const hasBillThat = (db: Db, which: SQL | undefined) =>
   exists(
     db
       .select({ id: bills.id })
@@ -31,7 +31,7 @@ const hasBill = (db: Db, which: SQL | undefined) =>
 
 /** What was paid at the counter is on no tab, unless it came out of an advance. */
 const hadOnTab = (db: Db, { from, to }: Period) =>
-  hasBill(db, and(between(bills.date, from, to), eq(bills.status, 'final'), eq(bills.payLater, true)));
+  hasBillThat(db, and(between(bills.date, from, to), eq(bills.status, 'final'), eq(bills.payLater, true)));
 
 function listMembers(db: Db, businessId: string, round: Round) {
   if (round.what === 'bills') {
@@ -49,7 +49,7 @@ function listMembers(db: Db, businessId: string, round: Round) {
       ? or(
           and(owes, or(gt(customers.opening, 0), lte(customers.dueSince, round.period.to))),
           hadOnTab(db, round.period),
-          hasBill(db, and(isUnmarked, lte(bills.date, round.period.to))),
+          hasBillThat(db, and(isUnmarked, lte(bills.date, round.period.to))),
         )
       : owes;
   return db
@@ -96,7 +96,7 @@ export async function likelyRound(db: Db, businessId: string, today: Day): Promi
 
   const [thisMonth, lastMonth] = [NAMED_PERIODS.thisMonth(today), NAMED_PERIODS.lastMonth(today)];
   async function hasTabs(period: Period) {
-    const unmarked = hasBill(db, and(isUnmarked, between(bills.date, period.from, period.to)));
+    const unmarked = hasBillThat(db, and(isUnmarked, between(bills.date, period.from, period.to)));
     const anyone = and(eq(customers.businessId, businessId), or(hadOnTab(db, period), unmarked));
     return (await db.$count(customers, anyone)) > 0;
   }
@@ -111,10 +111,9 @@ export async function tick(
   { id: subjectId, state }: { id: string; state: TurnState },
   day: Day,
 ): Promise<void> {
-  await tx
-    .insert(ticks)
-    .values({ businessId, round: keyOf(round), subjectId, state, day })
-    .onConflictDoUpdate({ target: [ticks.businessId, ticks.round, ticks.subjectId], set: { state, day } });
+  // A new row each time, since `likelyRound` takes the last row of a day for the latest.
+  await tx.delete(ticks).where(and(inRound(businessId, round), eq(ticks.subjectId, subjectId)));
+  await tx.insert(ticks).values({ businessId, round: keyOf(round), subjectId, state, day });
 }
 
 /** Puts everyone who is in that `state` back to waiting. */
@@ -123,6 +122,14 @@ export async function untick(tx: Tx, businessId: string, round: Round, state: Tu
     .update(ticks)
     .set({ state: 'waiting' })
     .where(and(inRound(businessId, round), eq(ticks.state, state)));
+}
+
+/** For an owner who sends no more of the monthly bills. They stay on their tabs. */
+export async function skipWaitingBills(tx: Tx, businessId: string): Promise<void> {
+  await tx
+    .update(ticks)
+    .set({ state: 'skipped' })
+    .where(and(inRound(businessId, BILLS), eq(ticks.state, 'waiting')));
 }
 
 /** Starts a round of bills. Any that the last round never came to stay in it. */

@@ -48,25 +48,36 @@ function digitsLike(model: string, value: number): string {
 
 const daysIn = (year: number, month: number) => partsOf(dayFrom(year, month + 1, 0)).date;
 
+/** What a match of `DATED_NAME` says, in text that was written in the month `from`. Null if it is no month. */
+function readName(found: (string | undefined)[], from: Month) {
+  const [day = '', ordinal = '', beforeName = '', name = '', beforeYear = '', digits = ''] = found;
+  const spelling = name.toLowerCase();
+  const way = WAYS.find((each) => each.flat().includes(spelling));
+  if (!way) return null;
+  const month = way.findIndex((spellings) => spellings.includes(spelling)) + 1;
+
+  // Digits that are far from this year are a date or a count.
+  const written = partsOf(firstDayOf(from));
+  const typedYear = Number(latinDigits(digits)) + (digits.length === 2 ? 2000 : 0);
+  const hasYear = Math.abs(typedYear - written.year) <= 1;
+  const year = hasYear ? typedYear : written.year + Math.round((written.month - month) / 12);
+  return { day, ordinal, beforeName, name, beforeYear, digits, way, month, year, hasYear };
+}
+
+/** In prose, "may" before a word is a verb. */
+const isVerb = (text: string, at: number) => /^may \p{L}/iu.test(text.slice(at));
+
 /**
  * Text that was written in the month `from`, as it reads in the month `to`: "Fees, Dec 2026" becomes "Fees, Jan 2027".
- * Every name moves by as much, so a bill for the month before stays so. In `prose`, "may" before a word is a verb.
+ * Every name moves by as much, so a bill for the month before stays so.
  */
 export function moveMonths(text: string, from: Month, to: Month, { prose = false } = {}): string {
-  const [by, written] = [monthsBetween(from, to), partsOf(firstDayOf(from))];
+  const by = monthsBetween(from, to);
   if (by === 0) return text;
   return text.replace(DATED_NAME, (whole: string, ...found: (string | undefined)[]) => {
-    const [day = '', ordinal = '', beforeName = '', name = '', beforeYear = '', digits = '', at] = found;
-    const spelling = name.toLowerCase();
-    if (prose && /^may \p{L}/iu.test(text.slice(Number(at)))) return whole;
-    const way = WAYS.find((each) => each.flat().includes(spelling));
-    if (!way) return whole;
-    const month = way.findIndex((spellings) => spellings.includes(spelling)) + 1;
-
-    // Digits that are far from this year are a date or a count.
-    const typedYear = Number(latinDigits(digits)) + (digits.length === 2 ? 2000 : 0);
-    const hasYear = Math.abs(typedYear - written.year) <= 1;
-    const year = hasYear ? typedYear : written.year + Math.round((written.month - month) / 12);
+    const read = readName(found, from);
+    if (!read || (prose && isVerb(text, Number(found[6])))) return whole;
+    const { day, ordinal, beforeName, name, beforeYear, digits, way, month, year, hasYear } = read;
     const moved = partsOf(dayFrom(year, month + by, 1));
 
     const [date, lastDate] = [Number(latinDigits(day)), daysIn(moved.year, moved.month)];
@@ -80,3 +91,18 @@ export function moveMonths(text: string, from: Month, to: Month, { prose = false
     ].join('');
   });
 }
+
+/** The first month that text from the month `from` names as a whole. A day, as in "Pay by 5 Jan", is passed over. */
+export function monthNamedIn(text: string, from: Month, { prose = false } = {}): Month | null {
+  for (const match of text.matchAll(DATED_NAME)) {
+    const read = readName(match.slice(1), from);
+    if (!read || (prose && isVerb(text, match.index))) continue;
+    const isDay = !read.hasYear && read.digits !== '';
+    const followsDay = read.day !== '' || /\d(st|nd|rd|th)? $/i.test(text.slice(0, match.index));
+    if (!isDay && !followsDay) return monthOf(dayFrom(read.year, read.month, 1));
+  }
+  return null;
+}
+
+/** "Fees, Dec 2026" becomes "Fees, ". */
+export const withoutMonths = (text: string): string => text.replace(DATED_NAME, '$1$2$3');

@@ -2,7 +2,6 @@
 import { z } from 'zod';
 import { monthOf, type Day } from '@/domain/base/dates';
 import { amountField, requiredField } from '@/domain/base/fields';
-import { searchKey } from '@/domain/base/text';
 import { parseQuantity } from '@/domain/base/typed-numbers';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
 import { addMonths, monthsBetween, moveMonths, type Month } from './months';
@@ -10,13 +9,22 @@ import { addMonths, monthsBetween, moveMonths, type Month } from './months';
 /** What can be changed of a line without making a new bill. */
 export type Figures = Pick<DraftLine, 'qtyMilli' | 'ratePaise'>;
 
+/** A line's figures in place of the pattern's. They hold while the line has that name. */
+export interface ChangedLine extends Figures {
+  name: string;
+  /** What months `before` a change are charged, oldest first. Such a month may still wait for its bill. */
+  earlier?: (Figures & { before: Month })[];
+}
+
 export const figuresForm = z.object({
   lines: z.array(z.object({ qtyMilli: requiredField(parseQuantity), ratePaise: amountField })),
   fromNowOn: z.boolean(),
 });
 
 /** Why a month may not need its bill. Such a bill is offered without its tick. */
-export type Doubt = { why: 'cancelled' | 'billedByHand'; number: string } | { why: 'twin' | 'restored' };
+export type Doubt =
+  | { why: 'cancelled' | 'patternCancelled' | 'billedByHand'; number: string }
+  | { why: 'twin' | 'restored' | 'newerPattern' };
 
 /** A bill from an earlier month starts repeating with this one, since the months between were billed some other way. */
 export function firstMonthFor(patternMonth: Month, today: Day): Month | null {
@@ -47,8 +55,31 @@ export function withFigures(draft: Draft, figures: Figures[] | null | undefined)
   return { ...draft, lines };
 }
 
-/** The draft that was written for the month `from`, for the month `to`. */
-export function draftForMonth(draft: Draft, from: Month, to: Month): Draft {
+function figuresIn(month: Month, line: DraftLine, changed: ChangedLine | undefined): Figures {
+  const { qtyMilli, ratePaise } =
+    changed?.name === line.name ? (changed.earlier?.find(({ before }) => month < before) ?? changed) : line;
+  return { qtyMilli, ratePaise };
+}
+
+/** The pattern's `lines` with these `figures` from the month `from` on. Months before it keep what they had. */
+export function changeFrom(
+  from: Month,
+  figures: Figures[],
+  lines: DraftLine[],
+  soFar: ChangedLine[] | null,
+): ChangedLine[] {
+  return lines.map((line, position) => {
+    const changed = soFar?.[position];
+    const { qtyMilli, ratePaise } = figures[position] ?? line;
+    const kept =
+      changed?.name === line.name ? (changed.earlier ?? []).filter(({ before }) => before < from) : [];
+    const earlier = [...kept, { ...figuresIn(addMonths(from, -1), line, changed), before: from }];
+    return { name: line.name, qtyMilli, ratePaise, earlier };
+  });
+}
+
+/** The draft that was written for the month `from`, in the words of the month `to`. */
+function movedOn(draft: Draft, from: Month, to: Month): Draft {
   const inProse = (text: string) => moveMonths(text, from, to, { prose: true });
   const lines = draft.lines.map((line) => ({
     ...line,
@@ -58,6 +89,12 @@ export function draftForMonth(draft: Draft, from: Month, to: Month): Draft {
   return { ...draft, lines, notes: inProse(draft.notes) };
 }
 
-/** Equal for two bills that charge for the same things, whatever their amounts. */
-export const contentsOf = ({ lines }: { lines: Pick<DraftLine, 'name' | 'note'>[] }): string =>
-  lines.map(({ name, note }) => searchKey(`${name} ${note}`)).join('\n');
+/** A repeat's bill for that month. */
+export function draftForMonth(
+  pattern: Draft,
+  { patternMonth, figures }: { patternMonth: Month; figures: ChangedLine[] | null },
+  month: Month,
+): Draft {
+  const own = pattern.lines.map((line, position) => figuresIn(month, line, figures?.[position]));
+  return movedOn(withFigures(pattern, own), patternMonth, month);
+}

@@ -1,4 +1,4 @@
-import { changeRepeat, stopRepeat, undoSkip } from '@/data/regulars/repeats';
+import { changeRepeat, undoSkip } from '@/data/regulars/repeats';
 import { formatForTyping, formatQuantity, joinWithDots } from '@/domain/base/format';
 import { figuresForm, withFigures, type Figures } from '@/domain/regulars/repeat';
 import { priceDraft } from '@/domain/sales/draft';
@@ -11,7 +11,6 @@ import { SwitchField } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row, Stack } from '@/ui/layout';
-import { confirm } from '@/ui/overlays/dialog';
 import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
@@ -21,10 +20,17 @@ interface Props extends Answers<{ figures?: Figures[] }> {
   offer: Offer;
   /** Only a bill that is ready can be changed for its month alone. */
   ready: boolean;
+  /** Asks, and stops the repeat. False if the owner backs out. */
+  onStop(): Promise<boolean>;
 }
 
 /** Gives the figures that are for this month alone. A change for every month is stored here. */
-export function ChangeSheet({ offer: { repeatId, name, month, draft, skipped }, ready, onDone }: Props) {
+export function ChangeSheet({
+  offer: { repeatId, name, month, draft, skipped },
+  ready,
+  onStop,
+  onDone,
+}: Props) {
   const [business, write] = [useBusiness(), useWrite()];
   const form = useSchemaForm(figuresForm, {
     lines: draft.lines.map(({ qtyMilli, ratePaise }) => ({
@@ -37,14 +43,11 @@ export function ChangeSheet({ offer: { repeatId, name, month, draft, skipped }, 
     // It throws if the figures make no bill, as when a discount is more than the new total.
     priceDraft(withFigures(draft, lines), business, 0);
     if (!fromNowOn) return onDone({ figures: lines });
-    await write((tx) => changeRepeat(tx, repeatId, lines));
+    await write((tx) => changeRepeat(tx, repeatId, month, lines));
     onDone({});
   });
   const stop = useAction(async () => {
-    const [title, body] = [t('monthly.stopTitle', { name }), t('monthly.stopBody')];
-    if (!(await confirm({ title, body, yes: t('monthly.stop'), no: t('common.back'), danger: true }))) return;
-    await write((tx) => stopRepeat(tx, repeatId));
-    onDone({});
+    if (await onStop()) onDone({});
   });
   const billAfterAll = useAction(async (which: string) => {
     await write((tx) => undoSkip(tx, repeatId, which));
@@ -75,7 +78,13 @@ export function ChangeSheet({ offer: { repeatId, name, month, draft, skipped }, 
           </Row>
         </Stack>
       ))}
-      {ready && <SwitchField control={form.control} name="fromNowOn" label={t('monthly.fromNowOn')} />}
+      {ready && (
+        <SwitchField
+          control={form.control}
+          name="fromNowOn"
+          label={t('monthly.fromNowOn', { month: formatMonth(month) })}
+        />
+      )}
       <Text variant="small">{t('monthly.otherLines')}</Text>
       {skipped && (
         <Button

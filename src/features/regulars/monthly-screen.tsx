@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { listMonthlyBills } from '@/data/regulars/ready-bills';
-import { sumOf } from '@/domain/base/amounts';
 import { formatMoneyShort } from '@/domain/base/format';
 import { groupsOf } from '@/domain/base/groups';
 import { LastNumberBanner } from '@/features/backup';
@@ -24,14 +23,14 @@ import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { ChangeSheet } from './change-sheet';
-import { offerOf, type Offer, type Said } from './offer';
+import { offerOf, totalOf, type Offer, type Said } from './offer';
 import { OfferRow } from './offer-row';
 import { useMakeBills } from './use-make-bills';
 
 /** Every repeating bill, or with `customer` in the address only theirs. */
 export function MonthlyScreen() {
   const { customer } = useLocalSearchParams<{ customer?: string }>();
-  const [business, today, makeBills] = [useBusiness(), useToday(), useMakeBills()];
+  const [business, today, bills] = [useBusiness(), useToday(), useMakeBills()];
   const read = useRead(['monthly', business.id, today], (db) => listMonthlyBills(db, business.id, today));
   const [said, setSaid] = useState<Record<string, Said>>({});
   const offersOf = (list: 'ready' | 'coming') =>
@@ -54,22 +53,23 @@ export function MonthlyScreen() {
 
   const change = useAction(async (offer: Offer, isReady: boolean) => {
     const answer = await present<Said>((onDone) => (
-      <ChangeSheet offer={offer} ready={isReady} onDone={onDone} />
+      <ChangeSheet offer={offer} ready={isReady} onStop={() => bills.stopAt(offer, ready)} onDone={onDone} />
     ));
     if (answer) say([offer], { figures: answer.figures });
   });
 
   const make = useAction(async () => {
-    const count = await makeBills(ready);
+    const count = await bills.make(ready);
     if (!count) return;
     release();
     openSending('bills', 'replace');
     notify(t('monthly.made', { count }));
   });
 
-  const amount = formatMoneyShort(sumOf(ticked, ({ bill }) => bill?.grandTotal ?? 0));
-  const label =
-    ticked.length > 0
+  const amount = formatMoneyShort(totalOf(ticked));
+  const label = bills.isMaking
+    ? t('monthly.making')
+    : ticked.length > 0
       ? t('monthly.make', { count: ticked.length, amount })
       : t('monthly.skipAll', { count: ready.length });
   const sections = [

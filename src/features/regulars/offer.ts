@@ -1,4 +1,5 @@
 import type { MonthlyBill } from '@/data/regulars/ready-bills';
+import { sumOf } from '@/domain/base/amounts';
 import { AppError, attempt } from '@/domain/base/errors';
 import type { Business } from '@/domain/business/business';
 import { withFigures, type Figures } from '@/domain/regulars/repeat';
@@ -14,6 +15,8 @@ export interface Said {
 }
 
 export type Offer = ReturnType<typeof offerOf>;
+
+export const totalOf = (offers: Offer[]): number => sumOf(offers, ({ bill }) => bill?.grandTotal ?? 0);
 
 /** A monthly bill as its row shows it. One that could not be saved has a `problem`, and cannot be ticked. */
 export function offerOf(monthly: MonthlyBill, business: Business, { ticked, figures }: Said = {}) {

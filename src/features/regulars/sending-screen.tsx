@@ -46,7 +46,9 @@ function Sending({ first }: { first: Round }) {
   const [period, setPeriod] = useState<Period>(
     'period' in first ? first.period : NAMED_PERIODS.thisMonth(today),
   );
-  const { read, pick, finishTurn, reopen } = useRound(what === 'statements' ? { what, period } : { what });
+  const { read, pick, finishTurn, reopen, skipBills } = useRound(
+    what === 'statements' ? { what, period } : { what },
+  );
   const { turns = [], inHand } = read.data ?? {};
   const list = useRef<FlatList<Turn>>(null);
   const amountOf = ({ paise }: Turn) =>
@@ -99,6 +101,13 @@ function Sending({ first }: { first: Round }) {
           })}
           amount={amountOf(inHand.turn)}
           onPdf={() => finishTurn('pdf')}
+        />
+      )}
+      {what === 'bills' && countOf('waiting') > 1 && (
+        <Button
+          kind="plain"
+          label={t('sending.skipRest', { count: countOf('waiting') })}
+          onPress={skipBills}
         />
       )}
       {!inHand && total > 0 && (

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { listTurns, tick, untick } from '@/data/regulars/rounds';
+import { listTurns, skipWaitingBills, tick, untick } from '@/data/regulars/rounds';
 import type { Round, TurnState } from '@/domain/regulars/round';
 import { prepareWhenStill, sendPdf } from '@/features/shared/use-pdf';
 import { textToWhatsApp, wholeTextToWhatsApp } from '@/features/shared/whatsapp';
@@ -45,5 +45,9 @@ export function useRound(round: Round) {
   });
 
   const reopen = useAction((state: TurnState) => write((tx) => untick(tx, business.id, round, state)));
-  return { read, pick, finishTurn, reopen };
+  const skipBills = useAction(async () => {
+    await write((tx) => skipWaitingBills(tx, business.id));
+    pick(null);
+  });
+  return { read, pick, finishTurn, reopen, skipBills };
 }
