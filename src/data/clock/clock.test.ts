@@ -1,6 +1,9 @@
 import { findLedgerFault } from '@/data/money/rebuild';
 import { readGstReturn } from '@/data/reports/filings';
 import { listRevisions } from '@/data/sales/bills';
+import { draftBillFor } from '@/data/sales/derived-drafts';
+import { reviseBill, saveBill } from '@/data/sales/save-bill';
+import { draftOf } from '@/domain/sales/draft';
 import { unwatched } from '@test/support/backups';
 import { openLedger } from '@test/support/ledger';
 import { noonOn, TestShop } from '@test/support/shop';
@@ -64,4 +67,18 @@ test('a day that is not in the future is never moved', async () => {
   await shop.sell(10, { cash: 10 });
   await move(shop, '2027-01-06', '2027-01-02');
   expect(await shop.moneyOn('2027-01-06')).toEqual({ cash: 10 });
+});
+
+test('sales made with the clock years behind reach their real day, with their cash, by Edit or by replacing', async () => {
+  const shop = await openLedger();
+  shop.nextDay('2020-01-06');
+  const [earlier, latest] = [await shop.sell(300, { cash: 300 }), await shop.sell(20, { cash: 20 })];
+  shop.nextDay(TODAY);
+  const date = '2027-01-06';
+  await shop.write((tx) => reviseBill(tx, { ...draftOf(latest), date }, shop));
+  await shop.write(async (tx) =>
+    saveBill(tx, shop.businessId, { ...(await draftBillFor(tx, earlier, shop.newId())), date }, shop),
+  );
+  expect([await shop.moneyOn('2020-01-06'), await shop.moneyOn(date)]).toEqual([{}, { cash: 320 }]);
+  expect((await shop.get(latest.id)).date).toBe(date);
 });
