@@ -1,11 +1,19 @@
 // The native half of expo-file-system. The library's own JavaScript, with its URI handling, runs on top.
 import { randomUUID } from 'node:crypto';
-import { basename, dirname } from 'node:path/posix';
+import { dirname } from 'node:path/posix';
 import { codedError, phone, type FakeFile } from './phone';
-import { arriving, contentPath, contentUri, isContentUri, pickDirectoryAsync } from './picked-folders';
+import { isContentUri, pickDirectoryAsync } from './picked-folders';
 
-export const pathOf = (uri: string) =>
-  isContentUri(uri) ? contentPath(uri) : decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+/**
+ * On Android the library asks a folder's provider on the JavaScript thread, or on the thread that most of Expo's
+ * asynchronous calls share. Even its `copy` and `move` look at both ends there first. So a folder that hung would stop
+ * the app, and any such call fails the test, even if the app catches the error.
+ */
+export function pathOf(uri: string) {
+  if (!isContentUri(uri)) return decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+  console.error(`expo-file-system would wait for ${uri} on a thread that the app needs`);
+  throw new Error('The app is frozen');
+}
 
 function needSpace() {
   if (phone.diskFull) throw codedError('ERR_UNEXPECTED', 'ENOSPC (No space left on device)');
@@ -62,13 +70,7 @@ class FileSystemFile extends FileSystemPath {
     return phone.files.get(pathOf(this.uri))?.bytes?.length ?? 0;
   }
 
-  get type() {
-    return pathOf(this.uri).endsWith('.zip') ? 'application/zip' : null;
-  }
-
   create({ overwrite = false } = {}) {
-    if (isContentUri(this.uri))
-      throw new Error('File.create function does not work with SAF content:// uris');
     needSpace();
     const path = pathOf(this.uri);
     if (!phone.folders.has(dirname(path))) throw new Error(`${path} has no parent`);
@@ -91,28 +93,8 @@ class FileSystemFile extends FileSystemPath {
     if (!phone.files.delete(pathOf(this.uri))) throw new Error(`${this.uri} does not exist`);
   }
 
-  async copy(destination: FileSystemPath) {
-    if (phone.folderAnswers && [this.uri, destination.uri].some(isContentUri)) await phone.folderAnswers;
-    const [from, target] = [pathOf(this.uri), pathOf(destination.uri)];
-    const to = destination instanceof FileSystemDirectory ? `${target}/${basename(from)}` : target;
-    const bytes = phone.files.get(from)?.bytes;
-    if (!bytes) throw new Error('Source must be a file');
-    if (!phone.folders.has(dirname(to))) throw new Error('Destination does not exist');
-    if (phone.files.has(to)) throw new Error('Destination already exists');
-    needSpace();
-    const leavesApp = isContentUri(destination.uri);
-    phone.files.set(to, { bytes: leavesApp ? arriving(bytes) : bytes });
-    if (leavesApp && phone.folderFault === 'cut') throw new Error('ENOSPC (No space left on device)');
-  }
-
   async move(destination: FileSystemPath, { overwrite = false } = {}) {
     const [from, to] = [pathOf(this.uri), pathOf(destination.uri)];
-    if (isContentUri(destination.uri)) {
-      await this.copy(destination);
-      this.delete();
-      this.uri = contentUri(to, `${to}/${basename(from)}`);
-      return;
-    }
     const file = phone.files.get(from);
     if (!file) throw new Error(`${from} does not exist`);
     if (!phone.folders.has(dirname(to))) throw new Error('Destination does not exist');
@@ -138,15 +120,12 @@ class FileSystemDirectory extends FileSystemPath {
   }
 
   listAsRecords() {
-    const picked = isContentUri(this.uri);
-    if (!this.exists && !picked) throw new Error(`${this.uri} does not exist`);
-    // Android gives a failed listing as an empty one.
-    if (picked && phone.failingListings > 0 && phone.failingListings--) return [];
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return [...phone.folders, ...phone.files.keys()]
       .filter((path) => dirname(path) === pathOf(this.uri))
       .map((path) => ({
         isDirectory: phone.folders.has(path),
-        uri: picked ? contentUri(dirname(path), path) : encodeURI(`file://${path}`),
+        uri: encodeURI(`file://${path}`),
       }));
   }
 

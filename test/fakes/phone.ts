@@ -63,10 +63,10 @@ const freshPhone = () => ({
   folderProvider: 'card' as 'card' | 'cloud',
   /** What becomes of a file copied to a picked folder. `cut` fails midway; `garbled` reports no failure. */
   folderFault: null as 'cut' | 'garbled' | null,
-  /** How many of the next listings of a picked folder fail. */
+  /** How many of the next listings of a picked folder come back empty, as a cloud app’s may. */
   failingListings: 0,
-  /** A copy to or from a picked folder lasts until this resolves. */
-  folderAnswers: null as Promise<void> | null,
+  /** The kinds of request to a picked folder that are never answered. */
+  unansweredRequests: [] as string[],
   screenLock: 'fingerprint' as 'none' | 'pin' | 'fingerprint',
   /** How the phone's own prompt ends. `stuck` never answers. */
   ownerCheck: 'passes' as 'passes' | 'cancels' | 'lockout' | 'broken' | 'throws' | 'stuck',
@@ -101,6 +101,8 @@ const freshPhone = () => ({
   haptics: [] as string[],
   /** Prepared statements that have not been finalized. */
   openStatements: 0,
+  /** Requests that a picked folder has left unanswered. */
+  hungRequests: 0,
   /** File handles that have not been closed. */
   openFiles: 0,
   /** The tags that keep the screen on. */

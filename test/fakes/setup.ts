@@ -4,6 +4,7 @@ import { AppState, Linking, NativeModules, PermissionsAndroid, Share } from 'rea
 import { nativeBleManager, permissionsAndroid } from './bluetooth';
 import { mlKit } from './ocr';
 import { phone, resetPhone } from './phone';
+import { nativeBackupFolder } from './picked-folders';
 import { linking, share } from './sharing';
 import { eraseDatabases } from './sqlite';
 
@@ -69,6 +70,7 @@ jest.mock(
 Object.assign(NativeModules, { TextRecognition: mlKit, BleManager: nativeBleManager });
 Object.assign(PermissionsAndroid, permissionsAndroid);
 Object.assign(globalThis.expo.modules, {
+  BackupFolder: nativeBackupFolder,
   SecureWindow: { setSecure: async (secure: boolean) => void (phone.secureWindow = secure) },
 });
 Object.assign(Linking, linking);

@@ -109,6 +109,10 @@ describe('Android', () => {
     expect(linked.android.map(({ name }) => name)).toContain('secure-window');
   });
 
+  test('it links the module that reaches the backup folder', () => {
+    expect(linked.android.map(({ name }) => name)).toContain('backup-folder');
+  });
+
   test('it starts on the green splash', async () => {
     const { application } = await appManifest('main');
     expect(application[0].activity[0].$['android:theme']).toBe('@style/Theme.App.SplashScreen');

@@ -1,6 +1,6 @@
-// The backup folder, through Android's Storage Access Framework. Files are copied in and out whole: expo-file-system
-// does that off the UI thread and with every provider, whereas an open handle loses its descriptor to garbage
-// collection.
+// The backup folder, through Android's Storage Access Framework. Every request to it goes through the app's own module,
+// because one that hung in expo-file-system would freeze the app or its share sheet. Files are copied in and out whole.
+import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { newId } from '@/device/system/ids';
@@ -10,6 +10,18 @@ import { AppError } from '@/domain/base/errors';
 import { FOLDER_COPIES } from './cached-copies';
 import { fillFile, readable } from './files';
 import { hasCode } from './shared-files';
+
+/** The app's own module, in modules/backup-folder. Folders and files are given by their URIs. */
+export interface BackupFolderModule {
+  hasFolder(tree: string): Promise<boolean>;
+  hasFile(file: string): Promise<boolean>;
+  /** The files, without the folders. */
+  list(tree: string): Promise<{ uri: string; name: string }[]>;
+  /** Makes an empty file. */
+  create(tree: string, name: string, mimeType: string): Promise<string>;
+  copy(from: string, into: string): Promise<void>;
+  remove(file: string): Promise<void>;
+}
 
 /** Only Android can keep a backup folder. On iOS, access to a picked folder ends when the app closes. */
 export const canKeepFolder: boolean = Platform.OS === 'android';
@@ -35,41 +47,45 @@ export const awaitsPermission: (place: string) => Promise<boolean> = async () =>
 
 /** Null when the folder is deleted, on a card that was taken out, or no longer allowed. */
 export async function openFolder(place: string): Promise<Folder | null> {
-  const directory = new Directory(place);
-  if (!directory.exists) return null;
+  const provider = requireNativeModule<BackupFolderModule>('BackupFolder');
+  if (!(await provider.hasFolder(place))) return null;
   return {
-    has: async (id) => new File(id).exists,
+    has: (id) => provider.hasFile(id),
     listZips: async () =>
-      directory
-        .list()
-        .filter((entry) => entry instanceof File)
-        .filter((file) => (nameOf(file) ? /\.zip$/i.test(nameOf(file)) : file.type === 'application/zip'))
-        .map((file) => ({ id: file.uri, name: nameOf(file) })),
+      (await provider.list(place))
+        .filter(({ name }) => /\.zip$/i.test(name))
+        .map(({ uri, name }) => ({ id: idOf(uri), name })),
     add: (name, produce) =>
       withCopy(name, async (copy) => {
         await fillFile(copy, produce);
-        // Moved and not copied, because only a move tells which file it made, and a provider's listing cannot be
-        // trusted to.
-        await copy.move(directory);
-        // Normalised, so that it equals the id that `listZips` gives for this file.
-        return new File(copy.uri).uri;
+        const uri = await provider.create(place, name, 'application/zip');
+        try {
+          await provider.copy(copy.uri, uri);
+        } catch (error) {
+          await Promise.allSettled([provider.remove(uri)]);
+          throw error;
+        }
+        return idOf(uri);
       }),
     reading: (id, work) =>
       withCopy('read.zip', async (copy) => {
-        await new File(id).copy(copy).catch((cause: unknown) => {
+        await provider.copy(id, copy.uri).catch((cause: unknown) => {
           throw new AppError('fileNotRead', { cause });
         });
         return work(readable(copy));
       }),
-    remove: async (id) => new File(id).delete(),
+    remove: (id) => provider.remove(id),
   };
 }
+
+/** The URI as expo-file-system spells it, which is how format 1 recorded its backups. This asks no provider. */
+const idOf = (uri: string) => new File(uri).uri;
 
 /**
  * The name, or blank. Only the URIs of the phone's own storage and cards contain it, as `volume:path`. Others
  * have ids.
  */
-function nameOf({ uri, name }: File | Directory): string {
+function nameOf({ uri, name }: Directory): string {
   return uri.startsWith('content://com.android.externalstorage.') ? name.replace(/^[^:]*:/, '') : '';
 }
 

@@ -10,7 +10,6 @@ export interface PickedFolder {
 
 export interface FolderFile {
   id: string;
-  /** Blank where the phone does not reveal it. */
   name: string;
 }
 

@@ -63,7 +63,7 @@ export async function writeDailyBackup(
   const lastChange = await database.read((db) => markAt(db, coverage!.changesBackedUp));
   // The backup is good, and goes on record even if the folder has stopped answering.
   const present = new Set((await folder.listZips().catch(() => [])).map((file) => file.id));
-  // Android reports a failed listing as an empty one, so the listing is trusted only if it has the new file.
+  // A cloud app may list a folder before it has fetched it, so the listing is trusted only if it has the new file.
   const earlier = present.has(id) ? record.written.filter((file) => present.has(file.id)) : record.written;
   const written = [...earlier, { id, at: moment.now, lastChange, tookMs }];
   await updateRecord({ written, unfinished: null }, coverage);

@@ -1,4 +1,4 @@
-import { openFolder } from '@/device/files/folder';
+import { openFolder, requestFolderAccess } from '@/device/files/folder';
 import { AppError } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
 import { findBackups, type FoundBackup } from '@/exchange/backup/find-backups';
@@ -11,6 +11,12 @@ import { showMenu } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
 import { useRestoreFrom } from './backup-actions';
 import { formatInstant } from './describe-backup';
+
+/** Whether the folder can be opened, once the owner has been asked for it. Null after Cancel. Call it straight from a tap. */
+export const reachFolder = (place: string) =>
+  withProgress(t('safety.daily.searching'), ({ signal }) =>
+    waitForFolder(() => requestFolderAccess(place), signal),
+  );
 
 /** Finds the backups in a folder, and offers to restore one. The caller must pause the daily backup. */
 export function useFolderRestore(afterwards?: () => Promise<void>) {

@@ -1,7 +1,6 @@
 import { changeSettings } from '@/data/business/settings';
-import { requestFolderAccess, pickFolder } from '@/device/files/folder';
+import { pickFolder } from '@/device/files/folder';
 import { setBackupFolder } from '@/exchange/backup/daily-backup';
-import { waitForFolder } from '@/exchange/backup/watched-folder';
 import { t } from '@/i18n';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useSetup } from '@/state/setup';
@@ -10,7 +9,7 @@ import { confirm } from '@/ui/overlays/dialog';
 import { showMenu } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
 import { useAction } from '@/ui/use-action';
-import { useFolderRestore } from './use-folder-restore';
+import { reachFolder, useFolderRestore } from './use-folder-restore';
 
 /** Starts a backup without waiting for it, so that billing goes on, and shows a notice when it ends. */
 export function useBackUpNow() {
@@ -57,16 +56,19 @@ export function useManageDailyBackup() {
     notify(t('safety.daily.turnedOff'));
   }
 
+  async function reconnect(place: string) {
+    const isOpen = await reachFolder(place);
+    if (isOpen) backUp();
+    else if (isOpen !== null) await choose();
+  }
+
   async function manage() {
     if (!backupFolder) return turnOn();
     const { place } = backupFolder;
     const lost = daily.status === 'lost';
     await showMenu(t('safety.daily.title'), [
       lost
-        ? {
-            label: t('safety.daily.reconnect'),
-            run: async () => ((await waitForFolder(() => requestFolderAccess(place))) ? backUp() : choose()),
-          }
+        ? { label: t('safety.daily.reconnect'), run: () => reconnect(place) }
         : daily.status !== 'damaged' && { label: t('safety.daily.now'), run: backUp },
       !lost && { label: t('safety.daily.restore'), run: () => daily.aside(() => offerAll(place)) },
       { label: t('safety.daily.change'), run: choose },

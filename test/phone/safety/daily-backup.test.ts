@@ -173,7 +173,10 @@ if (Platform.OS === 'android') {
     await shop.database.close();
     damageTable(databasePath('paperless-billing.db'), 'bills');
     await launch();
-    await tap('Repair', 'Choose a daily backup', /\d{4}, \d+:\d\d/, 'Replace all data');
+    phone.unansweredRequests = ['hasFolder'];
+    await tap('Repair', 'Choose a daily backup', 'Cancel');
+    phone.unansweredRequests = [];
+    await tap('Choose a daily backup', /\d{4}, \d+:\d\d/, 'Replace all data');
     await sees(/TC-0001/);
     await pass(1500);
     await until(() => expect(inFolder()).toEqual([good, expect.anything()]));
@@ -295,22 +298,55 @@ if (Platform.OS === 'android') {
     await sees(/^3 changes not backed.up$/, /could not be written/);
   });
 
-  test('a folder that hangs blocks neither an export nor Cancel, and is reported', async () => {
+  const REQUESTS = ['hasFolder', 'hasFile', 'create', 'copy', 'list', 'remove'];
+
+  test.each(REQUESTS)('a folder that hangs at %s blocks neither a bill nor an export', async (request) => {
     await launchBackedUp();
-    phone.folderAnswers = new Promise(() => {});
-    await comeBackAfter(DAY);
-    await sees(/^Backing up/);
+    phone.unansweredRequests = [request];
+    await tap('Daily backup', 'Back up now');
+    await until(() => expect(phone.hungRequests).toBe(1));
+    await press('tab', 'Bills');
+    await tap('New bill', 'Add Masala Tea', 'Save', 'Back');
+    await sees(/TC-0002/);
+    await press('tab', 'Settings');
     await tap('Export all data');
     await until(() => expect(phone.sharedFiles).toHaveLength(1));
+  });
+
+  test('while the folder hangs, Cancel stops an export and a look for backups, and the silence is reported', async () => {
+    await launchBackedUp();
+    phone.unansweredRequests = REQUESTS;
+    await comeBackAfter(DAY);
+    let endCopying;
+    phone.copying = new Promise((resolve) => (endCopying = resolve));
+    await tap('Export all data', 'Cancel');
+    await act(async () => endCopying());
+    await misses('Cancel');
+    expect(phone.sharedFiles).toEqual([]);
+
+    await tap('Daily backup', 'Import from this folder', 'Cancel');
+    await misses('Cancel');
+    phone.unansweredRequests = ['copy'];
     await tap('Daily backup', 'Import from this folder', /\d{4}, \d+:\d\d/);
     await sees('Fetching the backup');
     await tap('Cancel');
     await misses('Fetching the backup');
     await pass(4 * MINUTE);
     await sees(/could not be written/);
-    phone.folderAnswers = null;
+    phone.unansweredRequests = [];
     await tap('Daily backup', 'Back up now');
     await sees('Backup written and checked');
+    expect(inFolder()).toHaveLength(2);
+  });
+
+  test('asking again for a folder that hangs can be cancelled', async () => {
+    await launchBackedUp();
+    phone.allowedFolders.clear();
+    await comeBackAfter(1000);
+    phone.unansweredRequests = REQUESTS;
+    await tap('Daily backup', 'Allow the folder again', 'Cancel', 'Export all data');
+    await until(() => expect(phone.sharedFiles).toHaveLength(1));
+    expect(phone.allowedFolders.size).toBe(0);
   });
 
   test('a cancelled picker changes nothing, and turning it off leaves the files', async () => {
