@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
-import { copyKeptCopies } from '@/data/backup/rescue-copies';
+import { copyKeptCopies, type LeftBehind } from '@/data/backup/rescue-copies';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
 import { explain, lacksRoom } from '@/data/db/sqlite-errors';
 import { clearCachedCopies } from '@/device/files/cached-copies';
-import { openDriver, openNextDriver, setDatabaseAside } from '@/device/sqlite/database';
+import { findSideFiles, openDriver, openNextDriver, setDatabaseAside } from '@/device/sqlite/database';
 import type { Unread } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import type { Task } from '@/domain/base/long-work';
@@ -21,8 +21,8 @@ export interface UnusableDatabase {
   backupPlace: string | undefined;
   /** Fills `next` from the damaged file, and says what could not be read. */
   repair(task: Task): Promise<Unread[]>;
-  /** Gives `next` the data that imports had set aside, and says how many copies it could not take. */
-  takeCopiesAlong(): Promise<number>;
+  /** Gives `next` the data that imports had set aside, and says which copies it could not take. */
+  takeCopiesAlong(): Promise<LeftBehind>;
   /** Makes `next` the app's database. The old file stays as it is. */
   switchToNext(): Promise<void>;
   retry(): void;
@@ -68,7 +68,7 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
       ([opened, kept]) => {
         const repair = (task: Task) =>
           driver ? rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
-        const takeCopiesAlong = async () => (driver ? copyKeptCopies(driver, opened) : 0);
+        const takeCopiesAlong = async () => copyKeptCopies(driver ?? (await findSideFiles()), opened);
         const switchToNext = () => setDatabaseAside().then(retry);
         const backupPlace = kept?.backupFolder?.place;
         show({

@@ -2,14 +2,27 @@ import { copyFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { listChangesAfter } from '@/data/backup/changes';
 import { summariseData } from '@/data/backup/compare';
+import { copyToSide, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { answerLastNumbers } from '@/data/backup/last-numbers';
 import { rebuild } from '@/data/backup/recovery';
 import { copyKeptCopies } from '@/data/backup/rescue-copies';
 import { getSetup } from '@/data/business/businesses';
 import { getSettings } from '@/data/business/settings';
 import { openDatabase } from '@/data/db/database';
+import { KEPT_FILES } from '@/data/db/driver';
 import { keepDraft } from '@/data/sales/drafts';
-import { checked, dump, exported, newPhone, NOW, restore, undo, unwatched } from '@test/support/backups';
+import { withBackupImport } from '@/exchange/backup/import-backup';
+import {
+  checked,
+  dump,
+  exported,
+  fileOf,
+  newPhone,
+  NOW,
+  restore,
+  undo,
+  unwatched,
+} from '@test/support/backups';
 import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
@@ -99,7 +112,7 @@ test.each([
   const { id, zip, old, nextDriver } = await damagedAfterImport(table);
   const next = await openDatabase(nextDriver);
   await (way === 'a repair' ? rebuild(old, next, NOW, unwatched) : restore(next, zip));
-  expect(await copyKeptCopies(old, next)).toBe(0);
+  expect(await copyKeptCopies(old, next)).toEqual([]);
   expect((await next.read(getSettings)).keptCopies).toHaveLength(1);
   await undo(next);
   expect((await new TestShop(next).get(id)).number).toBe('TC-0001');
@@ -108,7 +121,7 @@ test.each([
 test('what format 1 set aside is taken along from a database that was never migrated', async () => {
   for (const file of [path(), `${path()}-kept-b`]) copyFileSync('test/formats/1/shop.db', file);
   const next = await openDatabase(openNodeDriver(`${path()}-next`));
-  expect(await copyKeptCopies(openNodeDriver(path()), next)).toBe(0);
+  expect(await copyKeptCopies(openNodeDriver(path()), next)).toEqual([]);
   await undo(next);
   expect((await next.read(summariseData)).businesses).toEqual(['Tea Corner', 'Pantry']);
 });
@@ -122,9 +135,59 @@ test('a copy for which there is no room is reported, and is taken along once the
       : nextDriver.openSide(name);
   const next = await openDatabase({ ...nextDriver, openSide });
   await rebuild(old, next, NOW, unwatched);
-  expect(await copyKeptCopies(old, next)).toBe(1);
+  expect(await copyKeptCopies(old, next)).toEqual([NOW]);
   isFull = false;
-  expect(await copyKeptCopies(old, next)).toBe(0);
+  expect(await copyKeptCopies(old, next)).toEqual([]);
   await undo(next);
   expect((await new TestShop(next).get(id)).number).toBe('TC-0001');
+});
+
+/** The last bill in each copy, and so whether each listed file still holds its own data. */
+async function lastBillsInCopies(next) {
+  const numbers = [];
+  for (const { file } of (await next.read(getSettings)).keptCopies)
+    numbers.push((await listOnlyInCopy(next, file)).newest[0].subject);
+  return numbers;
+}
+
+test('the copies beside a database that will not open are taken along', async () => {
+  const { zip, old, nextDriver } = await damagedAfterImport('drafts');
+  const next = await openDatabase(nextDriver);
+  await restore(next, zip);
+  expect(await copyKeptCopies({ openSide: old.openSide, deleteSide: old.deleteSide }, next)).toEqual([]);
+  expect(await lastBillsInCopies(next)).toEqual(['TC-0001']);
+});
+
+test.each(['drafts', 'settings'])(
+  'with the %s damaged, what the new database has set aside outlasts a repair, and the old copies join it once',
+  async (table) => {
+    const { zip, old, nextDriver } = await damagedAfterImport(table);
+    const next = await openDatabase(nextDriver);
+    await rebuild(old, next, NOW, unwatched);
+    const shop = Object.assign(new TestShop(next), {
+      businessId: (await next.read(getSettings)).activeBusinessId,
+    });
+    await shop.bill();
+    await withBackupImport(
+      next,
+      () => NOW + 1,
+      async (check) => (await check(fileOf(zip), unwatched)).replace(unwatched),
+    );
+    await rebuild(old, next, NOW, unwatched);
+    for (let tries = 0; tries < 2; tries++) expect(await copyKeptCopies(old, next)).toEqual([]);
+    expect(await lastBillsInCopies(next)).toEqual(['TC-0002', 'TC-0001']);
+  },
+);
+
+test('of four copies that no list describes, the oldest is left behind and named', async () => {
+  const old = openNodeDriver(path());
+  const shop = await TestShop.open({}, old);
+  for (const [index, file] of KEPT_FILES.entries()) {
+    shop.now = NOW + index;
+    await shop.bill();
+    await copyToSide(old, old, file);
+  }
+  const next = await openDatabase(openNodeDriver(`${path()}-next`));
+  expect(await copyKeptCopies({ openSide: old.openSide, deleteSide: old.deleteSide }, next)).toEqual([NOW]);
+  expect((await next.read(getSettings)).keptCopies.map(({ at }) => at - NOW)).toEqual([3, 2, 1]);
 });

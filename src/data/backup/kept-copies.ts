@@ -25,11 +25,18 @@ export interface Plan extends Losses {
   staying: KeptCopy[];
 }
 
-/** Opens the copies until `work` ends. One that cannot be used is left out, and so blocks nothing. */
-export async function withCopies<T>(phone: Db, work: (open: OpenCopy[]) => Promise<T>): Promise<T> {
+/** The listed copies. One that is damaged, missing or from a newer app is `unreadable`, and blocks nothing. */
+export interface Copies {
+  open: OpenCopy[];
+  unreadable: KeptCopy[];
+}
+
+/** Opens the copies until `work` ends. */
+export async function withCopies<T>(phone: Db, work: (copies: Copies) => Promise<T>): Promise<T> {
   const [drivers, open]: [Driver[], OpenCopy[]] = [[], []];
+  const { keptCopies } = await getSettings(phone);
   try {
-    for (const copy of (await getSettings(phone)).keptCopies) {
+    for (const copy of keptCopies) {
       try {
         const driver = await phone.driver.openSide(copy.file);
         drivers.push(driver);
@@ -40,7 +47,8 @@ export async function withCopies<T>(phone: Db, work: (open: OpenCopy[]) => Promi
         if (!isDamage(failure) && !isNewer) throw failure;
       }
     }
-    return await work(open);
+    const unreadable = keptCopies.filter((listed) => !open.some(({ copy }) => copy === listed));
+    return await work({ open, unreadable });
   } finally {
     await Promise.allSettled(drivers.map((driver) => driver.close()));
   }
@@ -52,10 +60,10 @@ async function isWhole(driver: Driver): Promise<boolean> {
 }
 
 /** Takes one of the open copies out from the rest. */
-export function takeCopy(open: OpenCopy[], file: SideFile) {
+export function takeCopy({ open, unreadable }: Copies, file: SideFile) {
   const taken = open.find(({ copy }) => copy.file === file);
   if (!taken) throw new AppError('copyUnreadable');
-  return { taken, rest: open.filter((other) => other !== taken) };
+  return { taken, rest: { open: open.filter((other) => other !== taken), unreadable } };
 }
 
 /** Nothing else uses a copy, or a backup being restored, so reading it needs no turn in its queue. */
@@ -66,42 +74,51 @@ async function listOnlyIn({ database }: OpenCopy, books: Db[], copies: OpenCopy[
   return listMissingFrom([...books, ...others], await readerOf(database));
 }
 
-/** An earlier copy goes if it holds nothing of its own. If there are still too many, the oldest goes, and is named. */
+/**
+ * An earlier copy goes if it holds nothing of its own. If there are still too many, one goes and is named: the oldest
+ * that cannot be read, or else the oldest. Until then an unreadable one stays, since an update may read it again.
+ */
 export async function planReplacing(
   phone: Db,
   incoming: Db,
-  earlier: OpenCopy[],
+  earlier: Copies,
   by: KeptCopy['by'],
 ): Promise<Plan> {
-  const hasData = (await getSettings(phone)).activeBusinessId !== null;
+  const { activeBusinessId, keptCopies } = await getSettings(phone);
+  const hasData = activeBusinessId !== null;
   const removed = hasData ? await listMissingFrom([incoming], phone) : { count: 0, newest: [] };
   // An import can be undone even if it removes nothing, since what it adds may be unwanted.
   const setsAside = hasData && (by === 'import' || removed.count > 0);
   const books = setsAside ? [incoming, phone] : [incoming];
 
-  let staying = earlier;
+  let { open: staying, unreadable } = earlier;
   const without = (one: OpenCopy) => staying.filter((other) => other !== one);
-  for (const one of [...earlier].reverse()) {
+  for (const one of [...earlier.open].reverse()) {
     // Format 1 left no trace of some changes, so what it set aside may hold more than its log says.
     if (one.copy.lastChange && (await listOnlyIn(one, books, without(one))).count === 0)
       staying = without(one);
   }
   let forGood: Plan['forGood'] = null;
-  if (setsAside && staying.length >= COPIES_KEPT) {
+  const isFull = setsAside && staying.length + unreadable.length >= COPIES_KEPT;
+  if (isFull && unreadable.length > 0) {
+    forGood = { setAsideAt: unreadable.at(-1)!.at, changes: null };
+    unreadable = unreadable.slice(0, -1);
+  } else if (isFull) {
     const oldest = staying.at(-1)!;
     staying = without(oldest);
     forGood = { setAsideAt: oldest.copy.at, changes: await listOnlyIn(oldest, books, staying) };
   }
-  return { removed, forGood, setsAside, staying: staying.map(({ copy }) => copy) };
+  const files = [...staying.map(({ copy }) => copy), ...unreadable].map(({ file }) => file);
+  return { removed, forGood, setsAside, staying: keptCopies.filter(({ file }) => files.includes(file)) };
 }
 
 /** What deleting the copy would lose for good. Null if it cannot be read. */
 export function listOnlyInCopy(phone: Database, file: SideFile): Promise<ChangeList | null> {
   return phone.exclusive((db) =>
-    withCopies(db, async (open) => {
-      if (!open.some(({ copy }) => copy.file === file)) return null;
-      const { taken, rest } = takeCopy(open, file);
-      return listOnlyIn(taken, [db], rest);
+    withCopies(db, async (copies) => {
+      if (!copies.open.some(({ copy }) => copy.file === file)) return null;
+      const { taken, rest } = takeCopy(copies, file);
+      return listOnlyIn(taken, [db], rest.open);
     }),
   );
 }

@@ -108,7 +108,12 @@ function rebuildWithout(lost: string[], old: Driver, next: Database, now: number
         );
     });
     const rebuilt = await openDatabase(scratch);
-    await rebuilt.write((tx) => makeGood(tx, lost, now, partOf(task, 0.7, 0.8)), now);
+    // The old database's copies are beside it, and join these as each is taken along.
+    const { keptCopies } = await next.read(getSettings);
+    await rebuilt.write(async (tx) => {
+      await changeSettings(tx, { keptCopies, lastImport: null });
+      await makeGood(tx, lost, now, partOf(task, 0.7, 0.8));
+    }, now);
     await rebuilt.read((db) => checkConsistent(db, partOf(task, 0.8, 1)));
     await task.progress(1);
     await next.exclusive(({ driver }) => scratch.copyTo(driver));
@@ -119,8 +124,7 @@ function rebuildWithout(lost: string[], old: Driver, next: Database, now: number
 async function makeGood(tx: Tx, lost: string[], now: number, task: Task): Promise<void> {
   const all = await tx.select().from(businesses).orderBy(eq(businesses.archived, true), businesses.createdAt);
   const activeBusinessId = (await getSettings(tx)).activeBusinessId ?? all[0]?.id ?? null;
-  // The copies' files are beside the old database, and are listed again as each is copied.
-  await changeSettings(tx, { activeBusinessId, keptCopies: [], lastImport: null });
+  await changeSettings(tx, { activeBusinessId });
   if (lost.length > 0) tx.nameChange('repaired');
   if (lost.some((table) => EXPENDABLE[table] === 'balances')) await rebuildBalances(tx, task);
   if (lost.includes('series')) {

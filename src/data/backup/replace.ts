@@ -78,8 +78,8 @@ export function importAllData(
 /** What bringing back the data that was set aside in `file` would remove. */
 export function planBringBack(phone: Database, file: SideFile): Promise<Plan> {
   return phone.exclusive((db) =>
-    withCopies(db, async (open) => {
-      const { taken, rest } = takeCopy(open, file);
+    withCopies(db, async (copies) => {
+      const { taken, rest } = takeCopy(copies, file);
       return planReplacing(db, await readerOf(taken.database), rest, 'undo');
     }),
   );
@@ -104,8 +104,8 @@ export function bringBack(
         ? { lastBackupAt: own.lastBackupAt, changesBackedUp: own.changesBackedUp }
         : coverageOf(tx, db);
     }
-    await withCopies(db, (open) =>
-      replace(db, takeCopy(open, file).taken.database, { plan, by: 'undo', now, prepare }, task),
+    await withCopies(db, (copies) =>
+      replace(db, takeCopy(copies, file).taken.database, { plan, by: 'undo', now, prepare }, task),
     );
     await tidyUp(db);
   });

@@ -1,8 +1,8 @@
-import type { Driver } from '@/data/db/driver';
+import type { Driver, SideFiles } from '@/data/db/driver';
 import { AppError } from '@/domain/base/errors';
 import { asideMark, currentGeneration, databaseName } from './database-files';
 import type { OpenDriverOptions } from './open-options';
-import { openSqliteDriver } from './sqlite-driver';
+import { openSqliteDriver, sideFilesOf } from './sqlite-driver';
 
 const LOCK = 'paperless-billing-database';
 /** How many files one database needs: itself, its six side files, and a journal for each. */
@@ -22,6 +22,11 @@ export async function openDriver({ onWaiting }: OpenDriverOptions): Promise<Driv
   const current = await generation();
   await growFilePool((current + 2) * FILES_PER_DATABASE);
   return open(current);
+}
+
+/** Those of the database that `openDriver` gives, for when it fails. */
+export async function findSideFiles(): Promise<SideFiles> {
+  return sideFilesOf(databaseName(await generation()));
 }
 
 /** The database that `openDriver` gives after `setDatabaseAside`. */

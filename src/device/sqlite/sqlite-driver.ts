@@ -5,7 +5,7 @@ import {
   type SQLiteDatabase,
   type SQLiteStatement,
 } from 'expo-sqlite';
-import type { Driver, SqlValue } from '@/data/db/driver';
+import type { Driver, SideFiles, SqlValue } from '@/data/db/driver';
 import { AppError } from '@/domain/base/errors';
 
 export const CACHED_STATEMENTS = 64;
@@ -29,6 +29,16 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: stri
     await Promise.allSettled([database?.closeAsync()]);
     throw new AppError('databaseUnavailable', { cause });
   }
+}
+
+export function sideFilesOf(name: string): SideFiles {
+  return {
+    openSide: (side) => openSqliteDriver('DELETE', `${name}-${side}`),
+    deleteSide: (side) =>
+      deleteDatabaseAsync(`${name}-${side}.db`).catch((error: unknown) => {
+        if (!String(error).includes('not found')) throw error;
+      }),
+  };
 }
 
 async function copyFromNewConnection(name: string, target: Driver): Promise<void> {
@@ -78,11 +88,7 @@ function driverOver(database: SQLiteDatabase, name: string): Driver {
       return rows;
     },
     execute: (script) => database.execAsync(script),
-    openSide: (side) => openSqliteDriver('DELETE', `${name}-${side}`),
-    deleteSide: (side) =>
-      deleteDatabaseAsync(`${name}-${side}.db`).catch((error: unknown) => {
-        if (!String(error).includes('not found')) throw error;
-      }),
+    ...sideFilesOf(name),
     copyTo: (target) =>
       backupDatabaseAsync({ sourceDatabase: database, destDatabase: connections.get(target)! }),
     async close() {

@@ -14,8 +14,8 @@ export interface DataSummary {
 export interface Losses {
   /** What leaves the books. It is set aside, and can be brought back. */
   removed: ChangeList;
-  /** What only the oldest data set aside still holds, if that must go to make room. */
-  forGood: { setAsideAt: number; changes: ChangeList } | null;
+  /** The data set aside that must go to make room, and what only it holds. `changes` is null if it cannot be read. */
+  forGood: { setAsideAt: number; changes: ChangeList | null } | null;
 }
 
 /** A part of a damaged database that Repair had to do without. */

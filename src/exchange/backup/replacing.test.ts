@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { countChangesNotBackedUp } from '@/data/backup/changes';
+import { summariseData } from '@/data/backup/compare';
 import { deleteCopy, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import type { Driver } from '@/data/db/driver';
@@ -206,12 +207,37 @@ test('damage in the data that an earlier import replaced does not stop the next 
   expect((await shop.bill()).number).toBe('TC-0005');
 });
 
-test('nor does a copy that a newer app set aside', async () => {
+test('a copy that a newer app set aside outlasts an import and an Undo, and comes back after the update', async () => {
   const { shop, zip } = await shopWithOlderBackup();
   await restore(shop.database, zip);
-  new Sqlite(join(folder, sideFiles()[0])).exec('PRAGMA user_version = 999').close();
+  const copy = new Sqlite(join(folder, sideFiles()[0]));
+  const version = copy.pragma('user_version', { simple: true });
+  copy.pragma('user_version = 999');
   await restore(shop.database, zip);
-  expect((await shop.bill()).number).toBe('TC-0005');
+  await undo(shop.database);
+  copy.exec(`PRAGMA user_version = ${version}`).close();
+  await undo(shop.database);
+  expect((await shop.read(summariseData)).latest.number).toBe('TC-0004');
+});
+
+test('when room is needed, a copy that cannot be read goes before an older one, and is named', async () => {
+  const { shop, zip } = await shopWithOlderBackup();
+  for (let round = 0; round < 3; round++) {
+    await restore(shop.database, zip);
+    await shop.bill();
+  }
+  const [, damaged] = await copiesOf(shop);
+  damageTable(join(folder, `shop-${damaged.file}`), 'bills');
+  expect((await checked(shop.database, zip)).losses.forGood).toEqual({
+    setAsideAt: damaged.at,
+    changes: null,
+  });
+  await restore(shop.database, zip);
+  expect((await copiesOf(shop)).map(({ lastChange }) => lastChange.subject)).toEqual([
+    'TC-0007',
+    'TC-0006',
+    'TC-0004',
+  ]);
 });
 
 test('the language that was chosen on this phone outlasts an import', async () => {

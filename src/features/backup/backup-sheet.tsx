@@ -1,4 +1,4 @@
-import type { DataSummary } from '@/domain/backup/restore';
+import type { DataSummary, Losses } from '@/domain/backup/restore';
 import { formatCount } from '@/domain/base/format';
 import type { CheckedBackup } from '@/exchange/backup/import-backup';
 import { t } from '@/i18n';
@@ -22,15 +22,7 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
       onClose={() => onDone(null)}
       footer={<Button label={t('backup.replace')} onPress={() => onDone(true)} />}
     >
-      {forGood && (
-        <Banner
-          tone="bad"
-          text={t('backup.lostForGood', {
-            when: formatInstant(forGood.setAsideAt),
-            changes: describeChanges(forGood.changes),
-          })}
-        />
-      )}
+      {forGood && <Banner tone="bad" text={describeLostForGood(forGood)} />}
       {removed.count > 0 && (
         <Banner tone="warning" text={t('backup.lost', { changes: describeChanges(removed) })} />
       )}
@@ -42,6 +34,13 @@ export function BackupSheet({ backup, onDone }: { backup: CheckedBackup } & Answ
       )}
     </Sheet>
   );
+}
+
+function describeLostForGood({ setAsideAt, changes }: NonNullable<Losses['forGood']>): string {
+  const when = formatInstant(setAsideAt);
+  return changes
+    ? t('backup.lostForGood', { when, changes: describeChanges(changes) })
+    : t('backup.unreadableGoes', { when });
 }
 
 function DataSummaryView({ heading, summary }: { heading: string; summary: DataSummary }) {

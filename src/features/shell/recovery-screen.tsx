@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { lacksRoom } from '@/data/db/sqlite-errors';
-import { requestFolderAccess } from '@/device/files/folder';
 import type { Unread } from '@/domain/backup/restore';
 import type { ErrorCode } from '@/domain/base/errors';
-import { useImportBackup, useFolderRestore } from '@/features/backup';
+import { formatInstant, reachFolder, useImportBackup, useFolderRestore } from '@/features/backup';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
@@ -55,10 +54,13 @@ function tellUnread(unread: Unread[]) {
 
 /** Switches to the new database. Data that was set aside is left behind only if the owner says so. */
 async function finishRecovery({ takeCopiesAlong, switchToNext }: UnusableDatabase): Promise<void> {
-  while ((await takeCopiesAlong()) > 0) {
+  for (let left = await takeCopiesAlong(); left.length > 0; left = await takeCopiesAlong()) {
+    const names = left.map((at) =>
+      at ? t('recovery.copiesLeft.one', { when: formatInstant(at) }) : t('recovery.copiesLeft.undated'),
+    );
     const answer = await ask({
       title: t('recovery.copiesLeft.title'),
-      body: t('recovery.copiesLeft.body'),
+      body: [t('recovery.copiesLeft.body'), names.join('\n')].join('\n\n'),
       choices: [
         { answer: 'retry', label: t('common.tryAgain') },
         { answer: 'leave', label: t('recovery.copiesLeft.leave'), kind: 'danger' },
@@ -77,8 +79,7 @@ function RecoveryChoices(unusable: UnusableDatabase) {
   const importBackup = useImportBackup(finish);
   const { offerAll } = useFolderRestore(finish);
   const restoreDaily = useAction(async (place: string) => {
-    await requestFolderAccess(place);
-    await offerAll(place);
+    if ((await reachFolder(place)) !== null) await offerAll(place);
   });
   const tryRepair = useAction(async () => {
     try {
@@ -124,7 +125,10 @@ function RecoveryChoices(unusable: UnusableDatabase) {
         <ProblemCard
           title={t(`recovery.${problem}.title`)}
           body={t(`recovery.${problem}.body`)}
-          notes={[t('recovery.kept'), ...(restores ? [t('recovery.whereIsBackup')] : [])]}
+          notes={[
+            t('recovery.kept'),
+            ...(restores ? [t('recovery.noWayBack'), t('recovery.whereIsBackup')] : []),
+          ]}
         />
         {restores && backupPlace !== undefined && (
           <Button kind="plain" label={t('recovery.dailyBackups')} onPress={() => restoreDaily(backupPlace)} />

@@ -58,6 +58,8 @@ export const backup = {
   lost: 'These changes are not in the backup, and will be removed. You can bring them back from Settings.\n\n{{changes}}',
   lostForGood:
     'These changes will be lost for good.\n\n{{changes}}\n\nThey are in the data of {{when}}, which must go to make room. To keep them, first bring that data back from Settings and export it.',
+  unreadableGoes:
+    'The data of {{when}}, which was set aside, will be deleted for good to make room. The app cannot read it, so it cannot say what it holds.',
   replace: 'Replace all data',
   replacing: 'Importing the backup',
   restored: 'Backup restored',

@@ -19,12 +19,14 @@ export const recovery = {
   copiesLeft: {
     title: 'Go on without your earlier data?',
     body: 'The data from before an earlier import could not be copied, so you could never bring it back. If the phone is full, free some space and try again.',
+    one: 'The data of {{when}}',
+    undated: 'Data whose date cannot be read',
     leave: 'Go on without it',
   },
   openBills: 'Open my bills',
   beyondRepair: {
     title: 'It could not be repaired',
-    body: 'Import your latest backup to go on billing. Bills made after that backup will be missing.',
+    body: 'Import your latest backup to go on billing.',
   },
   dailyBackups: 'Choose a daily backup',
   newer: {
@@ -35,7 +37,9 @@ export const recovery = {
     title: 'Your bills could not be opened',
     body: 'Restart the phone and try again. If that does not help, import your latest backup.',
   },
-  kept: 'Nothing has been deleted. The old data stays on this phone, whichever you choose.',
+  kept: 'Nothing has been deleted.',
+  noWayBack:
+    'If you import a backup, the app cannot go back to this data. Every bill and payment made after that backup will be missing.',
   whereIsBackup: 'A backup is a zip file named “Paperless Billing backup”. Look in Files, Drive or WhatsApp.',
   noBackup: 'I have no backup',
   startTitle: 'Start with no bills?',

@@ -107,7 +107,7 @@ test('a damaged index is repaired with no bill lost, and the damaged file stays'
 
 test('a newer database asks for an update, and stays as it is through a restore', async () => {
   const newer = await restartAfter(() => new Database(path()).exec('PRAGMA user_version = 999').close());
-  await sees('Update the app');
+  await sees('Update the app', /cannot go back to this data/);
   await tap('Import backup', 'Replace all data');
   await billTea('TC-0003');
   expect(readFileSync(path()).equals(newer)).toBe(true);
@@ -200,7 +200,26 @@ test('a repair leaves data that was set aside behind only when the owner says so
     writeFileSync(databasePath('paperless-billing-kept-a.db'), Buffer.alloc(4096, 7));
   });
   await tap('Repair', 'Open my bills');
-  await sees('Go on without your earlier data?');
+  await sees('Go on without your earlier data?', /Data whose date cannot be read/);
   await tap('Try again', 'Go on without it');
   await sees(/TC-0002/, /TC-0001/);
+});
+
+test('data that was set aside can be brought back after a restore, though its database would not open', async () => {
+  const shop = await launchShop(1);
+  phone.document = { name: 'backup.zip', bytes: await exported(shop.database) };
+  await shop.bill();
+  await press('tab', 'Settings');
+  await tap('Import backup', 'Replace all data');
+  await sees('Backup restored');
+  screen.unmount();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await shop.database.close();
+  spoilHeader();
+  await launch();
+  await tap('Repair', 'Import backup', 'Replace all data', 'No, that was the last');
+  await press('tab', 'Settings');
+  await tap(/^Bring back the data of/, 'Bring back earlier data');
+  await press('tab', 'Bills');
+  await sees(/TC-0002/);
 });
