@@ -41,7 +41,11 @@ const WIDE_KEY = /\((companyId=\?)?( AND )?(kind=\?)?\)$/;
 function stopsEarly(sql: string, plan: string[]) {
   const conditions = /from "bills" where (.*?)( order by [^()]*)? limit \S+$/.exec(sql)?.[1];
   // A search reads its text in the index, and no bill.
-  const others = conditions?.replace(/(?<!\+)"bills"\."(companyId|kind)" = \?|"bills"\."search"/g, '');
+  // Nearly every document is a bill, so a list of kinds that has that one is soon full.
+  const others = conditions?.replace(
+    /\(\+"bills"\."kind" = 'bill' or [^()]*\)|(?<!\+)"bills"\."(companyId|kind)" = \?|"bills"\."search"/g,
+    '',
+  );
   return others?.includes('"bills".') === false && !plan.some((step) => step.includes('TEMP B-TREE'));
 }
 

@@ -27,6 +27,7 @@ export function aBusiness(changes: Partial<Business> = {}): Business {
     id: 'business',
     archived: false,
     tables: 0,
+    keepsStock: false,
     sellerVersion: 1,
     name: 'Tea Corner',
     address: '12 Station Road, Pune',

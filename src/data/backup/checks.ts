@@ -6,13 +6,15 @@ import type { Db } from '@/data/db/database';
 import { findLedgerFault } from '@/data/money/rebuild';
 import { isReturn } from '@/data/sales/kind-sql';
 import * as schema from '@/data/schema';
+import { findStockFault } from '@/data/stock/stock-fault';
 import { AppError, attempt } from '@/domain/base/errors';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { parsePrefix } from '@/domain/business/numbering';
+import { MAX_SUPPLIER_ROUND_OFF } from '@/domain/purchases/purchase';
 import { blankDraft } from '@/domain/sales/draft';
 import { invalid, quoted } from './tables';
 
-const { billLines, bills, businesses, drafts, entries, series } = schema;
+const { billLines, bills, businesses, drafts, drawerCounts, entries, series, stockNotes } = schema;
 const TABLES = Object.values<unknown>(schema)
   .filter((value) => is(value, SQLiteTable))
   .map((table) => getTableConfig(table));
@@ -27,6 +29,7 @@ export async function checkConsistent(db: Db, task: Task): Promise<void> {
     checkTax,
     checkDrafts,
     checkRoundOff,
+    checkStock,
     checkPrefixes,
     checkSeries,
     checkActiveBusiness,
@@ -62,7 +65,7 @@ async function refuseWhere(db: Db, table: SQLiteTable, fault: SQL) {
 
 /** Reports go by these, and would leave out a row whose date is no date. */
 async function checkDates(db: Db) {
-  for (const table of [bills, entries]) {
+  for (const table of [bills, entries, stockNotes, drawerCounts]) {
     await refuseWhere(db, table, sql`date(${table.date}, '+0 days') is not ${table.date}`);
   }
 }
@@ -125,13 +128,21 @@ async function checkDrafts(db: Db) {
 
 /** A credit note's round-off also makes up for that of the notes before it, so it may pass half a rupee. */
 function checkRoundOff(db: Db) {
-  return refuseBillWhere(db, sql`not ${isReturn} and abs(${bills.roundOff}) > 50`);
+  return refuseBillWhere(
+    db,
+    sql`not ${isReturn} and abs(${bills.roundOff}) > iif(${bills.supplierTotal} is null, 50, ${MAX_SUPPLIER_ROUND_OFF})`,
+  );
 }
 
 async function checkLedger(db: Db, task: Task) {
   const fault = await findLedgerFault(db, task);
   if (fault && 'table' in fault) throw invalid(fault.table);
   if (fault) await refuseBillWhere(db, eq(bills.id, fault.billId));
+}
+
+async function checkStock(db: Db) {
+  const table = await findStockFault(db);
+  if (table) throw invalid(table);
 }
 
 /** A prefix that the form refuses could make a number that the law does. */

@@ -23,7 +23,7 @@ export async function summariseData(db: Db): Promise<DataSummary> {
     businesses: names.map(({ name }) => name),
     bills: await db.$count(bills, isBill),
     products: await db.$count(products, eq(products.archived, false)),
-    customers: await db.$count(customers),
+    customers: await db.$count(customers, eq(customers.role, 'customer')),
     latest,
   };
 }

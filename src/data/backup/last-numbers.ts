@@ -10,7 +10,7 @@ import { saidOf, type AskedSeries, type LastNumbers } from '@/domain/backup/last
 import type { Day, Period } from '@/domain/base/dates';
 import type { Business } from '@/domain/business/business';
 import { formatNumber, seriesOf } from '@/domain/business/numbering';
-import { KIND_RULES, KINDS } from '@/domain/sales/kinds';
+import { KIND_RULES, HANDED_OUT_KINDS } from '@/domain/sales/kinds';
 
 type Named = { name: string; gstin: string };
 
@@ -73,14 +73,16 @@ export async function listBilledElsewhere(phone: Db, backup: Db): Promise<string
  */
 export async function openLastNumberQuestion(tx: Tx, businessId: string, since: Period): Promise<void> {
   const business = await getBusiness(tx, businessId);
-  const names = KINDS.flatMap((kind) => [since.from, since.to].map((day) => seriesOf(business, kind, day)));
+  const names = HANDED_OUT_KINDS.flatMap((kind) =>
+    [since.from, since.to].map((day) => seriesOf(business, kind, day)),
+  );
   for (const name of new Set(names))
     await storeSeries(tx, { ...(await readStoredSeries(tx, businessId, name)), question: 'open' });
 }
 
 /** A business may have had a kind's mark as its prefix before that kind existed. */
 const kindOf = (name: string, billPrefix: string) =>
-  KINDS.find(
+  HANDED_OUT_KINDS.find(
     (kind) => name !== `${billPrefix}-` && `-${name}`.endsWith(`-${KIND_RULES[kind].seriesMark}-`),
   ) ?? 'bill';
 
@@ -136,7 +138,9 @@ async function listQuestioned(
       lastSaid,
     });
   }
-  return asked.sort((one, other) => KINDS.indexOf(one.kind) - KINDS.indexOf(other.kind));
+  return asked.sort(
+    (one, other) => HANDED_OUT_KINDS.indexOf(one.kind) - HANDED_OUT_KINDS.indexOf(other.kind),
+  );
 }
 
 /** Takes the owner's answer, or changes it. A series that `said` leaves out went no further than is known. */

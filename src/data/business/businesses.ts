@@ -212,6 +212,10 @@ export async function stopRounding(tx: Tx, id: string): Promise<void> {
   await tx.update(businesses).set({ roundToRupee: false }).where(eq(businesses.id, id));
 }
 
+export async function setKeepsStock(tx: Tx, id: string, keepsStock: boolean): Promise<void> {
+  await tx.update(businesses).set({ keepsStock }).where(eq(businesses.id, id));
+}
+
 export async function setTables(tx: Tx, id: string, tables: number): Promise<void> {
   await tx.update(businesses).set({ tables }).where(eq(businesses.id, id));
 }

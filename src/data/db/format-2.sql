@@ -168,6 +168,9 @@ update customers set
   dueSince = (select min(date) from open_items where partyId = customers.id and amount > 0);
 delete from receivables;
 insert into receivables (companyId, total) select companyId, sum(max(balance, 0)) from customers group by companyId;
+insert into cash_days (companyId, date, cashIn, cashOut)
+select companyId, date, sum(max(amount, 0)), sum(max(-amount, 0)) from entries
+where method = 'cash' and voidedAt is null group by companyId, date;
 
 -- Earlier versions of bills, and a form that was left open, are stored as JSON under the names of their day.
 update revisions set bill = json_remove(

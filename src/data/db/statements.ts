@@ -1,4 +1,4 @@
-import { getTableColumns, getTableName, sql, type Placeholder } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/base/errors';
 import type { Db, Tx } from './database';
@@ -54,6 +54,15 @@ export async function insertRows<Table extends SQLiteTable>(
     }
     await tx.driver.query(into + batch.map(() => slots).join(), values);
   }
+}
+
+/** Whether two queries give different rows, in whatever order. For checking a cache against the facts. */
+export async function rowsDiffer(db: Db, one: SQL, other: SQL): Promise<boolean> {
+  const [differ] = await db.get<[number]>(sql`
+    with one as materialized (${one}), other as materialized (${other})
+    select (select count(*) from one) <> (select count(*) from other)
+      or exists (select * from one except select * from other)`);
+  return differ === 1;
 }
 
 export const PAGE_SIZE = 40;

@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
-import { saveCustomer } from '@/data/parties/customers';
+import { saveCustomer, withRoleIn } from '@/data/parties/customers';
 import { customers } from '@/data/schema';
 import type { Task } from '@/domain/base/long-work';
 import { planCustomers, type Change, type ListedCustomer } from '@/domain/importing/plan-changes';
@@ -14,7 +13,7 @@ export async function previewCustomers(
   const known = await db
     .select()
     .from(customers)
-    .where(eq(customers.businessId, businessId))
+    .where(withRoleIn(businessId, 'customer'))
     .orderBy(customers.id);
   return planCustomers(listed, known);
 }

@@ -1,4 +1,4 @@
-// The cache of each party's balance, and of the sum to collect.
+// The cache of each party's balance, and of the sums to collect and to pay.
 import { eq, sql } from 'drizzle-orm';
 import type { Tx } from '@/data/db/database';
 import { param, prepared } from '@/data/db/statements';
@@ -16,24 +16,24 @@ const changeBalance = prepared((db) =>
     .update(customers)
     .set({ balance: sql`${customers.balance} + ${param('paise')}`, dueSince: oldestDue })
     .where(eq(customers.id, param('partyId')))
-    .returning({ businessId: customers.businessId, balance: customers.balance }),
+    .returning({ businessId: customers.businessId, role: customers.role, balance: customers.balance }),
 );
 
 const addToReceivables = prepared((db) =>
   db
     .insert(receivables)
-    .values({ businessId: param('businessId'), total: param('paise') })
+    .values({ businessId: param('businessId'), role: param('role'), total: param('paise') })
     .onConflictDoUpdate({
-      target: receivables.businessId,
+      target: [receivables.businessId, receivables.role],
       set: { total: sql`${receivables.total} + excluded.total` },
     }),
 );
 
 /** For a party whose open items have changed by `paise` in all. Adding them up would cost more on a long tab. */
 export async function addToBalance(tx: Tx, partyId: string, paise: number): Promise<void> {
-  const { businessId, balance } = (await changeBalance(tx).get({ partyId, paise }))!;
-  const toCollect = Math.max(balance, 0) - Math.max(balance - paise, 0);
-  if (toCollect !== 0) await addToReceivables(tx).run({ businessId, paise: toCollect });
+  const { businessId, role, balance } = (await changeBalance(tx).get({ partyId, paise }))!;
+  const owed = Math.max(balance, 0) - Math.max(balance - paise, 0);
+  if (owed !== 0) await addToReceivables(tx).run({ businessId, role, paise: owed });
 }
 
 /** For a party whose open items have been moved in bulk. */

@@ -2,7 +2,7 @@
 import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { found, param, prepared } from '@/data/db/statements';
-import { getCustomer } from '@/data/parties/customers';
+import { checkPartyFits, getCustomer } from '@/data/parties/customers';
 import { refreshSearch } from '@/data/sales/bill-search';
 import { repointDrafts } from '@/data/sales/drafts';
 import { isReturn } from '@/data/sales/kind-sql';
@@ -18,6 +18,7 @@ import {
   type Tender,
 } from '@/domain/money/payments';
 import { isLiveBill } from '@/domain/sales/bill';
+import { rulesOf } from '@/domain/sales/kinds';
 import {
   addEntries,
   findEntry,
@@ -158,6 +159,7 @@ export async function moveBill(tx: Tx, billId: string, to: string | null): Promi
   const bill = await getLiveBill(tx, billId);
   if (to === bill.customerId) return;
   if (bill.payLater && !to) throw new AppError('dueNeedsCustomer');
+  if (to) await checkPartyFits(tx, to, bill.businessId, rulesOf(bill).role);
   const these = or(eq(id, billId), and(eq(bills.parentId, billId), isReturn))!;
   await tx.update(bills).set({ customerId: to, tabBalance: null }).where(these);
   await refreshSearch(tx, these);

@@ -2,11 +2,18 @@
 import { eq } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { found } from '@/data/db/statements';
-import { getCustomer } from '@/data/parties/customers';
+import { checkPartyFits } from '@/data/parties/customers';
 import { entries } from '@/data/schema';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
-import { entryDetailsOf, entryKindOf, type Entry, type EntryDetails } from '@/domain/money/entry';
+import {
+  entryDetailsOf,
+  entryKindOf,
+  isOwnPurpose,
+  roleOfEntry,
+  type Entry,
+  type EntryDetails,
+} from '@/domain/money/entry';
 import { checkPayment, checkWithin } from '@/domain/money/payments';
 import { getBillMoney, keepRestAsDue, markBill } from './bill-payments';
 import { findEntry, listEntryRevisions, listLiveEntries, reviseEntry, type StoredEntry } from './entries';
@@ -15,6 +22,7 @@ import { listSettledItems, reinstateSettlements, replaceSettlement } from './set
 
 /** The ledger's items in which the entry counts. */
 async function itemsOf(db: Db, entry: Entry): Promise<(string | null)[]> {
+  if (isOwnPurpose(entry.purpose)) return [];
   if (entry.method === 'settlement') return listSettledItems(db, entry.id);
   if (entry.purpose === 'bill') return [entry.billId];
   return [entry.amount > 0 ? entry.id : entry.partyId];
@@ -57,11 +65,11 @@ export async function correctEntry(
 
   const bill = before.billId ? await getBillMoney(tx, before.billId) : null;
   const moves = details.partyId !== before.partyId;
+  if (moves && isOwnPurpose(before.purpose)) throw new Error("The business's own money has no party");
   const purpose = !moves ? before.purpose : bill?.customerId === details.partyId ? 'bill' : 'account';
   if (moves && purpose === 'account') {
     if (!details.partyId) throw new AppError('dueNeedsCustomer');
-    if ((await getCustomer(tx, details.partyId)).businessId !== before.businessId)
-      throw new AppError('notFound');
+    await checkPartyFits(tx, details.partyId, before.businessId, roleOfEntry(before));
   }
 
   await change(tx, [before], { ...details, purpose }, now);
@@ -84,7 +92,7 @@ export async function correctEntry(
 export async function correctSplit(
   tx: Tx,
   id: string,
-  typed: EntryDetails,
+  typed: Partial<EntryDetails> & Pick<EntryDetails, 'date'>,
   others: string[],
   now: number,
 ): Promise<void> {

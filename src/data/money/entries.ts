@@ -3,7 +3,17 @@ import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-o
 import type { Db, Tx } from '@/data/db/database';
 import { found, insertRows, param, prepared } from '@/data/db/statements';
 import { bills, customers, entries, entryRevisions } from '@/data/schema';
-import { entryKindOf, type Entry } from '@/domain/money/entry';
+import type { Act } from '@/domain/backup/change';
+import {
+  DIRECTIONS,
+  entryKindOf,
+  isOwnPurpose,
+  type Entry,
+  type OwnPurpose,
+  type Purpose,
+} from '@/domain/money/entry';
+import { rulesOf } from '@/domain/sales/kinds';
+import { countCash } from './cash-days';
 
 export type StoredEntry = typeof entries.$inferSelect;
 
@@ -56,33 +66,54 @@ export function listEntryRevisions(db: Db, entryId: string) {
     .orderBy(desc(entryRevisions.serial));
 }
 
-type Optional = 'note' | 'billId' | 'creditNoteId' | 'madeWithId';
-export type NewEntry = Omit<Entry, Optional | 'purpose' | 'recordedAt' | 'voidedAt'> &
-  Partial<Pick<Entry, Optional>>;
+type Optional = 'note' | 'category' | 'billId' | 'creditNoteId' | 'madeWithId';
+export type NewEntry = Omit<Entry, Optional | 'purpose' | 'direction' | 'recordedAt' | 'voidedAt'> &
+  Partial<Pick<Entry, Optional>> & {
+    /** Without it, the entry is on its bill, or else on its party's account. */
+    purpose?: OwnPurpose;
+  };
 
-/** What the owner knows an entry by: its party's name, or else its bill's number. */
-async function subjectOf(db: Db, { partyId, billId }: Pick<NewEntry, 'partyId' | 'billId'>): Promise<string> {
-  const named = partyId
-    ? await db.select({ name: customers.name }).from(customers).where(eq(customers.id, partyId)).get()
-    : billId
-      ? await db.select({ name: bills.number }).from(bills).where(eq(bills.id, billId)).get()
-      : null;
-  return named?.name ?? '';
+const partyById = prepared((db) =>
+  db
+    .select({ name: customers.name, role: customers.role })
+    .from(customers)
+    .where(eq(customers.id, param('id'))),
+);
+
+const billById = prepared((db) =>
+  db
+    .select({ number: bills.number, kind: bills.kind })
+    .from(bills)
+    .where(eq(bills.id, param('id'))),
+);
+
+/** What the owner knows an entry by, and which way it moves money. */
+async function subjectOf(
+  db: Db,
+  { partyId, billId, purpose, category = '' }: NewEntry | Omit<Entry, 'direction'>,
+) {
+  if (purpose && isOwnPurpose(purpose)) return { name: category, direction: DIRECTIONS[purpose] };
+  if (partyId) {
+    const { name, role } = found(await partyById(db).get({ id: partyId }));
+    return { name, direction: DIRECTIONS[role] };
+  }
+  const bill = found(await billById(db).get({ id: billId }));
+  return { name: bill.number, direction: DIRECTIONS[rulesOf(bill).role] };
 }
 
+const actOf = (entry: NewEntry): Act =>
+  !entry.purpose ? entryKindOf(entry) : entry.purpose === 'expense' ? 'expense' : 'cash';
+
 export async function addEntries(tx: Tx, added: NewEntry[], now: number): Promise<void> {
-  for (const entry of added)
-    tx.nameChange(entryKindOf(entry), await subjectOf(tx, entry), Math.abs(entry.amount));
-  return insertRows(
-    tx,
-    entries,
-    added.map((entry) => ({
-      ...entry,
-      note: entry.note ?? '',
-      purpose: entry.billId ? ('bill' as const) : ('account' as const),
-      recordedAt: now,
-    })),
-  );
+  for (const entry of added) {
+    const { name, direction } = await subjectOf(tx, entry);
+    tx.nameChange(actOf(entry), name, Math.abs(entry.amount));
+    const { note = '', category = '' } = entry;
+    const purpose: Purpose = entry.purpose ?? (entry.billId ? 'bill' : 'account');
+    const row = { ...entry, note, category, purpose, direction, recordedAt: now, voidedAt: null };
+    await insertRows(tx, entries, [row]);
+    await countCash(tx, row, 1);
+  }
 }
 
 /** The earlier version is kept. A change that changes nothing leaves no version. */
@@ -94,7 +125,13 @@ export async function reviseEntry(
 ): Promise<void> {
   if (Object.entries(changes).every(([field, value]) => before[field as keyof Entry] === value)) return;
   if (!before.madeWithId)
-    tx.nameChange('entryCorrected', await subjectOf(tx, before), Math.abs(changes.amount ?? before.amount));
+    tx.nameChange(
+      'entryCorrected',
+      (await subjectOf(tx, before)).name,
+      Math.abs(changes.amount ?? before.amount),
+    );
   await tx.insert(entryRevisions).values({ entryId: before.id, replacedAt: now, entry: before });
   await tx.update(entries).set(changes).where(eq(entries.serial, serial));
+  await countCash(tx, before, -1);
+  await countCash(tx, { ...before, ...changes }, 1);
 }

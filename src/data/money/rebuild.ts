@@ -1,9 +1,11 @@
 // The ledger's caches, worked out afresh from bills, entries and allocations.
-import { eq, gt, ne, or, sql } from 'drizzle-orm';
+import { gt, ne, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { allocations, bills, businesses, customers, entries, openItems, receivables } from '@/data/schema';
+import { rowsDiffer } from '@/data/db/statements';
+import { allocations, bills, customers, entries, openItems, receivables } from '@/data/schema';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { oldestDue, openBalance } from './balances';
+import { cashDaysAreStale } from './cash-days';
 import { cacheItems, cachesOf, readItems, type StoredItem } from './items';
 
 const ITEMS_AT_ONCE = 500;
@@ -35,16 +37,14 @@ async function eachPage(db: Db, task: Task, visit: (items: StoredItem[]) => unkn
   }
 }
 
-const toCollect = sql<number>`(select total(max(balance, 0)) from customers where customers.companyId = companies.id)`;
+const owedByRole = sql`select companyId, role, sum(balance) from customers where balance > 0 group by companyId, role`;
 
 export async function rebuildBalances(tx: Tx, task: Task): Promise<void> {
   await tx.delete(openItems);
   await eachPage(tx, task, (items) => cacheItems(tx, items));
   await tx.update(customers).set({ balance: openBalance, dueSince: oldestDue });
   await tx.delete(receivables);
-  await tx
-    .insert(receivables)
-    .select(tx.select({ businessId: businesses.id, total: toCollect.as('total') }).from(businesses));
+  await tx.insert(receivables).select(owedByRole);
 }
 
 /** Where the ledger disagrees with itself: on a bill, by its id, or else in a table. Null if nowhere. */
@@ -71,10 +71,6 @@ export async function findLedgerFault(
     .from(allocations)
     .get())!.total;
   const strayEntries = sql`${entries.purpose} = 'bill' and ${entries.partyId} is not (select customerId from bills where id = entries.billId)`;
-  const cachedTotal = db
-    .select({ total: sql`total(${receivables.total})` })
-    .from(receivables)
-    .where(eq(receivables.businessId, businesses.id));
   const faults = {
     allocations: sums.given !== allocated || sums.received !== allocated,
     open_items: sums.open !== (await db.$count(openItems)),
@@ -83,7 +79,12 @@ export async function findLedgerFault(
       customers,
       or(ne(customers.balance, openBalance), sql`${customers.dueSince} is not ${oldestDue}`),
     ),
-    companies: await db.$count(businesses, sql`${cachedTotal} <> ${toCollect}`),
+    companies: await rowsDiffer(
+      db,
+      owedByRole,
+      sql`select companyId, role, total from receivables where total <> 0`,
+    ),
+    cash_days: await cashDaysAreStale(db),
   };
   const table = Object.entries(faults).find(([, fault]) => fault)?.[0];
   return table ? { table } : null;

@@ -11,10 +11,13 @@ import { isLive, selectNamedEntries, type NamedEntry } from './entries';
 const within = (businessId: string, { from, to }: Period) =>
   and(eq(entries.businessId, businessId), between(entries.date, from, to));
 
-/** The money that came in during the period, less what went back. */
+/** The money that came in during the period, less all that went out. */
 export async function takingsIn(db: Db, businessId: string, period: Period): Promise<Record<Method, number>> {
   const by = (method: Method) =>
-    [method, sql<number>`total(${entries.amount}) filter (where ${entries.method} = ${method})`] as const;
+    [
+      method,
+      sql<number>`total(${entries.amount} * ${entries.direction}) filter (where ${entries.method} = ${method})`,
+    ] as const;
   const sums = await db
     .select(Object.fromEntries(METHODS.map(by)))
     .from(entries)

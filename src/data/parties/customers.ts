@@ -4,13 +4,17 @@ import { searchNames, type NameList } from '@/data/db/name-search';
 import { found, PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
 import { rebalance } from '@/data/money/ledger';
 import { refreshSearch } from '@/data/sales/bill-search';
+import { withRole } from '@/data/sales/kind-sql';
 import { bills, customers, receivables } from '@/data/schema';
 import type { Day } from '@/domain/base/dates';
+import { AppError } from '@/domain/base/errors';
 import { searchKey } from '@/domain/base/text';
 import { mayBeTypo, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
 import { replacedBetween } from '@/domain/parties/former-details';
+import type { Role } from '@/domain/parties/role';
 import type { Draft } from '@/domain/sales/bill';
 import { printedDetails } from '@/domain/sales/detail-changes';
+import { rulesOf } from '@/domain/sales/kinds';
 import { isSure } from '@/domain/search/name-index';
 import { firstDueDate } from './due-dates';
 
@@ -19,6 +23,7 @@ const { id, businessId, name, phone, gstin, address, opening, creditDays, sez, b
 const customerColumns = {
   id,
   businessId,
+  role: customers.role,
   name,
   phone,
   gstin,
@@ -29,6 +34,10 @@ const customerColumns = {
   balance,
   dueSince,
 };
+
+/** The business's customers, or its suppliers. */
+export const withRoleIn = (business: string, role: Role) =>
+  and(eq(businessId, business), eq(customers.role, role));
 
 function findCustomer(db: Db, customerId: string): Promise<Customer | undefined> {
   return db.select(customerColumns).from(customers).where(eq(id, customerId)).get();
@@ -46,7 +55,9 @@ export async function findCustomerWithHistory(db: Db, customerId: string) {
 
 export const hasNamesake =
   sql`exists (select 1 from customers as other where other.companyId = customers.companyId
-  and other.nameKey = customers.nameKey and other.id <> customers.id)`.mapWith(Boolean);
+  and other.role = customers.role and other.nameKey = customers.nameKey and other.id <> customers.id)`.mapWith(
+    Boolean,
+  );
 
 /** One who shares their name with another customer is shown with their phone. */
 export type ShownCustomer = Customer & { hasNamesake?: boolean };
@@ -63,10 +74,10 @@ export async function getCustomer(db: Db, customerId: string): Promise<Customer>
   return found(await findCustomer(db, customerId));
 }
 
-/** Creates or updates the customer. No saved bill changes. */
+/** Creates or updates the customer or the supplier, who never changes role. No saved bill changes. */
 export async function saveCustomer(
   tx: Tx,
-  customer: CustomerDetails & Pick<Customer, 'id' | 'businessId'>,
+  customer: CustomerDetails & Pick<Customer, 'id' | 'businessId'> & { role?: Role },
   now: number,
 ): Promise<void> {
   const before = await findCustomerWithHistory(tx, customer.id);
@@ -88,6 +99,7 @@ export async function saveCustomer(
     .values({
       id: customer.id,
       businessId: customer.businessId,
+      role: customer.role,
       ...set,
       balance: 0,
       createdAt: now,
@@ -105,11 +117,12 @@ export async function findSamePerson(
   db: Db,
   business: string,
   person: Pick<Customer, 'name' | 'phone'>,
+  role: Role = 'customer',
 ): Promise<Customer | undefined> {
   const namesakes = await db
     .select(customerColumns)
     .from(customers)
-    .where(and(eq(businessId, business), eq(customers.nameKey, nameKey(person.name))));
+    .where(and(withRoleIn(business, role), eq(customers.nameKey, nameKey(person.name))));
   if (person.phone) return namesakes.find((known) => known.phone === person.phone);
   return namesakes.length === 1 ? namesakes[0] : undefined;
 }
@@ -121,11 +134,12 @@ export async function rememberCustomer(
   draft: Draft,
   moment: Moment,
 ): Promise<string | null> {
+  const { role } = rulesOf(draft);
+  const chosen = draft.customerId ? await findCustomer(tx, draft.customerId) : undefined;
+  if (chosen && chosen.role !== role) throw new AppError('notFound');
   if (!draft.customerName) return draft.customerId;
   const typed = printedDetails(draft);
-  const known = draft.customerId
-    ? await findCustomer(tx, draft.customerId)
-    : await findSamePerson(tx, business, typed);
+  const known = draft.customerId ? chosen : await findSamePerson(tx, business, typed, role);
   if (known) return known.id;
   const customer = {
     ...typed,
@@ -133,6 +147,7 @@ export async function rememberCustomer(
     sez: draft.sez && typed.gstin !== '',
     id: moment.newId(),
     businessId: business,
+    role,
     opening: 0,
   };
   await saveCustomer(tx, customer, moment.now);
@@ -146,12 +161,13 @@ export async function findLookalikes(
   db: Db,
   business: string,
   person: Pick<Customer, 'name' | 'phone'>,
+  role: Role = 'customer',
 ): Promise<Customer[]> {
   const key = nameKey(person.name);
   const candidates = await db
     .select({ id, phone, key: customers.nameKey })
     .from(customers)
-    .where(eq(businessId, business));
+    .where(withRoleIn(business, role));
   const likeness = (other: (typeof candidates)[number]) =>
     Number(other.key === key) + Number(person.phone !== '' && other.phone === person.phone);
   const alike = candidates
@@ -166,16 +182,21 @@ export type CustomerCursor = (Pick<Customer, 'id' | 'balance'> & { search: strin
 
 interface CustomerFilter {
   businessId: string;
+  /** Customers, unless it is given. */
+  role?: Role;
   query: string;
   owing?: boolean;
 }
 
+const listedBy = ({ businessId: business, role = 'customer', owing }: CustomerFilter) =>
+  and(withRoleIn(business, role), owing ? sql`${balance} > 0` : undefined);
+
 async function searchCustomers(db: Db, filter: CustomerFilter, shown: number) {
   const list: NameList = {
     of: 'people',
-    key: `${filter.businessId} ${filter.owing ?? false}`,
+    key: `${filter.businessId} ${filter.role ?? 'customer'} ${filter.owing ?? false}`,
     rows: () => sql`select rowid, ${name} || ' ' || ${phone} as name, ${filter.owing ? balance : 0} as sales
-      from ${customers} where ${and(eq(businessId, filter.businessId), filter.owing ? sql`${balance} > 0` : undefined)}
+      from ${customers} where ${listedBy(filter)}
       order by rowid`,
   };
   const matches = await searchNames(db, list, filter.query, shown + PAGE_SIZE);
@@ -209,13 +230,7 @@ export async function listCustomers(
   const rows = await db
     .select({ ...customerColumns, search, firstDueDate })
     .from(customers)
-    .where(
-      and(
-        eq(businessId, filter.businessId),
-        filter.owing ? sql`${balance} > 0` : undefined,
-        past || undefined,
-      ),
-    )
+    .where(and(listedBy(filter), past || undefined))
     .orderBy(...(filter.owing ? [desc(balance), desc(id)] : [search, id]))
     .limit(PAGE_SIZE);
   return pageOf(rows, (last) => ({ id: last.id, balance: last.balance, search: last.search }));
@@ -233,22 +248,23 @@ export async function suggestCustomers(
   business: string,
   query: string,
   regulars = MAX_SUGGESTIONS,
+  role: Role = 'customer',
 ): Promise<ShownCustomer[]> {
   if (query.trim()) {
-    const { rows } = await listCustomers(db, { businessId: business, query }, null);
+    const { rows } = await listCustomers(db, { businessId: business, role, query }, null);
     return rows.slice(0, MAX_SUGGESTIONS);
   }
   const recent = await db
     .select({ id: bills.customerId })
     .from(bills)
-    .where(eq(bills.businessId, business))
+    .where(and(eq(bills.businessId, business), withRole(role)))
     .orderBy(desc(bills.date), desc(bills.serial))
     .limit(RECENT_BILLS);
-  const owing = await listCustomers(db, { businessId: business, query, owing: true }, null);
+  const owing = await listCustomers(db, { businessId: business, role, query, owing: true }, null);
   const paidAhead = await db
     .select({ id })
     .from(customers)
-    .where(and(eq(businessId, business), sql`${balance} < 0`))
+    .where(and(withRoleIn(business, role), sql`${balance} < 0`))
     .limit(regulars);
   const ids = new Set([...recent, ...owing.rows, ...paidAhead].flatMap((row) => row.id ?? []));
   return db
@@ -258,6 +274,17 @@ export async function suggestCustomers(
     .orderBy(customers.search);
 }
 
-export async function totalToCollect(db: Db, business: string): Promise<number> {
-  return (await db.select().from(receivables).where(eq(receivables.businessId, business)).get())?.total ?? 0;
+/** What customers owe in all, or what suppliers are owed. Advances are left out. */
+export async function totalOwed(db: Db, business: string, role: Role): Promise<number> {
+  const theirs = and(eq(receivables.businessId, business), eq(receivables.role, role));
+  return (await db.select().from(receivables).where(theirs).get())?.total ?? 0;
+}
+
+export const totalToCollect = (db: Db, business: string): Promise<number> =>
+  totalOwed(db, business, 'customer');
+
+/** Refuses a party of another business or another role, to whom a bill or an entry cannot be moved. */
+export async function checkPartyFits(db: Db, partyId: string, business: string, role: Role): Promise<void> {
+  const party = await getCustomer(db, partyId);
+  if (party.businessId !== business || party.role !== role) throw new AppError('notFound');
 }

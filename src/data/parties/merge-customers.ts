@@ -7,7 +7,7 @@ import { repointDrafts } from '@/data/sales/drafts';
 import { bills, customers } from '@/data/schema';
 import { withBlanksFilled, type ContactDetail } from '@/domain/parties/customer';
 import { replacedBetween } from '@/domain/parties/former-details';
-import { findCustomerWithHistory, saveCustomer } from './customers';
+import { checkPartyFits, findCustomerWithHistory, saveCustomer } from './customers';
 
 /**
  * Everything of `fromId`'s becomes `intoId`'s. No saved bill's print changes. Where both have a phone, a GSTIN or an
@@ -23,6 +23,7 @@ export async function mergeCustomers(
   if (fromId === intoId) return;
   const from = found(await tx.select().from(customers).where(eq(customers.id, fromId)).get());
   const into = found(await findCustomerWithHistory(tx, intoId));
+  await checkPartyFits(tx, intoId, from.businessId, from.role);
   const merged = { ...withBlanksFilled(into, from), opening: into.opening + from.opening };
   for (const field of taken) merged[field] = from[field];
   if (taken.includes('gstin')) merged.sez = from.sez;

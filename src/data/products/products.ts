@@ -35,6 +35,12 @@ export const productColumns = {
   barcode,
   category: products.category,
   archived,
+  inStock: products.inStock,
+  warnAt: products.warnAt,
+  costPaise: products.costPaise,
+  costPerMilli: products.costPerMilli,
+  packUnit: products.packUnit,
+  packMilli: products.packMilli,
 };
 
 /**
@@ -121,7 +127,7 @@ export async function saveProduct(
 export async function changeProduct(
   tx: Tx,
   productId: string,
-  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'barcode'>>,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'barcode' | 'ratePaise' | 'warnAt'>>,
   now: number,
 ): Promise<void> {
   await tx

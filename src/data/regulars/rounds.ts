@@ -1,4 +1,5 @@
 // Who is in a round of Send to all, and how far it has come.
+import { withRoleIn } from '@/data/parties/customers';
 import { and, between, desc, eq, exists, gt, inArray, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
@@ -55,7 +56,7 @@ function listMembers(db: Db, businessId: string, round: Round) {
   return db
     .select({ id: customers.id, name: customers.name, paise: customers.balance })
     .from(customers)
-    .where(and(eq(customers.businessId, businessId), belongs))
+    .where(and(withRoleIn(businessId, 'customer'), belongs))
     .orderBy(customers.search, customers.id);
 }
 

@@ -4,10 +4,11 @@ import { ONE_PAGE, pageOf, param, preparedByShape, type Page } from '@/data/db/s
 import { hasNamesake } from '@/data/parties/customers';
 import { billLines, bills } from '@/data/schema';
 import type { Day, Period } from '@/domain/base/dates';
-import type { Kind } from '@/domain/sales/kinds';
+import type { Role } from '@/domain/parties/role';
+import type { HandedOutKind } from '@/domain/sales/kinds';
 import { bindWords, holdsWords, shownName } from './bill-search';
 import { counted, isDue, isUnmarked, soldItem } from './bill-sql';
-import { isPayable, ofKinds, signed } from './kind-sql';
+import { isPayable, ofKinds, signed, withRole } from './kind-sql';
 
 const { serial, id, kind, status, number, date, issuedAt, grandTotal } = bills;
 const { paid, paidBy, settled, credited, owed, payLater } = bills;
@@ -38,6 +39,7 @@ const rowColumns = {
   owed,
   payLater,
   creditDays: bills.creditDays,
+  supplierNumber: bills.supplierNumber,
 };
 
 export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> & {
@@ -50,7 +52,7 @@ export type BillRow = Pick<typeof bills.$inferSelect, keyof typeof rowColumns> &
 export type BillCursor = { date: Day; serial: number };
 
 // SQLite uses a partial index only where the query repeats its condition, with the same literals.
-const live = (other: Exclude<Kind, 'bill'>) =>
+const live = (other: Exclude<HandedOutKind, 'bill'>) =>
   and(sql`${kind} <> 'bill'`, eq(kind, other), eq(status, 'final'));
 
 const STATUS_CONDITIONS = {
@@ -63,7 +65,7 @@ const STATUS_CONDITIONS = {
   creditNote: live('creditNote'),
   estimate: live('estimate'),
   challan: live('challan'),
-} satisfies Record<Exclude<Kind, 'bill'>, unknown> & Record<string, unknown>;
+} satisfies Record<Exclude<HandedOutKind, 'bill'>, unknown> & Record<string, unknown>;
 
 export type BillStatus = keyof typeof STATUS_CONDITIONS;
 
@@ -80,6 +82,8 @@ export type BillFigure = 'sales' | 'owed' | 'lineAmount' | 'lineTax';
 
 export interface BillFilter {
   businessId: string;
+  /** Whose documents. Customers', unless it is given. */
+  role?: Role;
   query?: string;
   period?: Period;
   status?: BillStatus;
@@ -91,17 +95,21 @@ export interface BillFilter {
 /** Which parts a filter has. Filters of one shape share a prepared statement. */
 interface Shape {
   given: string[];
+  role: Role;
   words: number;
   status?: BillStatus;
   figure?: BillFigure;
 }
 
 function bind(filter: BillFilter, after: BillCursor | null) {
-  const { businessId, customerId, period, line, status, figure } = filter;
+  const { businessId, role = 'customer', customerId, period, line, status, figure } = filter;
   const words = bindWords(filter.query ?? '');
   const values = { businessId, customerId, ...period, ...line, ...after };
   const given = Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
-  return { shape: { given, words: words.count, status, figure }, values: { ...values, ...words.values } };
+  return {
+    shape: { given, role, words: words.count, status, figure },
+    values: { ...values, ...words.values },
+  };
 }
 
 function sqlFor(shape: Shape) {
@@ -126,6 +134,7 @@ function sqlFor(shape: Shape) {
       eq(bills.businessId, param('businessId')),
       when('serial', sql`(${date}, ${serial}) < (${param('date')}, ${param('serial')})`),
       holdsWords(shape.words),
+      withRole(shape.role),
       when('from', between(date, param('from'), param('to'))),
       shape.status && STATUS_CONDITIONS[shape.status],
       when('customerId', eq(bills.customerId, param('customerId'))),

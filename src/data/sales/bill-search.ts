@@ -11,7 +11,7 @@ import { serialsIn } from '@/domain/sales/serials';
 /** A customer who was attached later is not printed on the bill, but the list names them. */
 export const shownName = sql<string>`coalesce(nullif(${bills.customerName}, ''), (select name from customers where customers.id = ${bills.customerId}), '')`;
 
-type Searched = Pick<Bill, 'customerName' | 'customerPhone' | 'poNumber'> & {
+type Searched = Pick<Bill, 'customerName' | 'customerPhone' | 'poNumber' | 'supplierNumber'> & {
   lines: Pick<BillLine, 'name' | 'note'>[];
 };
 
@@ -24,12 +24,14 @@ const unpunctuated = (key: string) => key.replace(/['’]/g, '').replace(/[-(/]/
 /** People type TC-0001 as tc0001 and tc-1 too, and D'Souza as dsouza. */
 export function searchTextOf(
   number: string,
-  { customerName, customerPhone, poNumber, lines }: Searched,
+  { customerName, customerPhone, poNumber, supplierNumber, lines }: Searched,
 ): string {
   const spellings = new Set([number, number.replaceAll('-', ''), number.replace(/-0+(?=\d+$)/, '-')]);
   const serials = lines.flatMap(({ note }) => (note ? serialsIn(note) : []));
   const names = new Set([customerName, customerName.replace(/['’.-]/g, '')]);
-  const first = searchKey([...spellings, ...names, poNumber, ...serials].filter(Boolean).join(' '));
+  const first = searchKey(
+    [...spellings, ...names, poNumber, supplierNumber, ...serials].filter(Boolean).join(' '),
+  );
   const items = unpunctuated(searchKey(lines.map(({ name }) => name).join(' ')));
   return `${first}\n${customerPhone} ${items}`;
 }
@@ -73,6 +75,7 @@ export async function refreshSearch(tx: Tx, these: SQL): Promise<void> {
       number: bills.number,
       customerName: shownName,
       poNumber: bills.poNumber,
+      supplierNumber: bills.supplierNumber,
       customerPhone: bills.customerPhone,
       name: ofLines('name'),
       note: ofLines('note'),

@@ -6,7 +6,7 @@ import { chargesGst } from '@/domain/business/business';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { nothingToRemember } from '@/domain/sales/detail-changes';
 import { duplicateOf, sameDraft } from '@/domain/sales/draft';
-import { rulesOf } from '@/domain/sales/kinds';
+import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { withoutSerials } from '@/domain/sales/serials';
 import { getBill, listDerivedDocuments } from './bills';
 import { withCorrections } from './corrections';
@@ -18,7 +18,7 @@ export async function draftLike(db: Db, bill: Bill, id: string): Promise<Draft> 
   const { gstInclusiveDefault } = await getBusiness(db, bill.businessId);
   return {
     ...copy,
-    gstInclusive: chargesGst(bill.seller) ? copy.gstInclusive : gstInclusiveDefault,
+    gstInclusive: chargesGst(bill.seller) || isWithSupplier(bill) ? copy.gstInclusive : gstInclusiveDefault,
     remember: nothingToRemember(copy),
   };
 }
@@ -27,18 +27,19 @@ export async function draftLike(db: Db, bill: Bill, id: string): Promise<Draft> 
 export async function draftBillFor(db: Db, source: Bill, id: string): Promise<Draft> {
   return {
     ...(await draftLike(db, source, id)),
-    kind: 'bill',
+    kind: rulesOf(source).becomesBill ? 'bill' : source.kind,
     parentId: source.id,
     parentRevision: source.revision,
     date: rulesOf(source).becomesBill ? null : source.date,
   };
 }
 
-/** A piece is sold once, so its serial number stays behind, unless its bill was cancelled. */
+/** A piece is sold once, so its serial number stays behind, like a supplier's number, unless its bill was cancelled. */
 async function draftOfAnotherSale(db: Db, bill: Bill, id: string): Promise<Draft> {
   const copy = await draftLike(db, bill, id);
   if (bill.status === 'cancelled') return copy;
-  return { ...copy, lines: copy.lines.map((line) => ({ ...line, note: withoutSerials(line.note) })) };
+  const lines = copy.lines.map((line) => ({ ...line, note: withoutSerials(line.note) }));
+  return { ...copy, lines, supplierNumber: undefined, supplierTotal: undefined };
 }
 
 const isCurrent = ({ parentRevision }: Draft, source: Bill) =>

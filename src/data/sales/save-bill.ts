@@ -11,6 +11,7 @@ import {
 import { giveBackExcess } from '@/data/money/give-back';
 import { rememberCustomer } from '@/data/parties/customers';
 import { countSales } from '@/data/products/products';
+import { withPacks } from '@/data/stock/packs';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { appearanceOf } from '@/domain/business/business';
@@ -20,7 +21,7 @@ import { isLiveBill, type Draft } from '@/domain/sales/bill';
 import { withCodes, type Correction } from '@/domain/sales/bill-forms';
 import { checkComplete, checkCorrectedGstin, checkRevisedDay } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
-import { isPayable } from '@/domain/sales/kinds';
+import { rulesOf } from '@/domain/sales/kinds';
 import { findBill, getBill, getEditLock, listLiveNotes, listDerivedDocuments } from './bills';
 import { rememberDetails } from './corrections';
 import { checkSourceStands, correctDraftsFrom, draftBillFor, restartDraftsFrom } from './derived-drafts';
@@ -42,18 +43,17 @@ export async function saveBill(
   const business = await getBusiness(tx, businessId);
   const today = dayInIndia(moment.now);
   if (draft.date) checkBookDay(draft.date, today);
-  const bill = priceDraft(draft, business, moment.now);
+  const bill = priceDraft(await withPacks(tx, draft, business), business, moment.now);
   checkComplete(bill);
   const source = draft.parentId ? await getBill(tx, draft.parentId) : undefined;
   if (source) await checkSourceStands(tx, draft, source);
 
   const customerId = await rememberCustomer(tx, businessId, draft, moment);
   await rememberDetails(tx, { ...draft, customerId }, source, moment.now);
-  await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business, moment);
+  await issue(tx, { ...bill, customerId, sellerVersion: business.sellerVersion }, business, moment, source);
   await deleteDraft(tx, draft.id);
   if (source) await deleteDraftsFrom(tx, source.id);
-  if (!isPayable(bill)) return;
-  await countSales(tx, bill.lines, today);
+  if (rulesOf(bill).sales > 0) await countSales(tx, bill.lines, today);
 
   if (!source || !isLiveBill(source)) return;
   const replaced = await getBillMoney(tx, source.id);
@@ -92,7 +92,7 @@ export async function billEstimate(
   return draft.id;
 }
 
-/** Edits the latest bill. It keeps its number and its payments, and the earlier version is kept. */
+/** Edits the latest bill, or a purchase. It keeps its number and its payments, and the earlier version is kept. */
 export async function reviseBill(
   tx: Tx,
   draft: Draft,
@@ -104,7 +104,7 @@ export async function reviseBill(
   if (lock) throw lock;
   const business = await getBusiness(tx, before.businessId);
   const today = dayInIndia(moment.now);
-  const priced = priceDraft(draft, business, moment.now);
+  const priced = priceDraft(await withPacks(tx, draft, business), business, moment.now);
   checkRevisedDay(before, priced.date, today);
   checkComplete(priced);
   const customerId = await rememberCustomer(tx, business.id, draft, moment);

@@ -4,18 +4,21 @@ import { takeNumber } from '@/data/business/series';
 import type { Moment, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
 import { billLines, bills, revisions } from '@/data/schema';
+import { addToStock, restock } from '@/data/stock/restock';
 import { appearanceOf, type Business } from '@/domain/business/business';
 import { seriesOf } from '@/domain/business/numbering';
 import type { Bill } from '@/domain/sales/bill';
+import { isPayable, isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { refreshSearch, searchTextOf } from './bill-search';
 import type { SavedBill } from './bills';
 
-/** Gives the document the next number of its series, and stores it. */
+/** Gives the document the next number of its series, and stores it. `source` is what it bills or replaces. */
 export async function issue(
   tx: Tx,
   bill: Bill & { sellerVersion: number },
   business: Business,
   { language }: Moment,
+  source?: SavedBill,
 ): Promise<void> {
   const numbering = await takeNumber(tx, business.id, seriesOf(business, bill.kind, bill.date));
   tx.nameChange('saved', numbering.number, bill.grandTotal);
@@ -26,6 +29,7 @@ export async function issue(
       ...bill,
       ...appearanceOf(business, language),
       ...numbering,
+      ...stockTiesTo(source),
       serial: undefined,
       status: 'final',
       search,
@@ -33,6 +37,14 @@ export async function issue(
   ]);
   await insertLines(tx, bill);
   await searchByAccount(tx, bill);
+  await (source || isWithSupplier(bill) ? restock(tx, bill.id) : addToStock(tx, bill));
+}
+
+/** A replacement moves stock when the first bill did, and a challan's bill moves only what the challan did not. */
+function stockTiesTo(source: SavedBill | undefined): Pick<SavedBill, 'placeOf' | 'challanId'> {
+  if (source && isPayable(source))
+    return { placeOf: source.placeOf ?? source.serial, challanId: source.challanId };
+  return { placeOf: null, challanId: source && rulesOf(source).stock !== 0 ? source.id : null };
 }
 
 /** Stores `after` under the same number, and keeps `before` as a revision. */
@@ -49,6 +61,7 @@ export async function replaceBill(tx: Tx, before: SavedBill, after: SavedBill, n
   await tx.delete(billLines).where(eq(billLines.billId, id));
   await insertLines(tx, after);
   await searchByAccount(tx, after);
+  await restock(tx, id);
 }
 
 /** It keeps its number and its place in the list, and counts in no total. */
@@ -59,6 +72,7 @@ export async function markCancelled(tx: Tx, id: string): Promise<void> {
     .where(eq(bills.id, id))
     .returning({ number: bills.number });
   tx.nameChange('cancelled', bill?.number);
+  await restock(tx, id);
 }
 
 function insertLines(tx: Tx, bill: Bill): Promise<void> {

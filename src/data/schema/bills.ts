@@ -13,7 +13,7 @@ import {
 import type { Method, TabBalance } from '@/domain/money/payments';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import type { OpenSheet } from '@/domain/sales/draft';
-import { KINDS } from '@/domain/sales/kinds';
+import { KINDS, kindsWhere } from '@/domain/sales/kinds';
 import type { Discount } from '@/domain/totals';
 import { ownedByBusiness, sellers } from './business';
 import {
@@ -32,7 +32,7 @@ import { customers } from './parties';
 
 const STATUSES = ['final', 'cancelled'] as const;
 
-/** Everything that has a number: bills, credit notes, estimates and challans. No row is ever deleted. */
+/** Everything that has a number: bills, purchases, their returns, estimates and challans. No row is ever deleted. */
 export const bills = sqliteTable(
   'bills',
   {
@@ -53,12 +53,18 @@ export const bills = sqliteTable(
     issuedAt: requiredInteger(),
     revision: requiredInteger(),
     parentId: text().references((): AnySQLiteColumn => bills.id),
+    /** The serial of the first bill that it replaces. It is the same sale, so it stands on the same side of a count. */
+    placeOf: integer(),
+    /** The challan with which its goods left. */
+    challanId: text().references((): AnySQLiteColumn => bills.id),
     customerId: text().references(() => customers.id),
     customerName: requiredText(),
     customerPhone: requiredText(),
     customerGstin: requiredText(),
     customerAddress: requiredText(),
     poNumber: requiredText().default(''),
+    supplierNumber: requiredText().default(''),
+    supplierTotal: integer(),
     creditDays: integer(),
     shipTo: requiredText().default(''),
     placeOfSupply: state(),
@@ -105,6 +111,14 @@ export const bills = sqliteTable(
     index('bills_of_other_kinds')
       .on(table.businessId, table.kind, table.date, table.serial)
       .where(sql`${table.kind} <> 'bill'`),
+    index('bills_of_suppliers')
+      .on(table.businessId, table.date, table.serial)
+      .where(
+        oneOf(
+          table.kind,
+          kindsWhere(({ role }) => role === 'supplier'),
+        ),
+      ),
     index('bills_by_parent')
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
@@ -153,7 +167,9 @@ export const billLines = sqliteTable(
     worthPaise: integer(),
     note: requiredText().default(''),
     isCharge: flag().default(false),
+    packMilli: integer(),
     returnOf: integer(),
+    spoiled: flag().default(false),
     inclusive: flag(),
     gross: requiredInteger(),
     taxable: requiredInteger(),
@@ -163,6 +179,7 @@ export const billLines = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.billId, table.position] }),
+    check('line_pack', sql`${table.packMilli} > 0`),
     check(
       'line_discount',
       sql`${table.discountPaise} = 0 or ${table.discountPaise} between 0 and ${table.gross} - ${table.taxable}`,

@@ -24,6 +24,7 @@ export const businesses = sqliteTable(
     gstInclusiveDefault: flag(),
     roundToRupee: flag(),
     tables: requiredInteger().default(0),
+    keepsStock: flag().default(false),
     billLanguage: text(),
     ...lookColumns(),
     upiId: requiredText(),

@@ -4,6 +4,7 @@ import { COLOURS, DEFAULT_LOOK, LAYOUTS } from '@/domain/business/look';
 import type { StateCode } from '@/domain/gst/states';
 import { SCHEMES } from '@/domain/gst/tax';
 import type { FormerDetails } from '@/domain/parties/former-details';
+import { ROLES } from '@/domain/parties/role';
 import { MAX_CREDIT_DAYS } from '@/domain/sales/due-date';
 
 /** Details that have been replaced, so that a copy of an older document can take the present ones. */
@@ -16,6 +17,8 @@ export const requiredText = () => text().notNull();
 /** Stored data calls a business a company. */
 export const businessIdColumn = () => text('companyId').notNull();
 export const state = () => text().$type<StateCode>();
+
+export const role = () => text({ enum: ROLES }).notNull().default('customer');
 
 export const sellerColumns = () => ({
   name: requiredText(),

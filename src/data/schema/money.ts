@@ -1,9 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { ENTRY_METHODS, PURPOSES, type Entry } from '@/domain/money/entry';
+import {
+  check,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  type AnySQLiteColumn,
+} from 'drizzle-orm/sqlite-core';
+import { ENTRY_METHODS, OWN_PURPOSES, PURPOSES, type Direction, type Entry } from '@/domain/money/entry';
 import { bills } from './bills';
 import { ownedByBusiness } from './business';
-import { oneOf, requiredInteger, requiredText } from './columns';
+import { oneOf, requiredInteger, requiredText, role } from './columns';
 import { customers } from './parties';
 
 const party = () => text().references(() => customers.id);
@@ -21,6 +29,8 @@ export const entries = sqliteTable(
     method: text({ enum: ENTRY_METHODS }).notNull(),
     note: requiredText(),
     purpose: text({ enum: PURPOSES }).notNull(),
+    direction: requiredInteger().$type<Direction>().default(1),
+    category: requiredText().default(''),
     partyId: party(),
     billId: text().references(() => bills.id),
     creditNoteId: text().references(() => bills.id),
@@ -36,8 +46,15 @@ export const entries = sqliteTable(
       table.serial,
       table.method,
       table.amount,
+      table.direction,
       table.voidedAt,
     ),
+    index('expenses_by_date')
+      .on(table.businessId, table.date, table.serial)
+      .where(sql`${table.purpose} = 'expense'`),
+    index('settlements_by_date')
+      .on(table.businessId, table.date, table.serial)
+      .where(sql`${table.method} = 'settlement'`),
     index('entries_by_bill')
       .on(table.billId)
       .where(sql`${table.billId} is not null`),
@@ -52,15 +69,15 @@ export const entries = sqliteTable(
       .where(sql`${table.madeWithId} is not null`),
     // The counter asks after every sale whether a card has ever been taken.
     index('entries_by_card')
-      .on(table.businessId, table.method, table.voidedAt)
+      .on(table.businessId, table.method, table.direction, table.voidedAt)
       .where(sql`${table.method} = 'card'`),
     check(
       'entry_valid',
-      sql`${table.amount} <> 0 and ${oneOf(table.method, ENTRY_METHODS)} and ${oneOf(table.purpose, PURPOSES)}`,
+      sql`${table.amount} <> 0 and ${oneOf(table.method, ENTRY_METHODS)} and ${oneOf(table.purpose, PURPOSES)} and abs(${table.direction}) = 1`,
     ),
     check(
       'entry_has_home',
-      sql`iif(${table.purpose} = 'bill', ${table.billId}, ${table.partyId}) is not null`,
+      sql`iif(${oneOf(table.purpose, OWN_PURPOSES)}, ${table.partyId} is null and ${table.billId} is null and ${table.amount} > 0, iif(${table.purpose} = 'bill', ${table.billId}, ${table.partyId}) is not null)`,
     ),
     check(
       'settlement_valid',
@@ -134,8 +151,9 @@ export const openItems = sqliteTable(
   ],
 );
 
-/** A cache of the sum that customers owe, so that the Bills tab need not add it up. */
-export const receivables = sqliteTable('receivables', {
-  businessId: ownedByBusiness().primaryKey(),
-  total: requiredInteger(),
-});
+/** A cache of the sums that customers owe and that suppliers are owed, so that no tab need add them up. */
+export const receivables = sqliteTable(
+  'receivables',
+  { businessId: ownedByBusiness(), role: role(), total: requiredInteger() },
+  (table) => [primaryKey({ columns: [table.businessId, table.role] })],
+);

@@ -1,13 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ownedByBusiness } from './business';
-import { flag, formerDetails, requiredInteger, requiredText, withinCreditDays } from './columns';
+import { flag, formerDetails, requiredInteger, requiredText, role, withinCreditDays } from './columns';
 
+/** Customers, and suppliers too. */
 export const customers = sqliteTable(
   'customers',
   {
     id: text().primaryKey(),
     businessId: ownedByBusiness(),
+    role: role(),
     name: requiredText(),
     phone: requiredText(),
     gstin: requiredText(),
@@ -24,9 +26,9 @@ export const customers = sqliteTable(
     former: formerDetails(),
   },
   (table) => [
-    index('customers_by_name').on(table.businessId, table.search, table.id),
-    index('customers_by_key').on(table.businessId, table.nameKey),
-    index('customers_by_balance').on(table.businessId, table.balance, table.id),
+    index('customers_by_name').on(table.businessId, table.role, table.search, table.id),
+    index('customers_by_key').on(table.businessId, table.role, table.nameKey),
+    index('customers_by_balance').on(table.businessId, table.role, table.balance, table.id),
     check('customer_named', sql`length(${table.name}) > 0`),
     check('customer_terms', withinCreditDays(table.creditDays)),
   ],

@@ -5,13 +5,13 @@ import { AppError } from '@/domain/base/errors';
 import { optionalField, refuse } from '@/domain/base/fields';
 import { latinDigits } from '@/domain/base/text';
 import { formatNumber } from '@/domain/business/numbering';
-import type { Kind } from '@/domain/sales/kinds';
+import type { HandedOutKind } from '@/domain/sales/kinds';
 
 export interface AskedSeries {
   businessId: string;
   businessName: string;
   name: string;
-  kind: Kind;
+  kind: HandedOutKind;
   /** The last number that the app knows to be used, or 0. */
   last: number;
   /** The date of the document with that number, if the books have it. */

@@ -69,6 +69,7 @@ type PaymentError =
   | 'paymentTooLarge'
   | 'customerKnown'
   | 'customerInUse'
+  | 'supplierTotalDiffers'
   | 'dueNeedsCustomer'
   | 'refundUndecided'
   | 'billHasCreditNote';

@@ -58,6 +58,8 @@ export interface Business extends BusinessSettings, Look {
   archived: boolean;
   /** How many tables it serves. Most have none. */
   tables: number;
+  /** Whether stock and purchases are shown. What was recorded stays right while they are not. */
+  keepsStock: boolean;
   /** The version of the seller details that new bills print. It goes up whenever they are edited. */
   sellerVersion: number;
 }

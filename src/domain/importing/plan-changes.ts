@@ -1,4 +1,5 @@
 // Compares the products or customers in an imported file with the stored ones. Null means that the file does not say.
+import type { Stock } from '@/domain/stock/stock';
 import { HUNDRED_PERCENT, scale } from '@/domain/base/amounts';
 import { groupsOf } from '@/domain/base/groups';
 import { isSamePerson, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
@@ -30,7 +31,7 @@ export interface ListedCustomer {
   opening: number | null;
 }
 
-export type ProductDetails = Omit<Product, 'id' | 'businessId'>;
+export type ProductDetails = Omit<Product, 'id' | 'businessId' | keyof Stock>;
 
 export interface Change<Details> {
   row: number;

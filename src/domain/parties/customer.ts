@@ -9,6 +9,7 @@ import { parseAmount } from '@/domain/base/typed-numbers';
 import { buyerGstinField } from '@/domain/gst/fields';
 import { NO_BUYER, type Buyer, type Draft } from '@/domain/sales/bill';
 import { creditDaysField } from '@/domain/sales/due-date';
+import type { Role } from './role';
 
 /** What each new bill of theirs starts with. */
 export type CustomerTerms = Pick<Draft, 'creditDays' | 'sez'>;
@@ -25,7 +26,8 @@ export interface CustomerDetails extends CustomerTerms {
 export interface Customer extends CustomerDetails {
   id: string;
   businessId: string;
-  /** What they owe. Negative for an advance. */
+  role: Role;
+  /** What a customer owes, or a supplier is owed. Negative for an advance. */
   balance: number;
   dueSince: Day | null;
 }

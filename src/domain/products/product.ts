@@ -4,6 +4,7 @@ import { formatForTyping } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey } from '@/domain/base/text';
 import { gstRateField, hsnField } from '@/domain/gst/fields';
+import type { Stock } from '@/domain/stock/stock';
 import { parseBarcode } from './barcode';
 import { gstUnitOf } from './units';
 
@@ -24,7 +25,7 @@ export interface Item {
   fixedInclusive: boolean | null;
 }
 
-export interface Product extends Item {
+export interface Product extends Item, Stock {
   id: string;
   businessId: string;
   /** Blank when it has none. */

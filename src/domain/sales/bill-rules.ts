@@ -3,8 +3,9 @@ import { AppError } from '@/domain/base/errors';
 import { chargesGst, type Seller } from '@/domain/business/business';
 import { namesYearOf } from '@/domain/business/numbering';
 import { looksMistyped, stateOfGstin } from '@/domain/gst/gstin';
+import { checkSupplierTotal } from '@/domain/purchases/purchase';
 import { isLiveBill, type Bill } from './bill';
-import { rulesOf } from './kinds';
+import { isWithSupplier, rulesOf } from './kinds';
 
 /** Rule 46(e): from this taxable value an unregistered buyer must be named too. */
 const NAMED_BUYER_FROM_PAISE = 5_000_000;
@@ -31,13 +32,16 @@ export function lacksHsn(bill: Bill): boolean {
 }
 
 export function firstLineWithoutRate(bill: Bill): number {
-  return chargesGst(bill.seller) ? bill.lines.findIndex((line) => line.gstBp === null && !line.isCharge) : -1;
+  return chargesGst(bill.seller) && !isWithSupplier(bill)
+    ? bill.lines.findIndex((line) => line.gstBp === null && !line.isCharge)
+    : -1;
 }
 
-/** Refuses a bill that would be unlawful to hand over. */
+/** Refuses a bill that would be unlawful to hand over, and a purchase that does not add up. */
 export function checkComplete(bill: Bill): void {
   if (firstLineWithoutRate(bill) >= 0) throw new AppError('gstRateRequired');
   if (lacksBuyerDetails(bill)) throw new AppError('buyerDetailsRequired');
+  checkSupplierTotal(bill);
 }
 
 /** An edited bill keeps its number, so its day must stay in the year that the number names. */
@@ -69,7 +73,7 @@ export function editLock(
   if (rulesOf(bill).isReturn) return new AppError('noteIsFinal');
   if (facts.hasDerived)
     return new AppError(rulesOf(bill).becomesBill ? 'alreadyBilled' : 'billHasCreditNote');
-  if (isLiveBill(bill) && !facts.isLatest) return new AppError('notLatestBill');
+  if (isLiveBill(bill) && !isWithSupplier(bill) && !facts.isLatest) return new AppError('notLatestBill');
   // Editing prices the bill afresh, which must not move it to another return or change its tax.
   if (facts.sellerNow.gstin !== bill.seller.gstin || facts.sellerNow.scheme !== bill.seller.scheme)
     return new AppError('sellerChanged');

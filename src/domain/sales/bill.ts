@@ -36,6 +36,8 @@ export interface DraftLine extends Item {
   note: string;
   /** Delivery or packing. It is no item, and is taxed as the main item is. */
   isCharge: boolean;
+  /** How much of its product one of the line's units holds, as a bag holds 50 kg. Without it, one. */
+  packMilli?: number | null;
 }
 
 /** What a business that buys expects to find on its bill. */
@@ -54,8 +56,15 @@ export const hasOrder = ({ poNumber, creditDays, shipTo }: Order): boolean =>
 
 export const orderOf = ({ poNumber, creditDays, shipTo }: Order): Order => ({ poNumber, creditDays, shipTo });
 
+/** What a supplier's own bill says. On a purchase the fields of `Buyer` hold the supplier. */
+export interface SupplierBill {
+  supplierNumber?: string;
+  /** Null leaves the total to our own sum. */
+  supplierTotal?: number | null;
+}
+
 /** What the owner has entered in the editor. It has no number and no figures yet. */
-export interface Draft extends Buyer, Order {
+export interface Draft extends Buyer, Order, SupplierBill {
   /** Becomes the bill's id, so that saving one draft twice makes one bill. */
   id: string;
   kind: Kind;
@@ -92,6 +101,8 @@ export interface BillLine extends DraftLine, TaxParts {
   gross: number;
   /** On a credit note, the position of the bill's line that it credits. With no quantity, it credits `worthPaise`. */
   returnOf: number | null;
+  /** On a credit note: the goods cannot be sold again, so they stay out of stock. */
+  spoiled: boolean;
 }
 
 /** One model for every kind of document. Its figures are stored and never recomputed. */
@@ -120,7 +131,7 @@ export interface Bill
   lines: BillLine[];
 }
 
-/** A sale that stands: not a draft or another kind of document, and not cancelled. Only it can be owed. */
+/** A sale or a purchase that stands: not a draft or another kind of document, and not cancelled. Only it can be owed. */
 export const isLiveBill = (bill: Pick<Bill, 'kind' | 'status'>): boolean =>
   isPayable(bill) && bill.status === 'final';
 

@@ -6,6 +6,7 @@ import { addTax, lessTax, taxOf, totalOf, type TaxParts } from '@/domain/gst/tax
 import { unpaid } from '@/domain/money/payments';
 import { taxTotals } from '@/domain/totals';
 import { isLiveBill, type Bill, type BillLine } from './bill';
+import { isWithSupplier, returnKindOf } from './kinds';
 
 /** What is credited of one line: a quantity that came back, and an amount off its price, GST included. */
 export interface Credit {
@@ -20,6 +21,8 @@ export interface Return {
   id: string;
   /** One for each line of the bill. */
   credits: Credit[];
+  /** The positions of the lines whose goods cannot be sold again. */
+  spoiled?: number[];
   notes: string;
   /** Today, unless it is given. */
   date?: Day;
@@ -131,12 +134,18 @@ function noteDay(bill: Bill, chosen: Day | undefined, today: Day): Day {
   return checkBookDay(chosen, today);
 }
 
-/** The credit note with its figures. `soFar` is what the bill's live notes have taken. */
+/** A purchase has its supplier's round-off, which its returns together must match and never pass. */
+function roundedLike({ rounded, grandTotal, roundOff }: Bill, exact: number): number {
+  if (exact === grandTotal - roundOff) return grandTotal;
+  return Math.min(grandTotal, rounded ? roundToRupee(exact) : exact);
+}
+
+/** The credit note, or a purchase's return, with its figures. `soFar` is what the bill's live notes have taken. */
 export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: number): Bill {
   if (!isLiveBill(bill)) throw new AppError('billCancelled');
   const { id, credits, notes } = given;
   const date = noteDay(bill, given.date, dayInIndia(now));
-  const late = isTooLateForTax(bill.date, date);
+  const late = !isWithSupplier(bill) && isTooLateForTax(bill.date, date);
   const lines: BillLine[] = [];
   let exactSoFar = 0;
 
@@ -153,17 +162,19 @@ export function priceReturn(bill: Bill, soFar: Credited, given: Return, now: num
     const gstBp = late ? null : line.gstBp;
     // Rupees off a whole line are not those off a part of it. The note's own discount row has that share.
     const printed = { ...printedAs(line, credit, parts, late), discountPaise: 0 };
-    lines.push({ ...line, ...parts, ...printed, returnOf: position, gstBp });
+    const spoiled = given.spoiled?.includes(position) ?? false;
+    lines.push({ ...line, ...parts, ...printed, returnOf: position, gstBp, spoiled });
   }
   if (lines.length === 0) throw new AppError('nothingReturned');
 
   const subtotal = sumOf(lines, (line) => line.gross);
-  const grandTotal = (bill.rounded ? roundToRupee(exactSoFar) : exactSoFar) - bill.credited;
+  const grandTotal = roundedLike(bill, exactSoFar) - bill.credited;
   return {
     ...bill,
     ...unpaid(0),
     id,
-    kind: 'creditNote',
+    kind: returnKindOf(bill),
+    supplierTotal: null,
     parentId: bill.id,
     against: { number: bill.number ?? '', date: bill.date },
     status: 'draft',

@@ -5,6 +5,7 @@ import { appearanceOf, chargesGst, sellerOf, type Business } from '@/domain/busi
 import { unpaid } from '@/domain/money/payments';
 import type { MeasuredItem } from '@/domain/products/measure';
 import { DEFAULT_UNIT, itemOf, type Item } from '@/domain/products/product';
+import { purchaseTaxing, withSupplierTotal } from '@/domain/purchases/purchase';
 import { computeTotals, grossOf } from '@/domain/totals';
 import {
   buyerOf,
@@ -16,9 +17,10 @@ import {
   type BillLine,
   type Draft,
   type DraftLine,
+  type SupplierBill,
 } from './bill';
 import { isItem, withChargesTaxed } from './charges';
-import { isPayable, type Kind } from './kinds';
+import { isPayable, isWithSupplier, type Kind } from './kinds';
 import { chosenPlace, placeOfSupplyOf } from './place-of-supply';
 
 export function blankDraft(id: string, business: Business, kind: Kind = 'bill'): Draft {
@@ -32,7 +34,8 @@ export function blankDraft(id: string, business: Business, kind: Kind = 'bill'):
     ...NO_ORDER,
     placeOfSupply: null,
     sez: false,
-    gstInclusive: business.gstInclusiveDefault,
+    // A cost leaves out GST only where it can be claimed, and a purchase's lines start at their cost.
+    gstInclusive: isWithSupplier({ kind }) ? !chargesGst(business) : business.gstInclusiveDefault,
     discount: { type: 'none' },
     notes: '',
     lines: [],
@@ -60,13 +63,29 @@ export function chargeFor(charge: Pick<Item, 'name' | 'ratePaise'>): DraftLine {
 
 function draftLineOf(line: DraftLine): DraftLine {
   const { productId, qtyMilli, discountBp, discountPaise, worthPaise, note, isCharge } = line;
-  return { ...itemOf(line), productId, qtyMilli, discountBp, discountPaise, worthPaise, note, isCharge };
+  const packMilli = line.packMilli ?? null;
+  return {
+    ...itemOf(line),
+    productId,
+    qtyMilli,
+    discountBp,
+    discountPaise,
+    worthPaise,
+    note,
+    isCharge,
+    packMilli,
+  };
 }
+
+const supplierBillOf = ({ supplierNumber = '', supplierTotal = null }: SupplierBill) => ({
+  supplierNumber,
+  supplierTotal,
+});
 
 /** The bill back in the editor, to be revised. */
 export function draftOf(bill: Bill): Draft {
   const { id, kind, parentId, customerId, date, gstInclusive, discount, notes } = bill;
-  const placeOfSupply = chosenPlace(bill, bill.seller);
+  const placeOfSupply = isWithSupplier(bill) ? null : chosenPlace(bill, bill.seller);
   return {
     id,
     kind,
@@ -75,6 +94,7 @@ export function draftOf(bill: Bill): Draft {
     date,
     ...buyerOf(bill),
     ...orderOf(bill),
+    ...(isWithSupplier(bill) && supplierBillOf(bill)),
     placeOfSupply,
     sez: bill.sez,
     gstInclusive,
@@ -100,12 +120,19 @@ export function measuredItemOf(item: Item, { taxed, gstInclusive }: TaxMode): Me
   return { unit: item.unit, ratePaise: item.ratePaise, extraGstBp: extra ? (item.gstBp ?? 0) : 0 };
 }
 
-/** The draft with its figures and its seller: what a preview shows, and what saving stores. */
-export function priceDraft(draft: Draft, business: Business, now: number): Bill {
+/** Whether the draft's lines bear GST, and under which heads. */
+export function taxingOf(draft: Draft, business: Business) {
+  if (isWithSupplier(draft)) return purchaseTaxing(draft, business);
   const taxed = chargesGst(business);
   const placeOfSupply = placeOfSupplyOf(draft, business);
   const sez = draft.sez && taxed && draft.customerGstin !== '';
   const interState = sez || (placeOfSupply !== null && placeOfSupply !== business.stateCode);
+  return { taxed, placeOfSupply, sez, interState };
+}
+
+/** The draft with its figures and its seller: what a preview shows, and what saving stores. */
+export function priceDraft(draft: Draft, business: Business, now: number): Bill {
+  const { taxed, placeOfSupply, sez, interState } = taxingOf(draft, business);
   const rounded = business.roundToRupee;
   if (!draft.lines.some(isItem)) throw new AppError('noLines');
   const lines = withChargesTaxed(draft.lines).map((line) => ({
@@ -113,14 +140,16 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
     gstBp: taxed ? line.gstBp : null,
     inclusive: isInclusive(line, draft),
   }));
-  const { lines: taxParts, ...totals } = computeTotals({
+  const { lines: taxParts, ...summed } = computeTotals({
     interState,
     rounded,
     discount: draft.discount,
     lines: lines.map((line) => ({ ...line, gstBp: line.gstBp ?? 0 })),
   });
+  const totals = withSupplierTotal(summed, draft.supplierTotal);
   return {
     ...draft,
+    ...supplierBillOf(draft),
     ...totals,
     ...unpaid(isPayable(draft) ? totals.grandTotal : 0),
     businessId: business.id,
@@ -140,6 +169,7 @@ export function priceDraft(draft: Draft, business: Business, now: number): Bill 
       ...line,
       gross: grossOf(line),
       returnOf: null,
+      spoiled: false,
       ...taxParts[index]!,
     })),
   };
@@ -152,6 +182,7 @@ export function isBlank(draft: Draft): boolean {
     !draft.sentToKitchen?.length &&
     !draft.notes &&
     !hasOrder(draft) &&
+    !draft.supplierNumber &&
     !Object.values(buyerOf(draft)).some(Boolean)
   );
 }
@@ -164,6 +195,7 @@ export function sameDraft(one: Draft, other: Draft): boolean {
       draft.customerId,
       buyerOf(draft),
       orderOf(draft),
+      supplierBillOf(draft),
       draft.sez,
       date,
       placeOfSupply,

@@ -1,6 +1,7 @@
 // What each kind of document does. Sums and queries ask this table, so a new kind counts only where its row says.
+import type { Role } from '@/domain/parties/role';
 
-export const KINDS = ['bill', 'creditNote', 'estimate', 'challan'] as const;
+export const KINDS = ['bill', 'creditNote', 'estimate', 'challan', 'purchase', 'purchaseReturn'] as const;
 export type Kind = (typeof KINDS)[number];
 
 /** Adds the document's figures, takes them off, or leaves the total alone. */
@@ -9,8 +10,11 @@ type Effect = 1 | -1 | 0;
 export interface KindRules {
   /** What follows the prefix in its numbers, as in TC-CN-0001. Without a mark, the series may restart each April. */
   seriesMark: string | null;
+  /** Whom it is with. */
+  role: Role;
   sales: Effect;
-  /** On what the party owes. */
+  purchases: Effect;
+  /** On what a customer owes, or a supplier is owed. */
   balance: Effect;
   stock: Effect;
   /** How a GST return reports its amounts. Null if it reports none. */
@@ -26,7 +30,9 @@ export interface KindRules {
 export const KIND_RULES = {
   bill: {
     seriesMark: null,
+    role: 'customer',
     sales: 1,
+    purchases: 0,
     balance: 1,
     stock: -1,
     filedAs: 'invoice',
@@ -36,7 +42,9 @@ export const KIND_RULES = {
   },
   creditNote: {
     seriesMark: 'CN',
+    role: 'customer',
     sales: -1,
+    purchases: 0,
     balance: -1,
     stock: 1,
     filedAs: 'creditNote',
@@ -46,7 +54,9 @@ export const KIND_RULES = {
   },
   estimate: {
     seriesMark: 'ES',
+    role: 'customer',
     sales: 0,
+    purchases: 0,
     balance: 0,
     stock: 0,
     filedAs: null,
@@ -56,13 +66,39 @@ export const KIND_RULES = {
   },
   challan: {
     seriesMark: 'DC',
+    role: 'customer',
     sales: 0,
+    purchases: 0,
     balance: 0,
     stock: -1,
     filedAs: null,
     issuedAs: 'challan',
     isReturn: false,
     becomesBill: true,
+  },
+  purchase: {
+    seriesMark: 'PUR',
+    role: 'supplier',
+    sales: 0,
+    purchases: 1,
+    balance: 1,
+    stock: 1,
+    filedAs: null,
+    issuedAs: null,
+    isReturn: false,
+    becomesBill: false,
+  },
+  purchaseReturn: {
+    seriesMark: 'PRT',
+    role: 'supplier',
+    sales: 0,
+    purchases: -1,
+    balance: -1,
+    stock: -1,
+    filedAs: null,
+    issuedAs: null,
+    isReturn: true,
+    becomesBill: false,
   },
 } as const satisfies Record<Kind, KindRules>;
 
@@ -73,7 +109,14 @@ export type KindWith<Rules extends Partial<KindRules>> = {
 
 /** It is typed in the editor. */
 export const isTyped = (kind: Kind): kind is KindWith<{ isReturn: false }> => !KIND_RULES[kind].isReturn;
-export const TYPED_KINDS = KINDS.filter(isTyped);
+
+/** What the business hands to a customer. */
+export type HandedOutKind = KindWith<{ role: 'customer' }>;
+const isHandedOut = (kind: Kind): kind is HandedOutKind => KIND_RULES[kind].role === 'customer';
+export const HANDED_OUT_KINDS = KINDS.filter(isHandedOut);
+
+/** What a sale's draft can be saved as. */
+export const TYPED_KINDS = KINDS.filter((kind) => isTyped(kind) && isHandedOut(kind));
 
 export const becomesBill = (kind: Kind): kind is KindWith<{ becomesBill: true }> =>
   KIND_RULES[kind].becomesBill;
@@ -83,5 +126,12 @@ export const rulesOf = ({ kind }: { kind: Kind }): KindRules => KIND_RULES[kind]
 export const kindsWhere = (test: (rules: KindRules) => boolean): Kind[] =>
   KINDS.filter((kind) => test(KIND_RULES[kind]));
 
-/** The party has to pay it. */
+/** It has to be paid: a bill by its customer, a purchase to its supplier. */
 export const isPayable = (document: { kind: Kind }): boolean => rulesOf(document).balance > 0;
+
+/** A purchase, or a return of one. */
+export const isWithSupplier = (document: { kind: Kind }): boolean => !isHandedOut(document.kind);
+
+/** The kind of document that takes back some of this one. */
+export const returnKindOf = (document: { kind: Kind }): Kind =>
+  kindsWhere(({ isReturn, role }) => isReturn && role === rulesOf(document).role)[0]!;

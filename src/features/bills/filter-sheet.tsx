@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { BillFilter, BillStatus } from '@/data/sales/bill-list';
 import { joinWithDots } from '@/domain/base/format';
 import { NAMED_PERIODS } from '@/domain/base/periods';
-import { KINDS } from '@/domain/sales/kinds';
+import { HANDED_OUT_KINDS } from '@/domain/sales/kinds';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
@@ -20,7 +20,7 @@ const OFFERED: (BillStatus | undefined)[] = [
   'due',
   'unmarked',
   'cancelled',
-  ...KINDS.filter((kind) => kind !== 'bill'),
+  ...HANDED_OUT_KINDS.filter((kind) => kind !== 'bill'),
 ];
 
 /** Blank when nothing is filtered. */

@@ -53,6 +53,8 @@ export function useBillMenu(
         creditNote: 'returns.cancelNote',
         estimate: 'kinds.cancel.estimate',
         challan: 'kinds.cancel.challan',
+        purchase: 'kinds.cancel.purchase',
+        purchaseReturn: 'kinds.cancel.purchaseReturn',
       } as const
     )[bill.kind],
   );

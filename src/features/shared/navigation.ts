@@ -29,3 +29,12 @@ export function openMonthlyBills(customerId: string | null = null): void {
 export function openSending(what: 'accounts' | 'bills', how: How = 'navigate'): void {
   router[how]({ pathname: '/sending', params: { what } });
 }
+
+export function openNewPurchase(): void {
+  router.navigate({ pathname: '/editor', params: { kind: 'purchase' } });
+}
+
+/** A product's movements, counts and costs. */
+export function openStock(productId: string): void {
+  router.push({ pathname: '/stock', params: { id: productId } });
+}

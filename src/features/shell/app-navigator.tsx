@@ -35,6 +35,14 @@ export function AppNavigator() {
                 <Stack.Screen name="reports" />
                 <Stack.Screen name="drilldown" />
                 <Stack.Screen name="return" />
+                <Stack.Screen name="stock" />
+                <Stack.Screen name="shelf-count" />
+                <Stack.Screen name="purchases" />
+                <Stack.Screen name="running-low" />
+                <Stack.Screen name="suppliers" />
+                <Stack.Screen name="cash-book" />
+                <Stack.Screen name="profit" />
+                <Stack.Screen name="shop-report" />
                 <Stack.Screen name="import" />
               </Stack.Protected>
               <Stack.Protected guard={!started}>

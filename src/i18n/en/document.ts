@@ -7,6 +7,8 @@ export const document = {
     creditNote: 'Credit Note',
     estimate: 'Estimate',
     challan: 'Delivery Challan',
+    purchase: 'Purchase',
+    purchaseReturn: 'Purchase Return',
   },
   number: { bill: 'Bill no.', invoice: 'Invoice no.', other: 'Number' },
   date: 'Date',

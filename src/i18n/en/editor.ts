@@ -90,13 +90,18 @@ export const counter = {
 export const kinds = {
   label: 'What to make',
   name: { bill: 'Bill', estimate: 'Estimate', challan: 'Delivery challan' },
-  new: { bill: 'New bill', estimate: 'New estimate', challan: 'New challan' },
+  new: { bill: 'New bill', estimate: 'New estimate', challan: 'New challan', purchase: 'New purchase' },
   hint: {
     estimate: 'It is not counted in sales, and can become a bill later.',
     challan: 'It goes with goods that you bill later. Until then it is not counted in sales.',
   },
   billed: { estimate: 'Estimate, billed', challan: 'Challan, billed' },
-  cancel: { estimate: 'Cancel estimate', challan: 'Cancel challan' },
+  cancel: {
+    estimate: 'Cancel estimate',
+    challan: 'Cancel challan',
+    purchase: 'Cancel purchase',
+    purchaseReturn: 'Cancel return',
+  },
   estimateInstead: 'Make an estimate instead',
   makeBill: 'Make bill',
 };

@@ -70,6 +70,8 @@ export const errors: Record<ErrorCode, string> = {
   paymentTooLarge: 'This can be at most {{most}}.',
   customerKnown: '{{name}} is already a customer. For someone else, add to the name or give their phone.',
   customerInUse: 'A customer with a bill, a payment or an opening balance can only be merged into another.',
+  supplierTotalDiffers:
+    "The supplier's total is {{stated}}, but the items add up to {{sum}}. Check the prices and the GST.",
   dueNeedsCustomer: 'A due needs a customer. Add their name first.',
   refundUndecided: 'Say where the money already paid should go.',
   billHasCreditNote: 'This bill has a credit note. Cancel the note first.',

@@ -21,6 +21,12 @@ import { monthly, sending, usual } from './regulars';
 import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
+import { stock } from './stock';
+import { purchases } from './purchases';
+import { suppliers } from './suppliers';
+import { orders } from './orders';
+import { cashBook } from './cash-book';
+import { profit } from './profit';
 import { kitchen, tables } from './tables';
 
 const states: Record<keyof typeof STATES, string> = STATES;
@@ -71,6 +77,12 @@ export const words = {
   order,
   taxHint,
   usual,
+  stock,
+  purchases,
+  suppliers,
+  orders,
+  cashBook,
+  profit,
   welcome,
 };
 

@@ -72,6 +72,8 @@ export const returns = {
     creditNote: 'Credit note {{number}}',
     estimate: 'Estimate {{number}}',
     challan: 'Challan {{number}}',
+    purchase: 'Entered again as {{number}}',
+    purchaseReturn: 'Return {{number}}',
   },
 };
 

@@ -9,6 +9,8 @@ export const document: Words['document'] = {
     creditNote: 'क्रेडिट नोट',
     estimate: 'एस्टिमेट',
     challan: 'डिलीवरी चालान',
+    purchase: 'खरीद',
+    purchaseReturn: 'खरीद वापसी',
   },
   number: { bill: 'बिल नं.', invoice: 'इनवॉइस नं.', other: 'नंबर' },
   date: 'तारीख़',

@@ -91,13 +91,18 @@ export const editor: Words['editor'] = {
 export const kinds: Words['kinds'] = {
   label: 'क्या बनाना है',
   name: { bill: 'बिल', estimate: 'एस्टिमेट', challan: 'डिलीवरी चालान' },
-  new: { bill: 'नया बिल', estimate: 'नया एस्टिमेट', challan: 'नया चालान' },
+  new: { bill: 'नया बिल', estimate: 'नया एस्टिमेट', challan: 'नया चालान', purchase: 'नई खरीद' },
   hint: {
     estimate: 'यह किसी जोड़ में नहीं गिना जाता, और बाद में इसका बिल बन सकता है।',
     challan: 'यह उस माल के साथ जाता है जिसका बिल बाद में बनेगा। तब तक यह किसी जोड़ में नहीं गिना जाता।',
   },
   billed: { estimate: 'एस्टिमेट, बिल बना', challan: 'चालान, बिल बना' },
-  cancel: { estimate: 'एस्टिमेट रद्द करें', challan: 'चालान रद्द करें' },
+  cancel: {
+    estimate: 'एस्टिमेट रद्द करें',
+    challan: 'चालान रद्द करें',
+    purchase: 'खरीद रद्द करें',
+    purchaseReturn: 'वापसी रद्द करें',
+  },
   estimateInstead: 'बिल की जगह एस्टिमेट बनाएँ',
   makeBill: 'बिल बनाएँ',
 };

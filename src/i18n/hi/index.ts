@@ -23,6 +23,12 @@ import { reports } from './reports';
 import { barcode, camera, priceList } from './scanning';
 import { order, taxHint } from './search';
 import { states } from './states';
+import { stock } from './stock';
+import { purchases } from './purchases';
+import { suppliers } from './suppliers';
+import { orders } from './orders';
+import { cashBook } from './cash-book';
+import { profit } from './profit';
 import { kitchen, tables } from './tables';
 
 const words: Words = {
@@ -71,6 +77,12 @@ const words: Words = {
   order,
   taxHint,
   usual,
+  stock,
+  purchases,
+  suppliers,
+  orders,
+  cashBook,
+  profit,
   welcome,
 };
 

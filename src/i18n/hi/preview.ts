@@ -72,6 +72,8 @@ export const returns: Words['returns'] = {
     creditNote: 'क्रेडिट नोट {{number}}',
     estimate: 'एस्टिमेट {{number}}',
     challan: 'चालान {{number}}',
+    purchase: '{{number}} में दोबारा लिखी',
+    purchaseReturn: 'वापसी {{number}}',
   },
 };
 

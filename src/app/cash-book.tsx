@@ -1,0 +1,1 @@
+export { CashBookScreen as default } from '@/features/cash-book/cash-book-screen';

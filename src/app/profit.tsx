@@ -1,0 +1,1 @@
+export { ProfitScreen as default } from '@/features/reports/profit-screen';

@@ -1,0 +1,1 @@
+export { RunningLowScreen as default } from '@/features/orders/running-low-screen';

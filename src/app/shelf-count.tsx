@@ -1,0 +1,1 @@
+export { ShelfCountScreen as default } from '@/features/stock/shelf-count-screen';

@@ -1,0 +1,1 @@
+export { ShopReportScreen as default } from '@/features/reports/shop-report-screen';

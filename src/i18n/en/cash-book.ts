@@ -1,0 +1,3 @@
+export const cashBook = {
+  title: 'Cash book',
+};

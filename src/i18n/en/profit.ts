@@ -1,0 +1,3 @@
+export const profit = {
+  title: 'Profit',
+};

@@ -1,0 +1,5 @@
+import type { Words } from '../catalogue';
+
+export const orders: Words['orders'] = {
+  title: 'कम बचा है',
+};

@@ -1,0 +1,5 @@
+import type { Words } from '../catalogue';
+
+export const profit: Words['profit'] = {
+  title: 'मुनाफ़ा',
+};

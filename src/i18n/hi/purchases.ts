@@ -1,0 +1,5 @@
+import type { Words } from '../catalogue';
+
+export const purchases: Words['purchases'] = {
+  title: 'खरीद',
+};

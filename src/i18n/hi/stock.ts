@@ -1,0 +1,5 @@
+import type { Words } from '../catalogue';
+
+export const stock: Words['stock'] = {
+  title: 'स्टॉक',
+};

@@ -1,0 +1,5 @@
+import type { Words } from '../catalogue';
+
+export const suppliers: Words['suppliers'] = {
+  title: 'सप्लायर',
+};
