@@ -1,8 +1,8 @@
 // Who is in a round of Send to all, and how far it has come.
-import { withRoleIn } from '@/data/parties/customers';
 import { and, between, desc, eq, exists, gt, inArray, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
+import { withRoleIn } from '@/data/parties/customers';
 import { isUnmarked } from '@/data/sales/bill-sql';
 import { bills, customers, ticks } from '@/data/schema';
 import { partsOf, type Day, type Period } from '@/domain/base/dates';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Figures } from '@/domain/regulars/repeat';
+import type { ChangedLine } from '@/domain/regulars/repeat';
 import { TURN_STATES } from '@/domain/regulars/round';
 import { bills, partOfBill } from './bills';
 import { ownedByBusiness } from './business';
@@ -21,7 +21,7 @@ export const repeats = sqliteTable(
     /** Null for the month after the pattern's. */
     firstMonth: text(),
     /** Quantities and prices that take the place of the pattern's. Each holds while its line has that name. */
-    figures: text({ mode: 'json' }).$type<(Figures & { name: string })[]>(),
+    figures: text({ mode: 'json' }).$type<ChangedLine[]>(),
     stopped: flag(),
   },
   (table) => [

@@ -1,11 +1,11 @@
 // Compares the products or customers in an imported file with the stored ones. Null means that the file does not say.
-import type { Stock } from '@/domain/stock/stock';
 import { HUNDRED_PERCENT, scale } from '@/domain/base/amounts';
 import { groupsOf } from '@/domain/base/groups';
 import { isSamePerson, nameKey, type Customer, type CustomerDetails } from '@/domain/parties/customer';
 import { looksScanned, equivalentBarcodes } from '@/domain/products/barcode';
 import { DEFAULT_UNIT, isPieces, productKey, type Product } from '@/domain/products/product';
 import { isSameUnit } from '@/domain/products/units';
+import type { Stock } from '@/domain/stock/stock';
 
 export interface ListedProduct {
   /** The row's number, as a spreadsheet shows it. */
