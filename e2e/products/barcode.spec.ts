@@ -73,3 +73,16 @@ test('a scanner that works as a keyboard works in the search field', async ({ pa
   await expect(app.button('Quantity of Salt: 2')).toBeVisible();
   await expect(app.button('Quantity of Soap: 2')).toBeVisible();
 });
+
+test('outside the search field, a scanner’s Enter presses no button', async ({ page }) => {
+  const app = await openKirana(page);
+  await app.addProducts({ name: 'Rice', price: '60' });
+  await app.tap('New bill', 'Add Rice');
+  await page.keyboard.type(`${SOAP}\n`);
+  await expect(app.button('Quantity of Soap: 1')).toBeVisible();
+  await app.tap('Date and more');
+  await page.keyboard.type(`${SOAP}\n`);
+  await expect(page.getByText(`Barcode ${SOAP} was not added.`)).toBeVisible();
+  await app.tap('Done');
+  for (const line of ['Rice: 1', 'Soap: 1']) await expect(app.button(`Quantity of ${line}`)).toBeVisible();
+});

@@ -35,5 +35,6 @@ export type Twins = [
   Twin<typeof import('@/device/system/language'), typeof import('@/device/system/language.web')>,
   Twin<typeof import('@/device/system/leave-guard'), typeof import('@/device/system/leave-guard.web')>,
   Twin<typeof import('@/device/system/offline'), typeof import('@/device/system/offline.web')>,
+  Twin<typeof import('@/device/system/scanner-keys'), typeof import('@/device/system/scanner-keys.web')>,
   Twin<typeof import('@/device/system/screen-lock'), typeof import('@/device/system/screen-lock.web')>,
 ];

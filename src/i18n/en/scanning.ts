@@ -29,6 +29,7 @@ export const barcode = {
   times: 'Scanned {{times}} times.',
   waiting_one: '{{count}} more barcode is waiting.',
   waiting_other: '{{count}} more barcodes are waiting.',
+  notNow: 'Barcode {{code}} was not added. Finish here, then scan it again.',
   leaveOut: 'Leave it out',
 };
 export const priceList = {

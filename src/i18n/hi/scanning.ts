@@ -11,6 +11,7 @@ export const barcode: Words['barcode'] = {
   times: '{{times}} बार स्कैन हुआ।',
   waiting_one: '{{count}} और बारकोड बाकी है।',
   waiting_other: '{{count}} और बारकोड बाकी हैं।',
+  notNow: 'बारकोड {{code}} नहीं जुड़ा। पहले यह पूरा करें, फिर दोबारा स्कैन करें।',
   leaveOut: 'रहने दें',
 };
 

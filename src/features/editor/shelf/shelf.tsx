@@ -8,6 +8,7 @@ import { Row } from '@/ui/layout';
 import { TextGrowth } from '@/ui/text';
 import { growth, space } from '@/ui/theme';
 import type { LineListProps } from '../lines/line-list';
+import { ScannerKeys } from './scanner-keys';
 import { Tiles } from './tiles';
 
 interface Props extends Pick<LineListProps, 'actions'> {
@@ -26,6 +27,7 @@ export const Shelf = memo(function Shelf({ width, categories, actions, setSearch
   }));
   return (
     <>
+      <ScannerKeys onScan={actions.addScanned} />
       <TextGrowth value={growth.bar}>
         <Row gap="xs" style={styles.bar}>
           <SearchButton label={t('editor.addItem')} onPress={() => setSearching(true)} />
