@@ -19,7 +19,7 @@ test('a product takes its suggested code, and is then found by a synonym, in an 
   await app.type({ Name: 'Lux Soap', Price: '40', Barcode: SOAP });
   await app.sees('If this is soap: HSN 3401 · bath soap bars 5%, otherwise 18%');
   await expect(app.field('HSN/SAC code')).toHaveValue('');
-  await app.tap('Use code, 5%');
+  await app.tap('Use this code and 5%');
   await expect(app.field('HSN/SAC code')).toHaveValue('3401');
   await app.tap('Save');
 
@@ -40,4 +40,22 @@ test('a product takes its suggested code, and is then found by a synonym, in an 
   await app.tap('Add 1 item');
   for (const line of ['Sugar: 1', 'Lux Soap: 1', 'Chai: 5', 'Samosa: 1'])
     await expect(app.button(`Quantity of ${line}`)).toBeVisible();
+});
+
+test('Enter bills no guess, and a line of an order can be changed', async ({ page }) => {
+  const app = new App(page);
+  await app.start(
+    { name: 'Kirana' },
+    { name: 'Dalchini', price: '30' },
+    { name: 'Dove Soap', price: '50' },
+    { name: 'Dove Shampoo', price: '120' },
+  );
+  await app.tap('New bill', 'Add item');
+  await app.field('Add item').pressSequentially('chini\n');
+  await expect(app.button('Add Dalchini')).toBeVisible();
+  await app.type({ 'Add item': '2 dove' });
+  await page.keyboard.press('Enter');
+  await app.tap('Change Dove Shampoo');
+  await app.tap('2 × Dove Soap', 'Add 1 item');
+  await expect(app.button(/^Quantity of/)).toHaveAccessibleName('Quantity of Dove Soap: 2');
 });

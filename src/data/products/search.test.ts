@@ -1,5 +1,6 @@
 import { listCustomers, saveCustomer } from '@/data/parties/customers';
 import { listBills } from '@/data/sales/bill-list';
+import { choiceKey, withChoices } from '@/domain/search/order';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { findOrder, findScannedCode } from './find-order';
@@ -35,6 +36,18 @@ test('a search’s pages hold each match once', async () => {
   expect([second.rows.length, second.next]).toEqual([10, null]);
 });
 
+const read = (shop: TestShop, typed: string) =>
+  shop.read((db) => findOrder(db, shop.businessId, typed, { taxed: false, gstInclusive: true }));
+
+async function order(shop: TestShop, typed: string) {
+  const said = await read(shop, typed);
+  const lines = said?.lines.map(
+    ({ product, qtyMilli, worthPaise }) =>
+      `${worthPaise ? `₹${worthPaise / 100}` : qtyMilli / 1000} ${product.name}`,
+  );
+  return said && [...lines, ...said.notUnderstood.map((words) => `? ${words}`)].join(' | ');
+}
+
 describe('in a kirana', () => {
   let shop: TestShop;
   beforeAll(async () => {
@@ -57,17 +70,6 @@ describe('in a kirana', () => {
     await shop.addProduct({ name: 'Cable', barcode: 'XYZ-999' });
     await shop.addProduct({ name: 'Comb', barcode: '20001' });
   });
-
-  async function order(typed: string) {
-    const read = await shop.read((db) =>
-      findOrder(db, shop.businessId, typed, { taxed: false, gstInclusive: true }),
-    );
-    const lines = read?.lines.map(
-      ({ product, qtyMilli, worthPaise }) =>
-        `${worthPaise ? `₹${worthPaise / 100}` : qtyMilli / 1000} ${product.name}`,
-    );
-    return read && [...lines, ...read.notUnderstood.map((words) => `? ${words}`)].join(' | ');
-  }
 
   test.each([
     ['2 chai 1 samosa', '2 Chai | 1 Samosa'],
@@ -99,7 +101,7 @@ describe('in a kirana', () => {
     ['2 chai 1 litre samosa', '2 Chai | ? 1 litre samosa'],
     ['2 chai 0 samosa', '2 Chai | ? 0 samosa'],
     ['1 chai 2 chinese samosa', '1 Chai | ? 2 chinese samosa'],
-  ])('"%s" is %s', async (typed, lines) => expect(await order(typed)).toBe(lines));
+  ])('"%s" is %s', async (typed, lines) => expect(await order(shop, typed)).toBe(lines));
 
   test.each([
     '7 up',
@@ -113,7 +115,7 @@ describe('in a kirana', () => {
     '2 jalebi',
     '8901030865275',
     '',
-  ])('"%s" is a search, and no order', async (typed) => expect(await order(typed)).toBeNull());
+  ])('"%s" is a search, and no order', async (typed) => expect(await order(shop, typed)).toBeNull());
 
   test.each([
     ['8901030865275', '8901030865275'],
@@ -128,6 +130,96 @@ describe('in a kirana', () => {
   ])('Enter after "%s" scans %s', async (typed, code) =>
     expect(await shop.read((db) => findScannedCode(db, shop.businessId, typed))).toBe(code),
   );
+});
+
+describe('among packets of several sizes', () => {
+  let shop: TestShop;
+  beforeAll(async () => {
+    shop = await TestShop.open();
+    for (const name of ['Sugar', 'Potato']) await shop.addProduct({ name, unit: 'kg', ratePaise: 4000 });
+    await shop.addProduct({ name: 'Kaju Katli', unit: '100 g', ratePaise: 9000 });
+    for (const [name, rupees] of Object.entries({
+      'Madhur Sugar 1kg': 55,
+      'Aloo Bhujia 200g': 30,
+      'Parle-G 50g': 5,
+      'Parle-G 100g': 10,
+      'Toor Dal 500 gm': 80,
+      'Toor Dal 1 Kg': 150,
+      'Jeera 50g': 25,
+      'Jeera 100g': 45,
+      'Eggs 6 pcs': 42,
+      'Eggs 12 pcs': 80,
+      'Chicken Masala 100g': 70,
+      'Lux Soap 100g': 38,
+      'Sting 250ml': 20,
+      'Coca-Cola 750ml': 40,
+      Banana: 5,
+      Samosa: 15,
+    }))
+      await shop.addProduct({ name, ratePaise: rupees * 100 });
+  });
+
+  test.each([
+    ['6 ande', '1 Eggs 6 pcs'],
+    ['ek darjan ande', '1 Eggs 12 pcs'],
+    ['2 packet 500 gram toor dal', '2 Toor Dal 500 gm'],
+    ['3 kilo toor dal', '3 Toor Dal 1 Kg'],
+    ['2 jeera 100 gram', '2 Jeera 100g'],
+    ['jeera 100, chini 2', '1 Jeera 100g | 2 Sugar'],
+    ['10 wala parle g', '1 Parle-G 100g'],
+    ['teen paanch wale parle g', '3 Parle-G 50g'],
+    ['5 wale 2 parle g', '2 Parle-G 50g'],
+    ['2 parle g 10 wale', '2 Parle-G 100g'],
+    ['2 lux 10 wala parle g', '2 Lux Soap 100g | 1 Parle-G 100g'],
+    ['chini 1 kg', '1 Sugar'],
+    ['chini 20/-', '₹20 Sugar'],
+    ['30 ka aloo', '₹30 Potato'],
+    ['250 g kaju katli', '2.5 Kaju Katli'],
+    ['two and a half kg sugar', '2.5 Sugar'],
+    ['half a kilo sugar, a dozen banana', '0.5 Sugar | 12 Banana'],
+    ['two hundred and fifty gram sugar', '0.25 Sugar'],
+    ['ek hazar do sau ka chini', '₹1200 Sugar'],
+    ['twenty five samosa', '25 Samosa'],
+    ['paune kilo chini de do', '0.75 Sugar'],
+    ['100 samosa, lux x 2', '100 Samosa | 2 Lux Soap 100g'],
+    ['60 packet lux', '60 Lux Soap 100g'],
+    ['2 cola', '2 Coca-Cola 750ml'],
+  ])('"%s" is %s', async (typed, lines) => expect(await order(shop, typed)).toBe(lines));
+
+  test.each([
+    '250 chini',
+    'chini 500',
+    '20 aloo',
+    '250 kaju katli',
+    '100 lux',
+    '20 ka lux',
+    'aadha lux',
+    '8 ande',
+    '1 kg chicken',
+    '7 wala parle g',
+  ])('"%s" is not billed as something else', async (unclear) =>
+    expect(await order(shop, `1 samosa, ${unclear}`)).toBe(`1 Samosa | ? ${unclear}`),
+  );
+
+  test.each([
+    ['2 lux', true],
+    ['2 kilo chini', true],
+    ['2 jeera 50g', true],
+    ['2 jeera', false],
+    ['2 string', false],
+    ['aloo 2 kg chini', false],
+  ])('that "%s" needs no second look is %s', async (typed, isCertain) =>
+    expect((await read(shop, typed)).lines.every((line) => line.isCertain)).toBe(isCertain),
+  );
+
+  test('the packet that the owner chose outlasts more typing', async () => {
+    const first = await read(shop, '2 jeera');
+    const [{ product, others }] = first.lines;
+    const choices = { [choiceKey(first, 0)]: others[0].product.id };
+    const [jeera, lux] = withChoices(await read(shop, '3 jeera 1 lux'), choices).lines;
+    expect(jeera).toMatchObject({ product: others[0].product, qtyMilli: 3000, others: [{ product }] });
+    expect(lux.product.name).toBe('Lux Soap 100g');
+  });
 });
 
 test('customers are found as they are said, and by phone', async () => {

@@ -21,7 +21,7 @@ export interface MeasuredItem {
 
 const MAX_TYPED_LENGTH = 40;
 const RUPEES = '₹|rs\\.?|inr|rupees?|rupa?(?:ye?|iya|ya)|रुप(?:ये|ए|या)|रु\\.?';
-const MONEY_WORDS = new RegExp(`^(?:${RUPEES})|(?: ?(?:${RUPEES}|/-|worth|k[ai]|का|की))+$`, 'g');
+const MONEY_WORDS = new RegExp(`^(?:${RUPEES})|(?: ?(?:${RUPEES}|/-|worth|k[aie]|का|की|के))+$`, 'g');
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 
 export function parseMeasure(typed: string, item: MeasuredItem): Measure {

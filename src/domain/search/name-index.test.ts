@@ -73,6 +73,11 @@ test('every word must fit, and a figure has no slips', () => {
   expect(find('amul soap')).toEqual([]);
 });
 
+test.each(['dal 500 gram', 'dal 500gm', 'दाल ५०० ग्राम'])(
+  '"%s" finds the size however it is written',
+  (query) => expect(find(query, ['Dal 1kg', 'Dal 500 Gms'])).toEqual(['Dal 500 Gms']),
+);
+
 test('people have no synonyms', () => {
   expect(find('camphor', ['Kapoor'], [], 'people')).toEqual([]);
   expect(find('कपूर', ['Kapoor'], [], 'people')).toEqual(['Kapoor']);
@@ -104,6 +109,9 @@ describe('the code and rate that a name suggests', () => {
     ['Milk Bikis', undefined],
     ['Navratna Oil', undefined],
     ['500g', undefined],
+    ['Onion 1kg', '0703'],
+    ['Tang Orange 75g', undefined],
+    ['Coca-Cola', undefined],
   ])('%s is %s', (name, hsn) => expect(suggestTax(name)?.hsn).toBe(hsn));
 
   test('can all be chosen on the form', () => {

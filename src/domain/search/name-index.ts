@@ -11,9 +11,12 @@ export interface Match {
   worst: number;
 }
 
-/** Every typed word is in the name or sounds as it does, so no slip had to be supposed. */
-export const isSure = ({ worst }: Pick<Match, 'worst'>): boolean =>
-  worst <= DISTANCE.soundStart || worst === DISTANCE.inside;
+/** Every typed word is a word of the name, or its start, as written or by sound. So "chini" does not name Dalchini. */
+export const isNamed = ({ worst }: Pick<Match, 'worst'>): boolean => worst <= DISTANCE.soundStart;
+
+/** No slip had to be supposed, though a typed word may be inside a longer one, as a part of a phone is. */
+export const isSure = (match: Pick<Match, 'worst'>): boolean =>
+  isNamed(match) || match.worst === DISTANCE.inside;
 
 const MAX_WORDS = 8;
 /** A name's words are bits of a number. Any past this one share it. */

@@ -6,14 +6,16 @@ export interface SaidQuantity {
   /** The position of the first word after it. */
   end: number;
   figure: number;
-  /** Rupees' worth, a weight or volume in `unit`, dozens, things such as packets, or a bare number. */
-  of: 'rupees' | 'measure' | 'dozens' | 'things' | 'units';
+  /** Rupees' worth, a weight or volume in `unit`, dozens, pieces, things such as packets, or a bare number. */
+  of: 'rupees' | 'measure' | 'dozens' | 'pieces' | 'things' | 'units';
   unit?: string;
+  /** Which packet is being counted: its size, or without a unit its price, as in "do das wale". */
+  packet?: { figure: number; unit?: string };
 }
 
 const NUMBER_WORDS: [number, string][] = [
   [0.5, 'half aadha adha aadhi adhi aadhe ardha आधा आधी आधे अर्धा'],
-  [0.75, 'pauna paun पौना पौन'],
+  [0.75, 'pauna paun paune पौना पौन पौने'],
   [1, 'one ek एक'],
   [1.25, 'sawa sava सवा'],
   [1.5, 'dedh derh डेढ़'],
@@ -56,12 +58,18 @@ const SHIFTS: [RegExp, number][] = [
   [/^(sa[wv]a|सवा)$/, 0.25],
   [/^(paune|पौने)$/, -0.25],
 ];
-const HUNDRED = /^(sau|hundred|सौ)$/;
+const MULTIPLES: [RegExp, number][] = [
+  [/^(ha[zj]aa?r|thousand|हजार)$/, 1000],
+  [/^(sau|hundred|सौ)$/, 100],
+];
+const ENGLISH_TENS = /ty$/;
 const QUARTER_KILO = /^(paa?[vo]|पाव)$/;
-const RUPEES = /^(₹|rs|rupees?|rupa?y[ae]|rupaiye|रु|रुप(ये|ए|या)|रूपये)$/;
+const RUPEES = /^(₹|\/-|rs|rupees?|rupa?y[ae]|rupaiye|रु|रुप(ये|ए|या)|रूपये)$/;
 const WORTH = /^(k[aie]|worth|का|की|के)$/;
+const PRICED = /^([wv]aa?l[aei]|वाल[ाेी])$/;
+const TIMES = /^[x×*]$/;
 const DOZEN = /^(darjan|darzan)$/;
-const THINGS = /^(x|×|cups?|plates?|glass|botal|dabba|dibba|nag|कप|प्लेट|गिलास)$/;
+const THINGS = /^([x×*]|cups?|plates?|glass|botal|dabba|dibba|nag|कप|प्लेट|गिलास)$/;
 
 function numberOf(word = ''): number | undefined {
   const [, above, below] = /^(\d)\/(\d)$/.exec(word) ?? [];
@@ -70,32 +78,75 @@ function numberOf(word = ''): number | undefined {
   return /^(\d{1,5}|\d{0,4}\.\d{1,3})$/.test(word) ? Number(word) : NUMBERS.get(word);
 }
 
-function readFigure(words: string[], start: number): { figure: number; end: number } | undefined {
-  let end = start;
-  let figure = numberOf(words[end]);
-  const next = numberOf(words[end + 1]);
-  const shift = SHIFTS.find(([spelling]) => spelling.test(words[end] ?? ''))?.[1];
-  if (shift && next) [figure, end] = [next + shift, end + 2];
-  else if (figure && next && words[end + 1]!.includes('/')) [figure, end] = [figure + next, end + 2];
-  else if (figure !== undefined) end++;
-
-  if (HUNDRED.test(words[end] ?? '')) {
-    const rest = NUMBERS.get(words[end + 1] ?? '') ?? 0;
-    return { figure: (figure ?? 1) * 100 + rest, end: end + (rest ? 2 : 1) };
-  }
-  return figure === undefined ? undefined : { figure, end };
+interface Figure {
+  figure: number;
+  end: number;
 }
+
+/** One number, or two words that make one: "sadhe teen", "1 1/2", "twenty five" or "two and a half". */
+function readSmallFigure(words: string[], start: number): Figure | undefined {
+  const [word = '', second = ''] = words.slice(start, start + 2);
+  const [figure, next] = [numberOf(word), numberOf(second)];
+  const shift = SHIFTS.find(([spelling]) => spelling.test(word))?.[1];
+  if (shift && next) return { figure: next + shift, end: start + 2 };
+  if (word === 'a' && gstUnitOf(second) !== 'OTH') return { figure: 1, end: start + 1 };
+  if (figure === undefined) return undefined;
+  if (next && (second.includes('/') || (ENGLISH_TENS.test(word) && NUMBERS.has(second) && next < 10)))
+    return { figure: figure + next, end: start + 2 };
+  const [half] = /^and (a )?half\b/.exec(words.slice(start + 1, start + 4).join(' ')) ?? [];
+  if (half) return { figure: figure + 0.5, end: start + 1 + half.split(' ').length };
+  return { figure, end: start + (word === 'half' && second === 'a' ? 2 : 1) };
+}
+
+/** "ek hazar do sau pachas", or "two hundred and fifty". */
+function readFigure(words: string[], start: number, multiples = MULTIPLES): Figure | undefined {
+  const small = readSmallFigure(words, start);
+  const at = small?.end ?? start;
+  const rank = multiples.findIndex(([spelling]) => spelling.test(words[at] ?? ''));
+  if (rank < 0) return small;
+  const figure = (small?.figure ?? 1) * multiples[rank]![1];
+  const restAt = at + (words[at + 1] === 'and' ? 2 : 1);
+  const rest = NUMBERS.has(words[restAt] ?? '') && readFigure(words, restAt, multiples.slice(rank + 1));
+  return rest ? { figure: figure + rest.figure, end: rest.end } : { figure, end: at + 1 };
+}
+
+const isCount = ({ of, packet }: SaidQuantity) => !packet && (of === 'units' || of === 'things');
+
+/** A count joined to each price that is said after it, as in "2 parle g 10 wale". */
+export const withPacket = (count: SaidQuantity, following: SaidQuantity[]): SaidQuantity[] =>
+  following
+    .filter(({ figure, packet }) => isCount(count) && packet && !packet.unit && figure === 1)
+    .map((priced) => ({ ...priced, figure: count.figure }));
 
 /** Each way to read a quantity that starts at this word. "2 pav" is half a kilo, or two of something called pav. */
 export function quantitiesAt(words: string[], start: number): SaidQuantity[] {
+  const single = singleQuantitiesAt(words, start);
+  // "2 packet 500 gram", "do das wale" and "das wale do" each count one sort of packet.
+  const paired = single.flatMap((first) =>
+    singleQuantitiesAt(words, first.end).flatMap((second): SaidQuantity[] => {
+      const [count, sort] = first.packet ? [second, first] : [first, second];
+      const packet = sort.of === 'measure' ? { figure: sort.figure, unit: sort.unit } : sort.packet;
+      return packet && isCount(count)
+        ? [{ figure: count.figure, of: 'things', packet, end: second.end }]
+        : [];
+    }),
+  );
+  return [...single, ...paired];
+}
+
+function singleQuantitiesAt(words: string[], start: number): SaidQuantity[] {
   const is = (spelling: RegExp, at: number) => spelling.test(words[at] ?? '');
   const skipping = (spelling: RegExp, at: number) => at + Number(is(spelling, at));
-  const signed = is(RUPEES, start);
-  const said = readFigure(words, start + Number(signed));
+  const [signed, times] = [is(RUPEES, start), is(TIMES, start)];
+  const said = readFigure(words, start + Number(signed || times));
   const { figure, end } = said ?? { figure: 1, end: start };
 
-  if (said && (signed || is(RUPEES, end) || is(WORTH, end)))
-    return [{ figure, of: 'rupees', end: skipping(WORTH, skipping(RUPEES, end)) }];
+  if (said && times) return [{ figure, of: 'things', end }];
+  const afterRupees = skipping(RUPEES, end);
+  if (said && is(PRICED, afterRupees))
+    return [{ figure: 1, of: 'things', packet: { figure }, end: afterRupees + 1 }];
+  if (said && (signed || afterRupees > end || is(WORTH, end)))
+    return [{ figure, of: 'rupees', end: skipping(WORTH, afterRupees) }];
 
   const bare: SaidQuantity[] = said ? [{ figure, of: 'units', end }] : [];
   if (is(QUARTER_KILO, end))
@@ -119,6 +170,7 @@ export function quantitiesAt(words: string[], start: number): SaidQuantity[] {
     ];
   }
   if (is(DOZEN, end) || gstUnitOf(unit) === 'DOZ') return [{ figure, of: 'dozens', end: end + 1 }];
+  if (gstUnitOf(unit) === 'PCS') return [...bare, { figure, of: 'pieces', end: end + 1 }];
   if (is(THINGS, end) || gstUnitOf(unit) !== 'OTH') return [...bare, { figure, of: 'things', end: end + 1 }];
   return bare;
 }

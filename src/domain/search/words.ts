@@ -1,9 +1,22 @@
 import { searchKey } from '@/domain/base/text';
+import { gstUnitOf, type GstUnit } from '@/domain/products/units';
 import { romanise } from './romanise';
+
+const PRINTED_UNITS: Partial<Record<GstUnit, string>> = { KGS: 'kg', GMS: 'g', LTR: 'l', MLT: 'ml' };
+/** Looking a unit up is slow, and a list of names has few. */
+const printedUnits = new Map<string, string | undefined>();
+
+/** "500 gram", "500gm" and "500 ग्राम" all become 500g. */
+const withPrintedSizes = (key: string) =>
+  key.replace(/(\d) ?([a-z\u0900-\u0963]+)/g, (size, digit: string, unit: string) => {
+    if (!printedUnits.has(unit)) printedUnits.set(unit, PRINTED_UNITS[gstUnitOf(unit)]);
+    const printed = printedUnits.get(unit);
+    return printed ? digit + printed : size;
+  });
 
 /** The words of a name or a search, in English letters and without punctuation. D'Souza and 1.5kg are one word each. */
 export function wordsOf(text: string): string[] {
-  const key = searchKey(text);
+  const key = withPrintedSizes(searchKey(text));
   if (/^[a-z\d ]*$/.test(key)) return key ? key.split(' ') : [];
   return (
     romanise(key)

@@ -2,7 +2,11 @@ export const order = {
   add_one: '{{count}} आइटम जोड़ें',
   add_other: '{{count}} आइटम जोड़ें',
   worth: '{{amount}} का {{name}}',
+  change: 'बदलें',
+  changeNamed: '{{name}} बदलें',
+  which: 'कौन सा?',
   notUnderstood: 'समझ नहीं आया: {{words}}',
+  howToSay: 'नाम जाँचें, और इकाई भी बताएँ: 250 ग्राम, ₹20 या 2 पैकेट।',
 };
 
 export const taxHint = {
@@ -22,7 +26,7 @@ export const taxHint = {
     bathing: 'नहाने की टिकिया {{rate}}',
     electronic: 'इलेक्ट्रॉनिक {{rate}}',
     upTo2500: '₹2,500 प्रति नग तक {{rate}}',
-    withoutCredit: 'बिना इनपुट टैक्स क्रेडिट {{rate}}',
+    withoutCredit: '{{rate}}, खरीद का GST वापस नहीं मिलता',
     otherwise: 'बाकी {{rate}}',
   },
 };

@@ -10,7 +10,7 @@ import type { DraftLine } from '@/domain/sales/bill';
 import { isItem } from '@/domain/sales/charges';
 import { chargeFor, lineFor, measuredItemOf } from '@/domain/sales/draft';
 import { serialsIn } from '@/domain/sales/serials';
-import type { OrderLine } from '@/domain/search/order';
+import type { OrderLine } from '@/domain/search/order-item';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
@@ -112,11 +112,11 @@ export function useLineActions(draft: DraftActions) {
         if (!ready) return false;
         rated.set(product.id, ready);
       }
-      for (const { product, ...measure } of lines) {
-        const index = measure.worthPaise === null ? indexOf(product) : -1;
+      for (const { product, qtyMilli, worthPaise } of lines) {
+        const index = worthPaise === null ? indexOf(product) : -1;
         const onBill = draft.current().lines[index];
-        if (onBill) draft.changeLine(index, { qtyMilli: checkQuantity(onBill.qtyMilli + measure.qtyMilli) });
-        else draft.addLine({ ...lineFor(rated.get(product.id)!, product.id), ...measure });
+        if (onBill) draft.changeLine(index, { qtyMilli: checkQuantity(onBill.qtyMilli + qtyMilli) });
+        else draft.addLine({ ...lineFor(rated.get(product.id)!, product.id), qtyMilli, worthPaise });
       }
       tapFeedback();
       return true;

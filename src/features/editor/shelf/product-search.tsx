@@ -6,8 +6,8 @@ import { findProducts, listProducts, type ProductCursor } from '@/data/products/
 import { formatMoneyShort } from '@/domain/base/format';
 import { codesAtEnd, mayBeCode } from '@/domain/products/barcode';
 import type { Product } from '@/domain/products/product';
-import { isSure } from '@/domain/search/name-index';
-import type { Order } from '@/domain/search/order';
+import { isNamed, isSure } from '@/domain/search/name-index';
+import { choiceKey, withChoices, type Choices, type Order } from '@/domain/search/order';
 import { productDetail } from '@/features/products';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -26,6 +26,7 @@ import { useAction } from '@/ui/use-action';
 import type { LineActions } from '../lines/use-line-actions';
 import { OrderCard } from './order-card';
 import { OnBill, QuantityBadge } from './quantity-badge';
+import { ScannerKeys } from './scanner-keys';
 
 /** Room for some fifty dictated items. */
 const LONGEST_ORDER = 1000;
@@ -51,9 +52,12 @@ export function ProductSearch({ actions, onClose }: Props) {
     findOrder(db, business.id, query, taxMode),
   );
 
+  const [choices, setChoices] = useState<Choices>({});
+
   /** What was not understood stays in the box, to be put right. */
   const addOrder = useAction(async ({ lines, notUnderstood }: Order) => {
     if (!(await actions.addOrder(lines))) return;
+    setChoices({});
     setQuery(notUnderstood.join(', '));
     if (notUnderstood.length === 0) onClose();
   });
@@ -72,18 +76,25 @@ export function ProductSearch({ actions, onClose }: Props) {
     const code = await database.read((db) => findScannedCode(db, business.id, typed));
     if (code) return isScan ? actions.addScanned(code) : takeScan(code);
     const said = await database.read((db) => findOrder(db, business.id, typed, taxMode));
-    if (said) return said.notUnderstood.length === 0 ? addOrder(said) : undefined;
+    if (said) {
+      // The key also puts a phone's keyboard away, so it adds only what needs no second look.
+      const chosen = withChoices(said, choices);
+      const isClear = chosen.notUnderstood.length === 0 && chosen.lines.every((line) => line.isCertain);
+      return isClear ? addOrder(chosen) : undefined;
+    }
     const matches = await database.read((db) => findProducts(db, { ...filter, query: typed }, PAGE_SIZE));
     if (matches.length === 0 && mayBeCode(typed)) return takeScan(typed);
     const [only, ...others] = matches.filter(isSure);
+    if (!only || !isNamed(only) || others.length > 0) return;
     // On a phone the key is also pressed just after tapping the match, which must not add it again.
-    if (!only || others.length > 0 || quantities.has(only.product.id)) return;
+    if (quantities.has(only.product.id)) return;
     setQuery('');
     actions.addProduct(only.product);
   }
 
   return (
     <>
+      <ScannerKeys onScan={actions.addScanned} />
       <Row style={styles.bar} {...onKey('Escape', onClose)}>
         <SearchBox
           onGrey
@@ -104,7 +115,15 @@ export function ProductSearch({ actions, onClose }: Props) {
         style={styles.results}
         contentContainerStyle={null}
         {...LEAVES_FOCUS}
-        ListHeaderComponent={order ? <OrderCard order={order} onAdd={() => addOrder(order)} /> : null}
+        ListHeaderComponent={
+          order ? (
+            <OrderCard
+              order={withChoices(order, choices)}
+              onChange={(at, { product }) => setChoices({ ...choices, [choiceKey(order, at)]: product.id })}
+              onAdd={() => addOrder(withChoices(order, choices))}
+            />
+          ) : null
+        }
         empty={
           order ? null : (
             <Message text={query ? t('common.nothingMatches', { query }) : t('products.empty')} />
