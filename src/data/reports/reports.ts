@@ -1,18 +1,16 @@
 // Sums of the figures stored on bills, less those on credit notes.
-import { and, between, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { hasTakings, takingsIn } from '@/data/money/takings';
-import { counted, netSum, netTaxColumns, soldItem } from '@/data/sales/bill-sql';
+import { netSum, netTaxColumns, soldItem } from '@/data/sales/bill-sql';
 import { ofKinds } from '@/data/sales/kind-sql';
 import { billLines, bills, customers } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import type { Day, Period } from '@/domain/base/dates';
 import type { DaySales } from '@/domain/reports/report';
+import { countedIn } from './profit-sql';
 
 const TOP = 10;
-
-const countedIn = (businessId: string, { from, to }: Period) =>
-  and(eq(bills.businessId, businessId), between(bills.date, from, to), counted);
 
 function salesByDay(db: Db, businessId: string, period: Period): Promise<DaySales[]> {
   const sumWhere = (figure: SQLWrapper, condition: SQL) => sql<number>`sum(iif(${condition}, ${figure}, 0))`;
