@@ -129,3 +129,20 @@ test.describe(() => {
     await app.sees('TC-0003');
   });
 });
+
+test('data that was set aside can be brought back after a restore, though its database would not open', async () => {
+  await app.openTab('Settings');
+  await chooseBackup(app, zip);
+  await app.tap('Replace all data');
+  await app.sees('Backup restored');
+  await restartAfter(() => writeFileSync(path, readFileSync(path).fill(7, 0, 100)));
+  await app.tap('Repair');
+  await app.sees(/cannot go back to this data/);
+  await chooseBackup(app, zip);
+  await app.tap('Replace all data', 'No, that was the last');
+  await app.openTab('Settings');
+  await app.tap(/^Bring back the data of/, 'Bring back earlier data');
+  await app.sees('The data is back');
+  await app.openTab('Bills');
+  await expect(app.button(/TC-000\d/)).toHaveText([/TC-0002/, /TC-0001/]);
+});

@@ -2,6 +2,7 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { answerLastNumbers, listAskedSeries } from '@/data/backup/last-numbers';
+import { getSetup } from '@/data/business/businesses';
 import { nextBillNumber } from '@/data/sales/bills';
 import { nextAfter, type AskedSeries, type LastNumbers } from '@/domain/backup/last-number';
 import { groupsOf } from '@/domain/base/groups';
@@ -74,8 +75,10 @@ export function useMayNumber(): () => Promise<boolean> {
 }
 
 function useFinishRestore(): () => Promise<void> {
-  const [askNow, announce] = [useLastNumberQuestion(), useAnnounceRestore()];
+  const [database, askNow, announce] = [useDatabase(), useLastNumberQuestion(), useAnnounceRestore()];
   return async () => {
+    // The screen may have changed while the answer was being stored, before the tabs had heard of it.
+    if (!(await database.read(getSetup)).awaitsLastNumber) return;
     if (await askNow()) await announce();
   };
 }
