@@ -14,7 +14,7 @@ import { useAction } from '@/ui/use-action';
 const photographList = () => router.navigate('/price-list');
 
 export function ListActions() {
-  const { id, name } = useBusiness();
+  const { id, name, keepsStock } = useBusiness();
   const database = useDatabase();
   const pick = useAction(() => importFile('products'));
 
@@ -30,6 +30,16 @@ export function ListActions() {
 
   const more = useAction(() =>
     showMenu(t('tabs.products'), [
+      keepsStock && {
+        label: t('stock.purchases'),
+        detail: t('stock.purchasesHint'),
+        run: () => router.navigate('/purchases'),
+      },
+      keepsStock && {
+        label: t('stock.shelf.title'),
+        detail: t('stock.shelf.menuHint'),
+        run: () => router.navigate('/shelf-count'),
+      },
       { label: t('priceList.open'), run: photographList },
       { label: t('sheets.exportProducts'), detail: t('sheets.exportHint'), run: exportProducts },
     ]),

@@ -4,15 +4,17 @@ import { StyleSheet } from 'react-native';
 import { hasArchivedProducts, listProducts, type ProductCursor } from '@/data/products/products';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
+import { openNewPurchase } from '@/features/shared/navigation';
+import { StockCards, StockLabel } from '@/features/stock';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
-import { FloatingButton } from '@/ui/controls/button';
+import { Button, FloatingButton } from '@/ui/controls/button';
 import { ListRow, PagedList } from '@/ui/controls/list';
 import { Message } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
 import { ListSearch } from '@/ui/forms/search-box';
-import { Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -23,6 +25,8 @@ export function ProductsScreen() {
   const business = useBusiness();
   return <Products key={business.id} />;
 }
+
+const addProduct = () => router.navigate('/product');
 
 function Products() {
   const business = useBusiness();
@@ -39,8 +43,16 @@ function Products() {
     { value: true, label: t('products.archived') },
   ];
 
+  const { keepsStock } = business;
+  const footer = keepsStock && !query && (
+    <Row style={layout.stretch}>
+      <Button kind="tinted" label={t('stock.newPurchase')} onPress={openNewPurchase} style={layout.half} />
+      <Button label={t('products.add')} onPress={addProduct} style={layout.half} />
+    </Row>
+  );
+
   return (
-    <Screen tab title={t('tabs.products')} actions={<ListActions />}>
+    <Screen tab title={t('tabs.products')} actions={<ListActions />} footer={footer}>
       <Stack gap="s" style={styles.filters}>
         <ListSearch label={t('products.search')} onSearch={setQuery} />
         {anyArchived && (
@@ -54,6 +66,7 @@ function Products() {
       </Stack>
       <PagedList
         paged={products}
+        ListHeaderComponent={keepsStock && !query ? <StockCards /> : null}
         empty={
           query ? (
             <Message text={t('common.nothingMatches', { query })} />
@@ -67,12 +80,17 @@ function Products() {
           <ListRow
             title={item.name}
             detail={productDetail(item, business)}
-            right={<Text variant="strong">{formatMoneyShort(item.ratePaise)}</Text>}
+            right={
+              <>
+                <Text variant="strong">{formatMoneyShort(item.ratePaise)}</Text>
+                {keepsStock && <StockLabel product={item} />}
+              </>
+            }
             onPress={() => router.navigate({ pathname: '/product', params: { id: item.id } })}
           />
         )}
       />
-      <FloatingButton label={t('products.add')} onPress={() => router.navigate('/product')} />
+      {!footer && <FloatingButton label={t('products.add')} onPress={addProduct} />}
     </Screen>
   );
 }

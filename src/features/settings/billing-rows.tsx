@@ -9,6 +9,7 @@ import { ActionRow } from '@/ui/controls/list';
 import { Switch } from '@/ui/forms/choice';
 import { layout, Rule } from '@/ui/layout';
 import { useAction } from '@/ui/use-action';
+import { StockSwitch } from './stock-switch';
 import { TablesRow } from './tables-row';
 
 export function BillingRows() {
@@ -28,6 +29,7 @@ export function BillingRows() {
         style={layout.padded}
       />
       <Rule />
+      <StockSwitch />
       <LookRow />
       <ActionRow title={t('reports.title')} right={chevron} onPress={() => router.navigate('/reports')} />
       <ActionRow title={t('customers.title')} right={chevron} onPress={() => router.navigate('/customers')} />
