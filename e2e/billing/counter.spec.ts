@@ -72,7 +72,7 @@ test('UPI shows the QR first, and Pay later asks who', async ({ page }) => {
   await expect(app.button(/^Last bill\s*TC-0003$/)).toBeVisible();
   await app.tap('Back');
   await app.sees('Paid, UPI', '₹15 due', '₹35 due');
-  await expect(app.button(/^To collect\s*₹50$/)).toBeVisible();
+  await expect(app.button(/^To collect\s*₹50\s*Customers$/)).toBeVisible();
 });
 
 test('the change calculator', async ({ page }) => {
@@ -109,7 +109,7 @@ test('a part payment leaves its rest on a tab, and Card joins the bar once one i
   );
   await app.type({ 'Paid by card': '25' });
   await app.tap('Record payment');
-  await app.sees('This can be at most ₹20.');
+  await app.sees('This cannot be more than ₹20.');
   await app.type({ 'Paid by card': '20' });
   await app.tap('Record payment', 'Add Masala Tea', 'Card');
   await app.sees('Last sale ₹15', 'Paid, Card');
@@ -127,7 +127,7 @@ test('a bill is parked and picked up, and the one being typed survives a reload'
     await expect(app.button('Quantity of Masala Tea: 1')).toBeVisible({ timeout: 5000 });
   }).toPass();
   await app.tap('One less Masala Tea');
-  await app.sees('Tap a product, or New item.');
+  await app.sees(/^Tap a product, or New item/);
 });
 
 test('loose goods, and a line that is only an amount', async ({ page }) => {
@@ -141,7 +141,7 @@ test('loose goods, and a line that is only an amount', async ({ page }) => {
   await app.tap('New bill', 'Add Toor Dal', /^Quantity of Toor Dal/);
   await app.type({ Quantity: '250 ml' });
   await app.tap('Done');
-  await app.sees('This is sold by the kg. Type the quantity in that, or change the unit.');
+  await app.sees('This is sold in kg. Type the quantity in kg, or change the unit.');
   await app.tap('g');
   await app.sees('0.25 kg comes to ₹32.50');
   await expectAccessible(page);
@@ -162,6 +162,8 @@ test('counter mode is offered once, after a busy day', async ({ page }) => {
   await app.sees('Today, 19 bills');
   await expect(app.button('Turn on')).toHaveCount(0);
   await app.bill('Tea');
+  await app.tap('Next bill');
+  await expect(app.button('Turn on')).toBeVisible();
   await app.tap('Back', 'Turn on');
   await expect(app.button('Turn on')).toHaveCount(0);
   await app.tap('New bill');

@@ -18,7 +18,7 @@ test('an evening: orders go to the kitchen once, guests move, and each table pay
   await app.tap('Add Dal Fry', 'Kitchen');
   await expect(kitchenOrder).toContainText('Table 1Roti2Dal Fry1The kitchen has this');
   await app.tap('The kitchen has this', 'Kitchen');
-  await app.sees('Nothing is new for the kitchen.');
+  await app.sees('Nothing new to send to the kitchen.');
 
   await app.choose('Table 2');
   await app.tap('Add Paneer Masala');
@@ -60,7 +60,7 @@ test('with a receipt printer, Kitchen is one tap and prints only what is new', a
   await app.tap('One less Dal Fry', 'Add Paneer Masala', 'Kitchen');
   await printer.nextSlip('kitchen-cancel');
   await app.tap('Kitchen');
-  await app.sees('Nothing is new for the kitchen.');
+  await app.sees('Nothing new to send to the kitchen.');
   expect(printer.slips()).toHaveLength(3);
 });
 

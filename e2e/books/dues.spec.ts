@@ -25,13 +25,13 @@ test('a tab: part payment, a later receipt, an advance, a payment that never hap
 }) => {
   const app = await openPantry(page);
   await billFor(app, 'Second floor', 'Lunch', 'Lunch');
-  await app.tap('Other', 'Part or split payment');
+  await app.tap('Part or other', 'Part or split payment');
   await app.type({ 'Paid in cash': '0' });
   await app.tap('Record payment');
   await app.sees('A payment must be more than ₹0.');
   await app.type({ 'Paid in cash': '50', 'Paid by UPI': '200' });
   await app.tap('Record payment');
-  await app.sees('This can be at most ₹150.');
+  await app.sees('This cannot be more than ₹150.');
   await app.type({ 'Paid by UPI': '30' });
   await app.sees('₹120 will be due.');
   await app.button('Record payment').dblclick();
@@ -64,7 +64,7 @@ test('a tab: part payment, a later receipt, an advance, a payment that never hap
   await app.sees('Nothing due', 'Settled for less');
   await app.tap('Back', 'Back');
   await app.sees('Paid');
-  await expect(app.button(/^To collect\s*₹0$/)).toBeVisible();
+  await expect(app.button(/^To collect\s*₹0\s*Customers$/)).toBeVisible();
 });
 
 test('unmarked bills are offered before a statement or a reminder', async ({ page }) => {
@@ -169,7 +169,7 @@ test('a wrong tap is undone, and a rounded tab brings the offer of exact totals 
   await app.tap('Pay later');
   await app.sees('₹28.50 due');
   await app.tap('Back');
-  await expect(app.button(/^To collect\s*₹57.50$/)).toBeVisible();
+  await expect(app.button(/^To collect\s*₹57.50\s*Customers$/)).toBeVisible();
 });
 
 test('regulars are one tap away, and last month’s statement says what has been paid since', async ({

@@ -76,11 +76,11 @@ test('Undo takes back the whole payment: one that left an advance, and both halv
   await app.sees('Paid, UPI');
   await app.tap('Payment');
   await app.sees('Payment, UPI: ₹300');
-  await app.tap('Undo payment', 'Other', 'Part or split payment', 'Card, bank or cheque');
+  await app.tap('Undo payment', 'Part or other', 'Part or split payment', 'Card, bank or cheque');
   await app.type({ 'Paid in cash': '50', 'Paid by card': '150' });
   await app.tap('Record payment');
   await app.sees('Paid, Cash + Card');
-  await app.tap('Payment', 'Undo payment', 'Other', 'Open customer');
+  await app.tap('Payment', 'Undo payment', 'Part or other', 'Open customer');
   await app.sees('Nothing due');
   await expect(app.button(/^Payment, .*Never happened$/)).toHaveCount(3);
 });
@@ -111,7 +111,7 @@ test('money takes the day of a back-dated bill, and an older unmarked bill asks 
   const app = await openPantry(page);
   await app.bill('Lunch');
   await nextDay(app);
-  await app.tap('Other', 'Card, bank or cheque');
+  await app.tap('Part or other', 'Card, bank or cheque');
   await app.sees('Paid on 6 Jan, or today?');
   await app.tap('Paid today');
   await expect(app.field('Payment date')).toHaveValue('07-01-2027');
@@ -149,8 +149,8 @@ test('a bounced cheque becomes a due, a split moves as one, and an advance is po
 }) => {
   const app = await openPantry(page);
   await billFor(app, 'Asha', 5);
-  await app.tap('Other', 'Card, bank or cheque', 'Cheque', 'Next bill', 'Add Lunch', 'Save');
-  await app.tap('Other', 'Part or split payment');
+  await app.tap('Part or other', 'Card, bank or cheque', 'Cheque', 'Next bill', 'Add Lunch', 'Save');
+  await app.tap('Part or other', 'Part or split payment');
   await app.type({ 'Paid in cash': '40', 'Paid by UPI': '60' });
   await app.tap('Record payment');
   await app.sees('Paid, Cash + UPI');

@@ -28,10 +28,10 @@ test('a return makes a credit note that names its bill, and refunds', async ({ p
   await app.tap('Cash');
   await app.sees('Paid, Cash');
   await app.tap('More', 'Return items', 'Make credit note');
-  await app.sees('Say what is being returned.');
+  await app.sees('Choose at least one item to return.');
   await app.type({ 'Returned: Charger': '3' });
   await app.tap('Make credit note');
-  await app.sees('At most 2 is left to return.');
+  await app.sees('Only 2 is left to return.');
   await app.tap('Return one less Charger', 'Return one less Charger');
   await app.choose('Lower the price');
   await expect(app.field('Amount off Charger')).toHaveValue('590');
@@ -49,7 +49,7 @@ test('a return makes a credit note that names its bill, and refunds', async ({ p
   await app.tap('Return items', 'Return everything', 'Make credit note', 'Give back in cash');
   await app.sees('TC-CN-0002', '₹826.00');
   await app.tap('Back');
-  await expect(app.button(/^Today, 1 bill\s*₹0$/)).toBeVisible();
+  await expect(app.button(/^Today, 1 bill\s*₹0\s*Reports$/)).toBeVisible();
   await app.sees('−₹826', 'Returned');
 });
 

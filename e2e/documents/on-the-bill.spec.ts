@@ -33,7 +33,7 @@ test('the QR’s account is read and tried, and each bill then asks it for what 
   const asksFor = (amount: string) => `${UPI_LINK}&mc=5812&tr=TC-0001&am=${amount}&cu=INR&tn=TC-0001`;
   expect(await pdfPageQrs(await app.pdf())).toEqual([asksFor('1260.00')]);
 
-  await app.tap('Other', 'Part or split payment');
+  await app.tap('Part or other', 'Part or split payment');
   await app.type({ 'Paid in cash': '499.50' });
   await app.tap('Record payment');
   await app.seesFigures({ 'Amount paid': '499.50', 'Balance due': '₹760.50' });

@@ -101,7 +101,7 @@ test('at the counter, a printer that is off or forgotten says so, and the next s
 
   await printer.switchOff();
   await app.tap('Add Masala Tea', 'Cash');
-  await app.sees('Not printed: TC-0004. The printer is off or out of range.');
+  await app.sees('Not printed: TC-0004. The printer is off or too far away.');
   await picture(page, 'screen-counter-off');
   await printer.switchOn();
   await app.tap('Add Masala Tea', 'Cash');
@@ -132,7 +132,7 @@ test('a serial printer outlasts a reload, and prints a picked QR, a receipt, a d
   await page.goto('/');
   printer.on = false;
   await app.tap(/TC-0001/, 'Print');
-  await app.sees('Not printed: TC-0001. The printer is off or out of range.');
+  await app.sees('Not printed: TC-0001. The printer is off or too far away.');
   await picture(page, 'screen-preview-off');
   printer.on = true;
   await page.getByRole('button', { name: 'Try again' }).first().click();

@@ -99,7 +99,7 @@ test.describe('a recogniser that cannot be loaded', () => {
       await context.route(`**/ocr/${file}`, (route) => route.abort());
       await showToCamera(app, BISCUIT);
       await app.tap('Scan label', 'Take photo');
-      await app.sees(/^The text reader could not be loaded/);
+      await app.sees(/^The app could not start reading photos/);
       await context.unrouteAll();
       await app.tap('Take photo');
       await expect(firstChip()).toHaveText('Butter Biscuit', { timeout: 60_000 });

@@ -14,7 +14,7 @@ test('getting paid', async ({ app, shot, picture }) => {
   await app.tap('Done', 'Save');
   await app.sees('TC-0001');
   await shot('paid-0-unmarked');
-  await app.tap('Other', 'Part or split payment');
+  await app.tap('Part or other', 'Part or split payment');
   await app.type({ 'Paid in cash': '500' });
   await shot('paid-1-part');
   await app.tap('Record payment');
@@ -65,7 +65,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
   await app.button('Remove logo').waitFor();
   await app.pickPicture('Add signature', signaturePicture());
   await app.button('Remove signature').waitFor();
-  await app.field('Footer note').fill('Thank you. Visit again.');
+  await app.field('Message at the bottom').fill('Thank you. Visit again.');
   await page.getByRole('switch', { name: 'Round to the rupee' }).hover();
   await page.mouse.wheel(0, -120);
   await shot('bill-4-more');
@@ -77,7 +77,7 @@ test('on the bill', async ({ app, page, shot, picture }) => {
   );
   await app.tap('New bill', 'Add Masala Tea', 'Add Masala Tea', /^Add Lunch/, /^Add पानी/, 'Customer');
   await app.type({ 'Customer name': 'Second floor office', 'Customer phone': '9876543210' });
-  await app.tap('Done', 'Save', 'Other', 'Part or split payment');
+  await app.tap('Done', 'Save', 'Part or other', 'Part or split payment');
   await app.type({ 'Paid in cash': '500' });
   await app.tap('Record payment');
   await shot('bill-5-preview');

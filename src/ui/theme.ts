@@ -48,8 +48,8 @@ export const type = {
   small: { fontSize: 14, lineHeight: 20 },
 } as const satisfies Record<string, TextStyle>;
 
-/** The most that the owner's text size may enlarge text that is already large, and bars that never scroll away. */
-export const growth = { total: 1.4, title: 1.6, bar: 1.25, footer: 1.5 } as const;
+/** The most that the owner's text size may enlarge text that is already large, bars that never scroll away, and lists that share a short screen. */
+export const growth = { total: 1.4, title: 1.6, bar: 1.25, footer: 1.5, crowded: 1.5 } as const;
 
 /** A size that follows the owner's text size. A phone does that by itself, but a browser only for sizes in rem. */
 export function scalableSize(points: number, maxScale?: number): number {

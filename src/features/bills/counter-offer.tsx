@@ -1,3 +1,4 @@
+import { View, type ViewProps } from 'react-native';
 import { changeSettings } from '@/data/business/settings';
 import { salesOn } from '@/data/reports/reports';
 import { addDays } from '@/domain/base/dates';
@@ -13,12 +14,15 @@ import { useAction } from '@/ui/use-action';
 
 const BILLS_ON_A_BUSY_DAY = 20;
 
+type Props = Pick<ViewProps, 'style'>;
+
 /** Shown after a busy day, until it has been answered once. */
-export function CounterOffer() {
-  return useSetup().settings.counterModeOffered ? null : <Offer />;
+export function CounterOffer({ style }: Props) {
+  const { counterMode, counterModeOffered } = useSetup().settings;
+  return counterMode || counterModeOffered ? null : <Offer style={style} />;
 }
 
-function Offer() {
+function Offer({ style }: Props) {
   const { id } = useBusiness();
   const today = useToday();
   const write = useWrite();
@@ -31,11 +35,14 @@ function Offer() {
   );
   if (!busy) return null;
   return (
-    <Banner tone="good" text={t('counter.offer')}>
-      <Row wrap>
-        <Button kind="outlined" label={t('counter.turnOn')} onPress={() => answer(true)} />
-        <Button kind="plain" label={t('counter.notNow')} onPress={() => answer(false)} />
-      </Row>
-    </Banner>
+    <View style={style}>
+      {' '}
+      <Banner tone="good" text={t('counter.offer')}>
+        <Row wrap>
+          <Button kind="outlined" label={t('counter.turnOn')} onPress={() => answer(true)} />
+          <Button kind="plain" label={t('counter.notNow')} onPress={() => answer(false)} />
+        </Row>
+      </Banner>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { searchKey } from '@/domain/base/text';
 import { openBill, openEditor } from '@/features/shared/navigation';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
@@ -15,7 +16,7 @@ export function useDrafts(businessId: string, query: string): StoredDraft[] {
 }
 
 export function DraftRows({ drafts }: { drafts: StoredDraft[] }) {
-  const business = useBusiness();
+  const [business, stacked] = [useBusiness(), useLargeText()];
   if (drafts.length === 0) return null;
   return (
     <>
@@ -27,6 +28,7 @@ export function DraftRows({ drafts }: { drafts: StoredDraft[] }) {
             key={stored.id}
             title={customer}
             detail={items}
+            stacked={stacked}
             onPress={() => (stored.parked ? openBill(stored.id) : openEditor(stored.id))}
             right={
               <>

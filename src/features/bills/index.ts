@@ -1,6 +1,7 @@
 export { askToRemember } from './ask-to-remember';
 export { BillList } from './bill-list';
 export { askForCodes } from './codes-sheet';
+export { CounterOffer } from './counter-offer';
 export { draftWords } from './draft-words';
 export { acceptsFiledMonth, acceptsFiledMonths, acceptsMovedMonth } from './filed-month';
 export { useCorrection } from './use-correction';

@@ -7,10 +7,11 @@ import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
+import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { Text, TextGrowth } from '@/ui/text';
+import { colors, growth, radius, space, type Color } from '@/ui/theme';
 
 const shown = (paise: number | undefined) => (paise === undefined ? ' ' : formatMoneyShort(paise));
 
@@ -20,20 +21,36 @@ export function SummaryCards() {
   const sales = useRead(['sales', id, today], (db) => salesOn(db, id, today)).data;
   const toCollect = useRead(['toCollect', id], (db) => totalToCollect(db, id)).data;
   return (
-    <Row wrap style={layout.stretch}>
-      <Touchable onPress={() => router.navigate('/reports')} style={styles.card}>
-        <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>
-        <Text variant="title">{shown(sales?.total)}</Text>
-      </Touchable>
-      <Touchable
-        onPress={() => router.navigate({ pathname: '/customers', params: { show: 'owing' } })}
-        style={[styles.card, styles.owed]}
-      >
-        <Text variant="small">{t('customers.toCollect')}</Text>
-        <Text variant="title" color="warning">
-          {shown(toCollect)}
-        </Text>
-      </Touchable>
+    <TextGrowth value={growth.crowded}>
+      {' '}
+      <Row wrap style={layout.stretch}>
+        <Touchable onPress={() => router.navigate('/reports')} style={styles.card}>
+          <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>
+          <Text variant="title">{shown(sales?.total)}</Text>
+          <Opens screen={t('reports.title')} color="primary" />
+        </Touchable>
+        <Touchable
+          onPress={() => router.navigate({ pathname: '/customers', params: { show: 'owing' } })}
+          style={[styles.card, styles.owed]}
+        >
+          <Text variant="small">{t('customers.toCollect')}</Text>
+          <Text variant="title" color="warning">
+            {shown(toCollect)}
+          </Text>
+          <Opens screen={t('customers.title')} color="warning" />
+        </Touchable>
+      </Row>
+    </TextGrowth>
+  );
+}
+
+function Opens({ screen, color }: { screen: string; color: Color }) {
+  return (
+    <Row gap="xs">
+      <Text variant="smallLabel" color={color}>
+        {screen}
+      </Text>
+      <Icon name="right" color={color} size={18} />
     </Row>
   );
 }

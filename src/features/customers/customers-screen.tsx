@@ -19,13 +19,14 @@ import { formatDay } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
-import { Button, FloatingButton, IconButton } from '@/ui/controls/button';
+import { Button, FloatingButton } from '@/ui/controls/button';
 import { ListRow, PagedList } from '@/ui/controls/list';
 import { Badge, Message } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
 import { ListSearch } from '@/ui/forms/search-box';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { editCustomer } from './details-sheet';
@@ -53,10 +54,7 @@ export function CustomersScreen() {
   ];
 
   return (
-    <Screen
-      title={t('customers.title')}
-      actions={<IconButton icon="file" color="primary" label={t('sheets.importCustomers')} onPress={pick} />}
-    >
+    <Screen title={t('customers.title')}>
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
         <ListSearch label={t('customers.search')} onSearch={setQuery} />
@@ -80,6 +78,7 @@ export function CustomersScreen() {
                   style={layout.grow}
                 />
               )}
+              <Button kind="tinted" label={t('sheets.importCustomers')} onPress={pick} style={layout.grow} />
             </Row>
           ) : null
         }
@@ -88,7 +87,10 @@ export function CustomersScreen() {
             <Message text={t('common.nothingMatches', { query })} />
           ) : (
             <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
-              <Button kind="tinted" icon="file" label={t('sheets.fromKhata')} onPress={pick} />
+              <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
+              <Text variant="small" align="center">
+                {t('sheets.fromKhata')}
+              </Text>
             </Message>
           )
         }

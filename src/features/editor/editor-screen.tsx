@@ -9,7 +9,7 @@ import type { Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { isPayable, isTyped } from '@/domain/sales/kinds';
 import { newForKitchen } from '@/domain/sales/tables';
-import { acceptsMovedMonth } from '@/features/bills';
+import { acceptsMovedMonth, CounterOffer } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
 import { openBill } from '@/features/shared/navigation';
@@ -21,6 +21,8 @@ import { Pending } from '@/ui/controls/status';
 import { Row } from '@/ui/layout';
 import { notify, withdrawUndo } from '@/ui/overlays/notice';
 import { goBack, Screen } from '@/ui/screen';
+import { TextGrowth } from '@/ui/text';
+import { growth, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { CounterBar, LastBill, LastSale } from './counter/counter-bar';
 import { useCounter } from './counter/use-counter';
@@ -151,14 +153,16 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
         </>
       }
       footer={
-        atCounter ? (
-          <CounterBar bill={bill} counter={counter} />
-        ) : (
-          <Row wrap>
-            <Total bill={bill} />
-            <Button label={t('common.save')} onPress={save} style={styles.save} />
-          </Row>
-        )
+        <TextGrowth value={growth.bar}>
+          {atCounter ? (
+            <CounterBar bill={bill} counter={counter} />
+          ) : (
+            <Row wrap>
+              <Total bill={bill} />
+              <Button label={t('common.save')} onPress={save} style={styles.save} />
+            </Row>
+          )}
+        </TextGrowth>
       }
     >
       <UnfinishedEdit start={first} actions={actions} />
@@ -169,7 +173,12 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
         empty={
           <>
             {atCounter && <LastSale saving={counter.saving} />}
-            <EmptyBill onPickUp={!revising && !draft.table && isBlank(draft) ? open : null} except={draft.id}>
+            {!corrected && isPayable(draft) && <CounterOffer style={styles.offer} />}
+            <EmptyBill
+              atCounter={atCounter}
+              onPickUp={!revising && !draft.table && isBlank(draft) ? open : null}
+              except={draft.id}
+            >
               {draft.kind === 'bill' && !revising && !draft.parentId && !draft.table && (
                 <Button
                   kind="plain"
@@ -180,17 +189,21 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
             </EmptyBill>
           </>
         }
-      >
-        {servesTables && <TableRow draft={draft} bill={bill} tables={tables} onMove={moveToTable} />}
-        <DetailChips
-          draft={details}
-          actions={actions}
-          revising={revising}
-          onAddCharge={lineActions.addCharge}
-        />
-      </Workspace>
+        tableRow={servesTables && <TableRow draft={draft} bill={bill} tables={tables} onMove={moveToTable} />}
+        details={
+          <DetailChips
+            draft={details}
+            actions={actions}
+            revising={revising}
+            onAddCharge={lineActions.addCharge}
+          />
+        }
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ save: { flexGrow: 1, minWidth: 120, maxWidth: 388 } });
+const styles = StyleSheet.create({
+  save: { flexGrow: 1, minWidth: 120, maxWidth: 388 },
+  offer: { padding: space.m, paddingBottom: 0 },
+});

@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { startFrom, type EditorStart } from './editor-start';
 
 interface Props {
+  atCounter: boolean;
   /** The draft that is open. */
   except: string;
   /** Null when opening another draft would lose something typed. */
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** Until a bill has a line, its place offers the drafts that were parked. */
-export function EmptyBill({ except, onPickUp, children }: Props) {
+export function EmptyBill({ atCounter, except, onPickUp, children }: Props) {
   const business = useBusiness();
   // Each draft is made ready beforehand, so that it opens at once and the next tap on a tile adds to it.
   const { data = [] } = useRead(['parked', business.id], async (db) => {
@@ -34,7 +35,9 @@ export function EmptyBill({ except, onPickUp, children }: Props) {
   if (stocked === undefined) return null;
   if (!onPickUp || drafts.length === 0)
     return (
-      <Message text={t(stocked ? 'editor.empty' : 'editor.emptyNoProducts')}>{stocked && children}</Message>
+      <Message text={t(!stocked ? 'editor.emptyNoProducts' : atCounter ? 'counter.empty' : 'editor.empty')}>
+        {stocked && children}
+      </Message>
     );
   return (
     <>

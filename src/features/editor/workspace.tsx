@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCategories } from '@/features/products';
 import { useBackCloses } from '@/features/shared/use-back-closes';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { useBusiness } from '@/state/setup';
 import { ShieldAfterLoss } from '@/ui/controls/double-tap-shield';
 import { layout, useWide } from '@/ui/layout';
@@ -18,13 +19,14 @@ const BILL_PANE_WIDTH = 420;
 /** Below this height the tiles give up a row to the bill's lines. */
 const TALL_PHONE = 720;
 
-interface Props extends LineListProps {
-  /** What stands above the lines. */
-  children: ReactNode;
+interface Props extends Omit<LineListProps, 'header'> {
+  tableRow: ReactNode;
+  /** The customer, the discount and the date. */
+  details: ReactNode;
 }
 
 /** The bill's lines and the products to add: one above the other on a phone, side by side in a wide window. */
-export function Workspace({ children, ...list }: Props) {
+export function Workspace({ tableRow, details, ...list }: Props) {
   const { draft, actions } = list;
   const { width, height } = useWindowDimensions();
   const [searching, setSearching] = useState(false);
@@ -46,17 +48,29 @@ export function Workspace({ children, ...list }: Props) {
       </TextGrowth>
     </View>
   );
-  const categories = useCategories(useBusiness().id);
+  const business = useBusiness();
+  const categories = useCategories(business.id);
+  const [short, largeText] = [height < TALL_PHONE, useLargeText()];
+  const crowded = short && !wide;
+  const listGrowth = crowded ? growth.crowded : undefined;
+  const chips = <TextGrowth value={growth.bar}>{details}</TextGrowth>;
+  // Where they would leave the lines too little room, they scroll with them.
+  const chipsScroll = crowded && (largeText || business.tables > 0);
   // With categories it has one height, so that their chips stay under the thumb however many tiles each has.
   const lowShelf =
-    categories.length > 0 ? styles.menu : ({ maxHeight: height < TALL_PHONE ? '41%' : '48%' } as const);
+    categories.length > 0
+      ? ({ height: largeText ? '58%' : '48%' } as const)
+      : ({ maxHeight: short && !largeText ? '41%' : '48%' } as const);
 
   return (
     <View style={[layout.fill, wide && styles.panes]}>
       {(wide || !searching) && (
         <View style={wide ? styles.billPane : layout.fill}>
-          <TextGrowth value={growth.bar}>{children}</TextGrowth>
-          <LineList {...list} />
+          {tableRow}
+          {!chipsScroll && chips}
+          <TextGrowth value={listGrowth}>
+            <LineList {...list} header={chipsScroll && chips} />
+          </TextGrowth>
           <ShieldAfterLoss count={draft.lines.length} />
         </View>
       )}
@@ -67,12 +81,14 @@ export function Workspace({ children, ...list }: Props) {
           {searching ? (
             <ProductSearch key={search.key} actions={actions} onClose={() => setSearching(false)} />
           ) : (
-            <Shelf
-              width={wide ? width - BILL_PANE_WIDTH : width}
-              categories={categories}
-              actions={actions}
-              setSearching={setSearching}
-            />
+            <TextGrowth value={listGrowth}>
+              <Shelf
+                width={wide ? width - BILL_PANE_WIDTH : width}
+                categories={categories}
+                actions={actions}
+                setSearching={setSearching}
+              />
+            </TextGrowth>
           )}
         </OnBill>
       </View>
@@ -85,6 +101,5 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row-reverse' },
   billPane: { width: BILL_PANE_WIDTH },
   shelf: { backgroundColor: colors.ground },
-  menu: { height: '48%' },
   held: { paddingHorizontal: space.m },
 });

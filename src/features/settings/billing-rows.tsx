@@ -30,9 +30,19 @@ export function BillingRows() {
       />
       <Rule />
       <StockSwitch />
+      <ActionRow
+        title={t('reports.title')}
+        detail={t('settings.reportsHint')}
+        right={chevron}
+        onPress={() => router.navigate('/reports')}
+      />
+      <ActionRow
+        title={t('customers.title')}
+        detail={t('settings.customersHint')}
+        right={chevron}
+        onPress={() => router.navigate('/customers')}
+      />
       <LookRow />
-      <ActionRow title={t('reports.title')} right={chevron} onPress={() => router.navigate('/reports')} />
-      <ActionRow title={t('customers.title')} right={chevron} onPress={() => router.navigate('/customers')} />
       <TablesRow />
     </>
   );

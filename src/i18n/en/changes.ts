@@ -10,7 +10,7 @@ export const changes = {
     cash: 'Cash book',
     stock: 'Stock',
     entryCorrected: 'Payment corrected',
-    lastNumber: 'Last number',
+    lastNumber: 'Last bill number',
     repaired: 'Data repaired',
     businessDeleted: 'Business deleted',
     repeat: 'Monthly bill',

@@ -74,7 +74,8 @@ export const editor = {
 
 export const counter = {
   mode: 'Counter mode',
-  hint: 'Cash, UPI or Pay later saves the bill and starts the next.',
+  hint: 'For a busy shop: one tap on Cash or UPI saves the bill and starts the next.',
+  empty: 'Tap a product, or New item. For change or a part payment, tap the total.',
   offer: 'Busy day? In counter mode, one tap saves a bill, marks it paid and starts the next.',
   turnOn: 'Turn on',
   notNow: 'Not now',

@@ -4,7 +4,7 @@ export const looks = {
   layouts: { standard: 'Standard', boxed: 'Boxed', compact: 'Compact' },
   about: {
     standard: 'Open and easy to read.',
-    boxed: 'Ruled boxes, as in Tally.',
+    boxed: 'Lines and boxes, like a Tally bill.',
     compact: 'Saves paper and ink.',
   },
   colour: 'Colour',
@@ -21,7 +21,7 @@ export const looks = {
   sampleItem: 'Sample item {{number}}',
   picture: 'Your bill in this look',
   use: 'Use for new bills',
-  chosen: 'New bills will have this look. Saved bills keep theirs.',
+  chosen: 'New bills will have this look. Old bills stay as they are.',
   nextPicture: 'Share picture {{number}} of {{total}}?',
   manyPictures: 'This bill is too long for one picture. The total is on the last one.',
   sharePicture: 'Share picture {{number}}',

@@ -25,7 +25,8 @@ export const pay = {
   unused: '{{amount}} more was paid than this bill needs. Give it back, or correct it under Payment.',
   giveUnused: 'Give back {{amount}}',
   overRefunded: '{{amount}} more was given back than was paid. Correct it under Payment.',
-  otherWays: 'Other',
+  // On two lines, so that it fits beside Cash, UPI and Pay later.
+  otherWays: 'Part or\nother',
   otherMethods: 'Card, bank or cheque',
   returned: 'Returned',
   payment: 'Payment',

@@ -5,7 +5,7 @@ export const printing = {
   paper: 'Paper size',
   paperHint: 'The 80 mm and 58 mm rolls are for receipt printers.',
   papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
-  copy: 'GST copy',
+  copy: 'Copy to print',
   copies: { original: 'Original', duplicate: 'Duplicate', triplicate: 'Triplicate', all: 'All three' },
   summary: 'Print summary',
   printing: 'Printing…',

@@ -10,7 +10,7 @@ export const item = {
   hsn: 'HSN/SAC code',
   taxFields: 'GST rate and HSN',
   priceMode: 'GST on this price',
-  followsBill: 'As the bill says',
+  followsBill: 'Same as the bill',
   mrp: 'MRP, includes GST',
   gstExtra: 'GST extra',
   gst: 'GST {{rate}}',
@@ -22,10 +22,10 @@ export const item = {
 
 export const namesake = {
   title: 'You already have {{name}}, at {{price}}',
-  use: 'Bill that one, at {{price}}',
-  giveCode: 'Give it this barcode, and bill {{price}}',
+  use: 'Add that one to the bill, at {{price}}',
+  giveCode: 'Give it this barcode, and add it at {{price}}',
   once: 'Only on this bill, at {{price}}',
-  second: 'Save a second product',
+  second: 'Save another product with this name',
 };
 
 export const products = {

@@ -4,11 +4,11 @@ export const tables = {
   count_one: '{{count}} table',
   count_other: '{{count}} tables',
   howMany: 'Number of tables',
-  howManyHint: 'Leave it blank for none.',
+  howManyHint: 'Leave it blank if you have no tables.',
   name: 'Table {{table}}',
   takeaway: 'Takeaway',
   moveTitle: 'Move this bill to',
-  noneFree: 'Every other table has a bill.',
+  noneFree: 'No table is free.',
 };
 
 export const kitchen = {
@@ -16,5 +16,5 @@ export const kitchen = {
   title: 'Kitchen order',
   cancel: 'Cancelled: do not make',
   told: 'The kitchen has this',
-  nothingNew: 'Nothing is new for the kitchen.',
+  nothingNew: 'Nothing new to send to the kitchen.',
 };

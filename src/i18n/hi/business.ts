@@ -8,7 +8,7 @@ export const business: Words['business'] = {
   name: 'दुकान का नाम',
   nameHint: 'शुरू करने के लिए बस इतना काफ़ी है।',
   prefix: 'बिल नंबर के आगे के अक्षर',
-  prefixHint: 'TC लिखेंगे तो बिल नंबर TC-0001 होगा।',
+  prefixHint: 'नंबर के आगे के अक्षर। TC लिखेंगे तो पहला बिल TC-0001 होगा।',
   gstin: 'GSTIN',
   gstinHint: 'GST में रजिस्टर नहीं हैं तो खाली छोड़ दें।',
   gstMode: 'आपके दाम',
@@ -65,7 +65,7 @@ export const business: Words['business'] = {
     remove: 'दस्तखत हटाएँ',
   },
   restart: 'हर अप्रैल में नंबर 1 से',
-  restartHint: 'नंबर में साल रहेगा, जैसे TC-27-0001, और हर अप्रैल में 1 से शुरू होगा।',
+  restartHint: 'बिल नंबर हर अप्रैल में 1 से शुरू होगा, और उसमें साल रहेगा: TC-27-0001।',
   round: 'पूरे रुपये में बिल',
   roundHint: '₹28.50 का बिल ₹29 का बनेगा।',
   nextNumber: 'अगला बिल नंबर',
@@ -82,7 +82,7 @@ export const business: Words['business'] = {
   archive: 'दुकान आर्काइव करें',
   archiveTitle: '{{name}} को आर्काइव करें?',
   archiveBody:
-    'इसके बिल या ग्राहक हैं, इसलिए यह मिट नहीं सकती। उनका उधार और भुगतान बना रहेगा। आप इसे सेटिंग से वापस ला सकते हैं।',
+    'इसके बिल या ग्राहक हैं, इसलिए यह मिटेगी नहीं, सिर्फ़ छिपेगी। उनका उधार और भुगतान बना रहेगा। आप इसे सेटिंग से वापस ला सकते हैं।',
   archivedTapToRestore: 'आर्काइव में है। वापस लाने के लिए दबाएँ',
   delete: 'दुकान मिटाएँ',
   deleteTitle: '{{name}} को मिटाएँ?',
@@ -97,6 +97,8 @@ export const business: Words['business'] = {
 
 export const settings: Words['settings'] = {
   language: 'भाषा',
+  reportsHint: 'आपकी बिक्री, पैसे और GST',
+  customersHint: 'किसका कितना बाकी है देखें, या लिस्ट लाएँ',
   businesses: 'दुकानें',
   about: 'ऐप के बारे में',
   currency: 'करेंसी',

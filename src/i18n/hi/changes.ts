@@ -12,7 +12,7 @@ export const changes: Words['changes'] = {
     cash: 'रोकड़ बही',
     stock: 'स्टॉक',
     entryCorrected: 'भुगतान सुधारा',
-    lastNumber: 'आखिरी नंबर',
+    lastNumber: 'आखिरी बिल नंबर',
     repaired: 'डेटा की मरम्मत',
     businessDeleted: 'दुकान मिटाई',
     repeat: 'महीने का बिल',

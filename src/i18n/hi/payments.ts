@@ -27,7 +27,7 @@ export const pay: Words['pay'] = {
   unused: 'इस बिल पर {{amount}} ज़्यादा मिले हैं। लौटा दें, या “भुगतान” में ठीक करें।',
   giveUnused: '{{amount}} लौटाएँ',
   overRefunded: 'जितने मिले थे, उससे {{amount}} ज़्यादा लौटाए गए हैं। “भुगतान” में ठीक करें।',
-  otherWays: 'अन्य',
+  otherWays: 'थोड़ा या\nअन्य',
   otherMethods: 'कार्ड, बैंक या चेक',
   returned: 'वापस',
   payment: 'भुगतान',

@@ -7,7 +7,7 @@ export const printing: Words['printing'] = {
   paper: 'कागज़ का साइज़',
   paperHint: '80 mm और 58 mm के रोल रसीद वाले प्रिंटर के लिए हैं।',
   papers: { a4: 'A4', a5: 'A5', roll80: '80 mm', roll58: '58 mm' },
-  copy: 'GST प्रति',
+  copy: 'कौन-सी कॉपी छापें',
   copies: { original: 'मूल', duplicate: 'दूसरी', triplicate: 'तीसरी', all: 'तीनों' },
   summary: 'हिसाब छापें',
   printing: 'छप रहा है…',

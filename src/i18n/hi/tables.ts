@@ -10,7 +10,7 @@ export const tables: Words['tables'] = {
   name: 'टेबल {{table}}',
   takeaway: 'पार्सल',
   moveTitle: 'यह बिल कहाँ ले जाएँ',
-  noneFree: 'बाकी हर टेबल पर बिल चल रहा है।',
+  noneFree: 'कोई टेबल खाली नहीं है।',
 };
 
 export const kitchen: Words['kitchen'] = {

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ground,
   },
   onGrey: { backgroundColor: colors.white, borderWidth: 1, borderColor: colors.softOutline },
-  button: { flex: 1, justifyContent: 'flex-start' },
+  button: { flex: 1, gap: space.xs, paddingLeft: space.s, justifyContent: 'flex-start' },
   label: { flexShrink: 1 },
   // The caret shows where the focus is.
   input: {

@@ -41,6 +41,6 @@ test('the first bill’s items become products, and a second of one name is aske
   await type({ Name: 'BUN', Price: '25' });
   await tap('Save');
   await sees('You already have Bun, at ₹20');
-  await tap('Save a second product');
+  await tap('Save another product with this name');
   await sees('BUN', 'Bun');
 });

@@ -40,13 +40,13 @@ test('a printer is set up once, prints each sale, and never holds up the counter
   await tap('Add Masala Tea', 'Cash');
   await sees('TC-0002', 'Printing…');
   await act(() => jest.advanceTimersByTimeAsync(10_000));
-  await sees('Not printed: TC-0001, TC-0002. The printer is off or out of range.');
+  await sees('Not printed: TC-0001, TC-0002. The printer is off or too far away.');
   await misses('Printing…');
 
   // Only what is asked for again is printed, and a slip that breaks off does not spoil the next.
   Object.assign(phone.printer, { on: true, outOfRangeAt: phone.printer.received.length + 1000 });
   await tap('Dismiss', 'Try again');
-  await sees('Not printed: TC-0002. The printer is off or out of range.');
+  await sees('Not printed: TC-0002. The printer is off or too far away.');
   phone.printer.outOfRangeAt = Infinity;
   await tap('Dismiss', 'Try again');
   await printed(2);

@@ -33,7 +33,7 @@ test('a product that is given a code is billed at its own price, rate and HSN', 
   await tap('New product');
   await type({ Name: 'salt', Price: '1' });
   await press('radio', '18%');
-  await tap('Add to bill', 'Give it this barcode, and bill ₹28');
+  await tap('Add to bill', 'Give it this barcode, and add it at ₹28');
   await sees('1 × ₹28');
   await misses(/No product has/);
   await tap('Done');

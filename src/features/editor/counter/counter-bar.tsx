@@ -6,6 +6,7 @@ import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import type { Bill } from '@/domain/sales/bill';
 import { PrintButton } from '@/features/printing';
 import { PaymentBadge } from '@/features/shared/payment-status';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
@@ -22,18 +23,24 @@ export function CounterBar({ bill, counter: { sell } }: { bill: Bill | AppError;
   const wide = useWide();
   const { id } = useBusiness();
   const takesCards = useRead(['takesCards', id], (db) => hasTakenCard(db, id)).data;
+  const stacked = (useLargeText() || takesCards) && !wide;
   return (
-    <Row wrap>
+    <Row wrap style={styles.bar}>
       <Touchable
         aria-label={t('pay.change')}
         accessibilityHint={bill instanceof AppError ? undefined : formatMoneyShort(bill.grandTotal)}
         onPress={() => sell('change')}
         style={styles.total}
       >
-        <Total bill={bill} icon="calculator" />
+        <Total bill={bill} icon="calculator" inline={stacked} />
       </Touchable>
-      <Row wrap style={[styles.ways, takesCards && styles.withCard, wide && styles.underBill]}>
-        <Button kind="outlined" label={t('pay.later')} onPress={() => sell('later')} style={styles.way} />
+      <Row style={[styles.ways, wide && styles.underBill, stacked && styles.wholeWidth]}>
+        <Button
+          kind="outlined"
+          label={t('pay.later')}
+          onPress={() => sell('later')}
+          style={[styles.way, layout.shrink]}
+        />
         {takesCards && <Button label={t('pay.card')} onPress={() => sell('card')} style={styles.way} />}
         <Button label={t('pay.upi')} onPress={() => sell('upi')} style={styles.way} />
         <Button label={t('pay.cash')} onPress={() => sell('cash')} style={styles.way} />
@@ -85,10 +92,11 @@ export function LastSale({ saving }: { saving: boolean }) {
 const styles = StyleSheet.create({
   sale: { ...layout.between, paddingHorizontal: space.l, paddingTop: space.m },
   unseen: { opacity: 0, pointerEvents: 'none' },
+  bar: { rowGap: 0 },
   total: { flexGrow: 1, flexShrink: 1 },
   // The buttons keep their places while the total grows, so that a thumb can learn them.
   ways: { ...layout.stretch, flexBasis: 214, flexShrink: 1, marginLeft: 'auto', gap: space.xs + 2 },
-  withCard: { flexBasis: 288, flexGrow: 1 },
   underBill: { flexBasis: 388 },
+  wholeWidth: { flexBasis: '100%' },
   way: { flexGrow: 1, paddingHorizontal: space.s },
 });

@@ -12,7 +12,7 @@ import { formatDay, formatDayShort } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout';
+import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
@@ -119,7 +119,12 @@ function Chip({
       aria-label={label}
       accessibilityHint={value || blank}
       onPress={onPress}
-      style={[styles.chip, grow && styles.grow, value !== '' && styles.set]}
+      style={[
+        styles.chip,
+        grow && layout.grow,
+        grow && value !== '' && styles.cut,
+        value !== '' && styles.set,
+      ]}
     >
       <Text variant="smallLabel" color={value ? 'primary' : 'ink'} numberOfLines={1}>
         {value || blank}
@@ -131,11 +136,12 @@ function Chip({
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: space.m, paddingBottom: space.s },
   chip: {
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.xs + 2,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,
   },
-  grow: { flexGrow: 1, flexBasis: 110 },
+  // A long name is cut short, so that it does not push the other chips onto a second row.
+  cut: { flexBasis: 92 },
   set: { borderColor: colors.primary, backgroundColor: colors.tint },
 });

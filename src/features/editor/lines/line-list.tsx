@@ -1,5 +1,5 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { lineDiscounts } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
@@ -22,26 +22,48 @@ export interface LineListProps {
   draft: Draft;
   taxed: boolean;
   actions: LineActions;
+  /** Scrolls with the lines. */
+  header: ReactNode;
   /** Shown until there is a line. */
   empty: ReactNode;
 }
 
-export function LineList({ draft, taxed, actions, empty }: LineListProps) {
+export function LineList({ draft, taxed, actions, header, empty }: LineListProps) {
   const scroll = useRef<ScrollView>(null);
-  const height = useRef(0);
+  const shown = useRef({ height: 0, count: 0 });
+  const atEnd = useRef(true);
   const stacked = useLargeText();
   // While a line is refused there is no main item, and the total says why.
   const withRates = attempt(() => withChargesTaxed(draft.lines));
   const lines = withRates instanceof AppError ? draft.lines : withRates;
 
-  function showNewLine(_width: number, newHeight: number) {
-    if (newHeight > height.current && draft.lines.length > 0)
-      scroll.current?.scrollToEnd({ animated: false });
-    height.current = newHeight;
+  function showNewLine(_width: number, height: number) {
+    const count = draft.lines.length;
+    // The first line can be shorter than the message that it replaces.
+    const grew = height > shown.current.height || count > shown.current.count;
+    if (grew && count > 0) scroll.current?.scrollToEnd({ animated: false });
+    shown.current = { height, count };
+  }
+
+  function notePlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    atEnd.current = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+  }
+
+  /** The list shrinks once the tiles have been read, which must not hide its last line. */
+  function keepEnd() {
+    if (atEnd.current && draft.lines.length > 0) scroll.current?.scrollToEnd({ animated: false });
   }
 
   return (
-    <ScrollView ref={scroll} onContentSizeChange={showNewLine} style={styles.list}>
+    <ScrollView
+      ref={scroll}
+      onContentSizeChange={showNewLine}
+      onLayout={keepEnd}
+      onScroll={({ nativeEvent }) => notePlace(nativeEvent)}
+      scrollEventThrottle={100}
+      style={[layout.fill, !header && styles.ruled]}
+    >
+      {header}
       {draft.lines.length === 0 && empty}
       {lines.map((line, index) => (
         <LineRow
@@ -60,7 +82,7 @@ export function LineList({ draft, taxed, actions, empty }: LineListProps) {
 
 interface RowProps extends DraftLine {
   index: number;
-  /** The name has a line to itself. */
+  /** The name and the amount stand above the rate and the stepper. */
   stacked: boolean;
   taxed: boolean;
   inclusive: boolean;
@@ -74,6 +96,12 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
   const gst = taxed && gstWords(line.gstBp, inclusive).replace(/ (?=\d)/, '\u00a0');
   const net = attempt(() => netOf(line));
   const detail = line.isCharge ? line.gstBp !== null && gst : joinWithDots(rate, lineDiscounts(line, t), gst);
+  const amount = <Text variant="strong">{net instanceof AppError ? '' : formatMoneyShort(net)}</Text>;
+  const detailText = (
+    <Text variant="small" style={layout.fill}>
+      {detail}
+    </Text>
+  );
   return (
     <Row wrap style={styles.row}>
       <Touchable
@@ -81,21 +109,25 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
         onPress={() => actions.edit(index)}
         style={[styles.item, stacked && styles.wholeWidth]}
       >
-        <Text variant="label" numberOfLines={2}>
-          {name}
-        </Text>
+        <Row style={styles.figures}>
+          <Text variant="label" numberOfLines={2} style={layout.fill}>
+            {name}
+          </Text>
+          {stacked && amount}
+        </Row>
         {line.note ? (
           <Text variant="small" numberOfLines={2}>
             {line.note}
           </Text>
         ) : null}
-        <Row gap="xs" style={styles.figures}>
-          <Text variant="small" style={layout.fill}>
-            {detail}
-          </Text>
-          <Text variant="strong">{net instanceof AppError ? '' : formatMoneyShort(net)}</Text>
-        </Row>
+        {!stacked && (
+          <Row gap="xs" style={styles.figures}>
+            {detailText}
+            {amount}
+          </Row>
+        )}
       </Touchable>
+      {stacked && detailText}
       {line.isCharge ? (
         <View style={styles.noStepper} />
       ) : (
@@ -110,7 +142,7 @@ const LineRow = memo(function LineRow({ index, stacked, taxed, inclusive, action
 });
 
 const styles = StyleSheet.create({
-  list: { flex: 1, borderTopWidth: 1, borderTopColor: colors.rule },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
   row: {
     rowGap: 0,
     columnGap: space.s,
