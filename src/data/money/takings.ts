@@ -1,5 +1,5 @@
 // A day's money, or a period's: the sum of its entries, whatever they have been set against.
-import { and, between, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { PAGE_SIZE, pageOf, type Page } from '@/data/db/statements';
 import { entries } from '@/data/schema';
@@ -11,19 +11,39 @@ import { isLive, selectNamedEntries, type NamedEntry } from './entries';
 const within = (businessId: string, { from, to }: Period) =>
   and(eq(entries.businessId, businessId), between(entries.date, from, to));
 
-/** The money that came in during the period, less all that went out. */
-export async function takingsIn(db: Db, businessId: string, period: Period): Promise<Record<Method, number>> {
-  const by = (method: Method) =>
-    [
-      method,
-      sql<number>`total(${entries.amount} * ${entries.direction}) filter (where ${entries.method} = ${method})`,
-    ] as const;
+const moved = sql`${entries.amount} * ${entries.direction}`;
+
+/** Money that went out is above zero too. */
+export type MoneyFlows = Record<'in' | 'out' | 'net', number>;
+
+/** A refund to a customer went out, and one from a supplier came in. */
+export async function moneyByMethod(
+  db: Db,
+  businessId: string,
+  period: Period,
+): Promise<Record<Method, MoneyFlows>> {
+  const by = (method: Method) => {
+    const total = (paise: SQL) => sql<number>`total(${paise}) filter (where ${entries.method} = ${method})`;
+    return [method, { in: total(sql`max(${moved}, 0)`), net: total(moved) }] as const;
+  };
   const sums = await db
     .select(Object.fromEntries(METHODS.map(by)))
     .from(entries)
     .where(and(within(businessId, period), isLive))
     .get();
-  return sums as Record<Method, number>;
+  return forEachMethod((method) => {
+    const sum = sums![method]!;
+    return { ...sum, out: sum.in - sum.net };
+  });
+}
+
+const forEachMethod = <T>(value: (method: Method) => T) =>
+  Object.fromEntries(METHODS.map((method) => [method, value(method)])) as Record<Method, T>;
+
+/** The money that came in during the period, less all that went out. */
+export async function takingsIn(db: Db, businessId: string, period: Period): Promise<Record<Method, number>> {
+  const money = await moneyByMethod(db, businessId, period);
+  return forEachMethod((method) => money[method].net);
 }
 
 export interface TakingsFilter {
@@ -31,14 +51,21 @@ export interface TakingsFilter {
   period: Period;
   /** Without it, every method. */
   method?: Method;
+  /** Without it, both. */
+  flow?: 'in' | 'out';
 }
 
-const matching = ({ businessId, period, method }: TakingsFilter) =>
-  and(within(businessId, period), method ? eq(entries.method, method) : ne(entries.method, 'settlement'));
+const matching = ({ businessId, period, method, flow }: TakingsFilter) =>
+  and(
+    within(businessId, period),
+    method ? eq(entries.method, method) : ne(entries.method, 'settlement'),
+    flow && (flow === 'in' ? sql`${moved} > 0` : sql`${moved} < 0`),
+  );
 
-export async function totalOfTakings(db: Db, { businessId, period, method }: TakingsFilter): Promise<number> {
-  const takings = await takingsIn(db, businessId, period);
-  return sumOf(method ? [method] : METHODS, (each) => takings[each]);
+export async function totalOfTakings(db: Db, filter: TakingsFilter): Promise<number> {
+  const { businessId, period, method, flow } = filter;
+  const money = await moneyByMethod(db, businessId, period);
+  return sumOf(method ? [method] : METHODS, (each) => money[each][flow ?? 'net']);
 }
 
 /** Whether there is anything to list. Entries that are voided, or that add up to nothing, can still be corrected. */
@@ -51,18 +78,22 @@ export async function hasTakings(db: Db, filter: TakingsFilter): Promise<boolean
 
 export type TakingCursor = { date: Day; serial: number };
 
-/** Newest first. Voided entries are listed too, though no total counts them. */
-export async function listTakings(
+/** Newest first. */
+export async function pageOfEntries(
   db: Db,
-  filter: TakingsFilter,
+  these: SQL | undefined,
   after: TakingCursor | null,
 ): Promise<Page<NamedEntry, TakingCursor>> {
   const { date, serial } = entries;
   const rows = await selectNamedEntries(
     db,
-    and(matching(filter), after ? sql`(${date}, ${serial}) < (${after.date}, ${after.serial})` : undefined),
+    and(these, after ? sql`(${date}, ${serial}) < (${after.date}, ${after.serial})` : undefined),
   )
     .orderBy(desc(date), desc(serial))
     .limit(PAGE_SIZE);
   return pageOf(rows, (last) => ({ date: last.date, serial: last.serial }));
 }
+
+/** Voided entries are listed too, though no total counts them. */
+export const listTakings = (db: Db, filter: TakingsFilter, after: TakingCursor | null) =>
+  pageOfEntries(db, matching(filter), after);

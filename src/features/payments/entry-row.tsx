@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { NamedEntry } from '@/data/money/entries';
 import { entryWords } from '@/documents/views/statement-view';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
-import { entryKindOf } from '@/domain/money/entry';
+import { entryKindOf, flowOf } from '@/domain/money/entry';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
@@ -13,7 +13,7 @@ import { useAction } from '@/ui/use-action';
 import { openEntry } from './entry-sheet';
 
 /** A payment, a refund or a settlement in a list. A tap opens it. */
-export function EntryRow({ entry }: { entry: NamedEntry }) {
+export function EntryRow({ entry, unsigned }: { entry: NamedEntry; unsigned?: boolean }) {
   const stacked = useLargeText();
   const open = useAction(() => openEntry(entry.id));
   const voided = entry.voidedAt !== null;
@@ -26,7 +26,7 @@ export function EntryRow({ entry }: { entry: NamedEntry }) {
       right={
         <>
           <Text variant="strong" color={voided ? 'secondary' : 'ink'} style={voided && styles.struck}>
-            {formatMoneyShort(entry.amount)}
+            {formatMoneyShort(unsigned ? Math.abs(entry.amount) : flowOf(entry))}
           </Text>
           {voided && <Badge tone="bad" label={t('entry.voided')} />}
         </>

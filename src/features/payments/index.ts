@@ -1,8 +1,10 @@
 export { recordOnAccount, type AccountAction } from './account-sheet';
 export { askForChange } from './change-sheet';
+export { EntryCategory } from './entry-category';
 export { EntryRow } from './entry-row';
 export { openEntry } from './entry-sheet';
 export { askIfRefundWentBack, withGiveBack } from './give-back';
+export { methodActions, MoneySheet, type TypedMoney } from './money-sheet';
 export { PaymentBar } from './payment-bar';
 export { PaymentQr } from './payment-qr';
 export { showReceipt } from './receipt-sheet';
