@@ -1,3 +1,4 @@
 export { CameraSheet } from './camera-sheet';
 export { LabelScanner, type Scan } from './label-scanner';
 export { scanOneBarcode } from './scan-one-barcode';
+export { ScannerKeys } from './scanner-keys';

@@ -11,6 +11,7 @@ export const stock = {
   left: '{{quantity}} left',
   noneLeft: 'None left',
   have: '{{quantity}} in stock',
+  noCost: 'No cost yet',
   shelf: {
     title: 'Count a shelf',
     menuHint: 'Scan or type what is really there',

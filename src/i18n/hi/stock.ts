@@ -13,6 +13,7 @@ export const stock: Words['stock'] = {
   left: '{{quantity}} बाकी',
   noneLeft: 'खत्म',
   have: 'स्टॉक {{quantity}}',
+  noCost: 'लागत नहीं',
   shelf: {
     title: 'शेल्फ़ का माल गिनें',
     menuHint: 'जितना असल में है, स्कैन करें या लिखें',

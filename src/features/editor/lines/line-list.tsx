@@ -9,13 +9,13 @@ import { withChargesTaxed } from '@/domain/sales/charges';
 import { isInclusive } from '@/domain/sales/draft';
 import { netOf } from '@/domain/totals';
 import { gstWords } from '@/features/products';
+import { Stepper, STEPPER_WIDTH } from '@/features/shared/stepper';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
-import { Stepper, STEPPER_WIDTH } from './stepper';
 import type { LineActions } from './use-line-actions';
 
 export interface LineListProps {

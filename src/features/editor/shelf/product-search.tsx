@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { PAGE_SIZE } from '@/data/db/statements';
 import { findOrder, findScannedCode } from '@/data/products/find-order';
 import { findProducts, listProducts, type ProductCursor } from '@/data/products/products';
-import { formatMoneyShort } from '@/domain/base/format';
 import { codesAtEnd, mayBeCode } from '@/domain/products/barcode';
 import type { Product } from '@/domain/products/product';
 import { isNamed, isSure } from '@/domain/search/name-index';
 import { choiceKey, withChoices, type Choices, type Order } from '@/domain/search/order';
+import { isLow } from '@/domain/stock/stock';
 import { productDetail } from '@/features/products';
+import { ScannerKeys } from '@/features/scanning';
+import { StockLabel } from '@/features/stock';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
@@ -26,18 +28,20 @@ import { useAction } from '@/ui/use-action';
 import type { LineActions } from '../lines/use-line-actions';
 import { OrderCard } from './order-card';
 import { OnBill, QuantityBadge } from './quantity-badge';
-import { ScannerKeys } from './scanner-keys';
+import { shelfPrice } from './shelf-price';
 
 /** Room for some fifty dictated items. */
 const LONGEST_ORDER = 1000;
 
 interface Props {
   actions: LineActions;
+  /** On a purchase, a result shows the cost and the stock. */
+  buying?: boolean;
   onClose(): void;
 }
 
 /** It stays open while items are added. */
-export function ProductSearch({ actions, onClose }: Props) {
+export function ProductSearch({ actions, buying, onClose }: Props) {
   const quantities = use(OnBill);
   const business = useBusiness();
   const database = useDatabase();
@@ -144,10 +148,13 @@ export function ProductSearch({ actions, onClose }: Props) {
             detail={productDetail(item, business)}
             onPress={() => actions.addProduct(item)}
             right={
-              <Row>
-                <QuantityBadge qtyMilli={quantities.get(item.id)} />
-                <Text variant="strong">{formatMoneyShort(item.ratePaise)}</Text>
-              </Row>
+              <>
+                <Row>
+                  <QuantityBadge qtyMilli={quantities.get(item.id)} />
+                  <Text variant="strong">{shelfPrice(item, buying)}</Text>
+                </Row>
+                {business.keepsStock && (buying || isLow(item)) && <StockLabel product={item} />}
+              </>
             }
           />
         )}

@@ -4,12 +4,12 @@ import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
 import { newSightings } from '@/domain/products/barcode';
 import type { DraftLine } from '@/domain/sales/bill';
 import { CameraSheet } from '@/features/scanning';
+import { Stepper } from '@/features/shared/stepper';
 import { t } from '@/i18n';
 import { layout, Row } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
-import { Stepper } from '../lines/stepper';
 import { HeldScans, type HeldScan, type HeldScanStore } from './held-scans';
 
 /** A line as it stands on the bill, and its place there. */

@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScannerKeys } from '@/features/scanning';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ChipRow } from '@/ui/controls/chip-row';
@@ -8,7 +9,6 @@ import { Row } from '@/ui/layout';
 import { TextGrowth } from '@/ui/text';
 import { growth, space } from '@/ui/theme';
 import type { LineListProps } from '../lines/line-list';
-import { ScannerKeys } from './scanner-keys';
 import { Tiles } from './tiles';
 
 interface Props extends Pick<LineListProps, 'actions'> {

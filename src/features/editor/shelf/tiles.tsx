@@ -2,9 +2,11 @@ import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listTiles } from '@/data/products/tiles';
 import { useFontScale } from '@/device/system/font-scale';
-import { formatMoneyShort } from '@/domain/base/format';
+import { joinWithDots } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
 import { sizeOf } from '@/domain/products/units';
+import { isLow } from '@/domain/stock/stock';
+import { leftWords } from '@/features/stock';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead } from '@/state/use-read';
@@ -15,6 +17,7 @@ import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
 import { OnBill, QuantityBadge } from './quantity-badge';
+import { shelfPrice } from './shelf-price';
 
 const NARROWEST_TILE = 104;
 const MOST_COLUMNS = 5;
@@ -24,11 +27,13 @@ interface Props {
   width: number;
   /** Blank for every product. */
   category: string;
+  /** On a purchase, a tile shows the cost and the stock. */
+  buying?: boolean;
   onAdd(product: Product): void;
 }
 
-export function Tiles({ width, category, onAdd }: Props) {
-  const { id } = useBusiness();
+export function Tiles({ width, category, buying, onAdd }: Props) {
+  const { id, keepsStock } = useBusiness();
   const today = useToday();
   const fontScale = useFontScale();
   const tiles = usePagedRead<Product, number>(['tiles', id, today, category], (db, offset) =>
@@ -47,13 +52,23 @@ export function Tiles({ width, category, onAdd }: Props) {
       windowSize={5}
       contentContainerStyle={styles.grid}
       style={styles.list}
-      renderItem={({ item }) => <CountedTile product={item} columns={columns} onAdd={onAdd} />}
+      renderItem={({ item }) => (
+        <CountedTile
+          product={item}
+          left={keepsStock && (buying || isLow(item)) ? leftWords(item) : null}
+          buying={buying}
+          columns={columns}
+          onAdd={onAdd}
+        />
+      )}
     />
   );
 }
 
-interface TileProps extends Pick<Props, 'onAdd'> {
+interface TileProps extends Pick<Props, 'buying' | 'onAdd'> {
   product: Product;
+  /** Its stock in words, where that is shown. */
+  left: string | null;
   columns: number;
 }
 
@@ -61,20 +76,34 @@ function CountedTile(props: TileProps) {
   return <Tile {...props} qtyMilli={use(OnBill).get(props.product.id)} />;
 }
 
-const Tile = memo(function Tile({ product, qtyMilli, columns, onAdd }: TileProps & { qtyMilli?: number }) {
-  const amount = formatMoneyShort(product.ratePaise);
-  const price = amount + (sizeOf(product.unit) ? `/${product.unit}` : '');
+const Tile = memo(function Tile({
+  product,
+  left,
+  buying,
+  qtyMilli,
+  columns,
+  onAdd,
+}: TileProps & { qtyMilli?: number }) {
+  const amount = shelfPrice(product, buying);
+  const price = shelfPrice(product, buying, sizeOf(product.unit) ? `/${product.unit}` : '');
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
         aria-label={t('editor.addNamed', { name: product.name })}
-        accessibilityHint={price}
+        accessibilityHint={joinWithDots(price, left)}
         onPress={() => onAdd(product)}
         style={[styles.tile, qtyMilli !== undefined && styles.onBill]}
       >
-        <Text variant="smallLabel" numberOfLines={2}>
-          {product.name}
-        </Text>
+        <View>
+          <Text variant="smallLabel" numberOfLines={2}>
+            {product.name}
+          </Text>
+          {left && (
+            <Text variant="small" color={isLow(product) ? 'warning' : 'secondary'}>
+              {left}
+            </Text>
+          )}
+        </View>
         <Row gap="xs" style={styles.foot}>
           <Text variant="small" numberOfLines={1} style={layout.shrink}>
             {qtyMilli === undefined ? price : amount}

@@ -13,7 +13,7 @@ export function ScannerKeys({ onScan }: { onScan(code: string): void }) {
     if (!inView) return;
     return watchScannerKeys((code) => {
       if (!mayBeCode(code)) return false;
-      // The bill must not change behind a sheet that may be showing its total.
+      // Nothing may change behind a sheet, which may be showing a bill's total.
       if (covered) notify(t('barcode.notNow', { code }));
       else onScan(code);
       return true;
