@@ -1,1 +1,1 @@
-export { SuppliersScreen as default } from '@/features/customers/suppliers-screen';
+export { SuppliersScreen as default } from '@/features/customers/customers-screen';

@@ -1,6 +1,13 @@
 import { anotherWayQuestion, overpaymentQuestion, wentBackQuestion } from './give-back-questions';
 
-const CANCELLED = { paise: 30_000, payable: 0, methods: ['upi'], customer: null, mayBeNeverPaid: true };
+const CANCELLED = {
+  role: 'customer',
+  paise: 30_000,
+  payable: 0,
+  methods: ['upi'],
+  customer: null,
+  mayBeNeverPaid: true,
+};
 const asked = (changes) => overpaymentQuestion('TC-0001', { ...CANCELLED, ...changes });
 const labels = ({ choices }) => choices.map(({ label }) => label);
 
@@ -52,8 +59,23 @@ test.each([[[]], [['upi']], [['cash', 'cheque']]])('paid by %j, each method is o
 });
 
 test('cancelling a credit note names its refund', () => {
-  expect(wentBackQuestion('TC-CN-0001', [{ amount: -59_000, method: 'cash' }])).toMatchObject({
+  expect(wentBackQuestion('TC-CN-0001', [{ amount: -59_000, method: 'cash' }], 'customer')).toMatchObject({
     title: 'Did ₹590 really go back to the customer?',
     body: 'TC-CN-0001 says that it was given back in cash.',
   });
+});
+
+test('on a purchase, it is the business that paid and gets money back', () => {
+  const question = asked({ role: 'supplier', customer: { name: 'Sugar mill', otherDues: 200_000 } });
+  expect(question.body).toBe('You paid by UPI. You still owe Sugar mill ₹2,000.');
+  expect(labels(question)).toEqual([
+    'Set against what I owe',
+    'I got it back by UPI',
+    'I got it back another way',
+    'It was never paid',
+    'Back',
+  ]);
+  expect(wentBackQuestion('TC-PRT-0001', [{ amount: -59_000, method: 'cash' }], 'supplier').title).toBe(
+    'Did the supplier really give you ₹590 back?',
+  );
 });

@@ -4,14 +4,16 @@ import { formatMoneyShort } from '@/domain/base/format';
 import type { Entry } from '@/domain/money/entry';
 import type { GiveBack, Overpayment } from '@/domain/money/overpayment';
 import { METHODS, type Method } from '@/domain/money/payments';
+import type { Role } from '@/domain/parties/role';
+import { wordsFor } from './roles';
 import { t } from '.';
 
 const byMethods = (methods: Method[]) =>
   methods.map((method) => t(`giveBack.by.${method}`)).join(t('giveBack.and'));
 
-const refundBy = (method: Method) => ({
+const refundBy = (method: Method, role: Role) => ({
   answer: method,
-  label: t('giveBack.refund', { how: byMethods([method]) }),
+  label: wordsFor(role)('giveBack.refund', { how: byMethods([method]) }),
 });
 
 const back = () => ({ answer: 'back', label: t('common.back'), kind: 'plain' }) as const;
@@ -19,7 +21,8 @@ const back = () => ({ answer: 'back', label: t('common.back'), kind: 'plain' }) 
 /** A bill that was paid from an opening advance came by no method. */
 const likelyMethods = ({ methods }: Overpayment): Method[] => (methods.length > 0 ? methods : ['cash']);
 
-function duesWords({ customer, paise }: Overpayment): string | null {
+function duesWords({ customer, paise, role }: Overpayment): string | null {
+  const t = wordsFor(role);
   if (!customer?.otherDues) return null;
   const words = { name: customer.name, amount: formatMoneyShort(customer.otherDues) };
   return customer.otherDues >= paise
@@ -28,14 +31,15 @@ function duesWords({ customer, paise }: Overpayment): string | null {
 }
 
 export function overpaymentQuestion(billNumber: string | null, overpayment: Overpayment) {
-  const { paise, payable, methods, customer, mayBeNeverPaid } = overpayment;
+  const { paise, payable, methods, customer, mayBeNeverPaid, role } = overpayment;
+  const t = wordsFor(role);
   const amount = formatMoneyShort(payable);
   const choices: { answer: GiveBack | 'anotherWay'; label: string }[] = [];
   if (customer) {
     const label = t(customer.otherDues > 0 ? 'giveBack.setAgainstDues' : 'giveBack.keepAsAdvance');
     choices.push({ answer: 'advance', label });
   }
-  choices.push(...likelyMethods(overpayment).map(refundBy));
+  choices.push(...likelyMethods(overpayment).map((method) => refundBy(method, role)));
   if (methods.length < METHODS.length)
     choices.push({ answer: 'anotherWay', label: t('giveBack.anotherWay') });
   if (mayBeNeverPaid) {
@@ -55,14 +59,20 @@ export function overpaymentQuestion(billNumber: string | null, overpayment: Over
 }
 
 export function anotherWayQuestion(overpayment: Overpayment) {
+  const { role } = overpayment;
   const others = METHODS.filter((method) => !likelyMethods(overpayment).includes(method));
   return {
-    title: t('giveBack.whichWay', { amount: formatMoneyShort(overpayment.paise) }),
-    choices: [...others.map((method) => ({ ...refundBy(method), kind: 'tinted' as const })), back()],
+    title: wordsFor(role)('giveBack.whichWay', { amount: formatMoneyShort(overpayment.paise) }),
+    choices: [...others.map((method) => ({ ...refundBy(method, role), kind: 'tinted' as const })), back()],
   };
 }
 
-export function wentBackQuestion(noteNumber: string | null, refunds: Pick<Entry, 'amount' | 'method'>[]) {
+export function wentBackQuestion(
+  noteNumber: string | null,
+  refunds: Pick<Entry, 'amount' | 'method'>[],
+  role: Role,
+) {
+  const t = wordsFor(role);
   const methods = METHODS.filter((method) => refunds.some((refund) => refund.method === method));
   return {
     title: t('giveBack.wentBackTitle', { amount: formatMoneyShort(sumOf(refunds, ({ amount }) => -amount)) }),

@@ -8,6 +8,7 @@ import { dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { Overpaid, type GiveBack } from '@/domain/money/overpayment';
 import { METHODS, type Method } from '@/domain/money/payments';
+import { rulesOf } from '@/domain/sales/kinds';
 import type { BillMoney } from './bill-payments';
 import { addEntries, listLiveEntries, onBill, reviseEntry } from './entries';
 import { readItems } from './items';
@@ -38,6 +39,7 @@ export async function giveBackExcess(
       const customer = partyId ? await getCustomer(tx, partyId) : null;
       throw new Overpaid({
         paise,
+        role: rulesOf(before).role,
         payable,
         mayBeNeverPaid,
         methods: await methodsPaidBy(tx, billId),

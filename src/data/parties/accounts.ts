@@ -9,7 +9,10 @@ import { entryKindOf } from '@/domain/money/entry';
 import { withBalances, type AccountLine, type AccountRow } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 
-const { id, number, date, grandTotal, owed, payLater } = bills;
+const { id, date, grandTotal, owed, payLater, supplierNumber } = bills;
+
+/** A supplier knows a purchase only by their own number. */
+const number = sql<string>`${bills.number} || iif(${supplierNumber} = '', '', ' (' || ${supplierNumber} || ')')`;
 
 const ITEMS_NAMED = 3;
 // Drizzle leaves the table's name off a column here, so the outer one is written out.

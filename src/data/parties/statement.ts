@@ -1,11 +1,15 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { counted, netSum } from '@/data/sales/bill-sql';
+import { ofKinds, signed } from '@/data/sales/kind-sql';
 import { billLines, bills } from '@/data/schema';
 import type { Period } from '@/domain/base/dates';
 import { statementOf, type FullStatement } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { listUnmarked, readAccount } from './accounts';
+
+/** Bills or purchases, less their returns. */
+const netSum = (figure: SQLWrapper) => sql<number>`sum(${signed('balance', figure)})`;
+const counted = sql`${bills.status} = 'final' and ${ofKinds(({ balance }) => balance !== 0)}`;
 
 export async function readStatement(db: Db, customer: Customer, period: Period): Promise<FullStatement> {
   const theirs = and(eq(bills.customerId, customer.id), between(bills.date, period.from, period.to), counted);

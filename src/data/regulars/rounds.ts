@@ -4,6 +4,7 @@ import type { Db, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
 import { withRoleIn } from '@/data/parties/customers';
 import { isUnmarked } from '@/data/sales/bill-sql';
+import { withRole } from '@/data/sales/kind-sql';
 import { bills, customers, ticks } from '@/data/schema';
 import { partsOf, type Day, type Period } from '@/domain/base/dates';
 import { NAMED_PERIODS } from '@/domain/base/periods';
@@ -98,7 +99,7 @@ export async function likelyRound(db: Db, businessId: string, today: Day): Promi
   const [thisMonth, lastMonth] = [NAMED_PERIODS.thisMonth(today), NAMED_PERIODS.lastMonth(today)];
   async function hasTabs(period: Period) {
     const unmarked = hasBillThat(db, and(isUnmarked, between(bills.date, period.from, period.to)));
-    const anyone = and(eq(customers.businessId, businessId), or(hadOnTab(db, period), unmarked));
+    const anyone = and(withRoleIn(businessId, 'customer'), or(hadOnTab(db, period), unmarked));
     return (await db.$count(customers, anyone)) > 0;
   }
   const looksBack = partsOf(today).date <= LAST_MONTH_UNTIL || !(await hasTabs(thisMonth));
@@ -153,6 +154,7 @@ export function listAllUnmarked(db: Db, businessId: string, until: Day) {
       and(
         eq(bills.businessId, businessId),
         isUnmarked,
+        withRole('customer'),
         lte(bills.date, until),
         sql`${bills.customerId} is not null`,
       ),

@@ -16,8 +16,13 @@ import { blankDraft, lineFor } from '@/domain/sales/draft';
 
 const BILLS_LOOKED_AT = 12;
 
-async function draftFor(db: Db, customer: Customer, id: string): Promise<Draft> {
-  const blank = blankDraft(id, await getBusiness(db, customer.businessId));
+/** An empty bill for a customer, or an empty purchase from a supplier. */
+export async function draftFor(db: Db, customer: Customer, id: string): Promise<Draft> {
+  const blank = blankDraft(
+    id,
+    await getBusiness(db, customer.businessId),
+    customer.role === 'supplier' ? 'purchase' : 'bill',
+  );
   return {
     ...blank,
     ...orderFor(blank, customer),

@@ -4,14 +4,18 @@ import type { Business } from '@/domain/business/business';
 import type { Entry } from '@/domain/money/entry';
 import type { Method } from '@/domain/money/payments';
 import type { Customer } from '@/domain/parties/customer';
+import type { Role } from '@/domain/parties/role';
 import type { Bill } from '@/domain/sales/bill';
 import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { isolated } from './isolated';
 import { buyerView, sellerView } from './party-view';
 import type { Row } from './types';
 
 export interface Receipt {
+  /** A customer's, unless it is given. A supplier is told what they were paid. */
+  role?: Role;
   entry: Pick<Entry, 'date' | 'amount' | 'note'> & { method: Method };
   /** The bill that the money was noted on. Null for money on the customer's account. */
   bill: Pick<Bill, 'number' | 'date'> | null;
@@ -24,8 +28,12 @@ export type ReceiptView = ReturnType<typeof receiptView>;
 const NO_CONTACT = { address: '', phone: '', gstin: '' };
 
 /** A payment or a refund as ready-to-print text. The balance is today's, so it names its own day. */
-export function receiptView({ entry, bill, customer }: Receipt, business: Business, today: Day) {
-  const t = billWords(business);
+export function receiptView(
+  { role = 'customer', entry, bill, customer }: Receipt,
+  business: Business,
+  today: Day,
+) {
+  const t = wordsFor(role, billWords(business));
   const kind = entry.amount < 0 ? 'refund' : 'payment';
   const paise = Math.abs(entry.amount);
   const [title, date] = [t(`receipt.title.${kind}`), formatDay(entry.date, t)];

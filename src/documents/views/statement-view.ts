@@ -6,6 +6,7 @@ import type { AccountLine, FullStatement } from '@/domain/parties/account';
 import type { Customer } from '@/domain/parties/customer';
 import { billWords, t as appLanguage, type Translate } from '@/i18n';
 import { formatDay, formatDayShort, formatPeriod } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { hadView } from './had-view';
 import { isolated } from './isolated';
 import { buyerView, sellerView } from './party-view';
@@ -43,7 +44,7 @@ export function statementView(
   business: Business,
   payee: Payee,
 ) {
-  const t = billWords(business);
+  const t = wordsFor(customer.role, billWords(business));
   const { rows, closing, had, hadTotal, unmarked } = isolated(statement);
   const { balance } = customer;
   const title = t('account.statement');
@@ -109,6 +110,6 @@ export function statementView(
       t(balance < 0 ? 'account.advanceToday' : 'account.dueToday', {
         amount: formatMoney(Math.abs(balance)),
       }),
-    payment: balance > 0 ? paymentView(payee, balance, undefined, t) : null,
+    payment: balance > 0 && customer.role === 'customer' ? paymentView(payee, balance, undefined, t) : null,
   };
 }

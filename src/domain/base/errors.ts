@@ -68,6 +68,7 @@ type PaymentError =
   | 'paymentNotPositive'
   | 'paymentTooLarge'
   | 'customerKnown'
+  | 'supplierKnown'
   | 'customerInUse'
   | 'supplierTotalDiffers'
   | 'dueNeedsCustomer'

@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/base/errors';
+import type { Role } from '@/domain/parties/role';
 import type { Method } from './payments';
 
 /**
@@ -9,6 +10,8 @@ export type GiveBack = Method | 'advance' | 'neverPaid';
 
 export interface Overpayment {
   paise: number;
+  /** With a supplier, it is the business that has paid too much. */
+  role: Role;
   /** How the bill was paid. */
   methods: Method[];
   /** Null for a cash customer, who has no account to keep it on. */

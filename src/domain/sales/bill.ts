@@ -90,6 +90,8 @@ export interface Draft extends Buyer, Order, SupplierBill {
   table?: number;
   /** The order as the kitchen last heard it. */
   sentToKitchen?: Dish[];
+  /** On a purchase that waits for its goods, the day on which they were last asked for. */
+  orderedOn?: Day;
 }
 
 /** As much of a line as a cook needs. */
@@ -108,7 +110,7 @@ export interface BillLine extends DraftLine, TaxParts {
 /** One model for every kind of document. Its figures are stored and never recomputed. */
 export interface Bill
   extends
-    Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember' | 'table' | 'sentToKitchen'>,
+    Omit<Draft, 'date' | 'lines' | 'parentRevision' | 'remember' | 'table' | 'sentToKitchen' | 'orderedOn'>,
     Totals,
     PaymentStatus,
     Look {

@@ -4,11 +4,12 @@ import { entryWords } from '@/documents/views/statement-view';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
 import type { AccountRow } from '@/domain/parties/account';
+import type { Role } from '@/domain/parties/role';
 import { overdueOf } from '@/domain/sales/due-date';
 import { balanceWords } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
-import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -40,6 +41,7 @@ function Page({ page }: { page: CustomerPage }) {
   const actions = useCustomerActions(page);
   const newBill = useNewBill(page);
   const stacked = useLargeText();
+  const t = wordsFor(customer.role);
   return (
     <Screen
       title={customer.name}
@@ -66,7 +68,12 @@ function Page({ page }: { page: CustomerPage }) {
           )
         }
         renderItem={({ item }) => (
-          <AccountListRow row={item} stacked={stacked} onPress={() => actions.openRow(item)} />
+          <AccountListRow
+            role={customer.role}
+            row={item}
+            stacked={stacked}
+            onPress={() => actions.openRow(item)}
+          />
         )}
       />
     </Screen>
@@ -82,7 +89,8 @@ function Summary({
   actions: CustomerActions;
   usual: ReturnType<typeof useNewBill>['usual'];
 }) {
-  const { balance, dueSince, phone } = customer;
+  const { balance, dueSince, phone, role } = customer;
+  const t = wordsFor(role);
   const { recorded } = actions;
   const overdue = overdueOf(datedDues, useToday());
   const heading =
@@ -135,7 +143,7 @@ function Summary({
       {recorded && (
         <Banner
           tone="neutral"
-          text={`${entryWords(recorded)}: ${formatMoneyShort(Math.abs(recorded.amount))}`}
+          text={`${entryWords(recorded, t)}: ${formatMoneyShort(Math.abs(recorded.amount))}`}
         >
           <Button
             kind="outlined"
@@ -159,7 +167,7 @@ function Summary({
           onPress={actions.statement}
           style={layout.grow}
         />
-        {balance > 0 && (
+        {balance > 0 && role === 'customer' && (
           <Button kind="tinted" label={t('customers.remind')} onPress={actions.remind} style={layout.grow} />
         )}
       </Row>
@@ -167,11 +175,19 @@ function Summary({
   );
 }
 
-function AccountListRow({ row, stacked, onPress }: { row: AccountRow; stacked: boolean; onPress(): void }) {
+interface RowProps {
+  role: Role;
+  row: AccountRow;
+  stacked: boolean;
+  onPress(): void;
+}
+
+function AccountListRow({ role, row, stacked, onPress }: RowProps) {
+  const t = wordsFor(role);
   const { amount, balance, voided } = row;
   return (
     <ListRow
-      title={entryWords(row)}
+      title={entryWords(row, t)}
       detail={joinWithDots(formatDay(row.date), row.items)}
       onPress={onPress}
       stacked={stacked}

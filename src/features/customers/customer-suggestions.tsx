@@ -8,8 +8,10 @@ import {
 } from '@/data/parties/customers';
 import { joinWithDots, formatPhone } from '@/domain/base/format';
 import { nameKey, type Customer } from '@/domain/parties/customer';
+import type { Role } from '@/domain/parties/role';
 import { balanceWords } from '@/features/shared/payment-status';
 import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
@@ -27,14 +29,19 @@ const FEW = 4;
  * Who to offer for part of a name or of a phone number. For a due the regulars come first, and `startTyping`
  * is called only if there are none, since the keyboard would hide them.
  */
-export function useSuggestions(query: string, forDue: boolean, startTyping: () => void): ShownCustomer[] {
+export function useSuggestions(
+  query: string,
+  forDue: boolean,
+  startTyping: () => void,
+  role: Role = 'customer',
+): ShownCustomer[] {
   const { id } = useBusiness();
-  const regulars = useRead(['regulars', id, forDue], (db) =>
-    suggestCustomers(db, id, '', forDue ? TABS_OFFERED : undefined),
+  const regulars = useRead(['regulars', id, forDue, role], (db) =>
+    suggestCustomers(db, id, '', forDue ? TABS_OFFERED : undefined, role),
   ).data;
   const typed = query.trim();
-  const matches = useRead(['suggestions', id, typed], async (db) =>
-    typed ? suggestCustomers(db, id, typed) : null,
+  const matches = useRead(['suggestions', id, typed, role], async (db) =>
+    typed ? suggestCustomers(db, id, typed, undefined, role) : null,
   ).data;
   const noRegulars = forDue && regulars?.length === 0;
   const focus = useEffectEvent(startTyping);
@@ -88,22 +95,23 @@ export function CustomerChips({ customers, except, onPick }: Props) {
  * Who a typed name is: someone known, or `new`. The owner is asked about lookalikes, apart from one whom they have
  * `ruledOut`. Null if they back out.
  */
-export function useWhoIs() {
+export function useWhoIs(role: Role = 'customer') {
   const database = useDatabase();
   const { id } = useBusiness();
   return async (
     person: Pick<Customer, 'name' | 'phone'>,
     ruledOut: string | null = null,
   ): Promise<Customer | 'new' | null> => {
-    const same = await database.read((db) => findSamePerson(db, id, person));
+    const same = await database.read((db) => findSamePerson(db, id, person, role));
     if (same) return same;
-    const alike = (await database.read((db) => findLookalikes(db, id, person))).filter(
+    const alike = (await database.read((db) => findLookalikes(db, id, person, role))).filter(
       (known) => known.id !== ruledOut,
     );
     if (alike.length === 0) return 'new';
+    const words = wordsFor(role);
     const answer = await ask({
-      title: t('customers.sameTitle'),
-      body: t('customers.sameBody', { name: person.name || formatPhone(person.phone) }),
+      title: words('customers.sameTitle'),
+      body: words('customers.sameBody', { name: person.name || formatPhone(person.phone) }),
       choices: [
         ...alike.map((known) => ({
           answer: known.id,
@@ -112,7 +120,7 @@ export function useWhoIs() {
               ? nameWithPhone(known)
               : joinWithDots(known.name, formatPhone(known.phone)),
         })),
-        { answer: 'new', label: t('customers.someoneNew'), kind: 'outlined' },
+        { answer: 'new', label: words('customers.someoneNew'), kind: 'outlined' },
       ],
     });
     return answer === 'new' ? answer : (alike.find((known) => known.id === answer) ?? null);

@@ -1,21 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  listCustomers,
-  totalToCollect,
-  type CustomerCursor,
-  type ListedCustomer,
-} from '@/data/parties/customers';
+import { listCustomers, totalOwed, type CustomerCursor, type ListedCustomer } from '@/data/parties/customers';
 import { listRepeats } from '@/data/regulars/repeats';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
+import type { Role } from '@/domain/parties/role';
 import { hasPassed } from '@/domain/sales/due-date';
 import { importFile } from '@/features/importing';
 import { openCustomer, openMonthlyBills, openSending } from '@/features/shared/navigation';
 import { balanceWords } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
-import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
@@ -29,22 +25,32 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
-import { editCustomer } from './details-sheet';
+import { addCustomer } from './details-sheet';
 
 export function CustomersScreen() {
   const { show } = useLocalSearchParams<{ show?: string }>();
+  return <PartyList role="customer" startsOwing={show === 'owing'} />;
+}
+
+export function SuppliersScreen() {
+  return <PartyList role="supplier" startsOwing />;
+}
+
+function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) {
+  const t = wordsFor(role);
+  const forCustomers = role === 'customer';
   const { id: businessId } = useBusiness();
-  const [owing, setOwing] = useState(show === 'owing');
+  const [owing, setOwing] = useState(startsOwing);
   const [query, setQuery] = useState('');
-  const filter = { businessId, query, owing };
+  const filter = { businessId, role, query, owing };
   const customers = usePagedRead<ListedCustomer, CustomerCursor>(['customers', filter], (db, after) =>
     listCustomers(db, filter, after),
   );
-  const total = useRead(['toCollect', businessId], (db) => totalToCollect(db, businessId)).data ?? 0;
+  const total = useRead(['totalOwed', businessId, role], (db) => totalOwed(db, businessId, role)).data ?? 0;
   const repeats = useRead(['repeats', businessId], (db) => listRepeats(db, businessId)).data ?? [];
   const stacked = useLargeText();
   const add = useAction(async () => {
-    const id = await editCustomer(null);
+    const id = await addCustomer(role);
     if (id) openCustomer(id);
   });
   const pick = useAction(() => importFile('customers'));
@@ -54,7 +60,18 @@ export function CustomersScreen() {
   ];
 
   return (
+<<<<<<< HEAD
     <Screen title={t('customers.title')}>
+=======
+    <Screen
+      title={t('customers.title')}
+      actions={
+        forCustomers && (
+          <IconButton icon="file" color="primary" label={t('sheets.importCustomers')} onPress={pick} />
+        )
+      }
+    >
+>>>>>>> 1aead62 (Serve suppliers with the customers' screens)
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
         <ListSearch label={t('customers.search')} onSearch={setQuery} />
@@ -62,7 +79,7 @@ export function CustomersScreen() {
       <PagedList
         paged={customers}
         ListHeaderComponent={
-          !query && customers.rows?.length ? (
+          forCustomers && !query && customers.rows?.length ? (
             <Row wrap style={[layout.stretch, styles.filters]}>
               <Button
                 kind="tinted"
@@ -87,10 +104,16 @@ export function CustomersScreen() {
             <Message text={t('common.nothingMatches', { query })} />
           ) : (
             <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
+<<<<<<< HEAD
               <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
               <Text variant="small" align="center">
                 {t('sheets.fromKhata')}
               </Text>
+=======
+              {forCustomers && (
+                <Button kind="tinted" icon="file" label={t('sheets.fromKhata')} onPress={pick} />
+              )}
+>>>>>>> 1aead62 (Serve suppliers with the customers' screens)
             </Message>
           )
         }
@@ -103,6 +126,7 @@ export function CustomersScreen() {
 
 function CustomerRow({
   id,
+  role,
   name,
   phone,
   balance,
@@ -110,6 +134,7 @@ function CustomerRow({
   firstDueDate,
   stacked,
 }: ListedCustomer & { stacked: boolean }) {
+  const t = wordsFor(role);
   const late = hasPassed(firstDueDate, useToday());
   return (
     <ListRow

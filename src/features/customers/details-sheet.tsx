@@ -13,8 +13,9 @@ import {
   type Customer,
   type CustomerDetails,
 } from '@/domain/parties/customer';
+import type { Role } from '@/domain/parties/role';
 import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
@@ -24,19 +25,30 @@ import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { present, type Answers } from '@/ui/overlays/present';
 import { useWhoIs } from './customer-suggestions';
 
-/** Adds a customer when given none. Gives their id. */
-export function editCustomer(customer: Customer | null): Promise<string | null> {
-  return present<string>((onDone) => <DetailsSheet customer={customer} onDone={onDone} />);
+/** Gives the id of the customer or the supplier. */
+export function addCustomer(role: Role): Promise<string | null> {
+  return present<string>((onDone) => <DetailsSheet role={role} customer={null} onDone={onDone} />);
+}
+
+export function editCustomer(customer: Customer): Promise<string | null> {
+  return present<string>((onDone) => (
+    <DetailsSheet role={customer.role} customer={customer} onDone={onDone} />
+  ));
 }
 
 /** The known customer lacks the phone that was typed, and can take it without anything typed being lost. */
 const onlyAddsPhone = (typed: CustomerDetails, known: Customer) =>
   typed.phone !== '' && !known.phone && typed.opening === 0 && mergeConflicts(typed, known).length === 0;
 
-function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answers<string>) {
+function DetailsSheet({
+  role,
+  customer,
+  onDone,
+}: { role: Role; customer: Customer | null } & Answers<string>) {
+  const t = wordsFor(role);
   const business = useBusiness();
   const [database, write] = [useDatabase(), useWrite()];
-  const whoIs = useWhoIs();
+  const whoIs = useWhoIs(role);
   const [id] = useState(() => customer?.id ?? newId());
   const form = useSchemaForm(customerForm, customerFormOf(customer ?? BLANK_CUSTOMER));
   const { control } = form;
@@ -44,12 +56,12 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
   const hasOpening = useWatch({ control, name: 'opening' }).trim() !== '';
 
   async function namesakeAfterRenaming(details: CustomerDetails) {
-    const same = await database.read((db) => findSamePerson(db, business.id, details));
+    const same = await database.read((db) => findSamePerson(db, business.id, details, role));
     return same && same.id !== id ? same : 'new';
   }
 
   const submit = useSubmit(form, async (details) => {
-    if (!(await confirmBuyerGstin(details.gstin, customer?.gstin ?? '', business)))
+    if (!(await confirmBuyerGstin(details.gstin, customer?.gstin ?? '', business, role)))
       return form.setFocus('gstin');
     const person = customer ? await namesakeAfterRenaming(details) : await whoIs(details);
     if (person === null) return;
@@ -58,8 +70,8 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
       return onDone(person.id);
     }
     if (person !== 'new')
-      throw new AppError('customerKnown', { field: 'name', params: { name: person.name } });
-    await write((tx, { now }) => saveCustomer(tx, { ...details, id, businessId: business.id }, now));
+      throw new AppError(`${role}Known`, { field: 'name', params: { name: person.name } });
+    await write((tx, { now }) => saveCustomer(tx, { ...details, id, businessId: business.id, role }, now));
     onDone(id);
   });
 
@@ -86,7 +98,7 @@ function DetailsSheet({ customer, onDone }: { customer: Customer | null } & Answ
         <SwitchField control={control} name="openingIsAdvance" label={t('customers.openingIsAdvance')} />
       )}
       <TextField control={control} name="gstin" label={t('editor.customerGstin')} keypad="code" optional />
-      {hasGstin && chargesGst(business) && (
+      {hasGstin && role === 'customer' && chargesGst(business) && (
         <SwitchField control={control} name="sez" label={t('editor.sez')} hint={t('editor.sezHint')} />
       )}
       <TextField

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { saveCustomer } from '@/data/parties/customers';
 import { BLANK_CUSTOMER } from '@/domain/parties/customer';
-import type { Bill } from '@/domain/sales/bill';
+import type { Role } from '@/domain/parties/role';
 import { debtorForm } from '@/domain/sales/bill-forms';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
+import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
@@ -12,26 +13,34 @@ import { CustomerChips, useSuggestions, useWhoIs } from './customer-suggestions'
 
 const personForm = debtorForm.pick({ customerName: true, customerPhone: true });
 
-/** The id of a known customer, or of one who is added now. A known one without a phone takes the one typed. */
-export function pickCustomer(title: string, bill: Bill): Promise<string | null> {
-  return present<string>((onDone) => <PickSheet title={title} bill={bill} onDone={onDone} />);
+interface Props {
+  title: string;
+  role: Role;
+  /** One who should not be offered. */
+  except?: string | null;
+  /** A phone to start from. */
+  phone?: string;
 }
 
-function PickSheet({ title, bill, onDone }: { title: string; bill: Bill } & Answers<string>) {
-  const write = useWrite();
-  const whoIs = useWhoIs();
-  const customerPhone = bill.customerId ? '' : bill.customerPhone;
+/** The id of someone known in that role, or of one who is added now. A known one without a phone takes the one typed. */
+export function pickCustomer(props: Props): Promise<string | null> {
+  return present<string>((onDone) => <PickSheet {...props} onDone={onDone} />);
+}
+
+function PickSheet({ title, role, except, phone: customerPhone = '', onDone }: Props & Answers<string>) {
+  const t = wordsFor(role);
+  const [{ id: businessId }, write] = [useBusiness(), useWrite()];
+  const whoIs = useWhoIs(role);
   const form = useSchemaForm(personForm, { customerName: '', customerPhone });
   const [query, setQuery] = useState(customerPhone);
-  const suggestions = useSuggestions(query, true, () => form.setFocus('customerName'));
+  const suggestions = useSuggestions(query, true, () => form.setFocus('customerName'), role);
 
   const submit = useSubmit(form, async ({ customerName: name, customerPhone: phone }) => {
     const person = await whoIs({ name, phone });
     if (person === null) return;
     if (person !== 'new' && (person.phone || !phone)) return onDone(person.id);
     const id = await write(async (tx, { now, newId }) => {
-      const customer =
-        person === 'new' ? { ...BLANK_CUSTOMER, name, id: newId(), businessId: bill.businessId } : person;
+      const customer = person === 'new' ? { ...BLANK_CUSTOMER, name, id: newId(), businessId, role } : person;
       await saveCustomer(tx, { ...customer, phone }, now);
       return customer.id;
     });
@@ -48,7 +57,7 @@ function PickSheet({ title, bill, onDone }: { title: string; bill: Bill } & Answ
         onChangeText={setQuery}
         onSubmitEditing={submit}
       />
-      <CustomerChips customers={suggestions} except={bill.customerId} onPick={({ id }) => onDone(id)} />
+      <CustomerChips customers={suggestions} except={except} onPick={({ id }) => onDone(id)} />
       <TextField
         control={form.control}
         name="customerPhone"

@@ -12,7 +12,7 @@ export async function readCustomerPage(db: Db, id: string) {
     customer,
     account: await readAccount(db, customer),
     unmarked: await listUnmarked(db, id),
-    usual: await findUsualOrder(db, customer),
+    usual: customer.role === 'customer' ? await findUsualOrder(db, customer) : null,
     datedDues: await listDatedDues(db, id),
   };
 }

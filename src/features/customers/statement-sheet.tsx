@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { readStatement } from '@/data/parties/statement';
+import { tick } from '@/data/regulars/rounds';
 import { statementHtml } from '@/documents/html/statement-html';
 import { statementText } from '@/documents/text/statement-text';
 import { statementView, type StatementView } from '@/documents/views/statement-view';
@@ -14,6 +15,7 @@ import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
+import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
@@ -29,7 +31,7 @@ export function StatementSheet({
   onDone,
 }: { page: CustomerPage; payee: Payee } & Answers<never>) {
   const business = useBusiness();
-  const today = useToday();
+  const [today, write] = [useToday(), useWrite()];
   const [period, setPeriod] = useState(() => {
     const [thisMonth, lastMonth] = [NAMED_PERIODS.thisMonth(today), NAMED_PERIODS.lastMonth(today)];
     const billedIn = (month: Period) => statementOf(0, account, month).charged > 0;
@@ -40,11 +42,18 @@ export function StatementSheet({
   );
   const view = read.data && statementView(read.data, customer, business, payee);
 
+  /** So that Send to all does not send them the same statement again. */
+  async function tickInRound() {
+    if (customer.role !== 'customer') return;
+    const turn = { id: customer.id, state: 'opened' } as const;
+    await write((tx) => tick(tx, business.id, { what: 'statements', period }, turn, today), { quiet: true });
+  }
+
   return (
     <Sheet
       title={t('customers.statement')}
       onClose={() => onDone(null)}
-      footer={view && <Sharing view={view} phone={customer.phone} />}
+      footer={view && <Sharing view={view} phone={customer.phone} onOpened={tickInRound} />}
     >
       <PeriodPicker first={['thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
       {view ? <Figures view={view} /> : <Pending {...read} />}
@@ -71,10 +80,21 @@ function Figures({ view }: { view: StatementView }) {
   );
 }
 
-function Sharing({ view, phone }: { view: StatementView; phone: string }) {
+interface SharingProps {
+  view: StatementView;
+  phone: string;
+  /** Called once another app has been given the statement. */
+  onOpened(): Promise<void>;
+}
+
+function Sharing({ view, phone, onOpened }: SharingProps) {
   const sharePdf = usePdf(() => ({ html: statementHtml(view), fileName: view.fileName, title: view.title }));
-  const sendText = useAction(() => wholeTextToWhatsApp(statementText(view), phone, sharePdf));
-  const sendPdf = useAction(sharePdf);
+  const sendText = useAction(async () => {
+    if (await wholeTextToWhatsApp(statementText(view), phone, sharePdf)) await onOpened();
+  });
+  const sendPdf = useAction(async () => {
+    if (await sharePdf()) await onOpened();
+  });
   return (
     <Row wrap style={layout.stretch}>
       <Button kind="outlined" label={t('customers.asText')} onPress={sendText} style={layout.grow} />

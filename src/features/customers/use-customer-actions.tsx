@@ -17,7 +17,7 @@ import {
 } from '@/features/payments';
 import { openBill, openMonthlyBills } from '@/features/shared/navigation';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { showMenu } from '@/ui/overlays/menu';
@@ -33,6 +33,7 @@ export type CustomerActions = ReturnType<typeof useCustomerActions>;
 
 export function useCustomerActions(page: CustomerPage) {
   const { customer, unmarked } = page;
+  const t = wordsFor(customer.role);
   const business = useBusiness();
   const database = useDatabase();
   const [recordedId, setRecordedId] = useState<string | null>(null);
@@ -41,7 +42,9 @@ export function useCustomerActions(page: CustomerPage) {
   /** The balance leaves out unmarked bills, so the owner is asked about them first. Null if they back out. */
   async function afterMarking(): Promise<CustomerPage | null> {
     if (unmarked.length === 0) return page;
-    const done = await present<true>((onDone) => <UnmarkedSheet bills={unmarked} onDone={onDone} />);
+    const done = await present<true>((onDone) => (
+      <UnmarkedSheet role={customer.role} bills={unmarked} onDone={onDone} />
+    ));
     return done && database.read((db) => readCustomerPage(db, customer.id));
   }
 

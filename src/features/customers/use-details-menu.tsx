@@ -3,7 +3,7 @@ import { mergeCustomers } from '@/data/parties/merge-customers';
 import { formatPhone } from '@/domain/base/format';
 import { mergeConflicts, nameKey, type ContactDetail, type Customer } from '@/domain/parties/customer';
 import { openCustomer } from '@/features/shared/navigation';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { ask, confirm } from '@/ui/overlays/dialog';
@@ -16,6 +16,7 @@ import { MergeSheet } from './merge-sheet';
 
 /** The items under a customer's More that are about who they are, rather than their money. */
 export function useDetailsMenu(customer: Customer): () => Promise<(MenuItem | false)[]> {
+  const t = wordsFor(customer.role);
   const [database, write] = [useDatabase(), useWrite()];
 
   async function merge() {
@@ -50,6 +51,7 @@ export function useDetailsMenu(customer: Customer): () => Promise<(MenuItem | fa
 
 /** The details that `into` takes from the other in place of their own. Null if the owner backs out. */
 async function askWhichToKeep(from: Customer, into: Customer): Promise<ContactDetail[] | null> {
+  const t = wordsFor(into.role);
   const taken: ContactDetail[] = [];
   for (const field of mergeConflicts(from, into)) {
     const label = (one: Customer) =>
@@ -70,6 +72,7 @@ async function askWhichToKeep(from: Customer, into: Customer): Promise<ContactDe
 }
 
 function confirmMerge(from: Customer, into: Customer): Promise<boolean> {
+  const t = wordsFor(into.role);
   const namesakes = nameKey(from.name) === nameKey(into.name);
   const unbroken = (phone: string) => phoneOrNone(phone).replaceAll(' ', '\u00a0');
   const shown = ({ name, phone }: Customer) => (namesakes ? `${name} (${unbroken(phone)})` : name);

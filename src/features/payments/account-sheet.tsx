@@ -1,10 +1,10 @@
-// Money that is taken from a customer, given back to them, or let go, on their account rather than on one bill.
+// Money that is paid, given back or let go on a customer's or a supplier's account, rather than on one bill.
 import { useState } from 'react';
 import { receivePayment, refundAdvance, settleForLess } from '@/data/money/receipts';
 import { formatMoneyShort } from '@/domain/base/format';
 import { isSmallRest } from '@/domain/money/payment-forms';
 import type { Customer } from '@/domain/parties/customer';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Switch } from '@/ui/forms/choice';
@@ -23,7 +23,8 @@ export function recordOnAccount(action: AccountAction, customer: Customer): Prom
 
 type Props = { customer: Customer } & Answers<string>;
 
-function ReceiveSheet({ customer: { id: partyId, balance }, onDone }: Props) {
+function ReceiveSheet({ customer: { id: partyId, balance, role }, onDone }: Props) {
+  const t = wordsFor(role);
   const [write, today] = [useWrite(), useToday()];
   const [settles, setSettles] = useState(false);
   const leavesSmallRest = (amount: number) => isSmallRest(balance - amount, balance);
@@ -63,7 +64,8 @@ function ReceiveSheet({ customer: { id: partyId, balance }, onDone }: Props) {
   );
 }
 
-function RefundSheet({ customer: { id: partyId, balance }, onDone }: Props) {
+function RefundSheet({ customer: { id: partyId, balance, role }, onDone }: Props) {
+  const t = wordsFor(role);
   const [write, today] = [useWrite(), useToday()];
   return (
     <MoneySheet
@@ -80,7 +82,8 @@ function RefundSheet({ customer: { id: partyId, balance }, onDone }: Props) {
   );
 }
 
-function SettleSheet({ customer: { id: partyId, balance }, onDone }: Props) {
+function SettleSheet({ customer: { id: partyId, balance, role }, onDone }: Props) {
+  const t = wordsFor(role);
   const [write, today] = [useWrite(), useToday()];
   return (
     <MoneySheet

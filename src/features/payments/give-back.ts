@@ -1,4 +1,4 @@
-import type { Entry } from '@/domain/money/entry';
+import { roleOfEntry, type Entry } from '@/domain/money/entry';
 import { Overpaid, type GiveBack, type Overpayment } from '@/domain/money/overpayment';
 import { anotherWayQuestion, overpaymentQuestion, wentBackQuestion } from '@/i18n/give-back-questions';
 import { ask } from '@/ui/overlays/dialog';
@@ -34,7 +34,8 @@ export async function askIfRefundWentBack(
   noteNumber: string | null,
   refunds: Entry[],
 ): Promise<boolean | null> {
-  if (refunds.length === 0) return false;
-  const answer = await ask(wentBackQuestion(noteNumber, refunds));
+  const [first] = refunds;
+  if (!first) return false;
+  const answer = await ask(wentBackQuestion(noteNumber, refunds, roleOfEntry(first)));
   return answer === null || answer === 'back' ? null : answer === 'yes';
 }

@@ -4,13 +4,14 @@ import { getCustomer } from '@/data/parties/customers';
 import { sumOf } from '@/domain/base/amounts';
 import { formatMoneyShort } from '@/domain/base/format';
 import { latestPayment, unusedMoney } from '@/domain/money/bill-money';
-import type { Entry } from '@/domain/money/entry';
+import { roleOfEntry, type Entry } from '@/domain/money/entry';
 import { isLiveBill, type Bill } from '@/domain/sales/bill';
-import { isPayable } from '@/domain/sales/kinds';
+import { isPayable, rulesOf } from '@/domain/sales/kinds';
 import { AccountNote } from '@/features/customers';
 import { paymentStatusWords } from '@/features/shared/payment-status';
-import { t } from '@/i18n';
+import type { Translate } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
@@ -28,12 +29,14 @@ import { useTakePayment } from './use-take-payment';
 /** How a document's money stands, the way to its entries, and one tap to mark a bill that is unmarked. */
 export function PaymentBar({ bill }: { bill: Bill }) {
   const entries = useRead(['entriesFor', bill.id], (db) => listEntriesFor(db, bill.id)).data ?? [];
+  const { role } = rulesOf(bill);
+  const t = wordsFor(role);
   const take = useTakePayment(bill);
   const [mark, giveBack] = [useAction(take.mark), useAction(take.giveBack)];
   const showMenu = usePaymentMenu(bill, entries);
   const live = isLiveBill(bill);
   const today = useToday();
-  const status = live ? paymentStatusWords(bill, today) : refundWords(entries);
+  const status = live ? paymentStatusWords(bill, today, t) : refundWords(entries, t);
   const unmarked = live && bill.owed > 0 && !bill.payLater;
   // A customer's account shows any such difference, as an advance or a due.
   const unused = isPayable(bill) && bill.customerId === null ? unusedMoney(bill, entries) : 0;
@@ -88,11 +91,11 @@ function AdvanceNote({ customerId }: { customerId: string }) {
   const customer = useRead(['advanceOf', customerId], (db) => getCustomer(db, customerId)).data;
   if (customer?.id !== customerId || customer.balance >= 0) return null;
   const amount = formatMoneyShort(-customer.balance);
-  return <Text variant="small">{t('pay.useAdvance', { amount })}</Text>;
+  return <Text variant="small">{wordsFor(customer.role)('pay.useAdvance', { amount })}</Text>;
 }
 
 /** For a cancelled bill or a credit note, which has nothing to pay. */
-function refundWords(entries: Entry[]): ReturnType<typeof paymentStatusWords> {
+function refundWords(entries: Entry[], t: Translate): ReturnType<typeof paymentStatusWords> {
   const refunded = sumOf(entries, ({ amount, voidedAt }) => (amount < 0 && voidedAt === null ? -amount : 0));
   return refunded > 0
     ? { label: t('pay.refunded', { amount: formatMoneyShort(refunded) }), tone: 'neutral' }
@@ -101,6 +104,7 @@ function refundWords(entries: Entry[]): ReturnType<typeof paymentStatusWords> {
 
 /** The day in whose money the payment counts. A tap opens the payment, to change it. */
 function PaidOn({ entry, inFull }: { entry: Entry; inFull: boolean }) {
+  const t = wordsFor(roleOfEntry(entry));
   const open = useAction(() => openEntry(entry.id, entry.billId ?? undefined));
   return (
     <Touchable onPress={open}>

@@ -1,15 +1,18 @@
 import { sumOf } from '@/domain/base/amounts';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { formatMoneyShort } from '@/domain/base/format';
+import { roleOfEntry } from '@/domain/money/entry';
 import { likelyPaymentDay } from '@/domain/money/payments';
 import type { Bill } from '@/domain/sales/bill';
-import { t } from '@/i18n';
+import { rulesOf } from '@/domain/sales/kinds';
 import { formatDayShort } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { ask } from '@/ui/overlays/dialog';
 import type { EntryPage } from './read-entry';
 
 /** The day of money that is noted on the bill now. It asks only where it cannot tell. Null if the owner backs out. */
 export async function askPaymentDay(bill: Bill): Promise<Day | null> {
+  const t = wordsFor(rulesOf(bill).role);
   const today = dayInIndia(Date.now());
   const day = formatDayShort(bill.date);
   return (
@@ -31,6 +34,7 @@ export async function askWhichPartsMove(
   to: Day,
 ): Promise<string[] | null> {
   if (to === entry.date || restOfSplit.length === 0) return [];
+  const t = wordsFor(roleOfEntry(entry));
   const amount = formatMoneyShort(sumOf(restOfSplit, (part) => part.amount));
   const [day, before] = [formatDayShort(to), formatDayShort(entry.date)];
   const answer = await ask({

@@ -4,10 +4,12 @@ import { receiptText } from '@/documents/text/receipt-text';
 import { receiptView, type ReceiptView } from '@/documents/views/receipt-view';
 import type { Row as Figure } from '@/documents/views/types';
 import type { Artwork } from '@/domain/business/business';
+import { roleOfEntry } from '@/domain/money/entry';
 import { PrintButton } from '@/features/printing';
 import { usePdf } from '@/features/shared/use-pdf';
 import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
@@ -40,7 +42,7 @@ function ReceiptSheet({ entryId, onDone }: { entryId: string } & Answers<never>)
 
   return (
     <Sheet
-      title={t('entry.sendReceipt')}
+      title={wordsFor(receipt?.role ?? 'customer')('entry.sendReceipt')}
       onClose={() => onDone(null)}
       footer={
         view &&
@@ -82,7 +84,12 @@ function PdfButton({ view, artwork }: { view: ReceiptView; artwork: Artwork }) {
 function receiptOf({ entry, bill, customer }: EntryPage) {
   const { method, purpose } = entry;
   if (method === 'settlement') return null;
-  return { entry: { ...entry, method }, bill: purpose === 'bill' ? bill : null, customer };
+  return {
+    role: roleOfEntry(entry),
+    entry: { ...entry, method },
+    bill: purpose === 'bill' ? bill : null,
+    customer,
+  };
 }
 
 function Line({ label, value, large }: Figure & { large?: boolean }) {

@@ -7,7 +7,9 @@ import { formatMoneyShort } from '@/domain/base/format';
 import { totalOf } from '@/domain/money/bill-money';
 import { tenderAmounts, tenderForm } from '@/domain/money/payment-forms';
 import { checkTender, EVERYDAY_METHODS, isEveryday, METHODS, type Method } from '@/domain/money/payments';
-import { t } from '@/i18n';
+import type { Role } from '@/domain/parties/role';
+import type { Translate } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useToday } from '@/state/use-today';
 import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
@@ -20,6 +22,8 @@ import { NoteField, PaymentDayField } from './money-fields';
 const OTHER_METHODS = METHODS.filter((method) => !isEveryday(method));
 
 interface Props {
+  /** A customer pays, unless it is given. */
+  role?: Role;
   owed: number;
   day: Day;
   /** False leaves the sheet open, with all that was typed. */
@@ -32,14 +36,15 @@ export function askForTender(props: Props): Promise<BillPayment | null> {
 }
 
 /** What a payment of `paise` leaves of a bill. */
-export function restWords(owed: number, paise: number): string {
+export function restWords(owed: number, paise: number, t: Translate): string {
   if (paise === owed) return t('pay.paidInFull');
   return t(paise < owed ? 'pay.restDue' : 'pay.tooMuch', {
     amount: formatMoneyShort(Math.abs(owed - paise)),
   });
 }
 
-function TenderSheet({ owed, day, accept, onDone }: Props & Answers<BillPayment>) {
+function TenderSheet({ role = 'customer', owed, day, accept, onDone }: Props & Answers<BillPayment>) {
+  const t = wordsFor(role);
   const today = useToday();
   const [id] = useState(newId);
   const blank = { cash: '', upi: '', card: '', bank: '', cheque: '', note: '' };
@@ -83,7 +88,7 @@ function TenderSheet({ owed, day, accept, onDone }: Props & Answers<BillPayment>
     >
       {fields(EVERYDAY_METHODS)}
       <Text aria-live="polite" variant="label" color={total === owed ? 'primary' : 'warning'}>
-        {restWords(owed, total)}
+        {restWords(owed, total, t)}
       </Text>
       <Fold
         label={t('pay.otherMethods')}

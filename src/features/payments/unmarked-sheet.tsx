@@ -4,8 +4,9 @@ import type { UnmarkedBill } from '@/data/parties/accounts';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import { METHODS, type Mark } from '@/domain/money/payments';
-import { t } from '@/i18n';
+import type { Role } from '@/domain/parties/role';
 import { formatDay } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Choices } from '@/ui/forms/choice';
@@ -19,7 +20,12 @@ import { useAction } from '@/ui/use-action';
 const AT_ONE_GO = 40;
 
 /** Asks how each of a customer's unmarked bills was paid. One that gets no answer stays unmarked. */
-export function UnmarkedSheet({ bills: all, onDone }: { bills: UnmarkedBill[] } & Answers<true>) {
+export function UnmarkedSheet({
+  role = 'customer',
+  bills: all,
+  onDone,
+}: { role?: Role; bills: UnmarkedBill[] } & Answers<true>) {
+  const t = wordsFor(role);
   const write = useWrite();
   const bills = all.slice(0, AT_ONE_GO);
   const [marks, setMarks] = useState<Record<string, Mark>>({});

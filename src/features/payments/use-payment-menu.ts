@@ -6,8 +6,9 @@ import { latestPayment } from '@/domain/money/bill-money';
 import type { Entry } from '@/domain/money/entry';
 import { EVERYDAY_METHODS } from '@/domain/money/payments';
 import { isLiveBill, type Bill } from '@/domain/sales/bill';
+import { rulesOf } from '@/domain/sales/kinds';
 import { openCustomer } from '@/features/shared/navigation';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useWrite } from '@/state/use-write';
 import { showMenu, type MenuItem } from '@/ui/overlays/menu';
 import { useAction } from '@/ui/use-action';
@@ -25,6 +26,8 @@ export function usePaymentMenu(bill: Bill, entries: Entry[]): () => Promise<void
   const [write, take, voidEntries] = [useWrite(), useTakePayment(bill), useVoidEntries()];
   const { id, owed, customerId, payLater } = bill;
   const latest = latestPayment(entries);
+  const { role } = rulesOf(bill);
+  const t = wordsFor(role);
 
   const waysToPay = (): Items => [
     ...EVERYDAY_METHODS.map(
@@ -36,7 +39,7 @@ export function usePaymentMenu(bill: Bill, entries: Entry[]): () => Promise<void
     ),
     { label: t('pay.otherMethods'), run: take.byAnyMethod },
     { label: t('pay.part'), run: take.inParts },
-    { label: t('pay.change'), run: take.withChange },
+    role === 'customer' && { label: t('pay.change'), run: take.withChange },
   ];
 
   const wrongTaps = (): Items => [

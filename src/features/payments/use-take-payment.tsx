@@ -5,8 +5,9 @@ import { dayInIndia, type Day } from '@/domain/base/dates';
 import { totalOf } from '@/domain/money/bill-money';
 import { checkWithin, tenderFor, type Mark } from '@/domain/money/payments';
 import type { Bill } from '@/domain/sales/bill';
+import { rulesOf } from '@/domain/sales/kinds';
 import { pickCustomer } from '@/features/customers';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useWrite } from '@/state/use-write';
 import { present } from '@/ui/overlays/present';
 import { askForChange } from './change-sheet';
@@ -15,19 +16,26 @@ import { askPaymentDay } from './payment-day';
 import { askForTender, restWords } from './tender-sheet';
 import { useExactTotalsOffer } from './use-exact-totals-offer';
 
-/** The ways to take money on a saved bill, or to give some back. */
+/** The ways to note money on a saved bill or purchase, or to note that some went back. */
 export function useTakePayment(bill: Bill) {
   const write = useWrite();
   const offerExactTotals = useExactTotalsOffer();
-  const { id, owed } = bill;
+  const { id, owed, customerId } = bill;
+  const { role } = rulesOf(bill);
+  const t = wordsFor(role);
 
   async function attach(title: string): Promise<boolean> {
-    const picked = await pickCustomer(title, bill);
+    const picked = await pickCustomer({
+      title,
+      role,
+      except: customerId,
+      phone: customerId ? '' : bill.customerPhone,
+    });
     if (picked) await write((tx) => moveBill(tx, id, picked));
     return picked !== null;
   }
 
-  const hasDebtor = async () => bill.customerId !== null || attach(t('customers.whoPays'));
+  const hasDebtor = async () => customerId !== null || attach(t('customers.whoPays'));
 
   async function accept(payment: BillPayment): Promise<boolean> {
     if (totalOf(payment.tender) < owed && !(await hasDebtor())) return false;
@@ -44,7 +52,7 @@ export function useTakePayment(bill: Bill) {
     if (way !== 'later') return withDay((day) => write((tx, moment) => markBill(tx, id, way, moment, day)))();
     if (!(await hasDebtor())) return;
     await write((tx, moment) => markBill(tx, id, way, moment));
-    await offerExactTotals(bill);
+    if (role === 'customer') await offerExactTotals(bill);
   }
 
   const byAnyMethod = withDay((day) =>
@@ -54,7 +62,7 @@ export function useTakePayment(bill: Bill) {
         suggested={owed}
         day={day}
         actions={methodActions()}
-        hint={(amount) => (amount === null ? undefined : restWords(owed, amount))}
+        hint={(amount) => (amount === null ? undefined : restWords(owed, amount, t))}
         onSubmit={async ({ amount, ...payment }, method) => {
           checkWithin(amount, owed, 'amount');
           if (await accept({ ...payment, tender: tenderFor(method, amount) })) onDone(null);
@@ -84,7 +92,7 @@ export function useTakePayment(bill: Bill) {
       />
     ));
 
-  const inParts = withDay((day) => askForTender({ owed, day, accept }));
+  const inParts = withDay((day) => askForTender({ role, owed, day, accept }));
 
   return { attach, mark, byAnyMethod, inParts, withChange, giveBack };
 }

@@ -70,6 +70,7 @@ export const errors: Record<ErrorCode, string> = {
   paymentTooLarge: 'This cannot be more than {{most}}.',
   customerKnown:
     '{{name}} is already a customer. If this is someone else, add a surname or their phone number.',
+  supplierKnown: '{{name}} is already a supplier. For someone else, add to the name or give their phone.',
   customerInUse:
     'This customer has a bill, a payment or an opening balance, so they cannot be deleted. You can merge them with another customer.',
   supplierTotalDiffers:
