@@ -60,18 +60,7 @@ function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) 
   ];
 
   return (
-<<<<<<< HEAD
     <Screen title={t('customers.title')}>
-=======
-    <Screen
-      title={t('customers.title')}
-      actions={
-        forCustomers && (
-          <IconButton icon="file" color="primary" label={t('sheets.importCustomers')} onPress={pick} />
-        )
-      }
-    >
->>>>>>> 1aead62 (Serve suppliers with the customers' screens)
       <Stack gap="s" style={styles.filters}>
         <Choices label={t('customers.title')} options={lists} value={owing} onChange={setOwing} />
         <ListSearch label={t('customers.search')} onSearch={setQuery} />
@@ -95,7 +84,14 @@ function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) 
                   style={layout.grow}
                 />
               )}
-              <Button kind="tinted" label={t('sheets.importCustomers')} onPress={pick} style={layout.grow} />
+              {forCustomers && (
+                <Button
+                  kind="tinted"
+                  label={t('sheets.importCustomers')}
+                  onPress={pick}
+                  style={layout.grow}
+                />
+              )}
             </Row>
           ) : null
         }
@@ -104,16 +100,12 @@ function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) 
             <Message text={t('common.nothingMatches', { query })} />
           ) : (
             <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
-<<<<<<< HEAD
-              <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
+              {forCustomers && (
+                <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
+              )}
               <Text variant="small" align="center">
                 {t('sheets.fromKhata')}
               </Text>
-=======
-              {forCustomers && (
-                <Button kind="tinted" icon="file" label={t('sheets.fromKhata')} onPress={pick} />
-              )}
->>>>>>> 1aead62 (Serve suppliers with the customers' screens)
             </Message>
           )
         }
