@@ -8,8 +8,10 @@ import { rebuild } from '@/data/backup/recovery';
 import { copyKeptCopies } from '@/data/backup/rescue-copies';
 import { getSetup } from '@/data/business/businesses';
 import { getSettings } from '@/data/business/settings';
+import { readCashDay } from '@/data/cash-book/cash-book';
 import { openDatabase } from '@/data/db/database';
 import { KEPT_FILES } from '@/data/db/driver';
+import { getProduct } from '@/data/products/products';
 import { keepDraft } from '@/data/sales/drafts';
 import { withBackupImport } from '@/exchange/backup/import-backup';
 import {
@@ -27,6 +29,7 @@ import { damageTable } from '@test/support/damage';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
 import { liveShopDays } from '@test/support/shop-days';
+import { openStockroom } from '@test/support/stockroom';
 import { eachWithFile } from './support';
 
 const path = eachWithFile();
@@ -191,3 +194,22 @@ test('of four copies that no list describes, the oldest is left behind and named
   expect(await copyKeptCopies({ openSide: old.openSide, deleteSide: old.deleteSide }, next)).toEqual([NOW]);
   expect((await next.read(getSettings)).keptCopies.map(({ at }) => at - NOW)).toEqual([3, 2, 1]);
 });
+
+test.each(['cash_days', 'stock_moves', 'costs'])(
+  'with %s damaged, Repair works out the stock, its cost and the cash again',
+  async (table) => {
+    const shop = await openStockroom(undefined, openNodeDriver(path()));
+    await shop.count(10);
+    await shop.buy([shop.kilos(50, 40)]);
+    await shop.sell(0, { cash: 220 }, { lines: [shop.kilos(5)] });
+    await shop.database.close();
+    damageTable(path(), table);
+    const { next, unread } = await repair();
+    expect(unread).toEqual(['balances']);
+    expect(await next.read((db) => getProduct(db, shop.sugar))).toMatchObject({
+      inStock: 55_000,
+      costPaise: 200_000,
+    });
+    expect((await next.read((db) => readCashDay(db, shop.businessId, '2027-01-06'))).closing).toBe(22_000);
+  },
+);

@@ -2,19 +2,24 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { answerLastNumbers, listAskedSeries, openLastNumberQuestion } from '@/data/backup/last-numbers';
 import { SCHEMA_VERSION } from '@/data/backup/tables';
-import { setTables } from '@/data/business/businesses';
+import { setKeepsStock, setTables } from '@/data/business/businesses';
 import { changeSettings } from '@/data/business/settings';
+import { countDrawer } from '@/data/cash-book/drawer-counts';
 import { markBill } from '@/data/money/bill-payments';
 import { correctEntry } from '@/data/money/correct-entry';
 import { listEntriesOn } from '@/data/money/entries';
+import { addOwnMoney } from '@/data/money/own-money';
 import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { saveCustomer } from '@/data/parties/customers';
 import { changeProduct } from '@/data/products/products';
 import { makeMonthlyBills } from '@/data/regulars/make-monthly-bills';
 import { changeRepeat, startRepeat } from '@/data/regulars/repeats';
+import { saveCreditNote } from '@/data/sales/credit-notes';
 import { keepDraft } from '@/data/sales/drafts';
 import { billEstimate, cancelBill, reviseBill } from '@/data/sales/save-bill';
+import { addStockNotes, correctStockNote } from '@/data/stock/notes';
 import { dayInIndia } from '@/domain/base/dates';
+import { OWN_PURPOSES } from '@/domain/money/entry';
 import { chargeFor, draftOf } from '@/domain/sales/draft';
 import { dishesOf } from '@/domain/sales/tables';
 import { exported, restore } from '../support/backups';
@@ -132,6 +137,60 @@ async function trade(shop: TestShop) {
   );
 }
 
+async function keepStock(shop: TestShop) {
+  const { businessId, now, newId, write } = shop;
+  await write((tx) => setKeepsStock(tx, businessId, true));
+  const productId = await shop.addProduct({ name: 'Sugar', unit: 'kg' });
+  await write((tx) => changeProduct(tx, productId, { warnAt: 5000 }, now));
+  const notes = (['count', 'cost', 'loss', 'loss'] as const).map((kind, at) => ({
+    id: newId(),
+    productId,
+    kind,
+    figure: 4000 - at * 900,
+    note: 'Top shelf',
+  }));
+  await write((tx) => addStockNotes(tx, businessId, notes, now));
+  await write((tx) => correctStockNote(tx, notes[3].id, { voidedAt: now }, now));
+
+  const bags = aLine({
+    productId,
+    name: 'Sugar',
+    unit: 'bag',
+    packMilli: 50_000,
+    qtyMilli: 2000,
+    ratePaise: 200_000,
+    gstBp: 500,
+  });
+  const supplier = {
+    customerName: 'Example Mill',
+    customerGstin: '29ABCDE1234F1ZW',
+    supplierNumber: 'M/114',
+  };
+  const bought = await shop.bill({
+    kind: 'purchase',
+    ...supplier,
+    supplierTotal: 420_075,
+    gstInclusive: false,
+    lines: [bags],
+  });
+  await shop.pay(bought.id, { cash: 50_000 });
+  await shop.creditNote(bought.id, [{ qtyMilli: 1000 }]);
+
+  const mistaken = await shop.bill({
+    lines: [aLine({ productId, name: 'Sugar', unit: 'kg', qtyMilli: 30_000 })],
+  });
+  const sold = await shop.bill({ parentId: mistaken.id, lines: [{ ...mistaken.lines[0], qtyMilli: 3000 }] });
+  const spoiled = { id: newId(), credits: [{ qtyMilli: 1000, paise: 0 }], spoiled: [0], notes: '' };
+  await write((tx) => saveCreditNote(tx, sold.id, spoiled, shop));
+  for (const purpose of OWN_PURPOSES) {
+    const category = purpose === 'expense' ? 'Ice' : '';
+    await write((tx) =>
+      addOwnMoney(tx, businessId, { id: newId(), purpose, category, amount: 2000, method: 'cash' }, shop),
+    );
+  }
+  await write((tx) => countDrawer(tx, businessId, { date: dayInIndia(now), paise: 123_400 }, now));
+}
+
 /** Leaves data set aside, and an answer about the last number of the business that `trade` added last. */
 async function restoreAndAnswer(shop: TestShop) {
   const zip = await exported(shop.database);
@@ -167,6 +226,7 @@ async function main() {
     gstInclusiveDefault: true,
   };
   const shop = await TestShop.open(business, openNodeDriver(`${folder}/shop.db`));
+  await keepStock(shop);
   await trade(shop);
   await restoreAndAnswer(shop);
   writeFileSync(`${folder}/backup.zip`, await exported(shop.database));

@@ -1,4 +1,6 @@
 import { getArtwork, getPayee, getSetup, listBusinesses } from '@/data/business/businesses';
+import { readCashDay } from '@/data/cash-book/cash-book';
+import { expensesByCategory } from '@/data/cash-book/expenses';
 import type { Database, Db } from '@/data/db/database';
 import { takingsIn } from '@/data/money/takings';
 import { readAccount } from '@/data/parties/accounts';
@@ -6,6 +8,7 @@ import { findSamePerson, listCustomers, totalToCollect } from '@/data/parties/cu
 import { allProducts, listProducts } from '@/data/products/products';
 import { listRepeats } from '@/data/regulars/repeats';
 import { listTurns } from '@/data/regulars/rounds';
+import { readProfit } from '@/data/reports/profit';
 import { listBills } from '@/data/sales/bill-list';
 import { getBill, listRevisions, nextBillNumber } from '@/data/sales/bills';
 import { listDrafts } from '@/data/sales/drafts';
@@ -21,23 +24,29 @@ async function ofBusiness(db: Db, business) {
     products: ids(await listProducts(db, { businessId, query, archived: false }, null)),
     customers: ids(await listCustomers(db, { businessId, query }, null)),
   });
+  const partiesOf = async (role) =>
+    each((await listCustomers(db, { businessId, role, query: '' }, null)).rows, async (party) => ({
+      ...party,
+      account: await readAccount(db, party),
+    }));
+  const documentsOf = async (role) =>
+    each(ids(await listBills(db, { businessId, role }, null)), async (id) => ({
+      ...(await getBill(db, id)),
+      revisions: await listRevisions(db, id),
+    }));
   return {
     business,
     payee: await getPayee(db, businessId),
     artwork: await getArtwork(db, business),
     nextNumber: await nextBillNumber(db, business, '2027-03-31'),
     products: await allProducts(db, businessId),
-    customers: await each(
-      (await listCustomers(db, { businessId, query: '' }, null)).rows,
-      async (customer) => ({
-        ...customer,
-        account: await readAccount(db, customer),
-      }),
-    ),
-    bills: await each(ids(await listBills(db, { businessId }, null)), async (id) => ({
-      ...(await getBill(db, id)),
-      revisions: await listRevisions(db, id),
-    })),
+    customers: await partiesOf('customer'),
+    suppliers: await partiesOf('supplier'),
+    bills: await documentsOf('customer'),
+    purchases: await documentsOf('supplier'),
+    profit: await readProfit(db, businessId, EVER),
+    expenses: await expensesByCategory(db, businessId, EVER),
+    cashBook: await readCashDay(db, businessId, '2027-01-06'),
     drafts: await listDrafts(db, businessId),
     repeats: await listRepeats(db, businessId),
     billsToSend: await listTurns(db, businessId, { what: 'bills' }, '2027-03-31'),

@@ -1,17 +1,19 @@
 // A shop that is spoken of in rupees. Unless it is given one, it has no GSTIN.
+import type { Driver } from '@/data/db/driver';
 import { listEntriesOn } from '@/data/money/entries';
 import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { takingsIn } from '@/data/money/takings';
 import { readAccount } from '@/data/parties/accounts';
 import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { BLANK_CUSTOMER } from '@/domain/parties/customer';
+import type { Role } from '@/domain/parties/role';
 import { aLine, UNREGISTERED } from './bills';
 import { noonOn, TestShop } from './shop';
 
 export const costing = (rupees, count = 1) => [aLine({ ratePaise: rupees * 100, qtyMilli: count * 1000 })];
 
-export async function openLedger(business = UNREGISTERED) {
-  const shop = await TestShop.open(business);
+export async function openLedger(business = UNREGISTERED, driver?: Driver) {
+  const shop = await TestShop.open(business, driver);
   const customerOf = (id) => shop.read((db) => getCustomer(db, id));
 
   async function onAccount(command, partyId, rupees, more) {
@@ -24,10 +26,11 @@ export async function openLedger(business = UNREGISTERED) {
     onAccount,
     /** The shop opens on 6 January. */
     nextDay: (day = '2027-01-07') => void (shop.now = noonOn(day)),
-    async customer(name, opening = 0) {
+    async customer(name, opening = 0, role: Role = 'customer') {
       const customer = {
         ...BLANK_CUSTOMER,
         name,
+        role,
         opening: opening * 100,
         id: shop.newId(),
         businessId: shop.businessId,

@@ -1,5 +1,6 @@
 // A shop that keeps stock, spoken of in rupees and whole units. Unless it is given one, it has no GSTIN.
 import { setKeepsStock } from '@/data/business/businesses';
+import type { Driver } from '@/data/db/driver';
 import { addOwnMoney } from '@/data/money/own-money';
 import { getProduct } from '@/data/products/products';
 import { addStockNotes } from '@/data/stock/notes';
@@ -7,8 +8,8 @@ import { costOf } from '@/domain/stock/stock';
 import { aLine, UNREGISTERED } from './bills';
 import { openLedger } from './ledger';
 
-export async function openStockroom(business = UNREGISTERED) {
-  const shop = await openLedger(business);
+export async function openStockroom(business = UNREGISTERED, driver?: Driver) {
+  const shop = await openLedger(business, driver);
   await shop.write((tx) => setKeepsStock(tx, shop.businessId, true));
   const productOf = (id) => shop.read((db) => getProduct(db, id));
   const sugar = await shop.addProduct({ name: 'Sugar', unit: 'kg', ratePaise: 4400 });
@@ -33,6 +34,7 @@ export async function openStockroom(business = UNREGISTERED) {
     sugar,
     kilos,
     productOf,
+    supplier: (name, opening = 0) => shop.customer(name, opening, 'supplier'),
     count: (units, more = {}) => note('count', units === null ? null : units * 1000, more),
     lose: (units, more = {}) => note('loss', units * 1000, more),
     typeCost: (rupees, more = {}) => note('cost', rupees * 100, more),

@@ -5,8 +5,10 @@ import { drizzleOver, openDatabase, type Database, type Tx } from '@/data/db/dat
 import type { Driver } from '@/data/db/driver';
 import { versionOf } from '@/data/db/migrate';
 import { isDamage } from '@/data/db/sqlite-errors';
+import { rebuildCashDays } from '@/data/money/cash-days';
 import { rebuildBalances } from '@/data/money/rebuild';
 import { businesses, settings } from '@/data/schema';
+import { rebuildStock } from '@/data/stock/restock';
 import type { Unread } from '@/domain/backup/restore';
 import { sumOf } from '@/domain/base/amounts';
 import { dayInIndia } from '@/domain/base/dates';
@@ -25,6 +27,9 @@ const EXPENDABLE: Record<string, Unread> = {
   images: 'images',
   open_items: 'balances',
   receivables: 'balances',
+  cash_days: 'balances',
+  stock_moves: 'balances',
+  costs: 'balances',
   ticks: 'ticks',
 };
 
@@ -126,7 +131,9 @@ async function makeGood(tx: Tx, lost: string[], now: number, task: Task): Promis
   const activeBusinessId = (await getSettings(tx)).activeBusinessId ?? all[0]?.id ?? null;
   await changeSettings(tx, { activeBusinessId });
   if (lost.length > 0) tx.nameChange('repaired');
-  if (lost.some((table) => EXPENDABLE[table] === 'balances')) await rebuildBalances(tx, task);
+  if (lost.includes('open_items') || lost.includes('receivables')) await rebuildBalances(tx, task);
+  if (lost.includes('cash_days')) await rebuildCashDays(tx);
+  if (lost.includes('stock_moves') || lost.includes('costs')) await rebuildStock(tx);
   if (lost.includes('series')) {
     await tx.run(sql`insert into series (companyId, name, next, highestUsed)
       select companyId, series, max(seq) + 1, max(seq) from bills group by companyId, series`);

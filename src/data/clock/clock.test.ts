@@ -1,3 +1,5 @@
+import { readCashDay } from '@/data/cash-book/cash-book';
+import { countDrawer } from '@/data/cash-book/drawer-counts';
 import { findLedgerFault } from '@/data/money/rebuild';
 import { readGstReturn } from '@/data/reports/filings';
 import { listRevisions } from '@/data/sales/bills';
@@ -7,6 +9,7 @@ import { draftOf } from '@/domain/sales/draft';
 import { unwatched } from '@test/support/backups';
 import { openLedger } from '@test/support/ledger';
 import { noonOn, TestShop } from '@test/support/shop';
+import { openStockroom } from '@test/support/stockroom';
 import { checkClock } from './check-clock';
 import { listFutureDays, moveFutureDays } from './future-days';
 
@@ -33,7 +36,9 @@ test('a sale made with the clock at 2031 reaches its real day, with its cash and
   const bill = await shop.sell(300, { cash: 100 }, { customerName: 'Asha' });
   await shop.receive(bill.customerId, 50);
   shop.nextDay(TODAY);
-  expect(await futureDays(shop)).toEqual([{ date: '2031-01-06', numbers: ['TC-0001'], entries: 2 }]);
+  expect(await futureDays(shop)).toEqual([
+    { date: '2031-01-06', numbers: ['TC-0001'], entries: 2, counts: 0 },
+  ]);
   await expect(move(shop, '2031-01-06', '2027-01-08')).rejects.toThrow('dateInFuture');
 
   await move(shop, '2031-01-06', '2027-01-06');
@@ -81,4 +86,22 @@ test('sales made with the clock years behind reach their real day, with their ca
   );
   expect([await shop.moneyOn('2020-01-06'), await shop.moneyOn(date)]).toEqual([{}, { cash: 320 }]);
   expect((await shop.get(latest.id)).date).toBe(date);
+});
+
+test('a count that was dated by a fast clock is listed, and once it is moved later sales count against it', async () => {
+  const shop = await openStockroom();
+  const { businessId } = shop;
+  shop.nextDay('2031-01-06');
+  await shop.count(10);
+  await shop.write((tx) => countDrawer(tx, businessId, { date: '2031-01-06', paise: 50_000 }, shop.now));
+  shop.nextDay('2027-01-07');
+  await shop.sell(0, { cash: 88 }, { lines: [shop.kilos(2)] });
+  expect(await shop.read((db) => listFutureDays(db, businessId, '2027-01-07'))).toEqual([
+    { date: '2031-01-06', numbers: [], entries: 0, counts: 2 },
+  ]);
+  await shop.write((tx) =>
+    moveFutureDays(tx, businessId, [{ from: '2031-01-06', to: '2027-01-06' }], shop.now),
+  );
+  expect(await shop.stockOf()).toBe(8);
+  expect((await shop.read((db) => readCashDay(db, businessId, '2027-01-07'))).closing).toBe(58_800);
 });

@@ -1,11 +1,13 @@
 // What was recorded while the phone's clock ran ahead, and moving it to the day on which it really happened.
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { countDrawer } from '@/data/cash-book/drawer-counts';
 import type { Db, Tx } from '@/data/db/database';
 import { reviseEntry } from '@/data/money/entries';
 import { rebalance } from '@/data/money/ledger';
 import { getBill } from '@/data/sales/bills';
 import { replaceBill } from '@/data/sales/store-bill';
-import { bills, customers, entries } from '@/data/schema';
+import { bills, customers, drawerCounts, entries, stockNotes } from '@/data/schema';
+import { restockProducts } from '@/data/stock/restock';
 import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
 import { isTooLateForTax } from '@/domain/sales/credit-note';
 
@@ -18,21 +20,27 @@ export interface FutureDay {
   numbers: string[];
   /** How many payments, refunds and settlements. */
   entries: number;
+  /** How many counts, losses and costs of stock, and counts of the drawer. */
+  counts: number;
 }
 
-const datedIn = (table: typeof bills | typeof entries, businessId: string, day: Day) =>
+const DATED = [bills, entries, stockNotes, drawerCounts];
+type Dated = (typeof DATED)[number];
+
+const datedIn = (table: Dated, businessId: string, day: Day) =>
   and(eq(table.businessId, businessId), eq(table.date, day));
 
 /** Earliest first. */
 export async function listFutureDays(db: Db, businessId: string, today: Day): Promise<FutureDay[]> {
-  const datesIn = (table: typeof bills | typeof entries) =>
+  const datesIn = (table: Dated) =>
     db
       .selectDistinct({ date: table.date })
       .from(table)
       .where(and(eq(table.businessId, businessId), gt(table.date, today)))
       .orderBy(table.date)
       .limit(DAYS_AT_ONCE);
-  const dates = new Set([...(await datesIn(bills)), ...(await datesIn(entries))].map(({ date }) => date));
+  const dates = new Set<Day>();
+  for (const table of DATED) for (const { date } of await datesIn(table)) dates.add(date);
   const days: FutureDay[] = [];
   for (const date of [...dates].sort().slice(0, DAYS_AT_ONCE)) {
     const documents = await db
@@ -40,10 +48,12 @@ export async function listFutureDays(db: Db, businessId: string, today: Day): Pr
       .from(bills)
       .where(datedIn(bills, businessId, date))
       .orderBy(bills.serial);
+    const count = (table: Dated) => db.$count(table, datedIn(table, businessId, date));
     days.push({
       date,
       numbers: documents.map(({ number }) => number),
-      entries: await db.$count(entries, datedIn(entries, businessId, date)),
+      entries: await count(entries),
+      counts: (await count(stockNotes)) + (await count(drawerCounts)),
     });
   }
   return days;
@@ -85,6 +95,7 @@ export async function moveFutureDays(
       await reviseEntry(tx, entry, { date: to }, now);
       touched.push(entry.id);
     }
+    await moveCounts(tx, businessId, { from, to }, now);
   }
   // An opening balance is due since the day on which its customer was added.
   const added = await tx
@@ -94,4 +105,27 @@ export async function moveFutureDays(
     .returning({ id: customers.id });
   await rebalance(tx, [...touched, ...added.map(({ id }) => id)]);
   return toRemake;
+}
+
+async function moveCounts(
+  tx: Tx,
+  businessId: string,
+  { from, to }: { from: Day; to: Day },
+  now: number,
+): Promise<void> {
+  const moved = await tx
+    .update(stockNotes)
+    .set({ date: to })
+    .where(datedIn(stockNotes, businessId, from))
+    .returning({ productId: stockNotes.productId });
+  await restockProducts(
+    tx,
+    moved.map(({ productId }) => productId),
+  );
+  const drawer = await tx
+    .select()
+    .from(drawerCounts)
+    .where(datedIn(drawerCounts, businessId, from))
+    .get();
+  if (drawer) await countDrawer(tx, businessId, { date: to, paise: drawer.paise, was: from }, now);
 }

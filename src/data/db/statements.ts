@@ -32,7 +32,7 @@ export function preparedByShape<Shape, Query>(build: (db: Db, shape: Shape) => {
 
 export const param = sql.placeholder;
 
-/** Inserts many rows in few statements, without drizzle's cost for each value. A missing value is null. */
+/** Inserts many rows in few statements, without drizzle's cost for each value. A missing value takes its default. */
 export async function insertRows<Table extends SQLiteTable>(
   tx: Tx,
   table: Table,
@@ -48,7 +48,7 @@ export async function insertRows<Table extends SQLiteTable>(
     const values: SqlValue[] = [];
     for (const row of batch) {
       for (const [key, column] of columns) {
-        const value = row[key] ?? null;
+        const value = row[key] === undefined ? (column.default ?? null) : row[key];
         values.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
       }
     }

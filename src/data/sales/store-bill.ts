@@ -8,7 +8,7 @@ import { addToStock, restock } from '@/data/stock/restock';
 import { appearanceOf, type Business } from '@/domain/business/business';
 import { seriesOf } from '@/domain/business/numbering';
 import type { Bill } from '@/domain/sales/bill';
-import { isPayable, isWithSupplier, rulesOf } from '@/domain/sales/kinds';
+import { isPayable, rulesOf } from '@/domain/sales/kinds';
 import { refreshSearch, searchTextOf } from './bill-search';
 import type { SavedBill } from './bills';
 
@@ -37,7 +37,7 @@ export async function issue(
   ]);
   await insertLines(tx, bill);
   await searchByAccount(tx, bill);
-  await (source || isWithSupplier(bill) ? restock(tx, bill.id) : addToStock(tx, bill));
+  await (bill.parentId ? restock(tx, bill.id) : addToStock(tx, bill));
 }
 
 /** A replacement moves stock when the first bill did, and a challan's bill moves only what the challan did not. */

@@ -5,7 +5,17 @@ import { param, prepared } from '@/data/db/statements';
 import { bills, costs, products, stockMoves } from '@/data/schema';
 import type { Day } from '@/domain/base/dates';
 import type { Bill } from '@/domain/sales/bill';
-import { among, costsOf, isTracked, levelsOf, movesOf, startsOf, typedCostsOf } from './stock-sql';
+import { KIND_RULES } from '@/domain/sales/kinds';
+import {
+  among,
+  costsOf,
+  isTracked,
+  latestCost,
+  levelsOf,
+  movesOf,
+  startsOf,
+  typedCostsOf,
+} from './stock-sql';
 
 const addMoves = prepared((db) =>
   db
@@ -22,12 +32,41 @@ const addToLevels = prepared((db) =>
     .where(sql`${products.id} = move.key and ${products.stockFrom} <= ${param('date')}`),
 );
 
-/** For a sale that has just been saved and replaces nothing. It reads no earlier movement, so it costs the same in any shop. */
-export async function addToStock(tx: Tx, { id, date, lines }: Bill): Promise<void> {
-  const moves = lines.some(({ productId }) => productId) ? await addMoves(tx).all({ id }) : [];
-  if (moves.length === 0) return;
-  const byProduct = Object.fromEntries(moves.map(({ productId, qtyMilli }) => [productId, qtyMilli]));
-  await addToLevels(tx).run({ date, moves: JSON.stringify(byProduct) });
+const addCosts = prepared((db) =>
+  db
+    .insert(costs)
+    .select(costsOf(sql`bills.id = ${param('id')}`))
+    .returning({ productId: costs.productId }),
+);
+
+const listed = sql`products.id in ${among(param('ids'))}`;
+
+const storeCosts = prepared((db) =>
+  db
+    .update(products)
+    .set(latestCost)
+    .where(listed)
+    .returning({ id: products.id, stockFrom: products.stockFrom }),
+);
+
+/**
+ * For a document that has just been saved, and builds on no other. It reads no earlier movement, so it costs the same
+ * in any shop.
+ */
+export async function addToStock(tx: Tx, { id, kind, date, lines }: Bill): Promise<void> {
+  if (!lines.some(({ productId }) => productId)) return;
+  const moves = (await addMoves(tx).all({ id })).map(({ productId, qtyMilli }) => [productId, qtyMilli]);
+  if (moves.length > 0) await addToLevels(tx).run({ date, moves: JSON.stringify(Object.fromEntries(moves)) });
+  if (KIND_RULES[kind].purchases <= 0) return;
+  const ids = JSON.stringify((await addCosts(tx).all({ id })).map(({ productId }) => productId));
+  // A product's stock may now run from this purchase.
+  const mayStart = (await storeCosts(tx).all({ ids })).filter(
+    ({ stockFrom }) => !stockFrom || stockFrom > date,
+  );
+  await refreshLevels(
+    tx,
+    mayStart.map((product) => product.id),
+  );
 }
 
 /** The document, the purchase whose cost it may lower, and the bills made from it if it is a challan. */
@@ -69,7 +108,17 @@ export async function restockProducts(tx: Tx, productIds: string[]): Promise<voi
   await refreshLevels(tx, productIds);
 }
 
-const listed = sql`products.id in ${among(param('ids'))}`;
+/** Works every cache of stock and cost out afresh. */
+export async function rebuildStock(tx: Tx): Promise<void> {
+  await tx.delete(stockMoves);
+  await tx.delete(costs);
+  await tx.insert(costs).select(costsOf(sql`true`));
+  const all = await tx.update(products).set({ movesFrom: null }).returning({ id: products.id });
+  await restockProducts(
+    tx,
+    all.map(({ id }) => id),
+  );
+}
 
 const storeLevels = prepared((db) =>
   db
@@ -77,8 +126,6 @@ const storeLevels = prepared((db) =>
     .set({
       inStock: sql`level.inStock`,
       stockFrom: sql`level.stockFrom`,
-      costPaise: sql`level.costPaise`,
-      costPerMilli: sql`level.costPerMilli`,
     })
     .from(sql`(${levelsOf(listed)}) as level`)
     .where(sql`${products.id} = level.id`),
@@ -101,6 +148,7 @@ async function refreshLevels(tx: Tx, productIds: string[]): Promise<void> {
   const ids = JSON.stringify(productIds);
   for (const group of await startingEarlier(tx).all({ ids })) await trackFrom(tx, group);
   await storeLevels(tx).run({ ids });
+  await storeCosts(tx).all({ ids });
 }
 
 /** A product has no movements stored until its stock is kept, so that a shop without stock pays nothing for it. */

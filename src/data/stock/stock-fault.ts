@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { rowsDiffer } from '@/data/db/statements';
-import { costsOf, isTracked, levelsOf, movesOf, typedCostsOf } from './stock-sql';
+import { costsOf, isTracked, latestCost, levelsOf, movesOf, typedCostsOf } from './stock-sql';
 
 const all = sql`true`;
 
@@ -13,8 +13,8 @@ export async function findStockFault(db: Db): Promise<string | null> {
     costs: [sql`${costsOf(all)} union all ${typedCostsOf(all)}`, sql`select * from costs`],
     products: [
       levelsOf(all),
-      sql`select id, inStock, stockFrom, costPaise, costPerMilli from products
-        where stockFrom is null or movesFrom <= stockFrom`,
+      sql`select id, inStock, stockFrom from products where (stockFrom is null or movesFrom <= stockFrom)
+        and costPaise is ${latestCost.costPaise} and costPerMilli = ${latestCost.costPerMilli}`,
     ],
   } as const;
   for (const [table, [facts, cache]] of Object.entries(caches))

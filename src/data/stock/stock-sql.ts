@@ -83,15 +83,20 @@ export const startsOf = (these: SQL): SQL => sql`
     select rowid from costs where productId = products.id and noteSerial = 0 order by date, place limit 1)
   where ${these}`;
 
-const latestCost = (column: SQL) => costOn(sql`start.id`, sql`'9999'`, column);
-
-/** What the caches on each of `these` products should hold. */
+/** What the cache of each of `these` products' stock should hold. */
 export const levelsOf = (these: SQL): SQL => sql`
   select start.id, start.figure
     + (select ifnull(sum(qtyMilli), 0) from stock_moves
       where productId = start.id and (date, place) > (start.date, start.place))
     - (select ifnull(sum(figure), 0) from stock_notes where productId = start.id and kind = 'loss' and voidedAt is null
       and (date, place, serial) > (start.date, start.place, start.serial)) as inStock,
-    start.date as stockFrom, ${latestCost(sql`costs.paise`)} as costPaise,
-    ifnull(${latestCost(sql`costs.qtyMilli`)}, 1000) as costPerMilli
+    start.date as stockFrom
   from (${startsOf(these)}) as start`;
+
+const latest = (column: SQL) => costOn(sql`products.id`, sql`'9999'`, column);
+
+/** What the cache of a product's cost should hold. */
+export const latestCost = {
+  costPaise: latest(sql`costs.paise`),
+  costPerMilli: sql<number>`ifnull(${latest(sql`costs.qtyMilli`)}, 1000)`,
+};

@@ -6,8 +6,8 @@ import { saveCreditNote } from '@/data/sales/credit-notes';
 import { draftBillFor } from '@/data/sales/derived-drafts';
 import { billEstimate, cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
 import { draftOf } from '@/domain/sales/draft';
-import { aBusiness } from '../../../test/support/bills';
-import { openStockroom } from '../../../test/support/stockroom';
+import { aBusiness } from '@test/support/bills';
+import { openStockroom } from '@test/support/stockroom';
 import { correctStockNote } from './notes';
 import { findStockFault } from './stock-fault';
 

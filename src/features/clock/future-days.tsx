@@ -47,12 +47,13 @@ export function FutureDaysBanner() {
   );
 }
 
-function contentsOf({ numbers, entries }: FutureDay): string {
+function contentsOf({ numbers, entries, counts }: FutureDay): string {
   const more = numbers.length - NUMBERS_SHOWN;
   return joinWithDots(
     numbers.slice(0, NUMBERS_SHOWN).join(', '),
     more > 0 && t('changes.more', { more }),
     entries > 0 && t('clock.payments', { count: entries }),
+    counts > 0 && t('clock.counts', { count: counts }),
   );
 }
 

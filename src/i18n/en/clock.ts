@@ -4,13 +4,15 @@ export const clock = {
   yes: 'Yes, today is {{day}}',
   no: 'No, the phone is wrong',
   future:
-    'This phone says that today is {{today}}, but some bills or payments are dated {{day}}. If the phone is wrong, set its date. If it is right, they are missing from your reports.',
+    'This phone says that today is {{today}}, but some bills, payments or counts are dated {{day}}. If the phone is wrong, set its date. If it is right, they are missing from your reports.',
   fix: 'Correct the dates',
   explain:
     'Go on only if today is {{today}}. Then these were saved while the phone’s date was wrong: say on which day they really happened. Their numbers stay the same.',
   realDay: 'Real date for {{day}}',
   payments_one: '{{count}} payment',
   payments_other: '{{count}} payments',
+  counts_one: '{{count}} note of stock or cash',
+  counts_other: '{{count}} notes of stock or cash',
   move: 'Save the dates',
   moved: 'The dates are corrected',
   remake:

@@ -13,6 +13,8 @@ export const clock: Words['clock'] = {
   realDay: '{{day}} की असली तारीख',
   payments_one: '{{count}} भुगतान',
   payments_other: '{{count}} भुगतान',
+  counts_one: 'स्टॉक या गल्ले की {{count}} एंट्री',
+  counts_other: 'स्टॉक या गल्ले की {{count}} एंट्री',
   move: 'तारीखें सेव करें',
   moved: 'तारीखें सुधर गईं',
   remake: 'गलत तारीख की वजह से इन क्रेडिट नोट से आपका GST कम नहीं हुआ: {{numbers}}। हर एक को रद्द करके दोबारा बनाएँ।',

@@ -1,5 +1,5 @@
 // What happens in a shop, and the slips that an owner makes in noting it. To cover a new kind of record, add an act
-// here and its figures to `figuresOf`. An act uses only the app's commands, and knows nothing of how they work.
+// here or in `stock-acts.ts`, and its figures to `figuresOf`. An act uses only the app's commands, and knows nothing of how they work.
 import { markBill, moveBill, payBill, undoPayLater } from '@/data/money/bill-payments';
 import { correctEntry, restoreEntry, voidEntries } from '@/data/money/correct-entry';
 import { receivePayment, refundAdvance, settleForLess } from '@/data/money/receipts';
@@ -9,10 +9,10 @@ import { addDays, type Day } from '@/domain/base/dates';
 import { METHODS } from '@/domain/money/payments';
 import { duplicateOf } from '@/domain/sales/draft';
 import { aLine } from '../bills';
-import type { openLedger } from '../ledger';
 import type { seeded } from '../random';
+import type { openStockroom } from '../stockroom';
 
-export type Books = Awaited<ReturnType<typeof openLedger>> & {
+export type Books = Awaited<ReturnType<typeof openStockroom>> & {
   /** The bill that now stands for each sale. */
   billOf: Map<string, string>;
 };
@@ -34,17 +34,22 @@ export interface Scene {
   /** The books without slips, from which an act learns what is possible. */
   truth: Books;
   customers: string[];
+  suppliers: string[];
+  products: string[];
+  purchases: { id: string; left: number }[];
   sales: { id: string; left: number; paidAtOnce: boolean; customerId: string | null }[];
   /** The customers who have been let off something. */
   letOff: Set<string>;
 }
 
-const other = ({ random }: Scene, choices, right) => random.pick(choices.filter((each) => each !== right));
-const correct = (books: Books, id, details) => books.write((tx) => correctEntry(tx, id, details, books.now));
-const voidIt = (books: Books, id) => books.write((tx) => voidEntries(tx, [id], books.now));
+export const other = ({ random }: Scene, choices, right) =>
+  random.pick(choices.filter((each) => each !== right));
+export const correct = (books: Books, id, details) =>
+  books.write((tx) => correctEntry(tx, id, details, books.now));
+export const voidIt = (books: Books, id) => books.write((tx) => voidEntries(tx, [id], books.now));
 
-/** A payment, a refund or a settlement on a customer's account. */
-function onAccount(scene: Scene, command, partyId, amount, { sign = 1, hasMethod = true } = {}): Act {
+/** A payment, a refund or a settlement on a party's account. */
+export function onAccount(scene: Scene, command, partyId, amount, { sign = 1, hasMethod = true } = {}): Act {
   const { id, random, today } = scene;
   const right = { id, partyId, amount, date: today, method: random.pick(METHODS) };
   const note = (books: Books, wrong = {}) => books.write((tx) => command(tx, { ...right, ...wrong }, books));
@@ -57,7 +62,10 @@ function onAccount(scene: Scene, command, partyId, amount, { sign = 1, hasMethod
     slips: {
       ...(hasMethod && { method: slip('method', other(scene, METHODS, right.method)) }),
       amount: slip('amount', random.between(1, 2 * amount)),
-      customer: slip('partyId', other(scene, scene.customers, partyId)),
+      customer: slip(
+        'partyId',
+        other(scene, scene.suppliers.includes(partyId) ? scene.suppliers : scene.customers, partyId),
+      ),
       day: slip('date', addDays(today, -random.between(1, 3))),
       async twice(books) {
         await note(books);
@@ -74,14 +82,28 @@ function onAccount(scene: Scene, command, partyId, amount, { sign = 1, hasMethod
   };
 }
 
+export const lineIn = ({ random, products }: Scene) => ({
+  productId: random.pick(products),
+  ratePaise: random.between(10, 200) * 100,
+  gstBp: random.pick([0, 500, 1800]),
+  hsn: '0902',
+});
+
 function sale(scene: Scene, happened = true): Act {
   const { id, random, today } = scene;
   const customerId = random.chance(80) ? random.pick(scene.customers) : null;
   const method = random.pick(METHODS);
-  const line = { ratePaise: random.between(10, 200) * 100, gstBp: random.pick([0, 500, 1800]), hsn: '0902' };
+  const line = lineIn(scene);
   const how = customerId ? random.pick(['full', 'part', 'later', 'later']) : 'full';
-  const right = { customerId, date: today, count: random.between(1, 4), method, how };
-  const linesOf = (count) => [aLine({ ...line, qtyMilli: count * 1000 })];
+  const right = {
+    customerId,
+    date: today,
+    count: random.between(1, 4),
+    method,
+    how,
+    productId: line.productId,
+  };
+  const linesOf = ({ count, productId }) => [aLine({ ...line, productId, qtyMilli: count * 1000 })];
   const payment = `${id} paid`;
 
   async function note(books: Books, wrong = {}) {
@@ -90,7 +112,7 @@ function sale(scene: Scene, happened = true): Act {
       id,
       customerId: told.customerId,
       date: told.date,
-      lines: linesOf(told.count),
+      lines: linesOf(told),
     });
     books.billOf.set(id, id);
     const tender = { full: { [told.method]: owed }, part: { [told.method]: 500 }, later: {} }[told.how];
@@ -99,7 +121,7 @@ function sale(scene: Scene, happened = true): Act {
   /** Cancel and duplicate. What was paid in full was the right total. */
   async function replace(books: Books) {
     const copy = { ...duplicateOf(await books.get(id), `${id} again`), parentId: id };
-    const draft = { ...copy, customerId, date: today, lines: linesOf(right.count) };
+    const draft = { ...copy, customerId, date: today, lines: linesOf(right) };
     await books.write((tx) =>
       saveBill(tx, books.businessId, draft, books, how === 'full' ? 'neverPaid' : 'advance'),
     );
@@ -122,6 +144,7 @@ function sale(scene: Scene, happened = true): Act {
     note,
     slips: {
       quantity: slip({ count: other(scene, [1, 2, 3, 4, 10], right.count) }, replace),
+      product: slip({ productId: other(scene, scene.products, line.productId) }, replace),
       day: slip({ date: addDays(today, -random.between(1, 3)) }, replace),
       'customer, replaced': slip(stranger, replace),
       'customer, moved': slip(stranger, (books) => books.write((tx) => moveBill(tx, id, customerId))),
@@ -185,7 +208,9 @@ async function customerWith(scene: Scene, sign: number) {
 }
 
 /** Null when it cannot happen now. */
-export const ACTS: Record<string, (scene: Scene) => Act | null | Promise<Act | null>> = {
+export type Acts = Record<string, (scene: Scene) => Act | null | Promise<Act | null>>;
+
+export const MONEY_ACTS: Acts = {
   sale,
   'false sale': (scene) => sale(scene, false),
   return: goodsBack,

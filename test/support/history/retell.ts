@@ -1,40 +1,61 @@
 // One history of a shop, kept in two sets of books: as it happened, and with slips that are put right days later.
-import { totalToCollect } from '@/data/parties/customers';
+import { readCashMonth } from '@/data/cash-book/cash-book';
+import { expensesByCategory } from '@/data/cash-book/expenses';
+import { totalOwed, totalToCollect } from '@/data/parties/customers';
 import { readGstReturn } from '@/data/reports/filings';
+import { readProfit } from '@/data/reports/profit';
 import { readReport } from '@/data/reports/reports';
 import { addDays, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { aBusiness } from '../bills';
-import { openLedger } from '../ledger';
 import { seeded } from '../random';
 import { noonOn } from '../shop';
-import { ACTS, ALL, type Books, type Scene } from './acts';
+import { openStockroom } from '../stockroom';
+import { ALL, MONEY_ACTS, type Books, type Scene } from './acts';
+import { STOCK_ACTS } from './stock-acts';
 
 const FIRST_DAY = '2027-01-06';
 const DAYS = 8;
 /** A slip may name a day before the first, and be put right after the last. */
 const EVERY_DAY = Array.from({ length: DAYS + 8 }, (_, at) => addDays(FIRST_DAY, at - 3));
-const OFTEN = ['sale', 'sale', 'sale', 'payment', ...Object.keys(ACTS)];
+const ACTS_A_DAY = 7;
+const ACTS = { ...MONEY_ACTS, ...STOCK_ACTS };
+const OFTEN = ['sale', 'sale', 'sale', 'sale', 'payment', 'purchase', ...Object.keys(ACTS)];
 
 async function openBooks() {
-  const books: Books = Object.assign(await openLedger(aBusiness()), { billOf: new Map() });
+  const books: Books = Object.assign(await openStockroom(aBusiness()), { billOf: new Map() });
   const customers = [await books.customer('Asha'), await books.customer('Babu', 120)];
-  return { books, customers: [...customers, await books.customer('Charu', -50)] };
+  customers.push(await books.customer('Charu', -50));
+  const suppliers = [await books.supplier('Mill'), await books.supplier('Agency', 300)];
+  const products = [await books.addProduct(), await books.addProduct(), await books.addProduct()];
+  return { books, customers, suppliers, products };
 }
 
 /** All that the owner can read off the books, but for the trail and for which of a customer's bills holds their due. */
-async function figuresOf(books: Books, customers: string[]) {
+async function figuresOf(books: Books, { customers, suppliers, products }) {
   const whole = { from: EVERY_DAY[0], to: EVERY_DAY.at(-1)! };
   // `hasTakings` leads to the day's list, where a voided entry is still shown.
   const compared = (key, value) => (['due', 'hasTakings'].includes(key) ? undefined : value);
-  const balances = await Promise.all(customers.map(books.balanceOf));
+  const balances = await Promise.all([...customers, ...suppliers].map(books.balanceOf));
+  const stock = await Promise.all(
+    products.map(async (id) => [await books.stockOf(id), await books.costOf(id)]),
+  );
   return books.read(async (db) => {
     const reports = {};
     for (const period of [whole, ...EVERY_DAY.map((day) => ({ from: day, to: day }))])
       reports[`${period.from} ${period.to}`] = await readReport(db, books.businessId, period);
+    const profit = await readProfit(db, books.businessId, whole);
+    const expenses = await expensesByCategory(db, books.businessId, whole);
+    const cashBook = await readCashMonth(db, books.businessId, FIRST_DAY, whole.to);
     const { series: _numbers, ...gst } = await readGstReturn(db, { gstin: aBusiness().gstin, period: whole });
     const toCollect = await totalToCollect(db, books.businessId);
-    return JSON.parse(JSON.stringify({ balances, toCollect, reports, gst }, compared));
+    const toPay = await totalOwed(db, books.businessId, 'supplier');
+    return JSON.parse(
+      JSON.stringify(
+        { balances, toCollect, toPay, stock, profit, expenses, cashBook, reports, gst },
+        compared,
+      ),
+    );
   });
 }
 
@@ -43,8 +64,8 @@ export async function retell(
   afterEachStep: (books: Books, step: string) => unknown = () => {},
 ) {
   const random = seeded(seed);
-  const [{ books: truth, customers }, { books: told }] = [await openBooks(), await openBooks()];
-  const world = { random, truth, customers, sales: [], letOff: new Set<string>() };
+  const [{ books: truth, ...cast }, { books: told }] = [await openBooks(), await openBooks()];
+  const world = { random, truth, ...cast, sales: [], purchases: [], letOff: new Set<string>() };
   const steps: string[] = [];
   let mistakes: { name: string; subject: string; foundOn: string; putRight(): Promise<unknown> }[] = [];
 
@@ -72,8 +93,9 @@ export async function retell(
     }
   }
 
-  for (let at = 0; at < DAYS * 4; at++) {
-    truth.now = told.now = noonOn(addDays(FIRST_DAY, Math.floor(at / 4))) + (at % 4) * 60_000;
+  for (let at = 0; at < DAYS * ACTS_A_DAY; at++) {
+    truth.now = told.now =
+      noonOn(addDays(FIRST_DAY, Math.floor(at / ACTS_A_DAY))) + (at % ACTS_A_DAY) * 60_000;
     const [today, kind, id] = [dayInIndia(told.now), random.pick(OFTEN), `act ${at}`];
     await putRight(({ foundOn }) => foundOn <= today);
     const act = await ACTS[kind]({ ...world, id, today } satisfies Scene);
@@ -98,7 +120,7 @@ export async function retell(
   return {
     steps,
     books: { truth, told },
-    truth: await figuresOf(truth, customers),
-    told: await figuresOf(told, customers),
+    truth: await figuresOf(truth, cast),
+    told: await figuresOf(told, cast),
   };
 }
