@@ -30,6 +30,9 @@ export type Purpose = (typeof PURPOSES)[number];
 export const isOwnPurpose = (purpose: Purpose): purpose is OwnPurpose =>
   purpose !== 'bill' && purpose !== 'account';
 
+/** It can only be cash. */
+export const isBankMove = (purpose: Purpose): boolean => purpose === 'toBank' || purpose === 'fromBank';
+
 /** What the entry adds to the day's money. */
 export const flowOf = ({ amount, direction }: Pick<Entry, 'amount' | 'direction'>): number =>
   amount * direction;

@@ -2,6 +2,7 @@ import { dayInIndia } from '@/domain/base/dates';
 import { joinWithDots } from '@/domain/base/format';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/dates';
+import { categoryName } from '@/i18n/expense-categories';
 import { Fold } from '@/ui/forms/fold';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -17,7 +18,9 @@ export function EarlierVersions({ versions }: Pick<EntryPage, 'versions'>) {
         return (
           <Stack key={serial}>
             <Text variant="label">{label}</Text>
-            <Text variant="small">{joinWithDots(detail, partyName)}</Text>
+            <Text variant="small">
+              {joinWithDots(detail, entry.purpose === 'expense' ? categoryName(entry.category) : partyName)}
+            </Text>
             <Text variant="small">
               {t('entry.changedAt', { day: formatDay(dayInIndia(replacedAt)), time: formatTime(replacedAt) })}
             </Text>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { entryKindOf } from '@/domain/money/entry';
+import { entryKindOf, roleOfEntry } from '@/domain/money/entry';
 import type { Customer } from '@/domain/parties/customer';
+import type { Role } from '@/domain/parties/role';
 import { CustomerChips, useSuggestions } from '@/features/customers';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
 import { Banner } from '@/ui/controls/status';
@@ -18,18 +19,21 @@ import type { EntryPage } from './read-entry';
 
 interface Props {
   page: EntryPage;
-  /** Null for a cash customer. */
+  /** Null where the bill names nobody. */
   value: Customer | null;
   onChange(customer: Customer | null): void;
 }
 
 /** Whose entry it is, and what giving it to someone else will do to its bill. */
 export function EntryCustomer({ page, value, onChange }: Props) {
+  const role = roleOfEntry(page.entry);
+  const t = wordsFor(role);
   const name = value?.name ?? t('common.cashCustomer');
   const warning = effectOnBill(page, value);
   const pick = useAction(async () => {
     const picked = await present<Customer | 'cash'>((onDone) => (
       <PickSheet
+        role={role}
         except={value?.id}
         offersCash={value !== null && page.bill?.customerId === null}
         onDone={onDone}
@@ -53,6 +57,7 @@ export function EntryCustomer({ page, value, onChange }: Props) {
 function effectOnBill({ entry, bill }: EntryPage, to: Customer | null): string | null {
   const partyId = to?.id ?? null;
   if (!bill || partyId === entry.partyId) return null;
+  const t = wordsFor(roleOfEntry(entry));
   const names = { number: bill.number, name: to?.name };
   if (partyId === bill.customerId) return t('entry.returnsToBill', names);
   if (entry.purpose !== 'bill') return null;
@@ -60,12 +65,14 @@ function effectOnBill({ entry, bill }: EntryPage, to: Customer | null): string |
 }
 
 function PickSheet({
+  role,
   except,
   offersCash,
   onDone,
-}: { except?: string; offersCash: boolean } & Answers<Customer | 'cash'>) {
+}: { role: Role; except?: string; offersCash: boolean } & Answers<Customer | 'cash'>) {
+  const t = wordsFor(role);
   const [query, setQuery] = useState('');
-  const found = useSuggestions(query, false, () => undefined).filter(({ id }) => id !== except);
+  const found = useSuggestions(query, false, () => undefined, role).filter(({ id }) => id !== except);
   return (
     <Sheet title={t('entry.whose')} onClose={() => onDone(null)}>
       <SearchBox label={t('customers.search')} value={query} onChangeText={setQuery} />

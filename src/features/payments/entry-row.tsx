@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { NamedEntry } from '@/data/money/entries';
-import { entryWords } from '@/documents/views/statement-view';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
-import { entryKindOf, flowOf } from '@/domain/money/entry';
+import { flowOf } from '@/domain/money/entry';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
@@ -11,16 +10,17 @@ import { Badge } from '@/ui/controls/status';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { openEntry } from './entry-sheet';
+import { entryMethod, entryName, entrySubject } from './entry-summary';
 
-/** A payment, a refund or a settlement in a list. A tap opens it. */
+/** An entry in a list of money. What went out has a minus, unless the list is `unsigned`. A tap opens it. */
 export function EntryRow({ entry, unsigned }: { entry: NamedEntry; unsigned?: boolean }) {
   const stacked = useLargeText();
   const open = useAction(() => openEntry(entry.id));
   const voided = entry.voidedAt !== null;
   return (
     <ListRow
-      title={entryWords({ what: entryKindOf(entry), method: entry.method, number: entry.billNumber })}
-      detail={joinWithDots(entry.partyName ?? t('common.cashCustomer'), formatDay(entry.date), entry.note)}
+      title={[entryName(entry), entryMethod(entry), entry.billNumber].filter(Boolean).join(', ')}
+      detail={joinWithDots(entrySubject(entry), formatDay(entry.date), entry.note)}
       stacked={stacked}
       onPress={open}
       right={

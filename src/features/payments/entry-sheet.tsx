@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { correctSplit, restoreEntry } from '@/data/money/correct-entry';
 import { formatDayFirst } from '@/domain/base/dates';
 import { formatForTyping, formatMoneyShort, joinWithDots } from '@/domain/base/format';
-import { entryKindOf, type EntryMethod } from '@/domain/money/entry';
+import { entryKindOf, isBankMove, isOwnPurpose, roleOfEntry, type EntryMethod } from '@/domain/money/entry';
 import { entryForm } from '@/domain/money/payment-forms';
 import { METHODS } from '@/domain/money/payments';
 import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useReadOnce } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
@@ -21,8 +22,9 @@ import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { EarlierVersions } from './earlier-versions';
+import { EntryCategory } from './entry-category';
 import { EntryCustomer } from './entry-customer';
-import { entrySummary } from './entry-summary';
+import { entryName, entrySubject, entrySummary } from './entry-summary';
 import { AmountField, NoteField, PaymentDayField } from './money-fields';
 import { askWhichPartsMove } from './payment-day';
 import { readEntry, type EntryPage } from './read-entry';
@@ -32,7 +34,7 @@ import { useVoidEntries } from './use-void-entries';
 /** Where the owner goes once the sheet has closed. */
 type Next = 'receipt' | { billId: string };
 
-/** Opens a payment, a refund or a settlement, to be put right. `billInView` needs no button to open it. */
+/** Opens an entry, to be put right. `billInView` needs no button to open it. */
 export async function openEntry(id: string, billInView?: string): Promise<void> {
   const next = await present<Next>((onDone) => (
     <EntrySheet id={id} billInView={billInView} onDone={onDone} />
@@ -64,6 +66,8 @@ function LiveEntry({ page, billInView, onDone }: Props) {
   const [write, voidEntries] = [useWrite(), useVoidEntries()];
   const kind = entryKindOf(entry);
   const [customer, setCustomer] = useState(page.customer);
+  const [category, setCategory] = useState(entry.category);
+  const hasParty = !isOwnPurpose(entry.purpose);
   const partyId = customer?.id ?? null;
   const form = useSchemaForm(entryForm, {
     amount: formatForTyping(Math.abs(entry.amount)),
@@ -72,10 +76,10 @@ function LiveEntry({ page, billInView, onDone }: Props) {
     note: entry.note,
   });
   const { control } = form;
-  const dirty = form.formState.isDirty || partyId !== entry.partyId;
+  const dirty = form.formState.isDirty || partyId !== entry.partyId || category !== entry.category;
 
   const save = useSubmit(form, async (typed, next?: Next) => {
-    const details = { ...typed, amount: typed.amount * Math.sign(entry.amount), partyId };
+    const details = { ...typed, amount: typed.amount * Math.sign(entry.amount), partyId, category };
     const others = await askWhichPartsMove(page, typed.date);
     if (!others) return;
     if (dirty) await write((tx, { now }) => correctSplit(tx, entry.id, details, others, now));
@@ -90,7 +94,7 @@ function LiveEntry({ page, billInView, onDone }: Props) {
 
   return (
     <FormSheet
-      title={t(`account.what.${kind}`)}
+      title={entryName(entry)}
       dirty={dirty}
       onClose={() => onDone(null)}
       onSubmit={() => save()}
@@ -104,7 +108,7 @@ function LiveEntry({ page, billInView, onDone }: Props) {
     >
       <AmountField control={control} name="amount" />
       <PaymentDayField control={control} name="date" />
-      {kind !== 'settlement' && (
+      {kind !== 'settlement' && !isBankMove(entry.purpose) && (
         <ChoiceField
           control={control}
           name="method"
@@ -112,19 +116,22 @@ function LiveEntry({ page, billInView, onDone }: Props) {
           options={METHODS.map((value) => ({ value: value as EntryMethod, label: t(`pay.${value}`) }))}
         />
       )}
-      <EntryCustomer page={page} value={customer} onChange={setCustomer} />
+      {hasParty && <EntryCustomer page={page} value={customer} onChange={setCustomer} />}
+      {page.categories && <EntryCategory offered={page.categories} value={category} onChange={setCategory} />}
       <NoteField control={control} name="note" />
-      <Row wrap style={layout.stretch}>
-        {kind !== 'settlement' && (
-          <Button
-            kind="tinted"
-            label={t('entry.sendReceipt')}
-            onPress={() => save('receipt')}
-            style={layout.grow}
-          />
-        )}
-        <BillButton page={page} billInView={billInView} onDone={(next) => next && save(next)} />
-      </Row>
+      {hasParty && (
+        <Row wrap style={layout.stretch}>
+          {kind !== 'settlement' && (
+            <Button
+              kind="tinted"
+              label={wordsFor(roleOfEntry(entry))('entry.sendReceipt')}
+              onPress={() => save('receipt')}
+              style={layout.grow}
+            />
+          )}
+          <BillButton page={page} billInView={billInView} onDone={(next) => next && save(next)} />
+        </Row>
+      )}
       <EarlierVersions versions={page.versions} />
     </FormSheet>
   );
@@ -150,7 +157,7 @@ function VoidedEntry({ page, billInView, onDone }: Props) {
         </>
       }
     >
-      <Text color="secondary">{joinWithDots(entry.partyName ?? t('common.cashCustomer'), detail)}</Text>
+      <Text color="secondary">{joinWithDots(entrySubject(entry), detail)}</Text>
       <Banner tone="bad" text={t('entry.voidedWhy')} />
       <BillButton page={page} billInView={billInView} onDone={onDone} />
       <EarlierVersions versions={page.versions} />
@@ -163,7 +170,7 @@ function BillButton({ page: { entry, bill }, billInView, onDone }: Props) {
   return (
     <Button
       kind="tinted"
-      label={t('returns.openBill', { number: bill.number })}
+      label={wordsFor(roleOfEntry(entry))('returns.openBill', { number: bill.number })}
       onPress={() => onDone({ billId: bill.id })}
       style={layout.grow}
     />

@@ -1,3 +1,4 @@
+import { readCategories } from '@/data/cash-book/expenses';
 import type { Db } from '@/data/db/database';
 import { getEntry, listEntriesOn, listEntryRevisions } from '@/data/money/entries';
 import { getCustomer } from '@/data/parties/customers';
@@ -14,6 +15,8 @@ export async function readEntry(db: Db, id: string) {
     bill: entry.billId ? await getBill(db, entry.billId) : null,
     customer: entry.partyId ? await getCustomer(db, entry.partyId) : null,
     restOfSplit: entry.billId ? restOfSplit(entry, await listEntriesOn(db, entry.billId)) : [],
+    /** For an expense, those to choose from. */
+    categories: entry.purpose === 'expense' ? (await readCategories(db, entry.businessId)).offered : null,
     versions: await listEntryRevisions(db, id),
   };
 }

@@ -6,9 +6,9 @@ import { getBill } from '@/data/sales/bills';
 import { sumOf } from '@/domain/base/amounts';
 import { formatMoneyShort } from '@/domain/base/format';
 import { leavesUnmarked } from '@/domain/money/bill-money';
-import type { Entry } from '@/domain/money/entry';
+import { roleOfEntry, type Entry } from '@/domain/money/entry';
 import type { Bill } from '@/domain/sales/bill';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { ask } from '@/ui/overlays/dialog';
@@ -52,6 +52,7 @@ async function findBounced(db: Db, billId: string, voided: Entry[]): Promise<Bou
 }
 
 function askIfStillOwed({ bill, cheque }: Bounced) {
+  const t = wordsFor(roleOfEntry(cheque));
   const amount = formatMoneyShort(bill.paid + bill.owed);
   return ask({
     title: t('entry.stillOwedTitle', { name: cheque.partyName, amount, number: bill.number }),
@@ -64,6 +65,7 @@ function askIfStillOwed({ bill, cheque }: Bounced) {
 }
 
 function askAboutRefunds(refunds: Entry[]) {
+  const t = wordsFor(roleOfEntry(refunds[0]!));
   const amount = formatMoneyShort(sumOf(refunds, (refund) => -refund.amount));
   return ask({
     title: t('entry.refundTitle', { amount }),

@@ -64,11 +64,12 @@ export const pay = {
   exactNo: 'Keep rounding',
 };
 
-/** The sheet on which a payment, a refund or a settlement is put right. */
+/** The sheet on which an entry is put right. */
 export const entry = {
   date: 'Payment date',
   note: 'Note',
   noteExample: 'e.g. cheque no.',
+  withSupplier: { payment: 'Payment to supplier', refund: 'Money back from supplier' },
   whose: 'Whose is it?',
   nobodyElse: 'No other customer was found. Add them under Customers first.',
   leavesBill:

@@ -92,7 +92,21 @@ export const suppliers = {
       moveLeaves: 'Payments on this supplier’s account stay with them.',
       undoWhy: 'For a wrong tap. The purchase goes back to having no payment noted.',
     },
+    returns: { openBill: 'Open purchase {{number}}' },
     entry: {
+      nobodyElse: 'No other supplier was found. Add them under Suppliers first.',
+      leavesBill:
+        'The money will go on the account of {{name}}, and no longer pay for purchase {{number}}. If the purchase is theirs too, move it from its Payment menu instead.',
+      refundLeavesBill:
+        'The money will go on the account of {{name}}, and no longer count on purchase {{number}}.',
+      returnsToBill: 'It will go back on purchase {{number}}.',
+      refundTitle: 'Did {{amount}} really come back?',
+      refundBody: 'This purchase also has money that came back on it.',
+      refundWentBack: 'I did get {{amount}} back',
+      stillOwedTitle: 'Do you still owe {{name}} {{amount}} for purchase {{number}}?',
+      stillOwedBody: 'If the cheque bounced, you do.',
+      stillOwed: 'Yes, add it to what I owe',
+      leaveUnmarked: 'No, note nothing on the purchase',
       sendReceipt: 'Send payment details',
       splitTitle: 'Was the other {{amount}} paid on {{day}} too?',
     },

@@ -69,6 +69,7 @@ export const entry: Words['entry'] = {
   date: 'भुगतान की तारीख',
   note: 'नोट',
   noteExample: 'जैसे चेक नंबर',
+  withSupplier: { payment: 'सप्लायर को भुगतान', refund: 'सप्लायर से पैसे वापस' },
   whose: 'यह किसका है?',
   nobodyElse: 'कोई और ग्राहक नहीं मिला। पहले उन्हें “ग्राहक” में जोड़ें।',
   leavesBill:
