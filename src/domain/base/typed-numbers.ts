@@ -23,9 +23,13 @@ function readDecimal(text: string, places: number): number | null {
   return Number(whole.replace(/,/g, '') + fraction.padEnd(places, '0'));
 }
 
-/** Paise from `1,250.5`, `₹15`, `Rs. 15/-` or `.5`. */
+/** The ways of writing rupees, as part of a regular expression. */
+export const RUPEES = '₹|rs\\.?|inr|rupees?|rupa?(?:ye?|iya|ya)|रुप(?:ये|ए|या)|रु\\.?';
+const AROUND_AMOUNT = new RegExp(`^(?:${RUPEES})|(?:${RUPEES}|/[-=])$`, 'gi');
+
+/** Paise from `1,250.5`, `₹15`, `Rs. 15/-`, `15 rupees` or `.5`. */
 export function parseAmount(text: string): number {
-  const paise = readDecimal(compact(text).replace(/^(₹|rs\.?|inr|रु\.?)|\/[-=]$/gi, ''), 2);
+  const paise = readDecimal(compact(text).replace(AROUND_AMOUNT, ''), 2);
   if (paise === null) throw new AppError('amountInvalid');
   if (paise > MAX_PAISE) throw new AppError('amountTooLarge');
   return paise;

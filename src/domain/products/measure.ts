@@ -3,7 +3,7 @@ import { HUNDRED_PERCENT, ONE_UNIT, scale } from '@/domain/base/amounts';
 import { AppError } from '@/domain/base/errors';
 import { formatForTyping, formatQuantity } from '@/domain/base/format';
 import { searchKey } from '@/domain/base/text';
-import { checkQuantity, parseAmount, parseQuantity } from '@/domain/base/typed-numbers';
+import { checkQuantity, parseAmount, parseQuantity, RUPEES } from '@/domain/base/typed-numbers';
 import { sizeOf, unitKey } from './units';
 
 export interface Measure {
@@ -20,7 +20,6 @@ export interface MeasuredItem {
 }
 
 const MAX_TYPED_LENGTH = 40;
-const RUPEES = '₹|rs\\.?|inr|rupees?|rupa?(?:ye?|iya|ya)|रुप(?:ये|ए|या)|रु\\.?';
 const MONEY_WORDS = new RegExp(`^(?:${RUPEES})|(?: ?(?:${RUPEES}|/-|worth|k[aie]|का|की|के))+$`, 'g');
 const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
 

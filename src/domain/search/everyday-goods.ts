@@ -73,9 +73,9 @@ export interface TaxSuggestion {
 
 const SIZE_WORD = /^(kg|g|gm|ml|l|ltr|pcs?|loose|packed|pack|packet|small|medium|large|big)$/;
 
-/** Chapters 7 and 8, where they are free of GST. */
+/** Milk, and chapters 7 and 8, where they are free of GST. */
 const isFreshProduce = ({ hsn = '', gstBp = {} }: Row) =>
-  /^0[78]/.test(hsn) && (gstBp.always ?? gstBp.fresh) === 0;
+  /^0(401|[78])/.test(hsn) && (gstBp.always ?? gstBp.fresh) === 0;
 
 /**
  * A name ends with what the thing is: Butter Biscuit is a biscuit, and Milk Bikis is no milk. So only the last words
@@ -88,7 +88,7 @@ export function suggestTax(productName: string): TaxSuggestion | null {
       const [good, other] = table().bySound.get(soundsOf(words.slice(-count)).join('')) ?? [];
       if (!good) continue;
       if (other || !good.hsn || !good.gstBp) return null;
-      // On a packet with a brand, a fruit or a vegetable is the flavour: Tang Orange 75g.
+      // On a packet with a brand, it may be only the flavour: Tang Orange 75g, Dairy Milk 13g.
       if (isFreshProduce(good) && words.length > count && hasDigit(productName)) return null;
       const rates = Object.entries(good.gstBp).map(([condition, gstBp]) => ({
         condition: condition as RateCondition,

@@ -107,6 +107,7 @@ describe('the code and rate that a name suggests', () => {
     ['सरसों का तेल', '1514'],
     ['Hair cutting', '999721'],
     ['Milk Bikis', undefined],
+    ['Dairy Milk 13g', undefined],
     ['Navratna Oil', undefined],
     ['500g', undefined],
     ['Onion 1kg', '0703'],
