@@ -20,7 +20,11 @@ const iteratorHelper =
   'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|find|some|every|take|drop|toArray)$/]' +
   ' > MemberExpression > CallExpression.object[callee.object.name!="Object"]' +
   '[callee.property.name=/^(keys|values|entries|matchAll)$/]';
+const matchAllWithGroups =
+  'Program:has(MemberExpression[property.name="groups"], ObjectPattern > Property[key.name="groups"])' +
+  ' CallExpression[callee.property.name="matchAll"]';
 const missingSyntax = [
+  { selector: matchAllWithGroups, message: 'On Hermes, matchAll drops named groups. Call exec in a loop.' },
   { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${notInHermes}` },
   { selector: iteratorHelper, message: `Spread the iterator into an array first. ${notInHermes}` },
 ];

@@ -47,7 +47,9 @@ function paiseOf(figure: string): number | null {
 /** Each price in the text, and where it stands. A bare number counts only at the end: "Ghee 500 ml 315". */
 export function findPrices(text: string): { price: WrittenPrice; from: number; to: number }[] {
   if (PHONE.test(text) || CLOCK.test(text)) return [];
-  const matches = [...text.matchAll(PRICE)];
+  const matches: RegExpExecArray[] = [];
+  // On a phone, only `exec` gives the named groups.
+  for (let match; (match = PRICE.exec(text));) matches.push(match);
   return matches.flatMap(({ 0: written, index: from, groups }) => {
     const { dash, sign, figure = '', stroke, unit } = groups ?? {};
     const [paise, to] = [paiseOf(figure), from + written.length];
