@@ -5,11 +5,13 @@ import { importCustomers } from '@/data/importing/import-customers';
 import { importProducts } from '@/data/importing/import-products';
 import { moveBill, payBill } from '@/data/money/bill-payments';
 import { correctEntry, restoreEntry, voidEntries } from '@/data/money/correct-entry';
+import { addOwnMoney } from '@/data/money/own-money';
 import { receivePayment, settleForLess } from '@/data/money/receipts';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { saveCreditNote } from '@/data/sales/credit-notes';
 import { keepDraft } from '@/data/sales/drafts';
-import { cancelBill, reviseBill, saveBill } from '@/data/sales/save-bill';
+import { cancelBill, reviseBill, saveBill, saveMarkedBill } from '@/data/sales/save-bill';
+import { addStockNotes } from '@/data/stock/notes';
 import { NO_CREDIT } from '@/domain/sales/credit-note';
 import { draftOf } from '@/domain/sales/draft';
 import { dump, exported, replaceWith, restore, undo, unwatched } from '@test/support/backups';
@@ -97,6 +99,29 @@ const OPERATIONS = {
     const note = { id: 'note', credits: [{ ...NO_CREDIT, qtyMilli: 3000 }], notes: '' };
     return writing(shop, (tx, moment) => saveCreditNote(tx, bill.id, note, moment, 'advance'));
   },
+  async 'a first purchase, in packs, from a new supplier'({ shop, lines: [tea] }) {
+    const lines = [{ ...tea, unit: 'box', packMilli: 24_000 }];
+    const draft = await shop.draft({
+      kind: 'purchase',
+      customerName: 'Tea estate',
+      date: '2027-01-05',
+      lines,
+    });
+    return writing(shop, (tx, moment) => saveMarkedBill(tx, shop.businessId, draft, 'cash', moment));
+  },
+  'a count with a cost': ({ shop, lines: [{ productId }] }) => {
+    const notes = ['count', 'cost'].map((kind) => ({ id: kind, productId, kind, figure: 900 }));
+    return writing(shop, (tx, { now }) => addStockNotes(tx, shop.businessId, notes, now));
+  },
+  'an expense': ({ shop }) =>
+    writing(shop, (tx, moment) =>
+      addOwnMoney(
+        tx,
+        shop.businessId,
+        { id: 'ice', purpose: 'expense', amount: 2000, method: 'cash' },
+        moment,
+      ),
+    ),
   async 'a restore'({ shop }) {
     const zip = await exported(shop.database);
     await shop.bill();
