@@ -1,13 +1,14 @@
 // Sums of the figures stored on bills, less those on credit notes.
 import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { hasTakings, takingsIn } from '@/data/money/takings';
+import { hasTakings, moneyByMethod, type MoneyFlows } from '@/data/money/takings';
 import { netSum, netTaxColumns, soldItem } from '@/data/sales/bill-sql';
 import { ofKinds } from '@/data/sales/kind-sql';
 import { billLines, bills, customers } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import type { Day, Period } from '@/domain/base/dates';
-import type { DaySales } from '@/domain/reports/report';
+import { METHODS, type Method } from '@/domain/money/payments';
+import type { DaySales, Takings } from '@/domain/reports/report';
 import { countedIn } from './profit-sql';
 
 const TOP = 10;
@@ -85,6 +86,13 @@ function taxByCode(db: Db, businessId: string, period: Period) {
     .orderBy(hsn, gstBp);
 }
 
+async function takingsOf(db: Db, businessId: string, period: Period): Promise<Takings> {
+  const money = await moneyByMethod(db, businessId, period);
+  const byMethod = (flow: keyof MoneyFlows) =>
+    Object.fromEntries(METHODS.map((method) => [method, money[method][flow]])) as Record<Method, number>;
+  return { ...byMethod('net'), paidOut: byMethod('out') };
+}
+
 export type Report = Awaited<ReturnType<typeof readReport>>;
 
 export async function readReport(db: Db, businessId: string, period: Period) {
@@ -100,7 +108,7 @@ export async function readReport(db: Db, businessId: string, period: Period) {
     net: total('billed') - total('returned'),
     due: total('due'),
     unmarked: total('unmarked'),
-    ...(await takingsIn(db, businessId, period)),
+    ...(await takingsOf(db, businessId, period)),
     hasTakings: await hasTakings(db, { businessId, period }),
     products: await bestSellers(db, businessId, period),
     customers: await topCustomers(db, businessId, period),

@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { sumOf } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
+import { amountField } from '@/domain/base/fields';
 
 const FIGURES = [
   /** Without GST, with the round-off, and less returns. */
@@ -32,3 +34,8 @@ export function addProfit(parts: Partial<ProfitParts>[]): Profit {
   const { sales, cost, expenses, extras, settled, letOff } = sums;
   return { ...sums, profit: sales - cost - expenses - extras - settled + letOff };
 }
+
+/** Where nothing that was sold has a cost, the sum is only sales less expenses, and is not called profit. */
+export const hasCosts = ({ costedLines }: ProfitParts): boolean => costedLines > 0;
+
+export const costForm = z.object({ figure: amountField });

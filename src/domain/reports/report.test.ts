@@ -1,11 +1,11 @@
 import { monthsFrom } from '@/domain/base/periods';
 import { barsOf } from './report';
 
-const day = (date, billed, returned = 0) => ({ date, billed, returned });
+const day = (date, net) => ({ date, net });
 const shown = (bars) => bars.map(({ period, net }) => `${period.from} ${period.to} ${net}`);
 
-test('a month has a bar for each day so far, net of returns', () => {
-  expect(shown(barsOf([day('2027-01-02', 500, 100)], monthsFrom(2027, 1), '2027-01-03'))).toEqual([
+test('a month has a bar for each day so far', () => {
+  expect(shown(barsOf([day('2027-01-02', 400)], monthsFrom(2027, 1), '2027-01-03'))).toEqual([
     '2027-01-01 2027-01-01 0',
     '2027-01-02 2027-01-02 400',
     '2027-01-03 2027-01-03 0',

@@ -23,10 +23,10 @@ export interface Bar {
 const MAX_DAILY_BARS = 100;
 
 /**
- * The sales chart's bars: one for each day up to today or, in a long period, each month from the first sale to
+ * A chart's bars: one for each day up to today or, in a long period, each month from the first of the `days` to
  * the last.
  */
-export function barsOf(days: DaySales[], period: Period, today: Day): Bar[] {
+export function barsOf(days: { date: Day; net: number }[], period: Period, today: Day): Bar[] {
   const [first, last] = [days[0]?.date, days.at(-1)?.date];
   if (!first || !last) return [];
   const end = period.to < today ? period.to : last > today ? last : today;
@@ -42,14 +42,19 @@ export function barsOf(days: DaySales[], period: Period, today: Day): Bar[] {
     const within = days.filter(({ date }) =>
       byDay ? date === span.from : monthOf(date) === monthOf(span.from),
     );
-    bars.push({ period: span, net: sumOf(within, (day) => day.billed - day.returned) });
+    bars.push({ period: span, net: sumOf(within, (day) => day.net) });
     from = addDays(whole.to, 1);
   }
   return bars;
 }
 
-/** Cash and UPI always have a figure in a report. Another method has one once it is not zero. */
-export function reportedMethods(takings: Record<Method, number>): Method[] {
+/** By method, what came in less what went out, and apart from that what went out. */
+export type Takings = Record<Method, number> & { paidOut: Record<Method, number> };
+
+/** Cash and UPI always have a figure in a report. Another method has one once money has moved by it. */
+export function reportedMethods(takings: Takings): Method[] {
   const everyday: readonly Method[] = EVERYDAY_METHODS;
-  return METHODS.filter((method) => everyday.includes(method) || takings[method] !== 0);
+  return METHODS.filter(
+    (method) => everyday.includes(method) || takings[method] !== 0 || takings.paidOut[method] !== 0,
+  );
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { listFilings } from '@/data/reports/filers';
 import { readGstReturn } from '@/data/reports/filings';
 import { listProblems } from '@/data/reports/problems';
-import { readReport } from '@/data/reports/reports';
+import { readReport, salesOn } from '@/data/reports/reports';
 import { listBills } from '@/data/sales/bill-list';
 import { cancelBill, correctBill } from '@/data/sales/save-bill';
 import { sumOf } from '@/domain/base/amounts';
@@ -400,3 +400,38 @@ test.each([1, 2, 3])(
     expect([...sections]).toEqual(expect.arrayContaining(['b2b', 'b2cl', 'b2cs', 'nil', 'cdnr', 'cdnur']));
   },
 );
+
+test('purchases and suppliers are in no report of sales, no return and none of the accountant’s files', async () => {
+  async function figures(shop) {
+    const whole = await shop.read((db) => readReport(db, shop.businessId, DECEMBER));
+    const report = { ...whole, cash: null, paidOut: null, hasTakings: null };
+    return {
+      report,
+      day: await shop.read((db) => salesOn(db, shop.businessId, '2026-12-10')),
+      problems: await shop.read((db) =>
+        listProblems(db, shop.businessId, [{ gstin: GSTIN, period: DECEMBER }]),
+      ),
+      filings: await shop.read((db) => listFilings(db, shop.businessId, monthsFrom(2026, 11))),
+      files: await accountantFiles(shop, DECEMBER),
+    };
+  }
+  const shop = await TestShop.open();
+  shop.now = noonOn('2026-12-10');
+  await shop.bill({ ...REGISTERED, lines: [line(1, 1000, 18, '8517')] });
+  const before = await figures(shop);
+
+  // On a sale, the portal would reject this GSTIN and the missing code.
+  const purchase = { kind: 'purchase', customerName: 'Mill', customerGstin: '27ABCDE1234F1Z9' } as const;
+  const buy = (more = {}) => shop.bill({ ...purchase, lines: [line(5, 900, 5, '')], ...more });
+  const onCredit = await buy();
+  await shop.pay(onCredit.id, {});
+  await shop.creditNote(onCredit.id, [{ qtyMilli: 1000 }]);
+  const [paid, cancelled] = [await buy(), await buy()];
+  await shop.pay(paid.id, { cash: paid.grandTotal });
+  await shop.write((tx) => cancelBill(tx, cancelled.id, shop));
+  await buy();
+  await buy({ date: '2026-11-20' });
+
+  expect(before.report.net).toBe(118_000);
+  expect(await figures(shop)).toEqual(before);
+});

@@ -21,7 +21,9 @@ import { ScrollScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
-import { SalesChart } from './sales-chart';
+import { DayChart } from './day-chart';
+import { openDrilldown } from './drilldown';
+import { MoreReports, Shortcuts } from './more-reports';
 import { Figures, Rankings, Taxes } from './sections';
 import { useExports } from './use-exports';
 
@@ -44,8 +46,9 @@ export function ReportsScreen() {
       actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
       footer={<Exports period={period} filesGstr1={filesGstr1} />}
     >
-      <Stack style={[layout.gutter, wide && styles.pane]}>
+      <Stack style={[layout.gutter, styles.top, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
+        <Shortcuts period={period} />
         {shown && (
           <PrintButton
             what={{ closing: closingView(shown, business.name) }}
@@ -60,14 +63,26 @@ export function ReportsScreen() {
 }
 
 function Sections({ report, wide }: { report: Report; wide: boolean }) {
-  if (report.days.length === 0 && !report.hasTakings) return <Message text={t('reports.empty')} />;
+  if (report.days.length === 0 && !report.hasTakings)
+    return (
+      <>
+        <Message text={t('reports.empty')} />
+        <MoreReports period={report.period} />
+      </>
+    );
   return (
     <Stack style={wide && [layout.row, layout.top]}>
       <Stack style={wide && styles.pane}>
         <Figures report={report} />
-        <SalesChart report={report} />
+        <DayChart
+          days={report.days.map(({ date, billed, returned }) => ({ date, net: billed - returned }))}
+          period={report.period}
+          label="reports.chart"
+          onOpen={(period, title) => openDrilldown({ title, period, figure: 'sales' })}
+        />
       </Stack>
       <Stack style={wide && styles.pane}>
+        <MoreReports period={report.period} />
         <Rankings report={report} />
         <Taxes report={report} />
       </Stack>
@@ -93,4 +108,8 @@ function Exports({ period, filesGstr1 }: { period: Period; filesGstr1: boolean }
   );
 }
 
-const styles = StyleSheet.create({ pane: { width: '50%' }, print: { marginBottom: space.s } });
+const styles = StyleSheet.create({
+  pane: { width: '50%' },
+  top: { paddingBottom: space.s },
+  print: { marginTop: space.s },
+});

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Report } from '@/data/reports/reports';
+import { inAndOut } from '@/documents/views/closing-view';
 import { quantityWithUnit } from '@/documents/views/line-view';
 import { sumOf } from '@/domain/base/amounts';
 import {
@@ -15,89 +14,95 @@ import { stateTaxName } from '@/domain/gst/states';
 import { addTax, taxByRate, taxOf, type TaxParts } from '@/domain/gst/tax';
 import { METHODS } from '@/domain/money/payments';
 import { reportedMethods } from '@/domain/reports/report';
+import { openMoney } from '@/features/cash-book';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
-import { Icon } from '@/ui/controls/icon';
 import { ListRow, SectionHeading } from '@/ui/controls/list';
-import { Touchable } from '@/ui/controls/touchable';
 import { Fold } from '@/ui/forms/fold';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
-import { openDrilldown, type BillsDrilldown, type ReportDrilldown } from './drilldown';
+import { Card } from './card';
+import { openDrilldown, type BillsDrilldown } from './drilldown';
 
 type Props = { report: Report };
 
 export function Figures({ report }: Props) {
-  const { period, bills, returned } = report;
+  const { period, bills, returned, paidOut } = report;
+  const out = sumOf(METHODS, (method) => paidOut[method]);
+  const cameIn = sumOf(METHODS, (method) => report[method]) + out;
   return (
-    <Stack gap="s" style={styles.figures}>
-      <Card drilldown={{ title: t('reports.sales'), period, figure: 'sales' }} style={styles.sales}>
+    <Stack gap="s" style={layout.gutter}>
+      <Card tone="good" onPress={() => openDrilldown({ title: t('reports.sales'), period, figure: 'sales' })}>
         <Text variant="small">{joinWithDots(t('reports.sales'), t('reports.bills', { count: bills }))}</Text>
         <Text variant="total">{formatMoneyShort(report.net)}</Text>
         {returned > 0 && (
           <Text variant="small">{t('reports.afterReturns', { amount: formatMoneyShort(returned) })}</Text>
         )}
       </Card>
-      <Card drilldown={{ title: t('reports.moneyIn'), period, figure: 'money' }} style={styles.money}>
-        <Text variant="small">{t('reports.moneyIn')}</Text>
-        <Text variant="title">{formatMoneyShort(sumOf(METHODS, (method) => report[method]))}</Text>
-        <Text variant="small">{t('reports.moneyInHint')}</Text>
-      </Card>
+      <Row wrap style={layout.stretch}>
+        <SmallCard
+          title={t('reports.moneyIn')}
+          paise={cameIn}
+          details={[t('reports.moneyInHint')]}
+          open={(title) => openMoney({ title, period, flow: out > 0 ? 'in' : undefined })}
+        />
+        {out > 0 && (
+          <SmallCard
+            title={t('reports.moneyOut')}
+            paise={out}
+            open={(title) => openMoney({ title, period, flow: 'out' })}
+          />
+        )}
+      </Row>
       <Row wrap style={layout.stretch}>
         {reportedMethods(report).map((method) => (
           <SmallCard
             key={method}
+            title={t(`pay.${method}`)}
             paise={report[method]}
-            drilldown={{ title: t(`pay.${method}`), period, figure: 'money', method }}
+            details={inAndOut(report[method], paidOut[method])}
+            open={(title) => openMoney({ title, period, method })}
           />
         ))}
       </Row>
       <Row wrap style={layout.stretch}>
         <SmallCard
+          title={t('reports.credit')}
           paise={report.due}
-          drilldown={{ title: t('reports.credit'), period, figure: 'owed', status: 'due' }}
+          open={(title) => openDrilldown({ title, period, figure: 'owed', status: 'due' })}
         />
         <SmallCard
+          title={t('reports.unmarked')}
           paise={report.unmarked}
-          drilldown={{ title: t('reports.unmarked'), period, figure: 'owed', status: 'unmarked' }}
+          open={(title) => openDrilldown({ title, period, figure: 'owed', status: 'unmarked' })}
         />
       </Row>
     </Stack>
   );
 }
 
-function Card({
-  drilldown,
-  style,
-  children,
-}: {
-  drilldown: ReportDrilldown;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}) {
-  return (
-    <Touchable onPress={() => openDrilldown(drilldown)} style={[styles.card, style]}>
-      <Stack style={[layout.grow, layout.shrink]}>{children}</Stack>
-      <Icon name="right" color="secondary" size={20} />
-    </Touchable>
-  );
+interface SmallCardProps {
+  title: string;
+  paise: number;
+  details?: string[];
+  open(title: string): void;
 }
 
-function SmallCard({ paise, drilldown }: { paise: number; drilldown: ReportDrilldown }) {
+function SmallCard({ title, paise, details = [], open }: SmallCardProps) {
   return (
-    <Card drilldown={drilldown} style={styles.part}>
-      <Text variant="small">{drilldown.title}</Text>
+    <Card half onPress={() => open(title)}>
+      <Text variant="small">{title}</Text>
       <Text variant="title">{formatMoneyShort(paise)}</Text>
+      {details.map((detail) => (
+        <Text key={detail} variant="small">
+          {detail}
+        </Text>
+      ))}
     </Card>
   );
 }
 
-export function FigureRow({
-  detail,
-  value,
-  ...drilldown
-}: BillsDrilldown & { detail?: string; value: string }) {
+function FigureRow({ detail, value, ...drilldown }: BillsDrilldown & { detail?: string; value: string }) {
   return (
     <ListRow
       title={drilldown.title}
@@ -139,10 +144,10 @@ export function Rankings({ report: { period, products, customers } }: Props) {
   );
 }
 
-const rateWords = (gstBp: number | null) =>
+export const rateWords = (gstBp: number | null) =>
   gstBp === null ? t('reports.noGst') : t('item.gst', { rate: formatPercent(gstBp) });
 
-function taxFigures({ taxable, ...tax }: TaxParts, { stateCode }: Business) {
+export function taxFigures({ taxable, ...tax }: TaxParts, { stateCode }: Business) {
   const stateTax = t(`document.head.${stateTaxName(stateCode)}`);
   const detail = [
     t('reports.onTaxable', { amount: formatMoney(taxable) }),
@@ -189,18 +194,3 @@ export function Taxes({ report: { period, taxes } }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { paddingHorizontal: space.l },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.m,
-    paddingRight: space.xs,
-    paddingVertical: space.s,
-    borderRadius: radius.control,
-  },
-  money: { backgroundColor: colors.ground },
-  sales: { backgroundColor: colors.tint },
-  part: { flexGrow: 1, minWidth: '48.5%', backgroundColor: colors.ground },
-});

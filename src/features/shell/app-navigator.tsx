@@ -42,7 +42,6 @@ export function AppNavigator() {
                 <Stack.Screen name="suppliers" />
                 <Stack.Screen name="cash-book" />
                 <Stack.Screen name="entries" />
-                <Stack.Screen name="profit" />
                 <Stack.Screen name="shop-report" />
                 <Stack.Screen name="import" />
               </Stack.Protected>

@@ -1,0 +1,31 @@
+import { openTradedWeek } from '../support/traded-week';
+import { test } from './tour';
+
+test('a kirana’s reports', async ({ app, shot }) => {
+  await openTradedWeek(app);
+  await app.tap(/^Today, /);
+  await app.choose('This month');
+  await shot('profit-01-reports');
+  await app.button('Purchases').scrollIntoViewIfNeeded();
+  await shot('profit-02-more-reports');
+  await app.tap('Profit');
+  await shot('profit-03-answer');
+  await app.button('Show the figures').scrollIntoViewIfNeeded();
+  await shot('profit-04-chart');
+  await app.tap(/^You made about/);
+  await shot('profit-05-by-product');
+  await app.tap(/^Sugar/);
+  await shot('profit-06-bills');
+  await app.tap('Back', 'Back', /had no cost price/, /^Soap/);
+  await shot('profit-07-cost');
+  await app.tap('Close', 'Back', /^Expenses/);
+  await shot('profit-08-expenses');
+  await app.tap('Back', 'Back', 'Stock value');
+  await shot('profit-09-stock-value');
+  await app.tap('Back', 'Not selling');
+  await shot('profit-10-unsold');
+  await app.tap('Back', 'Purchases');
+  await shot('profit-11-purchases');
+  await app.tap('Back', 'Dues by age');
+  await shot('profit-12-dues');
+});

@@ -1,1 +1,0 @@
-export { ProfitScreen as default } from '@/features/reports/profit-screen';
