@@ -1,7 +1,7 @@
 // New bills that start from a customer's page.
 import { and, desc, eq, inArray, notExists } from 'drizzle-orm';
-import { getBusiness } from '@/data/business/businesses';
 import type { Db, Moment, Tx } from '@/data/db/database';
+import { draftFor } from '@/data/parties/party-draft';
 import { getBill } from '@/data/sales/bills';
 import { draftLike } from '@/data/sales/derived-drafts';
 import { keepDraft } from '@/data/sales/drafts';
@@ -9,31 +9,11 @@ import { isPayable } from '@/data/sales/kind-sql';
 import { billLines, bills, products, repeatMonths, repeats } from '@/data/schema';
 import { groupsOf } from '@/domain/base/groups';
 import type { Customer } from '@/domain/parties/customer';
-import { orderFor } from '@/domain/parties/terms';
 import { usualOf } from '@/domain/regulars/usual-order';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
-import { blankDraft, lineFor } from '@/domain/sales/draft';
+import { lineFor } from '@/domain/sales/draft';
 
 const BILLS_LOOKED_AT = 12;
-
-/** An empty bill for a customer, or an empty purchase from a supplier. */
-export async function draftFor(db: Db, customer: Customer, id: string): Promise<Draft> {
-  const blank = blankDraft(
-    id,
-    await getBusiness(db, customer.businessId),
-    customer.role === 'supplier' ? 'purchase' : 'bill',
-  );
-  return {
-    ...blank,
-    ...orderFor(blank, customer),
-    customerId: customer.id,
-    customerName: customer.name,
-    customerPhone: customer.phone,
-    customerGstin: customer.gstin,
-    customerAddress: customer.address,
-    sez: customer.sez,
-  };
-}
 
 /** Keeps a draft for the customer, empty or `like` another, and gives its id. */
 export async function beginBillFor(

@@ -43,6 +43,9 @@ export function addDays(day: Day, days: number): Day {
   return dayFrom(year, month, date + days);
 }
 
+/** Negative if `to` is the earlier. */
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
 export const monthOf = (day: Day): string => day.slice(0, 7);
 
 /** The year in which the day's financial year starts, on 1 April. */

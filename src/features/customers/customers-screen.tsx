@@ -84,14 +84,7 @@ function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) 
                   style={layout.grow}
                 />
               )}
-              {forCustomers && (
-                <Button
-                  kind="tinted"
-                  label={t('sheets.importCustomers')}
-                  onPress={pick}
-                  style={layout.grow}
-                />
-              )}
+              <Button kind="tinted" label={t('sheets.importCustomers')} onPress={pick} style={layout.grow} />
             </Row>
           ) : null
         }
@@ -101,11 +94,13 @@ function PartyList({ role, startsOwing }: { role: Role; startsOwing: boolean }) 
           ) : (
             <Message text={t(owing ? 'customers.nobodyOwes' : 'customers.empty')}>
               {forCustomers && (
-                <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
+                <>
+                  <Button kind="tinted" icon="file" label={t('sheets.importCustomers')} onPress={pick} />
+                  <Text variant="small" align="center">
+                    {t('sheets.fromKhata')}
+                  </Text>
+                </>
               )}
-              <Text variant="small" align="center">
-                {t('sheets.fromKhata')}
-              </Text>
             </Message>
           )
         }

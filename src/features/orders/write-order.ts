@@ -1,0 +1,17 @@
+import { fitsWhatsApp, shareText } from '@/device/share/share';
+import { orderText } from '@/documents/text/order-text';
+import type { Business } from '@/domain/business/business';
+import type { AskedFor } from '@/domain/orders/order';
+import { textToWhatsApp } from '@/features/shared/whatsapp';
+
+/** Opens WhatsApp with the order ready, or the share sheet if a link cannot carry it all. False if nothing opened. */
+export async function writeOrder(
+  { name, phone }: { name: string; phone: string },
+  lines: AskedFor[],
+  business: Business,
+): Promise<boolean> {
+  const text = orderText(name, lines, business);
+  if (fitsWhatsApp({ text, phone })) return textToWhatsApp(text, phone);
+  await shareText(text);
+  return true;
+}
