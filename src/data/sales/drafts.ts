@@ -2,8 +2,10 @@ import { and, desc, eq, notExists, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
 import { param, prepared } from '@/data/db/statements';
 import { bills, drafts } from '@/data/schema';
+import type { Role } from '@/domain/parties/role';
 import type { Draft } from '@/domain/sales/bill';
 import type { OpenSheet } from '@/domain/sales/draft';
+import { ofKinds } from './kind-sql';
 
 export type StoredDraft = typeof drafts.$inferSelect;
 
@@ -42,12 +44,15 @@ export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> 
 const isNewBill = (db: Db) =>
   notExists(db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id)));
 
+/** Sales, or purchases. One never takes the place of the other. */
+const withRole = (wanted: Role) => ofKinds(({ role }) => role === wanted, sql`(${drafts.draft} ->> 'kind')`);
+
 /** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
-export function listDrafts(db: Db, businessId: string): Promise<StoredDraft[]> {
+export function listDrafts(db: Db, businessId: string, role: Role = 'customer'): Promise<StoredDraft[]> {
   return db
     .select()
     .from(drafts)
-    .where(and(eq(drafts.businessId, businessId), isNewBill(db)))
+    .where(and(eq(drafts.businessId, businessId), withRole(role), isNewBill(db)))
     .orderBy(desc(drafts.updatedAt));
 }
 
@@ -101,7 +106,7 @@ export async function setDraftsInclusive(tx: Tx, businessId: string, inclusive: 
   await tx
     .update(drafts)
     .set({ draft: sql`json_set(${drafts.draft}, '$.gstInclusive', json(${String(inclusive)}))` })
-    .where(eq(drafts.businessId, businessId));
+    .where(and(eq(drafts.businessId, businessId), withRole('customer')));
 }
 
 const remove = prepared((db) => db.delete(drafts).where(eq(drafts.id, param('id'))));

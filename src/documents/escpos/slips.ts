@@ -104,7 +104,9 @@ export function billSlip(view: BillView): Slip {
       pair({ label: view.labels.number, value: view.number }, 'strong'),
       pair({ label: view.labels.date, value: joinWithDots(view.date, slip.time) }),
       text(view.against, 'body'),
-      party(view.buyer),
+      party(
+        view.buyerCaption ? { ...view.buyer, name: `${view.buyerCaption}: ${view.buyer.name}` } : view.buyer,
+      ),
     ],
     labelled(shipTo?.label, shipTo?.details),
     view.lines.map(line),

@@ -2,15 +2,17 @@ import { formatMoney } from '@/domain/base/format';
 import { NO_ARTWORK, type Artwork, type Payee } from '@/domain/business/business';
 import { lookOf } from '@/domain/business/look';
 import { isLiveBill, titleOf, type Bill, type Title } from '@/domain/sales/bill';
-import { isPayable } from '@/domain/sales/kinds';
+import { isPayable, isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { billWords } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { isolated } from './isolated';
 import { itemTable, lineViews } from './line-view';
 import { buyerView, sellerView } from './party-view';
 import { balanceView, paymentView, tabView } from './payment-view';
 import { slipView } from './slip-view';
 import { narrowSummary, taxTable, wideSummary } from './summary-view';
+import { supplierParts } from './supplier-view';
 import { bankView, copyLabelsOf, declarationOf, factsOf, shipToView, termsView } from './trade-view';
 import type { BillView } from './types';
 
@@ -26,12 +28,12 @@ const NUMBER_LABELS: Partial<Record<Title, 'bill' | 'invoice'>> = {
 /** The one view from which the preview, the page and the message are drawn. It only reads stored figures. */
 export function billView(stored: Bill, payee: Payee, { logo, signature }: Artwork = NO_ARTWORK): BillView {
   const bill = isolated(stored);
-  const t = billWords({ billLanguage: bill.language });
+  const t = wordsFor(rulesOf(bill).role, billWords({ billLanguage: bill.language }));
   const { seller, status } = bill;
   const number = bill.number ?? t('document.draft');
   const lines = lineViews(bill, t);
-  const asksForMoney = isLiveBill(bill) && bill.owed > 0;
-  return {
+  const asksForMoney = isLiveBill(bill) && !isWithSupplier(bill) && bill.owed > 0;
+  const view: BillView = {
     language: t.tag(),
     look: lookOf(bill),
     fileName: `${number} ${stored.seller.name}`,
@@ -51,6 +53,7 @@ export function billView(stored: Bill, payee: Payee, { logo, signature }: Artwor
       { address: bill.customerAddress, phone: bill.customerPhone, gstin: bill.customerGstin },
       t,
     ),
+    buyerCaption: null,
     shipTo: shipToView(bill, t),
     facts: factsOf(bill, t),
     lines,
@@ -82,4 +85,5 @@ export function billView(stored: Bill, payee: Payee, { logo, signature }: Artwor
       notes: t('document.notes'),
     },
   };
+  return isWithSupplier(bill) ? { ...view, ...supplierParts(bill, view, t) } : view;
 }

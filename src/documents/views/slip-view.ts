@@ -4,7 +4,7 @@ import { formatMoney, joinWithDots } from '@/domain/base/format';
 import { DEFAULT_UNIT } from '@/domain/products/product';
 import { type Bill, type BillLine } from '@/domain/sales/bill';
 import { isItem } from '@/domain/sales/charges';
-import { rulesOf } from '@/domain/sales/kinds';
+import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import type { Translate } from '@/i18n';
 import { formatTime } from '@/i18n/dates';
 import { quantityWithUnit } from './line-view';
@@ -14,7 +14,8 @@ import type { BillView } from './types';
 export function slipView(bill: Bill, t: Translate): BillView['slip'] {
   // A back-dated bill was saved on another day, so that time is not the sale's.
   const timed = bill.status !== 'draft' && dayInIndia(bill.issuedAt) === bill.date;
-  const saved = bill.discountTotal > 0 && bill.status !== 'cancelled' && !rulesOf(bill).isReturn;
+  const saved =
+    bill.discountTotal > 0 && bill.status !== 'cancelled' && !rulesOf(bill).isReturn && !isWithSupplier(bill);
   const items = bill.lines.filter(isItem);
   return {
     time: timed ? formatTime(bill.issuedAt, t) : null,

@@ -4,14 +4,14 @@ import { chargesGst } from '@/domain/business/business';
 import { stateTaxName } from '@/domain/gst/states';
 import { taxByRate, taxOf } from '@/domain/gst/tax';
 import type { Bill, BillLine } from '@/domain/sales/bill';
-import { KIND_RULES } from '@/domain/sales/kinds';
+import { isWithSupplier, KIND_RULES } from '@/domain/sales/kinds';
 import { afterDiscount } from '@/domain/totals';
 import type { Translate } from '@/i18n';
 import type { BillView, Row, Table } from './types';
 
-/** A Bill of Supply shows no tax, even from a regular seller. */
+/** A Bill of Supply shows no tax, even from a regular seller. A purchase shows what the supplier charged. */
 export const showsGst = (bill: Bill): boolean =>
-  chargesGst(bill.seller) && bill.lines.some((line) => line.gstBp);
+  (chargesGst(bill.seller) || isWithSupplier(bill)) && bill.lines.some((line) => line.gstBp);
 
 /** The tax that is already inside the line's price. */
 export const includedTax = (line: BillLine): number => (line.inclusive ? taxOf(line) : 0);

@@ -75,7 +75,7 @@ export interface BillView {
   /** The word "Draft" on a draft. */
   number: string;
   date: string;
-  /** The bill that a credit note names. */
+  /** The bill that a credit note names, or the supplier's own number. */
   against: string | null;
   stamp: string | null;
   /** What the law has a bill headed with: the composition scheme's words, or the endorsement for an SEZ. */
@@ -84,6 +84,8 @@ export interface BillView {
   seller: Party;
   /** Its `details` end with its GSTIN. */
   buyer: Omit<Party, 'gstin'>;
+  /** For the layouts that do not label a customer: says which way a supplier's goods went. */
+  buyerCaption: string | null;
   /** Where the goods go, if not to the buyer's address. */
   shipTo: { label: string; details: string[] } | null;
   /** The PO number, the due date, the place of supply and the like. */

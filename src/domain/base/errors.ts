@@ -71,6 +71,7 @@ type PaymentError =
   | 'supplierKnown'
   | 'customerInUse'
   | 'supplierTotalDiffers'
+  | 'packUnitInvalid'
   | 'dueNeedsCustomer'
   | 'refundUndecided'
   | 'billHasCreditNote';

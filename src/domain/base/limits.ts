@@ -17,6 +17,7 @@ export const MAX_LENGTH = {
   terms: 1000,
   lineNote: 200,
   poNumber: 40,
+  supplierNumber: 40,
   bankName: 80,
   /** The limit in rule 46(b) of the CGST Rules. */
   billNumber: 16,

@@ -10,11 +10,16 @@ type FileError =
   | 'sheetOpenQuote'
   | 'sheetEmpty'
   | 'sheetNoProductColumns'
+  | 'sheetNoPurchaseColumns'
   | 'sheetNoCustomerColumns';
 
 type RowError =
   | 'rowNoName'
   | 'rowNoPrice'
+  | 'rowNoCost'
+  | 'rowNoQuantity'
+  | 'rowNotQuantity'
+  | 'rowDiscountUnclear'
   | 'rowNotAmount'
   | 'rowAmbiguous'
   | 'rowNotGstRate'

@@ -1,6 +1,7 @@
 // A product as a line of a purchase: at its last cost, and in the pack that it is bought in.
 import { HUNDRED_PERCENT, ONE_UNIT, scale } from '@/domain/base/amounts';
-import type { Product } from '@/domain/products/product';
+import { convertUnit } from '@/domain/products/measure';
+import { isPieces, type Product } from '@/domain/products/product';
 import { isSameUnit } from '@/domain/products/units';
 import type { DraftLine } from '@/domain/sales/bill';
 import { lineFor } from '@/domain/sales/draft';
@@ -41,3 +42,18 @@ export const lacksPack = (line: DraftLine, product: Product): boolean =>
 /** It has no price, and is not the free part of a product that is paid for on another line. */
 export const lacksPrice = (line: DraftLine, lines: DraftLine[]): boolean =>
   !lines.some(({ name, ratePaise }) => name === line.name && ratePaise > 0);
+
+/** A typed line as a purchase of this product, at the price that was typed. `typedUnit` is what its pack was said to hold. */
+export function boughtAs(product: Product, typed: DraftLine, typedUnit: string): DraftLine {
+  // Pieces are what the form starts with, so they say nothing of the unit.
+  const ownUnit = isPieces(typedUnit) ? product.unit : typedUnit;
+  return {
+    ...typed,
+    productId: product.id,
+    name: product.name,
+    hsn: typed.hsn || product.hsn,
+    gstBp: typed.gstBp ?? product.gstBp,
+    unit: typed.packMilli ? typed.unit : ownUnit,
+    packMilli: typed.packMilli ? Math.round(convertUnit(typed.packMilli, ownUnit, product.unit)) : null,
+  };
+}

@@ -2,6 +2,7 @@
 import { RUPEE } from '@/domain/base/amounts';
 import { AppError } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
+import { searchKey } from '@/domain/base/text';
 import type { Seller } from '@/domain/business/business';
 import { stateOfGstin } from '@/domain/gst/gstin';
 import type { Bill, Buyer } from '@/domain/sales/bill';
@@ -9,6 +10,9 @@ import type { Totals } from '@/domain/totals';
 
 /** The most by which a supplier's total may differ from our sum, as round-off. */
 export const MAX_SUPPLIER_ROUND_OFF = RUPEE;
+
+/** A supplier's number is the same in any case or spacing. */
+export const supplierNumberKey = (number: string): string => searchKey(number).replaceAll(' ', '');
 
 /** Only a supplier with a GSTIN may charge GST, whatever the business's own scheme. */
 export function purchaseTaxing(

@@ -12,12 +12,14 @@ import {
   phoneField,
   refuse,
 } from '@/domain/base/fields';
-import { formatForTyping } from '@/domain/base/format';
+import { formatForTyping, formatQuantity } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
-import { parseAmount, parsePercent } from '@/domain/base/typed-numbers';
+import { parseAmount, parsePercent, parseQuantity } from '@/domain/base/typed-numbers';
 import { buyerGstinField, hsnField, stateField } from '@/domain/gst/fields';
 import { formatMeasure, parseMeasure } from '@/domain/products/measure';
-import { BLANK_ITEM_FORM, itemForm, itemFormOf } from '@/domain/products/product';
+import { BLANK_ITEM_FORM, itemForm, itemFormOf, type Product } from '@/domain/products/product';
+import { isSameUnit } from '@/domain/products/units';
+import { packOf } from '@/domain/stock/packs';
 import { netOf, type Discount } from '@/domain/totals';
 import type { DraftLine } from './bill';
 import { withChargesTaxed } from './charges';
@@ -50,6 +52,8 @@ export const detailsForm = z.object({
   poNumber: lineField(MAX_LENGTH.poNumber),
   creditDays: creditDaysField,
   shipTo: linesField(MAX_LENGTH.address),
+  supplierNumber: lineField(MAX_LENGTH.supplierNumber),
+  supplierTotal: optionalField(parseAmount, null),
 });
 
 export type DetailsForm = z.input<typeof detailsForm>;
@@ -78,7 +82,10 @@ export function discountFormOf(discount: Discount): z.input<typeof discountForm>
   };
 }
 
-/** A line may be only an amount, so its name can be blank. */
+/**
+ * A line may be only an amount, so its name can be blank. On a purchase it may be in packs of its `unit`, and `asSold`
+ * is then how a new product is sold.
+ */
 export function lineForm(bill: TaxMode) {
   return itemForm
     .extend({
@@ -87,32 +94,68 @@ export function lineForm(bill: TaxMode) {
       discountBp: percentField,
       discountPaise: optionalField(parseAmount, 0),
       note: lineField(MAX_LENGTH.lineNote),
+      inPacks: z.boolean(),
+      packUnit: lineField(MAX_LENGTH.unit),
+      packSize: z.string(),
+      sellingPaise: optionalField(parseAmount, null),
     })
-    .superRefine(({ measure, ...line }, context) => {
+    .superRefine(({ measure, inPacks, packUnit, packSize, ...line }, context) => {
       // A price or a unit that was refused has its own message.
-      if (typeof line.unit !== 'string') return;
-      const item = { ...line, ratePaise: typeof line.ratePaise === 'number' ? line.ratePaise : RUPEE };
+      if (typeof line.unit !== 'string' || typeof packUnit !== 'string') return;
+      if (inPacks) {
+        if (!packUnit || isSameUnit(packUnit, line.unit)) refuse(context, 'packUnit', 'packUnitInvalid');
+        const size = attempt(() => parseQuantity(packSize));
+        if (size instanceof AppError) refuse(context, 'packSize', size.code, size.params);
+      }
+      const item = {
+        ...line,
+        unit: inPacks ? packUnit : line.unit,
+        ratePaise: typeof line.ratePaise === 'number' ? line.ratePaise : RUPEE,
+      };
       const refusal = attempt(() => parseMeasure(measure, measuredItemOf(item, bill)));
       if (refusal instanceof AppError) refuse(context, 'measure', refusal.code, refusal.params);
     })
-    .transform(({ measure, ...typed }, context) => {
-      const line = { ...typed, ...parseMeasure(measure, measuredItemOf(typed, bill)) };
+    .transform(({ measure, inPacks, packUnit, packSize, sellingPaise, ...typed }, context) => {
+      const item = {
+        ...typed,
+        unit: inPacks ? packUnit : typed.unit,
+        packMilli: inPacks ? parseQuantity(packSize) : null,
+      };
+      const line = { ...item, ...parseMeasure(measure, measuredItemOf(item, bill)) };
       const net = attempt(() => netOf(line));
       if (net instanceof AppError && net.code === 'lineDiscountTooLarge')
         refuse(context, 'discountPaise', net.code);
-      return line;
+      return { ...line, asSold: { unit: typed.unit, ratePaise: sellingPaise } };
     });
 }
 
 export type LineForm = z.input<ReturnType<typeof lineForm>>;
 
+const UNPACKED = { inPacks: false, packUnit: '', packSize: '', sellingPaise: '' };
+
 export function blankLineForm(name: string): LineForm {
-  return { ...BLANK_ITEM_FORM, name, measure: '1', discountBp: '', discountPaise: '', note: '' };
+  return { ...BLANK_ITEM_FORM, ...UNPACKED, name, measure: '1', discountBp: '', discountPaise: '', note: '' };
 }
 
-export function lineFormOf(line: DraftLine): LineForm {
+/** The pack that the line is in, or else the product's usual one, ready to be turned on. */
+function packFormOf(line: DraftLine, product: Product): Partial<LineForm> {
+  const inPacks = !isSameUnit(line.unit, product.unit);
+  const packMilli = inPacks ? (line.packMilli ?? packOf(line.unit, product)) : product.packMilli;
+  return {
+    unit: product.unit,
+    inPacks,
+    packUnit: inPacks ? line.unit : product.packUnit,
+    packSize: packMilli ? formatQuantity(packMilli) : '',
+    ...(line.ratePaise === 0 && { ratePaise: '' }),
+  };
+}
+
+/** `bought` is the line's product, on a purchase. */
+export function lineFormOf(line: DraftLine, bought?: Product): LineForm {
   return {
     ...itemFormOf(line),
+    ...UNPACKED,
+    ...(bought && packFormOf(line, bought)),
     measure: formatMeasure(line),
     discountBp: line.discountBp ? formatForTyping(line.discountBp) : '',
     discountPaise: line.discountPaise ? formatForTyping(line.discountPaise) : '',

@@ -129,6 +129,9 @@ export const kindsWhere = (test: (rules: KindRules) => boolean): Kind[] =>
 /** It has to be paid: a bill by its customer, a purchase to its supplier. */
 export const isPayable = (document: { kind: Kind }): boolean => rulesOf(document).balance > 0;
 
+/** It sells to a customer. A counter, a kitchen and a monthly repeat are for these alone. */
+export const isSale = (document: { kind: Kind }): boolean => rulesOf(document).sales > 0;
+
 /** A purchase, or a return of one. */
 export const isWithSupplier = (document: { kind: Kind }): boolean => !isHandedOut(document.kind);
 

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { BillRow } from '@/data/sales/bill-list';
 import { addDays, dayInIndia, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
-import { becomesBill, rulesOf } from '@/domain/sales/kinds';
+import { becomesBill, isPayable, rulesOf } from '@/domain/sales/kinds';
 import { openBill } from '@/features/shared/navigation';
 import { PaymentBadge } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { formatDay, formatDayShort, formatTime } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useToday } from '@/state/use-today';
 import { ListRow, PagedList, SectionHeading, type Paged } from '@/ui/controls/list';
 import { Badge } from '@/ui/controls/status';
@@ -47,17 +48,17 @@ function dayHeading(day: Day, today: Day): string {
 
 const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { stacked: boolean }) {
   const cancelled = bill.status === 'cancelled';
-  const total = rulesOf(bill).sales < 0 ? 0 - bill.grandTotal : bill.grandTotal;
+  const total = rulesOf(bill).isReturn ? 0 - bill.grandTotal : bill.grandTotal;
   const amount = bill.share ?? total;
   // A back-dated bill was saved on another day, so the time of saving says nothing about the sale.
   const time = dayInIndia(bill.issuedAt) === bill.date ? `, ${formatTime(bill.issuedAt)}` : '';
   return (
     <ListRow
       title={joinWithDots(
-        bill.customerName || t('common.cashCustomer'),
+        bill.customerName || wordsFor(rulesOf(bill).role)('common.cashCustomer'),
         formatPhone(bill.namesakePhone ?? ''),
       )}
-      detail={joinWithDots(bill.number, formatDayShort(bill.date) + time)}
+      detail={joinWithDots(bill.number, bill.supplierNumber, formatDayShort(bill.date) + time)}
       onPress={() => openBill(bill.id)}
       stacked={stacked}
       right={
@@ -74,7 +75,7 @@ const BillListRow = memo(function BillListRow({ stacked, ...bill }: BillRow & { 
           )}
           {cancelled ? (
             <Badge tone="bad" label={t('document.stamp.cancelled')} />
-          ) : bill.kind !== 'bill' ? (
+          ) : !isPayable(bill) ? (
             <Badge
               tone="neutral"
               label={t(

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import { changeSettings } from '@/data/business/settings';
-import { salesOn } from '@/data/reports/reports';
+import { countTypedSales } from '@/data/sales/busy-day';
 import { addDays } from '@/domain/base/dates';
 import { t } from '@/i18n';
 import { useBusiness, useSetup } from '@/state/setup';
@@ -27,8 +27,8 @@ function Offer({ style }: Props) {
   const today = useToday();
   const write = useWrite();
   const busy = useRead(['busy', id, today], async (db) => {
-    const days = [await salesOn(db, id, today), await salesOn(db, id, addDays(today, -1))];
-    return days.some(({ count }) => count >= BILLS_ON_A_BUSY_DAY);
+    const days = [await countTypedSales(db, id, today), await countTypedSales(db, id, addDays(today, -1))];
+    return days.some((count) => count >= BILLS_ON_A_BUSY_DAY);
   }).data;
   const answer = useAction((counterMode: boolean) =>
     write((tx) => changeSettings(tx, { counterMode, counterModeOffered: true })),
@@ -36,7 +36,6 @@ function Offer({ style }: Props) {
   if (!busy) return null;
   return (
     <View style={style}>
-      {' '}
       <Banner tone="good" text={t('counter.offer')}>
         <Row wrap>
           <Button kind="outlined" label={t('counter.turnOn')} onPress={() => answer(true)} />

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import type { BillFilter, BillStatus } from '@/data/sales/bill-list';
 import { joinWithDots } from '@/domain/base/format';
 import { NAMED_PERIODS } from '@/domain/base/periods';
+import type { Role } from '@/domain/parties/role';
 import { HANDED_OUT_KINDS } from '@/domain/sales/kinds';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
 import { Choices, Switch } from '@/ui/forms/choice';
@@ -14,37 +16,35 @@ import { Sheet } from '@/ui/overlays/sheet';
 
 export type ListFilter = Pick<BillFilter, 'period' | 'status'>;
 
-const OFFERED: (BillStatus | undefined)[] = [
-  undefined,
-  'paid',
-  'due',
-  'unmarked',
-  'cancelled',
-  ...HANDED_OUT_KINDS.filter((kind) => kind !== 'bill'),
-];
+const STATUSES = [undefined, 'paid', 'due', 'unmarked', 'cancelled'] as const;
+const OFFERED: Record<Role, readonly (BillStatus | undefined)[]> = {
+  customer: [...STATUSES, ...HANDED_OUT_KINDS.filter((kind) => kind !== 'bill')],
+  supplier: STATUSES,
+};
 
 /** Blank when nothing is filtered. */
 export function filterWords({ status, period }: ListFilter): string {
   return joinWithDots(status && t(`filters.statuses.${status}`), period && formatPeriod(period));
 }
 
-export function askForFilter(current: ListFilter): Promise<ListFilter | null> {
-  return present<ListFilter>((onDone) => <FilterSheet current={current} onDone={onDone} />);
+export function askForFilter(current: ListFilter, role: Role): Promise<ListFilter | null> {
+  return present<ListFilter>((onDone) => <FilterSheet current={current} role={role} onDone={onDone} />);
 }
 
-function FilterSheet({ current, onDone }: { current: ListFilter } & Answers<ListFilter>) {
+function FilterSheet({ current, role, onDone }: { current: ListFilter; role: Role } & Answers<ListFilter>) {
+  const words = wordsFor(role);
   const today = useToday();
   const [status, setStatus] = useState(current.status);
   const [period, setPeriod] = useState(current.period);
   return (
     <Sheet
-      title={t('filters.title')}
+      title={words('filters.title')}
       onClose={() => onDone(null)}
-      footer={<Button label={t('filters.show')} onPress={() => onDone({ status, period })} />}
+      footer={<Button label={words('filters.show')} onPress={() => onDone({ status, period })} />}
     >
       <Choices
         label={t('filters.status')}
-        options={OFFERED.map((value) => ({ value, label: t(`filters.statuses.${value ?? 'all'}`) }))}
+        options={OFFERED[role].map((value) => ({ value, label: t(`filters.statuses.${value ?? 'all'}`) }))}
         value={status}
         onChange={setStatus}
       />

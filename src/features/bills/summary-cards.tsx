@@ -22,7 +22,6 @@ export function SummaryCards() {
   const toCollect = useRead(['toCollect', id], (db) => totalToCollect(db, id)).data;
   return (
     <TextGrowth value={growth.crowded}>
-      {' '}
       <Row wrap style={layout.stretch}>
         <Touchable onPress={() => router.navigate('/reports')} style={styles.card}>
           <Text variant="small">{t('bills.today', { count: sales?.count ?? 0 })}</Text>

@@ -4,16 +4,17 @@ import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
 import { tableName } from '@/documents/views/kitchen-view';
 import { AppError, attempt } from '@/domain/base/errors';
-import { chargesGst } from '@/domain/business/business';
 import type { Draft } from '@/domain/sales/bill';
-import { isBlank, priceDraft } from '@/domain/sales/draft';
-import { isPayable, isTyped } from '@/domain/sales/kinds';
+import { isBlank, priceDraft, taxingOf } from '@/domain/sales/draft';
+import { isSale, isTyped, isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { newForKitchen } from '@/domain/sales/tables';
 import { acceptsMovedMonth, CounterOffer } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
+import { fillFromList } from '@/features/purchases';
 import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
+import { useDatabase } from '@/state/database';
 import { useBusiness, useSetup } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
@@ -31,6 +32,7 @@ import { useReopenSheet } from './draft-sheets';
 import { readStart, type EditorStart, type RunningBills } from './editor-start';
 import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
+import { mayLeaveOut } from './shelf/held-scans';
 import { TableRow } from './tables/table-row';
 import { useKitchen } from './tables/use-kitchen';
 import { useTables } from './tables/use-tables';
@@ -40,15 +42,17 @@ import { useAcceptsRestart } from './use-accepts-restart';
 import { useCompletion } from './use-completion';
 import { useDraft } from './use-draft';
 import { useDraftAutosave } from './use-draft-autosave';
+import { usePurchaseChecks } from './use-purchase-checks';
 import { Workspace } from './workspace';
 
 export function EditorScreen() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const params = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const kind = params.kind === 'purchase' ? params.kind : 'bill';
   const business = useBusiness();
-  const start = useReadOnce((db) => readStart(db, business, id));
+  const start = useReadOnce((db) => readStart(db, business, params.id, kind));
   if (start.data) return <Editor {...start.data} />;
   return (
-    <Screen title={t('bills.new')}>
+    <Screen title={t(`kinds.new.${kind}`)}>
       <Pending {...start} />
     </Screen>
   );
@@ -71,7 +75,13 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
   const autosave = useDraftAutosave(start, draft, actions);
   const kitchen = useKitchen(actions);
   const completeDraft = useCompletion(actions, corrected !== null);
-  const complete = async () => ((await kitchen.beforeSaving()) ? completeDraft() : null);
+  const buying = isWithSupplier(draft);
+  const checkPurchase = usePurchaseChecks(actions, lineActions.edit, revising);
+  async function complete() {
+    if (!(await mayLeaveOut(lineActions.held)) || !(await kitchen.beforeSaving())) return null;
+    if (!(await completeDraft())) return null;
+    return !buying || (await checkPurchase()) ? actions.current() : null;
+  }
   const acceptsRestart = useAcceptsRestart();
   // Only the totals are shown here, and they do not depend on the time.
   const bill = attempt(() => priceDraft(draft, business, 0));
@@ -88,8 +98,9 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
   // The address names the bill that the editor opened with. A reload must not go back to it once it is paid.
   const { id: addressed } = useLocalSearchParams<{ id?: string }>();
   useEffect(() => {
-    if (addressed && addressed !== draft.id) router.setParams({ id: undefined });
-  }, [addressed, draft.id]);
+    if (addressed && addressed !== draft.id)
+      router.setParams({ id: undefined, kind: buying ? 'purchase' : undefined });
+  }, [addressed, draft.id, buying]);
 
   function show(next: EditorStart) {
     setStart(next);
@@ -104,10 +115,10 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
 
   const counter = useCounter({ start, draft: actions, complete, open });
   // A bill that is being put right has its payment already.
-  const atCounter = useSetup().settings.counterMode && isPayable(draft) && !corrected;
+  const atCounter = useSetup().settings.counterMode && isSale(draft) && !corrected;
 
-  const servesTables = !revising && !draft.parentId;
-  const hasKitchen = servesTables && (business.tables > 0 || Boolean(draft.table)) && isPayable(draft);
+  const servesTables = !revising && !draft.parentId && !buying;
+  const hasKitchen = servesTables && (business.tables > 0 || Boolean(draft.table)) && isSale(draft);
   const unsent = hasKitchen && newForKitchen(draft) !== null;
 
   const printNewBill = usePrintNewBill();
@@ -121,7 +132,7 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
         revising ? reviseBill(tx, ready, moment, how) : saveBill(tx, business.id, ready, moment, how),
       ),
     );
-    if (saved && !revising) printNewBill(ready.id);
+    if (saved && !revising && !buying) printNewBill(ready.id);
     if (saved) openBill(ready.id, 'replace');
   });
 
@@ -131,6 +142,12 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
     await autosave.park();
     notify(t('editor.draftSaved'));
     goBack();
+  });
+
+  const database = useDatabase();
+  const fill = useAction(async () => {
+    const filled = await fillFromList(database, business.id, actions.current());
+    if (filled) actions.replace(filled);
   });
 
   function openLastBill(id: string) {
@@ -168,14 +185,15 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
       <UnfinishedEdit start={first} actions={actions} />
       <Workspace
         draft={draft}
-        taxed={chargesGst(business)}
+        taxed={taxingOf(draft, business).taxed}
         actions={lineActions}
         empty={
           <>
             {atCounter && <LastSale saving={counter.saving} />}
-            {!corrected && isPayable(draft) && <CounterOffer style={styles.offer} />}
+            {!corrected && isSale(draft) && <CounterOffer style={styles.offer} />}
             <EmptyBill
               atCounter={atCounter}
+              role={rulesOf(draft).role}
               onPickUp={!revising && !draft.table && isBlank(draft) ? open : null}
               except={draft.id}
             >
@@ -187,6 +205,7 @@ function Editor({ first, running }: { first: EditorStart; running: RunningBills 
                 />
               )}
             </EmptyBill>
+            {buying && <Button kind="plain" label={t('purchases.list.open')} onPress={fill} />}
           </>
         }
         tableRow={servesTables && <TableRow draft={draft} bill={bill} tables={tables} onMove={moveToTable} />}

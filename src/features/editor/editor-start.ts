@@ -7,6 +7,7 @@ import { newId } from '@/device/system/ids';
 import type { Business } from '@/domain/business/business';
 import { isLiveBill, type Bill, type Draft } from '@/domain/sales/bill';
 import { blankDraft, draftOf, isBlank, type OpenSheet } from '@/domain/sales/draft';
+import { rulesOf, type Kind } from '@/domain/sales/kinds';
 import { tableOf, TAKEAWAY } from '@/domain/sales/tables';
 
 export interface EditorStart {
@@ -29,8 +30,8 @@ const plain = (draft: Draft): EditorStart => ({
   openSheet: null,
 });
 
-export const freshStart = (business: Business, table = TAKEAWAY): EditorStart =>
-  plain({ ...blankDraft(newId(), business), ...(table !== TAKEAWAY && { table }) });
+export const freshStart = (business: Business, table = TAKEAWAY, kind: Kind = 'bill'): EditorStart =>
+  plain({ ...blankDraft(newId(), business, kind), ...(table !== TAKEAWAY && { table }) });
 
 export async function startFrom(db: Db, stored: StoredDraft): Promise<EditorStart> {
   const corrected = await withCorrections(db, stored.draft, stored.updatedAt);
@@ -44,14 +45,16 @@ export async function startFrom(db: Db, stored: StoredDraft): Promise<EditorStar
 /** The unfinished bills, by table. */
 export type RunningBills = ReadonlyMap<number, EditorStart>;
 
-/** Without an id, `first` is the takeaway bill that was being typed when the app last closed, or else a new one. */
-export async function readStart(db: Db, business: Business, id: string | undefined) {
+/** Without an id, `first` is the takeaway bill or the purchase that was being typed when the app last closed, or else a new one. */
+export async function readStart(db: Db, business: Business, id: string | undefined, kind: Kind) {
+  const named = id ? await readById(db, id) : null;
+  const { role } = rulesOf(named?.draft ?? { kind });
   const unfinished = new Map<number, EditorStart>();
-  for (const stored of await listDrafts(db, business.id)) {
+  for (const stored of await listDrafts(db, business.id, role)) {
     const table = tableOf(stored.draft);
     if (!stored.parked && !unfinished.has(table)) unfinished.set(table, await startFrom(db, stored));
   }
-  const first = id ? await readById(db, id) : (unfinished.get(TAKEAWAY) ?? freshStart(business));
+  const first = named ?? unfinished.get(TAKEAWAY) ?? freshStart(business, TAKEAWAY, kind);
   const running: RunningBills = new Map([...unfinished].filter(([, { draft }]) => !isBlank(draft)));
   return { first, running };
 }

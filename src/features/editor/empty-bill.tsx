@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { hasProducts } from '@/data/products/keep-as-product';
 import { listDrafts } from '@/data/sales/drafts';
+import type { Role } from '@/domain/parties/role';
 import { draftWords } from '@/features/bills';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { ListRow, SectionHeading } from '@/ui/controls/list';
@@ -12,6 +13,7 @@ import { startFrom, type EditorStart } from './editor-start';
 
 interface Props {
   atCounter: boolean;
+  role: Role;
   /** The draft that is open. */
   except: string;
   /** Null when opening another draft would lose something typed. */
@@ -21,11 +23,11 @@ interface Props {
 }
 
 /** Until a bill has a line, its place offers the drafts that were parked. */
-export function EmptyBill({ atCounter, except, onPickUp, children }: Props) {
-  const business = useBusiness();
+export function EmptyBill({ atCounter, role, except, onPickUp, children }: Props) {
+  const [business, t] = [useBusiness(), wordsFor(role)];
   // Each draft is made ready beforehand, so that it opens at once and the next tap on a tile adds to it.
-  const { data = [] } = useRead(['parked', business.id], async (db) => {
-    const parked = (await listDrafts(db, business.id)).filter((stored) => stored.parked);
+  const { data = [] } = useRead(['parked', business.id, role], async (db) => {
+    const parked = (await listDrafts(db, business.id, role)).filter((stored) => stored.parked);
     return Promise.all(parked.map(async (stored) => ({ stored, start: await startFrom(db, stored) })));
   });
   const drafts = data.filter(({ stored }) => stored.id !== except);

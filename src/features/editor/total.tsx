@@ -27,6 +27,7 @@ export function Total({ bill, icon, inline }: Props) {
     );
   }
   const [total, tax] = bill instanceof AppError ? [0, 0] : [bill.grandTotal, taxOf(bill)];
+  const stated = bill instanceof AppError ? null : bill.supplierTotal;
   return (
     <Stack aria-live="polite" style={[layout.grow, inline && [layout.row, layout.between]]}>
       <Row gap="xs">
@@ -38,6 +39,11 @@ export function Total({ bill, icon, inline }: Props) {
         {icon && <Icon name={icon} color="primary" size={18} />}
       </Row>
       <Text variant="total">{formatMoneyShort(total)}</Text>
+      {typeof stated === 'number' && stated !== total && (
+        <Text variant="smallLabel" color="warning">
+          {t('purchases.differs.live', { stated: formatMoneyShort(stated) })}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,7 +1,8 @@
 import { findDetailChanges, findSource, rememberTaxDetail, type TaxDetail } from '@/data/sales/corrections';
 import type { Bill, Draft } from '@/domain/sales/bill';
-import { firstLineWithoutRate, lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
+import { lacksBuyerDetails, lacksHsn } from '@/domain/sales/bill-rules';
 import { priceDraft } from '@/domain/sales/draft';
+import { pricingOf } from '@/domain/sales/pricing';
 import { useMayNumber } from '@/features/backup';
 import { askForCodes, askToRemember, acceptsFiledMonth } from '@/features/bills';
 import { t } from '@/i18n';
@@ -31,8 +32,10 @@ export function useCompletion(draft: DraftActions, correcting: boolean): () => P
   /** If the rates change the total, saving stops so that the owner sees it first. */
   async function askForRates() {
     const shown = priced().grandTotal;
-    for (let index = firstLineWithoutRate(priced()); index >= 0; index = firstLineWithoutRate(priced())) {
-      const gstBp = await askForRate(draft.current().lines[index]?.name ?? '');
+    if (!pricingOf(draft.current(), business).needsRate) return true;
+    for (const [index, line] of draft.current().lines.entries()) {
+      if (line.gstBp !== null || line.isCharge) continue;
+      const gstBp = await askForRate(line.name);
       if (gstBp === null) return false;
       await fillIn(index, { gstBp });
     }

@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { deleteDraft, keepDraft, parkDraft } from '@/data/sales/drafts';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { draftOf, isBlank, sameDraft, type OpenSheet } from '@/domain/sales/draft';
+import { rulesOf } from '@/domain/sales/kinds';
 import { useLeaveGuard } from '@/features/shared/use-leave-guard';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useWrite, type WriteWork } from '@/state/use-write';
 import { confirmDiscard } from '@/ui/forms/form';
@@ -85,7 +86,7 @@ export function useDraftAutosave(
   const release = useLeaveGuard(isUnsaved(draft) && !draft.table, async () => {
     // It is being saved, and the save decides where to go next.
     if (finished.current) return false;
-    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(replacing);
+    const answer = revising ? (await confirmDiscard()) && 'discard' : await askToPark(draft, replacing);
     if (answer === 'park') await park();
     if (answer === 'discard') await discard();
     return finished.current;
@@ -99,7 +100,8 @@ export function useDraftAutosave(
   };
 }
 
-function askToPark(replacing: Bill | null) {
+function askToPark(draft: Draft, replacing: Bill | null) {
+  const t = wordsFor(rulesOf(draft).role);
   return ask({
     title: t('editor.leaveTitle'),
     body: replacing ? t('editor.stillStands', { number: replacing.number }) : undefined,

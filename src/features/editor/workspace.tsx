@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isWithSupplier } from '@/domain/sales/kinds';
 import { useCategories } from '@/features/products';
 import { useBackCloses } from '@/features/shared/use-back-closes';
 import { useLargeText } from '@/features/shared/use-large-text';
@@ -10,7 +11,7 @@ import { useCovered } from '@/ui/overlays/overlay';
 import { TextGrowth } from '@/ui/text';
 import { colors, growth, space } from '@/ui/theme';
 import { LineList, type LineListProps } from './lines/line-list';
-import { HeldScans } from './shelf/held-scans';
+import { HeldScans, type HeldScan } from './shelf/held-scans';
 import { ProductSearch } from './shelf/product-search';
 import { OnBill, quantitiesOf } from './shelf/quantity-badge';
 import { Shelf } from './shelf/shelf';
@@ -34,8 +35,14 @@ export function Workspace({ tableRow, details, ...list }: Props) {
   const [wide, covered] = [useWide(), useCovered()];
 
   const { held } = actions;
-  // One customer's packets must not reach the next one's bill.
-  useEffect(() => () => held.set([]), [held, draft.id]);
+  // One customer's packets must not reach the next one's bill. They wait with their own, as on another table.
+  const [heldByDraft] = useState(() => new Map<string, HeldScan[]>());
+  useEffect(() => {
+    held.set(heldByDraft.get(draft.id) ?? []);
+    heldByDraft.delete(draft.id);
+    return () => void (held.get().length > 0 && heldByDraft.set(draft.id, held.get()));
+  }, [held, heldByDraft, draft.id]);
+  const buying = isWithSupplier(draft);
   // Answering a held scan takes the focus, so the search then starts afresh, ready for a scanner's next code.
   const heldCount = held.useValue().length;
   const [search, setSearch] = useState({ key: 0, heldCount });
@@ -55,7 +62,7 @@ export function Workspace({ tableRow, details, ...list }: Props) {
   const listGrowth = crowded ? growth.crowded : undefined;
   const chips = <TextGrowth value={growth.bar}>{details}</TextGrowth>;
   // Where they would leave the lines too little room, they scroll with them.
-  const chipsScroll = crowded && (largeText || business.tables > 0);
+  const chipsScroll = crowded && (largeText || (business.tables > 0 && !buying));
   // With categories it has one height, so that their chips stay under the thumb however many tiles each has.
   const lowShelf =
     categories.length > 0
@@ -79,12 +86,18 @@ export function Workspace({ tableRow, details, ...list }: Props) {
         {wide && heldScans}
         <OnBill value={quantitiesOf(draft.lines)}>
           {searching ? (
-            <ProductSearch key={search.key} actions={actions} onClose={() => setSearching(false)} />
+            <ProductSearch
+              buying={buying}
+              key={search.key}
+              actions={actions}
+              onClose={() => setSearching(false)}
+            />
           ) : (
             <TextGrowth value={listGrowth}>
               <Shelf
                 width={wide ? width - BILL_PANE_WIDTH : width}
                 categories={categories}
+                buying={buying}
                 actions={actions}
                 setSearching={setSearching}
               />

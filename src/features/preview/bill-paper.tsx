@@ -32,6 +32,7 @@ export function BillPaper({ view }: { view: BillView }) {
       {view.against && <Text variant="smallLabel">{view.against}</Text>}
       {rule}
       <View>
+        {view.buyerCaption && <Text variant="small">{view.buyerCaption}</Text>}
         <Words variant="label">{buyer.name}</Words>
         <SmallLines lines={buyer.details} />
       </View>

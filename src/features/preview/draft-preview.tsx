@@ -22,15 +22,35 @@ interface Props {
   bill: Bill | AppError;
   payee: Payee;
   artwork: Artwork;
+  /** A purchase whose goods have been ordered, and have not come. */
+  isOrder: boolean;
 }
 
-export function DraftPreview({ id, bill, payee, artwork }: Props) {
+const WORDS = {
+  draft: {
+    name: 'bills.draft',
+    open: 'preview.edit',
+    ask: 'preview.deleteTitle',
+    remove: 'preview.deleteDraft',
+    keep: 'preview.keepDraft',
+  },
+  order: {
+    name: 'purchases.order',
+    open: 'purchases.goodsCame',
+    ask: 'purchases.deleteOrderTitle',
+    remove: 'purchases.deleteOrder',
+    keep: 'purchases.keepOrder',
+  },
+} as const;
+
+export function DraftPreview({ id, bill, payee, artwork, isOrder }: Props) {
+  const words = WORDS[isOrder ? 'order' : 'draft'];
   const write = useWrite();
   const remove = useAction(async () => {
     const question = {
-      title: t('preview.deleteTitle'),
-      yes: t('preview.deleteDraft'),
-      no: t('preview.keepDraft'),
+      title: t(words.ask),
+      yes: t(words.remove),
+      no: t(words.keep),
     };
     if (!(await confirm({ ...question, danger: true }))) return;
     await write((tx) => deleteParkedDraft(tx, id), { quiet: true });
@@ -40,12 +60,12 @@ export function DraftPreview({ id, bill, payee, artwork }: Props) {
   return (
     <ScrollScreen
       grey
-      title={t('bills.draft')}
+      title={t(words.name)}
       actions={!(bill instanceof AppError) && <PrintButton what={{ bill }} kind="plain" />}
       footer={
         <Row wrap style={layout.stretch}>
-          <Button kind="danger" label={t('preview.deleteDraft')} onPress={remove} />
-          <Button label={t('preview.edit')} onPress={() => openEditor(id, 'replace')} style={layout.grow} />
+          <Button kind="danger" label={t(words.remove)} onPress={remove} />
+          <Button label={t(words.open)} onPress={() => openEditor(id, 'replace')} style={layout.grow} />
         </Row>
       }
     >

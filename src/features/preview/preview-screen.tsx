@@ -5,16 +5,17 @@ import { AppError } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Artwork, Payee } from '@/domain/business/business';
 import type { Bill } from '@/domain/sales/bill';
-import { rulesOf } from '@/domain/sales/kinds';
+import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { PaymentBar } from '@/features/payments';
 import { PrintButton } from '@/features/printing';
-import { openEditor } from '@/features/shared/navigation';
-import { t } from '@/i18n';
+import { CostRises } from '@/features/purchases';
+import { openEditor, openNextPurchase } from '@/features/shared/navigation';
+import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Banner, Pending } from '@/ui/controls/status';
 import { layout, Row, Stack } from '@/ui/layout';
-import { Screen, ScrollScreen } from '@/ui/screen';
+import { goBack, Screen, ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BillPaper } from './bill-paper';
 import { DraftPreview } from './draft-preview';
@@ -56,6 +57,10 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
   const { ways, shareToWhatsApp } = useSharing(view, phone);
   const showMenu = useBillMenu(bill, lock, derived, ways);
   const share = useAction(shareToWhatsApp);
+  const t = wordsFor(rulesOf(bill).role);
+  const next = () => (isWithSupplier(bill) ? openNextPurchase() : openEditor(undefined, 'replace'));
+  // The supplier wrote this one, so there is nobody to hand it to.
+  const isPurchase = rulesOf(bill).purchases > 0;
   return (
     <ScrollScreen
       grey
@@ -63,7 +68,7 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
       detail={t('preview.total', { amount: formatMoneyShort(bill.grandTotal) })}
       actions={
         <>
-          <Button kind="plain" label={t('preview.next')} onPress={() => openEditor(undefined, 'replace')} />
+          <Button kind="plain" label={t('preview.next')} onPress={next} />
           <IconButton icon="more" label={t('common.more')} onPress={showMenu} />
         </>
       }
@@ -73,10 +78,14 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
           {rulesOf(bill).becomesBill && bill.status === 'final' && derived.length === 0 && (
             <MakeBill estimate={bill} />
           )}
-          <Row wrap style={layout.stretch}>
-            <PrintButton what={{ bill }} />
-            <Button label={t('preview.whatsApp')} onPress={share} style={layout.grow} />
-          </Row>
+          {isPurchase ? (
+            <Button label={t('common.done')} onPress={goBack} />
+          ) : (
+            <Row wrap style={layout.stretch}>
+              <PrintButton what={{ bill }} />
+              <Button label={t('preview.whatsApp')} onPress={share} style={layout.grow} />
+            </Row>
+          )}
         </>
       }
     >
@@ -90,6 +99,7 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
             />
           </Banner>
         )}
+        {isPurchase && <CostRises purchaseId={bill.id} />}
         <Related bill={bill} derived={derived} />
         <BillPaper view={view} />
       </Stack>

@@ -19,6 +19,7 @@ export async function readPreview(db: Db, id: string) {
       artwork: await getArtwork(db, bill.seller),
       lock: await getEditLock(db, bill),
       derived: await listDerivedDocuments(db, id),
+      isOrder: false,
       hasUnsavedEdit: (await findDraft(db, id)) !== undefined,
       phone: bill.customerId ? phoneFor(bill, await getCustomer(db, bill.customerId)) : bill.customerPhone,
     };
@@ -31,6 +32,7 @@ export async function readPreview(db: Db, id: string) {
     artwork: await getArtwork(db, business),
     lock: null,
     derived: [],
+    isOrder: draft.orderedOn !== undefined,
     hasUnsavedEdit: false,
     phone: '',
   };

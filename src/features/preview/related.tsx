@@ -1,18 +1,15 @@
 import type { DerivedDocument } from '@/data/sales/bills';
 import { joinWithDots, formatMoneyShort } from '@/domain/base/format';
 import type { Bill } from '@/domain/sales/bill';
+import { rulesOf } from '@/domain/sales/kinds';
 import { openBill } from '@/features/shared/navigation';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { Button } from '@/ui/controls/button';
 
 /** Links from a bill to its credit notes and back, and from an estimate or a cancelled bill to the bill made from it. */
-export function Related({
-  bill: { against, parentId },
-  derived,
-}: {
-  bill: Bill;
-  derived: DerivedDocument[];
-}) {
+export function Related({ bill, derived }: { bill: Bill; derived: DerivedDocument[] }) {
+  const { against, parentId } = bill;
+  const t = wordsFor(rulesOf(bill).role);
   return (
     <>
       {against && parentId && (

@@ -5,13 +5,13 @@ import { cancelBill } from '@/data/sales/save-bill';
 import { AppError } from '@/domain/base/errors';
 import type { Bill } from '@/domain/sales/bill';
 import { isWhollyCredited } from '@/domain/sales/credit-note';
-import { isPayable, rulesOf } from '@/domain/sales/kinds';
+import { isPayable, isSale, rulesOf } from '@/domain/sales/kinds';
 import { acceptsFiledMonth, useCorrection } from '@/features/bills';
 import { askIfRefundWentBack, withGiveBack } from '@/features/payments';
 import { useRepeatItem } from '@/features/regulars';
 import { openEditor, openReturn } from '@/features/shared/navigation';
-import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useWrite } from '@/state/use-write';
 import { ask } from '@/ui/overlays/dialog';
@@ -31,8 +31,11 @@ export function useBillMenu(
   const write = useWrite();
   const correctCodes = useCorrection();
   const repeatItem = useRepeatItem(bill);
+  const t = wordsFor(rulesOf(bill).role);
   const live = bill.status === 'final';
   const [isBill, isNote] = [isPayable(bill), rulesOf(bill).isReturn];
+  // Any purchase can be edited, so none needs replacing.
+  const isReplaceable = isSale(bill);
 
   async function edit() {
     if (await acceptsFiledMonth(bill, { noteWouldDo: true })) openEditor(bill.id, 'replace');
@@ -65,10 +68,10 @@ export function useBillMenu(
       title: t('preview.cancelTitle', { number: bill.number }),
       body: isNote
         ? t('returns.cancelNoteBody')
-        : [t('preview.cancelBody'), isBill && t('preview.replaceWhy')].filter(Boolean).join(' '),
+        : [t('preview.cancelBody'), isReplaceable && t('preview.replaceWhy')].filter(Boolean).join(' '),
       choices: [
         { answer: 'cancel', label: cancelLabel, kind: 'danger' },
-        ...(isBill ? [{ answer: 'replace', label: t('preview.cancelAndDuplicate') } as const] : []),
+        ...(isReplaceable ? [{ answer: 'replace', label: t('preview.cancelAndDuplicate') } as const] : []),
         { answer: 'keep', label: t(isBill ? 'preview.keep' : 'common.keepIt') },
       ],
     });
@@ -103,8 +106,8 @@ export function useBillMenu(
         },
       !isNote && { label: t('preview.edit'), refusal: lock && describeError(lock), run: edit },
       !isNote && { label: t('preview.duplicate'), run: () => duplicate() },
-      await repeatItem(),
-      live && isBill && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
+      isSale(bill) && (await repeatItem()),
+      live && isSale(bill) && bill.seller.gstin !== '' && { label: t('preview.correct'), run: correct },
       bill.revision > 0 && {
         label: t('preview.revisions'),
         run: () => present((onDone) => <RevisionsSheet billId={bill.id} onClose={() => onDone(null)} />),

@@ -30,8 +30,15 @@ export function openSending(what: 'accounts' | 'bills', how: How = 'navigate'): 
   router[how]({ pathname: '/sending', params: { what } });
 }
 
+const NEW_PURCHASE = { pathname: '/editor', params: { kind: 'purchase' } } as const;
+
 export function openNewPurchase(): void {
-  router.navigate({ pathname: '/editor', params: { kind: 'purchase' } });
+  router.navigate(NEW_PURCHASE);
+}
+
+/** In place of the purchase that is shown. */
+export function openNextPurchase(): void {
+  router.replace(NEW_PURCHASE);
 }
 
 /** A product's movements, counts and costs. */

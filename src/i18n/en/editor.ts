@@ -69,6 +69,10 @@ export const editor = {
   total: 'Total',
   totalWithGst: 'Total with {{gst}} GST',
   totalChanged: 'GST has changed the total. Check it, then go on.',
+  heldTitle_one: 'A scanned code is not on this bill',
+  heldTitle_other: '{{count}} scanned codes are not on this bill',
+  heldBack: 'Go back and add',
+  heldLeave: 'Leave out, and go on',
   stillStands: '{{number}} is cancelled only when this bill is saved.',
 };
 

@@ -73,6 +73,7 @@ export const errors: Record<ErrorCode, string> = {
   supplierKnown: '{{name}} is already a supplier. For someone else, add to the name or give their phone.',
   customerInUse:
     'This customer has a bill, a payment or an opening balance, so they cannot be deleted. You can merge them with another customer.',
+  packUnitInvalid: 'Name the larger pack, such as bag or box.',
   supplierTotalDiffers:
     "The supplier's total is {{stated}}, but the items add up to {{sum}}. Check the prices and the GST.",
   dueNeedsCustomer: 'Who will owe this money? Add the customer’s name first.',

@@ -14,11 +14,18 @@ export const sheetErrors: Record<SheetError, string> = {
   sheetOpenQuote:
     'Row {{row}} has a quotation mark (") that is not closed where its cell ends. Remove it, and import again.',
   sheetEmpty: 'This file is empty.',
+  sheetNoPurchaseColumns:
+    'It is not clear which columns have the name, the quantity and the price. Head them “Item”, “Qty” and “Rate”.',
   sheetNoProductColumns:
     'It is not clear which columns have the name and the selling price. Choose them, or head them “Name” and “Price”.',
   sheetNoCustomerColumns: 'It is not clear which column has the names. Choose it, or head it “Name”.',
   rowNoName: 'The name is missing.',
   rowNoPrice: '{{name}} has no selling price.',
+  rowNoCost: 'The price is missing.',
+  rowNoQuantity: 'The quantity is missing.',
+  rowNotQuantity: 'This is not a quantity. Write it like 12, 2.5 or 10+1.',
+  rowDiscountUnclear:
+    'The discount could be rupees or a percent. Head its column “Discount %” or “Discount amount”.',
   rowNotAmount: 'This is not an amount. Write it like 15 or 12.50.',
   rowAmbiguous:
     'This could be {{grouped}} or {{decimal}}. Write the one that you mean, with at most two decimals.',

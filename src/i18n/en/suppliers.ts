@@ -3,8 +3,34 @@ export const suppliers = {
   /** What `wordsFor` says of a supplier, in place of the text with the same key. */
   instead: {
     common: { cashCustomer: 'No supplier' },
-    bills: { new: 'New purchase' },
+    bills: {
+      new: 'New purchase',
+      search: 'Supplier, item or bill number',
+      empty: 'No purchases yet. Enter a supplier’s bill, and its goods are added to your stock.',
+      drafts: 'Orders and drafts',
+    },
+    filters: { title: 'Filter purchases', show: 'Show purchases', none: 'No purchases match.' },
+    counter: { parked: 'Pick up an order or a draft' },
+    document: { credited: 'Returned' },
+    preview: {
+      next: 'Next purchase',
+      whatsApp: 'Send to supplier',
+      keep: 'Keep purchase',
+      cancelBody:
+        'It is marked CANCELLED. Its goods leave your stock, and you no longer owe for it. This cannot be undone.',
+    },
+    returns: {
+      allReturned: 'Everything on this purchase has been returned.',
+      openBill: 'Open purchase {{number}}',
+      cancelNoteBody: 'The goods count in your stock again. The purchase is as it was before this return.',
+    },
     editor: {
+      addCustomer: '+ Supplier',
+      leaveTitle: 'Keep this purchase as a draft?',
+      empty: 'Tap what you bought. Their bill’s number and total go under Date and more.',
+      emptyNoProducts: 'Tap New item below, and type what you bought.',
+      moreOfLine: 'Note, discount',
+      moreOfLineGst: 'Note, discount, HSN',
       customer: 'Supplier',
       customerName: 'Supplier name',
       customerPhone: 'Supplier phone',
@@ -23,6 +49,7 @@ export const suppliers = {
       openingIsAdvance: 'This is an advance that you paid',
       sameTitle: 'Is this a supplier you know?',
       sameBody: 'You already have a supplier like “{{name}}”.',
+      hasGstin: 'Your supplier {{name}} has the GSTIN {{gstin}}. It will go on this purchase.',
       someoneNew: 'No, a new supplier',
       ownGstinBody: '{{gstin}} belongs to {{name}}. Type the supplier’s GSTIN, or leave it blank.',
       otherIsDropped:

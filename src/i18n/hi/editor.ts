@@ -86,6 +86,10 @@ export const editor: Words['editor'] = {
   total: 'कुल',
   totalWithGst: 'कुल, {{gst}} GST सहित',
   totalChanged: 'GST से कुल रकम बदल गई है। देख लें, फिर आगे बढ़ें।',
+  heldTitle_one: 'स्कैन किया एक कोड इस बिल में नहीं है',
+  heldTitle_other: 'स्कैन किए {{count}} कोड इस बिल में नहीं हैं',
+  heldBack: 'वापस जाकर जोड़ें',
+  heldLeave: 'छोड़कर आगे बढ़ें',
   stillStands: '{{number}} तभी रद्द होगा जब यह बिल सेव होगा।',
 };
 

@@ -3,8 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { chargesGst } from '@/domain/business/business';
 import { stateOfGstin } from '@/domain/gst/gstin';
 import type { Draft } from '@/domain/sales/bill';
+import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { CustomerChips, useSuggestions } from '@/features/customers';
-import { t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
@@ -28,12 +29,15 @@ export function askForBuyer(
 function CustomerSheet({ draft, need, onDone }: { draft: Draft; need: Need } & Answers<BuyerAnswer>) {
   const business = useBusiness();
   const { form, loadedId, followName, followGstin, pick, submit, remove } = useBuyerForm(draft, need, onDone);
+  const { role } = rulesOf(draft);
+  const t = wordsFor(role);
   const byLaw = need === 'byLaw';
   const [query, setQuery] = useState('');
-  const suggestions = useSuggestions(query, need === 'forDue', () => form.setFocus('customerName'));
+  const suggestions = useSuggestions(query, need === 'forDue', () => form.setFocus('customerName'), role);
   const { control } = form;
   const gstin = useWatch({ control, name: 'customerGstin' }).trim();
-  const registered = business.gstin !== '' && gstin !== '';
+  // Only a sale's place of supply and its buyer's details are the business's to get right.
+  const registered = business.gstin !== '' && gstin !== '' && !isWithSupplier(draft);
 
   return (
     <FormSheet

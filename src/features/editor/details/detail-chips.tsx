@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 import type { SavedBill } from '@/data/sales/bills';
 import { partsOf, type Day } from '@/domain/base/dates';
 import { joinWithDots, formatMoneyShort, formatPercent, formatPhone } from '@/domain/base/format';
+import { firstCharacters } from '@/domain/base/text';
 import { hasOrder, type Draft } from '@/domain/sales/bill';
+import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { placeOfSupplyOf } from '@/domain/sales/place-of-supply';
 import type { Discount } from '@/domain/totals';
 import { AccountNote } from '@/features/customers';
 import { t } from '@/i18n';
 import { formatDay, formatDayShort } from '@/i18n/dates';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { Touchable } from '@/ui/controls/touchable';
@@ -21,6 +24,9 @@ import type { DraftActions, DraftDetails } from '../use-draft';
 import { askForBuyer } from './customer-sheet';
 import { DetailsSheet, type DetailsAnswer } from './details-sheet';
 import { DiscountSheet } from './discount-sheet';
+
+/** As long as a GST invoice's number may be. */
+const NUMBER_SHOWN = 16;
 
 interface Props {
   /** Without its lines, so that a tap on a tile does not redraw these. */
@@ -39,7 +45,8 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising,
     actions.change((await question()) ?? {}),
   );
   const name = draft.customerName || formatPhone(draft.customerPhone) || draft.customerGstin;
-  const place = placeOfSupplyOf(draft, business);
+  const words = wordsFor(rulesOf(draft).role);
+  const place = isWithSupplier(draft) ? null : placeOfSupplyOf(draft, business);
   const notablePlace = place !== business.stateCode || draft.placeOfSupply ? place : null;
   const customer =
     name &&
@@ -69,8 +76,8 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising,
     <Row wrap style={styles.chips}>
       <Chip
         grow
-        label={t('editor.customer')}
-        blank={t('editor.addCustomer')}
+        label={words('editor.customer')}
+        blank={words('editor.addCustomer')}
         value={customer}
         onPress={openers.customer}
       />
@@ -78,7 +85,10 @@ export const DetailChips = memo(function DetailChips({ draft, actions, revising,
       <Chip
         label={detailsLabel}
         value={
-          dayWords(draft.date, today) || (draft.notes || notablePlace || hasOrder(draft) ? detailsLabel : '')
+          joinWithDots(
+            firstCharacters(draft.supplierNumber ?? '', NUMBER_SHOWN),
+            dayWords(draft.date, today),
+          ) || (draft.notes || draft.supplierTotal || notablePlace || hasOrder(draft) ? detailsLabel : '')
         }
         onPress={openers.details}
       />

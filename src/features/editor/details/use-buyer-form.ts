@@ -17,10 +17,12 @@ import { orderFor } from '@/domain/parties/terms';
 import { buyerOf, type Draft, type Order } from '@/domain/sales/bill';
 import { buyerForm, debtorForm, namedBuyerForm } from '@/domain/sales/bill-forms';
 import { withRespelling } from '@/domain/sales/detail-changes';
+import { rulesOf } from '@/domain/sales/kinds';
 import { chosenPlace } from '@/domain/sales/place-of-supply';
 import { useWhoIs } from '@/features/customers';
 import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
-import { t } from '@/i18n';
+import { t, type Translate } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
@@ -39,7 +41,8 @@ export type BuyerAnswer = ChosenBuyer & Order;
 export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: BuyerAnswer) => void) {
   const business = useBusiness();
   const database = useDatabase();
-  const whoIs = useWhoIs();
+  const { role } = rulesOf(draft);
+  const whoIs = useWhoIs(role);
   const form = useSchemaForm(FORMS[need], {
     ...buyerOf(draft),
     placeOfSupply: draft.placeOfSupply,
@@ -80,7 +83,8 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: BuyerAnsw
   /** Finishes, unless the buyer needs an address or their GSTIN is to be corrected. Then the form takes them. */
   async function settleOn(buyer: TypedBuyer, customerId: string | null, typedGstin: string) {
     const isOwnGstin = buyer.customerGstin === business.gstin;
-    const gstinStands = !isOwnGstin || (await confirmBuyerGstin(buyer.customerGstin, typedGstin, business));
+    const gstinStands =
+      !isOwnGstin || (await confirmBuyerGstin(buyer.customerGstin, typedGstin, business, role));
     if (gstinStands && (need !== 'byLaw' || buyer.customerAddress)) return finish(buyer, customerId);
     setLoaded({ ...buyer, customerId });
     form.reset(buyer, { keepDefaultValues: true });
@@ -100,7 +104,7 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: BuyerAnsw
 
   const submit = useSubmit(form, async (typed) => {
     const { customerName: name, customerPhone, customerGstin } = typed;
-    if (!(await confirmBuyerGstin(customerGstin, draft.customerGstin, business)))
+    if (!(await confirmBuyerGstin(customerGstin, draft.customerGstin, business, role)))
       return form.setFocus('customerGstin');
     const { customerId: id, customerName: before } = loaded;
     const sameName = nameKey(name) === nameKey(before);
@@ -124,7 +128,7 @@ export function useBuyerForm(draft: Draft, need: Need, onDone: (buyer: BuyerAnsw
       // A namesake of the customer who was in the form keeps nothing of theirs either.
       const fresh = id && sameName ? withoutLeftovers(buyer, loaded) : buyer;
       await settleOn(fresh, null, customerGstin);
-    } else if (person && (await meansTheirGstin(person, buyer)))
+    } else if (person && (await meansTheirGstin(person, buyer, wordsFor(role))))
       await settleOn(buyerFor(person, earlier(), buyer), person.id, customerGstin);
   });
 
@@ -144,14 +148,18 @@ function askIfRespelled(before: string, name: string) {
 }
 
 /** A name alone must not put a namesake's GSTIN, and perhaps their state's tax, on the bill. */
-async function meansTheirGstin({ name, phone, gstin }: Customer, typed: TypedBuyer): Promise<boolean> {
+async function meansTheirGstin(
+  { name, phone, gstin }: Customer,
+  typed: TypedBuyer,
+  words: Translate,
+): Promise<boolean> {
   if (!gstin || typed.customerGstin || (phone && phone === typed.customerPhone)) return true;
   const answer = await ask({
-    title: t('customers.sameTitle'),
-    body: t('customers.hasGstin', { name, gstin }),
+    title: words('customers.sameTitle'),
+    body: words('customers.hasGstin', { name, gstin }),
     choices: [
       { answer: 'same', label: t('customers.use', { name }) },
-      { answer: 'other', label: t('customers.someoneNew'), kind: 'outlined' },
+      { answer: 'other', label: words('customers.someoneNew'), kind: 'outlined' },
     ],
   });
   if (answer === 'other') throw new AppError('customerKnown', { field: 'customerName', params: { name } });

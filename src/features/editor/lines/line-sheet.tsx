@@ -4,13 +4,15 @@ import { savesToProducts } from '@/data/products/keep-as-product';
 import { quantityWithUnit } from '@/documents/views/line-view';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoney } from '@/domain/base/format';
-import { measureOf } from '@/domain/products/units';
+import type { Product } from '@/domain/products/product';
+import { sizeOf } from '@/domain/products/units';
 import type { DraftLine } from '@/domain/sales/bill';
 import { blankLineForm, lineForm, lineFormOf } from '@/domain/sales/bill-forms';
-import type { TaxMode } from '@/domain/sales/draft';
+import type { Pricing } from '@/domain/sales/pricing';
 import { grossOf } from '@/domain/totals';
 import { priceModeOptions, RATE_OPTIONS } from '@/features/products';
 import { billWords, t } from '@/i18n';
+import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
@@ -21,6 +23,7 @@ import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row } from '@/ui/layout';
 import type { Answers } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
+import { BoughtFields, packWords, priceIsFor } from './bought-fields';
 import { MeasureKeys } from './measure-keys';
 import { NoteField } from './note-field';
 
@@ -31,29 +34,41 @@ export type SaveToProducts = 'on' | 'off' | 'turnedOff';
 
 type TypedLine = Omit<DraftLine, 'productId' | 'isCharge'>;
 
+/** How something that is bought for the first time will be sold. */
+export interface AsSold {
+  unit: string;
+  ratePaise: number | null;
+}
+
 interface Props extends Answers<LineAnswer> {
   /** The line to change, or the name that a new one starts with. */
   line: DraftLine | string;
-  taxMode: TaxMode;
+  pricing: Pricing;
+  /** On a purchase, the line's product. */
+  bought?: Product;
+  /** The line is not on the purchase yet, since its product has no cost. */
+  awaitsCost?: boolean;
   /** For a new line whose barcode was scanned, how many times. It is to be a product too. */
   scanned?: number;
   focus?: 'measure';
   /** If it fails or gives false, the sheet stays open with all that was typed. */
-  onSubmit(line: TypedLine, saveToProducts: SaveToProducts): Promise<boolean> | void;
+  onSubmit(line: TypedLine, saveToProducts: SaveToProducts, asSold: AsSold): Promise<boolean> | void;
 }
 
-export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: Props) {
+export function LineSheet({ line, pricing, bought, awaitsCost, scanned, focus, onSubmit, onDone }: Props) {
   const business = useBusiness();
-  const { taxed } = taxMode;
+  const { taxed, buying, needsRate } = pricing;
   const isNew = typeof line === 'string';
-  const [schema] = useState(() => lineForm(taxMode));
+  const [schema] = useState(() => lineForm(pricing));
   const form = useSchemaForm(
     schema,
-    isNew ? { ...blankLineForm(line), measure: String(scanned ?? 1) } : lineFormOf(line),
+    isNew ? { ...blankLineForm(line), measure: String(scanned ?? 1) } : lineFormOf(line, bought),
   );
-  const usual = useReadOnce(async (db) => isNew && !scanned && savesToProducts(db, business.id)).data;
+  const usual = useReadOnce(
+    async (db) => isNew && !scanned && !buying && savesToProducts(db, business.id),
+  ).data;
   const [chosen, setKeep] = useState(scanned ? true : undefined);
-  const keep = chosen ?? usual ?? false;
+  const keep = chosen ?? (isNew && (buying || usual === true));
   // When the switch is only on from habit, a bare amount still goes on the bill.
   const needsName = chosen === true;
   const { control, formState } = form;
@@ -61,43 +76,61 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
   const typed = useWatch({ control });
   const understood = schema.safeParse(typed).data;
 
-  const isPlainCount = /^\d+$/.test(typed.measure ?? '') && !measureOf(typed.unit ?? '');
+  const unit = (typed.inPacks ? typed.packUnit : typed.unit) ?? '';
+  const isPlainCount = /^\d+$/.test(typed.measure ?? '') && !sizeOf(unit) && !typed.inPacks;
 
-  const submit = useSubmit(form, async (values) => {
+  function setPacked(inPacks: boolean) {
+    form.setValue('inPacks', inPacks, { shouldDirty: true });
+    if (!typed.packUnit) form.setValue('packUnit', t('purchases.pack.usual'));
+    // The price that was filled in is for the other unit.
+    if (!formState.dirtyFields.ratePaise) form.setValue('ratePaise', '');
+  }
+
+  const submit = useSubmit(form, async ({ asSold, ...values }) => {
     if (needsName && !values.name) throw new AppError('required', { field: 'name' });
-    if (taxed && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
+    if (needsRate && values.gstBp === null) throw new AppError('gstRateRequired', { field: 'gstBp' });
     const saveToProducts = keep && values.name ? 'on' : usual && !keep ? 'turnedOff' : 'off';
     const name = values.name || billWords(business)('editor.unnamed');
-    if ((await onSubmit({ ...values, name }, saveToProducts)) !== false) onDone('done');
+    if ((await onSubmit({ ...values, name }, saveToProducts, asSold)) !== false) onDone('done');
   });
 
   return (
     <FormSheet
-      title={isNew ? t('editor.newItem') : t('editor.editItem')}
+      title={
+        isNew
+          ? t('editor.newItem')
+          : awaitsCost
+            ? t('purchases.firstCost', { name: line.name })
+            : t('editor.editItem')
+      }
       dirty={formState.isDirty}
       onClose={() => onDone(null)}
       onSubmit={submit}
-      submitLabel={isNew ? t('editor.addToBill') : undefined}
+      submitLabel={isNew || awaitsCost ? t('editor.addToBill') : undefined}
       secondary={
-        !isNew && <Button kind="danger" label={t('common.remove')} onPress={() => onDone('remove')} />
+        !isNew &&
+        !awaitsCost && <Button kind="danger" label={t('common.remove')} onPress={() => onDone('remove')} />
       }
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('item.name')}
-        optional={!needsName}
-        autoFocus={line === ''}
-        onSubmitEditing={() => form.setFocus('ratePaise')}
-      />
+      {!awaitsCost && (
+        <TextField
+          control={control}
+          name="name"
+          label={t('item.name')}
+          optional={!needsName}
+          autoFocus={line === ''}
+          onSubmitEditing={() => form.setFocus('ratePaise')}
+        />
+      )}
       <Row gap="m" style={layout.top}>
         <TextField
           control={control}
           name="ratePaise"
           label={t('item.price')}
+          hint={buying ? priceIsFor('purchases.youPay', unit) : undefined}
           placeholder="₹"
           keypad="number"
-          autoFocus={isNew && line !== ''}
+          autoFocus={isNew ? line !== '' : awaitsCost}
           onSubmitEditing={submit}
           style={layout.fill}
         />
@@ -111,25 +144,37 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
           style={layout.fill}
         />
       </Row>
-      <MeasureKeys
-        unit={typed.unit ?? ''}
-        typed={typed.measure ?? ''}
-        untouched={!formState.dirtyFields.measure}
-        onType={(text) => {
-          const awaitsFigure = text === '₹';
-          form.setValue('measure', text, { shouldDirty: true, shouldValidate: !awaitsFigure });
-          if (awaitsFigure) form.setFocus('measure');
-        }}
-      />
-      {understood && !isPlainCount && <Understood line={understood} />}
+      {!buying && (
+        <MeasureKeys
+          unit={unit}
+          typed={typed.measure ?? ''}
+          untouched={!formState.dirtyFields.measure}
+          onType={(text) => {
+            const awaitsFigure = text === '₹';
+            form.setValue('measure', text, { shouldDirty: true, shouldValidate: !awaitsFigure });
+            if (awaitsFigure) form.setFocus('measure');
+          }}
+        />
+      )}
+      {buying && (
+        <BoughtFields
+          control={control}
+          hasProduct={Boolean(bought)}
+          becomesProduct={keep}
+          onPacked={setPacked}
+        />
+      )}
+      {understood && !isPlainCount && <Understood line={understood} ownUnit={understood.asSold.unit} />}
       {taxed && (
         <ChoiceField control={control} name="gstBp" label={t('item.gstRate')} options={RATE_OPTIONS} />
       )}
       {isNew && <Switch label={t('editor.saveToProducts')} value={keep} onChange={setKeep} />}
       <Fold
-        label={t(business.gstin ? 'editor.moreOfLineGst' : 'editor.moreOfLine')}
+        label={wordsFor(buying ? 'supplier' : 'customer')(
+          business.gstin ? 'editor.moreOfLineGst' : 'editor.moreOfLine',
+        )}
         forceOpen={
-          (!isNew && focus !== 'measure') ||
+          (!isNew && !awaitsCost && focus !== 'measure') ||
           Boolean(errors.note ?? errors.discountBp ?? errors.discountPaise ?? errors.unit ?? errors.hsn)
         }
       >
@@ -153,13 +198,15 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
           />
         </Row>
         <Row gap="m" style={layout.top}>
-          <TextField
-            control={control}
-            name="unit"
-            label={t('item.unit')}
-            keypad="plain"
-            style={layout.fill}
-          />
+          {!buying && (
+            <TextField
+              control={control}
+              name="unit"
+              label={t('item.unit')}
+              keypad="plain"
+              style={layout.fill}
+            />
+          )}
           {business.gstin !== '' && (
             <TextField
               control={control}
@@ -170,7 +217,7 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
             />
           )}
         </Row>
-        {taxed && (
+        {taxed && !buying && (
           <ChoiceField
             control={control}
             name="fixedInclusive"
@@ -184,13 +231,18 @@ export function LineSheet({ line, taxMode, scanned, focus, onSubmit, onDone }: P
 }
 
 /** Reads "250 g" back, so that a slip is seen before it is billed. */
-function Understood({ line }: { line: TypedLine }) {
+function Understood({ line, ownUnit }: { line: TypedLine; ownUnit: string }) {
   const gross = attempt(() => grossOf(line));
   if (gross instanceof AppError) return null;
 
   return (
     <Text aria-live="polite" variant="label" color="primary">
-      {t('editor.comesTo', { quantity: quantityWithUnit(line, t), amount: formatMoney(gross) })}
+      {[
+        t('editor.comesTo', { quantity: quantityWithUnit(line, t), amount: formatMoney(gross) }),
+        packWords(line, ownUnit),
+      ]
+        .filter(Boolean)
+        .join('\n')}
     </Text>
   );
 }

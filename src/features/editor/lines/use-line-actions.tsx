@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
-import { changeProduct, findByBarcode } from '@/data/products/products';
+import { changeProduct, findByBarcode, getProduct } from '@/data/products/products';
 import { tapFeedback } from '@/device/system/haptics';
 import { ONE_UNIT, RUPEE } from '@/domain/base/amounts';
 import { checkQuantity } from '@/domain/base/typed-numbers';
-import { chargesGst } from '@/domain/business/business';
 import { worthOf } from '@/domain/products/measure';
 import type { Product } from '@/domain/products/product';
+import { boughtLine } from '@/domain/purchases/bought';
 import type { DraftLine } from '@/domain/sales/bill';
 import { isItem } from '@/domain/sales/charges';
 import { chargeFor, lineFor, measuredItemOf } from '@/domain/sales/draft';
+import { pricingOf } from '@/domain/sales/pricing';
 import { serialsIn } from '@/domain/sales/serials';
 import type { OrderLine } from '@/domain/search/order-item';
 import { t } from '@/i18n';
@@ -23,6 +24,7 @@ import type { DraftActions } from '../use-draft';
 import { ChargeSheet, type ChargeAnswer } from './charge-sheet';
 import { LineSheet, type LineAnswer } from './line-sheet';
 import { askForRate } from './rate-question';
+import { useSaveBought } from './use-save-bought';
 import { useSaveToProducts } from './use-save-to-products';
 
 export type LineActions = ReturnType<typeof useLineActions>;
@@ -39,10 +41,11 @@ export function useLineActions(draft: DraftActions) {
   const database = useDatabase();
   const write = useWrite();
   const keep = useSaveToProducts();
+  const keepBought = useSaveBought();
   const [held] = useState(newHeldScans);
 
   return useMemo(() => {
-    const taxMode = () => ({ taxed: chargesGst(business), gstInclusive: draft.current().gstInclusive });
+    const pricing = () => pricingOf(draft.current(), business);
 
     function remove(index: number) {
       const line = draft.current().lines[index];
@@ -68,7 +71,7 @@ export function useLineActions(draft: DraftActions) {
       tapFeedback();
       // A serial number names one piece, so the next piece needs a line for its own.
       if (units > 0 && serialsIn(line.note).length > 0)
-        return draft.addLine(lineFor(line, line.productId), index + 1);
+        return draft.addLine({ ...lineFor(line, line.productId), packMilli: line.packMilli }, index + 1);
       const next =
         line.worthPaise === null ? line.qtyMilli + units * ONE_UNIT : line.worthPaise + units * WORTH_STEP;
       if (next <= 0) return remove(index);
@@ -76,7 +79,7 @@ export function useLineActions(draft: DraftActions) {
         index,
         line.worthPaise === null
           ? { qtyMilli: checkQuantity(next) }
-          : worthOf(next, measuredItemOf(line, taxMode())),
+          : worthOf(next, measuredItemOf(line, pricing())),
       );
     }
 
@@ -93,30 +96,62 @@ export function useLineActions(draft: DraftActions) {
       return { ...product, gstBp };
     }
 
-    const lacksRate = (product: Product) => product.gstBp === null && chargesGst(business);
+    const lacksRate = (product: Product) => product.gstBp === null && pricing().needsRate;
+    const lacksCost = (product: Product) => product.costPaise === null && pricing().buying;
+
+    /** A line for `qtyMilli` of the product, or for one. Null if a question about it is left unanswered. */
+    async function askForLine(product: Product, qtyMilli?: number): Promise<DraftLine | null> {
+      const rated = lacksRate(product) ? await withRate(product) : product;
+      if (!rated) return null;
+      const line = lineOf(rated, qtyMilli);
+      if (!lacksCost(rated)) return line;
+      let costed: DraftLine | null = null;
+      await present<LineAnswer>((onDone) => (
+        <LineSheet
+          awaitsCost
+          line={line}
+          bought={rated}
+          pricing={pricing()}
+          onDone={onDone}
+          onSubmit={(typed) => void (costed = { ...line, ...typed })}
+        />
+      ));
+      return costed;
+    }
+
+    const lineOf = (product: Product, qtyMilli?: number): DraftLine =>
+      pricing().buying
+        ? boughtLine(product, pricing(), qtyMilli)
+        : { ...lineFor(product, product.id), qtyMilli: qtyMilli ?? ONE_UNIT };
 
     async function addProduct(product: Product) {
       const index = indexOf(product);
       if (index >= 0) return step(index, 1);
-      const rated = lacksRate(product) ? await withRate(product) : product;
-      if (!rated) return;
+      // With nothing to ask there is no wait, so that a quick second tap finds the line.
+      const line = lacksRate(product) || lacksCost(product) ? await askForLine(product) : lineOf(product);
+      if (!line) return;
       tapFeedback();
-      draft.addLine(lineFor(rated, product.id));
+      draft.addLine(line);
     }
 
     /** Adds every line, or none if a question about one is left unanswered. Says which it did. */
     async function addOrder(lines: OrderLine[]): Promise<boolean> {
-      const rated = new Map<string, Product>();
-      for (const { product } of lines) {
-        const ready = rated.get(product.id) ?? (lacksRate(product) ? await withRate(product) : product);
-        if (!ready) return false;
-        rated.set(product.id, ready);
-      }
+      const ready: DraftLine[] = [];
       for (const { product, qtyMilli, worthPaise } of lines) {
-        const index = worthPaise === null ? indexOf(product) : -1;
+        const gstBp = product.gstBp ?? ready.find(({ productId }) => productId === product.id)?.gstBp ?? null;
+        const line = await askForLine({ ...product, gstBp }, qtyMilli);
+        if (!line) return false;
+        ready.push(
+          worthPaise === null ? line : { ...line, ...worthOf(worthPaise, measuredItemOf(line, pricing())) },
+        );
+      }
+      for (const [at, line] of ready.entries()) {
+        const index = line.worthPaise === null ? indexOf(lines[at]!.product) : -1;
         const onBill = draft.current().lines[index];
-        if (onBill) draft.changeLine(index, { qtyMilli: checkQuantity(onBill.qtyMilli + qtyMilli) });
-        else draft.addLine({ ...lineFor(rated.get(product.id)!, product.id), qtyMilli, worthPaise });
+        // Kilos cannot be added to a line of bags.
+        if (onBill?.unit === line.unit)
+          draft.changeLine(index, { qtyMilli: checkQuantity(onBill.qtyMilli + line.qtyMilli) });
+        else draft.addLine(line);
       }
       tapFeedback();
       return true;
@@ -132,15 +167,13 @@ export function useLineActions(draft: DraftActions) {
         <LineSheet
           line={name}
           scanned={barcode === undefined ? undefined : count}
-          taxMode={taxMode()}
+          pricing={pricing()}
           onDone={onDone}
-          onSubmit={async (typed, saveToProducts) => {
-            const line = await keep(
-              { ...typed, productId: null, isCharge: false },
-              saveToProducts,
-              taxMode(),
-              barcode,
-            );
+          onSubmit={async (typed, saveToProducts, asSold) => {
+            const loose = { ...typed, productId: null, isCharge: false };
+            const line = await (pricing().buying && saveToProducts === 'on'
+              ? keepBought(loose, asSold, barcode)
+              : keep(loose, saveToProducts, pricing(), barcode));
             if (line) draft.addLine(line);
             return line !== null;
           }}
@@ -152,8 +185,13 @@ export function useLineActions(draft: DraftActions) {
     /** From the camera, or from a scanner that works as a keyboard. It never asks, since more codes may follow. */
     async function addScanned(code: string) {
       const product = await database.read((db) => findByBarcode(db, business.id, code));
-      if (!product || product.archived || lacksRate(product)) {
-        held.hold(code, product);
+      if (
+        !product ||
+        product.archived ||
+        lacksRate(product) ||
+        (lacksCost(product) && indexOf(product) < 0)
+      ) {
+        held.hold(code, product, product && lacksCost(product));
         return null;
       }
       await addProduct(product);
@@ -215,10 +253,14 @@ export function useLineActions(draft: DraftActions) {
       const line = draft.current().lines[index];
       if (!line) return;
       if (line.isCharge) return editCharge(index, line);
+      const { productId } = line;
+      const bought =
+        pricing().buying && productId ? await database.read((db) => getProduct(db, productId)) : undefined;
       const answer = await draft.sheets.present<LineAnswer>({ name: 'line', index }, (onDone) => (
         <LineSheet
           line={line}
-          taxMode={taxMode()}
+          bought={bought}
+          pricing={pricing()}
           focus={focus}
           onDone={onDone}
           onSubmit={(changed) => draft.changeLine(index, changed)}
@@ -231,7 +273,7 @@ export function useLineActions(draft: DraftActions) {
       step: showingErrors(step),
       addProduct: showingErrors(addProduct),
       addOrder,
-      taxMode,
+      taxMode: pricing,
       addNew: showingErrors(addNew),
       addCharge: showingErrors(addCharge),
       edit: showingErrors(edit),
@@ -240,5 +282,5 @@ export function useLineActions(draft: DraftActions) {
       held,
       resolveScan,
     };
-  }, [draft, business, database, write, keep, held]);
+  }, [draft, business, database, write, keep, keepBought, held]);
 }

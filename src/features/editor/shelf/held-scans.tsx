@@ -4,6 +4,7 @@ import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
+import { ask } from '@/ui/overlays/dialog';
 import { createStore } from '@/ui/store';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
@@ -14,6 +15,8 @@ export interface HeldScan {
   count: number;
   /** One that was deleted, or lacks its GST rate. Undefined when no product has the code. */
   product: Product | undefined;
+  /** It is being bought, and has no cost yet. */
+  lacksCost?: boolean;
 }
 
 export type HeldScanStore = ReturnType<typeof newHeldScans>;
@@ -22,24 +25,43 @@ export function newHeldScans() {
   const store = createStore<HeldScan[]>([]);
   return {
     ...store,
-    hold(code: string, product: Product | undefined) {
+    hold(code: string, product: Product | undefined, lacksCost?: boolean) {
       const held = store.get();
       store.set(
         held.some((scan) => scan.code === code)
-          ? held.map((scan) => (scan.code === code ? { code, product, count: scan.count + 1 } : scan))
-          : [...held, { code, product, count: 1 }],
+          ? held.map((scan) =>
+              scan.code === code ? { code, product, lacksCost, count: scan.count + 1 } : scan,
+            )
+          : [...held, { code, product, lacksCost, count: 1 }],
       );
     },
     drop: (code: string) => store.set(store.get().filter((scan) => scan.code !== code)),
   };
 }
 
-function wordsFor({ code, product }: HeldScan) {
+function wordsFor({ code, product, lacksCost }: HeldScan) {
   if (!product) return { problem: t('barcode.unknown', { code }), remedy: t('products.new') };
   const { name } = product;
-  return product.archived
-    ? { problem: t('barcode.deleted', { name }), remedy: t('products.restore') }
+  if (product.archived) return { problem: t('barcode.deleted', { name }), remedy: t('products.restore') };
+  return lacksCost
+    ? { problem: t('purchases.noCost', { name }), remedy: t('purchases.typeCost') }
     : { problem: t('barcode.noRate', { name }), remedy: t('barcode.chooseRate') };
+}
+
+/** Before a bill is saved. False if scans still wait for an answer, and the owner goes back to them. */
+export async function mayLeaveOut(held: HeldScanStore): Promise<boolean> {
+  const scans = held.get();
+  if (scans.length === 0) return true;
+  const answer = await ask({
+    title: t('editor.heldTitle', { count: scans.length }),
+    body: scans.map((scan) => wordsFor(scan).problem).join('\n'),
+    choices: [
+      { answer: 'back', label: t('editor.heldBack') },
+      { answer: 'leave', label: t('editor.heldLeave') },
+    ],
+  });
+  if (answer === 'leave') held.set([]);
+  return answer === 'leave';
 }
 
 interface Props {

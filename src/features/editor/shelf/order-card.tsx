@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoneyShort, formatQuantity } from '@/domain/base/format';
 import { isPieces } from '@/domain/products/product';
-import { lineFor } from '@/domain/sales/draft';
 import type { Order } from '@/domain/search/order';
 import type { OrderLine } from '@/domain/search/order-item';
+import { costOf } from '@/domain/stock/stock';
 import { grossOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
@@ -16,19 +16,20 @@ import { colors, size, space } from '@/ui/theme';
 
 interface Props {
   order: Order;
+  buying?: boolean;
   /** The owner meant another product for the line at this place. */
   onChange(at: number, line: OrderLine): void;
   onAdd(): void;
 }
 
 /** The lines that were read from a whole order, before they go on the bill. */
-export function OrderCard({ order, onChange, onAdd }: Props) {
+export function OrderCard({ order, buying, onChange, onAdd }: Props) {
   const offer = (at: number, others: OrderLine[]) =>
     showMenu(
       t('order.which'),
       others.map((line) => ({
         label: wordsFor(line),
-        detail: amountOf(line),
+        detail: amountOf(line, buying),
         run: () => onChange(at, line),
       })),
     );
@@ -51,7 +52,7 @@ export function OrderCard({ order, onChange, onAdd }: Props) {
               </Touchable>
             )}
             <Text variant="strong" align="right" style={styles.amount}>
-              {amountOf(line)}
+              {amountOf(line, buying)}
             </Text>
           </Row>
         ))}
@@ -66,8 +67,12 @@ export function OrderCard({ order, onChange, onAdd }: Props) {
   );
 }
 
-const amountOf = ({ product, qtyMilli, worthPaise }: OrderLine) =>
-  formatMoneyShort(grossOf({ ...lineFor(product, product.id), qtyMilli, worthPaise }));
+function amountOf({ product, qtyMilli, worthPaise }: OrderLine, buying?: boolean): string {
+  const paise = buying
+    ? (worthPaise ?? costOf(product, qtyMilli))
+    : grossOf({ ...product, qtyMilli, worthPaise });
+  return paise === null ? t('stock.noCost') : formatMoneyShort(paise);
+}
 
 function wordsFor({ product: { name, unit }, qtyMilli, worthPaise }: OrderLine): string {
   if (worthPaise !== null) return t('order.worth', { amount: formatMoneyShort(worthPaise), name });

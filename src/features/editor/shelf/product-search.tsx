@@ -122,6 +122,7 @@ export function ProductSearch({ actions, buying, onClose }: Props) {
         ListHeaderComponent={
           order ? (
             <OrderCard
+              buying={buying}
               order={withChoices(order, choices)}
               onChange={(at, { product }) => setChoices({ ...choices, [choiceKey(order, at)]: product.id })}
               onAdd={() => addOrder(withChoices(order, choices))}

@@ -14,11 +14,12 @@ import { Tiles } from './tiles';
 interface Props extends Pick<LineListProps, 'actions'> {
   width: number;
   categories: string[];
+  buying: boolean;
   setSearching(searching: boolean): void;
 }
 
 /** The ways to add a line: search, scan, type it, or tap a tile. */
-export const Shelf = memo(function Shelf({ width, categories, actions, setSearching }: Props) {
+export const Shelf = memo(function Shelf({ width, categories, buying, actions, setSearching }: Props) {
   const [chosen, choose] = useState('');
   const category = categories.includes(chosen) ? chosen : '';
   const options = ['', ...categories].map((name) => ({
@@ -38,7 +39,7 @@ export const Shelf = memo(function Shelf({ width, categories, actions, setSearch
       {categories.length > 0 && (
         <ChipRow label={t('item.categories')} options={options} value={category} onChange={choose} />
       )}
-      <Tiles width={width} category={category} onAdd={actions.addProduct} />
+      <Tiles buying={buying} width={width} category={category} onAdd={actions.addProduct} />
     </>
   );
 });
