@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { button, launch, misses, press, sees, tap, type } from '../app';
+import { button, launch, launchShop, misses, press, relaunch, sees, tap, type } from '../app';
 
 async function addItem(Name: string, Price: string) {
   await tap('New item');
@@ -43,4 +43,13 @@ test('the first bill’s items become products, and a second of one name is aske
   await sees('You already have Bun, at ₹20');
   await tap('Save another product with this name');
   await sees('BUN', 'Bun');
+});
+
+test('a bare figure on a product priced per 100 g is read back', async () => {
+  const shop = await launchShop();
+  await shop.addProduct({ name: 'Cardamom', unit: '100 g', ratePaise: 30_000 });
+  await relaunch();
+  await tap('New bill', 'Add Cardamom', 'Quantity of Cardamom: 1');
+  await type({ Quantity: '250' });
+  await sees(/250 × 100 g comes to ₹75,000/);
 });

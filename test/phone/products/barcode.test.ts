@@ -68,3 +68,15 @@ test('a serial number is scanned onto its line, and the next piece gets a line o
   await tap('Add Handset');
   expect(await screen.findAllByRole('button', { name: 'Quantity of Handset: 1' })).toHaveLength(2);
 });
+
+test('a scan that is still unanswered is asked about before the bill is saved', async () => {
+  await launchShop();
+  await tap('New bill', 'Add Masala Tea', 'Scan barcode');
+  await show('8909876543210', 2000);
+  await tap('Done', 'Save');
+  await sees('A scanned code is not on this bill');
+  await tap('Go back and add');
+  await button('Leave it out');
+  await tap('Save', 'Leave out, and go on');
+  await button('Share to WhatsApp');
+});

@@ -1,0 +1,52 @@
+import { openKirana } from '../support/purchases';
+import { expect, test } from '../support/test';
+
+test('a purchase is entered in bags, warned of twice, put right, returned and cancelled', async ({
+  app,
+  page,
+}) => {
+  await openKirana(app);
+  await app.tap('New purchase', 'Supplier');
+  await app.type({ 'Supplier name': 'Sugar mill' });
+  await app.tap('Done', 'Add Sugar');
+  await app.sees('₹38/kg');
+  await app.tap('Quantity of Sugar: 1');
+  await app.toggle('Bought in bags or boxes');
+  await expect(app.field('Price')).toHaveValue('');
+  await app.type({ Price: '2000', 'kg in one bag': '50' });
+  await app.tap('Done', 'Date and more');
+  await app.type({ 'Supplier’s bill number': 'M 12', 'Supplier’s total': '2100' });
+  await app.tap('Done', 'Save');
+  await app.sees('The totals differ by ₹100');
+  await app.tap('Save as ₹2,000', 'Pay later');
+  await app.sees('Sugar now costs ₹40/kg, up from ₹38.', 'At ₹44 you earn ₹4 (9.1%).', '₹2,000 due');
+  await app.tap('Sell at ₹47');
+  await expect(app.button('Sell at ₹47')).toBeHidden();
+
+  await app.tap('Next purchase', 'Add Sugar', 'New item');
+  await app.type({ Name: 'Ghee', Price: '500' });
+  await app.tap('Add to bill');
+  await expect(app.field('Selling price')).toHaveAttribute('aria-invalid', 'true');
+  await app.type({ 'Selling price': '560' });
+  await app.tap('Add to bill', 'Supplier', /Sugar mill/, 'Date and more');
+  await app.type({ 'Supplier’s bill number': 'm12' });
+  await app.sees(/already here as GK-PUR-0001/);
+  await app.tap('Done', 'Save', 'It is another bill, save it');
+  await app.sees('Total ₹2,500');
+  await app.tap('More', 'Cancel purchase');
+  await app.sees('Cancel GK-PUR-0002?');
+  await app.tap('Cancel purchase');
+  await app.sees('CANCELLED');
+
+  await page.goto('/purchases');
+  await app.tap(/GK-PUR-0001/, 'More', 'Edit', 'One more Sugar', 'Save');
+  await app.sees('₹4,000 due');
+  await app.tap('More', 'Return items', 'Return one more Sugar', /^(Make|Save) .*(return|note)/i);
+  await app.sees(/^Against purchase GK-PUR-0001/);
+  await expect(app.button('Send to supplier')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByText(/GK-PUR/)).toHaveCount(0);
+  await app.tap('New bill', 'Add Sugar', 'Add Ghee', 'Save');
+  await app.sees('Total ₹607');
+});
