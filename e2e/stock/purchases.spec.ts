@@ -1,10 +1,11 @@
+import { App } from '../support/app';
 import { openKirana } from '../support/purchases';
 import { expect, test } from '../support/test';
 
 test('a purchase is entered in bags, warned of twice, put right, returned and cancelled', async ({
-  app,
   page,
 }) => {
+  const app = new App(page);
   await openKirana(app);
   await app.tap('New purchase', 'Supplier');
   await app.type({ 'Supplier name': 'Sugar mill' });

@@ -19,11 +19,6 @@ export const suppliers = {
       cancelBody:
         'It is marked CANCELLED. Its goods leave your stock, and you no longer owe for it. This cannot be undone.',
     },
-    returns: {
-      allReturned: 'Everything on this purchase has been returned.',
-      openBill: 'Open purchase {{number}}',
-      cancelNoteBody: 'The goods count in your stock again. The purchase is as it was before this return.',
-    },
     editor: {
       addCustomer: '+ Supplier',
       leaveTitle: 'Keep this purchase as a draft?',

@@ -85,7 +85,7 @@ const Tile = memo(function Tile({
   onAdd,
 }: TileProps & { qtyMilli?: number }) {
   const amount = shelfPrice(product, buying);
-  const price = shelfPrice(product, buying, sizeOf(product.unit) ? `/${product.unit}` : '');
+  const price = sizeOf(product.unit) ? shelfPrice(product, buying, `/${product.unit}`) : amount;
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
