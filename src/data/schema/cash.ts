@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, primaryKey, sqliteTable } from 'drizzle-orm/sqlite-core';
+import { check, index, primaryKey, sqliteTable } from 'drizzle-orm/sqlite-core';
 import { ownedByBusiness } from './business';
 import { requiredInteger, requiredText } from './columns';
 
@@ -22,5 +22,9 @@ export const cashDays = sqliteTable(
     cashIn: requiredInteger(),
     cashOut: requiredInteger(),
   },
-  (table) => [primaryKey({ columns: [table.businessId, table.date] })],
+  (table) => [
+    primaryKey({ columns: [table.businessId, table.date] }),
+    // A shop that has never counted its drawer adds up every earlier day.
+    index('cash_days_with_sums').on(table.businessId, table.date, table.cashIn, table.cashOut),
+  ],
 );
