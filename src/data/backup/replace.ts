@@ -22,6 +22,7 @@ const DEVICE_SETTINGS = {
   lastImport: null,
   keptCopies: [],
   interruptedForm: null,
+  shelfCounts: null,
   lastBackupAt: null,
   changesBackedUp: null,
   backupFolder: null,

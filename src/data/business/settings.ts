@@ -13,6 +13,7 @@ const DEFAULTS: Settings = {
   paper: 'a4',
   printer: null,
   interruptedForm: null,
+  shelfCounts: null,
   lastBackupAt: null,
   changesBackedUp: null,
   backupFolder: null,

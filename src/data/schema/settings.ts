@@ -6,6 +6,7 @@ import type { PickedFolder, WrittenBackup } from '@/domain/backup/folder';
 import type { InterruptedForm } from '@/domain/business/business';
 import { PAPERS } from '@/domain/sales/paper';
 import type { Printer } from '@/domain/sales/printer';
+import type { ShelfCount } from '@/domain/stock/shelf-count';
 import { businesses } from './business';
 import { flag } from './columns';
 
@@ -52,6 +53,8 @@ export const settings = sqliteTable(
     paper: text({ enum: PAPERS }).notNull(),
     printer: text({ mode: 'json' }).$type<Printer>(),
     interruptedForm: text({ mode: 'json' }).$type<InterruptedForm>(),
+    /** Shelves that are being counted, by business id. */
+    shelfCounts: text({ mode: 'json' }).$type<Record<string, ShelfCount>>(),
     lastBackupAt: integer(),
     /** How many of the changes the last backup holds. */
     changesBackedUp: integer(),

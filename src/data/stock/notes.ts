@@ -11,7 +11,7 @@ import type { StockNote } from '@/domain/stock/stock';
 import { restockProducts } from './restock';
 import { among } from './stock-sql';
 
-export type NewStockNote = Omit<StockNote, 'date' | 'note'> & Partial<StockNote>;
+export type NewStockNote = Omit<StockNote, 'date' | 'note'> & Partial<StockNote & { place: number }>;
 
 function checkFigure({ kind, figure }: Pick<StockNote, 'kind' | 'figure'>): void {
   if (figure === null && kind === 'count') return;
@@ -39,7 +39,7 @@ export async function addStockNotes(
   const [place] = await tx.get<[number]>(sql`select ifnull(max(entry), 0) from bills`);
   const rows = added.map(({ date = today, note = '', ...rest }) => {
     checkFigure(rest);
-    return { ...rest, date: checkBookDay(date, today), note, businessId, place, recordedAt: now };
+    return { place, ...rest, date: checkBookDay(date, today), note, businessId, recordedAt: now };
   });
   await insertRows(tx, stockNotes, rows);
   await takeEffect(tx, [...new Set(added.map(({ productId }) => productId))]);
