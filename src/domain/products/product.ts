@@ -54,7 +54,6 @@ export const productForm = itemForm.extend({
   category: lineField(MAX_LENGTH.category),
 });
 
-export type ProductForm = z.input<typeof productForm>;
 export type ProductInput = z.output<typeof productForm>;
 
 export const BLANK_ITEM_FORM: ItemForm = {

@@ -1,12 +1,11 @@
-import type { ProductForm, ProductInput } from '@/domain/products/product';
 import { scanOneBarcode } from '@/features/scanning';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/field';
-import type { Form } from '@/ui/forms/form';
 import { useAction } from '@/ui/use-action';
+import type { ProductForm } from './product-form';
 
-export function BarcodeField({ form }: { form: Form<ProductForm, ProductInput> }) {
+export function BarcodeField({ form }: { form: ProductForm }) {
   const scan = useAction(async () => {
     const code = await scanOneBarcode(t('barcode.scan'));
     if (code) form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true });

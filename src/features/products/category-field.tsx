@@ -1,16 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ProductForm, ProductInput } from '@/domain/products/product';
 import { t } from '@/i18n';
 import { ChipRow } from '@/ui/controls/chip-row';
 import { TextField } from '@/ui/forms/field';
-import type { Form } from '@/ui/forms/form';
 import { space } from '@/ui/theme';
+import type { ProductForm } from './product-form';
 import { useCategories } from './use-categories';
 
 interface Props {
   businessId: string;
-  form: Form<ProductForm, ProductInput>;
+  form: ProductForm;
 }
 
 /** A category is typed once, and tapped after that. */

@@ -1,27 +1,20 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { formatForTyping, formatMoneyShort } from '@/domain/base/format';
-import type { ProductForm, ProductInput } from '@/domain/products/product';
 import { LabelScanner, type Scan } from '@/features/scanning';
 import { t } from '@/i18n';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
 import { TextField } from '@/ui/forms/field';
-import type { Form } from '@/ui/forms/form';
 import { layout, Row } from '@/ui/layout';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
+import type { ProductForm } from './product-form';
 
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** The fields that a label can fill. Its price is only offered, since a misread digit would reach every bill. */
-export function NameAndPrice({
-  form,
-  autoFocus,
-}: {
-  form: Form<ProductForm, ProductInput>;
-  autoFocus: boolean;
-}) {
+export function NameAndPrice({ form, autoFocus }: { form: ProductForm; autoFocus: boolean }) {
   const { control } = form;
   const [offered, setOffered] = useState<number[]>([]);
 

@@ -1,28 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { findNamesake } from '@/data/products/keep-as-product';
-import { changeProduct, getProduct, saveProduct } from '@/data/products/products';
+import { changeProduct, getProduct } from '@/data/products/products';
+import { findTypedCost, saveStockedProduct } from '@/data/stock/save-stocked-product';
 import { newId } from '@/device/system/ids';
 import { chargesGst } from '@/domain/business/business';
-import {
-  BLANK_ITEM_FORM,
-  itemFormOf,
-  productForm,
-  productKey,
-  type Product,
-} from '@/domain/products/product';
+import { productKey, type Product } from '@/domain/products/product';
+import type { StockedProductInput } from '@/domain/stock/stock-forms';
 import { useFormGuard } from '@/features/shared/use-form-guard';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
+import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { ChoiceField } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
-import { useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { useSubmit } from '@/ui/forms/form';
 import { confirm } from '@/ui/overlays/dialog';
 import { notify, showError } from '@/ui/overlays/notice';
 import { FormScreen, goBack, Screen } from '@/ui/screen';
@@ -32,6 +29,9 @@ import { CategoryField } from './category-field';
 import { priceModeOptions, RATE_OPTIONS } from './item-options';
 import { namesakeTitle } from './item-words';
 import { NameAndPrice } from './name-and-price';
+import { useProductForm } from './product-form';
+import { StockFields } from './stock-fields';
+import { acceptsUnit, askIfCostWasWrong } from './stock-questions';
 import { TaxSuggestion } from './tax-suggestion';
 
 export function ProductScreen() {
@@ -49,11 +49,8 @@ function ProductEditor({ existing }: { existing: Product | null }) {
   const business = useBusiness();
   const [id] = useState(() => existing?.id ?? newId());
   const businessId = existing?.businessId ?? business.id;
-  const form = useSchemaForm(productForm, {
-    ...(existing ? itemFormOf(existing) : BLANK_ITEM_FORM),
-    barcode: existing?.barcode ?? '',
-    category: existing?.category ?? '',
-  });
+  const { form, current } = useProductForm(existing);
+  const today = useToday();
   const release = useFormGuard(form.formState.isDirty);
   const write = useWrite();
   const database = useDatabase();
@@ -72,13 +69,19 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     );
   }
 
+  async function askAboutCost({ name, costPaise }: StockedProductInput) {
+    if (costPaise === undefined) return false;
+    return askIfCostWasWrong(name, await database.read((db) => findTypedCost(db, id)), costPaise, today);
+  }
+
   const save = useSubmit(form, async (item, also?: 'bringBack') => {
     const sameName = existing && productKey(existing.name) === productKey(item.name);
     if ((!sameName || also === 'bringBack') && !(await acceptsName(item.name))) return;
-    await write(async (tx, { now }) => {
-      await saveProduct(tx, { ...item, id, businessId }, now);
-      if (also === 'bringBack') await changeProduct(tx, id, { archived: false }, now);
-    });
+    if (business.keepsStock && current && !(await acceptsUnit(current, item.unit))) return;
+    const costWasWrong = await askAboutCost(item);
+    if (costWasWrong === null) return;
+    const how = { costWasWrong, bringBack: also === 'bringBack' };
+    await write((tx, moment) => saveStockedProduct(tx, { ...item, id, businessId }, moment, how));
     leave();
   });
 
@@ -112,6 +115,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       <NameAndPrice form={form} autoFocus={!existing} />
+      {business.keepsStock && <StockFields form={form} saved={current} />}
       {business.gstin ? (
         taxFields
       ) : (

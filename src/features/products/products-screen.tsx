@@ -5,7 +5,7 @@ import { hasArchivedProducts, listProducts, type ProductCursor } from '@/data/pr
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
 import { openNewPurchase } from '@/features/shared/navigation';
-import { StockCards, StockLabel } from '@/features/stock';
+import { StockCards, StockLabel, UnsavedCount } from '@/features/stock';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { usePagedRead, useRead } from '@/state/use-read';
@@ -66,7 +66,14 @@ function Products() {
       </Stack>
       <PagedList
         paged={products}
-        ListHeaderComponent={keepsStock && !query ? <StockCards /> : null}
+        ListHeaderComponent={
+          keepsStock && !query ? (
+            <>
+              <StockCards />
+              <UnsavedCount />
+            </>
+          ) : null
+        }
         empty={
           query ? (
             <Message text={t('common.nothingMatches', { query })} />

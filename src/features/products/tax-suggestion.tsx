@@ -2,21 +2,20 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatPercent, joinWithDots } from '@/domain/base/format';
 import { chargesGst } from '@/domain/business/business';
-import type { ProductForm, ProductInput } from '@/domain/products/product';
 import { suggestTax } from '@/domain/search/everyday-goods';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
-import type { Form } from '@/ui/forms/form';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
+import type { ProductForm } from './product-form';
 
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 /** Offers the usual code and rate for the product's name, until it has a code. Only a tap applies them. */
-export function TaxSuggestion({ form }: { form: Form<ProductForm, ProductInput> }) {
+export function TaxSuggestion({ form }: { form: ProductForm }) {
   const business = useBusiness();
   const [name, hsn] = useWatch({ control: form.control, name: ['name', 'hsn'] });
   const suggestion = business.gstin && name && !hsn ? suggestTax(name) : null;

@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { returnWords } from './return-words';
 
 interface Props {
   bill: Bill;
@@ -26,22 +27,23 @@ export function CreditTotal({ bill, credit, otherDues, onSave }: Props) {
       [bill.customerId ? 'backOrAdvance' : 'toGiveBack', overpaid - offOtherDues],
     ] as const
   ).filter(([, paise]) => paise > 0);
+  const words = returnWords(bill);
   const only = parts.length === 1 ? parts[0]?.[0] : undefined;
   return (
     <>
       {parts.length > 1 && (
         <Text variant="small">
           {joinWithDots(
-            ...parts.map(([part, paise]) => `${t(`returns.${part}`)} ${formatMoneyShort(paise)}`),
+            ...parts.map(([part, paise]) => `${t(`${words}.${part}`)} ${formatMoneyShort(paise)}`),
           )}
         </Text>
       )}
       <Row wrap>
         <Stack aria-live="polite" style={layout.grow}>
-          <Text variant="small">{t(`returns.${only ?? 'credit'}`)}</Text>
+          <Text variant="small">{t(`${words}.${only ?? 'credit'}`)}</Text>
           <Text variant="total">{formatMoneyShort(credit)}</Text>
         </Stack>
-        <Button label={t('returns.save')} onPress={onSave} style={layout.grow} />
+        <Button label={t(`${words}.save`)} onPress={onSave} style={layout.grow} />
       </Row>
     </>
   );

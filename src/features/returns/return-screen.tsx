@@ -4,11 +4,14 @@ import { useWatch } from 'react-hook-form';
 import type { Db } from '@/data/db/database';
 import { getCustomer } from '@/data/parties/customers';
 import { getReturnable, saveCreditNote } from '@/data/sales/credit-notes';
+import { findKeptLines } from '@/data/stock/kept-lines';
 import { newId } from '@/device/system/ids';
 import { formatDayFirst, parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatQuantity } from '@/domain/base/format';
+import type { Bill } from '@/domain/sales/bill';
 import { isTooLateForTax, NO_CREDIT, priceReturn, remainderOf } from '@/domain/sales/credit-note';
+import { isWithSupplier } from '@/domain/sales/kinds';
 import { amountForQuantity, isBlankCredit, returnForm } from '@/domain/sales/return-form';
 import { useMayNumber } from '@/features/backup';
 import { acceptsFiledMonth } from '@/features/bills';
@@ -30,11 +33,14 @@ import { FormScreen, Screen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { CreditTotal } from './credit-total';
 import { ReturnLine } from './return-line';
+import { returnWords } from './return-words';
 
 async function readSale(db: Db, billId: string) {
   const { bill, soFar } = await getReturnable(db, billId);
   const balance = bill.customerId ? (await getCustomer(db, bill.customerId)).balance : 0;
-  return { bill, soFar, otherDues: Math.max(0, balance - (bill.payLater ? bill.owed : 0)) };
+  // Goods that go back to a supplier leave the stock, whatever state they are in.
+  const restocks = isWithSupplier(bill) ? [] : await findKeptLines(db, bill);
+  return { bill, soFar, restocks, otherDues: Math.max(0, balance - (bill.payLater ? bill.owed : 0)) };
 }
 
 export function ReturnScreen() {
@@ -48,7 +54,7 @@ export function ReturnScreen() {
   );
 }
 
-function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSale>>) {
+function ReturnForm({ bill, soFar, restocks, otherDues }: Awaited<ReturnType<typeof readSale>>) {
   const write = useWrite();
   const today = useToday();
   const [{ id, schema, openedAt }] = useState(() => ({
@@ -60,6 +66,8 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
   const form = useSchemaForm(schema, { ...blank, date: formatDayFirst(today) });
   const { control } = form;
   const release = useFormGuard(form.formState.isDirty);
+  const words = returnWords(bill);
+  const [spoiled, setSpoiled] = useState<number[]>([]);
   const typed = useWatch({ control });
   const byAmount = typed.byAmount === true;
   const day = attempt(() => parseDay(typed.date ?? ''));
@@ -88,7 +96,14 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
     const lost = bill.lines.filter(
       (_, position) => !carried[position] && !isBlankCredit(texts[position] ?? ''),
     );
-    if (lost.length > 0 && !(await confirmClearing(lost.map(({ name }) => name)))) return;
+    if (
+      lost.length > 0 &&
+      !(await confirmClearing(
+        bill,
+        lost.map(({ name }) => name),
+      ))
+    )
+      return;
     if (amounts) keepQuantities(texts);
     fill(carried, amounts);
   });
@@ -96,7 +111,7 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
   const mayNumber = useMayNumber();
   const submit = useSubmit(form, async (values) => {
     if (!(await mayNumber())) return;
-    const given = { ...values, id };
+    const given = { ...values, id, spoiled: byAmount ? [] : spoiled };
     if (!(await acceptsFiledMonth(priceReturn(bill, soFar, given, Date.now())))) return;
     const saved = await withGiveBack(bill.number, (how) =>
       write((tx, moment) => saveCreditNote(tx, bill.id, given, moment, how), { quiet: true }),
@@ -113,14 +128,15 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
       footer={<CreditTotal bill={bill} credit={credit} otherDues={otherDues} onSave={submit} />}
     >
       {bill.seller.scheme === 'regular' &&
+        !isWithSupplier(bill) &&
         isTooLateForTax(bill.date, day instanceof AppError ? today : day) && (
           <Banner tone="warning" text={t('returns.late')} />
         )}
       <Choices
-        label={t('returns.what')}
+        label={t(`${words}.what`)}
         options={[
-          { value: false, label: t('returns.byQuantity') },
-          { value: true, label: t('returns.byAmount') },
+          { value: false, label: t(`${words}.byQuantity`) },
+          { value: true, label: t(`${words}.byAmount`) },
         ]}
         value={byAmount}
         onChange={switchTo}
@@ -136,6 +152,11 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
           line={line}
           left={left[position] ?? NO_CREDIT}
           byAmount={byAmount}
+          bill={bill}
+          sellable={restocks[position] ? !spoiled.includes(position) : null}
+          setSellable={(sellable) =>
+            setSpoiled(sellable ? spoiled.filter((each) => each !== position) : [...spoiled, position])
+          }
         />
       ))}
       <DayField control={control} name="date" label={t('returns.date')} />
@@ -144,10 +165,10 @@ function ReturnForm({ bill, soFar, otherDues }: Awaited<ReturnType<typeof readSa
   );
 }
 
-function confirmClearing(names: string[]): Promise<boolean> {
+function confirmClearing(bill: Bill, names: string[]): Promise<boolean> {
   return confirm({
     title: t('returns.clearTitle', { names: names.join(', ') }),
-    body: t('returns.clearBody'),
+    body: t(`${returnWords(bill)}.clearBody`),
     yes: t('returns.clear'),
     no: t('common.keepIt'),
     danger: true,

@@ -1,3 +1,4 @@
 export { StockCards } from './stock-cards';
 export { StockLabel } from './stock-label';
-export { leftWords, stockQuantityWords } from './stock-words';
+export { leftWords, stockQuantityWords, unitWords } from './stock-words';
+export { UnsavedCount } from './unsaved-count';
