@@ -1,6 +1,6 @@
 // What is bought for the first time becomes a product, at the price that the owner will sell it for.
 import type { Moment, Tx } from '@/data/db/database';
-import { getProduct, saveProduct } from '@/data/products/products';
+import { changeProduct, getProduct, saveProduct } from '@/data/products/products';
 import { DEFAULT_UNIT, type Item, type Product } from '@/domain/products/product';
 import { firstNewRowLike } from '@/domain/purchases/filled-purchase';
 import type { MatchedGoods } from '@/domain/purchases/listed-goods';
@@ -17,7 +17,7 @@ export async function keepBoughtProduct(
   return getProduct(tx, id);
 }
 
-/** The rows of a list, with a product for each new one that has been given a selling price. */
+/** The rows of a list, with a product for each new one that has been given a selling price. A deleted one is restored. */
 export async function keepListedProducts(
   tx: Tx,
   businessId: string,
@@ -35,6 +35,7 @@ export async function keepListedProducts(
       const item = { name, ratePaise, unit: unit ?? DEFAULT_UNIT, gstBp, hsn: hsn ?? '', fixedInclusive };
       product = await keepBoughtProduct(tx, businessId, { ...item, barcode: barcode ?? '' }, moment);
     }
+    if (product?.archived) await changeProduct(tx, product.id, { archived: false }, moment.now);
     kept.push({ ...row, product });
   }
   return kept;

@@ -27,7 +27,12 @@ export function listTotalOf({ rows, total }: Pick<Filling, 'rows' | 'total'>): n
 /** The draft with the list's lines in place of its items. The list's total becomes the supplier's, unless it is before GST. */
 export function filledPurchase(draft: Draft, filling: Filling, business: Business) {
   const { rows, total, gstInclusive } = filling;
-  const lines = [...rows.flatMap(linesOf), ...draft.lines.filter((line) => !isItem(line))];
+  // One switch cannot speak for a list whose rows differ.
+  const isMixed = [true, false].every((said) => rows.some(({ goods }) => goods.inclusive === said));
+  const listed = rows.flatMap((row) =>
+    linesOf(row).map((line) => ({ ...line, fixedInclusive: isMixed ? row.goods.inclusive : null })),
+  );
+  const lines = [...listed, ...draft.lines.filter((line) => !isItem(line))];
   if (lines.length > MAX_LINES) throw new AppError('tooManyLines');
   const filled = { ...draft, gstInclusive, lines };
   const priced = attempt(() => priceDraft({ ...filled, supplierTotal: null }, business, 0));

@@ -29,6 +29,12 @@ test('a wholesaler’s bill is read whole, with its total and the columns that w
 });
 
 test.each([
+  [{ Qty: '１２', Rate: '20' }, { qtyMilli: 12_000 }],
+  [
+    { Qty: '1 box', Rate: '400', MRP: '10' },
+    { unit: 'box', selling: null },
+  ],
+  [{ Qty: '１２', Rate: '20' }, { qtyMilli: 12_000 }],
   [
     { Qty: '10+1', Rate: '20' },
     { qtyMilli: 10_000, freeMilli: 1000 },

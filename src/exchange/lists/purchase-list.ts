@@ -2,7 +2,7 @@
 import { HUNDRED_PERCENT, ONE_UNIT } from '@/domain/base/amounts';
 import { AppError, attempt } from '@/domain/base/errors';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
-import { latinDigits, tidyLine } from '@/domain/base/text';
+import { searchKey, tidyLine } from '@/domain/base/text';
 import { checkPercent, parseQuantity } from '@/domain/base/typed-numbers';
 import { isEan } from '@/domain/products/barcode';
 import { differsFromOurs, netOfGoods, type ListedGoods } from '@/domain/purchases/listed-goods';
@@ -105,6 +105,8 @@ const purchaseList: ListKind<PurchaseRole, ListedGoods> = {
         amountPaise,
         selling: selling || mrp ? { paise: (selling || mrp)!, isMrp: !selling } : null,
       };
+      // A price below the cost is that of one piece in a box, and would sell the whole box for it.
+      if (goods.selling && goods.selling.paise < goods.ratePaise) goods.selling = null;
       const discounted = rate === null ? goods : withDiscounts(goods, row);
       // Refuses a discount above the price, or a sum that is too large, as this row's problem.
       netOfGoods(discounted);
@@ -118,7 +120,7 @@ const COUNTED = /^([\d.,]+)(?: ?\+ ?([\d.,]+))? ?([\p{L}\p{M}][\p{L}\p{M}. ]*)?$
 /** "12", "2.5 kg", or "10+1" where one came free. */
 function readCounted(cell: Cell) {
   if (meansEmpty(cell)) return null;
-  const [, paid, free = '0', unit] = COUNTED.exec(latinDigits(tidyLine(String(cell)))) ?? [];
+  const [, paid, free = '0', unit] = COUNTED.exec(searchKey(String(cell))) ?? [];
   if (!paid) throw new AppError('rowNotQuantity');
   return { qtyMilli: milliOf(paid), freeMilli: milliOf(free), unit: unit ? readUnit(unit) : null };
 }

@@ -58,7 +58,6 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
   const showMenu = useBillMenu(bill, lock, derived, ways);
   const share = useAction(shareToWhatsApp);
   const t = wordsFor(rulesOf(bill).role);
-  const next = () => (isWithSupplier(bill) ? openNextPurchase() : openEditor(undefined, 'replace'));
   // The supplier wrote this one, so there is nobody to hand it to.
   const isPurchase = rulesOf(bill).purchases > 0;
   return (
@@ -68,7 +67,9 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
       detail={t('preview.total', { amount: formatMoneyShort(bill.grandTotal) })}
       actions={
         <>
-          <Button kind="plain" label={t('preview.next')} onPress={next} />
+          {!isWithSupplier(bill) && (
+            <Button kind="plain" label={t('preview.next')} onPress={() => openEditor(undefined, 'replace')} />
+          )}
           <IconButton icon="more" label={t('common.more')} onPress={showMenu} />
         </>
       }
@@ -79,7 +80,10 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
             <MakeBill estimate={bill} />
           )}
           {isPurchase ? (
-            <Button label={t('common.done')} onPress={goBack} />
+            <Row wrap style={layout.stretch}>
+              <Button kind="outlined" label={t('preview.next')} onPress={openNextPurchase} />
+              <Button label={t('common.done')} onPress={goBack} style={layout.grow} />
+            </Row>
           ) : (
             <Row wrap style={layout.stretch}>
               <PrintButton what={{ bill }} />

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { changeSellingPrice, listCostRises } from '@/data/purchases/cost-rises';
 import { formatForTyping, formatMoneyShort, formatPercent } from '@/domain/base/format';
-import type { Business } from '@/domain/business/business';
+import { chargesGst, type Business } from '@/domain/business/business';
 import { isPieces, itemForm, type Product } from '@/domain/products/product';
 import { priceKeepingMargin, type CostRise } from '@/domain/purchases/cost-rise';
 import { marginOf } from '@/domain/stock/margin';
@@ -69,7 +69,11 @@ function Offer({ rise }: { rise: CostRise }) {
       text={t('purchases.rise.title', { name, now: formatMoneyShort(now) + per, was: formatMoneyShort(was) })}
     >
       <Text variant="small">
-        {[marginWords(product, business, now), product.fixedInclusive && t('purchases.rise.mrp')]
+        {[
+          marginWords(product, business, now),
+          chargesGst(business) && product.gstBp && t('purchases.rise.withoutGst'),
+          product.fixedInclusive && t('purchases.rise.mrp'),
+        ]
           .filter(Boolean)
           .join(' ')}
       </Text>

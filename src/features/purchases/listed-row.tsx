@@ -40,6 +40,7 @@ export function ListedRow({ row, onChange, children }: Props) {
               lineDiscounts(line, t),
               goods.gstBp !== null && t('item.gst', { rate: formatPercent(goods.gstBp) }),
               line.name !== goods.name && t('purchases.list.listedAs', { name: goods.name }),
+              product?.archived && t('purchases.list.restored'),
               !product && maybe[0] && t('purchases.list.mayBe', { name: maybe[0].name }),
             )}
           </Text>

@@ -114,7 +114,11 @@ export const suppliers = {
       moveLeaves: 'Payments on this supplier’s account stay with them.',
       undoWhy: 'For a wrong tap. The purchase goes back to having no payment noted.',
     },
-    returns: { openBill: 'Open purchase {{number}}' },
+    returns: {
+      allReturned: 'Everything on this purchase has been returned.',
+      cancelNoteBody: 'The goods count in your stock again. The purchase is as it was before this return.',
+      openBill: 'Open purchase {{number}}',
+    },
     entry: {
       nobodyElse: 'No other supplier was found. Add them under Suppliers first.',
       leavesBill:

@@ -113,7 +113,11 @@ export const suppliers: Words['suppliers'] = {
       moveLeaves: 'इस सप्लायर के खाते में दिए पैसे उसी खाते में रहेंगे।',
       undoWhy: 'गलती से दब गया हो तो। खरीद पर कुछ दर्ज नहीं रहेगा।',
     },
-    returns: { openBill: 'खरीद {{number}} खोलें' },
+    returns: {
+      allReturned: 'इस खरीद का सारा माल लौटाया जा चुका है।',
+      cancelNoteBody: 'माल फिर स्टॉक में गिना जाएगा। खरीद वैसी हो जाएगी जैसी इस वापसी से पहले थी।',
+      openBill: 'खरीद {{number}} खोलें',
+    },
     entry: {
       nobodyElse: 'कोई और सप्लायर नहीं मिला। पहले उन्हें “सप्लायर” में जोड़ें।',
       leavesBill:
