@@ -1,9 +1,9 @@
 import { getBusiness } from '@/data/business/businesses';
+import { makeMonthlyBills } from '@/data/regulars/make-monthly-bills';
+import { startRepeat } from '@/data/regulars/repeats';
 import { countTypedSales } from '@/data/sales/busy-day';
 import { keepDraft, listDrafts, setDraftsInclusive } from '@/data/sales/drafts';
 import { cancelBill } from '@/data/sales/save-bill';
-import { makeMonthlyBills } from '@/data/regulars/make-monthly-bills';
-import { startRepeat } from '@/data/regulars/repeats';
 import { billText } from '@/documents/text/bill-text';
 import { billView } from '@/documents/views/bill-view';
 import { boughtAs, boughtLine, lacksPack } from '@/domain/purchases/bought';
