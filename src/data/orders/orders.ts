@@ -16,7 +16,7 @@ import { pricingOf } from '@/domain/sales/pricing';
 
 /** Those whose goods have not come, newest first. */
 export async function listOrders(db: Db, businessId: string): Promise<SupplierOrder[]> {
-  return (await listDrafts(db, businessId)).map(({ draft }) => draft).filter(isOrder);
+  return (await listDrafts(db, businessId, 'supplier')).map(({ draft }) => draft).filter(isOrder);
 }
 
 export interface NewOrder {

@@ -18,7 +18,7 @@ export const orders = {
   quantity: 'Quantity',
   quantityOf: 'Quantity of {{name}}: {{quantity}}',
   inUnit: 'In {{unit}}.',
-  packHolds: 'In {{pack}}. 1 {{pack}} is {{quantity}}.',
+  packHolds: 'Counted by the {{pack}}. 1 {{pack}} is {{quantity}}.',
   partial: 'These are the {{count}} most urgent. An order holds only what is listed.',
   showMore: 'Show more',
   ordered: 'Ordered',

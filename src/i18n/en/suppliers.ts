@@ -137,7 +137,7 @@ export const suppliers = {
       splitTitle: 'Was the other {{amount}} paid on {{day}} too?',
     },
     receipt: {
-      title: { payment: 'Payment Advice', refund: 'Receipt' },
+      title: { payment: 'Payment Made', refund: 'Receipt' },
       party: { payment: 'Paid to', refund: 'Received back from' },
       amount: { payment: 'Amount paid', refund: 'Amount received' },
       bill: 'For purchase',
