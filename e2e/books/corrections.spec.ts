@@ -79,14 +79,14 @@ test('a refund by the wrong method is corrected from the day’s money', async (
   await wakeOn(app, '2027-01-07');
   await app.tap(/^Today, 0/);
   await app.choose('This month');
-  await app.tap(/^Card\s*−₹200$/);
+  await app.tap(/^Card\s*−₹200\s*₹0 in\s*₹200 out$/);
   await app.seesFigures({ Total: '−₹200' });
   await app.tap(/Refund/);
   await app.choose('Cash');
   await app.tap('Save');
   await app.seesFigures({ Total: '₹0' });
   await app.tap('Back');
-  await expect(app.button(/^Cash\s*₹0$/)).toBeVisible();
+  await expect(app.button(/^Cash\s*₹0\s*₹200 in\s*₹200 out$/)).toBeVisible();
   await expect(app.button(/^Card/)).toHaveCount(0);
 });
 
