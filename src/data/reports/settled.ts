@@ -14,8 +14,6 @@ const takenBefore = sql<number>`(select total(due.amount) from settled_dues as d
   where due.itemId = settled_dues.itemId and older.serial < entries.serial
     and +older.partyId = entries.partyId and older.voidedAt is null)`;
 
-export type Settled = Awaited<ReturnType<typeof listSettled>>[number];
-
 /** The period's settlements, newest first, each with what is still in force of it. Reads only the dues that they are on. */
 export async function listSettled(db: Db, businessId: string, { from, to }: Period) {
   const { id, date, serial } = entries;
