@@ -67,6 +67,11 @@ const rules = [
     },
   },
   {
+    name: 'exports-load-when-wanted',
+    from: { pathNot: '^src/(exchange/(filing|tally)/|features/reports/export-files)' },
+    to: { path: '^src/(exchange/(filing|tally)/|features/reports/export-files)', dynamic: false },
+  },
+  {
     name: 'sql-only-in-data',
     from: { pathNot: '^src/data/' },
     to: { path: packages('drizzle-orm') },

@@ -161,6 +161,30 @@ test('what the portal would reject is listed and corrected before the export', a
   expect(text('sales-register.csv')).toContain('शर्मा ट्रेडर्स,29ABCDE1234F1ZW,29-Karnataka,18,200.00,36.00');
 });
 
+test('a false code is put right, what the return leaves out is told first, and Tally takes one tap', async ({
+  page,
+}) => {
+  const app = await openShop(page);
+  await app.addProducts({ name: 'Cable', price: '100', gst: '18%', hsn: '8571' });
+  await app.bill('Labour', 'Cable');
+  await app.tap('Cash', 'Back', /^Today, 1/);
+  await app.sees('₹200 of sales has no HSN/SAC code, and is left out of the HSN summary.');
+  await app.tap('Export GSTR-1 JSON');
+  await app.sees('There is no HSN/SAC code 8571. It is on 1 bill.');
+  await app.tap('Correct code 8571');
+  await app.sees(/^The GST portal has no code 8571/);
+  await app.type({ 'HSN/SAC code of Cable': '8544' });
+  await app.tap('Save');
+  expect(JSON.parse((await download(app, 'Export')).bytes.toString()).hsn.hsn_b2c).toMatchObject([
+    { hsn_sc: '8544' },
+  ]);
+
+  const tally = await download(app, 'Export for Tally');
+  expect(tally.name).toMatch(/^Tally .*\.zip$/);
+  const [, vouchers] = Object.entries(unzipSync(tally.bytes)).find(([name]) => name.startsWith('3-vouchers'));
+  expect(Buffer.from(vouchers).toString('utf16le')).toMatch(/TC-0001.*<AMOUNT>-354.00<[^]*VCHTYPE="Receipt"/);
+});
+
 test('the seller’s own mistyped GSTIN is corrected before the export', async ({ page }) => {
   const app = new App(page);
   await page.goto('/');
@@ -182,7 +206,7 @@ test('a seller without a GSTIN has no GSTR-1', async ({ page }) => {
   await app.bill('Labour');
   await app.tap('Back', /^Today, 1/);
   const { bytes } = await download(app, 'Send to accountant');
-  expect(Object.keys(unzipSync(bytes))).toEqual(['sales-register.csv', 'turnover.csv']);
+  expect(Object.keys(unzipSync(bytes))).toEqual(['sales-register.csv', 'turnover.csv', 'books.xlsx']);
   await expect(app.button('Export GSTR-1 JSON')).toHaveCount(0);
 });
 

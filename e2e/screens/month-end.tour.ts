@@ -4,7 +4,7 @@ import { test } from './tour';
 test('a repair shop’s month', async ({ app, shot }) => {
   await app.start(
     { ...GST_SHOP, name: 'Station Mobile Care', prefix: 'SMC' },
-    { name: 'Display assembly', price: '2400', gst: '18%', hsn: '8517' },
+    { name: 'Display assembly', price: '2400', gst: '18%', hsn: '8571' },
     { name: 'Repair labour', price: '250', gst: '18%' },
   );
   await app.tap('New bill', 'Make an estimate instead', 'Add Display assembly', 'Add Repair labour', 'Save');
@@ -34,4 +34,6 @@ test('a repair shop’s month', async ({ app, shot }) => {
   await shot('month-7-drilldown');
   await app.tap('Back', 'Send to accountant');
   await shot('month-8-to-correct');
+  await app.tap('Correct code 8571');
+  await shot('month-9-code');
 });

@@ -1,13 +1,14 @@
 // Whose documents go into a return or a register. A return belongs to a GSTIN, across businesses.
 import { and, between, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
-import { isFiled, isIssued } from '@/data/sales/kind-sql';
+import { isFiled, isIssued, ofKinds } from '@/data/sales/kind-sql';
 import { bills, sellers } from '@/data/schema';
-import type { Period } from '@/domain/base/dates';
+import type { Day, Period } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
 import { returnPeriods } from '@/domain/base/periods';
 import { isGstinCorrection, type Filing } from '@/domain/gst/gst-return';
 import { looksMistyped } from '@/domain/gst/gstin';
+import type { Scheme } from '@/domain/gst/tax';
 
 type SellerVersion = typeof sellers.$inferSelect;
 
@@ -45,9 +46,9 @@ async function listSellers(db: Db): Promise<SellerVersion[]> {
 }
 
 /** The documents of a return. Those made before the business registered are left out. */
-export async function filedUnder(db: Db, { gstin, period }: Filing) {
+export async function filedUnder(db: Db, { gstin, period }: Filing, scheme: Scheme = 'regular') {
   const filers = (await listSellers(db)).filter(
-    (seller) => seller.gstin === gstin && seller.scheme === 'regular',
+    (seller) => seller.gstin === gstin && seller.scheme === scheme,
   );
   return madeBy(filers, period);
 }
@@ -56,11 +57,16 @@ export async function filedUnder(db: Db, { gstin, period }: Filing) {
  * Whose documents the business's accountant gets: its own, and those of other businesses with a GSTIN that it has
  * now or billed under in the period.
  */
-async function sellersIn(db: Db, businessId: string, period: Period): Promise<SellerVersion[]> {
+async function sellersIn(
+  db: Db,
+  businessId: string,
+  period: Period,
+  such = isIssued,
+): Promise<SellerVersion[]> {
   async function withDocuments(versions: SellerVersion[]) {
     const used = [];
     for (const seller of versions) {
-      if (await anyBill(db, and(madeBy([seller], period), isIssued))) used.push(seller);
+      if (await anyBill(db, and(madeBy([seller], period), such))) used.push(seller);
     }
     return used;
   }
@@ -72,9 +78,17 @@ async function sellersIn(db: Db, businessId: string, period: Period): Promise<Se
   return [...own, ...(await withDocuments(others))];
 }
 
-/** The documents that belong in the business's register. */
+/** The documents that belong in the business's register for the period, a day at a time. */
 export async function inRegisterOf(db: Db, businessId: string, period: Period) {
-  return madeBy(await sellersIn(db, businessId, period), period);
+  const versions = await sellersIn(db, businessId, period);
+  return (day: Day) => madeBy(versions, { from: day, to: day });
+}
+
+/** The GSTINs in that scheme under which something was sold or bought in the period. */
+export async function listTraders(db: Db, businessId: string, period: Period, scheme: Scheme) {
+  const traded = sql`${bills.status} = 'final' and ${ofKinds(({ balance }) => balance !== 0)}`;
+  const versions = await sellersIn(db, businessId, period, traded);
+  return [...new Set(versions.filter((seller) => seller.scheme === scheme).map(({ gstin }) => gstin))];
 }
 
 /** A mistyped GSTIN is nobody's, so once its bills are cancelled it has no return. */

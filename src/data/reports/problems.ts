@@ -9,6 +9,7 @@ import { groupsOf } from '@/domain/base/groups';
 import { seriesOf } from '@/domain/business/numbering';
 import type { Filing } from '@/domain/gst/gst-return';
 import { looksMistyped, stateOfGstin } from '@/domain/gst/gstin';
+import { listFalseCodes } from './false-codes';
 import { filedUnder, inReturns } from './filers';
 
 const { id, businessId, kind, series, number, date, credited, customerName, customerGstin } = bills;
@@ -96,5 +97,6 @@ export async function listProblems(db: Db, ownId: string, filings: Filing[]) {
   // Correcting a bill corrects its credit notes too, so they are one item.
   const items = groupsOf(found.flat(), (document) => (document.remake ? document.id : document.billId));
   const documents = items.map(([first]) => first);
-  return { ownGstin, documents, none: ownGstin === null && documents.length === 0 };
+  const codes = await listFalseCodes(db, filings);
+  return { ownGstin, codes, documents, none: ownGstin === null && codes.length + documents.length === 0 };
 }

@@ -1,5 +1,5 @@
 import { readGstReturn } from '@/data/reports/filings';
-import { readRegister } from '@/data/reports/register';
+import { openRegister } from '@/data/reports/register';
 import { readReport } from '@/data/reports/reports';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
@@ -20,5 +20,7 @@ test('a kind of document counts only where its row says so', async () => {
   expect(filed.b2cs).toMatchObject([{ taxable: 100_000 }]);
   expect(filed.series).toMatchObject([{ first: 'TC-0001', last: 'TC-0001' }]);
   expect(await shop.read((db) => readReport(db, shop.businessId, period))).toMatchObject({ net: 118_000 });
-  expect(await shop.read((db) => readRegister(db, shop.businessId, period))).toHaveLength(1);
+  expect(
+    await shop.read(async (db) => (await openRegister(db, shop.businessId, period))('2027-01-06')),
+  ).toHaveLength(1);
 });

@@ -4,13 +4,13 @@ import { getCustomer, listCustomers } from '@/data/parties/customers';
 import { listDatedDues } from '@/data/parties/due-dates';
 import { listFilings } from '@/data/reports/filers';
 import { readGstReturn } from '@/data/reports/filings';
-import { readRegister } from '@/data/reports/register';
+import { openRegister } from '@/data/reports/register';
 import { readReport } from '@/data/reports/reports';
 import { billView } from '@/documents/views/bill-view';
 import { chargeFor, draftOf } from '@/domain/sales/draft';
 import { overdueOf } from '@/domain/sales/due-date';
-import { gstr1CsvFiles } from '@/exchange/filing/gstr1-csv';
 import { gstr1Json } from '@/exchange/filing/gstr1-json';
+import { gstr1CsvFiles } from '@/exchange/filing/offline-tool';
 import { exported, newPhone, restore } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
@@ -95,7 +95,9 @@ test('a challan has its own numbers and copies, and counts only among the docume
     taxes: [],
     products: [],
   });
-  expect(await shop.read((db) => readRegister(db, shop.businessId, JANUARY))).toEqual([]);
+  expect(
+    await shop.read(async (db) => (await openRegister(db, shop.businessId, JANUARY))('2027-01-06')),
+  ).toEqual([]);
   expect(await shop.read((db) => listFilings(db, shop.businessId, JANUARY))).toHaveLength(1);
   const docs = [{ num: 1, from: 'TC-DC-0001', to: 'TC-DC-0002', totnum: 2, cancel: 1, net_issue: 1 }];
   expect(JSON.parse(gstr1Json(await filed()))).toEqual({

@@ -67,31 +67,33 @@ export function costOn(productId: SQLWrapper, day: SQLWrapper, figure: SQL): SQL
   return sql`ifnull(${latestBy(day)}, ${latestBy(firstDay)})`;
 }
 
+const EVER = sql`true`;
+
 /**
  * Where each of `these` products' stock runs from: its last count, or without one, nothing just before its first
  * purchase. `figure` is null where the owner has stopped keeping it, and `date` where it never began.
  */
-export const startsOf = (these: SQL): SQL => sql`
+export const startsOf = (these: SQL, until = EVER): SQL => sql`
   select products.id, ifnull(counted.date, bought.date) as date, ifnull(counted.place, bought.place - 1) as place,
     ifnull(counted.serial, ${Number.MAX_SAFE_INTEGER}) as serial,
     iif(counted.serial is null and bought.date is not null, 0, counted.figure) as figure
   from products
   left join stock_notes as counted on counted.serial = (
-    select serial from stock_notes where productId = products.id and kind = 'count' and voidedAt is null
+    select serial from stock_notes where productId = products.id and kind = 'count' and voidedAt is null and ${until}
     order by date desc, place desc, serial desc limit 1)
   left join costs as bought on bought.rowid = (
-    select rowid from costs where productId = products.id and noteSerial = 0 order by date, place limit 1)
+    select rowid from costs where productId = products.id and noteSerial = 0 and ${until} order by date, place limit 1)
   where ${these}`;
 
-/** What the cache of each of `these` products' stock should hold. */
-export const levelsOf = (these: SQL): SQL => sql`
+/** What the cache of each of `these` products' stock should hold. `until` limits the `date` of what counts. */
+export const levelsOf = (these: SQL, until = EVER): SQL => sql`
   select start.id, start.figure
     + (select ifnull(sum(qtyMilli), 0) from stock_moves
-      where productId = start.id and (date, place) > (start.date, start.place))
+      where productId = start.id and (date, place) > (start.date, start.place) and ${until})
     - (select ifnull(sum(figure), 0) from stock_notes where productId = start.id and kind = 'loss' and voidedAt is null
-      and (date, place, serial) > (start.date, start.place, start.serial)) as inStock,
+      and (date, place, serial) > (start.date, start.place, start.serial) and ${until}) as inStock,
     start.date as stockFrom
-  from (${startsOf(these)}) as start`;
+  from (${startsOf(these, until)}) as start`;
 
 const latest = (column: SQL) => costOn(sql`products.id`, sql`'9999'`, column);
 

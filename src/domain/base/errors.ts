@@ -64,6 +64,7 @@ type BillError =
   | 'nothingReturned'
   | 'returnTooLarge'
   | 'nothingToFile'
+  | 'booksTooLong'
   | 'billCancelled'
   | 'gstinOtherState';
 

@@ -24,3 +24,29 @@ export interface Task {
 export function partOf(task: Task, from: number, to: number): Task {
   return { signal: task.signal, progress: (done) => task.progress(from + (to - from) * done) };
 }
+
+/** Works through the items in turn, and counts each as an equal share of the task. */
+export async function inSteps<Item>(
+  items: readonly Item[],
+  task: Task,
+  work: (item: Item, task: Task) => Promise<unknown>,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    const step = partOf(task, index / items.length, (index + 1) / items.length);
+    await step.progress(0);
+    await work(item, step);
+  }
+}
+
+/** Hands over `size` items at a time, and lets the screen draw in between. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  size: number,
+  task: Task,
+  work: (batch: Item[]) => void,
+): Promise<void> {
+  for (let at = 0; at < items.length; at += size) {
+    await task.progress(at / items.length);
+    work(items.slice(at, at + size));
+  }
+}

@@ -15,6 +15,7 @@ export function parseHsn(text: string): string {
 export const gstinField = optionalField(parseGstin, '');
 export const buyerGstinField = optionalField(parseBuyerGstin, '');
 export const hsnField = optionalField(parseHsn, '');
+export const codeForm = z.object({ hsn: hsnField });
 export const stateField = z.enum(STATE_CODES).nullable();
 /** Null is "not chosen", which is not 0%. */
 export const gstRateField = z.literal(GST_RATES, problem('gstRateRequired')).nullable();

@@ -2,11 +2,12 @@
 import { RUPEE, sumOf } from '@/domain/base/amounts';
 import type { Day, Period } from '@/domain/base/dates';
 import { groupsOf } from '@/domain/base/groups';
-import { gstUnitOf, type GstUnit } from '@/domain/products/units';
 import { rulesOf, type Kind, type KindRules } from '@/domain/sales/kinds';
 import { looksMistyped, stateOfGstin } from './gstin';
+import { isService } from './hsn';
 import type { StateCode } from './states';
 import { addTax, lessTax, taxByRate, totalOf, type TaxParts } from './tax';
+import { filedQuantity } from './unit-codes';
 
 /** Above this, a sale to an unregistered buyer in another state is reported bill by bill. */
 export const LARGE_SALE_ABOVE = 100_000 * RUPEE;
@@ -61,22 +62,22 @@ export interface IssuedSeries {
   cancelled: number;
 }
 
-/** `NA` is for services, which have no unit. */
-export type UnitCode = GstUnit | 'NA';
-
-const isService = (hsn: string) => hsn.startsWith('99');
-const unitCodeOf = ({ hsn, unit }: Supply): UnitCode => (isService(hsn) ? 'NA' : gstUnitOf(unit));
+/** A service has no unit and no quantity. */
+const AS_SERVICE = { unitCode: 'NA', qtyMilli: 0 } as const;
 
 const isZero = ({ taxable, cgst, igst }: TaxParts) => taxable === 0 && cgst === 0 && igst === 0;
 
 function hsnSummary(supplies: Supply[]) {
   const coded = supplies
     .filter(({ hsn }) => hsn)
-    .map((supply) => ({ ...supply, unitCode: unitCodeOf(supply) }));
+    .map((supply) => ({
+      ...supply,
+      ...(isService(supply.hsn) ? AS_SERVICE : filedQuantity(supply.unit, supply.qtyMilli)),
+    }));
   return groupsOf(coded, ({ hsn, unitCode, gstBp }) => `${hsn} ${unitCode} ${gstBp}`)
     .map((group) => {
       const { hsn, unitCode, gstBp, name } = group[0];
-      const qtyMilli = isService(hsn) ? 0 : sumOf(group, (supply) => supply.qtyMilli);
+      const qtyMilli = sumOf(group, (supply) => supply.qtyMilli);
       return { hsn, unitCode, gstBp, name, qtyMilli, ...addTax(group) };
     })
     .filter((row) => !isZero(row) || row.qtyMilli !== 0)

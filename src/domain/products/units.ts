@@ -6,12 +6,12 @@ interface Unit {
   measure?: { small: string; size: number };
 }
 
-/** The spellings of each GST unit code. Centimetres are filed as `OTH`, "others". */
+/** The spellings of the everyday units, by GST unit code. `gst/unit-codes` has the rest. */
 const UNITS = {
   KGS: { spelling: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम|किग्रा)$/, measure: { small: 'g', size: 1000 } },
   GMS: { spelling: /^(g|gms?|gr|gram(me)?s?|ग्राम|ग्रा)$/, measure: { small: 'g', size: 1 } },
   LTR: { spelling: /^(l|lt|ltrs?|lit(re|er)s?|लीटर|ली)$/, measure: { small: 'ml', size: 1000 } },
-  MLT: { spelling: /^(mls?|mlt|मिली)$/, measure: { small: 'ml', size: 1 } },
+  MLT: { spelling: /^(mls?|mlt|mill?ilit(re|er)s?|मिली|मिलीलीटर)$/, measure: { small: 'ml', size: 1 } },
   MTR: { spelling: /^(m|mtrs?|met(re|er)s?|मीटर)$/, measure: { small: 'cm', size: 100 } },
   OTH: { spelling: /^(cms?|सेमी)$/, measure: { small: 'cm', size: 1 } },
   PCS: { spelling: /^(pcs?|pieces?|पीस)$/ },
@@ -23,7 +23,7 @@ const UNITS = {
   BAG: { spelling: /^(bags?|बोरी)$/ },
   SET: { spelling: /^(sets?|सेट)$/ },
   PRS: { spelling: /^(prs?|pairs?|जोडी)$/ },
-  SQF: { spelling: /^(sqf|sq(ft|feet))$/ },
+  SQF: { spelling: /^(sqf|sq(uare)?(ft|feet))$/ },
 } satisfies Record<string, Unit>;
 
 export type GstUnit = keyof typeof UNITS;

@@ -1,16 +1,21 @@
+import { strToU8 } from 'fflate';
 import type { Db } from '@/data/db/database';
-import type { listFilings } from '@/data/reports/filers';
+import { listFilings } from '@/data/reports/filers';
 import { readGstReturn } from '@/data/reports/filings';
-import { readRegister } from '@/data/reports/register';
-import { monthOf, type Period } from '@/domain/base/dates';
-import type { Task, WriteChunk } from '@/domain/base/long-work';
-import type { Filing } from '@/domain/gst/gst-return';
-import { csvForExcel, csvRupees, type CsvCell } from '@/exchange/sheets/csv';
-import { zipWriter } from '@/exchange/zip/zip-writer';
-import { gstr1CsvFiles } from './gstr1-csv';
+import { openRegister } from '@/data/reports/register';
+import { addDays, monthOf, type Day, type Period } from '@/domain/base/dates';
+import { inSteps, partOf, type Task, type WriteChunk } from '@/domain/base/long-work';
+import type { Filing, GstReturn } from '@/domain/gst/gst-return';
+import { csvForExcel, csvText } from '@/exchange/sheets/csv';
+import { writeWorkbook } from '@/exchange/sheets/write-workbook';
+import { zipWriter, type ZipWriter } from '@/exchange/zip/zip-writer';
+import { writeBooks, type Books } from './books';
+import { cellsOf, forCsv, type Columns } from './columns';
 import { gstr1Json } from './gstr1-json';
-import { csvDate, returnMonth } from './portal-values';
-import { FIGURES, registerCsv, turnoverCells } from './register';
+import { gstr1CsvFiles, gstr1Sheets } from './offline-tool';
+import { returnMonth } from './portal-values';
+import { SALES, summable, TURNOVER, turnoverOf, type Turnover } from './register';
+import { PERIOD } from './tax-sheets';
 
 /** A quarterly return has the same period code (`fp`) as its last month's, so its file name says "quarter". */
 export function gstr1FileName(filing: Filing): string {
@@ -21,57 +26,60 @@ export function gstr1FileName(filing: Filing): string {
 /** 2026-12, or 2026-10 to 2026-12 */
 export const monthsName = ({ from, to }: Period) => [...new Set([monthOf(from), monthOf(to)])].join(' to ');
 
-const SUMMARY_HEADINGS = [
-  'From',
-  'To',
-  'Bills',
-  'Credit notes',
-  ...Object.values({ ...FIGURES, taxable: 'Turnover (taxable value)' }),
-  'Taxable value left out of the HSN summary',
-];
+type Summary = Turnover & { period: Period; withoutHsn: number | null };
 
-interface Contents {
-  businessId: string;
-  filings: Awaited<ReturnType<typeof listFilings>>;
-  now: number;
+const SUMMARY: Columns<Summary> = {
+  ...PERIOD,
+  ...TURNOVER,
+  'Taxable value left out of the HSN summary': ({ withoutHsn: paise }) => (paise === null ? null : { paise }),
+};
+
+/** The share of the work that comes before the books. */
+const RETURNS_SHARE = 0.4;
+
+/** Gives the register's sums. */
+async function writeRegister(db: Db, businessId: string, period: Period, write: WriteChunk, task: Task) {
+  const readDay = await openRegister(db, businessId, period);
+  const days: Day[] = [];
+  for (let day = period.from; day <= period.to; day = addDays(day, 1)) days.push(day);
+  const sums: Turnover[] = [];
+  write(strToU8(csvForExcel([Object.keys(SALES)])));
+  await inSteps(days, task, async (day) => {
+    const lines = summable(await readDay(day));
+    if (lines.length > 0) write(strToU8(csvText(forCsv(cellsOf(lines, SALES)))));
+    sums.push(turnoverOf(lines));
+  });
+  return turnoverOf(sums);
 }
 
-/**
- * Writes a sales register and a GSTR-1 for each period, and one turnover sheet. Only one period is in memory at
- * a time.
- */
-export async function writeAccountantZip(
-  db: Db,
-  { businessId, filings, now }: Contents,
-  write: WriteChunk,
-  task: Task,
-) {
-  const zip = zipWriter(write, now);
-  const summary: CsvCell[][] = [SUMMARY_HEADINGS];
+async function addReturn(zip: ZipWriter, folder: string, gst: GstReturn): Promise<void> {
+  const name = folder + gstr1FileName(gst);
+  zip.add(`${name}.json`, gstr1Json(gst));
+  zip.add(`${name}.xlsx`, await writeWorkbook(gstr1Sheets(gst)));
+  for (const [section, text] of gstr1CsvFiles(gst)) zip.add(`${name}/${section}`, text);
+}
 
-  for (const [index, { period, gstins }] of filings.entries()) {
-    const progress = (done: number) => task.progress((index + done) / filings.length);
+/** Writes a sales register and a GSTR-1 for each return period, and one turnover sheet and one workbook of the books. */
+export async function writeAccountantZip(db: Db, books: Books, write: WriteChunk, task: Task): Promise<void> {
+  const zip = zipWriter(write, books.now);
+  const filings = await listFilings(db, books.businessId, books.period);
+  const summaries: Summary[] = [];
+
+  await inSteps(filings, partOf(task, 0, RETURNS_SHARE), async ({ period, gstins }, step) => {
     const folder = filings.length > 1 ? `${monthsName(period)}/` : '';
-    const register = await readRegister(db, businessId, period);
-    await progress(0.3);
-    zip.add(`${folder}sales-register.csv`, registerCsv(register));
-    await progress(0.7);
-
-    let withoutHsn = 0;
+    const turnover = await zip.stream(`${folder}sales-register.csv`, (put) =>
+      writeRegister(db, books.businessId, period, put, step),
+    );
+    let withoutHsn: number | null = null;
     for (const gstin of gstins) {
       const gst = await readGstReturn(db, { gstin, period });
-      withoutHsn += gst.withoutHsn.taxable;
-      zip.add(`${folder}${gstr1FileName(gst)}.json`, gstr1Json(gst));
-      for (const [name, text] of gstr1CsvFiles(gst)) zip.add(`${folder}${gstr1FileName(gst)}/${name}`, text);
+      withoutHsn = (withoutHsn ?? 0) + gst.withoutHsn.taxable;
+      await addReturn(zip, folder, gst);
     }
-    summary.push([
-      csvDate(period.from),
-      csvDate(period.to),
-      ...turnoverCells(register),
-      gstins.length > 0 ? csvRupees(withoutHsn) : null,
-    ]);
-    await progress(1);
-  }
-  zip.add('turnover.csv', csvForExcel(summary));
+    summaries.push({ ...turnover, period, withoutHsn });
+  });
+  zip.add('turnover.csv', csvForExcel([Object.keys(SUMMARY), ...forCsv(cellsOf(summaries, SUMMARY))]));
+  await zip.stream('books.xlsx', (put) => writeBooks(db, books, put, partOf(task, RETURNS_SHARE, 1)), 0);
   zip.end();
+  await task.progress(1);
 }

@@ -47,7 +47,7 @@ const hsnRows = (rows: GstReturn['hsnB2b']) =>
     rows.map((row, index) => ({
       num: index + 1,
       hsn_sc: row.hsn,
-      desc: description(row.name),
+      desc: description(row),
       uqc: row.unitCode,
       qty: quantity(row.qtyMilli),
       ...amounts(row),

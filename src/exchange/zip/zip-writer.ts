@@ -1,4 +1,4 @@
-import { deflateSync, strToU8, Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
+import { deflateSync, strToU8, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
 import type { WriteChunk } from '@/domain/base/long-work';
 
 /** A zip can hold only dates from 1980 to 2099, and a phone's clock can be anything. */
@@ -8,10 +8,12 @@ export const DEFLATED = 8;
 export interface ZipWriter {
   /** Packs one whole entry and writes it out at once. Text is saved as UTF-8. Gives its checksum. */
   add(name: string, content: Uint8Array | string): number;
+  /** Packs an entry as `fill` writes it, for one that is too large to hold. Level 0 suits what is packed already. */
+  stream<T>(name: string, fill: (write: WriteChunk) => Promise<T>, level?: 0 | 3): Promise<T>;
   end(): void;
 }
 
-/** It holds on to nothing of an entry but its name, so its memory is that of the largest entry. */
+/** It holds on to nothing of an added entry but its name, so its memory is that of the largest one. */
 export function zipWriter(write: WriteChunk, now: number): ZipWriter {
   // fflate hands a failed write back to this same function, which must not write again.
   const zip = new Zip((error, bytes) => {
@@ -33,6 +35,13 @@ export function zipWriter(write: WriteChunk, now: number): ZipWriter {
       zip.add(entry);
       entry.ondata?.(null, deflateSync(bytes, { level: 3 }), true);
       return entry.crc;
+    },
+    async stream(filename, fill, level = 3) {
+      const entry = Object.assign(new ZipDeflate(filename, { level }), { mtime });
+      zip.add(entry);
+      const result = await fill((bytes) => entry.push(bytes));
+      entry.push(new Uint8Array(), true);
+      return result;
     },
     end: () => zip.end(),
   };

@@ -1,6 +1,7 @@
 import type { Draft } from '@/domain/sales/bill';
 import { correctionForm, type Correction } from '@/domain/sales/bill-forms';
 import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
+import { HsnField } from '@/features/shared/hsn-field';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { Banner } from '@/ui/controls/status';
@@ -50,12 +51,11 @@ export function CodesSheet({ title, explanation, submitLabel, bill, missingOnly,
         ({ name, hsn, isCharge }, index) =>
           !isCharge &&
           !(missingOnly && hsn) && (
-            <TextField
+            <HsnField
               key={index}
               control={control}
               name={`codes.${index}.hsn`}
               label={t('item.hsnOf', { name })}
-              keypad="digits"
             />
           ),
       )}

@@ -7,6 +7,7 @@ import { newId } from '@/device/system/ids';
 import { chargesGst } from '@/domain/business/business';
 import { productKey, type Product } from '@/domain/products/product';
 import type { StockedProductInput } from '@/domain/stock/stock-forms';
+import { HsnField } from '@/features/shared/hsn-field';
 import { useFormGuard } from '@/features/shared/use-form-guard';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -17,7 +18,6 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { ChoiceField } from '@/ui/forms/choice';
-import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { useSubmit } from '@/ui/forms/form';
 import { confirm } from '@/ui/overlays/dialog';
@@ -104,7 +104,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
         options={RATE_OPTIONS}
         optional={!chargesGst(business)}
       />
-      <TextField control={control} name="hsn" label={t('item.hsn')} keypad="digits" optional />
+      <HsnField control={control} name="hsn" label={t('item.hsn')} optional />
       <TaxSuggestion form={form} />
     </>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { switchBusiness } from '@/data/business/businesses';
+import type { FalseCode } from '@/data/reports/false-codes';
 import { listProblems, type RejectedDocument } from '@/data/reports/problems';
 import { getBill } from '@/data/sales/bills';
 import { joinWithDots } from '@/domain/base/format';
@@ -18,11 +19,12 @@ import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { layout, Row, Stack } from '@/ui/layout';
 import { notify } from '@/ui/overlays/notice';
-import type { Answers } from '@/ui/overlays/present';
+import { present, type Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
+import { CodeSheet } from './code-sheet';
 
 /** The next ones appear as these are corrected. */
 const AT_ONE_GO = 50;
@@ -46,6 +48,9 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
     listProblems(db, business.id, filings),
   );
   const correctBill = useAction(async (id: string) => correct(await database.read((db) => getBill(db, id))));
+  const correctCode = useAction((wrong: FalseCode) =>
+    present<true>((done) => <CodeSheet wrong={wrong} onDone={done} />),
+  );
   const allCorrected = problems.data?.none;
 
   /** A return spans businesses, and a bill's copy is made in the one that is open. */
@@ -84,6 +89,19 @@ export function ProblemsSheet({ filings, onDone }: { filings: Filing[] } & Answe
           <Button kind="tinted" label={t('reports.correctOwn')} onPress={fixOwnGstin} />
         </Problem>
       )}
+      {problems.data?.codes.slice(0, AT_ONE_GO).map((wrong) => (
+        <Problem
+          key={`${wrong.hsn} ${wrong.productId ?? wrong.name}`}
+          title={wrong.name}
+          detail={t('accountant.falseCode', { code: wrong.hsn, count: wrong.billIds.length })}
+        >
+          <Button
+            kind="tinted"
+            label={t('accountant.correctCode', { code: wrong.hsn })}
+            onPress={() => correctCode(wrong)}
+          />
+        </Problem>
+      ))}
       {problems.data?.documents.slice(0, AT_ONE_GO).map((document) => (
         <Problem
           key={document.id}

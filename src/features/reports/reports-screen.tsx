@@ -4,28 +4,25 @@ import { readReport, type Report } from '@/data/reports/reports';
 import { shareText } from '@/device/share/share';
 import { summaryText } from '@/documents/text/report-text';
 import { closingView } from '@/documents/views/closing-view';
-import type { Period } from '@/domain/base/dates';
-import { NAMED_PERIODS, samePeriod, wholeMonths } from '@/domain/base/periods';
+import { NAMED_PERIODS, samePeriod } from '@/domain/base/periods';
 import { chargesGst } from '@/domain/business/business';
 import { PrintButton } from '@/features/printing';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
-import { formatPeriod } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
 import { Message, Pending } from '@/ui/controls/status';
-import { layout, Row, Stack, useWide } from '@/ui/layout';
+import { layout, Stack, useWide } from '@/ui/layout';
 import { ScrollScreen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { DayChart } from './day-chart';
 import { openDrilldown } from './drilldown';
+import { Exports, TallyExport } from './exports';
 import { MoreReports, Shortcuts } from './more-reports';
 import { Figures, Rankings, Taxes } from './sections';
-import { useExports } from './use-exports';
 
 export function ReportsScreen() {
   const business = useBusiness();
@@ -44,7 +41,7 @@ export function ReportsScreen() {
       wide={wide}
       title={t('reports.title')}
       actions={shown && <Button kind="plain" label={t('reports.share')} onPress={share} />}
-      footer={<Exports period={period} filesGstr1={filesGstr1} />}
+      footer={<Exports period={period} filesGstr1={filesGstr1} ready={shown !== null} />}
     >
       <Stack style={[layout.gutter, styles.top, wide && styles.pane]}>
         <PeriodPicker first={['today', 'thisMonth', 'lastMonth']} value={period} onChange={setPeriod} />
@@ -58,6 +55,7 @@ export function ReportsScreen() {
         )}
       </Stack>
       {shown ? <Sections report={shown} wide={wide} /> : <Pending {...report} />}
+      {shown && <TallyExport period={period} />}
     </ScrollScreen>
   );
 }
@@ -87,24 +85,6 @@ function Sections({ report, wide }: { report: Report; wide: boolean }) {
         <Taxes report={report} />
       </Stack>
     </Stack>
-  );
-}
-
-function Exports({ period, filesGstr1 }: { period: Period; filesGstr1: boolean }) {
-  const { exportGstr1, sendToAccountant } = useExports(period);
-  const covered = wholeMonths(period);
-  return (
-    <>
-      {!samePeriod(covered, period) && (
-        <Text variant="small">{t('reports.covers', { period: formatPeriod(covered) })}</Text>
-      )}
-      <Row wrap style={layout.stretch}>
-        {filesGstr1 && (
-          <Button kind="outlined" label={t('reports.gstr1')} onPress={exportGstr1} style={layout.half} />
-        )}
-        <Button label={t('reports.accountant')} onPress={sendToAccountant} style={layout.half} />
-      </Row>
-    </>
   );
 }
 

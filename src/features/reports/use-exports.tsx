@@ -1,15 +1,13 @@
 import { strToU8 } from 'fflate';
+import { listBusyDays } from '@/data/reports/books';
 import { listFilings } from '@/data/reports/filers';
 import { readGstReturn } from '@/data/reports/filings';
 import { listProblems } from '@/data/reports/problems';
 import { saveFile } from '@/device/files/files';
 import type { Period } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
-import { formatMoney } from '@/domain/base/format';
 import { wholeMonths } from '@/domain/base/periods';
 import type { Filing } from '@/domain/gst/gst-return';
-import { gstr1FileName, monthsName, writeAccountantZip } from '@/exchange/filing/accountant-zip';
-import { gstr1Json } from '@/exchange/filing/gstr1-json';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
@@ -17,10 +15,11 @@ import { useDailyBackup } from '@/state/daily-backup';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { showMenu } from '@/ui/overlays/menu';
-import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { ProblemsSheet } from './problems-sheet';
+
+const loadWriters = () => import('./export-files');
 
 export function useExports(period: Period) {
   const business = useBusiness();
@@ -30,7 +29,7 @@ export function useExports(period: Period) {
   const nothingToFile = () => new AppError('nothingToFile', { params: { period: formatPeriod(months) } });
 
   async function readFilings() {
-    const periods = await database.read((db) => listFilings(db, business.id, period));
+    const periods = await database.read((db) => listFilings(db, business.id, months));
     return {
       periods,
       filings: periods.flatMap((part) =>
@@ -47,6 +46,7 @@ export function useExports(period: Period) {
 
   async function exportOne(filing: Filing) {
     if (!(await mayExport([filing]))) return;
+    const { gstr1FileName, gstr1Json } = await loadWriters();
     const gst = await database.read((db) => readGstReturn(db, filing));
     const file = {
       fileName: gstr1FileName(gst),
@@ -55,8 +55,6 @@ export function useExports(period: Period) {
       title: t('reports.gstr1'),
     };
     await (await saveFile(file, (write) => write(strToU8(gstr1Json(gst))))).handOver();
-    if (gst.withoutHsn.taxable !== 0)
-      notify(t('reports.withoutHsn', { amount: formatMoney(gst.withoutHsn.taxable) }));
   }
 
   const exportGstr1 = useAction(async () => {
@@ -73,20 +71,37 @@ export function useExports(period: Period) {
     );
   });
 
+  const hasBooks = async () =>
+    (await database.read((db) => listBusyDays(db, business.id, months))).length > 0;
+
+  async function exportZip(
+    writer: 'writeAccountantZip' | 'writeTallyZip',
+    name: 'reports.accountantFile' | 'accountant.tallyFile',
+    title: string,
+  ) {
+    const books = { businessId: business.id, period: months, now: Date.now() };
+    const saved = await withProgress(t('reports.preparing'), async (task) => {
+      const { monthsName, [writer]: writeZip } = await loadWriters();
+      const fileName = t(name, { name: business.name, period: monthsName(months) });
+      const file = { fileName, extension: 'zip', mimeType: 'application/zip', title };
+      return aside(() =>
+        saveFile(file, (write) => database.snapshot((db) => writeZip(db, books, write, task))),
+      );
+    });
+    await saved?.handOver();
+  }
+
   const sendToAccountant = useAction(async () => {
     const { periods, filings } = await readFilings();
-    if (periods.length === 0) throw nothingToFile();
-    if (!(await mayExport(filings))) return;
-    const fileName = t('reports.accountantFile', { name: business.name, period: monthsName(months) });
-    const file = { fileName, extension: 'zip', mimeType: 'application/zip', title: t('reports.accountant') };
-    const contents = { businessId: business.id, filings: periods, now: Date.now() };
-    const saved = await withProgress(t('reports.preparing'), (task) =>
-      aside(() =>
-        saveFile(file, (write) => database.snapshot((db) => writeAccountantZip(db, contents, write, task))),
-      ),
-    );
-    await saved?.handOver();
+    if (periods.length === 0 && !(await hasBooks())) throw nothingToFile();
+    if (await mayExport(filings))
+      await exportZip('writeAccountantZip', 'reports.accountantFile', t('reports.accountant'));
   });
 
-  return { exportGstr1, sendToAccountant };
+  const exportForTally = useAction(async () => {
+    if (!(await hasBooks())) throw nothingToFile();
+    await exportZip('writeTallyZip', 'accountant.tallyFile', t('accountant.tally'));
+  });
+
+  return { exportGstr1, sendToAccountant, exportForTally };
 }

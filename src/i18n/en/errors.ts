@@ -64,6 +64,8 @@ export const errors: Record<ErrorCode, string> = {
   alreadyBilled: 'A bill has already been made from this.',
   nothingReturned: 'Choose at least one item to return.',
   returnTooLarge: 'Only {{most}} is left to return.',
+  booksTooLong:
+    'This period has more rows than Excel can open, which is about 10 lakh. Choose a shorter one.',
   nothingToFile: 'There are no bills in {{period}} to export.',
   billCancelled: 'This bill is cancelled.',
   gstinOtherState:

@@ -1,5 +1,6 @@
 import { toCurrency } from 'to-words/en-IN';
 import { STATES } from '@/domain/gst/states';
+import { accountant } from './accountant';
 import { backup, safety } from './backup';
 import { bills, filters } from './bills';
 import { business, settings, welcome } from './business';
@@ -33,6 +34,7 @@ const states: Record<keyof typeof STATES, string> = STATES;
 
 export const words = {
   account,
+  accountant,
   backup,
   barcode,
   bills,

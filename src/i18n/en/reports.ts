@@ -32,7 +32,6 @@ export const reports = {
   accountantFile: 'Accounts {{name}} {{period}}',
   preparing: 'Preparing the files',
   whichReturn: 'Which return?',
-  withoutHsn: 'Lines of {{amount}} have no HSN/SAC code, and are left out of the HSN summary.',
   problemsTitle: 'Fix these first',
   problemsBody: 'The GST portal would reject these.',
   readyTitle: 'Ready to export',

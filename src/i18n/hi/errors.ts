@@ -58,6 +58,7 @@ export const errors: Words['errors'] = {
   alreadyBilled: 'इसका बिल बन चुका है।',
   nothingReturned: 'वापसी के लिए कम से कम एक सामान चुनें।',
   returnTooLarge: 'वापसी के लिए {{most}} ही बचा है।',
+  booksTooLong: 'इस अवधि में इतनी पंक्तियाँ हैं कि Excel नहीं खोल सकता (सीमा लगभग 10 लाख)। छोटी अवधि चुनें।',
   nothingToFile: '{{period}} में एक्सपोर्ट करने के लिए कोई बिल नहीं है।',
   billCancelled: 'यह बिल रद्द है।',
   gstinOtherState: 'इससे बिल का राज्य और टैक्स बदल जाएगा। बिल रद्द करके उसकी कॉपी बनाएँ।',

@@ -1,6 +1,7 @@
 // Model-translated, in the words that shopkeepers use. GST, UPI, HSN and the like stay as they are written in shops.
 import { toCurrency } from 'to-words/hi-IN';
 import type { Catalogue, Words } from '../catalogue';
+import { accountant } from './accountant';
 import { backup, safety } from './backup';
 import { bills, filters } from './bills';
 import { business, settings, welcome } from './business';
@@ -33,6 +34,7 @@ import { kitchen, tables } from './tables';
 
 const words: Words = {
   account,
+  accountant,
   backup,
   barcode,
   bills,

@@ -34,7 +34,6 @@ export const reports: Words['reports'] = {
   accountantFile: 'Accounts {{name}} {{period}}',
   preparing: 'फ़ाइलें बन रही हैं',
   whichReturn: 'कौन-सा रिटर्न?',
-  withoutHsn: '{{amount}} के सामान का HSN/SAC कोड नहीं है, इसलिए वह HSN सारांश में नहीं है।',
   problemsTitle: 'पहले इन्हें ठीक करें',
   problemsBody: 'GST पोर्टल इन्हें नहीं लेगा।',
   readyTitle: 'एक्सपोर्ट तैयार है',

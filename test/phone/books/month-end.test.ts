@@ -14,4 +14,6 @@ test('a return, the day’s summary and the accountant’s files', async () => {
       'application/zip',
     ]),
   );
+  await tap('Export for Tally');
+  await until(() => expect(phone.sharedFiles[2]).toMatchObject({ mimeType: 'application/zip' }));
 });

@@ -11,6 +11,7 @@ import { blankLineForm, lineForm, lineFormOf } from '@/domain/sales/bill-forms';
 import type { Pricing } from '@/domain/sales/pricing';
 import { grossOf } from '@/domain/totals';
 import { priceModeOptions, RATE_OPTIONS } from '@/features/products';
+import { HsnField } from '@/features/shared/hsn-field';
 import { billWords, t } from '@/i18n';
 import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
@@ -208,13 +209,7 @@ export function LineSheet({ line, pricing, bought, awaitsCost, scanned, focus, o
             />
           )}
           {business.gstin !== '' && (
-            <TextField
-              control={control}
-              name="hsn"
-              label={t('item.hsn')}
-              keypad="digits"
-              style={layout.fill}
-            />
+            <HsnField control={control} name="hsn" label={t('item.hsn')} style={layout.fill} />
           )}
         </Row>
         {taxed && !buying && (

@@ -1,0 +1,110 @@
+// Writes an .xlsx a few rows at a time. `writeWorkbook` builds a whole one in a single step, which for a year's sales
+// takes most of a gigabyte, and holds the screen for half a minute on a desktop.
+import { strToU8 } from 'fflate';
+import { RUPEE } from '@/domain/base/amounts';
+import { AppError } from '@/domain/base/errors';
+import type { WriteChunk } from '@/domain/base/long-work';
+import { zipWriter } from '@/exchange/zip/zip-writer';
+import { LAST_ROW } from './sheet';
+import type { WorkbookCell } from './write-workbook';
+import { xmlText } from './xml-text';
+
+export interface StreamedSheet {
+  name: string;
+  /** At most 26. A width is in characters. */
+  columns: { heading: string; width: number }[];
+  /** Calls `add` for each batch of rows. */
+  fill(add: (rows: WorkbookCell[][]) => void): Promise<unknown>;
+}
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const PROLOG = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
+
+/** Places in `cellXfs`. */
+const STYLE = { text: 1, money: 2, day: 3, heading: 4 };
+const STYLES = `<styleSheet ${MAIN}><numFmts count="1"><numFmt numFmtId="164" formatCode="dd\\-mm\\-yyyy"/></numFmts>
+<fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
+<fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
+<borders count="1"><border/></borders><cellStyleXfs count="1"><xf/></cellStyleXfs>
+<cellXfs count="5"><xf/><xf numFmtId="49" applyNumberFormat="1"/><xf numFmtId="2" applyNumberFormat="1"/>
+<xf numFmtId="164" applyNumberFormat="1"/><xf fontId="1" applyFont="1"/></cellXfs></styleSheet>`;
+const FROZEN_HEADINGS =
+  '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
+
+const DAY_MS = 86_400_000;
+const EXCELS_DAY_ZERO = Date.UTC(1899, 11, 30);
+
+function cellXml(cell: WorkbookCell, address: string, textStyle: number): string {
+  if (cell === null || cell === '') return '';
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  if (typeof cell === 'string') {
+    // Excel would read _x0041_ as the letter A.
+    const text = xmlText(cell).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+    return `<c r="${address}" s="${textStyle}" t="inlineStr"><is><t>${text}</t></is></c>`;
+  }
+  const [style, value] =
+    'paise' in cell
+      ? [STYLE.money, cell.paise / RUPEE]
+      : [STYLE.day, (Date.parse(cell.day) - EXCELS_DAY_ZERO) / DAY_MS];
+  return `<c r="${address}" s="${style}"><v>${value}</v></c>`;
+}
+
+async function writeSheet({ columns, fill }: StreamedSheet, put: (xml: string) => void): Promise<void> {
+  let row = 0;
+  function rowXml(cells: WorkbookCell[], textStyle: number): string {
+    if (++row > LAST_ROW) throw new AppError('booksTooLong');
+    const inside = cells.map((cell, at) => cellXml(cell, String.fromCharCode(65 + at) + row, textStyle));
+    return `<row r="${row}">${inside.join('')}</row>`;
+  }
+  const widths = columns.map(
+    ({ width }, at) => `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`,
+  );
+  put(`${PROLOG}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths.join('')}</cols><sheetData>`);
+  put(
+    rowXml(
+      columns.map(({ heading }) => heading),
+      STYLE.heading,
+    ),
+  );
+  await fill((rows) => put(rows.map((cells) => rowXml(cells, STYLE.text)).join('')));
+  put('</sheetData></worksheet>');
+}
+
+function relationships(targets: [type: string, target: string][]): string {
+  const each = targets.map(
+    ([type, target], at) =>
+      `<Relationship Id="rId${at + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+  );
+  return `${PROLOG}<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${each.join('')}</Relationships>`;
+}
+
+export async function streamWorkbook(sheets: StreamedSheet[], write: WriteChunk, now: number): Promise<void> {
+  const zip = zipWriter(write, now);
+  const pathOf = (at: number) => `worksheets/sheet${at + 1}.xml`;
+  const parts = sheets.map((_, at): [string, string] => ['worksheet', pathOf(at)]);
+  parts.push(['styles', 'styles.xml']);
+  const types = [...parts, ['sheet.main', 'workbook.xml']].map(
+    ([type, path]) => `<Override PartName="/xl/${path}" ContentType="${TYPES}.${type}+xml"/>`,
+  );
+  const tabs = sheets.map(
+    ({ name }, at) => `<sheet name="${xmlText(name)}" sheetId="${at + 1}" r:id="rId${at + 1}"/>`,
+  );
+
+  zip.add(
+    '[Content_Types].xml',
+    `${PROLOG}<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="xml" ContentType="application/xml"/><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>${types.join('')}</Types>`,
+  );
+  zip.add('_rels/.rels', relationships([['officeDocument', 'xl/workbook.xml']]));
+  zip.add(
+    'xl/workbook.xml',
+    `${PROLOG}<workbook ${MAIN} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join('')}</sheets></workbook>`,
+  );
+  zip.add('xl/_rels/workbook.xml.rels', relationships(parts));
+  zip.add('xl/styles.xml', PROLOG + STYLES);
+  for (const [at, sheet] of sheets.entries())
+    await zip.stream(`xl/${pathOf(at)}`, (put) => writeSheet(sheet, (xml) => put(strToU8(xml))));
+  zip.end();
+}

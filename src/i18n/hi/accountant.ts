@@ -1,0 +1,15 @@
+export const accountant = {
+  heading: 'आपके अकाउंटेंट के लिए',
+  tally: 'Tally के लिए निकालें',
+  tallyHint: '{{period}} के बिल, भुगतान और खर्च',
+  tallyFile: 'Tally {{name}} {{period}}',
+  withoutHsn: '{{amount}} की बिक्री का HSN/SAC कोड नहीं है, इसलिए वह HSN सारांश में नहीं है।',
+  negative_one: 'वापसी से GSTR-1 की {{count}} पंक्ति माइनस में है। अकाउंटेंट को बताएँ।',
+  negative_other: 'वापसी से GSTR-1 की {{count}} पंक्तियाँ माइनस में हैं। अकाउंटेंट को बताएँ।',
+  checkCode: 'GST पोर्टल पर कोड {{code}} नहीं है। इसे सप्लायर के बिल से मिला लें।',
+  falseCode_one: '{{code}} कोई HSN/SAC कोड नहीं है। यह {{count}} बिल में है।',
+  falseCode_other: '{{code}} कोई HSN/SAC कोड नहीं है। यह {{count}} बिलों में है।',
+  correctCode: 'कोड {{code}} ठीक करें',
+  correctsBills_one: 'इससे {{count}} बिल ठीक होगा, और सामान की सूची में हो तो वहाँ भी। कोई रकम नहीं बदलेगी।',
+  correctsBills_other: 'इससे {{count}} बिल ठीक होंगे, और सामान की सूची में हो तो वहाँ भी। कोई रकम नहीं बदलेगी।',
+};
