@@ -10,8 +10,9 @@ import { carryForward, type CashDay, type CashFacts, type Opening } from '@/doma
 const { cashIn, cashOut } = cashDays;
 
 /** A day whose entries were all voided or moved keeps a row of zeros. */
-const daysWith = (...these: SQL[]) =>
-  and(eq(cashDays.businessId, param('businessId')), sql`${cashIn} + ${cashOut} > 0`, ...these);
+const hasCash = sql`${cashIn} + ${cashOut} > 0`;
+
+const daysWith = (...these: SQL[]) => and(eq(cashDays.businessId, param('businessId')), ...these);
 const countsWith = (these: SQL) => and(eq(drawerCounts.businessId, param('businessId')), these);
 
 const selectCounts = (db: Db, these: SQL) =>
@@ -43,7 +44,7 @@ const daysIn = prepared((db) =>
   db
     .select({ date: cashDays.date, cashIn, cashOut })
     .from(cashDays)
-    .where(daysWith(between(cashDays.date, param('from'), param('to')))),
+    .where(daysWith(between(cashDays.date, param('from'), param('to')), hasCash)),
 );
 
 /** The days that have cash or a count, and `always` if it is in the period. Newest first. */
@@ -69,7 +70,7 @@ async function listNeighbours(db: Db, businessId: string, { from, to }: Period):
     (select max(date) from ${table} where companyId = ${businessId} and date < ${from} and ${these}),
     (select min(date) from ${table} where companyId = ${businessId} and date > ${to} and ${these})`;
   const days = await db.get<(Day | null)[]>(
-    sql`select ${nearest(cashDays, sql`cashIn + cashOut > 0`)}, ${nearest(drawerCounts, sql`true`)}`,
+    sql`select ${nearest(cashDays, hasCash)}, ${nearest(drawerCounts, sql`true`)}`,
   );
   return days.filter((day) => day !== null);
 }

@@ -16,7 +16,7 @@ import { Badge, Banner } from '@/ui/controls/status';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row, Stack } from '@/ui/layout';
-import { notify, showError } from '@/ui/overlays/notice';
+import { notify, showError, withdrawUndo } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
@@ -26,6 +26,8 @@ import { describeDifference } from './difference';
 export function useOpenCount(): (day: Day) => void {
   const [database, { id }] = [useDatabase(), useBusiness()];
   return useAction(async (day: Day) => {
+    // It would cover the sheet, and seem to be about the count.
+    withdrawUndo();
     const cash = await database.read((db) => readCashDay(db, id, day));
     await present((onDone) => <CountSheet opened={cash} onClose={() => onDone(null)} />);
   });

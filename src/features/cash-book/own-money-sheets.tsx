@@ -15,7 +15,7 @@ import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button, type ButtonKind } from '@/ui/controls/button';
 import { showMenu } from '@/ui/overlays/menu';
-import { notify, showError } from '@/ui/overlays/notice';
+import { notify, showError, withdrawUndo } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 
@@ -45,6 +45,8 @@ export function AddExpenseButton({
 }) {
   const [database, { id }] = [useDatabase(), useBusiness()];
   const add = useAction(async () => {
+    // With several to note, the last one's Undo would cover the next amount.
+    withdrawUndo();
     const categories = await database.read((db) => readCategories(db, id));
     await present((onDone) => <ExpenseSheet {...categories} onClose={() => onDone(null)} />);
   });

@@ -4,7 +4,7 @@ export { EntryCategory } from './entry-category';
 export { EntryRow } from './entry-row';
 export { openEntry } from './entry-sheet';
 export { askIfRefundWentBack, withGiveBack } from './give-back';
-export { methodActions, MoneySheet, type TypedMoney } from './money-sheet';
+export { methodActions, MoneySheet } from './money-sheet';
 export { PaymentBar } from './payment-bar';
 export { PaymentQr } from './payment-qr';
 export { showReceipt } from './receipt-sheet';

@@ -31,7 +31,7 @@ export const cashBook = {
     replaces: 'This takes the place of the {{amount}} that you counted for that day.',
     remove: 'Remove count',
     removed: 'The count of {{amount}} was removed.',
-    inMonth: 'This month’s counts',
+    inMonth: 'The month’s counts',
   },
   expense: {
     add: 'Add expense',
