@@ -21,6 +21,7 @@ test('stock', async ({ app, page, shot }) => {
   await app.tap('Save', 'Count it');
   await app.type({ 'How much is there (kg)': '57' });
   await app.tap('Save');
+  await app.button(/^Counted 57/).waitFor();
   await shot('stock-06-page');
   await app.tap(/^Counted 57/);
   await shot('stock-07-correct');
@@ -41,6 +42,7 @@ test('stock', async ({ app, page, shot }) => {
   await app.type({ 'How much is there (pcs)': '12' });
   await app.tap('Done');
   await shot('stock-11-shelf');
-  await app.tap('Scan barcode');
-  await shot('stock-12-camera');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tap('Back', 'Finish later');
+  await shot('stock-12-small-phone');
 });

@@ -95,6 +95,8 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     leave();
   });
 
+  // They stand below the GST fields where those are needed, and above where those are folded away.
+  const stockFields = business.keepsStock && <StockFields form={form} saved={current} />;
   const taxFields = (
     <>
       <ChoiceField
@@ -115,7 +117,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       <NameAndPrice form={form} autoFocus={!existing} />
-      {business.keepsStock && <StockFields form={form} saved={current} />}
+      {!business.gstin && stockFields}
       {business.gstin ? (
         taxFields
       ) : (
@@ -132,6 +134,7 @@ function ProductEditor({ existing }: { existing: Product | null }) {
           optional
         />
       )}
+      {Boolean(business.gstin) && stockFields}
       <BarcodeField form={form} />
       <CategoryField businessId={businessId} form={form} />
       {existing && (

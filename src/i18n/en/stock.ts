@@ -38,7 +38,7 @@ export const stock = {
     costWithoutGst: 'What you pay for 1 {{unit}}, without the GST that you claim back.',
     costWithGst: 'What you pay for 1 {{unit}}, with any GST.',
     history: 'Stock history',
-    historyHint: 'What came and went. Count it, or note a loss.',
+    historyHint: 'Sales, purchases, counts, losses',
     pack: 'Bought in a bigger pack',
     packUnit: 'Pack',
     packExample: 'e.g. bag',
@@ -104,7 +104,7 @@ export const stock = {
   toSupplier: {
     what: 'What the supplier takes off',
     byQuantity: 'Items went back',
-    byAmount: 'They lowered the price',
+    byAmount: 'Price lowered',
     quantityOf: 'Sent back: {{name}}',
     soldAt: 'bought at {{rate}}',
     credit: 'Value of the return',

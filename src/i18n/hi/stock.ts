@@ -40,7 +40,7 @@ export const stock: Words['stock'] = {
     costWithoutGst: '1 {{unit}} की खरीद का दाम, उस GST के बिना जो वापस मिलता है।',
     costWithGst: '1 {{unit}} की खरीद का दाम, GST लगा हो तो उसके साथ।',
     history: 'स्टॉक का हिसाब',
-    historyHint: 'क्या आया, क्या गया। गिनती करें या नुकसान लिखें।',
+    historyHint: 'बिक्री, खरीद, गिनती, नुकसान',
     pack: 'बड़े पैक में खरीदते हैं',
     packUnit: 'पैक',
     packExample: 'जैसे बोरी',
