@@ -32,12 +32,21 @@ test('lists from files', async ({ app, shot }) => {
   await app.pickFile('Import products', 'test/cases/product-files/vyapar-layout.xlsx');
   await app.sees('New 3');
   await shot('import-2-preview');
-  await app.tap('Columns');
+  await app.tap('Columns used');
   await shot('import-3-columns');
-  await app.tap('Done', 'Import 3');
+  await app.tap('Purchase price');
+  await shot('import-3-column');
+  await app.tap('Cost price', 'Import 3');
   await app.pickFile('Import products', 'test/cases/product-files/some-bad-rows.csv');
   await app.choose('Problems 4');
   await shot('import-4-problems');
+  await app.tap('Import 2');
+  await app.pickFile('Import products', 'test/cases/awkward-lists/cost-as-price.csv');
+  await app.sees('Choose an answer to go on.');
+  await shot('import-5-question');
+  await app.choose('List Price');
+  await app.sees('New 2');
+  await shot('import-6-answered');
 });
 
 test('a price list', async ({ app, page, shot }) => {

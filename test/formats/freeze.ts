@@ -141,7 +141,7 @@ async function keepStock(shop: TestShop) {
   const { businessId, now, newId, write } = shop;
   await write((tx) => setKeepsStock(tx, businessId, true));
   const productId = await shop.addProduct({ name: 'Sugar', unit: 'kg' });
-  await write((tx) => changeProduct(tx, productId, { warnAt: 5000 }, now));
+  await write((tx) => changeProduct(tx, productId, { warnAt: 5000, discountBp: 250 }, now));
   const notes = (['count', 'cost', 'loss', 'loss'] as const).map((kind, at) => ({
     id: newId(),
     productId,

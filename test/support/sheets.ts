@@ -1,15 +1,19 @@
 import { strToU8, zipSync } from 'fflate';
+import { AppError } from '@/domain/base/errors';
+import { isOpen, type Answers } from '@/domain/importing/questions';
 import { customerList } from '@/exchange/lists/customer-list';
 import { productList } from '@/exchange/lists/product-list';
-import { findLayout } from '@/exchange/sheets/layout';
-import type { ListKind } from '@/exchange/sheets/layout';
-import { readRows } from '@/exchange/sheets/read-rows';
+import { readList, type AskingKind } from '@/exchange/sheets/read-list';
 import { readSheets } from '@/exchange/sheets/read-sheets';
 import { fileOf, unwatched } from './backups';
 
-async function readList<Entry>(
-  kind: ListKind<string, Entry>,
-  content: string | Uint8Array,
+type Content = string | Uint8Array;
+
+/** It throws where the screen would have neither rows nor a question to show. */
+async function readFile<Entry>(
+  kind: AskingKind<string, Entry>,
+  content: Content,
+  answers: Answers,
   task = unwatched,
 ) {
   const [sheet] = await readSheets(
@@ -17,12 +21,15 @@ async function readList<Entry>(
     kind,
     task,
   );
-  return readRows(sheet, findLayout(sheet.rows, kind), kind, task);
+  const list = await readList(sheet, kind, { answers, roles: {} }, task);
+  if (!list.isUsable && !list.questions.some(isOpen)) throw new AppError(kind.unusable);
+  return list;
 }
 
-export const readProducts = (content: string | Uint8Array, task = unwatched) =>
-  readList(productList, content, task);
-export const readCustomers = (content: string | Uint8Array) => readList(customerList, content);
+export const readProducts = (content: Content, answers: Answers = {}, task = unwatched) =>
+  readFile(productList, content, answers, task);
+export const readCustomers = (content: Content, answers: Answers = {}) =>
+  readFile(customerList, content, answers);
 
 /** A string, a number, nothing, or the attributes and content of a cell as Excel writes it. */
 type Value = string | number | null | { attributes: string; content: string };

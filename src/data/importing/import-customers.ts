@@ -1,21 +1,24 @@
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { saveCustomer, withRoleIn } from '@/data/parties/customers';
 import { customers } from '@/data/schema';
-import type { Task } from '@/domain/base/long-work';
-import { planCustomers, type Change, type ListedCustomer } from '@/domain/importing/plan-changes';
+import { partOf, type Task } from '@/domain/base/long-work';
+import type { ListedCustomer } from '@/domain/importing/listed';
+import type { Plan } from '@/domain/importing/matching';
+import { planCustomers } from '@/domain/importing/plan-customers';
 import type { CustomerDetails } from '@/domain/parties/customer';
 
 export async function previewCustomers(
   db: Db,
   businessId: string,
   listed: readonly ListedCustomer[],
-): Promise<Change<CustomerDetails>[]> {
+  task: Task,
+): Promise<Plan<CustomerDetails>> {
   const known = await db
     .select()
     .from(customers)
     .where(withRoleIn(businessId, 'customer'))
     .orderBy(customers.id);
-  return planCustomers(listed, known);
+  return planCustomers(listed, known, task);
 }
 
 /**
@@ -29,9 +32,9 @@ export async function importCustomers(
   { now, newId }: Moment,
   task: Task,
 ): Promise<number> {
-  const changes = await previewCustomers(tx, businessId, listed);
+  const { changes } = await previewCustomers(tx, businessId, listed, partOf(task, 0, 0.1));
   for (const [index, { before, after }] of changes.entries()) {
-    await task.progress(index / changes.length);
+    await task.progress(0.1 + (0.9 * index) / changes.length);
     await saveCustomer(tx, { ...after, id: before?.id ?? newId(), businessId }, now);
   }
   return changes.length;

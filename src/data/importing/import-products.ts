@@ -1,15 +1,14 @@
+import { getBusiness, setKeepsStock } from '@/data/business/businesses';
 import type { Db, Moment, Tx } from '@/data/db/database';
 import { allProducts, FORMER_ON_UPSERT } from '@/data/products/products';
-import type { Task } from '@/domain/base/long-work';
+import { addStockNotes, type NewStockNote } from '@/data/stock/notes';
+import { partOf, type Task } from '@/domain/base/long-work';
 import { searchKey } from '@/domain/base/text';
-import {
-  planProducts,
-  type Change,
-  type ListedProduct,
-  type ProductDetails,
-} from '@/domain/importing/plan-changes';
+import type { ListedProduct } from '@/domain/importing/listed';
+import { planProducts, type ProductPlan } from '@/domain/importing/plan-products';
+import type { Answers } from '@/domain/importing/questions';
 
-const BATCH = 1000;
+const BATCH = 200;
 const UPDATED_COLUMNS = [
   'name',
   'ratePaise',
@@ -19,7 +18,11 @@ const UPDATED_COLUMNS = [
   'fixedInclusive',
   'barcode',
   'category',
+  'discountBp',
   'archived',
+  'warnAt',
+  'packUnit',
+  'packMilli',
   'search',
 ];
 
@@ -29,12 +32,20 @@ const UPSERT = `
   select ${['id', ...UPDATED_COLUMNS].map((column) => `value ->> '${column}'`).join()}, ?, ?, ?, 0, '', 0 from json_each(?) where true
   on conflict (id) do update set former = ${FORMER_ON_UPSERT}, ${[...UPDATED_COLUMNS, 'updatedAt'].map((column) => `${column} = excluded.${column}`).join()}`;
 
+const NOTED = [
+  ['inStock', 'count'],
+  ['costPaise', 'cost'],
+] as const;
+
 export async function previewProducts(
   db: Db,
   businessId: string,
   listed: readonly ListedProduct[],
-): Promise<Change<ProductDetails>[]> {
-  return planProducts(listed, await allProducts(db, businessId));
+  task: Task,
+  answers: Answers = {},
+): Promise<ProductPlan> {
+  const business = await getBusiness(db, businessId);
+  return planProducts(listed, await allProducts(db, businessId), { business, answers }, task);
 }
 
 /** Compares the list with the stored products again, so importing twice adds nothing. Returns the number of changes. */
@@ -44,14 +55,29 @@ export async function importProducts(
   listed: readonly ListedProduct[],
   { now, newId }: Moment,
   task: Task,
+  answers: Answers = {},
 ): Promise<number> {
-  const changes = await previewProducts(tx, businessId, listed);
+  const { changes, turnsStockOn } = await previewProducts(
+    tx,
+    businessId,
+    listed,
+    partOf(task, 0, 0.3),
+    answers,
+  );
+  if (turnsStockOn) await setKeepsStock(tx, businessId, true);
   for (let start = 0; start < changes.length; start += BATCH) {
-    await task.progress(start / changes.length);
-    const rows = changes
-      .slice(start, start + BATCH)
-      .map(({ before, after }) => ({ ...after, id: before?.id ?? newId(), search: searchKey(after.name) }));
+    await task.progress(0.3 + (0.7 * start) / changes.length);
+    const notes: NewStockNote[] = [];
+    const rows = changes.slice(start, start + BATCH).map(({ before, after }) => {
+      const productId = before?.id ?? newId();
+      for (const [field, kind] of NOTED) {
+        if (after[field] !== (before?.[field] ?? null))
+          notes.push({ id: newId(), productId, kind, figure: after[field] });
+      }
+      return { ...after, id: productId, search: searchKey(after.name) };
+    });
     await tx.driver.query(UPSERT, [businessId, now, now, JSON.stringify(rows)]);
+    if (notes.length > 0) await addStockNotes(tx, businessId, notes, now);
   }
   return changes.length;
 }

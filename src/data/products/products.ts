@@ -34,6 +34,7 @@ export const productColumns = {
   fixedInclusive,
   barcode,
   category: products.category,
+  discountBp: products.discountBp,
   archived,
   inStock: products.inStock,
   warnAt: products.warnAt,
@@ -127,7 +128,7 @@ export async function saveProduct(
 export async function changeProduct(
   tx: Tx,
   productId: string,
-  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'barcode' | 'ratePaise' | 'warnAt'>>,
+  changes: Partial<Pick<Product, 'archived' | 'gstBp' | 'barcode' | 'ratePaise' | 'warnAt' | 'discountBp'>>,
   now: number,
 ): Promise<void> {
   await tx

@@ -1,5 +1,5 @@
 import { importProducts } from '@/data/importing/import-products';
-import { productsCsv } from '@/exchange/lists/export-products';
+import { productsWorkbook } from '@/exchange/lists/export-products';
 import { unwatched } from '@test/support/backups';
 import { readProducts } from '@test/support/sheets';
 import { TestShop } from '@test/support/shop';
@@ -16,7 +16,7 @@ async function menu(shop) {
   return entries;
 }
 
-async function importCsv(shop, csv: string) {
+async function importCsv(shop, csv: string | Uint8Array) {
   const { entries, problems } = await readProducts(csv);
   expect(problems).toEqual([]);
   await shop.write((tx) => importProducts(tx, shop.businessId, entries, shop, unwatched));
@@ -44,7 +44,8 @@ test('categories are imported, kept by a file that has none, and exported', asyn
     'Category,Item,Price\nFood > Breads,Roti,15\nDrinks,Tea,10\nBest sellers,Tea,10\nUncategorized,Water,20',
   );
   await importCsv(shop, 'Item,Price\nRoti,20');
-  await importCsv(other, productsCsv(await shop.read((db) => allProducts(db, shop.businessId))));
+  const products = await shop.read((db) => allProducts(db, shop.businessId));
+  await importCsv(other, await productsWorkbook(products, { scheme: 'regular', keepsStock: false }));
   for (const books of [shop, other])
     expect(await menu(books)).toEqual([
       ['Breads', ['Roti']],

@@ -12,6 +12,7 @@ export const products = sqliteTable(
     ...itemColumns(),
     barcode: requiredText(),
     category: requiredText().default(''),
+    discountBp: requiredInteger().default(0),
     search: requiredText(),
     archived: flag(),
     /** With the next two, gives the sales before today without reading any bill. */
@@ -59,7 +60,7 @@ export const products = sqliteTable(
     // Any rate, since the law changes the list and an older product keeps its own.
     check(
       'product_valid',
-      sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${table.gstBp} between 0 and 10000`,
+      sql`length(${table.name}) > 0 and ${table.ratePaise} >= 0 and ${table.gstBp} between 0 and 10000 and ${table.discountBp} between 0 and 10000`,
     ),
   ],
 );

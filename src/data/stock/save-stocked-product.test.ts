@@ -26,6 +26,7 @@ async function openForm() {
       ...itemFormOf(product),
       barcode: '',
       category: '',
+      discountBp: '',
       ...shown,
       ...typed,
     });

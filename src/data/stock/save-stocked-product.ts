@@ -30,13 +30,13 @@ export async function saveStockedProduct(
   { now, newId }: Moment,
   { costWasWrong, bringBack }: How = {},
 ): Promise<void> {
-  const { id, inStock, costPaise, warnAt, packUnit, packMilli } = input;
+  const { id, inStock, costPaise, warnAt, packUnit, packMilli, discountBp } = input;
   await saveProduct(tx, input, now);
   if (bringBack) await changeProduct(tx, id, { archived: false }, now);
   const pack = isSameUnit(packUnit, input.unit) ? { packUnit: '', packMilli: null } : { packUnit, packMilli };
   await tx
     .update(products)
-    .set({ warnAt, ...pack })
+    .set({ discountBp, warnAt, ...pack })
     .where(eq(products.id, id));
 
   const notes: NewStockNote[] = [];

@@ -1,5 +1,6 @@
 import { BLANK_CUSTOMER } from '@/domain/parties/customer';
-import { planCustomers } from './plan-changes';
+import { unwatched } from '@test/support/backups';
+import { planCustomers } from './plan-customers';
 
 const PHONE = '9876500001';
 const ramesh = (details) => ({ ...BLANK_CUSTOMER, id: 'known', name: 'Ramesh', balance: 0, ...details });
@@ -25,7 +26,7 @@ test.each([
     [{ phone: PHONE }, { phone: '9876500002' }],
     { opening: 300 },
   ],
-])('where a namesake %s, the row is for the %s customer', (_, whose, known, listed) => {
-  const [{ before }] = planCustomers([row(listed)], known.map(ramesh));
-  expect(before?.id ?? 'new').toBe(whose);
+])('where a namesake %s, the row is for the %s customer', async (_, whose, known, listed) => {
+  const { changes } = await planCustomers([row(listed)], known.map(ramesh), unwatched);
+  expect(changes[0].before?.id ?? 'new').toBe(whose);
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountField, lineField, nameField, optionalField } from '@/domain/base/fields';
+import { amountField, lineField, nameField, optionalField, percentField } from '@/domain/base/fields';
 import { formatForTyping } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey } from '@/domain/base/text';
@@ -32,6 +32,8 @@ export interface Product extends Item, Stock {
   barcode: string;
   /** Blank when it has none. Spellings that differ only in case are one category. */
   category: string;
+  /** Its own discount, which its line on a sale starts with. */
+  discountBp: number;
   archived: boolean;
 }
 
@@ -52,6 +54,7 @@ export type ItemForm = z.input<typeof itemForm>;
 export const productForm = itemForm.extend({
   barcode: optionalField(parseBarcode, ''),
   category: lineField(MAX_LENGTH.category),
+  discountBp: percentField,
 });
 
 export type ProductInput = z.output<typeof productForm>;

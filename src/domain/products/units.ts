@@ -38,7 +38,7 @@ function findUnitCode(unit: string): GstUnit | undefined {
 
 export const gstUnitOf = (unit: string): GstUnit => findUnitCode(unit) ?? 'OTH';
 
-function canonicalUnit(unit: string): string {
+export function canonicalUnit(unit: string): string {
   const code = findUnitCode(unit) ?? unitKey(unit).replace(/s$/, '');
   return code === 'NOS' ? 'PCS' : code;
 }

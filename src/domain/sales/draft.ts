@@ -4,7 +4,7 @@ import { AppError } from '@/domain/base/errors';
 import { appearanceOf, chargesGst, sellerOf, type Business } from '@/domain/business/business';
 import { unpaid } from '@/domain/money/payments';
 import type { MeasuredItem } from '@/domain/products/measure';
-import { DEFAULT_UNIT, itemOf, type Item } from '@/domain/products/product';
+import { DEFAULT_UNIT, itemOf, type Item, type Product } from '@/domain/products/product';
 import { purchaseTaxing, withSupplierTotal } from '@/domain/purchases/purchase';
 import { computeTotals, grossOf } from '@/domain/totals';
 import {
@@ -53,6 +53,11 @@ export function lineFor(item: Item, productId: string | null): DraftLine {
     note: '',
     isCharge: false,
   };
+}
+
+/** A product's line on a sale, with its own discount. */
+export function lineToSell(product: Product): DraftLine {
+  return { ...lineFor(product, product.id), discountBp: product.discountBp };
 }
 
 /** Pricing gives it the main item's GST rate and code. */

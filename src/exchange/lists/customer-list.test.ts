@@ -1,3 +1,4 @@
+import { formatMoneyShort } from '@/domain/base/format';
 import { readCustomers, workbook } from '@test/support/sheets';
 
 test.each([
@@ -55,47 +56,66 @@ test.each([
   expect(entries).toMatchObject([{ name: 'Room 101', opening }]);
 });
 
-test('a total beside an earlier balance may or may not include it, so it is not guessed', async () => {
-  const list = await readCustomers(
-    'Name,Previous Balance,Milk,Total,Paid\nRoom 101,100,500,600,200\nRoom 102,0,500,500,200',
-  );
-  expect(list).toMatchObject({
-    entries: [{ opening: 30_000 }],
-    problems: [{ row: 2, error: { code: 'rowTotalUnclear' } }],
+test.each([
+  ['Previous Balance;Total', '500;800', 'total', { totalIncludes: 800, totalAdds: 1300 }],
+  ['Previous Balance;Milk;Total;Paid', '100;500;600;200', 'total', { totalIncludes: 400, totalAdds: 500 }],
+  [
+    'Previous Balance;This Month;Total Due;Paid',
+    '500;300;800;200',
+    'paid',
+    { paidCounted: 800, paidToSubtract: 600 },
+  ],
+  ['Due;Paid', '0;200', 'paid', { paidCounted: 0, paidToSubtract: -200 }],
+  ['कुल बाकी;जमा', '800;200', 'paid', { paidCounted: 800, paidToSubtract: 600 }],
+  ['Due', '100\nroom 101;250', 'repeats', { addUp: 350, lastOnly: 250 }],
+])(
+  'under %s, %j can be read two ways, so the owner is shown both',
+  async (headings, cells, topic, rupees) => {
+    const csv = `Party Name;${headings}\nRoom 101;${cells}`;
+    const readings = Object.entries(rupees).map(([answer, due]) => ({
+      answer,
+      example: `Room 101: ${formatMoneyShort(due * 100)}`,
+    }));
+    expect((await readCustomers(csv)).questions).toMatchObject([{ topic, answer: null, readings }]);
+    for (const [answer, due] of Object.entries(rupees))
+      expect((await readCustomers(csv, { [topic]: answer })).entries).toMatchObject([{ opening: due * 100 }]);
+  },
+);
+
+test('a column of figures under an unknown heading is asked about, and phones are known by their digits', async () => {
+  const csv = 'Sr,Naam,Sampark,Hisaab\n1,Room 101,9876543210,760\n2,Room 102,9876543211,40';
+  expect((await readCustomers(csv)).questions).toMatchObject([
+    { answer: null, readings: [{ heading: 'Hisaab', example: 'Room 101: 760' }, { answer: 'noBalance' }] },
+  ]);
+  expect((await readCustomers(csv, { opening: 3 })).entries[0]).toMatchObject({
+    phone: '9876543210',
+    opening: 76_000,
   });
 });
 
-test.each([
-  ['Previous Balance;Total', '500;800', 'rowTotalUnclear'],
-  ['Previous Balance;This Month;Total Due;Paid', '500;300;800;200', 'rowPaidUnclear'],
-  ['Due;Paid', '0;200', 'rowPaidUnclear'],
-  ['कुल बाकी;जमा', '800;200', 'rowPaidUnclear'],
-])('under %s, %s can be read two ways, so the owner is asked', async (headings, cells, code) => {
-  const list = await readCustomers(`Party Name;${headings}\nRoom 101;${cells}`);
-  expect(list).toMatchObject({ entries: [], problems: [{ row: 2, error: { code } }] });
-});
-
-test('details are tidied, and each row that cannot be trusted names its cause', async () => {
+test('details are tidied, and a bad cell costs only itself', async () => {
   const { entries, problems } = await readCustomers(
     [
       'Customer Name,Mobile No.,GSTIN,Billing Address,Due',
       'Example Traders,+91 98765 43210,27abcde1234f1z0,"4 Market Yard\nPune",100',
-      'Room 101,12345,,,',
+      'Room 101,12345,,,20',
       'Room 102,9.19877E+11,,,',
       'Room 103,,,,50',
-      'room 103,,,,50',
+      'room 103,,,,',
       ',9876543210,,,',
       'Room 104,,,,soon',
     ].join('\n'),
   );
   expect(entries).toMatchObject([
     { phone: '9876543210', gstin: '27ABCDE1234F1Z0', address: '4 Market Yard\nPune', opening: 10_000 },
-    { name: 'Room 103', phone: null },
+    { name: 'Room 101', phone: null, opening: 2000 },
+    { name: 'Room 102', phone: null },
+    { name: 'Room 103', opening: 5000 },
+    { name: 'Room 104', opening: null },
   ]);
   expect(problems.map(({ row, error }) => [row, error.code])).toEqual([
     [3, 'phoneInvalid'],
     [4, 'rowDigitsLost'],
-    [6, 'rowSameName'],
     [7, 'rowNoName'],
     [8, 'rowNotAmount'],
   ]);

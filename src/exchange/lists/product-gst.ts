@@ -4,7 +4,7 @@ import { AppError, attempt } from '@/domain/base/errors';
 import { GST_RATES } from '@/domain/gst/tax';
 import { tryReadAmount, readGstRate } from '@/exchange/sheets/cells';
 import type { SheetRow } from '@/exchange/sheets/layout';
-import type { Cell } from '@/exchange/sheets/sheet';
+import { SAMPLED_ROWS, type Cell } from '@/exchange/sheets/sheet';
 import type { ProductRole } from './product-headings';
 
 type Row = SheetRow<ProductRole>;
@@ -19,11 +19,12 @@ interface Gst {
 const TAXES = ['gst', 'cgst', 'sgst'] as const;
 const SHARES = { gst: 1, cgst: 2, sgst: 2 };
 const SUMMED = ['price', ...TAXES, 'total'] as const;
-const SAMPLED_ROWS = 1000;
 
 export function gstReader(column: Column): (row: Row) => Gst {
   const addsUp = totalsAddTax(column);
-  const inRupees = new Set(TAXES.filter((role) => holdsTaxAmounts(column(role), SHARES[role])));
+  const inRupees = new Set(
+    TAXES.filter((role) => holdsTaxAmounts(column(role).slice(0, SAMPLED_ROWS), SHARES[role])),
+  );
   return (row) => {
     const added = addsUp ? addedTax(SUMMED.map((role) => row.read(role, String) ?? '')) : null;
     if (!added) return { gstBp: writtenRate(row, addsUp ? new Set() : inRupees), isExtra: false };
@@ -59,9 +60,7 @@ function holdsTaxAmounts(column: Cell[], share: number): boolean {
  * total.
  */
 function addedTax(cells: Cell[]): { paise: number; gstBp?: number } | null {
-  const [price = 0, gst = 0, cgst = 0, sgst = 0, total = 0] = cells.map(
-    (cell) => tryReadAmount(cell, true) ?? 0,
-  );
+  const [price = 0, gst = 0, cgst = 0, sgst = 0, total = 0] = cells.map((cell) => tryReadAmount(cell) ?? 0);
   const paise = cgst + sgst || gst;
   if (!paise) return null;
   const taxable = price && Math.round((total - paise) / price) * price;
@@ -74,6 +73,7 @@ function addedTax(cells: Cell[]): { paise: number; gstBp?: number } | null {
 }
 
 function totalsAddTax(column: Column): boolean {
+  if (column('total').length === 0) return false;
   const columns = SUMMED.map(column);
   const evidence = Array.from({ length: SAMPLED_ROWS }, (_, at) =>
     addedTax(columns.map((cells) => cells[at] ?? '')),

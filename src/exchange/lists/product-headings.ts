@@ -2,8 +2,6 @@
 import {
   COST_HEADING,
   anyHeading,
-  matchesAny,
-  isNeverSelling,
   headingContaining,
   MRP_HEADINGS,
   PRICE,
@@ -80,14 +78,7 @@ export const PRODUCT_HEADINGS = {
   category: [anyHeading('((item|product|menu) )?categor(y|ies)( name)?', 'श्रेणी', 'कैटेगरी')],
   variant: [
     anyHeading('option ?1 value', 'variants?( name)?', 'variation( name)?'),
-    anyHeading(
-      'size( or variant)?',
-      'pack(ing| size)?',
-      '(net )?(weight|wt)',
-      'साइज( या किस्म)?',
-      'पैकिंग',
-      'वजन',
-    ),
+    anyHeading('size', 'pack(ing| size)?', '(net )?(weight|wt)', 'साइज', 'पैकिंग', 'वजन'),
   ],
   variant2: [anyHeading('option ?2 value', 'colou?r', 'रंग')],
   variant3: [anyHeading('option ?3 value')],
@@ -107,25 +98,17 @@ export const PRODUCT_HEADINGS = {
 
 export type ProductRole = keyof typeof PRODUCT_HEADINGS;
 
-const KNOWN = Object.values(PRODUCT_HEADINGS).flat();
-const LIKE_A_PRICE = headingContaining(`${PRICE}\\d?`, 'sp|offer|selling', `${SELLING} amount`);
 const STOCK_VALUE = headingContaining('(stock|closing|inventory) (value|amount)', 'valuation');
 const STOCK_MOVEMENT = anyHeading('closing|balance', 'शेष');
 const BARE_RATE = anyHeading('rate', 'रेट', 'दर');
 const BARE_SALE = anyHeading('sale', 'बिक्री');
 
-const mayBeSellingPrice = (key: string) =>
-  LIKE_A_PRICE.test(key) && !isNeverSelling(key) && !matchesAny(KNOWN, key);
-
 export function misleadingHeadings(keys: string[]): RegExp[] {
   const has = (pattern: RegExp) => keys.some((key) => pattern.test(key));
-  const noPrices = [
+  return [
     // Stock is valued at cost, so Rate is the cost unless that has a column of its own.
     ...(has(STOCK_VALUE) && !has(COST_HEADING) ? [BARE_RATE] : []),
     // In a stock register, Sale is how many were sold.
     ...(has(STOCK_MOVEMENT) ? [BARE_SALE] : []),
   ];
-  const hasPrice = keys.some((key) => matchesAny(SELLING_HEADINGS, key) && !matchesAny(noPrices, key));
-  // The MRP must not win only because the selling price has an unknown heading.
-  return !hasPrice && keys.some(mayBeSellingPrice) ? [...noPrices, ...MRP_HEADINGS] : noPrices;
 }

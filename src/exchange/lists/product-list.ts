@@ -1,13 +1,14 @@
 import { AppError } from '@/domain/base/errors';
+import { checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { firstCharacters, tidyLine } from '@/domain/base/text';
-import { changedFields, type ListedProduct } from '@/domain/importing/plan-changes';
+import type { ListedProduct } from '@/domain/importing/listed';
+import { changedFields, remembered } from '@/domain/importing/matching';
 import { isEan, equivalentBarcodes } from '@/domain/products/barcode';
 import { productKey } from '@/domain/products/product';
 import { priceBasisIn, type PriceBasis } from '@/domain/scanning/price-list-headings';
 import {
   tryReadAmount,
-  hasThreeDecimals,
   readAmount,
   readBarcode,
   readHsn,
@@ -18,60 +19,97 @@ import {
   splitUnit,
   unformatted,
 } from '@/exchange/sheets/cells';
-import type { ListKind, SheetRow } from '@/exchange/sheets/layout';
+import type { SheetRow } from '@/exchange/sheets/layout';
+import type { AskingKind } from '@/exchange/sheets/read-list';
 import type { Cell } from '@/exchange/sheets/sheet';
+import { readAppCode } from './app-code';
+import { completeProductColumns, PRODUCT_LIST_HEADINGS, type ProductListRole } from './product-columns';
+import { withDiscount } from './product-discount';
 import { gstReader } from './product-gst';
-import { misleadingHeadings, PRODUCT_HEADINGS, type ProductRole } from './product-headings';
+import { misleadingHeadings } from './product-headings';
 import { nameReader, packSize } from './product-name';
+import { readStock, unitOfStock } from './product-stock';
 
-type Row = SheetRow<ProductRole>;
+type Row = SheetRow<ProductListRole>;
 
 /** A row's price is the first of these that it has. */
 const PRICES = ['variantPrice', 'price', 'regularPrice', 'mrp'] as const;
 
-export const productList: ListKind<ProductRole, ListedProduct> = {
-  headings: PRODUCT_HEADINGS,
+/** A row with a bad name, price or GST is left out, since its bills would be wrong. Any other cell costs only itself. */
+export const productList: AskingKind<ProductListRole, ListedProduct> = {
+  headings: PRODUCT_LIST_HEADINGS,
   misleading: misleadingHeadings,
+  complete: completeProductColumns,
   isUsable: ({ name, price, mrp }) => name !== undefined && (price ?? mrp) !== undefined,
   unusable: 'sheetNoProductColumns',
-  reader(column) {
-    const inThousandths = new Set(PRICES.filter((role) => hasThreeDecimals(column(role))));
-    const [readFullName, readGst] = [nameReader(column), gstReader(column)];
-    const isFirst = newDuplicateCheck();
+  async reader(column, ask, task) {
+    const [readFullName, readGst] = [await nameReader(column, task), gstReader(column)];
+    const [basisIn, firstOnly] = [remembered(priceBasisIn), newDuplicateCheck()];
+    // A web shop's variants share a handle, and only the first has the category.
+    const categories = new Map<string | null, string | null>();
     return (row) => {
       if (isExtraPictureRow(row)) return null;
-      const price = sellingPrice(row, inThousandths);
-      const basis = priceBasisIn(price ? row.heading(price.role) : '');
-      const name = readFullName(row, price?.unit ? undefined : basis.size);
+      const exported = row.read('appCode', readAppCode);
+      const price = sellingPrice(row);
+      const basis = basisIn(price ? row.heading(price.role) : '');
+      const name = exported
+        ? row.read('name', asTyped(MAX_LENGTH.itemName))
+        : readFullName(row, price?.unit ? undefined : basis.size);
+      if (!name) throw new AppError('rowNoName');
       if (!price) throw new AppError('rowNoPrice', { params: { name } });
       const { gstBp, isExtra } = readGst(row);
       const code = row.read('code', unformatted);
+      const hint = (role: 'mrp' | 'regularPrice') =>
+        row.read(role, (cell) => tryReadAmount(splitUnit(cell)[0])) || null;
+      const mrpPaise = hint('mrp');
+      const unit = exported
+        ? row.optional('unit', asTyped(MAX_LENGTH.unit))
+        : (price.unit ?? unitSold(row, basis));
+      const handle = row.read('handle', String);
+      const category =
+        row.optional('category', exported ? asTyped(MAX_LENGTH.category) : readCategory) ??
+        categories.get(handle) ??
+        null;
+      if (handle) categories.set(handle, category);
       const product = {
         row: row.number,
         name,
-        pricePaise: price.paise,
-        mrpPaise:
-          row.read('mrp', (cell) => tryReadAmount(splitUnit(cell)[0], inThousandths.has('mrp'))) || null,
+        ...withDiscount(
+          row,
+          { name, pricePaise: price.paise, fullPaise: mrpPaise ?? hint('regularPrice') },
+          ask,
+        ),
+        mrpPaise,
         gstBp,
-        hsn: row.read('hsn', readHsn),
+        hsn: row.optional('hsn', readHsn),
         inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
-        unit: price.unit ?? unitSold(row, basis),
-        barcode: row.read('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
-        category: row.read('category', readCategory),
+        unit,
+        barcode: row.optional('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
+        category,
         archived: /^(inactive|archived|deleted)$/i.test(row.read('status', String) ?? ''),
+        ...readStock(row, unit, exported !== null),
+        exported,
       };
-      return isFirst(product, code) ? product : null;
+      return firstOnly(row, product, exported?.id ?? code);
     };
   },
 };
 
-function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
+/** What the app exported was typed by the owner, and means just what it says. */
+const asTyped = (most: number) => (cell: Cell) => {
+  const text = tidyLine(String(cell));
+  // Excel's plain CSV has lost these letters, and the product would be renamed.
+  if (/^[?\s\d]*\?\?[?\s\d]*$/.test(text)) throw new AppError('rowLettersLost');
+  return checkLength(most, text) || null;
+};
+
+function sellingPrice(row: Row) {
   let free = null;
   for (const role of PRICES) {
     const price = row.read(role, (cell) => {
       if (meansEmpty(cell)) return null;
       const [figure, unit] = splitUnit(cell);
-      return { role, paise: readAmount(figure, inThousandths.has(role)), unit: unit && readUnit(unit) };
+      return { role, paise: readAmount(figure), unit: unit && readUnit(unit) };
     });
     if (price?.paise) return price;
     // Apps write 0 where no price was entered, so it counts only if there is no other.
@@ -82,8 +120,8 @@ function sellingPrice(row: Row, inThousandths: Set<ProductRole>) {
 
 /** A product that has its pack size in its name is sold by the piece. */
 function unitSold(row: Row, basis: PriceBasis): string | null {
-  const written = basis.size || packSize(row) ? null : row.read('unit', readUnit);
-  return written ?? readUnit(basis.unit ?? '');
+  if (basis.size || packSize(row)) return null;
+  return row.optional('unit', readUnit) ?? readUnit(basis.unit ?? unitOfStock(row) ?? '');
 }
 
 /** A web shop's word for none, a formula's error, or letters that Excel's plain CSV lost. */
@@ -106,27 +144,36 @@ function isInclusive(row: Row, pricePaise: number): boolean | null {
   function read(cell: Cell) {
     // "Price with tax" may head a second price and not a Yes or No. Comparing the two prices then tells which includes
     // GST.
-    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && tryReadAmount(cell, false);
+    const other = /price/.test(heading) && !/^[01]$/.test(String(cell)) && tryReadAmount(cell);
     if (typeof other !== 'number') return readInclusive(cell, heading);
     return other === pricePaise ? saysInclusive(heading) : other < pricePaise;
   }
   return row.read('inclusive', read) ?? saysInclusive(row.heading('price')) ?? row.read('gst', saysInclusive);
 }
 
-/** Makes a check that is false for a row that repeats an earlier one, and throws for a row that contradicts one. */
+/** Makes a filter that gives null for a row that repeats an earlier one, and throws for one that contradicts it. */
 function newDuplicateCheck() {
-  const seen = new Map<string, ListedProduct>();
-  return (product: ListedProduct, code: string | null): boolean => {
-    // A menu lists a dish under two headings, and the first stands.
-    const { name, unit, barcode, row, mrpPaise, category } = product;
-    const key = barcode
-      ? equivalentBarcodes(barcode).sort()[0]!
-      : JSON.stringify([productKey(name), unit, code]);
-    const earlier = seen.get(key);
-    if (!earlier) seen.set(key, product);
-    else if (changedFields({ ...earlier, row, mrpPaise, category }, product).length > 0) {
-      throw new AppError(barcode ? 'rowSameBarcode' : 'rowSameName', { params: { name, row: earlier.row } });
+  const [byBarcode, byName] = [new Map<string, ListedProduct>(), new Map<string, ListedProduct>()];
+  return (row: Row, listed: ListedProduct, code: string | null): ListedProduct | null => {
+    const { name, unit, mrpPaise, category, exported } = listed;
+    let barcode = listed.barcode && equivalentBarcodes(listed.barcode).sort()[0]!;
+    const holder = byBarcode.get(barcode ?? '');
+    if (holder && productKey(holder.name) !== productKey(name)) {
+      barcode = row.optional(row.read('barcode', String) ? 'barcode' : 'code', () => {
+        throw new AppError('rowSameBarcode', { params: { name, row: holder.row } });
+      });
     }
-    return !earlier;
+    const product = barcode ? listed : { ...listed, barcode: null };
+    const [seen, key] = barcode ? [byBarcode, barcode] : [byName, `${productKey(name)}\n${unit}\n${code}`];
+    const earlier = seen.get(key);
+    if (!earlier) {
+      seen.set(key, product);
+      return product;
+    }
+    // A menu lists a dish under two headings, and the first stands. But the same stock twice may be two batches.
+    const differs =
+      changedFields({ ...earlier, row: listed.row, mrpPaise, category, exported }, product).length > 0;
+    if (differs || product.inStock) throw new AppError('rowSameName', { params: { name, row: earlier.row } });
+    return null;
   };
 }

@@ -2,9 +2,11 @@
 import { AppError } from '@/domain/base/errors';
 import { checkLength } from '@/domain/base/fields';
 import { MAX_LENGTH } from '@/domain/base/limits';
+import type { Task } from '@/domain/base/long-work';
+import { paced } from '@/domain/importing/paced';
 import { productKey } from '@/domain/products/product';
 import { measureOf } from '@/domain/products/units';
-import { meansEmptyOrZero, readName } from '@/exchange/sheets/cells';
+import { meansEmptyOrZero, readName, sizeInUnit } from '@/exchange/sheets/cells';
 import type { SheetRow } from '@/exchange/sheets/layout';
 import type { Cell } from '@/exchange/sheets/sheet';
 import type { ProductRole } from './product-headings';
@@ -22,28 +24,36 @@ const wordsOf = (row: Row, role: ProductRole) =>
  * "5 KG" for size 5 and unit KG: a weight or volume describes the pack. Other units do not: size 1.5 wire is
  * sold by the metre.
  */
-export function packSize(row: Row): string | null {
+function sizeWithUnit(row: Row): string | null {
   const [size, unit] = [wordsOf(row, 'variant'), row.read('unit', String)];
-  const fillsPack = ['g', 'ml'].includes(measureOf(unit ?? '')?.small ?? '');
-  return size && fillsPack && /^[\d०-९.,/½¼]+$/.test(size) ? `${size} ${unit}` : null;
+  if (!size || !unit || !/^[\d०-९.,/½¼]+$/.test(size)) return null;
+  return ['g', 'ml'].includes(measureOf(unit)?.small ?? '') ? `${size} ${unit}` : null;
 }
 
+/** The size that the column of units has a part in. The product is then sold by the piece. */
+export const packSize = (row: Row): string | null => sizeWithUnit(row) ?? row.read('unit', sizeInUnit);
+
 /** Makes a reader of names. Its `size` is the pack size in the price's heading, if there is one. */
-export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, size?: string) => string {
+export async function nameReader(
+  column: (role: ProductRole) => Cell[],
+  task: Task,
+): Promise<(row: Row, size?: string) => string> {
   const nameByHandle = new Map<string, string>();
-  const shared = namesOfSeveralBrands(column('name'), column('brand'));
+  const shared = await namesOfSeveralBrands(column('name'), column('brand'), task);
   return (row, size) => {
     const handle = row.read('handle', String);
     const name = row.read('name', readName) || (handle && nameByHandle.get(handle));
     if (!name) throw new AppError('rowNoName');
     if (handle) nameByHandle.set(handle, name);
-    const branded = shared.has(productKey(name)) ? withBrand(name, wordsOf(row, 'brand')) : name;
+    const branded =
+      shared.size > 0 && shared.has(productKey(name)) ? withBrand(name, wordsOf(row, 'brand')) : name;
     const variants = [
-      packSize(row) ?? wordsOf(row, 'variant'),
+      sizeWithUnit(row) ?? wordsOf(row, 'variant'),
       wordsOf(row, 'variant2'),
       wordsOf(row, 'variant3'),
+      row.read('unit', sizeInUnit),
       size,
-    ].filter((variant) => variant && !endsWithSize(name, variant));
+    ].filter((variant, at, all) => variant && all.indexOf(variant) === at && !endsWithSize(name, variant));
     return checkLength(
       MAX_LENGTH.itemName,
       variants.length > 0 ? `${branded} (${variants.join(', ')})` : branded,
@@ -51,15 +61,15 @@ export function nameReader(column: (role: ProductRole) => Cell[]): (row: Row, si
   };
 }
 
-function namesOfSeveralBrands(names: Cell[], brands: Cell[]): Set<string> {
+async function namesOfSeveralBrands(names: Cell[], brands: Cell[], task: Task): Promise<Set<string>> {
   const brandByName = new Map<string, Cell>();
   const shared = new Set<string>();
-  for (const [at, brand] of brands.entries()) {
-    if (brand === '') continue;
+  await paced(brands, task, (brand, at) => {
+    if (brand === '') return;
     const key = productKey(String(names[at]));
     if ((brandByName.get(key) ?? brand) !== brand) shared.add(key);
     brandByName.set(key, brand);
-  }
+  });
   return shared;
 }
 

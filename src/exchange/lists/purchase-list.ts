@@ -9,7 +9,6 @@ import { differsFromOurs, netOfGoods, type ListedGoods } from '@/domain/purchase
 import { anyHeading, headingKey, priceBasisIn, TAX } from '@/domain/scanning/price-list-headings';
 import { grossOf } from '@/domain/totals';
 import {
-  hasThreeDecimals,
   meansEmpty,
   readAmount,
   readBarcode,
@@ -60,15 +59,12 @@ const purchaseList: ListKind<PurchaseRole, ListedGoods> = {
       : { ...columns, [columns.price === undefined ? 'price' : 'selling']: selling },
   isUsable: ({ name, quantity, price, total }) => ![name, quantity, price ?? total].includes(undefined),
   unusable: 'sheetNoPurchaseColumns',
-  reader(column) {
-    const [readFullName, readGst] = [nameReader(column), gstReader(column)];
-    const inThousandths = new Set(PURCHASE_ROLES.filter((role) => hasThreeDecimals(column(role))));
+  async reader(column, _, task) {
+    const [readFullName, readGst] = [await nameReader(column, task), gstReader(column)];
     const amountIn = (row: Row, role: PurchaseRole) =>
-      row.read(role, (cell) =>
-        meansEmpty(cell) ? null : readAmount(splitUnit(cell)[0], inThousandths.has(role)),
-      );
+      row.read(role, (cell) => (meansEmpty(cell) ? null : readAmount(splitUnit(cell)[0])));
     const hintIn = (row: Row, role: PurchaseRole) =>
-      row.read(role, (cell) => tryReadAmount(splitUnit(cell)[0], inThousandths.has(role)));
+      row.read(role, (cell) => tryReadAmount(splitUnit(cell)[0]));
 
     return (row) => {
       const label = headingKey(row.read('name', String) ?? '');
@@ -149,7 +145,7 @@ function sharedOut(amountPaise: number, qtyMilli: number) {
 }
 
 /** A percent has two decimals, as an amount has. */
-const readFigure = (cell: Cell) => (meansEmpty(cell) ? 0 : readAmount(String(cell).replace('%', ''), true));
+const readFigure = (cell: Cell) => (meansEmpty(cell) ? 0 : readAmount(String(cell).replace('%', '')));
 
 /** A discount may be in rupees or a percent, and Excel keeps 5% as 0.05. The row's amount tells which. */
 function withDiscounts(goods: ListedGoods, row: Row): ListedGoods {
@@ -174,7 +170,7 @@ function totalOf({ rows }: Sheet, { headingRow, columns }: Layout<PurchaseRole>)
     .slice(headingRow + 1)
     .filter((cells) => cells.some((cell) => typeof cell === 'string' && TOTAL_ROW.test(headingKey(cell))))
     // Without a column of amounts, the row's last figure may be a count.
-    .map((cells) => tryReadAmount(cells[columns.total ?? -1] ?? '', true));
+    .map((cells) => tryReadAmount(cells[columns.total ?? -1] ?? ''));
   return totals.filter((total) => total !== null).at(-1) ?? null;
 }
 

@@ -1,7 +1,8 @@
 // Reads a cell's value, however people and other apps spell it.
+import { ONE_UNIT } from '@/domain/base/amounts';
 import { AppError, attempt } from '@/domain/base/errors';
-import { checkLength } from '@/domain/base/fields';
-import { MAX_LENGTH } from '@/domain/base/limits';
+import { checkLength, parsePhone } from '@/domain/base/fields';
+import { MAX_LENGTH, MAX_QTY_MILLI } from '@/domain/base/limits';
 import { latinDigits, searchKey, tidyLine } from '@/domain/base/text';
 import { parseAmount } from '@/domain/base/typed-numbers';
 import { parseHsn } from '@/domain/gst/fields';
@@ -38,39 +39,62 @@ function figureOf(cell: Cell): string {
 }
 
 const MAY_BE_GROUPED = /^[1-9]\d{0,2}\.\d{3}$/;
+const DECIMAL_COMMA = /^(\d+|[1-9]\d{0,2}(\.\d{2,3})*\.\d{3}),\d{1,2}$|^[1-9]\d{0,2}(\.\d{2,3})+\.\d{3}$/;
 
-/**
- * Whether a column gives every amount three decimals. 1.250 could mean 1,250, but one amount such as 1250.000
- * settles it.
- */
-export function hasThreeDecimals(column: Cell[]): boolean {
-  const filled = column.filter((cell) => cell !== '');
-  return (
-    filled.every((cell) => /^-?[\d,]+\.\d{3}$/.test(figureOf(cell))) &&
-    filled.some((cell) => !MAY_BE_GROUPED.test(figureOf(cell)))
-  );
+/** What the point in 1.250 means, where the column's other figures show it, as 20.00 or 42,50 does. */
+export function dotsIn(column: Cell[]): 'decimal' | 'thousands' | null {
+  const figures = column.map((cell) => figureOf(cell).replace(/^\D+|\D+$/g, ''));
+  const groups = figures.some((figure) => DECIMAL_COMMA.test(figure));
+  const decimals = figures.some((figure) => /^[\d,]+\.\d+$/.test(figure) && !MAY_BE_GROUPED.test(figure));
+  return groups === decimals ? null : groups ? 'thousands' : 'decimal';
 }
 
-/** In paise. The last decimals of a formula, as in 84.745763, are rounded as the sheet shows them. */
-export function readAmount(cell: Cell, threeDecimals: boolean): number {
-  let figure = figureOf(cell);
-  if (typeof cell === 'string' && !threeDecimals && MAY_BE_GROUPED.test(figure)) {
+/** The cell with its 1.250 written so that it has only that meaning. */
+export const withDotAs = (cell: Cell, meaning: 'decimal' | 'thousands'): string =>
+  latinDigits(String(cell)).replace(/(\d)\.(\d{3})/, (_, whole: string, rest: string) =>
+    meaning === 'decimal' ? `${whole}.${rest}0` : whole + rest,
+  );
+
+function plainFigure(cell: Cell): string {
+  const figure = figureOf(cell);
+  if (typeof cell === 'string' && MAY_BE_GROUPED.test(figure)) {
     throw new AppError('rowAmbiguous', {
       params: { grouped: figure.replace('.', ''), decimal: Number(figure) },
     });
   }
-  if (/^(\d+|[1-9]\d{0,2}(\.\d{2,3})*\.\d{3}),\d{1,2}$|^[1-9]\d{0,2}(\.\d{3}){2,}$/.test(figure)) {
-    figure = figure.replace(/\./g, '').replace(',', '.');
-  }
   if (!/^[\d.,]+$/.test(figure)) throw new AppError('rowNotAmount');
-  const [, toPaisa = figure, nextDigit = '0'] = /^([1-9][\d,]*\.\d\d)(\d)\d*$/.exec(figure) ?? [];
+  return DECIMAL_COMMA.test(figure) ? figure.replace(/\./g, '').replace(',', '.') : figure;
+}
+
+/** Further decimals, as in a formula's 84.745763, are rounded as a sheet shows them. */
+function toPaise(figure: string): number {
+  const [, toPaisa = figure, nextDigit = '0'] = /^([\d,]*\.\d\d)(\d)\d*$/.exec(figure) ?? [];
   return parseAmount(toPaisa) + (nextDigit >= '5' ? 1 : 0);
 }
 
+/** In paise. */
+export const readAmount = (cell: Cell): number => toPaise(plainFigure(cell));
+
 /** Like `readAmount`, but null where that would throw. For figures that only help to interpret another. */
-export function tryReadAmount(cell: Cell, threeDecimals: boolean): number | null {
-  const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(cell, threeDecimals));
+export function tryReadAmount(cell: Cell): number | null {
+  const plain = MAY_BE_GROUPED.test(figureOf(cell)) ? withDotAs(cell, 'decimal') : cell;
+  const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(plain));
   return typeof paise === 'number' ? paise : null;
+}
+
+const QUANTITY = /^(\(-\) ?|[-−] ?|\((?=.*\)))?([\d.,' ]*\d)\)? ?([\p{L}\p{M}][\p{L}\p{M}. ]*)?\)?$/u;
+
+/** "12", "2.5 kg" or "-3", in thousandths. */
+export function readQuantity(cell: Cell): { qtyMilli: number; unit: string | null } {
+  if (/^nil+$/.test(keyOf(cell))) return { qtyMilli: 0, unit: null };
+  const [, minus, digits, unit] = QUANTITY.exec(keyOf(cell)) ?? [];
+  if (!digits) throw new AppError('rowNotStock');
+  // A comma before three digits groups them, unless there is only a zero before it.
+  const figure = plainFigure(typeof cell === 'number' ? Math.abs(cell) : digits.replace(/^0,/, '0.'));
+  if (attempt(() => toPaise(figure)) instanceof AppError) throw new AppError('rowNotStock');
+  const qtyMilli = Math.round(Number(figure.replaceAll(',', '')) * ONE_UNIT);
+  if (qtyMilli > MAX_QTY_MILLI) throw new AppError('quantityTooLarge');
+  return { qtyMilli: minus ? 0 - qtyMilli : qtyMilli, unit: unit?.replace(/\.$/, '') ?? null };
 }
 
 const PER_UNIT = /^(.*\d.*?) ?(\/ ?| per | प्रति | )([\p{L}\p{M}]+)\.?$/u;
@@ -109,12 +133,17 @@ export function readGstRate(cell: Cell, share = 1): number | null {
   return rate;
 }
 
+/** The last heading in each of the chapters 01 to 09, whose codes start with the zero that Excel drops. */
+const LAST_HEADINGS = [106, 210, 309, 410, 511, 604, 714, 814, 910];
+
 export function readHsn(cell: Cell): string | null {
   const code = keyOf(cell).replace(/^'|^(hsn|sac)\W*|\.0$|,(?=(\d\d,)*\d{3}\b)/g, '');
   if (meansEmptyOrZero(code)) return null;
   // As a number, 0902.10 has become 902.1.
   if (code.includes('.') && !/^\d{4}(\.\d\d){1,2}$/.test(code)) throw new AppError('hsnInvalid');
-  return parseHsn(/^[1-9](\d\d){1,3}$/.test(code) ? `0${code}` : code);
+  const lostZero =
+    /^[1-9](?!00)(\d\d){1,3}$/.test(code) && Number(code.slice(0, 3)) <= LAST_HEADINGS[Number(code[0]) - 1]!;
+  return parseHsn(lostZero ? `0${code}` : code);
 }
 
 /** A long number without the commas and decimals that a cell's format gave it. */
@@ -123,22 +152,60 @@ export const unformatted = (cell: Cell): string =>
     digits.replaceAll(',', ''),
   );
 
-/** Excel shows a long number as 8.90103E+12, and saves just that in a CSV. */
+/** Excel shows a long number as 8.90103E+12, and saves just that in a CSV. Opened again, it is 8901030000000. */
 export function readLongNumber(cell: Cell): string {
   const text = unformatted(cell);
-  if (/^\d([.,]\d+)?e\+\d\d$/i.test(text)) throw new AppError('rowDigitsLost');
+  if (/^\d([.,]\d+)?e\+\d\d$|^[1-9]\d{5}0{6,}$/i.test(text)) throw new AppError('rowDigitsLost');
   return text;
 }
 
 export const readBarcode = (cell: Cell): string | null =>
   meansEmptyOrZero(cell) ? null : parseBarcode(readLongNumber(cell));
 
+/** The first number in a cell that may have several, or words. Null if it has no digit. */
+export function readPhone(cell: Cell): string | null {
+  const text = readLongNumber(cell).slice(0, LONGEST_FIGURE);
+  if (!/[1-9]/.test(text)) return null;
+  for (const part of text.replace(/(\d)\.(?=\d)/g, '$1 ').match(/[+(]*\d[\d\s\p{Pd}\p{Cf}()]*/gu) ?? []) {
+    // Two numbers may have only a space between them.
+    const groups = part
+      .replace(/^(\+|00)91[\s(-]*0\)?/, '+91 ')
+      .replace(/^00(?!91)/, '+')
+      .trim()
+      .split(/\s+/);
+    const counts = groups.map((_, at) => at + 1);
+    // A foreign number has no fixed length, so none of it may be left off.
+    for (const count of /^\+(?!91)/.test(groups[0]!) ? [groups.length] : counts) {
+      const phone = attempt(() => parsePhone(groups.slice(0, count).join('')));
+      if (typeof phone === 'string') return phone;
+    }
+  }
+  throw new AppError('phoneInvalid');
+}
+
+/** "kg" from "per kg", "/kg", "1 kg" and "kg.". */
+const bareUnit = (cell: Cell) =>
+  tidyLine(String(cell))
+    .replace(/^(per |प्रति |\/ ?)/i, '')
+    .replace(/^[1१](\.0+)? ?(?=\p{L})/u, '')
+    .replace(/^([^.]+)\.$/, '$1');
+
+/** A "unit" such as 100 gm is the size of a pack, which is sold by the piece. */
+export const sizeInUnit = (cell: Cell): string | null =>
+  /^[\d०-९][\d०-९.,/ x×*-]*\p{L}/u.test(bareUnit(cell)) ? bareUnit(cell) : null;
+
 /** A unit that is too long for a bill, such as "KILOGRAMS (KGS)" or "SQF-SQUARE FEET", is cut to its short form. */
 export function readUnit(cell: Cell): string | null {
-  const unit = tidyLine(String(cell));
-  if (meansEmpty(unit)) return null;
+  const unit = bareUnit(cell);
+  if (meansEmptyOrZero(unit) || unit === '1') return null;
+  if (!/\p{L}/u.test(unit)) throw new AppError('rowNotUnit');
   const short = unit.length > MAX_LENGTH.unit && /\((\w+)\)$|^(\w{3}) ?-/.exec(unit.slice(0, LONGEST_FIGURE));
   return checkLength(MAX_LENGTH.unit, (short && (short[1] ?? short[2])) || unit);
+}
+
+export function readYesOrNo(cell: Cell): boolean | null {
+  if (/^(y|yes|true|1|हाँ|हां|हा)$/.test(keyOf(cell))) return true;
+  return /^(n|no|false|0|नहीं|नही|ना)$/.test(keyOf(cell)) ? false : null;
 }
 
 /** Whether words such as "incl. GST" or "without tax" say that a price includes GST. */
@@ -150,11 +217,9 @@ export function saysInclusive(words: Cell): boolean | null {
 }
 
 export function readInclusive(cell: Cell, heading: string): boolean | null {
-  const text = keyOf(cell);
   if (meansEmpty(cell)) return null;
-  const yesMeans = saysInclusive(heading) ?? true;
-  if (/^(y|yes|true|1|हाँ|हां|हा)$/.test(text)) return yesMeans;
-  if (/^(n|no|false|0|नहीं|नही|ना)$/.test(text)) return !yesMeans;
+  const isYes = readYesOrNo(cell);
+  if (isYes !== null) return isYes === (saysInclusive(heading) ?? true);
   const inclusive = saysInclusive(cell);
   if (inclusive === null) throw new AppError('rowNotYesOrNo');
   return inclusive;

@@ -1,12 +1,14 @@
 // Which row of a sheet has the headings, and what each column means.
 import type { ErrorCode } from '@/domain/base/errors';
+import type { Task } from '@/domain/base/long-work';
+import type { Ask } from '@/domain/importing/questions';
 import { anyHeading, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
-import { HEADING_ROWS, MAX_COLUMNS, type Cell } from './sheet';
+import { HEADING_ROWS, isBlank, isFigure, MAX_COLUMNS, type Cell } from './sheet';
 
 export type Columns<Role extends string> = Partial<Record<Role, number>>;
 
 export interface Layout<Role extends string> {
-  /** Counted from 0, or -1 where no row has headings that are known. */
+  /** Counted from 0, or -1 where no row looks like headings. */
   headingRow: number;
   /** Headings that take several rows are joined, and `headingRow` is then the last of those rows. */
   headings: Cell[];
@@ -20,9 +22,14 @@ export interface SheetRow<Role extends string> {
    * cell.
    */
   read<T>(role: Role, parse: (cell: Cell) => T): T | null;
+  /** Like `read`, but a cell that `parse` refuses is named as a problem, and the rest of the row stands. */
+  optional<T>(role: Role, parse: (cell: Cell) => T): T | null;
   /** The column's heading, in the form that `headingKey` gives. */
   heading(role: Role): string;
 }
+
+/** Gives null for a row that adds nothing. */
+type RowReader<Role extends string, Entry> = (row: SheetRow<Role>) => Entry | null;
 
 /** How to read one kind of list: products or customers. A role is what a column means, such as `name` or `price`. */
 export interface ListKind<Role extends string, Entry> {
@@ -39,7 +46,11 @@ export interface ListKind<Role extends string, Entry> {
    * Makes the reader of a sheet's rows, and may inspect whole columns first. The reader throws for a row with a
    * problem.
    */
-  reader(column: (role: Role) => Cell[]): (row: SheetRow<Role>) => Entry | null;
+  reader(
+    column: (role: Role) => Cell[],
+    ask: Ask,
+    task: Task,
+  ): RowReader<Role, Entry> | Promise<RowReader<Role, Entry>>;
 }
 
 export type ListHeadings<Role extends string> = Pick<
@@ -103,6 +114,19 @@ function withCostGroups(above: Cell[], cells: Cell[]): Cell[] {
   });
 }
 
+/** After this many rows with figures, better headings would be those of another table. */
+const TABLE_ROWS = 16;
+
+/** Headings in words that are not known still show by their place. */
+function standsOverFigures(cells: Cell[], below: Cell[][]): boolean {
+  const filled = cells.filter((cell) => cell !== '');
+  return (
+    filled.length > 1 &&
+    !filled.some(isFigure) &&
+    below.some((row) => row.some((cell, at) => cells[at] && isFigure(cell)))
+  );
+}
+
 export function findLayout<Role extends string>(
   rows: Cell[][],
   kind: ListHeadings<Role>,
@@ -116,9 +140,14 @@ export function findLayout<Role extends string>(
   }
 
   let best = layoutOf(-1, []);
+  let rowsOfFigures = 0;
   for (const [at, cells] of rows.slice(0, HEADING_ROWS).entries()) {
+    if (isBlank(cells)) continue;
     const layout = layoutOf(at, withCostGroups(rows[at - 1] ?? [], cells));
-    if (layout.score > best.score) best = layout;
+    if (rowsOfFigures < TABLE_ROWS / 2 && standsOverFigures(cells, rows.slice(at + 1, at + 4)))
+      layout.score += 1.5;
+    if (layout.score > best.score) [best, rowsOfFigures] = [layout, 0];
+    else if (cells.some(isFigure) && ++rowsOfFigures > TABLE_ROWS && best.score > 1) break;
   }
 
   // A following row that has only words, and no name, continues the headings: Debit and Credit under Closing Balance.
@@ -132,7 +161,7 @@ export function findLayout<Role extends string>(
     const above = headings.map((cell, column) => rows[at - 1]![column] || cell);
     const joined = layoutOf(at, joinHeadingRows(above, cells));
     const splitsOne = cells.some((cell, column) => cell !== '' && !above[column]);
-    return splitsOne || joined.score >= best.score ? joined : best;
+    return splitsOne || joined.score >= layoutOf(top, headings).score ? joined : best;
   }
   return best;
 }

@@ -1,72 +1,116 @@
 import { AppError, attempt } from '@/domain/base/errors';
-import type { Task } from '@/domain/base/long-work';
-import { tidyLine } from '@/domain/base/text';
+import { formatCount } from '@/domain/base/format';
+import { partOf, type Task } from '@/domain/base/long-work';
+import { remembered, type RowProblem } from '@/domain/importing/matching';
+import { paced } from '@/domain/importing/paced';
+import { newAsker, type Ask } from '@/domain/importing/questions';
+import { dotsIn, withDotAs } from './cells';
 import type { Layout, ListKind, SheetRow } from './layout';
-import { checkRowCount, isBlank, type Cell, type Sheet } from './sheet';
-import { tableRows } from './table-rows';
-
-export interface RowProblem {
-  row: number;
-  /** The start of the name in that row, which is easier for the owner to find than the row's number. */
-  name: string;
-  /** The start of the cell at fault, or blank where it is the whole row. */
-  text: string;
-  error: AppError;
-}
+import { checkRowCount, isBlank, quoted, SAMPLED_ROWS, type Cell, type Sheet } from './sheet';
+import { tableRows, type TableRow } from './table-rows';
 
 export interface ReadList<Entry> {
   entries: Entry[];
   problems: RowProblem[];
 }
 
-const QUOTED_LENGTH = 40;
-const quoted = (cell: Cell) => tidyLine(String(cell).slice(0, QUOTED_LENGTH));
-
 export async function readRows<Role extends string, Entry>(
   sheet: Sheet,
   layout: Layout<Role | 'name'>,
   kind: ListKind<Role | 'name', Entry>,
   task: Task,
+  ask: Ask = newAsker({}).ask,
 ): Promise<ReadList<Entry>> {
   const { headingRow, headings, columns } = layout;
   if (!kind.isUsable(columns)) throw new AppError(kind.unusable);
   const cellOf = (cells: Cell[], role: Role | 'name') => cells[columns[role] ?? -1] ?? '';
-  const rows = tableRows(sheet.rows, layout, kind);
+  const rows = await tableRows(sheet.rows, layout, kind, partOf(task, 0, 0.2));
   checkRowCount(rows.length);
 
   const readable = rows.filter(({ table }) => !table.isOther);
-  const readEntry = kind.reader((role) => readable.map(({ cells }) => cellOf(cells, role)));
+  const column = remembered((role: Role | 'name') =>
+    columns[role] === undefined ? [] : readable.map(({ cells }) => cellOf(cells, role)),
+  );
+  const dotsOf = remembered((role: Role | 'name') =>
+    dotsIn(
+      column(role)
+        .filter((cell) => /[.,]/.test(String(cell)))
+        .slice(0, SAMPLED_ROWS),
+    ),
+  );
+  const readEntry = await kind.reader(column, ask, partOf(task, 0.2, 0.3));
   const list: ReadList<Entry> = { entries: [], problems: [] };
-  for (const [index, { cells, number, table, mayBeTotal }] of rows.entries()) {
-    if (index % 100 === 0) await task.progress(index / rows.length);
+
+  function readRow({ cells, number, table, mayBeTotal }: TableRow) {
+    const name = () => quoted(cells[table.columns.name ?? -1] ?? cellOf(cells, 'name'));
+    const lostCells: RowProblem[] = [];
     let atFault: Cell = '';
+    const problemOf = (error: AppError, cellOnly: boolean) => ({
+      row: number,
+      name: name(),
+      text: quoted(atFault),
+      error,
+      cellOnly,
+    });
+
+    function read<T>(role: Role | 'name', parse: (cell: Cell) => T): T | null {
+      const cell = cellOf(cells, role);
+      if (cell === '') return null;
+      let value = attempt(() => parse(cell));
+      if (value instanceof AppError && value.code === 'rowAmbiguous') {
+        const meaning = dotsOf(role) ?? askAboutDots(ask, name(), cell, value);
+        if (meaning) value = attempt(() => parse(withDotAs(cell, meaning)));
+      }
+      if (!(value instanceof AppError)) return value;
+      atFault = cell;
+      throw value;
+    }
     const row: SheetRow<Role | 'name'> = {
       number,
       heading: (role) => table.keys[columns[role] ?? -1] ?? '',
-      read(role, parse) {
-        atFault = cellOf(cells, role);
-        const value = atFault === '' ? null : parse(atFault);
+      read,
+      optional(role, parse) {
+        const value = attempt(() => read(role, parse));
+        if (!(value instanceof AppError)) return value;
+        lostCells.push(problemOf(value, true));
         atFault = '';
-        return value;
+        return null;
       },
     };
+
     const entry = attempt(() => {
       if (table.isOther) throw new AppError('rowOtherTable', { params: { row: table.row } });
-      if (mayBeTotal) throw new AppError('rowMayBeTotal');
+      if (mayBeTotal && !isEntry(ask, name())) throw new AppError('rowMayBeTotal');
       if (headingRow >= 0 && isShifted(cells, headings.length)) throw new AppError('rowShifted');
       return readEntry(row);
     });
-    if (entry instanceof AppError) {
-      list.problems.push({
-        row: number,
-        name: quoted(cells[table.columns.name ?? -1] ?? cellOf(cells, 'name')),
-        text: quoted(atFault),
-        error: entry,
-      });
-    } else if (entry) list.entries.push(entry);
+    if (entry instanceof AppError) return list.problems.push(problemOf(entry, false));
+    list.problems.push(...lostCells);
+    if (entry) list.entries.push(entry);
   }
+
+  await paced(rows, partOf(task, 0.3, 1), readRow);
   return list;
 }
+
+const askAboutDots = (ask: Ask, name: string, cell: Cell, { params }: AppError) =>
+  ask('dots', () => ({
+    about: quoted(cell),
+    readings: [
+      { answer: 'decimal', example: `${name}: ${params.decimal}` },
+      { answer: 'thousands', example: `${name}: ${formatCount(params.grouped!)}` },
+    ],
+  }));
+
+const isEntry = (ask: Ask, about: string): boolean =>
+  ask('lastRow', () => ({
+    about,
+    readings: [
+      { answer: 'isTotal', example: '' },
+      { answer: 'isEntry', example: about },
+    ],
+    usual: 'isTotal',
+  })) === 'isEntry';
 
 /** A comma that was typed inside a name or a figure, such as 1,250, moves every cell after it. */
 function isShifted(cells: Cell[], width: number): boolean {

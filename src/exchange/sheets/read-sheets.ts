@@ -27,7 +27,7 @@ export async function readSheets<Role extends string>(
   const score = (rows: Sheet['rows']) => findLayout(rows, kind).score;
   const sheets = SIGNATURES.zip.test(start)
     ? await readWorkbook(file, task)
-    : [readTextSheet(await file.read(0, file.size), score)];
+    : [await readTextSheet(await file.read(0, file.size), score, task)];
   const [first, ...others] = sheets
     .filter(({ rows }) => !rows.every(isBlank))
     .map((sheet) => ({ sheet, score: score(sheet.rows) }))

@@ -1,7 +1,9 @@
 // Picks out the rows of a sheet that belong to the list, from among totals, repeated headings and other tables.
+import type { Task } from '@/domain/base/long-work';
+import { paced } from '@/domain/importing/paced';
 import { anyHeading, headingKey } from '@/domain/scanning/price-list-headings';
 import { headingKeys, matchColumns, type Columns, type Layout, type ListHeadings } from './layout';
-import { isBlank, type Cell } from './sheet';
+import { isBlank, isFigure, type Cell } from './sheet';
 
 export interface Table {
   /** The number of its heading row, as a spreadsheet shows it. */
@@ -35,28 +37,35 @@ const KIND_OF_ROW = anyHeading('customer', 'party', 'client');
 
 const NEAR_ROWS = 100;
 
-const isFigure = (cell: Cell) => /^\D{0,4}[\d०-९]/.test(String(cell));
 const isFilled = (cell: Cell) => cell !== '';
 
-export function tableRows(
+export async function tableRows(
   sheetRows: Cell[][],
   layout: Layout<string>,
   kind: ListHeadings<string>,
-): TableRow[] {
+  task: Task,
+): Promise<TableRow[]> {
   const tableHeadedBy = tableFinder(sheetRows[layout.headingRow] ?? [], layout, kind);
-  const filled = [...sheetRows.entries()].filter(([, cells]) => !isBlank(cells) && !isFooter(cells));
-  const [last] = filled.at(-1) ?? [];
-
+  const chosen = chosenTable(layout);
   const rows: TableRow[] = [];
-  let table = chosenTable(layout);
-  for (const [at, cells] of filled) {
-    const headed = tableHeadedBy(cells, at + 1, rows);
+  let table = chosen;
+  let lastFilled = 0;
+  await paced(sheetRows, task, (cells, at) => {
+    if (isBlank(cells)) return;
+    const number = at + 1;
+    // In a row that the app exported, "Total" and "-do-" are names.
+    const isExported = at > layout.headingRow && Boolean(cells[layout.columns.appCode ?? -1]);
+    if (!isExported && isFooter(cells)) return;
+    lastFilled = isExported ? 0 : number;
+    if (isExported) return rows.push({ number, cells, table: chosen, mayBeTotal: false });
+    const headed = at === layout.headingRow ? chosen : tableHeadedBy(cells, number, rows);
     table = headed ?? table;
-    const mayBeTotal = at === last && isTotal(cells, LAST_TOTAL);
-    const row = { number: at + 1, cells: withoutDittos(cells, rows.at(-1)?.cells), table, mayBeTotal };
+    const row = { number, cells: withoutDittos(cells, rows.at(-1)?.cells), table, mayBeTotal: false };
     if (!headed && !isTotal(cells, TOTAL) && (at > layout.headingRow || isInEarlierTable(row)))
       rows.push(row);
-  }
+  });
+  const final = rows.at(-1);
+  if (final?.number === lastFilled) final.mayBeTotal = isTotal(final.cells, LAST_TOTAL);
   return rows;
 }
 

@@ -26,17 +26,18 @@ const LIMITS = {
 const MAX_CELLS = 10_000_000;
 /** Excel's own formats for dates and times. */
 const DATE_FORMATS = /^(1[4-9]|2[0-2]|4[5-7])$/;
+const PERCENT_FORMATS = /^(9|10)$/;
 /** Stands for a cell that Excel has turned into a date, as it does with 5-10. Its number would pass for a price. */
-const DATE_PLACEHOLDER = 'dd-mm-yyyy';
+export const DATE_PLACEHOLDER = 'dd-mm-yyyy';
 
 type Walk = (name: string | undefined, handlers: XmlHandlers) => Promise<void>;
 
 export async function readWorkbook(file: ReadableFile, task: Task): Promise<Sheet[]> {
   try {
     const entries = await openZip(file, LIMITS);
-    if (!entries.some(({ name }) => name === 'xl/workbook.xml')) throw new AppError('sheetForeign');
+    const names = new Set(entries.map(({ name }) => partKey(name)));
     const walk = walker(entries, task);
-    const parts = await findParts(walk);
+    const parts = await findParts(walk, (part) => names.has(partKey(part)));
     const book = {
       strings: await sharedStrings(walk, parts.strings),
       styles: await cellStyles(walk, parts.styles),
@@ -53,34 +54,56 @@ export async function readWorkbook(file: ReadableFile, task: Task): Promise<Shee
 
 /** Makes a reader of the workbook's XML parts. Each is read at most once, and advances the progress by its size. */
 function walker(entries: ZipEntry[], task: Task): Walk {
-  const unread = new Map(entries.map((entry) => [entry.name, entry]));
+  const unread = new Map(entries.map((entry) => [partKey(entry.name), entry]));
   const total = sumOf(entries, (entry) => entry.size);
   let done = 0;
   return async (name, handlers) => {
     if (name === undefined) return;
-    const entry = unread.get(name);
+    const entry = unread.get(partKey(name));
     if (!entry) throw new AppError('sheetDamaged');
-    unread.delete(name);
+    unread.delete(partKey(name));
     await walkXml(await entry.read(), handlers, partOf(task, done / total, (done += entry.size) / total));
   };
 }
 
-async function findParts(walk: Walk) {
-  const links: Attributes[] = [];
+/** Part names are the same in any letter case. */
+const partKey = (name: string) => name.replace(/^\//, '').toLowerCase();
+
+/** The parts that this one points to. The package itself is the part with no name. */
+async function linksOf(walk: Walk, part: string) {
+  const folders = part.split('/');
+  const name = folders.pop();
+  const links: { id?: string; type: string; part: string }[] = [];
+  function add({ Id: id, Type: type = '', Target: target = '' }: Attributes) {
+    const path = target.startsWith('/') ? [] : [...folders];
+    for (const step of target.split(/[/\\]/)) {
+      if (step === '..') path.pop();
+      else if (step && step !== '.') path.push(step);
+    }
+    if (links.push({ id, type, part: path.join('/') }) > LIMITS.entries) throw new AppError('sheetDamaged');
+  }
+  await walk([...folders, '_rels', `${name}.rels`].join('/'), { open: { Relationship: add } });
+  return links;
+}
+
+async function findParts(walk: Walk, has: (part: string) => boolean) {
+  const ofPackage = has('_rels/.rels') ? await linksOf(walk, '') : [];
+  const main = ofPackage.find(({ type }) => type.endsWith('/officeDocument'))?.part ?? 'xl/workbook.xml';
   const listed: Attributes[] = [];
-  await walk('xl/_rels/workbook.xml.rels', { open: { Relationship: (link) => links.push(link) } });
-  await walk('xl/workbook.xml', { open: { sheet: (sheet) => listed.push(sheet) } });
-  if (Math.max(links.length, listed.length) > LIMITS.entries) throw new AppError('sheetDamaged');
-  const partOfLink = (fits: (link: Attributes) => unknown) =>
-    links.find(fits)?.Target?.replace(/^(\/?xl\/|\.\/)?/, 'xl/');
+  if (has(main) && /\.xml$/i.test(main)) await walk(main, { open: { sheet: (sheet) => listed.push(sheet) } });
+  if (listed.length === 0) throw new AppError('sheetForeign');
+  if (listed.length > LIMITS.entries) throw new AppError('sheetDamaged');
+  const links = await linksOf(walk, main);
+  // Some programs point to these two without writing them.
+  const shared = (kind: string) => links.find(({ type, part }) => type.endsWith(kind) && has(part))?.part;
   return {
-    strings: partOfLink(({ Type }) => Type?.endsWith('/sharedStrings')),
-    styles: partOfLink(({ Type }) => Type?.endsWith('/styles')),
+    strings: shared('/sharedStrings'),
+    styles: shared('/styles'),
     sheets: listed
       .filter(({ state = 'visible' }) => state === 'visible')
       .map((sheet) => {
         const id = Object.entries(sheet).find(([name]) => name.endsWith(':id'))?.[1];
-        return { name: sheet.name ?? '', part: partOfLink(({ Id }) => Id === id) };
+        return { name: sheet.name ?? '', part: links.find((link) => link.id === id)?.part };
       }),
   };
 }
@@ -101,14 +124,17 @@ async function sharedStrings(walk: Walk, part: string | undefined): Promise<stri
 
 interface Style {
   isDate: boolean;
+  isPercent: boolean;
   /** The text that the format shows after a positive and a negative number. Tally keeps Dr, Cr and /kg only here. */
   suffixes: (string | undefined)[];
 }
 
 function styleOf(id: string, code = ''): Style {
   const format = code.slice(0, 255);
+  const marks = format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
   return {
-    isDate: DATE_FORMATS.test(id) || /[dmy]/i.test(format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '')),
+    isDate: DATE_FORMATS.test(id) || /[dmy]/i.test(marks),
+    isPercent: PERCENT_FORMATS.test(id) || marks.includes('%'),
     suffixes: format.split(';').map((section) => /" ?([DC]r|\/ ?[a-z]+)\.?"$/i.exec(section)?.[1]),
   };
 }
@@ -137,10 +163,11 @@ function valueOf(text: string, { t: type = 'n', s: style }: Attributes, book: Bo
   if (type === 's') return book.strings[Number(text)] ?? '';
   if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
   if (type !== 'n') return unescapeText(text);
-  const { isDate, suffixes = [] } = book.styles[Number(style)] ?? {};
+  const { isDate, isPercent, suffixes = [] } = book.styles[Number(style)] ?? {};
   if (isDate) return DATE_PLACEHOLDER;
   // Excel shows 15 digits, and stores 19.9 as 19.899999999999999.
-  const value = Number(Number(text).toPrecision(15));
+  const value = Number((Number(text) * (isPercent ? 100 : 1)).toPrecision(15));
+  if (isPercent) return `${value}%`;
   const suffix = suffixes[value < 0 ? 1 : 0];
   return suffix ? `${Math.abs(value).toFixed(2)} ${suffix}` : value;
 }
@@ -154,7 +181,7 @@ function columnOf(address: string): number {
 
 async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise<Cell[][]> {
   const rows: Cell[][] = [];
-  let [row, column, filled, text] = [0, 0, 0, ''];
+  let [row, column, filled, value, inline] = [0, 0, 0, '', ''];
   let cell: Attributes = {};
 
   function fillUpTo<T>(list: T[], length: number, empty: T) {
@@ -164,6 +191,8 @@ async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise
   }
 
   function storeCell() {
+    // A cell may have both, and they then say the same.
+    const text = inline || value;
     if (text === '' || column >= MAX_COLUMNS) return;
     if (!(Number.isInteger(row) && row >= 1 && row <= LAST_ROW && column >= 0))
       throw new AppError('sheetDamaged');
@@ -173,16 +202,21 @@ async function rowsOf(walk: Walk, part: string | undefined, book: Book): Promise
       rows[row - 1] = [];
     }
     fillUpTo(rows[row - 1]!, column + 1, '');
-    rows[row - 1]![column] = valueOf(text, cell, book);
+    rows[row - 1]![column] = inline ? unescapeText(inline) : valueOf(value, cell, book);
   }
 
   await walk(part, {
     open: {
       row: ({ r }) => ([row, column] = [r ? Number(r) : row + 1, -1]),
       c: (attributes) =>
-        ([cell, column, text] = [attributes, attributes.r ? columnOf(attributes.r) : column + 1, '']),
+        ([cell, column, value, inline] = [
+          attributes,
+          attributes.r ? columnOf(attributes.r) : column + 1,
+          '',
+          '',
+        ]),
     },
-    close: { v: (value) => (text = value), t: (run) => (text += run), c: storeCell },
+    close: { v: (text) => (value = text), t: (run) => (inline += run), c: storeCell },
   });
   // Rows are padded to one width, or a longer one would look as if a stray comma had shifted its cells.
   const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);

@@ -2,7 +2,9 @@ import { DecodeUTF8 } from 'fflate';
 import { Parser } from 'htmlparser2';
 import type { Task } from '@/domain/base/long-work';
 
-const PIECE_BYTES = 64 * 1024;
+const PIECE_BYTES = 4 * 1024;
+/** A phonetic guide and an extension have the same tags as a cell's own value, and are no part of it. */
+const PASSED_OVER = new Set(['rPh', 'extLst']);
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -20,14 +22,16 @@ export async function walkXml(bytes: Uint8Array, handlers: XmlHandlers, task: Ta
   ];
   const local = (tag: string) => tag.slice(tag.indexOf(':') + 1);
   let text = '';
+  let hidden = 0;
   const parser = new Parser(
     {
       onopentag(tag, attributes) {
         text = '';
-        open.get(local(tag))?.(attributes);
+        if (hidden > 0 || PASSED_OVER.has(local(tag))) hidden++;
+        else open.get(local(tag))?.(attributes);
       },
       ontext: (piece) => (text += piece),
-      onclosetag: (tag) => close.get(local(tag))?.(text),
+      onclosetag: (tag) => (hidden > 0 ? hidden-- : close.get(local(tag))?.(text)),
     },
     { xmlMode: true },
   );

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { joinWithDots } from '@/domain/base/format';
-import type { Change } from '@/domain/importing/plan-changes';
-import type { RowProblem } from '@/exchange/sheets/read-rows';
+import type { Change, RowProblem } from '@/domain/importing/matching';
 import { t } from '@/i18n';
 import { describeRowProblem } from '@/i18n/errors';
 import { Text } from '@/ui/text';
@@ -16,10 +15,11 @@ export function PreviewRow<Details extends { name: string }>({ item, facts }: Pr
   const failed = 'error' in item;
   return (
     <View accessible style={styles.row}>
-      <Text variant="label" color={failed ? 'error' : 'ink'}>
+      <Text variant="label" color={failed ? (item.cellOnly ? 'warning' : 'error') : 'ink'}>
         {failed ? joinWithDots(t('sheets.row', { row: item.row }), item.name) : item.after.name}
       </Text>
       <Text variant="small">{failed ? describeRowProblem(item) : describeChange(item, facts)}</Text>
+      {failed && item.cellOnly && <Text variant="small">{t('sheets.restComesIn')}</Text>}
     </View>
   );
 }

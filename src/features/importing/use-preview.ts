@@ -1,47 +1,59 @@
 import { useEffect, useState } from 'react';
-import type { Change } from '@/domain/importing/plan-changes';
-import type { Layout } from '@/exchange/sheets/layout';
-import { readRows, type ReadList } from '@/exchange/sheets/read-rows';
+import { partOf } from '@/domain/base/long-work';
+import type { Change } from '@/domain/importing/matching';
+import { readList, type Choices, type ListReading } from '@/exchange/sheets/read-list';
 import type { Sheet } from '@/exchange/sheets/sheet';
 import { newTask } from '@/features/shared/progress';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
-import type { Importer } from './importers';
+import type { Importer, Role } from './importers';
 
-export interface SheetChoice {
-  sheet: Sheet;
-  layout: Layout<string>;
+export type SheetChoice = Choices<Role> & { sheet: Sheet };
+
+export type Preview<Entry, Details> = ListReading<Role, Entry> & {
+  changes: Change<Details>[];
+  summary: string;
+};
+
+interface Reading<Entry, Details> {
+  of?: SheetChoice;
+  preview?: Preview<Entry, Details>;
+  error?: unknown;
 }
 
-export type Preview<Entry, Details> = ReadList<Entry> & { changes: Change<Details>[] };
-
-type Reading<Entry, Details> = { percent: number; preview?: Preview<Entry, Details>; error?: unknown };
-
-/** What importing would do with the chosen sheet and columns. A new choice cancels the read that is under way. */
+/**
+ * What importing would do with the owner's choices. A new choice cancels the read that is under way, and the last
+ * preview stays in view until the next is ready.
+ */
 export function usePreview<Entry, Details>(importer: Importer<Entry, Details>, choice: SheetChoice) {
   const database = useDatabase();
   const businessId = useBusiness().id;
-  const [reading, setReading] = useState<Reading<Entry, Details> & { of?: SheetChoice }>({ percent: 0 });
+  const [percent, setPercent] = useState(0);
+  const [reading, setReading] = useState<Reading<Entry, Details>>({});
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const show = (next: Reading<Entry, Details>) => signal.aborted || setReading({ ...next, of: choice });
     async function read() {
-      const task = newTask(signal, (percent) => show({ percent }));
-      const list = await readRows(choice.sheet, choice.layout, importer.list, task);
+      const task = newTask(signal, (done) => signal.aborted || setPercent(done));
+      const list = await readList(choice.sheet, importer.list, choice, partOf(task, 0, 0.7));
+      const plan = await database.read((db) =>
+        importer.preview(db, businessId, list.entries, partOf(task, 0.7, 1), choice.answers),
+      );
       return {
         ...list,
-        changes: await database.read((db) => importer.preview(db, businessId, list.entries)),
+        changes: plan.changes,
+        problems: [...list.problems, ...plan.problems].sort((a, b) => a.row - b.row),
+        questions: [...list.questions, ...plan.questions],
+        summary: importer.summary(list.entries, plan),
       };
     }
     read().then(
-      (preview) => show({ percent: 100, preview }),
-      (error: unknown) => show({ percent: 0, error }),
+      (preview) => signal.aborted || setReading({ of: choice, preview }),
+      (error: unknown) => signal.aborted || setReading({ of: choice, error }),
     );
     return () => controller.abort();
   }, [choice, businessId, database, importer]);
 
-  const current: Reading<Entry, Details> = reading.of === choice ? reading : { percent: 0 };
-  return current;
+  return { ...reading, percent, isReading: reading.of !== choice };
 }

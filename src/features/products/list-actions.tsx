@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { strToU8 } from 'fflate';
 import { allProducts } from '@/data/products/products';
 import { saveFile } from '@/device/files/files';
-import { productsCsv } from '@/exchange/lists/export-products';
+import { productsWorkbook } from '@/exchange/lists/export-products';
+import { XLSX_FILE } from '@/exchange/sheets/write-workbook';
 import { importFile } from '@/features/importing';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
@@ -14,17 +14,15 @@ import { useAction } from '@/ui/use-action';
 const photographList = () => router.navigate('/price-list');
 
 export function ListActions() {
-  const { id, name, keepsStock } = useBusiness();
+  const business = useBusiness();
+  const { id, name, keepsStock } = business;
   const database = useDatabase();
   const pick = useAction(() => importFile('products'));
 
   async function exportProducts() {
-    const csv = productsCsv(await database.read((db) => allProducts(db, id)));
+    const bytes = await productsWorkbook(await database.read((db) => allProducts(db, id)), business);
     const fileName = t('sheets.exportName', { business: name });
-    const file = await saveFile(
-      { fileName, title: fileName, extension: 'csv', mimeType: 'text/csv' },
-      (write) => write(strToU8(csv)),
-    );
+    const file = await saveFile({ fileName, title: fileName, ...XLSX_FILE }, (write) => write(bytes));
     await file.handOver();
   }
 

@@ -1,5 +1,6 @@
 import { useEffect, useId, useRef } from 'react';
 import { getProduct } from '@/data/products/products';
+import { formatForTyping } from '@/domain/base/format';
 import { BLANK_ITEM_FORM, itemFormOf, type Product } from '@/domain/products/product';
 import {
   stockedProductForm,
@@ -23,6 +24,7 @@ export function useProductForm(existing: Product | null) {
     ...(existing ? itemFormOf(existing) : BLANK_ITEM_FORM),
     barcode: existing?.barcode ?? '',
     category: existing?.category ?? '',
+    discountBp: existing?.discountBp ? formatForTyping(existing.discountBp) : '',
     ...shown,
   });
   useFollowing(form, 'inStock', shown.inStock);

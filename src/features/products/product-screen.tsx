@@ -18,6 +18,7 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
 import { ChoiceField } from '@/ui/forms/choice';
+import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { useSubmit } from '@/ui/forms/form';
 import { confirm } from '@/ui/overlays/dialog';
@@ -118,6 +119,15 @@ function ProductEditor({ existing }: { existing: Product | null }) {
     >
       <NameAndPrice form={form} autoFocus={!existing} />
       {!business.gstin && stockFields}
+      {Boolean(existing?.discountBp) && (
+        <TextField
+          control={control}
+          name="discountBp"
+          label={t('products.ownDiscount')}
+          keypad="number"
+          optional
+        />
+      )}
       {business.gstin ? (
         taxFields
       ) : (

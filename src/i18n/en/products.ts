@@ -37,6 +37,7 @@ export const products = {
   inUse: 'In use',
   archived: 'Archived',
   archive: 'Delete product',
+  ownDiscount: 'Discount % on every bill',
   wasArchived: '{{name}} moved to Archived',
   restore: 'Bring back',
 };

@@ -39,6 +39,7 @@ export const products: Words['products'] = {
   inUse: 'चालू',
   archived: 'आर्काइव',
   archive: 'सामान हटाएँ',
+  ownDiscount: 'हर बिल पर छूट %',
   wasArchived: '{{name}} आर्काइव में गया',
   restore: 'वापस लाएँ',
 };

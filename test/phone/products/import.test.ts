@@ -1,6 +1,6 @@
-import { strFromU8 } from 'fflate';
+import { waitFor } from '@testing-library/react-native';
 import { phone } from '@test/fakes/phone';
-import { workbook } from '@test/support/sheets';
+import { readProducts, workbook } from '@test/support/sheets';
 import { launchShop, press, sees, tap } from '../app';
 
 test('a workbook and a Unicode text file are imported, and the list is exported', async () => {
@@ -23,8 +23,10 @@ test('a workbook and a Unicode text file are imported, and the list is exported'
 
   phone.document = { name: 'list.txt', bytes: Buffer.from('\ufeffनाम\tदाम\r\nकचौरी\t25', 'utf16le') };
   await tap('Import products', 'Import 1', 'More', 'Export products');
-  expect(phone.sharedFiles[0].name).toBe('Tea Corner products.csv');
-  expect(strFromU8(phone.sharedFiles[0].bytes)).toMatch(
-    /masala tea,18.00,pcs,5%[^]*समोसा,20.00[^]*कचौरी,25.00/,
-  );
+  await waitFor(() => expect(phone.sharedFiles[0]?.name).toBe('Tea Corner products.xlsx'));
+  expect((await readProducts(phone.sharedFiles[0].bytes)).entries).toMatchObject([
+    { name: 'masala tea', pricePaise: 1800, gstBp: 500 },
+    { name: 'समोसा', pricePaise: 2000 },
+    { name: 'कचौरी', pricePaise: 2500 },
+  ]);
 });

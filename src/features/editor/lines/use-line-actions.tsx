@@ -8,7 +8,7 @@ import type { Product } from '@/domain/products/product';
 import { boughtLine } from '@/domain/purchases/bought';
 import type { DraftLine } from '@/domain/sales/bill';
 import { isItem } from '@/domain/sales/charges';
-import { chargeFor, lineFor, measuredItemOf } from '@/domain/sales/draft';
+import { chargeFor, lineFor, lineToSell, measuredItemOf } from '@/domain/sales/draft';
 import { pricingOf } from '@/domain/sales/pricing';
 import { serialsIn } from '@/domain/sales/serials';
 import type { OrderLine } from '@/domain/search/order-item';
@@ -122,7 +122,7 @@ export function useLineActions(draft: DraftActions) {
     const lineOf = (product: Product, qtyMilli?: number): DraftLine =>
       pricing().buying
         ? boughtLine(product, pricing(), qtyMilli)
-        : { ...lineFor(product, product.id), qtyMilli: qtyMilli ?? ONE_UNIT };
+        : { ...lineToSell(product), qtyMilli: qtyMilli ?? ONE_UNIT };
 
     async function addProduct(product: Product) {
       const index = indexOf(product);
