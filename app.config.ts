@@ -8,6 +8,8 @@ const cameraPermission =
   'Paperless Billing uses the camera to read labels, price lists and barcodes, and to photograph your payment QR.';
 const photosPermission =
   'Paperless Billing uses the photo you choose as your payment QR, logo or signature, or to read a price list.';
+const savePhotoPermission =
+  'Paperless Billing adds the picture of a bill to your photos when you choose Save Image.';
 const faceIDPermission = 'Paperless Billing uses Face ID to unlock the app, if you turn on App lock.';
 const bluetoothPermission = 'Paperless Billing uses Bluetooth to print on your receipt printer.';
 
@@ -37,6 +39,8 @@ const config: ExpoConfig = {
     infoPlist: {
       LSApplicationQueriesSchemes: ['whatsapp'],
       NSBluetoothAlwaysUsageDescription: bluetoothPermission,
+      // The share sheet's Save Image runs as the app, which iOS ends if this is missing.
+      NSPhotoLibraryAddUsageDescription: savePhotoPermission,
     },
   },
   web: { output: 'single', lang: 'en-IN' },
@@ -55,6 +59,8 @@ const config: ExpoConfig = {
       {
         android: {
           buildArchs: ['armeabi-v7a', 'arm64-v8a'],
+          // Compresses the native libraries, which are most of the APK.
+          useLegacyPackaging: true,
           // Android 11 and later hide every app that is not named here.
           manifestQueries: {
             // expo-camera looks for the Play Store before it reads a QR from a picture.
@@ -62,10 +68,14 @@ const config: ExpoConfig = {
             intent: [{ action: 'VIEW', data: { scheme: 'whatsapp' } }],
           },
         },
+        // An app that is built with Xcode 27 does not start without it.
+        ios: { enableSceneSupport: true },
       },
     ],
+    './plugins/with-gradle-memory',
     './plugins/with-offline-release',
     './plugins/with-printer-search',
+    './plugins/with-true-colours',
   ],
 };
 

@@ -1,6 +1,9 @@
 name: Android APK
 
-on: workflow_dispatch
+on:
+  workflow_dispatch:
+  push:
+    tags: ['**']
 
 permissions:
   contents: read

@@ -101,6 +101,19 @@ describe('Android', () => {
     expect(properties).toMatch(/^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m);
   });
 
+  test('Gradle has the memory for a release’s lint', () => {
+    expect(generated('android/gradle.properties').match(/^org\.gradle\.jvmargs=.*/gm)).toEqual([
+      'org.gradle.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1024m',
+    ]);
+  });
+
+  test('its native libraries are compressed', () => {
+    expect(generated('android/gradle.properties').match(/^expo\.useLegacyPackaging=.*/gm)).toEqual([
+      'expo.useLegacyPackaging=true',
+    ]);
+    expect(generated('android/app/build.gradle')).toContain("findProperty('expo.useLegacyPackaging')");
+  });
+
   test('it links one recogniser, ML Kit', () => {
     expect(recognisersOn('android')).toEqual(['@react-native-ml-kit/text-recognition']);
   });
@@ -131,6 +144,20 @@ describe('Android', () => {
     expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
   });
 
+  test('no phone may invert its colours, and with them a QR', async () => {
+    const { resources } = await XML.readXMLAsync({
+      path: path.join(copy, 'android/app/src/main/res/values/styles.xml'),
+    });
+    const themes = resources.style.filter(({ $ }) => $.name === 'AppTheme');
+    expect(themes).toHaveLength(1);
+    expect(themes[0].item).toContainEqual({
+      $: { name: 'android:forceDarkAllowed', 'tools:targetApi': '29' },
+      _: 'false',
+    });
+    // Undeclared, the prefix would fail the build.
+    expect(resources.$).toHaveProperty('xmlns:tools');
+  });
+
   test('the app may ask whether either WhatsApp is installed', async () => {
     const { queries } = await appManifest('main');
     const packages = queries.flatMap((query) => query.package ?? []).map(nameOf);
@@ -154,6 +181,7 @@ describe('iOS', () => {
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -183,6 +211,13 @@ describe('iOS', () => {
     expect(generated('ios/Podfile')).toMatch(
       /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$[^]*use_expo_modules!/m,
     );
+  });
+
+  test('it starts through a scene, as Xcode 27 requires', () => {
+    expect(infoPlist()).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+    const delegate = generated('ios/PaperlessBilling/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
   });
 
   test('it starts on the splash', () => {
