@@ -168,7 +168,7 @@ test('a false code is put right, what the return leaves out is told first, and T
   await app.addProducts({ name: 'Cable', price: '100', gst: '18%', hsn: '8571' });
   await app.bill('Labour', 'Cable');
   await app.tap('Cash', 'Back', /^Today, 1/);
-  await app.sees('₹200 of sales has no HSN/SAC code, and is left out of the HSN summary.');
+  await app.sees('₹200 without a code is left out of the HSN summary.');
   await app.tap('Export GSTR-1 JSON');
   await app.sees('There is no HSN/SAC code 8571. It is on 1 bill.');
   await app.tap('Correct code 8571');

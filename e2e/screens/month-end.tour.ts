@@ -30,6 +30,8 @@ test('a repair shop’s month', async ({ app, shot }) => {
   await app.tap('Close', /^Today, /);
   await app.choose('This month');
   await shot('month-6-reports');
+  await app.button('Export for Tally').scrollIntoViewIfNeeded();
+  await shot('month-6-tally');
   await app.tap(/^Sales/);
   await shot('month-7-drilldown');
   await app.tap('Back', 'Send to accountant');

@@ -8,6 +8,7 @@ import { isReturn } from '@/data/sales/kind-sql';
 import { correctBill } from '@/data/sales/save-bill';
 import { billLines, bills } from '@/data/schema';
 import { groupsOf } from '@/domain/base/groups';
+import { inSteps, type Task } from '@/domain/base/long-work';
 import type { Filing } from '@/domain/gst/gst-return';
 import { isFalseCode } from '@/domain/gst/hsn';
 import { filedUnder, inReturns } from './filers';
@@ -51,16 +52,22 @@ export async function listFalseCodes(db: Db, filings: Filing[]): Promise<FalseCo
 }
 
 /** Gives the item `code` on those bills and their credit notes, and in the list of products. No amount moves. */
-export async function correctCode(tx: Tx, wrong: FalseCode, code: string, now: number): Promise<void> {
+export async function correctCode(
+  tx: Tx,
+  wrong: FalseCode,
+  code: string,
+  now: number,
+  task: Task,
+): Promise<void> {
   if (code === wrong.hsn) return;
-  for (const billId of wrong.billIds) {
+  await inSteps(wrong.billIds, task, async (billId) => {
     const { lines, customerGstin } = await getBill(tx, billId);
     const codes = lines.map((line) => {
       const isItem = (line.productId ?? line.name) === (wrong.productId ?? wrong.name);
       return { hsn: isItem && line.hsn === wrong.hsn ? code : line.hsn };
     });
     await correctBill(tx, billId, { customerGstin, codes }, now);
-  }
+  });
   if (wrong.productId && (await getProduct(tx, wrong.productId)).hsn === wrong.hsn)
     await changeCode(tx, wrong.productId, code, now);
 }

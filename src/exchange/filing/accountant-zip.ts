@@ -7,12 +7,11 @@ import { addDays, monthOf, type Day, type Period } from '@/domain/base/dates';
 import { inSteps, partOf, type Task, type WriteChunk } from '@/domain/base/long-work';
 import type { Filing, GstReturn } from '@/domain/gst/gst-return';
 import { csvForExcel, csvText } from '@/exchange/sheets/csv';
-import { writeWorkbook } from '@/exchange/sheets/write-workbook';
 import { zipWriter, type ZipWriter } from '@/exchange/zip/zip-writer';
 import { writeBooks, type Books } from './books';
 import { cellsOf, forCsv, type Columns } from './columns';
 import { gstr1Json } from './gstr1-json';
-import { gstr1CsvFiles, gstr1Sheets } from './offline-tool';
+import { gstr1CsvFiles, writeGstr1Workbook } from './offline-tool';
 import { returnMonth } from './portal-values';
 import { SALES, summable, TURNOVER, turnoverOf, type Turnover } from './register';
 import { PERIOD } from './tax-sheets';
@@ -52,10 +51,11 @@ async function writeRegister(db: Db, businessId: string, period: Period, write: 
   return turnoverOf(sums);
 }
 
-async function addReturn(zip: ZipWriter, folder: string, gst: GstReturn): Promise<void> {
-  const name = folder + gstr1FileName(gst);
+async function addReturn(zip: ZipWriter, name: string, gst: GstReturn, now: number, task: Task) {
   zip.add(`${name}.json`, gstr1Json(gst));
-  zip.add(`${name}.xlsx`, await writeWorkbook(gstr1Sheets(gst)));
+  await task.progress(0.1);
+  await zip.stream(`${name}.xlsx`, (put) => writeGstr1Workbook(gst, put, now, partOf(task, 0.1, 0.8)), 0);
+  await task.progress(0.8);
   for (const [section, text] of gstr1CsvFiles(gst)) zip.add(`${name}/${section}`, text);
 }
 
@@ -68,14 +68,14 @@ export async function writeAccountantZip(db: Db, books: Books, write: WriteChunk
   await inSteps(filings, partOf(task, 0, RETURNS_SHARE), async ({ period, gstins }, step) => {
     const folder = filings.length > 1 ? `${monthsName(period)}/` : '';
     const turnover = await zip.stream(`${folder}sales-register.csv`, (put) =>
-      writeRegister(db, books.businessId, period, put, step),
+      writeRegister(db, books.businessId, period, put, partOf(step, 0, 0.7)),
     );
     let withoutHsn: number | null = null;
-    for (const gstin of gstins) {
+    await inSteps(gstins, partOf(step, 0.7, 1), async (gstin, ofReturn) => {
       const gst = await readGstReturn(db, { gstin, period });
       withoutHsn = (withoutHsn ?? 0) + gst.withoutHsn.taxable;
-      await addReturn(zip, folder, gst);
-    }
+      await addReturn(zip, folder + gstr1FileName(gst), gst, books.now, ofReturn);
+    });
     summaries.push({ ...turnover, period, withoutHsn });
   });
   zip.add('turnover.csv', csvForExcel([Object.keys(SUMMARY), ...forCsv(cellsOf(summaries, SUMMARY))]));

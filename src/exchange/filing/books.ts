@@ -17,7 +17,7 @@ import type { Day, Period } from '@/domain/base/dates';
 import { inBatches, inSteps, partOf, type Task, type WriteChunk } from '@/domain/base/long-work';
 import { DIRECTIONS, flowOf } from '@/domain/money/entry';
 import type { Role } from '@/domain/parties/role';
-import { streamWorkbook, type StreamedSheet } from '@/exchange/sheets/stream-workbook';
+import { ROWS_AT_ONE_GO, streamWorkbook, type StreamedSheet } from '@/exchange/sheets/stream-workbook';
 import { cellsOf, type Columns } from './columns';
 import { entryName, expenseName, METHOD_NAMES } from './entry-names';
 import { PURCHASES, SALES, summable } from './register';
@@ -31,7 +31,6 @@ export interface Books {
   now: number;
 }
 
-const ROWS_AT_ONE_GO = 200;
 const LEAST_WIDTH = 12;
 const WIDTHS: [heading: RegExp, width: number][] = [
   [/^Details$/, 66],

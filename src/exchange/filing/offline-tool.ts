@@ -1,11 +1,14 @@
 // The return as GSTN's offline tool imports it: one workbook, or a CSV file for each section. The headings and
 // spellings are the tool's own, in any language.
+import { sumOf } from '@/domain/base/amounts';
+import { inBatches, partOf, type Task, type WriteChunk } from '@/domain/base/long-work';
 import type { GstReturn } from '@/domain/gst/gst-return';
 import { totalOf } from '@/domain/gst/tax';
 import { UNIT_NAMES } from '@/domain/gst/unit-codes';
 import { rulesOf } from '@/domain/sales/kinds';
 import { csvText } from '@/exchange/sheets/csv';
-import type { SheetToWrite } from '@/exchange/sheets/write-workbook';
+import { ROWS_AT_ONE_GO, streamWorkbook, type StreamedSheet } from '@/exchange/sheets/stream-workbook';
+import { writeWorkbook } from '@/exchange/sheets/write-workbook';
 import { cellsOf, forCsv, type Columns } from './columns';
 import {
   csvDate,
@@ -141,7 +144,7 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
 }
 
 /** Every section has its sheet, as in the tool's template, with the headings on row 4. */
-export function gstr1Sheets(gst: GstReturn): SheetToWrite[] {
+function sheetsOf(gst: GstReturn) {
   return sectionsOf(gst).map(({ name, ...table }) => ({
     name: name === 'b2b' ? 'b2b,sez,de' : name,
     above: [
@@ -151,4 +154,21 @@ export function gstr1Sheets(gst: GstReturn): SheetToWrite[] {
     ],
     ...table,
   }));
+}
+
+/** The tool is known to read what `writeWorkbook` makes. With more rows than this, that would hold the screen. */
+const MOST_ROWS_IN_ONE_STEP = 1000;
+const COLUMN_WIDTH = 20;
+
+export async function writeGstr1Workbook(gst: GstReturn, write: WriteChunk, now: number, task: Task) {
+  const sheets = sheetsOf(gst);
+  const total = sumOf(sheets, ({ rows }) => rows.length);
+  if (total <= MOST_ROWS_IN_ONE_STEP) return write(await writeWorkbook(sheets));
+  let done = 0;
+  const streamed = sheets.map(({ headings, rows, ...sheet }): StreamedSheet => {
+    const step = partOf(task, done / total, (done += rows.length) / total);
+    const columns = headings.map((heading) => ({ heading, width: COLUMN_WIDTH }));
+    return { ...sheet, columns, fill: (add) => inBatches(rows, ROWS_AT_ONE_GO, step, add) };
+  });
+  return streamWorkbook(streamed, write, now);
 }

@@ -8,6 +8,8 @@ import { readGstReturn } from '@/data/reports/filings';
 import { listProblems } from '@/data/reports/problems';
 import { readReturnNotes } from '@/data/reports/tax-summaries';
 import { monthsFrom } from '@/domain/base/periods';
+import { GST_RATES } from '@/domain/gst/tax';
+import { unwatched } from '@test/support/backups';
 import { aLine } from '@test/support/bills';
 import { exportedFiles, sheetRecords } from '@test/support/exports';
 import { noonOn, TestShop } from '@test/support/shop';
@@ -79,6 +81,22 @@ test('any name becomes one that the tool and the portal take', () => {
   );
 });
 
+/** The workbook's sheets, once each has been compared with its CSV file. */
+async function toolSheets(shop) {
+  const files = await exportedFiles(writeAccountantZip, shop, FILING.period);
+  const name = `GSTR1_${FILING.gstin}_012027`;
+  const sheets = await sheetRecords(files[`${name}.xlsx`], 4);
+  for (const [sheet, rows] of Object.entries(sheets)) {
+    const csv = records(Buffer.from(files[`${name}/${sheet.split(',')[0]}.csv`] ?? []).toString());
+    const typed = (row) =>
+      Object.entries(row).flatMap(([heading, text]) =>
+        text === '' ? [] : [[heading, heading !== 'HSN' && /^[\d.]+$/.test(text) ? Number(text) : text]],
+      );
+    expect(rows.map(Object.entries)).toEqual(csv.map(typed));
+  }
+  return sheets;
+}
+
 test('the workbook has the tool’s sheets, and from row 4 the same table as each CSV file', async () => {
   const shop = await TestShop.open();
   const lines = [aLine({ name: 'दूध', hsn: '0401', gstBp: 0 }), aLine({ hsn: '8517', gstBp: 1800 })];
@@ -92,22 +110,19 @@ test('the workbook has the tool’s sheets, and from row 4 the same table as eac
   await shop.creditNote((await shop.bill(large)).id, [{ paise: 100 }]);
   await shop.bill({ lines });
 
-  const files = await exportedFiles(writeAccountantZip, shop, FILING.period);
-  const name = `GSTR1_${FILING.gstin}_012027`;
-  const sheets = await sheetRecords(files[`${name}.xlsx`], 4);
+  const sheets = await toolSheets(shop);
   expect(Object.keys(sheets).join(' ')).toBe('b2b,sez,de b2cl b2cs cdnr cdnur exemp hsn(b2b) hsn(b2c) docs');
   expect(sheets['b2b,sez,de']).toMatchObject([
     { 'Receiver Name': 'Sharma Kirana', 'Invoice date': '06-Jan-27' },
   ]);
   expect(sheets['hsn(b2b)'][0]).toMatchObject({ HSN: '0401', Description: 'Doodh' });
-  for (const [sheet, rows] of Object.entries(sheets)) {
-    const csv = records(Buffer.from(files[`${name}/${sheet.split(',')[0]}.csv`]).toString());
-    const typed = (row) =>
-      Object.entries(row).flatMap(([heading, text]) =>
-        text === '' ? [] : [[heading, heading !== 'HSN' && /^[\d.]+$/.test(text) ? Number(text) : text]],
-      );
-    expect(rows.map(Object.entries)).toEqual(csv.map(typed));
-  }
+});
+
+test('a wholesaler’s return, which is written in pieces, has the same tables too', async () => {
+  const shop = await TestShop.open();
+  const lines = GST_RATES.map((gstBp) => aLine({ hsn: '0401', gstBp }));
+  for (let count = 0; count < 130; count++) await shop.bill({ ...BUYER, lines });
+  expect((await toolSheets(shop))['b2b,sez,de']).toHaveLength(130 * (GST_RATES.length - 1));
 });
 
 test('a false code is put right on its item’s bills, their notes and the product, and on no other item', async () => {
@@ -125,7 +140,7 @@ test('a false code is put right on its item’s bills, their notes and the produ
 
   const [wrong] = (await problemsOf(shop)).codes;
   expect(wrong).toEqual({ hsn: '8571', name: 'Charger', productId, billIds: [old.id, both.id] });
-  await shop.write((tx) => correctCode(tx, wrong, '8504', shop.now));
+  await shop.write((tx) => correctCode(tx, wrong, '8504', shop.now, unwatched));
   expect((await problemsOf(shop)).codes).toMatchObject([{ name: 'Cable', billIds: [both.id] }]);
   expect((await shop.read((db) => getProduct(db, productId))).hsn).toBe('8504');
   expect(await shop.get(both.id)).toMatchObject({

@@ -11,11 +11,16 @@ import { xmlText } from './xml-text';
 
 export interface StreamedSheet {
   name: string;
+  /** Rows that stand above the headings. */
+  above?: WorkbookCell[][];
   /** At most 26. A width is in characters. */
   columns: { heading: string; width: number }[];
   /** Calls `add` for each batch of rows. */
   fill(add: (rows: WorkbookCell[][]) => void): Promise<unknown>;
 }
+
+/** So many rows are written in a few milliseconds. */
+export const ROWS_AT_ONE_GO = 200;
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
@@ -31,8 +36,8 @@ const STYLES = `<styleSheet ${MAIN}><numFmts count="1"><numFmt numFmtId="164" fo
 <borders count="1"><border/></borders><cellStyleXfs count="1"><xf/></cellStyleXfs>
 <cellXfs count="5"><xf/><xf numFmtId="49" applyNumberFormat="1"/><xf numFmtId="2" applyNumberFormat="1"/>
 <xf numFmtId="164" applyNumberFormat="1"/><xf fontId="1" applyFont="1"/></cellXfs></styleSheet>`;
-const FROZEN_HEADINGS =
-  '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
+const frozen = (rows: number) =>
+  `<sheetViews><sheetView workbookViewId="0"><pane ySplit="${rows}" topLeftCell="A${rows + 1}" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>`;
 
 const DAY_MS = 86_400_000;
 const EXCELS_DAY_ZERO = Date.UTC(1899, 11, 30);
@@ -52,24 +57,29 @@ function cellXml(cell: WorkbookCell, address: string, textStyle: number): string
   return `<c r="${address}" s="${style}"><v>${value}</v></c>`;
 }
 
-async function writeSheet({ columns, fill }: StreamedSheet, put: (xml: string) => void): Promise<void> {
+async function writeSheet(
+  { above = [], columns, fill }: StreamedSheet,
+  put: (xml: string) => void,
+): Promise<void> {
   let row = 0;
   function rowXml(cells: WorkbookCell[], textStyle: number): string {
     if (++row > LAST_ROW) throw new AppError('booksTooLong');
     const inside = cells.map((cell, at) => cellXml(cell, String.fromCharCode(65 + at) + row, textStyle));
     return `<row r="${row}">${inside.join('')}</row>`;
   }
+  const add = (rows: WorkbookCell[][]) => put(rows.map((cells) => rowXml(cells, STYLE.text)).join(''));
   const widths = columns.map(
     ({ width }, at) => `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`,
   );
-  put(`${PROLOG}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths.join('')}</cols><sheetData>`);
+  put(`${PROLOG}<worksheet ${MAIN}>${frozen(above.length + 1)}<cols>${widths.join('')}</cols><sheetData>`);
+  add(above);
   put(
     rowXml(
       columns.map(({ heading }) => heading),
       STYLE.heading,
     ),
   );
-  await fill((rows) => put(rows.map((cells) => rowXml(cells, STYLE.text)).join('')));
+  await fill(add);
   put('</sheetData></worksheet>');
 }
 

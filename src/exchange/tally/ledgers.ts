@@ -43,8 +43,6 @@ export interface Ledger {
   party?: Pick<PartyBalance, 'phone' | 'gstin' | 'address'>;
   /** On a ledger of GST. */
   tax?: { head: TaxHead; percent: number };
-  /** On a ledger of sales or purchases at one rate. */
-  gstBp?: number;
 }
 
 export const LEDGERS = {
@@ -66,7 +64,7 @@ export const LEDGERS = {
 
 export function tradeLedger(role: Role, gstBp: number): Ledger {
   const { name, group } = role === 'customer' ? LEDGERS.sales : LEDGERS.purchases;
-  return { name: `${name} ${gstBp / 100}%`, group, gstBp };
+  return { name: `${name} ${gstBp / 100}%`, group };
 }
 
 export function taxLedger(role: Role, head: TaxHead, gstBp: number): Ledger {

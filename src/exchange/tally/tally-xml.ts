@@ -63,30 +63,8 @@ function partyDetails(name: string, { phone, gstin, address }: NonNullable<Ledge
   );
 }
 
-function rateDetails(gstBp: number): string {
-  const rates = Object.values(DUTY_HEADS).map((head) =>
-    list(
-      'RATEDETAILS',
-      fields({
-        GSTRATEDUTYHEAD: head,
-        GSTRATEVALUATIONTYPE: 'Based on Value',
-        GSTRATE: String(gstBp / (head === DUTY_HEADS.igst ? 100 : 200)),
-      }),
-    ),
-  );
-  const taxability = {
-    TAXABILITY: gstBp > 0 ? 'Taxable' : 'Nil Rated',
-    SRCOFGSTDETAILS: 'Specify Details Here',
-  };
-  const byState = list('STATEWISEDETAILS', fields({ STATENAME: 'Any' }) + rates.join(''));
-  return (
-    fields({ GSTAPPLICABLE: 'Applicable' }) +
-    list('GSTDETAILS', fields({ ...ALWAYS, ...taxability }) + byState)
-  );
-}
-
 /** It has no `OPENINGBALANCE`, which would overwrite that of a ledger that exists. */
-export function ledgerXml({ name, group, party, tax, gstBp }: Ledger): string {
+export function ledgerXml({ name, group, party, tax }: Ledger): string {
   const details = [
     fields({ NAME: name, PARENT: group }),
     party && partyDetails(name, party),
@@ -96,7 +74,6 @@ export function ledgerXml({ name, group, party, tax, gstBp }: Ledger): string {
         GSTDUTYHEAD: DUTY_HEADS[tax.head],
         RATEOFTAXCALCULATION: String(tax.percent),
       }),
-    gstBp !== undefined && rateDetails(gstBp),
   ];
   return message(
     `<LEDGER NAME="${xmlText(name)}" ACTION="Create">${details.filter(Boolean).join('')}</LEDGER>`,

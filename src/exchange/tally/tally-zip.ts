@@ -24,7 +24,7 @@ const READ_ME =
   `For TallyPrime. These files have not been tried in Tally, so import them into a copy of the company first.
 
 1. Import 1-masters.xml as Masters. A ledger that has the same name is put in the group given here.
-   No opening balance is sent.
+   No opening balance is sent. For Tally's own GST reports, give the ledgers such as Sales 5% their GST rate there.
 2. Import 2-opening-balances-first-time-only.xml, if it is there, as Transactions. It holds what each customer and
    supplier owed before this period. Skip it if Tally has those balances, or an earlier month from this app.
 3. Import each 3-vouchers file as Transactions. Importing it again replaces its vouchers, and removes none:

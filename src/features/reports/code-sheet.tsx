@@ -1,6 +1,7 @@
 import { correctCode, type FalseCode } from '@/data/reports/false-codes';
 import { codeForm } from '@/domain/gst/fields';
 import { HsnField } from '@/features/shared/hsn-field';
+import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { useWrite } from '@/state/use-write';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
@@ -12,8 +13,10 @@ export function CodeSheet({ wrong, onDone }: { wrong: FalseCode } & Answers<true
   const write = useWrite();
   const form = useSchemaForm(codeForm, { hsn: wrong.hsn });
   const submit = useSubmit(form, async ({ hsn }) => {
-    await write((tx, { now }) => correctCode(tx, wrong, hsn, now));
-    onDone(true);
+    const corrected = await withProgress(t('accountant.correcting'), (task) =>
+      write((tx, { now }) => correctCode(tx, wrong, hsn, now, task)).then(() => true),
+    );
+    if (corrected) onDone(true);
   });
   return (
     <FormSheet
