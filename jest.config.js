@@ -23,8 +23,7 @@ function phoneProject(platform, screenTests) {
     setupFilesAfterEnv: [...setup, '<rootDir>/test/fakes/setup.ts', '<rootDir>/test/fakes/text-decoding.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${phonePackages.join('|')}|(${esModules.join('|')})/)`,
-      // These two are part of the compiler.
-      '/node_modules/react-native-reanimated/plugin/',
+      // This is part of the compiler.
       '/node_modules/@react-native/babel-preset/',
     ],
   };

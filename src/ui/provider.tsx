@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NoticeHost } from '@/ui/overlays/notice';
 import { UnderOverlays } from '@/ui/overlays/overlay';
 import { PortalHost } from '@/ui/overlays/portal';
@@ -9,13 +8,13 @@ import { PresentHost } from '@/ui/overlays/present';
 /** Gives sheets, dialogs and notices their place above the screens. */
 export function UiProvider({ children }: { children: ReactNode }) {
   return (
-    <KeyboardProvider>
+    <>
       <StatusBar barStyle="dark-content" />
       <PortalHost>
         <UnderOverlays>{children}</UnderOverlays>
         <PresentHost />
       </PortalHost>
       <NoticeHost />
-    </KeyboardProvider>
+    </>
   );
 }

@@ -2,16 +2,12 @@ import { router, useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
 import { Hideable, useCovered } from '@/ui/overlays/overlay';
+import { FieldsScrollView, KeyboardSpace } from './keyboard';
 import { layout, Row, Stack } from './layout';
 import { Text, TextGrowth } from './text';
 import { colors, growth, size, space } from './theme';
@@ -38,7 +34,8 @@ interface Props {
 function Frame({ title, detail, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A tab bar at the bottom keeps clear of the phone's own buttons by itself.
-  const paddingBottom = use(BottomTabBarHeightContext) ? 0 : bottom;
+  const tabBar = use(BottomTabBarHeightContext);
+  const paddingBottom = tabBar ? 0 : bottom;
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom };
   return (
     <Hideable hidden={!useIsFocused()}>
@@ -64,6 +61,7 @@ function Frame({ title, detail, tab, wide, actions, children }: Omit<Props, 'foo
           </Row>
         </TextGrowth>
         {children}
+        <KeyboardSpace below={tabBar || bottom} />
       </View>
     </Hideable>
   );
@@ -86,10 +84,8 @@ function Footer({ wide, children }: { wide?: boolean; children: ReactNode }) {
 export function Screen({ footer, children, ...frame }: Props) {
   return (
     <Frame {...frame}>
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={layout.fill}>
-        <View style={[layout.fill, !frame.wide && layout.column]}>{children}</View>
-        {footer && <Footer wide={frame.wide}>{footer}</Footer>}
-      </KeyboardAvoidingView>
+      <View style={[layout.fill, !frame.wide && layout.column]}>{children}</View>
+      {footer && <Footer wide={frame.wide}>{footer}</Footer>}
     </Frame>
   );
 }
@@ -106,21 +102,15 @@ export function ScrollScreen({ children, grey, ...screen }: Props & { grey?: boo
 
 /** Keeps both the field being typed in and the footer above the keyboard. */
 export function FormScreen({ footer, children, ...frame }: Props) {
-  const { bottom } = useSafeAreaInsets();
   return (
     <Frame {...frame}>
-      <KeyboardAwareScrollView
-        bottomOffset={2 * size.mainAction}
-        keyboardShouldPersistTaps="handled"
-        style={layout.fill}
-      >
+      <FieldsScrollView style={layout.fill}>
         <Stack gap="l" style={[layout.column, styles.form]}>
           {children}
         </Stack>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottom }}>
-        <Footer>{footer}</Footer>
-      </KeyboardStickyView>
+      </FieldsScrollView>
+
+      <Footer>{footer}</Footer>
     </Frame>
   );
 }

@@ -1,6 +1,6 @@
 // What the app takes from code that cannot run in Node, beyond its documentation. Each test reads the library's
 // source, so a failure means "look again", and not always "broken". See docs/libraries.md.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { explain } from '@/data/db/sqlite-errors';
 import { linkedPackages, root } from './autolinking';
@@ -131,4 +131,28 @@ test('view-shot’s raw picture on Android is its size and then the bitmap’s o
   expect(
     lostFrom(file, '"%d:%d|", size.x, size.y', 'bitmap.copyPixelsToBuffer(', 'Config.ARGB_8888'),
   ).toEqual([]);
+});
+
+test('React Native leaves the room for the keyboard to the app, and on Android the bars out of its height', () => {
+  const android = 'react-native/ReactAndroid/src/main/java/com/facebook/react';
+  expect([
+    ...lostFrom(`${android}/ReactRootView.java`, 'int height = imeInsets.bottom - barInsets.bottom;'),
+    ...lostFrom(
+      `${android}/views/view/WindowUtil.kt`,
+      'fun Window.enableEdgeToEdge() { WindowCompat.setDecorFitsSystemWindows(this, false)',
+    ),
+    ...lostFrom(
+      'react-native/React/CoreModules/RCTKeyboardObserver.mm',
+      '[userInfo[UIKeyboardFrameEndUserInfoKey] CGRectValue]',
+      '@"endCoordinates" : RCTRectDictionaryValue(endFrame)',
+    ),
+  ]).toEqual([]);
+});
+
+test('in expo-router, only the native tabs use the icons that the bundles leave out', () => {
+  const router = 'node_modules/expo-router/build';
+  const users = readdirSync(path.join(root, router), { recursive: true, encoding: 'utf8' }).filter(
+    (file) => file.endsWith('.js') && read(`${router}/${file}`).includes('expo-symbols'),
+  );
+  expect(users.map((file) => file.split(path.sep)[0])).toEqual(['native-tabs']);
 });

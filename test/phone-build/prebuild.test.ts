@@ -126,6 +126,17 @@ describe('Android', () => {
     expect(linked.android.map(({ name }) => name)).toContain('backup-folder');
   });
 
+  test('it is drawn from edge to edge, and told of the keyboard', async () => {
+    const { application } = await appManifest('main');
+    expect(application[0].activity[0].$['android:windowSoftInputMode']).toBe('adjustResize');
+    expect(generated('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
+  test('neither phone links Reanimated, whose second runtime would slow the start', () => {
+    const names = [...linked.android, ...linked.ios].map(({ name }) => name);
+    expect(names.filter((name) => /reanimated|worklets/.test(name))).toEqual([]);
+  });
+
   test('it starts on the green splash', async () => {
     const { application } = await appManifest('main');
     expect(application[0].activity[0].$['android:theme']).toBe('@style/Theme.App.SplashScreen');

@@ -8,8 +8,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardSpace } from '@/ui/keyboard';
 import { onKey, useFocusReturn } from '@/ui/keys';
 import { layout } from '@/ui/layout';
 import { Portal } from '@/ui/overlays/portal';
@@ -80,12 +80,7 @@ function Panel({ title, onDismiss, placement, style, children }: Props) {
   return (
     <Hideable hidden={covered}>
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the phone's own buttons, so the room that a sheet leaves for them can go under it.
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { justifyContent: placement, marginTop: insets.top + space.s }]}
-      >
+      <View style={[styles.frame, { justifyContent: placement, marginTop: insets.top + space.s }]}>
         <View
           ref={panel}
           role="dialog"
@@ -98,7 +93,9 @@ function Panel({ title, onDismiss, placement, style, children }: Props) {
         >
           {children}
         </View>
-      </KeyboardAvoidingView>
+        {/* The keyboard covers the phone's own buttons, so the room that a sheet leaves for them can go under it. */}
+        <KeyboardSpace below={placement === 'flex-end' ? insets.bottom : 0} />
+      </View>
     </Hideable>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
+import { FieldsScrollView } from '@/ui/keyboard';
 import { layout, Row, Stack, useWide } from '@/ui/layout';
 import { Text, TextGrowth } from '@/ui/text';
 import { colors, growth, radius, size, space } from '@/ui/theme';
@@ -34,7 +35,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <FieldsScrollView tabIndex={0} style={styles.scroll}>
         {flush ? (
           <View style={styles.rows}>{children}</View>
         ) : (
@@ -42,7 +43,7 @@ export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
             {children}
           </Stack>
         )}
-      </ScrollView>
+      </FieldsScrollView>
       {footer && (
         <Stack gap="s" style={styles.footer}>
           <TextGrowth value={growth.footer}>{footer}</TextGrowth>
