@@ -3,7 +3,6 @@ import type { Db, Tx } from '@/data/db/database';
 import { insertRows } from '@/data/db/statements';
 import { allocations, entries, settledDues } from '@/data/schema';
 import { fillInOrder, sumOf } from '@/domain/base/amounts';
-import { groupsOf } from '@/domain/base/groups';
 import { positionOf } from '@/domain/money/allocation';
 import type { Entry } from '@/domain/money/entry';
 import { isLive, type StoredEntry } from './entries';
@@ -86,24 +85,31 @@ async function releaseNewest(tx: Tx, these: SQL | undefined, paise: number): Pro
   await cacheItems(tx, await readItems(tx, endsOf(lowered)));
 }
 
-/** What each of a party's settlements still takes off their balance, by its id. The newest on a bill lapses first. */
-export async function settlementsInForce(db: Db, partyId: string): Promise<Map<string, number>> {
+/** What the party's older settlements took off the same due. */
+const takenBefore = sql<number>`(select total(due.amount) from settled_dues as due
+  cross join entries as older on older.id = due.entryId
+  where due.itemId = settled_dues.itemId and older.serial < entries.serial
+    and +older.partyId = entries.partyId and older.voidedAt is null)`;
+
+/**
+ * What each settlement among `these` entries still takes off its party's balance, by its id. The newest on a bill
+ * lapses first. Reads only the dues that they are on.
+ */
+export async function settlementsInForce(db: Db, these: SQL | undefined): Promise<Map<string, number>> {
+  const { entryId, itemId, amount } = settledDues;
   const placed = await db
-    .select({ entryId: entries.id, itemId: settledDues.itemId, amount: settledDues.amount })
+    .select({ entryId, itemId, amount, partyId: entries.partyId, takenBefore })
     .from(entries)
-    .innerJoin(settledDues, eq(settledDues.entryId, entries.id))
-    .where(and(eq(entries.partyId, partyId), eq(entries.purpose, 'account'), isLive))
-    .orderBy(sql`+${entries.serial}`);
-  const byItem = new Map(groupsOf(placed, (due) => due.itemId).map((group) => [group[0].itemId, group]));
+    .crossJoin(settledDues)
+    .where(and(these, isLive, eq(entryId, entries.id)));
+  const items = await readItems(db, [...new Set(placed.map((due) => due.itemId))]);
+  const itemOf = new Map(items.map((item) => [item.id, item]));
   const inForce = new Map<string, number>();
-  for (const item of await readItems(db, [...byItem.keys()])) {
-    if (item.partyId !== partyId) continue;
-    for (const [{ entryId }, share] of fillInOrder(
-      positionOf(item).settled,
-      byItem.get(item.id)!,
-      (due) => due.amount,
-    ))
-      inForce.set(entryId, (inForce.get(entryId) ?? 0) + share);
+  for (const due of placed) {
+    const item = itemOf.get(due.itemId);
+    if (item?.partyId !== due.partyId) continue;
+    const share = Math.max(0, Math.min(due.amount, positionOf(item).settled - due.takenBefore));
+    inForce.set(due.entryId, (inForce.get(due.entryId) ?? 0) + share);
   }
   return inForce;
 }

@@ -64,7 +64,10 @@ async function entryLines(db: Db, customerId: string): Promise<AccountLine[]> {
   const theirs = await selectNamedEntries(db, eq(entries.partyId, customerId)).orderBy(
     sql`+${entries.serial}`,
   );
-  const inForce = await settlementsInForce(db, customerId);
+  const inForce = await settlementsInForce(
+    db,
+    and(eq(entries.partyId, customerId), eq(entries.purpose, 'account')),
+  );
   return theirs.map((entry) => {
     const [what, voided] = [entryKindOf(entry), entry.voidedAt !== null];
     const counted = what === 'settlement' ? (inForce.get(entry.id) ?? 0) : voided ? 0 : entry.amount;
