@@ -122,3 +122,17 @@ test('a month lists its days newest first, carries the cash over, and leads past
   expect(january).toMatchObject({ earlier: '2026-10-31', later: null });
   expect(await shop.month(january.earlier, WED)).toMatchObject({ earlier: null, later: '2027-01-02' });
 });
+
+test.each(['toBank', 'fromBank'])(
+  '%s is cash, and cannot be noted or corrected as anything else',
+  async (purpose) => {
+    const shop = await openShop();
+    await expect(shop.spend(500, { purpose, method: 'upi' })).rejects.toThrow('Only cash');
+    const id = await shop.spend(500, { purpose });
+    const before = await shop.cashOn(WED);
+    await expect(shop.write((tx) => correctEntry(tx, id, { method: 'bank' }, shop.now))).rejects.toThrow(
+      'Only cash',
+    );
+    expect(await shop.cashOn(WED)).toEqual(before);
+  },
+);

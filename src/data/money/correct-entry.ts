@@ -7,6 +7,7 @@ import { entries } from '@/data/schema';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import {
+  checkMethodFits,
   entryDetailsOf,
   entryKindOf,
   isOwnPurpose,
@@ -61,6 +62,7 @@ export async function correctEntry(
   const details = entryDetailsOf({ ...before, ...typed });
   checkPayment(details.amount * Math.sign(before.amount));
   if (entryKindOf(details) !== entryKindOf(before)) throw new Error('An entry keeps its kind');
+  checkMethodFits({ ...before, ...details });
   if (details.date !== before.date) checkBookDay(details.date, dayInIndia(now));
 
   const bill = before.billId ? await getBillMoney(tx, before.billId) : null;

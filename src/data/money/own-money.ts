@@ -1,6 +1,6 @@
 import type { Moment, Tx } from '@/data/db/database';
 import { checkBookDay, dayInIndia, type Day } from '@/domain/base/dates';
-import type { OwnPurpose } from '@/domain/money/entry';
+import { checkMethodFits, type OwnPurpose } from '@/domain/money/entry';
 import { checkPayment, type Method } from '@/domain/money/payments';
 import { addEntries, findEntry } from './entries';
 
@@ -24,6 +24,7 @@ export async function addOwnMoney(
   { now }: Moment,
 ): Promise<void> {
   if (await findEntry(tx, money.id)) return;
+  checkMethodFits(money);
   const today = dayInIndia(now);
   const checked = { amount: checkPayment(money.amount), date: checkBookDay(money.date ?? today, today) };
   await addEntries(tx, [{ ...money, ...checked, businessId, partyId: null }], now);

@@ -30,8 +30,12 @@ export type Purpose = (typeof PURPOSES)[number];
 export const isOwnPurpose = (purpose: Purpose): purpose is OwnPurpose =>
   purpose !== 'bill' && purpose !== 'account';
 
-/** It can only be cash. */
 export const isBankMove = (purpose: Purpose): boolean => purpose === 'toBank' || purpose === 'fromBank';
+
+/** The app keeps no bank balance, so a move to or from the bank is known only by its cash. */
+export function checkMethodFits({ purpose, method }: Pick<Entry, 'purpose' | 'method'>): void {
+  if (isBankMove(purpose) && method !== 'cash') throw new Error('Only cash goes to or from the bank');
+}
 
 /** What the entry adds to the day's money. */
 export const flowOf = ({ amount, direction }: Pick<Entry, 'amount' | 'direction'>): number =>

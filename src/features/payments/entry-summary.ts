@@ -18,7 +18,7 @@ export function entryName(entry: Entry): string {
 
 /** Its method, unless its name says that already. */
 export const entryMethod = ({ purpose, method }: Entry): string =>
-  method === 'settlement' || (method === 'cash' && isBankMove(purpose)) ? '' : t(`pay.${method}`);
+  method === 'settlement' || isBankMove(purpose) ? '' : t(`pay.${method}`);
 
 /** Whose money it is, or what an expense was for. */
 export function entrySubject(entry: Entry & Pick<NamedEntry, 'partyName'>): string {
