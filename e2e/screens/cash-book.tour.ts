@@ -28,6 +28,7 @@ test('a kirana’s cash', async ({ app, page, shot }) => {
   await app.tap('Save');
   await app.sees('Counted ₹1,28,000');
   await page.reload();
+  await app.sees('Counted ₹1,28,000');
   await shot('cash-7-book');
   await app.tap(/^Closing cash, 7 Jan/);
   await shot('cash-8-behind-closing');
