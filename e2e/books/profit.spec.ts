@@ -9,10 +9,10 @@ test('profit is two taps from Bills, takes a missing cost, and opens what is beh
   await app.sees('You made about', '₹300');
 
   await app.tap(/^₹120 of these sales had no cost price/, /^Soap/);
-  await app.type({ 'Cost price': '0' });
+  await app.type({ 'Cost of 1 pcs': '0' });
   await app.tap('Save');
   await expect(page.getByRole('alert')).toBeVisible();
-  await app.type({ 'Cost price': '25' });
+  await app.type({ 'Cost of 1 pcs': '25' });
   await app.tap('Save');
   await app.sees('Everything sold in this period has a cost price.');
   await app.tap('Back');
@@ -23,7 +23,9 @@ test('profit is two taps from Bills, takes a missing cost, and opens what is beh
   await app.seesFigures({ Total: '₹572' });
   await app.tap(/GK-CN-0001/);
   await app.sees('Credit Note');
-  await app.tap('Back', 'Back', 'Back', /^Extras on purchases/);
+  await app.tap('Back', 'Back', 'Back', /^What those goods cost you\s*−₹4,270/);
+  await app.seesFigures({ Total: '₹4,270' });
+  await app.tap('Back', /^Extras on purchases/);
   await app.seesFigures({ Total: '₹60' });
   await app.tap('Back', /^You also lost ₹40/);
   await app.seesFigures({ 'Total at cost': '₹40' });

@@ -4,7 +4,7 @@ import { billEstimate, cancelBill } from '@/data/sales/save-bill';
 import { correctStockNote } from '@/data/stock/notes';
 import { sumOf } from '@/domain/base/amounts';
 import { addDays } from '@/domain/base/dates';
-import { hasCosts } from '@/domain/reports/profit';
+import { isProfitKnown } from '@/domain/reports/profit';
 import { aBusiness, aLine, COMPOSITION } from '@test/support/bills';
 import { openStockroom } from '@test/support/stockroom';
 import { listBought } from './bought';
@@ -86,14 +86,20 @@ test('a challan, an estimate and a cancelled bill are no sale, and the bill made
   expect(await profitIn()).toMatchObject({ sales: 8800, cost: 7600 });
 });
 
+test('a day with an expense and no sale is a loss, since no cost is missing', async () => {
+  await shop.spend(20);
+  const day = await profitIn();
+  expect([isProfitKnown(day), day.profit]).toEqual([true, -2000]);
+});
+
 test('a first cost counts for the sales before it, which until then are said to have none', async () => {
   await shop.bill({ lines: [shop.kilos(1), aLine(), delivery(10)] });
   const before = await profitIn();
-  expect([hasCosts(before), before.sales, before.uncosted]).toEqual([false, 6900, 5900]);
+  expect([isProfitKnown(before), before.sales, before.uncosted]).toEqual([false, 6900, 5900]);
   shop.nextDay('2027-02-01');
   await shop.typeCost(38);
   const after = await profitIn();
-  expect([hasCosts(after), after.cost, after.uncosted]).toEqual([true, 3800, 1500]);
+  expect([isProfitKnown(after), after.cost, after.uncosted]).toEqual([true, 3800, 1500]);
 });
 
 test.each([

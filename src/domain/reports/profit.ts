@@ -1,7 +1,5 @@
-import { z } from 'zod';
 import { sumOf } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
-import { amountField } from '@/domain/base/fields';
 
 const FIGURES = [
   /** Without GST, with the round-off, and less returns. */
@@ -35,7 +33,9 @@ export function addProfit(parts: Partial<ProfitParts>[]): Profit {
   return { ...sums, profit: sales - cost - expenses - extras - settled + letOff };
 }
 
-/** Where nothing that was sold has a cost, the sum is only sales less expenses, and is not called profit. */
-export const hasCosts = ({ costedLines }: ProfitParts): boolean => costedLines > 0;
-
-export const costForm = z.object({ figure: amountField });
+/**
+ * Where goods were sold and none of them has a cost, the sum is only sales less expenses, and is not called profit.
+ * A day with no sale lacks no cost.
+ */
+export const isProfitKnown = ({ costedLines, uncosted }: ProfitParts): boolean =>
+  costedLines > 0 || uncosted === 0;

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useState, type ComponentType } from 'react';
-import { ByProduct, Uncosted } from './shop/by-product';
+import { ByProduct, Costs, Uncosted } from './shop/by-product';
 import { Dues } from './shop/dues';
 import { Expenses } from './shop/expenses';
 import { lastOpenedReport, type OpenedReport, type ShopReports } from './shop/open-report';
@@ -12,6 +12,7 @@ import { StockValue, Unsold } from './shop/shelves';
 const REPORTS: { [Name in keyof ShopReports]: ComponentType<ShopReports[Name]> } = {
   profit: Profit,
   byProduct: ByProduct,
+  costs: Costs,
   uncosted: Uncosted,
   sold: Sold,
   settled: Settled,

@@ -1,3 +1,4 @@
+export { showNote } from './note-sheet';
 export { StockCards } from './stock-cards';
 export { StockLabel } from './stock-label';
 export { leftWords, stockQuantityWords, unitWords } from './stock-words';

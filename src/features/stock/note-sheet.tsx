@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { addStockNotes, correctStockNote } from '@/data/stock/notes';
 import { newId } from '@/device/system/ids';
+import { chargesGst } from '@/domain/business/business';
 import type { Product } from '@/domain/products/product';
 import type { NoteMovement } from '@/domain/stock/movement';
 import type { StockNote } from '@/domain/stock/stock';
@@ -9,6 +10,7 @@ import { stockNoteForm, stockNoteFormOf } from '@/domain/stock/stock-forms';
 import { DayField } from '@/features/shared/day-field';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
+import { useBusiness } from '@/state/setup';
 import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
@@ -31,7 +33,7 @@ interface Props {
   onClose(): void;
 }
 
-/** Takes a new count or loss, or corrects the `saved` note. */
+/** Takes a new count, loss or cost, or corrects the `saved` note. */
 export function showNote(product: Product, kind: StockNote['kind'], saved?: NoteMovement) {
   return present((onDone) => {
     const props = { product, kind, onClose: () => onDone(null) };
@@ -95,6 +97,9 @@ function NoteForm({ product, kind, saved, onClose }: Props) {
     onClose();
   });
   const expected = !saved && product.inStock !== null && stockQuantityWords(product.inStock, product.unit);
+  const costHint = t(chargesGst(useBusiness()) ? 'stock.form.costWithoutGst' : 'stock.form.costWithGst', {
+    unit: unitWords(product.unit),
+  });
   const reasons = REASONS.map((reason) => t(`stock.note.reasons.${reason}`));
 
   return (
@@ -109,7 +114,9 @@ function NoteForm({ product, kind, saved, onClose }: Props) {
         control={control}
         name="figure"
         label={t(`stock.note.${kind}.figure`, { unit: unitWords(product.unit) })}
-        hint={expected ? t('stock.note.expected', { quantity: expected }) : undefined}
+        hint={
+          kind === 'cost' ? costHint : expected ? t('stock.note.expected', { quantity: expected }) : undefined
+        }
         keypad="number"
         autoFocus={!saved}
         onSubmitEditing={() => save()}

@@ -1,21 +1,21 @@
+import { getProduct } from '@/data/products/products';
 import { readProfit } from '@/data/reports/profit';
 import { listSoldItems, type SoldItem } from '@/data/reports/sold';
 import { sumOf } from '@/domain/base/amounts';
 import type { Period } from '@/domain/base/dates';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
-import { hasCosts } from '@/domain/reports/profit';
-import { stockQuantityWords } from '@/features/stock';
+import { isProfitKnown } from '@/domain/reports/profit';
+import { showNote, stockQuantityWords } from '@/features/stock';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
+import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { SectionHeading } from '@/ui/controls/list';
 import { layout } from '@/ui/layout';
-import { present } from '@/ui/overlays/present';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { ReportRow } from '../report-row';
 import { Total } from '../total';
-import { CostSheet } from './cost-sheet';
 import { openReport, type ShopReports } from './open-report';
 import { Spending } from './profit';
 import { allOf, ReportList, useReport } from './report-list';
@@ -35,7 +35,7 @@ export function ByProduct({ period }: ShopReports['byProduct']) {
     items: await listSoldItems(db, businessId, period),
   }));
   const { report, items = [] } = read.data ?? {};
-  const known = report && hasCosts(report);
+  const known = report && isProfitKnown(report);
   const profitOf = ({ sales, cost }: SoldItem) => sales - (cost ?? 0);
   const rest = report ? report.sales - report.cost - sumOf(items, profitOf) : 0;
   return (
@@ -79,14 +79,40 @@ export function ByProduct({ period }: ShopReports['byProduct']) {
   );
 }
 
+/** What each product's sales had cost, largest first. */
+export function Costs({ period }: ShopReports['costs']) {
+  const read = useReport(['costs', period], async (db, businessId) =>
+    (await listSoldItems(db, businessId, period))
+      .flatMap(({ cost, ...item }) => (cost === null ? [] : { ...item, cost }))
+      .sort((one, other) => other.cost - one.cost),
+  );
+  return (
+    <ReportList
+      title={t('profit.cost')}
+      detail={formatPeriod(period)}
+      paged={allOf(read, read.data)}
+      lineOf={(item) => ({
+        title: item.name,
+        detail: quantityOf(item) || undefined,
+        paise: item.cost,
+        most: read.data?.[0]?.cost,
+        onPress: () => openBillsOf(item, period),
+      })}
+      empty={t('profit.nothingSold')}
+      footer={<Total paise={read.data && sumOf(read.data, ({ cost }) => cost)} />}
+    />
+  );
+}
+
 /** What was sold without a cost. A product leaves the list as soon as its cost is typed. */
 export function Uncosted({ period }: ShopReports['uncosted']) {
-  const { keepsStock } = useBusiness();
+  const [{ keepsStock }, database] = [useBusiness(), useDatabase()];
   const read = useReport(['uncosted', period], async (db, businessId) =>
     (await listSoldItems(db, businessId, period)).filter(({ cost }) => cost === null),
   );
   const open = useAction(async (item: SoldItem) => {
-    if (keepsStock && item.isProduct) await present((onDone) => <CostSheet product={item} onDone={onDone} />);
+    if (keepsStock && item.isProduct)
+      await showNote(await database.read((db) => getProduct(db, item.id)), 'cost');
     else openBillsOf(item, period);
   });
   return (

@@ -9,6 +9,7 @@ import type { Age } from '@/domain/reports/ages';
 export interface ShopReports {
   profit: { period: Period };
   byProduct: { period: Period };
+  costs: { period: Period };
   uncosted: { period: Period };
   sold: { period: Period; title: string; part?: SoldFilter['part']; productId?: string };
   settled: { period: Period; role: Role };

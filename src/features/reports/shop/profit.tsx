@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { readProfit, type ProfitReport } from '@/data/reports/profit';
 import { formatMoneyShort } from '@/domain/base/format';
-import { hasCosts } from '@/domain/reports/profit';
+import { isProfitKnown } from '@/domain/reports/profit';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { Message, Pending } from '@/ui/controls/status';
@@ -47,7 +47,7 @@ export function Profit(opened: ShopReports['profit']) {
 function Answer({ report }: Props) {
   const { keepsStock } = useBusiness();
   const { period, profit, uncosted } = report;
-  const [known, amount] = [hasCosts(report), formatMoneyShort(uncosted)];
+  const [known, amount] = [isProfitKnown(report), formatMoneyShort(uncosted)];
   const lost = known && profit < 0;
   return (
     <Stack gap="s" style={layout.gutter}>
@@ -73,7 +73,7 @@ function Answer({ report }: Props) {
 
 function Sums({ report }: Props) {
   const { keepsStock, scheme } = useBusiness();
-  const { period, sales, cost, lost } = report;
+  const { period, sales, cost, costedLines, lost } = report;
   return (
     <Stack style={styles.sums}>
       <ReportRow
@@ -82,11 +82,11 @@ function Sums({ report }: Props) {
         paise={sales}
         onPress={() => openReport('sold', { period, title: t('reports.sales') })}
       />
-      {hasCosts(report) && (
+      {costedLines > 0 && (
         <ReportRow
           title={t('profit.cost')}
           paise={0 - cost}
-          onPress={() => openReport('byProduct', { period })}
+          onPress={() => openReport('costs', { period })}
         />
       )}
       <Spending report={report} />
