@@ -18,6 +18,9 @@ const drawingOnly = ['expo-font', 'expo-image', 'expo-router', 'expo-status-bar'
 /** @param {string[]} names */
 const packages = (...names) => `(^|/)node_modules/(${names.join('|')})/`;
 
+/** They name what is left out of the start, wherever it is. */
+const listsOfLater = '^src/features/later/(parts|screens)\\.ts$';
+
 /** @type {import('dependency-cruiser').IForbiddenRuleType[]} */
 const rules = [
   ...Object.entries(mayImport).map(([folder, others]) => ({
@@ -37,7 +40,7 @@ const rules = [
   },
   {
     name: 'features-meet-through-index',
-    from: { path: '^src/features/([^/]+)/' },
+    from: { path: '^src/features/([^/]+)/', pathNot: listsOfLater },
     to: { path: '^src/features/', pathNot: '^src/features/($1/|shared/|[^/]+/index\\.ts$)' },
   },
   {
@@ -59,19 +62,6 @@ const rules = [
     },
   },
   {
-    name: 'printer-loads-when-wanted',
-    from: { pathNot: '^src/(features/printing/receipt-printer|documents/escpos|device/print)/' },
-    to: {
-      path: '^src/(features/printing/receipt-printer/|documents/escpos/|device/print/(printer|shades))',
-      dynamic: false,
-    },
-  },
-  {
-    name: 'exports-load-when-wanted',
-    from: { pathNot: '^src/(exchange/(filing|tally)/|features/reports/export-files)' },
-    to: { path: '^src/(exchange/(filing|tally)/|features/reports/export-files)', dynamic: false },
-  },
-  {
     name: 'sql-only-in-data',
     from: { pathNot: '^src/data/' },
     to: { path: packages('drizzle-orm') },
@@ -82,7 +72,7 @@ const rules = [
     to: { path: packages('react', 'react-[^/]+', 'expo[^/]*') },
   },
   { name: 'no-development-packages', from: {}, to: { dependencyTypes: ['npm-dev'], pathNot: '/@types/' } },
-  { name: 'no-cycles', from: {}, to: { circular: true } },
+  { name: 'no-cycles', from: {}, to: { circular: true, viaOnly: { pathNot: listsOfLater } } },
 ];
 
 /** @type {import('dependency-cruiser').IConfiguration} */

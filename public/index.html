@@ -24,10 +24,38 @@
       #root {
         display: flex;
       }
+      /* Shown while the script comes. The app then takes its place. */
+      .opening {
+        margin: auto;
+        font:
+          700 22px system-ui,
+          sans-serif;
+        color: #0b5d3b;
+        text-align: center;
+      }
+      .opening > * {
+        display: block;
+        margin: 20px auto;
+        accent-color: currentColor;
+      }
     </style>
   </head>
   <body>
     <noscript>Paperless Billing needs JavaScript. Turn it on and reload this page.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div class="opening">
+        <svg width="72" height="72" viewBox="0 0 32 32" aria-hidden="true">
+          <rect width="32" height="32" rx="7" fill="currentColor" />
+          <path
+            d="M10 9h12M10 14h12M12 9h2a5 5 0 0 1 0 10h-3l8 6"
+            fill="none"
+            stroke="#fff"
+            stroke-width="2.4"
+            stroke-linecap="round"
+            stroke-linejoin="round"
+          /></svg
+        >Paperless Billing<progress aria-label="Loading"></progress>
+      </div>
+    </div>
   </body>
 </html>

@@ -1,5 +1,5 @@
 // Every build runs this first, since the bundler reads no types and would ship a missing text as its key.
-import { CATALOGUES } from '@/i18n';
+import { CATALOGUES } from '@/i18n/catalogues';
 import { en } from '@/i18n/en';
 
 /** Each key, with the values that its text takes. */

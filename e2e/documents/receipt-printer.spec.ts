@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { openDatabase } from '@/data/db/database';
-import type { BusinessInput } from '@/domain/business/business';
+import type { BusinessInput } from '@/domain/business/business-form';
 import { aLine } from '@test/support/bills';
 import { qrOn, widthsOf } from '@test/support/escpos';
 import { openNodeDriver } from '@test/support/node-driver';

@@ -2,9 +2,9 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { openDatabase } from '@/data/db/database';
 import { formatPercent } from '@/domain/base/format';
-import { BLANK_BUSINESS_FORM, businessForm } from '@/domain/business/business';
+import { BLANK_BUSINESS_FORM, businessForm } from '@/domain/business/business-form';
 import { GST_RATES } from '@/domain/gst/tax';
-import { BLANK_ITEM_FORM, productForm } from '@/domain/products/product';
+import { BLANK_ITEM_FORM, productForm } from '@/domain/products/product-form';
 import { openNodeDriver } from '@test/support/node-driver';
 import { TestShop } from '@test/support/shop';
 import { test } from './test';

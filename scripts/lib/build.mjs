@@ -6,6 +6,7 @@ import { basePath, webFolder } from './folders.mjs';
 import { keepOffline, withManifest } from './installable.mjs';
 import { copyOcrFiles } from './ocr-files.mjs';
 import { copyPdfFiles } from './pdf-files.mjs';
+import { precompress, withSqlitePrefetched } from './quick-start.mjs';
 import { run } from './run.mjs';
 
 const sourceFolders = ['src', 'public', 'assets'];
@@ -19,6 +20,7 @@ const settings = [
   'scripts/lib/installable.mjs',
   'scripts/lib/ocr-files.mjs',
   'scripts/lib/pdf-files.mjs',
+  'scripts/lib/quick-start.mjs',
   'tsconfig.json',
 ];
 const builtFrom = path.join(webFolder, '.built-from');
@@ -47,9 +49,11 @@ export async function buildWeb() {
   const workers = process.env.METRO_WORKERS ? `--max-workers ${process.env.METRO_WORKERS}` : '';
   run(`expo export --platform web --output-dir "${webFolder}" ${workers}`, { WEB_BASE_URL: basePath });
   const page = path.join(webFolder, 'index.html');
-  writeFileSync(page, withContentPolicy(withManifest(readFileSync(page, 'utf8'), basePath)));
+  const html = withSqlitePrefetched(readFileSync(page, 'utf8'), webFolder, basePath);
+  writeFileSync(page, withContentPolicy(withManifest(html, basePath)));
   copyOcrFiles(webFolder);
   copyPdfFiles(webFolder);
+  await precompress(webFolder);
   await keepOffline(webFolder);
   writeFileSync(builtFrom, hash);
 }

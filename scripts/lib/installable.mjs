@@ -24,7 +24,7 @@ export async function keepOffline(folder) {
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out any folder named node_modules, which is where SQLite is put.
-    globIgnores: ['metadata.json', '**/LICENSE'],
+    globIgnores: ['metadata.json', '**/LICENSE', '{_expo,assets,pdf}/**/*.{br,gz}'],
     maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
     swDest: path.join(folder, 'service-worker.js'),
     navigateFallback: 'index.html',

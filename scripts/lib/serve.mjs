@@ -5,6 +5,16 @@ import sirv from 'sirv';
 const host = '127.0.0.1';
 
 /**
+ * A file with its content's hash in its name never changes, so the browser need not ask about it again.
+ * @param {import('node:http').ServerResponse} response
+ * @param {string} address
+ */
+function setHeaders(response, address) {
+  if (/[.-][\da-f]{32}\.\w+$/.test(address))
+    response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+}
+
+/**
  * Serves the built app on loopback. A path without an extension is a screen, and gets index.html.
  *
  * @param {string} folder
@@ -12,7 +22,8 @@ const host = '127.0.0.1';
  */
 export async function serve(folder, port) {
   // `dev` looks for each file as it is asked for, so a rebuild needs no restart.
-  const server = createServer(sirv(folder, { single: true, etag: true, dev: true }));
+  const files = sirv(folder, { single: true, etag: true, dev: true, brotli: true, gzip: true, setHeaders });
+  const server = createServer(files);
   await once(server.listen(port, host), 'listening').catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(

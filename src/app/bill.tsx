@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/features/preview/preview-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('PreviewScreen');

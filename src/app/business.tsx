@@ -1,1 +1,3 @@
-export { BusinessScreen as default } from '@/features/business/business-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('BusinessScreen');

@@ -1,1 +1,3 @@
-export { CashBookScreen as default } from '@/features/cash-book/cash-book-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('CashBookScreen');

@@ -1,1 +1,3 @@
-export { CustomerScreen as default } from '@/features/customers/customer-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('CustomerScreen');

@@ -1,1 +1,3 @@
-export { CustomersScreen as default } from '@/features/customers/customers-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('CustomersScreen');

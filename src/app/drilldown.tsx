@@ -1,1 +1,3 @@
-export { DrilldownScreen as default } from '@/features/reports/drilldown-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('DrilldownScreen');

@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/features/editor/editor-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('EditorScreen');

@@ -1,1 +1,3 @@
-export { EntriesScreen as default } from '@/features/cash-book/entries-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('EntriesScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/importing/import-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ImportScreen');

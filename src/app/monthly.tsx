@@ -1,1 +1,3 @@
-export { MonthlyScreen as default } from '@/features/regulars/monthly-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('MonthlyScreen');

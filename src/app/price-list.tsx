@@ -1,1 +1,3 @@
-export { PriceListScreen as default } from '@/features/scanning/price-list-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('PriceListScreen');

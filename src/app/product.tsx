@@ -1,1 +1,3 @@
-export { ProductScreen as default } from '@/features/products/product-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ProductScreen');

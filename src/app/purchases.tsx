@@ -1,1 +1,3 @@
-export { PurchasesScreen as default } from '@/features/purchases/purchases-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('PurchasesScreen');

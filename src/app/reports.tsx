@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports/reports-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { ReturnScreen as default } from '@/features/returns/return-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ReturnScreen');

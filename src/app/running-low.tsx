@@ -1,1 +1,3 @@
-export { RunningLowScreen as default } from '@/features/orders/running-low-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('RunningLowScreen');

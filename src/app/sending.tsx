@@ -1,1 +1,3 @@
-export { SendingScreen as default } from '@/features/regulars/sending-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('SendingScreen');

@@ -1,1 +1,3 @@
-export { ShelfCountScreen as default } from '@/features/stock/shelf-count-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ShelfCountScreen');

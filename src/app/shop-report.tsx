@@ -1,1 +1,3 @@
-export { ShopReportScreen as default } from '@/features/reports/shop-report-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ShopReportScreen');

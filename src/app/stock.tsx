@@ -1,1 +1,3 @@
-export { StockScreen as default } from '@/features/stock/stock-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('StockScreen');

@@ -1,1 +1,3 @@
-export { SuppliersScreen as default } from '@/features/customers/customers-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('SuppliersScreen');

@@ -1,5 +1,6 @@
 import { EVERYDAY_CATEGORIES, NO_CATEGORY, sameCategory } from '@/domain/cash-book/expenses';
-import { CATALOGUES, t } from '.';
+import { t } from '.';
+import { CATALOGUES } from './catalogues';
 
 /** A stored category, in the app's language. One that the owner typed stays as it is. */
 export function categoryName(category: string): string {

@@ -1,11 +1,11 @@
 import { createInstance, type TFunction } from 'i18next';
 import { formatForTyping } from '@/domain/base/format';
 import type { Catalogue } from './catalogue';
+import { CATALOGUES } from './catalogues';
 import { en } from './en';
-import { hi } from './hi';
 
-/** The catalogues by language tag. A new language is one more folder, listed here. */
-export const CATALOGUES: Record<string, Catalogue> = { en, hi };
+/** Each language's name, in that language. A new one is a folder, listed here and in `catalogues`. */
+const LANGUAGES = { en: 'English', hi: 'हिन्दी' };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,13 +17,19 @@ const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
-  resources: Object.fromEntries(
-    Object.entries(CATALOGUES).map(([tag, { words }]) => [tag, { translation: words }]),
-  ),
+  resources: { en: { translation: en.words } },
   initAsync: false,
   // React escapes for screens, and documents escape for HTML.
   interpolation: { escapeValue: false },
 });
+
+/** Hands a language's texts to i18next when they are first wanted. False if there are none. */
+function prepare(tag: string): boolean {
+  const catalogue = CATALOGUES[tag];
+  if (catalogue && !i18n.hasResourceBundle(tag, 'translation'))
+    i18n.addResourceBundle(tag, 'translation', catalogue.words);
+  return catalogue !== undefined;
+}
 
 export type Translate = TFunction & { tag(): string; amountInWords(paise: number): string };
 
@@ -38,17 +44,19 @@ export const t = withLanguageHelpers(i18n.getFixedT(null, 'translation'), () => 
 
 /** Text in a business's bill language, which is the app's unless it has chosen one. */
 export function billWords({ billLanguage: tag }: { billLanguage: string | null }): Translate {
-  return tag && tag in CATALOGUES ? withLanguageHelpers(i18n.getFixedT(tag), () => tag) : t;
+  return tag && prepare(tag) ? withLanguageHelpers(i18n.getFixedT(tag), () => tag) : t;
 }
 
-/** Takes the first of the wanted languages that there is a catalogue for, and gives its tag. */
+/** The first of the wanted languages that the app has. */
+export const languageAmong = (wanted: (string | null)[]): string =>
+  wanted.find((tag) => tag !== null && tag in LANGUAGES) ?? 'en';
+
+/** Makes that the app's language, and gives its tag. In a browser, its catalogue must have been fetched. */
 export function chooseLanguage(wanted: (string | null)[]): string {
-  const tag = wanted.find((candidate) => candidate !== null && candidate in CATALOGUES) ?? 'en';
+  const tag = languageAmong(wanted);
+  prepare(tag);
   void i18n.changeLanguage(tag);
   return tag;
 }
 
-export const LANGUAGE_OPTIONS = Object.entries(CATALOGUES).map(([value, { name }]) => ({
-  value,
-  label: name,
-}));
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }));

@@ -1,5 +1,6 @@
 import { wordsFor } from './roles';
-import { billWords, CATALOGUES } from '.';
+import { billWords } from '.';
+import { CATALOGUES } from './catalogues';
 
 const textsIn = (words, path = []) =>
   typeof words === 'string'

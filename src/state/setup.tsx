@@ -14,7 +14,7 @@ export function useSetupQuery() {
     queryKey: ['setup'],
     queryFn: async () => {
       const setup = await database.read(getSetup);
-      const language = applyLanguage(setup.settings.language);
+      const language = await applyLanguage(setup.settings.language);
       // On a full disk this fails, and the books must still open. The next reading tries again.
       await Promise.allSettled([database.exclusive((db) => keepLanguageOfOldBills(db, language))]);
       return { ...setup, language };

@@ -88,13 +88,15 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
 
   // The cache is cleared first, since a full phone may need the room to open the database.
   await clearCachedCopies();
+  // The phone's language serves until the owner's own choice has been read.
+  await applyLanguage(null).catch(console.warn);
   try {
     driver = await openDriver({ onWaiting: () => show({ stage: 'waitingForOtherTab' }) });
     await snapshotBeforeMigrating(driver);
     database = await openDatabase(driver, recoverFrom);
     show({ stage: 'open', database });
   } catch (failure) {
-    applyLanguage((await rescueSettings(driver))?.language ?? null);
+    await applyLanguage((await rescueSettings(driver))?.language ?? null).catch(console.warn);
     const cause = explain(failure);
     const error = cause instanceof AppError ? cause : new AppError('databaseUnavailable', { cause });
     if (error.code === 'storageFull') show({ stage: 'failed', error: noRoom(), retry });

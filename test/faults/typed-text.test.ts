@@ -2,7 +2,8 @@
 import fc from 'fast-check';
 import { parseDay } from '@/domain/base/dates';
 import { AppError, attempt } from '@/domain/base/errors';
-import { parsePhone, parseUpiId } from '@/domain/base/fields';
+import { parsePhone } from '@/domain/base/fields';
+import { parseUpiId } from '@/domain/base/upi-id';
 import { MAX_PAISE } from '@/domain/base/limits';
 import { parseAmount, parseNextNumber, parsePercent } from '@/domain/base/typed-numbers';
 import { parsePrefix } from '@/domain/business/numbering';

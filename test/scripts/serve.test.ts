@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chosenPort } from '../../scripts/lib/port.mjs';
+import { precompress } from '../../scripts/lib/quick-start.mjs';
 import { serve } from '../../scripts/lib/serve.mjs';
 
 describe('the port', () => {
@@ -24,6 +25,7 @@ describe('the port', () => {
 });
 
 describe('the server', () => {
+  const HASHED = `/_expo/entry-${'0a'.repeat(16)}.js`;
   let folder: string;
   let server: Awaited<ReturnType<typeof serve>>;
 
@@ -33,6 +35,9 @@ describe('the server', () => {
     for (const name of ['web/index.html', 'web/app.js', 'web/sqlite.wasm', 'outside.txt']) {
       writeFileSync(path.join(folder, name), name);
     }
+    mkdirSync(path.join(folder, 'web/_expo'));
+    writeFileSync(path.join(folder, 'web', HASHED), 'bill();'.repeat(100));
+    await precompress(path.join(folder, 'web'));
     server = await serve(path.join(folder, 'web'), 0);
   });
 
@@ -52,6 +57,17 @@ describe('the server', () => {
     ['/sqlite.wasm', 'application/wasm'],
   ])('serves %s as %s', async (address, type) => {
     expect((await get(address)).headers.get('content-type')).toBe(type);
+  });
+
+  test.each(['br', 'gzip'])('sends a script as %s to a browser that takes it', async (encoding) => {
+    const response = await fetch(server.url + HASHED, { headers: { 'accept-encoding': encoding } });
+    expect(response.headers.get('content-encoding')).toBe(encoding);
+    expect(await response.text()).toBe('bill();'.repeat(100));
+  });
+
+  test('lets the browser keep only the files that are named by their content', async () => {
+    expect((await get(HASHED)).headers.get('cache-control')).toContain('immutable');
+    expect((await get('/')).headers.get('cache-control')).toBe('no-cache');
   });
 
   test('does not answer for a missing file with the app', async () => {

@@ -1,1 +1,3 @@
-export { ProductsScreen as default } from '@/features/products/products-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('ProductsScreen');

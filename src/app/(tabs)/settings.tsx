@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { laterScreen } from '@/features/later';
+
+export default laterScreen('SettingsScreen');

@@ -1,5 +1,6 @@
 import { getSetup } from '@/data/business/businesses';
-import { largeJumpOf, lastNumbersForm, nextAfter, parseLastNumber } from '@/domain/backup/last-number';
+import { largeJumpOf, nextAfter, parseLastNumber } from '@/domain/backup/last-number';
+import { lastNumbersForm } from '@/domain/backup/last-number-form';
 import { dayInIndia } from '@/domain/base/dates';
 import { attempt } from '@/domain/base/errors';
 import { withBackupImport } from '@/exchange/backup/import-backup';

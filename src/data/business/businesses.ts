@@ -11,10 +11,10 @@ import {
   sellerOf,
   type Artwork,
   type Business,
-  type BusinessInput,
   type Payee,
   type Seller,
 } from '@/domain/business/business';
+import type { BusinessInput } from '@/domain/business/business-form';
 import { checkPrefixChange, seriesOf } from '@/domain/business/numbering';
 import { readImage, storeImage } from './images';
 import { deleteUnused } from './leftovers';

@@ -3,7 +3,7 @@ import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { SideFile } from '@/data/db/driver';
 import type { Change } from '@/domain/backup/change';
 import type { PickedFolder, WrittenBackup } from '@/domain/backup/folder';
-import type { InterruptedForm } from '@/domain/business/business';
+import type { InterruptedForm } from '@/domain/business/business-form';
 import { PAPERS } from '@/domain/sales/paper';
 import type { Printer } from '@/domain/sales/printer';
 import type { ShelfCount } from '@/domain/stock/shelf-count';

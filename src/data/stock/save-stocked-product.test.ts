@@ -1,5 +1,5 @@
 import { readProfit } from '@/data/reports/profit';
-import { itemFormOf } from '@/domain/products/product';
+import { itemFormOf } from '@/domain/products/product-form';
 import { marginOf } from '@/domain/stock/margin';
 import { stockedProductForm, stockFieldsOf } from '@/domain/stock/stock-forms';
 import { openStockroom } from '@test/support/stockroom';

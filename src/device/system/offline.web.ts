@@ -1,9 +1,14 @@
-/**
- * Keeps the app's files in the browser. A new version is fetched in the background and waits for the next start,
- * so it never arrives in the middle of a bill. Call it at start, once this tab holds the database: no other
- * tab is then running the old version.
- */
+/** Keeps the app's files in the browser. A new version is fetched in the background, and waits for `takeUpdate`. */
 export async function keepAppOffline(): Promise<void> {
+  if (__DEV__) return;
+  await navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL ?? ''}/service-worker.js`);
+}
+
+/**
+ * Changes to a new version if one is waiting. Call it at start, once this tab holds the database: it then never
+ * arrives in the middle of a bill, and no other tab is running the old version.
+ */
+export async function takeUpdate(): Promise<void> {
   const workers = navigator.serviceWorker;
   if (__DEV__ || !workers) return;
   const { waiting } = (await workers.getRegistration()) ?? {};
@@ -11,5 +16,9 @@ export async function keepAppOffline(): Promise<void> {
     workers.addEventListener('controllerchange', () => location.reload());
     waiting.postMessage({ type: 'SKIP_WAITING' });
   }
-  await workers.register(`${process.env.EXPO_BASE_URL ?? ''}/service-worker.js`);
+}
+
+/** Without a network, the browser would put its own error page in the app's place. */
+export function reloadIfOnline(): void {
+  if (navigator.onLine) location.reload();
 }

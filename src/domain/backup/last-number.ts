@@ -1,8 +1,6 @@
 // After a restore, only the owner knows which numbers were given after the backup was made.
-import { z } from 'zod';
 import type { Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
-import { optionalField, refuse } from '@/domain/base/fields';
 import { latinDigits } from '@/domain/base/text';
 import { formatNumber } from '@/domain/business/numbering';
 import type { HandedOutKind } from '@/domain/sales/kinds';
@@ -59,22 +57,4 @@ export function parseLastNumber(text: string, { name, next }: AskedSeries): numb
   // Throws if the next number would be too long.
   formatNumber(name, said + 1);
   return said;
-}
-
-export const lastNumberField = (index: number) => `last${index}`;
-
-/** One field for each series, named by `lastNumberField`. At least one must be filled in. */
-export function lastNumbersForm(asked: AskedSeries[]) {
-  const field = (series: AskedSeries) =>
-    optionalField<number | null>((text) => parseLastNumber(text, series), null);
-  return z
-    .object(Object.fromEntries(asked.map((series, index) => [lastNumberField(index), field(series)])))
-    .transform((typed, context) => {
-      const said: LastNumbers = asked.flatMap(({ businessId, name }, index) => {
-        const last = typed[lastNumberField(index)];
-        return typeof last === 'number' ? { businessId, name, last } : [];
-      });
-      if (said.length === 0) refuse(context, lastNumberField(0), 'required');
-      return said;
-    });
 }

@@ -119,6 +119,7 @@ type DeviceError =
   | 'databaseDamaged'
   | 'copyUnreadable'
   | 'noRoomToOpen'
+  | 'notDownloaded'
   | 'storageFull'
   | 'storageFailed'
   | BackupRefusal;

@@ -1,6 +1,7 @@
 import { parseHsn } from '@/domain/gst/fields';
 import { refusalOf } from '@test/support/refusal';
-import { parsePhone, parseUpiId } from './fields';
+import { parsePhone } from './fields';
+import { parseUpiId } from './upi-id';
 import { formatPhone } from './format';
 
 test.each([

@@ -3,6 +3,7 @@ import { parseDay } from './dates';
 import { AppError, attempt, problem } from './errors';
 import { latinDigits, tidyLine, tidyLines } from './text';
 import { parseAmount, parsePercent } from './typed-numbers';
+import { parseUpiId } from './upi-id';
 
 // The field rules that all forms share. A field takes typed text and gives the value to store.
 
@@ -42,12 +43,6 @@ export function parsePhone(text: string): string {
   const [, phone] = INDIAN_PHONE.exec(bare) ?? TOLL_FREE_PHONE.exec(bare) ?? FOREIGN_PHONE.exec(bare) ?? [];
   if (!phone) throw new AppError('phoneInvalid');
   return phone;
-}
-
-export function parseUpiId(text: string): string {
-  const id = text.trim();
-  if (!/^[\w.-]{2,100}@[a-z][a-z\d.-]{1,63}$/i.test(id)) throw new AppError('upiIdInvalid');
-  return id;
 }
 
 export const nameField = (max: number) => requiredField((text) => checkLength(max, tidyLine(text)));

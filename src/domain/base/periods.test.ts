@@ -1,4 +1,5 @@
-import { NAMED_PERIODS, periodForm } from './periods';
+import { NAMED_PERIODS } from './periods';
+import { periodForm } from './period-form';
 
 test.each([
   ['2027-01-06', 'yesterday', '2027-01-05', '2027-01-05'],

@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import { addDays, dayFrom, financialYearOf, partsOf, type Day, type Period } from './dates';
-import { dayField, refuse } from './fields';
 
 /** The period of `count` whole months that starts with this month. A month out of range rolls over. */
 export function monthsFrom(year: number, month: number, count = 1): Period {
@@ -31,11 +29,6 @@ export const NAMED_PERIODS = {
 } satisfies Record<string, (today: Day) => Period>;
 
 export type PeriodName = keyof typeof NAMED_PERIODS;
-
-export const periodForm = z.object({ from: dayField, to: dayField }).superRefine(({ from, to }, context) => {
-  if (typeof from === 'string' && typeof to === 'string' && to < from)
-    refuse(context, 'to', 'periodBackwards');
-});
 
 export const samePeriod = (one: Period, other: Period): boolean =>
   one.from === other.from && one.to === other.to;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { parseUpiId } from '@/domain/base/fields';
+import { parseUpiId } from '@/domain/base/upi-id';
 import { MAX_PAISE } from '@/domain/base/limits';
-import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business';
+import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business-form';
 import { parseUpiCode, upiLink } from './upi';
 
 const TEA = { name: 'Tea Corner', upiId: 'teacorner@examplebank', merchantCode: '' };

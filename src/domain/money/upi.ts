@@ -1,5 +1,5 @@
 import { attempt } from '@/domain/base/errors';
-import { parseUpiId } from '@/domain/base/fields';
+import { parseUpiId } from '@/domain/base/upi-id';
 import { formatAmount } from '@/domain/base/format';
 import { encodeForLink, firstCharacters } from '@/domain/base/text';
 

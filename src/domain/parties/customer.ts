@@ -1,14 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import { z } from 'zod';
 import type { Day } from '@/domain/base/dates';
-import { linesField, nameField, optionalField, phoneField } from '@/domain/base/fields';
-import { formatForTyping } from '@/domain/base/format';
-import { MAX_LENGTH } from '@/domain/base/limits';
 import { searchKey } from '@/domain/base/text';
-import { parseAmount } from '@/domain/base/typed-numbers';
-import { buyerGstinField } from '@/domain/gst/fields';
 import { NO_BUYER, type Buyer, type Draft } from '@/domain/sales/bill';
-import { creditDaysField } from '@/domain/sales/due-date';
 import type { Role } from './role';
 
 /** What each new bill of theirs starts with. */
@@ -32,23 +25,6 @@ export interface Customer extends CustomerDetails {
   dueSince: Day | null;
 }
 
-export const customerForm = z
-  .object({
-    name: nameField(MAX_LENGTH.customerName),
-    phone: phoneField,
-    gstin: buyerGstinField,
-    sez: z.boolean(),
-    creditDays: creditDaysField,
-    address: linesField(MAX_LENGTH.address),
-    opening: optionalField(parseAmount, 0),
-    openingIsAdvance: z.boolean(),
-  })
-  .transform(({ opening, openingIsAdvance, ...rest }): CustomerDetails => ({
-    ...rest,
-    sez: rest.sez && rest.gstin !== '',
-    opening: openingIsAdvance ? 0 - opening : opening,
-  }));
-
 export const BLANK_CUSTOMER: CustomerDetails = {
   name: '',
   phone: '',
@@ -58,27 +34,6 @@ export const BLANK_CUSTOMER: CustomerDetails = {
   creditDays: null,
   sez: false,
 };
-
-export function customerFormOf({
-  name,
-  phone,
-  gstin,
-  address,
-  opening,
-  creditDays,
-  sez,
-}: CustomerDetails): z.input<typeof customerForm> {
-  return {
-    name,
-    phone,
-    gstin,
-    address,
-    opening: opening ? formatForTyping(opening) : '',
-    openingIsAdvance: opening < 0,
-    creditDays: String(creditDays ?? ''),
-    sez,
-  };
-}
 
 export function withBlanksFilled(
   known: Customer,

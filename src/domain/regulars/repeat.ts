@@ -1,8 +1,5 @@
 // A bill that repeats each month: which months it is still owed for, and what each month's bill says.
-import { z } from 'zod';
 import { monthOf, type Day } from '@/domain/base/dates';
-import { amountField, requiredField } from '@/domain/base/fields';
-import { parseQuantity } from '@/domain/base/typed-numbers';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
 import { addMonths, monthsBetween, moveMonths, type Month } from './months';
 
@@ -15,11 +12,6 @@ export interface ChangedLine extends Figures {
   /** What months `before` a change are charged, oldest first. Such a month may still wait for its bill. */
   earlier?: (Figures & { before: Month })[];
 }
-
-export const figuresForm = z.object({
-  lines: z.array(z.object({ qtyMilli: requiredField(parseQuantity), ratePaise: amountField })),
-  fromNowOn: z.boolean(),
-});
 
 /** Why a month may not need its bill. Such a bill is offered without its tick. */
 export type Doubt =

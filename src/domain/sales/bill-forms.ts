@@ -17,14 +17,15 @@ import { MAX_LENGTH } from '@/domain/base/limits';
 import { parseAmount, parsePercent, parseQuantity } from '@/domain/base/typed-numbers';
 import { buyerGstinField, hsnField, stateField } from '@/domain/gst/fields';
 import { formatMeasure, parseMeasure } from '@/domain/products/measure';
-import { BLANK_ITEM_FORM, itemForm, itemFormOf, type Product } from '@/domain/products/product';
+import type { Product } from '@/domain/products/product';
+import { BLANK_ITEM_FORM, itemForm, itemFormOf } from '@/domain/products/product-form';
 import { isSameUnit } from '@/domain/products/units';
 import { packOf } from '@/domain/stock/packs';
 import { netOf, type Discount } from '@/domain/totals';
 import type { DraftLine } from './bill';
 import { withChargesTaxed } from './charges';
 import { measuredItemOf, type TaxMode } from './draft';
-import { creditDaysField } from './due-date';
+import { creditDaysField } from './due-date-form';
 import { KINDS } from './kinds';
 
 export const buyerForm = z.object({

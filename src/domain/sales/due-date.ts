@@ -1,22 +1,11 @@
 import { sumOf } from '@/domain/base/amounts';
 import { addDays, type Day } from '@/domain/base/dates';
-import { AppError } from '@/domain/base/errors';
-import { optionalField } from '@/domain/base/fields';
-import { readCount } from '@/domain/base/typed-numbers';
 import type { Bill } from './bill';
 
 type Dated = Pick<Bill, 'date' | 'creditDays'>;
 export type Due = Dated & Pick<Bill, 'owed' | 'payLater'>;
 
 export const MAX_CREDIT_DAYS = 365;
-
-function parseCreditDays(text: string): number {
-  const days = readCount(text, MAX_CREDIT_DAYS);
-  if (days === null) throw new AppError('creditDaysInvalid');
-  return days;
-}
-
-export const creditDaysField = optionalField<number | null>(parseCreditDays, null);
 
 export const dueDateOf = ({ date, creditDays }: Dated): Day | null =>
   creditDays === null ? null : addDays(date, creditDays);

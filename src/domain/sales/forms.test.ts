@@ -1,6 +1,6 @@
 import { errorFromProblem } from '@/domain/base/errors';
-import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business';
-import { BLANK_ITEM_FORM, itemForm } from '@/domain/products/product';
+import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business-form';
+import { BLANK_ITEM_FORM, itemForm } from '@/domain/products/product-form';
 import { aLine } from '@test/support/bills';
 import { fieldErrors } from '@test/support/refusal';
 import { blankLineForm, buyerForm, correctionForm, lineForm, lineFormOf } from './bill-forms';

@@ -1,6 +1,7 @@
 import { aBusiness, aLine } from '@test/support/bills';
 import { blankDraft, chargeFor } from './draft';
-import { dishesOf, newForKitchen, tablesForm, tablesShown } from './tables';
+import { dishesOf, newForKitchen, tablesShown } from './tables';
+import { tablesForm } from './tables-form';
 
 const dish = (name: string, count: number, note = '') => aLine({ name, qtyMilli: count * 1000, note });
 const said = (dishes) =>

@@ -1,8 +1,3 @@
-import { z } from 'zod';
-import { AppError } from '@/domain/base/errors';
-import { optionalField } from '@/domain/base/fields';
-import { MAX_TABLES } from '@/domain/base/limits';
-import { readCount } from '@/domain/base/typed-numbers';
 import type { Dish, Draft } from './bill';
 import { isItem } from './charges';
 
@@ -10,14 +5,6 @@ import { isItem } from './charges';
 export const TAKEAWAY = 0;
 
 export const tableOf = (draft: Pick<Draft, 'table'>): number => draft.table ?? TAKEAWAY;
-
-function parseTables(text: string): number {
-  const tables = readCount(text, MAX_TABLES);
-  if (tables === null) throw new AppError('tablesInvalid');
-  return tables;
-}
-
-export const tablesForm = z.object({ tables: optionalField(parseTables, 0) });
 
 /** The business's tables, and any beyond them that still has a bill, so that having fewer tables hides no order. */
 export function tablesShown(count: number, occupied: number[]): number[] {

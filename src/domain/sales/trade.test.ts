@@ -1,4 +1,4 @@
-import { BLANK_BUSINESS_FORM, businessForm } from '@/domain/business/business';
+import { BLANK_BUSINESS_FORM, businessForm } from '@/domain/business/business-form';
 import { looksMistyped, parseBuyerGstin, parseGstin } from '@/domain/gst/gstin';
 import { BLANK_CUSTOMER } from '@/domain/parties/customer';
 import { orderFor } from '@/domain/parties/terms';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { formatForTyping } from '@/domain/base/format';
 import { productKey } from '@/domain/products/product';
-import { itemForm, type Item } from '@/domain/products/product';
+import type { Item } from '@/domain/products/product';
+import { itemForm } from '@/domain/products/product-form';
 import { unitKey } from '@/domain/products/units';
 import type { ListedItem } from './price-list';
 

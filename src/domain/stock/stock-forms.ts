@@ -7,7 +7,7 @@ import { formatForTyping, formatQuantity } from '@/domain/base/format';
 import { MAX_LENGTH } from '@/domain/base/limits';
 import { latinDigits } from '@/domain/base/text';
 import { parseAmount, parseQuantity } from '@/domain/base/typed-numbers';
-import { productForm } from '@/domain/products/product';
+import { productForm } from '@/domain/products/product-form';
 import { isSameUnit } from '@/domain/products/units';
 import { costOf, type Stock, type StockNote } from './stock';
 

@@ -7,6 +7,7 @@ import { nextBillNumber } from '@/data/sales/bills';
 import { nextAfter, type AskedSeries, type LastNumbers } from '@/domain/backup/last-number';
 import { groupsOf } from '@/domain/base/groups';
 import { formatNumber } from '@/domain/business/numbering';
+import { loadLater } from '@/features/later';
 import { t } from '@/i18n';
 import { formatDayShort } from '@/i18n/dates';
 import { useDatabase } from '@/state/database';
@@ -22,7 +23,6 @@ import { showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { useAnnounceRestore } from './kept-copies';
-import { LastNumbersSheet } from './last-numbers';
 
 function questionAbout(ofBills: AskedSeries[]): string {
   const used = ofBills.filter(({ last }) => last > 0);
@@ -54,6 +54,7 @@ async function askLastNumbers(asked: AskedSeries[]): Promise<LastNumbers | null>
     ],
   });
   if (answer !== 'yes') return answer && [];
+  const { LastNumbersSheet } = await loadLater();
   return present<LastNumbers>((onDone) => <LastNumbersSheet asked={asked} onDone={onDone} />);
 }
 

@@ -1,14 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import {
   largeJumpOf,
-  lastNumberField,
-  lastNumbersForm,
   nextAfter,
   parseLastNumber,
   saidOf,
   type AskedSeries,
   type LastNumbers,
 } from '@/domain/backup/last-number';
+import { lastNumberField, lastNumbersForm } from '@/domain/backup/last-number-form';
 import { attempt } from '@/domain/base/errors';
 import { formatCount, joinWithDots } from '@/domain/base/format';
 import { formatNumber } from '@/domain/business/numbering';

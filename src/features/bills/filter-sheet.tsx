@@ -1,20 +1,17 @@
 import { useState } from 'react';
-import type { BillFilter, BillStatus } from '@/data/sales/bill-list';
-import { joinWithDots } from '@/domain/base/format';
+import type { BillStatus } from '@/data/sales/bill-list';
 import { NAMED_PERIODS } from '@/domain/base/periods';
 import type { Role } from '@/domain/parties/role';
 import { HANDED_OUT_KINDS } from '@/domain/sales/kinds';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { t } from '@/i18n';
-import { formatPeriod } from '@/i18n/dates';
 import { wordsFor } from '@/i18n/roles';
 import { useToday } from '@/state/use-today';
 import { Button } from '@/ui/controls/button';
 import { Choices, Switch } from '@/ui/forms/choice';
-import { present, type Answers } from '@/ui/overlays/present';
+import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
-
-export type ListFilter = Pick<BillFilter, 'period' | 'status'>;
+import type { ListFilter } from './list-filter';
 
 const STATUSES = [undefined, 'paid', 'due', 'unmarked', 'cancelled'] as const;
 const OFFERED: Record<Role, readonly (BillStatus | undefined)[]> = {
@@ -22,16 +19,11 @@ const OFFERED: Record<Role, readonly (BillStatus | undefined)[]> = {
   supplier: STATUSES,
 };
 
-/** Blank when nothing is filtered. */
-export function filterWords({ status, period }: ListFilter): string {
-  return joinWithDots(status && t(`filters.statuses.${status}`), period && formatPeriod(period));
-}
-
-export function askForFilter(current: ListFilter, role: Role): Promise<ListFilter | null> {
-  return present<ListFilter>((onDone) => <FilterSheet current={current} role={role} onDone={onDone} />);
-}
-
-function FilterSheet({ current, role, onDone }: { current: ListFilter; role: Role } & Answers<ListFilter>) {
+export function FilterSheet({
+  current,
+  role,
+  onDone,
+}: { current: ListFilter; role: Role } & Answers<ListFilter>) {
   const words = wordsFor(role);
   const today = useToday();
   const [status, setStatus] = useState(current.status);

@@ -13,7 +13,7 @@ import { space } from '@/ui/theme';
 import { useAction } from '@/ui/use-action';
 import { BillList } from './bill-list';
 import { DraftRows, useDrafts } from './draft-rows';
-import { askForFilter, filterWords, type ListFilter } from './filter-sheet';
+import { askForFilter, filterWords, type ListFilter } from './list-filter';
 
 interface Props {
   businessId: string;

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { drawQr } from '@/documents/views/payment-view';
-import { upiSettings } from '@/domain/business/business';
+import { upiSettings } from '@/domain/business/business-form';
 import { TRIAL_PAISE, upiLink } from '@/domain/money/upi';
 import { PayTo } from '@/features/shared/qr-code';
 import { t } from '@/i18n';

@@ -1,4 +1,4 @@
-import type { BusinessForm, BusinessInput } from '@/domain/business/business';
+import type { BusinessForm, BusinessInput } from '@/domain/business/business-form';
 import type { Form } from '@/ui/forms/form';
 
 export interface BusinessFields {

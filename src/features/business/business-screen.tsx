@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { getBusinessForEditing, saveBusiness } from '@/data/business/businesses';
 import { newId } from '@/device/system/ids';
-import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business';
+import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business-form';
 import { useFormGuard } from '@/features/shared/use-form-guard';
 import { t } from '@/i18n';
 import { useSetup } from '@/state/setup';

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { stateOfGstin } from '@/domain/gst/gstin';
 import { t } from '@/i18n';
-import { ChoiceField, SwitchField, type Option } from '@/ui/forms/choice';
+import type { Option } from '@/ui/forms/choice';
+import { ChoiceField, SwitchField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import type { BusinessFields } from './business-fields';
 

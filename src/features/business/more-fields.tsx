@@ -2,7 +2,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import type { Artwork } from '@/domain/business/business';
 import { LANGUAGE_OPTIONS, t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
-import { ChoiceField, SwitchField } from '@/ui/forms/choice';
+import { ChoiceField, SwitchField } from '@/ui/forms/choice-field';
 import { Field, TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { StateField } from '@/ui/forms/state-field';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { changeSettings } from '@/data/business/settings';
 import { imageFromPhoto, pendingPickedImage, pickImage } from '@/device/camera/images';
-import type { InterruptedForm, PictureField } from '@/domain/business/business';
+import type { InterruptedForm, PictureField } from '@/domain/business/business-form';
 import { CameraSheet } from '@/features/scanning';
 import { t } from '@/i18n';
 import { useSetup } from '@/state/setup';

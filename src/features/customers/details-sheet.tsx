@@ -6,20 +6,19 @@ import { AppError } from '@/domain/base/errors';
 import { chargesGst } from '@/domain/business/business';
 import {
   BLANK_CUSTOMER,
-  customerForm,
-  customerFormOf,
   mergeConflicts,
   withBlanksFilled,
   type Customer,
   type CustomerDetails,
 } from '@/domain/parties/customer';
+import { customerForm, customerFormOf } from '@/domain/parties/customer-form';
 import type { Role } from '@/domain/parties/role';
 import { confirmBuyerGstin } from '@/features/shared/buyer-gstin';
 import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
-import { SwitchField } from '@/ui/forms/choice';
+import { SwitchField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { present, type Answers } from '@/ui/overlays/present';

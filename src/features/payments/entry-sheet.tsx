@@ -13,7 +13,7 @@ import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
 import { Banner, Pending } from '@/ui/controls/status';
-import { ChoiceField } from '@/ui/forms/choice';
+import { ChoiceField } from '@/ui/forms/choice-field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row } from '@/ui/layout';
 import { notify } from '@/ui/overlays/notice';

@@ -1,17 +1,17 @@
 import { joinWithDots } from '@/domain/base/format';
+import { loadLater } from '@/features/later';
 import { t } from '@/i18n';
 import { useSetup } from '@/state/setup';
 import { Icon } from '@/ui/controls/icon';
 import { ActionRow } from '@/ui/controls/list';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
-import { loadPrinting } from './use-printer';
 
 /** The row of Settings that opens the receipt printer's set-up. */
 export function PrinterRow() {
   const { printer } = useSetup().settings;
   const open = useAction(async () => {
-    const { PrinterSheet } = await loadPrinting();
+    const { PrinterSheet } = await loadLater();
     await present((onDone) => <PrinterSheet onClose={() => onDone(null)} />);
   });
   return (

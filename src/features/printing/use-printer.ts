@@ -1,21 +1,19 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getBill } from '@/data/sales/bills';
 import { isLiveBill } from '@/domain/sales/bill';
+import { loadLater } from '@/features/later';
 import { useDatabase } from '@/state/database';
 import { useSetup } from '@/state/setup';
 import { showError } from '@/ui/overlays/notice';
-import { printStates } from './print-state';
+import { printStates } from '@/features/shared/print-state';
 import { identify, type Printable } from './printable';
-
-/** The printer's code, and Bluetooth with it, is loaded only when it is first wanted. */
-export const loadPrinting = () => import('./receipt-printer');
 
 /** Prints in the background, and reports its own failures. Null while no receipt printer is set up. */
 export function usePrint(): ((what: Printable) => void) | null {
   const database = useDatabase();
   const { printer } = useSetup().settings;
   if (!printer) return null;
-  return (what) => void loadPrinting().then(({ print }) => print(database, what, { byTap: true }), showError);
+  return (what) => void loadLater().then(({ print }) => print(database, what, { byTap: true }), showError);
 }
 
 /** Calls `onPrinted` once the whole slip has gone to the printer. True while it is on its way. */
@@ -35,7 +33,7 @@ export function usePrintNewBill(): (id: string) => void {
   const database = useDatabase();
   const { printer } = useSetup().settings;
   async function printNew(id: string) {
-    const [bill, { print }] = await Promise.all([database.read((db) => getBill(db, id)), loadPrinting()]);
+    const [bill, { print }] = await Promise.all([database.read((db) => getBill(db, id)), loadLater()]);
     if (isLiveBill(bill)) print(database, { bill }, { byTap: false });
   }
   return (id) => void (printer?.everyBill && printNew(id).catch(showError));

@@ -1,7 +1,8 @@
 import { useEffect, useId, useRef } from 'react';
 import { getProduct } from '@/data/products/products';
 import { formatForTyping } from '@/domain/base/format';
-import { BLANK_ITEM_FORM, itemFormOf, type Product } from '@/domain/products/product';
+import type { Product } from '@/domain/products/product';
+import { BLANK_ITEM_FORM, itemFormOf } from '@/domain/products/product-form';
 import {
   stockedProductForm,
   stockFieldsOf,

@@ -17,7 +17,7 @@ import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
 import { Pending } from '@/ui/controls/status';
-import { ChoiceField } from '@/ui/forms/choice';
+import { ChoiceField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { useSubmit } from '@/ui/forms/form';

@@ -1,13 +1,14 @@
 import { changeRepeat, undoSkip } from '@/data/regulars/repeats';
 import { formatForTyping, formatQuantity, joinWithDots } from '@/domain/base/format';
-import { figuresForm, withFigures, type Figures } from '@/domain/regulars/repeat';
+import { withFigures, type Figures } from '@/domain/regulars/repeat';
+import { figuresForm } from '@/domain/regulars/figures-form';
 import { priceDraft } from '@/domain/sales/draft';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
-import { SwitchField } from '@/ui/forms/choice';
+import { SwitchField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { layout, Row, Stack } from '@/ui/layout';

@@ -8,6 +8,7 @@ import type { Period } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { wholeMonths } from '@/domain/base/periods';
 import type { Filing } from '@/domain/gst/gst-return';
+import { loadLater } from '@/features/later';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
@@ -19,7 +20,7 @@ import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
 import { ProblemsSheet } from './problems-sheet';
 
-const loadWriters = () => import('./export-files');
+const loadWriters = async () => (await loadLater()).writers;
 
 export function useExports(period: Period) {
   const business = useBusiness();

@@ -16,7 +16,7 @@ import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Button, IconButton } from '@/ui/controls/button';
-import { ChoiceField } from '@/ui/forms/choice';
+import { ChoiceField } from '@/ui/forms/choice-field';
 import { confirmDiscard, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import { notify } from '@/ui/overlays/notice';
 import { FormScreen, goBack } from '@/ui/screen';

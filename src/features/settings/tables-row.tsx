@@ -1,5 +1,5 @@
 import { setTables } from '@/data/business/businesses';
-import { tablesForm } from '@/domain/sales/tables';
+import { tablesForm } from '@/domain/sales/tables-form';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useWrite } from '@/state/use-write';

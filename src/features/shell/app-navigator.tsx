@@ -1,16 +1,18 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { keepAppOffline } from '@/device/system/offline';
-import { PrintStage } from '@/features/printing';
+import { takeUpdate } from '@/device/system/offline';
+import { usePrepareWhenIdle } from '@/features/later';
+import { PlaceholderScreen } from '@/features/shared/placeholder-screen';
+import { PrintStage } from '@/features/shared/print-state';
 import { DailyBackupProvider } from '@/state/daily-backup';
 import { SetupContext, useSetupQuery } from '@/state/setup';
 import { UiProvider } from '@/ui/provider';
 import { AppLock } from './app-lock';
-import { PlaceholderScreen } from './placeholder-screen';
 import { SheetGuard } from './sheet-guard';
 
 export function AppNavigator() {
-  useEffect(() => void keepAppOffline().catch(console.warn), []);
+  useEffect(() => void takeUpdate().catch(console.warn), []);
+  usePrepareWhenIdle();
   const setup = useSetupQuery();
   if (!setup.data) return <PlaceholderScreen {...setup} />;
   const started = setup.data.business !== null;

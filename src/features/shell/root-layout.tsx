@@ -1,18 +1,15 @@
 import { watchBrowserStorage } from '@/device/system/browser-storage';
 import { listenForBrowserBack } from '@/device/system/leave-guard';
 import { ClockProvider } from '@/features/clock';
+import { PlaceholderScreen } from '@/features/shared/placeholder-screen';
 import { t } from '@/i18n';
 import { DatabaseProvider } from '@/state/database';
-import { applyLanguage } from '@/state/language';
 import { useStartup } from '@/state/startup';
 import { AppNavigator } from './app-navigator';
-import { PlaceholderScreen } from './placeholder-screen';
 import { RecoveryScreen } from './recovery-screen';
 
 listenForBrowserBack();
 watchBrowserStorage();
-// Uses the phone's language until the owner's own choice has been read.
-applyLanguage(null);
 
 export function RootLayout() {
   const startup = useStartup();

@@ -1,5 +1,5 @@
 import { useBrowserBack, useWarnBeforeUnload } from '@/device/system/leave-guard';
-import { unsavedSheets } from '@/ui/forms/form';
+import { unsavedSheets } from '@/ui/forms/unsaved-sheets';
 
 /** Asks before a sheet's typed text is lost to the browser's Back or to a closing tab. */
 export function SheetGuard() {

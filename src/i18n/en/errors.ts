@@ -109,6 +109,7 @@ export const errors: Record<ErrorCode, string> = {
   databaseNewer:
     'Your bills were saved by a newer version of this app. Update the app. Nothing has been deleted.',
   databaseDamaged: 'Part of the data on this phone is damaged. Import your latest backup.',
+  notDownloaded: 'This part of the app has not downloaded yet. Check your internet, then try again.',
   noRoomToOpen:
     'The phone is too full to open your bills. Please free some space and try again. Nothing has been deleted.',
   storageFailed: 'The phone could not save this, and may be full. Please free some space and try again.',

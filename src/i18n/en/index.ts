@@ -89,7 +89,6 @@ export const words = {
 };
 
 export const en = {
-  name: 'English',
   words,
   // The largest bill is exactly one arab, which India's accounts call a hundred crore.
   spell: (rupees: string) => toCurrency(rupees).replace('One Arab', 'One Hundred Crore'),

@@ -92,4 +92,4 @@ const words: Words = {
 const spell = (rupees: string) =>
   `${toCurrency(rupees).replace(/^सौ /, 'एक सौ ').replaceAll('इक्याबन', 'इक्यावन')} मात्र`;
 
-export const hi: Catalogue = { name: 'हिन्दी', words, spell };
+export const hi: Catalogue = { words, spell };

@@ -1,14 +1,11 @@
-import { useImperativeHandle, useRef, type Ref } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { errorFromProblem } from '@/domain/base/errors';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row } from '@/ui/layout';
-import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
-import { Field, type BoundField, type LabelProps } from './field';
+import type { LabelProps } from './field';
 
 export interface Option<Value> {
   value: Value;
@@ -47,36 +44,6 @@ export function Choices<Value>({ label, options, value, onChange, ref }: Choices
   );
 }
 
-type ChoiceFieldProps<Values extends FieldValues, Value> = BoundField<Values, Value> &
-  LabelProps & { options: readonly Option<Value>[] };
-
-export function ChoiceField<Values extends FieldValues, Value>({
-  control,
-  name,
-  options,
-  ...labelled
-}: ChoiceFieldProps<Values, Value>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const group = useRef<View>(null);
-  // The form focuses its first error, to bring it into view. A phone does that only for a text box.
-  useImperativeHandle(ref, () => ({
-    focus() {
-      if (Platform.OS === 'web') return group.current?.focus();
-      Keyboard.dismiss();
-      const problem = control.getFieldState(name).error?.message;
-      if (problem) showError(errorFromProblem(problem));
-    },
-  }));
-  return (
-    <Field {...labelled} problem={error?.message}>
-      <Choices ref={group} label={labelled.label} options={options} value={value} onChange={onChange} />
-    </Field>
-  );
-}
-
 interface SwitchProps extends Omit<LabelProps, 'optional'> {
   value: boolean;
   onChange(value: boolean): void;
@@ -104,15 +71,6 @@ export function Switch({ label, hint, value, onChange, style }: SwitchProps) {
       </Row>
     </Touchable>
   );
-}
-
-export function SwitchField<Values extends FieldValues>({
-  control,
-  name,
-  ...labelled
-}: BoundField<Values, boolean> & LabelProps) {
-  const { field } = useController({ control, name });
-  return <Switch {...labelled} value={field.value} onChange={field.onChange} />;
 }
 
 const styles = StyleSheet.create({

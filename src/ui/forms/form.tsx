@@ -15,8 +15,8 @@ import { Button } from '@/ui/controls/button';
 import { layout, Row } from '@/ui/layout';
 import { ask, confirm } from '@/ui/overlays/dialog';
 import { Sheet, type SheetProps } from '@/ui/overlays/sheet';
-import { createStore } from '@/ui/store';
 import { useAction } from '@/ui/use-action';
+import { unsavedSheets } from './unsaved-sheets';
 
 export type Form<Typed extends FieldValues, Value> = UseFormReturn<Typed, unknown, Value>;
 
@@ -86,9 +86,6 @@ interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   /** Beside the main button. */
   secondary?: ReactNode;
 }
-
-/** The close handlers of the sheets that hold unsaved text, topmost last. Each asks before it closes its sheet. */
-export const unsavedSheets = createStore<(() => void)[]>([]);
 
 export function FormSheet({
   dirty,

@@ -9,7 +9,7 @@ import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
-import { SwitchField } from '@/ui/forms/choice';
+import { SwitchField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet } from '@/ui/forms/form';
 import { StateField } from '@/ui/forms/state-field';

@@ -6,7 +6,7 @@ import { discountForm, discountFormOf } from '@/domain/sales/bill-forms';
 import { netOf } from '@/domain/totals';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
-import { ChoiceField } from '@/ui/forms/choice';
+import { ChoiceField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import type { Answers } from '@/ui/overlays/present';

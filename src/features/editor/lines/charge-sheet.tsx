@@ -5,7 +5,7 @@ import { chargeForm } from '@/domain/sales/bill-forms';
 import { billWords, t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { Button } from '@/ui/controls/button';
-import { ChoiceField } from '@/ui/forms/choice';
+import { ChoiceField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { FormSheet, useSchemaForm, useSubmit } from '@/ui/forms/form';
 import type { Answers } from '@/ui/overlays/present';

@@ -1,3 +1,3 @@
-// Only `loadPrinting` may import this folder, so that it stays out of the app's start.
+// Only `features/later` may import this folder, so that it stays out of the app's start.
 export { PrinterSheet } from './printer-sheet';
 export { print } from './queue';

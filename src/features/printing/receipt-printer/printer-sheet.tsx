@@ -11,7 +11,7 @@ import { Choices, Switch } from '@/ui/forms/choice';
 import { Field } from '@/ui/forms/field';
 import { Sheet } from '@/ui/overlays/sheet';
 import { useAction } from '@/ui/use-action';
-import { printStates } from '../print-state';
+import { printStates } from '@/features/shared/print-state';
 import { identify } from '../printable';
 import { FindSheet } from './find-sheet';
 import { print } from './queue';

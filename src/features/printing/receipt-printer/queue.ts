@@ -7,7 +7,7 @@ import { DOTS_ACROSS } from '@/domain/sales/printer';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { notify } from '@/ui/overlays/notice';
-import { printStates } from '../print-state';
+import { printStates } from '@/features/shared/print-state';
 import { identify, type Printable } from '../printable';
 import { drawSlip } from './draw-slip';
 import { slipOf } from './slip-of';

@@ -1,0 +1,3 @@
+export { laterScreen } from './later-screen';
+export { loadLater } from './load-later';
+export { usePrepareWhenIdle } from './use-prepare-when-idle';

@@ -1,0 +1,8 @@
+// All that the first screen can do without. A browser fetches it as one file, because Expo moves whatever two
+// such files share back into the start. So the app's own code has no other `import()`, but for a language.
+export * as screens from './screens';
+export { LastNumbersSheet } from '@/features/backup/last-numbers';
+export { FilterSheet } from '@/features/bills/filter-sheet';
+export { FutureDaysSheet } from '@/features/clock/future-days-sheet';
+export { print, PrinterSheet } from '@/features/printing/receipt-printer';
+export * as writers from '@/features/reports/export-files';

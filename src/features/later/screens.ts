@@ -1,0 +1,23 @@
+// Every screen but Bills and Welcome.
+export { BusinessScreen } from '@/features/business/business-screen';
+export { CashBookScreen } from '@/features/cash-book/cash-book-screen';
+export { EntriesScreen } from '@/features/cash-book/entries-screen';
+export { CustomerScreen } from '@/features/customers/customer-screen';
+export { CustomersScreen, SuppliersScreen } from '@/features/customers/customers-screen';
+export { EditorScreen } from '@/features/editor/editor-screen';
+export { ImportScreen } from '@/features/importing/import-screen';
+export { RunningLowScreen } from '@/features/orders/running-low-screen';
+export { PreviewScreen } from '@/features/preview/preview-screen';
+export { ProductScreen } from '@/features/products/product-screen';
+export { ProductsScreen } from '@/features/products/products-screen';
+export { PurchasesScreen } from '@/features/purchases/purchases-screen';
+export { MonthlyScreen } from '@/features/regulars/monthly-screen';
+export { SendingScreen } from '@/features/regulars/sending-screen';
+export { DrilldownScreen } from '@/features/reports/drilldown-screen';
+export { ReportsScreen } from '@/features/reports/reports-screen';
+export { ShopReportScreen } from '@/features/reports/shop-report-screen';
+export { ReturnScreen } from '@/features/returns/return-screen';
+export { PriceListScreen } from '@/features/scanning/price-list-screen';
+export { SettingsScreen } from '@/features/settings/settings-screen';
+export { ShelfCountScreen } from '@/features/stock/shelf-count-screen';
+export { StockScreen } from '@/features/stock/stock-screen';
