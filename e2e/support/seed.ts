@@ -35,7 +35,16 @@ function businessInput({ prefix = '', inclusive = false, ...typed }: Business) {
 
 function productInput({ name, price, gst, hsn = '', category = '' }: Item) {
   const gstBp = gst ? GST_RATES.find((rate) => formatPercent(rate) === gst) : null;
-  return productForm.parse({ ...BLANK_ITEM_FORM, name, ratePaise: price, gstBp, hsn, barcode: '', category });
+  return productForm.parse({
+    ...BLANK_ITEM_FORM,
+    name,
+    ratePaise: price,
+    gstBp,
+    hsn,
+    barcode: '',
+    category,
+    discountBp: '',
+  });
 }
 
 /** The file of a database that holds this business and its products, and whatever `trade` adds. */
