@@ -23,7 +23,7 @@ test('a workbook is previewed, imported once, exported and billed from', async (
   await app.sees(
     'New 3',
     'Leaf Tea 250 g',
-    /^₹135 · .*5% · MRP, includes GST · HSN 0902 · Tea · 12 in stock · cost ₹110/,
+    /^₹135 · .*5% · MRP, includes GST · HSN 0902 · Tea · 12 in stock · cost ₹104\.76/,
     /Keep stock will be turned on/,
     /^Item name\* · Item code/,
   );
@@ -80,7 +80,7 @@ test('unknown columns are chosen, and problems name their row and cause', async 
   await app.sees('Which column has the selling price?', 'Soap: 28', 'Soap: 32');
   await expectAccessible(page);
   await app.choose('Theirs');
-  await app.choose('The dot marks thousands');
+  await app.choose('It is in thousands');
   await app.tap('What is “Mine”?', 'Cost price');
   await app.sees('₹32 · cost ₹28', '₹1,250 · cost ₹1,250', 'Rows with problems are left out: 1');
   await app.choose('Problems 1');

@@ -1,11 +1,13 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Db, Moment, Tx } from '@/data/db/database';
-import { saveCustomer, withRoleIn } from '@/data/parties/customers';
+import { saveCustomer } from '@/data/parties/customers';
 import { customers } from '@/data/schema';
 import { partOf, type Task } from '@/domain/base/long-work';
 import type { ListedCustomer } from '@/domain/importing/listed';
 import type { Plan } from '@/domain/importing/matching';
 import { planCustomers } from '@/domain/importing/plan-customers';
 import type { CustomerDetails } from '@/domain/parties/customer';
+import { BATCH, readInPieces, rowid } from './in-pieces';
 
 export async function previewCustomers(
   db: Db,
@@ -13,11 +15,14 @@ export async function previewCustomers(
   listed: readonly ListedCustomer[],
   task: Task,
 ): Promise<Plan<CustomerDetails>> {
-  const known = await db
-    .select()
-    .from(customers)
-    .where(withRoleIn(businessId, 'customer'))
-    .orderBy(customers.id);
+  const known = await readInPieces([customers.businessId, businessId], task, (where) =>
+    db
+      .select({ ...getTableColumns(customers), rowid })
+      .from(customers)
+      .where(and(where, eq(customers.role, 'customer')))
+      .orderBy(rowid)
+      .limit(BATCH),
+  );
   return planCustomers(listed, known, task);
 }
 

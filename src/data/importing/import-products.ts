@@ -1,14 +1,15 @@
 import { getBusiness, setKeepsStock } from '@/data/business/businesses';
 import type { Db, Moment, Tx } from '@/data/db/database';
-import { allProducts, FORMER_ON_UPSERT } from '@/data/products/products';
+import { FORMER_ON_UPSERT, productColumns } from '@/data/products/products';
+import { products } from '@/data/schema';
 import { addStockNotes, type NewStockNote } from '@/data/stock/notes';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { searchKey } from '@/domain/base/text';
 import type { ListedProduct } from '@/domain/importing/listed';
 import { planProducts, type ProductPlan } from '@/domain/importing/plan-products';
 import type { Answers } from '@/domain/importing/questions';
+import { BATCH, readInPieces, rowid } from './in-pieces';
 
-const BATCH = 200;
 const UPDATED_COLUMNS = [
   'name',
   'ratePaise',
@@ -45,7 +46,15 @@ export async function previewProducts(
   answers: Answers = {},
 ): Promise<ProductPlan> {
   const business = await getBusiness(db, businessId);
-  return planProducts(listed, await allProducts(db, businessId), { business, answers }, task);
+  const known = await readInPieces([products.businessId, businessId], task, (where) =>
+    db
+      .select({ ...productColumns, rowid })
+      .from(products)
+      .where(where)
+      .orderBy(rowid)
+      .limit(BATCH),
+  );
+  return planProducts(listed, known, { business, answers }, task);
 }
 
 /** Compares the list with the stored products again, so importing twice adds nothing. Returns the number of changes. */

@@ -8,6 +8,8 @@ interface AnswersTo {
   opening: number | 'noBalance';
   quantity: 'isStock' | 'isSize' | 'leaveOut';
   dots: 'decimal' | 'thousands';
+  commas: 'decimal' | 'thousands';
+  variant: number | 'leaveRepeatsOut';
   lastRow: 'isTotal' | 'isEntry';
   discount: 'percentOff' | 'rupeesOff' | 'alreadyOff';
   paid: 'paidCounted' | 'paidToSubtract';

@@ -1,5 +1,6 @@
 // Settles the columns of a product list whose headings leave room for doubt.
 import { AppError, attempt } from '@/domain/base/errors';
+import { groupsOf } from '@/domain/base/groups';
 import type { Reading } from '@/domain/importing/questions';
 import { measureOf } from '@/domain/products/units';
 import {
@@ -10,7 +11,7 @@ import {
   MRP_HEADINGS,
   PRICE,
 } from '@/domain/scanning/price-list-headings';
-import { readGstRate, readQuantity, readYesOrNo } from '@/exchange/sheets/cells';
+import { readGstRate, readInclusive, readQuantity, readYesOrNo } from '@/exchange/sheets/cells';
 import type { ColumnTable } from '@/exchange/sheets/read-list';
 import { quoted, type Cell } from '@/exchange/sheets/sheet';
 import { DISCOUNT_HEADINGS } from './product-discount';
@@ -32,6 +33,7 @@ type Table = ColumnTable<ProductListRole>;
 const LIKE_A_PRICE = headingContaining(`${PRICE}\\d?`, 'sp|mrp|offer|selling');
 /** These do not say whose price it is. */
 const BARE_PRICE = anyHeading(`((unit|item|product|list) )?${PRICE}`);
+const MOST_READINGS = 4;
 const PROFIT = headingContaining('profit|margin|markup|मुनाफा');
 const BARE_QUANTITY = anyHeading(`(net )?${QUANTITY}`, 'units', 'pcs', 'nos');
 
@@ -40,6 +42,7 @@ export function completeProductColumns(table: Table): void {
   if (!table.of('barcode')) table.assign('barcode', table.spare('barcodes')[0]);
   if (!table.isOwnersChoice('price') && !table.isOwnersChoice('mrp')) completePrice(table);
   completeQuantity(table);
+  completeVariant(table);
 }
 
 /** "Tax" may head rupees, and "In stock" a Yes or No. Such a column is shown as not used, and stops no row. */
@@ -54,6 +57,11 @@ function dropMisfits(table: Table): void {
   // A total shows what rate the rupees are.
   if (!table.of('total'))
     for (const role of ['gst', 'cgst', 'sgst'] as const) dropUnless(role, isRate(role === 'gst' ? 1 : 2), 3);
+  dropUnless(
+    'inclusive',
+    (cell) => /\d/.test(String(cell)) || !(attempt(() => readInclusive(cell, '')) instanceof AppError),
+    3,
+  );
   // "Stock in" is what came in, and "In stock?" is answered with 1 or 0.
   const isNoCount = /\?$|\bin$/i.test(table.of('inStock')?.heading ?? '');
   dropUnless(
@@ -70,9 +78,16 @@ function dropMisfits(table: Table): void {
 }
 
 function completePrice(table: Table): void {
+  // Where the names have no heading, the other headings may not stand over their own cells.
+  if (!table.of('name')?.key && table.spare('figures').length > 0)
+    for (const role of ['price', 'mrp'] as const) table.assign(role, undefined);
   const [price, mrp, spare] = [table.of('price'), table.of('mrp'), table.spare('figures')];
   const rivals = spare.filter(
-    ({ key }) => LIKE_A_PRICE.test(key) && !isNeverSelling(key) && !matchesAny(MRP_HEADINGS, key),
+    ({ key }) =>
+      table.of('name')?.key &&
+      LIKE_A_PRICE.test(key) &&
+      !isNeverSelling(key) &&
+      !matchesAny(MRP_HEADINGS, key),
   );
   const showsProfit = !table.of('cost') && spare.some(({ key }) => PROFIT.test(key));
   if (price && !(BARE_PRICE.test(price.key) && (rivals.length > 0 || (mrp && showsProfit)))) return;
@@ -125,4 +140,38 @@ function completeQuantity(table: Table): void {
   });
   if (answer === 'isStock' || answer === 'isSize')
     table.assign(answer === 'isStock' ? 'inStock' : 'variant', column);
+}
+
+/** Rows of one name at two prices are likely its sizes or kinds, which some other column names. */
+function completeVariant(table: Table): void {
+  const [name, price] = [table.of('name'), table.of('price') ?? table.of('mrp')];
+  if (!name || !price || table.of('variant') || table.of('appCode')) return;
+  const known = (['name', 'unit', 'barcode', 'code', 'brand', 'variant2'] as const).flatMap(
+    (role) => table.of(role)?.at ?? [],
+  );
+  const pair = groupsOf(name.rows, (cells) => known.map((at) => cells[at]).join('\n'))
+    .map(([first, ...others]) => [first, others.find((cells) => cells[price.at] !== first[price.at])])
+    .find((rows): rows is [Cell[], Cell[]] => rows[1] !== undefined);
+  if (!pair) return;
+  const candidates = table
+    .spare()
+    .filter(({ at, shape }) => shape !== 'other' && pair[0][at] !== pair[1][at]);
+  if (candidates.length === 0) return;
+  const about = quoted(pair[0][name.at]!);
+  const answer = table.ask('variant', () => ({
+    about,
+    readings: [
+      ...candidates.slice(0, MOST_READINGS).map(({ at, heading }) => ({
+        answer: at,
+        heading,
+        example: `${about} (${quoted(pair[1][at] || pair[0][at]!)})`,
+      })),
+      { answer: 'leaveRepeatsOut', example: '' },
+    ],
+    usual: 'leaveRepeatsOut',
+  }));
+  table.assign(
+    'variant',
+    candidates.find(({ at }) => at === answer),
+  );
 }

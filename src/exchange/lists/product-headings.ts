@@ -98,7 +98,7 @@ export const PRODUCT_HEADINGS = {
 
 export type ProductRole = keyof typeof PRODUCT_HEADINGS;
 
-const STOCK_VALUE = headingContaining('(stock|closing|inventory) (value|amount)', 'valuation');
+const STOCK_VALUE = headingContaining('(stock|closing|inventory) (value|amount)', '^(valuation|value)$');
 const STOCK_MOVEMENT = anyHeading('closing|balance', 'शेष');
 const BARE_RATE = anyHeading('rate', 'रेट', 'दर');
 const BARE_SALE = anyHeading('sale', 'बिक्री');

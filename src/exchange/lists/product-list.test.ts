@@ -488,3 +488,37 @@ test.each([
 ])('the category %s reads as %s, and stops no row', async (Category, category) => {
   expect(await read({ Item: 'Tea', Price: '10', Category })).toMatchObject({ name: 'Tea', category });
 });
+
+test('in a file with decimal commas, 2,125 in stock is asked about', async () => {
+  const csv = 'Item;Price;Stock\nRice;62,50;2,125';
+  expect((await readProducts(csv)).questions).toMatchObject([{ topic: 'commas', answer: null }]);
+  expect((await readProducts(csv, { commas: 'decimal' })).entries).toMatchObject([{ inStock: 2125 }]);
+});
+
+test.each([
+  ['a stock’s value', 'Particulars,Quantity,Rate,Value\nSoap,18,125,2250'],
+  ['headings that are not over their cells', ',,Quantity,Rate,Amount,\n1,Soap,,18,125,2250'],
+])('no Rate is taken unasked beside %s', async (_, csv) => {
+  const { entries, questions } = await readProducts(csv);
+  expect(entries).toEqual([]);
+  expect(questions[0]).toMatchObject({ topic: 'price', answer: null });
+  expect(questions[0].readings.map(({ example }) => example)).toContain('Soap: 125');
+});
+
+test('rows of one name are told apart by the column that the owner chooses', async () => {
+  const csv = 'Item,Portion,Price\nDal,Half,80\nDal,Full,140';
+  expect((await readProducts(csv)).questions).toMatchObject([
+    { topic: 'variant', readings: [{ answer: 1, example: 'Dal (Full)' }, { answer: 'leaveRepeatsOut' }] },
+  ]);
+  expect(await readProducts(csv, { variant: 1 })).toMatchObject({
+    entries: [{ name: 'Dal (Half)' }, { name: 'Dal (Full)' }],
+    problems: [],
+  });
+});
+
+test('a size anywhere in the unit goes into the name', async () => {
+  expect(await read({ Item: 'Paste', Price: '90', Unit: 'Combo Pack (150 g + 150 g)' })).toMatchObject({
+    name: 'Paste (Combo Pack (150 g + 150 g))',
+    unit: null,
+  });
+});

@@ -6,6 +6,7 @@ import { MAX_LENGTH, MAX_QTY_MILLI } from '@/domain/base/limits';
 import { latinDigits, searchKey, tidyLine } from '@/domain/base/text';
 import { parseAmount } from '@/domain/base/typed-numbers';
 import { parseHsn } from '@/domain/gst/fields';
+import { isFalseCode } from '@/domain/gst/hsn';
 import { GST_RATES } from '@/domain/gst/tax';
 import { parseBarcode } from '@/domain/products/barcode';
 import { gstUnitOf } from '@/domain/products/units';
@@ -25,7 +26,8 @@ export function readName(cell: Cell): string {
   const name = tidyLine(String(cell));
   // Excel's plain CSV writes a question mark for each Hindi letter.
   if (/(^|[\s(])\?\?/.test(name.slice(0, 200))) throw new AppError('rowLettersLost');
-  return name;
+  // A line of dashes or stars is no name.
+  return /[\p{L}\p{N}\p{So}]/u.test(name) ? name : '';
 }
 
 const CURRENCY = '₹|rs\\.?|inr|rupees?|रु\\.?|रू\\.?|रुपये|रुपए|रुपया';
@@ -49,9 +51,9 @@ export function dotsIn(column: Cell[]): 'decimal' | 'thousands' | null {
   return groups === decimals ? null : groups ? 'thousands' : 'decimal';
 }
 
-/** The cell with its 1.250 written so that it has only that meaning. */
-export const withDotAs = (cell: Cell, meaning: 'decimal' | 'thousands'): string =>
-  latinDigits(String(cell)).replace(/(\d)\.(\d{3})/, (_, whole: string, rest: string) =>
+/** The cell with its 1.250 or 1,250 written so that it has only that meaning. */
+export const withMarkAs = (cell: Cell, meaning: 'decimal' | 'thousands'): string =>
+  latinDigits(String(cell)).replace(/(\d)[.,](\d{3})/, (_, whole: string, rest: string) =>
     meaning === 'decimal' ? `${whole}.${rest}0` : whole + rest,
   );
 
@@ -77,7 +79,7 @@ export const readAmount = (cell: Cell): number => toPaise(plainFigure(cell));
 
 /** Like `readAmount`, but null where that would throw. For figures that only help to interpret another. */
 export function tryReadAmount(cell: Cell): number | null {
-  const plain = MAY_BE_GROUPED.test(figureOf(cell)) ? withDotAs(cell, 'decimal') : cell;
+  const plain = MAY_BE_GROUPED.test(figureOf(cell)) ? withMarkAs(cell, 'decimal') : cell;
   const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(plain));
   return typeof paise === 'number' ? paise : null;
 }
@@ -133,16 +135,13 @@ export function readGstRate(cell: Cell, share = 1): number | null {
   return rate;
 }
 
-/** The last heading in each of the chapters 01 to 09, whose codes start with the zero that Excel drops. */
-const LAST_HEADINGS = [106, 210, 309, 410, 511, 604, 714, 814, 910];
-
 export function readHsn(cell: Cell): string | null {
   const code = keyOf(cell).replace(/^'|^(hsn|sac)\W*|\.0$|,(?=(\d\d,)*\d{3}\b)/g, '');
   if (meansEmptyOrZero(code)) return null;
   // As a number, 0902.10 has become 902.1.
   if (code.includes('.') && !/^\d{4}(\.\d\d){1,2}$/.test(code)) throw new AppError('hsnInvalid');
-  const lostZero =
-    /^[1-9](?!00)(\d\d){1,3}$/.test(code) && Number(code.slice(0, 3)) <= LAST_HEADINGS[Number(code[0]) - 1]!;
+  // Excel drops the zero that starts the chapters 01 to 09.
+  const lostZero = /^[1-9](\d\d){1,3}$/.test(code) && !isFalseCode(`0${code}`);
   return parseHsn(lostZero ? `0${code}` : code);
 }
 
@@ -192,7 +191,7 @@ const bareUnit = (cell: Cell) =>
 
 /** A "unit" such as 100 gm is the size of a pack, which is sold by the piece. */
 export const sizeInUnit = (cell: Cell): string | null =>
-  /^[\d०-९][\d०-९.,/ x×*-]*\p{L}/u.test(bareUnit(cell)) ? bareUnit(cell) : null;
+  /(^|[ (])[\d०-९]/.test(bareUnit(cell)) && /\p{L}/u.test(bareUnit(cell)) ? bareUnit(cell) : null;
 
 /** A unit that is too long for a bill, such as "KILOGRAMS (KGS)" or "SQF-SQUARE FEET", is cut to its short form. */
 export function readUnit(cell: Cell): string | null {

@@ -1,12 +1,11 @@
 import { AppError, attempt } from '@/domain/base/errors';
-import { formatCount } from '@/domain/base/format';
 import { partOf, type Task } from '@/domain/base/long-work';
 import { remembered, type RowProblem } from '@/domain/importing/matching';
 import { paced } from '@/domain/importing/paced';
 import { newAsker, type Ask } from '@/domain/importing/questions';
-import { dotsIn, withDotAs } from './cells';
 import type { Layout, ListKind, SheetRow } from './layout';
-import { checkRowCount, isBlank, quoted, SAMPLED_ROWS, type Cell, type Sheet } from './sheet';
+import { newMarkSettler } from './marks';
+import { checkRowCount, isBlank, quoted, type Cell, type Sheet } from './sheet';
 import { tableRows, type TableRow } from './table-rows';
 
 export interface ReadList<Entry> {
@@ -31,13 +30,7 @@ export async function readRows<Role extends string, Entry>(
   const column = remembered((role: Role | 'name') =>
     columns[role] === undefined ? [] : readable.map(({ cells }) => cellOf(cells, role)),
   );
-  const dotsOf = remembered((role: Role | 'name') =>
-    dotsIn(
-      column(role)
-        .filter((cell) => /[.,]/.test(String(cell)))
-        .slice(0, SAMPLED_ROWS),
-    ),
-  );
+  const parseFigure = newMarkSettler(column, ask);
   const readEntry = await kind.reader(column, ask, partOf(task, 0.2, 0.3));
   const list: ReadList<Entry> = { entries: [], problems: [] };
 
@@ -56,11 +49,7 @@ export async function readRows<Role extends string, Entry>(
     function read<T>(role: Role | 'name', parse: (cell: Cell) => T): T | null {
       const cell = cellOf(cells, role);
       if (cell === '') return null;
-      let value = attempt(() => parse(cell));
-      if (value instanceof AppError && value.code === 'rowAmbiguous') {
-        const meaning = dotsOf(role) ?? askAboutDots(ask, name(), cell, value);
-        if (meaning) value = attempt(() => parse(withDotAs(cell, meaning)));
-      }
+      const value = attempt(() => parseFigure(role, cell, parse, name));
       if (!(value instanceof AppError)) return value;
       atFault = cell;
       throw value;
@@ -92,15 +81,6 @@ export async function readRows<Role extends string, Entry>(
   await paced(rows, partOf(task, 0.3, 1), readRow);
   return list;
 }
-
-const askAboutDots = (ask: Ask, name: string, cell: Cell, { params }: AppError) =>
-  ask('dots', () => ({
-    about: quoted(cell),
-    readings: [
-      { answer: 'decimal', example: `${name}: ${params.decimal}` },
-      { answer: 'thousands', example: `${name}: ${formatCount(params.grouped!)}` },
-    ],
-  }));
 
 const isEntry = (ask: Ask, about: string): boolean =>
   ask('lastRow', () => ({

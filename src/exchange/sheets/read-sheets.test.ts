@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { AppError } from '@/domain/base/errors';
+import { tidyLine } from '@/domain/base/text';
 import { productList } from '@/exchange/lists/product-list';
 import { unwatched } from '@test/support/backups';
 import { readCustomers, readProducts, workbook } from '@test/support/sheets';
+import { csvText } from './csv';
 import { readSheets } from './read-sheets';
 
 const CLEAN = 'Name,Price,GST\nTea,15,5\n"Cable, 1 m","1,199",18\n';
@@ -73,6 +75,37 @@ test('exactly 50,000 rows are read, with progress on the way', async () => {
   const progress = jest.fn(async () => undefined);
   expect((await readProducts(rowsOf(50_000), {}, { ...unwatched, progress })).entries).toHaveLength(50_000);
   expect(progress).toHaveBeenCalledWith(expect.closeTo(0.5, 1));
+});
+
+test('a long file reads the same wherever its pieces end, and rows keep their numbers after blank ones', async () => {
+  const names = Array.from({ length: 3000 }, (_, at) => `चाय "${at}", ${'🍵'.repeat(at % 7)}\r\nlarge`);
+  const csv = `${csvText([['Name', 'Price'], ...names.map((name) => [name, 5])])}${',\r\n'.repeat(40_000)}Caf\ufffd,6`;
+  for (const content of [csv, Buffer.from(`\ufeff${csv}`, 'utf16le')]) {
+    const { entries, problems } = await readProducts(content);
+    expect(entries.map(({ name }) => name)).toEqual([...names.map(tidyLine), 'Caf\ufffd']);
+    expect([entries.at(-1).row, problems]).toEqual([43_002, []]);
+  }
+});
+
+test('a phonetic guide or an extension is no part of a cell, and a percent is as the sheet shows it', async () => {
+  const name = '<is><t>Tea</t><rPh><t>ti</t></rPh></is>';
+  const row = [
+    { attributes: 't="inlineStr"', content: name },
+    { attributes: '', content: '<v>32</v><extLst><ext><x:v>7</x:v></ext></extLst>' },
+    { attributes: 's="1"', content: '<v>0.07</v>' },
+  ];
+  const styles = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="9"/></cellXfs></styleSheet>';
+  const file = workbook({ Items: [['Name', 'Price', 'Sale discount'], row] }, { 'xl/styles.xml': styles });
+  expect((await readProducts(file)).entries).toMatchObject([
+    { name: 'Tea', pricePaise: 3200, discountBp: 700 },
+  ]);
+});
+
+test('a workbook’s parts are found by their relationships, wherever they are', async () => {
+  const link = '<Relationship Type="a/officeDocument" Target="/Book/Workbook.xml"/>';
+  const moved = Object.entries(unzipSync(BOOK)).map(([name, part]) => [name.replace('xl/', 'book/'), part]);
+  const file = zipSync({ ...Object.fromEntries(moved), '_rels/.rels': strToU8(link) });
+  expect((await readProducts(file)).entries).toMatchObject([{ name: 'Tea' }]);
 });
 
 async function expectResultOrRefusal(content: string | Uint8Array) {

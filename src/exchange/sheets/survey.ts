@@ -8,6 +8,7 @@ import { anyHeading, headingKey } from '@/domain/scanning/price-list-headings';
 import { meansEmpty, readPhone } from './cells';
 import type { Layout } from './layout';
 import { MAX_COLUMNS, quoted, type Cell, type Sheet } from './sheet';
+import { isTotalRow } from './table-rows';
 import { DATE_PLACEHOLDER } from './workbook';
 
 /** Serial numbers, dates and columns of zeros are "other". */
@@ -65,7 +66,8 @@ export async function surveyColumns(
   const rowsByColumn: Cell[][][] = [];
   const hasNonZero: boolean[] = [];
   await paced(rows, task, (cells, row) => {
-    for (let at = 0; row > headingRow && at < Math.min(cells.length, MAX_COLUMNS); at++) {
+    if (row <= headingRow || isTotalRow(cells)) return;
+    for (let at = 0; at < Math.min(cells.length, MAX_COLUMNS); at++) {
       if (cells[at] === '') continue;
       const sampled = (rowsByColumn[at] ??= []);
       // A column of balances may start with many zeros.

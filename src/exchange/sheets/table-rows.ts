@@ -61,8 +61,7 @@ export async function tableRows(
     const headed = at === layout.headingRow ? chosen : tableHeadedBy(cells, number, rows);
     table = headed ?? table;
     const row = { number, cells: withoutDittos(cells, rows.at(-1)?.cells), table, mayBeTotal: false };
-    if (!headed && !isTotal(cells, TOTAL) && (at > layout.headingRow || isInEarlierTable(row)))
-      rows.push(row);
+    if (!headed && !isTotalRow(cells) && (at > layout.headingRow || isInEarlierTable(row))) rows.push(row);
   });
   const final = rows.at(-1);
   if (final?.number === lastFilled) final.mayBeTotal = isTotal(final.cells, LAST_TOTAL);
@@ -72,6 +71,8 @@ export async function tableRows(
 /** Rows above the chosen headings are titles, unless they belong to a table with fewer known columns. */
 const isInEarlierTable = ({ number, cells, table }: TableRow): boolean =>
   table.row < number && Object.keys(table.columns).length > 1 && Boolean(cells[table.columns.name ?? -1]);
+
+export const isTotalRow = (cells: Cell[]): boolean => isTotal(cells, TOTAL);
 
 /** "Total", and nothing else but figures, such as 20 kg or 1,200 Dr. */
 function isTotal(cells: Cell[], wording: RegExp): boolean {

@@ -62,7 +62,8 @@ function walker(entries: ZipEntry[], task: Task): Walk {
     const entry = unread.get(partKey(name));
     if (!entry) throw new AppError('sheetDamaged');
     unread.delete(partKey(name));
-    await walkXml(await entry.read(), handlers, partOf(task, done / total, (done += entry.size) / total));
+    const bytes = await entry.read(() => task.progress(done / total));
+    await walkXml(bytes, handlers, partOf(task, done / total, (done += entry.size) / total));
   };
 }
 

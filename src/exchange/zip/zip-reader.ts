@@ -2,7 +2,7 @@
 // where entries end as it streams past them, and it checks no CRC.
 import { Inflate, strFromU8 } from 'fflate';
 import type { ReadableFile } from '@/domain/base/long-work';
-import { crc32, DEFLATED } from './zip-writer';
+import { newCrc32, DEFLATED } from './zip-writer';
 
 export class ZipError extends Error {
   constructor(
@@ -26,8 +26,11 @@ export interface ZipEntry {
   size: number;
   crc: number;
   /** Unpacks it, and refuses it unless its size and CRC are as listed. */
-  read(): Promise<Uint8Array>;
+  read(pause?: Pause): Promise<Uint8Array>;
 }
+
+/** Awaited between small pieces of a large entry, so that the screen can draw. */
+type Pause = () => Promise<void>;
 
 const SIGNATURE = { entry: 0x04034b50, listing: 0x02014b50, end: 0x06054b50, end64Locator: 0x07064b50 };
 const LENGTH = { entry: 30, listing: 46, end: 22, end64: 56, end64Locator: 20, comment: 0xffff };
@@ -36,6 +39,7 @@ const STORED = 0;
 const MAX_LISTING_BYTES = 1024;
 /** Deflate packs at most about 1,000 to 1, so an entry that lies about its size is stopped within 16 MB. */
 const INFLATE_STEP = 16 * 1024;
+const CRC_STEP = 64 * 1024;
 
 /** Lists the entries. Nothing is unpacked, so a file beyond the limits is refused at once. */
 export async function openZip(file: ReadableFile, limits: ZipLimits): Promise<ZipEntry[]> {
@@ -61,7 +65,7 @@ export async function openZip(file: ReadableFile, limits: ZipLimits): Promise<Zi
     if (Math.max(listing.size, listing.packed) > limits.entryBytes || total > limits.totalBytes) {
       throw new ZipError('tooLarge');
     }
-    entries.push({ ...listing, read: () => unpack(file, listing) });
+    entries.push({ ...listing, read: (pause) => unpack(file, listing, pause) });
     at += length;
   }
   return entries;
@@ -108,17 +112,31 @@ function readListing({ bytes, u16, u32, u64 }: Fields, at: number) {
 
 type Listing = ReturnType<typeof readListing>['listing'];
 
-async function unpack(file: ReadableFile, { encrypted, method, crc, size, packed, start }: Listing) {
+async function unpack(
+  file: ReadableFile,
+  { encrypted, method, crc, size, packed, start }: Listing,
+  pause?: Pause,
+) {
   if (encrypted || (method !== STORED && method !== DEFLATED)) throw new ZipError('unsupported');
   const header = fields(await file.read(start, LENGTH.entry));
   if (header.u32(0) !== SIGNATURE.entry) throw new ZipError('damaged');
   const body = await file.read(start + LENGTH.entry + header.u16(26) + header.u16(28), packed);
-  const bytes = method === STORED ? body : inflate(body, size);
-  if (bytes.length !== size || crc32(bytes) !== crc) throw new ZipError('damaged');
+  const bytes = method === STORED ? body : await inflate(body, size, pause);
+  if (bytes.length !== size || (await crcOf(bytes, pause)) !== crc) throw new ZipError('damaged');
   return bytes;
 }
 
-function inflate(body: Uint8Array, size: number): Uint8Array {
+async function crcOf(bytes: Uint8Array, pause?: Pause): Promise<number> {
+  const add = newCrc32();
+  let at = 0;
+  for (; pause && at + CRC_STEP < bytes.length; at += CRC_STEP) {
+    add(bytes.subarray(at, at + CRC_STEP), false);
+    await pause();
+  }
+  return add(bytes.subarray(at), true);
+}
+
+async function inflate(body: Uint8Array, size: number, pause?: Pause): Promise<Uint8Array> {
   const bytes = new Uint8Array(size);
   let filled = 0;
   const stream = new Inflate((part) => {
@@ -126,12 +144,14 @@ function inflate(body: Uint8Array, size: number): Uint8Array {
     bytes.set(part, filled);
     filled += part.length;
   });
-  try {
-    for (let at = 0; at < body.length; at += INFLATE_STEP) {
-      stream.push(body.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= body.length);
+  const step = pause ? INFLATE_STEP / 4 : INFLATE_STEP;
+  for (let at = 0; at < body.length; at += step) {
+    await pause?.();
+    try {
+      stream.push(body.subarray(at, at + step), at + step >= body.length);
+    } catch (cause) {
+      throw new ZipError('damaged', cause);
     }
-  } catch (cause) {
-    throw new ZipError('damaged', cause);
   }
   return bytes.subarray(0, filled);
 }

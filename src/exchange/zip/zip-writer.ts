@@ -48,9 +48,13 @@ export function zipWriter(write: WriteChunk, now: number): ZipWriter {
 }
 
 /** fflate exports no CRC function, so this passes the bytes through a zip entry. */
-export function crc32(bytes: Uint8Array): number {
+export function newCrc32(): (piece: Uint8Array, isLast: boolean) => number {
   const entry = new ZipPassThrough('');
   entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
+  return (piece, isLast) => {
+    entry.push(piece, isLast);
+    return entry.crc >>> 0;
+  };
 }
+
+export const crc32 = (bytes: Uint8Array): number => newCrc32()(bytes, true);

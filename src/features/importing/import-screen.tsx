@@ -141,7 +141,7 @@ function Import<Entry, Details extends { name: string }>({
                     value={group}
                     onChange={setWanted}
                   />
-                  {preview?.summary ? <Text variant="strong">{preview.summary}</Text> : null}
+                  {preview?.summary ? <Text variant="label">{preview.summary}</Text> : null}
                   {unchanged > 0 && <Text variant="small">{t('sheets.unchanged', counted(unchanged))}</Text>}
                 </>
               )}
