@@ -51,3 +51,25 @@ test('a purchase is entered in bags, warned of twice, put right, returned and ca
   await app.tap('New bill', 'Add Sugar', 'Add Ghee', 'Save');
   await app.sees('Total ₹607');
 });
+
+test('a purchase from before a count says so, and a first cost keeps its GST rate', async ({ page }) => {
+  const app = new App(page);
+  await openKirana(app);
+  await app.tap('Add product');
+  await app.type({ Name: 'Soap', Price: '40', 'In stock': '3' });
+  await app.tap('Save', 'New purchase', 'Supplier');
+  await app.type({ 'Supplier name': 'Metro', 'Supplier GSTIN': '27ABCDE1234F1Z0' });
+  await app.tap('Done', 'Add Soap');
+  await app.type({ Price: '30' });
+  await app.choose('18%');
+  await app.tap('Add to bill', 'Save');
+  await app.sees('Total ₹30');
+  await expect(app.button('Count again')).toBeHidden();
+
+  await app.tap('Next purchase', 'Supplier', /Metro/, 'Add Soap');
+  await app.sees('₹30 · incl. GST 18%');
+  await app.tap('Date and more', 'Day before', 'Done', 'Save');
+  await app.sees(/^Stock did not go up .* Soap/);
+  await app.tap('Count again');
+  await app.sees('Count a shelf');
+});

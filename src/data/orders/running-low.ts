@@ -1,6 +1,6 @@
 // The list reads the recent days' bills and one page of products, so its cost follows neither the age of the business
 // nor how many products are low.
-import { eq, min, sql } from 'drizzle-orm';
+import { count, eq, min, sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
 import { productColumns } from '@/data/products/products';
 import { ofKinds, signed } from '@/data/sales/kind-sql';
@@ -18,6 +18,7 @@ import {
 } from '@/domain/orders/running-low';
 import type { Customer } from '@/domain/parties/customer';
 import type { Product } from '@/domain/products/product';
+import { isLow } from '@/domain/stock/stock';
 import { listOrders } from './orders';
 
 export type Supplier = Pick<Customer, 'id' | 'name' | 'phone'>;
@@ -42,7 +43,7 @@ export interface RunningLow {
 const { id, businessId, archived, inStock, warnAt } = products;
 const inUse = (ofBusiness: string) => sql`${businessId} = ${ofBusiness} and ${archived} = 0`;
 /** Written as the index of low products has it. */
-const isLow = sql`${inStock} <= ifnull(${warnAt}, 0)`;
+const isLowNow = sql`${inStock} <= ifnull(${warnAt}, 0)`;
 
 const soonestFirst = (a: Pick<LowProduct, 'daysLeft'>, b: Pick<LowProduct, 'daysLeft'>) =>
   (a.daysLeft ?? Number.MAX_VALUE) - (b.daysLeft ?? Number.MAX_VALUE);
@@ -62,7 +63,7 @@ export async function readRunningLow(
       .select({ id })
       .from(products)
       .where(
-        sql`${inUse(business)} and ${isLow} and ${id} not in ${among(JSON.stringify([...ordered, ...rates.keys()]))}`,
+        sql`${inUse(business)} and ${isLowNow} and ${id} not in ${among(JSON.stringify([...ordered, ...rates.keys()]))}`,
       )
       .limit(most + 1 - rates.size);
     for (const other of others) rates.set(other.id, 0);
@@ -74,6 +75,16 @@ export async function readRunningLow(
     return { product, supplier, suggestedMilli, daysLeft: daysLeft(product, rate) };
   });
   return { orders, low: low.sort(soonestFirst), hasMore: rates.size > most };
+}
+
+/** How many products are low or soon will be. One that is on order counts until its goods come. */
+export async function countRunningLow(db: Db, business: string, today: Day): Promise<number> {
+  const soon = (await listSelling(db, business, today)).filter((product) => !product.isLow);
+  const [low] = await db
+    .select({ count: count() })
+    .from(products)
+    .where(sql`${inUse(business)} and ${isLowNow}`);
+  return low!.count + soon.length;
 }
 
 /** The products that have sold lately and need ordering, soonest first, and then the faster sellers. */
@@ -98,13 +109,15 @@ async function listSelling(db: Db, business: string, today: Day) {
     ) as sale cross join products on ${id} = sale.productId
     where ${archived} = 0 and ${inStock} is not null and ifnull(sale.unit, ${products.unit}) = ${products.unit}
     group by sale.productId
-    having sum(sale.qtyMilli) > 0 and (${isLow} or ${inStock} <= sum(sale.qtyMilli) * ${SOON_DAYS})`);
+    having sum(sale.qtyMilli) > 0 and (${isLowNow} or ${inStock} <= sum(sale.qtyMilli) * ${SOON_DAYS})`);
   return rows
     .flatMap(([productId, left, warning, createdAt, qtyMilli, firstSoldOn, lastSoldOn]) => {
       const [level, added] = [{ inStock: left, warnAt: warning }, dayInIndia(createdAt)];
       const offeredFrom = added > opened ? added : opened;
       const rate = dailyRate(level, { qtyMilli, firstSoldOn, lastSoldOn, offeredFrom }, today);
-      return needsOrdering(level, rate) ? [{ id: productId, rate, daysLeft: daysLeft(level, rate) }] : [];
+      return needsOrdering(level, rate)
+        ? [{ id: productId, rate, isLow: isLow(level), daysLeft: daysLeft(level, rate) }]
+        : [];
     })
     .sort((a, b) => soonestFirst(a, b) || b.rate - a.rate);
 }

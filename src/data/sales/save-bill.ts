@@ -11,7 +11,7 @@ import {
 import { giveBackExcess } from '@/data/money/give-back';
 import { rememberCustomer } from '@/data/parties/customers';
 import { countSales } from '@/data/products/products';
-import { withPacks } from '@/data/stock/packs';
+import { rememberPacks, withPacks } from '@/data/stock/packs';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { appearanceOf } from '@/domain/business/business';
@@ -43,7 +43,7 @@ export async function saveBill(
   const business = await getBusiness(tx, businessId);
   const today = dayInIndia(moment.now);
   if (draft.date) checkBookDay(draft.date, today);
-  const bill = priceDraft(await withPacks(tx, draft, business), business, moment.now);
+  const bill = priceDraft(await withPacks(tx, draft), business, moment.now);
   checkComplete(bill);
   const source = draft.parentId ? await getBill(tx, draft.parentId) : undefined;
   if (source) await checkSourceStands(tx, draft, source);
@@ -54,6 +54,7 @@ export async function saveBill(
   await deleteDraft(tx, draft.id);
   if (source) await deleteDraftsFrom(tx, source.id);
   if (rulesOf(bill).sales > 0) await countSales(tx, bill.lines, today);
+  if (rulesOf(bill).purchases > 0) await rememberPacks(tx, bill.id, { before: [], after: bill.lines });
 
   if (!source || !isLiveBill(source)) return;
   const replaced = await getBillMoney(tx, source.id);
@@ -104,7 +105,7 @@ export async function reviseBill(
   if (lock) throw lock;
   const business = await getBusiness(tx, before.businessId);
   const today = dayInIndia(moment.now);
-  const priced = priceDraft(await withPacks(tx, draft, business), business, moment.now);
+  const priced = priceDraft(await withPacks(tx, draft), business, moment.now);
   checkRevisedDay(before, priced.date, today);
   checkComplete(priced);
   const customerId = await rememberCustomer(tx, business.id, draft, moment);
@@ -121,6 +122,8 @@ export async function reviseBill(
     sellerVersion: business.sellerVersion,
   };
   await replaceBill(tx, before, after, moment.now);
+  if (rulesOf(after).purchases > 0)
+    await rememberPacks(tx, before.id, { before: before.lines, after: after.lines });
   await rememberDetails(tx, { ...draft, customerId }, before, moment.now);
   await restartDraftsFrom(tx, before.id, moment.now);
   await moveEntriesOn(tx, before.id, customerId);
@@ -171,7 +174,10 @@ export async function cancelBill(
 
 async function withdraw(tx: Tx, id: string): Promise<void> {
   if ((await listLiveNotes(tx, id)).length > 0) throw new AppError('billHasCreditNote');
+  const bill = await getBill(tx, id);
   await markCancelled(tx, id);
+  if (isLiveBill(bill) && rulesOf(bill).purchases > 0)
+    await rememberPacks(tx, id, { before: bill.lines, after: [] });
   await deleteDraftsFrom(tx, id);
   await deleteDraft(tx, id);
 }

@@ -6,6 +6,7 @@ import { dayInIndia } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import type { Product } from '@/domain/products/product';
 import { isSameUnit } from '@/domain/products/units';
+import { NO_PACK } from '@/domain/stock/packs';
 import type { StockNote } from '@/domain/stock/stock';
 import type { StockedProductInput } from '@/domain/stock/stock-forms';
 import { addStockNotes, correctStockNote, type NewStockNote } from './notes';
@@ -33,7 +34,7 @@ export async function saveStockedProduct(
   const { id, inStock, costPaise, warnAt, packUnit, packMilli, discountBp } = input;
   await saveProduct(tx, input, now);
   if (bringBack) await changeProduct(tx, id, { archived: false }, now);
-  const pack = isSameUnit(packUnit, input.unit) ? { packUnit: '', packMilli: null } : { packUnit, packMilli };
+  const pack = isSameUnit(packUnit, input.unit) ? NO_PACK : { packUnit, packMilli };
   await tx
     .update(products)
     .set({ discountBp, warnAt, ...pack })

@@ -1,6 +1,8 @@
+import { setKeepsStock } from '@/data/business/businesses';
 import { correctEntry } from '@/data/money/correct-entry';
 import { findLedgerFault } from '@/data/money/rebuild';
 import { listCustomers, totalOwed } from '@/data/parties/customers';
+import { listCountedLater } from '@/data/purchases/counted-later';
 import { listBills } from '@/data/sales/bill-list';
 import { saveCreditNote } from '@/data/sales/credit-notes';
 import { draftBillFor } from '@/data/sales/derived-drafts';
@@ -150,6 +152,63 @@ describe('stock', () => {
     await shop.buy([shop.kilos(2, 2000, { unit: 'bag', packMilli: 50_000 })]);
     await shop.bill({ lines: [shop.kilos(250, 0.05, { unit: 'g' }), shop.kilos(1, 2150, { unit: 'Bags' })] });
     expect(await shop.stockOf()).toBe(49.75);
+  });
+
+  test('counts a sale in grams that was made while Keep stock was off', async () => {
+    await shop.count(10);
+    await shop.write((tx) => setKeepsStock(tx, shop.businessId, false));
+    await shop.bill({ lines: [shop.kilos(250, 0.05, { unit: 'g' })] });
+    expect(await shop.stockOf()).toBe(9.75);
+  });
+
+  test('says which count hid a back-dated purchase, until it is counted again', async () => {
+    const hidden = ({ id }) => shop.read((db) => listCountedLater(db, id));
+    const onTime = await shop.buy([shop.kilos(5, 40)]);
+    shop.nextDay('2027-02-10');
+    await shop.count(10);
+    const sameDay = await shop.buy([shop.kilos(5, 40)]);
+    const late = await shop.buy([shop.kilos(50, 40)], { date: '2027-02-09' });
+    expect(await shop.stockOf()).toBe(15);
+    expect(await hidden(late)).toEqual([{ name: 'Sugar', date: '2027-02-10' }]);
+    expect([await hidden(onTime), await hidden(sameDay)]).toEqual([[], []]);
+    await shop.count(65);
+    expect(await hidden(late)).toEqual([]);
+  });
+});
+
+describe("a product's pack", () => {
+  const bags = (kilos, count = 1) => [shop.kilos(count, 2000, { unit: 'bag', packMilli: kilos * 1000 })];
+  const edit = (bill, lines) => shop.write((tx) => reviseBill(tx, { ...draftOf(bill), lines }, shop));
+  const remembered = async () => (await shop.productOf(shop.sugar)).packMilli;
+
+  test('goes back when the purchase that gave it is cancelled', async () => {
+    const [first, wrong] = [await shop.buy(bags(50)), await shop.buy(bags(5))];
+    expect(await remembered()).toBe(5000);
+    await cancel(wrong);
+    expect(await remembered()).toBe(50_000);
+    await cancel(first);
+    expect(await shop.productOf(shop.sugar)).toMatchObject({ packUnit: '', packMilli: null });
+  });
+
+  test('follows the latest purchase as it is put right', async () => {
+    const bought = await shop.buy(bags(5));
+    await edit(bought, bags(50));
+    expect(await remembered()).toBe(50_000);
+    const again = await replace(await shop.get(bought.id), { lines: bags(30) });
+    expect(await remembered()).toBe(30_000);
+    await edit(again, [shop.kilos(30, 40)]);
+    expect(await remembered()).toBeNull();
+  });
+
+  test('is left alone by an older purchase, and by one in kilos or grams', async () => {
+    shop.nextDay('2027-02-10');
+    const older = await shop.buy(bags(50));
+    await shop.buy(bags(25));
+    await edit(older, bags(40, 2));
+    await shop.buy(bags(30), { date: '2027-02-01' });
+    await shop.buy([shop.kilos(3, 40), shop.kilos(500, 0.04, { unit: 'g', packMilli: 1 })]);
+    await cancel(older);
+    expect(await remembered()).toBe(25_000);
   });
 });
 

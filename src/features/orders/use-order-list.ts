@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { placeOrder } from '@/data/orders/orders';
 import type { LowProduct, Supplier } from '@/data/orders/running-low';
 import { getCustomer } from '@/data/parties/customers';
-import { AppError } from '@/domain/base/errors';
 import { groupsOf } from '@/domain/base/groups';
-import { MAX_LINES } from '@/domain/base/limits';
 import { askedFor } from '@/domain/orders/order';
 import { pickCustomer } from '@/features/customers';
 import { t } from '@/i18n';
@@ -72,15 +70,14 @@ export function useOrderList(low: LowProduct[], onPlaced: () => void) {
       if (answer.changesSupplier) await chooseSupplier([row]);
     }),
     order: useAction(async ({ supplier, ticked }: SupplierGroup) => {
-      if (ticked.length > MAX_LINES) throw new AppError('tooManyLines');
-      const lines = ticked.map(({ product, qtyMilli }) => askedFor(product, qtyMilli));
-      // WhatsApp comes first, since a browser opens it only straight from a tap.
-      if (!(await writeOrder(supplier ?? { name: '', phone: '' }, lines, business))) return;
+      // It is stored first, since a phone may close this app while WhatsApp is in front.
       const items = ticked.map(({ product, qtyMilli }) => ({ productId: product.id, qtyMilli }));
       await write((tx, moment) =>
         placeOrder(tx, business.id, { supplierId: supplier?.id ?? null, items }, moment),
       );
       onPlaced();
+      const lines = ticked.map(({ product, qtyMilli }) => askedFor(product, qtyMilli));
+      await writeOrder(supplier ?? { name: '', phone: '' }, lines, business);
     }),
   };
 }

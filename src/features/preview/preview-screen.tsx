@@ -8,7 +8,7 @@ import type { Bill } from '@/domain/sales/bill';
 import { isWithSupplier, rulesOf } from '@/domain/sales/kinds';
 import { PaymentBar } from '@/features/payments';
 import { PrintButton } from '@/features/printing';
-import { CostRises } from '@/features/purchases';
+import { CostRises, CountedLater } from '@/features/purchases';
 import { openEditor, openNextPurchase } from '@/features/shared/navigation';
 import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';
@@ -103,6 +103,7 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
             />
           </Banner>
         )}
+        {isPurchase && <CountedLater purchaseId={bill.id} />}
         {isPurchase && <CostRises purchaseId={bill.id} />}
         <Related bill={bill} derived={derived} />
         <BillPaper view={view} />

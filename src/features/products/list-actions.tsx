@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { allProducts } from '@/data/products/products';
 import { saveFile } from '@/device/files/files';
 import { productsWorkbook } from '@/exchange/lists/export-products';
 import { XLSX_FILE } from '@/exchange/sheets/write-workbook';
 import { importFile } from '@/features/importing';
+import { useLargeText } from '@/features/shared/use-large-text';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
@@ -17,6 +19,7 @@ export function ListActions() {
   const business = useBusiness();
   const { id, name, keepsStock } = business;
   const database = useDatabase();
+  const isLarge = useLargeText();
   const pick = useAction(() => importFile('products'));
 
   async function exportProducts() {
@@ -45,7 +48,12 @@ export function ListActions() {
 
   return (
     <>
-      <Button kind="plain" label={t('sheets.importProducts')} onPress={pick} />
+      <Button
+        kind="plain"
+        label={t('sheets.importProducts')}
+        onPress={pick}
+        style={isLarge && styles.narrow}
+      />
       <IconButton icon="more" label={t('common.more')} onPress={more} />
     </>
   );
@@ -55,3 +63,6 @@ export function ListActions() {
 export function PhotographListButton() {
   return <Button kind="tinted" icon="camera" label={t('priceList.open')} onPress={photographList} />;
 }
+
+// The button takes two lines, so that the screen's title is not broken.
+const styles = StyleSheet.create({ narrow: { maxWidth: '40%' } });

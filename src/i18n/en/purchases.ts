@@ -39,6 +39,11 @@ export const purchases = {
     check: 'Go back and check',
     save: 'It is another bill, save it',
   },
+  countedLater: {
+    title: 'Stock did not go up for what you counted after this bill’s date: {{names}}.',
+    body: 'That is right if these goods were in that count. If they came later, count again.',
+    count: 'Count again',
+  },
   rise: {
     title: '{{name}} now costs {{now}}, up from {{was}}.',
     margin: 'At {{price}} you earn {{amount}} ({{percent}}).',

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { changeProduct, findByBarcode, getProduct } from '@/data/products/products';
+import { rememberTaxDetail } from '@/data/sales/corrections';
 import { tapFeedback } from '@/device/system/haptics';
 import { ONE_UNIT, RUPEE } from '@/domain/base/amounts';
 import { checkQuantity } from '@/domain/base/typed-numbers';
@@ -113,7 +114,14 @@ export function useLineActions(draft: DraftActions) {
           bought={rated}
           pricing={pricing()}
           onDone={onDone}
-          onSubmit={(typed) => void (costed = { ...line, ...typed })}
+          onSubmit={async (typed) => {
+            const { gstBp } = typed;
+            // A business that charges no GST first meets a product's rate here.
+            if (line.gstBp === null && gstBp !== null)
+              await write((tx, { now }) => rememberTaxDetail(tx, rated.id, { gstBp }, now));
+            costed = { ...line, ...typed };
+            return true;
+          }}
         />
       ));
       return costed;
