@@ -1,4 +1,4 @@
-import { countRunningLow, readRunningLow } from '@/data/orders/running-low';
+import { readRunningLow } from '@/data/orders/running-low';
 import { listCostRises } from '@/data/purchases/cost-rises';
 import { listCountedLater } from '@/data/purchases/counted-later';
 import { findSameNumber } from '@/data/purchases/supplier-numbers';
@@ -15,7 +15,6 @@ const READS_ALL = /^SCAN|AUTOMATIC|\(companyId=\?\)$/;
 
 test.each([
   ['Running low', (db, { businessId, now }) => readRunningLow(db, businessId, dayInIndia(now), 100)],
-  ['its count', (db, { businessId, now }) => countRunningLow(db, businessId, dayInIndia(now))],
   ["a product's history", (db, { sugar }) => listMovements(db, sugar, null)],
   ['the costs that rose', (db, _shop, { id }) => listCostRises(db, id)],
   ['the later counts', (db, _shop, { id }) => listCountedLater(db, id)],

@@ -62,3 +62,18 @@ test('damage that stopped the update is repaired, if it spared the books', async
     'balances',
   ]);
 });
+
+test.each([
+  ['Gms', 'kg', 1],
+  ['litre', 'ml', 1_000_000],
+  ['KG', 'kg', null],
+  ['ml', 'kg', null],
+])(
+  'a line in %s, of a product kept in %s, says how much of the product it is',
+  async (sold, kept, packMilli) => {
+    stored(path(), `update bill_lines set unit = '${sold}'; update products set unit = '${kept}'`);
+    const database = await openDatabase(openNodeDriver(path()));
+    const packs = 'select distinct packMilli from bill_lines where productId is not null';
+    expect(await database.read(({ driver }) => driver.query(packs, []))).toEqual([[packMilli]]);
+  },
+);

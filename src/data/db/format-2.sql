@@ -267,6 +267,17 @@ update revisions set bill = json_set(bill,
     from json_each(bill, '$.lines'))))
 where iif(json_valid(bill), json_type(bill, '$.lines') = 'array', 0);
 
+-- A line in grams, of a product that is kept by the kg, now says how much of the product that is. So do litres.
+with sizes (unit, sort, size) as (
+  select value, 'g', 1 from json_each('["g","gm","gms","gram","grams"]')
+  union all select value, 'g', 1000 from json_each('["kg","kgs","kilo"]')
+  union all select 'ml', 'ml', 1
+  union all select value, 'ml', 1000 from json_each('["l","ltr","litre","liter"]'))
+update bill_lines set packMilli = 1000 * sold.size / kept.size
+from products, sizes as sold, sizes as kept
+where products.id = bill_lines.productId and sold.unit = lower(bill_lines.unit) and kept.unit = lower(products.unit)
+  and sold.sort = kept.sort and sold.size <> kept.size;
+
 -- A bill is now also found by its customer's name without punctuation, its phone and its items. SQLite cannot make a
 -- search key of other than ASCII, so an item takes its product's key, or failing that loses its case and its nuktas.
 update bills set search = search

@@ -9,7 +9,7 @@ import { dayInIndia } from '@/domain/base/dates';
 import { aLine } from '@test/support/bills';
 import { openStockroom } from '@test/support/stockroom';
 import { placeOrder } from './orders';
-import { countRunningLow, readRunningLow } from './running-low';
+import { countLow, readRunningLow } from './running-low';
 
 let shop;
 beforeEach(async () => void (shop = await openStockroom()));
@@ -40,16 +40,16 @@ async function stocked(name, units, sold = 0) {
 const change = (id, to) => shop.write((tx) => tx.update(products).set(to).where(eq(products.id, id)));
 
 describe('the list', () => {
-  test('is as long as its count says, with what is on order', async () => {
-    const counted = () => shop.read((db) => countRunningLow(db, shop.businessId, dayInIndia(shop.now)));
-    const fast = await stocked('Fast', 6, 3);
-    await stocked('Sold out', 0, 1);
+  test('is counted by what is low now, with what is on order', async () => {
+    const counted = () => shop.read((db) => countLow(db, shop.businessId));
+    await stocked('Fast', 6, 3);
+    const soldOut = await stocked('Sold out', 0, 1);
     await stocked('Never sold', 0);
     await stocked('Plenty', 70, 2);
     await change(await stocked('Deleted', 0, 1), { archived: true });
-    expect([await counted(), (await listed()).length]).toEqual([3, 3]);
-    await order(null, [fast, 10]);
-    expect(await counted()).toBe(3);
+    expect([await counted(), (await listed()).length]).toEqual([2, 3]);
+    await order(null, [soldOut, 10]);
+    expect(await counted()).toBe(2);
   });
 
   test('has what is low or soon will be, soonest first', async () => {

@@ -18,7 +18,6 @@ import {
 } from '@/domain/orders/running-low';
 import type { Customer } from '@/domain/parties/customer';
 import type { Product } from '@/domain/products/product';
-import { isLow } from '@/domain/stock/stock';
 import { listOrders } from './orders';
 
 export type Supplier = Pick<Customer, 'id' | 'name' | 'phone'>;
@@ -77,14 +76,16 @@ export async function readRunningLow(
   return { orders, low: low.sort(soonestFirst), hasMore: rates.size > most };
 }
 
-/** How many products are low or soon will be. One that is on order counts until its goods come. */
-export async function countRunningLow(db: Db, business: string, today: Day): Promise<number> {
-  const soon = (await listSelling(db, business, today)).filter((product) => !product.isLow);
+/**
+ * How many products are low now, on order or not. Those that soon will be are left to the list: finding them reads two
+ * weeks of bills, which would make the Products tab sixty times slower in a busy shop.
+ */
+export async function countLow(db: Db, business: string): Promise<number> {
   const [low] = await db
     .select({ count: count() })
     .from(products)
     .where(sql`${inUse(business)} and ${isLowNow}`);
-  return low!.count + soon.length;
+  return low!.count;
 }
 
 /** The products that have sold lately and need ordering, soonest first, and then the faster sellers. */
@@ -115,9 +116,7 @@ async function listSelling(db: Db, business: string, today: Day) {
       const [level, added] = [{ inStock: left, warnAt: warning }, dayInIndia(createdAt)];
       const offeredFrom = added > opened ? added : opened;
       const rate = dailyRate(level, { qtyMilli, firstSoldOn, lastSoldOn, offeredFrom }, today);
-      return needsOrdering(level, rate)
-        ? [{ id: productId, rate, isLow: isLow(level), daysLeft: daysLeft(level, rate) }]
-        : [];
+      return needsOrdering(level, rate) ? [{ id: productId, rate, daysLeft: daysLeft(level, rate) }] : [];
     })
     .sort((a, b) => soonestFirst(a, b) || b.rate - a.rate);
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { countRunningLow } from '@/data/orders/running-low';
+import { countLow } from '@/data/orders/running-low';
 import { totalOwed } from '@/data/parties/customers';
 import { formatCount, formatMoneyShort } from '@/domain/base/format';
 import { t } from '@/i18n';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
-import { useToday } from '@/state/use-today';
 import { Icon } from '@/ui/controls/icon';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -15,8 +14,8 @@ import { colors, radius, space } from '@/ui/theme';
 
 /** What is running out, and what the suppliers are owed. */
 export function StockCards() {
-  const [{ id }, today] = [useBusiness(), useToday()];
-  const low = useRead(['lowCount', id, today], (db) => countRunningLow(db, id, today)).data;
+  const { id } = useBusiness();
+  const low = useRead(['lowCount', id], (db) => countLow(db, id)).data;
   const toPay = useRead(['stockToPay', id], (db) => totalOwed(db, id, 'supplier')).data;
   return (
     <Row wrap style={styles.cards}>
