@@ -18,6 +18,8 @@ const drawingOnly = ['expo-font', 'expo-image', 'expo-router', 'expo-status-bar'
 /** @param {string[]} names */
 const packages = (...names) => `(^|/)node_modules/(${names.join('|')})/`;
 
+/** The one import that goes up the layers: it fetches the rest of the app. */
+const loaderOfLater = '^src/state/later\\.ts$';
 /** They name what is left out of the start, wherever it is. */
 const listsOfLater = '^src/features/later/(parts|screens)\\.ts$';
 
@@ -25,7 +27,7 @@ const listsOfLater = '^src/features/later/(parts|screens)\\.ts$';
 const rules = [
   ...Object.entries(mayImport).map(([folder, others]) => ({
     name: `${folder}-imports`,
-    from: { path: `^src/${folder}/` },
+    from: { path: `^src/${folder}/`, pathNot: loaderOfLater },
     to: { path: '^src/', pathNot: `^src/(${[folder, ...others].join('|')})/` },
   })),
   {

@@ -4,9 +4,9 @@ import { isDamage } from '@/data/db/sqlite-errors';
 import { awaitsPermission, openFolder } from '@/device/files/folder';
 import { newId } from '@/device/system/ids';
 import type { Task } from '@/domain/base/long-work';
-import { writeDailyBackup } from '@/exchange/backup/daily-backup';
 import { inspectFolder, isBackupDue, type Occasion } from '@/exchange/backup/folder-standing';
 import { openWatched, waitForFolder } from '@/exchange/backup/watched-folder';
+import { loadLater } from './later';
 import { yieldToScreen } from './yield-to-screen';
 
 type Stopped = 'lost' | 'failed' | 'damaged';
@@ -45,6 +45,7 @@ export function newBackupRunner(
       if (failure && Math.abs(now - failure.at) < RETRY_AFTER_MS) return failure.outcome;
       if (!isBackupDue(standing, written.at(-1), occasion, now)) return 'idle';
       report('writing');
+      const { writeDailyBackup } = await loadLater();
       await writeDailyBackup(database, folder, { now, newId }, backgroundTask(signal));
       await refresh();
       return 'written';

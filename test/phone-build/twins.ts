@@ -38,4 +38,5 @@ export type Twins = [
   Twin<typeof import('@/device/system/scanner-keys'), typeof import('@/device/system/scanner-keys.web')>,
   Twin<typeof import('@/device/system/screen-lock'), typeof import('@/device/system/screen-lock.web')>,
   Twin<typeof import('@/i18n/catalogues'), typeof import('@/i18n/catalogues.web')>,
+  Twin<typeof import('@/ui/controls/line-drawing'), typeof import('@/ui/controls/line-drawing.web')>,
 ];

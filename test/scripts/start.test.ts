@@ -40,8 +40,11 @@ test('the start has the Bills tab and the database', () => {
 
 test.each([
   ['a form library', /^(zod|react-hook-form|@hookform)/],
-  ['pictures or the camera', /^(qr|modern-screenshot|expo-(image|camera))|^device\/(camera|ocr)\//],
-  ['spreadsheets or returns', /^(papaparse|htmlparser2|@exodus)|^exchange\/(?!backup|zip)/],
+  [
+    'pictures or the camera',
+    /^(qr|react-native-svg|modern-screenshot|expo-(image|camera))|^device\/(camera|ocr)\//,
+  ],
+  ['zips, spreadsheets or returns', /^(fflate|papaparse|htmlparser2|@exodus)|^exchange\/(?!backup)/],
   ['printing', /^(device\/print|documents\/(html|escpos))\//],
   ['another language', /^i18n\/(?!en\/)\w+\//],
   ['another screen', /^features\/(?!(backup|bills|business|clock|later|settings|shared|shell)\/)/],
@@ -51,5 +54,5 @@ test.each([
 
 test('the app’s own code is split in no other place, or what the parts share would join the start', () => {
   const splits = sourcesIn('.').filter((file) => /(?<!typeof )\bimport\('(\.|@\/)/.test(read(file)));
-  expect(splits.sort()).toEqual(['features/later/load-later.ts', 'i18n/catalogues.web.ts']);
+  expect(splits.sort()).toEqual(['i18n/catalogues.web.ts', 'state/later.ts']);
 });

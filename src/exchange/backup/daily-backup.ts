@@ -1,10 +1,10 @@
 // Backups in the owner's folder. A file is deleted only if the settings record that this installation wrote it.
 import { booksReach, markAt } from '@/data/backup/coverage';
 import { changeSettings, getSettings } from '@/data/business/settings';
-import type { Database, Db, Moment, Tx } from '@/data/db/database';
+import type { Database, Db, Moment } from '@/data/db/database';
 import { found } from '@/data/db/statements';
 import type { BackupFolder } from '@/data/schema';
-import type { Folder, PickedFolder, WrittenBackup } from '@/domain/backup/folder';
+import type { Folder, WrittenBackup } from '@/domain/backup/folder';
 import { clockInIndia, dayInIndia, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import { partOf, type ReadableFile, type Task } from '@/domain/base/long-work';
@@ -12,13 +12,6 @@ import { openBackup } from './read-backup';
 import { writeBackup, type BackupCoverage } from './write-backup';
 
 const DAYS_KEPT = 7;
-
-/** Backups in an earlier folder stay there, and the app never deletes them afterwards. */
-export async function setBackupFolder(tx: Tx, picked: PickedFolder): Promise<void> {
-  const { backupFolder } = await getSettings(tx);
-  if (backupFolder?.place === picked.place) return;
-  await changeSettings(tx, { backupFolder: { ...picked, written: [], unfinished: null } });
-}
 
 /**
  * Writes a backup, and deletes older ones only once it has been read back. Nothing else may change the

@@ -1,5 +1,6 @@
 // The backup format, which docs/backup-format.md describes.
 import { strFromU8, strToU8 } from 'fflate';
+import { z } from 'zod';
 import { SCHEMA_VERSION } from '@/data/backup/tables';
 import { AppError } from '@/domain/base/errors';
 import type { ZipLimits } from '@/exchange/zip/zip-reader';
@@ -24,63 +25,36 @@ export const imageName = (index: number) => `images/${numbered(index)}.png`;
 /** Tells a backup that has lost its manifest from an unrelated zip. */
 export const looksLikeChunk = (name: string) => /(^|\/)tables\/\w+\/\d{5}\.json$/.test(name);
 
-export interface Contents {
-  schema: number;
-  createdAt: string;
+const count = z.int().nonnegative();
+const contentsSchema = z.object({
+  schema: z.int().positive(),
+  createdAt: z.iso.datetime(),
   /** `chunks` has the CRC-32 of each of the table's files, and `images` that of each picture. */
-  tables: { name: string; columns: string[]; rows: number; chunks: number[] }[];
-  images: number[];
-}
-
-// Checked without zod, which the daily backup would otherwise bring into the app's start.
-const fieldsOf = (value: unknown): Record<string, unknown> => Object(value);
-const isText = (value: unknown) => typeof value === 'string';
-const isCount = (value: unknown) => Number.isSafeInteger(value) && Number(value) >= 0;
-const isListOf = (fits: (each: unknown) => boolean, value: unknown) =>
-  Array.isArray(value) && value.every(fits);
-const isInstant = (value: unknown) =>
-  isText(value) &&
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/.test(value) &&
-  !Number.isNaN(Date.parse(value));
-
-function isTable(value: unknown): boolean {
-  const { name, columns, rows, chunks } = fieldsOf(value);
-  return isText(name) && isListOf(isText, columns) && isCount(rows) && isListOf(isCount, chunks);
-}
-
-function isContents(value: unknown): value is Contents {
-  const { schema, createdAt, tables, images } = fieldsOf(value);
-  return (
-    isCount(schema) &&
-    schema !== 0 &&
-    isInstant(createdAt) &&
-    isListOf(isTable, tables) &&
-    isListOf(isCount, images)
-  );
-}
-
-/** With only the known keys, in a fixed order, so that equal contents have equal checksums. */
-const inOrder = ({ schema, createdAt, tables, images }: Contents): Contents => ({
-  schema,
-  createdAt,
-  tables: tables.map(({ name, columns, rows, chunks }) => ({ name, columns, rows, chunks })),
-  images,
+  tables: z.array(
+    z.object({ name: z.string(), columns: z.array(z.string()), rows: count, chunks: z.array(count) }),
+  ),
+  images: z.array(count),
 });
 
-const checksumOf = (contents: Contents) => crc32(strToU8(JSON.stringify(inOrder(contents))));
+export type Contents = z.infer<typeof contentsSchema>;
+
+/** Parsing first puts the keys in a fixed order, so equal contents have equal checksums. */
+const checksumOf = (contents: Contents) => crc32(strToU8(JSON.stringify(contentsSchema.parse(contents))));
 
 export function writeManifest(contents: Contents): string {
   return JSON.stringify({ format: FORMAT, version: VERSION, ...contents, checksum: checksumOf(contents) });
 }
 
+const headSchema = z.looseObject({ format: z.literal(FORMAT) });
+
 /** Null if it is not a manifest of this app's. */
 export function readManifest(bytes: Uint8Array): Contents | null {
-  const head = fieldsOf(parseJson(bytes));
-  if (head.format !== FORMAT) return null;
+  const { data: head } = headSchema.safeParse(parseJson(bytes));
+  if (!head) return null;
   // The version is checked first, because a newer format may differ in everything else.
   if (Number(head.version) > VERSION || Number(head.schema) > SCHEMA_VERSION)
     throw new AppError('backupNewer');
-  const contents = isContents(head) && inOrder(head);
+  const { data: contents } = contentsSchema.safeParse(head);
   if (!contents || head.version !== VERSION || head.checksum !== checksumOf(contents)) {
     throw new AppError('backupDamaged');
   }

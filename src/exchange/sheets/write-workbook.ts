@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import type { Cell } from 'write-excel-file/universal-single-thread';
+import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
 import { RUPEE } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
 
@@ -50,9 +50,8 @@ function widthsOf({ headings, rows }: SheetToWrite) {
   });
 }
 
-/** The bytes of an .xlsx. The library is loaded on first use. */
+/** The bytes of an .xlsx. */
 export async function writeWorkbook(sheets: SheetToWrite[]): Promise<Uint8Array> {
-  const { default: writeXlsxFile } = await import('write-excel-file/universal-single-thread');
   const written = sheets.map((sheet) => {
     const { name, above = [], headings, rows } = sheet;
     return {

@@ -2,12 +2,12 @@ import { getSetup } from '@/data/business/businesses';
 import { pickFile } from '@/device/files/files';
 import { AppError, BACKUP_REFUSALS } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
-import { withBackupImport } from '@/exchange/backup/import-backup';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useDatabase } from '@/state/database';
+import { loadLater } from '@/state/later';
 import { ask } from '@/ui/overlays/dialog';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
@@ -31,6 +31,7 @@ export function useRestoreFrom(afterwards?: () => Promise<void>) {
   const replaceData = useReplaceData();
   const announce = useAnnounceRestore();
   return async (file: ReadableFile) => {
+    const { withBackupImport } = await loadLater();
     const restored = await withBackupImport(database, Date.now, async (check) => {
       const backup = await withProgress(t('backup.checking'), (task) => check(file, task));
       const sure =

@@ -1,11 +1,12 @@
 import { openFolder, requestFolderAccess } from '@/device/files/folder';
 import { AppError } from '@/domain/base/errors';
 import type { ReadableFile } from '@/domain/base/long-work';
-import { findBackups, type FoundBackup } from '@/exchange/backup/find-backups';
+import type { FoundBackup } from '@/exchange/backup/find-backups';
 import { openWatched, waitForFolder } from '@/exchange/backup/watched-folder';
 import { withProgress } from '@/features/shared/progress';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/database';
+import { loadLater } from '@/state/later';
 import { confirm } from '@/ui/overlays/dialog';
 import { showMenu } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
@@ -26,6 +27,7 @@ export function useFolderRestore(afterwards?: () => Promise<void>) {
   const search = (place: string) =>
     withProgress(t('safety.daily.searching'), async (task) => {
       const folder = await openWatched(() => openFolder(place), task.signal);
+      const { findBackups } = await loadLater();
       return folder ? findBackups(database, folder, Date.now(), task) : 'lost';
     });
 

@@ -1,9 +1,9 @@
 import type { BillFilter } from '@/data/sales/bill-list';
 import { joinWithDots } from '@/domain/base/format';
 import type { Role } from '@/domain/parties/role';
-import { loadLater } from '@/features/later';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
+import { loadLater } from '@/state/later';
 import { present } from '@/ui/overlays/present';
 
 export type ListFilter = Pick<BillFilter, 'period' | 'status'>;

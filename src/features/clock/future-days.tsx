@@ -1,11 +1,11 @@
 import { use } from 'react';
 import { listFutureDays } from '@/data/clock/future-days';
 import { dayInIndia } from '@/domain/base/dates';
-import { loadLater } from '@/features/later';
 import { t } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 import { ClockContext } from '@/state/clock';
 import { useDatabase } from '@/state/database';
+import { loadLater } from '@/state/later';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { reloadIfOnline } from '@/device/system/offline';
 import { PlaceholderScreen } from '@/features/shared/placeholder-screen';
-import { laterIfLoaded, loadLater, type Later } from './load-later';
+import { laterIfLoaded, loadLater, type Later } from '@/state/later';
 
 /** A route to a screen that is not part of the start. Suspense would hold it back for 300 ms after it had come. */
 export function laterScreen(name: keyof Later['screens']) {

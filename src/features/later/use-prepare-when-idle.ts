@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepAppOffline } from '@/device/system/offline';
-import { loadLater } from './load-later';
+import { loadLater } from '@/state/later';
 
 /** A few frames, in which the first screen is painted. */
 const PAUSE_MS = 50;

@@ -1,6 +1,6 @@
 import { joinWithDots } from '@/domain/base/format';
-import { loadLater } from '@/features/later';
 import { t } from '@/i18n';
+import { loadLater } from '@/state/later';
 import { useSetup } from '@/state/setup';
 import { Icon } from '@/ui/controls/icon';
 import { ActionRow } from '@/ui/controls/list';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getBill } from '@/data/sales/bills';
 import { isLiveBill } from '@/domain/sales/bill';
-import { loadLater } from '@/features/later';
 import { useDatabase } from '@/state/database';
+import { loadLater } from '@/state/later';
 import { useSetup } from '@/state/setup';
 import { showError } from '@/ui/overlays/notice';
 import { printStates } from '@/features/shared/print-state';

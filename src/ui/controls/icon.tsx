@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colors, type Color } from '@/ui/theme';
+import { LineDrawing } from './line-drawing';
 
 /**
  * SVG paths on a 24 × 24 grid. An icon font is not used, since its glyphs would end up in controls' accessible
@@ -45,16 +45,7 @@ interface Props {
 export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: Props) {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={PATHS[name]}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <LineDrawing path={PATHS[name]} color={colors[color]} size={size} />
     </View>
   );
 });
