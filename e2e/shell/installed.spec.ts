@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { builtUnderPath, webFolder } from '../../scripts/lib/folders.mjs';
 import { keepOffline } from '../../scripts/lib/installable.mjs';
@@ -78,6 +78,43 @@ hosted(
     await app.sees('0002', '₹20.00');
   },
 );
+
+hosted('the app’s name is shown before its script has come', async ({ page }) => {
+  await page.route('**/entry-*.js', () => {});
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByText('Paperless Billing', { exact: true })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+hosted.describe('when the host takes a new version in the middle of a first visit', () => {
+  hosted.use({ serviceWorkers: 'block', expectedError: /404/ });
+
+  hosted('the screen that cannot be fetched says so, and Try again brings it', async ({ page, host }) => {
+    const app = new App(page);
+    const scripts = path.join(host.folder, '_expo/static/js/web');
+    const named = (start: string) =>
+      readdirSync(scripts).find((name) => RegExp(`^${start}-\\w+\\.js$`).test(name))!;
+    const [entry, later] = [named('entry'), named('parts')];
+    for (const ending of ['', '.br', '.gz'])
+      renameSync(path.join(scripts, later + ending), path.join(scripts, `parts-new.js${ending}`));
+    await page.goto('/');
+    await app.tap('Create your business');
+    await app.sees('This part of the app has not downloaded yet. Check your internet, then try again.');
+
+    const renamed = (file: string, from: string, to: string) =>
+      readFileSync(file, 'utf8').replaceAll(from, to);
+    const index = path.join(host.folder, 'index.html');
+    writeFileSync(
+      path.join(scripts, 'entry-new.js'),
+      renamed(path.join(scripts, entry), later, 'parts-new.js'),
+    );
+    writeFileSync(index, renamed(index, entry, 'entry-new.js'));
+    await app.tap('Try again');
+    await app.fillBusiness({ name: 'Stall' });
+    await app.tap('Save');
+    await expect(app.button('New bill')).toBeVisible();
+  });
+});
 
 hosted('built with BASE_PATH, it lives under that path', async ({ page, host }) => {
   // `npm test` has built it already. Playwright by itself may have to.

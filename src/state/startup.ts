@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { copyNumbersAndSettings, rebuild, rescueSettings } from '@/data/backup/recovery';
+import { copyNumbersAndSettings, rescueSettings } from '@/data/backup/recovery';
 import { copyKeptCopies, type LeftBehind } from '@/data/backup/rescue-copies';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
@@ -11,6 +11,7 @@ import type { Unread } from '@/domain/backup/restore';
 import { AppError } from '@/domain/base/errors';
 import type { Task } from '@/domain/base/long-work';
 import { applyLanguage } from './language';
+import { loadLater } from './later';
 
 export interface UnusableDatabase {
   stage: 'unusable';
@@ -66,8 +67,8 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
     next = openNext(driver);
     Promise.all([next, rescueSettings(driver)]).then(
       ([opened, kept]) => {
-        const repair = (task: Task) =>
-          driver ? rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
+        const repair = async (task: Task) =>
+          driver ? (await loadLater()).rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
         const takeCopiesAlong = async () => copyKeptCopies(driver ?? (await findSideFiles()), opened);
         const switchToNext = () => setDatabaseAside().then(retry);
         const backupPlace = kept?.backupFolder?.place;

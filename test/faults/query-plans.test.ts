@@ -4,14 +4,10 @@ import { hasTakenCard } from '@/data/money/counter-sale';
 import { listEntriesFor, listRefundsOn } from '@/data/money/entry-reads';
 import { listTakings } from '@/data/money/takings';
 import { listUnmarked, readAccount } from '@/data/parties/accounts';
-import {
-  findLookalikes,
-  getCustomer,
-  listCustomers,
-  suggestCustomers,
-  totalToCollect,
-} from '@/data/parties/customers';
-import { findByBarcode, listProducts } from '@/data/products/products';
+import { findLookalikes, getCustomer, totalToCollect } from '@/data/parties/customers';
+import { listCustomers, suggestCustomers } from '@/data/parties/customer-list';
+import { findByBarcode } from '@/data/products/products';
+import { listProducts } from '@/data/products/product-list';
 import { listCategories, listTiles } from '@/data/products/tiles';
 import { readReport, salesOn } from '@/data/reports/reports';
 import { listBills, totalOfBills } from '@/data/sales/bill-list';

@@ -4,7 +4,7 @@ import { listChangesAfter } from '@/data/backup/changes';
 import { summariseData } from '@/data/backup/compare';
 import { copyToSide, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { answerLastNumbers } from '@/data/backup/last-numbers';
-import { rebuild } from '@/data/backup/recovery';
+import { rebuild } from '@/data/backup/repair';
 import { copyKeptCopies } from '@/data/backup/rescue-copies';
 import { getSetup } from '@/data/business/businesses';
 import { getSettings } from '@/data/business/settings';

@@ -2,7 +2,7 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { rebuild } from '@/data/backup/recovery';
+import { rebuild } from '@/data/backup/repair';
 import { getSettings } from '@/data/business/settings';
 import { openDatabase } from '@/data/db/database';
 import { eachWithFile } from '@test/faults/support';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { listBusinesses } from '@/data/business/businesses';
 import { openDatabase } from '@/data/db/database';
-import { listProducts } from '@/data/products/products';
+import { listProducts } from '@/data/products/product-list';
 import { listBills } from '@/data/sales/bill-list';
 import { openNodeDriver } from '@test/support/node-driver';
 

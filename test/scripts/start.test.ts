@@ -45,6 +45,7 @@ test.each([
     /^(qr|react-native-svg|modern-screenshot|expo-(image|camera))|^device\/(camera|ocr)\//,
   ],
   ['zips, spreadsheets or returns', /^(fflate|papaparse|htmlparser2|@exodus)|^exchange\/(?!backup)/],
+  ['the search', /^domain\/search\//],
   ['printing', /^(device\/print|documents\/(html|escpos))\//],
   ['another language', /^i18n\/(?!en\/)\w+\//],
   ['another screen', /^features\/(?!(backup|bills|business|clock|later|settings|shared|shell)\/)/],

@@ -11,7 +11,8 @@ import { openLedger } from '@test/support/ledger';
 import { noonOn, TestShop } from '@test/support/shop';
 import { openStockroom } from '@test/support/stockroom';
 import { checkClock } from './check-clock';
-import { listFutureDays, moveFutureDays } from './future-days';
+import { listFutureDays } from './future-days';
+import { moveFutureDays } from './move-future-days';
 
 const TODAY = '2027-01-07';
 const futureDays = (shop) => shop.read((db) => listFutureDays(db, shop.businessId, TODAY));

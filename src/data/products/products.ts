@@ -1,16 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { searchNames, type NameList } from '@/data/db/name-search';
-import {
-  found,
-  ONE_PAGE,
-  PAGE_SIZE,
-  pageOf,
-  param,
-  prepared,
-  preparedByShape,
-  type Page,
-} from '@/data/db/statements';
+import { found, param, prepared } from '@/data/db/statements';
 import { products } from '@/data/schema';
 import { ONE_UNIT } from '@/domain/base/amounts';
 import type { Day } from '@/domain/base/dates';
@@ -20,7 +10,6 @@ import { detailKey, type FormerDetails } from '@/domain/parties/former-details';
 import { equivalentBarcodes } from '@/domain/products/barcode';
 import { itemOf, type Item, type Product } from '@/domain/products/product';
 import type { DraftLine } from '@/domain/sales/bill';
-import type { FoundProduct } from '@/domain/search/order';
 
 const { id, businessId, name, ratePaise, unit, gstBp, hsn, fixedInclusive, barcode, archived } = products;
 export const productColumns = {
@@ -48,7 +37,7 @@ export const productColumns = {
  * The condition for reading all of a business's products. The unary plus stops SQLite from using the index of
  * names, which would jump to another page of the table for each row.
  */
-const unindexedBusinessFilter = (ofBusiness: string) => sql`+${businessId} = ${ofBusiness}`;
+export const unindexedBusinessFilter = (ofBusiness: string) => sql`+${businessId} = ${ofBusiness}`;
 
 export async function getProduct(db: Db, productId: string): Promise<Product> {
   return found(await db.select(productColumns).from(products).where(eq(id, productId)).get());
@@ -139,80 +128,6 @@ export async function changeProduct(
 
 export async function changeCode(tx: Tx, productId: string, code: string, now: number): Promise<void> {
   await saveProduct(tx, { ...(await getProduct(tx, productId)), hsn: code }, now);
-}
-
-export interface ProductFilter {
-  businessId: string;
-  query: string;
-  archived: boolean;
-}
-
-/** The last product of a page by name, or for a search, how many have been shown. */
-export type ProductCursor = { search: string; id: string } | number;
-
-const selectPage = preparedByShape((db, shape: { archived: boolean; after: boolean }) =>
-  db
-    .select({ ...productColumns, search: products.search })
-    .from(products)
-    .where(
-      and(
-        eq(businessId, param('ofBusiness')),
-        eq(archived, shape.archived),
-        shape.after ? sql`(${products.search}, ${id}) > (${param('search')}, ${param('id')})` : undefined,
-      ),
-    )
-    .orderBy(products.search, id)
-    .limit(ONE_PAGE),
-);
-
-const selectRows = prepared((db) =>
-  db
-    .select(productColumns)
-    .from(products)
-    .innerJoin(sql`json_each(${param('rowids')}) as wanted`, sql`products.rowid = wanted.value`)
-    .orderBy(sql`wanted.key`),
-);
-
-/** The products that fit the search, best first, from `start` to before `end`. */
-export async function findProducts(
-  db: Db,
-  filter: ProductFilter,
-  end: number,
-  start = 0,
-): Promise<FoundProduct[]> {
-  const list: NameList = {
-    of: 'goods',
-    key: `${filter.businessId} ${filter.archived}`,
-    rows: () => sql`select rowid, name, sold as sales from ${products}
-      where ${unindexedBusinessFilter(filter.businessId)} and ${archived} = ${Number(filter.archived)} order by rowid`,
-  };
-  const matches = (await searchNames(db, list, filter.query, end)).slice(start);
-  if (matches.length === 0) return [];
-  const rows = await selectRows(db).all({ rowids: JSON.stringify(matches.map(({ rowid }) => rowid)) });
-  return matches.map(({ distance, worst }, at) => ({ product: rows[at]!, distance, worst }));
-}
-
-/** By name, or for a search, best first. */
-export async function listProducts(
-  db: Db,
-  filter: ProductFilter,
-  after: ProductCursor | null,
-): Promise<Page<Product, ProductCursor>> {
-  const typed = filter.query.trim();
-  if (!typed) {
-    const last = typeof after === 'object' ? after : null;
-    const shape = { archived: filter.archived, after: last !== null };
-    const rows = await selectPage(db, shape).all({ ...last, ofBusiness: filter.businessId });
-    return pageOf(rows, (row) => ({ search: row.search, id: row.id }));
-  }
-  const shown = typeof after === 'number' ? after : 0;
-  const scanned = shown === 0 ? await findByBarcode(db, filter.businessId, typed) : undefined;
-  if (scanned?.archived === filter.archived) return { rows: [scanned], next: null };
-  const matches = await findProducts(db, filter, shown + PAGE_SIZE, shown);
-  return pageOf(
-    matches.map(({ product }) => product),
-    () => shown + PAGE_SIZE,
-  );
 }
 
 export async function hasArchivedProducts(db: Db, ofBusiness: string): Promise<boolean> {

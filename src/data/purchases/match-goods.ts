@@ -1,5 +1,6 @@
 import type { Db } from '@/data/db/database';
-import { findByBarcode, findProducts, getProduct } from '@/data/products/products';
+import { findByBarcode, getProduct } from '@/data/products/products';
+import { findProducts } from '@/data/products/product-list';
 import { findByNames } from '@/data/scanning/price-list';
 import { AppError } from '@/domain/base/errors';
 import { MAX_LINES } from '@/domain/base/limits';

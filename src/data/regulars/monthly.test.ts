@@ -1,6 +1,6 @@
 import { countChanges } from '@/data/backup/changes';
 import { answerLastNumbers } from '@/data/backup/last-numbers';
-import { moveFutureDays } from '@/data/clock/future-days';
+import { moveFutureDays } from '@/data/clock/move-future-days';
 import { moveBill } from '@/data/money/bill-payments';
 import { getCustomer } from '@/data/parties/customers';
 import { deleteCustomer } from '@/data/parties/delete-customer';

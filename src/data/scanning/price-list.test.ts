@@ -1,4 +1,5 @@
-import { changeProduct, getProduct, listProducts } from '@/data/products/products';
+import { changeProduct, getProduct } from '@/data/products/products';
+import { listProducts } from '@/data/products/product-list';
 import { TestShop } from '@test/support/shop';
 import { savePriceList } from './price-list';
 

@@ -1,8 +1,9 @@
 import { formatQuantity } from '@/domain/base/format';
 import { isPieces } from '@/domain/products/product';
 import type { Dish } from '@/domain/sales/bill';
-import { TAKEAWAY, type KitchenOrder } from '@/domain/sales/tables';
+import type { KitchenOrder } from '@/domain/sales/tables';
 import { t } from '@/i18n';
+import { tableName } from '@/i18n/table-name';
 import { quantityWithUnit } from './line-view';
 
 export interface DishView {
@@ -17,9 +18,6 @@ export interface KitchenView {
   cook: DishView[];
   cancel: DishView[];
 }
-
-export const tableName = (table: number): string =>
-  table === TAKEAWAY ? t('tables.takeaway') : t('tables.name', { table });
 
 const dishView = (dish: Dish): DishView => ({
   name: dish.name,

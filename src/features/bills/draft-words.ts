@@ -1,5 +1,5 @@
 import type { StoredDraft } from '@/data/sales/drafts';
-import { tableName } from '@/documents/views/kitchen-view';
+import { tableName } from '@/i18n/table-name';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { firstCharacters } from '@/domain/base/text';

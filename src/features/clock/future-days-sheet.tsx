@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { moveFutureDays, type FutureDay } from '@/data/clock/future-days';
+import type { FutureDay } from '@/data/clock/future-days';
+import { moveFutureDays } from '@/data/clock/move-future-days';
 import { checkBookDay, formatDayFirst, parseDay, type Day } from '@/domain/base/dates';
 import { requiredField } from '@/domain/base/fields';
 import { joinWithDots } from '@/domain/base/format';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
-import { tableName } from '@/documents/views/kitchen-view';
+import { tableName } from '@/i18n/table-name';
 import { AppError, attempt } from '@/domain/base/errors';
 import type { Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft, taxingOf } from '@/domain/sales/draft';

@@ -1,2 +1,2 @@
 export { laterScreen } from './later-screen';
-export { usePrepareWhenIdle } from './use-prepare-when-idle';
+export { PrepareWhenIdle } from './prepare-when-idle';

@@ -1,6 +1,7 @@
 // All that the first screen can do without. A browser fetches it as one file, because Expo moves whatever two
 // such files share back into the start. So the app's own code has no other `import()`, but for a language.
 export * as screens from './screens';
+export { rebuild } from '@/data/backup/repair';
 export { writeDailyBackup } from '@/exchange/backup/daily-backup';
 export { findBackups } from '@/exchange/backup/find-backups';
 export { withBackupImport } from '@/exchange/backup/import-backup';

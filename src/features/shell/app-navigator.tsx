@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { takeUpdate } from '@/device/system/offline';
-import { usePrepareWhenIdle } from '@/features/later';
+import { PrepareWhenIdle } from '@/features/later';
 import { PlaceholderScreen } from '@/features/shared/placeholder-screen';
 import { PrintStage } from '@/features/shared/print-state';
 import { DailyBackupProvider } from '@/state/daily-backup';
@@ -12,7 +12,6 @@ import { SheetGuard } from './sheet-guard';
 
 export function AppNavigator() {
   useEffect(() => void takeUpdate().catch(console.warn), []);
-  usePrepareWhenIdle();
   const setup = useSetupQuery();
   if (!setup.data) return <PlaceholderScreen {...setup} />;
   const started = setup.data.business !== null;
@@ -56,6 +55,7 @@ export function AppNavigator() {
         </AppLock>
       </DailyBackupProvider>
       <PrintStage />
+      <PrepareWhenIdle />
     </SetupContext>
   );
 }

@@ -1,7 +1,7 @@
 // @ios: each platform has its own recogniser.
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { listProducts } from '@/data/products/products';
+import { listProducts } from '@/data/products/product-list';
 import { phone } from '@test/fakes/phone';
 import { launchShop, press, sees, tap, type } from '../app';
 

@@ -2,7 +2,7 @@ import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PAGE_SIZE } from '@/data/db/statements';
 import { findOrder, findScannedCode } from '@/data/products/find-order';
-import { findProducts, listProducts, type ProductCursor } from '@/data/products/products';
+import { findProducts, listProducts, type ProductCursor } from '@/data/products/product-list';
 import { codesAtEnd, mayBeCode } from '@/domain/products/barcode';
 import type { Product } from '@/domain/products/product';
 import { isNamed, isSure } from '@/domain/search/name-index';

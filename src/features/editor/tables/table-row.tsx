@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { tableName } from '@/documents/views/kitchen-view';
+import { tableName } from '@/i18n/table-name';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Bill, Draft } from '@/domain/sales/bill';

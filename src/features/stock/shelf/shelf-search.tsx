@@ -1,4 +1,4 @@
-import { listProducts, type ProductCursor } from '@/data/products/products';
+import { listProducts, type ProductCursor } from '@/data/products/product-list';
 import type { Product } from '@/domain/products/product';
 import { countedOf, type ShelfCount } from '@/domain/stock/shelf-count';
 import { t } from '@/i18n';
