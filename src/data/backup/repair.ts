@@ -1,3 +1,4 @@
+// Rebuilds the books from what a damaged file still holds. Nothing here writes to that file.
 import { eq, sql } from 'drizzle-orm';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import { openDatabase, type Database, type Tx } from '@/data/db/database';
