@@ -79,8 +79,14 @@ test('a saved bill keeps its logo and signature, and the two switches shape the 
   await app.tap('Logo, bank, numbering and more');
   await app.pickPicture('Add logo', logoPicture());
   await app.button('Remove logo').waitFor();
-  await app.pickPicture('Add signature', signaturePicture());
+  await app.pickPicture('Add signature', signaturePicture(900));
   await app.button('Remove signature').waitFor();
+  // Its blank ground is cut away.
+  await expect
+    .poll(() =>
+      pictures.last().evaluate((image: HTMLImageElement) => image.naturalWidth / image.naturalHeight),
+    )
+    .toBeGreaterThan(3);
   await expectAccessible(page);
   await app.tap('Save');
   await app.addProducts({ name: 'Milk', price: '28.50', gst: '0%' });

@@ -30,9 +30,11 @@ export function logoPicture(colour = '#b5451b'): string {
   return canvas.toDataURL('image/png');
 }
 
-export function signaturePicture(): string {
-  const canvas = createCanvas(600, 200);
+/** Three times as wide as it is tall, in the middle of a picture of that height. */
+export function signaturePicture(height = 200): string {
+  const canvas = createCanvas(600, height);
   const context = canvas.getContext('2d');
+  context.translate(0, (height - 200) / 2);
   Object.assign(context, { strokeStyle: '#1b2f8a', lineWidth: 7, lineCap: 'round' });
   context.stroke(
     new Path2D('M30 160C120 0 190 10 130 110S60 190 200 110s20 70 80 10 30 50 90-10 0 80 70 10 60 0 130-30'),
@@ -40,17 +42,17 @@ export function signaturePicture(): string {
   return canvas.toDataURL('image/png');
 }
 
-/** A phone's whole screen, with the code on a card in its upper half. */
+/** A screenshot of three screens' length, with the code on a card near its top. */
 export function screenshotPicture(): string {
-  const canvas = createCanvas(1080, 2400);
+  const canvas = createCanvas(1080, 7200);
   const context = canvas.getContext('2d');
   context.fillStyle = '#3b1a78';
-  context.fillRect(0, 0, 1080, 2400);
+  context.fillRect(0, 0, 1080, 7200);
   context.fillStyle = 'white';
   context.fillRect(140, 380, 800, 1100);
   context.fillStyle = 'black';
   encodeQR(UPI_LINK, 'raw').forEach((row, y) =>
-    row.forEach((dark, x) => dark && context.fillRect(260 + x * 15, 500 + y * 15, 15, 15)),
+    row.forEach((dark, x) => dark && context.fillRect(400 + x * 8, 500 + y * 8, 8, 8)),
   );
   context.font = '48px sans-serif';
   context.fillText('teacorner@examplebank', 270, 1300);

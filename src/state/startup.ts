@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { copyNumbersAndSettings, rescueSettings } from '@/data/backup/recovery';
 import { copyKeptCopies, type LeftBehind } from '@/data/backup/rescue-copies';
 import { openDatabase, type Database } from '@/data/db/database';
@@ -36,19 +36,21 @@ export type Startup =
   | UnusableDatabase
   | { stage: 'open'; database: Database };
 
+/** Kept outside React, because Android mounts the app afresh when the font size or the language changes. */
+let closed: Promise<unknown> = Promise.resolve();
+
 export function useStartup(): Startup {
   const [startup, setStartup] = useState<Startup>({ stage: 'opening' });
   const [attempt, setAttempt] = useState(0);
-  const closed = useRef<Promise<unknown>>(null);
 
   useEffect(() => {
     function retry() {
       setStartup({ stage: 'opening' });
       setAttempt(attempt + 1);
     }
-    // expo-sqlite shares one connection for each file, so the last attempt must have let go of it.
-    const started = Promise.resolve(closed.current).then(() => start(setStartup, retry));
-    return () => void (closed.current = started.then((close) => close()));
+    // The last connection may still be saving, which would lock this one out or leave its screens behind.
+    const started = closed.then(() => start(setStartup, retry));
+    return () => void (closed = started.then((close) => close()).catch(console.warn));
   }, [attempt]);
 
   return startup;

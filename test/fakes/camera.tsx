@@ -53,8 +53,11 @@ async function scanFromURLAsync(uri: string) {
   if (Platform.OS === 'android' && !phone.playStoreInstalled) {
     throw codedError('ERR_ML_KIT_UNAVAILABLE', 'MLKit is not available on this device');
   }
-  const data = phone.qrInPictures;
-  const cornerPoints = cornersIn((uri.startsWith('file:') && phone.files.get(pathOf(uri))?.image) || {});
+  const image = (uri.startsWith('file:') && phone.files.get(pathOf(uri))?.image) || {};
+  // ML Kit asks for two pixels to a square, and a payment code is about 45 squares wide.
+  const blurred = image.code && (image.code.right - image.code.left) * image.width < 90;
+  const data = blurred ? null : phone.qrInPictures;
+  const cornerPoints = cornersIn(image);
   return data === null ? [] : [{ data, cornerPoints, ...(Platform.OS === 'android' && { raw: data }) }];
 }
 

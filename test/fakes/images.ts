@@ -10,7 +10,10 @@ function pickResult(image: FakeImage | null) {
 }
 
 export const expoImagePicker = {
-  launchImageLibraryAsync: async () => pickResult(phone.galleryImage),
+  async launchImageLibraryAsync({ allowsEditing = false } = {}) {
+    if (allowsEditing && Platform.OS === 'android') console.error('A crop that fails crashes the app');
+    return pickResult(phone.galleryImage);
+  },
   async getPendingResultAsync() {
     const image = phone.pendingImage;
     phone.pendingImage = null;
@@ -18,8 +21,14 @@ export const expoImagePicker = {
   },
 };
 
-/** A real PNG, all black, so that a test can read its size. */
-function png(width: number, height: number) {
+/** A real PNG, black within `ink` and white elsewhere. */
+function png(width: number, height: number, ink: FakeImage['code']) {
+  const rows = Buffer.alloc((width + 1) * height, 255);
+  for (let y = 0, start = 0; y < height; y++, start += width + 1) {
+    rows[start] = 0;
+    if (ink && y >= ink.top * height && y < ink.bottom * height)
+      rows.fill(0, start + 1 + Math.round(ink.left * width), start + 1 + Math.round(ink.right * width));
+  }
   const uint32 = (value: number) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
   const chunk = (type: string, ...parts: Buffer[]) => {
     const body = Buffer.concat([Buffer.from(type), ...parts]);
@@ -28,7 +37,7 @@ function png(width: number, height: number) {
   return Buffer.concat([
     Buffer.from('89504e470d0a1a0a', 'hex'),
     ...chunk('IHDR', uint32(width), uint32(height), Buffer.from([8, 0, 0, 0, 0])),
-    ...chunk('IDAT', deflateSync(Buffer.alloc((width + 1) * height))),
+    ...chunk('IDAT', deflateSync(rows)),
     ...chunk('IEND'),
   ]);
 }
@@ -41,7 +50,7 @@ function imageRef(width: number, height: number, code: FakeImage['code']) {
     release: () => void (released = true),
     async saveAsync({ format = 'jpeg', base64 = false } = {}) {
       if (released) throw new Error('Cannot use shared object that was already released');
-      const bytes = format === 'png' ? png(width, height) : Buffer.from('ffd8ff', 'hex');
+      const bytes = format === 'png' ? png(width, height, code) : Buffer.from('ffd8ff', 'hex');
       const uri = writeToCache(format, { image: { width, height, code } });
       return { uri, width, height, base64: base64 ? bytes.toString('base64') : null };
     },
@@ -93,7 +102,7 @@ export const viewShot = {
     const [width, height] = units ? [Math.round(units * PixelRatio.get()), 80] : [1080, 1600];
     if (format === 'raw' && Platform.OS === 'android')
       return `${width}:${height}|${Buffer.alloc(width * height * 4, '000000ff', 'hex').toString('base64')}`;
-    const bytes = png(width, height);
+    const bytes = png(width, height, { left: 0, top: 0, right: 1, bottom: 1 });
     return result === 'base64' ? bytes.toString('base64') : writeToCache('png', { bytes });
   },
 };

@@ -3,7 +3,7 @@ export interface FakeImage {
   width?: number;
   height?: number;
   fileSize?: number;
-  /** Where its QR is, as fractions of its width and height from the top left. Without it, the scanner gives no corners. */
+  /** Where its QR or its drawing is, as fractions of its width and height from the top left. Without it, the scanner gives no corners. */
   code?: { left: number; top: number; right: number; bottom: number };
 }
 
@@ -34,9 +34,11 @@ const freshPhone = () => ({
   databaseFault: null as 'locked' | 'corrupt' | null,
   /** A copy of a database lasts until this resolves. */
   copying: null as Promise<void> | null,
+  /** A commit lasts until this resolves. */
+  committing: null as Promise<void> | null,
   /** What the owner picks from the gallery. Null is a cancel. */
   galleryImage: { width: 600, height: 600, fileSize: 40_000 } as FakeImage | null,
-  /** What the owner had picked when Android closed the app. */
+  /** What the owner had picked when Android closed the app in good order. A killed app gets nothing back. */
   pendingImage: null as FakeImage | null,
   /** What the owner picks in the document picker. Null is a cancel. */
   document: null as { name: string; bytes: Uint8Array } | null,
@@ -53,6 +55,7 @@ const freshPhone = () => ({
   label: [] as PrintedLine[],
   labelTilt: 0,
   recogniserBroken: false,
+  /** Android loses the WebView that lays a page out, and never answers. */
   printHangs: false,
   sharingBroken: false,
   /** The share sheet stays open until `closeShareSheet()`. */
@@ -87,7 +90,7 @@ const freshPhone = () => ({
 
   // What a test reads afterwards.
   sharedFiles: [] as (FakeFile & { uri: string; name: string; mimeType?: string; title?: string })[],
-  printed: [] as { html: string; width: number; height: number }[],
+  printed: [] as { uri?: string; html: string; width: number; height: number }[],
   sharedTexts: [] as string[],
   /** The left, top, right and bottom of each crop. */
   crops: [] as number[][],

@@ -33,7 +33,10 @@ jest.mock(
   '../../node_modules/expo-local-authentication/build/ExpoLocalAuthentication',
   () => jest.requireActual('./local-authentication').nativeLocalAuthentication,
 );
-jest.mock('expo-print', () => jest.requireActual('./sharing').expoPrint);
+jest.mock(
+  '../../node_modules/expo-print/build/ExponentPrint',
+  () => jest.requireActual('./sharing').nativePrint,
+);
 jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
 jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./images').expoImageManipulator);

@@ -6,10 +6,15 @@ import { codedError, phone } from './phone';
 
 const forever = () => new Promise<never>(() => {});
 
-export const expoPrint = {
-  async printAsync(job: (typeof phone.printed)[number]) {
+/** The native half of expo-print. The library's own JavaScript runs on top, and refuses a print while one is open. */
+export const nativePrint = {
+  async print({ uri, html, ...printOptions }: { uri?: string; html?: string }) {
+    // HTML is laid out in a WebView here too.
+    if (html && phone.printHangs) return forever();
     if (phone.printDialog === 'broken') throw codedError('ERR_UNEXPECTED_PRINT', 'Could not print');
-    if (phone.printDialog === 'printed') phone.printed.push(job);
+    const file = uri ? phone.files.get(pathOf(uri)) : { html, printOptions };
+    if (!file) throw codedError('ERR_INVALID_URL', 'Could not read the file');
+    if (phone.printDialog === 'printed') phone.printed.push({ uri, html: file.html, ...file.printOptions });
     // Android does not tell.
     else if (Platform.OS === 'ios') throw codedError('ERR_PRINT_INCOMPLETE', 'Printing did not complete');
   },

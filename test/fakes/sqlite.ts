@@ -8,7 +8,9 @@ import { copyDatabase } from '../support/node-driver';
 import { codedError, phone } from './phone';
 
 let folder: string | undefined;
-const connections = new Map<string, NativeDatabase>();
+const connections = new Set<NativeDatabase>();
+
+const connectionsTo = (path: string) => [...connections].filter((each) => each.path === path);
 
 /** Uninstalls the app, as far as its databases go. */
 export function eraseDatabases() {
@@ -20,6 +22,10 @@ export function eraseDatabases() {
 
 /** Where the file of that name is on this machine. */
 export const databasePath = (name: string) => join(folder, name);
+
+/** SQLite then finds the disk full. The limit belongs to a connection, so each open one is given it. */
+export const limitPages = (count: number) =>
+  connections.forEach(({ sqlite }) => sqlite.pragma(`max_page_count = ${count}`));
 
 const sqliteError = (message: string) => codedError('ERR_INTERNAL_SQLITE_ERROR', message);
 
@@ -36,20 +42,22 @@ class NativeDatabase {
   sqlite!: Database.Database;
   busy: unknown;
   private users = 1;
+  private freed = false;
 
   constructor(
-    private path: string,
-    { useNewConnection = false } = {},
+    readonly path: string,
+    readonly options: { useNewConnection?: boolean } = {},
   ) {
     if (phone.databaseFault === 'locked') throw codedError('ERR_OPEN_DATABASE', 'Could not open database');
     // Opening a path twice shares one connection.
-    const open = connections.get(path);
-    if (open && !useNewConnection) {
+    const open = connectionsTo(path).find((each) => !each.options.useNewConnection);
+    if (open && !options.useNewConnection) {
       open.users++;
       return open;
     }
     folder ??= mkdtempSync(join(tmpdir(), 'phone-'));
-    this.sqlite = new Database(join(folder, basename(path)));
+    // A phone does not wait for another connection's lock.
+    this.sqlite = new Database(join(folder, basename(path)), { timeout: 0 });
     // better-sqlite3 turns these on by itself; a phone promises neither.
     this.sqlite.exec('PRAGMA foreign_keys = OFF');
     try {
@@ -57,23 +65,31 @@ class NativeDatabase {
     } catch {
       // A damaged file opens, and fails at the app's first statement.
     }
-    if (!open) connections.set(path, this);
+    connections.add(this);
+  }
+
+  /** Android frees a shared connection once any one of its users is collected. Here that is as soon as it closes. */
+  checkAlive() {
+    if (this.freed) throw codedError('ERR_UNEXPECTED', 'java.lang.NullPointerException');
   }
 
   async initAsync() {}
 
   async execAsync(script: string) {
+    this.checkAlive();
     native(() => this.sqlite.exec(script));
   }
 
   async prepareAsync(statement: NativeStatement, sql: string) {
+    this.checkAlive();
     statement.prepared = native(() => this.sqlite.prepare(sql));
     phone.openStatements++;
   }
 
   async closeAsync() {
+    this.freed = Platform.OS === 'android';
     if (--this.users > 0) return;
-    if (connections.get(this.path) === this) connections.delete(this.path);
+    connections.delete(this);
     this.sqlite.close();
   }
 }
@@ -95,6 +111,8 @@ class NativeStatement {
   async runAsync(database: NativeDatabase, params: Record<number, unknown>) {
     await database.busy;
     const { statement } = this;
+    if (phone.committing && statement.source === 'COMMIT') await phone.committing;
+    database.checkAlive();
     const values = Object.values(params).map(bind);
     this.failure = undefined;
     try {
@@ -146,7 +164,7 @@ export const nativeSqlite = {
     native(() => copyDatabase(source.sqlite, target.sqlite));
   },
   async deleteDatabaseAsync(path: string) {
-    if (connections.has(path))
+    if (connectionsTo(path).length > 0)
       throw sqliteError(`Unable to delete database '${path}' that is currently open`);
     const file = join(folder, basename(path));
     if (!existsSync(file)) throw sqliteError(`Database '${path}' not found`);

@@ -9,14 +9,14 @@ export interface FoundQr {
   corners: Point[];
 }
 
-/** A scanner needs four blank squares round a code, and a payment code is at least 29 squares wide. */
-const MARGIN = 0.14;
-
-/** The part of a picture that holds a code and its margin. It lies within the picture, or Android would throw. */
-export function cropAround(corners: Point[], picture: { width: number; height: number }) {
+/**
+ * The part of a picture that holds the corners, with a margin of that share of their span. It lies within the picture,
+ * or Android would throw.
+ */
+export function cropAround(corners: Point[], picture: { width: number; height: number }, share: number) {
   const span = (values: number[], end: number) => {
     const [low, high] = [Math.min(...values), Math.max(...values)];
-    const margin = (high - low) * MARGIN;
+    const margin = (high - low) * share;
     const start = Math.max(0, Math.round(low - margin));
     return [start, Math.min(end, Math.round(high + margin)) - start] as const;
   };

@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { KEEP_SHARED_MS } from '@/device/files/shared-files';
+import { pathOf } from '@test/fakes/file-system';
 import { phone } from '@test/fakes/phone';
-import { PRINT_TIMEOUT_MS, sharePdf } from './pdf';
+import { PRINT_TIMEOUT_MS, printPage, sharePdf } from './pdf';
 
 const bill = (fileName: string) => ({ html: `<p>${fileName}</p>`, fileName, title: 'Share bill' });
 const sharedNames = () => phone.sharedFiles.map((file) => file.name);
@@ -77,4 +78,23 @@ test('files older than a day are removed and newer ones stay', async () => {
     jest.advanceTimersByTime(KEEP_SHARED_MS * 0.6);
   }
   expect([...phone.files.values()].map((file) => file.html)).toEqual(['<p>recent</p>', '<p>new</p>']);
+});
+
+test('a print that hangs is given up, and the next one works', async () => {
+  phone.printHangs = true;
+  const failed = jest.fn();
+  printPage(bill('A'), 'a4').catch(failed);
+  await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS);
+  expect(failed.mock.calls).toMatchObject([[{ code: 'printFailed' }]]);
+  phone.printHangs = false;
+  await printPage(bill('B'), 'a4');
+  expect(phone.printed).toMatchObject([{ html: '<p>B</p>' }]);
+});
+
+test('the print dialog gets a named file, which stays while it is shared too', async () => {
+  await Promise.all([printPage(bill('A'), 'a5'), sharePdf(bill('B'))]);
+  const [{ uri }] = phone.printed;
+  expect(uri).toMatch(/^file:.*\/A\.pdf$/);
+  expect(phone.files.get(pathOf(uri))).toMatchObject({ html: '<p>A</p>', printOptions: { width: 420 } });
+  expect(sharedNames()).toEqual(['B.pdf']);
 });

@@ -34,38 +34,43 @@ export function sharePdf(document: PdfDocument): Promise<void> {
   // A second tap gets the promise of the first, so the PDF is made once.
   const share =
     sharesByHtml.get(document.html) ??
-    printAndShare(document).finally(() => sharesByHtml.delete(document.html));
+    writeAndShare(document).finally(() => sharesByHtml.delete(document.html));
   sharesByHtml.set(document.html, share);
   return share;
 }
 
-/** Opens the system's print dialog. Android lays the page out again for the paper that is chosen there. */
-export async function printPage({ html }: PdfDocument, paper: Paper): Promise<void> {
-  await lastPrint;
+/**
+ * Opens the system's print dialog with a finished file. Given HTML, Android may lose its WebView and never answer, and
+ * expo-print then refuses every later print.
+ */
+export async function printPage(document: PdfDocument, paper: Paper): Promise<void> {
   try {
-    await whileOutsideApp(() => printAsync({ html, ...pageOptions(paper) }));
+    // The file must outlast this call: Android reads it later, and crashes if it is gone.
+    const uri = await writePdf(document, paper);
+    await whileOutsideApp(() => printAsync({ uri }));
   } catch (cause) {
     // This is how iOS says that the owner closed the dialog.
     if (!hasCode(cause, 'ERR_PRINT_INCOMPLETE')) throw new AppError('printFailed', { cause });
   }
 }
 
-async function printAndShare(document: PdfDocument) {
-  // expo-print hangs if two prints run at once, so each waits for the last.
-  const print = lastPrint.then(() => writePdf(document));
-  lastPrint = Promise.allSettled([print]);
-  await openShareSheet(await print, 'application/pdf', document.title);
+async function writeAndShare(document: PdfDocument) {
+  const uri = await writePdf(document, 'a4').catch((cause: unknown) => {
+    throw new AppError('pdfFailed', { cause });
+  });
+  await openShareSheet(uri, 'application/pdf', document.title);
 }
 
-async function writePdf({ html, fileName }: PdfDocument): Promise<string> {
-  try {
+function writePdf({ html, fileName }: PdfDocument, paper: Paper): Promise<string> {
+  // expo-print hangs if two prints run at once, so each waits for the last.
+  const written = lastPrint.then(async () => {
     const named = newSharedFile(fileName, 'pdf');
-    const printed = await withTimeout(printToFileAsync({ html, ...pageOptions('a4') }));
+    const printed = await withTimeout(printToFileAsync({ html, ...pageOptions(paper) }));
     await new File(printed.uri).move(named, { overwrite: true });
     return named.uri;
-  } catch (cause) {
-    throw new AppError('pdfFailed', { cause });
-  }
+  });
+  lastPrint = Promise.allSettled([written]);
+  return written;
 }
 
 function withTimeout<T>(print: Promise<T>): Promise<T> {

@@ -1,7 +1,7 @@
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Shades } from '@/domain/sales/printer';
-import { pngShades } from './png-shades';
+import { bytesOfBase64, pngShades } from './png-shades';
 
 /** A view is captured at the screen's own density, so it must be laid out at this many units to a dot. */
 export const unitsPerDot = (): number => 1 / PixelRatio.get();
@@ -13,8 +13,8 @@ export const unitsPerDot = (): number => 1 / PixelRatio.get();
 export async function captureShades(view: View): Promise<Shades> {
   const target = { current: view };
   if (Platform.OS === 'ios') {
-    const png = atob(await captureRef(target, { format: 'png', result: 'base64', useRenderInContext: true }));
-    return pngShades(Uint8Array.from(png, (character) => character.charCodeAt(0)));
+    const png = await captureRef(target, { format: 'png', result: 'base64', useRenderInContext: true });
+    return pngShades(bytesOfBase64(png));
   }
   // Android alone has this form, which needs no decoding: "width:height|" and then red, green, blue and alpha.
   const [size = '', base64 = ''] = (await captureRef(target, { format: 'raw', result: 'base64' })).split('|');

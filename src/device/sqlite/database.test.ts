@@ -74,3 +74,10 @@ test.each(['locked', 'corrupt'] as const)('a %s database is reported and left as
   phone.databaseFault = null;
   expect(await (await open()).query('select body from notes', [])).toEqual([['kept']]);
 });
+
+test('a connection outlives another to the same file', async () => {
+  const [first, second] = [await openWithTable(), await open()];
+  await first.close();
+  await second.query(INSERT, [1, 'kept']);
+  expect(await second.query('select body from notes', [])).toEqual([['kept']]);
+});

@@ -12,11 +12,14 @@ export const CACHED_STATEMENTS = 64;
 
 const connections = new WeakMap<Driver, SQLiteDatabase>();
 
+/** By default expo-sqlite shares a file's connection, and Android frees it once any one of its users is collected. */
+const connect = (name: string) => openDatabaseAsync(`${name}.db`, { useNewConnection: true });
+
 /** Opens the app's database on expo-sqlite. It never deletes or replaces a file that it cannot read. */
 export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: string): Promise<Driver> {
   let database: SQLiteDatabase | undefined;
   try {
-    database = await openDatabaseAsync(`${name}.db`);
+    database = await connect(name);
     // The usual cache of 2 MB is less than the names of 50,000 products, which each keystroke would read again.
     await database.execAsync(
       `PRAGMA journal_mode = ${journalMode}; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;`,
@@ -25,7 +28,6 @@ export async function openSqliteDriver(journalMode: 'WAL' | 'DELETE', name: stri
     if (journalMode === 'WAL') driver.copyBeside = (target) => copyFromNewConnection(name, target);
     return driver;
   } catch (cause) {
-    // Closed, or expo-sqlite would hand this same failed connection to the next attempt.
     await Promise.allSettled([database?.closeAsync()]);
     throw new AppError('databaseUnavailable', { cause });
   }
@@ -42,7 +44,7 @@ export function sideFilesOf(name: string): SideFiles {
 }
 
 async function copyFromNewConnection(name: string, target: Driver): Promise<void> {
-  const sourceDatabase = await openDatabaseAsync(`${name}.db`, { useNewConnection: true });
+  const sourceDatabase = await connect(name);
   try {
     await backupDatabaseAsync({ sourceDatabase, destDatabase: connections.get(target)! });
   } finally {

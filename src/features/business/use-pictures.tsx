@@ -6,6 +6,7 @@ import { CameraSheet } from '@/features/scanning';
 import { t } from '@/i18n';
 import { useSetup } from '@/state/setup';
 import { useWrite } from '@/state/use-write';
+import { confirm } from '@/ui/overlays/dialog';
 import { showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { useAction } from '@/ui/use-action';
@@ -15,6 +16,14 @@ import type { BusinessFields } from './business-fields';
 export type Pictures = ReturnType<typeof usePictures>;
 
 const purposeOf = (field: PictureField) => (field === 'qrImage' ? 'qr' : 'artwork');
+
+const confirmChooseAgain = () =>
+  confirm({
+    title: t('business.pictureLost'),
+    body: t('business.pictureLostWhy'),
+    yes: t('business.chooseAgain'),
+    no: t('business.chooseLater'),
+  });
 
 /** Picks the form's pictures. Android may kill the app while the gallery is open, so the form is stored meanwhile. */
 export function usePictures(form: BusinessFields['form'], businessId: string | null) {
@@ -29,20 +38,22 @@ export function usePictures(form: BusinessFields['form'], businessId: string | n
     else form.setValue(field, image, { shouldDirty: true });
   }
 
+  const choose = useAction(async (picking: PictureField) => {
+    await store({ businessId, values: form.getValues(), picking });
+    await take(picking, await pickImage(purposeOf(picking)).finally(() => store(null)));
+  });
+
   const resume = useEffectEvent(async () => {
     if (interruptedForm?.businessId !== businessId) return;
     const { values, picking } = interruptedForm;
     // An earlier release may have stored the form, with fewer fields.
     form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
     await store(null);
-    await take(picking, await pendingPickedImage(purposeOf(picking)));
+    const image = await pendingPickedImage(purposeOf(picking));
+    if (image) await take(picking, image);
+    else if (await confirmChooseAgain()) choose(picking);
   });
   useEffect(() => void resume().catch(showError), []);
-
-  const choose = useAction(async (picking: PictureField) => {
-    await store({ businessId, values: form.getValues(), picking });
-    await take(picking, await pickImage(purposeOf(picking)).finally(() => store(null)));
-  });
 
   const photographQr = useAction(async () => {
     const image = await present<string>((onDone) => (

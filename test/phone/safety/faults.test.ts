@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import { act, screen } from 'expo-router/testing-library';
 import migrations from '@/data/db/migrations.json';
 import { phone } from '@test/fakes/phone';
-import { databasePath } from '@test/fakes/sqlite';
+import { databasePath, limitPages } from '@test/fakes/sqlite';
 import { exported } from '@test/support/backups';
 import { damageTable } from '@test/support/damage';
 import { button, launch, launchShop, press, relaunch, sees, tap, type } from '../app';
@@ -48,9 +48,8 @@ const spoilHeader = () => writeFileSync(path(), readFileSync(path()).fill(7, 0, 
 
 test('a full database says so, and the bill on the screen is saved once there is room', async () => {
   const shop = await launchShop();
-  const limitPages = (count) => shop.read(({ driver }) => driver.execute(`PRAGMA max_page_count = ${count}`));
   await tap('New bill', 'Add Masala Tea', 'Add Masala Tea');
-  await limitPages(1);
+  limitPages(1);
   // These use up the room that is left in the file's pages.
   let saved = 0;
   await expect(async () => {
@@ -61,7 +60,7 @@ test('a full database says so, and the bill on the screen is saved once there is
   await sees(/free some space/);
   await button('Quantity of Masala Tea: 2');
   await relaunch();
-  await limitPages(1_000_000);
+  limitPages(1_000_000);
   await tap('New bill');
   await button('Quantity of Masala Tea: 2');
   await tap('Save');

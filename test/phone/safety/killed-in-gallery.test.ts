@@ -4,25 +4,27 @@ import { expoImagePicker } from '@test/fakes/images';
 import { phone } from '@test/fakes/phone';
 import { button, launch, launchShop, misses, press, relaunch, sees, tap, type, until } from '../app';
 
-/** The gallery never answers the app that opened it. */
-async function killInGallery(picked: typeof phone.pendingImage, opener = 'From gallery') {
+/** The gallery never answers the app that opened it. Only an app that was closed in good order is `handedOver` the pick. */
+async function killInGallery(opener = 'From gallery', handedOver: typeof phone.pendingImage = null) {
   jest.spyOn(expoImagePicker, 'launchImageLibraryAsync').mockReturnValueOnce(new Promise(() => {}));
   await tap(opener);
-  phone.pendingImage = picked;
+  phone.pendingImage = handedOver;
   await relaunch();
 }
 
 const holds = (label: string, text: string) =>
   until(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(text));
 
-test('the first business comes back as typed, and on Android with the QR that was picked', async () => {
+test('the first business comes back as typed, and its QR is asked for again', async () => {
   await launch();
   await tap('Create your business');
   await type({ 'Business name': 'चाय Corner', 'UPI ID': 'teacorner@examplebank' });
-  await killInGallery(phone.galleryImage);
+  await killInGallery();
+  await sees('The picture was not added');
+  await tap('Choose it again');
   await holds('Business name', 'चाय Corner');
   await holds('UPI ID', 'teacorner@examplebank');
-  await button(Platform.OS === 'android' ? 'Remove' : 'From gallery');
+  await button('Remove');
 
   await tap('Save');
   await sees('चाय Corner', 'No bills yet. Tap + to create one.');
@@ -31,11 +33,12 @@ test('the first business comes back as typed, and on Android with the QR that wa
   await misses('Business name');
 });
 
-test('a signature that was being picked comes back as the signature, in view', async () => {
+test('a signature that is handed over, or chosen again, becomes the signature, in view', async () => {
   await launch();
   await tap('Create your business', 'Logo, bank, numbering and more');
-  await killInGallery(phone.galleryImage, 'Add signature');
-  await button(Platform.OS === 'android' ? 'Remove signature' : 'Add signature');
+  await killInGallery('Add signature', phone.galleryImage);
+  if (Platform.OS === 'ios') await tap('Choose it again');
+  await button('Remove signature');
   await button('From gallery');
 });
 
@@ -44,7 +47,8 @@ test('changes to a saved business come back, and still count as unsaved', async 
   await press('tab', 'Settings');
   await tap('Edit Tea Corner');
   await type({ 'Business name': 'Tea House' });
-  await killInGallery(null);
+  await killInGallery();
+  await tap('Not now');
   await sees('Edit business');
   await holds('Business name', 'Tea House');
 
