@@ -23,7 +23,11 @@ const iteratorHelper =
 const matchAllWithGroups =
   'Program:has(MemberExpression[property.name="groups"], ObjectPattern > Property[key.name="groups"])' +
   ' CallExpression[callee.property.name="matchAll"]';
+const deadLiveRegion =
+  'JSXOpeningElement[name.name!=/^(Text|Stack|Row)$/] > JSXAttribute:matches(' +
+  '[name.name=/^(aria-live|accessibilityLiveRegion)$/], [name.name="role"]:has(Literal[value=/^(alert|status)$/]))';
 const missingSyntax = [
+  { selector: deadLiveRegion, message: 'TalkBack would not read this. Use Text, Stack or Row from @/ui.' },
   { selector: matchAllWithGroups, message: 'On Hermes, matchAll drops named groups. Call exec in a loop.' },
   { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${notInHermes}` },
   { selector: iteratorHelper, message: `Spread the iterator into an array first. ${notInHermes}` },

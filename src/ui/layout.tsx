@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { liveRegion } from './live-region';
 import { colors, size, space } from './theme';
 
 interface Props extends ViewProps {
@@ -8,12 +9,14 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap, style, ...props }: Props) {
-  return <View {...props} style={[gap && gaps[gap], style]} />;
+  return <View {...props} {...liveRegion(props)} style={[gap && gaps[gap], style]} />;
 }
 
 /** With `wrap`, large text moves its children onto more lines. */
 export function Row({ gap = 's', wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return <View {...props} style={[layout.row, gaps[gap], wrap && layout.wrap, style]} />;
+  return (
+    <View {...props} {...liveRegion(props)} style={[layout.row, gaps[gap], wrap && layout.wrap, style]} />
+  );
 }
 
 /** Whether the window has room for two panes side by side. */

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { liveRegion } from './live-region';
 import { colors, font, scalableSize, growth, type, type Color } from './theme';
 
 type Variant = keyof typeof type;
@@ -44,5 +45,12 @@ export function Text({ variant = 'body', color, align, style, ...props }: Props)
     align,
     maxScale,
   );
-  return <NativeText {...props} maxFontSizeMultiplier={maxScale} style={[textStyle, style]} />;
+  return (
+    <NativeText
+      {...props}
+      {...liveRegion(props)}
+      maxFontSizeMultiplier={maxScale}
+      style={[textStyle, style]}
+    />
+  );
 }

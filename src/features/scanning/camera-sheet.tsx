@@ -4,7 +4,7 @@ import { CameraPreview, discardPhoto, useCameraAccess, type CameraHandle } from 
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Banner, Message, Pending } from '@/ui/controls/status';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { colors, radius, size } from '@/ui/theme';
@@ -81,9 +81,9 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
             />
           </View>
           {problem ? (
-            <View role="alert">
+            <Stack role="alert">
               <Banner tone="warning" text={problem} />
-            </View>
+            </Stack>
           ) : (
             <Text variant="small" align="center">
               {hint}

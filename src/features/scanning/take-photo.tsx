@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { discardPhoto } from '@/device/camera/camera';
 import { pickPhoto } from '@/device/camera/camera-roll';
 import { preloadRecogniser, readListText } from '@/device/ocr/ocr';
@@ -9,7 +8,7 @@ import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { Button } from '@/ui/controls/button';
 import { Banner, Message } from '@/ui/controls/status';
-import { layout } from '@/ui/layout';
+import { layout, Stack } from '@/ui/layout';
 import { present, type Answers } from '@/ui/overlays/present';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
@@ -82,9 +81,9 @@ export function TakePhoto({ onRead }: { onRead: OnRead }) {
     >
       <Message icon="camera" text={t('priceList.intro')} />
       {problem && (
-        <View role="alert" style={layout.gutter}>
+        <Stack role="alert" style={layout.gutter}>
           <Banner tone="warning" text={problem} />
-        </View>
+        </Stack>
       )}
     </ScrollScreen>
   );

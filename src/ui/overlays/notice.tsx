@@ -52,6 +52,7 @@ export function NoticeHost() {
   // A tap dismisses a notice, and does not reach what it hides.
   return (
     <View
+      // eslint-disable-next-line no-restricted-syntax -- A phone is told above, and would read it twice.
       role={failure ? 'alert' : 'status'}
       style={[styles.frame, { top: top + (failure ? space.xs : size.mainAction) }]}
     >

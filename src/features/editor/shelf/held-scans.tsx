@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Product } from '@/domain/products/product';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/controls/status';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { ask } from '@/ui/overlays/dialog';
 import { createStore } from '@/ui/store';
 import { space } from '@/ui/theme';
@@ -81,14 +81,14 @@ export function HeldScans({ held, onResolve }: Props) {
     waiting.length > 0 && t('barcode.waiting', { count: waiting.length }),
   ];
   return (
-    <View role="alert" style={styles.held}>
+    <Stack role="alert" style={styles.held}>
       <Banner tone="warning" text={sentences.filter(Boolean).join(' ')}>
         <Row wrap>
           <Button kind="outlined" label={remedy} onPress={() => resolve(scan)} style={layout.grow} />
           <Button kind="plain" label={t('barcode.leaveOut')} onPress={() => held.drop(scan.code)} />
         </Row>
       </Banner>
-    </View>
+    </Stack>
   );
 }
 

@@ -6,7 +6,7 @@ import type { DraftLine } from '@/domain/sales/bill';
 import { CameraSheet } from '@/features/scanning';
 import { Stepper } from '@/features/shared/stepper';
 import { t } from '@/i18n';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/theme';
@@ -49,12 +49,12 @@ export function ScanSheet({ held, add, resolve, step, onClose }: Props) {
       <View style={styles.results}>
         {last && (
           <Row>
-            <View role="status" style={layout.fill}>
+            <Stack role="status" style={layout.fill}>
               <Text variant="label" numberOfLines={1}>
                 {last.line.name}
               </Text>
               <Text variant="small">{`${formatQuantity(last.line.qtyMilli)} × ${formatMoneyShort(last.line.ratePaise)}`}</Text>
-            </View>
+            </Stack>
             <Stepper line={last.line} onStep={(units) => step(last.index, units).then(setLast, showError)} />
           </Row>
         )}

@@ -5,6 +5,7 @@ import type { Counted } from '@/domain/stock/shelf-count';
 import { CameraSheet } from '@/features/scanning';
 import { t } from '@/i18n';
 import { Banner } from '@/ui/controls/status';
+import { Stack } from '@/ui/layout';
 import { showError } from '@/ui/overlays/notice';
 import { size, space } from '@/ui/theme';
 import { typeCount } from './count-sheet';
@@ -36,7 +37,7 @@ export function ShelfCamera({ shelf, onClose }: { shelf: Shelf; onClose(): void 
       onBarcode={see}
       onClose={onClose}
     >
-      <View role="status" style={styles.result}>
+      <Stack role="status" style={styles.result}>
         {stranger ? (
           <Banner tone="warning" text={`${unknownWords(stranger)} ${t('stock.shelf.later')}`} />
         ) : (
@@ -47,7 +48,7 @@ export function ShelfCamera({ shelf, onClose }: { shelf: Shelf; onClose(): void 
             </View>
           )
         )}
-      </View>
+      </Stack>
     </CameraSheet>
   );
 }
