@@ -73,6 +73,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-gradle-memory',
+    './plugins/with-keyboard-scanner',
     './plugins/with-offline-release',
     './plugins/with-printer-search',
     './plugins/with-true-colours',

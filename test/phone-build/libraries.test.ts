@@ -156,3 +156,26 @@ test('in expo-router, only the native tabs use the icons that the bundles leave 
   );
   expect(users.map((file) => file.split(path.sep)[0])).toEqual(['native-tabs']);
 });
+
+test('Android shares a database’s connection unless asked for a new one, and frees it with any one user', () => {
+  expect([
+    ...lostFrom(`${ANDROID}/SQLiteModule.kt`, '&& !options.useNewConnection }?.let { it.addRef()'),
+    ...lostFrom(`${ANDROID}/NativeDatabase.kt`, 'super.sharedObjectDidRelease() this.ref.close()'),
+  ]).toEqual([]);
+});
+
+test('expo-print hands Android a file without a WebView', () => {
+  const file = 'expo-print/android/src/main/java/expo/modules/print/PrintModule.kt';
+  expect(
+    lostFrom(file, 'options.uri) printDocumentToPrinter(pda, options) continuation.resume(null)'),
+  ).toEqual([]);
+});
+
+test('a live region needs its Android name, and a view that is not collapsed', () => {
+  const manager = 'react-native/ReactAndroid/src/main/java/com/facebook/react/uimanager/ViewProps.kt';
+  const view = 'react-native/ReactCommon/react/renderer/components/view/ViewShadowNode.cpp';
+  expect([
+    ...lostFrom(manager, '"accessibilityLiveRegion"'),
+    ...lostFrom(view, 'bool formsStackingContext = !viewProps.collapsable ||'),
+  ]).toEqual([]);
+});

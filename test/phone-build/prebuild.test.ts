@@ -145,6 +145,13 @@ describe('Android', () => {
     );
   });
 
+  test('a keyboard scanner that wakes up does not start the screens over', async () => {
+    const { application } = await appManifest('main');
+    expect(application[0].activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   test('the app is upright', async () => {
     const { application } = await appManifest('main');
     expect(application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
