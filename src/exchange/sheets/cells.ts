@@ -80,7 +80,7 @@ export const readAmount = (cell: Cell): number => toPaise(plainFigure(cell));
 /** Like `readAmount`, but null where that would throw. For figures that only help to interpret another. */
 export function tryReadAmount(cell: Cell): number | null {
   const plain = MAY_BE_GROUPED.test(figureOf(cell)) ? withMarkAs(cell, 'decimal') : cell;
-  const paise = /[\d०-९]/.test(String(cell)) && attempt(() => readAmount(plain));
+  const paise = /\d/.test(keyOf(cell)) && attempt(() => readAmount(plain));
   return typeof paise === 'number' ? paise : null;
 }
 
