@@ -1,4 +1,5 @@
 // Random days in a shop whose owner also backs up, restores, undoes and deletes, under a clock that wanders.
+import { setBackupFolder } from '@/data/backup/backup-folder';
 import { deleteCopy, listOnlyInCopy } from '@/data/backup/kept-copies';
 import { bringBack, planBringBack } from '@/data/backup/replace';
 import { changeSettings, getSettings } from '@/data/business/settings';
@@ -6,7 +7,6 @@ import { parkDraft } from '@/data/sales/drafts';
 import { cancelBill } from '@/data/sales/save-bill';
 import type { Folder } from '@/domain/backup/folder';
 import { writeDailyBackup } from '@/exchange/backup/daily-backup';
-import { setBackupFolder } from '@/data/backup/backup-folder';
 import { inspectFolder, isBackupDue } from '@/exchange/backup/folder-standing';
 import { withBackupImport } from '@/exchange/backup/import-backup';
 import { writeBackup } from '@/exchange/backup/write-backup';

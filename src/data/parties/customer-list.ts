@@ -8,8 +8,8 @@ import type { Day } from '@/domain/base/dates';
 import type { Customer } from '@/domain/parties/customer';
 import type { Role } from '@/domain/parties/role';
 import { isSure } from '@/domain/search/name-index';
-import { firstDueDate } from './due-dates';
 import { customerColumns, withRoleIn, hasNamesake, type ShownCustomer } from './customers';
+import { firstDueDate } from './due-dates';
 
 const { id, name, phone, balance } = customers;
 

@@ -3,8 +3,8 @@ import { listBills } from '@/data/sales/bill-list';
 import { reviseBill } from '@/data/sales/save-bill';
 import { draftOf } from '@/domain/sales/draft';
 import { openLedger } from '@test/support/ledger';
-import { findLookalikes, findSamePerson, getCustomer, saveCustomer } from './customers';
 import { listCustomers, suggestCustomers } from './customer-list';
+import { findLookalikes, findSamePerson, getCustomer, saveCustomer } from './customers';
 
 let shop;
 beforeEach(async () => void (shop = await openLedger()));

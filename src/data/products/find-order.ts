@@ -3,8 +3,8 @@ import type { Db } from '@/data/db/database';
 import { codesAtEnd } from '@/domain/products/barcode';
 import { measuredItemOf, type TaxMode } from '@/domain/sales/draft';
 import { readOrder, type Order } from '@/domain/search/order';
-import { findByBarcode } from './products';
 import { findProducts } from './product-list';
+import { findByBarcode } from './products';
 
 /** Enough to hold one that is sold by the unit that was said. */
 const PRODUCTS_WEIGHED = 12;

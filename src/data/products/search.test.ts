@@ -1,12 +1,12 @@
-import { saveCustomer } from '@/data/parties/customers';
 import { listCustomers } from '@/data/parties/customer-list';
+import { saveCustomer } from '@/data/parties/customers';
 import { listBills } from '@/data/sales/bill-list';
 import { choiceKey, withChoices } from '@/domain/search/order';
 import { aLine } from '@test/support/bills';
 import { TestShop } from '@test/support/shop';
 import { findOrder, findScannedCode } from './find-order';
-import { changeProduct } from './products';
 import { listProducts } from './product-list';
+import { changeProduct } from './products';
 
 const page = (shop: TestShop, query: string, after = null) =>
   shop.read((db) => listProducts(db, { businessId: shop.businessId, query, archived: false }, after));

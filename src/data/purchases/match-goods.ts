@@ -1,6 +1,6 @@
 import type { Db } from '@/data/db/database';
-import { findByBarcode, getProduct } from '@/data/products/products';
 import { findProducts } from '@/data/products/product-list';
+import { findByBarcode, getProduct } from '@/data/products/products';
 import { findByNames } from '@/data/scanning/price-list';
 import { AppError } from '@/domain/base/errors';
 import { MAX_LINES } from '@/domain/base/limits';

@@ -1,7 +1,7 @@
 // A corrected detail stays corrected.
 import { moveBill } from '@/data/money/bill-payments';
-import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { listCustomers } from '@/data/parties/customer-list';
+import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { deleteCustomer } from '@/data/parties/delete-customer';
 import { mergeCustomers } from '@/data/parties/merge-customers';
 import { getProduct } from '@/data/products/products';

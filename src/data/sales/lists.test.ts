@@ -1,8 +1,8 @@
 import { moveBill } from '@/data/money/bill-payments';
 import { getCustomer, saveCustomer } from '@/data/parties/customers';
 import { mergeCustomers } from '@/data/parties/merge-customers';
-import { changeProduct } from '@/data/products/products';
 import { listProducts } from '@/data/products/product-list';
+import { changeProduct } from '@/data/products/products';
 import { listTiles } from '@/data/products/tiles';
 import { draftOf } from '@/domain/sales/draft';
 import { aLine } from '@test/support/bills';

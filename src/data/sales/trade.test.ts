@@ -1,7 +1,7 @@
 // What businesses need on a bill: that each thing is stored, counted and carried to every copy.
 import { getPayee } from '@/data/business/businesses';
-import { getCustomer } from '@/data/parties/customers';
 import { listCustomers } from '@/data/parties/customer-list';
+import { getCustomer } from '@/data/parties/customers';
 import { listDatedDues } from '@/data/parties/due-dates';
 import { listFilings } from '@/data/reports/filers';
 import { readGstReturn } from '@/data/reports/filings';

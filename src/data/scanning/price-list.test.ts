@@ -1,5 +1,5 @@
-import { changeProduct, getProduct } from '@/data/products/products';
 import { listProducts } from '@/data/products/product-list';
+import { changeProduct, getProduct } from '@/data/products/products';
 import { TestShop } from '@test/support/shop';
 import { savePriceList } from './price-list';
 

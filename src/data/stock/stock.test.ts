@@ -1,8 +1,8 @@
 import { setKeepsStock } from '@/data/business/businesses';
 import { correctEntry } from '@/data/money/correct-entry';
 import { findLedgerFault } from '@/data/money/rebuild';
-import { totalOwed } from '@/data/parties/customers';
 import { listCustomers } from '@/data/parties/customer-list';
+import { totalOwed } from '@/data/parties/customers';
 import { listCountedLater } from '@/data/purchases/counted-later';
 import { listBills } from '@/data/sales/bill-list';
 import { saveCreditNote } from '@/data/sales/credit-notes';

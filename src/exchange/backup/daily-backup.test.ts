@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import { setBackupFolder } from '@/data/backup/backup-folder';
 import { countChangesNotBackedUp } from '@/data/backup/changes';
 import { changeSettings, getSettings } from '@/data/business/settings';
 import type { Folder } from '@/domain/backup/folder';
 import { dump, exported, fileOf, newPhone, NOW, restore, undo, unwatched } from '@test/support/backups';
 import { TestShop } from '@test/support/shop';
 import { writeDailyBackup } from './daily-backup';
-import { setBackupFolder } from '@/data/backup/backup-folder';
 import { findBackups } from './find-backups';
 import { inspectFolder, isBackupDue, type Standing } from './folder-standing';
 import { openWatched } from './watched-folder';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { importCustomers } from '@/data/importing/import-customers';
 import { importProducts, previewProducts } from '@/data/importing/import-products';
-import { totalToCollect } from '@/data/parties/customers';
 import { listCustomers } from '@/data/parties/customer-list';
-import { allProducts, changeProduct } from '@/data/products/products';
+import { totalToCollect } from '@/data/parties/customers';
 import { listProducts } from '@/data/products/product-list';
+import { allProducts, changeProduct } from '@/data/products/products';
 import { tidyLine } from '@/domain/base/text';
 import { GST_RATES } from '@/domain/gst/tax';
 import { unwatched } from '@test/support/backups';

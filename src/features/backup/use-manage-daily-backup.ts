@@ -1,6 +1,6 @@
+import { setBackupFolder } from '@/data/backup/backup-folder';
 import { changeSettings } from '@/data/business/settings';
 import { pickFolder } from '@/device/files/folder';
-import { setBackupFolder } from '@/data/backup/backup-folder';
 import { t } from '@/i18n';
 import { useDailyBackup } from '@/state/daily-backup';
 import { useSetup } from '@/state/setup';

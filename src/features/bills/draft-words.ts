@@ -1,5 +1,4 @@
 import type { StoredDraft } from '@/data/sales/drafts';
-import { tableName } from '@/i18n/table-name';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort, joinWithDots } from '@/domain/base/format';
 import { firstCharacters } from '@/domain/base/text';
@@ -8,6 +7,7 @@ import { priceDraft } from '@/domain/sales/draft';
 import { rulesOf } from '@/domain/sales/kinds';
 import { formatDayShort } from '@/i18n/dates';
 import { wordsFor } from '@/i18n/roles';
+import { tableName } from '@/i18n/table-name';
 
 const NAMES_SHOWN = 3;
 const LONGEST_NAME = 24;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findLookalikes, findSamePerson, type ShownCustomer } from '@/data/parties/customers';
 import { suggestCustomers } from '@/data/parties/customer-list';
+import { findLookalikes, findSamePerson, type ShownCustomer } from '@/data/parties/customers';
 import { joinWithDots, formatPhone } from '@/domain/base/format';
 import { nameKey, type Customer } from '@/domain/parties/customer';
 import type { Role } from '@/domain/parties/role';

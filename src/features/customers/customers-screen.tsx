@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { totalOwed } from '@/data/parties/customers';
 import { listCustomers, type CustomerCursor, type ListedCustomer } from '@/data/parties/customer-list';
+import { totalOwed } from '@/data/parties/customers';
 import { listRepeats } from '@/data/regulars/repeats';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
 import type { Role } from '@/domain/parties/role';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { findLookalikes } from '@/data/parties/customers';
 import { suggestCustomers } from '@/data/parties/customer-list';
+import { findLookalikes } from '@/data/parties/customers';
 import type { Customer } from '@/domain/parties/customer';
 import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getBill } from '@/data/sales/bills';
 import { isLiveBill } from '@/domain/sales/bill';
+import { printStates } from '@/features/shared/print-state';
 import { useDatabase } from '@/state/database';
 import { loadLater } from '@/state/later';
 import { useSetup } from '@/state/setup';
 import { showError } from '@/ui/overlays/notice';
-import { printStates } from '@/features/shared/print-state';
 import { identify, type Printable } from './printable';
 
 /** Prints in the background, and reports its own failures. Null while no receipt printer is set up. */

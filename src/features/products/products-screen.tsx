@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { hasArchivedProducts } from '@/data/products/products';
 import { listProducts, type ProductCursor } from '@/data/products/product-list';
+import { hasArchivedProducts } from '@/data/products/products';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Product } from '@/domain/products/product';
 import { openNewPurchase } from '@/features/shared/navigation';

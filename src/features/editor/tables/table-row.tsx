@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { tableName } from '@/i18n/table-name';
 import { AppError, attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 import type { Bill, Draft } from '@/domain/sales/bill';
 import { isBlank, priceDraft } from '@/domain/sales/draft';
 import { tableOf, tablesShown, TAKEAWAY } from '@/domain/sales/tables';
 import { t } from '@/i18n';
+import { tableName } from '@/i18n/table-name';
 import { useBusiness } from '@/state/setup';
 import { ChipRow } from '@/ui/controls/chip-row';
 import { Choices } from '@/ui/forms/choice';
