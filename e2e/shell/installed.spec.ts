@@ -35,6 +35,8 @@ hosted(
     await isKept(page);
     const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
     expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+    await app.openTab('Settings');
+    await app.sees('Downloaded. It works without internet.');
     host.close();
 
     await page.goto('/product');
@@ -62,6 +64,13 @@ hosted(
 
     const index = path.join(host.folder, 'index.html');
     writeFileSync(index, readFileSync(index, 'utf8').replace('<body>', '<body data-version="new">'));
+    // The new version has another recogniser, too.
+    const listing = path.join(host.folder, 'ocr/reader.json');
+    const reader = JSON.parse(readFileSync(listing, 'utf8'));
+    cpSync(path.join(host.folder, 'ocr', reader.version), path.join(host.folder, 'ocr/reader-new'), {
+      recursive: true,
+    });
+    writeFileSync(listing, JSON.stringify({ ...reader, version: 'reader-new' }));
     await keepOffline(host.folder);
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
     await expect
@@ -71,11 +80,17 @@ hosted(
     await expect(app.button('Quantity of Tea: 2')).toBeVisible();
     await expect(page.locator('body[data-version]')).toHaveCount(0);
 
+    host.close();
     await page.reload();
     await expect(page.locator('body[data-version]')).toHaveCount(1);
     await expect(app.button('Quantity of Tea: 2')).toBeVisible();
     await app.tap('Save');
     await app.sees('0002', '₹20.00');
+    await page.goto('/settings');
+    await app.sees('Downloaded. It works without internet.');
+    expect((await page.evaluate(() => caches.keys())).filter((name) => name.startsWith('reader-'))).toEqual([
+      'reader-new',
+    ]);
   },
 );
 

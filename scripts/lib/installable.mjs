@@ -1,4 +1,4 @@
-import { copyFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 /**
@@ -14,17 +14,26 @@ export function withManifest(html, basePath) {
 }
 
 /**
- * Adds the service worker that keeps every file of the build, the recognisers and the PDF engine too, for use without a network.
+ * Adds the service worker that keeps the build for use without a network. The text recogniser is most of its size, and
+ * is kept apart, so that the app need not wait for it.
  *
  * @param {string} folder
  */
 export async function keepOffline(folder) {
   const { generateSW } = await import('workbox-build');
+  const reader = readFileSync(path.join(folder, 'ocr/reader.json'), 'utf8');
+  // A browser may take an imported script from its cache, so the name changes with the recogniser.
+  const keeper = `keep-${JSON.parse(reader).version}.js`;
+  writeFileSync(
+    path.join(folder, keeper),
+    `const READER = ${reader};\n${readFileSync('scripts/lib/keep-reader.js', 'utf8')}`,
+  );
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out any folder named node_modules, which is where SQLite is put.
-    globIgnores: ['metadata.json', '**/LICENSE', '{_expo,assets,pdf}/**/*.{br,gz}'],
+    globIgnores: ['metadata.json', '{_expo,assets,pdf}/**/*.{br,gz}', 'ocr/reader-*/**', 'keep-reader-*.js'],
+    importScripts: [keeper],
     maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
     swDest: path.join(folder, 'service-worker.js'),
     navigateFallback: 'index.html',

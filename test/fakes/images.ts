@@ -10,9 +10,9 @@ function pickResult(image: FakeImage | null) {
 }
 
 export const expoImagePicker = {
-  async launchImageLibraryAsync({ allowsEditing = false } = {}) {
+  async launchImageLibraryAsync({ allowsEditing = false, quality = 1 } = {}) {
     if (allowsEditing && Platform.OS === 'android') console.error('A crop that fails crashes the app');
-    return pickResult(phone.galleryImage);
+    return pickResult(quality < 1 ? decoded(phone.galleryImage) : phone.galleryImage);
   },
   async getPendingResultAsync() {
     const image = phone.pendingImage;
@@ -57,8 +57,25 @@ function imageRef(width: number, height: number, code: FakeImage['code']) {
   };
 }
 
-function manipulate(uri: string) {
-  const source = phone.files.get(pathOf(uri))?.image;
+/** The parts of expo-image that are not a view. It decodes a picture at no more than the size asked for. */
+export const imageLoading = {
+  async loadAsync({ uri }: { uri: string }, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
+    const { width = 0, height = 0 } = phone.files.get(pathOf(uri))?.image ?? {};
+    if (!width) throw codedError('ERR_IMAGE_LOAD_FAILED', `Failed to load the image: ${uri}`);
+    const scale = Math.min(1, maxWidth / width, maxHeight / height);
+    return decoded({ width: Math.round(width * scale), height: Math.round(height * scale), release() {} });
+  },
+  clearDiskCache: async () => true,
+};
+
+/** Notes that all of a picture's pixels are in memory. */
+export function decoded<Picture extends FakeImage | null | undefined>(picture: Picture): Picture {
+  phone.mostPixelsDecoded = Math.max(phone.mostPixelsDecoded, (picture?.width ?? 0) * (picture?.height ?? 0));
+  return picture;
+}
+
+function manipulate(uri: string | FakeImage) {
+  const source = decoded(typeof uri === 'string' ? phone.files.get(pathOf(uri))?.image : uri);
   let size = source;
   let code = source?.code;
   const context = {

@@ -1,11 +1,13 @@
 // The native halves of both recognisers. Each exists only on the platform that links it.
 import { Platform } from 'react-native';
 import { pathOf } from './file-system';
+import { decoded } from './images';
 import { codedError, phone, type PrintedLine } from './phone';
 
 function needPhoto(uri: string) {
   if (!uri.startsWith('file://') || !phone.files.has(pathOf(uri)))
     throw codedError('IMAGE_LOAD_FAILED', `Failed to load image from: ${uri}`);
+  decoded(phone.files.get(pathOf(uri))?.image);
   if (phone.recogniserBroken) throw codedError('RECOGNITION_FAILED', 'Text recognition failed');
 }
 

@@ -94,6 +94,7 @@ const freshPhone = () => ({
   sharedTexts: [] as string[],
   /** The left, top, right and bottom of each crop. */
   crops: [] as number[][],
+  mostPixelsDecoded: 0,
   openedLinks: [] as string[],
   settingsOpened: 0,
   cameraPrompts: 0,

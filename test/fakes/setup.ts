@@ -38,6 +38,11 @@ jest.mock(
   () => jest.requireActual('./sharing').nativePrint,
 );
 jest.mock('expo-sharing', () => jest.requireActual('./sharing').expoSharing);
+jest.mock('expo-image', () => {
+  const actual = jest.requireActual('expo-image');
+  Object.assign(actual.Image, jest.requireActual('./images').imageLoading);
+  return actual;
+});
 jest.mock('expo-image-picker', () => jest.requireActual('./images').expoImagePicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./images').expoImageManipulator);
 jest.mock('react-native-view-shot', () => jest.requireActual('./images').viewShot);

@@ -29,6 +29,28 @@ test('expo-camera gives a picture’s QR corners in pixels, on iOS as Core Image
   ]).toEqual([]);
 });
 
+test('a large photo is picked, taken and shrunk without being decoded whole', () => {
+  const kotlin = (name: string, file: string) =>
+    `expo-${name}/android/src/main/java/expo/modules/${name.replace('-', '')}/${file}.kt`;
+  expect([
+    ...lostFrom(
+      kotlin('image-picker', 'MediaHandler'),
+      'if (options.quality == ImagePickerConstants.MAXIMUM_QUALITY) { RawImageExporter()',
+    ),
+    ...lostFrom('expo-image-picker/ios/MediaHandler.swift', '!options.allowsEditing && options.quality >= 1'),
+    ...lostFrom(
+      kotlin('camera', 'ExpoCameraView'),
+      'ResolutionStrategy(size, ResolutionStrategy.FALLBACK_RULE_CLOSEST_LOWER_THEN_HIGHER)',
+    ),
+    ...lostFrom(
+      kotlin('image', 'ImageLoadTask'),
+      '.centerInside()',
+      '.submit(options.maxWidth, options.maxHeight)',
+    ),
+    ...lostFrom('expo-image/ios/ImageLoader.swift', 'context[.imageThumbnailPixelSize] = maxSize'),
+  ]).toEqual([]);
+});
+
 describe('expo-sqlite', () => {
   test('in a browser, its pool takes in every file of the folder that the app adds to', () => {
     expect(read('src/device/sqlite/database.web.ts')).toContain("getDirectoryHandle('expo-sqlite'");

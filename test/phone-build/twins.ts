@@ -7,6 +7,7 @@ type Twin<Usual, Other extends Omit<Usual, PhoneOnly>, PhoneOnly extends keyof U
 export type Twins = [
   Twin<typeof import('@/device/camera/camera'), typeof import('@/device/camera/camera.web')>,
   Twin<typeof import('@/device/camera/qr'), typeof import('@/device/camera/qr.web')>,
+  Twin<typeof import('@/device/camera/shrink'), typeof import('@/device/camera/shrink.web'), 'withShrunk'>,
   Twin<
     typeof import('@/device/files/cached-copies'),
     typeof import('@/device/files/cached-copies.web'),
@@ -20,6 +21,7 @@ export type Twins = [
   Twin<typeof import('@/device/files/folder'), typeof import('@/device/files/folder.web')>,
   Twin<typeof import('@/device/ocr/ocr'), typeof import('@/device/ocr/ocr.ios')>,
   Twin<typeof import('@/device/ocr/ocr'), typeof import('@/device/ocr/ocr.web')>,
+  Twin<typeof import('@/device/ocr/reader-files'), typeof import('@/device/ocr/reader-files.web')>,
   Twin<typeof import('@/device/print/pdf'), typeof import('@/device/print/pdf.web'), 'PRINT_TIMEOUT_MS'>,
   Twin<typeof import('@/device/print/printer'), typeof import('@/device/print/printer.web')>,
   Twin<typeof import('@/device/print/shades'), typeof import('@/device/print/shades.web')>,

@@ -8,7 +8,13 @@ beforeEach(async () => {
   shop = await TestShop.open();
 });
 
-const item = (name: string, ratePaise: number) => ({ name, ratePaise, unit: '', gstBp: 1800 });
+const item = (name: string, ratePaise: number) => ({
+  name,
+  ratePaise,
+  unit: '',
+  gstBp: 1800,
+  fixedInclusive: null,
+});
 const save = (...items: ReturnType<typeof item>[]) =>
   shop.write((tx) => savePriceList(tx, shop.businessId, items, shop));
 const catalogue = async (businessId = shop.businessId) =>
@@ -29,6 +35,18 @@ test('a price for each kilo is not put on a product that is sold by the piece', 
   const id = await shop.addProduct({ name: 'Onion', ratePaise: 500, unit: 'pcs' });
   await save({ ...item('Onion', 4000), unit: 'kg' });
   expect(await shop.read((db) => getProduct(db, id))).toMatchObject({ ratePaise: 4000, unit: 'kg' });
+});
+
+test('an MRP includes GST, on a new product and on a known one, which otherwise keeps its choice', async () => {
+  const id = await shop.addProduct({ name: 'Soap', ratePaise: 4000 });
+  const mrp = (name: string) => ({ ...item(name, 4000), fixedInclusive: true });
+  expect(await save(mrp('Soap'), mrp('Paste'))).toEqual({ added: 1, updated: 1 });
+  await save(item('Soap', 4200));
+  const filter = { businessId: shop.businessId, query: '', archived: false };
+  expect((await shop.read((db) => listProducts(db, filter, null))).rows).toMatchObject([
+    { name: 'Paste', fixedInclusive: true },
+    { id, ratePaise: 4200, fixedInclusive: true },
+  ]);
 });
 
 test('an archived product comes back, unless one in use has its name', async () => {

@@ -6,7 +6,8 @@ import { AppError } from '@/domain/base/errors';
 export async function pickPhoto(): Promise<string | null> {
   try {
     const { assets } = await whileOutsideApp(() =>
-      launchImageLibraryAsync({ mediaTypes: 'images', quality: 0.9 }),
+      // At any lower quality, the picker decodes the whole photo to compress it.
+      launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 }),
     );
     return assets?.[0]?.uri ?? null;
   } catch (cause) {

@@ -1,9 +1,10 @@
 import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { AppError } from '@/domain/base/errors';
 import type { CameraAccess, CameraPreviewProps } from './camera-types';
+import { LONGEST_SIDE } from './photo-size';
 import { usePermission, type Permission } from './use-permission';
 
 export type { CameraHandle } from './camera-types';
@@ -17,6 +18,9 @@ const permission: Permission = {
 const PRODUCT_BARCODES: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'],
 };
+
+/** Android would take its largest size, and decode it whole. iOS has no such name, and stays at its usual size. */
+const PICTURE_SIZE = Platform.OS === 'android' ? `${LONGEST_SIDE}x${LONGEST_SIDE * 0.75}` : undefined;
 
 const openSettings = () => void Linking.openSettings().catch(console.warn);
 
@@ -51,6 +55,7 @@ export function CameraPreview({ ref, style, onReady, onBarcode, onError }: Camer
       ref={camera}
       style={style}
       facing="back"
+      pictureSize={PICTURE_SIZE}
       barcodeScannerSettings={onBarcode && PRODUCT_BARCODES}
       onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}

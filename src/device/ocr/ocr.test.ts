@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { pickPhoto } from '@/device/camera/camera-roll';
+import { photoToShow } from '@/device/camera/shrink';
 import { readLabel } from '@/domain/scanning/label';
 import { sizeOf } from '@/domain/scanning/label-text';
 import { readPriceList } from '@/domain/scanning/price-list';
@@ -29,6 +31,14 @@ test('leaves no copy of the photo behind', async () => {
   expect(phone.files.size).toBe(1);
 });
 
+test('a photo of 50 megapixels is picked, read and shown without ever being decoded whole', async () => {
+  phone.galleryImage = { width: 8160, height: 6120 };
+  const uri = await pickPhoto();
+  await Promise.all([readText(uri), readListText(uri)]);
+  expect(await photoToShow(uri)).toMatchObject({ uri: expect.stringMatching(/^data:image/), width: 2560 });
+  expect([phone.mostPixelsDecoded, phone.files.size]).toEqual([2560 * 1920, 1]);
+});
+
 if (Platform.OS === 'android') {
   test('a Hindi line replaces the nonsense that the Latin model makes of it', async () => {
     phone.label = [
@@ -46,7 +56,7 @@ if (Platform.OS === 'android') {
       { text: '१०', size: 40, top: 0, left: 600 },
     ];
     const lines = await readListText(writeToCache('jpg', { image: { width: 3000, height: 4000 } }));
-    expect(readPriceList(lines)).toMatchObject([{ name: 'चाय', ratePaise: 1000 }]);
+    expect(readPriceList(lines).items).toMatchObject([{ name: 'चाय', ratePaise: 1000 }]);
   });
 
   test('ranks by the corners, then by the frame, then by reading order', async () => {

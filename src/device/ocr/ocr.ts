@@ -3,7 +3,9 @@ import TextRecognition, {
   TextRecognitionScript,
   type TextElement,
 } from '@react-native-ml-kit/text-recognition';
+import { withShrunk } from '@/device/camera/shrink';
 import { cornersOf, covers, type FoundLine, type FoundText } from '@/domain/scanning/label-text';
+import type { OnProgress } from './reader-types';
 
 /** Any Devanagari letter but र, which is what a misread rupee sign looks like. */
 const HINDI_LETTER = /[अ-यल-ह]/u;
@@ -11,11 +13,15 @@ const HINDI_LETTER = /[अ-यल-ह]/u;
 /** A Hindi syllable other than those that spell "rupees" or come from misreading the rupee sign. */
 const HINDI_WORD = /(?!रु|रू|रे|है)[अ-ह][ँ-्]/u;
 
-/** Call it when the camera opens. Only the browser has anything to load. */
-export function preloadRecogniser(): void {}
+type Read = (uri: string, onProgress?: OnProgress) => Promise<FoundLine[]>;
 
 /** The lines of text in a photo, in reading order. */
-export async function readText(uri: string): Promise<FoundLine[]> {
+export const readText: Read = (uri) => withShrunk(uri, inBothScripts);
+
+/** The lines of a price list. They come from one model, so that no price is read twice or loses its place. */
+export const readListText: Read = (uri) => withShrunk(uri, inOneScript);
+
+async function inBothScripts(uri: string): Promise<FoundLine[]> {
   // ML Kit reads one script per call. The calls run in turn, since each holds the whole photo in memory.
   const latin = await linesIn(uri, TextRecognitionScript.LATIN);
   const devanagari = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
@@ -26,8 +32,7 @@ export async function readText(uri: string): Promise<FoundLine[]> {
   return [...new Set([...latin.map((line) => hindiAt(line) ?? line), ...hindi])];
 }
 
-/** The lines of a price list. They come from one model, so that no price is read twice or loses its place. */
-export async function readListText(uri: string): Promise<FoundLine[]> {
+async function inOneScript(uri: string): Promise<FoundLine[]> {
   // The Devanagari model reads Latin letters too.
   const lines = await linesIn(uri, TextRecognitionScript.DEVANAGARI);
   const inHindi = lines.some(({ text }) => HINDI_WORD.test(text));

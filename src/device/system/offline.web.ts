@@ -1,7 +1,13 @@
+import { fetchReaderFiles } from '@/device/ocr/reader-files.web';
+
 /** Keeps the app's files in the browser. A new version is fetched in the background, and waits for `takeUpdate`. */
 export async function keepAppOffline(): Promise<void> {
-  if (__DEV__) return;
-  await navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL ?? ''}/service-worker.js`);
+  const workers = navigator.serviceWorker;
+  if (__DEV__ || !workers) return;
+  await workers.register(`${process.env.EXPO_BASE_URL ?? ''}/service-worker.js`);
+  // The app itself comes first. An update brings its own recogniser, and a request to the old worker would hold it up.
+  const { installing, waiting } = await workers.ready;
+  if (!installing && !waiting) await fetchReaderFiles();
 }
 
 /**

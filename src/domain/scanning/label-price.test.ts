@@ -49,6 +49,10 @@ test.each([
   ['M.R.P. per strip of 10 tablets Rs.32.50', 32.5],
   ['MRP for 10 capsules ₹ 12.26', 12.26],
   ['Save ₹5 MRP ₹45', 45],
+  ['M.R.P. :199=00', 199],
+  ['MRP (incusive of all taves) : 1299', 1299],
+  ['MRF R5 84 05F R5 0.42/', 84],
+  ['Get one scrubber worth\nMRP 7.00\nMRP 48.00', 48],
   // The rupee sign, as Tesseract has read it.
   ['MRP ¥ 45.00', 45],
   ['MRP X45.00', 45],
@@ -64,6 +68,7 @@ test.each([
 test.each([
   ['MRP 345.00', [345, 45]],
   ['MRP 71,250', [71250, 1250]],
+  ['MRP ₹349.00 ₹175.00', [175, 349]],
   ['Old MRP ₹50 New MRP ₹47', [50, 47]],
 ])('%j leaves the choice to the owner', (label, rupees) => {
   expect(rupeesIn(label)).toEqual(rupees);
@@ -71,6 +76,7 @@ test.each([
 
 test.each([
   'Butter Biscuit\n200 g\n45.00',
+  'MRF 100',
   'MRP 200g',
   'MRP 200 g',
   'MRP ₹ 500 ml',

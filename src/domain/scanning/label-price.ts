@@ -18,7 +18,11 @@ const MRP = pattern(
     '(?: ?[/&] ?usp)?',
 );
 const TAX_NOTE = new RegExp(
-  anyOf(String.raw`\binc[a-z]*\.? ?(?:of ?)?(?:all ?)?(?:tax(?:es)?|gst)`, 'सभी करों सहित'),
+  anyOf(
+    String.raw`\binc[a-z]*\.? ?(?:of ?)?(?:all ?)?(?:tax(?:es)?|gst)`,
+    String.raw`\(in[a-z. ]*\b(?:of|all)\b[a-z. ]*\)`,
+    'सभी करों सहित',
+  ),
   'gu',
 );
 const RUPEES = anyOf('₹', '₨', 'rs', 're', 'inr', 'रुपये', 'रु', 'रू');
@@ -46,7 +50,11 @@ const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीम�
 /** A unit-price caption with no figure after it. The next amount is probably that figure, and not the MRP. */
 const UNIT_PRICE =
   /(?:\b(?:usp|unit (?:sale )?price)|^\D*(?:\bper|\/) ?(?:100 ?)?(?:k?g|ml|gram|gm|litre))\b\D*$/;
-const SAVING = /\b(?:save|discount)\b\D*$/;
+const SAVING = /\b(?:save|discount|worth)\b\D*$/;
+/** The MRP that follows is a free gift's. */
+const GIFT = /\bworth\W*$/;
+/** A reduced price beside the old one, whose stroke no recogniser sees. */
+const REDUCED = pattern(String.raw`^${GAP}${RUPEES}?${GAP}${NUMBER}(?:/-)? (?=${RUPEES}|\d)`);
 const HEADING = String.raw`\b(?:net|batch|b\.? ?no|lot|pkd|packed|mf[dg]|exp[a-z]*|use by|usp)\b`;
 const OTHER_FIGURE = pattern(String.raw`${HEADING}\D*$`);
 const BARGAIN = /\b(?:off|save|free|worth|cashback|discount|extra|usp|unit|per)\b|छूट|बचत|प्रति/;
@@ -156,12 +164,15 @@ function amountsAfterMrp(row: string, index: number, rows: string[]): Amount[] {
   const [above, next] = [rows[index - 1] ?? '', amountAt(rows[index + 1] ?? '')];
   const isStampedLow =
     next?.alone && (UNIT_PRICE.test(above) || (OTHER_FIGURE.test(above) && next.moneyLike));
-  if (isStampedLow || UNIT_PRICE.test(before) || SAVING.test(before)) return [];
+  if (isStampedLow || UNIT_PRICE.test(before) || SAVING.test(before) || GIFT.test(above)) return [];
   return afters.flatMap((after) => {
     const text = after.replace(PACK_NOTE, '');
     if (!NO_AMOUNT_YET.test(text)) {
       const beside = amountEnding(text, index, rows);
-      return beside && (beside.signed || beside.moneyLike || !OTHER_FIGURE.test(before)) ? beside : [];
+      if (!beside || !(beside.signed || beside.moneyLike || !OTHER_FIGURE.test(before))) return [];
+      const reduced = REDUCED.test(text) ? amountAt(text.replace(REDUCED, '')) : null;
+      const share = Number(reduced?.number) / Number(beside.number);
+      return reduced?.moneyLike && share >= 0.3 && share < 1 ? [reduced, beside] : beside;
     }
     // On a row of its own, a bare number could as well be a batch or a date.
     const below = amountEnding(rows[index + 1] ?? '', index + 1, rows);
@@ -181,18 +192,25 @@ function plainPrice(row: string, index: number, rows: string[]): Amount[] {
  * The prices, in paise, that a label's rows may show as its MRP. Usually one or none; more where the label has
  * an old and a new price, or a digit is in doubt. Without the words "MRP", a row that is only a price counts.
  */
-export function readPrices(labelRows: string[]): number[] {
+export function readPrices(labelRows: string[], digitsAreSure = false): number[] {
   const rows = labelRows
     .map((row) =>
       tidyLine(
         latinDigits(row)
           .toLowerCase()
           .replace(TAX_NOTE, ' ')
-          .replace(/\bu\. ?s\. ?p\b/g, 'usp'),
+          .replace(/\bu\. ?s\. ?p\b/g, 'usp')
+          .replace(/(?<=\d)=00\b/g, '.00')
+          // The dots of an inkjet's letters are misread in these ways. Alone, MRF is a make of tyre.
+          .replace(/\br[5$](?=[ .:]+\d)/g, 'rs')
+          .replace(/\b(?:[mhnw]r[pf]|m[pf]p)(?=[ .:]*rs)/g, 'mrp')
+          .replace(/(?<= )[uo0#][s5#][pf](?=[ .:]*rs)/g, 'usp'),
       ),
     )
     .filter((row) => !NO_WORDS.test(row));
   const named = rows.flatMap(amountsAfterMrp);
   const amounts = named.length > 0 ? named : rows.flatMap(plainPrice);
-  return [...new Set(amounts.flatMap(readingsOf))];
+  return [
+    ...new Set(amounts.flatMap((amount) => (digitsAreSure ? paiseOf(amount.number) : readingsOf(amount)))),
+  ];
 }

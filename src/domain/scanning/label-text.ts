@@ -20,7 +20,11 @@ export interface FoundText {
   text: string;
   /** Null when the recogniser gave no position. */
   corners: Corners | null;
+  /** From 0 to 1. Only the browser's recogniser gives it, and only for words. */
+  sureness?: number;
 }
+
+export type PhotoKind = 'label' | 'list';
 
 export interface FoundLine extends FoundText {
   words: FoundText[];
@@ -66,7 +70,7 @@ export function cornersWithin(box: Box, tilt: number): Corners {
 }
 
 /** A point's position relative to the text: x along it from its start, and y down from its top. */
-const seenFrom = ([start, end]: Corners, point: Point) => {
+export const seenFrom = ([start, end]: Corners, point: Point) => {
   const { x, y } = turn(point, -directionOf(start, end), start);
   return { x: x - start.x, y: y - start.y };
 };

@@ -16,6 +16,35 @@ test('the largest print comes first, however tall a tilt makes a long line', () 
   expect(namesOf(small, line('Rusk', 60, { y: 100, degrees: 15 }))).toEqual(['Rusk', small.text]);
 });
 
+test('a name on two lines is offered whole, and an offer or a weight after it', () => {
+  const lines = [
+    line('25% EXTRA', 90),
+    line('Butter', 60, { y: 300 }),
+    line('Biscuit', 56, { y: 375 }),
+    line('200 g', 70, { y: 450 }),
+  ];
+  const names = namesOf(...lines);
+  expect(names[0]).toBe('Butter Biscuit');
+  expect(names).toEqual(expect.arrayContaining(['Butter', 'Biscuit', '200 g']));
+});
+
+test('an MRP is offered only if its figure was read surely, and then alone', () => {
+  const pricesAt = (sureness: number) => {
+    const words = [
+      { text: 'MRP', sureness: 0.6 },
+      { text: '345.00', sureness },
+    ];
+    return readLabel([
+      { ...line('MRP 345.00', 20), words: words.map((word) => ({ ...word, corners: null })) },
+    ]).prices;
+  };
+  expect([pricesAt(0.95), pricesAt(0.6)]).toEqual([[34500], []]);
+});
+
+test('words on one row are one name, though vowel signs make one of them taller', () => {
+  expect(namesOf(line('हल्दी', 81), line('पाउडर', 56, { x: 420, y: 14 }))).toEqual(['हल्दी पाउडर']);
+});
+
 test('at most ten are offered', () => {
   const lines = Array.from({ length: 14 }, (_, at) => line(`Line ${at}`, 10 + at, { y: at * 50 }));
   expect(namesOf(...lines)).toEqual([13, 12, 11, 10, 9, 8, 7, 6, 5, 4].map((at) => `Line ${at}`));

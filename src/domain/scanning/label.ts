@@ -1,25 +1,24 @@
-import { searchKey, tidyLine } from '@/domain/base/text';
+import { namesIn } from './label-names';
 import { readPrices } from './label-price';
-import { gapAfter, sizeOf, type FoundText } from './label-text';
+import { gapAfter, type FoundLine, type FoundText } from './label-text';
 
-const MAX_NAMES = 10;
 const MAX_PRICES = 3;
+/** No price is better than a wrong one. */
+const SURE_FIGURE = 0.8;
 
 export interface Label {
-  /** What the product may be called, largest print first. */
+  /** What the product may be called, the likeliest first. */
   names: string[];
   /** What its MRP may be, in paise. */
   prices: number[];
 }
 
-function namesIn(lines: FoundText[]): string[] {
-  const names = lines
-    .map(({ text, corners }) => ({ name: tidyLine(text), size: corners ? sizeOf(corners) : 0 }))
-    .filter(({ name }) => [...name].length >= 2 && /[\p{L}\p{N}]/u.test(name))
-    .sort((a, b) => b.size - a.size)
-    .map(({ name }) => name);
-  const keys = names.map(searchKey);
-  return names.filter((name, index) => keys.indexOf(searchKey(name)) === index).slice(0, MAX_NAMES);
+/** The line with a # for each digit of a figure that was not read surely. */
+function withSureFigures(line: FoundLine): FoundText {
+  const isUnsure = ({ text, sureness = 1 }: FoundText) => sureness < SURE_FIGURE && !/^r5\W?$/i.test(text);
+  if (!line.words?.some(isUnsure)) return line;
+  const words = line.words.map((word) => (isUnsure(word) ? word.text.replace(/\p{Nd}/gu, '#') : word.text));
+  return { ...line, text: words.join(' ') };
 }
 
 /** A recogniser breaks a line at a wide gap, such as the one between "MRP" and its stamped figure. */
@@ -40,6 +39,9 @@ function rowsOf(lines: FoundText[]): string[] {
 }
 
 /** `lines` are in reading order. */
-export function readLabel(lines: FoundText[]): Label {
-  return { names: namesIn(lines), prices: readPrices(rowsOf(lines)).slice(0, MAX_PRICES) };
+export function readLabel(lines: FoundLine[]): Label {
+  // A recogniser that says how sure it is does not take a rupee sign surely for a digit.
+  const digitsAreSure = lines.some(({ words }) => words?.some(({ sureness }) => sureness !== undefined));
+  const prices = readPrices(rowsOf(lines.map(withSureFigures)), digitsAreSure);
+  return { names: namesIn(lines), prices: prices.slice(0, MAX_PRICES) };
 }

@@ -43,6 +43,8 @@ const isOtherFigure = (key: string) => matchesAny([AMOUNT, NO_PRICE], key) || is
 
 export const headsQuantity = (text: string): boolean => QUANTITY.test(headingKey(text));
 
+export const isMrpHeading = (text: string): boolean => matchesAny(MRP_HEADINGS, headingKey(text));
+
 export function isKnownHeading(text: string): boolean {
   const key = headingKey(text);
   return matchesAny(PRICES, key) || isOtherFigure(key);

@@ -1,12 +1,21 @@
 import { z } from 'zod';
+import { lineField } from '@/domain/base/fields';
 import { formatForTyping } from '@/domain/base/format';
-import { productKey } from '@/domain/products/product';
-import type { Item } from '@/domain/products/product';
+import { MAX_LENGTH } from '@/domain/base/limits';
+import { productKey, type Item } from '@/domain/products/product';
 import { itemForm } from '@/domain/products/product-form';
 import { unitKey } from '@/domain/products/units';
 import type { ListedItem } from './price-list';
+import { findPrices } from './price-list-words';
 
-const typedRow = z.object({ ticked: z.boolean(), name: z.string(), ratePaise: z.string(), unit: z.string() });
+const typedRow = z.object({
+  ticked: z.boolean(),
+  name: z.string(),
+  ratePaise: z.string(),
+  unit: z.string(),
+  /** An MRP on a list that has other prices too. It includes GST, whatever is chosen for those. */
+  isMrp: z.boolean(),
+});
 
 /** A row that is not ticked may hold anything. */
 const checkedRow = z.discriminatedUnion('ticked', [
@@ -15,6 +24,7 @@ const checkedRow = z.discriminatedUnion('ticked', [
     ticked: z.literal(true),
     name: itemForm.shape.name,
     ratePaise: itemForm.shape.ratePaise,
+    unit: lineField(MAX_LENGTH.unit),
   }),
 ]);
 
@@ -22,10 +32,19 @@ export const priceListForm = z
   .object({
     rows: z.array(typedRow.transform((row) => row as z.input<typeof checkedRow>).pipe(checkedRow)),
     gstBp: itemForm.shape.gstBp,
+    fixedInclusive: itemForm.shape.fixedInclusive,
   })
-  .transform(({ rows, gstBp }) =>
+  .transform(({ rows, gstBp, fixedInclusive }) =>
     rows.flatMap((row) =>
-      row.ticked ? { name: row.name, ratePaise: row.ratePaise, unit: row.unit, gstBp } : [],
+      row.ticked
+        ? {
+            name: row.name,
+            ratePaise: row.ratePaise,
+            unit: row.unit,
+            gstBp,
+            fixedInclusive: row.isMrp || fixedInclusive,
+          }
+        : [],
     ),
   );
 
@@ -33,16 +52,25 @@ export type PriceListForm = z.input<typeof priceListForm>;
 export type PriceListRow = PriceListForm['rows'][number];
 export type TickedItem = z.output<typeof priceListForm>[number];
 
-export const BLANK_ROW: PriceListRow = { ticked: false, name: '', ratePaise: '', unit: '' };
+export const BLANK_ROW: PriceListRow = { ticked: false, name: '', ratePaise: '', unit: '', isMrp: false };
 
 export function priceListFormOf(items: ListedItem[]): PriceListForm {
-  const rows = items.map(({ name, ratePaise, unit }) => ({
-    ticked: true,
+  const allMrp = items.every(({ isMrp, ratePaise }) => isMrp || ratePaise === null);
+  const rows = items.map(({ name, ratePaise, unit, isMrp, doubt }) => ({
+    ticked: doubt === null,
     name,
-    ratePaise: formatForTyping(ratePaise),
+    ratePaise: ratePaise === null ? '' : formatForTyping(ratePaise),
     unit: unit ?? '',
+    isMrp: isMrp && !allMrp,
   }));
-  return { rows, gstBp: null };
+  return { rows, gstBp: null, fixedInclusive: allMrp || null };
+}
+
+/** A row to begin from a line that was skipped: its words as the name, and the price that it ends in. */
+export function rowFromSkipped(line: string): PriceListRow {
+  const last = findPrices(line).find(({ to }) => to === line.length);
+  const ratePaise = last ? formatForTyping(last.price.paise) : '';
+  return { ...BLANK_ROW, ticked: true, name: line.slice(0, last?.from).trim(), ratePaise };
 }
 
 /** The unit that a product has after the import: the listed one, unless that is blank or the same as its own. */

@@ -20,6 +20,10 @@ export interface Cell {
   y: number;
   /** The height of its letters. */
   size: number;
+  /** How the rows near it fall from left to right, which varies across a photo that was taken from one side. */
+  slope: number;
+  /** Where its words are, and how surely each was read. Empty if the recogniser does not say. */
+  marks: { left: number; right: number; sureness: number }[];
 }
 
 const DEGREE = Math.PI / 180;
@@ -31,13 +35,22 @@ const TILT_ERRORS = Array.from(
 /** In letter heights. A space is about half of one, and a whole one in typewritten text. */
 const WIDEST_SPACE = 1.4;
 const LEADER = /(?:[.·•_=*~\-–—] ?){2,}|[…|।]+/g;
+const NEAR_LINES = 9;
 const ORIGIN = { x: 0, y: 0 };
 
 function levelled(text: string, corners: Corners, tilt: number): Cell {
   const level = mapCorners(corners, (point) => turn(point, -tilt, ORIGIN));
   const [a, b, c, d] = level;
   const size = Math.hypot(d.x - a.x, d.y - a.y);
-  return { text, left: (a.x + d.x) / 2, right: (b.x + c.x) / 2, y: centreOf(level).y, size };
+  return {
+    text,
+    left: (a.x + d.x) / 2,
+    right: (b.x + c.x) / 2,
+    y: centreOf(level).y,
+    size,
+    slope: 0,
+    marks: [],
+  };
 }
 
 /** How tightly the values cluster: about 1 for each value that nearly equals another. */
@@ -89,20 +102,61 @@ function splitAtLeaders(word: Cell): Cell[] {
   return from < word.text.length ? [...parts, partOf(word, from, word.text.length)] : parts;
 }
 
-function wordsOf({ text, corners, words }: FoundLine, tilt: number): Cell[] {
+/** Gives the slope that is left at a place after levelling, from the long lines nearest to it. */
+function slopesAmong(lines: FoundLine[], tilt: number): (at: Corners) => number {
+  const long = placesOf(lines).filter((corners) => {
+    const { left, right, size } = levelled('', corners, tilt);
+    return right - left > 5 * size;
+  });
+  const angleOf = ([start, end]: Corners) => directionOf(start, end);
+  // Apple Vision's lines all have one angle, which may be wrong.
+  if (long.length < 2 * NEAR_LINES || new Set(long.map((line) => angleOf(line).toFixed(2))).size === 1)
+    return () => 0;
+  return (at) => {
+    const here = centreOf(at);
+    const away = (line: Corners) => Math.hypot(centreOf(line).x - here.x, centreOf(line).y - here.y);
+    const near = [...long].sort((a, b) => away(a) - away(b)).slice(0, NEAR_LINES);
+    return median(near.map((line) => Math.tan(angleOf(line) - tilt)));
+  };
+}
+
+function wordsOf(
+  { text, corners, words }: FoundLine,
+  tilt: number,
+  slopeAt: (at: Corners) => number,
+): Cell[] {
   if (!corners) return [];
-  const line = levelled(text, corners, tilt);
-  const placed = words.flatMap((word) => (word.corners ? levelled(word.text, word.corners, tilt) : []));
+  const line = { ...levelled(text, corners, tilt), slope: slopeAt(corners) };
+  const placed = words.flatMap(({ sureness, ...word }) => {
+    if (!word.corners) return [];
+    const cell = levelled(word.text, word.corners, tilt);
+    return sureness === undefined
+      ? cell
+      : { ...cell, marks: [{ left: cell.left, right: cell.right, sureness }] };
+  });
   // Apple Vision gives a word that it cannot place the box of its whole line.
   const inOrder = placed.every((word, index) => index === 0 || word.left > placed[index - 1]!.left);
   if (placed.length === 0 || placed.length < words.length || !inOrder)
     return [...text.matchAll(/\S+/g)].map((word) => partOf(line, word.index, word.index + word[0].length));
   // Words take the line's height and position, since their own boxes vary with descenders and dots.
-  return placed.map((word) => ({ ...word, y: line.y, size: line.size }));
+  return placed.map((word) => ({ ...word, y: line.y, size: line.size, slope: line.slope }));
 }
 
 /** How far apart two cells are up and down, in letter heights. */
-export const rowsApart = (a: Cell, b: Cell) => Math.abs(a.y - b.y) / Math.max(a.size, b.size);
+export function rowsApart(a: Cell, b: Cell): number {
+  const fall = (((a.slope + b.slope) / 2) * (b.left + b.right - a.left - a.right)) / 2;
+  return Math.abs(b.y - a.y - fall) / Math.max(a.size, b.size);
+}
+
+/** That of the cell's least sure word, or undefined if the recogniser does not say. */
+export function surenessOf({ left, right, marks }: Cell): number | undefined {
+  const within = marks.filter(
+    (mark) =>
+      Math.min(right, mark.right) - Math.max(left, mark.left) >
+      Math.min(right - left, mark.right - mark.left) / 2,
+  );
+  return within.length > 0 ? Math.min(...within.map(({ sureness }) => sureness)) : undefined;
+}
 
 function joinedAcrossSpaces(words: Cell[]): Cell[] {
   const cells: Cell[] = [];
@@ -113,7 +167,11 @@ function joinedAcrossSpaces(words: Cell[]): Cell[] {
         rowsApart(cell, word) < 0.4 && word.left - cell.right < WIDEST_SPACE * Math.min(cell.size, word.size),
     );
     if (before && word.text)
-      Object.assign(before, { text: `${before.text} ${word.text}`, right: word.right });
+      Object.assign(before, {
+        text: `${before.text} ${word.text}`,
+        right: word.right,
+        marks: [...before.marks, ...word.marks],
+      });
     else if (before) open.delete(before);
     else if (word.text) {
       cells.push({ ...word });
@@ -125,7 +183,8 @@ function joinedAcrossSpaces(words: Cell[]): Cell[] {
 
 export function cellsOf(lines: FoundLine[]): Cell[] {
   const tilt = tiltOf(lines);
-  const words = lines.flatMap((line) => wordsOf(line, tilt)).flatMap(splitAtLeaders);
+  const slopeAt = slopesAmong(lines, tilt);
+  const words = lines.flatMap((line) => wordsOf(line, tilt, slopeAt)).flatMap(splitAtLeaders);
   return joinedAcrossSpaces(words)
     .flatMap(splitAtLeaders)
     .map((cell) => ({ ...cell, text: tidyLine(latinDigits(cell.text)) }))

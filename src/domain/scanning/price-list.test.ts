@@ -32,7 +32,8 @@ function photo(rows: string[], { tilt = 0, cut = 'phrases', boxes = false } = {}
 }
 
 const pairsIn = (lines: FoundLine[]) =>
-  readPriceList(lines).map(({ name, ratePaise }) => `${name}=${formatForTyping(ratePaise)}`);
+  readPriceList(lines).items.map(({ name, ratePaise }) => `${name}=${formatForTyping(ratePaise)}`);
+const itemsIn = (...rows: string[]) => readPriceList(photo(rows)).items;
 const read = (...rows: string[]) => pairsIn(photo(rows));
 
 test.each([
@@ -157,18 +158,121 @@ test.each([
   ['M/s Example Bag House', { name: 'Onion', unit: null }],
   ['One coupon per person', { name: 'Onion', unit: null }],
 ])('under "%s" a price is for %j, unless it has its own unit', (heading, right) => {
-  const items = readPriceList(photo([heading, 'Banana        60/dozen', 'Onion         40']));
+  const items = itemsIn(heading, 'Banana        60/dozen', 'Onion         40');
   expect(items).toMatchObject([{ name: 'Banana', unit: 'dozen' }, right]);
 });
 
 test('a price keeps what it is for', () => {
-  const items = readPriceList(photo(['Onion     40/kg', 'Banana    Rs 60 per Dozen', 'Lemon     5']));
+  const items = itemsIn('Onion     40/kg', 'Banana    Rs 60 per Dozen', 'Lemon     5');
   expect(items.map(({ unit }) => unit)).toEqual(['kg', 'dozen', null]);
+});
+
+test.each([
+  [['Tea (Half/Full)     10/20'], ['Tea (Half)=10', 'Tea (Full)=20']],
+  [
+    ['Item     Half/Full', 'Dal      60 / 110'],
+    ['Dal (Half)=60', 'Dal (Full)=110'],
+  ],
+  [
+    ['Item     Half Full', 'Dal      60   110'],
+    ['Dal (Half)=60', 'Dal (Full)=110'],
+  ],
+  [
+    ['Item     Half Full', 'Dal       60 110'],
+    ['Dal (Half)=60', 'Dal (Full)=110'],
+  ],
+  [['Dal - Half 60 | Full 110'], ['Dal (Half)=60', 'Dal (Full)=110']],
+  [['Dal....Half ₹60 Full ₹110'], ['Dal (Half)=60', 'Dal (Full)=110']],
+  [['Momos - 4 pcs 50 | 8 pcs 90'], ['Momos (4 pcs)=50', 'Momos (8 pcs)=90']],
+  [
+    ['दम बिरयानी', 'हाफ १००/ फुल १५०/-'],
+    ['दम बिरयानी (हाफ)=100', 'दम बिरयानी (फुल)=150'],
+  ],
+  [
+    ['Kaju     Rs 220/250g', 'Rice     60/1kg'],
+    ['Kaju (250 g)=220', 'Rice=60'],
+  ],
+  [
+    ['Veg Thali      Mini Thali', '  ₹249            ₹149'],
+    ['Veg Thali=249', 'Mini Thali=149'],
+  ],
+  [
+    ['Puri with', 'Aloo Sabji     60', 'Tea            10'],
+    ['Puri with Aloo Sabji=60', 'Tea=10'],
+  ],
+])('%j is %j', (rows, pairs) => {
+  expect(read(...rows)).toEqual(pairs);
+});
+
+test.each([
+  [
+    ['Sugar    Kg       44', 'Milk     Itr      56'],
+    ['kg', 'ltr'],
+  ],
+  [
+    ['Sugar    44    per kg', 'Poha     35    Plate'],
+    ['kg', 'plate'],
+  ],
+  [
+    ['Item     Unit     Rate', 'Sugar    Kg       44', 'Sand     Trolley  900'],
+    ['kg', 'trolley'],
+  ],
+])('%j has the units %j', (rows, units) => {
+  expect(itemsIn(...rows).map(({ unit }) => unit)).toEqual(units);
+  expect(itemsIn(...rows)[0].name).toBe('Sugar');
+});
+
+test.each([
+  [
+    ['Item      MRP', 'Soap      40', 'Oil       90'],
+    [true, true],
+  ],
+  [
+    ['Item      MRP     Our Price', 'Soap      40      36', 'Oil       90'],
+    [false, true],
+  ],
+  [
+    ['Soap      MRP 40', 'Oil       Rs 90'],
+    [true, false],
+  ],
+  [
+    ['Soap      40', 'Oil       90', 'Prices inclusive of GST'],
+    [true, true],
+  ],
+  [
+    ['Soap      40', 'Water     MRP', 'Oil       90'],
+    [false, false, false],
+  ],
+])('in %j, GST is included: %j', (rows, included) => {
+  expect(itemsIn(...rows).map(({ isMrp }) => isMrp)).toEqual(included);
+});
+
+test('what is not sure is marked, and what is in no row is listed', () => {
+  const lines = photo([
+    'Tea Corner',
+    'Tea      15',
+    'Pcha     35',
+    'Upma     46',
+    'Fish     Seasonal',
+    'Lassi    40  70',
+    'Ph 98765 43210',
+  ]);
+  for (const word of lines.flatMap(({ words }) => words)) word.sureness = /Pcha|46/.test(word.text) ? 0.3 : 1;
+  const { items, skipped } = readPriceList(lines);
+  expect(items.map(({ name, doubt }) => [name, doubt])).toEqual([
+    ['Tea', null],
+    ['Pcha', 'name'],
+    ['Upma', 'price'],
+    ['Fish', 'noPrice'],
+    ['Lassi', null],
+    ['Lassi (₹70)', 'name'],
+  ]);
+  expect(skipped).toEqual(['Tea Corner', 'Ph 98765 43210']);
 });
 
 test('a rupee sign that may have become a digit is never settled silently', () => {
   const doubts = (...rows: string[]) =>
-    readPriceList(photo(rows)).map(({ ratePaise, alternativePaise }) => [
+    itemsIn(...rows).map(({ ratePaise, alternativePaise }) => [
       ratePaise / 100,
       alternativePaise && alternativePaise / 100,
     ]);
@@ -269,7 +373,7 @@ test('any text in any place gives only names with prices', () => {
   const line = fc.record({ text, corners, words: fc.array(fc.record({ text, corners }), { maxLength: 3 }) });
   fc.assert(
     fc.property(fc.array(line, { maxLength: 20 }), (lines) => {
-      for (const { name, ratePaise } of readPriceList(lines)) {
+      for (const { name, ratePaise } of readPriceList(lines).items) {
         expect(name).toMatch(/\p{L}/u);
         expect(Number.isSafeInteger(ratePaise) && ratePaise > 0).toBe(true);
       }

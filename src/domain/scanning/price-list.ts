@@ -1,132 +1,49 @@
-// Pairs the names on a photographed menu board or rate card with their prices.
+// Turns a photographed menu board or rate card into products, and says which are in doubt and what was left out.
+import { formatMoneyShort } from '@/domain/base/format';
 import { median } from '@/domain/base/median';
 import { productKey } from '@/domain/products/product';
 import { measureOf } from '@/domain/products/units';
 import type { FoundLine } from './label-text';
-import { headsQuantity, isKnownHeading, sellingPricesIn } from './price-list-columns';
-import { cellsOf, partOf, rowsApart, type Cell } from './price-list-layout';
-import { cleanName, findPrices, type WrittenPrice } from './price-list-words';
+import { isKnownHeading } from './price-list-columns';
+import { cellsOf, rowsApart, surenessOf, type Cell } from './price-list-layout';
+import { pairsAmong, type Pair } from './price-list-pairs';
+import { beside, column, headingOf, piecesOf, standsForPrice, type Piece } from './price-list-pieces';
+import { cleanName, isKind } from './price-list-words';
 
 export interface ListedItem {
   name: string;
-  ratePaise: number;
+  /** Null where the list has words in its place, such as "MRP" or "Seasonal". */
+  ratePaise: number | null;
   /** Null unless the list says what the price is for. */
   unit: string | null;
+  /** The list calls the price an MRP, or says that its prices include GST. */
+  isMrp: boolean;
   /** The other possible price, where a rupee sign may have been read as a digit. */
   alternativePaise: number | null;
+  /** Why the owner should look before it is saved. */
+  doubt: 'name' | 'price' | 'noPrice' | null;
 }
 
-interface Piece extends Cell {
-  price?: WrittenPrice;
-  /** A number at the end of some words, which may as well be part of them: "Chicken 65", "Since 1998". */
-  mayBePartOfName?: boolean;
+export interface PriceList {
+  /** In reading order. */
+  items: ListedItem[];
+  /** The lines that are in no item: titles, phone numbers, and whatever could not be paired. */
+  skipped: string[];
 }
 
-type Price = Piece & { price: WrittenPrice };
-
-interface Pair {
-  name: string;
+/** An item, with where its name starts and its row ends. */
+interface Placed {
+  item: ListedItem;
   at: Cell;
-  unit: string | null;
-  price: Price;
+  right: number;
 }
 
-/**
- * How far apart, in letter heights, two cells of one row may be. A photo taken from one side makes the rows fan
- * out.
- */
-const SAME_ROW = 0.8;
-const SIZE = /^\(?[\d./½¼]+ ?[\p{L}\p{M}]+\.?\)?$/u;
+const MIN_SURENESS = { name: 0.5, price: 0.6 };
+/** A price this many times the usual one, and far above any other, may be two numbers run together. */
+const OUTLIER = { usual: 6, next: 4 };
 const BARE_SERIAL = /^\d{1,3} (?=\p{L})/u;
-const SERIAL_HEADING = /^(?:s[lr]?\.? ?)?(?:no|क्र|सं)/i;
-
-const middleOf = ({ left, right }: Cell) => (left + right) / 2;
-const isPrice = (piece: Piece | undefined): piece is Price => piece?.price !== undefined;
-
-/** The nearest cell on the same row, to the left (-1) or to the right (1). */
-function beside<Other extends Cell>(cell: Cell, side: 1 | -1, others: Other[]): Other | undefined {
-  const ahead = (other: Cell) => side * (middleOf(other) - middleOf(cell));
-  const gap = (other: Cell) => Math.max(other.left - cell.right, cell.left - other.right);
-  const row = others
-    .filter((other) => ahead(other) > 0 && gap(other) > -cell.size && rowsApart(cell, other) < SAME_ROW)
-    .sort((a, b) => gap(a) - gap(b));
-  // Where rows are tight, two of one column can both be in reach.
-  const [nearest] = row;
-  const inColumn = row.filter((other) => nearest && other.left < nearest.right && other.right > nearest.left);
-  return inColumn.sort((a, b) => rowsApart(cell, a) - rowsApart(cell, b))[0] ?? nearest;
-}
-
-const isOnlyPrice = (cell: Cell | undefined) => cell !== undefined && findPrices(cell.text)[0]?.from === 0;
-
-/** Splits a cell into its words and prices. If the next cell is a price, a bare number at its end stays in the name. */
-function piecesOf(cell: Cell, cells: Cell[]): Piece[] {
-  const pieces: Piece[] = [];
-  let at = 0;
-  for (const { price, from, to } of findPrices(cell.text)) {
-    const mayBePartOfName = from > 0 && !price.certain;
-    if (mayBePartOfName && isOnlyPrice(beside(cell, 1, cells))) break;
-    pieces.push(partOf(cell, at, from), { ...partOf(cell, from, to), price, mayBePartOfName });
-    at = to;
-  }
-  return [...pieces, partOf(cell, at, cell.text.length)]
-    .map((piece) => ({ ...piece, text: piece.text.trim() }))
-    .filter(({ text }) => text.length > 1 || /\d/.test(text));
-}
-
-/** The words above a price, the nearest first. */
-const wordsAbove = (price: Cell, pieces: Piece[]) =>
-  pieces.filter((other) => !other.price && other.y < price.y).sort((a, b) => b.y - a.y);
-
-/** The words above a column of numbers, such as "MRP" or "Half". */
-function headingOf(price: Cell, pieces: Piece[]): string | undefined {
-  const column = wordsAbove(price, pieces).filter(
-    (other) => other.left < price.right && other.right > price.left,
-  );
-  // A column of quantities has "1 kg" among its bare numbers.
-  const top = column.find(({ text }) => !SIZE.test(text));
-  if (top && headsQuantity(top.text)) return top.text;
-  const [above] = column;
-  if (!above || isKnownHeading(above.text)) return above?.text;
-  const isShort = above.right - above.left < 8 * above.size;
-  return isShort && !SERIAL_HEADING.test(above.text) ? above.text : undefined;
-}
-
-/** The name before a row's first price, with the size that may have a column of its own. */
-function nameBefore(price: Price, pieces: Piece[]): Pick<Pair, 'name' | 'at'> | null {
-  const near = beside(price, -1, pieces);
-  if (!near || near.price) return null;
-  const far = SIZE.test(near.text) ? beside(near, -1, pieces) : undefined;
-  const [at, text] = far && !far.price ? [far, `${far.text} ${near.text}`] : [near, near.text];
-  const name = cleanName(text);
-  return name ? { name, at } : null;
-}
-
-function pairsFrom(first: Price, pieces: Piece[], titles: Piece[]): Pair[] {
-  const named = nameBefore(first, pieces);
-  if (!named) return [];
-  const prices = [first];
-  for (let next = beside(first, 1, pieces); isPrice(next); next = beside(next, 1, pieces)) prices.push(next);
-  const row = prices.map((price) => ({ ...price, heading: headingOf(price, pieces) }));
-  return sellingPricesIn(row, wordsAbove(first, titles)[0]?.text ?? '').map(({ figure, kinds, unit }) => ({
-    ...named,
-    name: kinds.length > 0 ? `${named.name} (${kinds.join(', ')})` : named.name,
-    unit: unit ?? null,
-    price: figure,
-  }));
-}
-
-/**
- * Drops the numbers that merely end a name, unless most prices are written that way or they line up with other
- * prices.
- */
-function withoutStrayNumbers(pairs: Pair[]): Pair[] {
-  const firm = pairs.filter(({ price }) => !price.mayBePartOfName);
-  if (firm.length * 2 < pairs.length) return pairs;
-  return pairs.filter(
-    ({ price }) =>
-      !price.mayBePartOfName || firm.some((other) => Math.abs(other.price.right - price.right) < price.size),
-  );
-}
+const ALL_INCLUDE_GST =
+  /\binc[a-z]*\.? (?:of )?(?:all )?(?:gst|tax)|\bgst inc|^m\.?r\.?p\.? (?:price |rate )?list|(?:जीएसटी|gst|करों?) सहित/i;
 
 /** On a numbered list, removes the serial numbers from names, also where the full stop after one was not read. */
 function withoutSerials(pairs: Pair[], cells: Cell[]): Pair[] {
@@ -137,47 +54,146 @@ function withoutSerials(pairs: Pair[], cells: Cell[]): Pair[] {
 }
 
 /** Down the first column, and then down the next. */
-function inReadingOrder(pairs: Pair[]): Pair[] {
-  const columns: Pair[][] = [];
+function inReadingOrder(placed: Placed[]): ListedItem[] {
+  const columns: Placed[][] = [];
   let edge = -Infinity;
-  for (const pair of [...pairs].sort((a, b) => a.at.left - b.at.left)) {
-    if (pair.at.left > edge) {
+  for (const one of [...placed].sort((a, b) => a.at.left - b.at.left)) {
+    if (one.at.left > edge) {
       columns.push([]);
-      edge = pair.price.right;
+      edge = one.right;
     }
-    columns.at(-1)!.push(pair);
+    columns.at(-1)!.push(one);
   }
-  return columns.flatMap((column) => column.sort((a, b) => a.at.y - b.at.y));
+  return columns.flatMap((each) => each.sort((a, b) => a.at.y - b.at.y)).map(({ item }) => item);
 }
 
 /**
  * Decides where a first digit is a misread rupee sign. "345" is ₹45 on a list whose other prices have signs, and
  * may be on one where every price starts with such a digit.
  */
-function itemsOf(pairs: Pair[]): ListedItem[] {
+function signSettler(pairs: Pair[]) {
   const prices = pairs.map(({ price }) => price.price);
   const signed = prices.filter((price) => price.signed);
   const unsigned = prices.filter((price) => !price.signed && price.withoutSign === null);
   const inDoubt = signed.length > unsigned.length || (unsigned.length === 0 && prices.length >= 4);
   const usual = median([...signed, ...unsigned].map(({ paise }) => paise));
   const distanceFromUsual = (paise: number) => Math.abs(Math.log(paise / usual));
-
-  return pairs.map(({ name, unit, price: { price } }) => {
-    const { paise } = price;
-    const other = inDoubt ? price.withoutSign : null;
+  return ({ price: { price } }: Pair) => {
+    const [{ paise }, other] = [price, inDoubt ? price.withoutSign : null];
     return other !== null && usual > 0 && distanceFromUsual(other) < distanceFromUsual(paise)
-      ? { name, unit, ratePaise: other, alternativePaise: paise }
-      : { name, unit, ratePaise: paise, alternativePaise: other };
+      ? { ratePaise: other, alternativePaise: paise }
+      : { ratePaise: paise, alternativePaise: other };
+  };
+}
+
+function doubtAbout({ at, price, isUnexplained }: Pair, all: number[]): ListedItem['doubt'] {
+  const { paise, certain } = price.price;
+  const next = Math.max(...all.filter((other) => other !== paise));
+  const isOutlier =
+    !certain && all.length >= 5 && paise > OUTLIER.usual * median(all) && paise > OUTLIER.next * next;
+  if (isOutlier || (surenessOf(price) ?? 1) < MIN_SURENESS.price) return 'price';
+  return isUnexplained || at.some((line) => (surenessOf(line) ?? 1) < MIN_SURENESS.name) ? 'name' : null;
+}
+
+const withKinds = (name: string, kinds: string[]) =>
+  kinds.length > 0 ? `${name} (${kinds.join(', ')})` : name;
+
+/** "60/110" is two products. Their kinds end the name or head the column, as "Half/Full". */
+function splitAtSlashes(item: ListedItem, amounts: number[], heading = ''): ListedItem[] {
+  const [ending = '', inName = ''] =
+    / ?\(([^()]*\/[^()]*)\)$/.exec(item.name) ?? / (\S+ ?\/ ?\S+)$/.exec(item.name) ?? [];
+  const kinds = (inName || heading).split(/ ?\/ ?/);
+  if (kinds.length !== amounts.length)
+    return amounts.map((ratePaise) => ({
+      ...item,
+      name: withKinds(item.name, [formatMoneyShort(ratePaise)]),
+      ratePaise,
+      doubt: 'name',
+    }));
+  const name = item.name.slice(0, item.name.length - ending.length);
+  // "Tea/Coffee 10/20" names two things, and not two kinds of one.
+  const named = (kind: string) =>
+    ending.endsWith(')') || !ending || isKind(kind) ? withKinds(name, [kind]) : `${name} ${kind}`;
+  return amounts.map((ratePaise, index) => ({ ...item, name: named(kinds[index]!), ratePaise }));
+}
+
+function pricedItems(pairs: Pair[], pieces: Piece[]): Placed[] {
+  const settled = signSettler(pairs);
+  const all = pairs.map((pair) => settled(pair).ratePaise);
+  const allIncludeGst = pieces.some(({ text }) => ALL_INCLUDE_GST.test(text));
+  return pairs.flatMap((pair) => {
+    const { size, paise, morePaise } = pair.price.price;
+    const amounts = settled(pair);
+    const item: ListedItem = {
+      ...amounts,
+      name: withKinds(pair.name, size ? [...pair.kinds, size] : pair.kinds),
+      unit: size ? null : pair.unit,
+      isMrp: pair.isMrp || allIncludeGst,
+      doubt: amounts.alternativePaise === null ? doubtAbout(pair, all) : 'price',
+    };
+    const items =
+      morePaise.length > 0
+        ? splitAtSlashes(item, [paise, ...morePaise], headingOf(pair.price, pieces))
+        : [item];
+    return items.map((one) => ({ item: one, at: pair.at[0], right: pair.price.right }));
   });
 }
 
-/** The list's items in reading order. Headings, phone numbers and whatever else has no price are left out. */
-export function readPriceList(lines: FoundLine[]): ListedItem[] {
+/** Names that have words where their price would be. */
+function unpricedItems(pieces: Piece[], used: Set<Piece>): Placed[] {
+  return pieces.flatMap((words) => {
+    if (used.has(words) || !standsForPrice(words, pieces)) return [];
+    const at = beside(words, -1, pieces);
+    const name = at && !at.price && !used.has(at) && cleanName(at.text);
+    if (!name) return [];
+    used.add(at).add(words);
+    const item: ListedItem = {
+      name,
+      ratePaise: null,
+      unit: null,
+      isMrp: false,
+      alternativePaise: null,
+      doubt: 'noPrice',
+    };
+    return [{ item, at, right: words.right }];
+  });
+}
+
+function skippedLines(pieces: Piece[], used: Set<Piece>): string[] {
+  const left = pieces.filter((piece) => !used.has(piece) && !isKnownHeading(piece.text));
+  // A bare number before a name is its serial number.
+  const isSerial = (piece: Piece) => {
+    const [before, after] = [beside(piece, -1, pieces), beside(piece, 1, pieces)];
+    return (
+      /^\d{1,3}[.)]?$/.test(piece.text) &&
+      after &&
+      !after.price &&
+      (!before || used.has(before)) &&
+      column(piece, -1, pieces)
+        .concat(column(piece, 1, pieces))
+        .some(({ text }) => Math.abs(parseInt(text) - parseInt(piece.text)) === 1)
+    );
+  };
+  const lines: Piece[][] = [];
+  for (const piece of left.filter((one) => !isSerial(one)).sort((a, b) => a.left - b.left)) {
+    const before = piece.price && beside(piece, -1, pieces);
+    const line = lines.find((one) => one.at(-1) === before && rowsApart(one[0]!, piece) < 0.5);
+    if (line) line.push(piece);
+    else lines.push([piece]);
+  }
+  const texts = lines.sort((a, b) => a[0]!.y - b[0]!.y).map((line) => line.map(({ text }) => text).join(' '));
+  return [...new Set(texts.filter((text) => /\p{L}[\p{L}\p{M}]|\d\d/u.test(text)))];
+}
+
+export function readPriceList(lines: FoundLine[]): PriceList {
   const cells = cellsOf(lines);
   const pieces = cells.flatMap((cell) => piecesOf(cell, cells));
-  const titles = pieces.filter((piece) => !beside(piece, -1, pieces) && !beside(piece, 1, pieces));
-  const pairs = pieces.filter(isPrice).flatMap((price) => pairsFrom(price, pieces, titles));
-  const items = itemsOf(inReadingOrder(withoutSerials(withoutStrayNumbers(pairs), cells)));
+  const pairs = withoutSerials(pairsAmong(pieces), cells);
+  const used = new Set(pairs.flatMap(({ at, price, others }) => [...at, price, ...others]));
+  const items = inReadingOrder([...pricedItems(pairs, pieces), ...unpricedItems(pieces, used)]);
   const keys = items.map(({ name, ratePaise }) => `${productKey(name)} ${ratePaise}`);
-  return items.filter((_, index) => keys.indexOf(keys[index]!) === index);
+  return {
+    items: items.filter((_, index) => keys.indexOf(keys[index]!) === index),
+    skipped: skippedLines(pieces, used),
+  };
 }

@@ -1,6 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CameraPreview, discardPhoto, useCameraAccess, type CameraHandle } from '@/device/camera/camera';
+import { useReaderFiles } from '@/device/ocr/reader-files';
+import type { OnProgress } from '@/device/ocr/reader-types';
 import { t } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Banner, Message, Pending } from '@/ui/controls/status';
@@ -16,7 +18,7 @@ interface Props {
   /** What was wrong with the last photo. It takes the hint's place. */
   problem?: string;
   /** The photo is deleted once this has finished. */
-  onPhoto?(uri: string): Promise<void>;
+  onPhoto?(uri: string, onProgress: OnProgress): Promise<void>;
   /** In place of `onPhoto`, for a camera that needs no shutter. */
   onBarcode?(code: string): void;
   onClose(): void;
@@ -29,13 +31,13 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
   const camera = useRef<CameraHandle>(null);
   const [stage, setStage] = useState<'starting' | 'ready' | 'broken'>('starting');
   const { height } = useWindowDimensions();
-  const [working, setWorking] = useState(false);
+  const [share, setShare] = useState<number>();
   const shoot = useAction(async () => {
     const uri = await camera.current?.takePhoto();
     if (!uri || !onPhoto) return;
-    setWorking(true);
-    await onPhoto(uri).finally(() => {
-      setWorking(false);
+    setShare(0);
+    await onPhoto(uri, setShare).finally(() => {
+      setShare(undefined);
       discardPhoto(uri);
     });
   });
@@ -51,7 +53,11 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
         ) : (
           live &&
           stage === 'ready' &&
-          (working ? <ReadingPhoto /> : <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />)
+          (share !== undefined ? (
+            <ReadingPhoto share={share} />
+          ) : (
+            <Button icon="camera" label={t('camera.shutter')} onPress={shoot} />
+          ))
         )
       }
     >
@@ -96,11 +102,17 @@ export function CameraSheet({ title, hint, problem, onPhoto, onBarcode, onClose,
   );
 }
 
-export function ReadingPhoto() {
+/** `share` is how much has been read, or 0 where that is not known. */
+export function ReadingPhoto({ share }: { share: number }) {
+  const files = useReaderFiles();
+  const percent = (of: number) => ({ percent: Math.round(of * 100) });
+  const reading = share > 0 ? t('camera.workingShare', percent(share)) : t('camera.working');
   return (
     <Row role="status" style={[layout.centred, styles.working]}>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <Text variant="label">{t('camera.working')}</Text>
+      <Text variant="label" style={layout.shrink}>
+        {files?.state === 'fetching' ? t('camera.fetching', percent(files.share)) : reading}
+      </Text>
     </Row>
   );
 }

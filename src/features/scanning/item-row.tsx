@@ -5,6 +5,7 @@ import type { KnownProduct } from '@/data/scanning/price-list';
 import { attempt } from '@/domain/base/errors';
 import { formatMoneyShort } from '@/domain/base/format';
 import { parseAmount } from '@/domain/base/typed-numbers';
+import { DEFAULT_UNIT } from '@/domain/products/product';
 import type { ListedItem } from '@/domain/scanning/price-list';
 import { unitAfterImport, type PriceListForm, type TickedItem } from '@/domain/scanning/price-list-form';
 import { t } from '@/i18n';
@@ -22,6 +23,8 @@ interface Props extends Pick<Form<PriceListForm, TickedItem[]>, 'control' | 'set
   read: ListedItem | undefined;
   known: KnownProduct | undefined;
   repeat: boolean;
+  /** Gives the unit a box, on a second line with the price. */
+  withUnit: boolean;
 }
 
 function describeExistingProduct(known: KnownProduct, newPaise: unknown, listedUnit: string): string {
@@ -34,13 +37,26 @@ function describeExistingProduct(known: KnownProduct, newPaise: unknown, listedU
 }
 
 /** Memoised, so that typing in one row of a long list draws only that row again. */
-export const ItemRow = memo(function ItemRow({ control, setValue, index, read, known, repeat }: Props) {
-  const { ticked, ratePaise, unit } = useWatch({ control, name: `rows.${index}` });
+export const ItemRow = memo(function ItemRow(props: Props) {
+  const { control, setValue, index, read, known, repeat, withUnit } = props;
+  const { ticked, ratePaise, unit, isMrp } = useWatch({ control, name: `rows.${index}` });
   const paise = attempt(() => parseAmount(ratePaise));
   const number = index + 1;
   const setTicked = (value: boolean) => setValue(`rows.${index}.ticked`, value, { shouldDirty: true });
   // Typing in a row ticks it, since an unticked row is not saved.
   const tick = () => setTicked(true);
+  const price = (
+    <TextField
+      control={control}
+      name={`rows.${index}.ratePaise`}
+      label={t('priceList.price', { number })}
+      hint={!withUnit && unit ? t('item.per', { unit }) : undefined}
+      placeholder="₹"
+      keypad="number"
+      onChangeText={tick}
+      style={layout.fill}
+    />
+  );
 
   return (
     <Stack gap="xs">
@@ -61,23 +77,37 @@ export const ItemRow = memo(function ItemRow({ control, setValue, index, read, k
           onChangeText={tick}
           style={styles.name}
         />
-        <TextField
-          control={control}
-          name={`rows.${index}.ratePaise`}
-          label={t('priceList.price', { number })}
-          hint={unit && t('item.per', { unit })}
-          placeholder="₹"
-          keypad="number"
-          onChangeText={tick}
-          style={layout.fill}
-        />
+        {!withUnit && price}
       </Row>
+      {withUnit && (
+        <Row style={[layout.top, styles.note]}>
+          {price}
+          <TextField
+            control={control}
+            name={`rows.${index}.unit`}
+            label={t('priceList.unit', { number })}
+            placeholder={known?.unit ?? DEFAULT_UNIT}
+            onChangeText={tick}
+            style={layout.fill}
+          />
+        </Row>
+      )}
+      {isMrp && (
+        <Text variant="small" style={styles.note}>
+          {t('item.mrp')}
+        </Text>
+      )}
+      {!ticked && read?.doubt && !read.alternativePaise && (
+        <Text variant="smallLabel" color="warning" style={styles.note}>
+          {t(`priceList.doubts.${read.doubt}`)}
+        </Text>
+      )}
       {repeat && (
         <Text role="alert" variant="smallLabel" color="error" style={styles.note}>
           {t('priceList.repeat')}
         </Text>
       )}
-      {ticked && read?.alternativePaise && paise === read.ratePaise ? (
+      {read?.alternativePaise && paise === read.ratePaise ? (
         <Text variant="smallLabel" color="warning" style={styles.note}>
           {t('priceList.doubt', { price: formatMoneyShort(read.alternativePaise) })}
         </Text>

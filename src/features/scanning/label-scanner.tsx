@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
-import { preloadRecogniser, readText } from '@/device/ocr/ocr';
+import { readText } from '@/device/ocr/ocr';
+import { preloadRecogniser } from '@/device/ocr/reader-files';
+import type { OnProgress } from '@/device/ocr/reader-types';
 import { AppError } from '@/domain/base/errors';
 import { readLabel, type Label } from '@/domain/scanning/label';
 import { t } from '@/i18n';
@@ -24,10 +26,10 @@ export function LabelScanner({ onDone }: Answers<Scan>) {
   const close = () => onDone(null);
   useEffect(preloadRecogniser, []);
 
-  async function read(uri: string) {
+  async function read(uri: string, onProgress: OnProgress) {
     setProblem(undefined);
     try {
-      const found = readLabel(await readText(uri));
+      const found = readLabel(await readText(uri, onProgress));
       if (found.names.length > 0) setLabel(found);
       else setProblem(t('camera.noText'));
     } catch (error) {

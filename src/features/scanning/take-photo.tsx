@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
 import { discardPhoto } from '@/device/camera/camera';
 import { pickPhoto } from '@/device/camera/camera-roll';
-import { preloadRecogniser, readListText } from '@/device/ocr/ocr';
+import { photoToShow } from '@/device/camera/shrink';
+import { readListText } from '@/device/ocr/ocr';
+import { preloadRecogniser } from '@/device/ocr/reader-files';
+import type { OnProgress } from '@/device/ocr/reader-types';
 import { AppError } from '@/domain/base/errors';
-import { readPriceList, type ListedItem } from '@/domain/scanning/price-list';
+import { readPriceList } from '@/domain/scanning/price-list';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { Button } from '@/ui/controls/button';
@@ -13,17 +16,18 @@ import { present, type Answers } from '@/ui/overlays/present';
 import { ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { CameraSheet, ReadingPhoto } from './camera-sheet';
+import type { ReadList } from './price-list-review';
 
-type OnRead = (items: ListedItem[]) => void;
+type OnRead = (list: ReadList) => void;
 
-/** Reads a photo and passes its items to `onRead`, or keeps the problem to show to the owner. */
+/** Reads a photo and passes what it lists to `onRead`, or keeps the problem to show to the owner. */
 function useReader(onRead: OnRead) {
   const [problem, setProblem] = useState<string>();
-  async function read(uri: string) {
+  async function read(uri: string, onProgress: OnProgress) {
     setProblem(undefined);
     try {
-      const items = readPriceList(await readListText(uri));
-      if (items.length > 0) onRead(items);
+      const list = readPriceList(await readListText(uri, onProgress));
+      if (list.items.length > 0) onRead({ ...list, photo: await photoToShow(uri) });
       else setProblem(t('priceList.nothingFound'));
     } catch (error) {
       console.warn(error);
@@ -33,7 +37,7 @@ function useReader(onRead: OnRead) {
   return { read, problem };
 }
 
-function ListCamera({ onDone }: Answers<ListedItem[]>) {
+function ListCamera({ onDone }: Answers<ReadList>) {
   const { read, problem } = useReader(onDone);
   return (
     <CameraSheet
@@ -48,20 +52,20 @@ function ListCamera({ onDone }: Answers<ListedItem[]>) {
 
 export function TakePhoto({ onRead }: { onRead: OnRead }) {
   const { read, problem } = useReader(onRead);
-  const [reading, setReading] = useState(false);
+  const [share, setShare] = useState<number>();
   useEffect(preloadRecogniser, []);
 
   const photograph = useAction(async () => {
-    const items = await present<ListedItem[]>((onDone) => <ListCamera onDone={onDone} />);
-    if (items) onRead(items);
+    const list = await present<ReadList>((onDone) => <ListCamera onDone={onDone} />);
+    if (list) onRead(list);
   });
 
   const pick = useAction(async () => {
     const uri = await pickPhoto();
     if (!uri) return;
-    setReading(true);
-    await read(uri);
-    setReading(false);
+    setShare(0);
+    await read(uri, setShare);
+    setShare(undefined);
     discardPhoto(uri);
   });
 
@@ -69,8 +73,8 @@ export function TakePhoto({ onRead }: { onRead: OnRead }) {
     <ScrollScreen
       title={t('priceList.title')}
       footer={
-        reading ? (
-          <ReadingPhoto />
+        share !== undefined ? (
+          <ReadingPhoto share={share} />
         ) : (
           <>
             <Button kind="tinted" icon="picture" label={t('business.fromGallery')} onPress={pick} />

@@ -1,6 +1,7 @@
 import { BackupRows } from '@/features/backup';
 import { BusinessList } from '@/features/business';
 import { PrinterRow } from '@/features/printing';
+import { ReaderRow } from '@/features/scanning';
 import { t } from '@/i18n';
 import { SectionHeading } from '@/ui/controls/list';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
     <ScrollScreen tab title={t('tabs.settings')}>
       <BillingRows />
       <PrinterRow />
+      <ReaderRow />
 
       <SectionHeading>{t('settings.businesses')}</SectionHeading>
       <BusinessList withArchived />

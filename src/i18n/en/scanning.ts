@@ -1,6 +1,15 @@
 export const camera = {
   shutter: 'Take photo',
   working: 'Reading the photo…',
+  workingShare: 'Reading the photo… {{percent}}%',
+  fetching: 'Downloading the photo reader, just once… {{percent}}%',
+  reader: {
+    title: 'Reading labels and price lists',
+    kept: 'Downloaded. It works without internet.',
+    fetching: 'Downloading {{size}} MB… {{percent}}%',
+    missing: 'Not downloaded yet. It needs internet once, for {{size}} MB.',
+    fetch: 'Download now',
+  },
   denied:
     'The camera is turned off for this app. Allow it in the phone’s settings. Photos stay on this phone.',
   deniedInBrowser:
@@ -44,6 +53,21 @@ export const priceList = {
   tick: 'Keep row {{number}}',
   name: 'Name {{number}}',
   price: 'Price {{number}}',
+  unit: 'Unit {{number}}',
+  showUnits: 'Change units',
+  photo: 'Your photo',
+  enlarge: 'See the photo larger',
+  doubtful_one: '{{count}} row is not ticked, and needs a look.',
+  doubtful_other: '{{count}} rows are not ticked, and need a look.',
+  doubts: {
+    name: 'The name was hard to read. Check it, then tick it.',
+    price: 'This price may be wrong. Check it, then tick it.',
+    noPrice: 'The photo shows no price for this. Type one to add it.',
+  },
+  skipped_one: '{{count}} line was left out',
+  skipped_other: '{{count}} lines were left out',
+  skippedHint: 'If one is a product, tap it to add a row.',
+  gstMode: 'GST in these prices',
   doubt: 'Check this price. It may be {{price}}.',
   repeat: 'This name is on the list twice. Change it, or untick one.',
   known: 'You have this already. Its price changes from {{price}} per {{unit}}.',
