@@ -1,6 +1,6 @@
 import { EVERYDAY_CATEGORIES, NO_CATEGORY, sameCategory } from '@/domain/cash-book/expenses';
-import { t } from '.';
 import { CATALOGUES } from './catalogues';
+import { t } from '.';
 
 /** A stored category, in the app's language. One that the owner typed stays as it is. */
 export function categoryName(category: string): string {

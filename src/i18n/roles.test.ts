@@ -1,6 +1,6 @@
+import { CATALOGUES } from './catalogues';
 import { wordsFor } from './roles';
 import { billWords } from '.';
-import { CATALOGUES } from './catalogues';
 
 const textsIn = (words, path = []) =>
   typeof words === 'string'

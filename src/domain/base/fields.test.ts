@@ -1,8 +1,8 @@
 import { parseHsn } from '@/domain/gst/fields';
 import { refusalOf } from '@test/support/refusal';
 import { parsePhone } from './fields';
-import { parseUpiId } from './upi-id';
 import { formatPhone } from './format';
+import { parseUpiId } from './upi-id';
 
 test.each([
   '9876543210',

@@ -1,5 +1,5 @@
-import { NAMED_PERIODS } from './periods';
 import { periodForm } from './period-form';
+import { NAMED_PERIODS } from './periods';
 
 test.each([
   ['2027-01-06', 'yesterday', '2027-01-05', '2027-01-05'],

@@ -16,8 +16,8 @@ import type { Scheme } from '@/domain/gst/tax';
 import { sameUpiId, type UpiAccount } from '@/domain/money/upi';
 import { NO_BANK_ACCOUNT } from './bank-account';
 import { bankAccountFields, refuseHalfAnAccount } from './bank-account-form';
-import { parsePrefix } from './numbering';
 import { type Artwork, NO_ARTWORK } from './business';
+import { parsePrefix } from './numbering';
 
 const upiAccount = z.object({ upiId: z.string(), merchantCode: z.string() }).nullable();
 const picture = z.string().nullable();

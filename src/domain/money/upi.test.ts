@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { parseUpiId } from '@/domain/base/upi-id';
 import { MAX_PAISE } from '@/domain/base/limits';
+import { parseUpiId } from '@/domain/base/upi-id';
 import { BLANK_BUSINESS_FORM, businessForm, businessFormOf } from '@/domain/business/business-form';
 import { parseUpiCode, upiLink } from './upi';
 

@@ -1,7 +1,7 @@
 import { attempt } from '@/domain/base/errors';
-import { parseUpiId } from '@/domain/base/upi-id';
 import { formatAmount } from '@/domain/base/format';
 import { encodeForLink, firstCharacters } from '@/domain/base/text';
+import { parseUpiId } from '@/domain/base/upi-id';
 
 /** An account, as a payment QR names it. */
 export interface UpiAccount {

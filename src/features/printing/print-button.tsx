@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { printStates } from '@/features/shared/print-state';
 import { t } from '@/i18n';
 import { Button, type ButtonKind } from '@/ui/controls/button';
-import { printStates } from '@/features/shared/print-state';
 import { identify, type Printable } from './printable';
 import { usePrint } from './use-printer';
 

@@ -1,7 +1,7 @@
 import { changeRepeat, undoSkip } from '@/data/regulars/repeats';
 import { formatForTyping, formatQuantity, joinWithDots } from '@/domain/base/format';
-import { withFigures, type Figures } from '@/domain/regulars/repeat';
 import { figuresForm } from '@/domain/regulars/figures-form';
+import { withFigures, type Figures } from '@/domain/regulars/repeat';
 import { priceDraft } from '@/domain/sales/draft';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';

@@ -1,6 +1,6 @@
 import { formatDayFirst, type Period } from '@/domain/base/dates';
-import { NAMED_PERIODS, samePeriod, type PeriodName } from '@/domain/base/periods';
 import { periodForm } from '@/domain/base/period-form';
+import { NAMED_PERIODS, samePeriod, type PeriodName } from '@/domain/base/periods';
 import { t } from '@/i18n';
 import { formatPeriod } from '@/i18n/dates';
 import { useToday } from '@/state/use-today';

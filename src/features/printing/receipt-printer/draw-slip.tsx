@@ -3,8 +3,8 @@ import { captureShades } from '@/device/print/shades';
 import { qrRaster, rasterOf, type Raster } from '@/documents/escpos/raster';
 import { piecesOf, type DrawnBlock, type Slip } from '@/documents/escpos/slip';
 import { AppError } from '@/domain/base/errors';
-import { yieldToScreen } from '@/state/yield-to-screen';
 import { staged } from '@/features/shared/print-state';
+import { yieldToScreen } from '@/state/yield-to-screen';
 import { SlipPiece } from './slip-piece';
 
 let nextKey = 0;

@@ -1,5 +1,6 @@
 import { changeSettings } from '@/data/business/settings';
 import { ROLLS, type Printer } from '@/domain/sales/printer';
+import { printStates } from '@/features/shared/print-state';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 import { useDatabase } from '@/state/database';
@@ -11,7 +12,6 @@ import { Choices, Switch } from '@/ui/forms/choice';
 import { Field } from '@/ui/forms/field';
 import { Sheet } from '@/ui/overlays/sheet';
 import { useAction } from '@/ui/use-action';
-import { printStates } from '@/features/shared/print-state';
 import { identify } from '../printable';
 import { FindSheet } from './find-sheet';
 import { print } from './queue';
