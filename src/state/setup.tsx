@@ -5,6 +5,7 @@ import { keepLanguageOfOldBills } from '@/data/business/look';
 import type { Business } from '@/domain/business/business';
 import { useDatabase } from './database';
 import { applyLanguage } from './language';
+import { readFor } from './staleness';
 
 export const SetupContext = createContext<Setup | null>(null);
 
@@ -12,8 +13,8 @@ export function useSetupQuery() {
   const database = useDatabase();
   const { data, error, refetch } = useQuery({
     queryKey: ['setup'],
-    queryFn: async () => {
-      const setup = await database.read(getSetup);
+    queryFn: async (context) => {
+      const setup = await readFor(database, context, getSetup);
       const language = await applyLanguage(setup.settings.language);
       // On a full disk this fails, and the books must still open. The next reading tries again.
       await Promise.allSettled([database.exclusive((db) => keepLanguageOfOldBills(db, language))]);

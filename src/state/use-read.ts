@@ -1,20 +1,44 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useId, useMemo } from 'react';
+import {
+  hashKey,
+  keepPreviousData,
+  notifyManager,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useNavigation } from 'expo-router/react-navigation';
+import { useCallback, useEffect, useId, useMemo, useSyncExternalStore } from 'react';
 import type { Db } from '@/data/db/database';
 import type { Page } from '@/data/db/statements';
 import { useDatabase } from './database';
+import { readFor } from './staleness';
 
 // Hooks that read the database. A screen that is out of view reads only when it returns, so it never slows the visible
 // one.
 
-/** Reads again after every write. `key` must hold everything that `read` depends on. */
+/** Whether the screen is in view. It is a function, so that a screen need not render in order to be covered. */
+function useInView(queryKey: QueryKey): () => boolean {
+  const [navigation, client] = [useNavigation(), useQueryClient()];
+  const hash = hashKey(queryKey);
+  useEffect(() => {
+    const predicate = (query: Query) => query.queryHash === hash && query.isStaleByTime(Infinity);
+    return navigation.addListener(
+      'focus',
+      () => void client.refetchQueries({ predicate }, { cancelRefetch: false }),
+    );
+  }, [navigation, client, hash]);
+  return navigation.isFocused;
+}
+
+/** Reads again after a write to any table that it has read. `key` must hold everything that `read` depends on. */
 export function useRead<T>(key: QueryKey, read: (db: Db) => Promise<T>) {
   const database = useDatabase();
   const { data, error, refetch } = useQuery({
     queryKey: key,
-    queryFn: ({ signal }) => database.read(read, signal),
-    enabled: useIsFocused(),
+    queryFn: (context) => readFor(database, context, read),
+    enabled: useInView(key),
     placeholderData: keepPreviousData,
   });
   return { data, error, refetch };
@@ -35,23 +59,33 @@ export function usePagedRead<Row, Cursor>(
   key: QueryKey,
   read: (db: Db, after: Cursor | null) => Promise<Page<Row, Cursor>>,
 ) {
-  const database = useDatabase();
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetching, isPlaceholderData } =
-    useInfiniteQuery({
-      queryKey: key,
-      queryFn: ({ pageParam, signal }) => database.read((db) => read(db, pageParam as Cursor | null), signal),
-      initialPageParam: null as Cursor | null,
-      getNextPageParam: (page) => page.next,
-      enabled: useIsFocused(),
-      placeholderData: keepPreviousData,
-    });
+  const [database, client, inView] = [useDatabase(), useQueryClient(), useInView(key)];
+  const paged = useInfiniteQuery({
+    queryKey: key,
+    queryFn: (context) => readFor(database, context, (db) => read(db, context.pageParam as Cursor | null)),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+    enabled: inView,
+    placeholderData: keepPreviousData,
+  });
+  const { data, error, refetch, hasNextPage, fetchNextPage } = paged;
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
   // Back from saving the first bill, the list must not say for a moment that there are none.
-  const mayHaveFilled = isFetching && !isPlaceholderData && rows?.length === 0;
+  const isEmpty = rows?.length === 0;
+  const staleOutOfView = useSyncExternalStore(
+    useCallback(
+      (onChange: () => void) =>
+        isEmpty ? client.getQueryCache().subscribe(notifyManager.batchCalls(onChange)) : () => {},
+      [client, isEmpty],
+    ),
+    () => isEmpty && !inView() && client.getQueryState(key)?.isInvalidated === true,
+  );
+  const mayHaveFilled = isEmpty && (staleOutOfView || (paged.isFetching && !paged.isPlaceholderData));
   return {
     rows: mayHaveFilled ? undefined : rows,
     error,
     refetch,
+    hasMore: hasNextPage,
     readMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }

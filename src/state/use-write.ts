@@ -6,6 +6,7 @@ import { dayInIndia } from '@/domain/base/dates';
 import { t } from '@/i18n';
 import { ClockContext } from './clock';
 import { useDatabase } from './database';
+import { markStale } from './staleness';
 
 export type WriteWork<T = unknown> = (tx: Tx, moment: Moment) => Promise<T>;
 
@@ -30,7 +31,7 @@ export function useWrite(): Write {
           return done;
         }, now);
       });
-      await client.invalidateQueries({ refetchType: options?.quiet ? 'none' : 'active' });
+      await markStale(client, database, options?.quiet ? 'none' : 'inView');
       return result;
     },
     [database, client, clock],

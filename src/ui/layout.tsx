@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { liveRegion } from './live-region';
 import { colors, size, space } from './theme';
 
@@ -36,6 +36,8 @@ const gaps = StyleSheet.create({
 
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  /** Fills its place whatever it holds. A browser then lays out its content and the rest of the screen apart. */
+  pane: { flex: 1, ...Platform.select<object>({ web: { contain: 'strict' } }) },
   grow: { flexGrow: 1 },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   shrink: { flexShrink: 1, minWidth: 0 },

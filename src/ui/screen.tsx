@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
@@ -31,6 +31,28 @@ interface Props {
   children: ReactNode;
 }
 
+const Title = memo(function Title({ title, detail, tab }: Pick<Props, 'title' | 'detail' | 'tab'>) {
+  return (
+    <>
+      {!tab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />}
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {detail ? (
+          <Text variant="smallLabel" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+});
+
 function Frame({ title, detail, tab, wide, actions, children }: Omit<Props, 'footer'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A tab bar at the bottom keeps clear of the phone's own buttons by itself.
@@ -42,21 +64,7 @@ function Frame({ title, detail, tab, wide, actions, children }: Omit<Props, 'foo
       <View role="main" style={[styles.screen, safe]}>
         <TextGrowth value={growth.bar}>
           <Row gap="xs" style={[styles.header, !wide && layout.column, tab && styles.tabHeader]}>
-            {!tab && <IconButton icon="back" label={t('common.back')} onPress={goBack} />}
-            <View style={styles.title}>
-              {typeof title === 'string' ? (
-                <Text role="heading" variant="title" numberOfLines={2}>
-                  {title}
-                </Text>
-              ) : (
-                title
-              )}
-              {detail ? (
-                <Text variant="smallLabel" color="secondary">
-                  {detail}
-                </Text>
-              ) : null}
-            </View>
+            <Title title={title} detail={detail} tab={tab} />
             {actions}
           </Row>
         </TextGrowth>
@@ -104,7 +112,7 @@ export function ScrollScreen({ children, grey, ...screen }: Props & { grey?: boo
 export function FormScreen({ footer, children, ...frame }: Props) {
   return (
     <Frame {...frame}>
-      <FieldsScrollView style={layout.fill}>
+      <FieldsScrollView style={layout.pane}>
         <Stack gap="l" style={[layout.column, styles.form]}>
           {children}
         </Stack>

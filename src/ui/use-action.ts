@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import { showError } from '@/ui/overlays/notice';
+import { useLatest } from './use-latest';
 
 /** Wraps what a tap does: a failure is shown, and a second tap is ignored until the first is done. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
 ): (...args: Args) => Promise<void> {
   const running = useRef(false);
-  return async (...args) => {
+  return useLatest(async (...args: Args) => {
     if (running.current) return;
     running.current = true;
     try {
@@ -16,5 +17,5 @@ export function useAction<Args extends unknown[]>(
     } finally {
       running.current = false;
     }
-  };
+  });
 }

@@ -3,7 +3,7 @@ import { getBusinessForEditing, getPayee, getSetup, listBusinesses } from '@/dat
 import { hasTakenCard } from '@/data/money/counter-sale';
 import { listEntriesFor, listRefundsOn } from '@/data/money/entry-reads';
 import { listTakings } from '@/data/money/takings';
-import { listUnmarked, readAccount } from '@/data/parties/accounts';
+import { listAccount, listUnmarked, readAccount } from '@/data/parties/accounts';
 import { listCustomers, suggestCustomers } from '@/data/parties/customer-list';
 import { findLookalikes, getCustomer, totalToCollect } from '@/data/parties/customers';
 import { listProducts } from '@/data/products/product-list';
@@ -128,6 +128,7 @@ const SCREENS = {
   async customers(db) {
     for (const owing of [true, false]) await listCustomers(db, { businessId, query: '', owing }, null);
     await readAccount(db, await getCustomer(db, customerId));
+    await listAccount(db, customerId, { place: [today, shop.now, 1, 1], balance: 0 });
     await listUnmarked(db, customerId);
   },
   async 'a day’s report'(db) {

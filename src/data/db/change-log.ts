@@ -2,6 +2,7 @@
 // that none of them can forget.
 import { ACTS, type Act, type Change } from '@/domain/backup/change';
 import type { Driver } from './driver';
+import { watched, writtenTable } from './tables-used';
 
 /** Preferences, the bill being typed, Send to all's ticks and the numbers that a restore carries over. Any other table is the books. */
 const NOT_BOOKS = ['settings', 'drafts', 'ticks', 'series'];
@@ -14,8 +15,6 @@ const ACT_OF_TABLE: Partial<Record<string, Act>> = {
   products: 'product',
 };
 
-const WRITTEN_TABLE = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
-
 const INSERT =
   'insert into changes (id, at, act, subject, paise) values (lower(hex(randomblob(8))), ?, ?, ?, ?)';
 
@@ -26,11 +25,10 @@ export function newChangeLog(driver: Driver) {
   const name = (act: Act, subject = '', paise: number | null = null) =>
     void seen.push({ act, subject, paise });
 
-  const query: Driver['query'] = (sql, params) => {
-    const table = WRITTEN_TABLE.exec(sql)?.[1];
+  function see(sql: string) {
+    const table = writtenTable(sql);
     if (table && !NOT_BOOKS.includes(table)) name(ACT_OF_TABLE[table] ?? 'other');
-    return driver.query(sql, params);
-  };
+  }
 
   /** Runs inside the transaction, so that a change and its row are stored together or not at all. */
   async function logging<T>(at: number, work: () => Promise<T>): Promise<T> {
@@ -42,7 +40,7 @@ export function newChangeLog(driver: Driver) {
   }
 
   return {
-    driver: Object.assign(Object.create(driver) as Driver, { query }),
+    driver: watched(driver, see),
     name,
     hasChanges: () => seen.length > 0,
     logging,

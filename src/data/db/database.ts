@@ -4,6 +4,7 @@ import { newChangeLog, type ChangeLog } from './change-log';
 import type { Driver, SqlValue } from './driver';
 import { migrate } from './migrate';
 import { explain } from './sqlite-errors';
+import { tablesChangedBy, tablesNamedIn, watched } from './tables-used';
 import { finishRollback, transaction } from './transaction';
 
 export type Db = SqliteRemoteDatabase & { driver: Driver };
@@ -28,10 +29,12 @@ export interface Moment {
 
 /** One queue runs every read and write. Nesting them deadlocks, so pass `db` or `tx` down. */
 export interface Database {
-  /** Work whose `signal` aborts while it waits, such as an outdated search, is dropped. */
-  read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal): Promise<T>;
+  /** Work whose `signal` aborts while it waits, such as an outdated search, is dropped. It adds the tables that it reads to `tables`. */
+  read<T>(work: (db: Db) => Promise<T>, signal?: AbortSignal, tables?: Set<string>): Promise<T>;
   /** One transaction. If it changes the books, that is logged as one change, made `now`. */
   write<T>(work: (tx: Tx) => Promise<T>, now?: number): Promise<T>;
+  /** The tables that `write` may have changed since this was last called. */
+  takeChangedTables(): string[];
   /**
    * For long reads, such as an export. `work` gets a copy of the data as it stands. Only in a browser does
    * the queue wait while that is made. Snapshots run one at a time, so one must not start another.
@@ -48,7 +51,15 @@ export interface Database {
 export async function openDatabase(driver: Driver, onDamage?: (error: AppError) => void): Promise<Database> {
   await migrate(driver);
   const db = drizzleOver(driver);
-  const log = newChangeLog(driver);
+  let tablesRead: Set<string> | undefined;
+  const reader = drizzleOver(
+    watched(driver, (sql) => tablesRead && tablesNamedIn(sql).forEach((table) => tablesRead?.add(table))),
+  );
+  const changed = new Set<string>();
+  let changing = new Set<string>();
+  const log = newChangeLog(
+    watched(driver, (sql) => tablesChangedBy(sql).forEach((table) => changing.add(table))),
+  );
   const tx = Object.assign(drizzleOver(log.driver), {
     nameChange: log.name,
     hasChanges: log.hasChanges,
@@ -76,12 +87,23 @@ export async function openDatabase(driver: Driver, onDamage?: (error: AppError) 
     });
 
   return {
-    read: (work, signal) =>
-      enqueue(() => (signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(db))).catch(
-        reportDamage,
-      ),
+    read: (work, signal, tables) =>
+      enqueue(() => {
+        tablesRead = tables;
+        return signal?.aborted ? Promise.reject(new Error('Read dropped')) : work(reader);
+      }).catch(reportDamage),
     write: (work, now = Date.now()) =>
-      enqueue(() => transaction(driver, () => log.logging(now, () => work(tx)))).catch(reportDamage),
+      enqueue(async () => {
+        changing = new Set();
+        const result = await transaction(driver, () => log.logging(now, () => work(tx)));
+        for (const table of changing) changed.add(table);
+        return result;
+      }).catch(reportDamage),
+    takeChangedTables() {
+      const tables = [...changed];
+      changed.clear();
+      return tables;
+    },
     snapshot: (work) =>
       withScratch(async (scratch) => {
         const { copyBeside } = driver;

@@ -1,6 +1,6 @@
 import { and, desc, eq, notExists, or, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { param, prepared } from '@/data/db/statements';
+import { param, prepared, preparedByShape } from '@/data/db/statements';
 import { bills, drafts } from '@/data/schema';
 import type { Role } from '@/domain/parties/role';
 import type { Draft } from '@/domain/sales/bill';
@@ -37,9 +37,14 @@ export async function deleteParkedDraft(tx: Tx, id: string): Promise<void> {
 
 export const nameOfDraft = ({ customerName, lines }: Draft): string => customerName || (lines[0]?.name ?? '');
 
-export function findDraft(db: Db, id: string): Promise<StoredDraft | undefined> {
-  return db.select().from(drafts).where(eq(drafts.id, id)).get();
-}
+const byId = prepared((db) =>
+  db
+    .select()
+    .from(drafts)
+    .where(eq(drafts.id, param('id'))),
+);
+
+export const findDraft = (db: Db, id: string): Promise<StoredDraft | undefined> => byId(db).get({ id });
 
 const isNewBill = (db: Db) =>
   notExists(db.select({ id: bills.id }).from(bills).where(eq(bills.id, drafts.id)));
@@ -47,13 +52,17 @@ const isNewBill = (db: Db) =>
 /** Sales, or purchases. One never takes the place of the other. */
 const withRole = (wanted: Role) => ofKinds(({ role }) => role === wanted, sql`(${drafts.draft} ->> 'kind')`);
 
-/** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
-export function listDrafts(db: Db, businessId: string, role: Role = 'customer'): Promise<StoredDraft[]> {
-  return db
+const newestFirst = preparedByShape((db, role: Role) =>
+  db
     .select()
     .from(drafts)
-    .where(and(eq(drafts.businessId, businessId), withRole(role), isNewBill(db)))
-    .orderBy(desc(drafts.updatedAt));
+    .where(and(eq(drafts.businessId, param('businessId')), withRole(role), isNewBill(db)))
+    .orderBy(desc(drafts.updatedAt)),
+);
+
+/** Newest first. The unsaved changes to a saved bill are left out: they return with its Edit. */
+export function listDrafts(db: Db, businessId: string, role: Role = 'customer'): Promise<StoredDraft[]> {
+  return newestFirst(db, role).all({ businessId });
 }
 
 const begunFrom = (sourceId: string) => sql`${drafts.draft} ->> 'parentId' = ${sourceId}`;

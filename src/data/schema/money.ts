@@ -61,6 +61,10 @@ export const entries = sqliteTable(
     index('entries_by_party')
       .on(table.partyId, table.purpose, table.amount)
       .where(sql`${table.partyId} is not null`),
+    // A page of an account reads none of the entries before it.
+    index('entries_by_party_and_date')
+      .on(table.partyId, table.date, table.recordedAt)
+      .where(sql`${table.partyId} is not null`),
     index('entries_by_note')
       .on(table.creditNoteId)
       .where(sql`${table.creditNoteId} is not null`),

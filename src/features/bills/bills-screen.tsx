@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { BackupReminder, BackupStopped, LastNumberBanner, StorageWarning } from '@/features/backup';
 import { BusinessSwitcher } from '@/features/business';
 import { FutureDaysBanner } from '@/features/clock';
@@ -11,7 +12,8 @@ import { MonthlyCards } from './monthly-cards';
 import { SearchableBills } from './searchable-bills';
 import { SummaryCards } from './summary-cards';
 
-export function BillsScreen() {
+// The router renders every open screen again at each step, and this one is under all the others.
+export const BillsScreen = memo(function BillsScreen() {
   const business = useBusiness();
   return (
     <Screen tab title={<BusinessSwitcher />} actions={<BackupReminder />}>
@@ -27,4 +29,4 @@ export function BillsScreen() {
       <FloatingButton label={t('bills.new')} onPress={() => router.navigate('/editor')} />
     </Screen>
   );
-}
+});

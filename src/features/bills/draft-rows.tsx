@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { listDrafts, type StoredDraft } from '@/data/sales/drafts';
 import { searchKey } from '@/domain/base/text';
 import type { Role } from '@/domain/parties/role';
@@ -6,10 +7,14 @@ import { useLargeText } from '@/features/shared/use-large-text';
 import { wordsFor } from '@/i18n/roles';
 import { useBusiness } from '@/state/setup';
 import { useRead } from '@/state/use-read';
-import { ListRow, SectionHeading } from '@/ui/controls/list';
+import { Icon } from '@/ui/controls/icon';
+import { ActionRow, ListRow, SectionHeading } from '@/ui/controls/list';
 import { Badge } from '@/ui/controls/status';
 import { Text } from '@/ui/text';
 import { draftWords } from './draft-words';
+
+/** With more rows than this, a small phone would not show the newest bill. */
+const MOST_ROWS = 2;
 
 export function useDrafts(businessId: string, role: Role, query: string): StoredDraft[] {
   const drafts = useRead(['drafts', businessId, role], (db) => listDrafts(db, businessId, role)).data ?? [];
@@ -19,11 +24,14 @@ export function useDrafts(businessId: string, role: Role, query: string): Stored
 export function DraftRows({ drafts, role }: { drafts: StoredDraft[]; role: Role }) {
   const t = wordsFor(role);
   const [business, stacked] = [useBusiness(), useLargeText()];
+  const [unfolded, setUnfolded] = useState(false);
   if (drafts.length === 0) return null;
+  const folds = drafts.length > MOST_ROWS;
+  const shown = folds && !unfolded ? drafts.slice(0, MOST_ROWS - 1) : drafts;
   return (
     <>
       <SectionHeading>{t('bills.drafts')}</SectionHeading>
-      {drafts.map((stored) => {
+      {shown.map((stored) => {
         const { customer, items, total } = draftWords(stored, business);
         return (
           <ListRow
@@ -50,6 +58,15 @@ export function DraftRows({ drafts, role }: { drafts: StoredDraft[]; role: Role 
           />
         );
       })}
+      {folds && (
+        <ActionRow
+          title={
+            unfolded ? t('bills.fewerDrafts') : t('bills.moreDrafts', { count: drafts.length - shown.length })
+          }
+          right={<Icon name={unfolded ? 'up' : 'down'} color="secondary" />}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
     </>
   );
 }

@@ -9,10 +9,10 @@ import { useSetup } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
-import { Pending } from '@/ui/controls/status';
 import { TextField } from '@/ui/forms/field';
 import { confirmGstin, useSchemaForm, useSubmit } from '@/ui/forms/form';
-import { FormScreen, goBack, Screen } from '@/ui/screen';
+import { OpeningScreen } from '@/ui/opening-screen';
+import { FormScreen, goBack } from '@/ui/screen';
 import { GstFields } from './gst-fields';
 import { MoreFields } from './more-fields';
 import { PaymentFields } from './payment-fields';
@@ -27,11 +27,7 @@ export function BusinessScreen() {
     id ? { id, ...(await getBusinessForEditing(db, id, Date.now())) } : null,
   );
   if (existing.data !== undefined) return <BusinessEditor existing={existing.data} />;
-  return (
-    <Screen title={t('business.edit')}>
-      <Pending {...existing} />
-    </Screen>
-  );
+  return <OpeningScreen title={t('business.edit')} {...existing} />;
 }
 
 function BusinessEditor({ existing }: { existing: Existing | null }) {

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listAccount, type AccountCursor } from '@/data/parties/accounts';
 import { entryWords } from '@/documents/views/statement-view';
 import { sumOf } from '@/domain/base/amounts';
 import { joinWithDots, formatMoneyShort, formatPhone } from '@/domain/base/format';
@@ -10,14 +12,15 @@ import { balanceWords } from '@/features/shared/payment-status';
 import { useLargeText } from '@/features/shared/use-large-text';
 import { formatDay } from '@/i18n/dates';
 import { wordsFor } from '@/i18n/roles';
-import { useRead } from '@/state/use-read';
+import { usePagedRead, useRead } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { Button, IconButton } from '@/ui/controls/button';
 import { DoubleTapShield } from '@/ui/controls/double-tap-shield';
-import { ListRow } from '@/ui/controls/list';
-import { Badge, Banner, Message, Pending } from '@/ui/controls/status';
+import { ListRow, PagedList, type Paged } from '@/ui/controls/list';
+import { Badge, Banner, Message } from '@/ui/controls/status';
 import { Touchable } from '@/ui/controls/touchable';
 import { layout, Row, Stack } from '@/ui/layout';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/theme';
@@ -27,17 +30,16 @@ import { useNewBill } from './use-new-bill';
 
 export function CustomerScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const page = useRead(['customer', id], (db) => readCustomerPage(db, id));
-  if (page.data) return <Page page={page.data} />;
-  return (
-    <Screen title={null}>
-      <Pending {...page} />
-    </Screen>
+  const account = usePagedRead<AccountRow, AccountCursor>(['account', id], (db, after) =>
+    listAccount(db, id, after),
   );
+  const page = useRead(['customer', id], (db) => readCustomerPage(db, id));
+  if (page.data) return <Page page={page.data} account={account} />;
+  return <OpeningScreen title={null} {...page} />;
 }
 
-function Page({ page }: { page: CustomerPage }) {
-  const { customer, account } = page;
+function Page({ page, account }: { page: CustomerPage; account: Paged<AccountRow> & { hasMore: boolean } }) {
+  const { customer } = page;
   const actions = useCustomerActions(page);
   const newBill = useNewBill(page);
   const stacked = useLargeText();
@@ -53,13 +55,15 @@ function Page({ page }: { page: CustomerPage }) {
         </Row>
       }
     >
-      <FlatList
-        data={[...account].reverse()}
-        initialNumToRender={12}
-        ListHeaderComponent={<Summary page={page} actions={actions} usual={newBill.usual} />}
-        ListEmptyComponent={customer.opening === 0 ? <Message text={t('customers.noEntries')} /> : null}
+      <PagedList
+        paged={account}
+        contentContainerStyle={null}
+        ListHeaderComponent={
+          <Summary page={page} actions={actions} usual={newBill.usual} newest={account.rows?.[0]} />
+        }
+        empty={customer.opening === 0 ? <Message text={t('customers.noEntries')} /> : null}
         ListFooterComponent={
-          customer.opening === 0 ? null : (
+          customer.opening === 0 || account.hasMore ? null : (
             <ListRow
               title={t('customers.opening')}
               right={<Text variant="strong">{balanceWords(customer.opening)}</Text>}
@@ -68,12 +72,7 @@ function Page({ page }: { page: CustomerPage }) {
           )
         }
         renderItem={({ item }) => (
-          <AccountListRow
-            role={customer.role}
-            row={item}
-            stacked={stacked}
-            onPress={() => actions.openRow(item)}
-          />
+          <AccountListRow role={customer.role} row={item} stacked={stacked} onOpen={actions.openRow} />
         )}
       />
     </Screen>
@@ -81,13 +80,15 @@ function Page({ page }: { page: CustomerPage }) {
 }
 
 function Summary({
-  page: { customer, account, unmarked, datedDues },
+  page: { customer, unmarked, datedDues },
   actions,
   usual,
+  newest,
 }: {
   page: CustomerPage;
   actions: CustomerActions;
   usual: ReturnType<typeof useNewBill>['usual'];
+  newest: AccountRow | undefined;
 }) {
   const { balance, dueSince, phone, role } = customer;
   const t = wordsFor(role);
@@ -137,7 +138,7 @@ function Summary({
               {usual.items}
             </Text>
           </Touchable>
-          <DoubleTapShield key={account.length} />
+          <DoubleTapShield key={newest?.id} />
         </View>
       )}
       {recorded && (
@@ -179,17 +180,17 @@ interface RowProps {
   role: Role;
   row: AccountRow;
   stacked: boolean;
-  onPress(): void;
+  onOpen(row: AccountRow): void;
 }
 
-function AccountListRow({ role, row, stacked, onPress }: RowProps) {
+const AccountListRow = memo(function AccountListRow({ role, row, stacked, onOpen }: RowProps) {
   const t = wordsFor(role);
   const { amount, balance, voided } = row;
   return (
     <ListRow
       title={entryWords(row, t)}
       detail={joinWithDots(formatDay(row.date), row.items)}
-      onPress={onPress}
+      onPress={() => onOpen(row)}
       stacked={stacked}
       right={
         voided ? (
@@ -211,7 +212,7 @@ function AccountListRow({ role, row, stacked, onPress }: RowProps) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   balance: { padding: space.m, borderRadius: radius.control, backgroundColor: colors.tint },

@@ -1,5 +1,5 @@
 import type { Db } from '@/data/db/database';
-import { listUnmarked, readAccount } from '@/data/parties/accounts';
+import { listUnmarked } from '@/data/parties/accounts';
 import { getCustomer } from '@/data/parties/customers';
 import { listDatedDues } from '@/data/parties/due-dates';
 import { findUsualOrder } from '@/data/regulars/usual-order';
@@ -10,7 +10,6 @@ export async function readCustomerPage(db: Db, id: string) {
   const customer = await getCustomer(db, id);
   return {
     customer,
-    account: await readAccount(db, customer),
     unmarked: await listUnmarked(db, id),
     usual: customer.role === 'customer' ? await findUsualOrder(db, customer) : null,
     datedDues: await listDatedDues(db, id),

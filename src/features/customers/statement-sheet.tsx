@@ -7,7 +7,8 @@ import { statementView, type StatementView } from '@/documents/views/statement-v
 import type { Period } from '@/domain/base/dates';
 import { NAMED_PERIODS } from '@/domain/base/periods';
 import type { Payee } from '@/domain/business/business';
-import { statementOf, upToToday } from '@/domain/parties/account';
+import { statementOf, upToToday, type AccountRow } from '@/domain/parties/account';
+import type { Customer } from '@/domain/parties/customer';
 import { PeriodPicker } from '@/features/shared/period-picker';
 import { usePdf } from '@/features/shared/use-pdf';
 import { wholeTextToWhatsApp } from '@/features/shared/whatsapp';
@@ -23,13 +24,13 @@ import type { Answers } from '@/ui/overlays/present';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
-import type { CustomerPage } from './read-page';
 
 export function StatementSheet({
-  page: { customer, account },
+  customer,
+  account,
   payee,
   onDone,
-}: { page: CustomerPage; payee: Payee } & Answers<never>) {
+}: { customer: Customer; account: AccountRow[]; payee: Payee } & Answers<never>) {
   const business = useBusiness();
   const [today, write] = [useToday(), useWrite()];
   const [period, setPeriod] = useState(() => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getPayee } from '@/data/business/businesses';
+import { findEntryLine, readAccount } from '@/data/parties/accounts';
 import { listRepeats } from '@/data/regulars/repeats';
 import { dial } from '@/device/system/dialler';
 import { reminderText } from '@/documents/text/reminder-text';
@@ -20,6 +21,7 @@ import { textToWhatsApp } from '@/features/shared/whatsapp';
 import { wordsFor } from '@/i18n/roles';
 import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
+import { useRead } from '@/state/use-read';
 import { showMenu } from '@/ui/overlays/menu';
 import { notify } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
@@ -37,6 +39,9 @@ export function useCustomerActions(page: CustomerPage) {
   const business = useBusiness();
   const database = useDatabase();
   const [recordedId, setRecordedId] = useState<string | null>(null);
+  const recorded = useRead(['recorded', customer.id, recordedId], async (db) =>
+    recordedId ? findEntryLine(db, customer.id, recordedId) : null,
+  ).data;
   const detailsMenu = useDetailsMenu(customer);
 
   /** The balance leaves out unmarked bills, so the owner is asked about them first. Null if they back out. */
@@ -67,7 +72,7 @@ export function useCustomerActions(page: CustomerPage) {
     markBills: useAction(afterMarking),
     openRow: useAction(({ id, method }: AccountRow) => (method ? openEntry(id) : openBill(id, 'push'))),
     /** The payment or refund that was just recorded here, whose receipt is offered. */
-    recorded: page.account.find(({ id, voided }) => id === recordedId && !voided),
+    recorded: recorded?.id === recordedId && !recorded.voided ? recorded : null,
     sendReceipt: useAction(showReceipt),
     receive: useAction(async () => {
       const latest = await afterMarking();
@@ -75,8 +80,12 @@ export function useCustomerActions(page: CustomerPage) {
     }),
     statement: useAction(async () => {
       const latest = await afterMarking();
-      const payee = await database.read((db) => getPayee(db, business.id));
-      if (latest) await present((onDone) => <StatementSheet page={latest} payee={payee} onDone={onDone} />);
+      if (!latest) return;
+      const read = await database.read(async (db) => ({
+        account: await readAccount(db, latest.customer),
+        payee: await getPayee(db, business.id),
+      }));
+      await present((onDone) => <StatementSheet customer={latest.customer} {...read} onDone={onDone} />);
     }),
     remind: useAction(async () => {
       const latest = await afterMarking();

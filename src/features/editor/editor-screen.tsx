@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { reviseBill, saveBill } from '@/data/sales/save-bill';
 import { AppError, attempt } from '@/domain/base/errors';
@@ -10,6 +10,7 @@ import { newForKitchen } from '@/domain/sales/tables';
 import { acceptsMovedMonth, CounterOffer } from '@/features/bills';
 import { withGiveBack } from '@/features/payments';
 import { usePrintNewBill } from '@/features/printing';
+import { useCategories } from '@/features/products';
 import { fillFromList } from '@/features/purchases';
 import { openBill } from '@/features/shared/navigation';
 import { t } from '@/i18n';
@@ -18,8 +19,8 @@ import { useDatabase } from '@/state/database';
 import { useBusiness, useSetup } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
-import { Pending } from '@/ui/controls/status';
 import { Row } from '@/ui/layout';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { notify, withdrawUndo } from '@/ui/overlays/notice';
 import { goBack, Screen } from '@/ui/screen';
 import { TextGrowth } from '@/ui/text';
@@ -33,6 +34,7 @@ import { readStart, type EditorStart, type RunningBills } from './editor-start';
 import { EmptyBill } from './empty-bill';
 import { useLineActions } from './lines/use-line-actions';
 import { mayLeaveOut } from './shelf/held-scans';
+import { useTiles } from './shelf/tiles';
 import { TableRow } from './tables/table-row';
 import { useKitchen } from './tables/use-kitchen';
 import { useTables } from './tables/use-tables';
@@ -40,7 +42,7 @@ import { Total } from './total';
 import { UnfinishedEdit } from './unfinished-edit';
 import { useAcceptsRestart } from './use-accepts-restart';
 import { useCompletion } from './use-completion';
-import { useDraft } from './use-draft';
+import { useDraft, useDraftForm, type DraftForm } from './use-draft';
 import { useDraftAutosave } from './use-draft-autosave';
 import { usePurchaseChecks } from './use-purchase-checks';
 import { Workspace } from './workspace';
@@ -50,12 +52,20 @@ export function EditorScreen() {
   const kind = params.kind === 'purchase' ? params.kind : 'bill';
   const business = useBusiness();
   const start = useReadOnce((db) => readStart(db, business, params.id, kind));
-  if (start.data) return <Editor {...start.data} />;
+  if (start.data) return <EditorForm {...start.data} />;
   return (
-    <Screen title={t(`kinds.new.${kind}`)}>
-      <Pending {...start} />
-    </Screen>
+    <>
+      <OpeningScreen title={t(`kinds.new.${kind}`)} {...start} />
+      <ReadAhead />
+    </>
   );
+}
+
+/** Reads run in turn, and a child's come first. So the editor is drawn with its tiles at once. */
+function ReadAhead() {
+  useTiles('');
+  useCategories(useBusiness().id);
+  return null;
 }
 
 function titleOf({ revising, replacing }: EditorStart, { kind, table }: Draft): string {
@@ -65,12 +75,26 @@ function titleOf({ revising, replacing }: EditorStart, { kind, table }: Draft): 
   return isTyped(kind) ? t(`kinds.new.${kind}`) : t(`document.title.${kind}`);
 }
 
-function Editor({ first, running }: { first: EditorStart; running: RunningBills }) {
+interface Props {
+  first: EditorStart;
+  running: RunningBills;
+}
+
+/**
+ * A form renders its owner once more as it starts, which the editor is spared. Not by `memo`: in such a component
+ * React 19.2 never updates a `useEffectEvent`, and the autosave has one.
+ */
+function EditorForm({ first, running }: Props) {
+  const form = useDraftForm(first.draft);
+  return useMemo(() => <Editor first={first} running={running} form={form} />, [first, running, form]);
+}
+
+function Editor({ first, running, form }: Props & { form: DraftForm }) {
   const business = useBusiness();
   const [start, setStart] = useState(first);
   const { revising, replacing } = start;
   const corrected = revising ?? replacing;
-  const [draft, actions, details] = useDraft(first.draft, first.openSheet);
+  const [draft, actions, details] = useDraft(form, first.openSheet);
   const lineActions = useLineActions(actions);
   const autosave = useDraftAutosave(start, draft, actions);
   const kitchen = useKitchen(actions);

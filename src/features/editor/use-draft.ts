@@ -22,9 +22,16 @@ export interface DraftActions {
 
 const split = ({ lines, ...details }: Draft) => ({ details, lines });
 
+export const useDraftForm = (initial: Draft) => useForm({ defaultValues: split(initial) });
+
+export type DraftForm = ReturnType<typeof useDraftForm>;
+
 /** The bill being typed. It holds only parsed values: typed text is checked in the sheets. */
-export function useDraft(initial: Draft, interrupted: OpenSheet | null): [Draft, DraftActions, DraftDetails] {
-  const { control, getValues, setValue, reset } = useForm({ defaultValues: split(initial) });
+export function useDraft(
+  form: DraftForm,
+  interrupted: OpenSheet | null,
+): [Draft, DraftActions, DraftDetails] {
+  const { control, getValues, setValue, reset } = form;
   const [sheets] = useState(() => newDraftSheets(interrupted));
   const details = useController({ control, name: 'details' }).field.value;
   const { fields, insert, update, remove } = useFieldArray({ control, name: 'lines' });

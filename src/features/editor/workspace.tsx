@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isWithSupplier } from '@/domain/sales/kinds';
 import { useCategories } from '@/features/products';
@@ -55,6 +55,7 @@ export function Workspace({ tableRow, details, ...list }: Props) {
       </TextGrowth>
     </View>
   );
+  const onBill = useMemo(() => quantitiesOf(draft.lines), [draft.lines]);
   const business = useBusiness();
   const categories = useCategories(business.id);
   const [short, largeText] = [height < TALL_PHONE, useLargeText()];
@@ -84,7 +85,7 @@ export function Workspace({ tableRow, details, ...list }: Props) {
       {!wide && heldScans}
       <View style={[styles.shelf, wide || searching ? layout.fill : lowShelf]}>
         {wide && heldScans}
-        <OnBill value={quantitiesOf(draft.lines)}>
+        <OnBill value={onBill}>
           {searching ? (
             <ProductSearch
               buying={buying}

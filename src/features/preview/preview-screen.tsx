@@ -13,9 +13,10 @@ import { openEditor, openNextPurchase } from '@/features/shared/navigation';
 import { wordsFor } from '@/i18n/roles';
 import { useRead } from '@/state/use-read';
 import { Button, IconButton } from '@/ui/controls/button';
-import { Banner, Pending } from '@/ui/controls/status';
+import { Banner } from '@/ui/controls/status';
 import { layout, Row, Stack } from '@/ui/layout';
-import { goBack, Screen, ScrollScreen } from '@/ui/screen';
+import { OpeningScreen } from '@/ui/opening-screen';
+import { goBack, ScrollScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BillPaper } from './bill-paper';
 import { DraftPreview } from './draft-preview';
@@ -29,13 +30,7 @@ export function PreviewScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const preview = useRead(['preview', id], async (db) => ({ id, ...(await readPreview(db, id)) }));
   // When the id changes, the last document's data stays until the new one is read. It must not be shown or shared.
-  if (preview.data?.id !== id) {
-    return (
-      <Screen title={null}>
-        <Pending {...preview} />
-      </Screen>
-    );
-  }
+  if (preview.data?.id !== id) return <OpeningScreen title={null} {...preview} />;
   const { id: _id, bill, ...around } = preview.data;
   if (bill instanceof AppError || bill.status === 'draft')
     return <DraftPreview id={id} bill={bill} {...around} />;
@@ -46,16 +41,15 @@ interface Props {
   bill: Bill;
   payee: Payee;
   artwork: Artwork;
-  lock: AppError | null;
   derived: DerivedDocument[];
   hasUnsavedEdit: boolean;
   phone: string;
 }
 
-function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phone }: Props) {
+function BillPreview({ bill, payee, artwork, derived, hasUnsavedEdit, phone }: Props) {
   const view = billView(bill, payee, artwork);
   const { ways, shareToWhatsApp } = useSharing(view, phone);
-  const showMenu = useBillMenu(bill, lock, derived, ways);
+  const showMenu = useBillMenu(bill, derived, ways);
   const share = useAction(shareToWhatsApp);
   const t = wordsFor(rulesOf(bill).role);
   // The supplier wrote this one, so there is nobody to hand it to.
@@ -94,7 +88,7 @@ function BillPreview({ bill, payee, artwork, lock, derived, hasUnsavedEdit, phon
       }
     >
       <Stack gap="s" style={layout.inset}>
-        {hasUnsavedEdit && !lock && (
+        {hasUnsavedEdit && (
           <Banner tone="warning" text={t('editor.editNotSaved')}>
             <Button
               kind="outlined"

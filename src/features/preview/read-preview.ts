@@ -11,26 +11,35 @@ import { priceDraft } from '@/domain/sales/draft';
 
 /** A saved bill with what can be done to it, or else a draft as it would be saved now. */
 export async function readPreview(db: Db, id: string) {
-  const bill = await findBill(db, id);
-  if (bill)
+  // What does not depend on another answer is asked together, since each statement is a trip to SQLite's thread.
+  const [bill, derived, typed] = await Promise.all([
+    findBill(db, id),
+    listDerivedDocuments(db, id),
+    findDraft(db, id),
+  ]);
+  if (bill) {
+    const [payee, artwork, customer] = await Promise.all([
+      getPayee(db, bill.businessId),
+      getArtwork(db, bill.seller),
+      bill.customerId && getCustomer(db, bill.customerId),
+    ]);
     return {
       bill,
-      payee: await getPayee(db, bill.businessId),
-      artwork: await getArtwork(db, bill.seller),
-      lock: await getEditLock(db, bill),
-      derived: await listDerivedDocuments(db, id),
+      payee,
+      artwork,
+      derived,
       isOrder: false,
-      hasUnsavedEdit: (await findDraft(db, id)) !== undefined,
-      phone: bill.customerId ? phoneFor(bill, await getCustomer(db, bill.customerId)) : bill.customerPhone,
+      hasUnsavedEdit: typed !== undefined && !(await getEditLock(db, bill)),
+      phone: customer ? phoneFor(bill, customer) : bill.customerPhone,
     };
-  const { draft: stored, businessId, updatedAt } = found(await findDraft(db, id));
+  }
+  const { draft: stored, businessId, updatedAt } = found(typed);
   const draft = await withCorrections(db, stored, updatedAt);
   const business = await getBusiness(db, businessId);
   return {
     bill: attempt(() => priceDraft(draft, business, Date.now())),
     payee: await getPayee(db, businessId),
     artwork: await getArtwork(db, business),
-    lock: null,
     derived: [],
     isOrder: draft.orderedOn !== undefined,
     hasUnsavedEdit: false,

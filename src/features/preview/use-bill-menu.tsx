@@ -1,4 +1,4 @@
-import type { DerivedDocument } from '@/data/sales/bills';
+import { getEditLock, type DerivedDocument } from '@/data/sales/bills';
 import { cancelCreditNote, isLatestNote, listRefundsFor } from '@/data/sales/credit-notes';
 import { beginDuplicate } from '@/data/sales/derived-drafts';
 import { cancelBill } from '@/data/sales/save-bill';
@@ -21,12 +21,7 @@ import { useAction } from '@/ui/use-action';
 import { RevisionsSheet } from './revisions-sheet';
 
 /** What is under More on a saved bill. */
-export function useBillMenu(
-  bill: Bill,
-  lock: AppError | null,
-  derived: DerivedDocument[],
-  sharing: MenuItem[],
-) {
+export function useBillMenu(bill: Bill, derived: DerivedDocument[], sharing: MenuItem[]) {
   const database = useDatabase();
   const write = useWrite();
   const correctCodes = useCorrection();
@@ -89,14 +84,15 @@ export function useBillMenu(
       await write((tx, { now }) => cancelCreditNote(tx, bill.id, { refundWentBack }, now));
   }
 
-  async function whyNotCancel(): Promise<string | null> {
+  async function whyNotCancel(lock: AppError | null): Promise<string | null> {
     if (isNote && !(await database.read((db) => isLatestNote(db, bill))))
       return describeError(new AppError('notLatestNote'));
     return lock?.code === 'billHasCreditNote' ? describeError(lock) : null;
   }
 
-  return useAction(async () =>
-    showMenu(bill.number ?? '', [
+  return useAction(async () => {
+    const lock = await database.read((db) => getEditLock(db, bill));
+    await showMenu(bill.number ?? '', [
       ...sharing,
       live &&
         isBill && {
@@ -114,10 +110,10 @@ export function useBillMenu(
       },
       live && {
         label: cancelLabel,
-        refusal: await whyNotCancel(),
+        refusal: await whyNotCancel(lock),
         danger: true,
         run: cancel,
       },
-    ]),
-  );
+    ]);
+  });
 }

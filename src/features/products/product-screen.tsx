@@ -16,14 +16,14 @@ import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
-import { Pending } from '@/ui/controls/status';
 import { ChoiceField } from '@/ui/forms/choice-field';
 import { TextField } from '@/ui/forms/field';
 import { Fold } from '@/ui/forms/fold';
 import { useSubmit } from '@/ui/forms/form';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { confirm } from '@/ui/overlays/dialog';
 import { notify, showError } from '@/ui/overlays/notice';
-import { FormScreen, goBack, Screen } from '@/ui/screen';
+import { FormScreen, goBack } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { BarcodeField } from './barcode-field';
 import { CategoryField } from './category-field';
@@ -39,11 +39,7 @@ export function ProductScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const existing = useReadOnce(async (db) => (id ? getProduct(db, id) : null));
   if (existing.data !== undefined) return <ProductEditor existing={existing.data} />;
-  return (
-    <Screen title={t('products.edit')}>
-      <Pending {...existing} />
-    </Screen>
-  );
+  return <OpeningScreen title={t('products.edit')} {...existing} />;
 }
 
 function ProductEditor({ existing }: { existing: Product | null }) {

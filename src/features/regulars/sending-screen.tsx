@@ -19,6 +19,7 @@ import { ListRow } from '@/ui/controls/list';
 import { Badge, Message, Pending } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
 import { layout, Row, Stack } from '@/ui/layout';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -33,11 +34,7 @@ export function SendingScreen() {
     what === 'bills' ? { what } : likelyRound(db, id, today),
   );
   if (first.data) return <Sending first={first.data} />;
-  return (
-    <Screen title={t('sending.title')}>
-      <Pending {...first} />
-    </Screen>
-  );
+  return <OpeningScreen title={t('sending.title')} {...first} />;
 }
 
 function Sending({ first }: { first: Round }) {

@@ -15,7 +15,7 @@ export function useRound(round: Round) {
   const [business, today, write] = [useBusiness(), useToday(), useWrite()];
   const [picked, pick] = useState<string | null>(null);
   // The message is read before the tap, since a browser opens WhatsApp only straight from one.
-  const read = useRead(['round', business.id, round, picked, today], async (db) => {
+  const read = useRead(['round', business, round, picked, today], async (db) => {
     const turns = await listTurns(db, business.id, round, today);
     const turn = turns.find(({ id }) => id === picked) ?? turns.find(({ state }) => state === 'waiting');
     const inHand = turn && { turn, message: await readMessage(db, business, round, turn.id, today) };

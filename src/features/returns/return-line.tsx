@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { quantityWithUnit } from '@/documents/views/line-view';
 import { formatMoneyShort, formatQuantity, joinWithDots } from '@/domain/base/format';
@@ -21,10 +22,19 @@ interface Props {
   bill: Bill;
   /** Whether what comes back goes into stock. Null where none is kept. */
   sellable: boolean | null;
-  setSellable(sellable: boolean): void;
+  setSellable(position: number, sellable: boolean): void;
 }
 
-export function ReturnLine({ control, position, line, left, byAmount, bill, sellable, setSellable }: Props) {
+export const ReturnLine = memo(function ReturnLine({
+  control,
+  position,
+  line,
+  left,
+  byAmount,
+  bill,
+  sellable,
+  setSellable,
+}: Props) {
   const name = `lines.${position}.typed` as const;
   const { field } = useController({ control, name });
   const step = (direction: 1 | -1) =>
@@ -75,9 +85,9 @@ export function ReturnLine({ control, position, line, left, byAmount, bill, sell
           label={t('stock.sellable', { name: line.name })}
           hint={t(sellable ? 'stock.backInStock' : 'stock.notBackInStock')}
           value={sellable}
-          onChange={setSellable}
+          onChange={(value) => setSellable(position, value)}
         />
       )}
     </Stack>
   );
-}
+});

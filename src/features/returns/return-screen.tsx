@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Db } from '@/data/db/database';
 import { getCustomer } from '@/data/parties/customers';
@@ -24,13 +24,15 @@ import { useReadOnce } from '@/state/use-read';
 import { useToday } from '@/state/use-today';
 import { useWrite } from '@/state/use-write';
 import { Button } from '@/ui/controls/button';
-import { Banner, Pending } from '@/ui/controls/status';
+import { Banner } from '@/ui/controls/status';
 import { Choices } from '@/ui/forms/choice';
 import { TextField } from '@/ui/forms/field';
 import { useSchemaForm, useSubmit } from '@/ui/forms/form';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { confirm } from '@/ui/overlays/dialog';
-import { FormScreen, Screen } from '@/ui/screen';
+import { FormScreen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
+import { useLatest } from '@/ui/use-latest';
 import { CreditTotal } from './credit-total';
 import { ReturnLine } from './return-line';
 import { returnWords } from './return-words';
@@ -47,11 +49,7 @@ export function ReturnScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const sale = useReadOnce((db) => readSale(db, id));
   if (sale.data) return <ReturnForm {...sale.data} />;
-  return (
-    <Screen title={t('returns.items')}>
-      <Pending {...sale} />
-    </Screen>
-  );
+  return <OpeningScreen title={t('returns.items')} {...sale} />;
 }
 
 function ReturnForm({ bill, soFar, restocks, otherDues }: Awaited<ReturnType<typeof readSale>>) {
@@ -68,13 +66,19 @@ function ReturnForm({ bill, soFar, restocks, otherDues }: Awaited<ReturnType<typ
   const release = useFormGuard(form.formState.isDirty);
   const words = returnWords(bill);
   const [spoiled, setSpoiled] = useState<number[]>([]);
+  const setSellable = useLatest((position: number, sellable: boolean) =>
+    setSpoiled(sellable ? spoiled.filter((each) => each !== position) : [...spoiled, position]),
+  );
   const typed = useWatch({ control });
   const byAmount = typed.byAmount === true;
   const day = attempt(() => parseDay(typed.date ?? ''));
   // The total does not depend on the date, so it stays in view while one is half typed.
   const credits = schema.safeParse({ ...typed, date: formatDayFirst(today) }).data?.credits;
   const note = credits && attempt(() => priceReturn(bill, soFar, { id, credits, notes: '' }, openedAt));
-  const left = bill.lines.map((line, position) => remainderOf(line, soFar[position]));
+  const left = useMemo(
+    () => bill.lines.map((line, position) => remainderOf(line, soFar[position])),
+    [bill, soFar],
+  );
 
   const fill = (texts: string[], amounts: boolean) =>
     form.reset(
@@ -154,9 +158,7 @@ function ReturnForm({ bill, soFar, restocks, otherDues }: Awaited<ReturnType<typ
           byAmount={byAmount}
           bill={bill}
           sellable={restocks[position] ? !spoiled.includes(position) : null}
-          setSellable={(sellable) =>
-            setSpoiled(sellable ? spoiled.filter((each) => each !== position) : [...spoiled, position])
-          }
+          setSellable={setSellable}
         />
       ))}
       <DayField control={control} name="date" label={t('returns.date')} />

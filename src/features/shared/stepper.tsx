@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMeasure, type Measure } from '@/domain/products/measure';
 import { t } from '@/i18n';
@@ -6,6 +7,7 @@ import { Touchable } from '@/ui/controls/touchable';
 import { layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { colors, radius, size, space } from '@/ui/theme';
+import { useLatest } from '@/ui/use-latest';
 
 export const STEPPER_WIDTH = 3 * size.touch - 2 * space.s;
 
@@ -21,17 +23,13 @@ interface Props {
 
 export function Stepper({ line, onStep, onType }: Props) {
   const { name } = line;
+  const step = useLatest(onStep);
   const quantity = formatMeasure(line);
   const figure = <Text variant={quantity.length > LONGEST_LARGE ? 'smallLabel' : 'strong'}>{quantity}</Text>;
   return (
     <View style={styles.stepper}>
       <View style={styles.pill} />
-      <IconButton
-        icon="minus"
-        color="primary"
-        label={t('editor.less', { name })}
-        onPress={() => onStep(-1)}
-      />
+      <Step name={name} units={-1} onStep={step} />
       {onType ? (
         <Touchable
           aria-label={t('editor.quantityOf', { name, quantity })}
@@ -43,10 +41,19 @@ export function Stepper({ line, onStep, onType }: Props) {
       ) : (
         <View style={styles.quantity}>{figure}</View>
       )}
-      <IconButton icon="plus" color="primary" label={t('editor.more', { name })} onPress={() => onStep(1)} />
+      <Step name={name} units={1} onStep={step} />
     </View>
   );
 }
+
+const Step = memo(function Step({
+  name,
+  units,
+  onStep,
+}: { name: string; units: 1 | -1 } & Pick<Props, 'onStep'>) {
+  const [icon, words] = units > 0 ? (['plus', 'editor.more'] as const) : (['minus', 'editor.less'] as const);
+  return <IconButton icon={icon} color="primary" label={t(words, { name })} onPress={() => onStep(units)} />;
+});
 
 const styles = StyleSheet.create({
   // Its buttons reach past the pill that is drawn, which leaves the name more room.

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useAskLastNumberAfterRestore } from '@/features/backup';
 import { useResumeBusinessForm } from '@/features/business';
 import { TabBar, TABS } from '@/ui/controls/tab-bar';
@@ -7,6 +8,11 @@ import { useWide } from '@/ui/layout';
 export function TabsLayout() {
   useResumeBusinessForm('/business');
   useAskLastNumberAfterRestore();
+  return <Navigator />;
+}
+
+// The hooks above render at each change of address, which the tabs need not.
+const Navigator = memo(function Navigator() {
   const wide = useWide();
   return (
     <Tabs
@@ -18,4 +24,4 @@ export function TabsLayout() {
       ))}
     </Tabs>
   );
-}
+});

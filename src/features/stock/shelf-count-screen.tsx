@@ -11,9 +11,10 @@ import { useDatabase } from '@/state/database';
 import { useBusiness } from '@/state/setup';
 import { useReadOnce } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
-import { Banner, Message, Pending } from '@/ui/controls/status';
+import { Banner, Message } from '@/ui/controls/status';
 import { SearchBox } from '@/ui/forms/search-box';
 import { layout, Row, Stack } from '@/ui/layout';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { showError } from '@/ui/overlays/notice';
 import { present } from '@/ui/overlays/present';
 import { Screen } from '@/ui/screen';
@@ -30,11 +31,7 @@ export function ShelfCountScreen() {
   const { id } = useBusiness();
   const kept = useReadOnce((db) => getShelfCount(db, id));
   if (kept.data) return <Counting kept={kept.data} />;
-  return (
-    <Screen title={t('stock.shelf.title')}>
-      <Pending {...kept} />
-    </Screen>
-  );
+  return <OpeningScreen title={t('stock.shelf.title')} {...kept} />;
 }
 
 function Counting({ kept }: { kept: ShelfCount }) {

@@ -7,8 +7,9 @@ import { t } from '@/i18n';
 import { usePagedRead, useRead } from '@/state/use-read';
 import { Button } from '@/ui/controls/button';
 import { PagedList } from '@/ui/controls/list';
-import { Message, Pending } from '@/ui/controls/status';
+import { Message } from '@/ui/controls/status';
 import { layout, Row } from '@/ui/layout';
+import { OpeningScreen } from '@/ui/opening-screen';
 import { Screen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
 import { MovementRow } from './movement-row';
@@ -24,11 +25,7 @@ export function StockScreen() {
   const show = useAction(showNote);
   const product = read.data;
   if (!product) {
-    return (
-      <Screen title={t('stock.title')}>
-        <Pending {...read} />
-      </Screen>
-    );
+    return <OpeningScreen title={t('stock.title')} {...read} />;
   }
 
   const open = (movement: Movement) =>

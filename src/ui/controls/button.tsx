@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/ui/text';
 import { colors, radius, size, space, type Color } from '@/ui/theme';
@@ -22,7 +23,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, style }: Props) {
+export const Button = memo(function Button({ label, onPress, kind = 'main', icon, style }: Props) {
   return (
     <Touchable onPress={onPress} style={[styles.button, styles[kind], style]}>
       {icon && <Icon name={icon} color={LABEL_COLOR[kind]} size={20} />}
@@ -36,9 +37,9 @@ export function Button({ label, onPress, kind = 'main', icon, style }: Props) {
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   icon,
   color,
@@ -54,7 +55,7 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 /** A list's main action, over its lower corner. */
 export function FloatingButton(props: Pick<Props, 'label' | 'onPress'>) {

@@ -79,7 +79,7 @@ export function PagedList<Item extends { id: string }>({ paged, empty, ...list }
       data={paged.rows}
       onEndReached={paged.readMore}
       initialNumToRender={12}
-      windowSize={11}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.clearOfFloatingButton}
       ListEmptyComponent={paged.rows ? empty : null}

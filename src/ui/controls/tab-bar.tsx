@@ -1,9 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { layout, useWide } from '@/ui/layout';
 import { Text, TextGrowth } from '@/ui/text';
 import { colors, growth, radius, size, space } from '@/ui/theme';
+import { useLatest } from '@/ui/use-latest';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
@@ -14,25 +16,36 @@ export const TABS = [
 ] as const;
 
 /** Along the bottom, or down the side of a wide window. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation, insets: { top, bottom } }: BottomTabBarProps) {
+  const open = useLatest((route: string) => navigation.navigate(route));
+  return <Tabs shown={state.routes[state.index]?.name} top={top} bottom={bottom} onOpen={open} />;
+}
+
+interface TabsProps {
+  shown: string | undefined;
+  top: number;
+  bottom: number;
+  onOpen(route: string): void;
+}
+
+// Opening any screen renders the navigator under it again.
+const Tabs = memo(function Tabs({ shown, top, bottom, onOpen }: TabsProps) {
   const wide = useWide();
   return (
     <View
       role="navigation"
-      style={
-        wide ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]
-      }
+      style={wide ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }]}
     >
       <View role="tablist" style={!wide && [layout.row, layout.column]}>
         {TABS.map(({ route, label, icon }) => {
-          const current = state.routes[state.index]?.name === route;
+          const current = shown === route;
           const color = current ? 'primary' : 'secondary';
           return (
             <Touchable
               key={route}
               role="tab"
               aria-selected={current}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => onOpen(route)}
               style={[styles.tab, wide ? styles.onRail : layout.fill, wide && current && styles.tinted]}
             >
               <Icon name={icon} color={color} />
@@ -47,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.white, borderTopWidth: 1, borderTopColor: colors.rule },

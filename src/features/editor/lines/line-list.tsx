@@ -61,7 +61,7 @@ export function LineList({ draft, taxed, actions, header, empty }: LineListProps
       onLayout={keepEnd}
       onScroll={({ nativeEvent }) => notePlace(nativeEvent)}
       scrollEventThrottle={100}
-      style={[layout.fill, !header && styles.ruled]}
+      style={[layout.pane, !header && styles.ruled]}
     >
       {header}
       {draft.lines.length === 0 && empty}

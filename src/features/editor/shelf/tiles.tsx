@@ -32,13 +32,17 @@ interface Props {
   onAdd(product: Product): void;
 }
 
-export function Tiles({ width, category, buying, onAdd }: Props) {
-  const { id, keepsStock } = useBusiness();
-  const today = useToday();
-  const fontScale = useFontScale();
-  const tiles = usePagedRead<Product, number>(['tiles', id, today, category], (db, offset) =>
+export function useTiles(category: string) {
+  const [{ id }, today] = [useBusiness(), useToday()];
+  return usePagedRead<Product, number>(['tiles', id, today, category], (db, offset) =>
     listTiles(db, id, today, offset, category),
   );
+}
+
+export function Tiles({ width, category, buying, onAdd }: Props) {
+  const { keepsStock } = useBusiness();
+  const fontScale = useFontScale();
+  const tiles = useTiles(category);
   const fitting = Math.floor((width - 2 * space.s) / (NARROWEST_TILE * fontScale + space.s));
   const columns = Math.min(Math.max(2, fitting), MOST_COLUMNS);
   return (
@@ -48,8 +52,7 @@ export function Tiles({ width, category, buying, onAdd }: Props) {
       empty={null}
       numColumns={columns}
       // Rows. A phone shows three.
-      initialNumToRender={columns + 1}
-      windowSize={5}
+      initialNumToRender={columns}
       contentContainerStyle={styles.grid}
       style={styles.list}
       renderItem={({ item }) => (
