@@ -1,19 +1,31 @@
 // What makes a first visit quick on a slow network.
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-/** SQLite's worker and its WebAssembly. */
-const SQLITE = /\/(worker-\w+\.js|wa-sqlite\.\w+\.wasm)$/;
-const ENTRY = /\/entry-\w+\.js$/;
+const AT_START = /\/(entry-|worker-|wa-sqlite\.)[^/]+$/;
 
 /** @param {string} folder */
 const addressesIn = (folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(
     (file) => `/${file.replaceAll(path.sep, '/')}`,
   );
+
+/**
+ * The addresses of SQLite's WebAssembly and of its worker, which is the one that names it.
+ * @param {string} folder
+ */
+export function sqliteFiles(folder) {
+  const all = addressesIn(folder);
+  const wasm = all.find((file) => /\/wa-sqlite\.\w+\.wasm$/.test(file));
+  const namesIt = (/** @type {string} */ file) =>
+    readFileSync(path.join(folder, file), 'utf8').includes(`${wasm}`);
+  const worker = all.filter((file) => /\/worker-\w+\.js$/.test(file)).find(namesIt);
+  if (!wasm || !worker) throw new Error("The build lacks SQLite's worker or its WebAssembly.");
+  return { worker, wasm };
+}
 
 /**
  * Fetches SQLite beside the script, which would ask for its two files one after the other. A worker is not given what
@@ -24,9 +36,9 @@ const addressesIn = (folder) =>
  * @param {string} basePath
  */
 export function withSqlitePrefetched(html, folder, basePath) {
-  const files = addressesIn(folder).filter((file) => SQLITE.test(file));
-  if (files.length !== 2) throw new Error(`Expected SQLite's worker and WebAssembly, and found: ${files}`);
-  const links = files.map((file) => `<link rel="prefetch" href="${basePath}${file}" />`);
+  const links = Object.values(sqliteFiles(folder)).map(
+    (file) => `<link rel="prefetch" href="${basePath}${file}" />`,
+  );
   return html.replace('</body>', `${links.join('')}</body>`);
 }
 
@@ -41,7 +53,7 @@ export async function precompress(folder) {
       const file = path.join(folder, address);
       const bytes = await readFile(file);
       // The best quality takes seconds for each megabyte, so it is kept for what the first screen waits for.
-      const quality = SQLITE.test(address) || ENTRY.test(address) ? 11 : 7;
+      const quality = AT_START.test(address) ? 11 : 7;
       const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
       await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
       await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
