@@ -17,7 +17,7 @@ import type { Day, Period } from '@/domain/base/dates';
 import { inBatches, inSteps, partOf, type Task, type WriteChunk } from '@/domain/base/long-work';
 import { DIRECTIONS, flowOf } from '@/domain/money/entry';
 import type { Role } from '@/domain/parties/role';
-import { ROWS_AT_ONE_GO, streamWorkbook, type StreamedSheet } from '@/exchange/sheets/stream-workbook';
+import { ROWS_AT_ONE_GO, writeWorkbook, type SheetToWrite } from '@/exchange/sheets/write-workbook';
 import { cellsOf, type Columns } from './columns';
 import { entryName, expenseName, METHOD_NAMES } from './entry-names';
 import { PURCHASES, SALES, summable } from './register';
@@ -98,7 +98,7 @@ export async function writeBooks(db: Db, { businessId, period, now }: Books, wri
   const days = await listBusyDays(db, businessId, period);
   const documents = (role: Role) => async (day: Day) =>
     summable(await readDocumentsOn(db, businessId, day, role));
-  const sheets: StreamedSheet[] = [];
+  const sheets: SheetToWrite[] = [];
   let done = 0;
 
   /** Reads one of `parts` at a time. `share` is about how much of the whole work the sheet is. */
@@ -133,5 +133,5 @@ export async function writeBooks(db: Db, { businessId, period, now }: Books, wri
   ];
   if (regular.length > 0) sheet('GSTR-3B', GSTR_3B, 0.1, regular, (filing) => gstr3bRows(db, filing));
   if (composition.length > 0) sheet('CMP-08', CMP_08, 0.01, composition, (filing) => cmp08Rows(db, filing));
-  await streamWorkbook(sheets, write, now);
+  await writeWorkbook(sheets, write, now);
 }

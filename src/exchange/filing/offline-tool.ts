@@ -7,8 +7,12 @@ import { totalOf } from '@/domain/gst/tax';
 import { UNIT_NAMES } from '@/domain/gst/unit-codes';
 import { rulesOf } from '@/domain/sales/kinds';
 import { csvText } from '@/exchange/sheets/csv';
-import { ROWS_AT_ONE_GO, streamWorkbook, type StreamedSheet } from '@/exchange/sheets/stream-workbook';
-import { writeWorkbook } from '@/exchange/sheets/write-workbook';
+import {
+  fittedColumns,
+  ROWS_AT_ONE_GO,
+  writeWorkbook,
+  type SheetToWrite,
+} from '@/exchange/sheets/write-workbook';
 import { cellsOf, forCsv, type Columns } from './columns';
 import {
   csvDate,
@@ -144,31 +148,25 @@ export function gstr1CsvFiles(gst: GstReturn): [name: string, text: string][] {
 }
 
 /** Every section has its sheet, as in the tool's template, with the headings on row 4. */
-function sheetsOf(gst: GstReturn) {
-  return sectionsOf(gst).map(({ name, ...table }) => ({
-    name: name === 'b2b' ? 'b2b,sez,de' : name,
-    above: [
-      [`Summary for ${name}`],
-      [gst.gstin],
-      [`${csvDate(gst.period.from)} to ${csvDate(gst.period.to)}`],
-    ],
-    ...table,
-  }));
-}
-
-/** The tool is known to read what `writeWorkbook` makes. With more rows than this, that would hold the screen. */
-const MOST_ROWS_IN_ONE_STEP = 1000;
-const COLUMN_WIDTH = 20;
-
-export async function writeGstr1Workbook(gst: GstReturn, write: WriteChunk, now: number, task: Task) {
-  const sheets = sheetsOf(gst);
-  const total = sumOf(sheets, ({ rows }) => rows.length);
-  if (total <= MOST_ROWS_IN_ONE_STEP) return write(await writeWorkbook(sheets));
+export function writeGstr1Workbook(gst: GstReturn, write: WriteChunk, now: number, task: Task) {
+  const sections = sectionsOf(gst);
+  const total = Math.max(
+    1,
+    sumOf(sections, ({ rows }) => rows.length),
+  );
   let done = 0;
-  const streamed = sheets.map(({ headings, rows, ...sheet }): StreamedSheet => {
+  const sheets = sections.map(({ name, headings, rows }): SheetToWrite => {
     const step = partOf(task, done / total, (done += rows.length) / total);
-    const columns = headings.map((heading) => ({ heading, width: COLUMN_WIDTH }));
-    return { ...sheet, columns, fill: (add) => inBatches(rows, ROWS_AT_ONE_GO, step, add) };
+    return {
+      name: name === 'b2b' ? 'b2b,sez,de' : name,
+      above: [
+        [`Summary for ${name}`],
+        [gst.gstin],
+        [`${csvDate(gst.period.from)} to ${csvDate(gst.period.to)}`],
+      ],
+      columns: fittedColumns(headings, rows),
+      fill: (add) => inBatches(rows, ROWS_AT_ONE_GO, step, add),
+    };
   });
-  return streamWorkbook(streamed, write, now);
+  return writeWorkbook(sheets, write, now);
 }

@@ -3,7 +3,7 @@ import { formatPercent } from '@/domain/base/format';
 import { chargesGst, type Business } from '@/domain/business/business';
 import type { Product } from '@/domain/products/product';
 import { costOf } from '@/domain/stock/stock';
-import { writeWorkbook, type WorkbookCell } from '@/exchange/sheets/write-workbook';
+import { workbookBytes, type WorkbookCell } from '@/exchange/sheets/write-workbook';
 import { appCodeOf } from './app-code';
 
 type Column = [heading: string, cell: (product: Product) => WorkbookCell];
@@ -51,5 +51,9 @@ export function productsWorkbook(
     ['App code (do not change)', appCodeOf],
   ];
   const rows = products.map((product) => columns.map(([, cell]) => cell(product)));
-  return writeWorkbook([{ name: 'Products', headings: columns.map(([heading]) => heading), rows }]);
+  return workbookBytes(
+    'Products',
+    columns.map(([heading]) => heading),
+    rows,
+  );
 }
