@@ -34,6 +34,7 @@ type RowError =
   | 'rowAwaitsAnswer'
   | 'rowNotStock'
   | 'rowNotUnit'
+  | 'rowNoSuchCode'
   | 'rowOtherUnit'
   | 'rowLettersLost'
   | 'rowDigitsLost'

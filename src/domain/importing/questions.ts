@@ -15,6 +15,8 @@ interface AnswersTo {
   paid: 'paidCounted' | 'paidToSubtract';
   total: 'totalIncludes' | 'totalAdds';
   repeats: 'addUp' | 'lastOnly';
+  nameless: 'ofNameAbove' | 'leaveOut';
+  whoOwes: 'theyOwe' | 'youOwe';
   zeros: 'notKept' | 'noneLeft';
   costGst: 'withGst' | 'withoutGst';
   stock: WhoseFigures;

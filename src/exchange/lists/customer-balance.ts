@@ -1,7 +1,7 @@
 // Works out a customer's opening balance from the columns of their row.
 import { AppError, attempt } from '@/domain/base/errors';
 import { searchKey } from '@/domain/base/text';
-import { moneyExample, type Ask } from '@/domain/importing/questions';
+import { moneyExample, type Ask, type Reading } from '@/domain/importing/questions';
 import { anyHeading, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
 import { meansEmpty, readAmount } from '@/exchange/sheets/cells';
 import type { SheetRow } from '@/exchange/sheets/layout';
@@ -13,6 +13,7 @@ import {
   mayBeBeforePayment,
   NET_BALANCE,
   RECEIVED,
+  TO_PAY,
   TOTAL,
   type CustomerRole,
 } from './customer-headings';
@@ -51,6 +52,24 @@ const hasAmount = (cell: Cell = '') => /[1-9१-९]/.test(String(cell));
 export function balanceReader(column: (role: CustomerRole) => Cell[], ask: Ask) {
   const dues = column('opening');
   const someRowHasBoth = column('advance').some((advance, at) => hasAmount(advance) && hasAmount(dues[at]));
+
+  const owed = dues.filter((cell) => hasAmount(cell));
+  const hasAdvances = column('advance').some((cell) => hasAmount(cell));
+  // Some khata apps write every due with a minus.
+  const allHaveMinus =
+    owed.length > 1 && !hasAdvances && owed.every((cell) => /^[^\d]*[-−]/.test(String(cell)));
+
+  /** Whether what reads as an advance is a due. A list of nothing but advances is more likely a list of dues. */
+  function isTurnedRound(row: Row, name: string, balance: number): boolean {
+    const onlyToPay = dues.length === 0 && TO_PAY.test(row.heading('advance'));
+    if (balance >= 0 || !(onlyToPay || (allHaveMinus && !row.heading('side')))) return false;
+    const example = moneyExample(name, -balance);
+    const readings: Reading<'whoOwes'>[] = [
+      { answer: 'theyOwe', example },
+      { answer: 'youOwe', example },
+    ];
+    return answered(ask('whoOwes', () => ({ readings }))) === 'theyOwe';
+  }
 
   /** A net balance is a due or an advance, never both. So an advance beside one is a payment, and is likely counted. */
   function isCounted(row: Row, name: string, due: number, paid: number): boolean {
@@ -94,7 +113,8 @@ export function balanceReader(column: (role: CustomerRole) => Cell[], ask: Ask) 
     const paid = advance && !isCounted(row, name, due, Math.abs(advance)) ? Math.abs(advance) : 0;
     if (due && billed && BARE_TOTAL.test(row.heading('billed')) && isIncluded(name, due, billed - paid))
       return billed - paid;
-    return due + (billed ?? 0) - paid;
+    const balance = due + (billed ?? 0) - paid;
+    return isTurnedRound(row, name, balance) ? -balance : balance;
   };
 }
 

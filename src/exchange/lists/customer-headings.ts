@@ -32,6 +32,9 @@ export const NET_BALANCE = [
   anyHeading(`(closing|current|net|total|kul|कुल) ${BALANCE}${SUM}( debit| dr)?`),
   anyHeading(`${BALANCE}${SUM}( debit| dr)?`, 'amount due'),
 ];
+const STILL = '( (hai|h|baki|है|हैं|बाकी))?';
+/** Beside a column of dues these head advances. Alone, they do not say who is to pay. */
+export const TO_PAY = anyHeading(`payables?${SUM}`, 'to pay', `(dena|देना)${STILL}`);
 const FINAL = /^(closing|current|net) /;
 export const OPENING_BALANCE = anyHeading(
   `(opening|op|old|previous|शुरुआती|पिछला|पुराना) (${BALANCE}|उधारी?|हिसाब)${SUM}( debit| dr)?`,
@@ -71,6 +74,8 @@ const CUSTOMER_HEADINGS = {
     anyHeading(`(${PERSON} )?(mobile( phone)?|mob|whatsapp|whats app|cell|मोबाइल)${NUMBER}`),
     anyHeading(`(${PERSON} )?(phone|ph|tel|telephone|contact|फोन)${NUMBER}`, 'number', 'नंबर'),
   ],
+  /** The phone, in a row that has no other. It is found by its cells. */
+  otherPhone: [],
   gstin: [
     anyHeading(`(${PERSON} )?(gstin|gst|gstin uin|जीएसटी)${NUMBER}`, 'gst identification number( gstin)?'),
   ],
@@ -89,8 +94,7 @@ const CUSTOMER_HEADINGS = {
       `((net|total) )?receivables?${SUM}`,
       'to (collect|receive)',
       'you (will|ll) get',
-      'lena',
-      'लेना',
+      `(lena|लेना)${STILL}`,
     ),
     BILLED,
     TOTAL,
@@ -98,14 +102,7 @@ const CUSTOMER_HEADINGS = {
   billed: [THIS_MONTH, BILLED, TOTAL],
   advance: [
     anyHeading(`(closing|current) ${BALANCE} (credit|cr)`),
-    anyHeading(
-      `((opening|op) )?${BALANCE} (credit|cr)`,
-      `payables?${SUM}`,
-      'to pay',
-      'you (will|ll) give',
-      'dena',
-      'देना',
-    ),
+    anyHeading(`((opening|op) )?${BALANCE} (credit|cr)`, TO_PAY.source, 'you (will|ll) give'),
     ADVANCE,
     PAID,
   ],

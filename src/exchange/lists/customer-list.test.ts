@@ -168,3 +168,75 @@ test('an advance is not taken off a balance twice, whatever the bill is called',
   );
   expect(entries.map(({ opening }) => opening)).toEqual([100_000, 0]);
 });
+
+const balancesIn = async (csv: string, answers = {}) =>
+  (await readCustomers(csv, answers)).entries.map(({ name, opening }) => [name, opening / 100]);
+
+test.each(['Ram Total', 'Ram - Total', 'Total for Ram', 'Subtotal: Ram'])(
+  '“%s” under a customer’s bills is their balance, and no customer',
+  async (label) => {
+    const csv = `Party,Bill,Pending\nRam,A1,100\nRam,A2,200\n${label},,300\nTotal Care,A3,70\nSita,A4,50`;
+    expect(await balancesIn(csv)).toEqual([
+      ['Ram', 300],
+      ['Total Care', 70],
+      ['Sita', 50],
+    ]);
+  },
+);
+
+test('bills without a name are left out, or given to the name above if the owner says so', async () => {
+  const csv = 'Party,Type,Bill,Pending\nRam,,A1,100\n,,A2,200\nMill,Supplier,A3,5\n,,A4,6\nSita,,A5,50';
+  expect(await readCustomers(csv)).toMatchObject({
+    questions: [{ topic: 'nameless', answer: 'leaveOut' }],
+    problems: [{ row: 3 }, { row: 4 }, { row: 5 }],
+  });
+  expect(await balancesIn(csv, { nameless: 'ofNameAbove', repeats: 'addUp' })).toEqual([
+    ['Ram', 300],
+    ['Sita', 50],
+  ]);
+});
+
+test.each(['Name,To Pay\nRam,120\nSita,30', 'Name,Balance\nRam,-120\nSita,-30'])(
+  'a list of nothing but advances waits for the owner to say who owes: %j',
+  async (csv) => {
+    expect(await readCustomers(csv)).toMatchObject({ entries: [], questions: [{ answer: null }] });
+    expect(await balancesIn(csv, { whoOwes: 'theyOwe' })).toEqual([
+      ['Ram', 120],
+      ['Sita', 30],
+    ]);
+    expect(await balancesIn(csv, { whoOwes: 'youOwe' })).toEqual([
+      ['Ram', -120],
+      ['Sita', -30],
+    ]);
+  },
+);
+
+test('लेना है is a due, and देना है beside it an advance', async () => {
+  expect(await balancesIn('ग्राहक,लेना है,देना है\nराम,100,\nसीता,,50')).toEqual([
+    ['राम', 100],
+    ['सीता', -50],
+  ]);
+});
+
+test('what may be a count of bills is not taken for rupees unasked', async () => {
+  expect(await balancesIn('Name,Pending Bills\nRam,2\nSita,7')).toEqual([
+    ['Ram', 0],
+    ['Sita', 0],
+  ]);
+});
+
+test('a contact with no mobile takes their other phone, and a landline is no balance', async () => {
+  const csv = 'Name,Fax,Home Phone,Mobile Phone\nRam,0222345678,9000000003,9000000001\nSita,,9000000002,';
+  expect(await readCustomers(csv)).toMatchObject({
+    entries: [{ phone: '9000000001' }, { phone: '9000000002' }],
+    questions: [],
+  });
+});
+
+test('a subtotal stands only for the rows just above it', async () => {
+  const csv = 'Party,Pending\nRam,100\nRam Total,100\nSita,5\nRam,20\nRam,3\nRam Total,23';
+  expect(await balancesIn(csv, { repeats: 'addUp' })).toEqual([
+    ['Ram', 123],
+    ['Sita', 5],
+  ]);
+});

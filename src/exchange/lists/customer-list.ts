@@ -11,6 +11,7 @@ import { moneyExample, type Ask } from '@/domain/importing/questions';
 import { nameKey } from '@/domain/parties/customer';
 import { headingContaining, headingKey, matchesAny } from '@/domain/scanning/price-list-headings';
 import { meansEmptyOrZero, readName, readPhone } from '@/exchange/sheets/cells';
+import type { SheetRow } from '@/exchange/sheets/layout';
 import type { AskingKind, ColumnTable } from '@/exchange/sheets/read-list';
 import type { Cell } from '@/exchange/sheets/sheet';
 import { balanceReader } from './customer-balance';
@@ -21,24 +22,45 @@ const NO_CUSTOMER =
 const LIKE_A_BALANCE = headingContaining(BALANCE, 'udhaa?ri?|उधारी?|owed|owes|unpaid|receivables?');
 const NO_BALANCE = headingContaining(
   'limit|pin|pincode|zip|postal|code|no|number|age|days?|date|terms|period|points|year|rate|opening|previous|old',
+  'phone|mobile|fax|tel',
 );
+/** "Pending bills" may be how many there are. */
+const MAY_BE_A_COUNT = headingContaining('bills|invoices|orders|count');
+const TOTAL_WORD = '(?:(?:sub|party) ?)?total|कुल|योग|टोटल';
+const SUBTOTAL = new RegExp(`^(?:${TOTAL_WORD})(?: for| of)? (.+)|(.+?) (?:${TOTAL_WORD})$`);
 
 /** `amounts` has the balance of each of the customer's rows so far, and is gone once they are joined. */
 type Customer = ListedCustomer & { amounts?: number[] };
+type Row = SheetRow<CustomerRole>;
 
 export const customerList: AskingKind<CustomerRole, Customer> = {
   ...customerHeadings,
   unusable: 'sheetNoCustomerColumns',
   complete(table) {
     if (!table.of('phone')) table.assign('phone', table.spare('phones')[0]);
+    if (!table.of('otherPhone')) table.assign('otherPhone', table.spare('phones')[0]);
     if (!table.of('gstin')) table.assign('gstin', table.spare('gstins')[0]);
     if (!table.isOwnersChoice('opening')) completeBalance(table);
   },
   reader(column, ask) {
-    const [readBalance, firstOnly] = [balanceReader(column, ask), newRepeatCheck()];
+    const [readBalance, firstRowOf] = [balanceReader(column, ask), newRepeatCheck()];
+    /** The customer of the rows just above, and how many amounts they had before those rows. */
+    let run: { owner: Customer; from: number } | undefined;
     return (row) => {
-      const parts = (['name', 'middleName', 'surname'] as const).map((role) => row.read(role, readName));
-      const name = tidyLine(parts.join(' ')) || row.read('organisation', readName);
+      const [name, above] = [readFullName(row), run];
+      // If this row is refused, the rows under it must not go to the customer before it.
+      if (name) run = undefined;
+      if (above && (!name || isSubtotalOf(above.owner, name))) {
+        const { owner, from } = above;
+        const amount = readBalance(row, owner.name);
+        if (!name && (amount === null || !belongsAbove(row, ask, owner, amount)))
+          throw new AppError('rowNoName');
+        if (amount === null) return null;
+        const amounts = (owner.amounts ??= []);
+        if (name) amounts.length = from;
+        amounts.push(amount);
+        return null;
+      }
       if (!name) throw new AppError('rowNoName');
       checkLength(MAX_LENGTH.customerName, name);
       row.read('group', (cell) => {
@@ -46,18 +68,46 @@ export const customerList: AskingKind<CustomerRole, Customer> = {
       });
       const given = <T>(role: CustomerRole, parse: (cell: Cell) => T) =>
         row.optional(role, (cell) => (meansEmptyOrZero(cell) ? null : parse(cell)));
-      return firstOnly({
+      const customer = {
         row: row.number,
         name,
-        phone: given('phone', readPhone),
+        phone: given('phone', readPhone) ?? given('otherPhone', readPhone),
         gstin: given('gstin', (cell) => (/\d/.test(String(cell)) ? parseBuyerGstin(String(cell)) : null)),
         address: given('address', (cell) => checkLength(MAX_LENGTH.address, tidyLines(String(cell)))),
         opening: readBalance(row, name),
-      });
+      };
+      const owner = firstRowOf(customer);
+      const from = (owner.amounts?.length ?? 0) - (customer.opening === null ? 0 : 1);
+      run = above?.owner === owner ? above : { owner, from };
+      return owner === customer ? customer : null;
     };
   },
   join: joinAmounts,
 };
+
+function readFullName(row: Row): string | null {
+  const parts = (['name', 'middleName', 'surname'] as const).map((role) => row.read(role, readName));
+  return tidyLine(parts.join(' ')) || row.read('organisation', readName);
+}
+
+/** "Ram Total" under Ram's bills is no customer, and stands in place of them. */
+function isSubtotalOf(customer: Customer, label: string): boolean {
+  const [, after, before] = SUBTOTAL.exec(headingKey(label)) ?? [];
+  return (after ?? before) === headingKey(customer.name);
+}
+
+/** A list of bills may name a customer only on the first of theirs. A row with a phone of its own is someone else. */
+function belongsAbove(row: Row, ask: Ask, { name }: Customer, amount: number): boolean {
+  if (row.read('phone', String) !== null) return false;
+  const answer = ask('nameless', () => ({
+    readings: [
+      { answer: 'ofNameAbove', example: moneyExample(name, amount) },
+      { answer: 'leaveOut', example: '' },
+    ],
+    usual: 'leaveOut',
+  }));
+  return answer === 'ofNameAbove';
+}
 
 /** A column of figures under any heading may be what they owe. */
 function completeBalance(table: ColumnTable<CustomerRole>): void {
@@ -69,7 +119,8 @@ function completeBalance(table: ColumnTable<CustomerRole>): void {
   if (candidates.length === 0) return;
   const answer = table.ask('opening', () => ({
     readings: [...candidates.map(table.reading), { answer: 'noBalance', example: '' }],
-    usual: !matched && likely.length === 1 ? likely[0]!.at : undefined,
+    usual:
+      !matched && likely.length === 1 && !MAY_BE_A_COUNT.test(likely[0]!.key) ? likely[0]!.at : undefined,
   }));
   const chosen = candidates.find(({ at }) => at === answer);
   if (chosen && chosen === matched) return;
@@ -80,10 +131,10 @@ function completeBalance(table: ColumnTable<CustomerRole>): void {
     if (!table.isOwnersChoice(role)) table.assign(role, undefined);
 }
 
-/** Makes a filter that gives null for a further row of one customer, and keeps what it adds with the first. */
+/** Makes a function that gives the first of a customer's rows, and keeps with it what a further one adds. */
 function newRepeatCheck() {
   const seen = new Map<string, Customer>();
-  return (customer: Customer): Customer | null => {
+  return (customer: Customer): Customer => {
     const { name, phone, gstin, address, opening } = customer;
     const key = nameKey(name);
     const withoutPhone = seen.get(`${key}\nnull`);
@@ -102,7 +153,7 @@ function newRepeatCheck() {
     if (opening !== null) (first.amounts ??= []).push(opening);
     if (!seen.has(key)) seen.set(key, first);
     seen.set(`${key}\n${first.phone}`, first);
-    return earlier ? null : customer;
+    return first;
   };
 }
 

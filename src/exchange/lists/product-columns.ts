@@ -11,9 +11,16 @@ import {
   MRP_HEADINGS,
   PRICE,
 } from '@/domain/scanning/price-list-headings';
-import { readGstRate, readInclusive, readQuantity, readYesOrNo } from '@/exchange/sheets/cells';
+import {
+  readGstRate,
+  readInclusive,
+  readQuantity,
+  readYesOrNo,
+  tryReadAmount,
+} from '@/exchange/sheets/cells';
 import type { ColumnTable } from '@/exchange/sheets/read-list';
 import { quoted, type Cell } from '@/exchange/sheets/sheet';
+import type { FilledColumn } from '@/exchange/sheets/survey';
 import { DISCOUNT_HEADINGS } from './product-discount';
 import { misleadingHeadings, PRODUCT_HEADINGS } from './product-headings';
 import { QUANTITY, STOCK_HEADINGS } from './product-stock';
@@ -77,6 +84,13 @@ function dropMisfits(table: Table): void {
   dropUnless('unit', (cell) => /\p{L}/u.test(String(cell)) || /^[01]$|^\W+$/.test(String(cell)));
 }
 
+/** Under whatever heading, a column that holds the MRP less the price may be the profit on a cost. */
+function isGapBetween({ at, rows }: FilledColumn, price?: FilledColumn, mrp?: FilledColumn): boolean {
+  if (!price || !mrp) return false;
+  const paise = (cell: Cell = '') => tryReadAmount(cell) ?? NaN;
+  return rows.every((cells) => paise(cells[mrp.at]) - paise(cells[price.at]) === paise(cells[at]));
+}
+
 function completePrice(table: Table): void {
   // Where the names have no heading, the other headings may not stand over their own cells.
   if (!table.of('name')?.key && table.spare('figures').length > 0)
@@ -89,7 +103,8 @@ function completePrice(table: Table): void {
       !isNeverSelling(key) &&
       !matchesAny(MRP_HEADINGS, key),
   );
-  const showsProfit = !table.of('cost') && spare.some(({ key }) => PROFIT.test(key));
+  const showsProfit =
+    !table.of('cost') && spare.some((column) => PROFIT.test(column.key) || isGapBetween(column, price, mrp));
   if (price && !(BARE_PRICE.test(price.key) && (rivals.length > 0 || (mrp && showsProfit)))) return;
   const misleading = misleadingHeadings(table.spare().map(({ key }) => key));
   const unsure = rivals.filter(({ key }) => matchesAny(misleading, key));

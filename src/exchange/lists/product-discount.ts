@@ -38,7 +38,8 @@ export function withDiscount(
   if (!figure) return { pricePaise, discountBp: figure };
   const [cell, type] = [row.read('discount', (value) => value)!, row.read('discountType', headingKey) ?? ''];
   const words = `${type} ${row.heading('discount')} ${cell}`;
-  const isPercent = /%|percent/.test(words) && !/amount|amt|flat/.test(type);
+  const isPercent =
+    /%|percent/.test(words) && !/amount|amt|flat/.test(type) && !/₹|\brs\b/i.test(String(cell));
   const inRupees = !isPercent && /amount|amt|flat|₹|\brs\b/i.test(words);
   const lessPercent = (paise: number) => scale(paise, Math.max(0, HUNDRED_PERCENT - figure), HUNDRED_PERCENT);
   // A list that shows the full price too is saying how much the customer saves.
@@ -63,8 +64,10 @@ export function withDiscount(
       });
   if (answer === null) throw new AppError('rowAwaitsAnswer');
   if (answer === 'alreadyOff') return { pricePaise, discountBp: null };
+  // One answer serves the whole column, but a cell that says 5% or ₹5 means that.
+  const takesPercent = isPercent || (!inRupees && answer === 'percentOff');
   const taken = row.optional('discount', () => {
-    if (answer === 'percentOff') return { pricePaise, discountBp: checkPercent(figure) };
+    if (takesPercent) return { pricePaise, discountBp: checkPercent(figure) };
     if (figure > pricePaise) throw new AppError('lineDiscountTooLarge');
     return { pricePaise: pricePaise - figure, discountBp: 0 };
   });

@@ -522,3 +522,46 @@ test('a size anywhere in the unit goes into the name', async () => {
     unit: null,
   });
 });
+
+test.each(['percentOff', 'rupeesOff'] as const)(
+  'a discount that says rupees or percent keeps its meaning when the rest are %s',
+  async (discount) => {
+    const { entries } = await readProducts('Item,Price,Discount\nHoney,600,10\nJam,200,5%\nTea,300,Rs 5', {
+      discount,
+    });
+    expect(entries.slice(1)).toMatchObject([
+      { pricePaise: 20_000, discountBp: 500 },
+      { pricePaise: 29_500, discountBp: 0 },
+    ]);
+  },
+);
+
+test.each([
+  ['Rs/Litre', 'Milk', 'Litre'],
+  ['Rs. per kg', 'Milk', 'kg'],
+  ['half kg', 'Milk (half kg)', null],
+  ['आधा किलो', 'Milk (आधा किलो)', null],
+  ['1L pouch', 'Milk (1L pouch)', null],
+])('the unit “%s” gives %s, sold by %s', async (Unit, name, unit) => {
+  expect(await read({ Item: 'Milk', Price: '30', Unit })).toMatchObject({ name, unit });
+});
+
+test('a price under a pack’s size is for that pack', async () => {
+  const pick = async (price) => (await readProducts('Item,250g,1kg\nKaju,220,800', { price })).entries;
+  expect(await pick(1)).toMatchObject([{ name: 'Kaju (250g)', pricePaise: 22_000, unit: null }]);
+  expect(await pick(2)).toMatchObject([{ name: 'Kaju', pricePaise: 80_000, unit: 'kg' }]);
+});
+
+test('a column that is the MRP less the price puts the price in doubt, whatever its heading', async () => {
+  expect(await readProducts('Item,Price,MRP,Kamai\nTea,40,50,10\nSoap,90,120,30')).toMatchObject({
+    entries: [],
+    questions: [{ topic: 'price', answer: null }],
+  });
+});
+
+test('the code 0000 is named as a problem, and costs only its cell', async () => {
+  expect(await readProducts('Item,Price,HSN\nTea,40,0000\nSoap,90,0')).toMatchObject({
+    entries: [{ hsn: null }, { hsn: null }],
+    problems: [{ row: 2, cellOnly: true }],
+  });
+});

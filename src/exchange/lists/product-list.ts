@@ -44,7 +44,7 @@ export const productList: AskingKind<ProductListRole, ListedProduct> = {
   unusable: 'sheetNoProductColumns',
   async reader(column, ask, task) {
     const [readFullName, readGst] = [await nameReader(column, task), gstReader(column)];
-    const [basisIn, firstOnly] = [remembered(priceBasisIn), newDuplicateCheck()];
+    const [basisIn, firstOnly] = [remembered(basisInHeading), newDuplicateCheck()];
     // A web shop's variants share a handle, and only the first has the category.
     const categories = new Map<string | null, string | null>();
     return (row) => {
@@ -81,7 +81,7 @@ export const productList: AskingKind<ProductListRole, ListedProduct> = {
         ),
         mrpPaise,
         gstBp,
-        hsn: row.optional('hsn', readHsn),
+        hsn: row.optional('hsn', readProductCode),
         inclusive: price.role === 'mrp' || (!isExtra && isInclusive(row, price.paise)),
         unit,
         barcode: row.optional('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
@@ -94,6 +94,15 @@ export const productList: AskingKind<ProductListRole, ListedProduct> = {
     };
   },
 };
+
+/** A list with a column for each pack heads its prices with nothing but the size. */
+const basisInHeading = (key: string): PriceBasis => priceBasisIn(/^\d/.test(key) ? ` ${key}` : key);
+
+/** A lone 0 is how apps say none, but 0000 was typed to stand for a code. */
+function readProductCode(cell: Cell): string | null {
+  if (/^0{4,}$/.test(String(cell))) throw new AppError('rowNoSuchCode');
+  return readHsn(cell);
+}
 
 /** What the app exported was typed by the owner, and means just what it says. */
 const asTyped = (most: number) => (cell: Cell) => {

@@ -182,16 +182,22 @@ export function readPhone(cell: Cell): string | null {
   throw new AppError('phoneInvalid');
 }
 
-/** "kg" from "per kg", "/kg", "1 kg" and "kg.". */
+const PER = new RegExp(`^((${CURRENCY}) ?)?(per |प्रति |/ ?)`, 'i');
+const PART_OF_ONE = /^(half|quarter|aa?dha|आधा|आधे|[½¼¾]) ?\p{L}/iu;
+
+/** "kg" from "per kg", "Rs/kg", "1 kg" and "kg.". */
 const bareUnit = (cell: Cell) =>
   tidyLine(String(cell))
-    .replace(/^(per |प्रति |\/ ?)/i, '')
-    .replace(/^[1१](\.0+)? ?(?=\p{L})/u, '')
+    .replace(PER, '')
+    .replace(/^[1१](\.0+)? ?(?=\p{L})(?!.* (pkt|pack(et)?|bag|box|tin|jar|bottle|pouch)$)/iu, '')
     .replace(/^([^.]+)\.$/, '$1');
 
 /** A "unit" such as 100 gm is the size of a pack, which is sold by the piece. */
 export const sizeInUnit = (cell: Cell): string | null =>
-  /(^|[ (])[\d०-९]/.test(bareUnit(cell)) && /\p{L}/u.test(bareUnit(cell)) ? bareUnit(cell) : null;
+  (/(^|[ (])[\d०-९]/.test(bareUnit(cell)) && /\p{L}/u.test(bareUnit(cell))) ||
+  PART_OF_ONE.test(bareUnit(cell))
+    ? bareUnit(cell)
+    : null;
 
 /** A unit that is too long for a bill, such as "KILOGRAMS (KGS)" or "SQF-SQUARE FEET", is cut to its short form. */
 export function readUnit(cell: Cell): string | null {

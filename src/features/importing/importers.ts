@@ -106,7 +106,7 @@ export const CUSTOMERS: Importer<ListedCustomer, CustomerDetails> = {
   title: 'sheets.importCustomers',
   list: customerList as AskingKind<Role, ListedCustomer>,
   roles: {
-    figures: ['opening', 'billed', 'advance', 'phone', 'address', 'name'],
+    figures: ['opening', 'billed', 'advance', 'phone', 'otherPhone', 'address', 'name'],
     words: ['name', 'address', 'gstin', 'phone', 'opening', 'side', 'group'],
   },
   preview: previewCustomers,

@@ -153,6 +153,7 @@ export const errors: Words['errors'] = {
   rowMayBeTotal: 'इस आखिरी लाइन को कुल जोड़ माना गया है।',
   rowAwaitsAnswer: 'यह लाइन दो तरह से पढ़ी जा सकती है। पहले सवाल का जवाब चुनें।',
   rowNotStock: 'यह 12 या 2.5 जैसी मात्रा नहीं है।',
+  rowNoSuchCode: 'ऐसा कोई HSN/SAC कोड नहीं है।',
   rowNotUnit: 'यह kg या pcs जैसी इकाई नहीं है।',
   rowOtherUnit: 'यह सामान {{unit}} में बिकता है, और यह किसी दूसरी इकाई में है।',
 };
