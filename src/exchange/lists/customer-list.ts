@@ -47,9 +47,11 @@ export const customerList: AskingKind<CustomerRole, Customer> = {
     /** The customer of the rows just above, and how many amounts they had before those rows. */
     let run: { owner: Customer; from: number } | undefined;
     return (row) => {
-      const [name, above] = [readFullName(row), run];
-      // If this row is refused, the rows under it must not go to the customer before it.
-      if (name) run = undefined;
+      const above = run;
+      // If a named row is refused, the rows under it must not go to the customer before it.
+      run = undefined;
+      const name = readFullName(row);
+      if (!name) run = above;
       if (above && (!name || isSubtotalOf(above.owner, name))) {
         const { owner, from } = above;
         const amount = readBalance(row, owner.name);

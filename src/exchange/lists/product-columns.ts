@@ -111,6 +111,8 @@ function completePrice(table: Table): void {
   if (!price && mrp && rivals.length === unsure.length) return;
 
   const others = [...spare, table.of('total')].filter((column) => !column || !isNeverSelling(column.key));
+  // A menu may head its prices Cost.
+  if (table.of('cost')?.key === 'cost' && !table.isOwnersChoice('cost')) others.push(table.of('cost'));
   const likely = [price, ...rivals, mrp];
   const candidates = (price || mrp || rivals.length > unsure.length ? likely : others).filter(
     (one) => one !== undefined,

@@ -140,7 +140,6 @@ test.each([
 
 test.each([
   'Purchase Price',
-  'Cost',
   'Pur. Rate',
   'P.Rate',
   'Wholesale Price',
@@ -564,4 +563,15 @@ test('the code 0000 is named as a problem, and costs only its cell', async () =>
     entries: [{ hsn: null }, { hsn: null }],
     problems: [{ row: 2, cellOnly: true }],
   });
+});
+
+test('where the only figures are headed Cost, one tap makes them the prices', async () => {
+  const csv = 'Item,Cost\nTea,10';
+  expect(await readProducts(csv)).toMatchObject({
+    entries: [],
+    questions: [{ topic: 'price', answer: null }],
+  });
+  expect((await readProducts(csv, { price: 1 })).entries).toMatchObject([
+    { pricePaise: 1000, costPaise: null },
+  ]);
 });

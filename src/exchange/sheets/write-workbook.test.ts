@@ -27,3 +27,8 @@ test('an empty text cell is formatted as text, ready for a code to be typed into
   const styleOf = (address) => new RegExp(`r="${address}" s="(\\d)"`).exec(xml)[1];
   expect(styleOf('B2')).toBe(styleOf('A2'));
 });
+
+test('the cell styles are on one line and name their number formats, as old readers need', async () => {
+  const styles = strFromU8(unzipSync(await workbookBytes('Empty', ['Text'], []))['xl/styles.xml']);
+  expect(/<cellXfs.*<\/cellXfs>/.exec(styles)[0]).not.toMatch(/<xf(?! numFmtId)/);
+});
