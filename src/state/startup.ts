@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { copyNumbersAndSettings, rescueSettings } from '@/data/backup/recovery';
-import { copyKeptCopies, type LeftBehind } from '@/data/backup/rescue-copies';
+import type { LeftBehind } from '@/data/backup/rescue-copies';
 import { openDatabase, type Database } from '@/data/db/database';
 import type { Driver } from '@/data/db/driver';
 import { snapshotBeforeMigrating } from '@/data/db/migrate';
@@ -71,7 +71,8 @@ async function start(show: (startup: Startup) => void, retry: () => void) {
       ([opened, kept]) => {
         const repair = async (task: Task) =>
           driver ? (await loadLater()).rebuild(driver, opened, Date.now(), task) : Promise.reject(error);
-        const takeCopiesAlong = async () => copyKeptCopies(driver ?? (await findSideFiles()), opened);
+        const takeCopiesAlong = async () =>
+          (await loadLater()).copyKeptCopies(driver ?? (await findSideFiles()), opened);
         const switchToNext = () => setDatabaseAside().then(retry);
         const backupPlace = kept?.backupFolder?.place;
         show({

@@ -1,5 +1,6 @@
 import {
   hashKey,
+  infiniteQueryOptions,
   keepPreviousData,
   notifyManager,
   useInfiniteQuery,
@@ -60,14 +61,15 @@ export function usePagedRead<Row, Cursor>(
   read: (db: Db, after: Cursor | null) => Promise<Page<Row, Cursor>>,
 ) {
   const [database, client, inView] = [useDatabase(), useQueryClient(), useInView(key)];
-  const paged = useInfiniteQuery({
+  const pages = infiniteQueryOptions({
     queryKey: key,
     queryFn: (context) => readFor(database, context, (db) => read(db, context.pageParam as Cursor | null)),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
-    enabled: inView,
-    placeholderData: keepPreviousData,
   });
+  // Reads take turns. Asked for while rendering, a list comes before the figures and banners that stand above it.
+  if (inView() && !client.getQueryState(key)) void client.prefetchInfiniteQuery(pages);
+  const paged = useInfiniteQuery({ ...pages, enabled: inView, placeholderData: keepPreviousData });
   const { data, error, refetch, hasNextPage, fetchNextPage } = paged;
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
   // Back from saving the first bill, the list must not say for a moment that there are none.

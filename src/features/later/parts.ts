@@ -1,7 +1,8 @@
 // All that the first screen can do without. A browser fetches it as one file, because Expo moves whatever two
-// such files share back into the start. So the app's own code has no other `import()`, but for a language.
+// such files share back into the start. So the app's own code is split nowhere else, but for a language.
 export * as screens from './screens';
 export { rebuild } from '@/data/backup/repair';
+export { copyKeptCopies } from '@/data/backup/rescue-copies';
 export { writeDailyBackup } from '@/exchange/backup/daily-backup';
 export { findBackups } from '@/exchange/backup/find-backups';
 export { withBackupImport } from '@/exchange/backup/import-backup';
