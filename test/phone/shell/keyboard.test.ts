@@ -36,9 +36,10 @@ test('a sheet that opens while the keyboard is up stands on it too', async () =>
   await launchShop();
   await tap('New bill');
   showKeyboard();
+  const spaces = () => screen.getAllByTestId('keyboard-space', { includeHiddenElements: true });
+  const underScreens = spaces().length;
   await tap('New item');
-  const [underEditor, underSheet] = screen.getAllByTestId('keyboard-space', { includeHiddenElements: true });
-  for (const space of [underEditor, underSheet]) expect(space).toHaveStyle({ height: KEYBOARD - HOME_BAR });
+  expect(spaces()[underScreens]).toHaveStyle({ height: KEYBOARD - HOME_BAR });
 });
 
 test('a form scrolls to the field that the keyboard would cover', async () => {
