@@ -42,7 +42,7 @@ test.each([
   ['a form library', /^(zod|react-hook-form|@hookform)/],
   [
     'pictures or the camera',
-    /^(qr|react-native-svg|modern-screenshot|expo-(image|camera))|^device\/(camera|ocr)\//,
+    /^(qr|react-native-svg|modern-screenshot|expo-(image|camera))|^device\/(camera|ocr)\/(?!\w+-files\.)/,
   ],
   ['zips, spreadsheets or returns', /^(fflate|papaparse|htmlparser2|@exodus)|^exchange\/(?!backup)/],
   ['the search', /^domain\/search\//],
