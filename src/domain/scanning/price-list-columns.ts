@@ -45,6 +45,15 @@ export const headsQuantity = (text: string): boolean => QUANTITY.test(headingKey
 
 export const isMrpHeading = (text: string): boolean => matchesAny(MRP_HEADINGS, headingKey(text));
 
+/** Whether the figures under a heading are not prices. A list's only column may be its prices, though headed "Cost". */
+export function headsOtherFigures(text: string, listTexts: string[]): boolean {
+  const key = headingKey(text);
+  return (
+    NO_PRICE.test(key) ||
+    (isNeverSelling(key) && listTexts.some((other) => matchesAny(PRICES, headingKey(other))))
+  );
+}
+
 export function isKnownHeading(text: string): boolean {
   const key = headingKey(text);
   return matchesAny(PRICES, key) || isOtherFigure(key);

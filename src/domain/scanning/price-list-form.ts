@@ -66,11 +66,19 @@ export function priceListFormOf(items: ListedItem[]): PriceListForm {
   return { rows, gstBp: null, fixedInclusive: allMrp || null };
 }
 
-/** A row to begin from a line that was skipped: its words as the name, and the price that it ends in. */
+/** A row to begin from a line that was skipped: its words as the name, and the price that it ends in, with its pack or unit. */
 export function rowFromSkipped(line: string): PriceListRow {
   const last = findPrices(line).find(({ to }) => to === line.length);
   const ratePaise = last ? formatForTyping(last.price.paise) : '';
-  return { ...BLANK_ROW, ticked: true, name: line.slice(0, last?.from).trim(), ratePaise };
+  const words = line.slice(0, last?.from).trim();
+  const { size, unit } = last?.price ?? {};
+  return {
+    ...BLANK_ROW,
+    ticked: true,
+    name: size ? `${words} (${size})` : words,
+    ratePaise,
+    unit: unit ?? '',
+  };
 }
 
 /** The unit that a product has after the import: the listed one, unless that is blank or the same as its own. */

@@ -2,7 +2,7 @@
 import { formatMoneyShort } from '@/domain/base/format';
 import { median } from '@/domain/base/median';
 import { productKey } from '@/domain/products/product';
-import { isKnownHeading, isMrpHeading, sellingPricesIn } from './price-list-columns';
+import { headsOtherFigures, isKnownHeading, isMrpHeading, sellingPricesIn } from './price-list-columns';
 import { rowsApart } from './price-list-layout';
 import { beside, column, headingOf, isPrice, middleOf, type Piece, type Price } from './price-list-pieces';
 import { cleanName, isKind, SIZE, splitKind, unitIn } from './price-list-words';
@@ -15,6 +15,8 @@ export interface Pair {
   at: [Piece, ...Piece[]];
   unit: string | null;
   isMrp: boolean;
+  /** It stands under a heading such as "Stock", on a row whose own price is blank or was not read. */
+  isOtherFigure?: boolean;
   price: Price;
   /** A row's second price, with nothing to say what it is for. */
   isUnexplained?: boolean;
@@ -71,12 +73,14 @@ function pairsFrom(first: Price, pieces: Piece[], titles: Piece[]): Pair[] {
   const title = titles.filter(({ y }) => y < first.y).sort((a, b) => b.y - a.y)[0]?.text ?? '';
   const offers = sellingPricesIn(row, title);
   const unused = row.filter(({ heading }) => heading && isKnownHeading(heading)).map(({ piece }) => piece);
+  const texts = pieces.map(({ text }) => text);
   const pairs = offers.map(({ figure, kinds, unit }): Pair => ({
     name: named.name,
     at: named.at,
     kinds,
     unit: figure.price.unit ?? named.unit ?? unitAfter ?? unit ?? null,
     isMrp: named.isMrp || isMrpHeading(figure.heading ?? ''),
+    isOtherFigure: headsOtherFigures(figure.heading ?? '', texts),
     price: figure.piece,
     others: [...named.between, ...unused, ...(next && unitAfter ? [next] : [])],
   }));

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { formatForTyping } from '@/domain/base/format';
 import { cornersOf, mapCorners, turn, type Corners, type FoundLine } from './label-text';
 import { readPriceList } from './price-list';
+import { rowFromSkipped } from './price-list-form';
 
 const [LETTER, SIZE, PITCH] = [18, 30, 52];
 
@@ -245,6 +246,30 @@ test.each([
   ],
 ])('in %j, GST is included: %j', (rows, included) => {
   expect(itemsIn(...rows).map(({ isMrp }) => isMrp)).toEqual(included);
+});
+
+test.each(['Prices do not include GST', 'Rates not inclusive of GST', "Prices don't include taxes"])(
+  '"%s" does not put GST inside the prices',
+  (note) => {
+    expect(itemsIn('Soap      40', 'Oil       90', note).map(({ isMrp }) => isMrp)).toEqual([false, false]);
+  },
+);
+
+test.each([
+  ['Item      Rate    Stock', 'Soap      30      12', 'Oil               14', [null, 'price']],
+  ['Item      Rate    Discount', 'Soap      30      5', 'Oil               4', [null, 'price']],
+  ['Item      Cost    Rate', 'Soap      30      40', 'Oil       80', [null, 'price']],
+  ['Item      Cost', 'Soap      30', 'Oil       80', [null, null]],
+])('under "%s", a figure of another kind is not ticked as a price', (headings, first, second, doubts) => {
+  expect(itemsIn(headings, first, second).map(({ doubt }) => doubt)).toEqual(doubts);
+});
+
+test.each([
+  ['Kaju 220/250g', { name: 'Kaju (250 g)', ratePaise: '220', unit: '' }],
+  ['Onion 40/kg', { name: 'Onion', ratePaise: '40', unit: 'kg' }],
+  ['Lassi', { name: 'Lassi', ratePaise: '', unit: '' }],
+])('the skipped line "%s" keeps what its price is for', (line, row) => {
+  expect(rowFromSkipped(line)).toMatchObject(row);
 });
 
 test('what is not sure is marked, and what is in no row is listed', () => {

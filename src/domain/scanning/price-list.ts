@@ -44,6 +44,7 @@ const OUTLIER = { usual: 6, next: 4 };
 const BARE_SERIAL = /^\d{1,3} (?=\p{L})/u;
 const ALL_INCLUDE_GST =
   /\binc[a-z]*\.? (?:of )?(?:all )?(?:gst|tax)|\bgst inc|^m\.?r\.?p\.? (?:price |rate )?list|(?:जीएसटी|gst|करों?) सहित/i;
+const NOT_INCLUDED = /(?:\b(?:not|non)|n['’]t)[ -]inc|सहित नहीं/i;
 
 /** On a numbered list, removes the serial numbers from names, also where the full stop after one was not read. */
 function withoutSerials(pairs: Pair[], cells: Cell[]): Pair[] {
@@ -86,12 +87,12 @@ function signSettler(pairs: Pair[]) {
   };
 }
 
-function doubtAbout({ at, price, isUnexplained }: Pair, all: number[]): ListedItem['doubt'] {
+function doubtAbout({ at, price, isUnexplained, isOtherFigure }: Pair, all: number[]): ListedItem['doubt'] {
   const { paise, certain } = price.price;
   const next = Math.max(...all.filter((other) => other !== paise));
   const isOutlier =
     !certain && all.length >= 5 && paise > OUTLIER.usual * median(all) && paise > OUTLIER.next * next;
-  if (isOutlier || (surenessOf(price) ?? 1) < MIN_SURENESS.price) return 'price';
+  if (isOutlier || isOtherFigure || (surenessOf(price) ?? 1) < MIN_SURENESS.price) return 'price';
   return isUnexplained || at.some((line) => (surenessOf(line) ?? 1) < MIN_SURENESS.name) ? 'name' : null;
 }
 
@@ -120,7 +121,7 @@ function splitAtSlashes(item: ListedItem, amounts: number[], heading = ''): List
 function pricedItems(pairs: Pair[], pieces: Piece[]): Placed[] {
   const settled = signSettler(pairs);
   const all = pairs.map((pair) => settled(pair).ratePaise);
-  const allIncludeGst = pieces.some(({ text }) => ALL_INCLUDE_GST.test(text));
+  const allIncludeGst = pieces.some(({ text }) => ALL_INCLUDE_GST.test(text) && !NOT_INCLUDED.test(text));
   return pairs.flatMap((pair) => {
     const { size, paise, morePaise } = pair.price.price;
     const amounts = settled(pair);
