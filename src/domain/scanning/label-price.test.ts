@@ -226,3 +226,8 @@ test('any jumble gives whole paise or nothing', () => {
     { numRuns: 1000 },
   );
 });
+
+test('an inkjet’s MRP is offered although the unit price after it was too unsure to keep', () => {
+  expect(readPrices(['MRP RS 84 U#P R5 #.##/#'], true)).toEqual([8400]);
+  expect(readPrices(['MRP R5 ## U#P R5 0.42/g'], true)).toEqual([]);
+});

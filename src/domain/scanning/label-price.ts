@@ -202,7 +202,7 @@ export function readPrices(labelRows: string[], digitsAreSure = false): number[]
           .replace(/\bu\. ?s\. ?p\b/g, 'usp')
           .replace(/(?<=\d)=00\b/g, '.00')
           // The dots of an inkjet's letters are misread in these ways. Alone, MRF is a make of tyre.
-          .replace(/\br[5$](?=[ .:]+\d)/g, 'rs')
+          .replace(/\br[5$](?=[ .:]+[\d#])/g, 'rs')
           .replace(/\b(?:[mhnw]r[pf]|m[pf]p)(?=[ .:]*rs)/g, 'mrp')
           .replace(/(?<= )[uo0#][s5#][pf](?=[ .:]*rs)/g, 'usp'),
       ),
