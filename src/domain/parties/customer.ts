@@ -114,15 +114,6 @@ export function nameKey(name: string): string {
   return searchKey(name).replace(/[\s.,'’-]/g, '') || name;
 }
 
-type Named = Pick<CustomerDetails, 'name' | 'phone'>;
-
-/** They have the same name, and do not have two different phone numbers. */
-export function isSamePerson(one: Named, other: Named): boolean {
-  return (
-    nameKey(one.name) === nameKey(other.name) && (!one.phone || !other.phone || one.phone === other.phone)
-  );
-}
-
 const MAX_SLIPS = 2;
 const SHORTEST_FIRST_NAME = 4;
 

@@ -86,8 +86,6 @@ const PARSERS = { count: parseCount, loss: parseQuantity, cost: parseCost };
 export const stockNoteForm = (kind: StockNote['kind']) =>
   z.object({ figure: requiredField(PARSERS[kind]), date: dayField, note: lineField(MAX_LENGTH.lineNote) });
 
-export type StockNoteInput = z.output<ReturnType<typeof stockNoteForm>>;
-
 export function stockNoteFormOf(saved: StockNote | undefined, today: Day) {
   if (!saved) return { figure: '', date: formatDayFirst(today), note: '' };
   const { kind, figure, date, note } = saved;
