@@ -5,16 +5,13 @@ const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 /** Node and browsers have all of these, so no test would notice that a phone does not. */
 const notInHermes = 'Hermes, which runs the app on a phone, does not have this.';
-const missingGlobals = ['Buffer', 'crypto', 'Iterator', 'WebAssembly', 'Worker'];
+const missingGlobals = ['Buffer', 'crypto', 'Intl', 'Iterator', 'WebAssembly', 'Worker'];
 const browserGlobals = ['document', 'history', 'localStorage', 'location', 'navigator', 'window'];
 const missingProperties = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
-  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
+  { object: 'Symbol', property: 'species' },
 ];
 const iteratorHelper =
   'CallExpression[callee.property.name=/^(map|filter|flatMap|forEach|reduce|find|some|every|take|drop|toArray)$/]' +

@@ -69,7 +69,7 @@ test('the linter refuses what would fail only on a phone or only in a browser, a
     ['buffer.ts', "Buffer.from('');", 'no-restricted-globals'],
     ['window.ts', 'window.close();', 'no-restricted-globals'],
     ['sorted.ts', '[1].toSorted();', 'no-restricted-properties'],
-    ['plurals.ts', 'new Intl.PluralRules();', 'no-restricted-properties'],
+    ['plurals.ts', 'new Intl.PluralRules();', 'no-restricted-globals'],
     ['flag.ts', "/a/v.test('');", 'no-restricted-syntax'],
     ['iterator.ts', 'new Map().keys().map(String);', 'no-restricted-syntax'],
     ['alert.ts', "export { Alert } from 'react-native';", 'no-restricted-imports'],

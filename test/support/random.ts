@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { shake128 } from '@noble/hashes/sha3';
 
 /** The same choices for the same seed. */
 export function seeded(seed: number) {
@@ -6,7 +6,7 @@ export function seeded(seed: number) {
   let draws = 0;
   function between(min: number, max: number): number {
     if (pool.length === 0)
-      pool = createHash('shake128', { outputLength: 4096 }).update(`${seed} ${draws++}`).digest();
+      pool = Buffer.from(shake128(`${seed} ${draws++}`, { dkLen: 4096 }));
     const value = pool.readUInt32LE();
     pool = pool.subarray(4);
     return min + (value % (max - min + 1));
