@@ -1,5 +1,6 @@
 // @ios: the main flows run over each platform’s side of React Native and Expo.
 import { screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { phone } from '@test/fakes/phone';
 import {
   addNewItem,
@@ -15,6 +16,12 @@ import {
   type,
   until,
 } from './app';
+
+// React Native's stand-in has text at 200%, where the editor leaves the GST out of its total.
+beforeAll(() => {
+  const window = { ...Dimensions.get('window'), fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+});
 
 test('check 1: first run', async () => {
   await launch();
