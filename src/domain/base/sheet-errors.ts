@@ -19,7 +19,6 @@ type RowError =
   | 'rowNoCost'
   | 'rowNoQuantity'
   | 'rowNotQuantity'
-  | 'rowDiscountUnclear'
   | 'rowNotAmount'
   | 'rowAmbiguous'
   | 'rowNotGstRate'

@@ -5,6 +5,9 @@ import { formatMoneyShort } from '@/domain/base/format';
 interface AnswersTo {
   name: number;
   price: number;
+  howMany: number;
+  paidForOne: number;
+  supplierDiscount: 'percentOff' | 'rupeesOff';
   opening: number | 'noBalance';
   quantity: 'isStock' | 'isSize' | 'leaveOut';
   dots: 'decimal' | 'thousands';

@@ -49,6 +49,8 @@ test.each([
   ['M.R.P. per strip of 10 tablets Rs.32.50', 32.5],
   ['MRP for 10 capsules ₹ 12.26', 12.26],
   ['Save ₹5 MRP ₹45', 45],
+  ['Free soap MRP Rs 10\nMRP Rs 45', 45],
+  ['Sugar free MRP Rs 45', 45],
   ['M.R.P. :199=00', 199],
   ['MRP (incusive of all taves) : 1299', 1299],
   ['MRF R5 84 05F R5 0.42/', 84],

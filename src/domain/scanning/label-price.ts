@@ -50,7 +50,7 @@ const PLAIN_PRICE = pattern(`^(?:${anyOf('price', 'मूल्य', 'कीम�
 /** A unit-price caption with no figure after it. The next amount is probably that figure, and not the MRP. */
 const UNIT_PRICE =
   /(?:\b(?:usp|unit (?:sale )?price)|^\D*(?:\bper|\/) ?(?:100 ?)?(?:k?g|ml|gram|gm|litre))\b\D*$/;
-const SAVING = /\b(?:save|discount|worth)\b\D*$/;
+const SAVING = /\b(?:save|discount|worth)\b\D*$|^(?:get )?free\b/;
 /** The MRP that follows is a free gift's. */
 const GIFT = /\bworth\W*$/;
 /** A reduced price beside the old one, whose stroke no recogniser sees. */

@@ -39,4 +39,6 @@ test.each(Object.entries(lists))('%s', (photo, { rows, includesGst = null }) => 
   expect(new Set(priceListForm.parse(form).map(({ fixedInclusive }) => fixedInclusive))).toEqual(
     new Set([includesGst]),
   );
+  const withGstExtra = priceListForm.parse({ ...form, fixedInclusive: false });
+  expect(withGstExtra.every(({ fixedInclusive }) => fixedInclusive)).toBe(includesGst === true);
 });

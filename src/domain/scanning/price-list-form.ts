@@ -13,7 +13,7 @@ const typedRow = z.object({
   name: z.string(),
   ratePaise: z.string(),
   unit: z.string(),
-  /** An MRP on a list that has other prices too. It includes GST, whatever is chosen for those. */
+  /** An MRP includes GST, whatever is chosen for the other prices. */
   isMrp: z.boolean(),
 });
 
@@ -61,7 +61,7 @@ export function priceListFormOf(items: ListedItem[]): PriceListForm {
     name,
     ratePaise: ratePaise === null ? '' : formatForTyping(ratePaise),
     unit: unit ?? '',
-    isMrp: isMrp && !allMrp,
+    isMrp,
   }));
   return { rows, gstBp: null, fixedInclusive: allMrp || null };
 }

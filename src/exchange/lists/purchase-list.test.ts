@@ -4,8 +4,8 @@ import { fileOf, unwatched } from '@test/support/backups';
 import { workbook } from '@test/support/sheets';
 import { readSupplierList } from './purchase-list';
 
-const readList = (content: string | Uint8Array) =>
-  readSupplierList(fileOf(typeof content === 'string' ? strToU8(content) : content), unwatched);
+const readList = (content: string | Uint8Array, answers = {}) =>
+  readSupplierList(fileOf(typeof content === 'string' ? strToU8(content) : content), unwatched, answers);
 
 /** The one row under these headings, or the code of its problem. */
 async function read(cells: Record<string, string>) {
@@ -81,10 +81,35 @@ test.each([
   [{ Qty: '-2', Rate: '20' }, 'rowNotQuantity'],
   [{ Qty: 'few', Rate: '20' }, 'rowNotQuantity'],
   [{ Qty: '2', Rate: '', MRP: '30' }, 'rowNoCost'],
-  [{ Qty: '10', Rate: '20', Disc: '5' }, 'rowDiscountUnclear'],
   [{ Qty: '1', Rate: '20', 'Discount amount': '50' }, 'lineDiscountTooLarge'],
 ])('%j is a problem: %s', async (cells, code) => {
   expect(await read(cells)).toBe(code);
+});
+
+test('a discount that may be rupees or a percent is asked about, with what each would cost', async () => {
+  const file = 'Item,Qty,Rate,Disc\nSoap,10,20,5';
+  expect((await readList(file)).question?.readings.map(({ example }) => example)).toEqual([
+    'Soap: ₹190',
+    'Soap: ₹195',
+  ]);
+  expect(await readList(file, { supplierDiscount: 'percentOff' })).toMatchObject({
+    question: null,
+    entries: [{ discountBp: 500, discountPaise: 0 }],
+  });
+});
+
+test('columns under unknown headings are asked about in turn, and a bad code costs only itself', async () => {
+  const file = 'Item,Aaya,Lagaa,HSN\nSoap,10,20,x1\nOil,3,150,1514';
+  expect((await readList(file)).question).toMatchObject({
+    topic: 'howMany',
+    readings: [{ example: '10, 3' }, { example: '20, 150' }],
+  });
+  expect((await readList(file, { howMany: 1 })).question?.topic).toBe('paidForOne');
+  expect(await readList(file, { howMany: 1, paidForOne: 2 })).toMatchObject({
+    question: null,
+    entries: [{ qtyMilli: 10_000, ratePaise: 2000, hsn: null }, { hsn: '1514' }],
+    problems: [{ row: 2, cellOnly: true }],
+  });
 });
 
 test('an MRP is never taken for what was paid', async () => {

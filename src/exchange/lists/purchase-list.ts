@@ -4,6 +4,14 @@ import { AppError, attempt } from '@/domain/base/errors';
 import type { ReadableFile, Task } from '@/domain/base/long-work';
 import { searchKey, tidyLine } from '@/domain/base/text';
 import { checkPercent, parseQuantity } from '@/domain/base/typed-numbers';
+import {
+  isOpen,
+  moneyExample,
+  newAsker,
+  type Answers,
+  type Ask,
+  type Question,
+} from '@/domain/importing/questions';
 import { isEan } from '@/domain/products/barcode';
 import { differsFromOurs, netOfGoods, type ListedGoods } from '@/domain/purchases/listed-goods';
 import { anyHeading, headingKey, priceBasisIn, TAX } from '@/domain/scanning/price-list-headings';
@@ -24,6 +32,7 @@ import { findLayout, type Layout, type ListKind, type SheetRow } from '@/exchang
 import { readRows, type ReadList } from '@/exchange/sheets/read-rows';
 import { readSheets } from '@/exchange/sheets/read-sheets';
 import type { Cell, Sheet } from '@/exchange/sheets/sheet';
+import { samplesOf, surveyColumns, type FilledColumn } from '@/exchange/sheets/survey';
 import { gstReader } from './product-gst';
 import { nameReader, packSize } from './product-name';
 import { PURCHASE_HEADINGS, PURCHASE_ROLES, type PurchaseRole } from './purchase-headings';
@@ -37,6 +46,8 @@ export interface SupplierList extends ReadList<ListedGoods> {
   unusedColumns: string[];
   /** The sheet that was read, where the file has several. */
   sheetName: string | null;
+  /** What the owner has to say before the rest can be trusted. Read the file again with their answer. */
+  question: Question | null;
 }
 
 const TOTAL_ROW = anyHeading(
@@ -59,7 +70,7 @@ const purchaseList: ListKind<PurchaseRole, ListedGoods> = {
       : { ...columns, [columns.price === undefined ? 'price' : 'selling']: selling },
   isUsable: ({ name, quantity, price, total }) => ![name, quantity, price ?? total].includes(undefined),
   unusable: 'sheetNoPurchaseColumns',
-  async reader(column, _, task) {
+  async reader(column, ask, task) {
     const [readFullName, readGst] = [await nameReader(column, task), gstReader(column)];
     const amountIn = (row: Row, role: PurchaseRole) =>
       row.read(role, (cell) => (meansEmpty(cell) ? null : readAmount(splitUnit(cell)[0])));
@@ -90,8 +101,8 @@ const purchaseList: ListKind<PurchaseRole, ListedGoods> = {
           ? sharedOut(amountPaise ?? 0, qtyMilli)
           : { ratePaise: rate, discountBp: 0, discountPaise: 0 }),
         unit: counted?.unit ?? unitOf(row),
-        barcode: row.read('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
-        hsn: row.read('hsn', readHsn),
+        barcode: row.optional('barcode', readBarcode) ?? (code && isEan(code) ? code : null),
+        hsn: row.optional('hsn', readHsn),
         gstBp,
         inclusive:
           isExtra && rate !== null
@@ -103,7 +114,7 @@ const purchaseList: ListKind<PurchaseRole, ListedGoods> = {
       };
       // A price below the cost is that of one piece in a box, and would sell the whole box for it.
       if (goods.selling && goods.selling.paise < goods.ratePaise) goods.selling = null;
-      const discounted = rate === null ? goods : withDiscounts(goods, row);
+      const discounted = rate === null ? goods : withDiscounts(goods, row, ask);
       // Refuses a discount above the price, or a sum that is too large, as this row's problem.
       netOfGoods(discounted);
       return discounted;
@@ -148,7 +159,7 @@ function sharedOut(amountPaise: number, qtyMilli: number) {
 const readFigure = (cell: Cell) => (meansEmpty(cell) ? 0 : readAmount(String(cell).replace('%', '')));
 
 /** A discount may be in rupees or a percent, and Excel keeps 5% as 0.05. The row's amount tells which. */
-function withDiscounts(goods: ListedGoods, row: Row): ListedGoods {
+function withDiscounts(goods: ListedGoods, row: Row, ask: Ask): ListedGoods {
   const percent = row.read('discountPercent', readFigure);
   const figure = percent || row.read('discount', readFigure);
   if (!figure) return goods;
@@ -162,7 +173,17 @@ function withDiscounts(goods: ListedGoods, row: Row): ListedGoods {
   if (goods.amountPaise !== null && fitting) return fitting;
   if (isPercent) return { ...goods, discountBp: checkPercent(figure) };
   if (/amount|amt|value/.test(row.heading('discount'))) return inRupees;
-  throw new AppError('rowDiscountUnclear');
+  const asPercent = asPercents.find(({ discountBp }) => discountBp === figure);
+  if (!asPercent) return inRupees;
+  if (attempt(() => netOfGoods(inRupees)) instanceof AppError) return asPercent;
+  const answer = ask('supplierDiscount', () => ({
+    about: row.read('discount', String)!,
+    readings: [
+      { answer: 'percentOff', example: moneyExample(goods.name, netOfGoods(asPercent)) },
+      { answer: 'rupeesOff', example: moneyExample(goods.name, netOfGoods(inRupees)) },
+    ],
+  }));
+  return answer === 'percentOff' ? asPercent : inRupees;
 }
 
 function totalOf({ rows }: Sheet, { headingRow, columns }: Layout<PurchaseRole>): number | null {
@@ -174,13 +195,49 @@ function totalOf({ rows }: Sheet, { headingRow, columns }: Layout<PurchaseRole>)
   return totals.filter((total) => total !== null).at(-1) ?? null;
 }
 
-export async function readSupplierList(file: ReadableFile, task: Task): Promise<SupplierList> {
+const NEEDED = [
+  { role: 'name', topic: 'name', shape: 'words' },
+  { role: 'quantity', topic: 'howMany', shape: 'figures' },
+  { role: 'price', topic: 'paidForOne', shape: 'figures' },
+] as const;
+
+/** Asks which of the spare columns are the needed ones that no heading named. */
+function completeColumns({ columns }: Layout<PurchaseRole>, filled: FilledColumn[], ask: Ask): void {
+  for (const { role, topic, shape } of NEEDED) {
+    if ((columns[role] ?? (role === 'price' ? columns.total : undefined)) !== undefined) continue;
+    const spare = filled.filter(
+      (column) => column.shape === shape && !Object.values(columns).includes(column.at),
+    );
+    if (spare.length === 0) return;
+    const readings = spare.map((column) => ({
+      answer: column.at,
+      heading: column.heading,
+      example: samplesOf(column),
+    }));
+    const at = ask(topic, () => ({ readings }));
+    if (at === null) return;
+    columns[role] = at;
+  }
+}
+
+export async function readSupplierList(
+  file: ReadableFile,
+  task: Task,
+  answers: Answers = {},
+): Promise<SupplierList> {
   const sheets = await readSheets(file, purchaseList, task);
   const [sheet] = sheets;
   const layout = findLayout(sheet.rows, purchaseList);
+  const { ask, questions } = newAsker(answers);
+  if (!purchaseList.isUsable(layout.columns))
+    completeColumns(layout, await surveyColumns(sheet, layout, task), ask);
+  const rows = questions.some(isOpen)
+    ? { entries: [], problems: [] }
+    : await readRows(sheet, layout, purchaseList, task, ask);
   const used = new Set(PURCHASE_ROLES.map((role) => layout.columns[role]));
   return {
-    ...(await readRows(sheet, layout, purchaseList, task)),
+    ...rows,
+    question: questions.find(isOpen) ?? null,
     total: totalOf(sheet, layout),
     unusedColumns: layout.headings.flatMap((heading, at) =>
       used.has(at) ? [] : tidyLine(String(heading)) || [],

@@ -1,1 +1,2 @@
 export { importFile } from './import-file';
+export { QuestionCard } from './question-card';

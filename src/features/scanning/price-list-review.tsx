@@ -104,12 +104,14 @@ export function PriceListReview({ items, skipped, photo, onRetake }: ReadList & 
       />
       {chargesGst(business) && (
         <>
-          <ChoiceField
-            control={control}
-            name="fixedInclusive"
-            label={t('priceList.gstMode')}
-            options={priceModeOptions()}
-          />
+          {rows.some(({ isMrp, ticked }) => ticked && !isMrp) && (
+            <ChoiceField
+              control={control}
+              name="fixedInclusive"
+              label={t('priceList.gstMode')}
+              options={priceModeOptions()}
+            />
+          )}
           <ChoiceField
             control={control}
             name="gstBp"

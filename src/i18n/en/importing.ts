@@ -15,7 +15,7 @@ export const sheetErrors: Record<SheetError, string> = {
     'Row {{row}} has a quotation mark (") that is not closed where its cell ends. Remove it, and import again.',
   sheetEmpty: 'This file is empty.',
   sheetNoPurchaseColumns:
-    'It is not clear which columns have the name, the quantity and the price. Head them “Item”, “Qty” and “Rate”.',
+    'A purchase needs each item’s name, how many came, and what they cost. This file lacks one of those.',
   sheetNoProductColumns:
     'It is not clear which columns have the name and the selling price. Tap a column below, and say what it is.',
   sheetNoCustomerColumns:
@@ -25,8 +25,6 @@ export const sheetErrors: Record<SheetError, string> = {
   rowNoCost: 'The price is missing.',
   rowNoQuantity: 'The quantity is missing.',
   rowNotQuantity: 'This is not a quantity. Write it like 12, 2.5 or 10+1.',
-  rowDiscountUnclear:
-    'The discount could be rupees or a percent. Head its column “Discount %” or “Discount amount”.',
   rowNotAmount: 'This is not an amount. Write it like 15 or 12.50.',
   rowAmbiguous:
     'This could be {{grouped}} or {{decimal}}. Write the one that you mean, with at most two decimals.',
@@ -96,6 +94,9 @@ export const sheets = {
   questions: {
     name: 'Which column has the names?',
     price: 'Which column has the selling price?',
+    howMany: 'Which column has how many came?',
+    paidForOne: 'Which column has what you pay for one?',
+    supplierDiscount: 'The file has a discount of {{about}}. What do you pay?',
     opening: 'Which column has what they owe?',
     quantity: 'What is “{{about}}”?',
     dots: 'How much is “{{about}}”?',

@@ -77,7 +77,8 @@ export const purchases = {
       unknown: 'These items come to {{ours}}. The list has no total to check that against.',
     },
     unread: 'Could not be read: {{number}}',
-    unreadHint: 'These rows are left out. Add them yourself afterwards.',
+    unreadHint:
+      'These rows are left out. Add them yourself afterwards. A wrong barcode or HSN code is left out alone.',
     new: 'New: {{number}}',
     newHint: 'Give a selling price to make it a product. Without one, its stock is not kept.',
     matched: 'Your products: {{number}}',

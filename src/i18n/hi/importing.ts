@@ -43,6 +43,9 @@ export const sheets: Words['sheets'] = {
   questions: {
     name: 'नाम किस कॉलम में हैं?',
     price: 'बिक्री का दाम किस कॉलम में है?',
+    howMany: 'कितना माल आया, यह किस कॉलम में है?',
+    paidForOne: 'एक का खरीद दाम किस कॉलम में है?',
+    supplierDiscount: 'फ़ाइल में {{about}} की छूट लिखी है। आप कितना देते हैं?',
     opening: 'उनका बाकी किस कॉलम में है?',
     quantity: '“{{about}}” क्या है?',
     dots: '“{{about}}” कितना है?',
