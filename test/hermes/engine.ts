@@ -7,12 +7,16 @@ import { openNodeDriver } from '../support/node-driver';
 
 /** Hermes reads its input as UTF-8, in which half of a surrogate pair cannot be written. */
 const literal = (value: unknown) =>
-  JSON.stringify(value ?? null).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+  JSON.stringify(value ?? null).replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
 export function startEngine(program: string, code: string, cases: Record<string, string>) {
   const flags = ['-O', '-optimized-eval', '-w', '-prompt=', '-prompt2='];
   const hermes = spawn(program, flags, { stdio: ['pipe', 'pipe', 'inherit'] });
-  const type = (call: string, ...values: unknown[]) => hermes.stdin.writable && hermes.stdin.write(`void ${call}(${values.map(literal)})\n`);
+  const type = (call: string, ...values: unknown[]) =>
+    hermes.stdin.writable && hermes.stdin.write(`void ${call}(${values.map(literal)})\n`);
   const drivers = new Map();
   let running: { resolve(results): void; reject(error): void } | undefined;
 

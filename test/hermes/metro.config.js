@@ -10,9 +10,12 @@ function resolveRequest(context, name, platform) {
   if (name.endsWith('/node-driver')) return inside('driver.ts');
   if (/^(jest-util|jest-message-util)$/.test(name)) return inside('jest-parts.ts');
   // The app's own code and its libraries get none, so that their use of Node fails here as it would on a phone.
-  if (/^(node:|better-sqlite3|@napi-rs)/.test(name) && !from.includes('node_modules')) return inside('node.ts');
+  if (/^(node:|better-sqlite3|@napi-rs)/.test(name) && !from.includes('node_modules'))
+    return inside('node.ts');
   // Expo's command line reads these from tsconfig.json.
-  const located = name.replace(/^@\//, `${app.projectRoot}/src/`).replace(/^@test\//, `${app.projectRoot}/test/`);
+  const located = name
+    .replace(/^@\//, `${app.projectRoot}/src/`)
+    .replace(/^@test\//, `${app.projectRoot}/test/`);
   return context.resolveRequest(context, located, platform);
 }
 

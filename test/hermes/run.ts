@@ -22,7 +22,8 @@ async function bundle(files: string[]): Promise<string> {
 /** Hermes cannot read a file, so it is handed those that tests read. */
 const cases = () =>
   Object.fromEntries(
-    ['test/cases', 'test/formats'].flatMap(filesIn)
+    ['test/cases', 'test/formats']
+      .flatMap(filesIn)
       .filter((file) => /\.(csv|txt|xlsx|json|zip)$/.test(file))
       .map((file) => [file, readFileSync(file, 'base64')]),
   );

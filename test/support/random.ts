@@ -5,8 +5,7 @@ export function seeded(seed: number) {
   let pool = Buffer.alloc(0);
   let draws = 0;
   function between(min: number, max: number): number {
-    if (pool.length === 0)
-      pool = Buffer.from(shake128(`${seed} ${draws++}`, { dkLen: 4096 }));
+    if (pool.length === 0) pool = Buffer.from(shake128(`${seed} ${draws++}`, { dkLen: 4096 }));
     const value = pool.readUInt32LE();
     pool = pool.subarray(4);
     return min + (value % (max - min + 1));

@@ -4,7 +4,10 @@ import { ask, NeedsNode } from './host';
 let opened = 0;
 
 function driverOf(id: number) {
-  const passOn = (method) => (...values) => ask('driver', id, method, ...values);
+  const passOn =
+    (method) =>
+    (...values) =>
+      ask('driver', id, method, ...values);
   return {
     id,
     query: passOn('query'),

@@ -4,19 +4,21 @@ import { ask } from './host';
 const timers = new Set<number>();
 let started = 0;
 
-const timer = (repeats: boolean) => (work, delay = 0, ...values) => {
-  const id = ++started;
-  timers.add(id);
-  const wait = () =>
-    ask('sleep', delay).then(() => {
-      if (!timers.has(id)) return;
-      if (repeats) void wait();
-      else timers.delete(id);
-      work(...values);
-    });
-  void wait();
-  return id;
-};
+const timer =
+  (repeats: boolean) =>
+  (work, delay = 0, ...values) => {
+    const id = ++started;
+    timers.add(id);
+    const wait = () =>
+      ask('sleep', delay).then(() => {
+        if (!timers.has(id)) return;
+        if (repeats) void wait();
+        else timers.delete(id);
+        work(...values);
+      });
+    void wait();
+    return id;
+  };
 const clear = (id: number) => void timers.delete(id);
 
 Object.assign(globalThis, {
@@ -32,6 +34,7 @@ Object.assign(globalThis, {
   performance: { now: Date.now },
 });
 Object.assign(console, { warn: console.log, error: console.log, assert() {} });
+// package.json does not name these packages, so that they stay the versions that React Native and Expo use.
 Object.assign(globalThis, require('expo/src/winter/TextDecoder'));
 Object.assign(globalThis, require('abort-controller/dist/abort-controller'), require('expo/src/winter/url'), {
   structuredClone: require('@ungap/structured-clone').default,

@@ -7,7 +7,14 @@ import { ask, NeedsNode } from './host';
 
 const TIME_LIMIT_MS = 400_000;
 
-const newGroup = (name: string) => ({ name, members: [], beforeAll: [], beforeEach: [], afterEach: [], afterAll: [] });
+const newGroup = (name: string) => ({
+  name,
+  members: [],
+  beforeAll: [],
+  beforeEach: [],
+  afterEach: [],
+  afterAll: [],
+});
 let group = newGroup('');
 
 const withEach = (add) =>
@@ -34,7 +41,10 @@ Object.assign(globalThis, {
   it: test,
   describe: withEach(describe),
   ...Object.fromEntries(
-    ['beforeAll', 'beforeEach', 'afterEach', 'afterAll'].map((when) => [when, (hook) => group[when].push(hook)]),
+    ['beforeAll', 'beforeEach', 'afterEach', 'afterAll'].map((when) => [
+      when,
+      (hook) => group[when].push(hook),
+    ]),
   ),
   jest: {
     fn,
@@ -49,7 +59,9 @@ Object.assign(globalThis, {
 
 async function attempt(name: string, work: () => unknown) {
   let timer;
-  const limit = new Promise((_, reject) => (timer = setTimeout(() => reject(new Error('Timed out')), TIME_LIMIT_MS)));
+  const limit = new Promise(
+    (_, reject) => (timer = setTimeout(() => reject(new Error('Timed out')), TIME_LIMIT_MS)),
+  );
   try {
     await Promise.race([work(), limit]);
     return { name, outcome: 'passed', message: '' };
@@ -75,8 +87,12 @@ async function runGroup(own, outer, results) {
       await runGroup(member, groups, results);
       continue;
     }
-    const result = await attempt(nameOf(member.name), () => inTurn([...groups.flatMap((each) => each.beforeEach), member.body]));
-    const tidied = await attempt(result.name, () => inTurn(groups.flatMap((each) => each.afterEach).reverse()));
+    const result = await attempt(nameOf(member.name), () =>
+      inTurn([...groups.flatMap((each) => each.beforeEach), member.body]),
+    );
+    const tidied = await attempt(result.name, () =>
+      inTurn(groups.flatMap((each) => each.afterEach).reverse()),
+    );
     results.push(result.outcome === 'passed' ? tidied : result);
   }
   await inTurn(own.afterAll);
