@@ -23,7 +23,7 @@ test('an evening: orders go to the kitchen once, guests move, and each table pay
   await app.choose('Table 2');
   await app.tap('Add Paneer Masala');
   await app.choose('Table 1');
-  await app.tap('Add Paneer Masala', 'One less Roti', 'Back');
+  await app.tap('Add Paneer Masala', 'One less Roti', 'Back', 'Show 2 more drafts');
   await app.sees('Table 1', 'Table 2', 'Cash customer');
 
   await page.reload();
