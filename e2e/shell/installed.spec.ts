@@ -152,6 +152,7 @@ hosted('built with BASE_PATH, it lives under that path', async ({ page, host }) 
   await app.tap('Save');
   await app.openTab('Settings');
   await isKept(page);
+  await app.sees('Downloaded. It works without internet.');
   host.close();
   await page.reload();
   await app.sees('Counter mode');

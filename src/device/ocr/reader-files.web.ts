@@ -32,6 +32,7 @@ async function look() {
 }
 
 async function refresh() {
+  if (status?.state === 'kept') return;
   const { bytes, kept } = await look();
   if (status?.state !== 'fetching')
     report({ state: kept < bytes ? 'missing' : 'kept', bytes, share: kept / bytes });
@@ -73,7 +74,10 @@ async function fetchMissing(): Promise<string> {
 
 /** Gives the recogniser's folder once all of it is kept. After a failure, it goes on from the file that failed. */
 export function fetchReaderFiles(): Promise<string> {
-  fetching ??= fetchMissing().finally(() => (fetching = undefined));
+  fetching ??= fetchMissing().catch((error: unknown) => {
+    fetching = undefined;
+    throw error;
+  });
   return fetching;
 }
 
