@@ -2,6 +2,7 @@
 import type { ReadWord } from './decode-line';
 
 const SURE_LATIN = 0.9;
+const SURE_HINDI = 0.8;
 const HINDI_LETTER = /[\u0904-\u0939]/;
 
 const overlap = (a: ReadWord, b: ReadWord) => Math.min(a.to, b.to) - Math.max(a.from, b.from);
@@ -25,14 +26,20 @@ const isHindi = ({ text }: ReadWord, amongHindi: boolean) =>
 export function merged(latin: ReadWord[], hindi: ReadWord[], amongHindi: boolean): ReadWord[] {
   const under = (word: ReadWord) =>
     latin.filter((other) => overlap(word, other) > 0.4 * Math.min(widthOf([word]), widthOf([other])));
+  // PP-OCR can be sure of a letter or two that it sees in part of a Hindi word, and pass over the rest.
+  const isPartlyRead = (word: ReadWord) =>
+    word.sureness >= SURE_HINDI &&
+    widthOf(under(word)) < 0.65 * widthOf([word]) &&
+    under(word).every(({ text }) => !/\d/.test(text));
   const beats = (word: ReadWord, by = 0) =>
+    isPartlyRead(word) ||
     under(word).every(
       ({ text, sureness }) =>
         !/[a-z\d]/i.test(text) || word.text.includes(text) || sureness < word.sureness + by,
     );
   const words = hindi.filter((word) => isHindi(word, amongHindi));
   const isSure = (word: ReadWord) =>
-    beats(word) && (amongHindi ? word.sureness >= 0.5 : word.sureness >= 0.8 && word.text.length >= 3);
+    beats(word) && (amongHindi ? word.sureness >= 0.5 : word.sureness >= SURE_HINDI && word.text.length >= 3);
   // Beside a sure Hindi word, an unsure one is still better than a gap in the name.
   const taken = words.some(isSure)
     ? words.filter((word) => beats(word, HINDI_LETTER.test(word.text) && word.text.length > 1 ? 0.7 : 0.2))
