@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { App } from '../support/app';
 import { openKirana } from '../support/purchases';
 import { expect, test } from '../support/test';
@@ -72,4 +73,23 @@ test('a purchase from before a count says so, and a first cost keeps its GST rat
   await app.sees(/^Stock did not go up .* Soap/);
   await app.tap('Count again');
   await app.sees('Count a shelf');
+});
+
+test('a supplier’s list with headings of its own is asked about, and then fills the purchase', async ({
+  page,
+}, info) => {
+  const app = new App(page);
+  await openKirana(app);
+  const file = info.outputPath('list.csv');
+  writeFileSync(file, 'Item,Aaya,Lagaa,Disc\nSugar,10,40,5');
+  await app.tap('New purchase');
+  await app.pickFile('Fill from Excel or CSV', file);
+  await app.sees('Which column has how many came?');
+  await app.choose('Aaya');
+  await app.sees('Which column has what you pay for one?');
+  await app.choose('Lagaa');
+  await app.sees('Sugar: ₹380', 'Sugar: ₹395');
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await app.tap('Add 1 item');
+  await app.sees('₹380');
 });
