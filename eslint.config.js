@@ -32,7 +32,7 @@ const missingSyntax = [
 
 const ledgerWrite =
   'CallExpression:matches([callee.property.name=/^(insert|update|delete)$/], [callee.name="insertRows"])' +
-  ' > Identifier.arguments[name=/^(entries|entryRevisions|settledDues|allocations|openItems|receivables)$/]';
+  ' > Identifier.arguments[name=/^(entries|entryRevisions|settledDues|allocations|openItems|receivables|cashDays)$/]';
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', '.expo', '.cache', 'test-results', 'playwright-report']),

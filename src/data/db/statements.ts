@@ -1,4 +1,4 @@
-import { getTableColumns, getTableName, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { AppError } from '@/domain/base/errors';
 import type { Db, Tx } from './database';
@@ -31,6 +31,9 @@ export function preparedByShape<Shape, Query>(build: (db: Db, shape: Shape) => {
 }
 
 export const param = sql.placeholder;
+
+/** The values of a JSON array, for `in`. */
+export const among = (json: SQLWrapper | string): SQL => sql`(select value from json_each(${json}))`;
 
 /** Inserts many rows in few statements, without drizzle's cost for each value. A missing value takes its default. */
 export async function insertRows<Table extends SQLiteTable>(

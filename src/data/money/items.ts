@@ -1,7 +1,7 @@
 // The ledger's items as the facts give them, and the caches that are kept of each.
 import { eq, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { param, prepared } from '@/data/db/statements';
+import { among, param, prepared } from '@/data/db/statements';
 import { ofKinds } from '@/data/sales/kind-sql';
 import { bills, openItems } from '@/data/schema';
 import type { Day } from '@/domain/base/dates';
@@ -9,7 +9,7 @@ import { positionOf, type Item } from '@/domain/money/allocation';
 import { METHODS } from '@/domain/money/payments';
 import { addToBalance } from './balances';
 
-const wanted = sql`(select value from json_each(${param('ids')}))`;
+const wanted = among(param('ids'));
 const onBill = sql.raw(`entries where billId = bills.id and +purpose = 'bill' and voidedAt is null`);
 
 const ofBills = sql`

@@ -1,14 +1,14 @@
 // A command changes the facts, and then calls `rebalance` with the ids of what it has touched.
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { insertRows, ONE_PAGE, PAGE_SIZE, param, prepared } from '@/data/db/statements';
+import { among, insertRows, ONE_PAGE, PAGE_SIZE, param, prepared } from '@/data/db/statements';
 import { allocations, entries, openItems, settledDues } from '@/data/schema';
 import { sumOf } from '@/domain/base/amounts';
 import { allocate, release, type Allocation, type OpenItem } from '@/domain/money/allocation';
 import { recountBalance } from './balances';
 import { cacheItems, readItems } from './items';
 
-const wanted = sql`(select value from json_each(${param('ids')}))`;
+const wanted = among(param('ids'));
 
 const allocationsOf = prepared((db) =>
   db

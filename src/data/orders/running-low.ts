@@ -2,10 +2,11 @@
 // nor how many products are low.
 import { count, eq, min, sql } from 'drizzle-orm';
 import type { Db } from '@/data/db/database';
+import { among } from '@/data/db/statements';
 import { productColumns } from '@/data/products/products';
 import { ofKinds, signed } from '@/data/sales/kind-sql';
 import { bills, customers, products } from '@/data/schema';
-import { among, stockQuantity } from '@/data/stock/stock-sql';
+import { stockQuantity } from '@/data/stock/stock-sql';
 import { dayInIndia, type Day } from '@/domain/base/dates';
 import { productsOn, type SupplierOrder } from '@/domain/orders/order';
 import {

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { getBusiness } from '@/data/business/businesses';
 import type { Db } from '@/data/db/database';
+import { among } from '@/data/db/statements';
 import { products } from '@/data/schema';
 import type { Bill } from '@/domain/sales/bill';
-import { among } from './stock-sql';
 
 /** For each line of the bill, whether its product's stock is kept. */
 export async function findKeptLines(db: Db, { businessId, lines }: Bill): Promise<boolean[]> {

@@ -1,7 +1,7 @@
 // Counts, losses and typed costs. A wrong one is changed where it stands, so the books read as if it had been right.
 import { eq, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/data/db/database';
-import { found, insertRows } from '@/data/db/statements';
+import { among, found, insertRows } from '@/data/db/statements';
 import { getProduct } from '@/data/products/products';
 import { stockNotes } from '@/data/schema';
 import { checkBookDay, dayInIndia } from '@/domain/base/dates';
@@ -9,7 +9,6 @@ import { AppError } from '@/domain/base/errors';
 import { MAX_PAISE, MAX_QTY_MILLI } from '@/domain/base/limits';
 import type { StockNote } from '@/domain/stock/stock';
 import { restockProducts } from './restock';
-import { among } from './stock-sql';
 
 export type NewStockNote = Omit<StockNote, 'date' | 'note'> & Partial<StockNote & { place: number }>;
 

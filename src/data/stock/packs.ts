@@ -1,11 +1,10 @@
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Tx } from '@/data/db/database';
-import { param, prepared } from '@/data/db/statements';
+import { among, param, prepared } from '@/data/db/statements';
 import { billLines, bills, costs, products } from '@/data/schema';
 import type { Draft, DraftLine } from '@/domain/sales/bill';
 import { isWithSupplier } from '@/domain/sales/kinds';
 import { isPackOf, isUsualPack, NO_PACK, packOf } from '@/domain/stock/packs';
-import { among } from './stock-sql';
 
 const { id, unit, packUnit, packMilli } = products;
 

@@ -1,21 +1,12 @@
 // Keeps the caches of stock and cost in step with documents and notes.
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Tx } from '@/data/db/database';
-import { param, prepared } from '@/data/db/statements';
+import { among, param, prepared } from '@/data/db/statements';
 import { bills, costs, products, stockMoves } from '@/data/schema';
 import type { Day } from '@/domain/base/dates';
 import type { Bill } from '@/domain/sales/bill';
 import { KIND_RULES } from '@/domain/sales/kinds';
-import {
-  among,
-  costsOf,
-  isTracked,
-  latestCost,
-  levelsOf,
-  movesOf,
-  startsOf,
-  typedCostsOf,
-} from './stock-sql';
+import { costsOf, isTracked, latestCost, levelsOf, movesOf, startsOf, typedCostsOf } from './stock-sql';
 
 const addMoves = prepared((db) =>
   db

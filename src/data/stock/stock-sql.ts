@@ -2,9 +2,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { ofKinds, signed } from '@/data/sales/kind-sql';
 
-/** The values of a JSON array, for `in`. */
-export const among = (json: SQLWrapper | string): SQL => sql`(select value from json_each(${json}))`;
-
 /** A line's quantity in its product's own unit. The line is named `bill_lines`. */
 export const stockQuantity = sql<number>`iif(bill_lines.spoiled, 0, ifnull(
   cast(round(bill_lines.qtyMilli * (bill_lines.packMilli / 1e3)) as integer), bill_lines.qtyMilli))`;

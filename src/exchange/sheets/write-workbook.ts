@@ -2,7 +2,7 @@
 // most of a gigabyte, and holds the screen for half a minute on a desktop.
 import { strToU8 } from 'fflate';
 import { RUPEE, sumOf } from '@/domain/base/amounts';
-import type { Day } from '@/domain/base/dates';
+import { daysBetween, type Day } from '@/domain/base/dates';
 import { AppError } from '@/domain/base/errors';
 import type { WriteChunk } from '@/domain/base/long-work';
 import { zipWriter } from '@/exchange/zip/zip-writer';
@@ -64,8 +64,7 @@ const STYLES =
 const frozen = (rows: number) =>
   `<sheetViews><sheetView workbookViewId="0"><pane ySplit="${rows}" topLeftCell="A${rows + 1}" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>`;
 
-const DAY_MS = 86_400_000;
-const EXCELS_DAY_ZERO = Date.UTC(1899, 11, 30);
+const EXCELS_DAY_ZERO = '1899-12-30';
 
 function cellXml(cell: WorkbookCell, address: string, textStyle: number): string {
   if (cell === null) return '';
@@ -78,9 +77,7 @@ function cellXml(cell: WorkbookCell, address: string, textStyle: number): string
     return `<c r="${address}" s="${textStyle}" t="inlineStr"><is><t>${text}</t></is></c>`;
   }
   const [style, value] =
-    'paise' in cell
-      ? [STYLE.money, cell.paise / RUPEE]
-      : [STYLE.day, (Date.parse(cell.day) - EXCELS_DAY_ZERO) / DAY_MS];
+    'paise' in cell ? [STYLE.money, cell.paise / RUPEE] : [STYLE.day, daysBetween(EXCELS_DAY_ZERO, cell.day)];
   return `<c r="${address}" s="${style}"><v>${value}</v></c>`;
 }
 

@@ -1,5 +1,5 @@
 import type { BackupFolder } from '@/data/schema';
-import { dayInIndia, type Day } from '@/domain/base/dates';
+import { dayInIndia, daysBetween, type Day } from '@/domain/base/dates';
 import { formatCount } from '@/domain/base/format';
 import { t } from '@/i18n';
 import { formatDay, formatTime } from '@/i18n/dates';
@@ -8,8 +8,6 @@ import type { BackupStatus } from '@/state/backup-runner';
 /** 6 Jan 2027, 11:42 am */
 export const formatInstant = (instant: number) => `${formatDay(dayInIndia(instant))}, ${formatTime(instant)}`;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Last backup: 3 days ago, 3 Jan 2027 */
 export function describeLastBackup(
   { lastBackupAt: at, backupFolder }: { lastBackupAt: number | null; backupFolder: BackupFolder | null },
@@ -17,7 +15,7 @@ export function describeLastBackup(
 ): string {
   if (at === null) return t(backupFolder?.written.length ? 'safety.gone' : 'backup.never');
   const day = dayInIndia(at);
-  const days = (Date.parse(today) - Date.parse(day)) / DAY_MS;
+  const days = daysBetween(day, today);
   const when =
     days < 0
       ? t('safety.age.postdated', { when: formatInstant(at) })
